@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { email, id, line, optionalLine } from '../fields';
+import { roleSchema, type Role } from '../members/roles';
+import { memberSchema, organisationSchema } from '../members/schemas';
+
+export const SESSION_DAYS = 30;
+export const CODE_MINUTES = 10;
+export const CODE_TRIES = 5;
+const PASSWORD_LIMIT = 200;
+
+const typedPassword = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(PASSWORD_LIMIT, `A password can be at most ${PASSWORD_LIMIT} characters`);
+const newPassword = typedPassword.min(8, 'Use at least 8 characters for the password');
+const code = z
+  .string('Enter the code')
+  .trim()
+  .regex(/^\d{6}$/, 'The code is 6 digits');
+
+export const signUpInput = z.object({ email, password: newPassword, displayName: line('Name') });
+export type SignUpInput = z.infer<typeof signUpInput>;
+
+export const codeRequestInput = z.object({ email });
+export const passwordSignInInput = z.object({ email, password: typedPassword });
+export const codeSignInInput = z.object({ email, code });
+export const signInInput = z
+  .object({ email, password: typedPassword.optional(), code: code.optional() })
+  .refine((input) => (input.password === undefined) !== (input.code === undefined), {
+    error: 'Enter either your password or a code',
+  });
+export type SignInInput = z.infer<typeof signInInput>;
+
+export const renewInput = z.object({ orgId: id.optional() });
+export const tokenSchema = z.object({ token: z.string() });
+
+export interface TokenClaims {
+  sub: string;
+  sid: string;
+  exp: number;
+  iat: number;
+  orgId?: string;
+  role?: Role;
+}
+
+export const profilePatch = z
+  .object({
+    displayName: line('Name'),
+    phone: optionalLine('Phone', 40).refine(
+      (phone) => !phone || /^\+?[\d\s().-]{3,}$/.test(phone),
+      'Enter a phone number, such as +1 312 555 0142',
+    ),
+    mailWhenAway: z.boolean(),
+  })
+  .partial();
+export type ProfilePatch = z.infer<typeof profilePatch>;
+
+/** `currentPassword` is not needed by an account without one, or just after signing in by code. */
+export const passwordChangeInput = z.object({
+  currentPassword: typedPassword.optional(),
+  password: newPassword,
+});
+export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
+
+/** What anyone may know about this installation. */
+export const installationSchema = z.object({
+  mailConfigured: z.boolean(),
+  newOrganisations: z.boolean(),
+  loopbackOnly: z.boolean(),
+  publicUrl: z.string().nullable(),
+  sentryDsn: z.string().nullable(),
+});
+export type Installation = z.infer<typeof installationSchema>;
+
+export const meSchema = z.object({
+  user: z.object({
+    id: z.string(),
+    email: z.string(),
+    /** Empty after signing up by code, until the person gives one. */
+    displayName: z.string(),
+    phone: z.string().nullable(),
+    mailWhenAway: z.boolean(),
+    needsCurrentPassword: z.boolean(),
+    /** The first code sign-in cleared a password that anyone could have set. */
+    passwordCleared: z.boolean(),
+  }),
+  /** Null before joining an organisation, and after removal from the token's. */
+  member: memberSchema.nullable(),
+  organisation: organisationSchema.nullable(),
+  memberships: z.array(z.object({ orgId: z.string(), name: z.string(), role: roleSchema })),
+});
+export type Me = z.infer<typeof meSchema>;

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { email, line, optionalLine } from '../fields';
+import { roleSchema } from './roles';
+
+export const INVITE_DAYS = 14;
+
+export const organisationSchema = z.object({ id: z.string(), name: z.string(), createdAt: z.string() });
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const organisationInput = z.object({ name: line('Organisation name') });
+
+export const memberSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  userId: z.string().nullable(),
+  /** The invited address until the invite is accepted. */
+  displayName: z.string(),
+  email: z.string(),
+  phone: z.string().nullable(),
+  role: roleSchema,
+  department: z.string().nullable(),
+  status: z.enum(['invited', 'active', 'removed']),
+  inviteCode: z.string().nullable(),
+  inviteExpiresAt: z.string().nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** A new or renewed invite, and whether the mail server took a copy of it. */
+export const inviteSchema = memberSchema.extend({ mailed: z.boolean() });
+export type Invite = z.infer<typeof inviteSchema>;
+
+const grantedRole = z.enum(['pm', 'crew'], 'Choose production manager or crew');
+
+export const inviteInput = z.object({ email, role: grantedRole, department: optionalLine('Department') });
+export type InviteInput = z.infer<typeof inviteInput>;
+
+export const memberPatch = inviteInput.pick({ role: true, department: true }).partial();
+export type MemberPatch = z.infer<typeof memberPatch>;
+
+export const acceptInviteInput = z.object({ code: line('Invite code', 64) });
+
+export const joinedSchema = z.object({
+  token: z.string(),
+  organisation: organisationSchema,
+  member: memberSchema,
+});
+export type Joined = z.infer<typeof joinedSchema>;
+
+export function inviteLink(serverUrl: string, code: string): string {
+  return `${serverUrl}/invite/${code}`;
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { calendarDate, id, timeZone } from '../fields';
+import { pageQuery } from '../paging';
+
+export const showStatus = z.enum(['draft', 'confirmed', 'done', 'cancelled'], 'Choose a status');
+export type ShowStatus = z.infer<typeof showStatus>;
+
+export const showSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  tourId: z.string().nullable(),
+  venueId: z.string(),
+  date: z.string(),
+  timezone: z.string(),
+  status: showStatus,
+  threadId: z.string(),
+  venueName: z.string(),
+  city: z.string(),
+  tourName: z.string().nullable(),
+  /** When the show leaves Upcoming: its date is over in its own zone and its last item has ended. */
+  overAt: z.string(),
+  /** The caller's own call, if assigned. */
+  myCallTime: z.string().nullable(),
+  /** Whether the caller, a production manager, follows it. */
+  following: z.boolean(),
+});
+export type Show = z.infer<typeof showSchema>;
+
+export const showInput = z.object({
+  venueId: id,
+  date: calendarDate,
+  status: showStatus,
+  tourId: id.nullish(),
+  /** The venue's when left out. */
+  timezone: timeZone.optional(),
+});
+export type ShowInput = z.infer<typeof showInput>;
+
+export const showQuery = pageQuery.extend({
+  /** Past shows come latest first, all others earliest first. */
+  when: z.enum(['upcoming', 'past']).optional(),
+  /** Only shows the caller is assigned to or follows. */
+  mine: z.stringbool().optional(),
+  tourId: id.optional(),
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+});
+export type ShowQuery = z.infer<typeof showQuery>;
