@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import { builtinModules } from 'node:module';
+import tseslint from 'typescript-eslint';
+
+const source = ['{core,server,client}/src/**/*.{ts,tsx}', '{scripts,bench}/**/*.ts'];
+const tests = ['{core,server,client}/test/**', 'e2e/**'];
+
+const nodeModules = {
+  regex: `^(node:.*|${builtinModules.join('|')})$`,
+  message: "This code runs on phones and in browsers, which have none of Node's modules.",
+};
+const workspaces = (...names) => ({
+  regex: `^(@crew/(${names.join('|')})(/|$)|(\\.\\./)+(${names.join('|')})/src/)`,
+  message: 'The server and the client import core and never each other; core imports neither.',
+});
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'client/{ios,android}/', 'data/', 'test-results/']),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  js.configs.recommended,
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // Metro finds assets through require().
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
+    },
+  },
+  {
+    files: source,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['client/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
+  forbid(['server/src/**'], workspaces('client')),
+  forbid(['client/src/**'], workspaces('server'), nodeModules),
+  {
+    files: tests,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
+      // Jest's mock factories cannot import, and Playwright's fixtures must destructure.
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-empty-pattern': 'off',
+    },
+  },
+  { files: ['client/test/**/*.js'], languageOptions: { globals: globals.jest } },
+);

@@ -1,0 +1,35 @@
+import { build } from 'esbuild';
+import { join } from 'node:path';
+import manifest from '../../package.json';
+import { filesUnder } from '../lib/files';
+import { root } from '../lib/run';
+import type { Target } from './freshness';
+
+// The bundled CommonJS packages expect these, which an ES module lacks.
+const BANNER = `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);
+const __dirname = import.meta.dirname;`;
+
+export const server: Target = {
+  title: 'the server',
+  output: 'server/dist',
+  inputs: ['server/src', 'package.json'],
+  async build(output) {
+    const source = join(root, 'server/src');
+    const workers = filesUnder(source).filter((file) => file.endsWith('.worker.ts'));
+    await build({
+      entryPoints: [join(source, 'cli.ts'), ...workers],
+      entryNames: '[name]',
+      outdir: output,
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      // The package depends on the native addons alone; everything else goes into the bundle.
+      external: Object.keys(manifest.dependencies),
+      banner: { js: BANNER },
+      logLevel: 'warning',
+    });
+  },
+};

@@ -1,0 +1,14 @@
+import { expoExport } from './expo-export';
+import type { Target } from './freshness';
+import { precompress } from './precompress';
+
+export const web: Target = {
+  title: 'the web app (about a minute the first time)',
+  output: 'client/dist',
+  inputs: ['client'],
+  settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+  async build(output) {
+    await expoExport('web', output);
+    await precompress(output);
+  },
+};
