@@ -1,0 +1,77 @@
+import { parseRange, RANGE_JOINER, singleSpaced, TIME_PATTERN, type WrittenRange } from './notation';
+import { readRange, type TimeContext, type TimeReading, type Unreadable } from './read';
+
+export interface TimedLine {
+  range: WrittenRange;
+  /** The line without its time. */
+  rest: string;
+  /** The time is only digits, such as `8` or `2000`, so it may be a count or part of a name. */
+  onlyDigits: boolean;
+}
+
+const EDGE = String.raw`\s,;:|@=()\[\]*_~>\u2010-\u2015-`;
+const TIME_IN_LINE = new RegExp(
+  `(^|[${EDGE}])(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)(?=$|[${EDGE}]|[.!](?: |$))(?!:\\d)`,
+  'gi',
+);
+const NUMBERED_NAME = /^\d+ [-\u2010-\u2015] /;
+const PUNCTUATION = String.raw`[ ,;:|@=*_~>•·\u2010-\u2015-]`;
+const LEADING = new RegExp(`^(?:${PUNCTUATION}|[.!](?= |$))+`);
+const TRAILING = new RegExp(`(?:${PUNCTUATION}| (?:at|from)(?= ))+$`, 'i');
+const TO_BE_CONFIRMED = /(?:^|[ ([])(?:tbc|tba|tbd)[)\]]?(?= |$)/i;
+
+const trimPunctuation = (text: string): string => text.replace(LEADING, '').replace(TRAILING, '');
+
+function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
+  return [...line.matchAll(TIME_IN_LINE)].flatMap((match) => {
+    const [, edge = '', found = ''] = match;
+    const from = match.index + edge.length;
+    // In "Set 1 - 8pm" the first number belongs to the name.
+    const name = trimPunctuation(line.slice(0, from)) ? (NUMBERED_NAME.exec(found)?.[0] ?? '') : '';
+    const text = found.slice(name.length);
+    const range = parseRange(text);
+    if (!range) return [];
+
+    const bracketed = /[([]/.test(edge) && /[)\]]/.test(line.charAt(from + found.length));
+    const before = trimPunctuation(line.slice(0, bracketed ? from - 1 : from + name.length));
+    const after = trimPunctuation(line.slice(from + found.length + Number(bracketed)));
+    const rest = singleSpaced(`${before} ${after}`);
+    return { range, rest, onlyDigits: /^\d+$/.test(text), atEdge: !before || !after };
+  });
+}
+
+/** Finds the time in a line that has its label before or after. `2 Chainz 9pm` is at nine. */
+export function splitLine(text: string): TimedLine | null {
+  const found = timedLinesIn(singleSpaced(text));
+  return (
+    found.find(({ onlyDigits, atEdge }) => !onlyDigits && atEdge) ??
+    found.find(({ onlyDigits }) => !onlyDigits) ??
+    found.find(({ atEdge }) => atEdge) ??
+    null
+  );
+}
+
+/** Takes a TBC, TBA or TBD out of a label. */
+export function splitTbc(text: string): { label: string; tbc: boolean } {
+  const label = trimPunctuation(text.replace(TO_BE_CONFIRMED, ''));
+  return label && TO_BE_CONFIRMED.test(text) ? { label, tbc: true } : { label: text, tbc: false };
+}
+
+export interface QuickEntry {
+  label: string;
+  stage: string | null;
+  tbc: boolean;
+}
+
+export type QuickEntryReading = (Exclude<TimeReading, Unreadable> & QuickEntry) | Unreadable;
+
+/** Reads `8p-8:45 Support`, `Doors 7` or `9:15 Headliner @ Main TBC`. */
+export function readQuickEntry(text: string, context: TimeContext = {}): QuickEntryReading {
+  const line = splitLine(text);
+  if (!line) return { kind: 'unreadable', message: 'Add a time, as in “8p-8:45 Support”' };
+  if (!line.rest) return { kind: 'unreadable', message: 'Add a name, as in “8p-8:45 Support”' };
+
+  const { label: placed, tbc } = splitTbc(line.rest);
+  const [, label = placed, stage = null] = /^(.+) @ ?(.+)$/.exec(placed) ?? [];
+  return { ...readRange(line.range, context), label, stage, tbc };
+}
