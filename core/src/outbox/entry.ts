@@ -1,0 +1,38 @@
+/** Raise it when a stored entry changes shape. Entries of another version are left in storage, unsent. */
+export const ENTRY_VERSION = 1;
+
+/** One sort of write that can wait for a connection. */
+export interface OutboxKind<Payload> {
+  /** Stored with each entry. */
+  name: string;
+  /** Entries of one lane go one at a time, in order. Lanes do not wait for each other. */
+  lane(payload: Payload): string;
+  /** Must be safe to repeat. A `Refusal` other than 401, 429 and 5xx stops the entry; all else is retried. */
+  send(payload: Payload): Promise<unknown>;
+  /** How long to wait for `send` before trying again. Null for a transfer that watches itself. */
+  timeoutMs?: number | null;
+  /** The user never wrote it, so a refusal drops it. */
+  quiet?: boolean;
+  /** Frees what the entry held, once it is delivered or discarded: a staged file, a running transfer. */
+  release?(payload: Payload): Promise<unknown> | void;
+}
+
+export interface OutboxEntry<Payload = unknown> {
+  version: typeof ENTRY_VERSION;
+  id: string;
+  kind: string;
+  lane: string;
+  /** Its place in the queue: the time it was added, pushed past that of every earlier entry. */
+  order: number;
+  /** Plain JSON. */
+  payload: Payload;
+  /** Why the server refused it. It then waits for Retry or Discard and holds up nothing. */
+  refusal: { status: number; message: string } | null;
+}
+
+export function entriesOf<Payload>(
+  entries: readonly OutboxEntry[],
+  kind: Pick<OutboxKind<Payload>, 'name' | 'lane'>,
+): OutboxEntry<Payload>[] {
+  return entries.filter((entry) => entry.kind === kind.name) as OutboxEntry<Payload>[];
+}

@@ -1,0 +1,170 @@
+import { isTemporary, Refusal } from '../refusal';
+import { ENTRY_VERSION, type OutboxEntry, type OutboxKind } from './entry';
+import { StoredQueue, type OutboxOwner, type OutboxStorage } from './queue';
+import { retryDelay, type Schedule } from './retry';
+
+export const ACKNOWLEDGEMENT_MS = 10_000;
+
+export interface OutboxOptions {
+  owner: OutboxOwner;
+  kinds: OutboxKind<unknown>[];
+  storage: OutboxStorage;
+  now(): number;
+  schedule: Schedule;
+  /** The entries changed, in this tab or (as seen by `refresh`) in another. */
+  onChange(entries: readonly OutboxEntry[]): void;
+  /**
+   * Keeps two tabs from sending a lane at once, as Web Locks can. It only saves traffic: without it both
+   * tabs send the oldest entry until it is acknowledged, and the server takes each once.
+   */
+  exclusively?<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+}
+
+/** Writes that wait for a connection: stored before they are sent, then delivered once and in order. */
+export class Outbox {
+  private readonly queue: StoredQueue;
+  private readonly runningLanes = new Set<string>();
+  private readonly pauses = new Set<() => void>();
+  private connected = false;
+  private stopped = false;
+
+  constructor(private readonly options: OutboxOptions) {
+    this.queue = new StoredQueue(options.storage, options.owner, () => {
+      if (!this.stopped) options.onChange(this.entries);
+    });
+  }
+
+  get entries(): readonly OutboxEntry[] {
+    return this.queue.entries;
+  }
+
+  /** Reads storage and sends what is there. Call at the start, and when another tab may have written. */
+  async refresh(): Promise<void> {
+    await this.queue.load();
+    this.startLanes();
+  }
+
+  /** Lists the entry at once and resolves when it is stored. Rejects if it could not be. One id is queued once. */
+  async add<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload): Promise<void> {
+    const order = Math.max(this.options.now(), (this.entries.at(-1)?.order ?? 0) + 1);
+    const lane = kind.lane(payload);
+    await this.queue.add({
+      version: ENTRY_VERSION,
+      id,
+      kind: kind.name,
+      lane,
+      order,
+      payload,
+      refusal: null,
+    });
+    this.startLanes();
+  }
+
+  async retry(id: string): Promise<void> {
+    await this.queue.setRefusal(id, null);
+    this.endPauses();
+    this.startLanes();
+  }
+
+  async discard(id: string): Promise<void> {
+    const entry = this.entries.find((candidate) => candidate.id === id);
+    if (entry) await this.remove(entry);
+  }
+
+  /** For signing out. */
+  async clear(): Promise<void> {
+    this.stop();
+    for (const entry of await this.queue.load()) await this.remove(entry);
+  }
+
+  /** Nothing is sent until this is set. Setting it also cuts short any wait before a retry. */
+  setConnected(connected: boolean): void {
+    this.connected = connected;
+    this.endPauses();
+    this.startLanes();
+  }
+
+  /** Ends this outbox for good and leaves its entries stored. */
+  stop(): void {
+    this.stopped = true;
+    this.endPauses();
+  }
+
+  private get sending(): boolean {
+    return this.connected && !this.stopped;
+  }
+
+  private startLanes(): void {
+    for (const { lane } of this.entries) {
+      if (!this.runningLanes.has(lane)) void this.runLane(lane);
+    }
+  }
+
+  private async runLane(lane: string): Promise<void> {
+    const { exclusively = (_name, work) => work() } = this.options;
+    this.runningLanes.add(lane);
+    let failures = 0;
+    while (this.sending && this.nextIn(lane, this.entries)) {
+      try {
+        await exclusively(this.queue.prefix + lane, () => this.sendNext(lane));
+        failures = 0;
+      } catch {
+        failures += 1;
+        if (this.sending) await this.pause(retryDelay(failures));
+      }
+    }
+    this.runningLanes.delete(lane);
+  }
+
+  private nextIn(lane: string, entries: readonly OutboxEntry[]): OutboxEntry | undefined {
+    return entries.find((entry) => entry.lane === lane && !entry.refusal && this.kindOf(entry));
+  }
+
+  private kindOf(entry: OutboxEntry): OutboxKind<unknown> | undefined {
+    return this.options.kinds.find((kind) => kind.name === entry.kind);
+  }
+
+  private async sendNext(lane: string): Promise<void> {
+    const entry = this.nextIn(lane, await this.queue.load());
+    const kind = entry && this.kindOf(entry);
+    if (!entry || !kind || !this.sending) return;
+    try {
+      await this.withTimeout(kind.send(entry.payload), kind.timeoutMs);
+    } catch (error) {
+      // After a 401 the entry waits for its account to sign in again.
+      if (!(error instanceof Refusal) || isTemporary(error) || error.status === 401) throw error;
+      if (!kind.quiet)
+        return this.queue.setRefusal(entry.id, { status: error.status, message: error.message });
+    }
+    await this.remove(entry);
+  }
+
+  private async remove(entry: OutboxEntry): Promise<void> {
+    await this.queue.remove(entry.id);
+    await this.kindOf(entry)?.release?.(entry.payload);
+  }
+
+  private withTimeout(sent: Promise<unknown>, limit: number | null = ACKNOWLEDGEMENT_MS): Promise<unknown> {
+    if (limit === null) return sent;
+    return new Promise((resolve, reject) => {
+      const cancel = this.options.schedule(() => reject(new Error('No acknowledgement')), limit);
+      sent.finally(cancel).then(resolve, reject);
+    });
+  }
+
+  private pause(delayMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const end = (): void => {
+        cancel();
+        this.pauses.delete(end);
+        resolve();
+      };
+      const cancel = this.options.schedule(end, delayMs);
+      this.pauses.add(end);
+    });
+  }
+
+  private endPauses(): void {
+    for (const end of [...this.pauses]) end();
+  }
+}

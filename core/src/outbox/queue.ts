@@ -1,0 +1,119 @@
+import { ENTRY_VERSION, type OutboxEntry } from './entry';
+
+/** The part of async-storage's interface that the outbox uses. */
+export interface OutboxStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<unknown>;
+  removeItem(key: string): Promise<unknown>;
+}
+
+export interface OutboxOwner {
+  userId: string;
+  orgId: string;
+}
+
+export const OUTBOX_KEY_PREFIX = 'outbox/';
+
+/** One account's entries in one organisation. Each has its own key, so two tabs cannot overwrite each other. */
+export class StoredQueue {
+  /** In order, with those still being written. An entry that did not change stays the same object. */
+  entries: readonly OutboxEntry[] = [];
+  readonly prefix: string;
+  private stored = new Map<string, OutboxEntry>();
+  private readonly unsaved = new Map<string, OutboxEntry>();
+  private operations: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly storage: OutboxStorage,
+    owner: OutboxOwner,
+    private readonly onChange: () => void,
+  ) {
+    this.prefix = `${OUTBOX_KEY_PREFIX}${owner.userId}/${owner.orgId}/`;
+  }
+
+  /** Reads what is stored now, which another tab may have changed, in order. */
+  load(): Promise<OutboxEntry[]> {
+    return this.inTurn(async () => {
+      await this.read();
+      return [...this.stored.values()].sort(inOrder);
+    });
+  }
+
+  /** The entry is listed at once, and no longer if storage refuses it. */
+  add(entry: OutboxEntry): Promise<void> {
+    this.unsaved.set(entry.id, entry);
+    this.publish();
+    return this.inTurn(async () => {
+      try {
+        // Another tab, or an earlier run whose clock was ahead, may have stored later ones.
+        await this.read();
+        const order = Math.max(entry.order, ...[...this.stored.values()].map((other) => other.order + 1));
+        await this.write(this.stored.get(entry.id) ?? (order === entry.order ? entry : { ...entry, order }));
+      } finally {
+        this.unsaved.delete(entry.id);
+      }
+    });
+  }
+
+  /** Does nothing to an entry that has gone meanwhile. */
+  setRefusal(id: string, refusal: OutboxEntry['refusal']): Promise<void> {
+    return this.inTurn(async () => {
+      await this.read();
+      const entry = this.stored.get(id);
+      if (entry) await this.write({ ...entry, refusal });
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.storage.removeItem(this.prefix + id);
+      this.stored.delete(id);
+    });
+  }
+
+  private async write(entry: OutboxEntry): Promise<void> {
+    await this.storage.setItem(this.prefix + entry.id, JSON.stringify(entry));
+    this.stored.set(entry.id, entry);
+  }
+
+  private async read(): Promise<void> {
+    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+    const stored = new Map<string, OutboxEntry>();
+    for (const [, text] of keys.length > 0 ? await this.storage.multiGet(keys) : []) {
+      const entry = parseEntry(text);
+      if (!entry) continue;
+      const known = this.stored.get(entry.id);
+      stored.set(entry.id, known && JSON.stringify(known) === text ? known : entry);
+    }
+    this.stored = stored;
+  }
+
+  private inTurn<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const done = this.operations.then(operation).finally(() => this.publish());
+    this.operations = done.catch(() => undefined);
+    return done;
+  }
+
+  private publish(): void {
+    const entries = [...new Map([...this.unsaved, ...this.stored]).values()].sort(inOrder);
+    if (entries.length === this.entries.length && entries.every((one, at) => one === this.entries[at]))
+      return;
+    this.entries = entries;
+    this.onChange();
+  }
+}
+
+function inOrder(first: OutboxEntry, second: OutboxEntry): number {
+  return first.order - second.order || (first.id < second.id ? -1 : 1);
+}
+
+function parseEntry(text: string | null): OutboxEntry | undefined {
+  try {
+    const entry = JSON.parse(text ?? 'null') as OutboxEntry | null;
+    return entry?.version === ENTRY_VERSION ? entry : undefined;
+  } catch {
+    // One damaged entry must not stop the rest.
+    return undefined;
+  }
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { id, line } from '../fields';
+import { pageQuery } from '../paging';
+import { showStatus } from '../shows/schemas';
+import { messageSchema } from './schemas';
+
+/** Counting stops here, and a badge reads "99+". */
+export const UNREAD_LIMIT = 100;
+/** Badges cover this many threads with something unread, the most recently active first. */
+export const UNREAD_THREADS_LIMIT = 100;
+export const OWED_LIMIT = 100;
+/** An unconfirmed announcement leaves the inbox this long after its show. */
+export const OWED_DAYS = 7;
+export const SEARCH_LIMIT = 200;
+
+/** One member's view of a thread, the same on all their devices. */
+export const threadStatusSchema = z.object({
+  threadId: z.string(),
+  showId: z.string(),
+  /** Other people's messages and system posts after `readPosition`. */
+  unreadCount: z.number(),
+  readPosition: z.number(),
+  muted: z.boolean(),
+});
+export type ThreadStatus = z.infer<typeof threadStatusSchema>;
+
+const showLabelSchema = z.object({
+  id: z.string(),
+  venueName: z.string(),
+  city: z.string(),
+  date: z.string(),
+  timezone: z.string(),
+  status: showStatus,
+});
+export type ShowLabel = z.infer<typeof showLabelSchema>;
+
+export const inboxQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(30) });
+
+export const inboxThreadSchema = threadStatusSchema.extend({
+  show: showLabelSchema,
+  lastMessage: messageSchema.nullable(),
+});
+export type InboxThread = z.infer<typeof inboxThreadSchema>;
+
+/** A search result, or an announcement that is still owed. */
+export const messageInShowSchema = z.object({ message: messageSchema, show: showLabelSchema });
+export type MessageInShow = z.infer<typeof messageInShowSchema>;
+
+/** Without `threadId` it covers every show that the caller can open. */
+export const searchQuery = inboxQuery.extend({ q: line('A search', SEARCH_LIMIT), threadId: id.optional() });
+export type SearchQuery = z.infer<typeof searchQuery>;

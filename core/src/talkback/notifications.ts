@@ -1,0 +1,27 @@
+export type NotificationKind =
+  | 'message'
+  | 'mention'
+  | 'announcement'
+  | 'nudge'
+  /** Any system post but a cancellation. */
+  | 'time-change'
+  | 'call-change'
+  | 'cancellation';
+
+export interface Notification {
+  /** One with the same id takes this one's place. For a message it is the message's id. */
+  id: string;
+  kind: NotificationKind;
+  showId: string;
+  title: string;
+  body: string;
+  /** Where a tap leads. Without it, to the show's schedule. */
+  message?: { id: string; threadId: string; position: number };
+  /** An earlier notification to take down: that of a merged post. */
+  replacesId?: string;
+}
+
+/** A message notifies once it has passed the recipient's mute, which only plain ones do not. */
+export function passesMute(kind: NotificationKind): boolean {
+  return kind !== 'message';
+}

@@ -1,0 +1,45 @@
+import { isManager, type Role } from '../members/roles';
+import type { Confirmation, Message, Quote } from './schemas';
+
+export const READ_ONLY_REASON = 'This show is cancelled, so its talkback is read-only';
+export const PIN_LIMIT_REASON = 'Unpin one first';
+export const LATE_MINUTES = 2;
+export const EXCERPT_LIMIT = 200;
+
+/** Authors delete their own and PMs any, except system posts. */
+export function mayDelete(
+  message: Pick<Message, 'kind' | 'senderId'>,
+  member: { id: string; role: Role },
+): boolean {
+  return message.kind !== 'system' && (message.senderId === member.id || isManager(member.role));
+}
+
+/** A late message shows both its times, so that an old "On my way" does not mislead. */
+export function wasDeliveredLate(message: Pick<Message, 'createdAt' | 'writtenAt'>): boolean {
+  return Date.parse(message.createdAt) - Date.parse(message.writtenAt) > LATE_MINUTES * 60_000;
+}
+
+export function confirmationCount({ confirmedCount = 0, assignedCount = 0 }: Message): string {
+  return assignedCount === 0 ? 'No crew assigned' : `${confirmedCount}/${assignedCount} confirmed`;
+}
+
+export function groupConfirmations(
+  all: Confirmation[],
+): Record<'confirmed' | 'read' | 'notSeen', Confirmation[]> {
+  return {
+    confirmed: all.filter((one) => one.confirmedAt),
+    read: all.filter((one) => one.readAt && !one.confirmedAt),
+    notSeen: all.filter((one) => !one.readAt),
+  };
+}
+
+/** A message in short, for a quote, a notification or a row of the inbox. */
+export function excerpt(message: Pick<Message, 'body' | 'file'>): string {
+  const text = message.body || (message.file?.name ?? '');
+  if (text.length <= EXCERPT_LIMIT) return text;
+  return `${text.slice(0, EXCERPT_LIMIT - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+export function quoteOf(message: Message): Quote {
+  return { senderName: message.senderName, body: excerpt(message), position: message.position };
+}

@@ -1,0 +1,184 @@
+import { z } from 'zod';
+import { clientId, id, instant, paragraph } from '../fields';
+import { PAGE_LIMIT } from '../paging';
+import { QUICK_REPLIES } from './quick-replies';
+
+export const BODY_LIMIT = 10_000;
+export const PIN_LIMIT = 3;
+export const THREAD_PAGE = 50;
+/** How many messages one `read` event can name. */
+export const READ_LIMIT = 200;
+
+export const messageKind = z.enum(['text', 'quick', 'file', 'system', 'announcement']);
+export type MessageKind = z.infer<typeof messageKind>;
+
+/** Whom "@name" in a body means. */
+export const mentionSchema = z.object({
+  kind: z.enum(['member', 'department', 'everyone']),
+  name: z.string(),
+  memberId: z.string().optional(),
+});
+export type Mention = z.infer<typeof mentionSchema>;
+
+const quoteSchema = z.object({ senderName: z.string().nullable(), body: z.string(), position: z.number() });
+export type Quote = z.infer<typeof quoteSchema>;
+
+const attachmentSchema = z.object({ name: z.string(), mimeType: z.string(), sizeBytes: z.number() });
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  threadId: z.string(),
+  clientId: z.string().nullable(),
+  /** A member's id. A system post has no sender. */
+  senderId: z.string().nullable(),
+  senderName: z.string().nullable(),
+  kind: messageKind,
+  body: z.string(),
+  fileId: z.string().nullable(),
+  file: attachmentSchema.optional(),
+  replyToId: z.string().nullable(),
+  /** The start of the message replied to. A reply without one answers a deleted message. */
+  quote: quoteSchema.optional(),
+  mentions: z.array(mentionSchema).optional(),
+  pinned: z.boolean(),
+  pinnedBy: z.string().nullable(),
+  pinnedAt: z.string().nullable(),
+  createdAt: z.string(),
+  /** When the sender wrote it, which is before `createdAt` if it waited for a connection. */
+  writtenAt: z.string(),
+  position: z.number(),
+  revision: z.number(),
+  confirmedCount: z.number().optional(),
+  assignedCount: z.number().optional(),
+  /** The caller's own receipt of an announcement. Never in a room's events. */
+  readAt: z.string().nullable().optional(),
+  confirmedAt: z.string().nullable().optional(),
+  /** Only in the answer to a repeated send. */
+  deleted: z.literal(true).optional(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const messageBody = paragraph('A message', BODY_LIMIT);
+const sent = { clientId, replyToId: id.nullish(), writtenAt: instant.nullish() };
+const noFile = z.null('Send a file with the kind "file"').optional();
+
+export const messageInput = z.discriminatedUnion(
+  'kind',
+  [
+    z.object({ ...sent, kind: z.enum(['text', 'announcement']), body: messageBody, fileId: noFile }),
+    z.object({
+      ...sent,
+      kind: z.literal('quick'),
+      body: z.enum(QUICK_REPLIES, `A quick reply is one of ${QUICK_REPLIES.join(', ')}`),
+      fileId: noFile,
+    }),
+    z.object({
+      ...sent,
+      kind: z.literal('file'),
+      body: z.string().trim().pipe(z.literal('').or(messageBody)).default(''),
+      fileId: z.string('Choose a file to send').pipe(id),
+    }),
+  ],
+  'A message is of the kind text, quick, file or announcement',
+);
+export type MessageInput = z.infer<typeof messageInput>;
+
+/** Positions and revisions are stored as 32-bit integers. */
+const counter = z.number().int().min(0).max(2_147_483_647);
+const counterInQuery = z.coerce.number().pipe(counter);
+
+/** The latest page, unless one of the three positions is given. `around` includes its own. */
+export const threadQuery = z
+  .object({
+    limit: z.coerce.number().int().min(1).max(PAGE_LIMIT).default(THREAD_PAGE),
+    before: counterInQuery.optional(),
+    after: counterInQuery.optional(),
+    around: counterInQuery.optional(),
+  })
+  .refine(
+    ({ before, after, around }) => [before, after, around].filter((at) => at !== undefined).length < 2,
+    {
+      error: 'Give only one of before, after and around',
+    },
+  );
+export type ThreadQuery = z.infer<typeof threadQuery>;
+
+export const threadPageSchema = z.object({
+  /** Oldest first. */
+  messages: z.array(messageSchema),
+  /** Latest pinned first. */
+  pinned: z.array(messageSchema),
+  revision: z.number(),
+  hasOlder: z.boolean(),
+  hasNewer: z.boolean(),
+});
+export type ThreadPage = z.infer<typeof threadPageSchema>;
+
+export const receiptSchema = z.object({
+  threadId: z.string(),
+  messageId: z.string(),
+  readAt: z.string().nullable(),
+  confirmedAt: z.string().nullable(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** The current state of every message that changed after `since`, up to `revision`. */
+export const threadChangesSchema = z.object({
+  threadId: z.string(),
+  since: z.number(),
+  revision: z.number(),
+  messages: z.array(messageSchema),
+  removedIds: z.array(z.string()),
+  /** In a fetch only: it stops short of the latest revision. */
+  more: z.boolean().optional(),
+  /** In a fetch only: the caller's latest receipts, since a read raises no revision. */
+  receipts: z.array(receiptSchema).optional(),
+});
+export type ThreadChanges = z.infer<typeof threadChangesSchema>;
+
+export const changesQuery = z.object({ since: z.coerce.number().int().min(0) });
+export const changesReplySchema = z.union([threadChangesSchema, z.object({ reload: z.literal(true) })]);
+export type ChangesReply = z.infer<typeof changesReplySchema>;
+
+export const threadRef = z.object({ threadId: id });
+export const confirmInput = z.object({ messageId: id, clientId: clientId.optional() });
+export const readInput = z.object({ messageIds: z.array(id).max(READ_LIMIT) });
+export const seenInput = threadRef.extend({ position: counter });
+
+const personSchema = z.object({
+  memberId: z.string(),
+  displayName: z.string(),
+  department: z.string().nullable(),
+  phone: z.string().nullable(),
+});
+export type Person = z.infer<typeof personSchema>;
+
+/** One for each member assigned now, whether or not they have seen the announcement. */
+export const confirmationSchema = personSchema.extend({
+  messageId: z.string(),
+  readAt: z.string().nullable(),
+  confirmedAt: z.string().nullable(),
+});
+export type Confirmation = z.infer<typeof confirmationSchema>;
+
+export const NUDGE_SECONDS = 60;
+
+/** Everyone who has not confirmed, the PM who nudges aside, by what could be done to reach them. */
+export const nudgeSchema = z.object({
+  /** Connected at that moment. */
+  notified: z.array(personSchema),
+  /** Mail to them is queued, which does not mean that it has arrived. */
+  mailed: z.array(personSchema),
+  unreachable: z.array(personSchema),
+});
+export type Nudge = z.infer<typeof nudgeSchema>;
+
+/** A person's latest "On my way" or "Running late" of the show's day. */
+export const arrivalSchema = z.object({
+  memberId: z.string(),
+  messageId: z.string(),
+  body: z.string(),
+  writtenAt: z.string(),
+});
+export type Arrival = z.infer<typeof arrivalSchema>;
