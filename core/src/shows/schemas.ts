@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDate, id, timeZone } from '../fields';
 import { pageQuery } from '../paging';
+import { settledTimes } from '../time/settle';
 
 export const showStatus = z.enum(['draft', 'confirmed', 'done', 'cancelled'], 'Choose a status');
 export type ShowStatus = z.infer<typeof showStatus>;
@@ -35,6 +36,10 @@ export const showInput = z.object({
   timezone: timeZone.optional(),
 });
 export type ShowInput = z.infer<typeof showInput>;
+
+/** A new venue brings its own zone unless one is given. */
+export const showPatch = showInput.partial().extend({ settled: settledTimes.optional() });
+export type ShowPatch = z.infer<typeof showPatch>;
 
 export const showQuery = pageQuery.extend({
   /** Past shows come latest first, all others earliest first. */

@@ -73,3 +73,7 @@ export function startOfDay(day: ShowDay): string {
 export function endOfDay(day: ShowDay): string {
   return earliestInstant(DAY_MINUTES, day);
 }
+
+export function sameDay(a: ShowDay, b: ShowDay): boolean {
+  return a.date === b.date && a.timezone === b.timezone;
+}

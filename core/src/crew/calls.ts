@@ -1,0 +1,27 @@
+import { formatDuration } from '../time/format';
+import { addMinutes } from '../time/instants';
+import type { Follows } from './schemas';
+
+export function followingCallTime(item: { startsAt: string }, minutesBefore: number): string {
+  return addMinutes(item.startsAt, -minutesBefore);
+}
+
+/** "30 min before Load In" */
+export function describeFollows(label: string, minutesBefore: number): string {
+  if (minutesBefore === 0) return `At ${label}`;
+  return `${formatDuration(Math.abs(minutesBefore))} ${minutesBefore > 0 ? 'before' : 'after'} ${label}`;
+}
+
+/** The calls that change when these items take their new times, each with its new `callTime`. */
+export function callsMovedBy<Call extends { callTime: string; follows: Follows | null }>(
+  calls: readonly Call[],
+  items: readonly { id: string; startsAt: string }[],
+): { call: Call; callTime: string }[] {
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return calls.flatMap((call) => {
+    const item = call.follows && itemsById.get(call.follows.itemId);
+    if (!call.follows || !item) return [];
+    const callTime = followingCallTime(item, call.follows.minutesBefore);
+    return callTime === call.callTime ? [] : [{ call, callTime }];
+  });
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { id, instant, line } from '../fields';
+
+export const CREW_LIMIT = 1_000;
+export const FOLLOW_LIMIT_MINUTES = 24 * 60;
+
+const FOLLOW_MESSAGE = 'A call can be a whole number of minutes, up to 24 hours, from its item';
+
+/** A negative number puts the call after the item's start. */
+export const minutesBefore = z
+  .int(FOLLOW_MESSAGE)
+  .min(-FOLLOW_LIMIT_MINUTES, FOLLOW_MESSAGE)
+  .max(FOLLOW_LIMIT_MINUTES, FOLLOW_MESSAGE);
+
+const followsSchema = z.object({ itemId: id, minutesBefore });
+export type Follows = z.infer<typeof followsSchema>;
+
+export const assignmentSchema = z.object({
+  id: z.string(),
+  showId: z.string(),
+  memberId: z.string(),
+  role: z.string(),
+  callTime: z.string(),
+  follows: followsSchema.nullable(),
+  displayName: z.string(),
+  department: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** Assigned ahead of accepting their invite. */
+  invited: z.boolean(),
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const crewRole = line('Role');
+
+const callFields = z.object({ callTime: instant.optional(), follows: followsSchema.nullish() });
+export type CallInput = z.infer<typeof callFields>;
+
+const ONE_CALL = { error: 'Give either a call time or an item for the call to follow', path: ['callTime'] };
+
+export const assignmentInput = callFields
+  .extend({ memberId: id, role: crewRole })
+  .refine((input) => Boolean(input.callTime) !== Boolean(input.follows), ONE_CALL);
+export type AssignmentInput = z.infer<typeof assignmentInput>;
+
+/** All are assigned, or none. */
+export const assignmentBatchInput = z.object({
+  assignments: z.array(assignmentInput).min(1, 'Choose someone to assign').max(CREW_LIMIT),
+});
+
+/** A `callTime` unties the call from its item. So does `follows: null`, leaving it where it is. */
+export const assignmentPatch = callFields
+  .extend({ role: crewRole.optional() })
+  .refine((input) => !(input.callTime && input.follows), ONE_CALL);
+export type AssignmentPatch = z.infer<typeof assignmentPatch>;
+
+export const crewWarningSchema = z.object({
+  kind: z.enum(['double-booked', 'short-rest']),
+  memberId: z.string(),
+  displayName: z.string(),
+  otherShowId: z.string(),
+  message: z.string(),
+});
+export type CrewWarning = z.infer<typeof crewWarningSchema>;

@@ -1,0 +1,91 @@
+import { fold } from '../fold';
+import { invalid } from '../refusal';
+import { addMinutes, minutesBetween } from '../time/instants';
+import { ITEM_FIELDS, type ItemField, type ItemFields, type ItemInput } from './schemas';
+
+export type Timed = Pick<ItemFields, 'startsAt' | 'endsAt'>;
+
+export function lastMoment(item: Timed): string {
+  return item.endsAt ?? item.startsAt;
+}
+
+/** When the last of these items is over, or null without any. */
+export function scheduleEnd(items: readonly Timed[]): string | null {
+  return items.map(lastMoment).sort().pop() ?? null;
+}
+
+export function shiftedTimes(item: Timed, minutes: number): Timed {
+  return {
+    startsAt: addMinutes(item.startsAt, minutes),
+    endsAt: item.endsAt && addMinutes(item.endsAt, minutes),
+  };
+}
+
+/** "Main Stage" and "main stage" are one stage. Items without one share the empty key. */
+export function stageKey(item: Pick<ItemFields, 'stage'>): string {
+  return item.stage ? fold(item.stage) : '';
+}
+
+/** Each stage once, as first spelled, in schedule order. */
+export function stagesOf(items: readonly Pick<ItemFields, 'stage'>[]): string[] {
+  const stages = new Map<string, string>();
+  for (const item of items) {
+    if (item.stage && !stages.has(stageKey(item))) stages.set(stageKey(item), item.stage);
+  }
+  return [...stages.values()];
+}
+
+function checked<Item extends ItemFields>(item: Item): Item {
+  if (item.endsAt && item.endsAt <= item.startsAt) throw invalid(`${item.label} must end after it starts`);
+  return item;
+}
+
+export function newItemFields(input: ItemInput): ItemFields {
+  return checked({
+    label: input.label,
+    startsAt: input.startsAt,
+    endsAt: input.endsAt ?? null,
+    locked: input.locked ?? false,
+    tbc: input.tbc ?? false,
+    stage: input.stage ?? null,
+    note: input.note ?? null,
+  });
+}
+
+export function pickFields(item: Partial<ItemFields>, fields: readonly ItemField[]): Partial<ItemFields> {
+  return Object.fromEntries(fields.map((field) => [field, item[field]]));
+}
+
+/** The fields to which `edit` gives a value that `item` does not have. */
+export function changedFields(item: ItemFields, edit: Partial<ItemFields>): ItemField[] {
+  return ITEM_FIELDS.filter((field) => edit[field] !== undefined && edit[field] !== item[field]);
+}
+
+/** Moving a start keeps the item's length unless the end is given too. */
+export function editedItem<Item extends ItemFields>(item: Item, edit: Partial<ItemFields>): Item {
+  const keepsLength = edit.endsAt === undefined;
+  const minutes = minutesBetween(item.startsAt, edit.startsAt ?? item.startsAt);
+  const times = keepsLength && shiftedTimes(item, minutes);
+  return checked({ ...item, ...times, ...pickFields(edit, changedFields(item, edit)) });
+}
+
+/** The version at which each field last changed. One that never has is absent. */
+export type FieldVersions = Partial<Record<ItemField, number>>;
+
+/** The fields that an edit based on `version` would overwrite unseen. Repeating a value is no conflict. */
+export function conflictingFields(
+  item: ItemFields & { fieldVersions: FieldVersions },
+  edit: Partial<ItemFields> & { version: number },
+): ItemField[] {
+  return changedFields(item, edit).filter((field) => (item.fieldVersions[field] ?? 0) > edit.version);
+}
+
+export const FIELD_NAMES: Record<ItemField, string> = {
+  label: 'label',
+  startsAt: 'start',
+  endsAt: 'end',
+  locked: 'lock',
+  tbc: 'TBC mark',
+  stage: 'stage',
+  note: 'note',
+};

@@ -1,0 +1,154 @@
+import { z } from 'zod';
+import { clientId, id, instant, line, optionalLine, optionalParagraph } from '../fields';
+import { pageOf } from '../paging';
+
+export const ITEM_LIMIT = 500;
+export const ITEM_NOTE_LIMIT = 1_000;
+export const SHIFT_LIMIT_MINUTES = 24 * 60;
+
+const itemFieldsSchema = z.object({
+  label: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string().nullable(),
+  /** A locked item resists pushes. It can still be edited. */
+  locked: z.boolean(),
+  /** To be confirmed. */
+  tbc: z.boolean(),
+  stage: z.string().nullable(),
+  note: z.string().nullable(),
+});
+/** What a production manager can edit. */
+export type ItemFields = z.infer<typeof itemFieldsSchema>;
+export type ItemField = keyof ItemFields;
+export const ITEM_FIELDS = itemFieldsSchema.keyof().options;
+
+export const scheduleItemSchema = itemFieldsSchema.extend({
+  id: z.string(),
+  showId: z.string(),
+  sortIndex: z.number(),
+  /** Rises when a field changes, and not when the item only changes place. */
+  version: z.number(),
+});
+export type ScheduleItem = z.infer<typeof scheduleItemSchema>;
+
+export const scheduleSchema = pageOf(scheduleItemSchema).extend({
+  /** Rises with every change to the schedule; 0 before the first. */
+  revision: z.number(),
+  revisedAt: z.string().nullable(),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const itemInput = z.object({
+  label: line('Label'),
+  startsAt: instant,
+  endsAt: instant.nullish(),
+  locked: z.boolean().optional(),
+  tbc: z.boolean().optional(),
+  stage: optionalLine('Stage'),
+  note: optionalParagraph('Note', ITEM_NOTE_LIMIT),
+});
+export type ItemInput = z.infer<typeof itemInput>;
+
+/** With a `clientId`, sending it twice adds one item. */
+export const newItemInput = itemInput.extend({ clientId: clientId.optional() });
+export type NewItemInput = z.infer<typeof newItemInput>;
+
+const version = z.int('Send the version that this edit is based on').min(0);
+
+export const itemPatch = itemInput.partial().extend({ version });
+export type ItemPatch = z.infer<typeof itemPatch>;
+
+/** With a `version`, an item that has changed since is kept. */
+export const itemRemovalInput = z.object({ version: version.optional() }).nullish();
+
+export const positionInput = z
+  .object({ beforeId: id.optional(), afterId: id.optional() })
+  .refine((input) => (input.beforeId === undefined) !== (input.afterId === undefined), {
+    error: 'Give either the item to go before or the item to go after',
+  });
+export type PositionInput = z.infer<typeof positionInput>;
+
+const SHIFT_MESSAGE = 'Push by a whole number of minutes, up to 24 hours either way';
+
+export const shiftInput = z.object({
+  clientId,
+  fromItemId: id,
+  minutes: z
+    .int(SHIFT_MESSAGE)
+    .refine((minutes) => minutes !== 0 && Math.abs(minutes) <= SHIFT_LIMIT_MINUTES, SHIFT_MESSAGE),
+  /** Leaves the later items where they are. */
+  onlyThisItem: z.boolean().optional(),
+  /** Widens a push from an item with a stage to the whole show. */
+  allStages: z.boolean().optional(),
+});
+export type ShiftInput = z.infer<typeof shiftInput>;
+
+/** The items that a push, or its undoing, moved. */
+export const shiftSchema = pageOf(scheduleItemSchema).extend({ shiftId: z.string() });
+export type Shift = z.infer<typeof shiftSchema>;
+
+const showDaySchema = z.object({ date: z.string(), timezone: z.string() });
+
+const itemChangeSchema = z.object({
+  kind: z.enum(['added', 'removed', 'changed', 'reordered']),
+  itemId: z.string(),
+  /** The label and start once the change was made. */
+  label: z.string(),
+  startsAt: z.string(),
+  /** Only the fields that changed. */
+  before: itemFieldsSchema.partial(),
+  after: itemFieldsSchema.partial(),
+});
+export type ItemChange = z.infer<typeof itemChangeSchema>;
+
+export const revisionSchema = z.object({
+  revision: z.number(),
+  createdAt: z.string(),
+  authorName: z.string(),
+  cause: z.enum(['edit', 'reorder', 'sort', 'push', 'undo', 'import', 'template', 'duplicate', 'move']),
+  /** The show's date and zone at this revision. */
+  day: showDaySchema,
+  /** Set when this revision moved the show. */
+  movedFrom: showDaySchema.nullable(),
+  changes: z.array(itemChangeSchema),
+});
+export type Revision = z.infer<typeof revisionSchema>;
+export type RevisionCause = Revision['cause'];
+
+const netChangeSchema = z.object({
+  /** `edited` kept its start but has a new label, end, stage, note or TBC mark. */
+  kind: z.enum(['moved', 'added', 'removed', 'edited']),
+  itemId: z.string(),
+  label: z.string(),
+  startsAt: z.string(),
+  /** For `moved`, the start last seen, on the show's present date and zone. */
+  previousStartsAt: z.string().nullable(),
+});
+export type NetChange = z.infer<typeof netChangeSchema>;
+
+export const unseenChangesSchema = z.object({
+  revision: z.number(),
+  /** Null for someone who has never looked, who has no changes either. */
+  seenRevision: z.number().nullable(),
+  showMovedFrom: showDaySchema.nullable(),
+  changes: z.array(netChangeSchema),
+});
+export type UnseenChanges = z.infer<typeof unseenChangesSchema>;
+
+export const scheduleViewInput = z.object({ revision: z.int().min(0) });
+
+export const scheduleViewSchema = z.object({
+  memberId: z.string(),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  seenAt: z.string().nullable(),
+  /** Whether what they saw is the schedule as it now stands. */
+  current: z.boolean(),
+});
+export type ScheduleView = z.infer<typeof scheduleViewSchema>;
+
+export const calendarFeedSchema = z.object({ url: z.string() });
+
+/** Only a hash of the address is kept, so it cannot be shown a second time. */
+export const calendarFeedStatusSchema = z.object({ createdAt: z.string().nullable() });
+export type CalendarFeedStatus = z.infer<typeof calendarFeedStatusSchema>;

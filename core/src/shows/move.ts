@@ -1,0 +1,33 @@
+import type { Assignment } from '../crew/schemas';
+import { shiftedTimes, type Timed } from '../schedule/items';
+import type { ScheduleItem } from '../schedule/schemas';
+import { clockTimeOf, type ShowDay } from '../time/clock';
+import { minutesBetween } from '../time/instants';
+import type { TimeSettler } from '../time/settle';
+
+export interface DayMove {
+  from: ShowDay;
+  to: ShowDay;
+  settler: TimeSettler;
+}
+
+function carried(time: string, key: string, name: string, { from, to, settler }: DayMove): string {
+  return settler.instantOf({ key, name, clock: clockTimeOf(time, from), day: to });
+}
+
+/** An item's times on another date or in another zone, reading the same on the clock. */
+export function movedItemTimes(item: Timed & Pick<ScheduleItem, 'id' | 'label'>, move: DayMove): Timed {
+  const startsAt = carried(item.startsAt, `${item.id}:start`, item.label, move);
+  const endsAt = item.endsAt && carried(item.endsAt, `${item.id}:end`, `End of ${item.label}`, move);
+  // Around a clock change the end can read earlier than the start; the length is then what is kept.
+  if (endsAt && endsAt <= startsAt) return shiftedTimes(item, minutesBetween(item.startsAt, startsAt));
+  return { startsAt, endsAt };
+}
+
+/** For a call that follows no item. One that does moves with it. */
+export function movedCallTime(
+  call: Pick<Assignment, 'id' | 'displayName' | 'callTime'>,
+  move: DayMove,
+): string {
+  return carried(call.callTime, `${call.id}:call`, `${call.displayName}'s call`, move);
+}
