@@ -1,12 +1,11 @@
 import { isTemporary, Refusal } from '../refusal';
 import { ENTRY_VERSION, type OutboxEntry, type OutboxKind } from './entry';
-import { StoredQueue, type OutboxOwner, type OutboxStorage } from './queue';
+import { StoredQueue, type OutboxStorage } from './queue';
 import { retryDelay, type Schedule } from './retry';
 
 export const ACKNOWLEDGEMENT_MS = 10_000;
 
 export interface OutboxOptions {
-  owner: OutboxOwner;
   kinds: OutboxKind<unknown>[];
   storage: OutboxStorage;
   now(): number;
@@ -17,7 +16,7 @@ export interface OutboxOptions {
    * Keeps two tabs from sending a lane at once, as Web Locks can. It only saves traffic: without it both
    * tabs send the oldest entry until it is acknowledged, and the server takes each once.
    */
-  exclusively?<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  exclusively?<Result>(lane: string, work: () => Promise<Result>): Promise<Result>;
 }
 
 /** Writes that wait for a connection: stored before they are sent, then delivered once and in order. */
@@ -29,7 +28,7 @@ export class Outbox {
   private stopped = false;
 
   constructor(private readonly options: OutboxOptions) {
-    this.queue = new StoredQueue(options.storage, options.owner, () => {
+    this.queue = new StoredQueue(options.storage, () => {
       if (!this.stopped) options.onChange(this.entries);
     });
   }
@@ -101,12 +100,12 @@ export class Outbox {
   }
 
   private async runLane(lane: string): Promise<void> {
-    const { exclusively = (_name, work) => work() } = this.options;
+    const { exclusively = (_lane, work) => work() } = this.options;
     this.runningLanes.add(lane);
     let failures = 0;
     while (this.sending && this.nextIn(lane, this.entries)) {
       try {
-        await exclusively(this.queue.prefix + lane, () => this.sendNext(lane));
+        await exclusively(lane, () => this.sendNext(lane));
         failures = 0;
       } catch {
         failures += 1;

@@ -1,36 +1,26 @@
 import { ENTRY_VERSION, type OutboxEntry } from './entry';
 
-/** The part of async-storage's interface that the outbox uses. */
+/** Storage that belongs to one account in one organisation, so that no other sees or sends its queue. */
 export interface OutboxStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
-  setItem(key: string, value: string): Promise<unknown>;
-  removeItem(key: string): Promise<unknown>;
-}
-
-export interface OutboxOwner {
-  userId: string;
-  orgId: string;
+  entries(prefix: string): Promise<readonly (readonly [key: string, value: string | null])[]>;
+  set(key: string, value: string): Promise<unknown>;
+  remove(key: string): Promise<unknown>;
 }
 
 export const OUTBOX_KEY_PREFIX = 'outbox/';
 
-/** One account's entries in one organisation. Each has its own key, so two tabs cannot overwrite each other. */
+/** Each entry has its own key, so two tabs cannot overwrite each other. */
 export class StoredQueue {
   /** In order, with those still being written. An entry that did not change stays the same object. */
   entries: readonly OutboxEntry[] = [];
-  readonly prefix: string;
   private stored = new Map<string, OutboxEntry>();
   private readonly unsaved = new Map<string, OutboxEntry>();
   private operations: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly storage: OutboxStorage,
-    owner: OutboxOwner,
     private readonly onChange: () => void,
-  ) {
-    this.prefix = `${OUTBOX_KEY_PREFIX}${owner.userId}/${owner.orgId}/`;
-  }
+  ) {}
 
   /** Reads what is stored now, which another tab may have changed, in order. */
   load(): Promise<OutboxEntry[]> {
@@ -67,20 +57,19 @@ export class StoredQueue {
 
   remove(id: string): Promise<void> {
     return this.inTurn(async () => {
-      await this.storage.removeItem(this.prefix + id);
+      await this.storage.remove(OUTBOX_KEY_PREFIX + id);
       this.stored.delete(id);
     });
   }
 
   private async write(entry: OutboxEntry): Promise<void> {
-    await this.storage.setItem(this.prefix + entry.id, JSON.stringify(entry));
+    await this.storage.set(OUTBOX_KEY_PREFIX + entry.id, JSON.stringify(entry));
     this.stored.set(entry.id, entry);
   }
 
   private async read(): Promise<void> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
     const stored = new Map<string, OutboxEntry>();
-    for (const [, text] of keys.length > 0 ? await this.storage.multiGet(keys) : []) {
+    for (const [, text] of await this.storage.entries(OUTBOX_KEY_PREFIX)) {
       const entry = parseEntry(text);
       if (!entry) continue;
       const known = this.stored.get(entry.id);
