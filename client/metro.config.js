@@ -12,4 +12,9 @@ const MATERIAL_ICONS = new Set([
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, MATERIAL_ICONS.has(name) ? '@expo/vector-icons/Feather' : name, platform);
 
+// Metro caches a module with these values inlined.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+);
+
 module.exports = config;

@@ -1,0 +1,35 @@
+import type { Changed } from '@crew/core/changes';
+import type { Show } from '@crew/core/shows/schemas';
+import type { Query } from '@tanstack/react-query';
+import { queryClient } from '.';
+
+/** The show that a query belongs to: by convention, a known show's id in second place. */
+export function showIdOf({ queryKey: [, id] }: Pick<Query, 'queryKey'>): string | undefined {
+  const isShow = typeof id === 'string' && queryClient.getQueryData<Show>(['shows', id])?.id === id;
+  return isShow ? id : undefined;
+}
+
+export async function refetchWhere(predicate: (query: Query) => boolean): Promise<void> {
+  // Invalidating leaves a first fetch running, and its answer may be older than the change.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) => query.state.data === undefined && !query.isStatic() && predicate(query),
+  });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+export function applyChange({ subject, showId }: Changed): Promise<void> {
+  return refetchWhere(
+    (query) => query.queryKey[0] === subject && (!showId || (showIdOf(query) ?? showId) === showId),
+  );
+}
+
+/** Drops everything held about a show. A screen that is showing it asks again, and is told why not. */
+export function forgetShow(showId: string): void {
+  const ofShow = ({ queryKey }: Query): boolean => queryKey[1] === showId;
+  queryClient.removeQueries({ predicate: (query) => ofShow(query) && query.getObserversCount() === 0 });
+  for (const query of queryClient.getQueryCache().findAll({ predicate: ofShow })) {
+    query.setState({ data: undefined });
+  }
+  void queryClient.invalidateQueries({ queryKey: ['shows', showId], exact: true });
+}

@@ -1,0 +1,1 @@
+export const HOME_SERVER: string | undefined = window.location.origin;

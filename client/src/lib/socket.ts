@@ -1,0 +1,98 @@
+import type { Acknowledgement, Changed } from '@crew/core/changes';
+import { focusManager } from '@tanstack/react-query';
+import { io, type Socket } from 'socket.io-client';
+import { NO_CONNECTION, refusalFrom } from '@/lib/api';
+import { noteServerAnswered, useConnection } from '@/lib/connection';
+import { onNetworkChange } from '@/lib/connection/network';
+import { probeServer } from '@/lib/connection/watch';
+import { applyChange, refetchWhere } from '@/lib/queries/changes';
+import { isInOrganisation } from '@/lib/session';
+import { refreshMe } from '@/lib/session/account';
+import { serverUrl } from '@/lib/session/server-address';
+import { useSession } from '@/lib/session/store';
+
+const ACK_TIMEOUT_MS = 10_000;
+const LONGEST_BACKOFF_MS = 10_000;
+
+let current: Socket | undefined;
+
+function restart(socket: Socket): void {
+  socket.disconnect().connect();
+}
+
+/** Reconnects sooner than backoff would. Returns the functions that stop each watch. */
+function keepConnected(socket: Socket): (() => void)[] {
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  const hurry = (): void => {
+    if (!socket.connected) restart(socket);
+  };
+
+  function onLost(): void {
+    if (current !== socket) return;
+    if (socket.active) return probeServer();
+    // The server turned the socket away, and socket.io does not try again. /me says whether we should.
+    void refreshMe();
+    clearTimeout(retry);
+    retry = setTimeout(hurry, LONGEST_BACKOFF_MS / 5);
+  }
+  socket.on('connect_error', onLost);
+  socket.on('disconnect', (reason) => {
+    if (reason !== 'io client disconnect') onLost();
+  });
+
+  return [
+    () => clearTimeout(retry),
+    // A socket on the old network looks connected until its heartbeat times out.
+    onNetworkChange(() => restart(socket)),
+    focusManager.subscribe((focused) => focused && hurry()),
+    useConnection.subscribe(({ online }, previous) => online && !previous.online && hurry()),
+  ];
+}
+
+function open(): Socket {
+  const socket = io(serverUrl(), {
+    forceNew: true,
+    transports: ['websocket', 'polling'],
+    tryAllTransports: true,
+    reconnectionDelayMax: LONGEST_BACKOFF_MS,
+    auth: (send) => send({ token: useSession.getState().token }),
+  });
+  socket.io.on('ping', noteServerAnswered);
+  socket.on('changed', (change: Changed) => void applyChange(change));
+  socket.on('connect', () => {
+    noteServerAnswered();
+    // Whatever changed before this moment was announced to nobody here.
+    void refetchWhere(() => true);
+  });
+
+  const stops = keepConnected(socket);
+  stops.push(
+    useSession.subscribe(({ me }) => {
+      if (isInOrganisation(me)) return;
+      current = undefined;
+      stops.forEach((stop) => stop());
+      socket.disconnect();
+    }),
+  );
+  return socket;
+}
+
+/** The one connection of this account in this organisation. It closes itself when either changes. */
+export function getSocket(): Socket {
+  return (current ??= open());
+}
+
+/** Sends an event and waits for its acknowledgement. Nothing is buffered while disconnected. */
+export async function askSocket<Result extends object>(event: string, payload: object): Promise<Result> {
+  const socket = current;
+  if (!socket?.connected) throw new Error(NO_CONNECTION);
+  let reply: Acknowledgement<Result>;
+  try {
+    reply = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload);
+  } catch (error) {
+    if (socket.connected) restart(socket);
+    throw new Error(NO_CONNECTION, { cause: error });
+  }
+  if ('error' in reply) throw refusalFrom(reply.error.status, reply.error);
+  return reply;
+}
