@@ -1,6 +1,6 @@
 import { PAGE_LIMIT, type Page } from '@crew/core/paging';
 import { Refusal, refusalBodySchema } from '@crew/core/refusal';
-import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { noteServerAnswered, noteServerSilent } from '@/lib/connection';
 import { queryClient } from '@/lib/queries';
@@ -90,18 +90,22 @@ export async function fetchAll<Item>(path: string, params?: object): Promise<Ite
   return items;
 }
 
-export type PagedQuery<Item> = ReturnType<
-  typeof infiniteQueryOptions<Page<Item>, Error, InfiniteData<Page<Item>>, QueryKey, string | null>
+export type PagedQuery<Item> = UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  InfiniteData<Page<Item>>,
+  QueryKey,
+  string | null
 >;
 
 /** Options for useInfiniteQuery over a list that grows. */
 export function pagedQuery<Item>(queryKey: QueryKey, path: string, params?: object): PagedQuery<Item> {
-  return infiniteQueryOptions({
+  return {
     queryKey,
     queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-  });
+  };
 }
 
 export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {

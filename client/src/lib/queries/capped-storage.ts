@@ -1,11 +1,6 @@
 import type { KeyValueStore } from '@/lib/storage';
 
-interface CappedStorage {
-  getItem(key: string): Promise<string | undefined>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-  entries(prefix: string): Promise<[string, string][]>;
-}
+type CappedStorage = Pick<KeyValueStore, 'set' | 'remove' | 'entries'>;
 
 const STAMP_LENGTH = 13;
 
@@ -17,7 +12,7 @@ export function cappedStorage(
   // In the order of writing, which each stored value's leading time stamp carries over a restart.
   const sizes = new Map<string, number>();
 
-  function removeItem(key: string): Promise<void> {
+  function remove(key: string): Promise<void> {
     sizes.delete(key);
     return store.remove(key);
   }
@@ -35,15 +30,14 @@ export function cappedStorage(
   }
 
   return {
-    removeItem,
-    getItem: async (key) => (await store.get(key))?.slice(STAMP_LENGTH),
-    async setItem(key, value) {
+    remove,
+    async set(key, value) {
       // One huge value must not push out everything else.
-      if (value.length > limit / 4) return removeItem(key);
+      if (value.length > limit / 4) return remove(key);
       sizes.delete(key);
       sizes.set(key, value.length);
       const stamp = String(Date.now()).padStart(STAMP_LENGTH, '0');
-      await Promise.all([...overflow().map(removeItem), store.set(key, stamp + value)]);
+      await Promise.all([...overflow().map(remove), store.set(key, stamp + value)]);
     },
     async entries(prefix) {
       const stored = (await store.entries(prefix)).sort(([, a], [, b]) => (a < b ? -1 : 1));

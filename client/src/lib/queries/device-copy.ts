@@ -1,6 +1,5 @@
 import { DAY_MS } from '@crew/core/time/dates';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import type { Query } from '@tanstack/react-query';
+import type { Query, QueryKey } from '@tanstack/react-query';
 import { CACHE_PREFIX, type KeyValueStore } from '@/lib/storage';
 import { queryClient } from '.';
 import { cappedStorage } from './capped-storage';
@@ -10,7 +9,14 @@ const KEEP_DAYS = 60;
 const COPY_CHARACTERS = 3_000_000;
 const SAVE_EVERY_MS = 250;
 /** Raise it when a cached record changes shape. */
-const FORMAT = '1';
+const FORMAT = 1;
+
+interface SavedQuery {
+  format: number;
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
 
 export interface DeviceCopy {
   restored: Promise<void>;
@@ -26,26 +32,27 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
   const changed = new Map<string, Query>();
   const cache = queryClient.getQueryCache();
   const storage = cappedStorage(accountStore, { limit: COPY_CHARACTERS, keep: keyOf('["me"]') });
-  const persister = experimental_createQueryPersister({
-    prefix: CACHE_PREFIX,
-    buster: FORMAT,
-    maxAge: KEEP_DAYS * DAY_MS,
-    storage: {
-      ...storage,
-      async entries() {
-        const entries = await storage.entries(keyOf(''));
-        return open ? entries : [];
-      },
-    },
-  });
 
-  function save(): void {
-    timer = undefined;
-    for (const [hash, query] of changed) {
-      const kept = cache.get(hash) === query && query.state.data !== undefined;
-      // A store that is full or unavailable costs only the offline copy.
-      (kept ? persister.persistQuery(query) : storage.removeItem(keyOf(hash))).catch(() => undefined);
+  async function restore(): Promise<void> {
+    for (const [key, text] of await storage.entries(keyOf(''))) {
+      if (!open) return;
+      const { format, queryKey, data, updatedAt } = JSON.parse(text) as SavedQuery;
+      if (format !== FORMAT || Date.now() - updatedAt > KEEP_DAYS * DAY_MS) await storage.remove(key);
+      else queryClient.setQueryData(queryKey, data, { updatedAt });
     }
+  }
+
+  function save(query: Query): Promise<void> {
+    const { queryHash, queryKey, state } = query;
+    if (cache.get(queryHash) !== query || state.data === undefined) return storage.remove(keyOf(queryHash));
+    const saved: SavedQuery = { format: FORMAT, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+    return storage.set(keyOf(queryHash), JSON.stringify(saved));
+  }
+
+  function saveChanged(): void {
+    timer = undefined;
+    // A store that is full or unavailable costs only the offline copy.
+    for (const query of changed.values()) save(query).catch(() => undefined);
     changed.clear();
   }
 
@@ -56,12 +63,12 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
       const action = event.type === 'updated' ? event.action.type : event.type;
       if (event.query.meta?.persist === false || !['success', 'setState', 'removed'].includes(action)) return;
       changed.set(event.query.queryHash, event.query as Query);
-      timer ??= setTimeout(save, SAVE_EVERY_MS);
+      timer ??= setTimeout(saveChanged, SAVE_EVERY_MS);
     });
   }
 
   return {
-    restored: persister.restoreQueries(queryClient).then(follow, follow),
+    restored: restore().then(follow, follow),
     close() {
       open = false;
       clearTimeout(timer);
