@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { clientId } from '../fields';
+
+export const FILE_LIMIT_BYTES = 209_715_200;
+export const FILE_NAME_LIMIT = 255;
+export const FILE_TOO_LARGE = 'A file can be at most 200 MB';
+export const FILE_LINK_MINUTES = 60;
+
+export const fileAssetSchema = z.object({
+  id: z.string(),
+  showId: z.string(),
+  clientId: z.string(),
+  name: z.string(),
+  mimeType: z.string(),
+  /** 0 until the file is ready. */
+  sizeBytes: z.number(),
+  storageKey: z.string(),
+  uploadedBy: z.string(),
+  uploaderName: z.string(),
+  uploadedAt: z.string(),
+  status: z.enum(['uploading', 'ready', 'failed']),
+});
+export type FileAsset = z.infer<typeof fileAssetSchema>;
+
+export const uploadQuery = z.object({
+  /** Sending the same one again retries a failed upload, or returns the finished one. */
+  clientId: clientId.optional(),
+  /** The file's exact name, since multipart headers alter quotes and a device may send a temporary name. */
+  name: z.string().optional(),
+});
+export type UploadQuery = z.infer<typeof uploadQuery>;
+
+/** A path on the server that gives the file without a header, for images and downloads. */
+export const fileLinkSchema = z.object({ path: z.string(), expiresAt: z.string() });
+export type FileLink = z.infer<typeof fileLinkSchema>;

@@ -1,0 +1,21 @@
+import type { Tokens } from './access/tokens';
+import type { DataFolder } from './data-folder';
+import type { Jobs } from './jobs';
+import type { Mailer } from './mail/mailer';
+import type { RateLimiter } from './rate-limiter';
+import type { Presence } from './realtime/presence';
+import type { Settings } from './settings';
+import type { Store } from './store/store';
+
+/** What a running server gives its features. */
+export interface Context {
+  settings: Settings;
+  folder: DataFolder;
+  now: () => Date;
+  store: Store;
+  tokens: Tokens;
+  mailer: Mailer;
+  limiter: RateLimiter;
+  presence: Presence;
+  jobs: Jobs;
+}

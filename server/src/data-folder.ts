@@ -1,0 +1,27 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+export interface DataFolder {
+  root: string;
+  database: string;
+  signingKey: string;
+  files: string;
+  unsentMail: string;
+}
+
+export function dataFolderAt(root: string): DataFolder {
+  return {
+    root,
+    database: join(root, 'crew.sqlite'),
+    signingKey: join(root, 'signing.key'),
+    files: join(root, 'files'),
+    unsentMail: join(root, 'unsent-mail'),
+  };
+}
+
+/** Creates whatever is missing, readable by the operator alone. */
+export function prepareDataFolder(root: string): DataFolder {
+  const folder = dataFolderAt(root);
+  for (const path of [folder.files, folder.unsentMail]) mkdirSync(path, { recursive: true, mode: 0o700 });
+  return folder;
+}

@@ -1,0 +1,28 @@
+import { Refusal } from '@crew/core/refusal';
+
+const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR\w*|53100)$/;
+const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY\w*|08...|57P0.|53300|40P01)$/;
+// The pg driver gives these no code.
+const CONNECTION_LOST = /Connection terminated|connection error|timeout exceeded when trying to connect/;
+
+/** Logs the stack alone: an error's other fields can hold the values that were being saved. */
+export function logFault(error: unknown): void {
+  console.error(new Date().toISOString(), error instanceof Error ? error.stack : 'Unknown fault');
+}
+
+/** What to tell the caller about anything thrown. Whatever was not meant for them is logged. */
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  logFault(error);
+  const { code = '', message = '' } = error as Partial<NodeJS.ErrnoException>;
+  if (DISK_FULL.test(code)) {
+    return new Refusal(
+      507,
+      "The server's disk is full or failing, so that was not saved. Tell whoever runs it",
+    );
+  }
+  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
+    return new Refusal(503, 'The server cannot reach its database. Try again in a moment');
+  }
+  return new Refusal(500, 'Something went wrong on the server. Try again');
+}

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import {
+  CODE_MINUTES,
+  type PasswordChangeInput,
+  type SignUpInput,
+  type TokenClaims,
+} from '@crew/core/accounts/schemas';
+import { invalid, Refusal } from '@crew/core/refusal';
+import { hash, verify } from '@node-rs/argon2';
+import { findActor } from '../../access/actor';
+import type { Context } from '../../context';
+import type { Db } from '../../store/store';
+import { later } from '../../time';
+import { WRONG_PASSWORDS } from './limits';
+import { endSessions, startSession } from './sessions';
+
+// The same password typed on two keyboards can differ in how its accents are encoded.
+const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
+
+async function isRightPassword(
+  { limiter }: Context,
+  user: { email: string; passwordHash?: string | null },
+  password: string,
+): Promise<boolean> {
+  await limiter.take(WRONG_PASSWORDS, user.email);
+  if (!user.passwordHash) {
+    // Takes as long as a real check would.
+    await hashPassword(password);
+    return false;
+  }
+  const right = await verify(user.passwordHash, password.normalize('NFKC'));
+  if (right) await limiter.refund(WRONG_PASSWORDS, user.email);
+  return right;
+}
+
+export async function signUp(
+  { store }: Context,
+  { password, ...profile }: SignUpInput,
+): Promise<TokenClaims> {
+  const passwordHash = await hashPassword(password);
+  return store.write(async (tx) => {
+    const user = await tx.db
+      .insertInto('users')
+      .values({ id: randomUUID(), ...profile, passwordHash, createdAt: tx.now })
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) throw invalid('That address already has an account. Sign in with your password or a code');
+    return startSession(tx, user, 'password');
+  });
+}
+
+export async function signInByPassword(
+  context: Context,
+  email: string,
+  password: string,
+): Promise<TokenClaims> {
+  const wrong = new Refusal(401, 'That email address and password do not match');
+  const found = await context.store.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const passwordHash = found?.passwordHash ?? '';
+  if (!(await isRightPassword(context, { email, passwordHash }, password))) throw wrong;
+  return context.store.write(async (tx) => {
+    // Locks the account, and refuses a password that was changed while it was being checked.
+    const user = await tx.db
+      .updateTable('users')
+      .set({ passwordHash })
+      .where('email', '=', email)
+      .where('passwordHash', '=', passwordHash)
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) throw wrong;
+    return startSession(tx, user, 'password');
+  });
+}
+
+/** Someone who has just signed in by code may have forgotten the old password. */
+export async function needsCurrentPassword(db: Db, claims: TokenClaims, now: Date): Promise<boolean> {
+  const { passwordHash, codeUsedAt } = await db
+    .selectFrom('users')
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', claims.sid))
+    .select(['users.passwordHash', 'sessions.codeUsedAt'])
+    .where('users.id', '=', claims.sub)
+    .executeTakeFirstOrThrow();
+  const justUsedCode =
+    codeUsedAt !== null && later(codeUsedAt, { minutes: CODE_MINUTES }) > now.toISOString();
+  return passwordHash !== null && !justUsedCode;
+}
+
+/** Ends the account's other sessions. */
+export async function changePassword(
+  context: Context,
+  claims: TokenClaims,
+  input: PasswordChangeInput,
+): Promise<void> {
+  const { store, now } = context;
+  if (await needsCurrentPassword(store.db, claims, now())) {
+    if (!input.currentPassword) throw invalid('Enter your current password');
+    const user = await store.db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', claims.sub)
+      .executeTakeFirstOrThrow();
+    if (!(await isRightPassword(context, user, input.currentPassword)))
+      throw invalid('That is not your current password');
+  }
+  const passwordHash = await hashPassword(input.password);
+  await store.write(async (tx) => {
+    await tx.db
+      .updateTable('users')
+      .set({ passwordHash, passwordCleared: 0 })
+      .where('id', '=', claims.sub)
+      .execute();
+    // The session may have been ended while the password was being hashed.
+    await findActor(tx.db, claims, now());
+    await endSessions(tx, claims.sub, { allBut: claims.sid });
+  });
+}

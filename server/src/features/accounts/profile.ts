@@ -1,0 +1,58 @@
+import type { Me, ProfilePatch, TokenClaims } from '@crew/core/accounts/schemas';
+import { findActor } from '../../access/actor';
+import type { Context } from '../../context';
+import { announce } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import { toFlag } from '../../store/tables/flag';
+import { announceRoster, named, readMember, readOrganisation } from '../members/queries';
+import { needsCurrentPassword } from './passwords';
+import { listMemberships } from './sessions';
+
+export function readMe({ store, now }: Context, claims: TokenClaims): Promise<Me> {
+  return store.snapshot(async (db) => {
+    const actor = await findActor(db, claims, now());
+    const user = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', claims.sub)
+      .executeTakeFirstOrThrow();
+    return {
+      user: {
+        id: user.id,
+        email: user.email,
+        displayName: user.displayName,
+        phone: user.phone,
+        mailWhenAway: Boolean(user.mailWhenAway),
+        passwordCleared: Boolean(user.passwordCleared),
+        needsCurrentPassword: await needsCurrentPassword(db, claims, now()),
+      },
+      member: actor && (await readMember(db, actor.orgId, actor.memberId)),
+      organisation: actor && (await readOrganisation(db, actor.orgId)),
+      memberships: await listMemberships(db, claims.sub),
+    };
+  });
+}
+
+export function changeProfile({ store }: Context, userId: string, patch: ProfilePatch): Promise<void> {
+  return store.write(async (tx) => {
+    const { mailWhenAway, ...details } = patch;
+    const user = await tx.db
+      .updateTable('users')
+      .set((eb) => ({
+        ...details,
+        mailWhenAway: mailWhenAway === undefined ? eb.ref('mailWhenAway') : toFlag(mailWhenAway),
+      }))
+      .where('id', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const memberships = await tx.db
+      .updateTable('members')
+      .set(named(user))
+      .where('userId', '=', userId)
+      .where('status', '=', 'active')
+      .returning('orgId')
+      .execute();
+    for (const { orgId } of memberships) announceRoster(tx, orgId);
+    announce(tx, [rooms.user(userId)], { subject: 'me' });
+  });
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { SESSION_DAYS, type Me, type TokenClaims } from '@crew/core/accounts/schemas';
+import { notAMember } from '../../access/actor';
+import { signedOut } from '../../access/tokens';
+import type { Context } from '../../context';
+import { rooms } from '../../realtime/signals';
+import type { Db, Tx } from '../../store/store';
+import { later } from '../../time';
+
+type Session = Pick<TokenClaims, 'sub' | 'sid'>;
+
+/** Extends the session, and gives the claims of a token for `orgId`. */
+export async function renewSession(
+  tx: Tx,
+  { sub, sid }: Session,
+  orgId: string | undefined,
+): Promise<TokenClaims> {
+  const expiresAt = later(tx.now, { days: SESSION_DAYS });
+  const renewed = await tx.db
+    .updateTable('sessions')
+    .set({ expiresAt })
+    .where('id', '=', sid)
+    .returning('id')
+    .execute();
+  if (renewed.length === 0) throw signedOut();
+  const seconds = (instant: string): number => Math.floor(Date.parse(instant) / 1000);
+  const claims = { sub, sid, iat: seconds(tx.now), exp: seconds(expiresAt) };
+  if (!orgId) return claims;
+
+  const membership = (await listMemberships(tx.db, sub)).find((each) => each.orgId === orgId);
+  if (!membership) throw notAMember(orgId);
+  await tx.db.updateTable('users').set({ lastOrgId: orgId }).where('id', '=', sub).execute();
+  return { ...claims, orgId, role: membership.role };
+}
+
+/** Starts a session in the organisation used last. */
+export async function startSession(
+  tx: Tx,
+  user: { id: string; lastOrgId: string | null },
+  proof: 'password' | 'code',
+): Promise<TokenClaims> {
+  const sid = randomUUID();
+  await tx.db
+    .insertInto('sessions')
+    .values({ id: sid, userId: user.id, codeUsedAt: proof === 'code' ? tx.now : null, expiresAt: tx.now })
+    .execute();
+  const memberships = await listMemberships(tx.db, user.id);
+  const membership = memberships.find(({ orgId }) => orgId === user.lastOrgId) ?? memberships[0];
+  return renewSession(tx, { sub: user.id, sid }, membership?.orgId);
+}
+
+export async function endSessions(
+  tx: Tx,
+  userId: string,
+  which: { only: string } | { allBut: string },
+): Promise<void> {
+  const ended = await tx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where((eb) => ('only' in which ? eb('id', '=', which.only) : eb('id', '!=', which.allBut)))
+    .returning('id')
+    .execute();
+  for (const { id } of ended) tx.signal({ type: 'drop', who: rooms.session(id) });
+}
+
+export async function forgetExpired({ store, now }: Context): Promise<void> {
+  for (const table of ['sessions', 'signInCodes'] as const) {
+    await store.db.deleteFrom(table).where('expiresAt', '<', now().toISOString()).execute();
+  }
+}
+
+export function listMemberships(db: Db, userId: string): Promise<Me['memberships']> {
+  return db
+    .selectFrom('members')
+    .innerJoin('organisations', 'organisations.id', 'members.orgId')
+    .select(['members.orgId', 'members.role', 'organisations.name'])
+    .where('members.userId', '=', userId)
+    .where('members.status', '=', 'active')
+    .orderBy('organisations.createdAt')
+    .execute();
+}

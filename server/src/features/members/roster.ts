@@ -1,0 +1,67 @@
+import { isManager, type Role } from '@crew/core/members/roles';
+import type { Member, MemberPatch } from '@crew/core/members/schemas';
+import { forbidden, invalid } from '@crew/core/refusal';
+import { requireManager, type Actor } from '../../access/actor';
+import { announce } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import type { Tx } from '../../store/store';
+import { unassignEverywhere } from '../crew/removal';
+import { announceRoster, lockRoster, readMember } from './queries';
+
+/** Reads both people afresh under the lock, since either role may just have changed. */
+async function openRoster(tx: Tx, actor: Actor, id: string): Promise<{ me: Member; member: Member }> {
+  await lockRoster(tx, actor.orgId);
+  const me = await readMember(tx.db, actor.orgId, actor.memberId);
+  requireManager({ ...actor, role: me.role });
+  announceRoster(tx, actor.orgId);
+  return { me, member: await readMember(tx.db, actor.orgId, id) };
+}
+
+async function unfollowShows(tx: Tx, memberId: string): Promise<void> {
+  await tx.db.deleteFrom('showFollows').where('memberId', '=', memberId).execute();
+}
+
+async function changeRole(tx: Tx, member: Member, role: Role): Promise<void> {
+  await tx.db.updateTable('members').set({ role }).where('id', '=', member.id).execute();
+  if (!isManager(role)) await unfollowShows(tx, member.id);
+  announce(tx, [rooms.member(member.id)], { subject: 'me' });
+  // Its sockets are in the rooms of the old role.
+  if (isManager(role) !== isManager(member.role)) tx.signal({ type: 'drop', who: rooms.member(member.id) });
+}
+
+export async function changeMember(tx: Tx, actor: Actor, id: string, patch: MemberPatch): Promise<Member> {
+  const { member } = await openRoster(tx, actor, id);
+  if (patch.department !== undefined) {
+    await tx.db.updateTable('members').set({ department: patch.department }).where('id', '=', id).execute();
+    announce(tx, [rooms.member(id)], { subject: 'me' });
+  }
+  if (patch.role && patch.role !== member.role) {
+    if (member.role === 'owner') throw forbidden("The owner's role changes only by handing over ownership");
+    await changeRole(tx, member, patch.role);
+  }
+  return readMember(tx.db, actor.orgId, id);
+}
+
+/** Also revokes an invite. The row stays, so past messages and hours keep their name. */
+export async function removeMember(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const { member } = await openRoster(tx, actor, id);
+  if (member.role === 'owner') throw forbidden('The owner cannot be removed. Hand over ownership first');
+  await tx.db
+    .updateTable('members')
+    .set({ status: 'removed', inviteCode: null, inviteExpiresAt: null })
+    .where('id', '=', id)
+    .execute();
+  tx.signal({ type: 'drop', who: rooms.member(id) });
+  await unfollowShows(tx, id);
+  await unassignEverywhere(tx, id);
+}
+
+export async function handOverOwnership(tx: Tx, actor: Actor, id: string): Promise<Member> {
+  const { me, member } = await openRoster(tx, actor, id);
+  if (me.role !== 'owner') throw forbidden('Only the owner can hand over ownership');
+  if (member.status !== 'active') throw invalid('They must accept their invite before they can be the owner');
+  if (member.id === me.id) throw invalid('You are already the owner');
+  await changeRole(tx, me, 'pm');
+  await changeRole(tx, member, 'owner');
+  return readMember(tx.db, actor.orgId, id);
+}

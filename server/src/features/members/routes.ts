@@ -1,0 +1,72 @@
+import { idParams as params } from '@crew/core/fields';
+import {
+  acceptInviteInput,
+  inviteInput,
+  inviteSchema,
+  joinedSchema,
+  memberPatch,
+  memberSchema,
+  organisationInput,
+} from '@crew/core/members/schemas';
+import { pageOf, pageQuery } from '@crew/core/paging';
+import type { Context } from '../../context';
+import { managersOnly, noContent, signedIn, type Api } from '../../http/api';
+import { acceptInvite, invite, inviteAgain } from './invites';
+import { createOrganisation } from './organisations';
+import { listMembers } from './queries';
+import { changeMember, handOverOwnership, removeMember } from './roster';
+
+export function memberRoutes(api: Api, context: Context): void {
+  const { store } = context;
+
+  api.post(
+    '/organisations',
+    { config: signedIn, schema: { body: organisationInput, response: { 200: joinedSchema } } },
+    ({ claims, body }) => createOrganisation(context, claims, body.name),
+  );
+
+  api.post(
+    '/invites/accept',
+    { config: signedIn, schema: { body: acceptInviteInput, response: { 200: joinedSchema } } },
+    ({ claims, body }) => acceptInvite(context, claims, body.code),
+  );
+
+  api.get(
+    '/members',
+    { config: managersOnly, schema: { querystring: pageQuery, response: { 200: pageOf(memberSchema) } } },
+    ({ actor, query }) => listMembers(store.db, actor.orgId, query),
+  );
+
+  api.post(
+    '/members',
+    { config: managersOnly, schema: { body: inviteInput, response: { 200: inviteSchema } } },
+    ({ actor, body }) => invite(context, actor, body),
+  );
+
+  api.post(
+    '/members/:id/invite',
+    { config: managersOnly, schema: { params, response: { 200: inviteSchema } } },
+    ({ actor, params }) => inviteAgain(context, actor, params.id),
+  );
+
+  api.patch(
+    '/members/:id',
+    { config: managersOnly, schema: { params, body: memberPatch, response: { 200: memberSchema } } },
+    ({ actor, params, body }) => store.write((tx) => changeMember(tx, actor, params.id, body)),
+  );
+
+  api.post(
+    '/members/:id/ownership',
+    { config: managersOnly, schema: { params, response: { 200: memberSchema } } },
+    ({ actor, params }) => store.write((tx) => handOverOwnership(tx, actor, params.id)),
+  );
+
+  api.delete(
+    '/members/:id',
+    { config: managersOnly, schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await store.write((tx) => removeMember(tx, actor, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,4 @@
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+
+export function plotRoutes(_api: Api, _context: Context): void {}

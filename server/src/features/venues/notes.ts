@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@crew/core/paging';
+import { forbidden, invalid, notFound } from '@crew/core/refusal';
+import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
+import type { Actor } from '../../access/actor';
+import { requireShow } from '../../access/shows';
+import { announce } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import { paginate } from '../../store/paginate';
+import type { Db, Tx } from '../../store/store';
+import { readVenue } from './queries';
+
+export async function listNotes(
+  db: Db,
+  actor: Actor,
+  venueId: string,
+  page: PageQuery,
+): Promise<Page<VenueNote>> {
+  await readVenue(db, actor.orgId, venueId);
+  const notes = db
+    .selectFrom('venueNotes as notes')
+    .innerJoin('members', 'members.id', 'notes.authorId')
+    .leftJoin('shows', (join) =>
+      join.onRef('shows.id', '=', 'notes.showId').onRef('shows.venueId', '=', 'notes.venueId'),
+    )
+    .select(['notes.id', 'notes.venueId', 'notes.showId', 'notes.authorId', 'notes.body', 'notes.createdAt'])
+    .select((eb) => [
+      'members.displayName as authorName',
+      eb.fn.coalesce('shows.date', 'notes.showDate').as('showDate'),
+    ])
+    .where('notes.venueId', '=', venueId);
+  return paginate(notes, page, ['notes.createdAt', 'notes.id'], 'desc');
+}
+
+export async function addNote(
+  tx: Tx,
+  actor: Actor,
+  venueId: string,
+  input: VenueNoteInput,
+): Promise<VenueNote> {
+  await readVenue(tx.db, actor.orgId, venueId);
+  const show = await requireShow(tx.db, actor, { id: input.showId });
+  if (show.venueId !== venueId) throw invalid('That show is at another venue');
+  const note = {
+    ...input,
+    id: randomUUID(),
+    venueId,
+    showDate: show.date,
+    authorId: actor.memberId,
+    createdAt: tx.now,
+  };
+  await tx.db.insertInto('venueNotes').values(note).execute();
+  announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venue-notes' });
+  return { ...note, authorName: actor.displayName };
+}
+
+export async function deleteNote(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const note = await tx.db
+    .selectFrom('venueNotes')
+    .innerJoin('venues', 'venues.id', 'venueNotes.venueId')
+    .select('authorId')
+    .where('venueNotes.id', '=', id)
+    .where('venues.orgId', '=', actor.orgId)
+    .executeTakeFirst();
+  if (!note) throw notFound('note');
+  if (note.authorId !== actor.memberId) throw forbidden('Only its author can delete a note');
+  await tx.db.deleteFrom('venueNotes').where('id', '=', id).execute();
+  announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venue-notes' });
+}

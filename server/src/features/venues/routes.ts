@@ -1,0 +1,60 @@
+import { idParams as params } from '@crew/core/fields';
+import { pageOf, pageQuery } from '@crew/core/paging';
+import {
+  venueInput,
+  venueNoteInput,
+  venueNoteSchema,
+  venuePatch,
+  venueQuery,
+  venueSchema,
+} from '@crew/core/venues/schemas';
+import type { Context } from '../../context';
+import { managersOnly, noContent, type Api } from '../../http/api';
+import { addNote, deleteNote, listNotes } from './notes';
+import { listVenues, readVenue } from './queries';
+import { changeVenue, createVenue } from './service';
+
+export function venueRoutes(api: Api, { store }: Context): void {
+  const response = { 200: venueSchema };
+
+  api.get(
+    '/venues',
+    { schema: { querystring: venueQuery, response: { 200: pageOf(venueSchema) } } },
+    ({ actor, query }) => listVenues(store.db, actor.orgId, query),
+  );
+
+  api.post('/venues', { config: managersOnly, schema: { body: venueInput, response } }, ({ actor, body }) =>
+    store.write((tx) => createVenue(tx, actor, body)),
+  );
+
+  api.get('/venues/:id', { schema: { params, response } }, ({ actor, params }) =>
+    readVenue(store.db, actor.orgId, params.id),
+  );
+
+  api.patch(
+    '/venues/:id',
+    { config: managersOnly, schema: { params, body: venuePatch, response } },
+    ({ actor, params, body }) => store.write((tx) => changeVenue(tx, actor, params.id, body)),
+  );
+
+  api.get(
+    '/venues/:id/notes',
+    { schema: { params, querystring: pageQuery, response: { 200: pageOf(venueNoteSchema) } } },
+    ({ actor, params, query }) => listNotes(store.db, actor, params.id, query),
+  );
+
+  api.post(
+    '/venues/:id/notes',
+    { schema: { params, body: venueNoteInput, response: { 200: venueNoteSchema } } },
+    ({ actor, params, body }) => store.write((tx) => addNote(tx, actor, params.id, body)),
+  );
+
+  api.delete(
+    '/venue-notes/:id',
+    { schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await store.write((tx) => deleteNote(tx, actor, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,67 @@
+import multipart from '@fastify/multipart';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { addFeatureRoutes } from '../features';
+import { parseInput } from '../parse-input';
+import { anyone } from './api';
+import { sendError } from './errors';
+import { guardRoutes } from './guard';
+import { describeApi } from './openapi';
+import { addSecurityHeaders, serveWebApp } from './web-app';
+
+export const JSON_LIMIT_BYTES = 1024 * 1024;
+
+function readJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  // Many clients name JSON on every call, also those with no body.
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body ? void parseJson(request, body, done) : done(null, undefined),
+  );
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+}
+
+export async function buildApp(context: Context, webRoot: string): Promise<FastifyInstance> {
+  // No request log: addresses hold invite codes, feed secrets and search words.
+  const app = Fastify({
+    bodyLimit: JSON_LIMIT_BYTES,
+    trustProxy: context.settings.trustedProxies ?? false,
+    frameworkErrors: sendError,
+    connectionTimeout: 90_000,
+    routerOptions: { maxParamLength: 1_000 },
+  });
+  readJsonBodies(app);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  await addSecurityHeaders(app, context.settings);
+  await app.register(multipart, { preservePath: true, limits: { files: 1, fields: 10, fieldSize: 4_096 } });
+  await describeApi(app);
+  await serveWebApp(app, webRoot);
+
+  await app.register(
+    (scope, _options, done) => {
+      guardRoutes(scope, context);
+      const api = scope.withTypeProvider<ZodTypeProvider>();
+      api.get(
+        '/health',
+        { config: anyone, schema: { response: { 200: z.object({ ready: z.literal(true) }) } } },
+        async () => {
+          await sql`select 1`.execute(context.store.db);
+          return { ready: true as const };
+        },
+      );
+      addFeatureRoutes(api, context);
+      done();
+    },
+    { prefix: '/api' },
+  );
+  return app;
+}

@@ -1,0 +1,22 @@
+import { invalid, Refusal } from '@crew/core/refusal';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { asRefusal } from '../faults';
+
+function refusalFor(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  // Fastify and its plugins mark what was the caller's mistake.
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Refusal(413, 'That request is too large');
+  if (status === 400 || status === 406 || status === 415) {
+    return invalid(`The request could not be read: ${error.message}`);
+  }
+  return status < 500 ? new Refusal(status, error.message) : asRefusal(error);
+}
+
+export function sendError(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void {
+  const { status, message, details } = refusalFor(error);
+  void reply
+    .code(status)
+    .type('application/json')
+    .send(JSON.stringify({ message, ...details }));
+}

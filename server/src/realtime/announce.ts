@@ -1,0 +1,25 @@
+import type { Changed, Subject } from '@crew/core/changes';
+import type { Tx } from '../store/store';
+import { rooms } from './signals';
+
+/** Tells the devices in these rooms to fetch something again. */
+export function announce(tx: Tx, to: string[], changed: Changed): void {
+  tx.signal({ type: 'emit', to, event: 'changed', payload: changed });
+}
+
+/** Tells everyone who can see the show, and `alsoMemberIds`, such as someone just unassigned. */
+export async function announceToShow(
+  tx: Tx,
+  show: { id: string; orgId: string },
+  subjects: Subject[],
+  alsoMemberIds: string[] = [],
+): Promise<void> {
+  const crew = await tx.db
+    .selectFrom('assignments')
+    .select('memberId')
+    .where('showId', '=', show.id)
+    .execute();
+  const memberIds = [...crew.map(({ memberId }) => memberId), ...alsoMemberIds];
+  const to = [rooms.managers(show.orgId), ...memberIds.map(rooms.member)];
+  for (const subject of subjects) announce(tx, to, { subject, showId: show.id });
+}

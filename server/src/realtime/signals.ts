@@ -1,0 +1,17 @@
+/** Something to do to sockets, on whichever process holds them, once a transaction has committed. */
+export type Signal =
+  | { type: 'emit'; to: string[]; except?: string[]; event: string; payload: unknown }
+  /** The sockets in the room `who` leave `rooms`. */
+  | { type: 'leave'; who: string; rooms: string[] }
+  /** The sockets in the room `who` are closed. They reconnect, and the handshake decides afresh. */
+  | { type: 'drop'; who: string };
+
+/** A socket is in all of these from its handshake, but for `thread`, which it joins. */
+export const rooms = {
+  session: (sessionId: string): string => `session:${sessionId}`,
+  user: (userId: string): string => `user:${userId}`,
+  member: (memberId: string): string => `member:${memberId}`,
+  organisation: (orgId: string): string => `organisation:${orgId}`,
+  managers: (orgId: string): string => `managers:${orgId}`,
+  thread: (threadId: string): string => `thread:${threadId}`,
+};

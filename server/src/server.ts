@@ -1,0 +1,75 @@
+import type { AddressInfo } from 'node:net';
+import { Tokens } from './access/tokens';
+import type { Context } from './context';
+import { prepareDataFolder } from './data-folder';
+import { talkbackEvents } from './features/talkback/events';
+import { buildApp } from './http/app';
+import { Jobs } from './jobs';
+import { createMailer } from './mail/mailer';
+import { RateLimiter } from './rate-limiter';
+import { Presence, PRESENCE_SHARE_SECONDS } from './realtime/presence';
+import { Sockets } from './realtime/sockets';
+import type { Settings } from './settings';
+import { openStore } from './store/open';
+import type { StoreOptions } from './store/store';
+
+const SHUTDOWN_GRACE_MS = 5_000;
+
+export interface ServerOptions extends Partial<StoreOptions> {
+  settings: Settings;
+  webRoot: string;
+}
+
+export interface RunningServer {
+  port: number;
+  context: Context;
+  /** Lets calls under way finish, for a few seconds at most. */
+  close: () => Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, webRoot, onQuery, now = (): Date => new Date() } = options;
+  const folder = prepareDataFolder(settings.dataDir);
+  const store = await openStore(
+    { databaseUrl: settings.databaseUrl, sqlitePath: folder.database },
+    { now, onQuery },
+  );
+  const context: Context = {
+    settings,
+    folder,
+    now,
+    store,
+    tokens: new Tokens(folder.signingKey),
+    mailer: createMailer(settings, folder.unsentMail),
+    limiter: new RateLimiter(settings.rateLimits),
+    presence: new Presence(),
+    jobs: new Jobs(),
+  };
+  if (store.kind === 'postgres') {
+    context.jobs.every(PRESENCE_SHARE_SECONDS, () => context.presence.share(store.db, now()));
+  }
+  const app = await buildApp(context, webRoot);
+  const sockets = new Sockets(app.server, context, talkbackEvents(context));
+
+  async function close(): Promise<void> {
+    // A device that reconnects at once must not keep the server open.
+    app.server.removeAllListeners('upgrade');
+    sockets.close();
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await app.close();
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await context.jobs.stop();
+    await store.close();
+  }
+
+  try {
+    await store.listen(sockets);
+    await app.listen({ port: settings.port, host: settings.host, backlog: 4_096 });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { port: (app.server.address() as AddressInfo).port, context, close };
+}

@@ -1,0 +1,3 @@
+import type { UntypedDb } from './columns';
+
+export async function up(_db: UntypedDb): Promise<void> {}

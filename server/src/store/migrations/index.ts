@@ -1,0 +1,25 @@
+import type { Migration } from 'kysely';
+import * as accounts from './001-accounts';
+import * as venues from './002-venues';
+import * as tours from './003-tours';
+import * as shows from './004-shows';
+import * as venueNotes from './005-venue-notes';
+import * as files from './006-files';
+import * as talkback from './007-talkback';
+import * as templates from './008-templates';
+import * as timesheets from './009-timesheets';
+import * as plots from './010-plots';
+
+/** In order. A released migration never changes: a new format is a new entry. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-venues': venues,
+  '003-tours': tours,
+  '004-shows': shows,
+  '005-venue-notes': venueNotes,
+  '006-files': files,
+  '007-talkback': talkback,
+  '008-templates': templates,
+  '009-timesheets': timesheets,
+  '010-plots': plots,
+};

@@ -1,0 +1,49 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Signal } from '../realtime/signals';
+import { PostgresSignals, sendSignals } from './postgres-signals';
+import type { Store, StoreOptions } from './store';
+import type { Tables } from './tables';
+
+// Counts and sums arrive as numbers, as they do from SQLite.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function openPostgres(connectionString: string, { now, onQuery }: StoreOptions): Store {
+  const config = { connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 };
+  const pool = new pg.Pool(config);
+  // A lost connection fails the query that was using it; unheard, it would also end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    log: onQuery && ((event) => onQuery(event.query.sql)),
+  });
+  let subscription: PostgresSignals | undefined;
+
+  return {
+    kind: 'postgres',
+    db,
+    write: (work) =>
+      db.transaction().execute(async (trx) => {
+        const signals: Signal[] = [];
+        const result = await work({
+          db: trx,
+          now: now().toISOString(),
+          signal: (signal) => signals.push(signal),
+        });
+        await sendSignals(trx, signals);
+        return result;
+      }),
+    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
+    listen(listener) {
+      subscription = new PostgresSignals(config, listener);
+      return subscription.connect();
+    },
+    async close() {
+      await subscription?.close();
+      await db.destroy();
+    },
+  };
+}

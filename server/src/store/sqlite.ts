@@ -1,0 +1,64 @@
+import { closeSync, openSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Signal } from '../realtime/signals';
+import type { SignalListener, Store, StoreOptions } from './store';
+import type { Tables } from './tables';
+
+// Kysely assumes SQLite cannot roll back a schema change. It can, so a migration is all or nothing.
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class EmbeddedDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new AtomicMigrationAdapter();
+  }
+}
+
+export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store {
+  // SQLite gives its side files the permissions of the main one.
+  closeSync(openSync(path, 'a', 0o600));
+  const connection = new Database(path);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // Deleted text must not linger in the file's free space.
+  connection.pragma('secure_delete = ON');
+
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 1_000,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const db = new Kysely<Tables>({
+    dialect: new EmbeddedDialect({
+      database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
+    }),
+    log: onQuery && ((event) => onQuery(event.query.sql)),
+  });
+  let listener: SignalListener | undefined;
+
+  return {
+    kind: 'sqlite',
+    db,
+    async write(work) {
+      const signals: Signal[] = [];
+      const result = await db
+        .transaction()
+        .execute((trx) =>
+          work({ db: trx, now: now().toISOString(), signal: (signal) => signals.push(signal) }),
+        );
+      listener?.onSignals(signals);
+      return result;
+    },
+    snapshot: (work) => db.transaction().execute(work),
+    listen(newListener) {
+      listener = newListener;
+      return Promise.resolve();
+    },
+    close: () => db.destroy(),
+  };
+}

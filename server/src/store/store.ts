@@ -1,0 +1,37 @@
+import type { Kysely } from 'kysely';
+import type { Signal } from '../realtime/signals';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+/** One transaction. Query only through its `db`: on SQLite the outer one waits for it to end. */
+export interface Tx {
+  db: Db;
+  /** When the transaction began, as it is stored. */
+  now: string;
+  /** Reaches sockets on every process after the commit, in commit order, and never after a rollback. */
+  signal: (signal: Signal) => void;
+}
+
+export interface SignalListener {
+  onSignals: (signals: Signal[]) => void;
+  /** Some signals may have been missed. */
+  onGap: () => void;
+}
+
+export interface Store {
+  kind: 'sqlite' | 'postgres';
+  db: Db;
+  /** Resolves once the commit is on disk. `work` must wait on nothing but its own queries. */
+  write: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+  /** Several reads that all see the same moment. */
+  snapshot: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  listen: (listener: SignalListener) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export interface StoreOptions {
+  now: () => Date;
+  /** Told the text of each query, for tests and benchmarks that count them. */
+  onQuery?: (sql: string) => void;
+}

@@ -1,0 +1,26 @@
+import type { Member, Organisation } from '@crew/core/members/schemas';
+import type { Generated } from 'kysely';
+import type { Flag } from './flag';
+
+export interface AccountTables {
+  organisations: Organisation;
+  users: {
+    id: string;
+    email: string;
+    displayName: string;
+    phone: string | null;
+    passwordHash: string | null;
+    passwordCleared: Generated<Flag>;
+    /** Set by the first code sign-in. */
+    emailProven: Generated<Flag>;
+    mailWhenAway: Generated<Flag>;
+    lastOrgId: string | null;
+    createdAt: string;
+  };
+  sessions: { id: string; userId: string; codeUsedAt: string | null; expiresAt: string };
+  signInCodes: { email: string; digest: string; tries: number; expiresAt: string };
+  /** The name is a copy of the user's, so that it stays on a removed member's messages. */
+  members: Omit<Member, 'phone'> & { sortName: string };
+  /** Who is connected to each server process that shares a PostgreSQL database. */
+  processes: { id: string; connectedMemberIds: string; seenAt: string };
+}

@@ -1,0 +1,21 @@
+import type { AccountTables } from './accounts';
+import type { FileTables } from './files';
+import type { PlotTables } from './plots';
+import type { ShowTables } from './shows';
+import type { TalkbackTables } from './talkback';
+import type { TemplateTables } from './templates';
+import type { TimesheetTables } from './timesheets';
+import type { TourTables } from './tours';
+import type { VenueTables } from './venues';
+
+export interface Tables
+  extends
+    AccountTables,
+    FileTables,
+    PlotTables,
+    ShowTables,
+    TalkbackTables,
+    TemplateTables,
+    TimesheetTables,
+    TourTables,
+    VenueTables {}

@@ -1,0 +1,1 @@
+export type PlotTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TalkbackTables = Record<never, never>;

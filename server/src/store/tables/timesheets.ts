@@ -1,0 +1,1 @@
+export type TimesheetTables = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface TourTables {
+  tours: { id: string; orgId: string; name: string; startDate: string; endDate: string };
+}

@@ -1,0 +1,101 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { startServer, type RunningServer } from '../../src/server';
+import { readSettings } from '../../src/settings';
+import { createPostgresDatabase, onPostgres } from './database';
+import { Person } from './person';
+
+const WEB_ROOT = fileURLToPath(new URL('../../../client/dist', import.meta.url));
+
+/** Follows the real clock, or stands still once it has been set. */
+class TestClock {
+  private stoppedAt?: number;
+  private offset = 0;
+  now = () => new Date((this.stoppedAt ?? Date.now()) + this.offset);
+  set(instant: string) {
+    this.stoppedAt = Date.parse(instant);
+    this.offset = 0;
+  }
+  advance({ days = 0, minutes = 0, seconds = 0 }) {
+    this.offset += ((days * 24 * 60 + minutes) * 60 + seconds) * 1000;
+  }
+}
+
+/** An empty data folder, and an empty PostgreSQL database when the suite runs on that. */
+export async function createInstallation() {
+  const dataDir = mkdtempSync(join(tmpdir(), 'crew-test-'));
+  const database = onPostgres ? await createPostgresDatabase() : undefined;
+  return {
+    dataDir,
+    database,
+    env: { PORT: '0', RATE_LIMITS: 'off', DATA_DIR: dataDir, DATABASE_URL: database?.url },
+    async remove() {
+      await database?.drop();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+/** The real server, in this process, on a temporary database. */
+export class TestServer {
+  clock = new TestClock();
+  /** The text of every query run. Empty it, make a call, then count. */
+  queries: string[] = [];
+  people: Person[] = [];
+  url = '';
+  installation: Awaited<ReturnType<typeof createInstallation>>;
+  private env: Record<string, string | undefined>;
+  private running?: RunningServer;
+
+  static async start(options: { env?: Record<string, string>; now?: string } = {}) {
+    const server = new TestServer();
+    if (options.now) server.clock.set(options.now);
+    server.installation = await createInstallation();
+    server.env = { ...server.installation.env, ...options.env };
+    await server.resume();
+    return server;
+  }
+
+  get context() {
+    return this.running.context;
+  }
+
+  /** A new account that owns a new organisation. */
+  async owner(name = 'Pat Morgan') {
+    return (await Person.signUp(this, name)).createOrganisation();
+  }
+
+  /** Takes the server down, keeping its data and its port for `resume`. */
+  async pause() {
+    await this.running?.close();
+    this.running = undefined;
+    // Two turns of the event loop let `fetch` see that its kept-alive connections have closed.
+    await setImmediate();
+    await setImmediate();
+  }
+
+  async resume() {
+    this.running = await startServer({
+      settings: readSettings(this.env),
+      webRoot: WEB_ROOT,
+      now: this.clock.now,
+      onQuery: (sql) => this.queries.push(sql),
+    });
+    this.env.PORT = String(this.running.port);
+    this.url = `http://127.0.0.1:${this.running.port}`;
+  }
+
+  async restart() {
+    await this.pause();
+    await this.resume();
+  }
+
+  async stop() {
+    for (const person of this.people) person.disconnect();
+    await this.pause();
+    await this.installation.remove();
+  }
+}
