@@ -6,8 +6,7 @@ import { root } from '../lib/run';
 import type { Target } from './freshness';
 
 // The bundled CommonJS packages expect these, which an ES module lacks.
-const BANNER = `#!/usr/bin/env node
-import { createRequire as createBundleRequire } from 'node:module';
+const BANNER = `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);
 const __dirname = import.meta.dirname;`;
 

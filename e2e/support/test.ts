@@ -1,0 +1,87 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { TestServer } from '../../server/test/support/server';
+
+export { expect };
+
+const TOKEN_KEY = 'crew-manager.token';
+
+const SIZES = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+  desktop: { width: 1360, height: 860 },
+};
+
+// Refusals and being offline are part of normal use, and Chromium logs both as errors.
+const FAILED_REQUEST = /^Failed to load resource|^WebSocket connection to .* failed/;
+
+interface DeviceOptions extends BrowserContextOptions {
+  size?: keyof typeof SIZES;
+  /** Where the device's clock starts. It then runs at normal speed. */
+  now?: string;
+}
+
+interface Fixtures {
+  /** Set with `test.use({ serverOptions: { env, now } })`. */
+  serverOptions: Parameters<typeof TestServer.start>[0];
+  /** A real server of this test's own, on an empty database. */
+  server: TestServer;
+  /** Console errors and uncaught errors. Any left here when the test ends fail it. */
+  errors: string[];
+  /** Opens the app on a new device, signed in as the person or, with null, signed out. */
+  open: (person: { token?: string } | null, path?: string, options?: DeviceOptions) => Promise<Page>;
+}
+
+/** `open` calls this itself. It is exported for a test that makes its own browser context. */
+export function collectErrors(context: BrowserContext, errors: string[]) {
+  context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text())) errors.push(message.text());
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+
+  server: async ({ serverOptions }, use) => {
+    const server = await TestServer.start(serverOptions);
+    await use(server);
+    await server.stop();
+  },
+
+  errors: async ({}, use) => {
+    const errors: string[] = [];
+    await use(errors);
+    expect(errors, 'errors in the browser').toEqual([]);
+  },
+
+  open: async ({ browser, server, serverOptions, errors }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (person, path = '/', { size = 'phone', now = serverOptions?.now, ...options } = {}) => {
+      const origin = options.baseURL ?? server.url;
+      const localStorage = person?.token ? [{ name: TOKEN_KEY, value: person.token }] : [];
+      const context = await browser.newContext({
+        baseURL: origin,
+        viewport: SIZES[size],
+        locale: 'en-US',
+        // Neither the server's zone nor a test show's.
+        timezoneId: 'Europe/Berlin',
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+        ...options,
+      });
+      contexts.push(context);
+      collectErrors(context, errors);
+      if (now) await context.clock.install({ time: now });
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
