@@ -14,6 +14,7 @@ export type Subject =
   | 'plots'
   | 'time-entries'
   | 'inbox'
+  | 'arrivals'
   | 'confirmations';
 
 /** Sent for everything outside a thread: it says what to fetch again, never the data itself. */

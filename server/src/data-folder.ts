@@ -6,6 +6,8 @@ export interface DataFolder {
   database: string;
   signingKey: string;
   files: string;
+  /** Inside `files`, so that finishing an upload is a rename. */
+  arrivingFiles: string;
   unsentMail: string;
 }
 
@@ -15,6 +17,7 @@ export function dataFolderAt(root: string): DataFolder {
     database: join(root, 'crew.sqlite'),
     signingKey: join(root, 'signing.key'),
     files: join(root, 'files'),
+    arrivingFiles: join(root, 'files', 'arriving'),
     unsentMail: join(root, 'unsent-mail'),
   };
 }
@@ -22,6 +25,7 @@ export function dataFolderAt(root: string): DataFolder {
 /** Creates whatever is missing, readable by the operator alone. */
 export function prepareDataFolder(root: string): DataFolder {
   const folder = dataFolderAt(root);
-  for (const path of [folder.files, folder.unsentMail]) mkdirSync(path, { recursive: true, mode: 0o700 });
+  for (const path of [folder.arrivingFiles, folder.unsentMail])
+    mkdirSync(path, { recursive: true, mode: 0o700 });
   return folder;
 }

@@ -33,3 +33,5 @@ export type UploadQuery = z.infer<typeof uploadQuery>;
 /** A path on the server that gives the file without a header, for images and downloads. */
 export const fileLinkSchema = z.object({ path: z.string(), expiresAt: z.string() });
 export type FileLink = z.infer<typeof fileLinkSchema>;
+
+export const fileLinkQuery = z.object({ download: z.stringbool().optional() });

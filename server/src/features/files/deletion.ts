@@ -1,0 +1,19 @@
+import { isManager } from '@crew/core/members/roles';
+import { forbidden } from '@crew/core/refusal';
+import type { Actor } from '../../access/actor';
+import type { Context } from '../../context';
+import { announceToShow } from '../../realtime/announce';
+import { readFile } from './queries';
+import { removeBytes } from './storage';
+
+export async function deleteFile({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
+  const deleted = await store.write(async (tx) => {
+    const file = await readFile(tx.db, actor, id);
+    if (file.uploadedBy !== actor.memberId && !isManager(actor.role)) {
+      throw forbidden('Only whoever uploaded a file, or a production manager, can delete it');
+    }
+    await announceToShow(tx, { id: file.showId, orgId: actor.orgId }, ['files']);
+    return tx.db.deleteFrom('files').where('id', '=', id).returning('storageKey').executeTakeFirst();
+  });
+  if (deleted) await removeBytes(folder, deleted.storageKey);
+}

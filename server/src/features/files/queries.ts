@@ -1,0 +1,52 @@
+import type { FileAsset } from '@crew/core/files/schemas';
+import type { Page, PageQuery } from '@crew/core/paging';
+import { notFound } from '@crew/core/refusal';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../access/actor';
+import { isVisibleTo, requireShow } from '../../access/shows';
+import { paginate } from '../../store/paginate';
+import type { Db } from '../../store/store';
+import type { Tables } from '../../store/tables';
+
+function selectFiles(db: Db): SelectQueryBuilder<Tables, 'files' | 'members', FileAsset> {
+  return db
+    .selectFrom('files')
+    .innerJoin('members', 'members.id', 'files.uploadedBy')
+    .selectAll('files')
+    .select('members.displayName as uploaderName');
+}
+
+/** A file of a show the actor can see, or a 404. */
+export async function readFile(db: Db, actor: Actor, id: string): Promise<FileAsset> {
+  const file = await selectFiles(db)
+    .innerJoin('shows', 'shows.id', 'files.showId')
+    .where('files.id', '=', id)
+    .where(isVisibleTo(actor))
+    .executeTakeFirst();
+  if (!file) throw notFound('file');
+  return file;
+}
+
+export async function listFiles(
+  db: Db,
+  actor: Actor,
+  showId: string,
+  page: PageQuery,
+): Promise<Page<FileAsset>> {
+  await requireShow(db, actor, { id: showId });
+  return paginate(
+    selectFiles(db).where('files.showId', '=', showId),
+    page,
+    ['files.uploadedAt', 'files.id'],
+    'desc',
+  );
+}
+
+export async function storedBytes(db: Db, orgId: string): Promise<number> {
+  const { total } = await db
+    .selectFrom('files')
+    .select((eb) => eb.fn.sum<number | null>('sizeBytes').as('total'))
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return total ?? 0;
+}

@@ -1,0 +1,11 @@
+import { invalid } from '@crew/core/refusal';
+import type { MultipartFile } from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+
+/** The request's one file, as a stream that stops at `limitBytes` and is then marked `truncated`. */
+export async function openFilePart(request: FastifyRequest, limitBytes: number): Promise<MultipartFile> {
+  // Whatever the parser throws here is about the request's form.
+  const part = await request.file({ limits: { fileSize: limitBytes } }).catch(() => undefined);
+  if (!part) throw invalid('Send the file as multipart form data, in the field "file"');
+  return part;
+}
