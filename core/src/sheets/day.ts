@@ -1,0 +1,136 @@
+import { stageKey } from '../schedule/items';
+import { clockTimeOf, DAY_TURNS_AT, earliestInstant, type ClockTime, type ShowDay } from '../time/clock';
+import { DAY_MINUTES, daysBetween } from '../time/dates';
+import { addMinutes } from '../time/instants';
+import type { WrittenRange, WrittenTime } from '../typed-time/notation';
+import { endAfter, onShowDay, possibleStarts } from '../typed-time/readings';
+import type { Entry } from './entries';
+import type { HalfDay } from './schemas';
+
+const EVENING = 18 * 60;
+const NIGHT_ENDS_AT = 8 * 60;
+const EARLIEST_LIKELY_START = 6 * 60;
+// "7:00 Doors, 6:45 House lights" is slightly out of order, not a twelve-hour gap.
+const OUT_OF_ORDER_MINUTES = 60;
+
+export interface PlacedEntry {
+  entry: Entry;
+  /** On the clock of the entry's own date. Null for a duration with no end before it to start from. */
+  start: ClockTime | null;
+  end: ClockTime | null;
+}
+
+function onTwentyFourHourClock(entries: Entry[]): boolean {
+  const times = entries.flatMap(({ range }) => (range ? [range.start, range.end ?? range.start] : []));
+  const fullDay = times.filter(({ clock }) => clock === 24);
+  const provesIt = ({ minutes }: WrittenTime): boolean => minutes >= 13 * 60 || minutes < 60;
+  return fullDay.some(provesIt) && fullDay.length > times.filter(({ clock }) => clock === 12).length;
+}
+
+function asWritten({ start, end }: WrittenRange): WrittenRange {
+  const settled = (time: WrittenTime): WrittenTime => (time.clock === 'bare' ? { ...time, clock: 24 } : time);
+  return { start: settled(start), end: end && settled(end) };
+}
+
+/** Stretches that each run forward: a day, or one stage of a sheet that lists its stages in turn. */
+function runsOf(entries: Entry[]): Entry[][] {
+  const split = (keyOf: (entry: Entry) => string): Entry[][] => {
+    const runs: Entry[][] = [];
+    entries.forEach((entry, index) => {
+      const before = entries[index - 1];
+      if (before && keyOf(before) === keyOf(entry)) runs[runs.length - 1]?.push(entry);
+      else runs.push([entry]);
+    });
+    return runs;
+  };
+  const dayOf = (entry: Entry): string => entry.dated?.date ?? '';
+  const stageOf = (entry: Entry): string => `${dayOf(entry)} ${stageKey(entry)}`;
+  const stages = split(stageOf);
+  const inTurn =
+    stages.length === new Set(entries.map(stageOf)).size && stages.every((run) => run.length > 1);
+  return inTurn ? stages : split(dayOf);
+}
+
+function onItsDay(minutes: number, { dated }: Entry, previous: ClockTime | null, day: ShowDay): ClockTime {
+  if (dated?.by === 'time') return minutes;
+  if (previous !== null && previous >= EVENING && minutes < NIGHT_ENDS_AT) return minutes + DAY_MINUTES;
+  return !dated || (dated.by === 'heading' && dated.date === day.date) ? onShowDay(minutes) : minutes;
+}
+
+function endOf(entry: Entry, start: ClockTime, day: ShowDay): ClockTime | null {
+  const { range, duration, dated, endDate } = entry;
+  if (range?.end) {
+    const { minutes, clock } = range.end;
+    const onDate =
+      dated && endDate && clock !== 'bare' ? daysBetween(dated.date, endDate) * DAY_MINUTES + minutes : 0;
+    if (onDate > start) return onDate;
+    return minutes === range.start.minutes && clock === range.start.clock ? null : endAfter(start, range.end);
+  }
+  if (duration === null) return null;
+  const ownDay = { ...day, date: dated?.date ?? day.date };
+  const end = clockTimeOf(addMinutes(earliestInstant(start, ownDay), duration), ownDay);
+  return end > start ? end : null;
+}
+
+function placeRun(run: Entry[], half: HalfDay, day: ShowDay): { placed: PlacedEntry[]; backSteps: number } {
+  const placed: PlacedEntry[] = [];
+  let previous: ClockTime | null = null;
+  let backSteps = 0;
+  for (const entry of run) {
+    let start = placed[placed.length - 1]?.end ?? null;
+    if (entry.range) {
+      const from: ClockTime | null = previous;
+      const starts: ClockTime[] = possibleStarts(entry.range).map((each) => onItsDay(each, entry, from, day));
+      const inOrder = [...starts].sort((a, b) => a - b);
+      const forward: ClockTime | undefined =
+        from === null
+          ? starts[half === 'am' ? 0 : starts.length - 1]
+          : inOrder.find((each) => each >= from - OUT_OF_ORDER_MINUTES);
+      if (forward === undefined) backSteps += 1;
+      start = forward ?? inOrder[0] ?? null;
+    }
+    placed.push({ entry, start, end: start === null ? null : endOf(entry, start, day) });
+    previous = start ?? previous;
+  }
+  return { placed, backSteps };
+}
+
+/** Settles AM or PM so that the day runs forward, and says so when the other half of the day fits as well. */
+export function placeEntries(
+  written: Entry[],
+  day: ShowDay,
+  assume?: HalfDay,
+): { placed: PlacedEntry[]; assumed: HalfDay | null } {
+  const entries = onTwentyFourHourClock(written)
+    ? written.map((entry) => ({ ...entry, range: entry.range && asWritten(entry.range) }))
+    : written;
+  let assumed: HalfDay | null = null;
+  const placed = runsOf(entries).flatMap((run) => {
+    const readings = { am: placeRun(run, 'am', day), pm: placeRun(run, 'pm', day) };
+    const opening = run.find(({ range }) => range)?.range;
+    const [morning = 0, evening] = opening ? possibleStarts(opening) : [];
+    if (evening === undefined) return readings.am.placed;
+    // Nobody opens a day with a bare time in the small hours.
+    if (morning < DAY_TURNS_AT) return readings.pm.placed;
+    const difference = readings.am.backSteps - readings.pm.backSteps;
+    if (difference !== 0) return readings[difference < 0 ? 'am' : 'pm'].placed;
+    const half = assume ?? (morning < EARLIEST_LIKELY_START ? 'pm' : 'am');
+    assumed ??= half;
+    return readings[half].placed;
+  });
+  return { placed, assumed };
+}
+
+/** The entry's times on the show's clock, or null when it belongs to another show day. */
+export function onShowClock(
+  { entry: { dated }, start, end }: PlacedEntry & { start: ClockTime },
+  previous: ClockTime | null,
+  day: ShowDay,
+): { start: ClockTime; end: ClockTime | null } | null {
+  const shift = dated ? daysBetween(day.date, dated.date) * DAY_MINUTES : 0;
+  const continuesNight = dated?.by !== 'heading' && previous !== null && previous >= EVENING;
+  const latest = DAY_MINUTES + (continuesNight ? NIGHT_ENDS_AT : DAY_TURNS_AT);
+  const belongs =
+    !dated || (start + shift >= DAY_TURNS_AT && (shift === 0 || (shift > 0 && start + shift < latest)));
+  return belongs ? { start: start + shift, end: end === null ? null : end + shift } : null;
+}

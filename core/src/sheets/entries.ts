@@ -1,0 +1,62 @@
+import { singleSpaced, type WrittenRange } from '../typed-time/notation';
+import type { Problem } from './schemas';
+
+const QUOTE_LIMIT = 80;
+
+export interface SheetRow {
+  /** Counted from 1, as an editor or a spreadsheet shows it. */
+  line: number;
+  cells: string[];
+}
+
+/** A sheet both ways, since only its contents tell a table from a list that has commas in it. */
+export interface Sheet {
+  rows: SheetRow[];
+  /** Blank lines included. */
+  lines: string[];
+}
+
+/** An item as the sheet gives it, before its times are placed in the day. */
+export interface Entry {
+  line: number;
+  /** The line or row, for quoting. */
+  text: string;
+  label: string;
+  stage: string | null;
+  note: string | null;
+  /** Null when there is only a duration. */
+  range: WrittenRange | null;
+  duration: number | null;
+  dated: { date: string; by: 'time' | 'column' | 'heading' } | null;
+  /** The date written with the end, if any. */
+  endDate: string | null;
+}
+
+export interface Findings {
+  entries: Entry[];
+  problems: Problem[];
+}
+
+export function problemAt({ line, text }: Pick<Entry, 'line' | 'text'>, reason: string): Problem {
+  const letters = [...text.slice(0, 2 * QUOTE_LIMIT)];
+  const quoted = letters.length > QUOTE_LIMIT ? `${letters.slice(0, QUOTE_LIMIT).join('')}…` : text;
+  return { line, message: `“${quoted}” ${reason}` };
+}
+
+/** One line of visible text, with accents joined to their letters. */
+export function tidy(text: string): string {
+  return singleSpaced(text.normalize('NFC').replace(/[^\s -~\u00a0-\u200a\u200c-\uffff]/g, ''));
+}
+
+export function hasWords(text: string): boolean {
+  return /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i.test(text);
+}
+
+/** `0:45`, `45`, `45 min`, `1h30` or `1.5 hours`, in minutes. */
+export function parseDuration(text: string): number | null {
+  const clock = /^(\d{1,2}):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?$/.exec(text);
+  const units =
+    /^(?:(\d{1,2}(?:[.,]\d+)?) ?h(?:rs?|ours?)? ?)?(?:(\d{1,4}) ?(?:m|mins?|minutes?|')?)?$/i.exec(text);
+  const [, hours = '0', minutes = '0', seconds = '0'] = clock ?? units ?? [];
+  return Math.round(Number(hours.replace(',', '.')) * 60 + Number(minutes) + Number(seconds) / 60) || null;
+}

@@ -1,0 +1,95 @@
+import { splitLine } from '../typed-time/line';
+import { findDate, type DateContext } from './dates';
+import { hasWords, parseDuration, problemAt, type Entry, type Findings } from './entries';
+
+const LINE_LIMIT = 500;
+const BULLET = /^(?:[-*•·▪◦\u2010-\u2015] ?|\d{1,2}[.)] (?=\D|\d+[:.ap]))/;
+const QUOTE_MARKS = /^(?:> ?)+/;
+const GREETING =
+  /^(?:(?:hi|hello|hey|dear)\b[^,\d]{0,20}(?:[,!]|$)|(?:many )?thanks\b|thank you|cheers|(?:best |kind )?regards|best,?$|see you)/i;
+const ABOUT_THE_SHEET =
+  /^#|^date:|\b(?:exported|generated|printed|updated|revised|created|sent|as of|wrote)\b/i;
+const STAGE_HEADING = /^(?:\S+ ){0,2}(?:stage|tent|room|hall)(?: \w{1,2})?:?$/i;
+const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
+const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?min(?:ute)?s?)\)?)$/i;
+
+/** Reads free text a line at a time, and remembers the day and stage headings above. */
+export class LineReader {
+  date: string | null = null;
+  private stage: string | null = null;
+  private lastListedLine = -1;
+
+  constructor(
+    private readonly findings: Findings,
+    private readonly dates: DateContext,
+    /** Whether a lone number, as in `8 Load In`, is a time in this sheet. */
+    private readonly digitsAreTimes: boolean,
+  ) {}
+
+  /** Takes a line such as `FRIDAY 12 MARCH` as the date of what follows. */
+  takeHeading(text: string): boolean {
+    const found = findDate(text.replace(/^[#*= ]+|[*= ]+$/g, ''), this.dates);
+    if (!found?.prominent || splitLine(found.rest)?.onlyDigits === false) return false;
+    if (!ABOUT_THE_SHEET.test(found.rest.replace(/^date:/i, ''))) this.date = found.date;
+    return true;
+  }
+
+  read(written: string, line: number): void {
+    const unquoted = written.replace(QUOTE_MARKS, '');
+    const text = unquoted.replace(BULLET, '').trim();
+    const report = (reason: string): void => {
+      this.findings.problems.push(problemAt({ line, text }, reason));
+      this.lastListedLine = line;
+    };
+    if (text.length > LINE_LIMIT) return report('is too long to be an item');
+    if (!hasWords(text) || text.startsWith('```') || GREETING.test(text) || this.takeHeading(text)) return;
+
+    const dated = findDate(text, this.dates);
+    if (dated && ABOUT_THE_SHEET.test(text)) return;
+    const timed = this.readTimes(dated?.rest ?? text);
+    if (timed && !timed.label) return report('has no name');
+    if (timed) {
+      const heading = this.date === null ? null : { date: this.date, by: 'heading' as const };
+      const when = dated ? { date: dated.date, by: 'time' as const } : heading;
+      this.findings.entries.push({
+        line,
+        text,
+        stage: this.stage,
+        note: null,
+        dated: when,
+        endDate: null,
+        ...timed,
+      });
+      this.lastListedLine = line;
+      return;
+    }
+
+    const isTitle = text.endsWith(':') || (text === text.toUpperCase() && this.lastListedLine !== line - 1);
+    if (STAGE_HEADING.test(text) && (isTitle || text === text.toUpperCase())) {
+      this.stage = text.replace(/:$/, '');
+    } else if (
+      TIME_LIKE.test(dated?.rest ?? text) ||
+      (!isTitle && (text !== unquoted || this.lastListedLine === line - 1 || /^\d/.test(text)))
+    ) {
+      report('has no time that can be read');
+    }
+  }
+
+  private readTimes(text: string): Pick<Entry, 'label' | 'range' | 'duration'> | null {
+    const split = splitLine(text);
+    if (split && !split.onlyDigits) return { label: split.rest, range: split.range, duration: null };
+    const [, leading, after, before, trailing] = ONLY_A_DURATION.exec(text) ?? [];
+    const duration = parseDuration(leading ?? trailing ?? '');
+    if (duration) return { label: after ?? before ?? '', range: null, duration };
+    return split && this.digitsAreTimes ? { label: split.rest, range: split.range, duration: null } : null;
+  }
+}
+
+export function readLines(lines: string[], dates: DateContext): Findings {
+  const findings: Findings = { entries: [], problems: [] };
+  const timed = lines.flatMap((line) => (line.length > LINE_LIMIT ? [] : (splitLine(line) ?? [])));
+  const inDigits = timed.filter(({ onlyDigits }) => onlyDigits).length;
+  const reader = new LineReader(findings, dates, inDigits * 3 >= timed.length);
+  lines.forEach((line, index) => reader.read(line, index + 1));
+  return findings;
+}

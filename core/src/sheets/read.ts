@@ -1,0 +1,51 @@
+import type { ClockTime, ShowDay } from '../time/clock';
+import { addDays, DAY_MINUTES, formatDay } from '../time/dates';
+import { splitTbc } from '../typed-time/line';
+import { dateContextFor } from './dates';
+import { onShowClock, placeEntries } from './day';
+import { problemAt, tidy, type Entry, type Sheet } from './entries';
+import { readLines } from './lines';
+import { dayRow, type DayRow, type HalfDay, type Problem } from './schemas';
+import { readTable } from './table';
+
+export interface SheetReading {
+  rows: { row: DayRow; entry: Entry }[];
+  problems: Problem[];
+  assumed: HalfDay | null;
+}
+
+/** Reads a day sheet into rows on the show's clock. What it cannot read becomes a problem: it never throws. */
+export function readSheet(sheet: Sheet, day: ShowDay, assume?: HalfDay): SheetReading {
+  const table = sheet.rows.map(({ line, cells }) => ({ line, cells: cells.map(tidy) }));
+  const dates = dateContextFor(
+    table.flatMap(({ cells }) => cells),
+    day.date,
+  );
+  const { entries, problems } = readTable(table, dates) ?? readLines(sheet.lines.map(tidy), dates);
+  const { placed, assumed } = placeEntries(entries, day, assume);
+
+  const rows: SheetReading['rows'] = [];
+  let previous: ClockTime | null = null;
+  for (const { entry, start, end } of placed) {
+    if (start === null) {
+      problems.push(problemAt(entry, 'has only a duration, and the row before it has no end'));
+      continue;
+    }
+    const times = onShowClock({ entry, start, end }, previous, day);
+    previous = times?.start ?? null;
+    if (!times) {
+      const date = addDays(entry.dated?.date ?? day.date, Math.floor(start / DAY_MINUTES));
+      problems.push(problemAt(entry, `is on ${formatDay(date)}, outside this show's day`));
+      continue;
+    }
+    const parsed = dayRow.safeParse({
+      ...splitTbc(entry.label),
+      ...times,
+      stage: entry.stage,
+      note: entry.note,
+    });
+    if (parsed.success) rows.push({ row: parsed.data, entry });
+    else problems.push(problemAt(entry, `was left out. ${parsed.error.issues[0]?.message}`));
+  }
+  return { rows, problems, assumed };
+}

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { crewRole, minutesBefore } from '../crew/schemas';
+import { calendarDate, id, line, optionalLine, optionalParagraph } from '../fields';
+import { pageQuery } from '../paging';
+import { dayRows } from '../sheets/schemas';
+import { showInput, showSchema } from '../shows/schemas';
+import { settledTimes } from '../time/settle';
+
+/** How many shows one request can create, fill from a template or crew. */
+export const SHOW_BATCH_LIMIT = 200;
+/** How many items or calls one such request can write. */
+export const WRITE_BATCH_LIMIT = 10_000;
+export const TOUR_CREW_LIMIT = 200;
+export const TOUR_DAY_NOTE_LIMIT = 500;
+
+export const tourSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+  /** Of the shows the caller can see. */
+  showCount: z.number(),
+});
+export type Tour = z.infer<typeof tourSchema>;
+
+const tourFields = z.object({ name: line('Tour name'), startDate: calendarDate, endDate: calendarDate });
+
+export const tourInput = tourFields.refine(({ startDate, endDate }) => startDate <= endDate, {
+  error: 'A tour cannot end before it starts',
+  path: ['endDate'],
+});
+export type TourInput = z.infer<typeof tourInput>;
+
+export const tourPatch = tourFields.partial();
+export type TourPatch = z.infer<typeof tourPatch>;
+
+export const tourDayKind = z.enum(['travel', 'off'], 'Choose a travel day or a day off');
+export type TourDayKind = z.infer<typeof tourDayKind>;
+export const TOUR_DAY_NAMES: Record<TourDayKind, string> = { travel: 'Travel day', off: 'Day off' };
+
+/** A day of a tour that is not a show. */
+export const tourDaySchema = z.object({
+  id: z.string(),
+  tourId: z.string(),
+  kind: tourDayKind,
+  date: z.string(),
+  city: z.string().nullable(),
+  note: z.string().nullable(),
+});
+export type TourDay = z.infer<typeof tourDaySchema>;
+
+export const tourDayInput = z.object({
+  kind: tourDayKind,
+  date: calendarDate,
+  city: optionalLine('City'),
+  note: optionalParagraph('Note', TOUR_DAY_NOTE_LIMIT),
+});
+export type TourDayInput = z.infer<typeof tourDayInput>;
+export const tourDayPatch = tourDayInput.partial();
+
+export const tourDayQuery = pageQuery.extend({
+  tourId: id.optional(),
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+});
+export type TourDayQuery = z.infer<typeof tourDayQuery>;
+
+const BATCH_MESSAGE = `Choose from 1 to ${SHOW_BATCH_LIMIT} shows at a time`;
+const showIds = z.array(id).min(1, BATCH_MESSAGE).max(SHOW_BATCH_LIMIT, BATCH_MESSAGE);
+
+/** A date that the tour already has at that venue is not added again. */
+export const tourShowsInput = z.object({
+  shows: z
+    .array(showInput.omit({ tourId: true }))
+    .min(1, BATCH_MESSAGE)
+    .max(SHOW_BATCH_LIMIT, BATCH_MESSAGE),
+});
+export type TourShowsInput = z.infer<typeof tourShowsInput>;
+
+export const tourCrewInput = z.object({
+  crew: z
+    .array(z.object({ memberId: id, role: crewRole }))
+    .min(1, 'Choose someone to assign')
+    .max(TOUR_CREW_LIMIT, `Assign at most ${TOUR_CREW_LIMIT} people at a time`),
+  /** Before each day's first item. */
+  minutesBefore,
+  /** Every show of the tour that is not cancelled, when left out. */
+  showIds: showIds.optional(),
+});
+export type TourCrewInput = z.infer<typeof tourCrewInput>;
+
+export const tourCrewResultSchema = z.object({
+  /** New assignments. Someone already on a show keeps their role and call there. */
+  assigned: z.number(),
+  /** Shows that have no first item for a call to follow. */
+  unscheduled: z.array(showSchema.pick({ id: true, date: true })),
+});
+export type TourCrewResult = z.infer<typeof tourCrewResultSchema>;
+
+export const templateSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.number() });
+export type Template = z.infer<typeof templateSchema>;
+
+export const fullTemplateSchema = templateSchema.extend({ rows: dayRows });
+export type FullTemplate = z.infer<typeof fullTemplateSchema>;
+
+export const templateInput = z.object({ name: line('Template name'), showId: id });
+export type TemplateInput = z.infer<typeof templateInput>;
+
+export const templateUseInput = z.object({
+  showIds,
+  /** Also removes the items that the template does not have. */
+  removeOthers: z.boolean().optional(),
+  settled: settledTimes.optional(),
+});
+export type TemplateUseInput = z.infer<typeof templateUseInput>;
+
+export const duplicateInput = showInput.extend({
+  withCrew: z.boolean().optional(),
+  settled: settledTimes.optional(),
+});
+export type DuplicateInput = z.infer<typeof duplicateInput>;
