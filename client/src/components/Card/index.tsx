@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Touchable } from '@/components/Touchable';
+import { statusColors, type Status } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+
+interface Props {
+  children: ReactNode;
+  stripe?: Status;
+  /** Makes the whole card one button, so it must hold no other. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Card({
+  stripe,
+  onPress,
+  onLongPress,
+  accessibilityLabel,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const colors = useColors();
+  const look = [
+    styles.card,
+    { backgroundColor: colors.card, boxShadow: `0 2px 6px ${colors.shadow}` },
+    stripe && { borderLeftWidth: 5, borderLeftColor: statusColors[stripe] },
+    style,
+  ];
+  if (onPress) {
+    return (
+      <Touchable
+        {...rest}
+        onPress={() => onPress()}
+        onLongPress={onLongPress}
+        aria-label={accessibilityLabel}
+        style={look}
+      />
+    );
+  }
+  return (
+    <View
+      {...rest}
+      role={accessibilityLabel ? 'group' : undefined}
+      aria-label={accessibilityLabel}
+      style={look}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, padding: space.lg },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon, type IconName } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { maxWidth, space } from '@/constants/layout';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  hint?: string;
+  action?: { label: string; onPress: () => void; icon?: IconName };
+}
+
+export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <Icon name={icon} size={48} color="strong" />
+      <Label variant="card" style={styles.text}>
+        {title}
+      </Label>
+      {hint && (
+        <Label color="strong" style={styles.text}>
+          {hint}
+        </Label>
+      )}
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', gap: space.md, paddingVertical: 40, paddingHorizontal: space.lg },
+  text: { textAlign: 'center', maxWidth: maxWidth.dialog },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { radius, space, target } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+
+export interface InputProps extends TextInputProps {
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The bare text box. Give it an `aria-label`. */
+export function Input({ invalid, style, ...input }: InputProps): ReactElement {
+  const colors = useColors();
+  const paint = {
+    color: colors.strong,
+    backgroundColor: input.readOnly ? colors.inset : colors.surface,
+    borderColor: invalid ? colors.danger : colors.inputBorder,
+  };
+  return (
+    <TextInput
+      placeholderTextColor={colors.muted}
+      aria-invalid={invalid}
+      {...input}
+      style={[inputBox, styles.text, paint, input.multiline && styles.multiline, style]}
+    />
+  );
+}
+
+/** Shared with the fields that look like an input and open a picker. */
+export const inputBox = {
+  minHeight: target.normal,
+  paddingHorizontal: space.gutter,
+  paddingVertical: space.sm,
+  borderRadius: radius.input,
+  borderWidth: 1,
+} satisfies TextStyle;
+
+const styles = StyleSheet.create({
+  // Safari zooms the page when a field's text is under 16 px.
+  text: { fontSize: 16, minWidth: 0 },
+  multiline: { minHeight: 88, paddingVertical: space.gutter, textAlignVertical: 'top' },
+});

@@ -1,0 +1,47 @@
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { OverlayHost } from '@/components/OverlayHost';
+import { useColors } from '@/constants/theme';
+import { useOverlays } from '@/lib/overlays';
+
+interface Props {
+  label: string;
+  /** Called for Escape, Android's Back and a tap outside. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** What sheets and menus stand on: a scrim that holds the focus and ends above the keyboard. */
+export function ModalLayer({ label, onDismiss, children }: Props): ReactElement {
+  const colors = useColors();
+  const layer = useId();
+
+  useEffect(() => {
+    useOverlays.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    return () => useOverlays.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));
+  }, [layer]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <View style={styles.fill}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.outside} />
+          {children}
+          <OverlayHost layer={layer} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  outside: { position: 'absolute', inset: 0, cursor: 'auto', outlineWidth: 0 },
+});

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Field, type FieldProps } from '@/components/Field';
+import { Input, type InputProps } from '@/components/Input';
+
+type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & Omit<InputProps, 'style'>;
+
+const GROUPED_THOUSANDS = /^\d{1,3}([, ]\d{3})+$/;
+
+/** Text that is no number becomes NaN, which the form's schema refuses in its own words. */
+function readNumber(text: string): number | null {
+  const typed = text.trim();
+  if (typed === '') return null;
+  return Number(GROUPED_THOUSANDS.test(typed) ? typed.replace(/\D/g, '') : typed);
+}
+
+/** Holds a number, or null while blank. */
+export function NumberField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
+  const { control, name, label, hint, disabled, style, ...input } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [typed, setTyped] = useState('');
+
+  function change(text: string): void {
+    setTyped(text);
+    onChange(readNumber(text));
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        inputMode="numeric"
+        value={Object.is(readNumber(typed), value) ? typed : String(value ?? '')}
+        onChangeText={change}
+        onBlur={onBlur}
+        invalid={fieldState.invalid}
+        readOnly={disabled}
+        {...input}
+      />
+    </Field>
+  );
+}

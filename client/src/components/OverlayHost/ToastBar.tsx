@@ -1,0 +1,76 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Label } from '@/components/Label';
+import { Touchable } from '@/components/Touchable';
+import { maxWidth, radius, space, target } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { hideToast, type Toast } from '@/lib/overlays';
+
+const SHOWN_MS = 5_000;
+const SHOWN_WITH_ACTION_MS = 10_000;
+// Clears the row of actions at the foot of a screen.
+const LIFT = 76;
+
+export function ToastBar({ message, action }: Toast): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(hideToast, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, action]);
+
+  function act(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <View
+        role="status"
+        style={[styles.toast, { backgroundColor: colors.strong }, !action && styles.untouchable]}
+      >
+        <Label variant="meta" color="surface" bold style={styles.message}>
+          {message}
+        </Label>
+        {action && (
+          <Touchable onPress={act} style={styles.action}>
+            <Label variant="button" color="surface" style={styles.link}>
+              {action.label}
+            </Label>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: target.normal,
+    width: '100%',
+    maxWidth: maxWidth.dialog,
+    borderRadius: radius.button,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: {
+    minHeight: target.normal,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.button,
+  },
+  link: { textDecorationLine: 'underline' },
+});

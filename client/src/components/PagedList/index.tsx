@@ -1,0 +1,62 @@
+import type { Page } from '@crew/core/paging';
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { QueryState } from '@/components/QueryState';
+import { Loading } from '@/components/QueryState/Loading';
+import { space } from '@/constants/layout';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  /** `previous` lets a row start a group with a heading. */
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  empty: ReactElement | null;
+  /** Scrolls with the rows, and stays while they load or fail. */
+  header?: ReactElement;
+  columns?: number;
+}
+
+/** An infinite query as a recycling list that fetches the next page near its end. */
+export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { query, renderItem, empty, header, columns = 1 } = props;
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  function footer(): ReactElement | null {
+    if (query.isFetchingNextPage) return <Loading />;
+    if (!query.isFetchNextPageError) return null;
+    return <Banner message="Could not load more" action={{ label: 'Retry', onPress: loadMore }} />;
+  }
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        key={columns}
+        data={items}
+        numColumns={columns}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>{renderItem(item, items[index - 1])}</View>
+        )}
+        ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
+        ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+        ListFooterComponent={<View style={styles.cell}>{footer()}</View>}
+        onEndReached={loadMore}
+        keyboardShouldPersistTaps="handled"
+        // Holding the scroll position would hide a new first row above the fold.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The cells' side padding makes the gap between columns and leaves room for shadows.
+  list: { flex: 1, marginHorizontal: -space.gutter / 2 },
+  cell: { paddingHorizontal: space.gutter / 2, paddingBottom: space.md },
+});

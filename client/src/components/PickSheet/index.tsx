@@ -1,0 +1,115 @@
+import { fold } from '@crew/core/fold';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { SearchBox } from '@/components/SearchBox';
+import { Sheet } from '@/components/Sheet';
+import { Touchable } from '@/components/Touchable';
+import { radius, space, target } from '@/constants/layout';
+
+export interface PickOption {
+  value: string | null;
+  label: string;
+  detail?: string;
+  /** Searched, never shown. */
+  keywords?: string;
+}
+
+export interface PickList {
+  options: readonly PickOption[];
+  /** Hears what is typed, for a list that the server searches. */
+  onSearch?: (text: string) => void;
+  onEndReached?: () => void;
+  /** A button such as "New venue". It closes the sheet and gets what was typed. */
+  create?: { label: string; onPress: (typed: string) => void };
+}
+
+interface Props extends PickList {
+  title: string;
+  value?: string | null;
+  onPick: (value: string | null) => void;
+  onClose: () => void;
+}
+
+export function PickSheet(props: Props): ReactElement {
+  const { title, options, value, onPick, onClose, onSearch, onEndReached, create } = props;
+  const [typed, setTyped] = useState('');
+  const searchable = useMemo(
+    () =>
+      options.map((option) => ({
+        option,
+        text: fold([option.label, option.detail, option.keywords].join(' ')),
+      })),
+    [options],
+  );
+  const words = fold(typed).split(' ');
+  const matches = searchable
+    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .map(({ option }) => option);
+
+  function search(text: string): void {
+    setTyped(text);
+    onSearch?.(text);
+  }
+
+  function close(): void {
+    onSearch?.('');
+    onClose();
+  }
+
+  function pick(option: PickOption | undefined): void {
+    if (!option) return;
+    onPick(option.value);
+    close();
+  }
+
+  function startCreating(): void {
+    close();
+    create?.onPress(typed.trim());
+  }
+
+  const footer = create && (
+    <Button label={create.label} icon="plus" variant="secondary" onPress={startCreating} />
+  );
+  return (
+    <Sheet title={title} onClose={close} fill footer={footer}>
+      <SearchBox label="Search" value={typed} onChange={search} onSubmit={() => pick(matches[0])} />
+      <FlashList
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={onEndReached}
+        ListEmptyComponent={
+          <EmptyState icon="search" title={typed ? 'Nothing matches' : 'Nothing to choose from yet'} />
+        }
+        renderItem={({ item }) => (
+          <Touchable onPress={() => pick(item)} style={styles.option}>
+            <View style={styles.text}>
+              <Label color="strong" bold={item.value === value}>
+                {item.label}
+              </Label>
+              {item.detail && <Label variant="meta">{item.detail}</Label>}
+            </View>
+            {item.value === value && <Icon name="check" color="actionText" />}
+          </Touchable>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: target.glove,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    borderRadius: radius.input,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,122 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge, type BadgeProps } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { ModalLayer } from '@/components/ModalLayer';
+import { Row } from '@/components/Row';
+import { maxWidth, radius, space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { askToDiscard } from '@/lib/overlays';
+
+const TALLEST = 0.92;
+const HANDLE_HEIGHT = 16;
+const SLIDE = { duration: 180 };
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  badge?: BadgeProps;
+  /** Buttons that stay in view under the body. */
+  footer?: ReactNode;
+  /** Asks before closing. */
+  dirty?: boolean;
+  /** Full height and no scrolling, for a body that is a list of its own. */
+  fill?: boolean;
+  /** Twice as wide, for a table or a preview. */
+  wide?: boolean;
+}
+
+/** Mount it only while open. To stack two, render the second among the first's children. */
+export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wide }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  // Less than the window while the keyboard is up.
+  const [room, setRoom] = useState(window.height);
+  const tallest = Math.min(room * TALLEST, room - insets.top) - HANDLE_HEIGHT;
+
+  async function dismiss(): Promise<void> {
+    if (!dirty || (await askToDiscard())) onClose();
+  }
+
+  return (
+    <ModalLayer label={title} onDismiss={dismiss}>
+      <GestureHandlerRootView
+        style={[styles.column, wide && styles.wide]}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          enablePanDownToClose={!dirty}
+          onClose={onClose}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
+        >
+          <BottomSheetView>
+            <View
+              style={[fill ? { height: tallest } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}
+            >
+              <Row style={styles.heading}>
+                <Label variant="sheet" role="heading" numberOfLines={3} style={styles.title}>
+                  {title}
+                </Label>
+                {badge && <Badge {...badge} />}
+                <IconButton icon="x" label="Close" onPress={dismiss} />
+              </Row>
+              {fill ? (
+                <View style={[styles.body, styles.title]}>{children}</View>
+              ) : (
+                <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+                  {children}
+                </ScrollView>
+              )}
+              {footer && (
+                <Row wrap justify="flex-end" style={styles.footer}>
+                  {footer}
+                </Row>
+              )}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </ModalLayer>
+  );
+}
+
+// The library's own handle and background announce themselves as sliders.
+function Handle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: useColors().inputBorder }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: maxWidth.sheet,
+    pointerEvents: 'box-none',
+  },
+  wide: { maxWidth: maxWidth.sheet * 2 },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  grip: { width: 40, height: 4, borderRadius: 2, marginBottom: 2, opacity: 0.5 },
+  heading: { paddingLeft: space.lg, paddingRight: space.xs },
+  title: { flex: 1 },
+  body: { gap: space.gutter, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.gutter },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CountBadge } from '@/components/Badge';
+import type { Choice } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { Touchable } from '@/components/Touchable';
+import { radius, space, target } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+
+export interface SubTab<Value> extends Choice<Value> {
+  count?: number;
+}
+
+interface Props<Value> {
+  tabs: readonly SubTab<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
+  const colors = useColors();
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.track, borderColor: colors.line }]}>
+      {tabs.map(({ value: own, label, icon, count = 0 }) => {
+        const active = own === value;
+        const ink = active ? 'onAction' : 'text';
+        return (
+          <Touchable
+            key={own}
+            role="tab"
+            aria-selected={active}
+            aria-label={count > 0 ? `${label}, ${count} new` : label}
+            onPress={() => onChange(own)}
+            style={[styles.tab, !icon && styles.inline, active && { backgroundColor: colors.action }]}
+          >
+            {icon && <Icon name={icon} size={18} color={ink} />}
+            <Label
+              variant={icon ? 'small' : 'meta'}
+              color={ink}
+              bold
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
+              {label}
+            </Label>
+            <View style={icon && styles.corner}>
+              <CountBadge count={count} />
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: space.xs, borderRadius: radius.button, borderWidth: 1 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: target.normal,
+    minHeight: target.normal,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: 2,
+    borderRadius: radius.bar,
+  },
+  inline: { flexDirection: 'row', gap: 6 },
+  label: { textAlign: 'center' },
+  corner: { position: 'absolute', top: 0, left: '50%', marginLeft: 3 },
+});

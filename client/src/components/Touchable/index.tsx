@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { TouchableRipple } from 'react-native-paper';
+import { useColors } from '@/constants/theme';
+
+type Props = Omit<ComponentProps<typeof TouchableRipple>, 'children'> & { children: ReactNode };
+
+/** Anything tappable: shows the press inside its own corners. A button unless given another role. */
+export function Touchable({ children, ...pressable }: Props): ReactElement {
+  return (
+    <TouchableRipple role="button" borderless rippleColor={useColors().pressed} {...pressable}>
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

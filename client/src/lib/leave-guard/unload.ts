@@ -1,0 +1,4 @@
+/** A phone app has no tab to close or reload. */
+export function warnBeforeUnload(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,66 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** The verb on the button that goes ahead, such as "Delete". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export interface Toast {
+  id: number;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface Overlays {
+  question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  toast: Toast | null;
+  /** The open sheets, bottom first. Questions and toasts are drawn in the last. */
+  layers: string[];
+}
+
+export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, layers: [] }));
+
+/** Resolves to whether the person went ahead. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useOverlays.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    function answer(confirmed: boolean): void {
+      useOverlays.setState({ question: null });
+      resolve(confirmed);
+    }
+    useOverlays.setState({ question: { ...question, answer } });
+  });
+}
+
+export function askToDiscard(): Promise<boolean> {
+  return askToConfirm({
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    danger: true,
+  });
+}
+
+let toastsShown = 0;
+
+export function showToast(message: string, action?: Toast['action']): void {
+  useOverlays.setState({ toast: { id: ++toastsShown, message, action } });
+}
+
+export function hideToast(): void {
+  useOverlays.setState({ toast: null });
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : 'Something went wrong. Try again.';
+}
+
+/** For a mutation's `onError`, where no form is there to show the reason. */
+export function showFailure(error: unknown): void {
+  showToast(messageOf(error));
+}
