@@ -1,6 +1,7 @@
 import { expoExport } from './expo-export';
 import type { Target } from './freshness';
 import { precompress } from './precompress';
+import { buildServiceWorker } from './service-worker';
 
 export const web: Target = {
   title: 'the web app (about a minute the first time)',
@@ -9,6 +10,7 @@ export const web: Target = {
   settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
   async build(output) {
     await expoExport('web', output);
+    await buildServiceWorker(output);
     await precompress(output);
   },
 };

@@ -1,0 +1,3 @@
+import type { WebAppHost } from './store';
+
+export const webAppHost: WebAppHost | undefined = undefined;

@@ -1,0 +1,31 @@
+import { useWebApp, type Installability } from './store';
+
+interface InstallPromptEvent extends Event {
+  prompt(): Promise<unknown>;
+}
+
+function withoutPrompt(): Installability {
+  if (!window.isSecureContext) return { kind: 'insecure' };
+  if (window.matchMedia('(display-mode: standalone)').matches) return { kind: 'installed' };
+  // An iPad calls itself a Mac, but no Mac has a touch screen.
+  const ios = /iPhone|iPad|Macintosh/.test(navigator.userAgent) && navigator.maxTouchPoints > 0;
+  return { kind: ios ? 'ios' : 'browser-menu' };
+}
+
+export function watchInstallability(): void {
+  const set = (installability: Installability): void => useWebApp.setState({ installability });
+  set(withoutPrompt());
+
+  window.addEventListener('beforeinstallprompt', (event) => {
+    event.preventDefault();
+    set({
+      kind: 'offered',
+      async install() {
+        // The browser's prompt can be shown only once.
+        set(withoutPrompt());
+        await (event as InstallPromptEvent).prompt();
+      },
+    });
+  });
+  window.addEventListener('appinstalled', () => set({ kind: 'installed' }));
+}

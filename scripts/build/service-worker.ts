@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { build } from 'esbuild';
+import { injectManifest } from 'workbox-build';
+
+const SOURCE = path.join(import.meta.dirname, '../../client/service-worker/index.ts');
+const LARGEST_FILE_BYTES = 16 * 1024 * 1024;
+
+/** Bundles the service worker into an exported web app, with the list of files that it keeps offline. */
+export async function buildServiceWorker(webApp: string): Promise<void> {
+  const worker = path.join(webApp, 'sw.js');
+  await build({
+    entryPoints: [SOURCE],
+    outfile: worker,
+    bundle: true,
+    minify: true,
+    target: 'es2022',
+    define: { 'process.env.NODE_ENV': '"production"' },
+  });
+  const { warnings } = await injectManifest({
+    swSrc: worker,
+    swDest: worker,
+    globDirectory: webApp,
+    globPatterns: ['**/*.{html,js,css,ttf,png,svg,webmanifest}'],
+    globIgnores: ['**/sentry-*.js', 'screenshots/**'],
+    // These have a hash in their name, so the browser's own copy will do.
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+    maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
+  });
+  // Workbox only warns when it leaves a file out, and the app would then not start offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
