@@ -1,1 +1,69 @@
-export type TalkbackTables = Record<never, never>;
+import type { MessageKind } from '@crew/core/talkback/schemas';
+import type { Generated } from 'kysely';
+import type { Flag } from './flag';
+
+export interface TalkbackTables {
+  threads: {
+    id: string;
+    showId: string;
+    orgId: string;
+    revision: Generated<number>;
+    lastPosition: Generated<number>;
+    /** When the latest message arrived, or empty. */
+    activeAt: Generated<string>;
+  };
+  /** A deleted message keeps its row, without its text, so that devices hear of it and a retry finds it. */
+  messages: {
+    /** The order of arrival across all threads. */
+    sequence: Generated<number>;
+    id: string;
+    threadId: string;
+    position: number;
+    revision: number;
+    clientId: string | null;
+    senderId: string | null;
+    senderName: string | null;
+    kind: MessageKind;
+    body: string;
+    /** The words that search matches, each after a space. */
+    words: string;
+    fileId: string | null;
+    replyToId: string | null;
+    /** These three are JSON. */
+    file: string | null;
+    quote: string | null;
+    mentions: string | null;
+    pinnedBy: string | null;
+    pinnedAt: string | null;
+    confirmedCount: number | null;
+    assignedCount: number | null;
+    nudgedAt: string | null;
+    createdAt: string;
+    writtenAt: string;
+    deleted: Flag;
+  };
+  /** A row appears when the member first sees the announcement. */
+  confirmations: {
+    messageId: string;
+    memberId: string;
+    threadId: string;
+    readAt: string;
+    confirmedAt: string | null;
+  };
+  threadMembers: {
+    threadId: string;
+    memberId: string;
+    readPosition: Generated<number>;
+    muted: Generated<Flag>;
+  };
+  queuedMail: {
+    id: string;
+    notificationId: string;
+    showId: string;
+    memberId: string;
+    subject: string;
+    text: string;
+    queuedAt: string;
+    dueAt: string;
+  };
+}

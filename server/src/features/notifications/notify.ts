@@ -1,0 +1,53 @@
+import { MERGE_WINDOW_MS } from '@crew/core/schedule/posts';
+import type { Notification } from '@crew/core/talkback/notifications';
+import type { Context } from '../../context';
+import { rooms } from '../../realtime/signals';
+import type { Tx } from '../../store/store';
+import { later } from '../../time';
+import { dropQueuedMail, queueMail } from './mail-queue';
+
+export const MAIL_HORIZON_HOURS = 48;
+
+/** What it takes to know how a member can be reached. */
+export type Reach = Pick<Context, 'presence' | 'mailer'>;
+
+export interface NotifyOptions {
+  /** For a time or call change, its old and new times. It is mailed only if one of them is near. */
+  affects?: string[];
+  /** The whole text, where the notification has only its start. */
+  mailText?: string;
+  /** Sockets in these rooms are left out. */
+  except?: string[];
+}
+
+/**
+ * Tells the members' connected devices, after the commit, and queues mail for those who are away.
+ * Answers with the members who will be mailed.
+ */
+export async function notify(
+  tx: Tx,
+  reach: Reach,
+  memberIds: string[],
+  notification: Notification,
+  { affects = [], mailText = notification.body, except }: NotifyOptions = {},
+): Promise<string[]> {
+  const { kind } = notification;
+  tx.signal({
+    type: 'emit',
+    to: memberIds.map(rooms.member),
+    except,
+    event: 'notification',
+    payload: notification,
+  });
+  if (kind === 'message' || kind === 'mention' || !reach.mailer.configured) return [];
+
+  await dropQueuedMail(tx, notification.id, memberIds);
+  const mayChangeAgain = kind === 'time-change' || kind === 'call-change';
+  const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
+  if (mayChangeAgain && !affects.some((time) => time >= tx.now && time <= horizon)) return [];
+
+  const away = memberIds.filter((memberId) => !reach.presence.isConnected(memberId));
+  // A second past the window, so that the last change that can merge still finds the mail queued.
+  const dueAt = mayChangeAgain ? later(tx.now, { seconds: MERGE_WINDOW_MS / 1000 + 1 }) : tx.now;
+  return queueMail(tx, away, { ...notification, body: mailText }, dueAt);
+}

@@ -1,0 +1,73 @@
+import { invalid } from '@crew/core/refusal';
+import type { Confirmation } from '@crew/core/talkback/schemas';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { announce } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import type { Db, Tx } from '../../store/store';
+import type { Tables } from '../../store/tables';
+import { personColumns } from '../notifications/audience';
+import { isAnnouncement, type MessageRow } from './rows';
+import { lockThread, type LockedThread, type ThreadOwner } from './threads';
+
+/** Whom a count is over: the active members assigned now. */
+function activeCrew(db: Db, showId: string): SelectQueryBuilder<Tables, 'assignments' | 'members', object> {
+  return db
+    .selectFrom('assignments')
+    .innerJoin('members', 'members.id', 'assignments.memberId')
+    .where('assignments.showId', '=', showId)
+    .where('members.status', '=', 'active');
+}
+
+export async function countCrew(db: Db, showId: string): Promise<number> {
+  const crew = activeCrew(db, showId).select((eb) => eb.fn.countAll<number>().as('count'));
+  return (await crew.executeTakeFirstOrThrow()).count;
+}
+
+/** Brings the counts of these announcements, or of all in the thread, up to date. Answers with those that changed. */
+export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Promise<MessageRow[]> {
+  const { showId } = thread.audience;
+  const assignedCount = await countCrew(tx.db, showId);
+  const confirmedCount = activeCrew(tx.db, showId)
+    .innerJoin('confirmations', 'confirmations.memberId', 'members.id')
+    .select((eb) => eb.fn.count<number>('confirmations.confirmedAt').as('count'))
+    .where('confirmations.messageId', '=', sql.ref<string>('messages.id'));
+  return thread.change(
+    (eb) =>
+      eb.and([
+        ids ? eb('messages.id', 'in', ids) : eb('messages.threadId', '=', thread.id),
+        isAnnouncement,
+        eb.or([eb('assignedCount', '!=', assignedCount), eb('confirmedCount', '!=', confirmedCount)]),
+      ]),
+    { assignedCount, confirmedCount },
+  );
+}
+
+/** Call after any change to who is assigned. */
+export async function recountAnnouncements(tx: Tx, show: ThreadOwner): Promise<void> {
+  const thread = await lockThread(tx, show.threadId);
+  const changed = await recount(tx, thread);
+  await thread.publish('confirmation');
+  if (changed.length > 0) announceOwed(tx, thread, thread.audience.crewIds);
+}
+
+/** What these members owe has changed, and with it the production managers' lists. */
+export function announceOwed(tx: Tx, { audience }: LockedThread, memberIds: string[]): void {
+  announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
+  announce(tx, [rooms.managers(audience.orgId)], { subject: 'confirmations', showId: audience.showId });
+}
+
+export function requireAnnouncement(message: Pick<MessageRow, 'kind'>): void {
+  if (message.kind !== 'announcement') throw invalid('Only an announcement is confirmed');
+}
+
+export async function listConfirmations(db: Db, showId: string, messageId: string): Promise<Confirmation[]> {
+  const rows = await activeCrew(db, showId)
+    .innerJoin('users', 'users.id', 'members.userId')
+    .leftJoin('confirmations', (join) =>
+      join.onRef('confirmations.memberId', '=', 'members.id').on('confirmations.messageId', '=', messageId),
+    )
+    .select([...personColumns, 'confirmations.readAt', 'confirmations.confirmedAt'])
+    .orderBy('members.sortName')
+    .execute();
+  return rows.map((row) => ({ ...row, messageId }));
+}

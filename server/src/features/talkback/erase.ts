@@ -1,0 +1,34 @@
+import type { Quote } from '@crew/core/talkback/schemas';
+import type { Tx } from '../../store/store';
+import { dropQueuedMail } from '../notifications/mail-queue';
+import type { LockedThread } from './threads';
+
+const ERASED = {
+  deleted: 1,
+  body: '',
+  words: '',
+  fileId: null,
+  file: null,
+  quote: null,
+  mentions: null,
+  pinnedBy: null,
+  pinnedAt: null,
+  confirmedCount: null,
+  assignedCount: null,
+} as const;
+
+/** Removes a message's text from wherever it is kept. Its replies move to `successor`, if there is one. */
+export async function eraseMessage(
+  tx: Tx,
+  thread: LockedThread,
+  id: string,
+  successor?: { id: string; quote: Quote },
+): Promise<void> {
+  await thread.change((eb) => eb('id', '=', id), ERASED);
+  await thread.change(
+    (eb) => eb('replyToId', '=', id),
+    successor ? { replyToId: successor.id, quote: JSON.stringify(successor.quote) } : { quote: null },
+  );
+  await tx.db.deleteFrom('confirmations').where('messageId', '=', id).execute();
+  await dropQueuedMail(tx, id);
+}

@@ -1,0 +1,85 @@
+import type { Attachment, Mention, Message, Quote } from '@crew/core/talkback/schemas';
+import { searchWords } from '@crew/core/talkback/search-words';
+import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Db } from '../../store/store';
+import type { Tables } from '../../store/tables';
+
+export type MessageRow = Omit<Selectable<Tables['messages']>, 'sequence'>;
+export type OwnReceipt = Record<'readAt' | 'confirmedAt', string | null>;
+
+// Written as the partial indexes are, so that both stores use them. Deleting a message clears both columns.
+export const isPinned = sql<SqlBool>`messages."pinnedAt" is not null`;
+export const isAnnouncement = sql<SqlBool>`messages."assignedCount" is not null`;
+
+/** Every column that a new message may leave out. */
+export const BLANK_ROW = {
+  clientId: null,
+  senderId: null,
+  senderName: null,
+  fileId: null,
+  replyToId: null,
+  file: null,
+  quote: null,
+  mentions: null,
+  pinnedBy: null,
+  pinnedAt: null,
+  confirmedCount: null,
+  assignedCount: null,
+  nudgedAt: null,
+  deleted: 0,
+} satisfies Partial<MessageRow>;
+
+export function wordsColumn(text: string): string {
+  const words = searchWords(text);
+  return words.length > 0 ? ` ${words.join(' ')}` : '';
+}
+
+/** The message as everyone in the room may see it. */
+export function toMessage(row: MessageRow): Message {
+  const message: Message = {
+    id: row.id,
+    threadId: row.threadId,
+    clientId: row.clientId,
+    senderId: row.senderId,
+    senderName: row.senderName,
+    kind: row.kind,
+    body: row.body,
+    fileId: row.fileId,
+    replyToId: row.replyToId,
+    pinned: row.pinnedAt !== null,
+    pinnedBy: row.pinnedBy,
+    pinnedAt: row.pinnedAt,
+    createdAt: row.createdAt,
+    writtenAt: row.writtenAt,
+    position: row.position,
+    revision: row.revision,
+  };
+  if (row.file) message.file = JSON.parse(row.file) as Attachment;
+  if (row.quote) message.quote = JSON.parse(row.quote) as Quote;
+  if (row.mentions) message.mentions = JSON.parse(row.mentions) as Mention[];
+  if (row.assignedCount !== null) {
+    message.confirmedCount = row.confirmedCount ?? 0;
+    message.assignedCount = row.assignedCount;
+  }
+  if (row.deleted) message.deleted = true;
+  return message;
+}
+
+/** The message as one member fetches it. */
+export function toOwnMessage(row: MessageRow & Partial<OwnReceipt>): Message {
+  if (row.kind !== 'announcement') return toMessage(row);
+  return { ...toMessage(row), readAt: row.readAt ?? null, confirmedAt: row.confirmedAt ?? null };
+}
+
+export type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow & OwnReceipt>;
+
+/** Messages, deleted ones too, each with this member's receipt. */
+export function selectMessages(db: Db, memberId: string): MessageQuery {
+  return db
+    .selectFrom('messages')
+    .leftJoin('confirmations as own', (join) =>
+      join.onRef('own.messageId', '=', 'messages.id').on('own.memberId', '=', memberId),
+    )
+    .selectAll('messages')
+    .select(['own.readAt', 'own.confirmedAt']) as MessageQuery;
+}

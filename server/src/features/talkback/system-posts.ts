@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import type { Notification } from '@crew/core/talkback/notifications';
+import { quoteOf } from '@crew/core/talkback/rules';
+import { rooms } from '../../realtime/signals';
+import type { Tx } from '../../store/store';
+import { notify, type Reach } from '../notifications/notify';
+import { eraseMessage } from './erase';
+import { toMessage, wordsColumn } from './rows';
+import { lockThread, type ThreadOwner } from './threads';
+
+export interface SystemPost {
+  kind: 'time-change' | 'cancellation';
+  /** Null writes no post, as when every time is back where it began. */
+  body: string | null;
+  /** The notification's text, where it says more than the post. */
+  notice?: string;
+  /** The post that this one merges with. */
+  replacesId?: string | null;
+  /** Who made the change, and so needs no notification. */
+  byMemberId?: string;
+  /** The old and new times, which decide whether a time change is near enough to mail. */
+  affects?: string[];
+}
+
+/** Answers with the new post's id. */
+export async function writeSystemPost(
+  tx: Tx,
+  reach: Reach,
+  show: ThreadOwner,
+  { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
+): Promise<string | null> {
+  const thread = await lockThread(tx, show.threadId);
+  const pin = replacesId
+    ? await tx.db
+        .selectFrom('messages')
+        .select(['pinnedAt', 'pinnedBy'])
+        .where('id', '=', replacesId)
+        .executeTakeFirst()
+    : undefined;
+  const post = body
+    ? thread.add({
+        ...pin,
+        id: randomUUID(),
+        kind: 'system',
+        body,
+        words: wordsColumn(body),
+        writtenAt: tx.now,
+      })
+    : undefined;
+  if (replacesId) {
+    await eraseMessage(tx, thread, replacesId, post && { id: post.id, quote: quoteOf(toMessage(post)) });
+  }
+  await thread.publish('system-post');
+
+  const text = notice ?? body;
+  if (text) {
+    const notification: Notification = {
+      id: post?.id ?? randomUUID(),
+      kind,
+      showId: show.id,
+      title: thread.audience.title,
+      body: text,
+      message: post && { id: post.id, threadId: thread.id, position: post.position },
+      replacesId: replacesId ?? undefined,
+    };
+    const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
+    // Those who were away for the whole run of changes missed nothing if it came to nothing.
+    await notify(tx, reach, others, notification, {
+      affects: post && affects,
+      except: [rooms.thread(thread.id)],
+    });
+  }
+  if (byMemberId) {
+    tx.signal({
+      type: 'emit',
+      to: [rooms.member(byMemberId)],
+      event: 'unread',
+      payload: { threadId: thread.id },
+    });
+  }
+  return post?.id ?? null;
+}

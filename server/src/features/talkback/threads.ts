@@ -1,0 +1,169 @@
+import { invalid, notFound } from '@crew/core/refusal';
+import type { ThreadEvent } from '@crew/core/talkback/events';
+import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
+import type { ThreadChanges } from '@crew/core/talkback/schemas';
+import type { ExpressionOrFactory, SqlBool, UpdateObject } from 'kysely';
+import type { ShowRow } from '../../access/shows';
+import { rooms } from '../../realtime/signals';
+import { isPostgres } from '../../store/dialect';
+import { isAmong, prepared, type Slots } from '../../store/prepared';
+import type { Db, Tx } from '../../store/store';
+import type { Tables } from '../../store/tables';
+import { audienceColumns, audienceOf, type Audience } from '../notifications/audience';
+import { BLANK_ROW, toMessage, type MessageRow } from './rows';
+
+export type ThreadOwner = Pick<ShowRow, 'id' | 'orgId' | 'threadId'>;
+type Given = 'id' | 'kind' | 'body' | 'words' | 'writtenAt';
+export type NewMessage = Pick<MessageRow, Given> & Partial<MessageRow>;
+
+export async function createThread(tx: Tx, show: ThreadOwner): Promise<void> {
+  await tx.db
+    .insertInto('threads')
+    .values({ id: show.threadId, showId: show.id, orgId: show.orgId })
+    .execute();
+}
+
+export async function hasMemberMessages(db: Db, threadId: string): Promise<boolean> {
+  const message = await db
+    .selectFrom('messages')
+    .select('id')
+    .where('threadId', '=', threadId)
+    .where('senderId', 'is not', null)
+    .where('deleted', '=', 0)
+    .limit(1)
+    .executeTakeFirst();
+  return message !== undefined;
+}
+
+type Ids = Slots<{ ids: string[] }>;
+
+const lockRows = prepared((db, { ids }: Ids) =>
+  db
+    .selectFrom('threads')
+    .select('id')
+    .where(isAmong(db, 'id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
+
+const readThreads = prepared((db, { ids }: Ids) =>
+  db
+    .selectFrom('threads')
+    .innerJoin('shows', 'shows.id', 'threads.showId')
+    .innerJoin('venues', 'venues.id', 'shows.venueId')
+    .select(['threads.id', 'threads.revision', 'threads.lastPosition', 'threads.activeAt'])
+    .select(audienceColumns)
+    .where(isAmong(db, 'threads.id', ids)),
+);
+
+type ThreadRow = { id: string; revision: number; lastPosition: number; activeAt: string };
+
+const saveThread = prepared((db, { id, revision, lastPosition, activeAt }: Slots<ThreadRow>) =>
+  db.updateTable('threads').set({ revision, lastPosition, activeAt }).where('id', '=', id),
+);
+
+const COLUMNS = ['id', 'threadId', 'position', 'revision', 'kind', 'body', 'words', 'createdAt', 'writtenAt']
+  .concat(Object.keys(BLANK_ROW))
+  .map((column) => column as keyof MessageRow);
+
+const insertMessage = prepared((db, row: Slots<MessageRow>) =>
+  db
+    .insertInto('messages')
+    .values(Object.fromEntries(COLUMNS.map((name) => [name, row[name]])) as typeof row),
+);
+
+/** Threads that do not exist are left out. Everything read after this is current until the commit. */
+export async function lockThreads(tx: Tx, ids: string[]): Promise<Map<string, LockedThread>> {
+  // SQLite has one writer at a time. PostgreSQL needs the lock, in a statement of its own.
+  if (isPostgres(tx.db)) await lockRows(tx.db, { ids });
+  const rows = await readThreads(tx.db, { ids });
+  return new Map(rows.map((row) => [row.id, new LockedThread(tx, row, audienceOf(row))]));
+}
+
+export async function lockThread(tx: Tx, id: string): Promise<LockedThread> {
+  const thread = (await lockThreads(tx, [id])).get(id);
+  if (!thread) throw notFound('thread');
+  return thread;
+}
+
+/** Every change to a thread goes through here, so that each is in a revision and in that revision's event. */
+export class LockedThread {
+  readonly id: string;
+  private readonly revision: number;
+  private lastPosition: number;
+  private readonly added: MessageRow[] = [];
+  private readonly changed = new Map<string, MessageRow>();
+
+  constructor(
+    private readonly tx: Tx,
+    private readonly before: ThreadRow,
+    readonly audience: Audience,
+  ) {
+    this.id = before.id;
+    this.revision = before.revision + 1;
+    this.lastPosition = before.lastPosition;
+  }
+
+  requireWritable(): void {
+    if (this.audience.status === 'cancelled') throw invalid(READ_ONLY_REASON);
+  }
+
+  /** Puts a message at the foot of the thread. It is written by `publish`. */
+  add(message: NewMessage): MessageRow {
+    this.lastPosition += 1;
+    const { id: threadId, revision, lastPosition: position } = this;
+    const row = { ...BLANK_ROW, ...message, threadId, revision, position, createdAt: this.tx.now };
+    this.added.push(row);
+    return row;
+  }
+
+  async change(
+    which: ExpressionOrFactory<Tables, 'messages', SqlBool>,
+    fields: UpdateObject<Tables, 'messages'>,
+  ): Promise<MessageRow[]> {
+    const rows = await this.tx.db
+      .updateTable('messages')
+      .set({ ...fields, revision: this.revision })
+      .where(which)
+      .where('deleted', '=', 0)
+      .returningAll()
+      .execute();
+    for (const row of rows) this.changed.set(row.id, row);
+    return rows;
+  }
+
+  /** Raises the revision and tells the room, unless nothing changed. Call it once, last. */
+  async publish(event: ThreadEvent): Promise<void> {
+    const { tx, id, revision, lastPosition, added, before } = this;
+    const rows = [...this.changed.values(), ...added].sort(
+      (first, second) => first.position - second.position,
+    );
+    if (rows.length === 0) return;
+    await this.insertAdded();
+    await saveThread(tx.db, {
+      id,
+      revision,
+      lastPosition,
+      activeAt: added.length ? tx.now : before.activeAt,
+    });
+    const payload: ThreadChanges = { threadId: id, since: before.revision, revision, ...splitDeleted(rows) };
+    tx.signal({ type: 'emit', to: [rooms.thread(id)], event, payload });
+  }
+
+  private async insertAdded(): Promise<void> {
+    const { db } = this.tx;
+    // Building one statement for many rows pays only where each statement is a round trip.
+    if (this.added.length > 1 && isPostgres(db)) await db.insertInto('messages').values(this.added).execute();
+    else for (const row of this.added) await insertMessage(db, row);
+  }
+}
+
+export function splitDeleted<Row extends MessageRow>(
+  rows: Row[],
+  present: (row: Row) => ThreadChanges['messages'][number] = toMessage,
+): Pick<ThreadChanges, 'messages' | 'removedIds'> {
+  return {
+    messages: rows.filter((row) => !row.deleted).map(present),
+    removedIds: rows.filter((row) => row.deleted).map((row) => row.id),
+  };
+}
