@@ -2,7 +2,7 @@ import { refusalBodySchema } from '@crew/core/refusal';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { anyone } from './api';
 
 /** Describes every route added after this, from its zod schemas. */
@@ -10,7 +10,7 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Crew Manager', version },
+      info: { title: 'Crew Manager', version: manifest.version },
       components: { securitySchemes: { token: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
     transform: ({ schema, ...rest }) =>

@@ -2,7 +2,7 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { previewKindOf } from '@crew/core/files/preview';
 import { FILE_LINK_MINUTES, type FileAsset, type FileLink } from '@crew/core/files/schemas';
 import { invalid } from '@crew/core/refusal';
-import contentDisposition from 'content-disposition';
+import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { requireActor } from '../../access/actor';
 import type { Context } from '../../context';
