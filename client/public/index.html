@@ -27,9 +27,14 @@
         -webkit-tap-highlight-color: transparent;
         -webkit-text-size-adjust: 100%;
       }
+      body {
+        height: var(--visible-height, 100%);
+        /* Sheets are fixed to the body, so that they too end above the keyboard. */
+        contain: layout;
+      }
       #root {
         display: flex;
-        height: var(--visible-height, 100%);
+        height: 100%;
         touch-action: manipulation;
       }
       #root:empty {

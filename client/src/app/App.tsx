@@ -1,6 +1,44 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Backdrop } from '@/components/Backdrop';
+import { OverlayHost } from '@/components/OverlayHost';
+import { darkTheme, lightTheme } from '@/constants/theme';
+import { usePreferences } from '@/lib/preferences';
+import { queryClient } from '@/lib/queries';
+import { webAppHost } from '@/lib/web-app/host';
+import { CrashBoundary } from './CrashBoundary';
+import { Gate } from './navigation/Gate';
+import { startApp } from './start';
 
 export function App(): ReactElement {
-  return <View />;
+  const system = useColorScheme();
+  const choice = usePreferences((preferences) => preferences.theme);
+  const theme = (choice === 'system' ? system : choice) === 'dark' ? darkTheme : lightTheme;
+  const [started, setStarted] = useState(false);
+
+  useEffect(() => {
+    void startApp().finally(() => setStarted(true));
+  }, []);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+    webAppHost?.setBarColor(theme.colors.background, theme.dark);
+  }, [theme]);
+
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={theme}>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style={theme.dark ? 'light' : 'dark'} />
+          <CrashBoundary>{started ? <Gate /> : <Backdrop />}</CrashBoundary>
+          <OverlayHost />
+        </QueryClientProvider>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
 }

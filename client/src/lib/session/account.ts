@@ -2,11 +2,8 @@ import type { Installation, Me, ProfilePatch } from '@crew/core/accounts/schemas
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
-import { clearAccountData } from '@/lib/storage';
 import { useServerAddress } from './server-address';
-import { setToken, useSession } from './store';
-
-const SIGN_OUT_WAIT_MS = 3_000;
+import { setToken } from './store';
 
 export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.get<Me>('/me') });
 
@@ -37,12 +34,4 @@ export async function refreshMe(): Promise<void> {
 export async function saveProfile(patch: ProfilePatch): Promise<void> {
   await api.patch('/me', patch);
   await refreshMe();
-}
-
-/** Clears the account from this device, in every organisation, whether or not the server can be told. */
-export async function signOut(): Promise<void> {
-  const { claims } = useSession.getState();
-  await api.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_WAIT_MS }).catch(() => undefined);
-  setToken(undefined);
-  if (claims) await clearAccountData(`${claims.sub}/`);
 }

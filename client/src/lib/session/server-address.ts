@@ -16,7 +16,7 @@ export function serverUrl(): string {
 
 export async function setServerUrl(url: string): Promise<void> {
   useServerAddress.setState({ url });
-  await deviceStorage.set(KEY, url);
+  if (ASKS_FOR_SERVER) await deviceStorage.set(KEY, url);
 }
 
 export async function restoreServerUrl(): Promise<void> {

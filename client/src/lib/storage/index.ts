@@ -6,6 +6,8 @@ export { deviceStorage, type KeyValueStore };
 
 /** What is stored under this prefix can be fetched again, so it gives way when the store is full. */
 export const CACHE_PREFIX = 'cache';
+/** A queue keeps one key for each waiting item, starting with one of these. */
+const QUEUE_PREFIXES = ['outbox', 'upload'];
 const ACCOUNTS = 'account/';
 
 type ClearedListener = (scopePrefix: string) => Promise<void> | void;
@@ -16,9 +18,18 @@ export function accountScope(): string {
   return scopeOf(useSession.getState().claims);
 }
 
+/** Whole keys, which read account/<user>/<organisation>/<own key>. */
+async function keysAcross(scopePrefix: string, ownPrefixes: string[]): Promise<string[]> {
+  const keys = await deviceStorage.keys(ACCOUNTS + scopePrefix);
+  return keys.filter((key) => ownPrefixes.some((prefix) => key.split('/')[3]?.startsWith(prefix)));
+}
+
+export async function countUnsent(scopePrefix: string): Promise<number> {
+  return (await keysAcross(scopePrefix, QUEUE_PREFIXES)).length;
+}
+
 async function evictCaches(): Promise<void> {
-  const keys = await deviceStorage.keys(ACCOUNTS);
-  const cached = keys.filter((key) => key.split('/')[3]?.startsWith(CACHE_PREFIX));
+  const cached = await keysAcross('', [CACHE_PREFIX]);
   await Promise.all(cached.map((key) => deviceStorage.remove(key)));
 }
 

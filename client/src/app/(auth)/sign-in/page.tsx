@@ -1,0 +1,108 @@
+import { passwordSignInInput } from '@crew/core/accounts/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormButtons } from '@/components/FormButtons';
+import { Label } from '@/components/Label';
+import { PasswordField } from '@/components/PasswordField';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { TextField } from '@/components/TextField';
+import { api } from '@/lib/api';
+import { useSubmit } from '@/lib/forms';
+import { messageOf } from '@/lib/overlays';
+import { requestToken } from '@/lib/session/account';
+import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
+import { useSession } from '@/lib/session/store';
+import { AuthFrame } from '../components/AuthFrame';
+import { adoptServer, EMAIL_INPUT, SERVER_INPUT, serverField } from '../components/fields';
+import { InviteNotice } from '../components/InviteNotice';
+import { CodeForm } from './components/CodeForm';
+
+const schema = passwordSignInInput.extend({ server: serverField });
+
+export function SignInPage(): ReactElement {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const expired = useSession((state) => state.expired);
+  const [codeSentTo, setCodeSentTo] = useState<string>();
+  const [askingForCode, setAskingForCode] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    values: { server: useServerAddress((state) => state.url), email: '', password: '' },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { control } = form;
+
+  const signIn = useSubmit(form, async ({ server, ...credentials }) => {
+    adoptServer(server);
+    await requestToken('/auth/sign-in', credentials);
+  });
+
+  async function askForCode(): Promise<void> {
+    form.clearErrors();
+    if (!(await form.trigger(['server', 'email'], { shouldFocus: true }))) return;
+    const { server, email } = schema.omit({ password: true }).parse(form.getValues());
+    adoptServer(server);
+    setAskingForCode(true);
+    await api.post('/auth/code', { email }).then(
+      () => setCodeSentTo(email),
+      (error: unknown) => form.setError('root', { message: messageOf(error) }),
+    );
+    setAskingForCode(false);
+  }
+
+  // Covered by Sign up, whose fields a password manager must not confuse with these.
+  if (!focused) return <AuthFrame />;
+  if (codeSentTo) {
+    return (
+      <AuthFrame>
+        <CodeForm email={codeSentTo} onCancel={() => setCodeSentTo(undefined)} />
+      </AuthFrame>
+    );
+  }
+  return (
+    <AuthFrame>
+      <InviteNotice />
+      {expired && (
+        <Banner message="Your session has ended. Sign in again, and anything unsent will go out." />
+      )}
+      <Section title="Sign in">
+        {ASKS_FOR_SERVER && <TextField control={control} name="server" {...SERVER_INPUT} />}
+        <TextField
+          control={control}
+          name="email"
+          {...EMAIL_INPUT}
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          onSubmit={signIn}
+        />
+        <FormButtons control={control} onSubmit={signIn} submitLabel="Sign in" />
+        <Label variant="meta">No password, or forgotten it?</Label>
+        <Button
+          label="Use a one-time code"
+          icon="mail"
+          variant="secondary"
+          loading={askingForCode}
+          onPress={askForCode}
+        />
+      </Section>
+      <Row wrap justify="center">
+        <Label color="strong">New here?</Label>
+        <Button
+          label="Create an account"
+          variant="secondary"
+          onPress={() => navigation.navigate('SignUp', undefined, { pop: true })}
+        />
+      </Row>
+    </AuthFrame>
+  );
+}

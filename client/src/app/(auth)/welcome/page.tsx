@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { AcceptInvite, OrganisationChoices } from '@/components/OrganisationChoices';
+import { useArrival } from '@/lib/links';
+import { useSession } from '@/lib/session/store';
+import { AuthFrame } from '../components/AuthFrame';
+import { SignedInAs } from '../components/SignedInAs';
+
+export function WelcomePage(): ReactElement {
+  const inviteCode = useArrival((arrival) => arrival.inviteCode);
+  const removed = useSession(({ claims, me }) => claims?.orgId !== undefined && !me?.member);
+  return (
+    <AuthFrame>
+      {removed && <Banner message="You are no longer a member of that organisation." />}
+      {inviteCode ? <AcceptInvite linkedCode={inviteCode} /> : <OrganisationChoices />}
+      <SignedInAs />
+    </AuthFrame>
+  );
+}

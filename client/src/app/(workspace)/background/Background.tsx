@@ -1,0 +1,27 @@
+import { useEffect, type ReactElement } from 'react';
+import { getSocket } from '@/lib/socket';
+import { useUnreadCount } from '@/lib/talkback/unread';
+import { webAppHost } from '@/lib/web-app/host';
+import { setIconBadge } from '@/lib/web-app/icon-badge';
+import { FilesBackground } from './FilesBackground';
+import { TalkbackBackground } from './TalkbackBackground';
+
+/** What runs for as long as someone is in an organisation, whichever screen is open. */
+export function Background(): ReactElement {
+  const unread = useUnreadCount();
+
+  useEffect(() => {
+    getSocket();
+    webAppHost?.protectStorage();
+    return () => setIconBadge(0);
+  }, []);
+
+  useEffect(() => setIconBadge(unread), [unread]);
+
+  return (
+    <>
+      <TalkbackBackground />
+      <FilesBackground />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function FilesBackground(): null {
+  return null;
+}

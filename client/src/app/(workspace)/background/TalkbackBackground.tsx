@@ -1,0 +1,3 @@
+export function TalkbackBackground(): null {
+  return null;
+}

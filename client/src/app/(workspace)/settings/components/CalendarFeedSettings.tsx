@@ -1,0 +1,3 @@
+export function CalendarFeedSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationSettings(): null {
+  return null;
+}

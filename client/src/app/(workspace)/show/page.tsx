@@ -1,0 +1,94 @@
+import type { Show } from '@crew/core/shows/schemas';
+import { startOfDay } from '@crew/core/time/clock';
+import { formatDay } from '@crew/core/time/dates';
+import { addMinutes } from '@crew/core/time/instants';
+import { zoneAbbreviation, zoneLabel } from '@crew/core/time/zones';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SubTabs, type SubTab } from '@/components/SubTabs';
+import { space, useBreakpoints } from '@/constants/layout';
+import { useShow } from '@/lib/shows';
+import { useUnreadCount } from '@/lib/talkback/unread';
+import { ShowMenu } from './components/ShowMenu';
+import { CrewTab } from './tabs/crew';
+import { FilesTab } from './tabs/files';
+import { PlotsTab } from './tabs/plots';
+import { ScheduleTab } from './tabs/schedule';
+import { TalkbackTab } from './tabs/talkback';
+import { VenueNotesTab } from './tabs/venue-notes';
+
+interface Tab extends SubTab<ShowTab> {
+  Content: ComponentType<ShowTabProps>;
+}
+
+const SCHEDULE: Tab = { value: 'schedule', label: 'Schedule', icon: 'clock', Content: ScheduleTab };
+const TABS: Tab[] = [
+  SCHEDULE,
+  { value: 'crew', label: 'Crew', icon: 'users', Content: CrewTab },
+  { value: 'talkback', label: 'Talkback', icon: 'message-square', Content: TalkbackTab },
+  { value: 'files', label: 'Files', icon: 'folder', Content: FilesTab },
+  { value: 'plots', label: 'Plots', icon: 'grid', Content: PlotsTab },
+  { value: 'venue-notes', label: 'Venue notes', icon: 'edit-3', Content: VenueNotesTab },
+];
+const STATUS_NOTES: Partial<Record<Show['status'], string>> = { draft: 'Draft', cancelled: 'Cancelled' };
+
+function subtitleOf(show: Show): string {
+  // Clocks change in the small hours, so midday names the zone that the show runs in.
+  const midday = addMinutes(startOfDay(show), 12 * 60);
+  const zone = `${zoneLabel(show.timezone)} (${zoneAbbreviation(midday, show.timezone)})`;
+  return [STATUS_NOTES[show.status], formatDay(show.date), zone].filter(Boolean).join(' · ');
+}
+
+export function ShowPage({ route, navigation }: ScreenProps<'Show'>): ReactElement {
+  const query = useShow(route.params.showId);
+  const { data } = query;
+  const choose = (tab: ShowTab): void => navigation.setParams({ tab, messageId: undefined });
+  return (
+    <Screen
+      back
+      title={data ? `${data.venueName}, ${data.city}` : 'Show'}
+      subtitle={data && subtitleOf(data)}
+      menu={data && <ShowMenu show={data} />}
+    >
+      <QueryState query={query}>
+        {(show) => <ShowTabs key={show.id} show={show} chosen={route.params.tab} onChoose={choose} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+interface TabsProps extends ShowTabProps {
+  chosen: ShowTab | undefined;
+  onChoose: (tab: ShowTab) => void;
+}
+
+function ShowTabs({ show, chosen, onChoose }: TabsProps): ReactElement {
+  const { wide } = useBreakpoints();
+  const count = useUnreadCount(show.id);
+  const tabs = TABS.flatMap((tab) => (tab.value !== 'talkback' ? tab : wide ? [] : { ...tab, count }));
+  const { value, Content } = tabs.find((tab) => tab.value === chosen) ?? SCHEDULE;
+  return (
+    <View style={styles.columns}>
+      <View style={styles.main}>
+        <SubTabs tabs={tabs} value={value} onChange={onChoose} />
+        <View style={styles.main}>
+          <Content show={show} />
+        </View>
+      </View>
+      {wide && (
+        <View role="region" aria-label="Talkback" style={styles.beside}>
+          <TalkbackTab show={show} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: space.lg },
+  main: { flex: 1, gap: space.md },
+  beside: { width: '39%', minWidth: 400, gap: space.md },
+});

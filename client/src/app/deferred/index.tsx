@@ -1,0 +1,46 @@
+import { reloadAppAsync } from 'expo';
+import type { ComponentType, ReactElement } from 'react';
+import { Backdrop } from '@/components/Backdrop';
+import { EmptyState } from '@/components/EmptyState';
+import { Loading } from '@/components/QueryState/Loading';
+import { Screen } from '@/components/Screen';
+import { useOnline } from '@/lib/connection';
+import { useDeferred } from './store';
+import type { DeferredEntry } from './types';
+
+/** Stands in for a screen of the lazy entry, and takes the same props. */
+export function deferred<Name extends keyof DeferredEntry>(name: Name): DeferredEntry[Name] {
+  function Deferred(props: object): ReactElement {
+    const { entry, failed } = useDeferred(true);
+    if (failed) return <NotFetched />;
+    if (!entry)
+      return (
+        <Backdrop>
+          <Loading />
+        </Backdrop>
+      );
+    const Page = entry[name] as ComponentType<object>;
+    return <Page {...props} />;
+  }
+  return Deferred as DeferredEntry[Name];
+}
+
+function NotFetched(): ReactElement {
+  // While online, the likely cause is that the server has moved on to a newer version.
+  const action = useOnline() ? { label: 'Reload', onPress: reloadAppAsync } : undefined;
+  return (
+    <Screen title="Not loaded" back>
+      <EmptyState
+        icon="wifi-off"
+        title="This screen could not be loaded"
+        hint="It opens once the server is in reach."
+        action={action}
+      />
+    </Screen>
+  );
+}
+
+export function DeferredBackground(): ReactElement | null {
+  const { entry } = useDeferred(false);
+  return entry ? <entry.Background /> : null;
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useOnline } from '@/lib/connection';
+import type { DeferredState } from './types';
+
+/** Long enough for the first screen to be drawn and to have asked for its data. */
+const HEAD_START_MS = 500;
+
+// React.lazy would suspend each screen's first opening, and React holds a fallback for 300 ms.
+const useLoaded = create<DeferredState>(() => ({ failed: false }));
+
+function load(): void {
+  import('./entry').then(
+    (entry) => useLoaded.setState({ entry, failed: false }),
+    () => useLoaded.setState({ failed: true }),
+  );
+}
+
+/** Fetches the rest of the app: at once when it is needed, and otherwise after the first screen. */
+export function useDeferred(needed: boolean): DeferredState {
+  const state = useLoaded();
+  const online = useOnline();
+  useEffect(() => {
+    if (state.entry) return;
+    if (needed) return load();
+    const timer = setTimeout(load, HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [state.entry, needed, online]);
+  return state;
+}

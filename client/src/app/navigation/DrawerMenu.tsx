@@ -1,0 +1,131 @@
+import { ROLE_NAMES } from '@crew/core/members/roles';
+import {
+  DrawerContentScrollView,
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import { CommonActions } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionMenu } from '@/components/ActionMenu';
+import { CountBadge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { Logo } from '@/components/Logo';
+import { Touchable } from '@/components/Touchable';
+import { radius, space, target, useBreakpoints } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { showFailure } from '@/lib/overlays';
+import { useIsManager, useMe } from '@/lib/session';
+import { switchOrganisation } from '@/lib/session/account';
+import { useUnreadCount } from '@/lib/talkback/unread';
+import { ROUTES, routeNamesFor, type RouteName } from '../routes';
+
+export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
+  const colors = useColors();
+  const unread = useUnreadCount();
+  const { desktop } = useBreakpoints();
+  // A closed drawer is only moved aside, where the keyboard would still reach it.
+  const reachable = useDrawerStatus() === 'open' || desktop;
+  const stack = state.routes[0]?.state;
+  const current = (stack?.routes.at(-1)?.name ?? 'Shows') as RouteName;
+
+  function open(name: RouteName): void {
+    navigation.closeDrawer();
+    navigation.dispatch(CommonActions.navigate('Workspace', { screen: name, pop: true }));
+  }
+
+  return (
+    <DrawerContentScrollView role="navigation" aria-hidden={!reachable} contentContainerStyle={styles.menu}>
+      <View style={styles.logo}>
+        <Logo />
+      </View>
+      {routeNamesFor(useIsManager()).map((name) => {
+        const { icon, title } = ROUTES[name];
+        if (!icon) return null;
+        const active = name === (ROUTES[current].under ?? current);
+        const ink = active ? 'onAccent' : 'text';
+        const count = name === 'Inbox' ? unread : 0;
+        return (
+          <Touchable
+            key={name}
+            role="link"
+            aria-label={count > 0 ? `${title}, ${count} unread` : title}
+            aria-current={active ? 'page' : undefined}
+            tabIndex={reachable ? 0 : -1}
+            onPress={() => open(name)}
+            style={[styles.entry, active && { backgroundColor: colors.accent }]}
+          >
+            <Icon name={icon} color={ink} />
+            <Label color={ink} bold={active} style={styles.fill}>
+              {title}
+            </Label>
+            <CountBadge count={count} />
+          </Touchable>
+        );
+      })}
+      <View style={styles.spacer} />
+      <OrganisationSwitcher reachable={reachable} onJoin={() => open('Organisations')} />
+    </DrawerContentScrollView>
+  );
+}
+
+function OrganisationSwitcher({
+  reachable,
+  onJoin,
+}: {
+  reachable: boolean;
+  onJoin: () => void;
+}): ReactElement {
+  const colors = useColors();
+  const { organisation, member, memberships } = useMe();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`${organisation.name}: switch organisation`}
+        tabIndex={reachable ? 0 : -1}
+        onPress={() => setOpen(true)}
+        style={[styles.entry, { backgroundColor: colors.inset }]}
+      >
+        <View style={styles.fill}>
+          <Label variant="meta" color="strong" bold numberOfLines={2}>
+            {organisation.name}
+          </Label>
+          <Label variant="small">{ROLE_NAMES[member.role]}</Label>
+        </View>
+        <Icon name="repeat" size={18} color="muted" />
+      </Touchable>
+      {open && (
+        <ActionMenu
+          title="Switch organisation"
+          onClose={() => setOpen(false)}
+          actions={[
+            ...memberships.map(({ orgId, name }) => ({
+              label: name,
+              icon: orgId === organisation.id ? ('check' as const) : ('briefcase' as const),
+              onPress: () => switchOrganisation(orgId).catch(showFailure),
+            })),
+            { label: 'Join or create another', icon: 'plus', onPress: onJoin },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flexGrow: 1 },
+  logo: { minHeight: 50, justifyContent: 'center', marginBottom: space.sm, paddingHorizontal: space.sm },
+  entry: {
+    minHeight: target.normal,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+  },
+  fill: { flex: 1 },
+  spacer: { flexGrow: 1, minHeight: space.lg },
+});

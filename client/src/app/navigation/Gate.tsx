@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { Backdrop } from '@/components/Backdrop';
+import { Button } from '@/components/Button';
+import { QueryState } from '@/components/QueryState';
+import { startCrashReports } from '@/lib/crash-reports';
+import { useArrival } from '@/lib/links';
+import { meQuery, useInstallation } from '@/lib/session/account';
+import { askToSignOut } from '@/lib/session/sign-out';
+import { scopeOf, useSession } from '@/lib/session/store';
+import { AuthFrame } from '../(auth)/components/AuthFrame';
+import { stepFor, WayIn } from './WayIn';
+import { Workspace } from './Workspace';
+
+/** Chooses between signing in and the workspace. Nothing mounted outlives its account and organisation. */
+export function Gate(): ReactElement {
+  const scope = useSession(({ restored, claims }) => (restored ? scopeOf(claims) : undefined));
+  return scope === undefined ? <Backdrop /> : <Scope key={scope} />;
+}
+
+function Scope(): ReactElement {
+  const signedIn = useSession((state) => state.token !== undefined);
+  const me = useSession((state) => state.me);
+  const invited = useArrival((arrival) => arrival.inviteCode !== undefined);
+  const account = useQuery({ ...meQuery, enabled: signedIn, refetchOnMount: 'always' });
+
+  const dsn = useInstallation()?.sentryDsn;
+  useEffect(() => {
+    if (dsn) startCrashReports(dsn);
+  }, [dsn]);
+
+  if (signedIn && !me) {
+    return (
+      <AuthFrame>
+        <QueryState query={account}>{() => null}</QueryState>
+        {account.isError && <Button label="Sign out" variant="secondary" onPress={askToSignOut} />}
+      </AuthFrame>
+    );
+  }
+  const step = me ? stepFor(me, invited) : 'sign-in';
+  return step ? <WayIn step={step} /> : <Workspace />;
+}

@@ -1,0 +1,67 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useBreakpoints } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { useArrival } from '@/lib/links';
+import { useIsManager } from '@/lib/session';
+import { DeferredBackground } from '../deferred';
+import type { WorkspaceParams } from '../params';
+import { ROUTES, routeNamesFor } from '../routes';
+import { DrawerMenu } from './DrawerMenu';
+import { stateAt, WORKSPACE_LINKING } from './linking';
+import { Navigation } from './Navigation';
+
+const Drawer = createDrawerNavigator<{ Workspace: undefined }>();
+const Stack = createNativeStackNavigator<WorkspaceParams>();
+
+// One flat stack inside the drawer, so that any screen can open any other and Back retraces the way.
+function Screens(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {routeNamesFor(useIsManager()).map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={ROUTES[name].page as ComponentType}
+          options={{ title: ROUTES[name].title, animation: ROUTES[name].icon ? 'none' : 'default' }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function Workspace(): ReactElement {
+  const colors = useColors();
+  const { desktop } = useBreakpoints();
+  const [initialState] = useState(() => stateAt(useArrival.getState().path));
+  return (
+    <Navigation
+      linking={WORKSPACE_LINKING}
+      initialState={initialState}
+      onReady={() => useArrival.setState({ path: '' })}
+    >
+      <Drawer.Navigator
+        drawerContent={(drawer) => <DrawerMenu {...drawer} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: desktop ? 'permanent' : 'front',
+          drawerStyle: desktop ? styles.permanent : styles.sliding,
+          overlayColor: colors.scrim,
+          overlayAccessibilityLabel: 'Close menu',
+          // A swipe from the edge means Back.
+          swipeEnabled: false,
+        }}
+      >
+        <Drawer.Screen name="Workspace" component={Screens} />
+      </Drawer.Navigator>
+      <DeferredBackground />
+    </Navigation>
+  );
+}
+
+const styles = StyleSheet.create({
+  permanent: { width: 230 },
+  sliding: { width: 280 },
+});

@@ -1,0 +1,34 @@
+import {
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { APP_LINK_PREFIX } from '@/lib/links';
+import type { WorkspaceParams } from '../params';
+import { ROUTES, type RouteName } from '../routes';
+
+const screens = Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path]));
+
+export const WORKSPACE_LINKING: LinkingOptions<{ Workspace: NavigatorScreenParams<WorkspaceParams> }> = {
+  prefixes: [APP_LINK_PREFIX],
+  config: { screens: { Workspace: { screens } } },
+};
+
+function routeAt(path: string): { name: string; params?: object } | undefined {
+  try {
+    return getStateFromPath(path, { screens })?.routes[0];
+  } catch {
+    // A mangled link, such as one with half an escape in it.
+    return undefined;
+  }
+}
+
+/** The screen at a path, on top of those that Back should lead through. An unknown path opens Shows. */
+export function stateAt(path: string): InitialState {
+  const { name, params } = routeAt(path) ?? { name: 'Shows' };
+  const beneath = new Set(['Shows', ROUTES[name as RouteName].under ?? 'Shows']);
+  beneath.delete(name);
+  const routes = [...[...beneath].map((under) => ({ name: under })), { name, params }];
+  return { routes: [{ name: 'Workspace', state: { routes, index: routes.length - 1 } }] };
+}

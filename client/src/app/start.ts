@@ -1,0 +1,17 @@
+import { watchConnection } from '@/lib/connection/watch';
+import { followLinks } from '@/lib/links';
+import { restorePreferences } from '@/lib/preferences';
+import { startSession } from '@/lib/session/lifecycle';
+
+let starting: Promise<void> | undefined;
+
+async function readDevice(): Promise<void> {
+  watchConnection();
+  await Promise.all([restorePreferences().catch(() => undefined), startSession()]);
+  await followLinks();
+}
+
+/** Reads what the device remembers. It never waits on the network. */
+export function startApp(): Promise<void> {
+  return (starting ??= readDevice());
+}

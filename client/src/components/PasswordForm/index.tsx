@@ -1,0 +1,52 @@
+import { passwordChangeInput, type PasswordChangeInput } from '@crew/core/accounts/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormButtons } from '@/components/FormButtons';
+import { PasswordField } from '@/components/PasswordField';
+import { api } from '@/lib/api';
+import { useSubmit } from '@/lib/forms';
+import { showToast } from '@/lib/overlays';
+import { refreshMe } from '@/lib/session/account';
+import { useSession } from '@/lib/session/store';
+
+/** Sets the account's password, asking for the current one where the server will. */
+export function PasswordForm(): ReactElement {
+  const needsCurrent = useSession((state) => state.me?.user.needsCurrentPassword);
+  const form = useForm({
+    resolver: zodResolver<PasswordChangeInput, unknown, PasswordChangeInput>(
+      needsCurrent ? passwordChangeInput.required() : passwordChangeInput.omit({ currentPassword: true }),
+    ),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const { control } = form;
+
+  const save = useSubmit(form, async (passwords) => {
+    await api.put('/me/password', passwords);
+    form.reset();
+    showToast('Password saved');
+    await refreshMe();
+  });
+
+  return (
+    <>
+      {needsCurrent && (
+        <PasswordField
+          control={control}
+          name="currentPassword"
+          label="Current password"
+          autoComplete="current-password"
+          onSubmit={() => form.setFocus('password')}
+        />
+      )}
+      <PasswordField
+        control={control}
+        name="password"
+        label="New password"
+        autoComplete="new-password"
+        onSubmit={save}
+      />
+      <FormButtons control={control} onSubmit={save} submitLabel="Save password" />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionMenu } from '@/components/ActionMenu';
+import { Avatar } from '@/components/Avatar';
+import { Touchable } from '@/components/Touchable';
+import { radius, target } from '@/constants/layout';
+import { useMe } from '@/lib/session';
+import { askToSignOut } from '@/lib/session/sign-out';
+import { useWebApp } from '@/lib/web-app/store';
+
+export function AccountMenu(): ReactElement {
+  const { user } = useMe();
+  const navigation = useNavigation();
+  const installability = useWebApp((state) => state.installability);
+  const [open, setOpen] = useState(false);
+  const go = (name: 'Settings' | 'Organisations'): void =>
+    navigation.navigate(name, undefined, { pop: true });
+  return (
+    <>
+      <Touchable aria-label="Account" onPress={() => setOpen(true)} style={styles.button}>
+        <Avatar name={user.displayName} />
+      </Touchable>
+      {open && (
+        <ActionMenu
+          title={user.displayName}
+          onClose={() => setOpen(false)}
+          actions={[
+            { label: 'Settings', icon: 'settings', onPress: () => go('Settings') },
+            { label: 'Organisations', icon: 'briefcase', onPress: () => go('Organisations') },
+            installability?.kind === 'offered' && {
+              label: 'Install',
+              icon: 'download',
+              onPress: installability.install,
+            },
+            { label: 'Sign out', icon: 'log-out', onPress: askToSignOut },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: target.normal,
+    height: target.normal,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: 2,
+    borderRadius: radius.bar,
+  },
+});
