@@ -1,15 +1,37 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { backUp } from './commands/backup';
+import { moveToPostgres } from './commands/move-to-postgres';
+import { restore } from './commands/restore';
 import { serve } from './commands/serve';
 import { readSettings } from './settings';
 
+const USAGE = `crew-manager                   serve the app and its API
+crew-manager --demo            the same, on a separate sample organisation
+crew-manager backup FILE       copy the embedded database, files and key to FILE
+crew-manager restore FILE      unpack a backup into an empty DATA_DIR
+crew-manager move-to-postgres  copy the embedded database to DATABASE_URL`;
+
 const webRoot = fileURLToPath(new URL('../../client/dist', import.meta.url));
 
-async function run(): Promise<void> {
-  parseArgs({ options: { demo: { type: 'boolean' } }, allowPositionals: true });
-  await serve(readSettings(process.env), webRoot);
+async function run(): Promise<unknown> {
+  const { values, positionals } = parseArgs({
+    options: { demo: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } },
+    allowPositionals: true,
+  });
+  if (values.help) return console.log(USAGE);
+  const settings = readSettings(process.env);
+  const [command, file] = positionals;
+  if (!command) return serve(settings, webRoot);
+  if (command === 'backup' && file) return backUp(settings, file);
+  if (command === 'restore' && file) return restore(settings, file);
+  if (command === 'move-to-postgres') return moveToPostgres(settings);
+  throw new Error(USAGE);
 }
+
+// Whatever the server writes is for the operator alone.
+process.umask(0o077);
 
 run().catch((error: Error) => {
   console.error(error.message);

@@ -3,6 +3,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Signal } from '../realtime/signals';
+import { lockEmbeddedStore } from './sqlite-lock';
 import type { SignalListener, Store, StoreOptions } from './store';
 import type { Tables } from './tables';
 
@@ -20,6 +21,7 @@ class EmbeddedDialect extends SqliteDialect {
 }
 
 export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store {
+  const unlock = lockEmbeddedStore(path);
   // SQLite gives its side files the permissions of the main one.
   closeSync(openSync(path, 'a', 0o600));
   const connection = new Database(path);
@@ -59,6 +61,6 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
       listener = newListener;
       return Promise.resolve();
     },
-    close: () => db.destroy(),
+    close: () => db.destroy().finally(unlock),
   };
 }
