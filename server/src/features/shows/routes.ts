@@ -1,4 +1,55 @@
+import { idParams as params } from '@crew/core/fields';
+import { pageOf } from '@crew/core/paging';
+import { showInput, showPatch, showQuery, showSchema } from '@crew/core/shows/schemas';
 import type { Context } from '../../context';
-import type { Api } from '../../http/api';
+import { managersOnly as config, noContent, type Api } from '../../http/api';
+import { lockShow, writeAs } from './lock';
+import { listShows, readShow } from './queries';
+import { changeShow, createShow, deleteShow, setFollowing } from './service';
 
-export function showRoutes(_api: Api, _context: Context): void {}
+export function showRoutes(api: Api, context: Context): void {
+  const { db } = context.store;
+  const response = { 200: showSchema };
+
+  api.get(
+    '/shows',
+    { schema: { querystring: showQuery, response: { 200: pageOf(showSchema) } } },
+    ({ actor, query }) => listShows(db, actor, query, context.now()),
+  );
+
+  api.post('/shows', { config, schema: { body: showInput, response } }, ({ actor, body }) =>
+    writeAs(context, actor, async (work) => {
+      const { show } = await createShow(work, body);
+      return readShow(work.tx.db, actor, show.id);
+    }),
+  );
+
+  api.get('/shows/:id', { schema: { params, response } }, ({ actor, params }) =>
+    readShow(db, actor, params.id),
+  );
+
+  api.patch(
+    '/shows/:id',
+    { config, schema: { params, body: showPatch, response } },
+    ({ actor, params, body }) =>
+      writeAs(context, actor, async (work) => changeShow(await lockShow(work, params.id), body)),
+  );
+
+  api.delete(
+    '/shows/:id',
+    { config, schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await writeAs(context, actor, async (work) => deleteShow(await lockShow(work, params.id)));
+      return reply.code(204).send();
+    },
+  );
+
+  for (const method of ['put', 'delete'] as const) {
+    api[method]('/shows/:id/follow', { config, schema: { params, response } }, ({ actor, params }) =>
+      writeAs(context, actor, async (work) => {
+        await setFollowing(await lockShow(work, params.id), method === 'put');
+        return readShow(work.tx.db, actor, params.id);
+      }),
+    );
+  }
+}

@@ -1,4 +1,7 @@
+import type { RevisionCause, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowStatus } from '@crew/core/shows/schemas';
+import type { Generated } from 'kysely';
+import type { Flag } from './flag';
 
 export interface ShowTables {
   shows: {
@@ -11,11 +14,63 @@ export interface ShowTables {
     status: ShowStatus;
     threadId: string;
     overAt: string;
+    /** Rises when the show or its venue changes, and so raises the SEQUENCE of its calendar events. */
+    version: Generated<number>;
+    scheduleRevision: Generated<number>;
+    scheduleRevisedAt: string | null;
+    scheduleEndsAt: string | null;
   };
+  scheduleItems: Omit<ScheduleItem, 'locked' | 'tbc'> & {
+    locked: Flag;
+    tbc: Flag;
+    /** JSON: FieldVersions */
+    fieldVersions: string;
+    clientId: string | null;
+  };
+  scheduleRevisions: {
+    showId: string;
+    revision: number;
+    authorId: string;
+    cause: RevisionCause;
+    createdAt: string;
+    /** JSON: a Revision's `day`, `movedFrom` and `changes` */
+    details: string;
+  };
+  /** The latest run of time changes, and the post that it shares. */
+  scheduleBursts: {
+    showId: string;
+    postId: string | null;
+    lastChangeAt: string;
+    /** JSON: Origins */
+    origins: string;
+  };
+  scheduleShifts: {
+    id: string;
+    showId: string;
+    memberId: string;
+    clientId: string;
+    minutes: number;
+    /** The schedule's revision once it was pushed. */
+    revision: number;
+    /** JSON: what undoing it takes */
+    details: string;
+    undone: Generated<Flag>;
+  };
+  scheduleViews: { showId: string; memberId: string; revision: number; seenAt: string };
   /** Current assignments only: unassigning or removing a member deletes the row. */
-  assignments: { id: string; showId: string; memberId: string; role: string; callTime: string };
+  assignments: {
+    id: string;
+    showId: string;
+    memberId: string;
+    role: string;
+    callTime: string;
+    followsItemId: string | null;
+    minutesBefore: Generated<number>;
+    version: Generated<number>;
+  };
   /** Who was once assigned, and so may still submit hours. */
   formerAssignments: { showId: string; memberId: string };
   /** Only production managers follow: a demotion or removal deletes the rows. */
   showFollows: { showId: string; memberId: string };
+  calendarFeeds: { memberId: string; digest: string; createdAt: string };
 }

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { followingCallTime } from '@crew/core/crew/calls';
+import {
+  CREW_LIMIT,
+  type Assignment,
+  type AssignmentInput,
+  type AssignmentPatch,
+  type CallInput,
+} from '@crew/core/crew/schemas';
+import { isManager } from '@crew/core/members/roles';
+import { invalid, notFound } from '@crew/core/refusal';
+import type { ShowRow } from '../../access/shows';
+import { announce, announceToShow } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import type { Tx } from '../../store/store';
+import { later } from '../../time';
+import { readMember } from '../members/queries';
+import { MAIL_HORIZON_HOURS } from '../notifications/notify';
+import type { OpenSchedule } from '../schedule/change';
+import { itemWithId } from '../schedule/rows';
+import type { LockedShow } from '../shows/lock';
+import { recountAnnouncements } from '../talkback/announcements';
+import { retimeCalls, tellOfCalls } from './calls';
+import { listAssignments, readAssignment } from './queries';
+
+function callTimeOf({ items }: OpenSchedule, { callTime, follows }: CallInput): string | undefined {
+  return follows ? followingCallTime(itemWithId(items, follows.itemId), follows.minutesBefore) : callTime;
+}
+
+function followColumns({ follows }: CallInput): { followsItemId: string | null; minutesBefore: number } {
+  return { followsItemId: follows?.itemId ?? null, minutesBefore: follows?.minutesBefore ?? 0 };
+}
+
+/** After these members have come onto a show or left it. */
+async function announceCrewChange(tx: Tx, show: ShowRow, memberIds: string[]): Promise<void> {
+  await recountAnnouncements(tx, show);
+  await announceToShow(tx, show, ['crew', 'schedule-views']);
+  announce(tx, memberIds.map(rooms.member), { subject: 'shows', showId: show.id });
+  announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
+}
+
+async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[]): Promise<void> {
+  const members = await tx.db
+    .selectFrom('members')
+    .select(['id', 'displayName'])
+    .where('id', 'in', memberIds)
+    .where('orgId', '=', actor.orgId)
+    .where('status', '!=', 'removed')
+    .execute();
+  const names = new Map(members.map((member) => [member.id, member.displayName]));
+  const crew = await tx.db
+    .selectFrom('assignments')
+    .select('memberId')
+    .where('showId', '=', show.id)
+    .execute();
+  const onShow = new Set(crew.map(({ memberId }) => memberId));
+  for (const memberId of memberIds) {
+    const name = names.get(memberId);
+    if (!name) throw notFound('member');
+    if (onShow.has(memberId)) throw invalid(`${name} is already on this show`);
+    onShow.add(memberId);
+  }
+  if (onShow.size > CREW_LIMIT)
+    throw invalid(`A show can have at most ${CREW_LIMIT.toLocaleString('en-US')} crew`);
+}
+
+/** Assigns all of them or none. Invited members can be assigned before they accept. */
+export async function assignCrew(open: OpenSchedule, inputs: AssignmentInput[]): Promise<Assignment[]> {
+  if (inputs.length === 0) return [];
+  const { tx, show } = open;
+  const memberIds = inputs.map((input) => input.memberId);
+  await requireRoom(open, memberIds);
+  const rows = inputs.map((input) => ({
+    id: randomUUID(),
+    showId: show.id,
+    memberId: input.memberId,
+    role: input.role,
+    // The schema lets no input through without one or the other.
+    callTime: callTimeOf(open, input) as string,
+    ...followColumns(input),
+  }));
+  await tx.db.insertInto('assignments').values(rows).execute();
+  await announceCrewChange(tx, show, memberIds);
+
+  const assigned = (await listAssignments(tx.db, show.id)).filter(({ memberId }) =>
+    memberIds.includes(memberId),
+  );
+  // Joining a whole tour would otherwise raise a notification for every date.
+  const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
+  const soon = assigned.filter(({ callTime }) => callTime >= tx.now && callTime <= horizon);
+  const changes = soon.map((call) => ({ call, callTime: call.callTime }));
+  await tellOfCalls(open, changes, (time) => `You are on this show. Your call is ${time}`);
+  return assigned;
+}
+
+export async function changeAssignment(
+  open: OpenSchedule,
+  id: string,
+  patch: AssignmentPatch,
+): Promise<Assignment> {
+  const { tx, show } = open;
+  const call = await readAssignment(tx.db, show.id, id);
+  const callTime = callTimeOf(open, patch) ?? call.callTime;
+  const changesTie = patch.callTime !== undefined || patch.follows !== undefined;
+  await tx.db
+    .updateTable('assignments')
+    .set((eb) => ({
+      role: patch.role,
+      ...(changesTie && followColumns(patch)),
+      version: eb('version', '+', 1),
+    }))
+    .where('id', '=', id)
+    .execute();
+  if (callTime === call.callTime) await announceToShow(tx, show, ['crew']);
+  else await retimeCalls(open, [{ call, callTime }]);
+  return readAssignment(tx.db, show.id, id);
+}
+
+/** A crew member loses the show at once, and may still submit its hours. */
+export async function unassign(locked: LockedShow, id: string): Promise<void> {
+  const { tx, show } = locked;
+  const call = await readAssignment(tx.db, show.id, id);
+  const { memberId, callTime } = call;
+  await tx.db.deleteFrom('assignments').where('id', '=', id).execute();
+  await tx.db
+    .insertInto('formerAssignments')
+    .values({ showId: show.id, memberId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { role } = await readMember(tx.db, show.orgId, memberId);
+  if (!isManager(role))
+    tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(show.threadId)] });
+  await announceCrewChange(tx, show, [memberId]);
+  if (callTime >= tx.now)
+    await tellOfCalls(locked, [{ call, callTime }], () => 'You are no longer on this show');
+}

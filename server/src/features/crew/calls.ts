@@ -1,0 +1,65 @@
+import type { Assignment } from '@crew/core/crew/schemas';
+import { formatDayAndTime } from '@crew/core/time/format';
+import { zoneAbbreviation } from '@crew/core/time/zones';
+import { announce, announceToShow } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import { showTitle } from '../notifications/audience';
+import { notify } from '../notifications/notify';
+import type { LockedShow } from '../shows/lock';
+
+export interface CallChange {
+  call: Assignment;
+  callTime: string;
+}
+
+/** One notification a show, which the next replaces. So each gives the call in full, and not the step to it. */
+export async function tellOfCalls(
+  { tx, reach, actor, show }: LockedShow,
+  changes: CallChange[],
+  wording: (time: string) => string,
+): Promise<void> {
+  const byTime = new Map<string, Assignment[]>();
+  for (const { call, callTime } of changes) {
+    if (call.memberId !== actor.memberId) byTime.set(callTime, [...(byTime.get(callTime) ?? []), call]);
+  }
+  if (byTime.size === 0) return;
+  const title = await showTitle(tx.db, show);
+  for (const [time, calls] of byTime) {
+    const body = wording(`${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}`);
+    await notify(
+      tx,
+      reach,
+      calls.map((call) => call.memberId),
+      { id: `call:${show.id}`, kind: 'call-change', showId: show.id, title, body },
+      { affects: [time, ...calls.map((call) => call.callTime)] },
+    );
+  }
+}
+
+/** Every change to a call time comes through here, so that its owner is always told. */
+export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Promise<void> {
+  if (changes.length === 0) return;
+  const { tx, show } = locked;
+  await tx.db
+    .insertInto('assignments')
+    .values(
+      changes.map(({ call: { id, showId, memberId, role }, callTime }) => ({
+        id,
+        showId,
+        memberId,
+        role,
+        callTime,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((eb) => ({
+        callTime: eb.ref('excluded.callTime'),
+        version: eb('assignments.version', '+', 1),
+      })),
+    )
+    .execute();
+  await announceToShow(tx, show, ['crew']);
+  const owners = changes.map(({ call }) => rooms.member(call.memberId));
+  announce(tx, owners, { subject: 'shows', showId: show.id });
+  await tellOfCalls(locked, changes, (time) => `Your call is now ${time}`);
+}

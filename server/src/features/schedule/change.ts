@@ -1,0 +1,78 @@
+import { callsMovedBy } from '@crew/core/crew/calls';
+import { invalid } from '@crew/core/refusal';
+import { scheduleEnd } from '@crew/core/schedule/items';
+import { showOverAt } from '@crew/core/shows/over';
+import type { ShowRow } from '../../access/shows';
+import { announceToShow } from '../../realtime/announce';
+import { retimeCalls } from '../crew/calls';
+import { listAssignments } from '../crew/queries';
+import type { LockedShow } from '../shows/lock';
+import { recordRevision } from './history';
+import { planChange, type ScheduleChange } from './plan';
+import { endBurst, postTimeChanges } from './posts';
+import { readItems, saveItems, type StoredItem } from './rows';
+import { keepAuthorCurrent } from './views';
+
+export interface OpenSchedule extends LockedShow {
+  items: StoredItem[];
+}
+
+export async function openSchedule(locked: LockedShow): Promise<OpenSchedule> {
+  return { ...locked, items: await readItems(locked.tx.db, locked.show.id) };
+}
+
+function raiseRevision({ tx, show }: LockedShow, items: StoredItem[]): Promise<ShowRow> {
+  const scheduleEndsAt = scheduleEnd(items);
+  return tx.db
+    .updateTable('shows')
+    .set({
+      scheduleRevision: show.scheduleRevision + 1,
+      scheduleRevisedAt: tx.now,
+      scheduleEndsAt,
+      overAt: showOverAt(show, scheduleEndsAt),
+    })
+    .where('id', '=', show.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * The one way a schedule is written. With the items it keeps their order, the calls that follow them, the
+ * history, the show's end, the post and every device right. Answers with the schedule as it then stands.
+ */
+export async function changeSchedule(
+  open: OpenSchedule,
+  change: ScheduleChange,
+): Promise<OpenSchedule & { added: StoredItem[] }> {
+  const { tx } = open;
+  const { cause, remove = [], movedFrom } = change;
+  if (open.show.status === 'cancelled' && !movedFrom) {
+    throw invalid('This show is cancelled. Reinstate it to change its schedule');
+  }
+  const { items, added, changes } = planChange(open.show.id, open.items, change);
+  const untouched = new Set(open.items);
+  const touched = items.filter((item) => !untouched.has(item));
+  if (touched.length === 0 && remove.length === 0 && !movedFrom) return { ...open, added };
+
+  // The calls that followed these stay where they are: the foreign key unties them.
+  if (remove.length > 0) await tx.db.deleteFrom('scheduleItems').where('id', 'in', remove).execute();
+  await saveItems(tx.db, touched);
+  const after = { ...open, items, added, show: await raiseRevision(open, items) };
+  await recordRevision(after, cause, changes, movedFrom);
+  await keepAuthorCurrent(after);
+
+  if (changes.some((each) => each.after.startsAt)) {
+    await retimeCalls(after, callsMovedBy(await listAssignments(tx.db, after.show.id), items));
+  }
+  await (movedFrom ? endBurst(after) : postTimeChanges(after, items, changes));
+
+  await announceToShow(tx, after.show, [
+    'schedule',
+    'schedule-views',
+    ...(remove.length > 0 || after.show.scheduleEndsAt !== open.show.scheduleEndsAt
+      ? (['crew'] as const)
+      : []),
+    ...(after.show.overAt === open.show.overAt ? [] : (['shows'] as const)),
+  ]);
+  return after;
+}

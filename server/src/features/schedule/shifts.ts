@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { wholePage } from '@crew/core/paging';
+import { conflict, invalid } from '@crew/core/refusal';
+import { shiftedTimes } from '@crew/core/schedule/items';
+import { planPush } from '@crew/core/schedule/push';
+import { scheduleItemSchema, type Shift, type ShiftInput } from '@crew/core/schedule/schemas';
+import { changeSchedule, type OpenSchedule } from './change';
+import { itemWithId, type StoredItem } from './rows';
+
+interface Details {
+  /** Where the push left each item that it moved. */
+  starts: Record<string, string>;
+  /** Every item's id, in the order before the push. */
+  order: string[];
+}
+
+function shiftOf(shiftId: string, { starts }: Details, items: StoredItem[]): Shift {
+  return { ...wholePage(items.filter(({ id }) => starts[id])), shiftId };
+}
+
+/** Repeating a `clientId` answers with the same items and moves nothing. */
+export async function pushItems(open: OpenSchedule, input: ShiftInput): Promise<Shift> {
+  const { tx, actor, show } = open;
+  const key = { showId: show.id, memberId: actor.memberId, clientId: input.clientId };
+  const earlier = await tx.db
+    .selectFrom('scheduleShifts')
+    .select(['id', 'details'])
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+  if (earlier) return shiftOf(earlier.id, JSON.parse(earlier.details) as Details, open.items);
+
+  const moved = planPush(open.items, input).moves.map(({ after }) => after);
+  if (moved.length === 0) {
+    throw invalid(`${itemWithId(open.items, input.fromItemId).label} is locked. Unlock it, or edit its time`);
+  }
+  const after = await changeSchedule(open, { cause: 'push', edit: moved });
+  const id = randomUUID();
+  const details: Details = {
+    starts: Object.fromEntries(moved.map((item) => [item.id, item.startsAt])),
+    order: open.items.map((item) => item.id),
+  };
+  await tx.db
+    .insertInto('scheduleShifts')
+    .values({
+      ...key,
+      id,
+      minutes: input.minutes,
+      revision: after.show.scheduleRevision,
+      details: JSON.stringify(details),
+    })
+    .execute();
+  return shiftOf(id, details, after.items);
+}
+
+/** Puts back exactly what the push moved, once. It refuses to overwrite a time that has been changed since. */
+export async function undoPush(open: OpenSchedule, id: string): Promise<Shift> {
+  const { db } = open.tx;
+  const shift = await db
+    .selectFrom('scheduleShifts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const details = JSON.parse(shift.details) as Details;
+  if (shift.undone) return shiftOf(id, details, open.items);
+
+  const moved = open.items.filter((item) => details.starts[item.id]);
+  const retimed = moved.find((item) => item.startsAt !== details.starts[item.id]);
+  if (retimed) {
+    const message = `${retimed.label} has moved again since that push, so it cannot be undone`;
+    throw conflict(message, scheduleItemSchema.parse(retimed));
+  }
+  const nothingSince = shift.revision === open.show.scheduleRevision;
+  const after = await changeSchedule(open, {
+    cause: 'undo',
+    edit: moved.map((item) => ({ id: item.id, ...shiftedTimes(item, -shift.minutes) })),
+    arrange: nothingSince ? (items) => details.order.map((itemId) => itemWithId(items, itemId)) : undefined,
+  });
+  await db.updateTable('scheduleShifts').set({ undone: 1 }).where('id', '=', id).execute();
+  return shiftOf(id, details, after.items);
+}

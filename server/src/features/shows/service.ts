@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { invalid, notFound } from '@crew/core/refusal';
+import { showOverAt } from '@crew/core/shows/over';
+import { describeShowChange } from '@crew/core/shows/posts';
+import type { Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
+import { sameDay, startOfDay } from '@crew/core/time/clock';
+import { TimeSettler } from '@crew/core/time/settle';
+import { announce, announceToShow } from '../../realtime/announce';
+import { rooms } from '../../realtime/signals';
+import { writeSystemPost } from '../talkback/system-posts';
+import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
+import { readVenue } from '../venues/queries';
+import type { LockedShow, Work } from './lock';
+import { carryScheduleAndCalls } from './move';
+import { readShow } from './queries';
+
+async function requireTour({ tx, actor }: Work, id: string): Promise<void> {
+  const tours = tx.db.selectFrom('tours').select('id').where('orgId', '=', actor.orgId);
+  if (!(await tours.where('id', '=', id).executeTakeFirst())) throw notFound('tour');
+}
+
+/** Its creator follows it, and is not assigned. */
+export async function createShow(work: Work, input: ShowInput): Promise<LockedShow> {
+  const { tx, actor } = work;
+  const venue = await readVenue(tx.db, actor.orgId, input.venueId);
+  if (input.tourId) await requireTour(work, input.tourId);
+  const day = { date: input.date, timezone: input.timezone ?? venue.timezone };
+  const show = await tx.db
+    .insertInto('shows')
+    .values({
+      ...day,
+      id: randomUUID(),
+      orgId: actor.orgId,
+      tourId: input.tourId,
+      venueId: venue.id,
+      status: input.status,
+      threadId: randomUUID(),
+      overAt: showOverAt(day, null),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await createThread(tx, show);
+  announce(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
+  await setFollowing({ ...work, show }, true);
+  return { ...work, show };
+}
+
+export async function setFollowing({ tx, actor, show }: LockedShow, following: boolean): Promise<void> {
+  const follow = { showId: show.id, memberId: actor.memberId };
+  await (following
+    ? tx.db
+        .insertInto('showFollows')
+        .values(follow)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute()
+    : tx.db
+        .deleteFrom('showFollows')
+        .where((eb) => eb.and(follow))
+        .execute());
+  announce(tx, [rooms.member(actor.memberId)], { subject: 'shows', showId: show.id });
+  announce(tx, [rooms.member(actor.memberId)], { subject: 'inbox' });
+}
+
+async function postShowChange(
+  { tx, reach, actor, show }: LockedShow,
+  before: Show,
+  after: Show,
+): Promise<void> {
+  const lines = describeShowChange(before, after);
+  if (lines.length === 0) return;
+  const standingChanged = (before.status === 'cancelled') !== (after.status === 'cancelled');
+  await writeSystemPost(tx, reach, show, {
+    kind: standingChanged ? 'cancellation' : 'time-change',
+    body: lines.join('\n'),
+    byMemberId: actor.memberId,
+    affects: [before, after].flatMap((side) => [startOfDay(side), side.overAt]),
+  });
+}
+
+/** Times that land in a clock change are left with `settler`, so refuse them before the commit. */
+export async function reviseShow(
+  locked: LockedShow,
+  patch: Partial<ShowInput>,
+  settler: TimeSettler,
+): Promise<Show> {
+  const { tx, actor } = locked;
+  const before = await readShow(tx.db, actor, locked.show.id);
+  const { venueId = before.venueId, date = before.date, status = before.status } = patch;
+  const { tourId = before.tourId } = patch;
+  if (tourId && tourId !== before.tourId) await requireTour(locked, tourId);
+  const newVenue = venueId === before.venueId ? undefined : await readVenue(tx.db, actor.orgId, venueId);
+  const day = { date, timezone: patch.timezone ?? newVenue?.timezone ?? before.timezone };
+  const moves = !sameDay(before, day);
+  if (!moves && !newVenue && status === before.status && tourId === before.tourId) return before;
+
+  const show = await tx.db
+    .updateTable('shows')
+    .set({ ...day, venueId, status, tourId, version: locked.show.version + 1 })
+    .set({ overAt: showOverAt(day, locked.show.scheduleEndsAt) })
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (moves) await carryScheduleAndCalls({ ...locked, show }, { from: locked.show, to: day, settler });
+  const after = await readShow(tx.db, actor, show.id);
+  await postShowChange(locked, before, after);
+  await announceToShow(tx, show, ['shows', 'crew', 'inbox']);
+  return after;
+}
+
+export async function changeShow(locked: LockedShow, patch: ShowPatch): Promise<Show> {
+  const settler = new TimeSettler(patch.settled);
+  const show = await reviseShow(locked, patch, settler);
+  settler.refuseUnsettled();
+  return show;
+}
+
+export async function deleteShow({ tx, show }: LockedShow): Promise<void> {
+  await lockThread(tx, show.threadId);
+  const has = async (table: 'timeEntries' | 'files'): Promise<boolean> =>
+    (await tx.db.selectFrom(table).select('id').where('showId', '=', show.id).limit(1).execute()).length > 0;
+  const kept = [
+    (await has('timeEntries')) && 'hours',
+    (await has('files')) && 'files',
+    (await hasMemberMessages(tx.db, show.threadId)) && 'messages',
+  ].filter((records) => records !== false);
+  if (kept.length > 0) {
+    throw invalid(
+      `This show has ${new Intl.ListFormat('en-GB').format(kept)}, so it cannot be deleted. Cancel it instead`,
+    );
+  }
+  await announceToShow(tx, show, ['shows', 'inbox']);
+  const thread = rooms.thread(show.threadId);
+  tx.signal({ type: 'leave', who: thread, rooms: [thread] });
+  await tx.db.deleteFrom('shows').where('id', '=', show.id).execute();
+}
