@@ -33,8 +33,8 @@ export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
     await client.refetchQueries({ predicate: (each) => hung.has(each) });
   }
 
-  if (data !== undefined && !refused) return children(data);
-  if (!refused && (!online || fetchStatus === 'paused')) {
+  if (data !== undefined) return children(data);
+  if (!refused && !online) {
     const hint = 'This is not saved on this device yet. It loads when you are back online.';
     return <EmptyState icon="wifi-off" title="No connection" hint={hint} action={retry} />;
   }

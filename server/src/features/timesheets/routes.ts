@@ -1,4 +1,63 @@
+import { idParams as params } from '@crew/core/fields';
+import { pageOf, pageQuery } from '@crew/core/paging';
+import {
+  reviewInput,
+  timeEntryInput,
+  timeEntryPatch,
+  timeEntryQuery,
+  timeEntrySchema,
+  timeTotalSchema,
+  totalsQuery,
+  workedShowSchema,
+} from '@crew/core/timesheets/schemas';
 import type { Context } from '../../context';
-import type { Api } from '../../http/api';
+import { managersOnly, noContent, type Api } from '../../http/api';
+import { listEntries, listTotals, listWorkedShows } from './queries';
+import { deleteEntry, editEntry, reviewEntry, submitEntry } from './service';
 
-export function timesheetRoutes(_api: Api, _context: Context): void {}
+export function timesheetRoutes(api: Api, { store }: Context): void {
+  const response = { 200: timeEntrySchema };
+
+  api.get(
+    '/time-entries',
+    { schema: { querystring: timeEntryQuery, response: { 200: pageOf(timeEntrySchema) } } },
+    ({ actor, query }) => listEntries(store.db, actor, query),
+  );
+
+  api.post('/time-entries', { schema: { body: timeEntryInput, response } }, ({ actor, body }) =>
+    store.write((tx) => submitEntry(tx, actor, body)),
+  );
+
+  api.patch(
+    '/time-entries/:id',
+    { schema: { params, body: timeEntryPatch, response } },
+    ({ actor, params, body }) => store.write((tx) => editEntry(tx, actor, params.id, body)),
+  );
+
+  api.delete(
+    '/time-entries/:id',
+    { schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await store.write((tx) => deleteEntry(tx, actor, params.id));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/time-entries/:id/review',
+    { config: managersOnly, schema: { params, body: reviewInput, response } },
+    ({ actor, params, body }) => store.write((tx) => reviewEntry(tx, actor, params.id, body)),
+  );
+
+  api.get(
+    '/time-totals',
+    { schema: { querystring: totalsQuery, response: { 200: pageOf(timeTotalSchema) } } },
+    ({ actor, query }) => listTotals(store.db, actor, query),
+  );
+
+  api.get(
+    '/worked-shows',
+    { schema: { querystring: pageQuery, response: { 200: pageOf(workedShowSchema) } } },
+    ({ actor, query }) => listWorkedShows(store.db, actor, query),
+  );
+}

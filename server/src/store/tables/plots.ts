@@ -1,1 +1,6 @@
-export type PlotTables = Record<never, never>;
+import type { StagePlot } from '@crew/core/plots/schemas';
+
+export interface PlotTables {
+  /** `items` is JSON. */
+  plots: Omit<StagePlot, 'items'> & { items: string; createdAt: string };
+}

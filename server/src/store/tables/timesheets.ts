@@ -1,1 +1,11 @@
-export type TimesheetTables = Record<never, never>;
+import type { TimeEntry } from '@crew/core/timesheets/schemas';
+
+export interface TimesheetTables {
+  timeEntries: Omit<TimeEntry, 'hours' | 'memberName' | 'venueName' | 'showDate' | 'timezone'> & {
+    orgId: string;
+    /** The hours as a whole number, so that totals are exact. */
+    quarters: number;
+    /** The client id of the latest edit. */
+    lastEditId: string | null;
+  };
+}

@@ -1,0 +1,35 @@
+import type { Venue } from '@crew/core/venues/schemas';
+import type { ReactElement } from 'react';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { useVenueForm, VenueFields } from '@/components/VenueFields';
+import { useSubmit } from '@/lib/forms';
+import { createVenue } from '@/lib/venues';
+
+interface Props {
+  /** What was typed in the search that found nothing. */
+  name?: string;
+  onCreated: (venue: Venue) => void;
+  onClose: () => void;
+}
+
+/** Creates a venue without leaving the form that needs it. */
+export function NewVenueSheet({ name = '', onCreated, onClose }: Props): ReactElement {
+  const form = useVenueForm({ name });
+  const submit = useSubmit(form, async (input) => {
+    onCreated(await createVenue(input));
+    onClose();
+  });
+  return (
+    <Sheet
+      title="New venue"
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={
+        <FormButtons control={form.control} submitLabel="Add venue" onSubmit={submit} onCancel={onClose} />
+      }
+    >
+      <VenueFields control={form.control} brief />
+    </Sheet>
+  );
+}

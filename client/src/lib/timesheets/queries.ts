@@ -1,0 +1,42 @@
+import type {
+  ReviewInput,
+  TimeEntry,
+  TimeEntryQuery,
+  TimeTotal,
+  TotalsQuery,
+  WorkedShow,
+} from '@crew/core/timesheets/schemas';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { api, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
+import { applyChange } from '@/lib/queries/changes';
+
+export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>): PagedQuery<TimeEntry> {
+  return pagedQuery<TimeEntry>(['time-entries', 'list', filter], '/time-entries', filter);
+}
+
+export function timeTotalsQuery(period: TotalsQuery): UseQueryOptions<TimeTotal[]> {
+  return {
+    queryKey: ['time-entries', 'totals', period],
+    queryFn: () => fetchAll<TimeTotal>('/time-totals', period),
+  };
+}
+
+/** All of them, latest first, so that hours for any can be logged offline. */
+export function workedShowsQuery(): UseQueryOptions<WorkedShow[]> {
+  return { queryKey: ['shows', 'worked'], queryFn: () => fetchAll<WorkedShow>('/worked-shows') };
+}
+
+export function refreshTimeEntries(): Promise<void> {
+  return applyChange({ subject: 'time-entries' });
+}
+
+/** Applies only to the values in `entry`. Refused or not, the lists then show how it stands. */
+export async function reviewEntry(entry: TimeEntry, review: Omit<ReviewInput, 'version'>): Promise<void> {
+  await api
+    .post(`/time-entries/${entry.id}/review`, { ...review, version: entry.version })
+    .finally(refreshTimeEntries);
+}
+
+export async function deleteEntry(entryId: string): Promise<void> {
+  await api.delete(`/time-entries/${entryId}`).finally(refreshTimeEntries);
+}

@@ -1,0 +1,83 @@
+import { fold } from '@crew/core/fold';
+import type { Page } from '@crew/core/paging';
+import type { Venue, VenueInput, VenueNote, VenueNoteInput, VenuePatch } from '@crew/core/venues/schemas';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useDebounce } from 'use-debounce';
+import { api, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
+import { useOnline } from '@/lib/connection';
+import { queryClient } from '@/lib/queries';
+import { applyChange } from '@/lib/queries/changes';
+
+const SEARCH_DELAY_MS = 250;
+
+type VenuePages = InfiniteData<Page<Venue>>;
+
+export function venuesQuery(search = ''): PagedQuery<Venue> {
+  const query = pagedQuery<Venue>(['venues', 'list', search], '/venues', { search });
+  return search ? { ...query, meta: { persist: false }, gcTime: 60_000 } : query;
+}
+
+/** Venues that match what is being typed. Without a connection it searches those on the device. */
+export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages> {
+  const [search] = useDebounce(fold(typed), SEARCH_DELAY_MS);
+  const online = useOnline();
+  const keepMatches = useCallback(
+    (data: VenuePages): VenuePages => {
+      const matches = ({ name, city }: Venue): boolean =>
+        search.split(' ').every((word) => fold(`${name} ${city}`).includes(word));
+      return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(matches) })) };
+    },
+    [search],
+  );
+  return useInfiniteQuery({
+    ...venuesQuery(online ? search : ''),
+    select: online ? undefined : keepMatches,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Starts from the list's copy, so that a venue opens at once and offline. */
+export function venueQuery(venueId: string): UseQueryOptions<Venue> {
+  const list = queryClient.getQueryState<VenuePages>(venuesQuery().queryKey);
+  return {
+    queryKey: ['venues', venueId],
+    queryFn: () => api.get<Venue>(`/venues/${venueId}`),
+    initialData: () => itemsOf(list?.data).find(({ id }) => id === venueId),
+    initialDataUpdatedAt: 0,
+  };
+}
+
+export function venueNotesQuery(venueId: string): PagedQuery<VenueNote> {
+  return pagedQuery<VenueNote>(['venue-notes', venueId], `/venues/${venueId}/notes`);
+}
+
+function keepVenue(venue: Venue): Venue {
+  queryClient.setQueryData(['venues', venue.id], venue);
+  void applyChange({ subject: 'venues' });
+  return venue;
+}
+
+export async function createVenue(input: VenueInput): Promise<Venue> {
+  return keepVenue(await api.post<Venue>('/venues', input));
+}
+
+export async function editVenue(venueId: string, patch: VenuePatch): Promise<Venue> {
+  return keepVenue(await api.patch<Venue>(`/venues/${venueId}`, patch));
+}
+
+export async function addVenueNote(venueId: string, input: VenueNoteInput): Promise<void> {
+  await api.post(`/venues/${venueId}/notes`, input);
+  await applyChange({ subject: 'venue-notes' });
+}
+
+export async function deleteVenueNote(noteId: string): Promise<void> {
+  await api.delete(`/venue-notes/${noteId}`);
+  await applyChange({ subject: 'venue-notes' });
+}

@@ -1,0 +1,92 @@
+import { SHAPE_TYPES, type PlotItem, type ShapeType } from './schemas';
+
+/** The drawing's own units. Every screen scales them by one factor, so a plot looks the same on all. */
+export const CANVAS = { width: 400, height: 300, grid: 20 } as const;
+
+export const SHAPES: Record<ShapeType, { name: string; width: number; height: number }> = {
+  stage: { name: 'Stage', width: 360, height: 240 },
+  riser: { name: 'Riser', width: 80, height: 60 },
+  monitor: { name: 'Monitor', width: 30, height: 18 },
+  mic: { name: 'Mic', width: 16, height: 26 },
+  di: { name: 'DI', width: 20, height: 16 },
+  power: { name: 'Power', width: 20, height: 20 },
+};
+
+/** From 0 to 1 on both axes. */
+export interface Position {
+  x: number;
+  y: number;
+}
+
+const withinCanvas = (value: number): number => Math.round(Math.min(1, Math.max(0, value)) * 10_000) / 10_000;
+
+/** Moved by canvas units, and never off the canvas. */
+export function movedBy({ x, y }: Position, right: number, down: number): Position {
+  return { x: withinCanvas(x + right / CANVAS.width), y: withinCanvas(y + down / CANVAS.height) };
+}
+
+export function turnedBy(rotation: number, degrees: number): number {
+  return (((rotation + degrees) % 360) + 360) % 360;
+}
+
+export const layerOf = (type: ShapeType): number => SHAPE_TYPES.indexOf(type);
+
+/** Stages and risers: what the other shapes stand on. */
+export const isPlatform = (type: ShapeType): boolean => type === 'stage' || type === 'riser';
+
+function offset(from: Position, to: Position): [right: number, down: number] {
+  return [(to.x - from.x) * CANVAS.width, (to.y - from.y) * CANVAS.height];
+}
+
+function covers(item: PlotItem, point: Position): boolean {
+  const [right, down] = offset(item, point);
+  const angle = (item.rotation * Math.PI) / 180;
+  const along = right * Math.cos(angle) + down * Math.sin(angle);
+  const across = down * Math.cos(angle) - right * Math.sin(angle);
+  const { width, height } = SHAPES[item.type];
+  return Math.abs(along) <= width / 2 && Math.abs(across) <= height / 2;
+}
+
+/**
+ * The index of the shape meant by a touch: the nearest piece of gear within `reach` canvas units, since gear
+ * is smaller than a finger, or else the topmost platform under it.
+ */
+export function shapeAt(items: readonly PlotItem[], point: Position, reach: number): number | null {
+  const touched = items
+    .map((item, index) => ({ item, index, distance: Math.hypot(...offset(item, point)) }))
+    .filter(({ item, distance }) => covers(item, point) || (!isPlatform(item.type) && distance <= reach))
+    .reverse();
+  const gear = touched.filter(({ item }) => !isPlatform(item.type)).sort((a, b) => a.distance - b.distance);
+  const topmost = touched.sort((a, b) => layerOf(b.item.type) - layerOf(a.item.type));
+  return (gear[0] ?? topmost[0])?.index ?? null;
+}
+
+const CENTRE: Position = { x: 0.5, y: 0.5 };
+const SPACING = 2 * CANVAS.grid;
+
+const SPOTS = [0, 1, -1, 2, -2]
+  .flatMap((row) => [0, 1, -1, 2, -2, 3, -3, 4, -4].map((column) => ({ row, column })))
+  .sort((a, b) => Math.hypot(a.row, a.column) - Math.hypot(b.row, b.column))
+  .map(({ row, column }) => movedBy(CENTRE, column * SPACING, row * SPACING));
+
+/** A new shape, as near the centre as it can be without hiding another. */
+export function newShape(type: ShapeType, items: readonly PlotItem[]): PlotItem {
+  const rivals = items.filter((item) => (isPlatform(type) ? item.type === type : !isPlatform(item.type)));
+  const free = SPOTS.find((spot) => rivals.every((item) => Math.hypot(...offset(item, spot)) >= SPACING - 1));
+  return { type, label: '', rotation: 0, ...(free ?? CENTRE) };
+}
+
+/** "Mic: Lead vocal" */
+export function nameOf({ type, label }: PlotItem): string {
+  return label ? `${SHAPES[type].name}: ${label}` : SHAPES[type].name;
+}
+
+function third(value: number, [low, middle, high]: [string, string, string]): string {
+  if (value < 1 / 3) return low;
+  return value > 2 / 3 ? high : middle;
+}
+
+/** "Downstage right". The audience is at the foot, so stage right is the left of the drawing. */
+export function placeOf({ x, y }: Position): string {
+  return `${third(y, ['Upstage', 'Midstage', 'Downstage'])} ${third(x, ['right', 'centre', 'left'])}`;
+}

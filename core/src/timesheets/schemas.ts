@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { calendarDate, clientId, id, instant, optionalParagraph } from '../fields';
+import { pageQuery } from '../paging';
+
+export const ENTRY_NOTE_LIMIT = 1_000;
+
+export const timeEntryStatus = z.enum(['pending', 'approved', 'rejected']);
+export type TimeEntryStatus = z.infer<typeof timeEntryStatus>;
+
+export const LOCKED_MESSAGE = 'This entry is approved, so it is locked';
+
+export function isLocked({ status }: { status: string }): boolean {
+  return status === 'approved';
+}
+
+export const timeEntrySchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  showId: z.string(),
+  memberId: z.string(),
+  start: z.string(),
+  end: z.string(),
+  breakMinutes: z.number(),
+  hours: z.number(),
+  status: timeEntryStatus,
+  reviewerId: z.string().nullable(),
+  note: z.string().nullable(),
+  /** What the reviewer said. */
+  reason: z.string().nullable(),
+  /** Raised by each edit of the values, so that a review can name the ones it is about. */
+  version: z.number(),
+  memberName: z.string(),
+  venueName: z.string(),
+  showDate: z.string(),
+  timezone: z.string(),
+});
+export type TimeEntry = z.infer<typeof timeEntrySchema>;
+
+const BREAK_MESSAGE = 'The break is a whole number of minutes';
+
+export const timeEntryValues = z.object({
+  showId: id,
+  start: instant,
+  end: instant,
+  breakMinutes: z.int(BREAK_MESSAGE).min(0, BREAK_MESSAGE),
+  note: optionalParagraph('Note', ENTRY_NOTE_LIMIT),
+});
+export type TimeEntryValues = z.infer<typeof timeEntryValues>;
+
+export const timeEntryInput = timeEntryValues.extend({ clientId });
+export type TimeEntryInput = z.infer<typeof timeEntryInput>;
+
+/** A `clientId` here makes the edit safe to repeat after the entry has been reviewed. */
+export const timeEntryPatch = timeEntryInput.partial();
+export type TimeEntryPatch = z.infer<typeof timeEntryPatch>;
+
+export const reviewInput = z.object({
+  status: z.enum(['approved', 'rejected'], 'Choose approved or rejected'),
+  reason: optionalParagraph('Reason', ENTRY_NOTE_LIMIT),
+  /** The version the reviewer saw. If the entry has been edited since, the review is refused. */
+  version: z.int().optional(),
+});
+export type ReviewInput = z.infer<typeof reviewInput>;
+
+export const timeEntryQuery = pageQuery.extend({
+  status: timeEntryStatus.optional(),
+  showId: id.optional(),
+  /** Crew only ever get their own. */
+  mine: z.stringbool().optional(),
+});
+export type TimeEntryQuery = z.infer<typeof timeEntryQuery>;
+
+/** Show dates, both included. */
+export const totalsQuery = z.object({ from: calendarDate.optional(), to: calendarDate.optional() });
+export type TotalsQuery = z.infer<typeof totalsQuery>;
+
+export const timeTotalSchema = z.object({
+  memberId: z.string(),
+  memberName: z.string(),
+  approvedHours: z.number(),
+  pendingHours: z.number(),
+});
+export type TimeTotal = z.infer<typeof timeTotalSchema>;
+
+/** A show that the caller may submit hours for, even one they can no longer open. */
+export const workedShowSchema = z.object({
+  id: z.string(),
+  date: z.string(),
+  timezone: z.string(),
+  venueName: z.string(),
+  city: z.string(),
+  myCallTime: z.string().nullable(),
+});
+export type WorkedShow = z.infer<typeof workedShowSchema>;

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { plotSchema, type PlotContent, type PlotPatch, type StagePlot } from '@crew/core/plots/schemas';
+import { conflict } from '@crew/core/refusal';
+import type { Actor } from '../../access/actor';
+import { requireShow } from '../../access/shows';
+import { announceToShow } from '../../realtime/announce';
+import type { Tx } from '../../store/store';
+import { plotOf, readPlot } from './queries';
+
+function announcePlots(tx: Tx, { orgId }: Actor, showId: string): Promise<void> {
+  return announceToShow(tx, { id: showId, orgId }, ['plots']);
+}
+
+export async function createPlot(
+  tx: Tx,
+  actor: Actor,
+  showId: string,
+  content: PlotContent,
+): Promise<StagePlot> {
+  await requireShow(tx.db, actor, { id: showId });
+  const plot = { ...content, id: randomUUID(), showId, version: 1, updatedAt: tx.now };
+  await tx.db
+    .insertInto('plots')
+    .values({ ...plot, items: JSON.stringify(plot.items), createdAt: tx.now })
+    .execute();
+  await announcePlots(tx, actor, showId);
+  return plot;
+}
+
+export async function savePlot(tx: Tx, actor: Actor, id: string, patch: PlotPatch): Promise<StagePlot> {
+  const before = await readPlot(tx.db, actor, id);
+  const { title = before.title, items = before.items } = patch;
+  // A save repeated after a lost reply is no conflict.
+  if (title === before.title && isDeepStrictEqual(items, before.items)) return before;
+
+  const saved =
+    patch.version === before.version &&
+    (await tx.db
+      .updateTable('plots')
+      .set({ title, items: JSON.stringify(items), version: before.version + 1, updatedAt: tx.now })
+      .where('id', '=', id)
+      .where('version', '=', before.version)
+      .returningAll()
+      .executeTakeFirst());
+  if (!saved) {
+    throw conflict(
+      'Someone else saved this plot while you were editing it',
+      plotSchema.parse(await readPlot(tx.db, actor, id)),
+    );
+  }
+  await announcePlots(tx, actor, before.showId);
+  return plotOf(saved);
+}
+
+export async function deletePlot(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const { showId } = await readPlot(tx.db, actor, id);
+  await tx.db.deleteFrom('plots').where('id', '=', id).execute();
+  await announcePlots(tx, actor, showId);
+}

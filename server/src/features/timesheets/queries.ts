@@ -1,0 +1,128 @@
+import { isManager } from '@crew/core/members/roles';
+import { wholePage, type Page, type PageQuery } from '@crew/core/paging';
+import { invalid, notFound } from '@crew/core/refusal';
+import { QUARTERS_PER_HOUR } from '@crew/core/timesheets/hours';
+import type {
+  TimeEntry,
+  TimeEntryQuery,
+  TimeEntryStatus,
+  TimeTotal,
+  TotalsQuery,
+  WorkedShow,
+} from '@crew/core/timesheets/schemas';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Actor } from '../../access/actor';
+import { isWorkedBy } from '../../access/shows';
+import { paginate } from '../../store/paginate';
+import type { Db } from '../../store/store';
+import type { Tables } from '../../store/tables';
+
+type EntryTables = 'timeEntries' | 'shows' | 'venues' | 'members';
+type EntryRow = Omit<TimeEntry, 'hours'> & { quarters: number };
+
+const eb = expressionBuilder<Tables, 'timeEntries'>();
+
+const isOwnedBy = (actor: Actor): Expression<SqlBool> => eb('timeEntries.memberId', '=', actor.memberId);
+
+/** A production manager sees the organisation's entries. Crew see their own, also on shows they have left. */
+export function isEntryVisibleTo(actor: Actor): Expression<SqlBool> {
+  return isManager(actor.role) ? eb('timeEntries.orgId', '=', actor.orgId) : isOwnedBy(actor);
+}
+
+function selectEntries(db: Db): SelectQueryBuilder<Tables, EntryTables, EntryRow> {
+  return db
+    .selectFrom('timeEntries')
+    .innerJoin('shows', 'shows.id', 'timeEntries.showId')
+    .innerJoin('venues', 'venues.id', 'shows.venueId')
+    .innerJoin('members', 'members.id', 'timeEntries.memberId')
+    .selectAll('timeEntries')
+    .select([
+      'members.displayName as memberName',
+      'venues.name as venueName',
+      'shows.date as showDate',
+      'shows.timezone',
+    ]);
+}
+
+const entryOf = (row: EntryRow): TimeEntry => ({ ...row, hours: row.quarters / QUARTERS_PER_HOUR });
+
+export async function readEntry(db: Db, id: string): Promise<TimeEntry> {
+  return entryOf(await selectEntries(db).where('timeEntries.id', '=', id).executeTakeFirstOrThrow());
+}
+
+export async function findSentEntry(db: Db, actor: Actor, clientId: string): Promise<TimeEntry | undefined> {
+  const row = await selectEntries(db)
+    .where(isOwnedBy(actor))
+    .where('timeEntries.clientId', '=', clientId)
+    .executeTakeFirst();
+  return row && entryOf(row);
+}
+
+export async function listEntries(db: Db, actor: Actor, query: TimeEntryQuery): Promise<Page<TimeEntry>> {
+  let entries = selectEntries(db).where(query.mine ? isOwnedBy(actor) : isEntryVisibleTo(actor));
+  if (query.status) entries = entries.where('timeEntries.status', '=', query.status);
+  if (query.showId) entries = entries.where('timeEntries.showId', '=', query.showId);
+  const page = await paginate(entries, query, ['timeEntries.start', 'timeEntries.id'], 'desc');
+  return { ...page, items: page.items.map(entryOf) };
+}
+
+// PostgreSQL may hand a sum over as text.
+function quartersThatAre(status: TimeEntryStatus): RawBuilder<number | string> {
+  return sql`sum(case when "timeEntries".status = ${status} then quarters else 0 end)`;
+}
+
+/** A row for each person with hours in the period. Rejected hours count nowhere. */
+export async function listTotals(db: Db, actor: Actor, { from, to }: TotalsQuery): Promise<Page<TimeTotal>> {
+  let totals = db
+    .selectFrom('timeEntries')
+    .innerJoin('shows', 'shows.id', 'timeEntries.showId')
+    .innerJoin('members', 'members.id', 'timeEntries.memberId')
+    .select(['members.id as memberId', 'members.displayName as memberName'])
+    .select([quartersThatAre('approved').as('approved'), quartersThatAre('pending').as('pending')])
+    .where(isEntryVisibleTo(actor))
+    .where('timeEntries.status', '!=', 'rejected')
+    .groupBy(['members.id', 'members.displayName']);
+  if (from) totals = totals.where('shows.date', '>=', from);
+  if (to) totals = totals.where('shows.date', '<=', to);
+  const rows = (await totals.execute()).map(({ approved, pending, ...member }) => ({
+    ...member,
+    approvedHours: Number(approved) / QUARTERS_PER_HOUR,
+    pendingHours: Number(pending) / QUARTERS_PER_HOUR,
+  }));
+  return wholePage(rows.sort((a, b) => a.memberName.localeCompare(b.memberName, 'en')));
+}
+
+/** Latest first. */
+export function listWorkedShows(db: Db, actor: Actor, query: PageQuery): Promise<Page<WorkedShow>> {
+  const shows = db
+    .selectFrom('shows')
+    .innerJoin('venues', 'venues.id', 'shows.venueId')
+    .leftJoin('assignments', (join) =>
+      join.onRef('assignments.showId', '=', 'shows.id').on('assignments.memberId', '=', actor.memberId),
+    )
+    .select(['shows.id', 'shows.date', 'shows.timezone', 'venues.name as venueName', 'venues.city'])
+    .select('assignments.callTime as myCallTime')
+    .where(isWorkedBy(actor));
+  return paginate(shows, query, ['shows.date', 'shows.id'], 'desc');
+}
+
+export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<void> {
+  const show = await db
+    .selectFrom('shows')
+    .select(sql<SqlBool>`${isWorkedBy(actor)}`.as('worked'))
+    .where('id', '=', showId)
+    .where('orgId', '=', actor.orgId)
+    .executeTakeFirst();
+  if (show?.worked) return;
+  // A production manager can see the show, so "not found" would only puzzle them.
+  throw show && isManager(actor.role)
+    ? invalid('Assign yourself to this show before logging hours for it')
+    : notFound('show');
+}
