@@ -1,4 +1,50 @@
+import { id, idParams } from '@crew/core/fields';
+import { calendarFeedSchema, calendarFeedStatusSchema } from '@crew/core/schedule/schemas';
+import { create as contentDisposition } from 'content-disposition';
+import { z } from 'zod';
 import type { Context } from '../../context';
-import type { Api } from '../../http/api';
+import { anyone, noContent, type Api } from '../../http/api';
+import { endFeed, readFeedStatus, replaceSecret, requireSubscriber } from './addresses';
+import { writeFeed, writeItemCalendar } from './calendars';
 
-export function calendarFeedRoutes(_api: Api, _context: Context): void {}
+const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
+const calendarFile = { 200: { content: { 'text/calendar': { schema: z.string() } } } };
+
+export function calendarFeedRoutes(api: Api, { store, settings, now }: Context): void {
+  api.get('/calendar-feed', { schema: { response: { 200: calendarFeedStatusSchema } } }, ({ actor }) =>
+    readFeedStatus(store.db, actor.memberId),
+  );
+
+  api.post('/calendar-feed', { schema: { response: { 200: calendarFeedSchema } } }, async (request) => {
+    const secret = await store.write((tx) => replaceSecret(tx, request.actor.memberId));
+    // The answer goes to the caller alone, so the address they used is safe to repeat.
+    const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
+    return { url: `${origin}/api/calendar-feed/${secret}/crew.ics` };
+  });
+
+  api.delete('/calendar-feed', { schema: { response: noContent } }, async ({ actor }, reply) => {
+    await store.write((tx) => endFeed(tx, actor.memberId));
+    return reply.code(204).send();
+  });
+
+  api.get(
+    '/calendar-feed/:secret/crew.ics',
+    { config: anyone, schema: { params: z.object({ secret: id }), response: calendarFile } },
+    async ({ params }, reply) => {
+      const feed = await store.snapshot(async (db) =>
+        writeFeed(db, await requireSubscriber(db, params.secret), now()),
+      );
+      return reply.type(CALENDAR_TYPE).send(feed);
+    },
+  );
+
+  api.get(
+    '/schedule-items/:id/calendar',
+    { schema: { params: idParams, response: calendarFile } },
+    async ({ actor, params }, reply) => {
+      const { label, text } = await store.snapshot((db) => writeItemCalendar(db, actor, params.id, now()));
+      const fileName = `${label.replace(/[/\\]/g, '-')}.ics`;
+      return reply.type(CALENDAR_TYPE).header('content-disposition', contentDisposition(fileName)).send(text);
+    },
+  );
+}

@@ -116,9 +116,10 @@ export async function changeShow(locked: LockedShow, patch: ShowPatch): Promise<
 
 export async function deleteShow({ tx, show }: LockedShow): Promise<void> {
   await lockThread(tx, show.threadId);
-  const has = async (table: 'files'): Promise<boolean> =>
+  const has = async (table: 'timeEntries' | 'files'): Promise<boolean> =>
     (await tx.db.selectFrom(table).select('id').where('showId', '=', show.id).limit(1).execute()).length > 0;
   const kept = [
+    (await has('timeEntries')) && 'hours',
     (await has('files')) && 'files',
     (await hasMemberMessages(tx.db, show.threadId)) && 'messages',
   ].filter((records) => records !== false);

@@ -1,0 +1,46 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { notFound } from '@crew/core/refusal';
+import type { CalendarFeedStatus } from '@crew/core/schedule/schemas';
+import type { Actor } from '../../access/actor';
+import type { Db, Tx } from '../../store/store';
+
+// Only the digest is stored, so a copy of the database opens nobody's feed.
+const digestOf = (secret: string): string => createHash('sha256').update(secret).digest('hex');
+
+/** Answers with the new secret. The earlier one stops working. */
+export async function replaceSecret(tx: Tx, memberId: string): Promise<string> {
+  const secret = randomBytes(24).toString('base64url');
+  const feed = { digest: digestOf(secret), createdAt: tx.now };
+  await tx.db
+    .insertInto('calendarFeeds')
+    .values({ memberId, ...feed })
+    .onConflict((conflict) => conflict.column('memberId').doUpdateSet(feed))
+    .execute();
+  return secret;
+}
+
+export async function endFeed(tx: Tx, memberId: string): Promise<void> {
+  await tx.db.deleteFrom('calendarFeeds').where('memberId', '=', memberId).execute();
+}
+
+export async function readFeedStatus(db: Db, memberId: string): Promise<CalendarFeedStatus> {
+  const feed = await db
+    .selectFrom('calendarFeeds')
+    .select('createdAt')
+    .where('memberId', '=', memberId)
+    .executeTakeFirst();
+  return feed ?? { createdAt: null };
+}
+
+/** The active member whose feed this is, with the rights they have now. */
+export async function requireSubscriber(db: Db, secret: string): Promise<Actor> {
+  const member = await db
+    .selectFrom('calendarFeeds')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['memberId', 'userId', 'orgId', 'role', 'displayName'])
+    .where('digest', '=', digestOf(secret))
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  if (!member?.userId) throw notFound('calendar');
+  return { ...member, userId: member.userId };
+}

@@ -1,0 +1,114 @@
+import { notFound } from '@crew/core/refusal';
+import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
+import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../access/actor';
+import { isMine, isVisibleTo, type ShowRow } from '../../access/shows';
+import type { Db } from '../../store/store';
+import type { Tables } from '../../store/tables';
+import { later } from '../../time';
+import { readOrganisation } from '../members/queries';
+
+const PRODUCT = { company: 'Crew Manager', product: 'Schedule', language: 'EN' };
+const REFRESH_SECONDS = 15 * 60;
+
+type PlacedShow = ShowRow & { venueName: string; addressText: string; city: string };
+
+interface Entry {
+  id: string;
+  version: number;
+  label: string;
+  startsAt: string;
+  endsAt?: string | null;
+  stage?: string | null;
+  note?: string | null;
+  tbc?: number;
+}
+
+function selectPlacedShows(db: Db): SelectQueryBuilder<Tables, 'shows' | 'venues', PlacedShow> {
+  return db
+    .selectFrom('shows')
+    .innerJoin('venues', 'venues.id', 'shows.venueId')
+    .selectAll('shows')
+    .select(['venues.name as venueName', 'venues.addressText', 'venues.city']);
+}
+
+function statusOf(show: PlacedShow, entry: Entry): ICalEventStatus {
+  if (show.status === 'cancelled') return ICalEventStatus.CANCELLED;
+  return show.status === 'draft' || entry.tbc ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED;
+}
+
+/** In UTC, which every calendar reads the same way. */
+function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
+  // Several calendars ignore STATUS, so the title says it too.
+  const title = `${show.status === 'cancelled' ? 'Cancelled: ' : ''}${entry.label}${entry.tbc ? ' (TBC)' : ''}`;
+  return {
+    id: `${entry.id}@crew-manager`,
+    sequence: show.version + entry.version,
+    stamp: now,
+    start: new Date(entry.startsAt),
+    end: entry.endsAt ? new Date(entry.endsAt) : null,
+    summary: title,
+    location: [entry.stage, show.venueName, show.addressText, show.city].filter(Boolean).join(', '),
+    description: entry.note,
+    status: statusOf(show, entry),
+  };
+}
+
+/** The member's calls and the schedules of their shows. */
+export async function writeFeed(db: Db, actor: Actor, now: Date): Promise<string> {
+  const shows = await selectPlacedShows(db)
+    .where(isMine(actor))
+    .where('shows.overAt', '>', later(now.toISOString(), { days: -FEED_PAST_DAYS }))
+    .orderBy('shows.date')
+    .limit(FEED_SHOW_LIMIT)
+    .execute();
+  const showsById = new Map(shows.map((show) => [show.id, show]));
+  const entries = shows.length > 0 ? await readEntries(db, actor, [...showsById.keys()]) : [];
+  const events = entries.flatMap((entry) => {
+    const show = showsById.get(entry.showId);
+    return show ? eventOf(show, entry, now) : [];
+  });
+  const { name } = await readOrganisation(db, actor.orgId);
+  return ical({ prodId: PRODUCT, name, ttl: REFRESH_SECONDS, events }).toString();
+}
+
+async function readEntries(db: Db, actor: Actor, showIds: string[]): Promise<(Entry & { showId: string })[]> {
+  const calls = await db
+    .selectFrom('assignments')
+    .selectAll()
+    .where('memberId', '=', actor.memberId)
+    .where('showId', 'in', showIds)
+    .execute();
+  const items = await db
+    .selectFrom('scheduleItems')
+    .selectAll()
+    .where('showId', 'in', showIds)
+    .orderBy('startsAt')
+    .execute();
+  return [
+    ...calls.map((call) => ({ ...call, label: `Call: ${call.role}`, startsAt: call.callTime })),
+    ...items,
+  ];
+}
+
+/** One item, under the UID that it has in the feed. */
+export async function writeItemCalendar(
+  db: Db,
+  actor: Actor,
+  id: string,
+  now: Date,
+): Promise<{ label: string; text: string }> {
+  const item = await db.selectFrom('scheduleItems').selectAll().where('id', '=', id).executeTakeFirst();
+  const show =
+    item &&
+    (await selectPlacedShows(db)
+      .where('shows.id', '=', item.showId)
+      .where(isVisibleTo(actor))
+      .executeTakeFirst());
+  if (!item || !show) throw notFound('schedule item');
+  return {
+    label: item.label,
+    text: ical({ prodId: PRODUCT, events: [eventOf(show, item, now)] }).toString(),
+  };
+}
