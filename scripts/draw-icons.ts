@@ -2,48 +2,41 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { MARK } from '../client/src/components/Logo/drawing';
+import { lightColors } from '../client/src/constants/colors';
 import { findChromium } from './lib/programs';
 
 const CLIENT = path.join(import.meta.dirname, '../client');
-const ORANGE = '#FFA500';
-const INK = '#0C0C1B';
 
 interface Artwork {
   ground: 'tile' | 'full' | 'none';
-  /** The mark's share of the picture. Launchers crop to as little as the middle two thirds. */
+  /** The mark's size against the logo's. Launchers crop to as little as the middle two thirds. */
   scale: number;
   colour?: string;
 }
 
-/** The logo is a speech bubble that is also a clock at eight: talkback and the schedule. */
-function logo({ ground, scale, colour = INK }: Artwork): string {
-  const back =
-    ground === 'none'
-      ? ''
-      : `<rect width="100" height="100" rx="${ground === 'tile' ? 23 : 0}" fill="${ORANGE}"/>`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${back}
-  <mask id="hands">
-    <rect width="100" height="100" fill="#fff"/>
-    <path d="M50 21V50L30 62" fill="none" stroke="#000" stroke-width="11" stroke-linecap="round" stroke-linejoin="round"/>
-  </mask>
-  <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
-    <path d="M50 0a50 50 0 0 0 0 100h42a8 8 0 0 0 8-8V50A50 50 0 0 0 50 0z" fill="${colour}" mask="url(#hands)"/>
-  </g>
+function logo({ ground, scale, colour = lightColors.onAccent }: Artwork): string {
+  const { viewBox, tile, strokes } = MARK;
+  const corner = ground === 'tile' ? tile.rx : 0;
+  const back = `<rect width="${tile.width}" height="${tile.height}" rx="${corner}" fill="${lightColors.accent}"/>`;
+  const centre = tile.width / 2;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${ground === 'none' ? '' : back}
+  <path d="${strokes.d}" transform="translate(${centre} ${centre}) scale(${scale}) translate(-${centre} -${centre})"
+    fill="none" stroke="${colour}" stroke-width="${strokes.strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>
 </svg>
 `;
 }
 
-const TILE: Artwork = { ground: 'tile', scale: 0.62 };
+const TILE: Artwork = { ground: 'tile', scale: 1 };
 const PICTURES: [file: string, size: number, artwork: Artwork][] = [
   ['public/icons/icon-192.png', 192, TILE],
   ['public/icons/icon-512.png', 512, TILE],
-  ['public/icons/maskable-512.png', 512, { ground: 'full', scale: 0.54 }],
-  ['public/icons/monochrome-96.png', 96, { ground: 'none', scale: 0.8, colour: '#FFFFFF' }],
-  ['public/icons/apple-touch-icon.png', 180, { ground: 'full', scale: 0.62 }],
-  ['src/assets/logo.png', 192, TILE],
-  ['src/assets/icon.png', 1024, { ground: 'full', scale: 0.62 }],
-  ['src/assets/adaptive-icon.png', 1024, { ground: 'none', scale: 0.42 }],
-  ['src/assets/notification-icon.png', 96, { ground: 'none', scale: 0.8, colour: '#FFFFFF' }],
+  ['public/icons/maskable-512.png', 512, { ground: 'full', scale: 0.85 }],
+  ['public/icons/monochrome-96.png', 96, { ground: 'none', scale: 1.3, colour: '#FFFFFF' }],
+  ['public/icons/apple-touch-icon.png', 180, { ground: 'full', scale: 1 }],
+  ['src/assets/icon.png', 1024, { ground: 'full', scale: 1 }],
+  ['src/assets/adaptive-icon.png', 1024, { ground: 'none', scale: 0.65 }],
+  ['src/assets/notification-icon.png', 96, { ground: 'none', scale: 1.3, colour: '#FFFFFF' }],
   ['src/assets/splash.png', 512, TILE],
 ];
 

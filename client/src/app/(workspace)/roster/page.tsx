@@ -1,6 +1,131 @@
-import type { ReactElement } from 'react';
+import { fold } from '@crew/core/fold';
+import { ROLE_NAMES } from '@crew/core/members/roles';
+import type { Member } from '@crew/core/members/schemas';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChipRow, type Choice } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { Label } from '@/components/Label';
+import { QueryState } from '@/components/QueryState';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { SearchBox } from '@/components/SearchBox';
+import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
+import { space } from '@/constants/layout';
+import { rosterQuery } from '@/lib/roster';
+import { useInstallation } from '@/lib/session/account';
+import { InviteSheet } from './components/InviteSheet';
+import { MemberSheet } from './components/MemberSheet';
+import { standingOf } from './standing';
+
+type Filter = 'all' | 'invited';
+const FILTERS: Choice<Filter>[] = [
+  { value: 'all', label: 'Everyone' },
+  { value: 'invited', label: 'Invited' },
+];
+
+const COLUMNS: Column<Member>[] = [
+  { title: 'Name', flex: 2, cell: (member) => <Name member={member} /> },
+  { title: 'Role', flex: 1.3, cell: ({ role }) => ROLE_NAMES[role] },
+  { title: 'Department', cell: ({ department }) => department },
+  { title: 'Status', flex: 0.7, cell: (member) => <Badge {...standingOf(member)} /> },
+];
+
+function Name({ member: { displayName, email } }: { member: Member }): ReactElement {
+  return (
+    <>
+      <Label variant="strong" style={styles.name}>
+        {displayName}
+      </Label>
+      {email !== displayName && (
+        <Label variant="meta" numberOfLines={1} style={styles.name}>
+          {email}
+        </Label>
+      )}
+    </>
+  );
+}
 
 export function RosterPage(): ReactElement {
-  return <Screen title="Roster" />;
+  const roster = useQuery(rosterQuery);
+  const installation = useInstallation();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const [inviting, setInviting] = useState(false);
+  const [opened, setOpened] = useState<{ id: string; mailed?: boolean }>();
+  const openedMember = roster.data?.find(({ id }) => id === opened?.id);
+
+  const members = useMemo(() => {
+    const wanted = fold(search);
+    return roster.data?.filter(
+      ({ status, displayName, email, department }) =>
+        (filter === 'all' || status === filter) &&
+        fold(`${displayName} ${email} ${department ?? ''}`).includes(wanted),
+    );
+  }, [roster.data, search, filter]);
+
+  const header = (
+    <View style={styles.header}>
+      {installation?.loopbackOnly && !installation.publicUrl && (
+        <Banner
+          tone="info"
+          message="Only this computer can reach the server. To let phones in, start it with HOST=0.0.0.0 and PUBLIC_URL set to the address they should use."
+        />
+      )}
+      <SearchBox label="Search the roster" value={search} onChange={setSearch} />
+      <Row wrap justify="space-between">
+        <ChipRow label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+        <Button label="Invite" icon="user-plus" onPress={() => setInviting(true)} />
+      </Row>
+      <TableHeader columns={COLUMNS} />
+    </View>
+  );
+  const nobody = search ? (
+    <EmptyState icon="search" title="Nobody matches" hint="Try a name, an address or a department." />
+  ) : (
+    <EmptyState icon="mail" title="No pending invites" hint="Invite someone by their email address." />
+  );
+
+  return (
+    <Screen title="Roster">
+      <FlashList
+        data={members}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <TableRow
+              columns={COLUMNS}
+              item={item}
+              stripe={standingOf(item).status}
+              onPress={() => setOpened({ id: item.id })}
+            />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<QueryState query={roster}>{() => nobody}</QueryState>}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {inviting && <InviteSheet onInvited={setOpened} onClose={() => setInviting(false)} />}
+      {openedMember && (
+        <MemberSheet
+          member={openedMember}
+          mailed={opened?.mailed}
+          onInvited={setOpened}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingBottom: space.md },
+  row: { paddingBottom: space.md },
+  name: { maxWidth: '100%' },
+});

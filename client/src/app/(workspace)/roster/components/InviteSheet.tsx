@@ -1,0 +1,57 @@
+import { inviteInput, type Invite } from '@crew/core/members/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { ChoiceField } from '@/components/ChoiceField';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+import { inviteMember } from '@/lib/roster';
+import { GRANTED_ROLES } from '../standing';
+
+interface Props {
+  onInvited: (invite: Invite) => void;
+  onClose: () => void;
+}
+
+export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(inviteInput),
+    defaultValues: { email: '', role: 'crew', department: '' },
+  });
+  const { control } = form;
+  const invite = useSubmit(form, async (input) => {
+    onInvited(await inviteMember(input));
+    onClose();
+  });
+  return (
+    <Sheet
+      title="Invite someone"
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <FormButtons control={control} onSubmit={invite} submitLabel="Create invite" onCancel={onClose} />
+      }
+    >
+      <TextField
+        control={control}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={invite}
+      />
+      <ChoiceField control={control} name="role" label="Role" options={GRANTED_ROLES} />
+      <TextField
+        control={control}
+        name="department"
+        label="Department"
+        hint="Optional, such as Audio or Lighting"
+        onSubmitEditing={invite}
+      />
+    </Sheet>
+  );
+}

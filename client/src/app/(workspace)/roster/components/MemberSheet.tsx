@@ -1,0 +1,113 @@
+import { memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/ChoiceField';
+import { FormButtons } from '@/components/FormButtons';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+import { askToConfirm, showFailure, type Question } from '@/lib/overlays';
+import { editMember, handOverOwnership, inviteAgain, removeMember } from '@/lib/roster';
+import { useMe } from '@/lib/session';
+import { GRANTED_ROLES, standingOf } from '../standing';
+import { InviteCode } from './InviteCode';
+
+interface Props {
+  member: Member;
+  mailed?: boolean;
+  onInvited: (invite: Invite) => void;
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, mailed, onInvited, onClose }: Props): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(memberPatch),
+    values: { role: member.role === 'owner' ? undefined : member.role, department: member.department ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+  const save = useSubmit(form, async ({ role, department }) => {
+    await editMember(member, {
+      ...(dirtyFields.role && { role }),
+      ...(dirtyFields.department && { department }),
+    });
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={member.displayName}
+      badge={standingOf(member)}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={isDirty && <FormButtons control={control} onSubmit={save} onCancel={onClose} />}
+    >
+      {member.status === 'active' && (
+        <Label selectable>{[member.email, member.phone].filter(Boolean).join(' · ')}</Label>
+      )}
+      <InviteCode member={member} mailed={mailed} />
+      {member.role === 'owner' ? (
+        <Label variant="meta">The owner stays until they hand over ownership to another member.</Label>
+      ) : (
+        <ChoiceField control={control} name="role" label="Role" options={GRANTED_ROLES} />
+      )}
+      <TextField control={control} name="department" label="Department" onSubmitEditing={save} />
+      {member.role !== 'owner' && <MemberActions member={member} onInvited={onInvited} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
+  const iAmOwner = useMe().member.role === 'owner';
+  const name = member.displayName;
+
+  async function afterAsking(question: Question, act: (member: Member) => Promise<void>): Promise<void> {
+    if (await askToConfirm({ ...question, danger: true })) await act(member).then(onClose, showFailure);
+  }
+
+  if (member.status === 'invited') {
+    const revoking = {
+      title: `Revoke the invite for ${name}?`,
+      message: 'Its code and link stop working.',
+      confirmLabel: 'Revoke',
+    };
+    return (
+      <Row wrap justify="flex-end">
+        <Button label="Revoke invite" variant="danger" onPress={() => afterAsking(revoking, removeMember)} />
+        <Button
+          label="Resend with a new code"
+          variant="secondary"
+          onPress={() => inviteAgain(member).then(onInvited, showFailure)}
+        />
+      </Row>
+    );
+  }
+
+  const removing = {
+    title: `Remove ${name}?`,
+    message: 'They lose access at once and leave every crew list. Their messages and hours remain.',
+    confirmLabel: 'Remove',
+  };
+  const handingOver = {
+    title: `Make ${name} the owner?`,
+    message: 'You become a production manager, and only they can hand it back.',
+    confirmLabel: 'Hand over',
+  };
+  return (
+    <Row wrap justify="flex-end">
+      <Button label="Remove member" variant="danger" onPress={() => afterAsking(removing, removeMember)} />
+      {iAmOwner && (
+        <Button
+          label="Make owner"
+          variant="secondary"
+          onPress={() => afterAsking(handingOver, handOverOwnership)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Invite, InviteInput, Member, MemberPatch } from '@crew/core/members/schemas';
+import { queryOptions } from '@tanstack/react-query';
+import { api, fetchAll } from '@/lib/api';
+import { applyChange } from '@/lib/queries/changes';
+import { refreshMe } from '@/lib/session/account';
+
+/** Active members and pending invites, by name. For production managers. */
+export const rosterQuery = queryOptions({
+  queryKey: ['members'],
+  queryFn: () => fetchAll<Member>('/members'),
+});
+
+async function changeRoster<Result>(call: Promise<Result>): Promise<Result> {
+  const result = await call;
+  // The change may have been to my own role.
+  await Promise.all([applyChange({ subject: 'members' }), refreshMe()]);
+  return result;
+}
+
+export function inviteMember(input: InviteInput): Promise<Invite> {
+  return changeRoster(api.post<Invite>('/members', input));
+}
+
+export function inviteAgain({ id }: Member): Promise<Invite> {
+  return changeRoster(api.post<Invite>(`/members/${id}/invite`));
+}
+
+export function editMember({ id }: Member, patch: MemberPatch): Promise<void> {
+  return changeRoster(api.patch(`/members/${id}`, patch));
+}
+
+export function removeMember({ id }: Member): Promise<void> {
+  return changeRoster(api.delete(`/members/${id}`));
+}
+
+export function handOverOwnership({ id }: Member): Promise<void> {
+  return changeRoster(api.post(`/members/${id}/ownership`));
+}
