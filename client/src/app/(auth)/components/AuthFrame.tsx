@@ -13,7 +13,7 @@ export function AuthFrame({ children }: { children?: ReactNode }): ReactElement 
         <View style={styles.brand}>
           <Logo large />
           <Label color="strong" style={styles.tagline}>
-            The day’s schedule and talkback, for the whole crew.
+            Schedules and talkback for the whole crew.
           </Label>
         </View>
         {children}
