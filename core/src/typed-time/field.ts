@@ -1,6 +1,8 @@
 import { clockTimeOf, resolveClockTime, type ClockChoice, type ClockTime, type ShowDay } from '../time/clock';
+import { formatDay } from '../time/dates';
 import { formatClock, formatMarkedClock, type HourCycle } from '../time/format';
 import { toInstant, type Moment } from '../time/instants';
+import { dateIn, zoneAbbreviation } from '../time/zones';
 import { readTypedEnd, readTypedTime, type TimeContext } from './read';
 import { switchDay, type ClockSpan } from './readings';
 
@@ -105,4 +107,10 @@ export function onOtherDay(value: TypedTime, context: FieldContext): TypedTime {
   const wanted = switchDay({ start: clockTimeOf(value.instant, context.day), end: null }).start;
   const retyped = readField({ text: value.text }, context);
   return { text: value.text, otherDay: !('clock' in retyped && retyped.clock === wanted) };
+}
+
+/** How a field says what it read: "1:00 AM +1 · Sat Mar 13 (CST)". */
+export function describeInstant(instant: string, day: ShowDay, cycle?: HourCycle): string {
+  const time = formatMarkedClock(clockTimeOf(instant, day), cycle);
+  return `${time} · ${formatDay(dateIn(instant, day.timezone))} (${zoneAbbreviation(instant, day.timezone)})`;
 }

@@ -1,0 +1,38 @@
+import type { CSSProperties, ReactElement } from 'react';
+import DatePicker from 'react-datepicker';
+import 'react-datepicker/dist/react-datepicker.css';
+import { useColors } from '@/constants/theme';
+import { fromPickerTime, toPickerTime, type TimePickerProps } from './picker';
+import './times.css';
+
+/** Opens in place, so that no sheet can clip it. */
+export function TimePicker({ clock, cycle, onPick, onClose }: TimePickerProps): ReactElement {
+  const colors = useColors();
+  const palette: CSSProperties & Record<`--${string}`, string> = {
+    '--surface': colors.inset,
+    '--text': colors.strong,
+    '--hover': colors.pressed,
+    '--action': colors.action,
+    '--on-action': colors.onAction,
+  };
+
+  function pick(date: Date | null): void {
+    onClose();
+    if (date) onPick(fromPickerTime(date));
+  }
+
+  return (
+    <div className="times" style={palette}>
+      <DatePicker
+        inline
+        showTimeSelect
+        showTimeSelectOnly
+        showTimeCaption={false}
+        timeIntervals={15}
+        timeFormat={cycle === 24 ? 'HH:mm' : 'h:mm aa'}
+        selected={toPickerTime(clock)}
+        onChange={pick}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,147 @@
+import { DAY_MINUTES } from '@crew/core/time/dates';
+import { formatClock } from '@crew/core/time/format';
+import {
+  describeInstant,
+  onOtherDay,
+  readField,
+  type FieldContext,
+  type TypedTime,
+} from '@crew/core/typed-time/field';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Field } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
+import { Input } from '@/components/Input';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { radius, space, target } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { TimeChoices } from './TimeChoices';
+import { TimePicker } from './TimePicker';
+
+const NOON = 12 * 60;
+
+interface Props {
+  label: string;
+  value: TypedTime;
+  onChange: (value: TypedTime) => void;
+  context: FieldContext;
+  /** Shown while the field is empty. */
+  hint?: string;
+  error?: string;
+  disabled?: boolean;
+  onBlur?: () => void;
+  onSubmit?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A time of a show, typed any way or picked. It says how it read the text before anything is saved. */
+export function TimeField(props: Props): ReactElement {
+  const { label, value, onChange, context, hint, disabled, onBlur, onSubmit, style } = props;
+  const { cycle = 12, day } = context;
+  const [typing, setTyping] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const reading = readField(value, context);
+  const clock = 'clock' in reading ? reading.clock : null;
+
+  // Half-typed text is not yet a mistake.
+  const error = props.error ?? (reading.kind === 'unreadable' && !typing ? reading.message : undefined);
+  const said = reading.kind === 'set' ? describeInstant(reading.instant, day, cycle) : reading.message;
+
+  function leave(): void {
+    setTyping(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      <Field label={label} error={error} hint={reading.kind === 'empty' ? (hint ?? said) : said}>
+        <Row>
+          <Input
+            aria-label={label}
+            value={value.text}
+            onChangeText={(text) => onChange({ text })}
+            onFocus={() => setTyping(true)}
+            onBlur={leave}
+            onSubmitEditing={onSubmit}
+            submitBehavior="submit"
+            invalid={Boolean(error)}
+            readOnly={disabled}
+            selectTextOnFocus
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            style={styles.input}
+          />
+          {!context.endOf && (
+            <DaySwitch
+              on={clock !== null && clock >= DAY_MINUTES}
+              disabled={disabled || clock === null}
+              onPress={() => onChange(onOtherDay(value, context))}
+            />
+          )}
+          <IconButton
+            icon="clock"
+            label={picking ? 'Hide the time picker' : 'Pick a time'}
+            variant="secondary"
+            disabled={disabled}
+            onPress={() => setPicking(!picking)}
+          />
+        </Row>
+      </Field>
+      {reading.kind === 'open' && (
+        <TimeChoices choices={reading.choices} onChoose={(choice) => onChange(choice.value)} />
+      )}
+      {picking && (
+        <TimePicker
+          clock={clock ?? context.near ?? context.after ?? NOON}
+          cycle={cycle}
+          onPick={(minutes) => onChange({ text: formatClock(minutes, cycle) })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface SwitchProps {
+  on: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+function DaySwitch({ on, disabled, onPress }: SwitchProps): ReactElement {
+  const colors = useColors();
+  const paint = on
+    ? { backgroundColor: colors.action, borderColor: colors.action }
+    : { borderColor: colors.line };
+  return (
+    <Touchable
+      role="switch"
+      aria-label="+1, the day after"
+      aria-checked={on}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.daySwitch, paint, disabled && styles.off]}
+    >
+      <Label variant="button" color={on ? 'onAction' : 'muted'}>
+        +1
+      </Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  input: { flex: 1 },
+  daySwitch: {
+    minWidth: target.normal,
+    minHeight: target.normal,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  off: { opacity: 0.55 },
+});
