@@ -20,8 +20,3 @@ export interface Notification {
   /** An earlier notification to take down: that of a merged post. */
   replacesId?: string;
 }
-
-/** A message notifies once it has passed the recipient's mute, which only plain ones do not. */
-export function passesMute(kind: NotificationKind): boolean {
-  return kind !== 'message';
-}

@@ -146,16 +146,18 @@ export const confirmInput = z.object({ messageId: id, clientId: clientId.optiona
 export const readInput = z.object({ messageIds: z.array(id).max(READ_LIMIT) });
 export const seenInput = threadRef.extend({ position: counter });
 
-const personSchema = z.object({
+export const personSchema = z.object({
   memberId: z.string(),
   displayName: z.string(),
   department: z.string().nullable(),
-  phone: z.string().nullable(),
 });
 export type Person = z.infer<typeof personSchema>;
 
+const contactSchema = personSchema.extend({ phone: z.string().nullable() });
+export type Contact = z.infer<typeof contactSchema>;
+
 /** One for each member assigned now, whether or not they have seen the announcement. */
-export const confirmationSchema = personSchema.extend({
+export const confirmationSchema = contactSchema.extend({
   messageId: z.string(),
   readAt: z.string().nullable(),
   confirmedAt: z.string().nullable(),
@@ -167,10 +169,10 @@ export const NUDGE_SECONDS = 60;
 /** Everyone who has not confirmed, the PM who nudges aside, by what could be done to reach them. */
 export const nudgeSchema = z.object({
   /** Connected at that moment. */
-  notified: z.array(personSchema),
+  notified: z.array(contactSchema),
   /** Mail to them is queued, which does not mean that it has arrived. */
-  mailed: z.array(personSchema),
-  unreachable: z.array(personSchema),
+  mailed: z.array(contactSchema),
+  unreachable: z.array(contactSchema),
 });
 export type Nudge = z.infer<typeof nudgeSchema>;
 

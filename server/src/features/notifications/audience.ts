@@ -60,12 +60,7 @@ export async function showTitle(db: Db, show: { venueId: string; date: string })
   return titleOf((await venue.executeTakeFirstOrThrow()).name, show.date);
 }
 
-export const personColumns = [
-  'members.id as memberId',
-  'members.displayName',
-  'members.department',
-  'users.phone',
-] as const;
+export const personColumns = ['members.id as memberId', 'members.displayName', 'members.department'] as const;
 
 /** The active members who are on the show or follow it, by name. */
 export function listPeople(db: Db, showId: string): Promise<Person[]> {
@@ -73,7 +68,6 @@ export function listPeople(db: Db, showId: string): Promise<Person[]> {
   const following = db.selectFrom('showFollows').select('memberId').where('showId', '=', showId);
   return db
     .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.userId')
     .select(personColumns)
     .where('members.id', 'in', linked.union(following))
     .where('members.status', '=', 'active')

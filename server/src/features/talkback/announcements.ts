@@ -66,7 +66,7 @@ export async function listConfirmations(db: Db, showId: string, messageId: strin
     .leftJoin('confirmations', (join) =>
       join.onRef('confirmations.memberId', '=', 'members.id').on('confirmations.messageId', '=', messageId),
     )
-    .select([...personColumns, 'confirmations.readAt', 'confirmations.confirmedAt'])
+    .select([...personColumns, 'users.phone', 'confirmations.readAt', 'confirmations.confirmedAt'])
     .orderBy('members.sortName')
     .execute();
   return rows.map((row) => ({ ...row, messageId }));

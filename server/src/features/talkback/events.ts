@@ -1,6 +1,69 @@
+import { Refusal } from '@crew/core/refusal';
+import { confirmInput, messageInput, readInput, seenInput, threadRef } from '@crew/core/talkback/schemas';
+import { requireActor } from '../../access/actor';
 import type { Context } from '../../context';
-import type { SocketHandlers } from '../../realtime/events';
+import { parseInput } from '../../parse-input';
+import { socketEvent, type Caller, type SocketHandlers } from '../../realtime/events';
+import { rooms } from '../../realtime/signals';
+import { requireThread } from './reads';
+import { markSeen } from './unread';
+import { writersOf } from './writers';
 
-export function talkbackEvents(_context: Context): SocketHandlers {
-  return {};
+const sentFields = threadRef.loose();
+
+export function talkbackEvents(context: Context): SocketHandlers {
+  const { store, now } = context;
+  const { send, mark } = writersOf(context);
+
+  async function sendMessage(payload: { threadId: string }, { claims }: Caller): Promise<object> {
+    const input = { ...parseInput(messageInput, payload), threadId: payload.threadId };
+    return { message: await send({ claims, input }) };
+  }
+
+  return {
+    join: socketEvent(threadRef, ({ threadId }, { claims, join }) =>
+      join(rooms.thread(threadId), async () => {
+        const { revision } = await requireThread(
+          store.db,
+          await requireActor(store.db, claims, now()),
+          threadId,
+        );
+        return { revision };
+      }),
+    ),
+
+    leave: socketEvent(threadRef, ({ threadId }, { leave }) => {
+      leave(rooms.thread(threadId));
+      return Promise.resolve({});
+    }),
+
+    message: socketEvent(sentFields, sendMessage),
+
+    'quick-reply': socketEvent(sentFields, (payload, caller) =>
+      sendMessage(Object.assign(payload, { kind: 'quick' }), caller),
+    ),
+
+    confirm: socketEvent(confirmInput, async ({ messageId }, { claims }) => ({
+      message: await mark({ claims, messageId, confirm: true }),
+    })),
+
+    read: socketEvent(readInput, async ({ messageIds }, { claims }) => {
+      await Promise.all(
+        messageIds.map((messageId) => mark({ claims, messageId, confirm: false }).catch(skipOthers)),
+      );
+      return {};
+    }),
+
+    seen: socketEvent(seenInput, async ({ threadId, position }, { claims }) => {
+      await store.write(async (tx) =>
+        markSeen(tx, await requireActor(tx.db, claims, now()), threadId, position),
+      );
+      return {};
+    }),
+  };
+}
+
+/** A screenful may hold messages that are not announcements, or that have just been deleted. */
+function skipOthers(error: unknown): void {
+  if (!(error instanceof Refusal && [404, 422].includes(error.status))) throw error;
 }

@@ -5,6 +5,7 @@ import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import { notify, type Reach } from '../notifications/notify';
 import { eraseMessage } from './erase';
+import { announceUnread } from './message-notifications';
 import { toMessage, wordsColumn } from './rows';
 import { lockThread, type ThreadOwner } from './threads';
 
@@ -16,6 +17,8 @@ export interface SystemPost {
   notice?: string;
   /** The post that this one merges with. */
   replacesId?: string | null;
+  /** It continues a run of changes, even one whose last left no post to replace. */
+  merges?: boolean;
   /** Who made the change, and so needs no notification. */
   byMemberId?: string;
   /** The old and new times, which decide whether a time change is near enough to mail. */
@@ -27,7 +30,7 @@ export async function writeSystemPost(
   tx: Tx,
   reach: Reach,
   show: ThreadOwner,
-  { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
+  { kind, body, notice, replacesId, merges, byMemberId, affects }: SystemPost,
 ): Promise<string | null> {
   const thread = await lockThread(tx, show.threadId);
   const pin = replacesId
@@ -54,14 +57,15 @@ export async function writeSystemPost(
 
   const text = notice ?? body;
   if (text) {
+    const postlessId = `unchanged:${thread.id}`;
     const notification: Notification = {
-      id: post?.id ?? randomUUID(),
+      id: post?.id ?? postlessId,
       kind,
       showId: show.id,
       title: thread.audience.title,
       body: text,
       message: post && { id: post.id, threadId: thread.id, position: post.position },
-      replacesId: replacesId ?? undefined,
+      replacesId: replacesId ?? (merges && post ? postlessId : undefined),
     };
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
     // Those who were away for the whole run of changes missed nothing if it came to nothing.
@@ -70,13 +74,6 @@ export async function writeSystemPost(
       except: [rooms.thread(thread.id)],
     });
   }
-  if (byMemberId) {
-    tx.signal({
-      type: 'emit',
-      to: [rooms.member(byMemberId)],
-      event: 'unread',
-      payload: { threadId: thread.id },
-    });
-  }
+  if (byMemberId) announceUnread(tx, thread.id, [byMemberId]);
   return post?.id ?? null;
 }

@@ -1,0 +1,40 @@
+import { notFound, Refusal } from '@crew/core/refusal';
+import { NUDGE_SECONDS, type Nudge } from '@crew/core/talkback/schemas';
+import type { Actor } from '../../access/actor';
+import type { Tx } from '../../store/store';
+import { later } from '../../time';
+import { notify, type Reach } from '../notifications/notify';
+import { listConfirmations, requireAnnouncement } from './announcements';
+import { mailTextOf, notificationOf } from './message-notifications';
+import { lockMessage } from './moderation';
+import { toMessage } from './rows';
+
+export async function nudge(tx: Tx, reach: Reach, actor: Actor, id: string): Promise<Nudge> {
+  const { thread, message: row } = await lockMessage(tx, actor, id);
+  if (row.deleted) throw notFound('message');
+  requireAnnouncement(row);
+  thread.requireWritable();
+  if (row.nudgedAt && later(row.nudgedAt, { seconds: NUDGE_SECONDS }) > tx.now) {
+    throw new Refusal(429, 'They were nudged less than a minute ago. Wait before nudging again');
+  }
+  await tx.db.updateTable('messages').set({ nudgedAt: tx.now }).where('id', '=', id).execute();
+
+  const owing = (await listConfirmations(tx.db, row.showId, id)).filter(
+    ({ memberId, confirmedAt }) => !confirmedAt && memberId !== actor.memberId,
+  );
+  const notified = owing.filter(({ memberId }) => reach.presence.isConnected(memberId));
+  const message = toMessage(row);
+  const mailedIds = await notify(
+    tx,
+    reach,
+    owing.map(({ memberId }) => memberId),
+    notificationOf('nudge', thread.audience, message),
+    { mailText: mailTextOf(message) },
+  );
+  const away = owing.filter((person) => !notified.includes(person));
+  return {
+    notified,
+    mailed: away.filter(({ memberId }) => mailedIds.includes(memberId)),
+    unreachable: away.filter(({ memberId }) => !mailedIds.includes(memberId)),
+  };
+}

@@ -1,0 +1,141 @@
+import { notFound } from '@crew/core/refusal';
+import {
+  PIN_LIMIT,
+  type ChangesReply,
+  type Message,
+  type Receipt,
+  type ThreadPage,
+  type ThreadQuery,
+} from '@crew/core/talkback/schemas';
+import type { Actor } from '../../access/actor';
+import { isVisibleTo } from '../../access/shows';
+import type { Db } from '../../store/store';
+import { isPinned, selectMessages, toOwnMessage, type MessageRow, type OwnReceipt } from './rows';
+import { splitDeleted } from './threads';
+
+export const CHANGES_PAGE = 200;
+/** A device further behind than this many revisions reloads the thread. */
+export const CATCH_UP_LIMIT = 5_000;
+export const RECEIPTS_IN_CATCH_UP = 50;
+
+export interface ThreadHead {
+  id: string;
+  showId: string;
+  revision: number;
+  lastPosition: number;
+}
+
+export async function requireThread(db: Db, actor: Actor, id: string): Promise<ThreadHead> {
+  const thread = await db
+    .selectFrom('threads')
+    .innerJoin('shows', 'shows.id', 'threads.showId')
+    .select(['threads.id', 'threads.showId', 'threads.revision', 'threads.lastPosition'])
+    .where('threads.id', '=', id)
+    .where(isVisibleTo(actor))
+    .executeTakeFirst();
+  if (!thread) throw notFound('thread');
+  return thread;
+}
+
+export type VisibleMessage = MessageRow & OwnReceipt & { showId: string };
+
+/** Deleted or not. */
+export async function findMessage(db: Db, actor: Actor, id: string): Promise<VisibleMessage | undefined> {
+  return selectMessages(db, actor.memberId)
+    .innerJoin('shows', 'shows.threadId', 'messages.threadId')
+    .select('shows.id as showId')
+    .where('messages.id', '=', id)
+    .where(isVisibleTo(actor))
+    .executeTakeFirst();
+}
+
+export async function requireMessage(db: Db, actor: Actor, id: string): Promise<VisibleMessage> {
+  const message = await findMessage(db, actor, id);
+  if (!message || message.deleted) throw notFound('message');
+  return message;
+}
+
+/** Call within a snapshot. */
+export async function readPage(
+  db: Db,
+  actor: Actor,
+  threadId: string,
+  query: ThreadQuery,
+): Promise<ThreadPage> {
+  const { revision } = await requireThread(db, actor, threadId);
+  const inThread = selectMessages(db, actor.memberId).where('messages.threadId', '=', threadId);
+
+  async function side(
+    direction: 'desc' | 'asc',
+    count: number,
+    from?: number,
+  ): Promise<[Message[], boolean]> {
+    const all = inThread.where('deleted', '=', 0).orderBy('position', direction);
+    const beyond = from === undefined ? all : all.where('position', direction === 'asc' ? '>' : '<=', from);
+    const rows = await beyond.limit(count + 1).execute();
+    return [rows.slice(0, count).map(toOwnMessage), rows.length > count];
+  }
+
+  const { limit, before, after, around } = query;
+  const split = before === undefined ? (after ?? around) : before - 1;
+  const newerCount = after !== undefined ? limit : around !== undefined ? Math.floor(limit / 2) : 0;
+  const [older, hasOlder] = await side('desc', limit - newerCount, split);
+  const [newer, hasNewer] = split === undefined ? [[], false] : await side('asc', newerCount, split);
+  const pinned = await inThread.where(isPinned).orderBy('pinnedAt', 'desc').limit(PIN_LIMIT).execute();
+  return {
+    messages: [...older.reverse(), ...newer],
+    pinned: pinned.map(toOwnMessage),
+    revision,
+    hasOlder,
+    hasNewer,
+  };
+}
+
+/** Call within a snapshot. */
+export async function readChanges(
+  db: Db,
+  actor: Actor,
+  threadId: string,
+  since: number,
+): Promise<ChangesReply> {
+  const latest = (await requireThread(db, actor, threadId)).revision;
+  if (since > latest || latest - since > CATCH_UP_LIMIT) return { reload: true };
+
+  // A page ends with a whole revision, so it may run over by the rest of that one.
+  const last = await db
+    .selectFrom('messages')
+    .select('revision')
+    .where('threadId', '=', threadId)
+    .where('revision', '>', since)
+    .orderBy('revision')
+    .limit(1)
+    .offset(CHANGES_PAGE - 1)
+    .executeTakeFirst();
+  const revision = last?.revision ?? latest;
+  const rows = await selectMessages(db, actor.memberId)
+    .where('messages.threadId', '=', threadId)
+    .where('revision', '>', since)
+    .where('revision', '<=', revision)
+    .execute();
+  rows.sort((first, second) => first.position - second.position);
+  const receipts = await latestReceipts(db, actor, threadId);
+  return {
+    threadId,
+    since,
+    revision,
+    ...splitDeleted(rows, toOwnMessage),
+    ...(revision < latest && { more: true }),
+    ...(receipts.length > 0 && { receipts }),
+  };
+}
+
+function latestReceipts(db: Db, { memberId }: Actor, threadId: string): Promise<Receipt[]> {
+  return db
+    .selectFrom('confirmations')
+    .select(['threadId', 'messageId', 'readAt', 'confirmedAt'])
+    .where('threadId', '=', threadId)
+    .where('memberId', '=', memberId)
+    .orderBy('readAt', 'desc')
+    .limit(RECEIPTS_IN_CATCH_UP)
+    .execute();
+}

@@ -1,0 +1,123 @@
+import type { TokenClaims } from '@crew/core/accounts/schemas';
+import { invalid, notFound, Refusal } from '@crew/core/refusal';
+import type { Message, Receipt } from '@crew/core/talkback/schemas';
+import type { Selectable } from 'kysely';
+import { loadActors, maySee } from '../../access/batches';
+import { rooms } from '../../realtime/signals';
+import { orRefusal } from '../../store/shared-commit';
+import type { Tx } from '../../store/store';
+import type { Tables } from '../../store/tables';
+import { announceOwed, recount, requireAnnouncement } from './announcements';
+import { toOwnMessage, type MessageRow } from './rows';
+import { lockThreads, type LockedThread } from './threads';
+
+type ReceiptRow = Selectable<Tables['confirmations']>;
+
+/** One member seeing, or confirming, one message. */
+export interface Mark {
+  claims: TokenClaims;
+  messageId: string;
+  confirm: boolean;
+}
+
+const keyOf = (row: Pick<ReceiptRow, 'messageId' | 'memberId'>): string => `${row.messageId}/${row.memberId}`;
+
+/** Writes the reads and confirmations that share a commit, with one recount for each thread. */
+export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal)[]> {
+  const { db } = tx;
+  const ids = [...new Set(marks.map(({ messageId }) => messageId))];
+  const named = db.selectFrom('messages').where('id', 'in', ids).where('deleted', '=', 0);
+  const threadIds = (await named.select('threadId').distinct().execute()).map(({ threadId }) => threadId);
+  const threads = await lockThreads(tx, threadIds);
+  const messages = new Map<string, MessageRow>(
+    (await named.selectAll().execute()).map((row) => [row.id, row]),
+  );
+  const actorOf = await loadActors(
+    db,
+    marks.map(({ claims }) => claims),
+    new Date(tx.now),
+  );
+  const receipts = await loadReceipts(tx, ids, marks);
+  const changed = new Map<string, ReceiptRow>();
+
+  function mark({ claims, messageId, confirm }: Mark): { message: MessageRow; key: string } {
+    const actor = actorOf(claims);
+    const message = messages.get(messageId);
+    const thread = message && threads.get(message.threadId);
+    if (!message || !thread || !maySee(actor, thread.audience)) throw notFound('message');
+    requireAnnouncement(message);
+    const { memberId } = actor;
+    const key = keyOf({ messageId, memberId });
+    const before = receipts.get(key);
+    if (confirm ? before?.confirmedAt : before) return { message, key };
+    if (confirm) requireMayConfirm(thread, memberId);
+    const times = { readAt: before?.readAt ?? tx.now, confirmedAt: confirm ? tx.now : null };
+    const receipt = { messageId, memberId, threadId: thread.id, ...times };
+    receipts.set(key, receipt);
+    changed.set(key, receipt);
+    return { message, key };
+  }
+
+  const marked = await Promise.all(marks.map((each) => orRefusal(() => mark(each))));
+  for (const row of await saveReceipts(tx, threads, [...changed.values()])) messages.set(row.id, row);
+  return marked.map((each) =>
+    each instanceof Refusal
+      ? each
+      : toOwnMessage({ ...(messages.get(each.message.id) ?? each.message), ...receipts.get(each.key) }),
+  );
+}
+
+function requireMayConfirm(thread: LockedThread, memberId: string): void {
+  thread.requireWritable();
+  if (!thread.audience.crewIds.includes(memberId)) {
+    throw invalid('Only crew assigned to this show confirm its announcements');
+  }
+}
+
+async function loadReceipts(tx: Tx, messageIds: string[], marks: Mark[]): Promise<Map<string, ReceiptRow>> {
+  const userIds = [...new Set(marks.map(({ claims }) => claims.sub))];
+  const rows = await tx.db
+    .selectFrom('confirmations')
+    .selectAll()
+    .where('messageId', 'in', messageIds)
+    .where('memberId', 'in', tx.db.selectFrom('members').select('id').where('userId', 'in', userIds))
+    .execute();
+  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+/** Answers with the announcements whose counts changed. */
+async function saveReceipts(
+  tx: Tx,
+  threads: Map<string, LockedThread>,
+  receipts: ReceiptRow[],
+): Promise<MessageRow[]> {
+  if (receipts.length === 0) return [];
+  await tx.db
+    .insertInto('confirmations')
+    .values(receipts)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['messageId', 'memberId'])
+        .doUpdateSet((eb) => ({ confirmedAt: eb.ref('excluded.confirmedAt') })),
+    )
+    .execute();
+  for (const { memberId, threadId, messageId, readAt, confirmedAt } of receipts) {
+    const payload: Receipt = { threadId, messageId, readAt, confirmedAt };
+    tx.signal({ type: 'emit', to: [rooms.member(memberId)], event: 'receipt', payload });
+  }
+  const recounted: MessageRow[] = [];
+  for (const thread of threads.values()) {
+    const here = receipts.filter(({ threadId }) => threadId === thread.id);
+    if (here.length === 0) continue;
+    const confirmed = here.filter(({ confirmedAt }) => confirmedAt);
+    const messageIds = [...new Set(confirmed.map(({ messageId }) => messageId))];
+    if (messageIds.length > 0) recounted.push(...(await recount(tx, thread, messageIds)));
+    await thread.publish('confirmation');
+    announceOwed(
+      tx,
+      thread,
+      confirmed.map(({ memberId }) => memberId),
+    );
+  }
+  return recounted;
+}

@@ -1,0 +1,95 @@
+import type { Page } from '@crew/core/paging';
+import { invalid } from '@crew/core/refusal';
+import type { MessageInShow, SearchQuery } from '@crew/core/talkback/inbox';
+import { searchWords } from '@crew/core/talkback/search-words';
+import { sql, type RawBuilder } from 'kysely';
+import type { Actor } from '../../access/actor';
+import { isVisibleTo } from '../../access/shows';
+import { isPostgres } from '../../store/dialect';
+import type { Db } from '../../store/store';
+import { withShows } from './inbox';
+import { requireThread } from './reads';
+import { selectMessages } from './rows';
+
+/** Further words of a search are ignored. */
+export const SEARCH_WORD_LIMIT = 12;
+/** This many of the latest messages are read directly. SQLite's index trails by fewer than this. */
+const RECENT_MESSAGES = 2_000;
+
+interface Search {
+  words: string[];
+  /** A condition on `messages`. */
+  scope: RawBuilder<unknown>;
+  /** Only messages that arrived before this one. */
+  before: number;
+  count: number;
+}
+
+/** Newest first. A common word is found among the recent messages, and the index finds the rest. */
+export async function searchMessages(db: Db, actor: Actor, query: SearchQuery): Promise<Page<MessageInShow>> {
+  const { q, threadId, cursor, limit } = query;
+  if (cursor && !/^\d{1,15}$/.test(cursor)) throw invalid('That cursor did not come from this list');
+  if (threadId) await requireThread(db, actor, threadId);
+  const words = searchWords(q).slice(0, SEARCH_WORD_LIMIT);
+  if (words.length === 0) return { items: [], nextCursor: null };
+
+  const visible = db.selectFrom('shows').select('shows.threadId').where(isVisibleTo(actor));
+  // The expression keeps either planner from reading whole threads through their index.
+  const scope = sql`messages."threadId" || '' in ${threadId ? sql`(${threadId})` : visible}`;
+  const before = cursor ? Number(cursor) : (await latestSequence(db)) + 1;
+  const found = await searchRecent(db, { words, scope, before, count: limit + 1 });
+  if (found.length <= limit && before > RECENT_MESSAGES) {
+    const older = { words, scope, before: before - RECENT_MESSAGES, count: limit + 1 - found.length };
+    found.push(...(await sequencesOf(db, isPostgres(db) ? postgresIndex(older) : sqliteIndex(older))));
+  }
+  if (found.length === 0) return { items: [], nextCursor: null };
+
+  const page = found.slice(0, limit);
+  const messages = selectMessages(db, actor.memberId).where('sequence', 'in', page).where('deleted', '=', 0);
+  return {
+    items: await withShows(messages.orderBy('sequence', 'desc')),
+    nextCursor: found.length > limit ? String(page.at(-1)) : null,
+  };
+}
+
+async function latestSequence(db: Db): Promise<number> {
+  const latest = db
+    .selectFrom('messages')
+    .select((eb) => eb.fn.max<number | null>('sequence').as('sequence'));
+  return (await latest.executeTakeFirstOrThrow()).sequence ?? 0;
+}
+
+type Sequences = RawBuilder<{ sequence: number }>;
+
+async function sequencesOf(db: Db, query: Sequences): Promise<number[]> {
+  return (await query.execute(db)).rows.map(({ sequence }) => sequence);
+}
+
+// A word holds letters, digits and symbols beyond ASCII only, so none can act as syntax below.
+
+function searchRecent(db: Db, { words, scope, before, count }: Search): Promise<number[]> {
+  const matches = words.map((word) => sql`words like ${`% ${word}%`}`);
+  return sequencesOf(
+    db,
+    sql`select sequence from messages
+      where sequence < ${before} and sequence >= ${before - RECENT_MESSAGES}
+        and ${sql.join(matches, sql` and `)} and ${scope}
+      order by sequence desc limit ${count}`,
+  );
+}
+
+function sqliteIndex({ words, scope, before, count }: Search): Sequences {
+  return sql`select sequence from "messageWords" cross join messages on sequence = "messageWords".rowid
+    where "messageWords" match ${words.map((word) => `"${word}"*`).join(' ')}
+      and "messageWords".rowid < cast(${before} as integer) and ${scope}
+    order by "messageWords".rowid desc limit ${count}`;
+}
+
+function postgresIndex({ words, scope, before, count }: Search): Sequences {
+  const wanted = words.map((word) => `'${word}':*`).join(' & ');
+  return sql`with matching as materialized (
+      select sequence, "threadId" from messages
+      where array_to_tsvector(string_to_array(ltrim(words), ' ')) @@ ${wanted}::tsquery)
+    select sequence from matching as messages where sequence < ${before} and ${scope}
+    order by sequence desc limit ${count}`;
+}

@@ -1,0 +1,160 @@
+import { createHash } from 'node:crypto';
+import type { TokenClaims } from '@crew/core/accounts/schemas';
+import { invalid, notFound, type Refusal } from '@crew/core/refusal';
+import type { OutgoingMessage } from '@crew/core/talkback/events';
+import { findMentions, mentionChoices } from '@crew/core/talkback/mentions';
+import { quoteOf } from '@crew/core/talkback/rules';
+import type { Attachment, Message, Person } from '@crew/core/talkback/schemas';
+import { requireManager, type Actor } from '../../access/actor';
+import { loadActors, maySee } from '../../access/batches';
+import { requireShow } from '../../access/shows';
+import type { Context } from '../../context';
+import type { RateLimit } from '../../rate-limiter';
+import { isAmong, prepared, type Slots } from '../../store/prepared';
+import { orRefusal } from '../../store/shared-commit';
+import type { Db, Tx } from '../../store/store';
+import { listPeople } from '../notifications/audience';
+import { countCrew } from './announcements';
+import { announceArrival } from './arrivals';
+import { notifyOfMessage } from './message-notifications';
+import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from './rows';
+import { lockThreads, type LockedThread, type NewMessage } from './threads';
+
+/** A queue longer than this still drains, since the outbox retries a 429 and repeats are not counted. */
+export const SEND_RATE: RateLimit = {
+  count: 300,
+  seconds: 30,
+  message: 'You are sending too fast. Wait a few seconds',
+};
+
+export interface Send {
+  claims: TokenClaims;
+  input: OutgoingMessage;
+}
+
+/** A message's id is made from its sender and client id, so the index on ids also finds a repeated send. */
+function messageIdOf({ claims, input }: Send): string {
+  const key = `${claims.orgId}/${claims.sub}/${input.clientId.toLowerCase()}`;
+  const digest = createHash('sha256').update(key).digest('hex');
+  return digest.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-a$4-$5');
+}
+
+const messagesById = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
+  db
+    .selectFrom('messages')
+    .selectAll()
+    .where(isAmong(db, 'id', ids)),
+);
+
+/** Writes the sends that share a commit. For each: access, then replay, then rules. */
+export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<(Message | Refusal)[]> {
+  const threads = await lockThreads(tx, [...new Set(sends.map(({ input }) => input.threadId))]);
+  const actorOf = await loadActors(
+    tx.db,
+    sends.map(({ claims }) => claims),
+    context.now(),
+  );
+  const identified = sends.map((send) => ({ ...send, id: messageIdOf(send) }));
+  const ids = identified.flatMap(({ id, input }) => (input.replyToId ? [id, input.replyToId] : id));
+  const known = new Map<string, MessageRow>((await messagesById(tx.db, { ids })).map((row) => [row.id, row]));
+  const added: { thread: LockedThread; message: Message; people: Person[] }[] = [];
+
+  async function sendOne({ id, claims, input }: Send & { id: string }): Promise<Message> {
+    const actor = actorOf(claims);
+    const thread = threads.get(input.threadId);
+    if (!thread || !maySee(actor, thread.audience)) throw notFound('thread');
+    const first = known.get(id);
+    if (first) return replay(tx.db, actor, thread, first);
+
+    if (input.kind === 'announcement') requireManager(actor);
+    thread.requireWritable();
+    await context.limiter.take(SEND_RATE, actor.memberId);
+    const people = input.body.includes('@') ? await listPeople(tx.db, thread.audience.showId) : [];
+    const draft = await draftOf(tx, thread, input, people);
+    const reply = input.replyToId ? replyTo(thread, known.get(input.replyToId)) : undefined;
+    const row = thread.add({
+      ...draft,
+      ...reply,
+      id,
+      senderId: actor.memberId,
+      senderName: actor.displayName,
+    });
+    known.set(id, row);
+    const message = toOwnMessage(row);
+    added.push({ thread, message, people });
+    return message;
+  }
+
+  const answers: (Message | Refusal)[] = [];
+  for (const send of identified) answers.push(await orRefusal(() => sendOne(send)));
+  for (const thread of threads.values()) await thread.publish('message');
+  for (const { thread, message, people } of added) {
+    await notifyOfMessage(tx, context, thread, message, people);
+    announceArrival(tx, thread.audience, message);
+  }
+  return answers;
+}
+
+async function replay(db: Db, actor: Actor, thread: LockedThread, first: MessageRow): Promise<Message> {
+  // The first may be in a show that the sender has since left, and must not be shown.
+  if (first.threadId !== thread.id && !(await canOpenThread(db, actor, first.threadId))) {
+    throw invalid('That clientId was already used for another message');
+  }
+  if (first.kind !== 'announcement') return toMessage(first);
+  const own = db.selectFrom('confirmations').select(['readAt', 'confirmedAt']);
+  const receipt = await own
+    .where('messageId', '=', first.id)
+    .where('memberId', '=', actor.memberId)
+    .execute();
+  return toOwnMessage({ ...first, ...receipt[0] });
+}
+
+async function canOpenThread(db: Db, actor: Actor, threadId: string): Promise<boolean> {
+  return !((await orRefusal(() => requireShow(db, actor, { threadId }))) instanceof Error);
+}
+
+async function draftOf(
+  tx: Tx,
+  { audience }: LockedThread,
+  { clientId, kind, body, fileId, writtenAt }: OutgoingMessage,
+  people: Person[],
+): Promise<Omit<NewMessage, 'id'>> {
+  const file = fileId ? await attachmentOf(tx.db, audience.showId, fileId) : undefined;
+  const mentions = people.length > 0 ? findMentions(body, mentionChoices(people)) : [];
+  const isAnnouncement = kind === 'announcement';
+  return {
+    clientId,
+    kind,
+    body,
+    words: wordsColumn(file ? `${body} ${file.name}` : body),
+    // A device whose clock is ahead cannot have written it later than now.
+    writtenAt: writtenAt && writtenAt < tx.now ? writtenAt : tx.now,
+    fileId: fileId ?? null,
+    file: file ? JSON.stringify(file) : null,
+    mentions: mentions.length > 0 ? JSON.stringify(mentions) : null,
+    confirmedCount: isAnnouncement ? 0 : null,
+    assignedCount: isAnnouncement ? await countCrew(tx.db, audience.showId) : null,
+  };
+}
+
+async function attachmentOf(db: Db, showId: string, fileId: string): Promise<Attachment> {
+  const file = await db
+    .selectFrom('files')
+    .select(['name', 'mimeType', 'sizeBytes', 'status'])
+    .where('id', '=', fileId)
+    .where('showId', '=', showId)
+    .executeTakeFirst();
+  if (!file) throw notFound('file');
+  const { status, ...attachment } = file;
+  if (status !== 'ready') throw invalid('That file has not finished uploading');
+  return attachment;
+}
+
+/** A reply written offline may answer a message that has since been deleted. It is sent without a quote. */
+function replyTo(thread: LockedThread, original?: MessageRow): Pick<MessageRow, 'replyToId' | 'quote'> {
+  if (original?.threadId !== thread.id) throw notFound('message');
+  return {
+    replyToId: original.id,
+    quote: original.deleted ? null : JSON.stringify(quoteOf(toMessage(original))),
+  };
+}

@@ -1,0 +1,96 @@
+import { UNREAD_LIMIT, UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../access/actor';
+import { isMine } from '../../access/shows';
+import type { Db, Tx } from '../../store/store';
+import type { Tables } from '../../store/tables';
+import { toFlag, type Flag } from '../../store/tables/flag';
+import { announceUnread } from './message-notifications';
+import { requireThread } from './reads';
+
+/** Counting looks no further back, so a long run of one's own messages cannot slow it. */
+export const UNREAD_WINDOW = 1_000;
+
+type StatusRow = Omit<ThreadStatus, 'muted'> & { muted: Flag };
+type StatusQuery = SelectQueryBuilder<Tables, 'threads' | 'shows', StatusRow>;
+
+const readPosition = sql<number>`coalesce("threadMembers"."readPosition", 0)`;
+
+export function selectStatuses(db: Db, { memberId }: Actor): StatusQuery {
+  const windowStart = sql<number>`threads."lastPosition" - ${sql.lit(UNREAD_WINDOW)}`;
+  const unreadCount = sql<number>`(select count(*) from (
+    select 1 from messages
+    where messages."threadId" = threads.id
+      and position > case when ${readPosition} > ${windowStart} then ${readPosition} else ${windowStart} end
+      and deleted = 0 and coalesce("senderId", '') != ${memberId}
+    order by position limit ${sql.lit(UNREAD_LIMIT)}) as unread)`;
+  return db
+    .selectFrom('threads')
+    .innerJoin('shows', 'shows.id', 'threads.showId')
+    .leftJoin('threadMembers', (join) =>
+      join.onRef('threadMembers.threadId', '=', 'threads.id').on('threadMembers.memberId', '=', memberId),
+    )
+    .select([
+      'threads.id as threadId',
+      'threads.showId',
+      unreadCount.as('unreadCount'),
+      readPosition.as('readPosition'),
+      sql<Flag>`coalesce("threadMembers".muted, 0)`.as('muted'),
+    ]) as StatusQuery;
+}
+
+export function toStatus({ threadId, showId, unreadCount, readPosition, muted }: StatusRow): ThreadStatus {
+  return { threadId, showId, unreadCount, readPosition, muted: muted === 1 };
+}
+
+export async function readStatus(db: Db, actor: Actor, threadId: string): Promise<ThreadStatus> {
+  await requireThread(db, actor, threadId);
+  return toStatus(
+    await selectStatuses(db, actor).where('threads.id', '=', threadId).executeTakeFirstOrThrow(),
+  );
+}
+
+export async function listUnread(db: Db, actor: Actor): Promise<ThreadStatus[]> {
+  const rows = await selectStatuses(db, actor)
+    .where('threads.orgId', '=', actor.orgId)
+    .where('threads.activeAt', '>', '')
+    .where('threads.lastPosition', '>', readPosition)
+    .where(isMine(actor))
+    .orderBy('threads.activeAt', 'desc')
+    .limit(UNREAD_THREADS_LIMIT)
+    .execute();
+  return rows.filter(({ unreadCount }) => unreadCount > 0).map(toStatus);
+}
+
+export async function markSeen(tx: Tx, actor: Actor, threadId: string, position: number): Promise<void> {
+  const { lastPosition } = await requireThread(tx.db, actor, threadId);
+  const seen = Math.min(position, lastPosition);
+  const { numInsertedOrUpdatedRows } = await tx.db
+    .insertInto('threadMembers')
+    .values({ threadId, memberId: actor.memberId, readPosition: seen })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['threadId', 'memberId'])
+        .doUpdateSet({ readPosition: seen })
+        .where('threadMembers.readPosition', '<', seen),
+    )
+    .executeTakeFirst();
+  if (numInsertedOrUpdatedRows) announceUnread(tx, threadId, [actor.memberId]);
+}
+
+export async function setMuted(
+  tx: Tx,
+  actor: Actor,
+  threadId: string,
+  isMuted: boolean,
+): Promise<ThreadStatus> {
+  const status = await readStatus(tx.db, actor, threadId);
+  const muted = toFlag(isMuted);
+  await tx.db
+    .insertInto('threadMembers')
+    .values({ threadId, memberId: actor.memberId, muted })
+    .onConflict((conflict) => conflict.columns(['threadId', 'memberId']).doUpdateSet({ muted }))
+    .execute();
+  announceUnread(tx, threadId, [actor.memberId]);
+  return { ...status, muted: isMuted };
+}

@@ -1,0 +1,22 @@
+import type { Message } from '@crew/core/talkback/schemas';
+import type { Context } from '../../context';
+import { sharedCommit } from '../../store/shared-commit';
+import { markAll, type Mark } from './receipts';
+import { sendAll, type Send } from './send';
+
+export interface Writers {
+  send: (send: Send) => Promise<Message>;
+  mark: (mark: Mark) => Promise<Message>;
+}
+
+const byServer = new WeakMap<Context, Writers>();
+
+/** A server's routes and socket events write through the same queues, and so share commits. */
+export function writersOf(context: Context): Writers {
+  const writers = byServer.get(context) ?? {
+    send: sharedCommit(context.store, (tx, sends: Send[]) => sendAll(tx, context, sends)),
+    mark: sharedCommit(context.store, markAll),
+  };
+  byServer.set(context, writers);
+  return writers;
+}
