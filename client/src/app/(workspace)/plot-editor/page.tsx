@@ -1,6 +1,26 @@
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { plotQuery } from '@/lib/plots';
+import { useIsManager } from '@/lib/session';
+import { PlotEditor } from './components/PlotEditor';
+import { PlotViewer } from './components/PlotViewer';
 
-export function PlotEditorPage(): ReactElement {
-  return <Screen title="Plot" back />;
+export function PlotEditorPage({ route }: ScreenProps<'Plot'>): ReactElement {
+  const { showId, plotId } = route.params;
+  const query = useQuery(plotQuery(showId, plotId));
+  const manager = useIsManager();
+  // An editor stays open when someone else deletes its plot, so that unsaved work can be kept as a copy.
+  const [latest, setLatest] = useState(query.data);
+  if (query.data && query.data !== latest) setLatest(query.data);
+
+  if (manager && latest?.id === plotId)
+    return <PlotEditor key={plotId} plot={latest} deleted={!query.data} />;
+  return (
+    <Screen back scroll title={query.data?.title ?? 'Stage plot'}>
+      <QueryState query={query}>{(plot) => <PlotViewer items={plot.items} />}</QueryState>
+    </Screen>
+  );
 }

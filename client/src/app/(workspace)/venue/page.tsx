@@ -1,6 +1,63 @@
+import { zoneLabel } from '@crew/core/time/zones';
+import type { Venue } from '@crew/core/venues/schemas';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ScreenProps } from '@/app/params';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { IconButton } from '@/components/IconButton';
+import { LastTimeHere } from '@/components/LastTimeHere';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { space } from '@/constants/layout';
+import { useIsManager } from '@/lib/session';
+import { venueQuery } from '@/lib/venues';
 
-export function VenuePage(): ReactElement {
-  return <Screen title="Venue" back />;
+export function VenuePage({ route, navigation }: ScreenProps<'Venue'>): ReactElement {
+  const { venueId } = route.params;
+  const query = useQuery(venueQuery(venueId));
+  const editable = useIsManager() && query.data !== undefined;
+  const edit = (
+    <IconButton
+      icon="edit-2"
+      label="Edit venue"
+      onPress={() => navigation.navigate('EditVenue', { venueId })}
+    />
+  );
+  return (
+    <Screen
+      back
+      narrow
+      title={query.data?.name ?? 'Venue'}
+      subtitle={query.data?.city}
+      menu={editable ? edit : undefined}
+    >
+      <QueryState query={query}>
+        {(venue) => (
+          <LastTimeHere
+            venueId={venueId}
+            emptyHint="After a job here, leave one on the show’s Venue notes tab."
+          >
+            <VenueFacts venue={venue} />
+          </LastTimeHere>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
+
+function VenueFacts({ venue }: { venue: Venue }): ReactElement {
+  return (
+    <Card style={styles.facts}>
+      <Fact label="Address" value={venue.addressText || 'Not known yet'} />
+      <Fact label="Time zone" value={zoneLabel(venue.timezone)} />
+      <Fact label="Capacity" value={venue.capacity?.toLocaleString('en-US')} />
+      <Fact label="Dock and loading" value={venue.loadingInfo} />
+      <Fact label="Power" value={venue.powerInfo} />
+      <Fact label="Contacts" value={venue.contacts} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: space.gutter } });

@@ -1,7 +1,73 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { newShape } from '@crew/core/plots/geometry';
+import type { StagePlot } from '@crew/core/plots/schemas';
+import { formatDayAndTime } from '@crew/core/time/format';
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { PagedList } from '@/components/PagedList';
+import { PlotThumbnail } from '@/components/PlotDrawing/PlotThumbnail';
+import { PlotTitleSheet } from '@/components/PlotTitleSheet';
+import { space } from '@/constants/layout';
+import { createPlot, plotsQuery } from '@/lib/plots';
+import { useHourCycle } from '@/lib/preferences';
+import { useIsManager } from '@/lib/session';
 
 export function PlotsTab({ show }: ShowTabProps): ReactElement {
-  return <View testID={show.id} />;
+  const navigation = useNavigation();
+  const query = useInfiniteQuery(plotsQuery(show.id));
+  const manager = useIsManager();
+  const cycle = useHourCycle();
+  const [creating, setCreating] = useState(false);
+  const open = (plot: StagePlot): void => navigation.navigate('Plot', { showId: show.id, plotId: plot.id });
+  const create = (title: string): Promise<void> =>
+    createPlot(show.id, { title, items: [newShape('stage', [])] }).then(open);
+
+  const hint = manager
+    ? 'Draw where the risers, monitors, mics and power go.'
+    : 'They appear once a production manager draws them.';
+  return (
+    <View style={styles.tab}>
+      <PagedList
+        query={query}
+        empty={<EmptyState icon="grid" title="No plots yet" hint={hint} />}
+        renderItem={(plot) => (
+          <Card onPress={() => open(plot)} style={styles.card}>
+            <PlotThumbnail items={plot.items} />
+            <View style={styles.text}>
+              <Label variant="card" numberOfLines={2}>
+                {plot.title}
+              </Label>
+              <Label variant="meta">
+                {plot.items.length === 1 ? '1 shape' : `${plot.items.length} shapes`}
+              </Label>
+              <Label variant="meta">Saved {formatDayAndTime(plot.updatedAt, show.timezone, cycle)}</Label>
+            </View>
+            <Icon name="chevron-right" color="muted" />
+          </Card>
+        )}
+      />
+      {manager && <Button label="New plot" icon="plus" onPress={() => setCreating(true)} />}
+      {creating && (
+        <PlotTitleSheet
+          heading="New plot"
+          submitLabel="Create"
+          onSubmit={create}
+          onClose={() => setCreating(false)}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, gap: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.gutter, padding: space.gutter },
+  text: { flex: 1, gap: 2 },
+});

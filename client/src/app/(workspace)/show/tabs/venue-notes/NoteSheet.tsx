@@ -1,0 +1,41 @@
+import { venueNoteInput } from '@crew/core/venues/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import type { ShowTabProps } from '@/app/params';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+import { addVenueNote } from '@/lib/venues';
+
+export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => void }): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(venueNoteInput),
+    defaultValues: { showId: show.id, body: '' },
+  });
+  const submit = useSubmit(form, async (input) => {
+    await addVenueNote(show.venueId, input);
+    onClose();
+  });
+  return (
+    <Sheet
+      title={show.venueName}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={
+        <FormButtons control={form.control} submitLabel="Save note" onSubmit={submit} onCancel={onClose} />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="body"
+        label="Note"
+        hint="It stays with the venue, for everyone in your organisation to read on later visits."
+        multiline
+        numberOfLines={5}
+        autoFocus
+      />
+    </Sheet>
+  );
+}

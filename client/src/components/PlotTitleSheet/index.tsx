@@ -1,0 +1,44 @@
+import { plotInput } from '@crew/core/plots/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+
+interface Props {
+  heading: string;
+  submitLabel: string;
+  title?: string;
+  onSubmit: (title: string) => unknown;
+  onClose: () => void;
+}
+
+/** Asks for a title: for a new plot, a copy or a rename. */
+export function PlotTitleSheet({ heading, submitLabel, title = '', onSubmit, onClose }: Props): ReactElement {
+  const form = useForm({ resolver: zodResolver(plotInput), defaultValues: { title } });
+  const submit = useSubmit(form, async (values) => {
+    await onSubmit(values.title);
+    onClose();
+  });
+  return (
+    <Sheet
+      title={heading}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={
+        <FormButtons control={form.control} submitLabel={submitLabel} onSubmit={submit} onCancel={onClose} />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="Main stage"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}
