@@ -35,5 +35,5 @@ function sqliteLoads() {
 
 if (!matchesLockfile() || !sqliteLoads()) {
   announce('Installing dependencies (a few minutes the first time)');
-  await npm(['ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']);
+  await npm(['ci', '--global=false', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']);
 }
