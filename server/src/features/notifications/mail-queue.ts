@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isTemporary } from '@crew/core/refusal';
+import { isTemporary, Refusal } from '@crew/core/refusal';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
 import type { Selectable } from 'kysely';
 import { isVisibleTo } from '../../access/shows';
@@ -71,6 +71,8 @@ export async function sendDueMail(context: Context): Promise<void> {
     try {
       await deliver(context, queued);
     } catch (error) {
+      // One organisation at its daily limit must not hold up the others.
+      if (error instanceof Refusal && error.status === 429) continue;
       if (isTemporary(error)) return;
     }
     await db.deleteFrom('queuedMail').where('id', '=', queued.id).execute();

@@ -61,10 +61,16 @@ export async function notifyOfMessage(
   }
   if (groups.mention.length > 0) await tell('mention', groups.mention);
   if (groups.message.length > 0) await tell('message', groups.message);
-  announceUnread(tx, thread.id, groups.muted);
+  announceUnread(tx, thread.id, groups.muted, except);
 }
 
-export function announceUnread(tx: Tx, threadId: string, memberIds: string[]): void {
+export function announceUnread(tx: Tx, threadId: string, memberIds: string[], except?: string[]): void {
   if (memberIds.length === 0) return;
-  tx.signal({ type: 'emit', to: memberIds.map(rooms.member), event: 'unread', payload: { threadId } });
+  tx.signal({
+    type: 'emit',
+    to: memberIds.map(rooms.member),
+    except,
+    event: 'unread',
+    payload: { threadId },
+  });
 }

@@ -15,10 +15,8 @@ export interface SystemPost {
   body: string | null;
   /** The notification's text, where it says more than the post. */
   notice?: string;
-  /** The post that this one merges with. */
+  /** The post that this one merges with, or null when the change that it merges with left none. */
   replacesId?: string | null;
-  /** It continues a run of changes, even one whose last left no post to replace. */
-  merges?: boolean;
   /** Who made the change, and so needs no notification. */
   byMemberId?: string;
   /** The old and new times, which decide whether a time change is near enough to mail. */
@@ -30,7 +28,7 @@ export async function writeSystemPost(
   tx: Tx,
   reach: Reach,
   show: ThreadOwner,
-  { kind, body, notice, replacesId, merges, byMemberId, affects }: SystemPost,
+  { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
 ): Promise<string | null> {
   const thread = await lockThread(tx, show.threadId);
   const pin = replacesId
@@ -65,7 +63,7 @@ export async function writeSystemPost(
       title: thread.audience.title,
       body: text,
       message: post && { id: post.id, threadId: thread.id, position: post.position },
-      replacesId: replacesId ?? (merges && post ? postlessId : undefined),
+      replacesId: replacesId ?? (replacesId === null && post ? postlessId : undefined),
     };
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
     // Those who were away for the whole run of changes missed nothing if it came to nothing.

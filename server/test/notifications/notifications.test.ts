@@ -1,0 +1,206 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { MAIL_RETRY_SECONDS } from '../../src/features/notifications/mail-queue';
+import { startMailServer } from '../support/mail-server';
+import { serverForFile, serverForTest } from '../support/vitest-server';
+import {
+  addItem,
+  announce,
+  cancel,
+  moveItem,
+  received,
+  refused,
+  say,
+  settle,
+  showWithCrew,
+  watch,
+} from '../talkback/support';
+
+const now = '2027-03-12T12:00:00Z';
+const server = await serverForFile({ now });
+
+async function notificationsOf(device, person, on = server) {
+  await settle(on, device, person);
+  return received(device, 'notification');
+}
+const kindsOf = async (device, person) => (await notificationsOf(device, person)).map(({ kind }) => kind);
+const names = (people) => people.map((person) => person.displayName);
+
+async function withMail(crew: string[]) {
+  const mail = await startMailServer();
+  onTestFinished(() => mail.stop());
+  const own = await serverForTest({ now, env: { SMTP_URL: mail.url } });
+  async function sendAfter(seconds = 0) {
+    own.clock.advance({ seconds });
+    await own.context.jobs.runAll();
+  }
+  const people = await showWithCrew(own, crew);
+  // Invites and first calls are mailed too.
+  await sendAfter(60);
+  mail.received.length = 0;
+  return { mail, own, sendAfter, ...people };
+}
+
+test('a socket hears of a message once: by the event in the room, by a notification outside it', async () => {
+  const { pm, sam, show } = await showWithCrew(server);
+  const stranger = await pm.invite('Another PM', { role: 'pm' });
+  const [looking, pocket, sender, notFollowing] = [
+    await watch(sam, show),
+    await sam.connect(),
+    await pm.connect(),
+    await stranger.connect(),
+  ];
+  const { id, threadId } = await say(pm, show, 'Doors in ten');
+
+  expect(await notificationsOf(pocket, sam)).toEqual([
+    {
+      id,
+      kind: 'message',
+      showId: show.id,
+      title: 'Harbour Hall, Fri Mar 12',
+      body: 'Pat Morgan: Doors in ten',
+      message: { id, threadId, position: 1 },
+    },
+  ]);
+  expect([
+    await kindsOf(looking, sam),
+    await kindsOf(sender, pm),
+    await kindsOf(notFollowing, stranger),
+  ]).toEqual([[], [], []]);
+  await looking.ask('leave', { threadId });
+  await say(pm, show, 'Doors');
+  expect(await kindsOf(looking, sam)).toEqual(['message']);
+  expect(received(looking, 'message')).toHaveLength(1);
+});
+
+test('mentions, announcements and time changes get through a mute, and nothing else', async () => {
+  const { pm, sam, show, thread } = await showWithCrew(server, ['Sam Lee/Audio', 'Ana/Lighting']);
+  expect(names((await sam.get(`${thread}/people`)).items)).toEqual(['Ana', 'Pat Morgan', 'Sam Lee']);
+  expect(await sam.put(`${thread}/mute`)).toMatchObject({ muted: true });
+  const device = await sam.connect();
+  for (const body of ['Chatter', '@Ana @Lighting']) await say(pm, show, body);
+  expect(await kindsOf(device, sam)).toEqual([]);
+  expect(await device.next('unread')).toEqual({ threadId: show.threadId });
+
+  expect((await say(pm, show, '@sam lee?')).mentions).toEqual([
+    { kind: 'member', name: 'Sam Lee', memberId: sam.memberId },
+  ]);
+  for (const body of ['@audio', '@everyone']) await say(pm, show, body);
+  await announce(pm, show);
+  await moveItem(pm, await addItem(pm, show), '2027-03-12T14:00:00Z');
+  await sam.delete(`${thread}/mute`);
+  await say(pm, show, 'Chatter');
+  expect(await kindsOf(device, sam)).toEqual([
+    'mention',
+    'mention',
+    'mention',
+    'announcement',
+    'time-change',
+    'message',
+  ]);
+});
+
+test("a merged post's notification replaces the last, and says when a time went back", async () => {
+  const { pm, sam, show } = await showWithCrew(server);
+  const device = await sam.connect();
+  let item = await addItem(pm, show);
+  for (const time of ['14:00', '13:30', '15:00', '16:00'])
+    item = await moveItem(pm, item, `2027-03-12T${time}:00Z`);
+
+  const all = await notificationsOf(device, sam);
+  expect(all.map(({ body }) => body)).toEqual([
+    'Load In moved 9:00 AM to 8:00 AM',
+    'Load In moved 9:00 AM to 7:30 AM',
+    'Load In is back at 9:00 AM',
+    'Load In moved 9:00 AM to 10:00 AM',
+  ]);
+  expect(all.map(({ replacesId }) => replacesId)).toEqual([
+    undefined,
+    ...all.slice(0, 3).map(({ id }) => id),
+  ]);
+});
+
+test('without a mail server, a nudge says who could not be reached, at most once a minute', async () => {
+  const { pm, sam, crew, show } = await showWithCrew(server, ['Sam', 'Away', 'Done']);
+  await crew[1].patch('/me', { phone: '+1 312 555 0142' });
+  const { id } = await announce(pm, show);
+  await crew[2].put(`/messages/${id}/confirmation`);
+  const [device, done] = [await watch(sam, show), await crew[2].connect()];
+
+  expect(await pm.post(`/messages/${id}/nudges`)).toMatchObject({
+    notified: [{ displayName: 'Sam' }],
+    mailed: [],
+    unreachable: [{ displayName: 'Away', phone: '+1 312 555 0142' }],
+  });
+  expect([await kindsOf(device, sam), await kindsOf(done, crew[2])]).toEqual([['nudge'], []]);
+  server.clock.advance({ seconds: 59 });
+  expect(await pm.attempt('POST', `/messages/${id}/nudges`)).toMatchObject(refused(429));
+  server.clock.advance({ seconds: 1 });
+  expect((await pm.attempt('POST', `/messages/${id}/nudges`)).status).toBe(200);
+});
+
+test('announcements, nudges and cancellations are mailed to whoever is away and has not turned it off', async () => {
+  const { mail, sendAfter, pm, crew, show } = await withMail(['Away', 'Here', 'Opted out']);
+  await crew[1].connect();
+  await crew[2].patch('/me', { mailWhenAway: false });
+  await say(pm, show, '@everyone chatter');
+  const { id } = await announce(pm, show, 'Stage clear by five');
+  await sendAfter();
+  const nudge = await pm.post(`/messages/${id}/nudges`);
+  expect([nudge.notified, nudge.mailed, nudge.unreachable].map(names)).toEqual([
+    ['Here'],
+    ['Away'],
+    ['Opted out'],
+  ]);
+  await sendAfter();
+  await cancel(pm, show);
+  await sendAfter();
+
+  expect(mail.received.map(({ to, text }) => [to, /^Subject: (.*)/m.exec(text)[1]])).toEqual(
+    ['Announcement', 'Please confirm', 'Show cancelled'].map((subject) => [
+      [crew[0].email],
+      `${subject}: Harbour Hall, Fri Mar 12`,
+    ]),
+  );
+  expect(mail.received[0].text).toContain('Pat Morgan: Stage clear by five');
+});
+
+test('a time change is mailed once it has settled, if it is within 48 hours and did not go back', async () => {
+  const { mail, sendAfter, pm, sam, show } = await withMail(['Sam']);
+  const later = await pm.createShow({ date: '2027-03-20' });
+  await pm.assign(later, sam);
+  await sendAfter(60);
+  mail.received.length = 0;
+  await moveItem(pm, await addItem(pm, later, 'Doors', '2027-03-20T23:00:00Z'), '2027-03-20T22:00:00Z');
+  let item = await moveItem(pm, await addItem(pm, show), '2027-03-12T14:00:00Z');
+  await sendAfter(10);
+  item = await moveItem(pm, item, '2027-03-12T13:30:00Z');
+  await sendAfter(10);
+  expect(mail.received).toEqual([]);
+  await sendAfter(1);
+  expect(mail.received.map(({ text }) => text)).toEqual([
+    expect.stringContaining('Load In moved 9:00 AM to 7:30 AM'),
+  ]);
+
+  await moveItem(pm, await moveItem(pm, item, '2027-03-12T14:00:00Z'), '2027-03-12T13:30:00Z');
+  await sendAfter(60);
+  expect(mail.received).toHaveLength(1);
+});
+
+test('queued mail outlasts a mail outage and a restart, but not deletion or unassignment', async () => {
+  const { mail, own, sendAfter, pm, sam, show, assignments } = await withMail(['Sam', 'Leaving']);
+  await mail.stop();
+  const mistake = await announce(pm, show, 'Wrong show');
+  await announce(pm, show, 'Bus at midnight');
+  await sendAfter();
+  await pm.delete(`/messages/${mistake.id}`);
+  await pm.delete(`/assignments/${assignments[1].id}`);
+  await own.restart();
+
+  const back = await startMailServer(mail.port);
+  onTestFinished(() => back.stop());
+  await sendAfter(MAIL_RETRY_SECONDS);
+  await sendAfter(MAIL_RETRY_SECONDS);
+  expect(back.received).toMatchObject([
+    { to: [sam.email], text: expect.stringContaining('Bus at midnight') },
+  ]);
+});
