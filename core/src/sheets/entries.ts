@@ -14,6 +14,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** Blank lines included. */
   lines: string[];
+  /** A workbook's tab. One called "Saturday" dates its rows. */
+  name?: string;
 }
 
 /** An item as the sheet gives it, before its times are placed in the day. */

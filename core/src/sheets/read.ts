@@ -1,7 +1,7 @@
 import type { ClockTime, ShowDay } from '../time/clock';
 import { addDays, DAY_MINUTES, formatDay } from '../time/dates';
 import { splitTbc } from '../typed-time/line';
-import { dateContextFor } from './dates';
+import { dateContextFor, findDate } from './dates';
 import { onShowClock, placeEntries } from './day';
 import { problemAt, tidy, type Entry, type Sheet } from './entries';
 import { readLines } from './lines';
@@ -22,6 +22,8 @@ export function readSheet(sheet: Sheet, day: ShowDay, assume?: HalfDay): SheetRe
     day.date,
   );
   const { entries, problems } = readTable(table, dates) ?? readLines(sheet.lines.map(tidy), dates);
+  const tabDate = findDate(tidy(sheet.name ?? ''), dates)?.date;
+  if (tabDate) for (const entry of entries) entry.dated ??= { date: tabDate, by: 'heading' };
   const { placed, assumed } = placeEntries(entries, day, assume);
 
   const rows: SheetReading['rows'] = [];

@@ -4,7 +4,7 @@ import { ITEM_LIMIT, itemInput } from '../schedule/schemas';
 import { DAY_MINUTES } from '../time/dates';
 import { settledTimes } from '../time/settle';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 export const SHEET_BYTE_LIMIT = 5 * MEGABYTE;
 export const SHEET_UNPACKED_LIMIT = 50 * MEGABYTE;
 export const SHEET_ROW_LIMIT = 5_000;
@@ -60,7 +60,7 @@ export const importInput = z.object({
   settled: settledTimes.optional(),
   source: z.enum(['import', 'template']).default('import'),
 });
-export type ImportInput = z.input<typeof importInput>;
+export type ImportInput = z.infer<typeof importInput>;
 
 export const importResultSchema = z.object({ added: z.number(), changed: z.number(), removed: z.number() });
 export type ImportResult = z.infer<typeof importResultSchema>;

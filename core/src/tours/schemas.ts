@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { crewRole, minutesBefore } from '../crew/schemas';
+import { crewRole, crewWarningSchema, minutesBefore } from '../crew/schemas';
 import { calendarDate, id, line, optionalLine, optionalParagraph } from '../fields';
 import { pageQuery } from '../paging';
 import { dayRows } from '../sheets/schemas';
@@ -97,6 +97,9 @@ export const tourCrewResultSchema = z.object({
   unscheduled: z.array(showSchema.pick({ id: true, date: true })),
 });
 export type TourCrewResult = z.infer<typeof tourCrewResultSchema>;
+
+export const tourWarningSchema = crewWarningSchema.extend({ showId: z.string() });
+export type TourWarning = z.infer<typeof tourWarningSchema>;
 
 export const templateSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.number() });
 export type Template = z.infer<typeof templateSchema>;

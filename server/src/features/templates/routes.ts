@@ -1,4 +1,50 @@
+import { idParams as params } from '@crew/core/fields';
+import { pageOf, pageQuery } from '@crew/core/paging';
+import { importResultSchema } from '@crew/core/sheets/schemas';
+import {
+  fullTemplateSchema,
+  templateInput,
+  templateSchema,
+  templateUseInput,
+} from '@crew/core/tours/schemas';
 import type { Context } from '../../context';
-import type { Api } from '../../http/api';
+import { managersOnly as config, noContent, type Api } from '../../http/api';
+import { writeAs } from '../shows/lock';
+import { applyTemplate, deleteTemplate, listTemplates, readTemplate, saveTemplate } from './service';
 
-export function templateRoutes(_api: Api, _context: Context): void {}
+export function templateRoutes(api: Api, context: Context): void {
+  const { store } = context;
+
+  api.get(
+    '/templates',
+    { config, schema: { querystring: pageQuery, response: { 200: pageOf(templateSchema) } } },
+    ({ actor, query }) => listTemplates(store.db, actor.orgId, query),
+  );
+
+  api.post(
+    '/templates',
+    { config, schema: { body: templateInput, response: { 200: templateSchema } } },
+    ({ actor, body }) => writeAs(context, actor, (work) => saveTemplate(work, body)),
+  );
+
+  api.get(
+    '/templates/:id',
+    { config, schema: { params, response: { 200: fullTemplateSchema } } },
+    ({ actor, params }) => readTemplate(store.db, actor.orgId, params.id),
+  );
+
+  api.delete(
+    '/templates/:id',
+    { config, schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await writeAs(context, actor, (work) => deleteTemplate(work, params.id));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/templates/:id/uses',
+    { config, schema: { params, body: templateUseInput, response: { 200: importResultSchema } } },
+    ({ actor, params, body }) => writeAs(context, actor, (work) => applyTemplate(work, params.id, body)),
+  );
+}

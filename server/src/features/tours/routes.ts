@@ -1,4 +1,125 @@
+import { idParams as params } from '@crew/core/fields';
+import { pageOf, pageQuery, wholePage } from '@crew/core/paging';
+import { showSchema } from '@crew/core/shows/schemas';
+import {
+  duplicateInput,
+  tourCrewInput,
+  tourCrewResultSchema,
+  tourDayInput,
+  tourDayPatch,
+  tourDayQuery,
+  tourDaySchema,
+  tourInput,
+  tourPatch,
+  tourSchema,
+  tourShowsInput,
+  tourWarningSchema,
+} from '@crew/core/tours/schemas';
 import type { Context } from '../../context';
-import type { Api } from '../../http/api';
+import { managersOnly as config, noContent, type Api } from '../../http/api';
+import { lockShow, writeAs } from '../shows/lock';
+import { assignTourCrew } from './crew';
+import { addTourShows } from './dates';
+import { duplicateShow } from './duplicate';
+import { listTourDays, listTours, readTour } from './queries';
+import { addTourDay, changeTour, changeTourDay, createTour, deleteTour, deleteTourDay } from './service';
+import { listTourWarnings } from './warnings';
 
-export function tourRoutes(_api: Api, _context: Context): void {}
+function recordRoutes(api: Api, { store }: Context): void {
+  const response = { 200: tourSchema };
+
+  api.get(
+    '/tours',
+    { schema: { querystring: pageQuery, response: { 200: pageOf(tourSchema) } } },
+    ({ actor, query }) => listTours(store.db, actor, query),
+  );
+
+  api.post('/tours', { config, schema: { body: tourInput, response } }, ({ actor, body }) =>
+    store.write((tx) => createTour(tx, actor, body)),
+  );
+
+  api.get('/tours/:id', { schema: { params, response } }, ({ actor, params }) =>
+    readTour(store.db, actor, params.id),
+  );
+
+  api.patch(
+    '/tours/:id',
+    { config, schema: { params, body: tourPatch, response } },
+    ({ actor, params, body }) => store.write((tx) => changeTour(tx, actor, params.id, body)),
+  );
+
+  api.delete(
+    '/tours/:id',
+    { config, schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await store.write((tx) => deleteTour(tx, actor, params.id));
+      return reply.code(204).send();
+    },
+  );
+}
+
+function dayRoutes(api: Api, { store }: Context): void {
+  const response = { 200: tourDaySchema };
+
+  api.get(
+    '/tour-days',
+    { schema: { querystring: tourDayQuery, response: { 200: pageOf(tourDaySchema) } } },
+    ({ actor, query }) => listTourDays(store.db, actor, query),
+  );
+
+  api.post(
+    '/tours/:id/days',
+    { config, schema: { params, body: tourDayInput, response } },
+    ({ actor, params, body }) => store.write((tx) => addTourDay(tx, actor, params.id, body)),
+  );
+
+  api.patch(
+    '/tour-days/:id',
+    { config, schema: { params, body: tourDayPatch, response } },
+    ({ actor, params, body }) => store.write((tx) => changeTourDay(tx, actor, params.id, body)),
+  );
+
+  api.delete(
+    '/tour-days/:id',
+    { config, schema: { params, response: noContent } },
+    async ({ actor, params }, reply) => {
+      await store.write((tx) => deleteTourDay(tx, actor, params.id));
+      return reply.code(204).send();
+    },
+  );
+}
+
+function wholeTourRoutes(api: Api, context: Context): void {
+  api.post(
+    '/tours/:id/shows',
+    { config, schema: { params, body: tourShowsInput, response: { 200: pageOf(showSchema) } } },
+    async ({ actor, params, body }) =>
+      wholePage(await writeAs(context, actor, (work) => addTourShows(work, params.id, body))),
+  );
+
+  api.post(
+    '/tours/:id/assignments',
+    { config, schema: { params, body: tourCrewInput, response: { 200: tourCrewResultSchema } } },
+    ({ actor, params, body }) => writeAs(context, actor, (work) => assignTourCrew(work, params.id, body)),
+  );
+
+  api.get(
+    '/tours/:id/crew-warnings',
+    { config, schema: { params, response: { 200: pageOf(tourWarningSchema) } } },
+    async ({ actor, params }) =>
+      wholePage(await listTourWarnings(context.store.db, actor, params.id, context.now())),
+  );
+
+  api.post(
+    '/shows/:id/duplicates',
+    { config, schema: { params, body: duplicateInput, response: { 200: showSchema } } },
+    ({ actor, params, body }) =>
+      writeAs(context, actor, async (work) => duplicateShow(await lockShow(work, params.id), body)),
+  );
+}
+
+export function tourRoutes(api: Api, context: Context): void {
+  recordRoutes(api, context);
+  dayRoutes(api, context);
+  wholeTourRoutes(api, context);
+}

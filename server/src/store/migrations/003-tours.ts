@@ -1,4 +1,4 @@
-import { addIndex, key, refersTo, required, type UntypedDb } from './columns';
+import { addIndex, belongsTo, key, refersTo, required, type UntypedDb } from './columns';
 
 export async function up(db: UntypedDb): Promise<void> {
   await db.schema
@@ -10,4 +10,17 @@ export async function up(db: UntypedDb): Promise<void> {
     .addColumn('endDate', 'text', required)
     .execute();
   await addIndex(db, 'tours', ['orgId', 'startDate', 'id']);
+
+  await db.schema
+    .createTable('tourDays')
+    .addColumn('id', 'text', key)
+    .addColumn('orgId', 'text', refersTo('organisations'))
+    .addColumn('tourId', 'text', belongsTo('tours'))
+    .addColumn('kind', 'text', required)
+    .addColumn('date', 'text', required)
+    .addColumn('city', 'text')
+    .addColumn('note', 'text')
+    .execute();
+  await addIndex(db, 'tourDays', ['orgId', 'date', 'id']);
+  await addIndex(db, 'tourDays', ['tourId', 'date', 'id']);
 }

@@ -1,1 +1,12 @@
-export type TemplateTables = Record<never, never>;
+export interface TemplateTables {
+  templates: {
+    id: string;
+    orgId: string;
+    name: string;
+    /** The name without case or accents, which orders the list and is unique in the organisation. */
+    sortName: string;
+    itemCount: number;
+    /** JSON: the items with clock times. */
+    rows: string;
+  };
+}

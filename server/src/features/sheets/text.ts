@@ -1,0 +1,39 @@
+import { invalid } from '@crew/core/refusal';
+import type { Sheet, SheetRow } from '@crew/core/sheets/entries';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import chardet from 'chardet';
+import Papa from 'papaparse';
+import { refuseTooManyRows } from './limits';
+
+const SAMPLE_LENGTH = 2_000;
+const HAS_A_TIME = /\d[:.h]\d|\d ?[ap]|\d{4}/i;
+
+/** A PDF, a picture or an old workbook would otherwise come back as hundreds of unreadable lines. */
+function refuseIfNotText(text: string): void {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const controlCharacters = sample.replace(/[\s -\uffff]/g, '').length;
+  if (sample.startsWith('%PDF') || controlCharacters > 5 + sample.length / 50) {
+    throw invalid('That file is not text, CSV or .xlsx. Save it as one of those, or paste its text');
+  }
+}
+
+function rowsOf(lines: string[]): SheetRow[] {
+  // Titles and comments above a table have no separators, and would mislead the guess.
+  const timed = lines.filter((line) => HAS_A_TIME.test(line) && !line.startsWith('#'));
+  const { delimiter } = Papa.parse(timed.join('\n'), { preview: 10, newline: '\n' }).meta;
+  const { data } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
+  let next = 1;
+  return data.map((cells) => {
+    const line = next;
+    next += cells.join('').split('\n').length;
+    return { line, cells };
+  });
+}
+
+export function sheetOfText(bytes: Uint8Array): Sheet {
+  const text = legacyHookDecode(bytes, chardet.detect(bytes) ?? undefined);
+  refuseIfNotText(text);
+  const lines = text.trimEnd().split(/\r\n|[\r\n\u2028]/);
+  refuseTooManyRows(lines.length);
+  return { lines, rows: rowsOf(lines) };
+}

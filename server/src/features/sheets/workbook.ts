@@ -1,0 +1,75 @@
+import { invalid, Refusal } from '@crew/core/refusal';
+import type { Sheet } from '@crew/core/sheets/entries';
+import { MEGABYTE, SHEET_UNPACKED_LIMIT } from '@crew/core/sheets/schemas';
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, utcDate } from '@crew/core/time/dates';
+import { unzipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/universal';
+import { refuseTooManyRows } from './limits';
+
+// A cell that holds only a time arrives as a date in 1899, or in 1904 from an old Mac.
+const FIRST_REAL_DATE = Date.UTC(1910, 0);
+
+export function isWorkbook(bytes: Uint8Array): boolean {
+  return Buffer.from(bytes.subarray(0, 4)).equals(Buffer.from('PK\x03\x04'));
+}
+
+/** Reads only the archive's list of contents. The reader never unpacks more than an entry declares. */
+function refuseIfTooLarge(bytes: Uint8Array): void {
+  let unpacked = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      unpacked += originalSize;
+      return false;
+    },
+  });
+  if (unpacked > SHEET_UNPACKED_LIMIT) {
+    const limit = SHEET_UNPACKED_LIMIT / MEGABYTE;
+    throw new Refusal(413, `That workbook unpacks to more than ${limit} MB. Save just the schedule as CSV`);
+  }
+}
+
+// The hour has no leading zero, since someone who types 4:00 into a cell may mean the afternoon.
+function clockText(milliseconds: number): string {
+  const minutes = (((milliseconds / MINUTE_MS) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+// Fractions of a day are inexact, so 10:25:30 can arrive a hair early.
+const toMinute = (milliseconds: number): number => Math.round((milliseconds + 10) / MINUTE_MS) * MINUTE_MS;
+
+function textOf(cell: unknown, columnHasTimes: boolean): string {
+  if (cell instanceof Date) {
+    const moment = toMinute(cell.getTime());
+    if (moment < FIRST_REAL_DATE) return clockText(moment);
+    return columnHasTimes ? `${utcDate(moment)} ${clockText(moment)}` : utcDate(moment);
+  }
+  if (typeof cell !== 'number') return typeof cell === 'string' ? cell : '';
+  if (Number.isInteger(cell)) return String(cell);
+  return cell > 0 && cell < 1 ? clockText(toMinute(cell * DAY_MS)) : cell.toFixed(2);
+}
+
+function sheetOf(data: unknown[][]): Sheet {
+  const isTimed = (cell: unknown): boolean => cell instanceof Date && toMinute(cell.getTime()) % DAY_MS !== 0;
+  const timedColumns = new Set(
+    data.flatMap((row) => row.flatMap((cell, column) => (isTimed(cell) ? column : []))),
+  );
+  const rows = data.map((row, index) => ({
+    line: index + 1,
+    cells: row.map((cell, column) => textOf(cell, timedColumns.has(column))),
+  }));
+  return { rows, lines: rows.map(({ cells }) => cells.join(' ')) };
+}
+
+export async function sheetsOfWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    refuseIfTooLarge(bytes);
+    const sheets = await readWorkbook(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    refuseTooManyRows(sheets.reduce((rows, { data }) => rows + data.length, 0));
+    return sheets.map(({ sheet, data }) => ({ ...sheetOf(data), name: sheet }));
+  } catch (error) {
+    // Whatever the libraries throw here is about the file.
+    throw error instanceof Refusal
+      ? error
+      : invalid('That workbook cannot be read. Save it again as .xlsx or CSV');
+  }
+}

@@ -1,0 +1,31 @@
+import type { Show } from '@crew/core/shows/schemas';
+import type { TourShowsInput } from '@crew/core/tours/schemas';
+import type { Work } from '../shows/lock';
+import { readShow } from '../shows/queries';
+import { createShow } from '../shows/service';
+import { readTour } from './queries';
+import { changeTour } from './service';
+
+/** Adds the dates that the tour does not have yet, so sending them twice is harmless, and widens it to fit. */
+export async function addTourShows(work: Work, tourId: string, { shows }: TourShowsInput): Promise<Show[]> {
+  const { tx, actor } = work;
+  const tour = await readTour(tx.db, actor, tourId);
+  const dates = [tour.startDate, tour.endDate, ...shows.map(({ date }) => date)].sort();
+  await changeTour(tx, actor, tourId, { startDate: dates[0], endDate: dates.at(-1) });
+
+  const existing = await tx.db
+    .selectFrom('shows')
+    .select(['date', 'venueId'])
+    .where('tourId', '=', tourId)
+    .execute();
+  const booked = new Set(existing.map(({ date, venueId }) => `${date} ${venueId}`));
+  const added: Show[] = [];
+  for (const input of shows) {
+    const booking = `${input.date} ${input.venueId}`;
+    if (booked.has(booking)) continue;
+    booked.add(booking);
+    const { show } = await createShow(work, { ...input, tourId });
+    added.push(await readShow(tx.db, actor, show.id));
+  }
+  return added;
+}
