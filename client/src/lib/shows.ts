@@ -1,14 +1,79 @@
-import type { Show } from '@crew/core/shows/schemas';
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { api } from '@/lib/api';
+import type { Page } from '@crew/core/paging';
+import type { Show, ShowInput, ShowPatch, ShowStatus } from '@crew/core/shows/schemas';
+import type { DuplicateInput } from '@crew/core/tours/schemas';
+import {
+  useQuery,
+  type InfiniteData,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Status } from '@/constants/colors';
+import { api, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
+import { queryClient } from '@/lib/queries';
+import { applyChange } from '@/lib/queries/changes';
 
+export const SHOW_STATUSES: Record<ShowStatus, { label: string; status: Status }> = {
+  draft: { label: 'Draft', status: 'grey' },
+  confirmed: { label: 'Confirmed', status: 'green' },
+  done: { label: 'Done', status: 'blue' },
+  cancelled: { label: 'Cancelled', status: 'red' },
+};
+
+export function showListQuery(when: 'upcoming' | 'past'): PagedQuery<Show> {
+  return pagedQuery<Show>(['shows', 'list', when], '/shows', { when });
+}
+
+export function tourShowsQuery(tourId: string): UseQueryOptions<Show[]> {
+  return { queryKey: ['shows', 'of-tour', tourId], queryFn: () => fetchAll<Show>('/shows', { tourId }) };
+}
+
+export function showsBetweenQuery(from: string, to: string): UseQueryOptions<Show[]> {
+  return { queryKey: ['shows', 'between', from, to], queryFn: () => fetchAll<Show>('/shows', { from, to }) };
+}
+
+/** Starts from the list's copy, so that a show opens at once and offline. */
 export function showQuery(showId: string): UseQueryOptions<Show> {
   return {
     queryKey: ['shows', showId],
     queryFn: () => api.get<Show>(`/shows/${encodeURIComponent(showId)}`),
+    initialData: () =>
+      queryClient
+        .getQueriesData<InfiniteData<Page<Show>>>({ queryKey: ['shows', 'list'] })
+        .flatMap(([, pages]) => itemsOf(pages))
+        .find(({ id }) => id === showId),
+    initialDataUpdatedAt: 0,
   };
 }
 
 export function useShow(showId: string): UseQueryResult<Show> {
   return useQuery(showQuery(showId));
+}
+
+function keepShow(show: Show): Show {
+  queryClient.setQueryData(['shows', show.id], show);
+  void applyChange({ subject: 'shows', showId: show.id });
+  return show;
+}
+
+export async function createShow(input: ShowInput): Promise<Show> {
+  return keepShow(await api.post<Show>('/shows', input));
+}
+
+export async function editShow(showId: string, patch: ShowPatch): Promise<Show> {
+  const show = await api.patch<Show>(`/shows/${showId}`, patch);
+  for (const subject of ['schedule', 'crew'] as const) void applyChange({ subject, showId });
+  return keepShow(show);
+}
+
+export async function duplicateShow(showId: string, input: DuplicateInput): Promise<Show> {
+  return keepShow(await api.post<Show>(`/shows/${showId}/duplicates`, input));
+}
+
+export async function setFollowing(showId: string, following: boolean): Promise<Show> {
+  return keepShow(await api[following ? 'put' : 'delete']<Show>(`/shows/${showId}/follow`));
+}
+
+export async function deleteShow(showId: string): Promise<void> {
+  await api.delete(`/shows/${showId}`);
+  void applyChange({ subject: 'shows', showId });
 }

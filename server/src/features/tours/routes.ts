@@ -13,7 +13,6 @@ import {
   tourPatch,
   tourSchema,
   tourShowsInput,
-  tourWarningSchema,
 } from '@crew/core/tours/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
@@ -23,7 +22,6 @@ import { addTourShows } from './dates';
 import { duplicateShow } from './duplicate';
 import { listTourDays, listTours, readTour } from './queries';
 import { addTourDay, changeTour, changeTourDay, createTour, deleteTour, deleteTourDay } from './service';
-import { listTourWarnings } from './warnings';
 
 function recordRoutes(api: Api, { store }: Context): void {
   const response = { 200: tourSchema };
@@ -101,13 +99,6 @@ function wholeTourRoutes(api: Api, context: Context): void {
     '/tours/:id/assignments',
     { config, schema: { params, body: tourCrewInput, response: { 200: tourCrewResultSchema } } },
     ({ actor, params, body }) => writeAs(context, actor, (work) => assignTourCrew(work, params.id, body)),
-  );
-
-  api.get(
-    '/tours/:id/crew-warnings',
-    { config, schema: { params, response: { 200: pageOf(tourWarningSchema) } } },
-    async ({ actor, params }) =>
-      wholePage(await listTourWarnings(context.store.db, actor, params.id, context.now())),
   );
 
   api.post(

@@ -1,6 +1,111 @@
-import type { ReactElement } from 'react';
+import type { Show } from '@crew/core/shows/schemas';
+import { groupByTour, type ShowGroup } from '@crew/core/tours/groups';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '@/app/params';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChipRow, type Choice } from '@/components/Chip';
+import { QueryState } from '@/components/QueryState';
+import { Loading } from '@/components/QueryState/Loading';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { ShowCard } from '@/components/ShowCard';
+import { space, useBreakpoints } from '@/constants/layout';
+import { useNow } from '@/lib/now';
+import { useIsManager } from '@/lib/session';
+import { useToday } from '@/lib/today';
+import { CurrentShows } from './components/CurrentShows';
+import { NoShows } from './components/NoShows';
+import { TourHeading } from './components/TourHeading';
+import { useShowList, type When } from './components/useShowList';
 
-export function ShowsPage(): ReactElement {
-  return <Screen title="Shows" />;
+const WHEN: Choice<When>[] = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+
+/** A heading, or the cards of one line with a gap for each that it is short of. */
+type Line = { key: string } & ({ group: ShowGroup } | { cells: (Show | undefined)[] });
+
+function linesOf(shows: Show[], columns: number): Line[] {
+  return groupByTour(shows).flatMap((group) => [
+    { key: group.tourId ?? 'one-offs', group },
+    ...group.shows.flatMap(({ id }, index) =>
+      index % columns === 0
+        ? { key: id, cells: Array.from({ length: columns }, (_, next) => group.shows[index + next]) }
+        : [],
+    ),
+  ]);
 }
+
+export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
+  const [when, setWhen] = useState<When>('upcoming');
+  const isManager = useIsManager();
+  const now = useNow();
+  const today = useToday();
+  const { query, shows, current, hasOthers } = useShowList(when, now);
+  const { twoColumns, desktop, wide } = useBreakpoints();
+  // The open drawer takes the room of a column.
+  const columns = wide || (twoColumns && !desktop) ? 2 : 1;
+  const lines = useMemo(() => linesOf(shows, columns), [shows, columns]);
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  function renderLine(line: Line): ReactElement {
+    if ('group' in line) return <TourHeading group={line.group} today={today} />;
+    return (
+      <View style={styles.line}>
+        {line.cells.map((show, column) => (
+          <View key={column} style={styles.cell}>
+            {show && <ShowCard show={show} today={today} />}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Screen title="Shows">
+      <FlashList
+        data={lines}
+        keyExtractor={(line) => line.key}
+        getItemType={(line) => ('group' in line ? 'heading' : 'cards')}
+        renderItem={({ item }) => renderLine(item)}
+        onEndReached={loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.head}>
+            <CurrentShows shows={current} now={now} />
+            <Row wrap justify="space-between">
+              <ChipRow label="Which shows" options={WHEN} value={when} onChange={setWhen} />
+              {isManager && (
+                <Button label="New show" icon="plus" onPress={() => navigation.navigate('NewShow')} />
+              )}
+            </Row>
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState query={query}>{() => <NoShows when={when} hasOthers={hasOthers} />}</QueryState>
+        }
+        ListFooterComponent={
+          <>
+            {query.isFetchingNextPage && <Loading />}
+            {query.isFetchNextPageError && (
+              <Banner message="Could not load more" action={{ label: 'Retry', onPress: loadMore }} />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.md, paddingBottom: space.sm },
+  line: { flexDirection: 'row', gap: space.gutter, paddingBottom: space.gutter },
+  cell: { flex: 1 },
+});

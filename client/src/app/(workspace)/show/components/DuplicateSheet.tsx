@@ -1,0 +1,46 @@
+import { addDays } from '@crew/core/time/dates';
+import type { Show } from '@crew/core/shows/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
+import { CheckRow } from '@/components/CheckRow';
+import { FormButtons } from '@/components/FormButtons';
+import { useSettling } from '@/components/SettleSheet/useSettling';
+import { Sheet } from '@/components/Sheet';
+import { ShowFields, useShowForm } from '@/components/ShowFields';
+import { useSubmit } from '@/lib/forms';
+import { duplicateShow } from '@/lib/shows';
+
+export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
+  const status = show.status === 'draft' ? 'draft' : 'confirmed';
+  const form = useShowForm({ ...show, date: addDays(show.date, 1), status });
+  const [withCrew, setWithCrew] = useState(true);
+  const { withSettling, settleSheet } = useSettling();
+
+  const submit = useSubmit(form, async (input) => {
+    const copy = await withSettling((settled) => duplicateShow(show.id, { ...input, withCrew, settled }));
+    onClose();
+    navigation.replace('Show', { showId: copy.id });
+  });
+
+  return (
+    <Sheet
+      title="Duplicate show"
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={
+        <FormButtons control={form.control} submitLabel="Duplicate" onSubmit={submit} onCancel={onClose} />
+      }
+    >
+      <ShowFields form={form} show={show} />
+      <CheckRow
+        label="Bring the crew"
+        hint="The schedule is always copied, at the same clock times."
+        value={withCrew}
+        onChange={setWithCrew}
+      />
+      {settleSheet}
+    </Sheet>
+  );
+}

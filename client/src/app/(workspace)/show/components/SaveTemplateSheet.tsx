@@ -1,0 +1,40 @@
+import type { Show } from '@crew/core/shows/schemas';
+import { templateInput, type TemplateInput } from '@crew/core/tours/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+import { showToast } from '@/lib/overlays';
+import { saveTemplate } from '@/lib/templates';
+
+export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
+  const form = useForm<TemplateInput>({
+    resolver: zodResolver(templateInput),
+    defaultValues: { name: '', showId: show.id },
+  });
+  const submit = useSubmit(form, async (input) => {
+    await saveTemplate(input);
+    onClose();
+    showToast(`Saved the template ${input.name}`);
+  });
+  return (
+    <Sheet
+      title="Save as template"
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={<FormButtons control={form.control} onSubmit={submit} onCancel={onClose} />}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Template name"
+        placeholder="Club day"
+        hint="Keeps this schedule's clock times, to apply to one show or a whole tour."
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { isUpcoming } from '@crew/core/shows/over';
+import type { Show } from '@crew/core/shows/schemas';
+import { startOfDay } from '@crew/core/time/clock';
+import { minutesBetween } from '@crew/core/time/instants';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { itemsOf } from '@/lib/api';
+import { showListQuery } from '@/lib/shows';
+
+const SOON_MINUTES = 12 * 60;
+
+export type When = 'upcoming' | 'past';
+
+interface ShowList {
+  query: UseInfiniteQueryResult<unknown>;
+  shows: Show[];
+  /** The shows of today, or of tomorrow from midday on: mine, or failing that anyone's. */
+  current: Show[];
+  /** Whether the other list is known to have something in it. */
+  hasOthers: boolean;
+}
+
+/** The device decides when a show is over, so one moves to Past on time without a connection. */
+export function useShowList(when: When, now: number): ShowList {
+  const upcoming = useInfiniteQuery(showListQuery('upcoming'));
+  const nothingAhead = upcoming.data?.pages[0]?.items.length === 0;
+  const past = useInfiniteQuery({ ...showListQuery('past'), enabled: when === 'past' || nothingAhead });
+
+  const lists = useMemo(() => {
+    const known = new Map([...itemsOf(past.data), ...itemsOf(upcoming.data)].map((show) => [show.id, show]));
+    const byDate = [...known.values()].sort(
+      (a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id),
+    );
+    const ahead = byDate.filter((show) => isUpcoming(show, now));
+    const soon = ahead.filter(
+      (show) => show.status !== 'cancelled' && minutesBetween(now, startOfDay(show)) <= SOON_MINUTES,
+    );
+    const mine = soon.filter((show) => show.myCallTime !== null || show.following);
+    return {
+      upcoming: ahead,
+      past: byDate.filter((show) => !isUpcoming(show, now)).reverse(),
+      current: mine.length > 0 ? mine : soon,
+    };
+  }, [upcoming.data, past.data, now]);
+
+  return {
+    query: when === 'past' ? past : upcoming,
+    shows: lists[when],
+    current: lists.current,
+    hasOthers: lists[when === 'past' ? 'upcoming' : 'past'].length > 0,
+  };
+}

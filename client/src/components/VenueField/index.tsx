@@ -1,0 +1,51 @@
+import type { Venue } from '@crew/core/venues/schemas';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldProps } from '@/components/Field';
+import { NewVenueSheet } from '@/components/NewVenueSheet';
+import { PickField } from '@/components/PickField';
+import { itemsOf } from '@/lib/api';
+import { useVenueSearch } from '@/lib/venues';
+
+interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
+  /** The name of the venue that the form starts with. */
+  initialName?: string;
+  onChosen?: (venue: Venue) => void;
+}
+
+/** Holds a venue's id: one found by searching, or made on the spot. */
+export function VenueField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
+  const { initialName, onChosen, ...fieldProps } = props;
+  const { field } = useController({ control: props.control, name: props.name });
+  const [typed, setTyped] = useState('');
+  const [chosenName, setChosenName] = useState(initialName);
+  const [newName, setNewName] = useState<string | null>(null);
+  const search = useVenueSearch(typed);
+  const venues = itemsOf(search.data);
+
+  function choose(venue: Venue | undefined): void {
+    setTyped('');
+    if (!venue) return;
+    field.onChange(venue.id);
+    setChosenName(venue.name);
+    onChosen?.(venue);
+  }
+
+  return (
+    <>
+      <PickField
+        {...fieldProps}
+        placeholder="Choose or add a venue"
+        options={venues.map(({ id, name, city }) => ({ value: id, label: name, detail: city }))}
+        chosenLabel={chosenName}
+        onSearch={setTyped}
+        onEndReached={() => search.hasNextPage && !search.isFetching && void search.fetchNextPage()}
+        onPicked={(venueId) => choose(venues.find(({ id }) => id === venueId))}
+        create={{ label: 'New venue', onPress: setNewName }}
+      />
+      {newName !== null && (
+        <NewVenueSheet name={newName} onCreated={choose} onClose={() => setNewName(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Page } from '@crew/core/paging';
+import type { Show } from '@crew/core/shows/schemas';
+import type {
+  Tour,
+  TourCrewInput,
+  TourCrewResult,
+  TourDay,
+  TourDayInput,
+  TourInput,
+  TourShowsInput,
+  TourWarning,
+} from '@crew/core/tours/schemas';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { api, fetchAll } from '@/lib/api';
+import { applyChange } from '@/lib/queries/changes';
+
+/** For a request that writes to every show of a tour. */
+export const WHOLE_TOUR = { timeout: 120_000 };
+
+/** Kept under `shows`, because which tours someone sees, and their counts, change with the shows. */
+export const toursQuery: UseQueryOptions<Tour[]> = {
+  queryKey: ['shows', 'tours'],
+  queryFn: () => fetchAll<Tour>('/tours'),
+};
+
+export function tourDaysQuery(
+  filter: { tourId: string } | { from: string; to: string },
+): UseQueryOptions<TourDay[]> {
+  return { queryKey: ['tours', 'days', filter], queryFn: () => fetchAll<TourDay>('/tour-days', filter) };
+}
+
+/** Double bookings and short rests. For production managers. */
+export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]> {
+  return {
+    queryKey: ['crew', 'tour-warnings', tourId],
+    queryFn: () => fetchAll<TourWarning>(`/tours/${tourId}/crew-warnings`),
+    meta: { persist: false },
+  };
+}
+
+export async function saveTour(tourId: string | undefined, input: TourInput): Promise<Tour> {
+  const tour = await (tourId ? api.patch<Tour>(`/tours/${tourId}`, input) : api.post<Tour>('/tours', input));
+  await applyChange({ subject: 'shows' });
+  return tour;
+}
+
+export async function deleteTour(tourId: string): Promise<void> {
+  await api.delete(`/tours/${tourId}`);
+  for (const subject of ['shows', 'tours'] as const) void applyChange({ subject });
+}
+
+export async function addTourShows(tourId: string, input: TourShowsInput): Promise<Show[]> {
+  const { items } = await api.post<Page<Show>>(`/tours/${tourId}/shows`, input, WHOLE_TOUR);
+  await applyChange({ subject: 'shows' });
+  return items;
+}
+
+export async function assignTourCrew(tourId: string, input: TourCrewInput): Promise<TourCrewResult> {
+  const result = await api.post<TourCrewResult>(`/tours/${tourId}/assignments`, input, WHOLE_TOUR);
+  for (const subject of ['shows', 'crew'] as const) void applyChange({ subject });
+  return result;
+}
+
+export async function saveTourDay(
+  tourId: string,
+  dayId: string | undefined,
+  input: TourDayInput,
+): Promise<void> {
+  await (dayId ? api.patch(`/tour-days/${dayId}`, input) : api.post(`/tours/${tourId}/days`, input));
+  await applyChange({ subject: 'tours' });
+}
+
+export async function deleteTourDay(dayId: string): Promise<void> {
+  await api.delete(`/tour-days/${dayId}`);
+  await applyChange({ subject: 'tours' });
+}
