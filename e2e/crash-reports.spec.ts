@@ -30,8 +30,8 @@ async function crash(page: Page, statement: string) {
 withSentry('a crash reaches Sentry with nothing personal in it', async ({ server, open, sentry, errors }) => {
   const pm = await server.owner('Pat Morgan');
   const page = await open(pm, '/?invite=SECRETCODE');
-  await expect(page.getByText('No shows yet')).toBeVisible();
-  await page.waitForFunction('window.onerror');
+  await expect(page.getByRole('button', { name: 'Account' })).toBeVisible();
+  await expect.poll(() => page.evaluate('Boolean(window.onerror)'), 'Sentry is listening').toBe(true);
   const personal = ['Gate code is 4471', pm.email, pm.token, pm.name, 'SECRETCODE'];
 
   await page.evaluate((line) => console.info(line), personal.join(' '));
@@ -52,7 +52,7 @@ test('without a DSN, Sentry is not loaded and a crash is sent nowhere', async ({
   const requested: string[] = [];
   page.context().on('request', (request) => requested.push(request.url()));
   await Promise.all([page.waitForResponse('**/api/installation'), page.goto('/')]);
-  await expect(page.getByText('No shows yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Account' })).toBeVisible();
 
   await crash(page, 'window.show.venue');
   await page.evaluate(() => fetch('/api/health'));

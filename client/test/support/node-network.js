@@ -1,0 +1,6 @@
+// Expo's fetch needs a device. The people that tests create call the server with Node's.
+const { runInThisContext } = require('node:vm');
+
+for (const name of ['fetch', 'FormData', 'Blob']) {
+  Object.defineProperty(globalThis, name, { value: runInThisContext(name), writable: true });
+}
