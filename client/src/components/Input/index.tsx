@@ -29,7 +29,8 @@ export function Input({ invalid, style, ...input }: InputProps): ReactElement {
 /** Shared with the fields that look like an input and open a picker. */
 export const inputBox = {
   minHeight: target.normal,
-  paddingHorizontal: space.gutter,
+  paddingLeft: space.gutter,
+  paddingRight: space.gutter,
   paddingVertical: space.sm,
   borderRadius: radius.input,
   borderWidth: 1,

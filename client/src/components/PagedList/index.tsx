@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { QueryState } from '@/components/QueryState';
 import { Loading } from '@/components/QueryState/Loading';
 import { space } from '@/constants/layout';
+import { itemsOf } from '@/lib/api';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -16,12 +17,14 @@ interface Props<Item> {
   /** Scrolls with the rows, and stays while they load or fail. */
   header?: ReactElement;
   columns?: number;
+  /** Leaves out rows that something else on the screen stands in for. */
+  hide?: (item: Item) => boolean;
 }
 
 /** An infinite query as a recycling list that fetches the next page near its end. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { query, renderItem, empty, header, columns = 1 } = props;
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const { query, renderItem, empty, header, columns = 1, hide } = props;
+  const items = useMemo(() => itemsOf(query.data).filter((item) => !hide?.(item)), [query.data, hide]);
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
