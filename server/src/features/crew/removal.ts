@@ -5,14 +5,27 @@ import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import { lockShows } from '../shows/lock';
 import { recountAnnouncements } from '../talkback/announcements';
+import { lockThreads } from '../talkback/threads';
 
 function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
   return lockShows(tx, sql`id in (select "showId" from assignments where "memberId" = ${memberId})`);
 }
 
+/** Someone may have worked a thousand shows, so only the threads with announcements are visited. */
 async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
-  for (const show of shows) await recountAnnouncements(tx, show);
-  if (shows[0]) announce(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
+  if (!shows[0]) return;
+  const threadIds = shows.map((show) => show.threadId);
+  await lockThreads(tx, threadIds);
+  const counted = await tx.db
+    .selectFrom('messages')
+    .select('threadId')
+    .distinct()
+    .where('threadId', 'in', threadIds)
+    .where('assignedCount', 'is not', null)
+    .execute();
+  const countedIds = new Set(counted.map(({ threadId }) => threadId));
+  for (const show of shows) if (countedIds.has(show.threadId)) await recountAnnouncements(tx, show);
+  announce(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
 }
 
 /** Takes a member who is being removed off every show. */

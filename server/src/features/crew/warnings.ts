@@ -1,36 +1,41 @@
 import type { CrewWarning } from '@crew/core/crew/schemas';
-import { crewWarning } from '@crew/core/crew/warnings';
+import { crewWarning, type Duty } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
+import type { Expression } from 'kysely';
 import type { ShowRow } from '../../access/shows';
 import type { Db } from '../../store/store';
 
 /** Far enough for a call on the eve of a show, and for a flight over the date line. */
-const NEARBY_DAYS = 3;
+export const NEARBY_DAYS = 3;
 
-export async function listCrewWarnings(db: Db, show: ShowRow): Promise<CrewWarning[]> {
-  const crew = db.selectFrom('assignments').select('memberId').where('showId', '=', show.id);
-  const duties = await db
+/** What these people work on and around those dates, by name and then call. */
+export function listDuties(
+  db: Db,
+  orgId: string,
+  crew: Expression<{ memberId: string }>,
+  fromDate: string,
+  toDate: string,
+): Promise<Duty[]> {
+  return db
     .selectFrom('shows')
     .innerJoin('assignments', 'assignments.showId', 'shows.id')
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .select([
-      'memberId',
-      'displayName',
-      'showId',
-      'date',
-      'venues.name as venueName',
-      'callTime',
-      'scheduleEndsAt',
-    ])
-    .where('shows.orgId', '=', show.orgId)
-    .where('date', '>=', addDays(show.date, -NEARBY_DAYS))
-    .where('date', '<=', addDays(show.date, NEARBY_DAYS))
+    .select(['memberId', 'displayName', 'showId', 'date', 'callTime', 'scheduleEndsAt'])
+    .select('venues.name as venueName')
+    .where('shows.orgId', '=', orgId)
+    .where('date', '>=', addDays(fromDate, -NEARBY_DAYS))
+    .where('date', '<=', addDays(toDate, NEARBY_DAYS))
     .where('shows.status', '!=', 'cancelled')
     .where('memberId', 'in', crew)
     .orderBy('sortName')
     .orderBy('callTime')
     .execute();
+}
+
+export async function listCrewWarnings(db: Db, show: ShowRow): Promise<CrewWarning[]> {
+  const crew = db.selectFrom('assignments').select('memberId').where('showId', '=', show.id);
+  const duties = await listDuties(db, show.orgId, crew, show.date, show.date);
   const here = new Map(
     duties.filter(({ showId }) => showId === show.id).map((duty) => [duty.memberId, duty]),
   );
