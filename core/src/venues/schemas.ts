@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, line, optionalLine, optionalParagraph, paragraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
+import { settledTimes } from '../time/settle';
 
 export const venueSchema = z.object({
   id: z.string(),
@@ -31,7 +32,7 @@ export const venueInput = z.object({
 });
 export type VenueInput = z.infer<typeof venueInput>;
 
-export const venuePatch = venueInput.partial();
+export const venuePatch = venueInput.partial().extend({ settled: settledTimes.optional() });
 export type VenuePatch = z.infer<typeof venuePatch>;
 
 export const venueQuery = pageQuery.extend({ search: optionalLine('Search') });

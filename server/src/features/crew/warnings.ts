@@ -1,7 +1,7 @@
 import type { CrewWarning } from '@crew/core/crew/schemas';
 import { crewWarning, type Duty } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
-import type { Expression } from 'kysely';
+import type { SelectQueryBuilderExpression } from 'kysely';
 import type { ShowRow } from '../../access/shows';
 import type { Db } from '../../store/store';
 
@@ -12,7 +12,7 @@ export const NEARBY_DAYS = 3;
 export function listDuties(
   db: Db,
   orgId: string,
-  crew: Expression<{ memberId: string }>,
+  crew: SelectQueryBuilderExpression<{ memberId: string }>,
   fromDate: string,
   toDate: string,
 ): Promise<Duty[]> {

@@ -10,11 +10,13 @@ import {
 } from '@crew/core/venues/schemas';
 import type { Context } from '../../context';
 import { managersOnly, noContent, type Api } from '../../http/api';
+import { writeAs } from '../shows/lock';
 import { addNote, deleteNote, listNotes } from './notes';
 import { listVenues, readVenue } from './queries';
 import { changeVenue, createVenue } from './service';
 
-export function venueRoutes(api: Api, { store }: Context): void {
+export function venueRoutes(api: Api, context: Context): void {
+  const { store } = context;
   const response = { 200: venueSchema };
 
   api.get(
@@ -34,7 +36,7 @@ export function venueRoutes(api: Api, { store }: Context): void {
   api.patch(
     '/venues/:id',
     { config: managersOnly, schema: { params, body: venuePatch, response } },
-    ({ actor, params, body }) => store.write((tx) => changeVenue(tx, actor, params.id, body)),
+    ({ actor, params, body }) => writeAs(context, actor, (work) => changeVenue(work, params.id, body)),
   );
 
   api.get(

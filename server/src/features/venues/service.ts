@@ -5,6 +5,8 @@ import type { Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
+import type { Work } from '../shows/lock';
+import { followVenue } from '../shows/venue-changes';
 import { readVenue } from './queries';
 
 // Folding can lengthen text many times over, and an index entry has a size limit.
@@ -26,7 +28,8 @@ export async function createVenue(tx: Tx, { orgId }: Actor, input: VenueInput): 
     .executeTakeFirstOrThrow();
 }
 
-export async function changeVenue(tx: Tx, actor: Actor, id: string, patch: VenuePatch): Promise<Venue> {
+export async function changeVenue(work: Work, id: string, { settled, ...patch }: VenuePatch): Promise<Venue> {
+  const { tx, actor } = work;
   const before = await readVenue(tx.db, actor.orgId, id);
   const venue = await tx.db
     .updateTable('venues')
@@ -38,6 +41,7 @@ export async function changeVenue(tx: Tx, actor: Actor, id: string, patch: Venue
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await followVenue(work, before, venue, settled);
   for (const subject of ['venues', 'shows'] as const)
     announce(tx, [rooms.organisation(actor.orgId)], { subject });
   return venue;
