@@ -1,7 +1,7 @@
 import type { CrewWarning } from '@crew/core/crew/schemas';
 import { crewWarning, type Duty } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
-import type { SelectQueryBuilderExpression } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { ShowRow } from '../../access/shows';
 import type { Db } from '../../store/store';
 
@@ -12,7 +12,7 @@ export const NEARBY_DAYS = 3;
 export function listDuties(
   db: Db,
   orgId: string,
-  crew: SelectQueryBuilderExpression<{ memberId: string }>,
+  crew: Expression<{ memberId: string }>,
   fromDate: string,
   toDate: string,
 ): Promise<Duty[]> {
@@ -27,7 +27,7 @@ export function listDuties(
     .where('date', '>=', addDays(fromDate, -NEARBY_DAYS))
     .where('date', '<=', addDays(toDate, NEARBY_DAYS))
     .where('shows.status', '!=', 'cancelled')
-    .where('memberId', 'in', crew)
+    .where(sql<SqlBool>`"memberId" in ${crew}`)
     .orderBy('sortName')
     .orderBy('callTime')
     .execute();
