@@ -23,13 +23,3 @@ export function applyChange({ subject, showId }: Changed): Promise<void> {
     (query) => query.queryKey[0] === subject && (!showId || (showIdOf(query) ?? showId) === showId),
   );
 }
-
-/** Drops everything held about a show. A screen that is showing it asks again, and is told why not. */
-export function forgetShow(showId: string): void {
-  const ofShow = ({ queryKey }: Query): boolean => queryKey[1] === showId;
-  queryClient.removeQueries({ predicate: (query) => ofShow(query) && query.getObserversCount() === 0 });
-  for (const query of queryClient.getQueryCache().findAll({ predicate: ofShow })) {
-    query.setState({ data: undefined });
-  }
-  void queryClient.invalidateQueries({ queryKey: ['shows', showId], exact: true });
-}

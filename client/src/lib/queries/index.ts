@@ -10,12 +10,15 @@ declare module '@tanstack/react-query' {
 
 const FRESH_MS = 30_000;
 
-export const queryClient = new QueryClient({
+export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error, query) {
       // What the server now hides must not linger on screen or on the device.
       const hidden = error instanceof Refusal && (error.status === 403 || error.status === 404);
-      if (hidden) query.setState({ data: undefined });
+      if (!hidden) return;
+      const [subject, id, ...rest] = query.queryKey;
+      query.setState({ data: undefined });
+      if (subject === 'shows' && typeof id === 'string' && rest.length === 0) forgetShow(id);
     },
   }),
   defaultOptions: {
@@ -30,3 +33,16 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Drops what is held about a show: its own queries, and the lists out of view that name it. */
+export function forgetShow(showId: string): void {
+  const cache = queryClient.getQueryCache();
+  for (const query of cache.getAll()) {
+    const own = query.queryKey[1] === showId;
+    if (query.getObserversCount() > 0) {
+      if (own) query.setState({ data: undefined });
+    } else if (own || JSON.stringify(query.state.data ?? null).includes(`"${showId}"`)) {
+      cache.remove(query);
+    }
+  }
+}

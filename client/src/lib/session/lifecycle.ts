@@ -14,26 +14,28 @@ const RENEW_WITH_MS_LEFT = (SESSION_DAYS - 1) * DAY_MS;
 let copy: DeviceCopy | undefined;
 let stopFollowingSync: (() => void) | undefined;
 
-function closeScope(): void {
+function stopKeepingCopy(): void {
   copy?.close();
   stopFollowingSync?.();
   copy = undefined;
 }
 
+function keepCopy(): Promise<void> {
+  stopFollowingSync = followLastSync(accountStorage());
+  copy = openDeviceCopy(accountStorage());
+  return copy.restored;
+}
+
 async function openScope(): Promise<void> {
-  closeScope();
+  stopKeepingCopy();
   queryClient.clear();
   const scope = accountScope();
-  if (useSession.getState().token) {
-    stopFollowingSync = followLastSync(accountStorage());
-    copy = openDeviceCopy(accountStorage());
-    await copy.restored;
-  }
+  if (useSession.getState().token) await keepCopy();
   if (scope === accountScope()) useSession.setState({ restored: true });
 }
 
 function dropOrganisation(): void {
-  closeScope();
+  stopKeepingCopy();
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' });
   void clearAccountData(accountScope());
 }
@@ -42,6 +44,8 @@ function followServer(me: Me): void {
   const { claims } = useSession.getState();
   if (!claims) return;
   if (claims.orgId && !me.member) return dropOrganisation();
+  // Invited back after a removal.
+  if (!copy) void keepCopy();
   if (claims.exp * 1000 - Date.now() < RENEW_WITH_MS_LEFT || claims.role !== me.member?.role) {
     // The current token still works, and the next answer from /me tries again.
     requestToken('/auth/renew', {}).catch(() => undefined);

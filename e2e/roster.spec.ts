@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+import { Person } from '../server/test/support/person';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const row = (page: Page, name: string) => page.getByRole('button', { name });
+
+test('a PM invites, resends and revokes', async ({ server, open }) => {
+  const pm = await server.owner();
+  const sam = await Person.signUp(server, 'Sam Okafor', 'sam@example.com');
+  const codeOnServer = async () =>
+    (await pm.get('/members')).items.find(({ email }) => email === sam.email).inviteCode;
+  const page = await open(pm, '/roster');
+  await expect(page.getByText('HOST=0.0.0.0')).toBeVisible();
+
+  await button(page, 'Invite').click();
+  await page.getByLabel('Email').fill(pm.email);
+  await button(page, 'Create invite').click();
+  await expect(page.getByText('already on the roster')).toBeVisible();
+  await page.getByLabel('Email').fill(sam.email);
+  await button(page, 'Create invite').click();
+
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
+  await expect(page.getByText('No mail was sent')).toBeVisible();
+  const first = await codeOnServer();
+  await expect(page.getByText(`${server.url}/invite/${first}`)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Resend with a new code').click();
+  await expect(page.getByText(first, { exact: true })).toBeHidden();
+  const second = await codeOnServer();
+  await expect(page.getByText(second, { exact: true })).toBeVisible();
+
+  await button(page, 'Revoke invite').click();
+  await button(page, 'Revoke').click();
+  await expect(page.getByText(sam.email)).toHaveCount(0);
+  expect((await sam.attempt('POST', '/invites/accept', { code: second })).status).toBe(422);
+});
+
+test('a new role shows on the member’s own device at once', async ({ server, open }) => {
+  const pm = await server.owner();
+  const zoe = await pm.invite('Zoë Laurent');
+  const theirs = await open(zoe, '/', { size: 'desktop' });
+  const page = await open(pm, '/roster', { size: 'desktop', colorScheme: 'dark' });
+
+  await page.getByRole('searchbox').fill('zoe');
+  await expect(row(page, 'Zoë Laurent')).toBeVisible();
+  await expect(row(page, 'Pat Morgan')).toBeHidden();
+  await expectAccessible(page);
+
+  await row(page, 'Zoë Laurent').click();
+  await page.getByRole('radio', { name: 'Production manager' }).click();
+  await page.getByLabel('Department').fill('Lighting');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Zoë Laurent')).toContainText(/Production manager.*Lighting/);
+  await expect(theirs.getByRole('link', { name: 'Roster' })).toBeVisible();
+});
+
+test('the owner removes a member and hands over, and cannot be removed', async ({ server, open }) => {
+  const pm = await server.owner();
+  const sam = await pm.invite('Sam Okafor');
+  await pm.invite('Lee Chen');
+  const page = await open(pm, '/roster', { size: 'desktop' });
+
+  await row(page, 'Sam Okafor').click();
+  await button(page, 'Remove member').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByText('Sam Okafor')).toHaveCount(0);
+  expect((await sam.attempt('GET', '/venues')).status).toBe(403);
+
+  await row(page, 'Lee Chen').click();
+  await button(page, 'Make owner').click();
+  await button(page, 'Hand over').click();
+  await expect(row(page, 'Pat Morgan')).toContainText('Production manager');
+  await row(page, 'Lee Chen').click();
+  await expect(page.getByText('The owner stays until')).toBeVisible();
+  await expect(button(page, 'Remove member')).toBeHidden();
+});

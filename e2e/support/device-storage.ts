@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+/** The keys in the app's own store on this device that contain the text. */
+export async function storedKeys(page: Page, containing: string) {
+  const keys = await page.evaluate(async () => {
+    const result = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    // Opening it before the app has would create it without its store.
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'crew-manager')) return [];
+    const database = await result(indexedDB.open('crew-manager'));
+    const found = await result(database.transaction('entries').objectStore('entries').getAllKeys());
+    database.close();
+    return found.map(String);
+  });
+  return keys.filter((key) => key.includes(containing));
+}
