@@ -140,7 +140,7 @@ test('each organisation shows its own data, and the drawer switches', async ({ s
   await button(page, 'Accept invite').click();
   await expect(page.getByText('No shows yet')).toBeVisible();
 
-  await button(page, 'Southbound: switch organisation').click();
+  await button(page, 'Southbound, Crew: switch organisation').click();
   await page.getByRole('menuitem', { name: 'Northern Lights Touring' }).click();
   await expect(page.getByText('Harbour Hall')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Roster' })).toBeVisible();

@@ -71,6 +71,8 @@ function open(): Socket {
       if (isInOrganisation(me)) return;
       current = undefined;
       stops.forEach((stop) => stop());
+      // The transport goes first: the server may be closing it too, and a goodbye would then fail.
+      socket.io.engine.close();
       socket.disconnect();
     }),
   );

@@ -83,7 +83,7 @@ function OrganisationSwitcher({
   return (
     <>
       <Touchable
-        aria-label={`${organisation.name}: switch organisation`}
+        aria-label={`${organisation.name}, ${ROLE_NAMES[member.role]}: switch organisation`}
         tabIndex={reachable ? 0 : -1}
         onPress={() => setOpen(true)}
         style={[styles.entry, { backgroundColor: colors.inset }]}

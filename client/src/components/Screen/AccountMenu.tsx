@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Avatar } from '@/components/Avatar';
 import { Touchable } from '@/components/Touchable';
@@ -18,9 +18,13 @@ export function AccountMenu(): ReactElement {
     navigation.navigate(name, undefined, { pop: true });
   return (
     <>
-      <Touchable aria-label="Account" onPress={() => setOpen(true)} style={styles.button}>
+      <View style={styles.place}>
         <Avatar name={user.displayName} />
-      </Touchable>
+        {/* Laid over the initials, which are a picture and no part of its name. */}
+        <Touchable aria-label="Account" onPress={() => setOpen(true)} style={styles.button}>
+          {null}
+        </Touchable>
+      </View>
       {open && (
         <ActionMenu
           title={user.displayName}
@@ -42,12 +46,12 @@ export function AccountMenu(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: {
+  button: { position: 'absolute', inset: 0, borderRadius: radius.bar },
+  place: {
     width: target.normal,
     height: target.normal,
     alignItems: 'center',
     justifyContent: 'center',
     marginRight: 2,
-    borderRadius: radius.bar,
   },
 });

@@ -9,12 +9,18 @@ export function showIdOf({ queryKey: [, id] }: Pick<Query, 'queryKey'>): string 
   return isShow ? id : undefined;
 }
 
+const refetchListeners = new Set<() => void>();
+
+/** Reports that some queries have just been marked stale. Returns a function that stops. */
+export function onRefetch(listener: () => void): () => void {
+  refetchListeners.add(listener);
+  return () => refetchListeners.delete(listener);
+}
+
 export async function refetchWhere(predicate: (query: Query) => boolean): Promise<void> {
-  // Invalidating leaves a first fetch running, and its answer may be older than the change.
-  await queryClient.cancelQueries({
-    type: 'active',
-    predicate: (query) => query.state.data === undefined && !query.isStatic() && predicate(query),
-  });
+  // An answer already on its way may be older than the change, and would then pass for fresh.
+  await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() && predicate(query) });
+  refetchListeners.forEach((listener) => listener());
   await queryClient.invalidateQueries({ predicate });
 }
 

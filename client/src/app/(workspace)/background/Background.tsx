@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { keepFetchingAhead } from '@/lib/fetch-ahead';
 import { getSocket } from '@/lib/socket';
 import { useUnreadCount } from '@/lib/talkback/unread';
 import { webAppHost } from '@/lib/web-app/host';
@@ -16,6 +17,7 @@ export function Background(): ReactElement {
     return () => setIconBadge(0);
   }, []);
 
+  useEffect(keepFetchingAhead, []);
   useEffect(() => setIconBadge(unread), [unread]);
 
   return (

@@ -1,0 +1,115 @@
+import type { Show } from '@crew/core/shows/schemas';
+import { addDays, HOUR_MS } from '@crew/core/time/dates';
+import { dateIn, deviceZone } from '@crew/core/time/zones';
+import { focusManager, type FetchQueryOptions } from '@tanstack/react-query';
+import { fetchAll } from '@/lib/api';
+import { isOnline } from '@/lib/connection';
+import { crewQuery } from '@/lib/crew';
+import { forgetShow, queryClient } from '@/lib/queries';
+import { onRefetch, showIdOf } from '@/lib/queries/changes';
+import { scheduleQuery, unseenChangesQuery } from '@/lib/schedule/queries';
+import { showQuery } from '@/lib/shows';
+import { timeEntriesQuery, workedShowsQuery } from '@/lib/timesheets/queries';
+import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/venues';
+
+const DAYS_AHEAD = 14;
+/** Lets the screen that is open ask first, and a burst of changes end. */
+const SETTLE_MS = 1_000;
+/** A change marks its query stale whatever its age, so little else needs asking for again. */
+const RARELY = { staleTime: HOUR_MS };
+
+function prefetch<Data>(options: FetchQueryOptions<Data>): Promise<void> {
+  return queryClient.prefetchQuery({ ...options, ...RARELY });
+}
+
+/** A query only so that it is asked again exactly when the shows have changed. */
+function whenShowsChange<Data>(name: string, queryFn: () => Promise<Data>): Promise<Data> {
+  return queryClient.fetchQuery({
+    queryKey: ['shows', { name }],
+    queryFn,
+    meta: { persist: false },
+    ...RARELY,
+  });
+}
+
+async function forgetHiddenShows(): Promise<null> {
+  // Listed first, since a show that arrives during the call may be newer than its answer.
+  const held = new Set(
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey: ['shows'] })
+      .flatMap((query) => showIdOf(query) ?? []),
+  );
+  if (held.size === 0) return null;
+  for (const id of await fetchAll<string>('/me/show-ids')) held.delete(id);
+  for (const id of held) {
+    forgetShow(id);
+    // A screen that has it open asks again, and is told why not.
+    void queryClient.invalidateQueries({ queryKey: ['shows', id], exact: true });
+  }
+  return null;
+}
+
+async function listComingShows(): Promise<Show[]> {
+  const today = dateIn(Date.now(), deviceZone());
+  // A day more at each end, for a show in another zone and for last night's load out.
+  const shows = await fetchAll<Show>('/shows', {
+    mine: true,
+    from: addDays(today, -1),
+    to: addDays(today, DAYS_AHEAD + 1),
+  });
+  for (const show of shows) queryClient.setQueryData(showQuery(show.id).queryKey, show);
+  return shows;
+}
+
+async function fetchShow(show: Show): Promise<void> {
+  await Promise.all([
+    prefetch(scheduleQuery(show.id)),
+    prefetch(unseenChangesQuery(show.id)),
+    prefetch(crewQuery(show.id)),
+    prefetch(venueQuery(show.venueId)),
+    queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
+  ]);
+}
+
+async function fetchAhead(wanted: () => boolean): Promise<void> {
+  await whenShowsChange('hidden', forgetHiddenShows);
+  // One show at a time and the nearest first, in case the signal does not last.
+  for (const show of await whenShowsChange('coming', listComingShows)) {
+    if (wanted()) await fetchShow(show);
+  }
+  if (!wanted()) return;
+  await Promise.all([
+    prefetch(workedShowsQuery()),
+    queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),
+    queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
+  ]);
+}
+
+/** Keeps the device's copy of my coming shows current, opened or not. Returns a function that stops. */
+export function keepFetchingAhead(): () => void {
+  let stopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = Promise.resolve();
+  const wanted = (): boolean => !stopped && isOnline();
+
+  async function run(): Promise<void> {
+    timer = undefined;
+    // Whatever failed is still stale, so the next change or reconnection asks for it again.
+    if (wanted()) await fetchAhead(wanted).catch(() => undefined);
+  }
+
+  function runSoon(): void {
+    timer ??= setTimeout(() => (running = running.then(run)), SETTLE_MS);
+  }
+
+  runSoon();
+  const hourly = setInterval(runSoon, HOUR_MS);
+  const stops = [focusManager.subscribe(runSoon), onRefetch(runSoon)];
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    clearInterval(hourly);
+    stops.forEach((stop) => stop());
+  };
+}
