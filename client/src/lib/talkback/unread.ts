@@ -1,4 +1,19 @@
-/** Unread messages in one show, or in all of my shows. */
-export function useUnreadCount(_showId?: string): number {
-  return 0;
+import type { Page } from '@crew/core/paging';
+import type { ThreadStatus } from '@crew/core/talkback/inbox';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+
+export const unreadQuery = queryOptions({
+  queryKey: ['inbox', 'unread'],
+  queryFn: async () => (await api.get<Page<ThreadStatus>>('/inbox/unread')).items,
+});
+
+/** Unread messages in one show, or in all of my shows that I have not muted. */
+export function useUnreadCount(showId?: string): number {
+  const counted = (thread: ThreadStatus): boolean => (showId ? thread.showId === showId : !thread.muted);
+  const { data = 0 } = useQuery({
+    ...unreadQuery,
+    select: (threads) => threads.filter(counted).reduce((sum, { unreadCount }) => sum + unreadCount, 0),
+  });
+  return data;
 }
