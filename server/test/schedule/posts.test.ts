@@ -146,7 +146,7 @@ test('any run of pushes, in any zone, leaves one true post for each burst, and c
     async (when, steps) => {
       const day = new ShowDay(pm, await pm.createShow(when));
       const added = [];
-      for (const time of ['19:00', '21:00', '22:30', '24:40']) added.push(await day.add(`At ${time}`, time));
+      for (const time of ['19:00', '21:00', '22:30', '23:50']) added.push(await day.add(`At ${time}`, time));
       await pm.assign(day.show, sam, { follows: { itemId: added[3].id, minutesBefore: 45 } });
 
       const bursts = [];
