@@ -10,12 +10,8 @@ export const templatesQuery: UseQueryOptions<Template[]> = {
   queryFn: () => fetchAll<Template>('/templates'),
 };
 
-export function templateQuery(templateId: string): UseQueryOptions<FullTemplate> {
-  return {
-    queryKey: ['templates', templateId],
-    queryFn: () => api.get<FullTemplate>(`/templates/${templateId}`),
-    meta: { persist: false },
-  };
+export function fetchTemplate(templateId: string): Promise<FullTemplate> {
+  return api.get<FullTemplate>(`/templates/${templateId}`);
 }
 
 export async function saveTemplate(input: TemplateInput): Promise<void> {

@@ -1,5 +1,3 @@
-import type { Page } from '@crew/core/paging';
-import type { Show } from '@crew/core/shows/schemas';
 import type {
   Tour,
   TourCrewInput,
@@ -7,7 +5,7 @@ import type {
   TourDay,
   TourDayInput,
   TourInput,
-  TourShowsInput,
+  TourDatesInput,
   TourWarning,
 } from '@crew/core/tours/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
@@ -49,10 +47,9 @@ export async function deleteTour(tourId: string): Promise<void> {
   for (const subject of ['shows', 'tours'] as const) void applyChange({ subject });
 }
 
-export async function addTourShows(tourId: string, input: TourShowsInput): Promise<Show[]> {
-  const { items } = await api.post<Page<Show>>(`/tours/${tourId}/shows`, input, WHOLE_TOUR);
-  await applyChange({ subject: 'shows' });
-  return items;
+export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
+  await api.post(`/tours/${tourId}/shows`, input, WHOLE_TOUR);
+  await Promise.all([applyChange({ subject: 'shows' }), applyChange({ subject: 'tours' })]);
 }
 
 export async function assignTourCrew(tourId: string, input: TourCrewInput): Promise<TourCrewResult> {

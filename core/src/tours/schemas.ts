@@ -69,14 +69,14 @@ export type TourDayQuery = z.infer<typeof tourDayQuery>;
 const BATCH_MESSAGE = `Choose from 1 to ${SHOW_BATCH_LIMIT} shows at a time`;
 const showIds = z.array(id).min(1, BATCH_MESSAGE).max(SHOW_BATCH_LIMIT, BATCH_MESSAGE);
 
-/** A date that the tour already has at that venue is not added again. */
-export const tourShowsInput = z.object({
-  shows: z
-    .array(showInput.omit({ tourId: true }))
-    .min(1, BATCH_MESSAGE)
-    .max(SHOW_BATCH_LIMIT, BATCH_MESSAGE),
+const DATES_MESSAGE = `Add at most ${SHOW_BATCH_LIMIT} dates at a time`;
+
+/** A show that the tour already has at that venue on that date is not added again, nor is such a day. */
+export const tourDatesInput = z.object({
+  shows: z.array(showInput.omit({ tourId: true })).max(SHOW_BATCH_LIMIT, DATES_MESSAGE),
+  days: z.array(tourDayInput).max(SHOW_BATCH_LIMIT, DATES_MESSAGE).optional(),
 });
-export type TourShowsInput = z.infer<typeof tourShowsInput>;
+export type TourDatesInput = z.infer<typeof tourDatesInput>;
 
 export const tourCrewInput = z.object({
   crew: z

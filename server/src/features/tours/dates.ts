@@ -1,16 +1,20 @@
 import type { Show } from '@crew/core/shows/schemas';
-import type { TourShowsInput } from '@crew/core/tours/schemas';
+import type { TourDatesInput } from '@crew/core/tours/schemas';
 import type { Work } from '../shows/lock';
 import { readShow } from '../shows/queries';
 import { createShow } from '../shows/service';
 import { readTour } from './queries';
-import { changeTour } from './service';
+import { addTourDay, changeTour } from './service';
 
 /** Adds the dates that the tour does not have yet, so sending them twice is harmless, and widens it to fit. */
-export async function addTourShows(work: Work, tourId: string, { shows }: TourShowsInput): Promise<Show[]> {
+export async function addTourDates(
+  work: Work,
+  tourId: string,
+  { shows, days = [] }: TourDatesInput,
+): Promise<Show[]> {
   const { tx, actor } = work;
   const tour = await readTour(tx.db, actor, tourId);
-  const dates = [tour.startDate, tour.endDate, ...shows.map(({ date }) => date)].sort();
+  const dates = [tour.startDate, tour.endDate, ...[...shows, ...days].map(({ date }) => date)].sort();
   await changeTour(tx, actor, tourId, { startDate: dates[0], endDate: dates.at(-1) });
 
   const existing = await tx.db
@@ -19,6 +23,17 @@ export async function addTourShows(work: Work, tourId: string, { shows }: TourSh
     .where('tourId', '=', tourId)
     .execute();
   const booked = new Set(existing.map(({ date, venueId }) => `${date} ${venueId}`));
+  const entered = await tx.db
+    .selectFrom('tourDays')
+    .select(['date', 'kind'])
+    .where('tourId', '=', tourId)
+    .execute();
+  for (const day of days) {
+    if (!entered.some(({ date, kind }) => date === day.date && kind === day.kind)) {
+      entered.push(await addTourDay(tx, actor, tourId, day));
+    }
+  }
+
   const added: Show[] = [];
   for (const input of shows) {
     const booking = `${input.date} ${input.venueId}`;

@@ -12,16 +12,18 @@ import {
   tourInput,
   tourPatch,
   tourSchema,
-  tourShowsInput,
+  tourDatesInput,
+  tourWarningSchema,
 } from '@crew/core/tours/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { lockShow, writeAs } from '../shows/lock';
 import { assignTourCrew } from './crew';
-import { addTourShows } from './dates';
+import { addTourDates } from './dates';
 import { duplicateShow } from './duplicate';
 import { listTourDays, listTours, readTour } from './queries';
 import { addTourDay, changeTour, changeTourDay, createTour, deleteTour, deleteTourDay } from './service';
+import { listTourWarnings } from './warnings';
 
 function recordRoutes(api: Api, { store }: Context): void {
   const response = { 200: tourSchema };
@@ -90,15 +92,22 @@ function dayRoutes(api: Api, { store }: Context): void {
 function wholeTourRoutes(api: Api, context: Context): void {
   api.post(
     '/tours/:id/shows',
-    { config, schema: { params, body: tourShowsInput, response: { 200: pageOf(showSchema) } } },
+    { config, schema: { params, body: tourDatesInput, response: { 200: pageOf(showSchema) } } },
     async ({ actor, params, body }) =>
-      wholePage(await writeAs(context, actor, (work) => addTourShows(work, params.id, body))),
+      wholePage(await writeAs(context, actor, (work) => addTourDates(work, params.id, body))),
   );
 
   api.post(
     '/tours/:id/assignments',
     { config, schema: { params, body: tourCrewInput, response: { 200: tourCrewResultSchema } } },
     ({ actor, params, body }) => writeAs(context, actor, (work) => assignTourCrew(work, params.id, body)),
+  );
+
+  api.get(
+    '/tours/:id/crew-warnings',
+    { config, schema: { params, response: { 200: pageOf(tourWarningSchema) } } },
+    async ({ actor, params }) =>
+      wholePage(await listTourWarnings(context.store.db, actor, params.id, context.now())),
   );
 
   api.post(

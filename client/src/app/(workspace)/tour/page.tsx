@@ -1,6 +1,123 @@
-import type { ReactElement } from 'react';
+import { addDays } from '@crew/core/time/dates';
+import { counted } from '@crew/core/tours/counted';
+import { formatTourDates } from '@crew/core/tours/groups';
+import type { TourDay, TourWarning } from '@crew/core/tours/schemas';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { StopCard } from '@/components/StopCard';
+import { TourDaySheet } from '@/components/TourDaySheet';
+import { useItinerary } from '@/lib/itinerary';
+import { useIsManager } from '@/lib/session';
+import { tourShowsQuery } from '@/lib/shows';
+import { useToday } from '@/lib/today';
+import { tourDaysQuery, toursQuery, tourWarningsQuery } from '@/lib/tours';
+import { AddDatesSheet } from './components/AddDatesSheet';
+import { TourCrewSheet } from './components/TourCrewSheet';
+import { TourMenu } from './components/TourMenu';
+import { TourTemplateSheet } from './components/TourTemplateSheet';
 
-export function TourPage(): ReactElement {
-  return <Screen title="Tour" back />;
+function warningFor(showId: string, warnings: TourWarning[]): string | undefined {
+  const [first, ...others] = warnings.filter((warning) => warning.showId === showId);
+  return first && others.length > 0 ? `${first.message}, and ${others.length} more` : first?.message;
+}
+
+export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactElement {
+  const { tourId } = params;
+  const today = useToday();
+  const isManager = useIsManager();
+  const [sheet, setSheet] = useState<'dates' | 'template' | 'crew' | null>(null);
+  const [day, setDay] = useState<TourDay | null>(null);
+  const tours = useQuery(toursQuery);
+  const tour = tours.data?.find(({ id }) => id === tourId);
+  const itinerary = useItinerary(tourShowsQuery(tourId), tourDaysQuery({ tourId }));
+  const warnings = useQuery({ ...tourWarningsQuery(tourId), enabled: isManager && Boolean(tour) }).data ?? [];
+
+  if (!tour) {
+    return (
+      <Screen title="Tour" back>
+        <QueryState query={tours}>
+          {() => (
+            <EmptyState
+              icon="truck"
+              title="That tour was not found"
+              hint="It may have been deleted. Go back to see your shows."
+            />
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+
+  const stops = itinerary.data ?? [];
+  const shows = stops.flatMap((stop) =>
+    'show' in stop && stop.show.status !== 'cancelled' ? stop.show : [],
+  );
+  const lastDate = stops[stops.length - 1]?.date;
+  const warnedShows = new Set(warnings.map(({ showId }) => showId)).size;
+  const close = (): void => setSheet(null);
+
+  return (
+    <Screen
+      back
+      narrow
+      title={tour.name}
+      subtitle={`${formatTourDates(tour, today)} · ${counted(tour.showCount, 'show')}`}
+      menu={
+        isManager ? (
+          <TourMenu tour={tour} nextDate={lastDate ? addDays(lastDate, 1) : tour.startDate} />
+        ) : undefined
+      }
+      footer={
+        isManager && (
+          <>
+            <Button
+              grow
+              label="Template"
+              icon="bookmark"
+              variant="secondary"
+              disabled={shows.length === 0}
+              onPress={() => setSheet('template')}
+            />
+            <Button
+              grow
+              label="Crew"
+              icon="users"
+              variant="secondary"
+              disabled={shows.length === 0}
+              onPress={() => setSheet('crew')}
+            />
+            <Button grow label="Add dates" icon="plus" onPress={() => setSheet('dates')} />
+          </>
+        )
+      }
+    >
+      {warnedShows > 0 && (
+        <Banner message={`Crew are double-booked or short of rest on ${counted(warnedShows, 'show')}`} />
+      )}
+      <CardList
+        query={itinerary}
+        renderItem={(stop) => (
+          <StopCard stop={stop} today={today} warning={warningFor(stop.id, warnings)} onEditDay={setDay} />
+        )}
+        empty={
+          <EmptyState
+            icon="calendar"
+            title="No dates yet"
+            hint="Add the dates, apply a template to give them a schedule, then assign the crew."
+          />
+        }
+      />
+      {sheet === 'dates' && <AddDatesSheet tour={tour} onClose={close} />}
+      {sheet === 'template' && <TourTemplateSheet shows={shows} onClose={close} />}
+      {sheet === 'crew' && <TourCrewSheet tourId={tourId} shows={shows} onClose={close} />}
+      {day && <TourDaySheet day={day} onClose={() => setDay(null)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,108 @@
+import type { ShowStatus } from '@crew/core/shows/schemas';
+import { counted } from '@crew/core/tours/counted';
+import { readRouting } from '@crew/core/tours/routing';
+import { SHOW_BATCH_LIMIT, type Tour } from '@crew/core/tours/schemas';
+import type { Venue } from '@crew/core/venues/schemas';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChipRow } from '@/components/Chip';
+import { Field } from '@/components/Field';
+import { Input } from '@/components/Input';
+import { NewVenueSheet } from '@/components/NewVenueSheet';
+import { QueryState } from '@/components/QueryState';
+import { Sheet } from '@/components/Sheet';
+import { fetchAll } from '@/lib/api';
+import { SHOW_STATUSES } from '@/lib/shows';
+import { addTourDates } from '@/lib/tours';
+import { RoutingPreview } from './RoutingPreview';
+
+const EXAMPLE = 'Mar 12 Harbour Hall\nMar 13 The Foundry, Detroit\nMar 14 Travel to Toronto\nMar 15 Day off';
+const STATUSES = (['confirmed', 'draft'] as const).map((value) => ({
+  value,
+  label: SHOW_STATUSES[value].label,
+}));
+
+export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => void }): ReactElement {
+  const [text, setText] = useState('');
+  const [status, setStatus] = useState<ShowStatus>('confirmed');
+  const [newVenue, setNewVenue] = useState<string | null>(null);
+  const venues = useQuery({
+    queryKey: ['venues', 'all'],
+    queryFn: () => fetchAll<Venue>('/venues'),
+    meta: { persist: false },
+  });
+  const lines = useMemo(
+    () => readRouting(text, venues.data ?? [], tour.startDate),
+    [text, venues.data, tour.startDate],
+  );
+
+  const shows = lines.flatMap((line) =>
+    line.kind === 'show' ? { date: line.date, venueId: line.venue.id, status } : [],
+  );
+  const days = lines.flatMap((line) => (line.kind === 'day' ? line.day : []));
+  const tooMany = lines.length > SHOW_BATCH_LIMIT;
+  const unread = lines.filter(({ kind }) => kind !== 'show' && kind !== 'day');
+  const add = useMutation({ mutationFn: () => addTourDates(tour.id, { shows, days }), onSuccess: onClose });
+
+  return (
+    <Sheet
+      title="Add dates"
+      onClose={onClose}
+      dirty={text.trim() !== ''}
+      footer={
+        <>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button
+            label={lines.length > 0 ? `Add ${counted(lines.length, 'date')}` : 'Add'}
+            loading={add.isPending}
+            disabled={lines.length === 0 || unread.length > 0 || tooMany}
+            onPress={add.mutate}
+          />
+        </>
+      }
+    >
+      {add.error && <Banner tone="danger" message={add.error.message} />}
+      <Field
+        label="Dates"
+        hint="Type or paste a line for each day: the date, then a venue, Travel or Day off."
+        error={tooMany ? `Add at most ${SHOW_BATCH_LIMIT} dates at a time` : undefined}
+      >
+        <Input
+          aria-label="Dates"
+          multiline
+          value={text}
+          onChangeText={setText}
+          placeholder={EXAMPLE}
+          autoCorrect={false}
+          style={styles.text}
+        />
+      </Field>
+      <Field label="Status of the new shows">
+        <ChipRow label="Status of the new shows" options={STATUSES} value={status} onChange={setStatus} />
+      </Field>
+      {!tooMany && (
+        <QueryState query={venues}>
+          {() =>
+            [...new Set([...unread, ...lines])].map((line) => (
+              <RoutingPreview key={line.line} line={line} onAddVenue={setNewVenue} />
+            ))
+          }
+        </QueryState>
+      )}
+      {newVenue !== null && (
+        <NewVenueSheet
+          name={newVenue}
+          onCreated={() => void venues.refetch()}
+          onClose={() => setNewVenue(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { height: 160 },
+});

@@ -1,0 +1,158 @@
+import { fold } from '@crew/core/fold';
+import type { Member } from '@crew/core/members/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDay } from '@crew/core/time/dates';
+import { counted } from '@crew/core/tours/counted';
+import { tourCrewInput } from '@crew/core/tours/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { CheckRow } from '@/components/CheckRow';
+import { FormButtons } from '@/components/FormButtons';
+import { Input } from '@/components/Input';
+import { Label } from '@/components/Label';
+import { NumberField } from '@/components/NumberField';
+import { QueryState } from '@/components/QueryState';
+import { Row } from '@/components/Row';
+import { SearchBox } from '@/components/SearchBox';
+import { Sheet } from '@/components/Sheet';
+import { space } from '@/constants/layout';
+import { useSubmit } from '@/lib/forms';
+import { showToast } from '@/lib/overlays';
+import { rosterQuery } from '@/lib/roster';
+import { assignTourCrew } from '@/lib/tours';
+import { ShowChoice, upcomingIds } from './ShowChoice';
+
+const USUAL_ROLE = 'Crew';
+const callForm = tourCrewInput.pick({ minutesBefore: true });
+
+interface Props {
+  tourId: string;
+  shows: Show[];
+  onClose: () => void;
+}
+
+export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
+  const roster = useQuery(rosterQuery);
+  const form = useForm({ resolver: zodResolver(callForm), defaultValues: { minutesBefore: 30 } });
+  const [showIds, setShowIds] = useState(() => upcomingIds(shows));
+  /** Of those chosen, by member id. */
+  const [roles, setRoles] = useState(new Map<string, string>());
+  const [search, setSearch] = useState('');
+  const listed = (roster.data ?? []).filter((member) =>
+    fold(`${member.displayName} ${member.department ?? ''}`).includes(fold(search)),
+  );
+
+  function choose(members: Member[], chosen: boolean): void {
+    const next = new Map(roles);
+    for (const { id, department } of members) {
+      if (chosen) next.set(id, roles.get(id) ?? department ?? USUAL_ROLE);
+      else next.delete(id);
+    }
+    setRoles(next);
+  }
+
+  const submit = useSubmit(form, async ({ minutesBefore }) => {
+    const crew = [...roles].map(([memberId, role]) => ({ memberId, role: role.trim() || USUAL_ROLE }));
+    const { assigned, unscheduled } = await assignTourCrew(tourId, { crew, minutesBefore, showIds });
+    const done = `${counted(assigned, 'call')} added`;
+    if (unscheduled.length > 0) {
+      const dates =
+        unscheduled
+          .slice(0, 3)
+          .map(({ date }) => formatDay(date))
+          .join(', ') + (unscheduled.length > 3 ? '…' : '');
+      throw new Error(
+        `${done}. No schedule yet on ${counted(unscheduled.length, 'show')} (${dates}), so a call has nothing to follow. Add one, then assign again.`,
+      );
+    }
+    onClose();
+    showToast(done);
+  });
+
+  function renderMember(member: Member): ReactElement {
+    const { id, displayName, department, status } = member;
+    const role = roles.get(id);
+    return (
+      <Row style={styles.member}>
+        <View style={styles.name}>
+          <CheckRow
+            label={displayName}
+            hint={[department, status === 'invited' && 'Invited'].filter(Boolean).join(' · ') || undefined}
+            value={role !== undefined}
+            onChange={(chosen) => choose([member], chosen)}
+          />
+        </View>
+        {role !== undefined && (
+          <Input
+            aria-label={`Role of ${displayName}`}
+            placeholder={USUAL_ROLE}
+            value={role}
+            onChangeText={(text) => setRoles(new Map(roles).set(id, text))}
+            style={styles.role}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  return (
+    <Sheet
+      title="Assign crew to the tour"
+      fill
+      onClose={onClose}
+      dirty={roles.size > 0}
+      footer={
+        <FormButtons
+          control={form.control}
+          submitLabel={roles.size > 0 ? `Assign ${counted(roles.size, 'person', 'people')}` : 'Assign'}
+          disabled={roles.size === 0 || showIds.length === 0}
+          onSubmit={submit}
+          onCancel={onClose}
+        />
+      }
+    >
+      <FlashList
+        data={listed}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderMember(item)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.head}>
+            <NumberField
+              control={form.control}
+              name="minutesBefore"
+              label="Call, in minutes before each day's first item"
+              hint="It moves with that item. Anyone already on a show keeps their call."
+            />
+            <ShowChoice shows={shows} value={showIds} onChange={setShowIds} />
+            <SearchBox label="Search by name or department" value={search} onChange={setSearch} />
+            {listed.length > 1 && (
+              <CheckRow
+                label={search ? 'Everyone found' : 'Everyone'}
+                value={listed.every(({ id }) => roles.has(id))}
+                onChange={(chosen) => choose(listed, chosen)}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState query={roster}>
+            {() => <Label style={styles.member}>Nobody on the roster matches.</Label>}
+          </QueryState>
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.gutter },
+  member: { paddingVertical: space.xs },
+  name: { flex: 1 },
+  role: { width: '42%' },
+});

@@ -1,0 +1,56 @@
+import type { Tour } from '@crew/core/tours/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
+import { MenuButton } from '@/components/ActionMenu';
+import { TourDaySheet } from '@/components/TourDaySheet';
+import { TourSheet } from '@/components/TourSheet';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { deleteTour } from '@/lib/tours';
+
+interface Props {
+  tour: Tour;
+  /** What a new show or day starts with. */
+  nextDate: string;
+}
+
+export function TourMenu({ tour, nextDate }: Props): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Tour'>['navigation']>();
+  const [sheet, setSheet] = useState<'tour' | 'day' | null>(null);
+  const next = { tourId: tour.id, date: nextDate };
+
+  async function remove(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: `Delete ${tour.name}?`,
+      message: 'Its shows stay, as one-offs. Its travel days and days off are deleted.',
+      confirmLabel: 'Delete',
+      danger: true,
+    });
+    if (!confirmed) return;
+    await deleteTour(tour.id);
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('Tours');
+  }
+
+  return (
+    <>
+      <MenuButton
+        label="Tour menu"
+        title={tour.name}
+        actions={[
+          { label: 'New show', icon: 'plus', onPress: () => navigation.navigate('NewShow', next) },
+          { label: 'Add a travel day or day off', icon: 'truck', onPress: () => setSheet('day') },
+          { label: 'Edit tour', icon: 'edit-2', onPress: () => setSheet('tour') },
+          {
+            label: 'Delete tour',
+            icon: 'trash-2',
+            danger: true,
+            onPress: () => void remove().catch(showFailure),
+          },
+        ]}
+      />
+      {sheet === 'tour' && <TourSheet tour={tour} onClose={() => setSheet(null)} />}
+      {sheet === 'day' && <TourDaySheet day={next} onClose={() => setSheet(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { counted } from '@crew/core/tours/counted';
+import type { Template } from '@crew/core/tours/schemas';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { space } from '@/constants/layout';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { deleteTemplate } from '@/lib/templates';
+
+export function TemplateCard({ template: { id, name, itemCount } }: { template: Template }): ReactElement {
+  async function remove(): Promise<void> {
+    const question = { title: `Delete ${name}?`, message: 'Shows built from it keep their schedules.' };
+    if (await askToConfirm({ ...question, confirmLabel: 'Delete', danger: true })) await deleteTemplate(id);
+  }
+  return (
+    <Card stripe="blue" style={styles.card}>
+      <View style={styles.text}>
+        <Label variant="card">{name}</Label>
+        <Label variant="meta">{counted(itemCount, 'item')}</Label>
+      </View>
+      <IconButton icon="trash-2" label={`Delete ${name}`} onPress={() => void remove().catch(showFailure)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
+  text: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { Show } from '@crew/core/shows/schemas';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { Loading } from '@/components/QueryState/Loading';
+import { RowsReview } from '@/components/RowsReview';
+import { Sheet } from '@/components/Sheet';
+import { TemplateChoice } from '@/components/TemplateChoice';
+import { scheduleQuery } from '@/lib/schedule/queries';
+import { fetchTemplate } from '@/lib/templates';
+
+/** Applies a template to one show, through the same preview as an import. */
+export function ApplyTemplateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
+  const schedule = useQuery(scheduleQuery(show.id));
+  const template = useMutation({ mutationFn: fetchTemplate });
+
+  if (template.data && schedule.data) {
+    return (
+      <RowsReview
+        show={show}
+        schedule={schedule.data}
+        source="template"
+        initialRows={template.data.rows}
+        onBack={template.reset}
+        onClose={onClose}
+      />
+    );
+  }
+  const failure = template.error ?? schedule.error;
+  return (
+    <Sheet title="Apply a template" onClose={onClose}>
+      <TemplateChoice
+        value={template.variables ?? null}
+        onChange={(templateId) => template.mutate(templateId)}
+      />
+      {template.isPending && <Loading />}
+      {failure && <Banner tone="danger" message={failure.message} />}
+    </Sheet>
+  );
+}

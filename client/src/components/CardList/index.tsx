@@ -1,0 +1,35 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryState, type Loadable } from '@/components/QueryState';
+import { space } from '@/constants/layout';
+
+interface Props<Item> {
+  query: Loadable<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+}
+
+/** A list that is fetched whole, as recycling cards. */
+export function CardList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+}: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      data={query.data ?? []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+      ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
+      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { gap: space.md, paddingBottom: space.gutter },
+});

@@ -1,0 +1,107 @@
+import type { HalfDay } from '@crew/core/sheets/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Input } from '@/components/Input';
+import { RowsReview } from '@/components/RowsReview';
+import { Sheet } from '@/components/Sheet';
+import { pickSheetFile, previewSheet, type SheetSource } from '@/lib/imports';
+import { showFailure } from '@/lib/overlays';
+import { scheduleQuery } from '@/lib/schedule/queries';
+
+const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';
+
+/** Paste or import a day sheet. Nothing is saved until its preview is applied. */
+export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
+  const [text, setText] = useState('');
+  const schedule = useQuery(scheduleQuery(show.id));
+  const read = useMutation({
+    async mutationFn({ source, assume }: { source: SheetSource; assume?: HalfDay }) {
+      const preview = await previewSheet(show.id, source, assume);
+      if (preview.rows.length + preview.problems.length > 0) return preview;
+      throw new Error('No times were found. Each line needs a time and a name, such as “7pm Doors”.');
+    },
+  });
+
+  function chooseFile(): void {
+    pickSheetFile().then((source) => source && read.mutate({ source }), showFailure);
+  }
+
+  if (read.data && schedule.data) {
+    const { rows, problems, assumed } = read.data;
+    const assume: HalfDay = assumed === 'am' ? 'pm' : 'am';
+    return (
+      <RowsReview
+        show={show}
+        schedule={schedule.data}
+        source="import"
+        initialRows={rows}
+        problems={problems}
+        notice={
+          assumed && (
+            <Banner
+              tone="info"
+              message={`The first time has no AM or PM, and was read as ${assumed.toUpperCase()}.`}
+              action={{
+                label: `Use ${assume.toUpperCase()}`,
+                onPress: () => read.mutate({ ...read.variables, assume }),
+              }}
+            />
+          )
+        }
+        onBack={read.reset}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const failure = read.error ?? schedule.error;
+  return (
+    <Sheet
+      title="Paste or import"
+      onClose={onClose}
+      dirty={text.trim() !== ''}
+      footer={
+        <>
+          <Button
+            label="Choose a file"
+            icon="upload"
+            variant="secondary"
+            disabled={read.isPending}
+            onPress={chooseFile}
+          />
+          <Button
+            label="Preview"
+            loading={read.isPending}
+            disabled={!text.trim()}
+            onPress={() => read.mutate({ source: { text } })}
+          />
+        </>
+      }
+    >
+      <Field
+        label="Schedule text"
+        hint="Paste an email or spreadsheet cells, or choose a text, CSV or .xlsx file. You check it before anything is saved."
+      >
+        <Input
+          aria-label="Schedule text"
+          multiline
+          value={text}
+          onChangeText={setText}
+          placeholder={EXAMPLE}
+          autoCorrect={false}
+          style={styles.text}
+        />
+      </Field>
+      {failure && <Banner tone="danger" message={failure.message} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { height: 220 },
+});

@@ -1,0 +1,79 @@
+import type { RowOutcome } from '@crew/core/sheets/plan';
+import type { DayRow } from '@crew/core/sheets/schemas';
+import type { ShowDay } from '@crew/core/time/clock';
+import { formatMarkedClock, formatShowTime } from '@crew/core/time/format';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { Touchable } from '@/components/Touchable';
+import { space, target } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { useHourCycle } from '@/lib/preferences';
+
+const BADGES: Record<RowOutcome['kind'], BadgeProps> = {
+  add: { label: 'New', status: 'green' },
+  move: { label: 'Moved', status: 'amber' },
+  edit: { label: 'Changed', status: 'blue' },
+  keep: { label: 'Same', status: 'grey' },
+};
+
+interface Props {
+  row: DayRow;
+  outcome: RowOutcome;
+  day: ShowDay;
+  onEdit: () => void;
+  onLeaveOut: () => void;
+}
+
+export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut }: Props): ReactElement {
+  const cycle = useHourCycle();
+  const start = formatMarkedClock(row.start, cycle);
+  const badge = BADGES[outcome.kind];
+  const details = [
+    outcome.kind === 'move' && `was ${formatShowTime(outcome.item.startsAt, day, cycle)}`,
+    typeof row.end === 'number' && `until ${formatMarkedClock(row.end, cycle)}`,
+    row.tbc && 'TBC',
+    row.stage,
+    row.note,
+  ].filter(Boolean);
+
+  return (
+    <View style={[styles.row, { borderColor: useColors().line }]}>
+      <Touchable
+        onPress={onEdit}
+        aria-label={[`Edit ${row.label}`, start, ...details, badge.label].join(', ')}
+        style={styles.main}
+      >
+        <Label variant="strong" style={styles.time}>
+          {start}
+        </Label>
+        <View style={styles.text}>
+          <Label color="strong">{row.label}</Label>
+          {details.length > 0 && (
+            <Label variant="meta" numberOfLines={2}>
+              {details.join(' · ')}
+            </Label>
+          )}
+        </View>
+        <Badge {...badge} />
+      </Touchable>
+      <IconButton icon="x" label={`Leave out ${row.label}`} onPress={onLeaveOut} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  main: {
+    flex: 1,
+    minHeight: target.glove,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  time: { width: 78 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { dayRow, type DayRow } from '@crew/core/sheets/schemas';
+import { earliestInstant, type ClockTime, type ShowDay } from '@crew/core/time/clock';
+import { formatMarkedClock } from '@crew/core/time/format';
+import { NO_TIME, readField, type FieldReading, type TypedTime } from '@crew/core/typed-time/field';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { TimeField } from '@/components/TimeField';
+import { useSubmit } from '@/lib/forms';
+import { useHourCycle } from '@/lib/preferences';
+
+const wording = dayRow.pick({ label: true, stage: true, note: true });
+
+// A time in a clock change is kept as typed, and settled with the others when the rows are applied.
+const clockOf = (reading: FieldReading): ClockTime | null => ('clock' in reading ? reading.clock : null);
+
+interface Props {
+  /** Left out to add a row. */
+  row?: DayRow;
+  day: ShowDay;
+  onSave: (row: DayRow) => void;
+  onClose: () => void;
+}
+
+export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
+  const cycle = useHourCycle();
+  const typed = (clock?: ClockTime | null): TypedTime =>
+    typeof clock === 'number' ? { text: formatMarkedClock(clock, cycle) } : NO_TIME;
+  const form = useForm({ resolver: zodResolver(wording), defaultValues: { label: '', ...row } });
+  const [times, setTimes] = useState({ start: typed(row?.start), end: typed(row?.end), touched: false });
+
+  const startContext = { day, cycle, near: row?.start };
+  const startReading = readField(times.start, startContext);
+  const start = clockOf(startReading);
+  const endContext = { day, cycle, endOf: earliestInstant(start ?? row?.start ?? 0, day) };
+  const endReading = readField(times.end, endContext);
+
+  const submit = useSubmit(form, (words) => {
+    if (start === null) throw new Error('Give this row a start time');
+    if (endReading.kind === 'unreadable') throw new Error(endReading.message);
+    onSave({ ...row, ...words, start, end: clockOf(endReading) });
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={row ? 'Edit row' : 'Add a row'}
+      onClose={onClose}
+      dirty={form.formState.isDirty || times.touched}
+      footer={<FormButtons control={form.control} submitLabel="Done" onSubmit={submit} onCancel={onClose} />}
+    >
+      <TextField control={form.control} name="label" label="Label" />
+      <TimeField
+        label="Start"
+        value={times.start}
+        context={startContext}
+        onChange={(value) => setTimes({ ...times, start: value, touched: true })}
+        onSubmit={submit}
+      />
+      <TimeField
+        label="End"
+        hint="Optional"
+        value={times.end}
+        context={endContext}
+        onChange={(value) => setTimes({ ...times, end: value, touched: true })}
+        onSubmit={submit}
+      />
+      <TextField control={form.control} name="stage" label="Stage or place" />
+      <TextField control={form.control} name="note" label="Note" multiline />
+    </Sheet>
+  );
+}

@@ -1,0 +1,167 @@
+import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
+import { planRows, type RowOutcome } from '@crew/core/sheets/plan';
+import type { DayRow, ImportInput, Problem } from '@crew/core/sheets/schemas';
+import { describeImport } from '@crew/core/sheets/summary';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatShowTime } from '@crew/core/time/format';
+import { TimeSettler } from '@crew/core/time/settle';
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { CheckRow } from '@/components/CheckRow';
+import { Label } from '@/components/Label';
+import { useSettling } from '@/components/SettleSheet/useSettling';
+import { Sheet } from '@/components/Sheet';
+import { space } from '@/constants/layout';
+import { importRows } from '@/lib/imports';
+import { showToast } from '@/lib/overlays';
+import { useHourCycle } from '@/lib/preferences';
+import { ReviewRow } from './ReviewRow';
+import { RowSheet } from './RowSheet';
+
+type Line =
+  | { type: 'problem'; problem: Problem }
+  | { type: 'row'; row: DayRow; outcome: RowOutcome }
+  | { type: 'add' }
+  | { type: 'unmatched'; item: ScheduleItem };
+
+interface Props {
+  show: Show;
+  schedule: Schedule;
+  source: ImportInput['source'];
+  initialRows: DayRow[];
+  problems?: Problem[];
+  notice?: ReactNode;
+  onBack: () => void;
+  onClose: () => void;
+}
+
+/** What a sheet or template would do to a show's schedule, editable until it is applied. */
+export function RowsReview(props: Props): ReactElement {
+  const { show, schedule, source, initialRows, problems = [], notice, onBack, onClose } = props;
+  const cycle = useHourCycle();
+  const [rows, setRows] = useState(initialRows);
+  const [ticked, setTicked] = useState<string[]>([]);
+  const [editing, setEditing] = useState<{ row?: DayRow } | null>(null);
+  const { withSettling, settleSheet } = useSettling();
+
+  const plan = useMemo(
+    () => planRows(rows, schedule.items, show, new TimeSettler()),
+    [rows, schedule.items, show],
+  );
+  const removeIds = plan.unmatched.map(({ id }) => id).filter((id) => ticked.includes(id));
+  const count = (...kinds: RowOutcome['kind'][]): number =>
+    plan.outcomes.filter(({ kind }) => kinds.includes(kind)).length;
+  const expected = { added: count('add'), changed: count('move', 'edit'), removed: removeIds.length };
+
+  const apply = useMutation({
+    mutationFn: () =>
+      withSettling((settled) =>
+        importRows(show.id, { rows, removeIds, settled, source, revision: schedule.revision }),
+      ),
+    onSuccess(result) {
+      onClose();
+      showToast(`Schedule updated: ${describeImport(result)}`);
+    },
+  });
+
+  const lines: Line[] = [
+    ...problems.map((problem) => ({ type: 'problem' as const, problem })),
+    ...plan.outcomes.flatMap((outcome, index) =>
+      rows[index] ? { type: 'row' as const, row: rows[index], outcome } : [],
+    ),
+    { type: 'add' },
+    ...plan.unmatched.map((item) => ({ type: 'unmatched' as const, item })),
+  ];
+
+  function renderLine(line: Line): ReactElement {
+    switch (line.type) {
+      case 'problem':
+        return (
+          <View style={styles.problem}>
+            <Banner message={`Line ${line.problem.line}: ${line.problem.message}`} />
+          </View>
+        );
+      case 'row':
+        return (
+          <ReviewRow
+            row={line.row}
+            outcome={line.outcome}
+            day={show}
+            onEdit={() => setEditing({ row: line.row })}
+            onLeaveOut={() => setRows(rows.filter((row) => row !== line.row))}
+          />
+        );
+      case 'add':
+        return (
+          <View style={styles.after}>
+            <Button label="Add a row" icon="plus" variant="secondary" onPress={() => setEditing({})} />
+            {plan.unmatched.length > 0 && (
+              <Label variant="caps">
+                Not in this {source === 'import' ? 'sheet' : 'template'}: kept unless ticked
+              </Label>
+            )}
+          </View>
+        );
+      case 'unmatched': {
+        const { id, label, startsAt, stage } = line.item;
+        return (
+          <CheckRow
+            label={`Remove ${label}`}
+            hint={[formatShowTime(startsAt, show, cycle), stage].filter(Boolean).join(' · ')}
+            value={ticked.includes(id)}
+            onChange={(remove) =>
+              setTicked(remove ? [...ticked, id] : ticked.filter((other) => other !== id))
+            }
+          />
+        );
+      }
+    }
+  }
+
+  const saveRow = (saved: DayRow): void =>
+    setRows(editing?.row ? rows.map((row) => (row === editing.row ? saved : row)) : [...rows, saved]);
+
+  return (
+    <Sheet
+      title="Check before saving"
+      fill
+      onClose={onClose}
+      dirty={source === 'import' || rows !== initialRows}
+      footer={
+        <>
+          <Label variant="meta" color="text" bold role="status" style={styles.summary}>
+            {describeImport(expected)}
+          </Label>
+          <Button label="Back" variant="secondary" onPress={onBack} />
+          <Button
+            label="Apply"
+            loading={apply.isPending}
+            disabled={!Object.values(expected).some(Boolean)}
+            onPress={apply.mutate}
+          />
+        </>
+      }
+    >
+      {notice}
+      <FlashList
+        data={lines}
+        getItemType={(line) => line.type}
+        renderItem={({ item }) => renderLine(item)}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {apply.error && <Banner tone="danger" message={apply.error.message} />}
+      {editing && <RowSheet row={editing.row} day={show} onSave={saveRow} onClose={() => setEditing(null)} />}
+      {settleSheet}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { paddingBottom: space.sm },
+  after: { alignItems: 'flex-start', gap: space.lg, paddingVertical: space.gutter },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { formatDay } from '@crew/core/time/dates';
+import {
+  TOUR_DAY_NAMES,
+  tourDayInput,
+  tourDayKind,
+  type TourDay,
+  type TourDayInput,
+} from '@crew/core/tours/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/ChoiceField';
+import { DateField } from '@/components/DateField';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { deleteTourDay, saveTourDay } from '@/lib/tours';
+
+const KINDS = tourDayKind.options.map((value) => ({ value, label: TOUR_DAY_NAMES[value] }));
+
+/** With an id it is edited, and without one created. */
+export type TourDayDraft = Partial<TourDay> & Pick<TourDay, 'tourId' | 'date'>;
+
+export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () => void }): ReactElement {
+  const { id, tourId, kind = 'travel', date, city, note } = day;
+  const form = useForm<TourDayInput>({
+    resolver: zodResolver(tourDayInput),
+    defaultValues: { kind, date, city, note },
+  });
+  const { control } = form;
+  const submit = useSubmit(form, async (input) => {
+    await saveTourDay(tourId, id, input);
+    onClose();
+  });
+
+  async function remove(dayId: string): Promise<void> {
+    const title = `Delete the ${TOUR_DAY_NAMES[kind].toLowerCase()} on ${formatDay(date)}?`;
+    if (!(await askToConfirm({ title, confirmLabel: 'Delete', danger: true }))) return;
+    await deleteTourDay(dayId);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={id ? TOUR_DAY_NAMES[kind] : 'Travel day or day off'}
+      onClose={onClose}
+      dirty={form.formState.isDirty}
+      footer={
+        <FormButtons control={control} onSubmit={submit} onCancel={onClose}>
+          {id && (
+            <Button label="Delete" variant="danger" onPress={() => void remove(id).catch(showFailure)} />
+          )}
+        </FormButtons>
+      }
+    >
+      <ChoiceField control={control} name="kind" label="Kind of day" options={KINDS} />
+      <DateField control={control} name="date" label="Date" />
+      <TextField control={control} name="city" label="City" autoCapitalize="words" />
+      <TextField control={control} name="note" label="Note" multiline />
+    </Sheet>
+  );
+}

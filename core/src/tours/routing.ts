@@ -1,0 +1,67 @@
+import { fold } from '../fold';
+import { dateContextFor, findDate, type DateContext, type FoundDate } from '../sheets/dates';
+import { tidy } from '../sheets/entries';
+import type { Venue } from '../venues/schemas';
+import type { TourDayInput } from './schemas';
+
+type KnownVenue = Pick<Venue, 'id' | 'name' | 'city'>;
+
+export type RoutingLine = { line: number; text: string } & (
+  | { kind: 'show'; date: string; venue: KnownVenue }
+  | { kind: 'day'; day: TourDayInput }
+  | { kind: 'unknown-venue'; date: string; name: string }
+  | { kind: 'problem'; message: string }
+);
+
+const SEPARATORS = /[\t,;|]| [-–] /;
+const NO_SHOW = /^(?:(travel)(?: day)?(?: to)?|day off(?: in)?|off(?=$|,| in )(?: in)?)(?:$|[ ,]+(.*))/i;
+
+const cellsOf = (text: string): string[] => text.split(SEPARATORS).map(tidy).filter(Boolean);
+const wordsOf = (text: string): string => fold(cellsOf(text).join(' '));
+
+function dateIn(written: string, context: DateContext): FoundDate | null {
+  const text = cellsOf(written).join(', ');
+  // A short date such as 3/12 only counts as one when it stands alone.
+  const [, short = '', rest = ''] = /^(\d\d?\/\d\d?)[ ,]+(.*)$/.exec(text) ?? [];
+  const found = findDate(short, context);
+  return found ? { ...found, rest } : findDate(text, context);
+}
+
+/** Reads a routing list: a line for each date, with a venue, "Travel" or "Day off". */
+export function readRouting(text: string, venues: readonly KnownVenue[], tourStart: string): RoutingLine[] {
+  const byWords = new Map<string, KnownVenue[]>();
+  for (const venue of venues) {
+    const { name, city } = venue;
+    for (const words of new Set([name, `${name} ${city}`, `${city} ${name}`].map(wordsOf))) {
+      byWords.set(words, [...(byWords.get(words) ?? []), venue]);
+    }
+  }
+
+  const lines = text.split(/\r\n?|\n/);
+  const context = dateContextFor(
+    lines.map((line) => line.trim().split(/[\s,;]/)[0] ?? ''),
+    tourStart,
+  );
+  return lines.flatMap((written, index): RoutingLine[] => {
+    const source = { line: index + 1, text: tidy(written) };
+    const problem = (message: string): RoutingLine[] => [{ ...source, kind: 'problem', message }];
+    if (!source.text) return [];
+    const found = dateIn(written, context);
+    if (!found) return problem('Start the line with a date, such as Mar 12');
+
+    const { date } = found;
+    // A year that is left out follows on from the line before, however long the tour.
+    context.showDate = date;
+    const place = cellsOf(found.rest.replace(/^[ :–-]+/, '')).join(', ');
+    if (!place) return problem('Add a venue, Travel or Day off');
+
+    const [venue, namesake] = byWords.get(wordsOf(place)) ?? [];
+    if (namesake) return problem('More than one venue has that name. Add the city');
+    if (venue) return [{ ...source, kind: 'show', date, venue }];
+    const noShow = NO_SHOW.exec(place);
+    if (!noShow) return [{ ...source, kind: 'unknown-venue', date, name: cellsOf(place)[0] ?? place }];
+    return [
+      { ...source, kind: 'day', day: { kind: noShow[1] ? 'travel' : 'off', date, city: noShow[2] || null } },
+    ];
+  });
+}
