@@ -1,7 +1,8 @@
-import { Refusal } from '@crew/core/refusal';
+import { invalid, Refusal } from '@crew/core/refusal';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR\w*|53100)$/;
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY\w*|08...|57P0.|53300|40P01)$/;
+const LOST_A_RACE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
 // The pg driver gives these no code.
 const CONNECTION_LOST = /Connection terminated|connection error|timeout exceeded when trying to connect/;
 
@@ -21,6 +22,7 @@ export function asRefusal(error: unknown): Refusal {
       "The server's disk is full or failing, so that was not saved. Tell whoever runs it",
     );
   }
+  if (LOST_A_RACE.test(code)) return invalid('Someone has just changed or deleted part of that. Try again');
   if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
     return new Refusal(503, 'The server cannot reach its database. Try again in a moment');
   }
