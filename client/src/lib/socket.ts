@@ -1,11 +1,11 @@
-import type { Acknowledgement, Changed } from '@crew/core/changes';
+import type { Acknowledgement } from '@crew/core/changes';
 import { focusManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { NO_CONNECTION, refusalFrom } from '@/lib/api';
 import { noteServerAnswered, useConnection } from '@/lib/connection';
 import { onNetworkChange } from '@/lib/connection/network';
 import { probeServer } from '@/lib/connection/watch';
-import { applyChange, refetchWhere } from '@/lib/queries/changes';
+import { applyChangeSoon, refetchWhere } from '@/lib/queries/changes';
 import { isInOrganisation } from '@/lib/session';
 import { refreshMe } from '@/lib/session/account';
 import { serverUrl } from '@/lib/session/server-address';
@@ -58,7 +58,7 @@ function open(): Socket {
     auth: (send) => send({ token: useSession.getState().token }),
   });
   socket.io.on('ping', noteServerAnswered);
-  socket.on('changed', (change: Changed) => void applyChange(change));
+  socket.on('changed', applyChangeSoon);
   socket.on('connect', () => {
     noteServerAnswered();
     // Whatever changed before this moment was announced to nobody here.

@@ -32,7 +32,8 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
 
   function open(name: RouteName): void {
     navigation.closeDrawer();
-    navigation.dispatch(CommonActions.navigate('Workspace', { screen: name, pop: true }));
+    // In one step with closing, the browser's history would replace the last screen instead of keeping it.
+    setTimeout(() => navigation.dispatch(CommonActions.navigate('Workspace', { screen: name, pop: true })));
   }
 
   return (

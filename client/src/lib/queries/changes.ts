@@ -3,6 +3,8 @@ import type { Show } from '@crew/core/shows/schemas';
 import type { Query } from '@tanstack/react-query';
 import { queryClient } from '.';
 
+const BURST_MS = 50;
+
 /** The show that a query belongs to: by convention, a known show's id in second place. */
 export function showIdOf({ queryKey: [, id] }: Pick<Query, 'queryKey'>): string | undefined {
   const isShow = typeof id === 'string' && queryClient.getQueryData<Show>(['shows', id])?.id === id;
@@ -24,8 +26,22 @@ export async function refetchWhere(predicate: (query: Query) => boolean): Promis
   await queryClient.invalidateQueries({ predicate });
 }
 
-export function applyChange({ subject, showId }: Changed): Promise<void> {
-  return refetchWhere(
-    (query) => query.queryKey[0] === subject && (!showId || (showIdOf(query) ?? showId) === showId),
-  );
+function isAbout(query: Query, { subject, showId }: Changed): boolean {
+  return query.queryKey[0] === subject && (!showId || (showIdOf(query) ?? showId) === showId);
+}
+
+export function applyChange(change: Changed): Promise<void> {
+  return refetchWhere((query) => isAbout(query, change));
+}
+
+let burst: Changed[] = [];
+
+/** For the server's announcements: one write to a whole tour sends one for each of its shows. */
+export function applyChangeSoon(change: Changed): void {
+  if (burst.push(change) > 1) return;
+  setTimeout(() => {
+    const changes = burst;
+    burst = [];
+    void refetchWhere((query) => changes.some((each) => isAbout(query, each)));
+  }, BURST_MS);
 }
