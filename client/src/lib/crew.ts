@@ -1,4 +1,5 @@
 import type { Assignment, AssignmentInput, AssignmentPatch, CrewWarning } from '@crew/core/crew/schemas';
+import type { Arrival } from '@crew/core/talkback/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { api, fetchAll } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
@@ -17,6 +18,13 @@ export function crewWarningsQuery(showId: string): UseQueryOptions<CrewWarning[]
     queryFn: () => fetchAll<CrewWarning>(`/shows/${showId}/crew-warnings`),
     // They also depend on other shows, whose changes are not announced under this one.
     staleTime: 0,
+  };
+}
+
+export function arrivalsQuery(showId: string): UseQueryOptions<Arrival[]> {
+  return {
+    queryKey: ['arrivals', showId],
+    queryFn: () => fetchAll<Arrival>(`/shows/${showId}/arrivals`),
   };
 }
 

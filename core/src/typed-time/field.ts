@@ -45,7 +45,7 @@ export function typedTimeOf(moment: Moment | null, day: ShowDay, cycle?: HourCyc
   return { text: formatClock(clockTimeOf(moment, day), cycle), instant: toInstant(moment) };
 }
 
-function spanText({ start, end }: ClockSpan, cycle: HourCycle | undefined): string {
+export function spanText({ start, end }: ClockSpan, cycle: HourCycle | undefined): string {
   return [start, ...(end === null ? [] : [end])].map((clock) => formatClock(clock, cycle)).join('–');
 }
 
@@ -80,17 +80,17 @@ export function readField(value: TypedTime, context: FieldContext): FieldReading
     endOf && instant <= endOf
       ? { kind: 'unreadable', message: 'The end must come after the start' }
       : { kind: 'set', instant, clock: clockTimeOf(instant, day), rangeEnd };
-  if (value.instant) return set(value.instant, null);
   if (!value.text.trim()) return { kind: 'empty', message: 'Type a time, such as 8a or 7:30pm' };
 
   const span = readSpan(value, context);
+  if (value.instant) return set(value.instant, 'kind' in span ? null : span.end);
   if ('kind' in span) return span;
   const reading = resolveClockTime(span.start, day);
   if (reading.kind === 'exact') return set(reading.instant, span.end);
 
   const offer = ({ instant, label }: ClockChoice): TimeChoice => ({
     label,
-    value: typedTimeOf(instant, day, cycle),
+    value: { text: spanText({ ...span, start: clockTimeOf(instant, day) }, cycle), instant },
   });
   const instants = reading.kind === 'skipped' ? [reading.suggestion] : reading.choices;
   const choices = instants.filter(({ instant }) => !endOf || instant > endOf).map(offer);

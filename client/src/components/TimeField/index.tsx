@@ -31,6 +31,7 @@ interface Props {
   hint?: string;
   error?: string;
   disabled?: boolean;
+  autoFocus?: boolean;
   onBlur?: () => void;
   onSubmit?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -65,9 +66,9 @@ export function TimeField(props: Props): ReactElement {
             onFocus={() => setTyping(true)}
             onBlur={leave}
             onSubmitEditing={onSubmit}
-            submitBehavior="submit"
             invalid={Boolean(error)}
             readOnly={disabled}
+            autoFocus={props.autoFocus}
             selectTextOnFocus
             autoCapitalize="none"
             autoComplete="off"

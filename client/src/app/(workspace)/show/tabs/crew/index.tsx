@@ -1,7 +1,100 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { Assignment } from '@crew/core/crew/schemas';
+import { sortedByTime } from '@crew/core/schedule/order';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Label } from '@/components/Label';
+import { QueryState } from '@/components/QueryState';
+import { space } from '@/constants/layout';
+import { useOnline } from '@/lib/connection';
+import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/crew';
+import { scheduleQuery } from '@/lib/schedule/queries';
+import { useIsManager, useMe } from '@/lib/session';
+import { AssignSheet } from './AssignSheet';
+import { CallSheet } from './CallSheet';
+import { CrewRow } from './CrewRow';
 
 export function CrewTab({ show }: ShowTabProps): ReactElement {
-  return <View testID={show.id} />;
+  const query = useQuery(crewQuery(show.id));
+  return <QueryState query={query}>{(crew) => <CrewList show={show} crew={crew} />}</QueryState>;
 }
+
+function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactElement {
+  const manager = useIsManager();
+  const online = useOnline();
+  const { member } = useMe();
+  const { data: schedule, isPending: scheduleLoading } = useQuery(scheduleQuery(show.id));
+  const { data: arrivals = [] } = useQuery(arrivalsQuery(show.id));
+  const { data: warnings = [] } = useQuery({ ...crewWarningsQuery(show.id), enabled: manager });
+  const items = useMemo(() => sortedByTime(schedule?.items ?? []), [schedule]);
+  const [sheet, setSheet] = useState<Assignment | 'assign'>();
+  const editable = manager && online;
+  const close = (): void => setSheet(undefined);
+
+  function renderRow({ item: assignment }: { item: Assignment }): ReactElement {
+    const theirs = ({ memberId }: { memberId: string }): boolean => memberId === assignment.memberId;
+    return (
+      <View style={styles.cell}>
+        <CrewRow
+          day={show}
+          assignment={assignment}
+          followed={items.find(({ id }) => id === assignment.follows?.itemId)}
+          arrival={arrivals.find(theirs)}
+          warnings={warnings.filter(theirs)}
+          mine={assignment.memberId === member.id}
+          onEdit={editable ? () => setSheet(assignment) : undefined}
+        />
+      </View>
+    );
+  }
+
+  const warned = new Set(warnings.map(({ memberId }) => memberId)).size;
+  const heading = crew.length > 0 && (
+    <Label variant="caps" color="strong" style={styles.cell}>
+      {`Calls · ${crew.length} assigned${warned > 0 ? ` · ${warned} with a warning` : ''}`}
+    </Label>
+  );
+
+  return (
+    <View style={styles.tab}>
+      {manager && !online && <Banner tone="info" message="Changing the crew needs a connection" />}
+      <View style={styles.list}>
+        <FlashList
+          data={crew}
+          keyExtractor={(assignment) => assignment.id}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={heading || null}
+          ListEmptyComponent={
+            <EmptyState
+              icon="users"
+              title="No crew assigned"
+              hint="Assign people from the roster, and give them a call."
+            />
+          }
+        />
+      </View>
+      {manager && (
+        <Button label="Assign crew" icon="user-plus" disabled={!online} onPress={() => setSheet('assign')} />
+      )}
+      {!scheduleLoading && sheet === 'assign' && (
+        <AssignSheet show={show} items={items} crew={crew} onClose={close} />
+      )}
+      {!scheduleLoading && typeof sheet === 'object' && (
+        <CallSheet show={show} items={items} assignment={sheet} onClose={close} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, gap: space.md },
+  // The cells' side padding leaves room for the cards' shadows.
+  list: { flex: 1, marginHorizontal: -space.gutter / 2 },
+  cell: { paddingHorizontal: space.gutter / 2, paddingBottom: space.md },
+});

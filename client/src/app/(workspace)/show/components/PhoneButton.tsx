@@ -1,0 +1,9 @@
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/IconButton';
+import { showFailure } from '@/lib/overlays';
+
+export function PhoneButton({ name, phone }: { name: string; phone: string }): ReactElement {
+  const call = (): Promise<unknown> => openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(showFailure);
+  return <IconButton icon="phone" label={`Call ${name} on ${phone}`} onPress={call} />;
+}

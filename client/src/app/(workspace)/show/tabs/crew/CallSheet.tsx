@@ -1,0 +1,59 @@
+import type { Assignment } from '@crew/core/crew/schemas';
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { editAssignment, unassign } from '@/lib/crew';
+import { useSubmit } from '@/lib/forms';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { useHourCycle } from '@/lib/preferences';
+import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
+import { CallFields } from './CallFields';
+
+interface Props {
+  show: Show;
+  items: ScheduleItem[];
+  assignment: Assignment;
+  onClose: () => void;
+}
+
+export function CallSheet({ show, items, assignment, onClose }: Props): ReactElement {
+  const setting = { day: show, cycle: useHourCycle(), items, saved: assignment };
+  const form = useForm<CallValues, unknown, ParsedCall>({
+    resolver: zodResolver(callForm(setting)),
+    defaultValues: callValuesOf(setting),
+  });
+  const { isDirty, dirtyFields } = form.formState;
+  const removal = useMutation({ mutationFn: unassign, onSuccess: onClose, onError: showFailure });
+
+  // Only what was touched is sent, so that correcting a role cannot undo someone else's new call.
+  const submit = useSubmit(form, async ({ role, call }) => {
+    const callTouched = Object.keys(dirtyFields).some((field) => field !== 'role');
+    if (isDirty)
+      await editAssignment(assignment, { ...(dirtyFields.role && { role }), ...(callTouched && call) });
+    onClose();
+  });
+
+  async function remove(): Promise<void> {
+    const title = `Take ${assignment.displayName} off this show?`;
+    const message = 'Their messages and hours stay.';
+    if (await askToConfirm({ title, message, confirmLabel: 'Unassign', danger: true }))
+      removal.mutate(assignment);
+  }
+
+  const footer = (
+    <FormButtons control={form.control} onSubmit={submit} onCancel={onClose}>
+      <Button label="Unassign" variant="danger" loading={removal.isPending} onPress={remove} />
+    </FormButtons>
+  );
+  return (
+    <Sheet title={assignment.displayName} dirty={isDirty} footer={footer} onClose={onClose}>
+      <CallFields form={form} setting={setting} onSubmit={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { describeFollows } from '@crew/core/crew/calls';
+import type { Assignment, CrewWarning } from '@crew/core/crew/schemas';
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Arrival } from '@crew/core/talkback/schemas';
+import type { ShowDay } from '@crew/core/time/clock';
+import { formatShowTime } from '@crew/core/time/format';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import type { Status } from '@/constants/colors';
+import { radius, space, target } from '@/constants/layout';
+import { useHourCycle } from '@/lib/preferences';
+import { KeyTime } from '../../components/KeyTime';
+import { PhoneButton } from '../../components/PhoneButton';
+
+interface Props {
+  day: ShowDay;
+  assignment: Assignment;
+  followed: ScheduleItem | undefined;
+  arrival: Arrival | undefined;
+  warnings: CrewWarning[];
+  mine: boolean;
+  onEdit: (() => void) | undefined;
+}
+
+export function CrewRow({ day, assignment, followed, arrival, warnings, mine, onEdit }: Props): ReactElement {
+  const { displayName, role, department, phone, callTime, follows, invited } = assignment;
+  const cycle = useHourCycle();
+  const arrivalStatus: Status | undefined = arrival && (arrival.body === 'Running late' ? 'red' : 'green');
+  const stripe = arrivalStatus ?? (warnings.length > 0 ? 'amber' : mine ? 'blue' : 'grey');
+  const Body = onEdit ? Touchable : View;
+
+  return (
+    <Card stripe={stripe} testID="crew-member" style={styles.card}>
+      <Body {...(onEdit && { onPress: onEdit })} style={styles.body}>
+        <KeyTime instant={callTime} day={day} />
+        <View style={styles.words}>
+          <Row wrap style={styles.line}>
+            <Label variant="strong" style={styles.name}>
+              {displayName}
+            </Label>
+            {mine && <Badge label="You" status="blue" />}
+            {invited && <Badge label="Invited" />}
+          </Row>
+          <Label variant="meta" color="text">
+            {department && department !== role ? `${role} · ${department}` : role}
+          </Label>
+          {followed && follows && (
+            <Label variant="meta">{describeFollows(followed.label, follows.minutesBefore)}</Label>
+          )}
+          {arrival && (
+            <Row wrap style={[styles.line, styles.arrival]}>
+              <Badge label={arrival.body} status={arrivalStatus} />
+              <Label variant="meta">at {formatShowTime(arrival.writtenAt, day, cycle)}</Label>
+            </Row>
+          )}
+          {warnings.map(({ otherShowId, message }) => (
+            <Label key={otherShowId} variant="meta" color="warning" bold>
+              {message}
+            </Label>
+          ))}
+        </View>
+      </Body>
+      {phone && !mine && <PhoneButton name={displayName} phone={phone} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.xs },
+  body: {
+    flex: 1,
+    minHeight: target.glove,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.gutter,
+    paddingVertical: space.md,
+    borderRadius: radius.button,
+  },
+  words: { flex: 1 },
+  line: { rowGap: 0 },
+  name: { flexShrink: 1 },
+  arrival: { marginTop: space.xs },
+});

@@ -1,0 +1,65 @@
+import { fold } from '@crew/core/fold';
+import type { Member } from '@crew/core/members/schemas';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { CheckRow } from '@/components/CheckRow';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchBox } from '@/components/SearchBox';
+
+interface Props {
+  people: Member[];
+  chosenIds: ReadonlySet<string>;
+  onChange: (chosenIds: Set<string>) => void;
+}
+
+export function PeoplePicker({ people, chosenIds, onChange }: Props): ReactElement {
+  const [search, setSearch] = useState('');
+  const wanted = fold(search);
+  const found = people.filter(({ displayName, department }) =>
+    fold(`${displayName} ${department ?? ''}`).includes(wanted),
+  );
+
+  function choose(members: Member[], chosen: boolean): void {
+    const ids = new Set(chosenIds);
+    for (const { id } of members) ids[chosen ? 'add' : 'delete'](id);
+    onChange(ids);
+  }
+
+  if (people.length === 0) {
+    return (
+      <EmptyState icon="users" title="Everyone is on this show" hint="Invite more people from the Roster." />
+    );
+  }
+  return (
+    <>
+      <SearchBox label="Search by name or department" value={search} onChange={setSearch} />
+      {found.length > 1 && (
+        <CheckRow
+          label={`Select all ${found.length}`}
+          value={found.every(({ id }) => chosenIds.has(id))}
+          onChange={(chosen) => choose(found, chosen)}
+        />
+      )}
+      <FlashList
+        data={found}
+        keyExtractor={(member) => member.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState icon="search" title="Nobody matches" hint="Try another name or department." />
+        }
+        renderItem={({ item: member }) => (
+          <CheckRow
+            label={member.displayName}
+            hint={
+              [member.department, member.status === 'invited' && 'Invited'].filter(Boolean).join(' · ') ||
+              undefined
+            }
+            value={chosenIds.has(member.id)}
+            onChange={(chosen) => choose([member], chosen)}
+          />
+        )}
+      />
+    </>
+  );
+}

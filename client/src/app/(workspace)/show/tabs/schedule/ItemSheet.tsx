@@ -1,0 +1,146 @@
+import type { Assignment } from '@crew/core/crew/schemas';
+import { editedItem } from '@crew/core/schedule/items';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDay } from '@crew/core/time/dates';
+import { formatDuration, formatShowTime } from '@crew/core/time/format';
+import { minutesBetween } from '@crew/core/time/instants';
+import { dateIn, zoneLabel } from '@crew/core/time/zones';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { useHourCycle } from '@/lib/preferences';
+import { removeItem } from '@/lib/schedule/edits';
+import { CalendarButton } from './CalendarButton';
+import { useNudge } from './editor/use-nudge';
+import { MARK_STATUS, type ScheduleRow } from './list/rows';
+import { MinuteButtons } from './MinuteButtons';
+
+const NUDGES = [-15, -5, 5, 15];
+const NAMES_SHOWN = 8;
+
+export interface ItemTools {
+  onEdit: () => void;
+  onPush: () => void;
+  /** Undefined at that end of the list. */
+  onUp: (() => void) | undefined;
+  onDown: (() => void) | undefined;
+}
+
+interface Props {
+  show: Show;
+  row: ScheduleRow;
+  crew: Assignment[];
+  /** Given to someone who can edit now. */
+  tools: ItemTools | undefined;
+  onClose: () => void;
+}
+
+export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElement {
+  const { item, mark, warning } = row;
+  const cycle = useHourCycle();
+  const { unsavedStart, nudge } = useNudge(item);
+  const removal = useMutation({ mutationFn: removeItem, onSuccess: onClose, onError: showFailure });
+  const { startsAt, endsAt } = editedItem(item, { startsAt: unsavedStart });
+  const timeOf = (instant: string): string => formatShowTime(instant, show, cycle);
+  const followers = crew.filter((call) => call.follows?.itemId === item.id).map((call) => call.displayName);
+  const others = followers.length - NAMES_SHOWN;
+  const facts = [
+    formatDay(dateIn(startsAt, show.timezone)),
+    zoneLabel(show.timezone),
+    endsAt && formatDuration(minutesBetween(startsAt, endsAt)),
+    item.stage,
+    item.locked && 'Locked',
+    item.tbc && 'To be confirmed',
+  ];
+
+  async function remove(): Promise<void> {
+    const message = followers.length > 0 ? 'Calls that follow it stay where they are.' : undefined;
+    const question = { title: `Delete ${item.label}?`, message, confirmLabel: 'Delete', danger: true };
+    if (await askToConfirm(question)) removal.mutate(item);
+  }
+
+  const saving = unsavedStart !== undefined;
+  const footer = tools && (
+    <>
+      <Button
+        label="Delete"
+        variant="danger"
+        disabled={saving}
+        loading={removal.isPending}
+        onPress={remove}
+      />
+      <Button
+        label="Push"
+        icon="fast-forward"
+        variant="secondary"
+        grow
+        disabled={saving}
+        onPress={tools.onPush}
+      />
+      <Button label="Edit" icon="edit-2" grow disabled={saving} onPress={tools.onEdit} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={item.label}
+      badge={mark && { label: mark, status: MARK_STATUS[mark] }}
+      footer={footer}
+      onClose={onClose}
+    >
+      <View>
+        <Label variant="page" color={saving ? 'actionText' : 'strong'} aria-live="polite">
+          {endsAt ? `${timeOf(startsAt)} to ${timeOf(endsAt)}` : timeOf(startsAt)}
+        </Label>
+        <Label variant="meta">{facts.filter(Boolean).join(' · ')}</Label>
+      </View>
+      {item.note && <Label selectable>{item.note}</Label>}
+      {tools && (
+        <Field
+          label="Nudge this item"
+          hint={
+            saving ? `Moving from ${timeOf(item.startsAt)}…` : 'Saves as you tap, and posts once to talkback'
+          }
+        >
+          <MinuteButtons steps={NUDGES} onPress={nudge} />
+        </Field>
+      )}
+      {warning && <Banner icon="alert-triangle" message={warning} />}
+      {followers.length > 0 && (
+        <Field label="Calls that follow it">
+          <Label>
+            {followers.slice(0, NAMES_SHOWN).join(', ') + (others > 0 ? ` and ${others} more` : '')}
+          </Label>
+        </Field>
+      )}
+      {tools && (
+        <Row>
+          <Button
+            label="Move up"
+            icon="arrow-up"
+            variant="secondary"
+            grow
+            disabled={!tools.onUp}
+            onPress={() => tools.onUp?.()}
+          />
+          <Button
+            label="Move down"
+            icon="arrow-down"
+            variant="secondary"
+            grow
+            disabled={!tools.onDown}
+            onPress={() => tools.onDown?.()}
+          />
+        </Row>
+      )}
+      <CalendarButton show={show} item={item} />
+    </Sheet>
+  );
+}

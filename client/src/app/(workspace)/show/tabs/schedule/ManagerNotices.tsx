@@ -1,0 +1,46 @@
+import { isInTimeOrder } from '@crew/core/schedule/order';
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { useOnline } from '@/lib/connection';
+import { showFailure } from '@/lib/overlays';
+import { sortByTime } from '@/lib/schedule/edits';
+import { scheduleViewsQuery } from '@/lib/schedule/queries';
+
+interface Props {
+  show: Show;
+  items: ScheduleItem[];
+  onWho: () => void;
+}
+
+/** What a production manager should know about a schedule that can still be changed. */
+export function ManagerNotices({ show, items, onWho }: Props): ReactElement {
+  const { data: views = [] } = useQuery(scheduleViewsQuery(show.id));
+  const behind = views.filter(({ current }) => !current);
+  if (!useOnline()) return <Banner tone="info" message="Changing the schedule needs a connection" />;
+
+  const who =
+    behind.length === 1 ? `${behind[0]?.displayName} has` : `${behind.length} of ${views.length} have`;
+  return (
+    <>
+      {behind.length > 0 && items.length > 0 && (
+        <Banner
+          tone="info"
+          icon="eye-off"
+          message={`${who} not seen this schedule`}
+          action={{ label: 'See who', onPress: onWho }}
+        />
+      )}
+      {!isInTimeOrder(items) && (
+        <Banner
+          tone="info"
+          icon="shuffle"
+          message="The list is out of time order"
+          action={{ label: 'Sort by time', onPress: () => sortByTime(show.id).catch(showFailure) }}
+        />
+      )}
+    </>
+  );
+}

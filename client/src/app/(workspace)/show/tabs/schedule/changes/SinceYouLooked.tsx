@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Label } from '@/components/Label';
+import { Sheet } from '@/components/Sheet';
+import type { Unseen } from './use-unseen';
+
+const LINES_IN_BANNER = 3;
+
+export function SinceYouLooked({ lines, acknowledge }: Unseen): ReactElement {
+  const [open, setOpen] = useState(false);
+  if (lines.length <= LINES_IN_BANNER) {
+    const message = ['Since you looked:', ...lines].join(lines.length > 1 ? '\n' : ' ');
+    return <Banner message={message} action={{ label: 'Got it', onPress: acknowledge }} />;
+  }
+  return (
+    <>
+      <Banner
+        message={`Since you looked: ${lines.length} changes`}
+        action={{ label: 'See them', onPress: () => setOpen(true) }}
+      />
+      {open && (
+        <Sheet
+          title="Since you looked"
+          onClose={() => setOpen(false)}
+          footer={<Button label="Got it" onPress={acknowledge} />}
+        >
+          {lines.map((line, index) => (
+            <Label key={index} color="strong">
+              {line}
+            </Label>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

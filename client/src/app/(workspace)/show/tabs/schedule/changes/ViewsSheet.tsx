@@ -1,0 +1,63 @@
+import type { ScheduleView } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDayAndTime } from '@crew/core/time/format';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { EmptyState } from '@/components/EmptyState';
+import { Label } from '@/components/Label';
+import { QueryState } from '@/components/QueryState';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { space, target } from '@/constants/layout';
+import { useHourCycle } from '@/lib/preferences';
+import { scheduleViewsQuery } from '@/lib/schedule/queries';
+import { PhoneButton } from '../../../components/PhoneButton';
+
+export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
+  const query = useQuery(scheduleViewsQuery(show.id));
+  const cycle = useHourCycle();
+
+  function renderView({ item: view }: { item: ScheduleView }): ReactElement {
+    const { displayName, phone, seenAt, current } = view;
+    return (
+      <Row testID="schedule-view" style={styles.row}>
+        <Avatar name={displayName} />
+        <View style={styles.words}>
+          <Label variant="strong">{displayName}</Label>
+          <Label variant="meta">
+            {seenAt ? `Last looked ${formatDayAndTime(seenAt, show.timezone, cycle)}` : 'Has never looked'}
+          </Label>
+        </View>
+        {!current && phone && <PhoneButton name={displayName} phone={phone} />}
+        <Badge label={current ? 'Seen' : 'Not seen'} status={current ? 'green' : 'amber'} />
+      </Row>
+    );
+  }
+
+  return (
+    <Sheet title="Who has seen this schedule" fill onClose={onClose}>
+      <QueryState query={query}>
+        {(views) => (
+          <FlashList
+            data={[...views.filter(({ current }) => !current), ...views.filter(({ current }) => current)]}
+            keyExtractor={(view) => view.memberId}
+            renderItem={renderView}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={
+              <EmptyState icon="users" title="No crew assigned" hint="Assign people on the Crew tab." />
+            }
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: target.glove, gap: space.gutter, paddingVertical: space.xs },
+  words: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import type { NetChange } from '@crew/core/schedule/schemas';
+import { describeUnseen } from '@crew/core/schedule/unseen';
+import type { Show } from '@crew/core/shows/schemas';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useOnline } from '@/lib/connection';
+import { useHourCycle } from '@/lib/preferences';
+import { markSeen } from '@/lib/schedule/edits';
+import { unseenChangesQuery } from '@/lib/schedule/queries';
+
+const NO_CHANGES: NetChange[] = [];
+
+export interface Unseen {
+  changes: NetChange[];
+  lines: string[];
+  acknowledge: () => void;
+}
+
+/** What has changed since I last looked. With nothing to acknowledge, having the list in view counts as seeing it. */
+export function useUnseen(show: Show, shownRevision: number): Unseen {
+  const { data } = useQuery(unseenChangesQuery(show.id));
+  const cycle = useHourCycle();
+  const online = useOnline();
+  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inView = useIsFocused() && inFront;
+  const [acknowledged, setAcknowledged] = useState<number>();
+
+  const unseen = data?.revision === acknowledged ? undefined : data;
+  const lines = unseen ? describeUnseen(unseen, show, cycle) : [];
+  const behind = data?.revision === shownRevision && data.seenRevision !== shownRevision;
+  const seenNow = behind && lines.length === 0 && inView && online;
+
+  useEffect(() => {
+    // A failure leaves it unseen, to be sent again when the connection returns.
+    if (seenNow) markSeen(show.id, shownRevision).catch(() => undefined);
+  }, [seenNow, show.id, shownRevision]);
+
+  return {
+    changes: unseen?.changes ?? NO_CHANGES,
+    lines,
+    acknowledge: () => setAcknowledged(data?.revision),
+  };
+}

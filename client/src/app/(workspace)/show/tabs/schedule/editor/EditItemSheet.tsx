@@ -1,0 +1,99 @@
+import { changedFields, editedItem, FIELD_NAMES } from '@crew/core/schedule/items';
+import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Banner } from '@/components/Banner';
+import { FormButtons } from '@/components/FormButtons';
+import { Sheet } from '@/components/Sheet';
+import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
+import { useHourCycle } from '@/lib/preferences';
+import { addItem, conflictingItem, editItem } from '@/lib/schedule/edits';
+import { ConflictSheet, type Conflict } from './ConflictSheet';
+import { DETAIL_FIELDS, editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
+import { ItemFormFields } from './ItemFormFields';
+
+interface Props {
+  show: Show;
+  /** The item as it was when the sheet opened. */
+  opened: ScheduleItem;
+  /** The item as it is now; undefined once someone has deleted it. */
+  live: ScheduleItem | undefined;
+  stages: string[];
+  focus: 'start' | undefined;
+  onClose: () => void;
+}
+
+export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Props): ReactElement {
+  // The version that my edit is based on.
+  const [saved, setSaved] = useState(opened);
+  const [conflict, setConflict] = useState<Conflict>();
+  const [clientId] = useState(newId);
+  const setting = { day: show, cycle: useHourCycle(), saved, after: null };
+  const form = useForm<ItemValues, unknown, ItemInput>({
+    resolver: zodResolver(itemForm(setting)),
+    defaultValues: valuesOf(opened),
+  });
+  const { isSubmitting } = form.formState;
+  const mine = touchedFields(form.watch(), saved);
+  const newer = live && live.version > saved.version && !isSubmitting ? live : undefined;
+  const contested = newer ? changedFields(saved, newer).filter((field) => mine.includes(field)) : [];
+  const adopted = contested.length === 0 ? newer : undefined;
+
+  // Someone else's change to fields that I have not touched flows into the open form.
+  useEffect(() => {
+    if (!adopted) return;
+    for (const field of DETAIL_FIELDS) {
+      if (adopted[field] !== saved[field]) form.setValue(field, adopted[field]);
+    }
+    setSaved(adopted);
+  }, [adopted, saved, form]);
+
+  async function send(edit: Partial<ItemFields>, version: number): Promise<void> {
+    try {
+      if (Object.keys(edit).length > 0) await editItem(saved, { ...edit, version });
+      onClose();
+    } catch (error) {
+      const theirs = conflictingItem(error);
+      if (!theirs) throw error;
+      setConflict({ original: saved, edit, theirs });
+    }
+  }
+
+  const submit = useSubmit(form, async (typed) => {
+    if (live) return send(editOf(saved, typed), saved.version);
+    await addItem(show.id, { ...editedItem(saved, editOf(saved, typed)), clientId });
+    onClose();
+  });
+
+  const names = contested.map((field) => FIELD_NAMES[field]).join(' and ');
+  return (
+    <Sheet
+      title={`Edit ${saved.label}`}
+      onClose={onClose}
+      dirty={mine.length > 0}
+      footer={
+        <FormButtons
+          control={form.control}
+          onSubmit={submit}
+          submitLabel={live ? 'Save' : 'Add it back'}
+          onCancel={onClose}
+        />
+      }
+    >
+      {!live && !isSubmitting && <Banner message="Someone else has just deleted this item" />}
+      {names !== '' && <Banner message={`Someone else has just changed the ${names}. Save to compare.`} />}
+      <ItemFormFields form={form} setting={setting} stages={stages} focus={focus} onSubmit={submit} />
+      {conflict && (
+        <ConflictSheet
+          day={show}
+          conflict={conflict}
+          onChoose={send}
+          onClose={() => setConflict(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,180 @@
+import { newItemInput, type NewItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { resolveClockTime, type ClockTime } from '@crew/core/time/clock';
+import { formatMarkedClock } from '@crew/core/time/format';
+import { spanText } from '@crew/core/typed-time/field';
+import { readQuickEntry } from '@crew/core/typed-time/line';
+import type { ClockSpan } from '@crew/core/typed-time/readings';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Input } from '@/components/Input';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { TimeChoices } from '@/components/TimeField/TimeChoices';
+import { radius, space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { newId } from '@/lib/ids';
+import { useHourCycle } from '@/lib/preferences';
+import { addItem } from '@/lib/schedule/edits';
+import type { ItemValues } from './item-form';
+
+interface Props {
+  show: Show;
+  /** The stage that the list is showing, which a line without one of its own takes. */
+  stage: string | null;
+  /** The start of the list's last item. */
+  after: ClockTime | null;
+  disabled: boolean;
+  onAdded: (item: ScheduleItem) => void;
+  /** For a time that a clock change skips or repeats. */
+  onUnsettled: (draft: Partial<ItemValues>) => void;
+  /** Sits at the end of the input's row. */
+  children: ReactNode;
+}
+
+interface Line {
+  text: string;
+  start: ClockTime;
+  input: NewItemInput;
+  /** Why it was not added. */
+  failure?: string;
+}
+
+/** "8p-8:45 Support", Enter, and straight on to the next line while that one saves. */
+export function QuickEntry(props: Props): ReactElement {
+  const { show, disabled, onAdded, onUnsettled, children } = props;
+  const colors = useColors();
+  const cycle = useHourCycle();
+  const box = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const [unsaved, setUnsaved] = useState<Line[]>([]);
+  const after = unsaved.at(-1)?.start ?? props.after;
+  const reading = readQuickEntry(text, { after, cycle });
+
+  const without = (line: Line, lines: Line[]): Line[] => lines.filter(({ input }) => input !== line.input);
+  const saving = useMutation({
+    scope: { id: `quick entry ${show.id}` },
+    mutationFn: (line: Line) => addItem(show.id, line.input),
+    onMutate: (line) => setUnsaved((lines) => [...without(line, lines), { ...line, failure: undefined }]),
+    onSuccess(item, line) {
+      setUnsaved((lines) => without(line, lines));
+      onAdded(item);
+    },
+    onError: ({ message }, line) =>
+      setUnsaved((lines) => [...without(line, lines), { ...line, failure: message }]),
+  });
+
+  function type(typed: string): void {
+    setText(typed);
+    setProblem(undefined);
+  }
+
+  function add(span: ClockSpan): void {
+    if (reading.kind === 'unreadable') return;
+    const details = { label: reading.label, stage: reading.stage ?? props.stage, tbc: reading.tbc };
+    const start = resolveClockTime(span.start, show);
+    const end = span.end === null ? null : resolveClockTime(span.end, show);
+    if (start.kind !== 'exact' || (end && end.kind !== 'exact')) {
+      onUnsettled({ ...details, start: { text: spanText(span, cycle) } });
+      return type('');
+    }
+    const { data, error } = newItemInput.safeParse({
+      ...details,
+      startsAt: start.instant,
+      endsAt: end?.instant,
+      clientId: newId(),
+    });
+    if (!data) return setProblem(error.issues[0]?.message);
+    saving.mutate({ text, start: span.start, input: data });
+    type('');
+    box.current?.focus();
+  }
+
+  function submit(): void {
+    if (reading.kind === 'read') add(reading);
+    else if (reading.kind === 'unreadable' && text.trim()) setProblem(reading.message);
+  }
+
+  const wording = ({ start, end }: ClockSpan): string =>
+    formatMarkedClock(start, cycle) + (end === null ? '' : ` to ${formatMarkedClock(end, cycle)}`);
+
+  return (
+    <View style={styles.entry}>
+      {unsaved.map(
+        (line) =>
+          line.failure && (
+            <Row key={line.input.clientId}>
+              <View style={styles.grow}>
+                <Banner
+                  tone="danger"
+                  message={`“${line.text}” was not added. ${line.failure}`}
+                  action={{ label: 'Retry', onPress: () => saving.mutate(line) }}
+                />
+              </View>
+              <IconButton
+                icon="x"
+                label={`Discard ${line.text}`}
+                variant="secondary"
+                onPress={() => setUnsaved(without(line, unsaved))}
+              />
+            </Row>
+          ),
+      )}
+      <Row>
+        <View style={styles.grow}>
+          <Input
+            ref={box}
+            aria-label="Quick entry"
+            placeholder="Type an item, like “8p-8:45 Support”"
+            value={text}
+            onChangeText={type}
+            onSubmitEditing={submit}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            readOnly={disabled}
+            autoCorrect={false}
+            enterKeyHint="done"
+            style={styles.input}
+          />
+          <View style={styles.icon}>
+            <Icon name="plus" size={18} color="muted" />
+          </View>
+        </View>
+        {children}
+      </Row>
+      {problem && <Banner tone="danger" message={problem} />}
+      {!problem && reading.kind !== 'unreadable' && (
+        <Row wrap role="status" style={[styles.reading, { backgroundColor: colors.card }]}>
+          <Label variant="meta" color="strong" style={styles.said}>
+            <Label variant="meta" color="strong" bold>
+              {reading.kind === 'read' ? wording(reading) : 'AM or PM?'}
+            </Label>
+            {['', reading.label, reading.stage ?? props.stage ?? [], reading.tbc ? 'TBC' : []]
+              .flat()
+              .join(' · ')}
+          </Label>
+          {reading.kind === 'ask' && (
+            <TimeChoices
+              choices={reading.choices.map((span) => ({ ...span, label: wording(span) }))}
+              onChoose={add}
+            />
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: space.sm },
+  grow: { flex: 1, justifyContent: 'center' },
+  input: { paddingLeft: 34, paddingRight: space.xs },
+  icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  reading: { paddingHorizontal: space.gutter, paddingVertical: space.sm, borderRadius: radius.button },
+  said: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,107 @@
+import { changedFields, pickFields } from '@crew/core/schedule/items';
+import { itemInput, type ItemFields, type ItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
+import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
+import { formatClock, type HourCycle } from '@crew/core/time/format';
+import { addMinutes, minutesBetween } from '@crew/core/time/instants';
+import {
+  instantOf,
+  NO_TIME,
+  readField,
+  typedTimeOf,
+  type FieldContext,
+  type FieldReading,
+  type TypedTime,
+} from '@crew/core/typed-time/field';
+import { z } from 'zod';
+
+export const DETAIL_FIELDS = ['label', 'stage', 'note', 'tbc', 'locked'] as const;
+
+/** A time is null until it is touched, and meanwhile shows what is saved. */
+const touchedTime = z.custom<TypedTime | null>();
+const itemValues = itemInput
+  .omit({ startsAt: true, endsAt: true })
+  .extend({ start: touchedTime, end: touchedTime });
+export type ItemValues = z.infer<typeof itemValues>;
+
+export interface FormSetting {
+  day: ShowDay;
+  cycle: HourCycle;
+  /** The item being edited. */
+  saved: ScheduleItem | undefined;
+  /** Where a new item runs forward from. */
+  after: ClockTime | null;
+}
+
+interface ShownTime {
+  value: TypedTime;
+  context: FieldContext;
+  reading: FieldReading;
+}
+
+interface ShownTimes {
+  start: ShownTime;
+  end: ShownTime;
+  /** False while the end only follows the start. */
+  endGiven: boolean;
+}
+
+export function valuesOf(item: Partial<ItemFields>): ItemValues {
+  const { label = '', stage = null, note = null, tbc = false, locked = false } = item;
+  return { label, stage, note, tbc, locked, start: null, end: null };
+}
+
+function shown(value: TypedTime, context: FieldContext): ShownTime {
+  return { value, context, reading: readField(value, context) };
+}
+
+/** An untouched end comes from a range typed as the start, or else keeps the item's length. */
+export function shownTimes(values: Pick<ItemValues, 'start' | 'end'>, setting: FormSetting): ShownTimes {
+  const { day, cycle, saved, after } = setting;
+  const near = saved && clockTimeOf(saved.startsAt, day);
+  const startValue = values.start ?? typedTimeOf(saved?.startsAt ?? null, day, cycle);
+  const start = shown(startValue, { day, cycle, near, after, takesRange: true });
+  const startsAt = instantOf(start.reading) ?? saved?.startsAt;
+  const rangeEnd = start.reading.kind === 'set' ? start.reading.rangeEnd : null;
+
+  const given = values.end ?? (rangeEnd === null ? null : { text: formatClock(rangeEnd, cycle) });
+  const kept =
+    startsAt && saved?.endsAt && addMinutes(startsAt, minutesBetween(saved.startsAt, saved.endsAt));
+  const endValue = given ?? (kept ? typedTimeOf(kept, day, cycle) : NO_TIME);
+  return { start, end: shown(endValue, { day, cycle, endOf: startsAt }), endGiven: given !== null };
+}
+
+/** Parses to the item as typed. `endsAt` is left out where the end only follows the start. */
+export function itemForm(setting: FormSetting): z.ZodType<ItemInput, ItemValues> {
+  return itemValues
+    .superRefine((values, context) => {
+      const times = shownTimes(values, setting);
+      for (const name of ['start', 'end'] as const) {
+        const { reading } = times[name];
+        if (reading.kind === 'set' || (name === 'end' && reading.kind === 'empty')) continue;
+        context.addIssue({ code: 'custom', path: [name], message: reading.message });
+      }
+    })
+    .transform(({ start, end, ...details }) => {
+      const times = shownTimes({ start, end }, setting);
+      const endsAt = times.endGiven ? instantOf(times.end.reading) : undefined;
+      return { ...details, startsAt: instantOf(times.start.reading) ?? z.NEVER, endsAt };
+    });
+}
+
+/** Only what differs, so that someone else's edit of another field stands. */
+export function editOf(saved: ScheduleItem, typed: ItemInput): Partial<ItemFields> {
+  const fields = changedFields(saved, typed);
+  // Left out, an end that was retyped as it stood would move with the start.
+  if (fields.includes('startsAt') && typed.endsAt !== undefined) fields.push('endsAt');
+  return pickFields(typed, fields);
+}
+
+/** The fields that the form would change. */
+export function touchedFields(values: ItemValues, original: Partial<ItemFields>): (keyof ItemFields)[] {
+  const before = valuesOf(original);
+  return [
+    ...DETAIL_FIELDS.filter((field) => (values[field] || null) !== (before[field] || null)),
+    ...(values.start ? (['startsAt'] as const) : []),
+    ...(values.end ? (['endsAt'] as const) : []),
+  ];
+}

@@ -1,0 +1,160 @@
+import { callsMovedBy } from '@crew/core/crew/calls';
+import type { Assignment } from '@crew/core/crew/schemas';
+import { planPush, type Push } from '@crew/core/schedule/push';
+import type { ScheduleItem, Shift } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDuration } from '@crew/core/time/format';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChipRow, type Choice } from '@/components/Chip';
+import { PickerBox } from '@/components/Field/PickerBox';
+import { Label } from '@/components/Label';
+import { PickSheet } from '@/components/PickSheet';
+import { Sheet } from '@/components/Sheet';
+import { space } from '@/constants/layout';
+import { newId } from '@/lib/ids';
+import { useHourCycle } from '@/lib/preferences';
+import { pushItems } from '@/lib/schedule/edits';
+import { itemOption } from '../../../components/item-option';
+import { PushAmount } from './PushAmount';
+import { PushPreview } from './PushPreview';
+
+const CLASHES_SHOWN = 2;
+
+type Reach = 'later' | 'everywhere' | 'alone';
+
+interface Props {
+  show: Show;
+  items: ScheduleItem[];
+  crew: Assignment[];
+  fromId: string;
+  onPushed: (shift: Shift, summary: string) => void;
+  onClose: () => void;
+}
+
+const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+function reachesFrom({ stage }: ScheduleItem): Choice<Reach>[] {
+  return [
+    { value: 'later', label: stage ? `Rest of ${stage}` : 'This and later' },
+    ...(stage ? [{ value: 'everywhere' as const, label: 'All stages' }] : []),
+    { value: 'alone', label: 'Only this' },
+  ];
+}
+
+export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onClose }: Props): ReactElement {
+  const cycle = useHourCycle();
+  // One id for one choice, so that sending it again after a lost answer moves nothing twice.
+  const [choice, setChoice] = useState(() => ({
+    fromId,
+    minutes: 0,
+    reach: 'later' as Reach,
+    clientId: newId(),
+  }));
+  const [picking, setPicking] = useState(false);
+  const [seenItems, setSeenItems] = useState(liveItems);
+  const { minutes, reach, clientId } = choice;
+  const push: Push = {
+    fromItemId: choice.fromId,
+    minutes,
+    onlyThisItem: reach === 'alone',
+    allStages: reach === 'everywhere',
+  };
+  const amount = `${formatDuration(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
+
+  const pushing = useMutation({
+    mutationFn: () => pushItems(show.id, { ...push, clientId }),
+    onMutate: () => setSeenItems(liveItems),
+    onSuccess(shift) {
+      onPushed(shift, `Pushed ${counted(shift.items.length, 'item')} ${amount}`);
+      onClose();
+    },
+  });
+  // My own push arrives as a change too, and must not be previewed on top of itself.
+  const sent = pushing.isPending || pushing.isSuccess;
+  const items = sent ? seenItems : liveItems;
+
+  function choose(change: Partial<typeof choice>): void {
+    if (sent || Object.entries(change).every(([key, value]) => choice[key as keyof typeof choice] === value))
+      return;
+    setChoice({ ...choice, ...change, clientId: newId() });
+    pushing.reset();
+  }
+
+  const from = items.find(({ id }) => id === choice.fromId);
+  const { rows, moves, clashes } = from ? planPush(items, push) : { rows: [], moves: [], clashes: [] };
+  const calls = callsMovedBy(
+    crew,
+    moves.map(({ after }) => after),
+  ).length;
+  const moved = counted(moves.length, 'item') + (calls > 0 ? ` and ${counted(calls, 'call time')}` : '');
+  const stuck = minutes === 0 ? 'Choose how far to push.' : 'Locked items hold, so nothing would move.';
+  const warnings = clashes.slice(0, CLASHES_SHOWN).map(({ message }) => message);
+  if (clashes.length > CLASHES_SHOWN) warnings.push(`And ${clashes.length - CLASHES_SHOWN} more`);
+
+  const footer = (
+    <>
+      <View style={styles.outcome}>
+        {warnings.length > 0 && <Banner icon="alert-triangle" message={warnings.join('\n')} />}
+        {pushing.error && <Banner tone="danger" message={pushing.error.message} />}
+        {from && (
+          <Label variant="meta">
+            {moves.length > 0 ? `Moves ${moved}. One post goes to talkback.` : stuck}
+          </Label>
+        )}
+      </View>
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+      <Button
+        label={minutes === 0 ? 'Push' : `Push ${amount}`}
+        disabled={moves.length === 0}
+        loading={sent}
+        onPress={pushing.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={from ? `Push from ${from.label}` : 'Push'} footer={footer} onClose={onClose}>
+      {items !== seenItems && (
+        <Banner
+          message={
+            from
+              ? 'The schedule has just changed. Check the times below.'
+              : 'That item has just been deleted. Choose another.'
+          }
+        />
+      )}
+      <PickerBox
+        label="Push from"
+        chosen={from && `${from.label} · ${itemOption(from, show, cycle).detail}`}
+        placeholder="Choose an item"
+        icon="chevron-down"
+        onPress={() => setPicking(true)}
+      />
+      <PushAmount minutes={minutes} onChange={(chosen) => choose({ minutes: chosen })} />
+      {from && (
+        <ChipRow
+          label="What moves"
+          options={reachesFrom(from)}
+          value={reach}
+          onChange={(chosen) => choose({ reach: chosen })}
+        />
+      )}
+      {from && <PushPreview rows={rows} day={show} />}
+      {picking && (
+        <PickSheet
+          title="Push from"
+          options={items.map((item) => itemOption(item, show, cycle))}
+          value={choice.fromId}
+          onPick={(id) => id && choose({ fromId: id, reach: 'later' })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ outcome: { width: '100%', gap: space.sm } });

@@ -1,0 +1,18 @@
+import { api } from '@/lib/api';
+import type { UseCalendarEntry } from './types';
+
+const LINK_LIFE_MS = 60_000;
+
+/** A browser cannot reach the calendar, so it saves a file that any calendar opens. */
+export const useCalendarEntry: UseCalendarEntry = (_show, item) => ({
+  state: 'offered',
+  async add() {
+    const text = await api.get<string>(`/schedule-items/${item.id}/calendar`);
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: 'text/calendar' }));
+    link.download = `${item.label}.ics`;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
+    return 'Open the file to add it. For times that follow changes, use the calendar feed in Settings.';
+  },
+});

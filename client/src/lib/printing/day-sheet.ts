@@ -1,0 +1,111 @@
+import type { Assignment } from '@crew/core/crew/schemas';
+import { sortedByTime } from '@crew/core/schedule/order';
+import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDayWithYear } from '@crew/core/time/dates';
+import { formatDayAndTime, formatShowTime, type HourCycle } from '@crew/core/time/format';
+import { zoneLabel } from '@crew/core/time/zones';
+import type { Venue } from '@crew/core/venues/schemas';
+import { DAY_SHEET_STYLE } from './day-sheet-style';
+import { html, type Html } from './html';
+
+/** Beyond these many lines, smaller type and then two columns keep the sheet to one page. */
+const BUSY_LINES = 22;
+const DENSE_LINES = 34;
+
+export interface DaySheet {
+  show: Show;
+  schedule: Schedule;
+  /** Missing when the device is offline and has no copy. */
+  venue: Venue | undefined;
+  crew: Assignment[] | undefined;
+  cycle: HourCycle;
+  printedAt: number;
+}
+
+const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+function itemRow(item: ScheduleItem, { show, cycle }: DaySheet): Html {
+  const until = item.endsAt && `until ${formatShowTime(item.endsAt, show, cycle)}`;
+  return html`<div class="row">
+    <span class="time">${formatShowTime(item.startsAt, show, cycle)}</span>
+    <div class="main">
+      <b>${item.label}</b>${item.tbc && ' (TBC)'} ${item.note && html`<p class="quiet">${item.note}</p>`}
+    </div>
+    <span class="quiet aside">${joined(item.stage, until, item.locked && 'Locked')}</span>
+  </div>`;
+}
+
+function callRow(call: Assignment, { show, cycle }: DaySheet): Html {
+  return html`<div class="row">
+    <span class="time">${formatShowTime(call.callTime, show, cycle)}</span>
+    <span class="main"><b>${call.displayName}</b> <span class="quiet">${call.role}</span></span>
+    <span class="quiet aside">${call.phone}</span>
+  </div>`;
+}
+
+function fact(title: string, text: string | null | undefined): Html | false {
+  return (
+    Boolean(text) &&
+    html`<section>
+      <h2>${title}</h2>
+      <p>${text}</p>
+    </section>`
+  );
+}
+
+function stampOf({ show, schedule, venue, crew, cycle, printedAt }: DaySheet): string {
+  const at = (moment: string | number): string => formatDayAndTime(moment, show.timezone, cycle);
+  return joined(
+    `Revision ${schedule.revision}${schedule.revisedAt ? ` of ${at(schedule.revisedAt)}` : ''}`,
+    `Printed ${at(printedAt)}`,
+    `All times are ${zoneLabel(show.timezone)}`,
+    !venue && 'Venue details were not available',
+    !crew && 'Calls were not available',
+  );
+}
+
+export function daySheetHtml(sheet: DaySheet): string {
+  const { show, schedule, venue, crew = [] } = sheet;
+  const lines = schedule.items.length + schedule.items.filter(({ note }) => note).length + crew.length;
+  const density = lines > DENSE_LINES ? 'dense' : lines > BUSY_LINES ? 'busy' : '';
+  const flagged = show.status === 'draft' || show.status === 'cancelled';
+  const calls = crew.map((call) => callRow(call, sheet));
+
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>Day sheet ${show.date} ${show.venueName}</title>
+        <style>
+          ${DAY_SHEET_STYLE}
+        </style>
+      </head>
+      <body class="${density}">
+        <header>
+          <div>
+            <p class="quiet">${joined('Day sheet', show.tourName)}</p>
+            <h1>${show.venueName}</h1>
+            <p>${joined(venue?.addressText, show.city)}</p>
+          </div>
+          <div>
+            ${flagged && html`<span class="status">${show.status}</span>`}
+            <p class="date">${formatDayWithYear(show.date)}</p>
+            <p>${zoneLabel(show.timezone)}</p>
+          </div>
+        </header>
+        <h2>Schedule</h2>
+        <div class="rows">${sortedByTime(schedule.items).map((item) => itemRow(item, sheet))}</div>
+        ${
+          calls.length > 0 &&
+          html`<h2>Calls</h2>
+            <div class="rows calls">${calls}</div>`
+        }
+        <div class="facts">
+          ${fact('Contacts', venue?.contacts)} ${fact('Dock and loading', venue?.loadingInfo)}
+          ${fact('Power', venue?.powerInfo)}
+        </div>
+        <footer>${stampOf(sheet)}</footer>
+      </body>
+    </html>`.markup;
+}

@@ -1,0 +1,27 @@
+import type { Show } from '@crew/core/shows/schemas';
+import type { HourCycle } from '@crew/core/time/format';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { NO_CONNECTION } from '@/lib/api';
+import { isOnline } from '@/lib/connection';
+import { crewQuery } from '@/lib/crew';
+import { queryClient } from '@/lib/queries';
+import { scheduleQuery } from '@/lib/schedule/queries';
+import { venueQuery } from '@/lib/venues';
+import { daySheetHtml } from './day-sheet';
+import { printPage } from './print-page';
+
+/** Paper cannot be corrected, so ask the server if it can be reached. Otherwise the device's copy will do. */
+async function latest<Data>(query: UseQueryOptions<Data>): Promise<Data | undefined> {
+  if (isOnline()) await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+  return queryClient.getQueryCache().build(queryClient, query).state.data;
+}
+
+export async function printDaySheet(show: Show, cycle: HourCycle): Promise<void> {
+  const [schedule, venue, crew] = await Promise.all([
+    latest(scheduleQuery(show.id)),
+    latest(venueQuery(show.venueId)),
+    latest(crewQuery(show.id)),
+  ]);
+  if (!schedule) throw new Error(NO_CONNECTION);
+  await printPage(daySheetHtml({ show, schedule, venue, crew, cycle, printedAt: Date.now() }));
+}

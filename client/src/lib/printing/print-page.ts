@@ -1,0 +1,13 @@
+import { printAsync } from 'expo-print';
+
+/** iOS reports a closed print dialog as this error. */
+const CANCELLED = 'ERR_PRINT_INCOMPLETE';
+
+/** Opens the system's print dialog, which also saves or shares a PDF. */
+export async function printPage(html: string): Promise<void> {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    if ((error as { code?: string }).code !== CANCELLED) throw error;
+  }
+}

@@ -1,0 +1,19 @@
+const FRAME_ID = 'printed-page';
+
+/** Prints from a hidden frame, because expo-print on the web prints the app instead. */
+export async function printPage(html: string): Promise<void> {
+  // Not every browser says when its dialog has closed, so a frame stays until the next one replaces it.
+  document.getElementById(FRAME_ID)?.remove();
+  const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
+  frame.title = 'Printed page';
+  frame.inert = true;
+  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+  frame.srcdoc = html;
+  await new Promise((loaded) => {
+    frame.onload = loaded;
+    document.body.append(frame);
+  });
+  frame.contentWindow?.print();
+}
