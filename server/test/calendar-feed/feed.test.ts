@@ -99,7 +99,9 @@ test('one item downloads under its feed UID, and what people typed stays text', 
   const response = await sam.fetch('GET', `/schedule-items/${item.id}/calendar`);
   expect(response.headers.get('content-type')).toBe('text/calendar; charset=utf-8');
   expect(response.headers.get('content-disposition')).toMatch(/^attachment; filename="AC-DC.*\.ics/);
-  const events = eventsIn(await response.text());
+  const text = await response.text();
+  expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  const events = eventsIn(text);
   expect(events).toMatchObject([{ summary: label, description: note.replace('\r', '') }]);
   expect(await (await subscribe(sam)).events()).toContainEqual(events[0]);
 

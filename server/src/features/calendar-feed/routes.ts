@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { anyone, noContent, type Api } from '../../http/api';
 import { endFeed, readFeedStatus, replaceSecret, requireSubscriber } from './addresses';
-import { writeFeed, writeItemCalendar } from './calendars';
+import { readFeed, readItemEvent } from './events';
+import { calendarText } from './text';
 
 const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
 const calendarFile = { 200: { content: { 'text/calendar': { schema: z.string() } } } };
@@ -32,9 +33,9 @@ export function calendarFeedRoutes(api: Api, { store, settings, now }: Context):
     { config: anyone, schema: { params: z.object({ secret: id }), response: calendarFile } },
     async ({ params }, reply) => {
       const feed = await store.snapshot(async (db) =>
-        writeFeed(db, await requireSubscriber(db, params.secret), now()),
+        readFeed(db, await requireSubscriber(db, params.secret), now()),
       );
-      return reply.type(CALENDAR_TYPE).send(feed);
+      return reply.type(CALENDAR_TYPE).send(await calendarText(feed));
     },
   );
 
@@ -42,9 +43,12 @@ export function calendarFeedRoutes(api: Api, { store, settings, now }: Context):
     '/schedule-items/:id/calendar',
     { schema: { params: idParams, response: calendarFile } },
     async ({ actor, params }, reply) => {
-      const { label, text } = await store.snapshot((db) => writeItemCalendar(db, actor, params.id, now()));
+      const { label, event } = await store.snapshot((db) => readItemEvent(db, actor, params.id, now()));
       const fileName = `${label.replace(/[/\\]/g, '-')}.ics`;
-      return reply.type(CALENDAR_TYPE).header('content-disposition', contentDisposition(fileName)).send(text);
+      return reply
+        .type(CALENDAR_TYPE)
+        .header('content-disposition', contentDisposition(fileName))
+        .send(await calendarText({ events: [event] }));
     },
   );
 }

@@ -1,6 +1,6 @@
 import { notFound } from '@crew/core/refusal';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
-import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isMine, isVisibleTo, type ShowRow } from '../../access/shows';
@@ -8,8 +8,8 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { later } from '../../time';
 import { readOrganisation } from '../members/queries';
+import type { CalendarContents } from './text';
 
-const PRODUCT = { company: 'Crew Manager', product: 'Schedule', language: 'EN' };
 const REFRESH_SECONDS = 15 * 60;
 
 type PlacedShow = ShowRow & { venueName: string; addressText: string; city: string };
@@ -56,7 +56,7 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
 }
 
 /** The member's calls and the schedules of their shows. */
-export async function writeFeed(db: Db, actor: Actor, now: Date): Promise<string> {
+export async function readFeed(db: Db, actor: Actor, now: Date): Promise<CalendarContents> {
   const shows = await selectPlacedShows(db)
     .where(isMine(actor))
     .where('shows.overAt', '>', later(now.toISOString(), { days: -FEED_PAST_DAYS }))
@@ -70,7 +70,7 @@ export async function writeFeed(db: Db, actor: Actor, now: Date): Promise<string
     return show ? eventOf(show, entry, now) : [];
   });
   const { name } = await readOrganisation(db, actor.orgId);
-  return ical({ prodId: PRODUCT, name, ttl: REFRESH_SECONDS, events }).toString();
+  return { name, ttl: REFRESH_SECONDS, events };
 }
 
 async function readEntries(db: Db, actor: Actor, showIds: string[]): Promise<(Entry & { showId: string })[]> {
@@ -93,12 +93,12 @@ async function readEntries(db: Db, actor: Actor, showIds: string[]): Promise<(En
 }
 
 /** One item, under the UID that it has in the feed. */
-export async function writeItemCalendar(
+export async function readItemEvent(
   db: Db,
   actor: Actor,
   id: string,
   now: Date,
-): Promise<{ label: string; text: string }> {
+): Promise<{ label: string; event: ICalEventData }> {
   const item = await db.selectFrom('scheduleItems').selectAll().where('id', '=', id).executeTakeFirst();
   const show =
     item &&
@@ -109,6 +109,6 @@ export async function writeItemCalendar(
   if (!item || !show) throw notFound('schedule item');
   return {
     label: item.label,
-    text: ical({ prodId: PRODUCT, events: [eventOf(show, item, now)] }).toString(),
+    event: eventOf(show, item, now),
   };
 }
