@@ -9,7 +9,7 @@ const TIME_CELL_LIMIT = 80;
 // Where two columns could play a part, the one whose heading comes first here does.
 const HEADINGS = {
   start:
-    'start,starts,begin,begins,from,on stage,on,time,times,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
+    'start,starts,begin,begins,from,on stage,on,time,times,set,set times,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
   end: 'end,ends,finish,stop,until,to,off stage,off,fin,ende,bis',
   duration: 'duration,length,dur,mins,minutes,set length,duree,dauer,duracion',
   date: 'date,day,jour,datum,tag,fecha,dia',
@@ -42,7 +42,7 @@ function headingOf(cell: string): string {
   const words = fold(cell.slice(0, TIME_CELL_LIMIT))
     .replace(/\(.*\)|[^a-z]+/g, ' ')
     .trim();
-  return words.replace(/^(?:heure de|set(?= time)) | ?(?:time|name|at)$/g, '') || words;
+  return words.replace(/^heure de | ?(?:time|name|at)$/g, '') || words;
 }
 
 /** The columns that a row names, if it is a row of headings. */
@@ -119,9 +119,9 @@ export function columnsByContents(allRows: SheetRow[], dates: DateContext): Colu
   const timed = columns.filter((column) => mostly(column, (value) => parseTimeCell(value, dates)));
   const written = timed.filter((column) => !mostly(column, isNumber));
   const [first, ...later] = written.length > 0 ? written : timed;
-  if (!first || first.values.length * 2 <= rows.length) return null;
-
   const duration = columns.find((column) => column !== first && mostly(column, isDuration));
+  if (!first || (first.values.length + (duration?.values.length ?? 0)) * 2 <= rows.length) return null;
+
   const second = later.find((column) => column !== duration);
   const reversed =
     second && totalLength(rows, second, first, dates) < totalLength(rows, first, second, dates);

@@ -38,7 +38,7 @@ const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er)?`;
 // "12 March 2000" is more likely eight in the evening than a year.
 const YEAR = String.raw`(?:,? (20[2-9]\d)|-(\d\d(?:\d\d)?))?`;
 const pattern = (source: string): RegExp =>
-  new RegExp(String.raw`(?:^|[ (,])(${WEEKDAY}?)${source}(?![\d:]|\.\d| ?[ap]m\b)`, 'i');
+  new RegExp(String.raw`(?:^|[ (,])(${WEEKDAY}?)${source}(?![.:]?\d| ?[ap]m\b)`, 'i');
 
 const YEAR_FIRST = pattern(String.raw`(\d{4})[-/.](\d\d?)[-/.](\d\d?)`);
 const ALL_DIGITS = pattern(String.raw`(\d\d?)(?:/(\d\d?)(?:/(\d{4}|\d\d))?|[-.](\d\d?)[-.](\d{4}))`);

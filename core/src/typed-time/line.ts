@@ -36,7 +36,8 @@ function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
     const before = trimPunctuation(line.slice(0, bracketed ? from - 1 : from + name.length));
     const after = trimPunctuation(line.slice(from + found.length + Number(bracketed)));
     const rest = singleSpaced(`${before} ${after}`);
-    return { range, rest, onlyDigits: /^\d+$/.test(text), atEdge: !before || !after };
+    const announced = /(?:\bat|@) ?$/i.test(line.slice(0, from));
+    return { range, rest, onlyDigits: /^\d+$/.test(text) && !announced, atEdge: !before || !after };
   });
 }
 

@@ -1,0 +1,174 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { matchRows } from '../../src/sheets/match';
+import { previewOf } from '../../src/sheets/preview';
+import { readSheet } from '../../src/sheets/read';
+import { previewSchema, type HalfDay } from '../../src/sheets/schemas';
+import { earliestInstant } from '../../src/time/clock';
+import { formatMarkedClock } from '../../src/time/format';
+
+const day = { date: '2027-03-12', timezone: 'America/Chicago' };
+
+function sheetOf(text: string) {
+  const lines = text.split('\n');
+  return { lines, rows: lines.map((line, index) => ({ line: index + 1, cells: line.split('|') })) };
+}
+
+function read(text: string, assume?: HalfDay, on = day) {
+  const { rows, problems, assumed } = readSheet(sheetOf(text), on, assume);
+  const items = rows.map(({ row: { start, end, label, stage } }) => {
+    const times = [start, ...(end ? [end] : [])].map((clock) => formatMarkedClock(clock, 24));
+    return `${times.join('-')} ${label}${stage ? ` @ ${stage}` : ''}`;
+  });
+  return { items, problems, assumed };
+}
+
+describe('a sheet without AM or PM', () => {
+  test('says what it assumed when either half of the day fits, and takes the other', () => {
+    const text = '7:00 Doors\n8:00 Support\n9:15 Headliner';
+    expect(read(text)).toMatchObject({
+      items: ['07:00 Doors', '08:00 Support', '09:15 Headliner'],
+      assumed: 'am',
+    });
+    expect(read(text, 'pm').items).toEqual(['19:00 Doors', '20:00 Support', '21:15 Headliner']);
+  });
+
+  test('starts each stage afresh when it lists them in turn', () => {
+    const text = 'MAIN STAGE\n12:00 Opener\n10:30 Headliner\n\nTENT\n12:20 Folk\n11:00 DJ';
+    expect(read(text).items).toEqual([
+      '12:00 Opener @ MAIN STAGE',
+      '22:30 Headliner @ MAIN STAGE',
+      '12:20 Folk @ TENT',
+      '23:00 DJ @ TENT',
+    ]);
+  });
+
+  test('may be all lone numbers', () => {
+    expect(read('8 Load In\n1 Lunch\n7 Doors\n11 Out').items).toEqual([
+      '08:00 Load In',
+      '13:00 Lunch',
+      '19:00 Doors',
+      '23:00 Out',
+    ]);
+  });
+});
+
+test('a count in a sentence is not taken for a time', () => {
+  const { items, problems } = read('8am Load In\n3 trucks this time\n1pm Lunch\n7pm Doors');
+  expect(items).toHaveLength(3);
+  expect(problems).toEqual([{ line: 2, message: '“3 trucks this time” has no time that can be read' }]);
+});
+
+test('columns without headings are found by what they hold', () => {
+  expect(read('1|Keynote|11:00|10:00\n2|Lunch|13:00|12:00').items).toEqual([
+    '10:00-11:00 Keynote',
+    '12:00-13:00 Lunch',
+  ]);
+  expect(read('13:00|0:30|Talk\n|0:15|Questions').items).toEqual([
+    '13:00-13:30 Talk',
+    '13:30-13:45 Questions',
+  ]);
+});
+
+test('a row that cannot be used is quoted with its line', () => {
+  const text = `Start|End|Item|Duration\n||Intro|0:10\n19:00|soon|Doors|\n20:00|||\n21:00||${'x'.repeat(121)}|`;
+  const { items, problems } = read(text);
+  expect(items).toEqual([]);
+  expect(problems.sort((a, b) => a.line - b.line)).toEqual([
+    { line: 2, message: expect.stringContaining('only a duration') },
+    { line: 3, message: '“19:00 soon Doors” has an end that cannot be read' },
+    { line: 4, message: expect.stringContaining('no name') },
+    { line: 5, message: expect.stringContaining('at most 120 characters') },
+  ]);
+});
+
+test('a duration is elapsed time across a clock change', () => {
+  const text = 'Start|Item|Duration\n01:30|Load Out|1:00';
+  expect(read(text, undefined, { ...day, date: '2027-03-13' }).items).toEqual(['01:30 +1-03:30 +1 Load Out']);
+});
+
+test('the reader never throws, and its answer is a valid preview', () => {
+  const piece = fc.oneof(
+    fc.constantFrom(
+      'Start',
+      'End',
+      'Item',
+      'Date',
+      'Duration',
+      '7pm',
+      '12:00',
+      '25:00',
+      '0:30',
+      '10-2',
+      '20 min',
+      'TBC',
+      '-',
+      '',
+    ),
+    fc.constantFrom(
+      '12 March',
+      '31/02/2027',
+      '0000-01-01',
+      '9999-12-31 23:59',
+      '2027/03/13 01:30',
+      'Friday',
+      '1/2/99',
+    ),
+    fc.string({ unit: 'binary', maxLength: 8 }),
+    fc.string({ unit: fc.constantFrom(...'0123456789:./-hapm '), maxLength: 12 }),
+  );
+  const line = fc
+    .tuple(fc.array(piece, { maxLength: 5 }), fc.constantFrom('|', ' '))
+    .map(([cells, between]) => cells.join(between));
+  const property = fc.property(fc.array(line, { maxLength: 8 }), (lines) => {
+    previewSchema.parse(previewOf(readSheet(sheetOf(lines.join('\n')), day), day));
+  });
+  fc.assert(property, { seed: 20270312, numRuns: 3_000 });
+});
+
+describe('matching rows to items', () => {
+  const row = ([label, hour, stage = null]) => ({ label, start: hour * 60, stage });
+  const match = (rows, existing) => {
+    const items = existing
+      .map(row)
+      .map((each, id) => ({ ...each, id, startsAt: earliestInstant(each.start, day), endsAt: null }));
+    return matchRows(rows.map(row), items, day).map((item) => item?.id);
+  };
+
+  test('keeps stages apart, whatever the case or accents', () => {
+    const items = [
+      ['Café set', 12, 'Main'],
+      ['Café set', 13, 'Tent'],
+    ];
+    expect(
+      match(
+        [
+          ['CAFE SET', 12, 'tent'],
+          ['Café set', 15, 'Barn'],
+        ],
+        items,
+      ),
+    ).toEqual([1, undefined]);
+  });
+
+  test('does not double an item when the sheet leaves its stage out', () => {
+    expect(match([['Doors', 20]], [['Doors', 19, 'Foyer']])).toEqual([0]);
+  });
+
+  test('pairs repeated labels in order, or by closeness when their number changed', () => {
+    const items = [
+      ['Changeover', 19],
+      ['Changeover', 20],
+    ];
+    expect(
+      match(
+        [
+          ['Changeover', 20],
+          ['Changeover', 21],
+        ],
+        items,
+      ),
+    ).toEqual([0, 1]);
+    expect(match([['Changeover', 20]], items)).toEqual([1]);
+  });
+});
