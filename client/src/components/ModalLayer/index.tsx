@@ -1,8 +1,9 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { OverlayHost } from '@/components/OverlayHost';
 import { useColors } from '@/constants/theme';
 import { useOverlays } from '@/lib/overlays';
+import { rememberFocus } from './return-focus';
 
 interface Props {
   label: string;
@@ -15,6 +16,8 @@ interface Props {
 export function ModalLayer({ label, onDismiss, children }: Props): ReactElement {
   const colors = useColors();
   const layer = useId();
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
 
   useEffect(() => {
     useOverlays.setState(({ layers }) => ({ layers: [...layers, layer] }));

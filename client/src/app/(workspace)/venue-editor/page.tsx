@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { useSettling } from '@/components/SettleSheet/useSettling';
 import { useVenueForm, VenueFields } from '@/components/VenueFields';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
@@ -34,11 +35,14 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   const form = useVenueForm(venue);
   const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
+  const { withSettling, settleSheet } = useSettling();
 
   const submit = useSubmit(form, async (input) => {
     // Only what was edited here is sent, so that someone else's edit to another field stands.
     const edits = Object.entries(input).filter(([field]) => dirtyFields[field as keyof VenueInput]);
-    const { id } = await (venue ? editVenue(venue.id, Object.fromEntries(edits)) : createVenue(input));
+    const { id } = await (venue
+      ? withSettling((settled) => editVenue(venue.id, { ...Object.fromEntries(edits), settled }))
+      : createVenue(input));
     allowLeaving();
     navigation.dispatch(StackActions.popTo('Venue', { venueId: id }));
   });
@@ -47,6 +51,7 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
     <Card style={styles.form}>
       <VenueFields control={form.control} />
       <FormButtons control={form.control} onSubmit={submit} onCancel={() => navigation.goBack()} />
+      {settleSheet}
     </Card>
   );
 }

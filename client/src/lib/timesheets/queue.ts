@@ -1,6 +1,6 @@
-import type { OutboxKind } from '@crew/core/outbox/entry';
 import type { TimeEntry, TimeEntryInput } from '@crew/core/timesheets/schemas';
 import { api } from '@/lib/api';
+import { defineQueue } from '@/lib/outbox';
 import { refreshTimeEntries } from './queries';
 
 export interface QueuedHours {
@@ -11,7 +11,7 @@ export interface QueuedHours {
   show: Pick<TimeEntry, 'venueName' | 'showDate' | 'timezone'>;
 }
 
-export const timeEntryKind: OutboxKind<QueuedHours> = {
+export const hoursQueue = defineQueue<QueuedHours>({
   name: 'time-entry',
   lane: () => 'time-entries',
   async send({ entryId, input }) {
@@ -19,4 +19,4 @@ export const timeEntryKind: OutboxKind<QueuedHours> = {
     // The waiting row stays until the saved one is there to take its place.
     await refreshTimeEntries();
   },
-};
+});

@@ -1,0 +1,103 @@
+import { isLocked, type TimeEntry } from '@crew/core/timesheets/schemas';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Label } from '@/components/Label';
+import { PagedList } from '@/components/PagedList';
+import { Row } from '@/components/Row';
+import { TableHeader, TableRow } from '@/components/StackingTable';
+import { space } from '@/constants/layout';
+import { askToConfirm } from '@/lib/overlays';
+import { hoursQueue } from '@/lib/timesheets/queue';
+import { timeEntriesQuery } from '@/lib/timesheets/queries';
+import { isSuperseded, savedRow, waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
+import { useHoursColumns } from '../components/columns';
+import { HoursSheet } from '../components/HoursSheet';
+import { LockedEntrySheet } from '../components/LockedEntrySheet';
+import { STATE_BADGES } from '../wording';
+
+export function MyHoursTab(): ReactElement {
+  const query = useInfiniteQuery(timeEntriesQuery({ mine: true }));
+  const waiting = hoursQueue.useEntries();
+  const columns = useHoursColumns();
+  const [opened, setOpened] = useState<TimeEntry | null>(null);
+  const anyRows = waiting.length > 0 || Boolean(query.data?.pages[0]?.items.length);
+  const EntrySheet = opened && isLocked(opened) ? LockedEntrySheet : HoursSheet;
+
+  return (
+    <>
+      {anyRows && <TableHeader columns={columns} />}
+      <PagedList
+        query={query}
+        hide={(entry) => isSuperseded(entry, waiting)}
+        header={
+          waiting.length > 0 ? (
+            <View style={styles.waiting}>
+              {waiting.map((hours) => (
+                <WaitingRow key={hours.id} hours={hours} />
+              ))}
+            </View>
+          ) : undefined
+        }
+        empty={
+          anyRows ? null : (
+            <EmptyState
+              icon="clock"
+              title="No hours yet"
+              hint="Log your start, end and break after each job."
+            />
+          )
+        }
+        renderItem={(entry) => (
+          <TableRow
+            columns={columns}
+            item={savedRow(entry)}
+            stripe={STATE_BADGES[entry.status].status}
+            onPress={() => setOpened(entry)}
+          >
+            {entry.status === 'rejected' && (
+              <Label variant="meta" color="danger" bold>
+                {entry.reason ?? 'Correct it and send it again.'}
+              </Label>
+            )}
+          </TableRow>
+        )}
+      />
+      {opened && <EntrySheet entry={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
+
+async function confirmDiscard({ id }: WaitingHours): Promise<void> {
+  const question = { title: 'Discard these hours?', message: 'They have not reached the server.' };
+  if (await askToConfirm({ ...question, confirmLabel: 'Discard', danger: true }))
+    await hoursQueue.discard(id);
+}
+
+function WaitingRow({ hours }: { hours: WaitingHours }): ReactElement {
+  const row = waitingRow(hours);
+  return (
+    <TableRow
+      columns={useHoursColumns()}
+      item={row}
+      stripe={STATE_BADGES[row.state].status}
+      accessibilityLabel="Unsent hours"
+    >
+      {row.note && <Label variant="meta">{row.note}</Label>}
+      {hours.refusal && (
+        <>
+          <Banner tone="danger" message={hours.refusal.message} />
+          <Row justify="flex-end">
+            <Button label="Discard" variant="danger" onPress={() => confirmDiscard(hours)} />
+            <Button label="Retry" variant="secondary" onPress={() => hoursQueue.retry(hours.id)} />
+          </Row>
+        </>
+      )}
+    </TableRow>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { gap: space.md } });

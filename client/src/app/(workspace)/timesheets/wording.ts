@@ -1,0 +1,28 @@
+import { formatDay } from '@crew/core/time/dates';
+import { formatShowTime, type HourCycle } from '@crew/core/time/format';
+import { deviceZone, zoneAbbreviation, zonesDiffer } from '@crew/core/time/zones';
+import type { Status } from '@/constants/colors';
+import type { HoursRow } from '@/lib/timesheets/waiting';
+
+export const STATE_BADGES: Record<HoursRow['state'], { label: string; status: Status }> = {
+  sending: { label: 'sending', status: 'grey' },
+  unsent: { label: 'Not sent', status: 'red' },
+  pending: { label: 'Pending', status: 'amber' },
+  approved: { label: 'Approved', status: 'green' },
+  rejected: { label: 'Rejected', status: 'red' },
+};
+
+export const describeHours = (hours: number): string => hours.toFixed(2);
+
+export const describeShow = ({ showDate, venueName }: HoursRow): string =>
+  `${formatDay(showDate)} · ${venueName}`;
+
+/** "10:00 PM to 2:00 AM +1", with the show's zone when the device is in another. */
+export function describeSpan({ start, end, showDate, timezone }: HoursRow, cycle: HourCycle): string {
+  const times = [start, end].map((moment) => formatShowTime(moment, { date: showDate, timezone }, cycle));
+  const zone = zonesDiffer(start, timezone, deviceZone()) ? ` ${zoneAbbreviation(end, timezone)}` : '';
+  return times.join(' to ') + zone;
+}
+
+export const describeBreak = ({ breakMinutes }: HoursRow): string =>
+  breakMinutes ? `${breakMinutes} min` : 'None';
