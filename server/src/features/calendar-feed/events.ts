@@ -1,4 +1,5 @@
 import { notFound } from '@crew/core/refusal';
+import { eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
@@ -40,16 +41,14 @@ function statusOf(show: PlacedShow, entry: Entry): ICalEventStatus {
 
 /** In UTC, which every calendar reads the same way. */
 function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
-  // Several calendars ignore STATUS, so the title says it too.
-  const title = `${show.status === 'cancelled' ? 'Cancelled: ' : ''}${entry.label}${entry.tbc ? ' (TBC)' : ''}`;
   return {
     id: `${entry.id}@crew-manager`,
     sequence: show.version + entry.version,
     stamp: now,
     start: new Date(entry.startsAt),
     end: entry.endsAt ? new Date(entry.endsAt) : null,
-    summary: title,
-    location: [entry.stage, show.venueName, show.addressText, show.city].filter(Boolean).join(', '),
+    summary: eventTitle(entry.label, entry.tbc === 1, show.status),
+    location: eventPlace(entry.stage, show),
     description: entry.note,
     status: statusOf(show, entry),
   };
