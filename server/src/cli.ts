@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { backUp } from './commands/backup';
+import { serveDemo } from './commands/demo';
 import { moveToPostgres } from './commands/move-to-postgres';
 import { restore } from './commands/restore';
 import { serve } from './commands/serve';
@@ -23,7 +24,7 @@ async function run(): Promise<unknown> {
   if (values.help) return console.log(USAGE);
   const settings = readSettings(process.env);
   const [command, file] = positionals;
-  if (!command) return serve(settings, webRoot);
+  if (!command) return (values.demo ? serveDemo : serve)({ settings, webRoot });
   if (command === 'backup' && file) return backUp(settings, file);
   if (command === 'restore' && file) return restore(settings, file);
   if (command === 'move-to-postgres') return moveToPostgres(settings);

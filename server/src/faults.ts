@@ -1,7 +1,8 @@
 import { invalid, Refusal } from '@crew/core/refusal';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR\w*|53100)$/;
-const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY\w*|08...|57P0.|53300|40P01)$/;
+const DATABASE_AWAY =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY\w*|08...|57P0.|53300|55000|40P01)$/;
 const LOST_A_RACE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
 // The pg driver gives these no code.
 const CONNECTION_LOST = /Connection terminated|connection error|timeout exceeded when trying to connect/;

@@ -22,6 +22,7 @@ export interface ServerOptions extends Partial<StoreOptions> {
 
 export interface RunningServer {
   port: number;
+  url: string;
   context: Context;
   /** Lets calls under way finish, for a few seconds at most. */
   close: () => Promise<void>;
@@ -71,5 +72,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await close();
     throw error;
   }
-  return { port: (app.server.address() as AddressInfo).port, context, close };
+  const { port } = app.server.address() as AddressInfo;
+  const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
+  return { port, url: `http://${host}:${port}`, context, close };
 }

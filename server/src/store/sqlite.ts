@@ -35,9 +35,12 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
     max: 1_000,
     memoMethod: (sql) => connection.prepare(sql),
   });
+  // After a commit fails on a full disk SQLite has rolled back already, and a second rollback would hide why.
+  const prepare = (sql: string): Database.Statement =>
+    statements.memo(sql === 'rollback' && !connection.inTransaction ? 'select 1' : sql);
   const db = new Kysely<Tables>({
     dialect: new EmbeddedDialect({
-      database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
+      database: { prepare, close: () => connection.close() },
     }),
     log: onQuery && ((event) => onQuery(event.query.sql)),
   });

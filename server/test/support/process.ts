@@ -15,9 +15,10 @@ export class Command {
   child: ChildProcess;
   exited: Promise<number | null>;
 
-  constructor(env: Record<string, string | undefined>, args: string[] = [], wrapper: string[] = []) {
-    const [program, ...rest] = [...wrapper, process.execPath, COMMAND, ...args];
-    this.child = spawn(program, rest, { env: { PATH: process.env.PATH, TZ: process.env.TZ, ...env } });
+  constructor(env: Record<string, string | undefined>, args: string[] = []) {
+    this.child = spawn(process.execPath, [COMMAND, ...args], {
+      env: { PATH: process.env.PATH, TZ: process.env.TZ, ...env },
+    });
     for (const stream of [this.child.stdout, this.child.stderr])
       stream.on('data', (chunk) => (this.output += chunk));
     this.exited = once(this.child, 'close').then(([code]) => code);
@@ -32,8 +33,8 @@ export class Command {
     return { code: await command.exited, output: command.output.trim() };
   }
 
-  static async serve(env, args: string[] = [], wrapper: string[] = []) {
-    const command = new Command(env, args, wrapper);
+  static async serve(env, args: string[] = []) {
+    const command = new Command(env, args);
     command.url = (await command.printed(/ready at (\S+)/))[1];
     return command;
   }
