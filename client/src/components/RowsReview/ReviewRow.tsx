@@ -41,11 +41,7 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut }: Props): Rea
 
   return (
     <View style={[styles.row, { borderColor: useColors().line }]}>
-      <Touchable
-        onPress={onEdit}
-        aria-label={[`Edit ${row.label}`, start, ...details, badge.label].join(', ')}
-        style={styles.main}
-      >
+      <Touchable onPress={onEdit} accessibilityHint="Edits this row" style={styles.main}>
         <Label variant="strong" style={styles.time}>
           {start}
         </Label>

@@ -1,5 +1,4 @@
 import type { Show } from '@crew/core/shows/schemas';
-import { formatDayWithYear } from '@crew/core/time/dates';
 import { formatShowTime, type HourCycle } from '@crew/core/time/format';
 import { deviceZone, zoneAbbreviation, zonesDiffer } from '@crew/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
@@ -33,21 +32,11 @@ export function ShowCard({ show, today, warning }: Props): ReactElement {
   const call = callOf(show, useHourCycle());
   const badge = SHOW_STATUSES[show.status];
   const news = unread > 0 && `${unread > 99 ? '99+' : unread} new`;
-  const spoken = [
-    show.venueName,
-    show.city,
-    formatDayWithYear(show.date),
-    call && `Your call ${call}`,
-    badge.label,
-    news,
-    warning,
-  ];
 
   return (
     <Card
       stripe={badge.status}
       onPress={() => navigation.navigate('Show', { showId: show.id })}
-      accessibilityLabel={spoken.filter(Boolean).join(', ')}
       style={styles.card}
     >
       <DateBlock date={show.date} today={today} />

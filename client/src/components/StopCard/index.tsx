@@ -1,4 +1,3 @@
-import { formatDayWithYear } from '@crew/core/time/dates';
 import type { Stop } from '@crew/core/tours/itinerary';
 import { TOUR_DAY_NAMES, type TourDay } from '@crew/core/tours/schemas';
 import type { ReactElement } from 'react';
@@ -26,12 +25,7 @@ export function StopCard({ stop, today, warning, onEditDay }: Props): ReactEleme
   const { kind, date, city, note } = stop.day;
   const name = TOUR_DAY_NAMES[kind];
   return (
-    <Card
-      stripe="amber"
-      onPress={isManager ? () => onEditDay(stop.day) : undefined}
-      accessibilityLabel={[name, city, formatDayWithYear(date), note].filter(Boolean).join(', ')}
-      style={styles.card}
-    >
+    <Card stripe="amber" onPress={isManager ? () => onEditDay(stop.day) : undefined} style={styles.card}>
       <DateBlock date={date} today={today} />
       <View style={styles.text}>
         <Label variant="strong">{name}</Label>

@@ -19,7 +19,7 @@ export function StopBar({ stop, onPress }: { stop: Stop; onPress: () => void }):
   return (
     <Touchable
       onPress={onPress}
-      aria-label={[formatDay(stop.date), title, detail, label].filter(Boolean).join(', ')}
+      aria-label={[formatDay(stop.date), title, detail, label].filter(Boolean).join(' ')}
       style={[styles.bar, { backgroundColor: statusColors[status] }]}
     >
       <Label variant="small" color="onAction" bold numberOfLines={1} maxFontSizeMultiplier={1.3}>

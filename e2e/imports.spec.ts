@@ -1,0 +1,66 @@
+import { fileURLToPath } from 'node:url';
+import { NOW, ShowDay } from '../server/test/schedule/show-day';
+import { expectAccessible } from './support/accessibility';
+import { button, chooseFromMenu, expectRows, field, sheet } from './support/schedule';
+import { expect, test } from './support/test';
+
+test.use({ serverOptions: { now: NOW } });
+
+// Run from source, the reader's thread compiles itself before it reads anything.
+const READING = { timeout: 30_000 };
+
+test('a pasted revision is checked, edited and applied as one change', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  await day.add('Load In', '9:00');
+  await day.add('Radio visit', '14:00');
+  const page = await open(day.pm, day.path);
+
+  await chooseFromMenu(page, 'Paste or import');
+  await field(page, 'Schedule text').fill(
+    'Hi all,\n\n- 8am Load In\n- Meet and greet TBC\n- 5pm Café\n- Doors @ 7p',
+  );
+  await button(page, 'Preview').click();
+  const review = sheet(page, 'Check before saving');
+  await expect(button(review, '8:00 AM Load In was 9:00 AM Moved')).toBeVisible(READING);
+  await expect(review.getByText('Line 4: “Meet and greet TBC” has no time')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(review, /^7:00 PM Doors/).click();
+  await field(page, 'Start').fill('7:30');
+  await button(page, 'Done').click();
+  await button(review, 'Leave out Café').click();
+  await review.getByRole('checkbox', { name: 'Remove Radio visit' }).click();
+  await expect(review.getByText('1 added, 1 changed, 1 removed')).toBeVisible();
+  expect(await day.sheet()).toEqual(['09:00 Load In', '14:00 Radio visit']);
+
+  await button(review, 'Apply').click();
+  await expectRows(page, ['8:00 AM Load In', '7:30 PM Doors']);
+  expect(await day.posts()).toEqual(['Load In moved 9:00 AM to 8:00 AM']);
+});
+
+test('a workbook fills an empty schedule', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path, { size: 'desktop' });
+
+  await button(page, 'Paste or import').click();
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (
+    await choosing
+  ).setFiles(fileURLToPath(new URL('../server/test/samples/rundown.xlsx', import.meta.url)));
+  await button(page, 'Apply').click(READING);
+  await expectRows(page, ['10:00 AM Walk in', '10:26 AM Welcome', '10:36 AM Keynote', '12:00 PM Lunch']);
+});
+
+test('a template is applied to one show through the same preview', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  await day.add('Doors', '19:00');
+  await day.pm.post('/templates', { name: 'Club day', showId: day.show.id });
+  const madrid = await day.pm.createShow({ date: '2027-08-01' }, { timezone: 'Europe/Madrid' });
+  const page = await open(day.pm, `/shows/${madrid.id}`);
+
+  await button(page, 'Use a template').click();
+  await page.getByRole('radio', { name: 'Club day' }).click();
+  await button(page, 'Apply').click();
+  await expectRows(page, ['7:00 PM Doors']);
+});

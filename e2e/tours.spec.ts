@@ -1,0 +1,118 @@
+import { addDays, formatDay } from '@crew/core/time/dates';
+import { NOW, ShowDay } from '../server/test/schedule/show-day';
+import { expectAccessible } from './support/accessibility';
+import { button, expectRows, field, openItem, sheet } from './support/schedule';
+import { expect, test } from './support/test';
+
+test.use({ serverOptions: { now: NOW } });
+
+test('a 30-date tour is built from a template, 12 people are assigned, and doors are pushed 20 minutes', async ({
+  server,
+  open,
+}) => {
+  test.slow();
+  const model = await ShowDay.create(server, { date: '2027-03-05' });
+  const { pm } = model;
+  await model.add('Load In', '9:00');
+  await model.add('Doors', '19:00');
+  await model.add('Headliner', '21:00-22:30');
+  await model.add('Curfew', '23:00', { locked: true });
+  await pm.createVenue({ name: 'Millrace Theatre', city: 'Denver', timezone: 'America/Denver' });
+  const crew = await Promise.all(
+    Array.from({ length: 12 }, (_, index) => pm.invite(`Hand ${index + 1}`, { department: 'Stage' })),
+  );
+
+  const page = await open(pm, model.path, { size: 'desktop' });
+  await button(page, 'Show menu').click();
+  await page.getByRole('menuitem', { name: 'Save as template' }).click();
+  await field(page, 'Template name').fill('Club day');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved the template Club day')).toBeVisible();
+
+  await page.goto('/tours');
+  await button(page, 'New tour').click();
+  await field(page, 'Tour name').fill('Spring tour');
+  await field(page, 'First day').fill('2027-03-12');
+  await button(page, 'Add tour').click();
+
+  const routing = Array.from(
+    { length: 30 },
+    (_, index) =>
+      `${formatDay(addDays('2027-03-12', index))} ${index % 2 ? 'Harbour Hall' : 'Millrace Theatre'}`,
+  );
+  await button(page, 'Add dates').click();
+  await field(page, 'Dates').fill(routing.join('\n'));
+  await button(page, 'Add 30 dates').click();
+  await expect(page.getByText('Mar 12 to Apr 10 · 30 shows').last()).toBeVisible();
+
+  await button(page, 'Template').click();
+  await page.getByRole('radio', { name: 'Club day' }).click();
+  await button(page, 'Apply to 30 shows').click();
+  await expect(page.getByText('Template applied: 120 added')).toBeVisible();
+
+  await button(page, 'Crew').click();
+  await page.getByLabel('Search by name or department').fill('Stage');
+  await page.getByRole('checkbox', { name: 'Everyone found' }).click();
+  await expectAccessible(page);
+  await button(page, 'Assign 12 people').click();
+  await expect(page.getByText('360 calls added')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /^Fri 12 Mar Millrace Theatre/).click();
+  await button(await openItem(page, 'Doors'), 'Push').click();
+  await button(sheet(page, 'Push from Doors'), '20 minutes later').click();
+  await button(page, 'Push 20 min').click();
+  await expectRows(page, ['9:00 AM Load In', '7:20 PM Doors', '9:20 PM Headliner', '11:00 PM Curfew']);
+  await expect(page.getByText('Doors moved 7:00 PM to 7:20 PM').first()).toBeVisible();
+
+  const { items } = await crew[11].get('/shows');
+  expect(items).toHaveLength(30);
+  expect(items.slice(0, 4).map(({ myCallTime }) => myCallTime)).toEqual([
+    '2027-03-12T15:30:00.000Z',
+    '2027-03-13T14:30:00.000Z',
+    '2027-03-14T14:30:00.000Z',
+    '2027-03-15T13:30:00.000Z',
+  ]);
+});
+
+test('a tour has travel days and warnings, shows on the agenda, and is deleted without its shows', async ({
+  server,
+  open,
+}) => {
+  const pm = await server.owner();
+  const tour = await pm.post('/tours', {
+    name: 'Spring tour',
+    startDate: '2027-03-02',
+    endDate: '2027-03-06',
+  });
+  const late = new ShowDay(pm, await pm.createShow({ tourId: tour.id, date: '2027-03-02' }));
+  const early = new ShowDay(
+    pm,
+    await pm.createShow({ tourId: tour.id, date: '2027-03-03' }, { name: 'The Foundry' }),
+  );
+  await late.add('Load Out', '25:00');
+  await pm.assign(early.show, await late.join('Sam'), { callTime: early.at('7:00') });
+  const page = await open(pm, `/tours/${tour.id}`);
+  await expect(page.getByText('Sam has only 6 h of rest before their call at The Foundry')).toBeVisible();
+
+  await button(page, 'Tour menu').click();
+  await page.getByRole('menuitem', { name: 'Add a travel day or day off' }).click();
+  await field(page, 'City').fill('Toronto');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Thu 4 Mar Travel day Toronto')).toBeVisible();
+
+  await page.goto('/agenda');
+  const grid = page.getByRole('group', { name: 'Tours by day' });
+  await expect(button(grid, 'Thu Mar 4 Travel day Toronto')).toBeAttached();
+  await expectAccessible(page);
+  await button(page, 'Next month').click();
+  await expect(page.getByText('Nothing in these 15 days')).toBeVisible();
+  await button(page, 'Today').click();
+  await button(grid, 'Spring tour').click();
+
+  await button(page, 'Tour menu').click();
+  await page.getByRole('menuitem', { name: 'Delete tour' }).click();
+  await button(page, 'Delete').click();
+  await expect(grid.getByText('One-offs')).toBeVisible();
+  await expect(grid.getByRole('button')).toHaveCount(2);
+});
