@@ -46,6 +46,7 @@ export class TestServer {
   queries: string[] = [];
   people: Person[] = [];
   url = '';
+  webRoot = WEB_ROOT;
   installation: Awaited<ReturnType<typeof createInstallation>>;
   private env: Record<string, string | undefined>;
   private running?: RunningServer;
@@ -80,7 +81,7 @@ export class TestServer {
   async resume() {
     this.running = await startServer({
       settings: readSettings(this.env),
-      webRoot: WEB_ROOT,
+      webRoot: this.webRoot,
       now: this.clock.now,
       onQuery: (sql) => this.queries.push(sql),
     });
