@@ -2,6 +2,7 @@ import type { Page } from '@crew/core/paging';
 import type { ThreadStatus } from '@crew/core/talkback/inbox';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api';
+import { queryClient } from '@/lib/queries';
 
 export const unreadQuery = queryOptions({
   queryKey: ['inbox', 'unread'],
@@ -16,4 +17,16 @@ export function useUnreadCount(showId?: string): number {
     select: (threads) => threads.filter(counted).reduce((sum, { unreadCount }) => sum + unreadCount, 0),
   });
   return data;
+}
+
+/** Asks again for the badges, and for the inbox if it is open. */
+export function refreshInbox(): void {
+  void queryClient.invalidateQueries({ queryKey: ['inbox'] });
+}
+
+/** Clears a thread's badge without waiting for the server, which may be out of reach. */
+export function clearUnread(threadId: string): void {
+  queryClient.setQueryData(unreadQuery.queryKey, (threads) =>
+    threads?.filter((thread) => thread.threadId !== threadId),
+  );
 }

@@ -1,0 +1,7 @@
+import type { ColorName } from '@/constants/colors';
+
+export interface BodyLinkProps {
+  address: string;
+  text: string;
+  color: ColorName;
+}

@@ -1,0 +1,143 @@
+import { excerpt } from '@crew/core/talkback/rules';
+import type { Mention, Message } from '@crew/core/talkback/schemas';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { space } from '@/constants/layout';
+import { messageOf } from '@/lib/overlays';
+import { useIsManager } from '@/lib/session';
+import { useDraft } from '@/lib/talkback/drafts';
+import { sendMessage } from '@/lib/talkback/outgoing';
+import { useThreadTools } from '../context';
+import { isSendKey } from '../enter-key';
+import { useMentionChoices } from '../useMentionChoices';
+import { GrowingInput } from './GrowingInput';
+
+const MENTION_ICONS = { everyone: 'radio', department: 'users', member: 'user' } as const;
+
+interface Props {
+  replyTo: Message | undefined;
+  onEndReply: () => void;
+  onSent: () => void;
+}
+
+export function Composer({ replyTo, onEndReply, onSent }: Props): ReactElement {
+  const { threadId } = useThreadTools().show;
+  const manager = useIsManager();
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useDraft(threadId);
+  const [caret, setCaret] = useState(0);
+  const [announcing, setAnnouncing] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const { choices, complete } = useMentionChoices(text.slice(0, caret));
+  const blank = text.trim() === '';
+
+  useEffect(() => {
+    if (!replyTo) return;
+    // After the closing menu has handed the focus back to its button.
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [replyTo]);
+
+  function type(typed: string): void {
+    setCaret(Math.max(0, caret + typed.length - text.length));
+    setText(typed);
+    setProblem(undefined);
+  }
+
+  function mention(choice: Mention): void {
+    type(complete(choice) + text.slice(caret));
+    input.current?.focus();
+  }
+
+  async function send(): Promise<void> {
+    if (blank) return;
+    try {
+      const stored = sendMessage(threadId, { kind: announcing ? 'announcement' : 'text', body: text, replyTo });
+      type('');
+      setAnnouncing(false);
+      onEndReply();
+      onSent();
+      input.current?.focus();
+      await stored;
+    } catch (error) {
+      setText(text);
+      setProblem(messageOf(error));
+    }
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isSendKey(event)) return;
+    event.preventDefault();
+    if (choices[0]) mention(choices[0]);
+    else void send();
+  }
+
+  return (
+    <View style={styles.composer}>
+      {choices.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.choices}>
+          {choices.map((choice) => (
+            <Chip
+              key={choice.memberId ?? `${choice.kind} ${choice.name}`}
+              icon={MENTION_ICONS[choice.kind]}
+              label={choice.name}
+              onPress={() => mention(choice)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {problem && <Banner tone="danger" message={problem} />}
+      {announcing && <Banner icon="volume-2" message="Announcement: everyone assigned is asked to confirm" />}
+      {replyTo && (
+        <Card style={styles.reply}>
+          <Icon name="corner-up-left" />
+          <View style={styles.quoted}>
+            <Label variant="small" color="strong" bold numberOfLines={1}>
+              Replying to {replyTo.senderName ?? 'an automatic post'}
+            </Label>
+            <Label variant="meta" numberOfLines={1}>
+              {excerpt(replyTo)}
+            </Label>
+          </View>
+          <IconButton icon="x" label="Cancel reply" onPress={onEndReply} />
+        </Card>
+      )}
+      <Row style={styles.entry}>
+        <GrowingInput
+          ref={input}
+          aria-label="Message"
+          placeholder={announcing ? 'Announce' : 'Message the crew'}
+          value={text}
+          invalid={problem !== undefined}
+          onChangeText={type}
+          onKeyPress={onKeyPress}
+          onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+        />
+        {manager && (
+          <IconButton
+            icon="volume-2"
+            label={announcing ? 'Make it a plain message' : 'Make it an announcement'}
+            variant={announcing ? 'primary' : 'secondary'}
+            onPress={() => setAnnouncing(!announcing)}
+          />
+        )}
+        <IconButton icon="send" label="Send" variant="primary" onPress={blank ? () => input.current?.focus() : send} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: space.sm },
+  choices: { gap: 6 },
+  reply: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 0, paddingLeft: space.gutter },
+  quoted: { flex: 1 },
+  entry: { alignItems: 'flex-end', gap: 6 },
+});

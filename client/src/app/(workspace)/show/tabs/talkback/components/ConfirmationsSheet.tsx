@@ -1,0 +1,112 @@
+import { excerpt, groupConfirmations } from '@crew/core/talkback/rules';
+import type { Confirmation, Contact, Message, Nudge } from '@crew/core/talkback/schemas';
+import { formatDayAndTime } from '@crew/core/time/format';
+import { FlashList } from '@shopify/flash-list';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
+import * as Linking from 'expo-linking';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { QueryState } from '@/components/QueryState';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { space, target } from '@/constants/layout';
+import { showFailure } from '@/lib/overlays';
+import { useHourCycle } from '@/lib/preferences';
+import { useMe } from '@/lib/session';
+import { confirmationsQuery } from '@/lib/talkback/queries';
+import { useThreadTools } from '../context';
+
+interface Props {
+  message: Message;
+  nudging: UseMutationResult<Nudge, Error, Message>;
+  onClose: () => void;
+}
+
+/** Those who have not heard come first, under their headings. */
+function rowsOf(all: Confirmation[]): (string | Confirmation)[] {
+  const { notSeen, read, confirmed } = groupConfirmations(all);
+  return Object.entries({ 'Not seen': notSeen, Read: read, Confirmed: confirmed }).flatMap(([name, people]) => [
+    `${name} · ${people.length}`,
+    ...people,
+  ]);
+}
+
+/** For a PM: who has confirmed an announcement, who has only read it, and who has not seen it. */
+export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactElement {
+  const { show, readOnly, nudge } = useThreadTools();
+  const { member } = useMe();
+  const query = useQuery(confirmationsQuery(show.id, message.id));
+  const owing = (query.data ?? []).filter((one) => !one.confirmedAt && one.memberId !== member.id).length;
+  const nudgeButton = (
+    <Button grow icon="bell" label={`Nudge ${owing}`} loading={nudging.isPending} onPress={() => nudge(message)} />
+  );
+
+  return (
+    <Sheet fill title="Confirmations" onClose={onClose} footer={owing > 0 && !readOnly && nudgeButton}>
+      <Label numberOfLines={2}>{excerpt(message)}</Label>
+      {nudging.error && <Banner tone="danger" message={nudging.error.message} />}
+      <QueryState query={query}>
+        {(all) => (
+          <FlashList
+            data={rowsOf(all)}
+            keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
+            getItemType={(row) => typeof row}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={nudging.data && <NudgeOutcome {...nudging.data} />}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <Label variant="caps" role="heading" aria-level={3} style={styles.heading}>
+                  {item}
+                </Label>
+              ) : (
+                <PersonRow {...item} />
+              )
+            }
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+function NudgeOutcome({ notified, mailed, unreachable }: Nudge): ReactElement {
+  const names = (people: Contact[]): string => people.map(({ displayName }) => displayName).join(', ');
+  return (
+    <View style={styles.outcome}>
+      {unreachable.length > 0 && <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />}
+      {mailed.length > 0 && <Banner tone="info" icon="mail" message={`Mail queued for: ${names(mailed)}`} />}
+      {notified.length > 0 && <Banner tone="success" icon="bell" message={`Nudged in the app: ${names(notified)}`} />}
+    </View>
+  );
+}
+
+function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Confirmation): ReactElement {
+  const { timezone } = useThreadTools().show;
+  const cycle = useHourCycle();
+  const at = confirmedAt ?? readAt;
+  const when = at && `${confirmedAt ? 'Confirmed' : 'Read'} ${formatDayAndTime(at, timezone, cycle)}`;
+  const detail = [department, when].filter(Boolean).join(' · ');
+  const call = (): void => void Linking.openURL(`tel:${phone?.replace(/[^+\d]/g, '')}`).catch(showFailure);
+  return (
+    <Row testID="confirmation" style={styles.person}>
+      <Avatar name={displayName} />
+      <View style={styles.name}>
+        <Label variant="strong">{displayName}</Label>
+        {detail !== '' && <Label variant="meta">{detail}</Label>}
+      </View>
+      {phone && !confirmedAt && <IconButton icon="phone" variant="secondary" label={`Call ${displayName}`} onPress={call} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.gutter, paddingBottom: space.xs },
+  outcome: { gap: space.sm },
+  person: { minHeight: target.glove, gap: space.gutter },
+  name: { flex: 1 },
+});

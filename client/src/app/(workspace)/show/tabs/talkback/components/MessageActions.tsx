@@ -1,0 +1,60 @@
+import { excerpt, mayDelete } from '@crew/core/talkback/rules';
+import type { Message } from '@crew/core/talkback/schemas';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { ActionMenu } from '@/components/ActionMenu';
+import { askToConfirm, showFailure, showToast } from '@/lib/overlays';
+import { useIsManager, useMe } from '@/lib/session';
+import type { ListedMessage } from '@/lib/talkback/outgoing';
+import { deleteMessage, setPinned } from '@/lib/talkback/queries';
+import { useThreadTools } from '../context';
+
+interface Props {
+  message: ListedMessage;
+  onReply: (message: Message) => void;
+  onClose: () => void;
+}
+
+async function copyText({ body, file }: Message): Promise<void> {
+  const copied = await setStringAsync(body || (file?.name ?? ''));
+  showToast(copied ? 'Copied' : 'This browser would not copy it');
+}
+
+async function askToDelete(message: Message): Promise<void> {
+  const sure = await askToConfirm({
+    title: 'Delete this message?',
+    message: 'It is erased for everyone.',
+    confirmLabel: 'Delete',
+    danger: true,
+  });
+  if (sure) await deleteMessage(message);
+}
+
+export function MessageActions({ message, onReply, onClose }: Props): ReactElement {
+  const { member } = useMe();
+  const manager = useIsManager();
+  const changeable = !useThreadTools().readOnly && !message.queued;
+  return (
+    <ActionMenu
+      title={excerpt(message) || 'Message'}
+      onClose={onClose}
+      actions={[
+        changeable && { label: 'Reply', icon: 'corner-up-left', onPress: () => onReply(message) },
+        { label: 'Copy text', icon: 'copy', onPress: () => void copyText(message).catch(showFailure) },
+        changeable &&
+          manager && {
+            label: message.pinned ? 'Unpin' : 'Pin',
+            icon: 'bookmark',
+            onPress: () => void setPinned(message, !message.pinned).catch(showFailure),
+          },
+        changeable &&
+          mayDelete(message, member) && {
+            label: 'Delete',
+            icon: 'trash-2',
+            danger: true,
+            onPress: () => void askToDelete(message).catch(showFailure),
+          },
+      ]}
+    />
+  );
+}

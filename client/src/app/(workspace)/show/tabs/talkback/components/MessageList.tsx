@@ -1,0 +1,157 @@
+import { UNREAD_LIMIT } from '@crew/core/talkback/inbox';
+import type { Thread } from '@crew/core/talkback/thread';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { useMe } from '@/lib/session';
+import type { LiveThread } from '@/lib/talkback/live-thread';
+import type { ListedMessage } from '@/lib/talkback/outgoing';
+import { useThreadTools } from '../context';
+import type { Place } from '../useJumps';
+import { rowKey } from '../useListedMessages';
+import { useReading } from '../useReading';
+import { visibleRows } from '../visible-rows';
+import { MessageRow } from './MessageRow';
+
+/** A message that only flew past has not been read. */
+const SETTLE_MS = 300;
+const AT_FOOT_PIXELS = 80;
+const HOLD_PLACE = { startRenderingFromBottom: true };
+
+interface Props {
+  live: LiveThread;
+  thread: Thread | undefined;
+  messages: ListedMessage[];
+  place: Place;
+  inFront: boolean;
+  onLatest: () => void;
+}
+
+export function MessageList({ live, thread, messages, place, inFront, onLatest }: Props): ReactElement {
+  const { jumpTo, readOnly } = useThreadTools();
+  const { member } = useMe();
+  const { shadow } = useColors();
+  const list = useRef<FlashListRef<ListedMessage>>(null);
+  const following = useRef(true);
+  const lastOffset = useRef(0);
+  const [awayFromFoot, setAwayFromFoot] = useState(false);
+  const [earliestSeen, setEarliestSeen] = useState<number>();
+  const [failed, setFailed] = useState<'loadOlder' | 'loadNewer'>();
+  const { backlog, started, noteVisible } = useReading(inFront);
+  const inThePast = Boolean(thread?.newerThan);
+
+  const look = useDebouncedCallback(
+    () => {
+      if (!list.current) return;
+      const rows = visibleRows(list.current, messages.length);
+      const seen = rows.flatMap((index) => messages[index] ?? []).filter(({ queued }) => !queued);
+      const toTheEnd = !inThePast && rows.at(-1) === messages.length - 1;
+      noteVisible(seen, toTheEnd);
+      setAwayFromFoot(!toTheEnd && !following.current);
+      setEarliestSeen((earliest) => Math.min(earliest ?? Infinity, seen[0]?.position ?? Infinity));
+    },
+    SETTLE_MS,
+    { maxWait: SETTLE_MS * 3 },
+  );
+  useEffect(() => void look(), [look, messages, inFront, started]);
+
+  function keepAtFoot(): void {
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    look();
+  }
+
+  useEffect(() => {
+    following.current = place.position === undefined;
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, [place]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const atFoot = contentSize.height - contentOffset.y - layoutMeasurement.height < AT_FOOT_PIXELS;
+    // Rows that arrive also move the foot away, so only scrolling back stops the following.
+    if (atFoot) following.current = !inThePast;
+    else if (contentOffset.y < lastOffset.current) following.current = false;
+    lastOffset.current = contentOffset.y;
+    look();
+  }
+
+  function load(direction: 'loadOlder' | 'loadNewer'): void {
+    setFailed(undefined);
+    live.sync[direction]().catch(() => setFailed(direction));
+  }
+
+  function retryBanner(direction: 'loadOlder' | 'loadNewer', message: string): ReactElement | null {
+    if (failed !== direction) return null;
+    return <Banner message={message} action={{ label: 'Retry', onPress: () => load(direction) }} />;
+  }
+
+  if (messages.length === 0 && !thread?.olderThan) {
+    const hint = readOnly ? undefined : 'Say something to the crew. Time changes are posted here too.';
+    return <EmptyState icon="message-square" title="No messages yet" hint={hint} />;
+  }
+
+  const firstUnread =
+    backlog && messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
+  const backlogLoaded = backlog && (thread?.olderThan ?? 0) <= backlog.readPosition + 1;
+  const backlogStart = backlogLoaded ? firstUnread?.position : backlog && backlog.readPosition + 1;
+  const backlogAbove = backlogStart !== undefined && earliestSeen !== undefined && earliestSeen > backlogStart;
+  const { position: sought } = place;
+  const soughtIndex = sought === undefined ? -1 : messages.findIndex(({ position }) => position >= sought);
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        key={place.visit}
+        ref={list}
+        testID="thread"
+        data={messages}
+        keyExtractor={rowKey}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            message={item}
+            previous={messages[index - 1]}
+            firstUnread={Boolean(backlogLoaded) && item === firstUnread}
+            highlighted={item.position === sought}
+          />
+        )}
+        initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        onStartReached={() => load('loadOlder')}
+        onStartReachedThreshold={1}
+        onEndReached={() => load('loadNewer')}
+        onScroll={onScroll}
+        onLayout={keepAtFoot}
+        onContentSizeChange={keepAtFoot}
+        ListHeaderComponent={retryBanner('loadOlder', 'Could not load earlier messages')}
+        ListFooterComponent={retryBanner('loadNewer', 'Could not load later messages')}
+        keyboardShouldPersistTaps="handled"
+      />
+      {backlog && backlogAbove && (
+        <Button
+          icon="arrow-up"
+          label={`${backlog.unreadCount < UNREAD_LIMIT ? backlog.unreadCount : '99+'} new`}
+          accessibilityLabel="Go to the first new message"
+          onPress={() => jumpTo(backlogStart)}
+          style={[styles.backlog, { boxShadow: `0 2px 10px ${shadow}` }]}
+        />
+      )}
+      {(awayFromFoot || inThePast) && (
+        <IconButton icon="chevrons-down" label="Jump to latest" variant="primary" onPress={onLatest} style={styles.latest} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backlog: { position: 'absolute', top: space.xs, alignSelf: 'center', borderRadius: 24 },
+  latest: { position: 'absolute', right: space.xs, bottom: space.sm, borderRadius: 24 },
+});

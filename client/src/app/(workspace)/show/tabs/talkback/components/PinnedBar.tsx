@@ -1,0 +1,75 @@
+import { excerpt } from '@crew/core/talkback/rules';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { radius, space, target } from '@/constants/layout';
+import { showFailure } from '@/lib/overlays';
+import { useIsManager } from '@/lib/session';
+import type { LiveThread } from '@/lib/talkback/live-thread';
+import { setPinned } from '@/lib/talkback/queries';
+import { useThreadTools } from '../context';
+
+/** The latest pin on one line, and all of them when unfolded. */
+export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
+  const { jumpTo, readOnly } = useThreadTools();
+  const pinned = useStore(live.state, ({ thread }) => thread?.pinned);
+  const manager = useIsManager();
+  const [unfolded, setUnfolded] = useState(false);
+  if (!pinned?.length) return null;
+
+  function goTo(position: number): void {
+    setUnfolded(false);
+    jumpTo(position);
+  }
+
+  return (
+    <Card accessibilityLabel="Pinned messages" style={styles.card}>
+      {pinned.slice(0, unfolded ? undefined : 1).map((message, index) => (
+        <Row key={message.id} style={styles.row}>
+          <Touchable onPress={() => goTo(message.position)} style={styles.pin}>
+            <Icon name="bookmark" />
+            <View style={styles.text}>
+              <Label variant="caps">{pinned.length > 1 ? `Pinned · ${index + 1} of ${pinned.length}` : 'Pinned'}</Label>
+              <Label numberOfLines={unfolded ? 3 : 1}>{excerpt(message)}</Label>
+            </View>
+          </Touchable>
+          {unfolded && manager && !readOnly && (
+            <Button variant="plain" label="Unpin" onPress={() => void setPinned(message, false).catch(showFailure)} />
+          )}
+          {index === 0 ? (
+            <IconButton
+              icon={unfolded ? 'chevron-up' : 'chevron-down'}
+              label={unfolded ? 'Fold pins' : 'Show all pins'}
+              onPress={() => setUnfolded(!unfolded)}
+            />
+          ) : (
+            <View style={styles.gap} />
+          )}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  row: { gap: 0 },
+  pin: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.gutter,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  text: { flex: 1 },
+  gap: { width: target.normal },
+});

@@ -1,0 +1,40 @@
+import type { Notifier, Target } from './types';
+
+const PERMISSIONS = { granted: 'granted', denied: 'refused', default: 'unasked' } as const;
+
+// Missing on plain HTTP, and in Safari on a phone until the app is installed.
+const worker = 'Notification' in globalThis ? (navigator.serviceWorker as ServiceWorkerContainer | undefined) : undefined;
+
+export const notifier: Notifier = {
+  hint: 'Allow them in this browser’s settings for this site.',
+
+  permission: async () => (worker ? PERMISSIONS[Notification.permission] : 'unavailable'),
+
+  askPermission: () => Notification.requestPermission(),
+
+  async show({ id, title, body }, target) {
+    const registration = await worker?.ready;
+    await registration?.showNotification(title, {
+      body,
+      tag: id,
+      data: target,
+      icon: '/icons/icon-192.png',
+      badge: '/icons/monochrome-96.png',
+    });
+  },
+
+  async dismiss(chosen) {
+    const registration = await worker?.ready;
+    for (const shown of (await registration?.getNotifications()) ?? []) {
+      if (chosen(shown.tag, shown.data as Target)) shown.close();
+    }
+  },
+
+  onOpen(listener) {
+    function receive({ data }: MessageEvent<{ opened?: Target } | null>): void {
+      if (data?.opened) listener(data.opened);
+    }
+    worker?.addEventListener('message', receive);
+    return () => worker?.removeEventListener('message', receive);
+  },
+};

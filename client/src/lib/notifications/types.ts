@@ -1,0 +1,19 @@
+import type { Notification } from '@crew/core/talkback/notifications';
+
+export type Permission = 'granted' | 'refused' | 'unasked' | 'unavailable';
+
+/** Where a tap on a notification leads. */
+export type Target = { showId: string; messageId?: string };
+
+/** Raises notifications on this device. Nothing wakes a closed app, since no push service is used. */
+export interface Notifier {
+  /** How to allow notifications after refusing them. */
+  hint: string;
+  permission(): Promise<Permission>;
+  askPermission(): Promise<unknown>;
+  /** One with the same id takes the place of the one shown. */
+  show(notification: Notification, target: Target): Promise<unknown>;
+  dismiss(chosen: (id: string, target: Target) => boolean): Promise<unknown>;
+  /** Returns a function that stops. */
+  onOpen(listener: (target: Target) => void): () => void;
+}

@@ -1,0 +1,105 @@
+import { isTemporary } from '@crew/core/refusal';
+import { THREAD_EVENTS } from '@crew/core/talkback/events';
+import type { ChangesReply, Receipt, ThreadChanges, ThreadPage } from '@crew/core/talkback/schemas';
+import { ThreadSync } from '@crew/core/talkback/sync';
+import { trimmed, type Thread } from '@crew/core/talkback/thread';
+import { createStore } from 'zustand';
+import { api } from '@/lib/api';
+import { queryClient } from '@/lib/queries';
+import { askSocket, getSocket } from '@/lib/socket';
+import { schedule } from '@/lib/timers';
+
+/** How many of a thread's latest messages stay on the device. */
+const KEPT_MESSAGES = 60;
+const EVENTS = [...THREAD_EVENTS, 'receipt'];
+
+export const COPY_SUBJECT = 'thread';
+
+export interface ThreadRef {
+  showId: string;
+  threadId: string;
+}
+
+interface ThreadState {
+  thread: Thread | undefined;
+  /** Why the latest catch-up failed. */
+  error: Error | null;
+}
+
+/** One thread, bound to the socket, the API and the device's copy. */
+export class LiveThread {
+  readonly state = createStore<ThreadState>(() => ({ thread: undefined, error: null }));
+  readonly sync: ThreadSync;
+  private readonly copyKey: string[];
+  private readonly socket = getSocket();
+  private watchers = 0;
+
+  constructor(readonly ref: ThreadRef) {
+    const { showId, threadId } = ref;
+    this.copyKey = [COPY_SUBJECT, showId, threadId];
+    this.state.setState({ thread: this.copy });
+    this.sync = new ThreadSync({
+      transport: {
+        join: async () => this.watchers > 0 && this.socket.connected && askSocket('join', { threadId }),
+        fetchPage: (query) => api.get<ThreadPage>(`/threads/${threadId}/messages`, query),
+        fetchChanges: (since) => api.get<ChangesReply>(`/threads/${threadId}/changes`, { since }),
+      },
+      schedule,
+      cached: this.copy,
+      onChange: (thread) => this.show(thread),
+      onSynced: (error) => this.noteOutcome(error),
+    });
+    for (const event of EVENTS) this.socket.on(event, this.receive);
+  }
+
+  /** Follows the thread as it happens, in place of its notifications. Returns a function that stops. */
+  watch(): () => void {
+    const catchUp = (): void => void this.sync.catchUp();
+    this.watchers += 1;
+    this.socket.on('connect', catchUp);
+    catchUp();
+    return () => {
+      this.watchers -= 1;
+      this.socket.off('connect', catchUp);
+      // A socket that cannot be told has left its rooms anyway.
+      if (this.watchers === 0) askSocket('leave', { threadId: this.ref.threadId }).catch(() => undefined);
+    };
+  }
+
+  /** Comes back from an old part of the thread: to the device's copy when the server is out of reach. */
+  async returnToLatest(): Promise<void> {
+    try {
+      await this.sync.jumpToLatest();
+    } catch (error) {
+      if (!this.copy) throw error;
+      this.sync.thread = this.copy;
+      this.state.setState({ thread: this.copy });
+    }
+  }
+
+  close(): void {
+    this.sync.stop();
+    for (const event of EVENTS) this.socket.off(event, this.receive);
+  }
+
+  private get copy(): Thread | undefined {
+    return queryClient.getQueryData<Thread>(this.copyKey);
+  }
+
+  private readonly receive = (event: ThreadChanges | Receipt): void => {
+    if (event.threadId === this.ref.threadId) this.sync.receive(event);
+  };
+
+  private show(thread: Thread): void {
+    this.state.setState({ thread });
+    if (thread.newerThan === null) queryClient.setQueryData(this.copyKey, trimmed(thread, KEPT_MESSAGES));
+  }
+
+  private noteOutcome(error: unknown): void {
+    this.state.setState({ error: error instanceof Error ? error : null });
+    if (!error || isTemporary(error)) return;
+    this.sync.thread = undefined;
+    this.state.setState({ thread: undefined });
+    queryClient.removeQueries({ queryKey: this.copyKey });
+  }
+}

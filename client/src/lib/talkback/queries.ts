@@ -1,0 +1,91 @@
+import type { Page } from '@crew/core/paging';
+import type { Show } from '@crew/core/shows/schemas';
+import type { InboxThread, MessageInShow, ThreadStatus } from '@crew/core/talkback/inbox';
+import { mentionChoices } from '@crew/core/talkback/mentions';
+import type { Confirmation, Mention, Message, Nudge, Person } from '@crew/core/talkback/schemas';
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import { api, fetchAll, type PagedQuery } from '@/lib/api';
+import { queryClient } from '@/lib/queries';
+import { acknowledge, refreshThread } from './threads';
+import { refreshInbox } from './unread';
+
+type Listed<Item> = Item & { id: string };
+
+/** A paged list whose items have no id of their own. */
+function listQuery<Item>(
+  queryKey: unknown[],
+  path: string,
+  idOf: (item: Item) => string,
+  params?: object,
+): PagedQuery<Listed<Item>> {
+  return {
+    queryKey,
+    async queryFn({ pageParam }) {
+      const page = await api.get<Page<Item>>(path, { ...params, cursor: pageParam });
+      return { ...page, items: page.items.map((item) => ({ ...item, id: idOf(item) })) };
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    // Messages of the thread that was on screen told the inbox nothing.
+    staleTime: 0,
+  };
+}
+
+export const inboxQuery = listQuery<InboxThread>(['inbox', 'threads'], '/inbox', ({ threadId }) => threadId);
+
+export const owedQuery = queryOptions({
+  queryKey: ['inbox', 'owed'],
+  queryFn: async () => (await api.get<Page<MessageInShow>>('/inbox/owed')).items,
+  staleTime: 0,
+});
+
+export function searchQuery(q: string, threadId: string | undefined): PagedQuery<Listed<MessageInShow>> {
+  const params = { q, threadId };
+  return {
+    ...listQuery<MessageInShow>(['search', params], '/search', ({ message }) => message.id, params),
+    meta: { persist: false },
+    gcTime: 0,
+  };
+}
+
+export function threadStatusQuery({ id, threadId }: Show): UseQueryOptions<ThreadStatus> {
+  return { queryKey: ['inbox', id], queryFn: () => api.get<ThreadStatus>(`/threads/${threadId}`) };
+}
+
+export async function setMuted({ id, threadId }: Show, muted: boolean): Promise<void> {
+  const status = await api[muted ? 'put' : 'delete']<ThreadStatus>(`/threads/${threadId}/mute`);
+  queryClient.setQueryData(['inbox', id], status);
+  refreshInbox();
+}
+
+export function mentionChoicesQuery({ id, threadId }: Show): UseQueryOptions<Mention[]> {
+  return {
+    queryKey: ['crew', id, 'mentions'],
+    queryFn: async () => mentionChoices(await fetchAll<Person>(`/threads/${threadId}/people`)),
+  };
+}
+
+export function confirmationsQuery(showId: string, messageId: string): UseQueryOptions<Confirmation[]> {
+  return {
+    queryKey: ['confirmations', showId, messageId],
+    queryFn: () => fetchAll<Confirmation>(`/messages/${messageId}/confirmations`),
+    staleTime: 0,
+  };
+}
+
+export function fetchMessage(id: string): Promise<Message> {
+  return api.get<Message>(`/messages/${encodeURIComponent(id)}`);
+}
+
+export function nudge(message: Message): Promise<Nudge> {
+  return api.post<Nudge>(`/messages/${message.id}/nudges`);
+}
+
+export async function setPinned(message: Message, pinned: boolean): Promise<void> {
+  await acknowledge(await api[pinned ? 'put' : 'delete']<Message>(`/messages/${message.id}/pin`));
+}
+
+export async function deleteMessage(message: Message): Promise<void> {
+  await api.delete(`/messages/${message.id}`);
+  await refreshThread(message.threadId);
+}

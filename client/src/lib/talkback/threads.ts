@@ -1,0 +1,75 @@
+import type { Show } from '@crew/core/shows/schemas';
+import type { Message } from '@crew/core/talkback/schemas';
+import type { FetchQueryOptions } from '@tanstack/react-query';
+import { useLayoutEffect, useState } from 'react';
+import { queryClient } from '@/lib/queries';
+import { COPY_SUBJECT, LiveThread, type ThreadRef } from './live-thread';
+
+const held = new Map<string, { live: LiveThread; holders: number }>();
+
+/** A screen and the work in the background share one LiveThread, which closes when the last lets go. */
+function hold(ref: ThreadRef): { live: LiveThread; release: () => void } {
+  const entry = held.get(ref.threadId) ?? { live: new LiveThread(ref), holders: 0 };
+  const { live } = entry;
+  entry.holders += 1;
+  held.set(ref.threadId, entry);
+
+  function release(): void {
+    entry.holders -= 1;
+    if (entry.holders > 0) return;
+    held.delete(ref.threadId);
+    live.close();
+    // The device's copy stood still while an old part was open.
+    if (live.sync.thread?.newerThan) void refreshThread(ref.threadId);
+  }
+  return { live, release };
+}
+
+async function whileHeld(ref: ThreadRef, work: (live: LiveThread) => Promise<void>): Promise<void> {
+  const { live, release } = hold(ref);
+  await work(live).finally(release);
+}
+
+/** Undefined for a thread that is neither open nor on this device. */
+function knownRef(threadId: string): ThreadRef | undefined {
+  const copies = queryClient.getQueryCache().findAll({ queryKey: [COPY_SUBJECT] });
+  const showId = copies.find(({ queryKey }) => queryKey[2] === threadId)?.queryKey[1];
+  return typeof showId === 'string' ? { showId, threadId } : held.get(threadId)?.live.ref;
+}
+
+/** Brings the device's copy up to date. Given the show, it makes one if there is none. Never rejects. */
+export async function refreshThread(threadId: string, showId?: string): Promise<void> {
+  const ref = showId ? { showId, threadId } : knownRef(threadId);
+  if (ref) await whileHeld(ref, (live) => live.sync.catchUp());
+}
+
+/** Resolves once the thread shows the result of this device's own write. */
+export async function acknowledge(message: Message): Promise<void> {
+  const ref = knownRef(message.threadId);
+  if (ref) await whileHeld(ref, (live) => live.sync.acknowledge(message));
+}
+
+/** For fetching ahead. It holds no data, and goes stale with every other query on reconnecting. */
+export function threadCopyQuery({ id: showId, threadId }: Show): FetchQueryOptions<null> {
+  async function catchUp({ sync, state }: LiveThread): Promise<void> {
+    await sync.catchUp();
+    const { error } = state.getState();
+    if (error) throw error;
+  }
+  return {
+    queryKey: ['thread-fetched', showId],
+    queryFn: () => whileHeld({ showId, threadId }, catchUp).then(() => null),
+    meta: { persist: false },
+  };
+}
+
+/** Undefined only in the first render, which is never painted. */
+export function useLiveThread({ id: showId, threadId }: Show): LiveThread | undefined {
+  const [thread, setThread] = useState<LiveThread>();
+  useLayoutEffect(() => {
+    const { live, release } = hold({ showId, threadId });
+    setThread(live);
+    return release;
+  }, [showId, threadId]);
+  return thread;
+}
