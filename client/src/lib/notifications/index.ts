@@ -17,7 +17,11 @@ export const NOTIFICATION_TOGGLES: Toggle[] = [
   { name: 'messages', label: 'Messages', kinds: ['message'] },
   { name: 'mentions', label: 'Mentions', kinds: ['mention'] },
   { name: 'announcements', label: 'Announcements', kinds: ['announcement'] },
-  { name: 'changes', label: 'Time changes and cancellations', kinds: ['time-change', 'call-change', 'cancellation'] },
+  {
+    name: 'changes',
+    label: 'Time changes and cancellations',
+    kinds: ['time-change', 'call-change', 'cancellation'],
+  },
 ];
 
 const useKnown = create<{ permission?: Permission }>(() => ({}));

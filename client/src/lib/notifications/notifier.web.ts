@@ -3,7 +3,8 @@ import type { Notifier, Target } from './types';
 const PERMISSIONS = { granted: 'granted', denied: 'refused', default: 'unasked' } as const;
 
 // Missing on plain HTTP, and in Safari on a phone until the app is installed.
-const worker = 'Notification' in globalThis ? (navigator.serviceWorker as ServiceWorkerContainer | undefined) : undefined;
+const worker =
+  'Notification' in globalThis ? (navigator.serviceWorker as ServiceWorkerContainer | undefined) : undefined;
 
 export const notifier: Notifier = {
   hint: 'Allow them in this browser’s settings for this site.',

@@ -1,6 +1,75 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '@/app/params';
+import { CountBadge } from '@/components/Badge';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { inputBox } from '@/components/Input';
+import { Label } from '@/components/Label';
+import { MessageCard } from '@/components/MessageCard';
+import { NotificationPrompt } from '@/components/NotificationPrompt';
+import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { Touchable } from '@/components/Touchable';
+import { radius, space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { inboxQuery } from '@/lib/talkback/queries';
+import { refreshInbox } from '@/lib/talkback/unread';
+import { Owed } from './components/Owed';
 
-export function InboxPage(): ReactElement {
-  return <Screen title="Talkback" />;
+export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
+  const colors = useColors();
+  const threads = useInfiniteQuery(inboxQuery);
+  // What was said in a thread while it was on screen told the inbox nothing.
+  useFocusEffect(refreshInbox);
+
+  return (
+    <Screen title="Talkback" narrow>
+      <Touchable
+        onPress={() => navigation.navigate('Search')}
+        style={[
+          inputBox,
+          styles.search,
+          { backgroundColor: colors.surface, borderColor: colors.inputBorder },
+        ]}
+      >
+        <Icon name="search" color="muted" />
+        <Label color="muted">Search messages</Label>
+      </Touchable>
+      <PagedList
+        query={threads}
+        header={
+          <View style={styles.header}>
+            <NotificationPrompt />
+            <Owed />
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="message-square"
+            title="No threads yet"
+            hint="Each show that you are on or follow has one here."
+          />
+        }
+        renderItem={({ show, lastMessage, unreadCount, muted }) => (
+          <MessageCard
+            show={show}
+            message={lastMessage}
+            stripe={unreadCount > 0 && !muted ? 'blue' : 'grey'}
+            onPress={() => navigation.navigate('Show', { showId: show.id, tab: 'talkback' })}
+          >
+            {muted && <Label variant="caps">Muted</Label>}
+            <CountBadge count={unreadCount} />
+          </MessageCard>
+        )}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.button },
+  header: { gap: space.md },
+});

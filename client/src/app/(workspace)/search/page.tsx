@@ -1,6 +1,77 @@
-import type { ReactElement } from 'react';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+import type { ScreenProps } from '@/app/params';
+import { ChipRow } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { MessageCard } from '@/components/MessageCard';
+import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { SearchBox } from '@/components/SearchBox';
+import { useOnline } from '@/lib/connection';
+import { showQuery } from '@/lib/shows';
+import { searchQuery } from '@/lib/talkback/queries';
+import { Matches } from './components/Matches';
 
-export function SearchPage(): ReactElement {
-  return <Screen title="Search" back />;
+const TYPING_MS = 250;
+
+export function SearchPage({ route, navigation }: ScreenProps<'Search'>): ReactElement {
+  const showId = route.params?.showId;
+  const show = useQuery({ ...showQuery(showId ?? ''), enabled: Boolean(showId) }).data;
+  const online = useOnline();
+  const [typed, setTyped] = useState('');
+  const [scope, setScope] = useState<'show' | 'all'>('show');
+  const [search] = useDebounce(typed.trim(), TYPING_MS);
+  const threadId = scope === 'show' ? show?.threadId : undefined;
+  const results = useInfiniteQuery({ ...searchQuery(search, threadId), enabled: search !== '' });
+
+  function content(): ReactElement {
+    if (!online && !results.data) {
+      return (
+        <EmptyState
+          icon="wifi-off"
+          title="Search needs a connection"
+          hint="It runs when you are back online."
+        />
+      );
+    }
+    if (search === '') {
+      return <EmptyState icon="search" title="Find a message" hint="Type a word, or the start of one." />;
+    }
+    return (
+      <PagedList
+        query={results}
+        empty={<EmptyState icon="search" title="No messages found" hint="Try fewer or shorter words." />}
+        renderItem={({ message, show: found }) => (
+          <MessageCard
+            show={found}
+            message={message}
+            stripe={message.kind === 'announcement' ? 'amber' : 'grey'}
+            text={<Matches text={`${message.body} ${message.file?.name ?? ''}`.trim()} search={search} />}
+            onPress={() =>
+              navigation.navigate('Show', { showId: found.id, tab: 'talkback', messageId: message.id })
+            }
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen back narrow title="Search talkback">
+      <SearchBox label="Search messages" value={typed} onChange={setTyped} autoFocus />
+      {show && (
+        <ChipRow
+          label="Where to search"
+          options={[
+            { value: 'show', label: show.venueName },
+            { value: 'all', label: 'All shows' },
+          ]}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      {content()}
+    </Screen>
+  );
 }

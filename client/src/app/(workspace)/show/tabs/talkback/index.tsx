@@ -83,8 +83,12 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
           </>
         )}
       </View>
-      {acting && <MessageActions message={acting} onReply={setReplyTo} onClose={() => setActing(undefined)} />}
-      {tracking && <ConfirmationsSheet message={tracking} nudging={nudging} onClose={() => setTracking(undefined)} />}
+      {acting && (
+        <MessageActions message={acting} onReply={setReplyTo} onClose={() => setActing(undefined)} />
+      )}
+      {tracking && (
+        <ConfirmationsSheet message={tracking} nudging={nudging} onClose={() => setTracking(undefined)} />
+      )}
     </ThreadContext>
   );
 }

@@ -12,11 +12,16 @@ export function useThreadMenu(show: Show): MenuAction[] {
   const navigation = useNavigation();
   const muted = useQuery(threadStatusQuery(show)).data?.muted ?? false;
   return [
-    { label: 'Search talkback', icon: 'search', onPress: () => navigation.navigate('Search', { showId: show.id }) },
+    {
+      label: 'Search talkback',
+      icon: 'search',
+      onPress: () => navigation.navigate('Search', { showId: show.id }),
+    },
     {
       label: muted ? 'Unmute talkback' : 'Mute talkback',
       icon: muted ? 'bell' : 'bell-off',
-      onPress: () => void setMuted(show, !muted).then(() => showToast(muted ? 'Unmuted' : MUTED), showFailure),
+      onPress: () =>
+        void setMuted(show, !muted).then(() => showToast(muted ? 'Unmuted' : MUTED), showFailure),
     },
   ];
 }

@@ -17,7 +17,13 @@ import { MessageBody } from './MessageBody';
 import { QuotedMessage } from './QuotedMessage';
 import { Refused } from './Refused';
 
-export function Announcement({ message, more }: { message: ListedMessage; more: ReactElement }): ReactElement {
+export function Announcement({
+  message,
+  more,
+}: {
+  message: ListedMessage;
+  more: ReactElement;
+}): ReactElement {
   const stamp = useStamp(message);
   return (
     <Card stripe={message.confirmedAt ? 'green' : 'amber'} style={styles.card}>
@@ -79,13 +85,29 @@ function Answers({ message }: { message: Message }): ReactElement {
         </Row>
       )}
       {queued?.refusal && (
-        <Refused label="Not confirmed" reason={queued.refusal.message} queue={confirmationQueue} id={queued.id} />
+        <Refused
+          label="Not confirmed"
+          reason={queued.refusal.message}
+          queue={confirmationQueue}
+          id={queued.id}
+        />
       )}
       {tracks && (
         <Row>
-          <Button grow variant="secondary" icon="users" label={count} onPress={() => openConfirmations(message)} />
+          <Button
+            grow
+            variant="secondary"
+            icon="users"
+            label={count}
+            onPress={() => openConfirmations(message)}
+          />
           {othersOwing > 0 && !readOnly && (
-            <Button variant="secondary" icon="bell" label={`Nudge ${othersOwing}`} onPress={() => nudge(message)} />
+            <Button
+              variant="secondary"
+              icon="bell"
+              label={`Nudge ${othersOwing}`}
+              onPress={() => nudge(message)}
+            />
           )}
         </Row>
       )}

@@ -52,7 +52,9 @@ export function Bubble({ message, mine, grouped }: Props): ReactElement {
   );
 
   return (
-    <View style={[styles.bubble, { backgroundColor: mine ? colors.action : colors.card }, forMe && styles.forMe]}>
+    <View
+      style={[styles.bubble, { backgroundColor: mine ? colors.action : colors.card }, forMe && styles.forMe]}
+    >
       {!mine && !grouped && caption}
       {message.replyToId && <QuotedMessage quote={message.quote} />}
       {kind === 'file' && <Attachment message={message} onAction={mine} />}

@@ -59,7 +59,11 @@ export function Composer({ replyTo, onEndReply, onSent }: Props): ReactElement {
   async function send(): Promise<void> {
     if (blank) return;
     try {
-      const stored = sendMessage(threadId, { kind: announcing ? 'announcement' : 'text', body: text, replyTo });
+      const stored = sendMessage(threadId, {
+        kind: announcing ? 'announcement' : 'text',
+        body: text,
+        replyTo,
+      });
       type('');
       setAnnouncing(false);
       onEndReply();
@@ -128,7 +132,12 @@ export function Composer({ replyTo, onEndReply, onSent }: Props): ReactElement {
             onPress={() => setAnnouncing(!announcing)}
           />
         )}
-        <IconButton icon="send" label="Send" variant="primary" onPress={blank ? () => input.current?.focus() : send} />
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          onPress={blank ? () => input.current?.focus() : send}
+        />
       </Row>
     </View>
   );

@@ -30,10 +30,9 @@ interface Props {
 /** Those who have not heard come first, under their headings. */
 function rowsOf(all: Confirmation[]): (string | Confirmation)[] {
   const { notSeen, read, confirmed } = groupConfirmations(all);
-  return Object.entries({ 'Not seen': notSeen, Read: read, Confirmed: confirmed }).flatMap(([name, people]) => [
-    `${name} · ${people.length}`,
-    ...people,
-  ]);
+  return Object.entries({ 'Not seen': notSeen, Read: read, Confirmed: confirmed }).flatMap(
+    ([name, people]) => [`${name} · ${people.length}`, ...people],
+  );
 }
 
 /** For a PM: who has confirmed an announcement, who has only read it, and who has not seen it. */
@@ -43,7 +42,13 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   const query = useQuery(confirmationsQuery(show.id, message.id));
   const owing = (query.data ?? []).filter((one) => !one.confirmedAt && one.memberId !== member.id).length;
   const nudgeButton = (
-    <Button grow icon="bell" label={`Nudge ${owing}`} loading={nudging.isPending} onPress={() => nudge(message)} />
+    <Button
+      grow
+      icon="bell"
+      label={`Nudge ${owing}`}
+      loading={nudging.isPending}
+      onPress={() => nudge(message)}
+    />
   );
 
   return (
@@ -78,9 +83,13 @@ function NudgeOutcome({ notified, mailed, unreachable }: Nudge): ReactElement {
   const names = (people: Contact[]): string => people.map(({ displayName }) => displayName).join(', ');
   return (
     <View style={styles.outcome}>
-      {unreachable.length > 0 && <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />}
+      {unreachable.length > 0 && (
+        <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />
+      )}
       {mailed.length > 0 && <Banner tone="info" icon="mail" message={`Mail queued for: ${names(mailed)}`} />}
-      {notified.length > 0 && <Banner tone="success" icon="bell" message={`Nudged in the app: ${names(notified)}`} />}
+      {notified.length > 0 && (
+        <Banner tone="success" icon="bell" message={`Nudged in the app: ${names(notified)}`} />
+      )}
     </View>
   );
 }
@@ -99,7 +108,9 @@ function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Conf
         <Label variant="strong">{displayName}</Label>
         {detail !== '' && <Label variant="meta">{detail}</Label>}
       </View>
-      {phone && !confirmedAt && <IconButton icon="phone" variant="secondary" label={`Call ${displayName}`} onPress={call} />}
+      {phone && !confirmedAt && (
+        <IconButton icon="phone" variant="secondary" label={`Call ${displayName}`} onPress={call} />
+      )}
     </Row>
   );
 }

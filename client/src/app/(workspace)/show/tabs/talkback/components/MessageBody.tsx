@@ -11,12 +11,20 @@ function withLinks(text: string, onAction: boolean): ReactNode[] {
   return tokenize(text).map((token, index) => {
     const address = token.isLink ? token.toHref('https') : '';
     if (!SAFE_ADDRESS.test(address)) return token.v;
-    return <BodyLink key={index} address={address} text={token.v} color={onAction ? 'onAction' : 'actionText'} />;
+    return (
+      <BodyLink key={index} address={address} text={token.v} color={onAction ? 'onAction' : 'actionText'} />
+    );
   });
 }
 
 /** A message's text, with its links and mentions picked out. `onAction` is for my own blue bubbles. */
-export function MessageBody({ message, onAction = false }: { message: Message; onAction?: boolean }): ReactElement {
+export function MessageBody({
+  message,
+  onAction = false,
+}: {
+  message: Message;
+  onAction?: boolean;
+}): ReactElement {
   return (
     <Label color={onAction ? 'onAction' : 'strong'}>
       {splitMentions(message.body, message.mentions ?? []).map(({ text, mentions }, index) =>

@@ -98,10 +98,12 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   }
 
   const firstUnread =
-    backlog && messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
+    backlog &&
+    messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
   const backlogLoaded = backlog && (thread?.olderThan ?? 0) <= backlog.readPosition + 1;
   const backlogStart = backlogLoaded ? firstUnread?.position : backlog && backlog.readPosition + 1;
-  const backlogAbove = backlogStart !== undefined && earliestSeen !== undefined && earliestSeen > backlogStart;
+  const backlogAbove =
+    backlogStart !== undefined && earliestSeen !== undefined && earliestSeen > backlogStart;
   const { position: sought } = place;
   const soughtIndex = sought === undefined ? -1 : messages.findIndex(({ position }) => position >= sought);
 
@@ -144,7 +146,13 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         />
       )}
       {(awayFromFoot || inThePast) && (
-        <IconButton icon="chevrons-down" label="Jump to latest" variant="primary" onPress={onLatest} style={styles.latest} />
+        <IconButton
+          icon="chevrons-down"
+          label="Jump to latest"
+          variant="primary"
+          onPress={onLatest}
+          style={styles.latest}
+        />
       )}
     </View>
   );

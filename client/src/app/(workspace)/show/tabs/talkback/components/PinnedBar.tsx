@@ -36,12 +36,18 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
           <Touchable onPress={() => goTo(message.position)} style={styles.pin}>
             <Icon name="bookmark" />
             <View style={styles.text}>
-              <Label variant="caps">{pinned.length > 1 ? `Pinned · ${index + 1} of ${pinned.length}` : 'Pinned'}</Label>
+              <Label variant="caps">
+                {pinned.length > 1 ? `Pinned · ${index + 1} of ${pinned.length}` : 'Pinned'}
+              </Label>
               <Label numberOfLines={unfolded ? 3 : 1}>{excerpt(message)}</Label>
             </View>
           </Touchable>
           {unfolded && manager && !readOnly && (
-            <Button variant="plain" label="Unpin" onPress={() => void setPinned(message, false).catch(showFailure)} />
+            <Button
+              variant="plain"
+              label="Unpin"
+              onPress={() => void setPinned(message, false).catch(showFailure)}
+            />
           )}
           {index === 0 ? (
             <IconButton

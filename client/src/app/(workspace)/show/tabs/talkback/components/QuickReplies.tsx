@@ -30,7 +30,11 @@ export function QuickReplies({ onSent }: { onSent: () => void }): ReactElement {
     <View role="group" aria-label="Quick replies" style={styles.bar}>
       {QUICK_REPLIES.map((body) => (
         <Touchable key={body} onPress={() => send(body)} style={[styles.reply, box]}>
-          <Label variant="button" maxFontSizeMultiplier={1.3} style={[styles.text, body === '👍' && styles.thumb]}>
+          <Label
+            variant="button"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.text, body === '👍' && styles.thumb]}
+          >
             {body}
           </Label>
         </Touchable>

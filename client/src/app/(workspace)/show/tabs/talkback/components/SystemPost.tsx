@@ -26,6 +26,11 @@ export function SystemPost({ message }: { message: Message }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  post: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm, borderRadius: radius.button },
+  post: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+  },
   text: { flexShrink: 1 },
 });

@@ -7,7 +7,12 @@ import type { BodyLinkProps } from './types';
 
 export function BodyLink({ address, text, color }: BodyLinkProps): ReactElement {
   return (
-    <Label role="link" color={color} onPress={() => void Linking.openURL(address).catch(showFailure)} style={styles.link}>
+    <Label
+      role="link"
+      color={color}
+      onPress={() => void Linking.openURL(address).catch(showFailure)}
+      style={styles.link}
+    >
       {text}
     </Label>
   );
