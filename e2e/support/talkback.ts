@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { expect } from './test';
+
+/** A PM's show with these people assigned to it. */
+export async function crewOn(server, ...names: string[]) {
+  const pm = await server.owner();
+  const show = await pm.createShow();
+  const crew = [];
+  for (const name of names) {
+    const person = await pm.invite(name);
+    await pm.assign(show, person);
+    crew.push(person);
+  }
+  return { pm, show, crew, path: talkbackOf(show) };
+}
+
+export const talkbackOf = (show) => `/shows/${show.id}/talkback`;
+
+export function say(person, show, body: string, fields = {}) {
+  return person.post(`/threads/${show.threadId}/messages`, {
+    clientId: randomUUID(),
+    kind: 'text',
+    body,
+    ...fields,
+  });
+}
+
+export async function sayMany(person, show, count: number) {
+  for (let number = 1; number <= count; number += 1) await say(person, show, `Case ${number}.`);
+}
+
+export async function bodiesOnServer(person, show): Promise<string[]> {
+  const { messages } = await person.get(`/threads/${show.threadId}/messages`);
+  return messages.map(({ body }) => body);
+}
+
+export const row = (page: Page, text: string | RegExp) => page.getByRole('article').filter({ hasText: text });
+export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
+export const button = (within, name: string | RegExp) => within.getByRole('button', { name, exact: true });
+
+export async function write(page: Page, text: string) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+export async function act(page: Page, text: string, action: string) {
+  await button(row(page, text), 'Message actions').click();
+  await page.getByRole('menuitem', { name: action, exact: true }).click();
+}
+
+/** Waits until the device has stored something with this text in it. */
+export async function expectStored(page: Page, text: string, stored = true) {
+  const everything = () =>
+    new Promise<string>((resolve) => {
+      const opening = indexedDB.open('crew-manager');
+      opening.onsuccess = () => {
+        const reading = opening.result.transaction('entries').objectStore('entries').getAll();
+        reading.onsuccess = () => resolve(reading.result.join());
+      };
+    });
+  await expect.poll(async () => (await page.evaluate(everything)).includes(text)).toBe(stored);
+}
