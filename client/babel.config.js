@@ -1,5 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
+  plugins: ['./flash-list-fix'],
   // Rewrites imports from Paper's index, so that a bundle holds only the components in use.
   env: {
     production: {

@@ -4,6 +4,7 @@ import { getSocket } from '@/lib/socket';
 import { useUnreadCount } from '@/lib/talkback/unread';
 import { webAppHost } from '@/lib/web-app/host';
 import { setIconBadge } from '@/lib/web-app/icon-badge';
+import { CalendarBackground } from './CalendarBackground';
 import { FilesBackground } from './FilesBackground';
 import { TalkbackBackground } from './TalkbackBackground';
 
@@ -24,6 +25,7 @@ export function Background(): ReactElement {
     <>
       <TalkbackBackground />
       <FilesBackground />
+      <CalendarBackground />
     </>
   );
 }
