@@ -1,9 +1,16 @@
+import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 import { api } from '@/lib/api';
 import { askToConfirm } from '@/lib/overlays';
-import { clearAccountData, countUnsent } from '@/lib/storage';
+import { clearAccountData, valuesAcross } from '@/lib/storage';
 import { setToken, useSession } from './store';
 
 const SERVER_WAIT_MS = 3_000;
+
+async function countUnsent(scopePrefix: string): Promise<number> {
+  // A store that cannot be read must not keep anyone from signing out.
+  const queued = await valuesAcross(scopePrefix, OUTBOX_KEY_PREFIX).catch(() => []);
+  return queued.filter((entry) => !(JSON.parse(entry) as { quiet?: boolean }).quiet).length;
+}
 
 function agreesToLose(unsent: number): Promise<boolean> {
   return askToConfirm({

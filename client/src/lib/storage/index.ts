@@ -6,8 +6,6 @@ export { deviceStorage, type KeyValueStore };
 
 /** What is stored under this prefix can be fetched again, so it gives way when the store is full. */
 export const CACHE_PREFIX = 'cache';
-/** A queue keeps one key for each waiting item, starting with one of these. */
-const QUEUE_PREFIXES = ['outbox', 'upload'];
 const ACCOUNTS = 'account/';
 
 type ClearedListener = (scopePrefix: string) => Promise<void> | void;
@@ -19,17 +17,19 @@ export function accountScope(): string {
 }
 
 /** Whole keys, which read account/<user>/<organisation>/<own key>. */
-async function keysAcross(scopePrefix: string, ownPrefixes: string[]): Promise<string[]> {
+async function keysAcross(scopePrefix: string, ownPrefix: string): Promise<string[]> {
   const keys = await deviceStorage.keys(ACCOUNTS + scopePrefix);
-  return keys.filter((key) => ownPrefixes.some((prefix) => key.split('/')[3]?.startsWith(prefix)));
+  return keys.filter((key) => key.split('/').slice(3).join('/').startsWith(ownPrefix));
 }
 
-export async function countUnsent(scopePrefix: string): Promise<number> {
-  return (await keysAcross(scopePrefix, QUEUE_PREFIXES)).length;
+/** The values under one prefix in every scope that starts with the other. */
+export async function valuesAcross(scopePrefix: string, ownPrefix: string): Promise<string[]> {
+  const keys = await keysAcross(scopePrefix, ownPrefix);
+  return (await Promise.all(keys.map((key) => deviceStorage.get(key)))).flatMap((value) => value ?? []);
 }
 
 async function evictCaches(): Promise<void> {
-  const cached = await keysAcross('', [CACHE_PREFIX]);
+  const cached = await keysAcross('', CACHE_PREFIX);
   await Promise.all(cached.map((key) => deviceStorage.remove(key)));
 }
 
