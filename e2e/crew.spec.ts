@@ -44,7 +44,7 @@ test('several people are assigned at once, and a call follows its item until it 
 
   await person(page, 'Sam Reyes').getByRole('button').click();
   await button(page, 'Unassign').click();
-  await button(page.getByRole('alertdialog'), 'Unassign').click();
+  await button(sheet(page, 'Take Sam Reyes off this show?'), 'Unassign').click();
   await expect(page.getByTestId('crew-member')).toHaveText([/Zoë Lind/]);
 });
 

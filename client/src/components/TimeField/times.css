@@ -5,7 +5,11 @@
   border-radius: 12px;
   background: var(--surface);
   font:
-    15px system-ui,
+    15px -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 

@@ -4,7 +4,7 @@ import type { Html } from './html';
 export const DAY_SHEET_STYLE: Html = {
   markup: `
 @page { margin: 12mm; }
-body { margin: 0; color: #000; font: 11pt/1.3 system-ui, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; color: #000; font: 11.5pt/1.3 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 body.busy { font-size: 9.5pt; }
 body.dense { font-size: 8pt; line-height: 1.22; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 2em; padding-bottom: 0.6em; border-bottom: 2.5pt solid; }
@@ -16,7 +16,7 @@ p { margin: 0; white-space: pre-line; }
 .status { padding: 0 0.5em; border: 1.5pt solid; font-weight: 700; text-transform: uppercase; }
 .row { display: flex; gap: 0.8em; padding: 0.3em 0; border-top: 0.5pt solid #bbb; break-inside: avoid; }
 .dense .row { padding: 0.18em 0; }
-.time { flex: none; width: 6.2em; font-variant-numeric: tabular-nums; font-weight: 700; }
+.time { flex: none; min-width: 6.2em; white-space: nowrap; font-variant-numeric: tabular-nums; font-weight: 700; }
 .main { flex: 1; }
 .quiet { color: #444; font-weight: 400; }
 .aside { max-width: 45%; text-align: right; }

@@ -3,7 +3,8 @@ import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDayWithYear } from '@crew/core/time/dates';
-import { formatDayAndTime, formatShowTime, type HourCycle } from '@crew/core/time/format';
+import { formatExactTime } from '@crew/core/time/exact-time';
+import { formatDayAndTime, type HourCycle } from '@crew/core/time/format';
 import { zoneLabel } from '@crew/core/time/zones';
 import type { Venue } from '@crew/core/venues/schemas';
 import { DAY_SHEET_STYLE } from './day-sheet-style';
@@ -26,9 +27,9 @@ export interface DaySheet {
 const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 function itemRow(item: ScheduleItem, { show, cycle }: DaySheet): Html {
-  const until = item.endsAt && `until ${formatShowTime(item.endsAt, show, cycle)}`;
+  const until = item.endsAt && `until ${formatExactTime(item.endsAt, show, cycle)}`;
   return html`<div class="row">
-    <span class="time">${formatShowTime(item.startsAt, show, cycle)}</span>
+    <span class="time">${formatExactTime(item.startsAt, show, cycle)}</span>
     <div class="main">
       <b>${item.label}</b>${item.tbc && ' (TBC)'} ${item.note && html`<p class="quiet">${item.note}</p>`}
     </div>
@@ -38,7 +39,7 @@ function itemRow(item: ScheduleItem, { show, cycle }: DaySheet): Html {
 
 function callRow(call: Assignment, { show, cycle }: DaySheet): Html {
   return html`<div class="row">
-    <span class="time">${formatShowTime(call.callTime, show, cycle)}</span>
+    <span class="time">${formatExactTime(call.callTime, show, cycle)}</span>
     <span class="main"><b>${call.displayName}</b> <span class="quiet">${call.role}</span></span>
     <span class="quiet aside">${call.phone}</span>
   </div>`;

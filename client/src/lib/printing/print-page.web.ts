@@ -8,7 +8,6 @@ export async function printPage(html: string): Promise<void> {
   frame.id = FRAME_ID;
   frame.title = 'Printed page';
   frame.inert = true;
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   frame.srcdoc = html;
   await new Promise((loaded) => {

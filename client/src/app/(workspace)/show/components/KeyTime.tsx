@@ -1,6 +1,5 @@
-import { clockTimeOf, resolveClockTime, type ShowDay } from '@crew/core/time/clock';
-import { formatShowTime } from '@crew/core/time/format';
-import { zoneAbbreviation } from '@crew/core/time/zones';
+import type { ShowDay } from '@crew/core/time/clock';
+import { formatExactTime } from '@crew/core/time/exact-time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/Label';
@@ -9,9 +8,7 @@ import { useHourCycle } from '@/lib/preferences';
 /** The time that leads a row: large figures, then a small "AM +1". A column of them lines up. */
 export function KeyTime({ instant, day }: { instant: string; day: ShowDay }): ReactElement {
   const cycle = useHourCycle();
-  const [figures, ...marks] = formatShowTime(instant, day, cycle).split(' ');
-  const happensTwice = resolveClockTime(clockTimeOf(instant, day), day).kind === 'repeated';
-  if (happensTwice) marks.push(zoneAbbreviation(instant, day.timezone));
+  const [figures, ...marks] = formatExactTime(instant, day, cycle).split(' ');
   return (
     <Label variant="time" style={cycle === 12 ? styles.wide : styles.narrow}>
       {figures}

@@ -2,7 +2,8 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { editedItem } from '@crew/core/schedule/items';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
-import { formatDuration, formatShowTime } from '@crew/core/time/format';
+import { formatExactTime } from '@crew/core/time/exact-time';
+import { formatDuration } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn, zoneLabel } from '@crew/core/time/zones';
 import { useMutation } from '@tanstack/react-query';
@@ -48,7 +49,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   const { unsavedStart, nudge } = useNudge(item);
   const removal = useMutation({ mutationFn: removeItem, onSuccess: onClose, onError: showFailure });
   const { startsAt, endsAt } = editedItem(item, { startsAt: unsavedStart });
-  const timeOf = (instant: string): string => formatShowTime(instant, show, cycle);
+  const timeOf = (instant: string): string => formatExactTime(instant, show, cycle);
   const followers = crew.filter((call) => call.follows?.itemId === item.id).map((call) => call.displayName);
   const others = followers.length - NAMES_SHOWN;
   const facts = [

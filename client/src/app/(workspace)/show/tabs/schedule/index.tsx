@@ -94,7 +94,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
             onPress={() => setSheet({ name: 'import' })}
           />
           <Button
-            label="Use a template"
+            label="Apply a template"
             icon="copy"
             variant="secondary"
             onPress={() => setSheet({ name: 'template' })}
@@ -188,7 +188,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
               onPress: () => setSheet({ name: 'import' }),
             },
             {
-              label: 'Use a template',
+              label: 'Apply a template',
               icon: 'copy',
               disabled: !editable,
               onPress: () => setSheet({ name: 'template' }),

@@ -1,7 +1,7 @@
 import { changedFields, FIELD_NAMES, pickFields } from '@crew/core/schedule/items';
 import type { ItemField, ItemFields, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { formatShowTime } from '@crew/core/time/format';
+import { formatExactTime } from '@crew/core/time/exact-time';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export function ConflictSheet({ day, conflict, onChoose, onClose }: Props): Reac
   function wording(field: ItemField, value: ItemFields[ItemField] | undefined): string {
     if (typeof value === 'boolean') return value ? 'On' : 'Off';
     if (!value) return 'None';
-    return field === 'startsAt' || field === 'endsAt' ? formatShowTime(value, day, cycle) : value;
+    return field === 'startsAt' || field === 'endsAt' ? formatExactTime(value, day, cycle) : value;
   }
 
   const sides = [

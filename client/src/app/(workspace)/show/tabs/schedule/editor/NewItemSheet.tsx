@@ -9,8 +9,8 @@ import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/lib/forms';
 import { newId } from '@/lib/ids';
 import { useHourCycle } from '@/lib/preferences';
-import { addItem } from '@/lib/schedule/edits';
-import { itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
+import { addItem, editItem } from '@/lib/schedule/edits';
+import { editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 
 interface Props {
@@ -33,7 +33,11 @@ export function NewItemSheet({ show, stages, stage, after, draft, onAdded, onClo
     defaultValues: { ...valuesOf({ stage }), ...draft },
   });
   const submit = useSubmit(form, async (typed) => {
-    onAdded(await addItem(show.id, { ...typed, clientId }));
+    const item = await addItem(show.id, { ...typed, clientId });
+    // An earlier try whose answer was lost may have added it before the form was corrected.
+    const correction = editOf(item, typed);
+    if (Object.keys(correction).length > 0) await editItem(item, { ...correction, version: item.version });
+    onAdded(item);
     onClose();
   });
 

@@ -4,7 +4,8 @@ import { nowAndNext } from '@crew/core/schedule/now-next';
 import type { NetChange, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { DAY_MINUTES, formatDay } from '@crew/core/time/dates';
-import { formatCountdown, formatShowTime, type HourCycle } from '@crew/core/time/format';
+import { formatExactTime } from '@crew/core/time/exact-time';
+import { formatCountdown, type HourCycle } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn } from '@crew/core/time/zones';
 import type { Status } from '@/constants/colors';
@@ -44,7 +45,7 @@ interface Circumstances {
 
 export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstances): ScheduleRow[] {
   const { show, myCall, now, cycle } = circumstances;
-  const timeOf = (instant: string): string => formatShowTime(instant, show, cycle);
+  const timeOf = (instant: string): string => formatExactTime(instant, show, cycle);
   const running = nowAndNext(show.status === 'cancelled' ? [] : items, now);
   const [underWay, next] = [new Set(running.now), new Set(running.next)];
   const changes = new Map(circumstances.changes.map((change) => [change.itemId, change]));

@@ -1,6 +1,6 @@
 import type { PushPlan } from '@crew/core/schedule/push';
 import type { ShowDay } from '@crew/core/time/clock';
-import { formatShowTime } from '@crew/core/time/format';
+import { formatExactTime } from '@crew/core/time/exact-time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -19,7 +19,7 @@ export function PushPreview({ rows, day }: { rows: PushPlan['rows']; day: ShowDa
   return (
     <View role="list" aria-label="Preview" style={[styles.panel, { backgroundColor: colors.inset }]}>
       {rows.slice(0, ROWS_SHOWN).map(({ before, after }, index) => {
-        const [from, to] = [before, after].map((item) => formatShowTime(item.startsAt, day, cycle));
+        const [from, to] = [before, after].map((item) => formatExactTime(item.startsAt, day, cycle));
         const held = before.startsAt === after.startsAt;
         return (
           <Row
