@@ -13,6 +13,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Label } from '@/components/Label';
+import { ListCell } from '@/components/ListCell';
 import { useSettling } from '@/components/SettleSheet/useSettling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
@@ -148,6 +149,7 @@ export function RowsReview(props: Props): ReactElement {
     >
       {notice}
       <FlashList
+        CellRendererComponent={ListCell}
         data={lines}
         getItemType={(line) => line.type}
         renderItem={({ item }) => renderLine(item)}
