@@ -10,3 +10,8 @@ export function previewKindOf(mimeType: string): PreviewKind | undefined {
   if (TEXT.test(mimeType)) return 'text';
   return mimeType === 'application/pdf' ? 'pdf' : undefined;
 }
+
+/** How much of a text file a preview shows. */
+export const TEXT_PREVIEW_BYTES = 100 * 1024;
+/** A thumbnail is the original, so a larger image waits to be opened. */
+export const THUMBNAIL_LIMIT_BYTES = 8 * 1024 * 1024;

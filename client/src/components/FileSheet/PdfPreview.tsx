@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import PdfRendererView from 'react-native-pdf-renderer';
+import { QueryState } from '@/components/QueryState';
+import { useColors } from '@/constants/theme';
+import type { FileSummary } from '@/lib/files';
+import { downloadFile } from '@/lib/files/downloads';
+import { Unreadable } from './Unreadable';
+
+export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
+  const colors = useColors();
+  const [broken, setBroken] = useState(false);
+  const copy = useQuery({
+    queryKey: ['file-copy', file.id],
+    queryFn: () => downloadFile(file),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+  if (broken) return <Unreadable />;
+  return (
+    <QueryState query={copy}>
+      {(uri) => (
+        <PdfRendererView
+          source={uri}
+          onError={() => setBroken(true)}
+          style={[styles.pages, { backgroundColor: colors.inset }]}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ pages: { flex: 1 } });

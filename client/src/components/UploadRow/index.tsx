@@ -1,0 +1,82 @@
+import { formatSize } from '@crew/core/files/size';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FileLine } from '@/components/FileLine';
+import { IconButton } from '@/components/IconButton';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { useOnline } from '@/lib/connection';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { discardUpload, retryUpload, type WaitingUpload } from '@/lib/uploads';
+import { useProgress } from '@/lib/uploads/sending';
+
+/** A file on its way from this device: waiting, uploading or failed. */
+export function UploadRow({ upload }: { upload: WaitingUpload }): ReactElement {
+  const { payload: file, refusal } = upload;
+  const colors = useColors();
+  const waiting = useOnline() ? 'Waiting to upload' : 'Waiting for a connection';
+  const progress = useProgress((running) => running[file.clientId]);
+  const percent = progress === undefined ? undefined : Math.floor(progress * 100);
+
+  async function discard(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: `Discard ${file.name}?`,
+      message: 'It will not be uploaded.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep',
+      danger: true,
+    });
+    if (confirmed) await discardUpload(upload).catch(showFailure);
+  }
+
+  if (refusal) {
+    return (
+      <Card stripe="red" accessibilityLabel={`Upload of ${file.name}`} style={styles.card}>
+        <FileLine file={file}>
+          <Badge label="Failed" status="red" />
+        </FileLine>
+        <Label variant="meta" color="danger" role="alert">
+          {refusal.message}
+        </Label>
+        <Row wrap justify="flex-end">
+          <Button label="Discard" variant="secondary" onPress={discard} />
+          <Button label="Retry" icon="refresh-cw" onPress={() => retryUpload(upload).catch(showFailure)} />
+        </Row>
+      </Card>
+    );
+  }
+  const state = percent === undefined ? waiting : `Uploading ${percent}%`;
+  return (
+    <Card
+      stripe={percent === undefined ? 'amber' : 'blue'}
+      accessibilityLabel={`Upload of ${file.name}`}
+      style={styles.card}
+    >
+      <FileLine file={file} detail={`${formatSize(file.sizeBytes)} · ${state}`}>
+        <IconButton icon="x" label="Discard" onPress={discard} />
+      </FileLine>
+      {percent !== undefined && (
+        <View
+          role="progressbar"
+          aria-label="Uploaded"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={[styles.track, { backgroundColor: colors.line }]}
+        >
+          <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.action }]} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.gutter },
+  track: { height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,47 @@
+import { TEXT_PREVIEW_BYTES } from '@crew/core/files/preview';
+import { FILE_LINK_MINUTES, type FileAsset, type FileLink } from '@crew/core/files/schemas';
+import { MINUTE_MS } from '@crew/core/time/dates';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { api, pagedQuery, type PagedQuery } from '@/lib/api';
+import { applyChange } from '@/lib/queries/changes';
+import { serverUrl } from '@/lib/session/server-address';
+
+/** What it takes to show or fetch a file. A message carries this much. */
+export type FileSummary = Pick<FileAsset, 'id' | 'name' | 'mimeType' | 'sizeBytes'>;
+
+const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
+
+export function filesQuery(showId: string): PagedQuery<FileAsset> {
+  return pagedQuery<FileAsset>(['files', showId], `/shows/${showId}/files`);
+}
+
+/** An address that gives the file without a header. */
+export async function linkTo(fileId: string): Promise<string> {
+  return serverUrl() + (await api.post<FileLink>(`/files/${fileId}/links`)).path;
+}
+
+// Not under 'files', or every upload would load every picture again.
+export function fileLinkQuery(fileId: string): UseQueryOptions<string> {
+  return {
+    queryKey: ['file-link', fileId],
+    queryFn: () => linkTo(fileId),
+    staleTime: LINK_REUSE_MS,
+    gcTime: LINK_REUSE_MS,
+    meta: { persist: false },
+  };
+}
+
+export function fileTextQuery({ id, sizeBytes }: FileSummary): UseQueryOptions<string> {
+  const headers = sizeBytes > TEXT_PREVIEW_BYTES ? { Range: `bytes=0-${TEXT_PREVIEW_BYTES - 1}` } : {};
+  return {
+    queryKey: ['file-text', id],
+    queryFn: () => api.get<string>(`/files/${id}/content`, undefined, { headers, responseType: 'text' }),
+    gcTime: 0,
+    meta: { persist: false },
+  };
+}
+
+export async function deleteFile({ id, showId }: FileAsset): Promise<void> {
+  await api.delete(`/files/${id}`);
+  await applyChange({ subject: 'files', showId });
+}

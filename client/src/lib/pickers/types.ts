@@ -1,0 +1,30 @@
+import type { PickedFile } from './picked-file';
+
+export type PhotoSource = 'library' | 'camera';
+
+/** What expo's document and image pickers both give. */
+export interface PickerAsset {
+  uri: string;
+  name?: string | null;
+  mimeType?: string;
+  file?: File;
+}
+
+export interface PickerHost {
+  photoSources: PhotoSource[];
+  isRefused(source: PhotoSource): Promise<boolean>;
+  /** Asks the person only the first time. */
+  askPermission(source: PhotoSource): Promise<boolean>;
+  /** Resolves once a picker can be opened from a menu that is closing. */
+  menuClosed(): Promise<void>;
+  describe(asset: PickerAsset): PickedFile;
+}
+
+export interface FileDrop {
+  /** For the view that takes dropped and pasted files. */
+  ref?: (view: unknown) => (() => void) | undefined;
+  /** Whether files are being dragged over it. */
+  hovering: boolean;
+}
+
+export type UseFileDrop = (onFiles: (files: PickedFile[]) => void) => FileDrop;

@@ -1,0 +1,56 @@
+import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/schemas';
+import type { PickedFile } from '@/lib/pickers/picked-file';
+import type { KeyValueStore } from '@/lib/storage/types';
+import type { KeptFiles } from '@/lib/uploads/kept-files.types';
+
+const FOLDER = 'shared/';
+
+export interface SharedFile extends Omit<PickedFile, 'source'> {
+  id: string;
+  /** Why its bytes were not kept. */
+  problem?: string;
+}
+
+/** Files shared from other apps. They belong to no account until a show is chosen. */
+export class ShareInbox {
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly kept: KeptFiles,
+    private readonly newId: () => string,
+  ) {}
+
+  /** Copies the bytes at once, since the other app lends them only briefly. */
+  async add(files: PickedFile[]): Promise<void> {
+    for (const { source, name, mimeType, sizeBytes } of files) {
+      const id = this.newId();
+      const problem = sizeBytes > FILE_LIMIT_BYTES ? FILE_TOO_LARGE : await this.copy(id, source);
+      const shared: SharedFile = { id, name, mimeType, sizeBytes, problem };
+      await this.storage.set(FOLDER + id, JSON.stringify(shared));
+    }
+  }
+
+  async list(): Promise<SharedFile[]> {
+    const stored = await this.storage.entries(FOLDER);
+    return stored
+      .map(([, text]) => JSON.parse(text) as SharedFile)
+      .sort((a, b) => a.name.localeCompare(b.name));
+  }
+
+  async open(file: SharedFile): Promise<PickedFile> {
+    const source = await this.kept.find(FOLDER + file.id);
+    if (source === undefined) throw new Error(`This device no longer has ${file.name}. Share it again.`);
+    return { ...file, source };
+  }
+
+  async remove({ id }: SharedFile): Promise<void> {
+    await this.storage.remove(FOLDER + id);
+    await this.kept.drop(FOLDER + id);
+  }
+
+  private copy(id: string, source: PickedFile['source']): Promise<string | undefined> {
+    return this.kept.keep(FOLDER + id, source).then(
+      () => undefined,
+      () => 'It could not be copied. Free some space, then share it again',
+    );
+  }
+}

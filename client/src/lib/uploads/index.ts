@@ -1,0 +1,88 @@
+import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, type FileAsset } from '@crew/core/files/schemas';
+import { formatSize } from '@crew/core/files/size';
+import type { OutboxEntry } from '@crew/core/outbox/entry';
+import type { Page } from '@crew/core/paging';
+import { api } from '@/lib/api';
+import { deleteFile } from '@/lib/files';
+import { newId } from '@/lib/ids';
+import { defineQueue } from '@/lib/outbox';
+import { messageOf, showToast } from '@/lib/overlays';
+import type { PickedFile } from '@/lib/pickers/picked-file';
+import { applyChange } from '@/lib/queries/changes';
+import { accountScope, onAccountCleared } from '@/lib/storage';
+import { sendFileMessage } from '@/lib/talkback/outgoing';
+import { keptFiles } from './kept-files';
+import { keyOf, sendUpload, stopSending, type Upload } from './sending';
+
+export type WaitingUpload = OutboxEntry<Upload>;
+export type Destination = Pick<Upload, 'showId' | 'threadId'>;
+
+const queue = defineQueue<Upload>({
+  name: 'upload',
+  // A photo for the thread does not wait behind a long upload to Files.
+  lane: ({ threadId }) => `uploads/${threadId ?? 'files'}`,
+  timeoutMs: null,
+  async send(upload) {
+    const file = await sendUpload(upload);
+    if (accountScope() !== upload.scope) throw new Error('The account changed during the upload.');
+    if (upload.threadId) await sendFileMessage(upload.threadId, file);
+    // Awaited, so that the list has the file before its waiting row goes.
+    await applyChange({ subject: 'files', showId: upload.showId });
+  },
+  release(upload) {
+    stopSending(keyOf(upload));
+    return keptFiles.drop(keyOf(upload));
+  },
+});
+
+onAccountCleared(stopSending);
+
+/** Keeps a copy of the file and queues it. With an earlier upload's `clientId`, it takes that one's place. */
+export async function queueUpload(
+  { source, name, mimeType, sizeBytes }: PickedFile,
+  { showId, threadId }: Destination,
+  clientId: string = newId(),
+): Promise<void> {
+  if (sizeBytes > FILE_LIMIT_BYTES) throw new Error(`${FILE_TOO_LARGE}. ${name} is larger.`);
+  const upload = { clientId, scope: accountScope(), showId, threadId, name, mimeType, sizeBytes };
+  try {
+    await keptFiles.keep(keyOf(upload), source);
+    await queue.add(`upload-${clientId}`, upload);
+  } catch (cause) {
+    await keptFiles.drop(keyOf(upload));
+    throw new Error(`Could not copy ${name}. It needs ${formatSize(sizeBytes)} free on this device.`, {
+      cause,
+    });
+  }
+}
+
+/** Queues each file that it can, and says which it could not. */
+export async function uploadFiles(files: PickedFile[], destination: Destination): Promise<void> {
+  const problems: string[] = [];
+  for (const file of files)
+    await queueUpload(file, destination).catch((error) => problems.push(messageOf(error)));
+  if (problems.length > 0) showToast(problems.join('\n'));
+}
+
+/** Oldest first: all of a show's, or with `threadId` only those bound for its thread. */
+export function useUploads({ showId, threadId }: Destination): WaitingUpload[] {
+  return queue.useEntries(
+    (upload) => upload.showId === showId && (!threadId || upload.threadId === threadId),
+  );
+}
+
+export function retryUpload({ id }: WaitingUpload): Promise<void> {
+  return queue.retry(id);
+}
+
+async function deleteUnfinished({ showId, clientId }: Upload): Promise<void> {
+  const { items } = await api.get<Page<FileAsset>>(`/shows/${showId}/files`);
+  const unfinished = items.find((file) => file.clientId === clientId && file.status !== 'ready');
+  if (unfinished) await deleteFile(unfinished);
+}
+
+export async function discardUpload({ id, payload }: WaitingUpload): Promise<void> {
+  await queue.discard(id);
+  // Without a connection the server's record stays listed as failed, where it can be deleted.
+  await deleteUnfinished(payload).catch(() => undefined);
+}

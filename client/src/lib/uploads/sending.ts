@@ -1,0 +1,77 @@
+import type { FileAsset } from '@crew/core/files/schemas';
+import { invalid, isTemporary, Refusal } from '@crew/core/refusal';
+import { create } from 'zustand';
+import { api } from '@/lib/api';
+import type { PickedFile } from '@/lib/pickers/picked-file';
+import { keptFiles } from './kept-files';
+import { transfer } from './transfer';
+
+/** A transfer that moves no byte for this long is started again. */
+const STALLED_MS = 60_000;
+/** Each try sends the whole file, so one that keeps breaking while the server answers stops for Retry. */
+const TRIES_LIMIT = 3;
+
+export interface Upload extends Omit<PickedFile, 'source'> {
+  clientId: string;
+  /** The account and organisation that queued it. */
+  scope: string;
+  showId: string;
+  /** The thread that gets a message once the file is ready. */
+  threadId?: string;
+}
+
+/** The share sent, from 0 to 1, of each running transfer by its client id. */
+export const useProgress = create<Record<string, number | undefined>>(() => ({}));
+
+const running = new Map<Upload, AbortController>();
+const brokenTries = new Map<string, number>();
+
+export const keyOf = ({ scope, clientId }: Upload): string => scope + clientId;
+
+export function stopSending(keyPrefix: string): void {
+  for (const [upload, sending] of running) if (keyOf(upload).startsWith(keyPrefix)) sending.abort();
+}
+
+async function transferWatched(upload: Upload, source: PickedFile['source']): Promise<FileAsset> {
+  const { clientId, showId, name, mimeType, sizeBytes } = upload;
+  const sending = new AbortController();
+  let stalled: ReturnType<typeof setTimeout> | undefined;
+
+  function onProgress(bytesSent: number): void {
+    if (!running.has(upload)) return;
+    clearTimeout(stalled);
+    stalled = setTimeout(() => sending.abort(), STALLED_MS);
+    useProgress.setState({ [clientId]: Math.min(bytesSent / Math.max(sizeBytes, 1), 1) });
+  }
+
+  running.set(upload, sending);
+  onProgress(0);
+  try {
+    const path = `/shows/${showId}/files?clientId=${encodeURIComponent(clientId)}&name=${encodeURIComponent(name)}`;
+    return await transfer(path, { source, mimeType }, { signal: sending.signal, onProgress });
+  } finally {
+    clearTimeout(stalled);
+    running.delete(upload);
+    useProgress.setState({ [clientId]: undefined });
+  }
+}
+
+/** Throws a Refusal to leave the upload failed, and anything else to have it tried again. */
+export async function sendUpload(upload: Upload): Promise<FileAsset> {
+  const source = await keptFiles.find(keyOf(upload));
+  if (source === undefined)
+    throw invalid('This device no longer has the file. Discard it and choose it again');
+  try {
+    return await transferWatched(upload, source);
+  } catch (error) {
+    if (!isTemporary(error)) throw error;
+    // This throws when there is no connection, and such a try does not count.
+    await api.get(`/shows/${upload.showId}/files`, { limit: 1 });
+    const tries = (brokenTries.get(upload.clientId) ?? 0) + 1;
+    brokenTries.set(upload.clientId, tries % TRIES_LIMIT);
+    if (tries < TRIES_LIMIT) throw error;
+    throw invalid(
+      error instanceof Refusal ? error.message : 'The connection broke before it had all arrived',
+    );
+  }
+}
