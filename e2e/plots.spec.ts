@@ -130,3 +130,24 @@ test('two editors cannot overwrite each other silently', async ({ server, open }
   await expect(page.getByRole('heading', { name: 'Main stage (copy)' })).toBeVisible();
   expect((await pm.get(`/shows/${show.id}/plots`)).items.map(({ items }) => items.length)).toEqual([0, 2]);
 });
+
+test('the browser’s Back and the drawer ask too, and work survives the plot’s deletion', async ({
+  server,
+  open,
+}) => {
+  const { pm, api, url, show } = await drawn(server);
+  const page = await open(pm, `/shows/${show.id}/plots`, { size: 'desktop' });
+  await page.getByRole('button', { name: 'Main stage' }).click();
+  await button(page, 'Add Riser').click();
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(url);
+  await page.getByText('Shows', { exact: true }).first().click();
+  await button(page, 'Keep editing').click();
+
+  await pm.delete(api);
+  await button(page, 'Save a copy').click();
+  await button(page, 'Save copy').click();
+  await expect(page.getByRole('heading', { name: 'Main stage (copy)' })).toBeVisible();
+  expect((await pm.get(`/shows/${show.id}/plots`)).items[0].items).toHaveLength(2);
+});

@@ -26,14 +26,14 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'primary', icon, large, grow, loading, disabled, style } = props;
   const colors = useColors();
-  const { ink, box } = buttonPaint(variant, colors);
+  const { ink, box } = buttonPaint(variant, colors, disabled);
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={disabled || loading}
       aria-label={props.accessibilityLabel}
       aria-busy={loading}
-      style={[styles.button, box, large && styles.large, grow && styles.grow, disabled && styles.off, style]}
+      style={[styles.button, box, large && styles.large, grow && styles.grow, style]}
     >
       {loading && <ActivityIndicator size={18} color={colors[ink]} aria-hidden />}
       {icon && !loading && <Icon name={icon} size={18} color={ink} />}
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: target.glove },
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
-  off: { opacity: 0.55 },
+
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -4,8 +4,15 @@ import type { ColorName, Colors } from '@/constants/colors';
 /** `plain` has no box, so it belongs on a card or sheet and never on the gradient. */
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 
-export function buttonPaint(variant: ButtonVariant, colors: Colors): { ink: ColorName; box: ViewStyle } {
+export function buttonPaint(
+  variant: ButtonVariant,
+  colors: Colors,
+  disabled = false,
+): { ink: ColorName; box: ViewStyle } {
   const outlined = { backgroundColor: colors.card, borderColor: colors.line };
+  // Opaque, since a faded button turns muddy over the gradient.
+  if (disabled && variant !== 'plain')
+    return { ink: 'muted', box: { backgroundColor: colors.line, borderColor: colors.line } };
   switch (variant) {
     case 'primary':
       return { ink: 'onAction', box: { backgroundColor: colors.action, borderColor: colors.action } };
@@ -14,6 +21,6 @@ export function buttonPaint(variant: ButtonVariant, colors: Colors): { ink: Colo
     case 'danger':
       return { ink: 'danger', box: outlined };
     case 'plain':
-      return { ink: 'actionText', box: { borderColor: 'transparent' } };
+      return { ink: 'actionText', box: { borderColor: 'transparent', opacity: disabled ? 0.45 : 1 } };
   }
 }

@@ -5,7 +5,12 @@
   border-radius: 12px;
   background: var(--surface);
   font:
-    16px system-ui,
+    16px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
@@ -29,6 +34,10 @@
   top: 0;
   width: 48px;
   height: 48px;
+}
+
+.calendar .react-datepicker__navigation-icon::before {
+  border-color: var(--text);
 }
 
 .calendar .react-datepicker__month {

@@ -24,13 +24,13 @@ export function IconButton({
   disabled,
   style,
 }: Props): ReactElement {
-  const { ink, box } = buttonPaint(variant, useColors());
+  const { ink, box } = buttonPaint(variant, useColors(), disabled);
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, box, disabled && styles.off, style]}
+      style={[styles.button, box, style]}
     >
       <Icon name={icon} size={22} color={variant === 'plain' ? 'strong' : ink} />
     </Touchable>
@@ -46,5 +46,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  off: { opacity: 0.45 },
 });

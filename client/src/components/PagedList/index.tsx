@@ -61,5 +61,5 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
 const styles = StyleSheet.create({
   // The cells' side padding makes the gap between columns and leaves room for shadows.
   list: { flex: 1, marginHorizontal: -space.gutter / 2 },
-  cell: { paddingHorizontal: space.gutter / 2, paddingBottom: space.md },
+  cell: { flexGrow: 1, paddingHorizontal: space.gutter / 2, paddingBottom: space.md },
 });

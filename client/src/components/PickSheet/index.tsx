@@ -9,7 +9,7 @@ import { Label } from '@/components/Label';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
-import { radius, space, target } from '@/constants/layout';
+import { radius, space, target, useBreakpoints } from '@/constants/layout';
 
 export interface PickOption {
   value: string | null;
@@ -37,6 +37,8 @@ interface Props extends PickList {
 
 export function PickSheet(props: Props): ReactElement {
   const { title, options, value, onPick, onClose, onSearch, onEndReached, create } = props;
+  // On a phone the keyboard would cover the choices.
+  const { desktop } = useBreakpoints();
   const [typed, setTyped] = useState('');
   const searchable = useMemo(
     () =>
@@ -77,7 +79,13 @@ export function PickSheet(props: Props): ReactElement {
   );
   return (
     <Sheet title={title} onClose={close} fill footer={footer}>
-      <SearchBox label="Search" value={typed} onChange={search} onSubmit={() => pick(matches[0])} />
+      <SearchBox
+        label="Search"
+        autoFocus={desktop}
+        value={typed}
+        onChange={search}
+        onSubmit={() => pick(matches[0])}
+      />
       <FlashList
         data={matches}
         keyExtractor={(option) => String(option.value)}

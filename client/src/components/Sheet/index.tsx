@@ -57,6 +57,8 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
           animationConfigs={SLIDE}
           enableContentPanningGesture={false}
           enableOverDrag={false}
+          // Drops the padding kept for over-drag, which a browser scrolls into when a field takes the focus.
+          overDragResistanceFactor={0}
           enablePanDownToClose={!dirty}
           onClose={onClose}
           backgroundComponent={null}

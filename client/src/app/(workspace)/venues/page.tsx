@@ -74,6 +74,6 @@ function VenueCard({ venue, onPress }: { venue: Venue; onPress: () => void }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { flex: 1, gap: 2 },
 });

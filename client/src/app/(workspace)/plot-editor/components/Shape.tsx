@@ -11,12 +11,13 @@ import { useColors } from '@/constants/theme';
 const RING = 4;
 const LABEL = { width: 72, fontSize: 10, lineHeight: 11 };
 
-/** How far below its centre a shape's label starts: inside a platform's upstage edge, and under other gear. */
+/** How far below its centre a shape's label starts: under gear, and inside a platform's edge if that is level. */
 function labelOffset({ type, rotation }: PlotItem): number {
   const { width, height } = SHAPES[type];
   const angle = (rotation * Math.PI) / 180;
   const halfHeight = (Math.abs(width * Math.sin(angle)) + Math.abs(height * Math.cos(angle))) / 2;
-  return isPlatform(type) ? RING - halfHeight : halfHeight + 2;
+  if (!isPlatform(type)) return halfHeight + 2;
+  return rotation % 90 === 0 ? RING - halfHeight : -LABEL.lineHeight / 2;
 }
 
 interface Props {
@@ -41,9 +42,8 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
     top: (height / 2 + labelOffset(item)) * scale,
     left: ((width - LABEL.width) / 2) * scale,
     width: LABEL.width * scale,
-    fontSize: LABEL.fontSize * scale,
-    lineHeight: LABEL.lineHeight * scale,
   };
+  const lettering = { fontSize: LABEL.fontSize * scale, lineHeight: LABEL.lineHeight * scale };
   return (
     <View accessible role="img" aria-label={`${nameOf(item)}, ${placeOf(item)}`} style={[styles.shape, box]}>
       <View style={{ transform: [{ rotate: `${item.rotation}deg` }] }}>
@@ -69,9 +69,11 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
         </Svg>
       </View>
       {item.label !== '' && (
-        <Label color="strong" allowFontScaling={false} numberOfLines={3} style={[styles.label, label]}>
-          {item.label}
-        </Label>
+        <View style={[styles.shape, label]}>
+          <Label color="strong" allowFontScaling={false} numberOfLines={3} style={[styles.label, lettering]}>
+            {item.label}
+          </Label>
+        </View>
       )}
     </View>
   );
@@ -79,5 +81,5 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
 
 const styles = StyleSheet.create({
   shape: { position: 'absolute', pointerEvents: 'none' },
-  label: { position: 'absolute', textAlign: 'center', fontWeight: '600', userSelect: 'none' },
+  label: { textAlign: 'center', fontWeight: '600', userSelect: 'none' },
 });

@@ -1,6 +1,7 @@
 import type { TimeEntry, TimeEntryStatus } from '@crew/core/timesheets/schemas';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
@@ -58,17 +59,22 @@ export function ReviewTab(): ReactElement {
             stripe={STATE_BADGES[entry.status].status}
             accessibilityLabel={`Hours of ${entry.memberName}`}
           >
-            {entry.note && <Label variant="meta">Note: {entry.note}</Label>}
-            {entry.reason && <Label variant="meta">Reason: {entry.reason}</Label>}
-            {entry.status === 'pending' && (
-              <Row justify="flex-end">
-                <Button label="Reject" variant="danger" onPress={() => setRejecting(entry)} />
-                <Button
-                  label="Approve"
-                  icon="check"
-                  loading={approval.isPending && approval.variables.id === entry.id}
-                  onPress={() => approval.mutate(entry)}
-                />
+            {entry.status !== 'pending' ? (
+              <Remarks entry={entry} />
+            ) : (
+              <Row wrap justify="flex-end">
+                <View style={styles.remarks}>
+                  <Remarks entry={entry} />
+                </View>
+                <Row>
+                  <Button label="Reject" variant="danger" onPress={() => setRejecting(entry)} />
+                  <Button
+                    label="Approve"
+                    icon="check"
+                    loading={approval.isPending && approval.variables.id === entry.id}
+                    onPress={() => approval.mutate(entry)}
+                  />
+                </Row>
               </Row>
             )}
           </TableRow>
@@ -78,3 +84,14 @@ export function ReviewTab(): ReactElement {
     </>
   );
 }
+
+function Remarks({ entry: { note, reason } }: { entry: TimeEntry }): ReactElement {
+  return (
+    <>
+      {note && <Label variant="meta">Note: {note}</Label>}
+      {reason && <Label variant="meta">Reason: {reason}</Label>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ remarks: { flexGrow: 1, flexShrink: 1 } });
