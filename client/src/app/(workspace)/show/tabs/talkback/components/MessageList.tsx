@@ -8,7 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { space } from '@/constants/layout';
+import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
@@ -37,7 +37,7 @@ interface Props {
 export function MessageList({ live, thread, messages, place, inFront, onLatest }: Props): ReactElement {
   const { jumpTo, readOnly } = useThreadTools();
   const { member } = useMe();
-  const { shadow } = useColors();
+  const colors = useColors();
   const list = useRef<FlashListRef<ListedMessage>>(null);
   const following = useRef(true);
   const lastOffset = useRef(0);
@@ -104,6 +104,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const backlogStart = backlogLoaded ? firstUnread?.position : backlog && backlog.readPosition + 1;
   const backlogAbove =
     backlogStart !== undefined && earliestSeen !== undefined && earliestSeen > backlogStart;
+  const floating = { backgroundColor: colors.surface, borderColor: colors.actionText };
   const { position: sought } = place;
   const soughtIndex = sought === undefined ? -1 : messages.findIndex(({ position }) => position >= sought);
 
@@ -142,16 +143,17 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
           label={`${backlog.unreadCount < UNREAD_LIMIT ? backlog.unreadCount : '99+'} new`}
           accessibilityLabel="Go to the first new message"
           onPress={() => jumpTo(backlogStart)}
-          style={[styles.backlog, { boxShadow: `0 2px 10px ${shadow}` }]}
+          variant="secondary"
+          style={[styles.backlog, floating]}
         />
       )}
       {(awayFromFoot || inThePast) && (
         <IconButton
           icon="chevrons-down"
           label="Jump to latest"
-          variant="primary"
+          variant="secondary"
           onPress={onLatest}
-          style={styles.latest}
+          style={[styles.latest, floating]}
         />
       )}
     </View>
@@ -160,6 +162,6 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backlog: { position: 'absolute', top: space.xs, alignSelf: 'center', borderRadius: 24 },
-  latest: { position: 'absolute', right: space.xs, bottom: space.sm, borderRadius: 24 },
+  backlog: { position: 'absolute', top: space.xs, alignSelf: 'center', borderRadius: radius.pill },
+  latest: { position: 'absolute', right: space.xs, bottom: space.sm, borderRadius: radius.pill },
 });
