@@ -24,6 +24,8 @@ export interface OutboxEntry<Payload = unknown> {
   lane: string;
   /** Its place in the queue: the time it was added, pushed past that of every earlier entry. */
   order: number;
+  /** As its kind is, so that counting what the user has not yet sent needs no kinds. */
+  quiet?: boolean;
   /** Plain JSON. */
   payload: Payload;
   /** Why the server refused it. It then waits for Retry or Discard and holds up nothing. */

@@ -51,6 +51,7 @@ export class Outbox {
       version: ENTRY_VERSION,
       id,
       kind: kind.name,
+      quiet: kind.quiet,
       lane,
       order,
       payload,

@@ -16,7 +16,7 @@ export function talkbackEvents(context: Context): SocketHandlers {
   const { send, mark } = writersOf(context);
 
   async function sendMessage(payload: { threadId: string }, { claims }: Caller): Promise<object> {
-    const input = { ...parseInput(messageInput, payload), threadId: payload.threadId };
+    const input = Object.assign(parseInput(messageInput, payload), { threadId: payload.threadId });
     return { message: await send({ claims, input }) };
   }
 

@@ -11,8 +11,17 @@ export type OwnReceipt = Record<'readAt' | 'confirmedAt', string | null>;
 export const isPinned = sql<SqlBool>`messages."pinnedAt" is not null`;
 export const isAnnouncement = sql<SqlBool>`messages."assignedCount" is not null`;
 
-/** Every column that a new message may leave out. */
-export const BLANK_ROW = {
+/** What a new message starts from. With every column here, all rows have one shape, which V8 copies fastest. */
+export const BLANK_ROW: MessageRow = {
+  id: '',
+  threadId: '',
+  position: 0,
+  revision: 0,
+  kind: 'text',
+  body: '',
+  words: '',
+  createdAt: '',
+  writtenAt: '',
   clientId: null,
   senderId: null,
   senderName: null,
@@ -27,7 +36,7 @@ export const BLANK_ROW = {
   assignedCount: null,
   nudgedAt: null,
   deleted: 0,
-} satisfies Partial<MessageRow>;
+};
 
 export function wordsColumn(text: string): string {
   const words = searchWords(text);

@@ -54,7 +54,7 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
     sends.map(({ claims }) => claims),
     context.now(),
   );
-  const identified = sends.map((send) => ({ ...send, id: messageIdOf(send) }));
+  const identified = sends.map((send) => ({ id: messageIdOf(send), ...send }));
   const ids = identified.flatMap(({ id, input }) => (input.replyToId ? [id, input.replyToId] : id));
   const known = new Map<string, MessageRow>((await messagesById(tx.db, { ids })).map((row) => [row.id, row]));
   const added: { thread: LockedThread; message: Message; people: Person[] }[] = [];
@@ -72,13 +72,8 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
     const people = input.body.includes('@') ? await listPeople(tx.db, thread.audience.showId) : [];
     const draft = await draftOf(tx, thread, input, people);
     const reply = input.replyToId ? replyTo(thread, known.get(input.replyToId)) : undefined;
-    const row = thread.add({
-      ...draft,
-      ...reply,
-      id,
-      senderId: actor.memberId,
-      senderName: actor.displayName,
-    });
+    const sender = { senderId: actor.memberId, senderName: actor.displayName };
+    const row = thread.add(Object.assign({ id }, sender, draft, reply));
     known.set(id, row);
     const message = toOwnMessage(row);
     added.push({ thread, message, people });

@@ -62,9 +62,7 @@ const saveThread = prepared((db, { id, revision, lastPosition, activeAt }: Slots
   db.updateTable('threads').set({ revision, lastPosition, activeAt }).where('id', '=', id),
 );
 
-const COLUMNS = ['id', 'threadId', 'position', 'revision', 'kind', 'body', 'words', 'createdAt', 'writtenAt']
-  .concat(Object.keys(BLANK_ROW))
-  .map((column) => column as keyof MessageRow);
+const COLUMNS = Object.keys(BLANK_ROW) as (keyof MessageRow)[];
 
 const insertMessage = prepared((db, row: Slots<MessageRow>) =>
   db
@@ -112,7 +110,12 @@ export class LockedThread {
   add(message: NewMessage): MessageRow {
     this.lastPosition += 1;
     const { id: threadId, revision, lastPosition: position } = this;
-    const row = { ...BLANK_ROW, ...message, threadId, revision, position, createdAt: this.tx.now };
+    const row = Object.assign({ ...BLANK_ROW }, message, {
+      threadId,
+      revision,
+      position,
+      createdAt: this.tx.now,
+    });
     this.added.push(row);
     return row;
   }
