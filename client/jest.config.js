@@ -29,4 +29,15 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: 2 };
+const prebuild = {
+  displayName: 'prebuild',
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/test/prebuild.check.js'],
+  transform: {},
+};
+
+module.exports = {
+  projects: [project('ios'), project('android'), prebuild],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

@@ -2,6 +2,7 @@ import { watchConnection } from '@/lib/connection/watch';
 import { followLinks } from '@/lib/links';
 import { restorePreferences } from '@/lib/preferences';
 import { startSession } from '@/lib/session/lifecycle';
+import { listenForShares } from '@/lib/share-in/listen';
 
 let starting: Promise<void> | undefined;
 
@@ -9,6 +10,7 @@ async function readDevice(): Promise<void> {
   watchConnection();
   await Promise.all([restorePreferences().catch(() => undefined), startSession()]);
   await followLinks();
+  listenForShares();
 }
 
 /** Reads what the device remembers. It never waits on the network. */
