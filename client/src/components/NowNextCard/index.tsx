@@ -88,5 +88,5 @@ export function NowNextCard({ show, title, onPress }: Props): ReactElement | nul
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: space.gutter },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  fact: { flexGrow: 1, flexBasis: 130 },
+  fact: { flexGrow: 1, flexBasis: 120 },
 });

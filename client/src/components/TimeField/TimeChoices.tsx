@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 
@@ -13,7 +14,7 @@ export function TimeChoices<Choice extends { label: string }>({
   onChoose,
 }: Props<Choice>): ReactElement {
   return (
-    <Row wrap>
+    <Row wrap style={styles.choices}>
       {choices.map((choice) => (
         <Button
           key={choice.label}
@@ -25,3 +26,5 @@ export function TimeChoices<Choice extends { label: string }>({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ choices: { flexShrink: 1 } });

@@ -2,7 +2,7 @@ import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { millisecondsOf } from '@crew/core/time/instants';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
@@ -30,6 +30,8 @@ import { useScheduleList } from './use-schedule-list';
 
 /** A list of up to this many rows shows Now and Next without scrolling. */
 const ROWS_AT_A_GLANCE = 8;
+/** Below this width the three actions fit only without their icons. */
+const ROOM_FOR_ICONS = 360;
 
 export function ScheduleTab({ show }: ShowTabProps): ReactElement {
   const query = useQuery(scheduleQuery(show.id));
@@ -42,6 +44,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const list = useScheduleList(show, schedule);
   const { items, rows, stages, stage, unseen, now } = list;
   const cycle = useHourCycle();
+  const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
   const manager = useIsManager();
   const cancelled = show.status === 'cancelled';
   const managing = manager && !cancelled;
@@ -144,7 +147,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         {managing && (
           <Button
             label="Push"
-            icon="fast-forward"
+            icon={roomy ? 'fast-forward' : undefined}
             variant="secondary"
             grow
             disabled={!editable || !pushFrom}
@@ -153,7 +156,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         )}
         <Button
           label="Day sheet"
-          icon="printer"
+          icon={roomy ? 'printer' : undefined}
           variant="secondary"
           grow
           loading={printing.isPending}
@@ -162,7 +165,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         {managing && (
           <Button
             label="Add item"
-            icon="plus"
+            icon={roomy ? 'plus' : undefined}
             grow
             disabled={!editable}
             onPress={() => setSheet({ name: 'new' })}

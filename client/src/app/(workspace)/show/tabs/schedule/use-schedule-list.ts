@@ -1,5 +1,6 @@
 import type { Assignment } from '@crew/core/crew/schemas';
 import { stageKey, stagesOf } from '@crew/core/schedule/items';
+import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { clockTimeOf, type ClockTime } from '@crew/core/time/clock';
@@ -42,7 +43,7 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
   const cycle = useHourCycle();
   const now = useNow(COUNTDOWN_TICK_MS);
 
-  const stages = useMemo(() => stagesOf(items), [items]);
+  const stages = useMemo(() => stagesOf(sortedByTime(items)), [items]);
   const stage = stages.find((name) => stageKey({ stage: name }) === stageKey({ stage: chosenStage })) ?? null;
   const myCall = crew.find(({ memberId }) => memberId === member.id);
   const { changes } = unseen;

@@ -42,37 +42,39 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
       )}
       <Touchable onPress={() => onOpen(item)} style={[styles.body, !Handle && styles.last]}>
         {!onRetime && <View style={styles.time}>{time}</View>}
-        <View style={styles.words}>
-          <Label variant="strong" numberOfLines={3}>
-            {item.label}
-          </Label>
-          {Boolean(was || detail) && (
-            <Label variant="meta">
-              {was && (
-                <Label variant="meta" style={styles.struck}>
-                  {was}
-                </Label>
-              )}
-              {was && detail ? ` · ${detail}` : detail}
+        <View style={styles.content}>
+          <View style={styles.words}>
+            <Label variant="strong" numberOfLines={3}>
+              {item.label}
             </Label>
-          )}
-          {item.note && (
-            <Label variant="meta" color="text" numberOfLines={2}>
-              {item.note}
-            </Label>
-          )}
-          {warning && (
-            <Label variant="meta" color="warning" bold>
-              {warning}
-            </Label>
+            {Boolean(was || detail) && (
+              <Label variant="meta">
+                {was && (
+                  <Label variant="meta" style={styles.struck}>
+                    {was}
+                  </Label>
+                )}
+                {was && detail ? ` · ${detail}` : detail}
+              </Label>
+            )}
+            {item.note && (
+              <Label variant="meta" color="text" numberOfLines={2}>
+                {item.note}
+              </Label>
+            )}
+            {warning && (
+              <Label variant="meta" color="warning" bold>
+                {warning}
+              </Label>
+            )}
+          </View>
+          {(mark || item.tbc) && (
+            <View style={styles.badges}>
+              {mark && <Badge label={mark} status={MARK_STATUS[mark]} />}
+              {item.tbc && <Badge label="TBC" />}
+            </View>
           )}
         </View>
-        {(mark || item.tbc) && (
-          <View style={styles.badges}>
-            {mark && <Badge label={mark} status={MARK_STATUS[mark]} />}
-            {item.tbc && <Badge label="TBC" />}
-          </View>
-        )}
         {item.locked && <Icon name="lock" size={18} color="muted" />}
       </Touchable>
       {Handle && <Handle item={item} />}
@@ -92,7 +94,17 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   last: { paddingRight: space.gutter },
-  words: { flex: 1, paddingVertical: space.sm, paddingLeft: space.sm },
+  // Where the words would be squeezed, the badges drop under them.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    paddingLeft: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   struck: { textDecorationLine: 'line-through' },
-  badges: { alignItems: 'flex-end', gap: space.xs, paddingVertical: space.xs },
+  badges: { alignItems: 'flex-end', gap: space.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { space } from '@/constants/layout';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ChipRow } from '@/components/Chip';
+import { space, useBreakpoints } from '@/constants/layout';
 
 interface Props {
   stages: string[];
@@ -9,28 +9,20 @@ interface Props {
   onChange: (stage: string | null) => void;
 }
 
+/** The chips wrap where there is room, and slide sideways on a phone. */
 export function StageFilter({ stages, value, onChange }: Props): ReactElement {
+  const options = [null, ...stages].map((stage) => ({ value: stage, label: stage ?? 'All stages' }));
+  const sliding = !useBreakpoints().twoColumns;
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Stage"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
-      {[null, ...stages].map((stage) => (
-        <Chip
-          key={stage ?? ''}
-          role="radio"
-          label={stage ?? 'All stages'}
-          selected={stage === value}
-          onPress={() => onChange(stage)}
-        />
-      ))}
+    <ScrollView horizontal={sliding} keyboardShouldPersistTaps="handled" style={styles.strip}>
+      <View style={styles.chips}>
+        <ChipRow label="Stage" options={options} value={value} onChange={onChange} />
+      </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0 }, chips: { gap: space.sm } });
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, maxHeight: '25%', marginHorizontal: -space.gutter },
+  chips: { paddingHorizontal: space.gutter },
+});
