@@ -19,6 +19,7 @@ const HEADINGS = {
   note: 'notes,note,comments,comment,remarks,details,info,description,remarques,commentaires,bemerkung,notizen,notas',
 };
 type Part = keyof typeof HEADINGS;
+const START_HEADINGS = new Set(HEADINGS.start.split(','));
 
 /** The position of each part's column. */
 export type Columns = Partial<Record<Part, number>>;
@@ -49,6 +50,7 @@ function headingOf(cell: string): string {
 export function columnsNamedBy({ cells }: SheetRow): Columns | null {
   if (cells.some((cell) => /^\d/.test(cell) && parseRange(cell))) return null;
   const headings = cells.map(headingOf);
+  if (!headings.some((heading) => START_HEADINGS.has(heading))) return null;
   const columns: Columns = {};
   for (const [part, names] of Object.entries(HEADINGS) as [Part, string][]) {
     const free = (heading: string, index: number, name: string): boolean =>
@@ -59,7 +61,7 @@ export function columnsNamedBy({ cells }: SheetRow): Columns | null {
     const position = positions.find((index) => index >= 0);
     if (position !== undefined) columns[part] = position;
   }
-  return columns.start !== undefined && cells.filter(Boolean).length > 1 ? columns : null;
+  return cells.filter(Boolean).length > 1 ? columns : null;
 }
 
 interface Column {

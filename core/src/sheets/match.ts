@@ -4,6 +4,9 @@ import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import type { DayRow } from './schemas';
 
+// How far out of order two lists of one label are compared, which keeps 500 rows called Cue quick.
+const PAIRING_REACH = 20;
+
 export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
   const { label, stage, note, tbc, locked, startsAt, endsAt } = item;
   const end = endsAt === null ? null : clockTimeOf(endsAt, day);
@@ -27,20 +30,23 @@ const candidateOf = ({ label, stage = null, start }: DayRow, index: number): Can
 function groupedBy(candidates: Candidate[], keyOf: (each: Candidate) => string): Map<string, Candidate[]> {
   const groups = new Map<string, Candidate[]>();
   for (const each of [...candidates].sort((a, b) => a.start - b.start)) {
-    groups.set(keyOf(each), [...(groups.get(keyOf(each)) ?? []), each]);
+    const group = groups.get(keyOf(each)) ?? [];
+    group.push(each);
+    groups.set(keyOf(each), group);
   }
   return groups;
 }
 
 /** Three changeovers against three pair up in order, however far they moved. Otherwise the closest do. */
 function likeliestPairs(rows: Candidate[], items: Candidate[]): [Candidate, Candidate][] {
-  const inOrder = rows.length === items.length;
-  const pairs = rows.flatMap((row, rowIndex) =>
-    items.map((item, itemIndex) => ({
+  const surplus = items.length - rows.length;
+  const pairs = rows.flatMap((row, rowIndex) => {
+    const first = Math.max(0, rowIndex + Math.min(0, surplus) - PAIRING_REACH);
+    return items.slice(first, rowIndex + Math.max(0, surplus) + PAIRING_REACH).map((item, offset) => ({
       pair: [row, item] as [Candidate, Candidate],
-      distance: Math.abs(inOrder ? rowIndex - itemIndex : row.start - item.start),
-    })),
-  );
+      distance: Math.abs(surplus === 0 ? first + offset - rowIndex : row.start - item.start),
+    }));
+  });
   return pairs.sort((a, b) => a.distance - b.distance).map(({ pair }) => pair);
 }
 

@@ -3,7 +3,7 @@ import { TimeSettler } from '../time/settle';
 import { problemAt } from './entries';
 import { timesOfRow } from './plan';
 import type { SheetReading } from './read';
-import type { Preview } from './schemas';
+import { PROBLEM_LIMIT, type Preview } from './schemas';
 
 export function previewOf({ rows, problems, assumed }: SheetReading, day: ShowDay): Preview {
   const preview: Preview = { items: [], problems: [...problems], rows: rows.map(({ row }) => row), assumed };
@@ -15,5 +15,10 @@ export function previewOf({ rows, problems, assumed }: SheetReading, day: ShowDa
     else preview.items.push({ label: row.label, ...times, stage: row.stage ?? null, note: row.note ?? null });
   }
   preview.problems.sort((a, b) => a.line - b.line);
+  const [next, ...others] = preview.problems.splice(PROBLEM_LIMIT);
+  if (next) {
+    const message = `From here on, ${others.length + 1} more could not be used or are of other days`;
+    preview.problems.push({ line: next.line, message });
+  }
   return preview;
 }

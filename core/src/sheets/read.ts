@@ -5,7 +5,7 @@ import { dateContextFor, findDate } from './dates';
 import { onShowClock, placeEntries } from './day';
 import { problemAt, tidy, type Entry, type Sheet } from './entries';
 import { readLines } from './lines';
-import { dayRow, type DayRow, type HalfDay, type Problem } from './schemas';
+import { dayRow, SHEET_COLUMN_LIMIT, type DayRow, type HalfDay, type Problem } from './schemas';
 import { readTable } from './table';
 
 export interface SheetReading {
@@ -16,7 +16,10 @@ export interface SheetReading {
 
 /** Reads a day sheet into rows on the show's clock. What it cannot read becomes a problem: it never throws. */
 export function readSheet(sheet: Sheet, day: ShowDay, assume?: HalfDay): SheetReading {
-  const table = sheet.rows.map(({ line, cells }) => ({ line, cells: cells.map(tidy) }));
+  const table = sheet.rows.map(({ line, cells }) => ({
+    line,
+    cells: cells.slice(0, SHEET_COLUMN_LIMIT).map(tidy),
+  }));
   const dates = dateContextFor(
     table.flatMap(({ cells }) => cells),
     day.date,

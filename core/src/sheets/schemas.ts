@@ -8,6 +8,8 @@ export const MEGABYTE = 1024 * 1024;
 export const SHEET_BYTE_LIMIT = 5 * MEGABYTE;
 export const SHEET_UNPACKED_LIMIT = 50 * MEGABYTE;
 export const SHEET_ROW_LIMIT = 5_000;
+export const SHEET_COLUMN_LIMIT = 100;
+export const PROBLEM_LIMIT = 500;
 export const SHEET_TOO_LARGE = `A schedule file can be at most ${SHEET_BYTE_LIMIT / MEGABYTE} MB`;
 
 const CLOCK_REACH = 366 * DAY_MINUTES;

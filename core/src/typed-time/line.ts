@@ -9,6 +9,7 @@ export interface TimedLine {
   onlyDigits: boolean;
 }
 
+const NUMBERS_TRIED = 8;
 const EDGE = String.raw`\s,;:|@=()\[\]*_~>\u2010-\u2015-`;
 const TIME_IN_LINE = new RegExp(
   `(^|[${EDGE}])(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)(?=$|[${EDGE}]|[.!](?: |$))(?!:\\d)`,
@@ -23,7 +24,7 @@ const TO_BE_CONFIRMED = /(?:^|[ ([])(?:tbc|tba|tbd)[)\]]?(?= |$)/i;
 const trimPunctuation = (text: string): string => text.replace(LEADING, '').replace(TRAILING, '');
 
 function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
-  return [...line.matchAll(TIME_IN_LINE)].flatMap((match) => {
+  return [...line.matchAll(TIME_IN_LINE)].slice(0, NUMBERS_TRIED).flatMap((match) => {
     const [, edge = '', found = ''] = match;
     const from = match.index + edge.length;
     // In "Set 1 - 8pm" the first number belongs to the name.

@@ -82,6 +82,12 @@ test('a row that cannot be used is quoted with its line', () => {
   ]);
 });
 
+test('past 500 problems the rest are counted', () => {
+  const { problems } = previewOf(readSheet(sheetOf('- Meet TBC\n'.repeat(600)), day), day);
+  expect(problems).toHaveLength(501);
+  expect(problems.at(-1)).toEqual({ line: 501, message: expect.stringContaining('100 more') });
+});
+
 test('a duration is elapsed time across a clock change', () => {
   const text = 'Start|Item|Duration\n01:30|Load Out|1:00';
   expect(read(text, undefined, { ...day, date: '2027-03-13' }).items).toEqual(['01:30 +1-03:30 +1 Load Out']);

@@ -6,6 +6,7 @@ import { MenuButton, type MenuAction } from '@/components/ActionMenu';
 import { askToConfirm, showFailure, showToast } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { deleteShow, editShow, setFollowing } from '@/lib/shows';
+import { useThreadMenu } from '../tabs/talkback/useThreadMenu';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SaveTemplateSheet } from './SaveTemplateSheet';
 
@@ -14,6 +15,7 @@ const reporting = (action: () => Promise<void>) => (): void => void action().cat
 export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const isManager = useIsManager();
+  const talkback = useThreadMenu(show);
   const [sheet, setSheet] = useState<'duplicate' | 'template' | null>(null);
   const { id: showId, tourId, venueId, following } = show;
   const name = `${show.venueName} on ${formatDay(show.date)}`;
@@ -54,6 +56,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   }
 
   const forEveryone: (MenuAction | false)[] = [
+    ...talkback,
     { label: 'Venue details', icon: 'map-pin', onPress: () => navigation.navigate('Venue', { venueId }) },
     tourId !== null && {
       label: 'Whole tour',
