@@ -39,6 +39,12 @@ export const owedQuery = queryOptions({
   staleTime: 0,
 });
 
+/** Fetches the inbox although it is not open, so that it reads offline and holds no deleted text. */
+export function keepInboxCopy(): void {
+  void queryClient.prefetchInfiniteQuery(inboxQuery);
+  void queryClient.prefetchQuery(owedQuery);
+}
+
 export function searchQuery(q: string, threadId: string | undefined): PagedQuery<Listed<MessageInShow>> {
   const params = { q, threadId };
   return {

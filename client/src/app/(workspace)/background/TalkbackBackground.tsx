@@ -2,13 +2,14 @@ import type { TalkbackEvents } from '@crew/core/talkback/events';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useThrottledCallback } from 'use-debounce';
+import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
 import { dismissNotifications, raiseNotification, targetOf } from '@/lib/notifications';
 import { notifier } from '@/lib/notifications/notifier';
 import type { Target } from '@/lib/notifications/types';
 import { getOutbox } from '@/lib/outbox';
 import { showToast } from '@/lib/overlays';
 import { getSocket } from '@/lib/socket';
+import { keepInboxCopy } from '@/lib/talkback/queries';
 import { refreshThread } from '@/lib/talkback/threads';
 import { refreshInbox } from '@/lib/talkback/unread';
 
@@ -24,6 +25,8 @@ export function TalkbackBackground(): null {
     for (const [threadId, showId] of showsByThread.current) void refreshThread(threadId, showId);
     showsByThread.current.clear();
   }, REFRESH_EVERY_MS);
+
+  const keepInboxCopySoon = useDebouncedCallback(keepInboxCopy, REFRESH_EVERY_MS);
 
   useEffect(() => {
     function open({ showId, messageId }: Target): void {
@@ -47,17 +50,21 @@ export function TalkbackBackground(): null {
     function onWithdrawn({ threadId, ids }: TalkbackEvents['withdrawn']): void {
       dismissNotifications((id, { messageId = id }) => ids.includes(messageId));
       onChanged({ threadId });
+      keepInboxCopySoon();
     }
 
     getOutbox();
     const socket = getSocket();
     socket.on('notification', onNotification).on('unread', onChanged).on('withdrawn', onWithdrawn);
+    socket.on('connect', keepInboxCopySoon);
+    keepInboxCopySoon();
     const stopOpening = notifier.onOpen(open);
     return () => {
       socket.off('notification', onNotification).off('unread', onChanged).off('withdrawn', onWithdrawn);
+      socket.off('connect', keepInboxCopySoon);
       stopOpening();
     };
-  }, [navigation, refreshSoon]);
+  }, [navigation, refreshSoon, keepInboxCopySoon]);
 
   // They would lead into an account or organisation that has been left.
   useEffect(() => () => dismissNotifications(() => true), []);

@@ -2,6 +2,7 @@ import type { Show } from '@crew/core/shows/schemas';
 import type { Message } from '@crew/core/talkback/schemas';
 import { formatTime } from '@crew/core/time/format';
 import { createContext, use } from 'react';
+import type { FileSummary } from '@/lib/files';
 import { useHourCycle } from '@/lib/preferences';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 
@@ -11,6 +12,7 @@ export interface ThreadTools {
   readOnly: boolean;
   openActions(message: ListedMessage): void;
   openConfirmations(message: Message): void;
+  openFile(file: FileSummary): void;
   nudge(message: Message): void;
   jumpTo(position: number): void;
 }

@@ -2,25 +2,33 @@ import type { Show } from '@crew/core/shows/schemas';
 import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ShowTabProps } from '@/app/params';
+import { AttachMenu } from '@/components/AttachMenu';
 import { Banner } from '@/components/Banner';
+import { FileSheet } from '@/components/FileSheet';
 import { QueryState } from '@/components/QueryState';
 import { space } from '@/constants/layout';
+import type { FileSummary } from '@/lib/files';
 import { useInFront } from '@/lib/in-front';
 import { dismissNotifications, registerDevice } from '@/lib/notifications';
+import { showToast } from '@/lib/overlays';
+import { useFileDrop } from '@/lib/pickers/drop';
+import type { PickedFile } from '@/lib/pickers/picked-file';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { nudge } from '@/lib/talkback/queries';
 import { useLiveThread } from '@/lib/talkback/threads';
+import { uploadFiles } from '@/lib/uploads';
 import { Composer } from './components/Composer';
 import { ConfirmationsSheet } from './components/ConfirmationsSheet';
 import { MessageActions } from './components/MessageActions';
 import { MessageList } from './components/MessageList';
 import { PinnedBar } from './components/PinnedBar';
 import { QuickReplies } from './components/QuickReplies';
+import { Uploads } from './components/Uploads';
 import { ThreadContext, type ThreadTools } from './context';
 import { useJumps } from './useJumps';
 import { useListedMessages } from './useListedMessages';
@@ -37,6 +45,9 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
   const [acting, setActing] = useState<ListedMessage>();
   const [replyTo, setReplyTo] = useState<Message>();
   const [tracking, setTracking] = useState<Message>();
+  const [attaching, setAttaching] = useState(false);
+  const [file, setFile] = useState<FileSummary>();
+  const drop = useFileDrop(sendFiles);
   const nudging = useMutation({ mutationFn: nudge });
   const { mutate: startNudge, reset: forgetNudge } = nudging;
 
@@ -52,6 +63,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
       readOnly,
       jumpTo,
       openActions: setActing,
+      openFile: setFile,
       openConfirmations(message) {
         forgetNudge();
         setTracking(message);
@@ -69,20 +81,39 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
     void registerDevice();
   }
 
+  function sendFiles(files: PickedFile[]): void {
+    if (readOnly) return showToast(READ_ONLY_REASON);
+    void uploadFiles(files, { showId: show.id, threadId: show.threadId });
+    jumpToLatest();
+  }
+
   return (
     <ThreadContext value={tools}>
-      <View style={styles.tab}>
+      <View ref={drop.ref} style={styles.tab}>
         <PinnedBar live={live} />
         <History live={live} place={place} inFront={inFront} onLatest={jumpToLatest} />
+        <Uploads />
+        {drop.hovering && !readOnly && (
+          <Banner tone="info" icon="upload" message="Drop to send it to the crew" />
+        )}
         {readOnly ? (
           <Banner icon="lock" message={READ_ONLY_REASON} />
         ) : (
           <>
             <QuickReplies onSent={onSent} />
-            <Composer replyTo={replyTo} onEndReply={() => setReplyTo(undefined)} onSent={onSent} />
+            <Composer
+              onAttach={() => setAttaching(true)}
+              replyTo={replyTo}
+              onEndReply={() => setReplyTo(undefined)}
+              onSent={onSent}
+            />
           </>
         )}
       </View>
+      {attaching && (
+        <AttachMenu title="Send to the crew" onPicked={sendFiles} onClose={() => setAttaching(false)} />
+      )}
+      {file && <FileSheet file={file} onClose={() => setFile(undefined)} />}
       {acting && (
         <MessageActions message={acting} onReply={setReplyTo} onClose={() => setActing(undefined)} />
       )}
@@ -93,7 +124,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
   );
 }
 
-type HistoryProps = Omit<Parameters<typeof MessageList>[0], 'messages' | 'thread'>;
+type HistoryProps = Omit<ComponentProps<typeof MessageList>, 'messages' | 'thread'>;
 
 /** The only part that follows every message, so that the composer is left alone while they arrive. */
 function History(props: HistoryProps): ReactElement {

@@ -1,17 +1,56 @@
-import type { Message } from '@crew/core/talkback/schemas';
+import { formatSize } from '@crew/core/files/size';
 import type { ReactElement } from 'react';
-import { Icon } from '@/components/Icon';
+import { StyleSheet, View } from 'react-native';
+import { FileThumbnail, hasThumbnail } from '@/components/FileThumbnail';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { radius, space } from '@/constants/layout';
+import type { ListedMessage } from '@/lib/talkback/outgoing';
+import { useThreadTools } from '../context';
 
-export function Attachment({ message, onAction }: { message: Message; onAction: boolean }): ReactElement {
-  const ink = onAction ? 'onAction' : 'strong';
+const PICTURE_WIDTH = 220;
+
+/** A photo as a picture and any other file as a line. Tapping either opens it. */
+export function Attachment({
+  message,
+  onAction,
+}: {
+  message: ListedMessage;
+  onAction: boolean;
+}): ReactElement {
+  const { openFile, openActions } = useThreadTools();
+  const faint = onAction ? 'onAction' : 'muted';
+  if (!message.file || !message.fileId) return <Label color={faint}>This file was deleted</Label>;
+
+  const file = { ...message.file, id: message.fileId };
+  const pictured = hasThumbnail(file);
   return (
-    <Row>
-      <Icon name="file" size={26} color={ink} />
-      <Label variant="strong" color={ink}>
-        {message.file?.name ?? 'This file was deleted'}
-      </Label>
-    </Row>
+    <Touchable
+      onPress={() => openFile(file)}
+      onLongPress={() => openActions(message)}
+      style={[styles.file, pictured && styles.pictured]}
+    >
+      {pictured && <FileThumbnail file={file} style={styles.picture} />}
+      <Row>
+        {!pictured && <FileThumbnail file={file} />}
+        <View style={styles.text}>
+          <Label variant="strong" color={onAction ? 'onAction' : 'strong'} numberOfLines={pictured ? 1 : 2}>
+            {file.name}
+          </Label>
+          <Label variant="meta" color={faint}>
+            {formatSize(file.sizeBytes)}
+          </Label>
+        </View>
+      </Row>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  file: { gap: space.xs, marginVertical: 2, borderRadius: radius.input },
+  pictured: { width: PICTURE_WIDTH, maxWidth: '100%' },
+  // A fixed height, so that the thread does not move when the picture loads.
+  picture: { width: '100%', height: 165 },
+  text: { flexShrink: 1 },
+});

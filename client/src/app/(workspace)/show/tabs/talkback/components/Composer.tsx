@@ -24,10 +24,11 @@ const MENTION_ICONS = { everyone: 'radio', department: 'users', member: 'user' }
 interface Props {
   replyTo: Message | undefined;
   onEndReply: () => void;
+  onAttach: () => void;
   onSent: () => void;
 }
 
-export function Composer({ replyTo, onEndReply, onSent }: Props): ReactElement {
+export function Composer({ replyTo, onEndReply, onAttach, onSent }: Props): ReactElement {
   const { threadId } = useThreadTools().show;
   const manager = useIsManager();
   const input = useRef<TextInput>(null);
@@ -114,6 +115,7 @@ export function Composer({ replyTo, onEndReply, onSent }: Props): ReactElement {
         </Card>
       )}
       <Row style={styles.entry}>
+        <IconButton icon="paperclip" label="Attach a file or photo" variant="secondary" onPress={onAttach} />
         <GrowingInput
           ref={input}
           aria-label="Message"

@@ -3,22 +3,21 @@ import type { Confirmation, Contact, Message, Nudge } from '@crew/core/talkback/
 import { formatDayAndTime } from '@crew/core/time/format';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
-import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { space, target } from '@/constants/layout';
-import { showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { useMe } from '@/lib/session';
 import { confirmationsQuery } from '@/lib/talkback/queries';
+import { PhoneButton } from '../../../components/PhoneButton';
 import { useThreadTools } from '../context';
 
 interface Props {
@@ -59,6 +58,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
         {(all) => (
           <FlashList
             data={rowsOf(all)}
+            CellRendererComponent={ListCell}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
             maintainVisibleContentPosition={{ disabled: true }}
@@ -100,7 +100,6 @@ function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Conf
   const at = confirmedAt ?? readAt;
   const when = at && `${confirmedAt ? 'Confirmed' : 'Read'} ${formatDayAndTime(at, timezone, cycle)}`;
   const detail = [department, when].filter(Boolean).join(' · ');
-  const call = (): void => void Linking.openURL(`tel:${phone?.replace(/[^+\d]/g, '')}`).catch(showFailure);
   return (
     <Row testID="confirmation" style={styles.person}>
       <Avatar name={displayName} />
@@ -108,9 +107,7 @@ function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Conf
         <Label variant="strong">{displayName}</Label>
         {detail !== '' && <Label variant="meta">{detail}</Label>}
       </View>
-      {phone && !confirmedAt && (
-        <IconButton icon="phone" variant="secondary" label={`Call ${displayName}`} onPress={call} />
-      )}
+      {phone && !confirmedAt && <PhoneButton name={displayName} phone={phone} />}
     </Row>
   );
 }
