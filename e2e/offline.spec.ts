@@ -24,11 +24,28 @@ async function untilStartsOffline(page: Page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 }
 
+/** Shrinks the quota to nothing, and waits for the browser to notice. */
+async function fillStore(page: Page, origin: string) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  const isFull = () =>
+    page.evaluate(async () => {
+      const opening = indexedDB.open('crew-manager');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const writing = opening.result.transaction('entries', 'readwrite');
+      writing.objectStore('entries').put('x', 'filler');
+      await new Promise((resolve) => (writing.oncomplete = writing.onabort = resolve));
+      return writing.error?.name === 'QuotaExceededError';
+    });
+  await expect.poll(isFull, { timeout: 60_000 }).toBe(true);
+}
+
 async function queueMessage(page: Page, text: string) {
   await expect(page.getByText('Offline · last synced')).toBeVisible();
   await composer(page).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await expect.poll(() => storedKeys(page, 'outbox/')).not.toEqual([]);
+  await expect(composer(page)).toHaveValue('');
+  await expect(page.getByText(text)).toBeVisible();
 }
 
 test('a week after the last sync, with the server stopped, a show that was never opened is there', async ({
@@ -41,7 +58,7 @@ test('a week after the last sync, with the server stopped, a show that was never
   await pm.post(`/venues/${show.venueId}/notes`, { showId: show.id, body: 'The lift is slow' });
   const first = await open(sam);
   await untilStartsOffline(first);
-  for (const saved of ['schedule', 'thread', 'venue-notes', 'time-entries']) {
+  for (const saved of ['schedule', '"thread"', 'venue-notes', 'time-entries']) {
     await expect.poll(() => storedKeys(first, saved), { message: saved }).not.toEqual([]);
   }
 
@@ -120,7 +137,7 @@ test('a new version waits for Reload, and loses neither typing nor a queued mess
   await expect.poll(bodies).toEqual(['Stuck at the dock']);
 });
 
-test('a full store gives up the offline copy and keeps the queue', async ({ server, open }) => {
+test('a full store keeps the queue, and still takes a message', async ({ server, open }) => {
   const { sam, show, bodies } = await crewOnShow(server);
   const page = await open(sam, `/shows/${show.id}/talkback`);
   await untilStartsOffline(page);
@@ -128,9 +145,7 @@ test('a full store gives up the offline copy and keeps the queue', async ({ serv
   await server.pause();
   await queueMessage(page, 'Before it filled');
 
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
-  await fillStore(page);
+  await fillStore(page, server.url);
   await queueMessage(page, 'After it filled');
 
   await page.reload();

@@ -1,7 +1,7 @@
 import type { Show } from '@crew/core/shows/schemas';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
-import { focusManager, type FetchQueryOptions } from '@tanstack/react-query';
+import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
 import { fetchAll } from '@/lib/api';
 import { isOnline } from '@/lib/connection';
 import { crewQuery } from '@/lib/crew';
@@ -9,6 +9,8 @@ import { forgetShow, queryClient } from '@/lib/queries';
 import { onRefetch, showIdOf } from '@/lib/queries/changes';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/schedule/queries';
 import { showQuery } from '@/lib/shows';
+import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/talkback/queries';
+import { threadCopyQuery } from '@/lib/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/timesheets/queries';
 import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/venues';
 
@@ -18,7 +20,9 @@ const SETTLE_MS = 1_000;
 /** A change marks its query stale whatever its age, so little else needs asking for again. */
 const RARELY = { staleTime: HOUR_MS };
 
-function prefetch<Data>(options: FetchQueryOptions<Data>): Promise<void> {
+function prefetch<Data, Key extends QueryKey>(
+  options: FetchQueryOptions<Data, Error, Data, Key>,
+): Promise<void> {
   return queryClient.prefetchQuery({ ...options, ...RARELY });
 }
 
@@ -67,6 +71,8 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(scheduleQuery(show.id)),
     prefetch(unseenChangesQuery(show.id)),
     prefetch(crewQuery(show.id)),
+    prefetch(threadCopyQuery(show)),
+    prefetch(mentionChoicesQuery(show)),
     prefetch(venueQuery(show.venueId)),
     queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
   ]);
@@ -81,6 +87,8 @@ async function fetchAhead(wanted: () => boolean): Promise<void> {
   if (!wanted()) return;
   await Promise.all([
     prefetch(workedShowsQuery()),
+    prefetch(owedQuery),
+    queryClient.prefetchInfiniteQuery({ ...inboxQuery, ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
   ]);

@@ -33,6 +33,11 @@ async function evictCaches(): Promise<void> {
   await Promise.all(cached.map((key) => deviceStorage.remove(key)));
 }
 
+async function setWhenFull(key: string, value: string): Promise<void> {
+  const evictAndSet = (): Promise<void> => evictCaches().then(() => deviceStorage.set(key, value));
+  await (deviceStorage.setInReserve?.(key, value).catch(evictAndSet) ?? evictAndSet());
+}
+
 /** Stays bound to the account and organisation of the moment, so a late write cannot reach another's. */
 export function accountStorage(): KeyValueStore {
   const root = ACCOUNTS + accountScope();
@@ -43,8 +48,7 @@ export function accountStorage(): KeyValueStore {
         await deviceStorage.set(root + key, value);
       } catch (error) {
         if (key.startsWith(CACHE_PREFIX)) throw error;
-        await evictCaches();
-        await deviceStorage.set(root + key, value);
+        await setWhenFull(root + key, value);
       }
     },
     remove: (key) => deviceStorage.remove(root + key),
