@@ -24,20 +24,16 @@ async function untilStartsOffline(page: Page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 }
 
-/** Shrinks the quota to nothing, and waits for the browser to notice. */
-async function fillStore(page: Page, origin: string) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-  const isFull = () =>
-    page.evaluate(async () => {
-      const opening = indexedDB.open('crew-manager');
-      await new Promise((resolve) => (opening.onsuccess = resolve));
-      const writing = opening.result.transaction('entries', 'readwrite');
-      writing.objectStore('entries').put('x', 'filler');
-      await new Promise((resolve) => (writing.oncomplete = writing.onabort = resolve));
-      return writing.error?.name === 'QuotaExceededError';
-    });
-  await expect.poll(isFull, { timeout: 60_000 }).toBe(true);
+/** Whether the browser refuses a write of this size for lack of room. */
+function refusesWrite(page: Page, bytes: number) {
+  return page.evaluate(async (length) => {
+    const opening = indexedDB.open('crew-manager');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('entries', 'readwrite');
+    writing.objectStore('entries').put(new Blob([new Uint8Array(length)]), 'filler');
+    await new Promise((resolve) => (writing.oncomplete = writing.onabort = resolve));
+    return writing.error?.name === 'QuotaExceededError';
+  }, bytes);
 }
 
 async function queueMessage(page: Page, text: string) {
@@ -139,13 +135,22 @@ test('a new version waits for Reload, and loses neither typing nor a queued mess
 
 test('a full store keeps the queue, and still takes a message', async ({ server, open }) => {
   const { sam, show, bodies } = await crewOnShow(server);
-  const page = await open(sam, `/shows/${show.id}/talkback`);
+  const QUOTA = 20_000_000;
+  const page = await open(sam, '/api/health');
+  const devtools = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize: number) =>
+    devtools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+  await setQuota(QUOTA);
+  await page.goto(`/shows/${show.id}/talkback`);
   await untilStartsOffline(page);
   await expect.poll(() => storedKeys(page, 'time-entries')).not.toEqual([]);
   await server.pause();
   await queueMessage(page, 'Before it filled');
 
-  await fillStore(page, server.url);
+  await setQuota(1);
+  // Chromium looks at the quota again only for a write beyond the room that it last saw.
+  expect(await refusesWrite(page, QUOTA)).toBe(true);
+  await expect.poll(() => refusesWrite(page, 1), { timeout: 60_000 }).toBe(true);
   await queueMessage(page, 'After it filled');
 
   await page.reload();
