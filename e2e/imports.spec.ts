@@ -17,7 +17,7 @@ test('a pasted revision is checked, edited and applied as one change', async ({ 
 
   await chooseFromMenu(page, 'Paste or import');
   await field(page, 'Schedule text').fill(
-    'Hi all,\n\n- 8am Load In\n- Meet and greet TBC\n- 5pm Café\n- Doors @ 7p',
+    'Hi all,\n\n- 8am Load In\n- Meet and greet TBC\n- 5pm Café\n- Doors @ 7-8p',
   );
   await button(page, 'Preview').click();
   const review = sheet(page, 'Check before saving');
@@ -35,6 +35,7 @@ test('a pasted revision is checked, edited and applied as one change', async ({ 
 
   await button(review, 'Apply').click();
   await expectRows(page, ['8:00 AM Load In', '7:30 PM Doors']);
+  expect((await day.sheet())[1]).toBe('19:30-20:30 Doors');
   expect(await day.posts()).toEqual(['Load In moved 9:00 AM to 8:00 AM']);
 });
 

@@ -91,7 +91,8 @@ test('a tour has travel days and warnings, shows on the agenda, and is deleted w
     await pm.createShow({ tourId: tour.id, date: '2027-03-03' }, { name: 'The Foundry' }),
   );
   await late.add('Load Out', '25:00');
-  await pm.assign(early.show, await late.join('Sam'), { callTime: early.at('7:00') });
+  const sam = await late.join('Sam');
+  await pm.assign(early.show, sam, { callTime: early.at('7:00') });
   const page = await open(pm, `/tours/${tour.id}`);
   await expect(page.getByText('Sam has only 6 h of rest before their call at The Foundry')).toBeVisible();
 
@@ -100,6 +101,10 @@ test('a tour has travel days and warnings, shows on the agenda, and is deleted w
   await field(page, 'City').fill('Toronto');
   await button(page, 'Save').click();
   await expect(button(page, 'Thu 4 Mar Travel day Toronto')).toBeVisible();
+
+  const crewPage = await open(sam, `/tours/${tour.id}`);
+  await expect(crewPage.getByText('Travel day')).toBeVisible();
+  await expect(button(crewPage, 'Add dates')).toBeHidden();
 
   await page.goto('/agenda');
   const grid = page.getByRole('group', { name: 'Tours by day' });

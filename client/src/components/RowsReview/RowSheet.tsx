@@ -30,13 +30,17 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
   const typed = (clock?: ClockTime | null): TypedTime =>
     typeof clock === 'number' ? { text: formatMarkedClock(clock, cycle) } : NO_TIME;
   const form = useForm({ resolver: zodResolver(wording), defaultValues: { label: '', ...row } });
-  const [times, setTimes] = useState({ start: typed(row?.start), end: typed(row?.end), touched: false });
+  const [typedStart, setTypedStart] = useState<TypedTime | null>(null);
+  const [typedEnd, setTypedEnd] = useState<TypedTime | null>(null);
 
   const startContext = { day, cycle, near: row?.start };
-  const startReading = readField(times.start, startContext);
-  const start = clockOf(startReading);
+  const startValue = typedStart ?? typed(row?.start);
+  const start = clockOf(readField(startValue, startContext));
+  // Until an end is typed, moving the start keeps the length.
+  const keptEnd = row && typeof row.end === 'number' ? row.end + (start ?? row.start) - row.start : null;
+  const endValue = typedEnd ?? typed(keptEnd);
   const endContext = { day, cycle, endOf: earliestInstant(start ?? row?.start ?? 0, day) };
-  const endReading = readField(times.end, endContext);
+  const endReading = readField(endValue, endContext);
 
   const submit = useSubmit(form, (words) => {
     if (start === null) throw new Error('Give this row a start time');
@@ -49,23 +53,23 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
     <Sheet
       title={row ? 'Edit row' : 'Add a row'}
       onClose={onClose}
-      dirty={form.formState.isDirty || times.touched}
+      dirty={form.formState.isDirty || typedStart !== null || typedEnd !== null}
       footer={<FormButtons control={form.control} submitLabel="Done" onSubmit={submit} onCancel={onClose} />}
     >
       <TextField control={form.control} name="label" label="Label" />
       <TimeField
         label="Start"
-        value={times.start}
+        value={startValue}
         context={startContext}
-        onChange={(value) => setTimes({ ...times, start: value, touched: true })}
+        onChange={setTypedStart}
         onSubmit={submit}
       />
       <TimeField
         label="End"
         hint="Optional"
-        value={times.end}
+        value={endValue}
         context={endContext}
-        onChange={(value) => setTimes({ ...times, end: value, touched: true })}
+        onChange={setTypedEnd}
         onSubmit={submit}
       />
       <TextField control={form.control} name="stage" label="Stage or place" />

@@ -18,7 +18,7 @@ import { useSettling } from '@/components/SettleSheet/useSettling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
 import { importRows } from '@/lib/imports';
-import { showToast } from '@/lib/overlays';
+import { askToDiscard, showToast } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { ReviewRow } from './ReviewRow';
 import { RowSheet } from './RowSheet';
@@ -123,6 +123,10 @@ export function RowsReview(props: Props): ReactElement {
     }
   }
 
+  async function goBack(): Promise<void> {
+    if (rows === initialRows || (await askToDiscard())) onBack();
+  }
+
   const saveRow = (saved: DayRow): void =>
     setRows(editing?.row ? rows.map((row) => (row === editing.row ? saved : row)) : [...rows, saved]);
 
@@ -137,7 +141,7 @@ export function RowsReview(props: Props): ReactElement {
           <Label variant="meta" color="text" bold role="status" style={styles.summary}>
             {describeImport(expected)}
           </Label>
-          <Button label="Back" variant="secondary" onPress={onBack} />
+          <Button label="Back" variant="secondary" onPress={goBack} />
           <Button
             label="Apply"
             loading={apply.isPending}
