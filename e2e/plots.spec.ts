@@ -142,7 +142,7 @@ test('the browser’s Back and the drawer ask too, and work survives the plot’
   await page.goBack();
   await button(page, 'Keep editing').click();
   await expect(page).toHaveURL(url);
-  await page.getByText('Shows', { exact: true }).first().click();
+  await page.getByRole('link', { name: 'Shows' }).click();
   await button(page, 'Keep editing').click();
 
   await pm.delete(api);

@@ -1,5 +1,6 @@
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
+import { storedKeys } from './support/device-storage';
 import { expect, test } from './support/test';
 
 test('Acceptance check 9: Venue notes carry over', async ({ server, open }) => {
@@ -82,6 +83,7 @@ test('search ignores case and accents, and the list and notes open offline', asy
   await expect(page.getByText('Dock door is 3 m high')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
+  await expect.poll(() => storedKeys(page, 'venue-notes')).toHaveLength(1);
   await page.route('**/api/**', (route) => route.abort());
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.route('**/socket.io/**', (route) => route.abort());

@@ -4,6 +4,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { Loading } from '@/components/QueryState/Loading';
 import { space } from '@/constants/layout';
@@ -39,6 +40,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   return (
     <View style={styles.list}>
       <FlashList
+        CellRendererComponent={ListCell}
         key={columns}
         data={items}
         numColumns={columns}

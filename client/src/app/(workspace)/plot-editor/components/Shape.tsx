@@ -16,7 +16,7 @@ function labelOffset({ type, rotation }: PlotItem): number {
   const { width, height } = SHAPES[type];
   const angle = (rotation * Math.PI) / 180;
   const halfHeight = (Math.abs(width * Math.sin(angle)) + Math.abs(height * Math.cos(angle))) / 2;
-  if (!isPlatform(type)) return halfHeight + 2;
+  if (!isPlatform(type)) return halfHeight + RING;
   return rotation % 90 === 0 ? RING - halfHeight : -LABEL.lineHeight / 2;
 }
 
