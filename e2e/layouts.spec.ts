@@ -6,7 +6,7 @@ const bottomOf = async (locator: Locator) => {
   return y + height;
 };
 
-/** Controls that reach past the side of the window, unless they are in a row that scrolls. */
+/** Controls that reach past the side of the page, unless they are in a row that scrolls. */
 function cutOffControls(page: Page) {
   return page.evaluate(() => {
     const scrollsSideways = (element: Element | null) =>
@@ -15,7 +15,8 @@ function cutOffControls(page: Page) {
     return [...document.querySelectorAll('[role=main] :is(button, input, textarea, [role=tab])')]
       .filter(
         (control) =>
-          control.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(control.parentElement),
+          control.getBoundingClientRect().right > document.body.getBoundingClientRect().right + 1 &&
+          !scrollsSideways(control.parentElement),
       )
       .map((control) => control.getAttribute('aria-label') ?? control.textContent);
   });
@@ -104,5 +105,7 @@ test('at 200% no control is cut off, on a phone or a laptop', async ({ server, o
       await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
       expect.soft(await cutOffControls(page), `${path} at ${viewport.width} px`).toEqual([]);
     }
+    await page.getByRole('button', { name: 'Account' }).click();
+    await expect(page.getByRole('menuitem', { name: 'Sign out' })).toBeVisible();
   }
 });

@@ -32,6 +32,16 @@
         /* Sheets are fixed to the body, so that they too end above the keyboard. */
         contain: layout;
       }
+      /* Zoomed past the smallest phone's size, the page pans instead of crushing its controls. */
+      @media (max-width: 319px) {
+        html {
+          overflow: auto;
+        }
+        body {
+          min-width: 320px;
+          min-height: 520px;
+        }
+      }
       #root {
         display: flex;
         height: 100%;
