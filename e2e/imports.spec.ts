@@ -60,7 +60,7 @@ test('a template is applied to one show through the same preview', async ({ serv
   const madrid = await day.pm.createShow({ date: '2027-08-01' }, { timezone: 'Europe/Madrid' });
   const page = await open(day.pm, `/shows/${madrid.id}`);
 
-  await button(page, 'Use a template').click();
+  await button(page, 'Apply a template').click();
   await page.getByRole('radio', { name: 'Club day' }).click();
   await button(page, 'Apply').click();
   await expectRows(page, ['7:00 PM Doors']);

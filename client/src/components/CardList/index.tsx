@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCell } from '@/components/ListCell';
 import { QueryState, type Loadable } from '@/components/QueryState';
 import { space } from '@/constants/layout';
 
@@ -21,7 +20,6 @@ export function CardList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   return (
     <FlashList
-      CellRendererComponent={ListCell}
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}

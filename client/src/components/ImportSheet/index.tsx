@@ -9,8 +9,9 @@ import { Field } from '@/components/Field';
 import { Input } from '@/components/Input';
 import { RowsReview } from '@/components/RowsReview';
 import { Sheet } from '@/components/Sheet';
-import { pickSheetFile, previewSheet, type SheetSource } from '@/lib/imports';
+import { previewSheet, type SheetSource } from '@/lib/imports';
 import { showFailure } from '@/lib/overlays';
+import { pickDocuments } from '@/lib/pickers';
 import { scheduleQuery } from '@/lib/schedule/queries';
 
 const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';
@@ -28,7 +29,10 @@ export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void
   });
 
   function chooseFile(): void {
-    pickSheetFile().then((source) => source && read.mutate({ source }), showFailure);
+    pickDocuments({ multiple: false }).then(
+      ([file]) => file && read.mutate({ source: { file } }),
+      showFailure,
+    );
   }
 
   if (read.data && schedule.data) {

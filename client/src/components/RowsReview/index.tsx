@@ -13,7 +13,6 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { useSettling } from '@/components/SettleSheet/useSettling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
@@ -153,7 +152,6 @@ export function RowsReview(props: Props): ReactElement {
     >
       {notice}
       <FlashList
-        CellRendererComponent={ListCell}
         data={lines}
         getItemType={(line) => line.type}
         renderItem={({ item }) => renderLine(item)}

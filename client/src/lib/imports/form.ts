@@ -1,20 +1,16 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { UNKNOWN_TYPE, type PickedFile } from '@/lib/pickers/picked-file';
 
-function formWith(uri: string, name: string): FormData {
+export function formOfFile({ source }: Pick<PickedFile, 'source'>): FormData {
   const form = new FormData();
   // React Native's own kind of part, which axios sends from disk.
-  form.append('file', { uri, name, type: 'application/octet-stream' } as unknown as Blob);
+  form.append('file', { uri: source, name: 'schedule', type: UNKNOWN_TYPE } as unknown as Blob);
   return form;
-}
-
-export function formOfFile({ uri, name }: DocumentPickerAsset): FormData {
-  return formWith(uri, name);
 }
 
 export function formOfText(text: string): FormData {
   const file = new File(Paths.cache, 'pasted-schedule.txt');
   file.create({ overwrite: true });
   file.write(text);
-  return formWith(file.uri, file.name);
+  return formOfFile({ source: file.uri });
 }

@@ -1,13 +1,11 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
+import type { PickedFile } from '@/lib/pickers/picked-file';
 
-export function formOfFile({ file }: DocumentPickerAsset): FormData {
+export function formOfFile({ source }: Pick<PickedFile, 'source'>): FormData {
   const form = new FormData();
-  if (file) form.append('file', file);
+  form.append('file', new Blob([source]), 'schedule');
   return form;
 }
 
 export function formOfText(text: string): FormData {
-  const form = new FormData();
-  form.append('file', new Blob([text]), 'pasted-schedule.txt');
-  return form;
+  return formOfFile({ source: new Blob([text]) });
 }

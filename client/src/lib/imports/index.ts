@@ -6,8 +6,8 @@ import {
   type ImportResult,
   type Preview,
 } from '@crew/core/sheets/schemas';
-import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { api } from '@/lib/api';
+import type { PickedFile } from '@/lib/pickers/picked-file';
 import { applyChange } from '@/lib/queries/changes';
 import { formOfFile, formOfText } from './form';
 
@@ -15,15 +15,10 @@ const READ_TIMEOUT_MS = 60_000;
 // It marks the text as UTF-8, so that the server has no encoding to guess.
 const BYTE_ORDER_MARK = '\ufeff';
 
-export type SheetSource = { text: string } | { file: DocumentPickerAsset };
-
-export async function pickSheetFile(): Promise<SheetSource | null> {
-  const { assets } = await getDocumentAsync({ base64: false });
-  return assets?.[0] ? { file: assets[0] } : null;
-}
+export type SheetSource = { text: string } | { file: PickedFile };
 
 export async function previewSheet(showId: string, source: SheetSource, assume?: HalfDay): Promise<Preview> {
-  if ('file' in source && (source.file.size ?? 0) > SHEET_BYTE_LIMIT) throw new Error(SHEET_TOO_LARGE);
+  if ('file' in source && source.file.sizeBytes > SHEET_BYTE_LIMIT) throw new Error(SHEET_TOO_LARGE);
   const form = 'file' in source ? formOfFile(source.file) : formOfText(BYTE_ORDER_MARK + source.text);
   return api.post<Preview>(`/shows/${showId}/schedule-previews`, form, {
     params: { assume },

@@ -7,7 +7,6 @@ import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
-import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { Loading } from '@/components/QueryState/Loading';
 import { Row } from '@/components/Row';
@@ -72,7 +71,6 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
   return (
     <Screen title="Shows">
       <FlashList
-        CellRendererComponent={ListCell}
         data={lines}
         keyExtractor={(line) => line.key}
         getItemType={(line) => ('group' in line ? 'heading' : 'cards')}

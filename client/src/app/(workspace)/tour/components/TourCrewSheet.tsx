@@ -14,7 +14,6 @@ import { CheckRow } from '@/components/CheckRow';
 import { FormButtons } from '@/components/FormButtons';
 import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { NumberField } from '@/components/NumberField';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
@@ -117,7 +116,6 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
       }
     >
       <FlashList
-        CellRendererComponent={ListCell}
         data={listed}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderMember(item)}
