@@ -115,6 +115,16 @@ test('an announcement is read once it is on screen, and a nudge says who was rea
   await expectAccessible(manager);
 });
 
+test('a thread too short to scroll is read whole', async ({ server, open }) => {
+  const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
+  const { id } = await say(pm, show, 'Pyro test at 5:00', { kind: 'announcement' });
+  await sayMany(pm, show, 3);
+  const page = await open(crew[0], path, { size: 'desktop' });
+  await expect.poll(async () => (await crew[0].get(`/messages/${id}`)).readAt).not.toBeNull();
+  await expect.poll(async () => (await crew[0].get(`/threads/${show.threadId}`)).unreadCount).toBe(0);
+  await expect(button(page, 'Go to the first new message')).toHaveCount(0);
+});
+
 test('history scrolls back without end, and a pin leads to its message however old', async ({
   server,
   open,

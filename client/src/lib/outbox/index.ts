@@ -20,16 +20,18 @@ function open(): Outbox {
   const followSocket = (): void => outbox.setConnected(socket.connected);
   const socket = getSocket().on('connect', followSocket).on('disconnect', followSocket);
   const tabs = joinTabs(accountScope(), refresh);
+  const storage = accountStorage();
   const outbox = new Outbox({
     kinds,
-    storage: accountStorage(),
+    storage: {
+      entries: storage.entries,
+      set: (key, value) => storage.set(key, value).then(tabs.tell),
+      remove: (key) => storage.remove(key).then(tabs.tell),
+    },
     now: Date.now,
     schedule,
     exclusively: tabs.exclusively,
-    onChange(entries) {
-      useListed.setState({ entries });
-      tabs.tell();
-    },
+    onChange: (entries) => useListed.setState({ entries }),
   });
 
   const stops = [
@@ -39,7 +41,7 @@ function open(): Outbox {
       current = undefined;
       stops.forEach((stop) => stop());
       outbox.stop();
-      tabs.close();
+      tabs.stopListening();
       useListed.setState({ entries: [] });
     }),
   ];

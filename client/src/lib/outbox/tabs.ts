@@ -1,4 +1,4 @@
 import type { JoinTabs } from './tabs.types';
 
 /** A phone runs one copy of the app. */
-export const joinTabs: JoinTabs = () => ({ tell: () => undefined, close: () => undefined });
+export const joinTabs: JoinTabs = () => ({ tell: () => undefined, stopListening: () => undefined });

@@ -6,7 +6,8 @@ export const joinTabs: JoinTabs = (scope, onTold) => {
   channel.onmessage = onTold;
   return {
     tell: () => channel.postMessage(null),
-    close: () => channel.close(),
+    // Left open, since a write that is under way will still tell.
+    stopListening: () => (channel.onmessage = null),
     // Browsers withhold Web Locks on plain HTTP.
     exclusively: (lane, work) => (isSecureContext ? navigator.locks.request(name + lane, work) : work()),
   };

@@ -56,7 +56,8 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
       const toTheEnd = !inThePast && rows.at(-1) === messages.length - 1;
       noteVisible(seen, toTheEnd);
       setAwayFromFoot(!toTheEnd && !following.current);
-      setEarliestSeen((earliest) => Math.min(earliest ?? Infinity, seen[0]?.position ?? Infinity));
+      const [first] = seen;
+      if (first) setEarliestSeen((earliest = first.position) => Math.min(earliest, first.position));
     },
     SETTLE_MS,
     { maxWait: SETTLE_MS * 3 },
