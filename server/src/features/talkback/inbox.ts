@@ -6,12 +6,13 @@ import {
   type MessageInShow,
   type ShowLabel,
 } from '@crew/core/talkback/inbox';
+import { addDays } from '@crew/core/time/dates';
+import { dateIn } from '@crew/core/time/zones';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isMine } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
-import { later } from '../../time';
+import { selectMyThreads } from './my-threads';
 import { isAnnouncement, selectMessages, toOwnMessage, type MessageQuery } from './rows';
 import { selectStatuses, toStatus } from './unread';
 
@@ -41,6 +42,15 @@ export async function withShows(messages: MessageQuery): Promise<MessageInShow[]
 
 /** My threads, the latest activity first. */
 export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise<Page<InboxThread>> {
+  const page = await paginate(
+    await selectMyThreads(db, actor),
+    query,
+    ['threads.activeAt', 'threads.id'],
+    'desc',
+  );
+  const order = page.items.map(({ id }) => id);
+  if (order.length === 0) return { items: [], nextCursor: null };
+
   const lastMessageId = db
     .selectFrom('messages')
     .select('messages.id')
@@ -48,12 +58,12 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
     .where('deleted', '=', 0)
     .orderBy('position', 'desc')
     .limit(1);
-  const threads = selectStatuses(db, actor)
+  const items = await selectStatuses(db, actor)
     .innerJoin('venues', 'venues.id', 'shows.venueId')
     .select([...showColumns.slice(1), lastMessageId.as('lastMessageId')])
-    .where('threads.orgId', '=', actor.orgId)
-    .where(isMine(actor));
-  const { items, nextCursor } = await paginate(threads, query, ['threads.activeAt', 'threads.id'], 'desc');
+    .where('threads.id', 'in', order)
+    .execute();
+  items.sort((first, second) => order.indexOf(first.threadId) - order.indexOf(second.threadId));
   const ids = items.flatMap((row) => row.lastMessageId ?? []);
   const latest = ids.length
     ? await selectMessages(db, actor.memberId).where('messages.id', 'in', ids).execute()
@@ -65,7 +75,7 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
       show: toShowLabel(row),
       lastMessage: byThread.get(row.threadId) ?? null,
     })),
-    nextCursor,
+    nextCursor: page.nextCursor,
   };
 }
 
@@ -76,7 +86,7 @@ export function listOwed(db: Db, actor: Actor, now: Date): Promise<MessageInShow
     .innerJoin('assignments', 'assignments.showId', 'shows.id')
     .select('shows.threadId')
     .where('shows.orgId', '=', actor.orgId)
-    .where('shows.overAt', '>', later(now.toISOString(), { days: -OWED_DAYS }))
+    .where('shows.date', '>=', addDays(dateIn(now, 'UTC'), -OWED_DAYS))
     .where('shows.status', '!=', 'cancelled')
     .where('assignments.memberId', '=', actor.memberId);
   return withShows(

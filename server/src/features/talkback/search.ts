@@ -16,10 +16,18 @@ export const SEARCH_WORD_LIMIT = 12;
 /** This many of the latest messages are read directly. SQLite's index trails by fewer than this. */
 const RECENT_MESSAGES = 2_000;
 
+/** Up to this many threads are named to the index, which then passes over all the others. */
+const NAMED_THREADS = 300;
+
+interface Scope {
+  /** A condition on `messages`. */
+  condition: RawBuilder<unknown>;
+  threadIds?: string[];
+}
+
 interface Search {
   words: string[];
-  /** A condition on `messages`. */
-  scope: RawBuilder<unknown>;
+  scope: Scope;
   /** Only messages that arrived before this one. */
   before: number;
   count: number;
@@ -33,9 +41,8 @@ export async function searchMessages(db: Db, actor: Actor, query: SearchQuery): 
   const words = searchWords(q).slice(0, SEARCH_WORD_LIMIT);
   if (words.length === 0) return { items: [], nextCursor: null };
 
-  const visible = db.selectFrom('shows').select('shows.threadId').where(isVisibleTo(actor));
-  // The expression keeps either planner from reading whole threads through their index.
-  const scope = sql`messages."threadId" || '' in ${threadId ? sql`(${threadId})` : visible}`;
+  const scope = await scopeOf(db, actor, threadId);
+  if (scope.threadIds?.length === 0) return { items: [], nextCursor: null };
   const before = cursor ? Number(cursor) : (await latestSequence(db)) + 1;
   const found = await searchRecent(db, { words, scope, before, count: limit + 1 });
   if (found.length <= limit && before > RECENT_MESSAGES) {
@@ -49,6 +56,17 @@ export async function searchMessages(db: Db, actor: Actor, query: SearchQuery): 
   return {
     items: await withShows(messages.orderBy('sequence', 'desc')),
     nextCursor: found.length > limit ? String(page.at(-1)) : null,
+  };
+}
+
+async function scopeOf(db: Db, actor: Actor, threadId?: string): Promise<Scope> {
+  const visible = db.selectFrom('shows').select('shows.threadId').where(isVisibleTo(actor));
+  const some = threadId ? [{ threadId }] : await visible.limit(NAMED_THREADS + 1).execute();
+  // The expression keeps either planner from reading whole threads through their index.
+  const condition = sql`messages."threadId" || '' in ${threadId ? sql`(${threadId})` : visible}`;
+  return {
+    condition,
+    threadIds: some.length > NAMED_THREADS ? undefined : some.map((show) => show.threadId),
   };
 }
 
@@ -73,23 +91,26 @@ function searchRecent(db: Db, { words, scope, before, count }: Search): Promise<
     db,
     sql`select sequence from messages
       where sequence < ${before} and sequence >= ${before - RECENT_MESSAGES}
-        and ${sql.join(matches, sql` and `)} and ${scope}
+        and ${sql.join(matches, sql` and `)} and ${scope.condition}
       order by sequence desc limit ${count}`,
   );
 }
 
 function sqliteIndex({ words, scope, before, count }: Search): Sequences {
+  const threads = scope.threadIds ? [`(${scope.threadIds.map((id) => `"§${id}"`).join(' OR ')})`] : [];
+  const wanted = [...threads, ...words.map((word) => `"${word}"*`)].join(' AND ');
   return sql`select sequence from "messageWords" cross join messages on sequence = "messageWords".rowid
-    where "messageWords" match ${words.map((word) => `"${word}"*`).join(' ')}
-      and "messageWords".rowid < cast(${before} as integer) and ${scope}
+    where "messageWords" match ${wanted}
+      and "messageWords".rowid < cast(${before} as integer) and ${scope.condition}
     order by "messageWords".rowid desc limit ${count}`;
 }
 
 function postgresIndex({ words, scope, before, count }: Search): Sequences {
-  const wanted = words.map((word) => `'${word}':*`).join(' & ');
+  const threads = scope.threadIds ? [`(${scope.threadIds.map((id) => `'§${id}'`).join(' | ')})`] : [];
+  const wanted = [...threads, ...words.map((word) => `'${word}':*`)].join(' & ');
   return sql`with matching as materialized (
       select sequence, "threadId" from messages
-      where array_to_tsvector(string_to_array(ltrim(words), ' ')) @@ ${wanted}::tsquery)
-    select sequence from matching as messages where sequence < ${before} and ${scope}
+      where array_to_tsvector(string_to_array('§' || "threadId" || words, ' ')) @@ ${wanted}::tsquery)
+    select sequence from matching as messages where sequence < ${before} and ${scope.condition}
     order by sequence desc limit ${count}`;
 }

@@ -1,11 +1,11 @@
 import { UNREAD_LIMIT, UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isMine } from '../../access/shows';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { toFlag, type Flag } from '../../store/tables/flag';
 import { announceUnread } from './message-notifications';
+import { selectMyThreads } from './my-threads';
 import { requireThread } from './reads';
 
 /** Counting looks no further back, so a long run of one's own messages cannot slow it. */
@@ -51,14 +51,16 @@ export async function readStatus(db: Db, actor: Actor, threadId: string): Promis
 }
 
 export async function listUnread(db: Db, actor: Actor): Promise<ThreadStatus[]> {
-  const rows = await selectStatuses(db, actor)
-    .where('threads.orgId', '=', actor.orgId)
-    .where('threads.activeAt', '>', '')
+  const mine = (await selectMyThreads(db, actor))
+    .leftJoin('threadMembers', (join) =>
+      join
+        .onRef('threadMembers.threadId', '=', 'threads.id')
+        .on('threadMembers.memberId', '=', actor.memberId),
+    )
     .where('threads.lastPosition', '>', readPosition)
-    .where(isMine(actor))
     .orderBy('threads.activeAt', 'desc')
-    .limit(UNREAD_THREADS_LIMIT)
-    .execute();
+    .limit(UNREAD_THREADS_LIMIT);
+  const rows = await selectStatuses(db, actor).where('threads.id', 'in', mine).execute();
   return rows.filter(({ unreadCount }) => unreadCount > 0).map(toStatus);
 }
 

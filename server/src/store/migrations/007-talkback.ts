@@ -111,9 +111,11 @@ async function indexSome(
     .execute();
 }
 
+// Both indexes hold a message's thread as one more word, after a "§" that no real word starts with.
+
 async function indexWordsOnPostgres(db: UntypedDb): Promise<void> {
   await sql`create index messages_words on messages
-    using gin (array_to_tsvector(string_to_array(ltrim(words), ' ')))`.execute(db);
+    using gin (array_to_tsvector(string_to_array('§' || "threadId" || words, ' ')))`.execute(db);
 }
 
 // Indexing each message as it arrives would slow every send, so each 256th indexes the run that it ends.
@@ -122,21 +124,24 @@ async function indexWordsOnSqlite(db: UntypedDb): Promise<void> {
   const indexed = '(select reach from "indexedWords")';
   const statements = [
     `create virtual table "messageWords" using fts5(
-      words, content = '', tokenize = 'ascii', detail = none, columnsize = 0, prefix = '1 2 3')`,
+      words, content = '', tokenize = "ascii tokenchars '-'",
+      detail = none, columnsize = 0, prefix = '1 2 3')`,
     `insert into "messageWords" ("messageWords", rank) values ('secure-delete', 1)`,
     `create table "indexedWords" as select 0 as reach`,
     `create trigger messages_index after insert on messages when new.sequence >= ${indexed} + 256 begin
       insert into "messageWords" (rowid, words)
-        select sequence, words from messages where sequence > ${indexed} and words != '';
+        select sequence, '§' || "threadId" || words from messages
+        where sequence > ${indexed} and words != '';
       update "indexedWords" set reach = new.sequence;
     end`,
     `create trigger messages_erase after update of words on messages
       when old.sequence <= ${indexed} and old.words != '' begin
-      insert into "messageWords" ("messageWords", rowid, words) values ('delete', old.sequence, old.words);
+      insert into "messageWords" ("messageWords", rowid, words)
+        values ('delete', old.sequence, '§' || old."threadId" || old.words);
     end`,
     `create trigger messages_drop after delete on messages when old.sequence <= ${indexed} begin
       insert into "messageWords" ("messageWords", rowid, words)
-        select 'delete', old.sequence, old.words where old.words != '';
+        select 'delete', old.sequence, '§' || old."threadId" || old.words where old.words != '';
       update "indexedWords" set reach = min(reach, (select coalesce(max(sequence), 0) from messages));
     end`,
   ];
