@@ -1,5 +1,6 @@
 import { expoExport } from './expo-export';
 import type { Target } from './freshness';
+import { copyPdfJs } from './pdf-js';
 import { precompress } from './precompress';
 import { buildServiceWorker } from './service-worker';
 
@@ -10,6 +11,7 @@ export const web: Target = {
   settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
   async build(output) {
     await expoExport('web', output);
+    await copyPdfJs(output);
     await buildServiceWorker(output);
     await precompress(output);
   },

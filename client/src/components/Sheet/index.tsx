@@ -10,7 +10,7 @@ import { ModalLayer } from '@/components/ModalLayer';
 import { Row } from '@/components/Row';
 import { maxWidth, radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { askToDiscard } from '@/lib/overlays';
+import { askToConfirm, askToDiscard, type Question } from '@/lib/overlays';
 
 const TALLEST = 0.92;
 const HANDLE_HEIGHT = 16;
@@ -23,8 +23,8 @@ interface Props {
   badge?: BadgeProps;
   /** Buttons that stay in view under the body. */
   footer?: ReactNode;
-  /** Asks before closing. */
-  dirty?: boolean;
+  /** Asks before closing: about unsaved changes, or this question. */
+  dirty?: boolean | Question;
   /** Full height and no scrolling, for a body that is a list of its own. */
   fill?: boolean;
   /** Twice as wide, for a table or a preview. */
@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
   const tallest = Math.min(room * TALLEST, room - insets.top) - HANDLE_HEIGHT;
 
   async function dismiss(): Promise<void> {
-    if (!dirty || (await askToDiscard())) onClose();
+    if (!dirty || (await (dirty === true ? askToDiscard() : askToConfirm(dirty)))) onClose();
   }
 
   return (

@@ -1,9 +1,11 @@
 import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/schemas';
-import type { PickedFile } from '@/lib/pickers/picked-file';
+import { UNKNOWN_TYPE, type PickedFile } from '@/lib/pickers/picked-file';
 import type { KeyValueStore } from '@/lib/storage/types';
 import type { KeptFiles } from '@/lib/uploads/kept-files.types';
 
 const FOLDER = 'shared/';
+const NOT_A_FILE =
+  'Only files can be shared into a show, since a link may expire or need a sign-in. Download the file, then share that';
 
 export interface SharedFile extends Omit<PickedFile, 'source'> {
   id: string;
@@ -19,14 +21,19 @@ export class ShareInbox {
     private readonly newId: () => string,
   ) {}
 
-  /** Copies the bytes at once, since the other app lends them only briefly. */
+  /** Copies the bytes at once, since the other app lends them only briefly. No files means a link or text. */
   async add(files: PickedFile[]): Promise<void> {
+    if (files.length === 0) await this.refuse('A link or text', NOT_A_FILE);
     for (const { source, name, mimeType, sizeBytes } of files) {
       const id = this.newId();
       const problem = sizeBytes > FILE_LIMIT_BYTES ? FILE_TOO_LARGE : await this.copy(id, source);
-      const shared: SharedFile = { id, name, mimeType, sizeBytes, problem };
-      await this.storage.set(FOLDER + id, JSON.stringify(shared));
+      await this.save({ id, name, mimeType, sizeBytes, problem });
     }
+  }
+
+  /** Notes a share that brought nothing to upload, so that the sheet can say why. */
+  refuse(name: string, problem: string): Promise<void> {
+    return this.save({ id: this.newId(), name, mimeType: UNKNOWN_TYPE, sizeBytes: 0, problem });
   }
 
   async list(): Promise<SharedFile[]> {
@@ -45,6 +52,10 @@ export class ShareInbox {
   async remove({ id }: SharedFile): Promise<void> {
     await this.storage.remove(FOLDER + id);
     await this.kept.drop(FOLDER + id);
+  }
+
+  private save(file: SharedFile): Promise<void> {
+    return this.storage.set(FOLDER + file.id, JSON.stringify(file));
   }
 
   private copy(id: string, source: PickedFile['source']): Promise<string | undefined> {

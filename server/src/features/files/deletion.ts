@@ -1,4 +1,4 @@
-import { isManager } from '@crew/core/members/roles';
+import { mayDeleteFile } from '@crew/core/files/rights';
 import { forbidden } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import type { Context } from '../../context';
@@ -9,7 +9,7 @@ import { removeBytes } from './storage';
 export async function deleteFile({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
   const deleted = await store.write(async (tx) => {
     const file = await readFile(tx.db, actor, id);
-    if (file.uploadedBy !== actor.memberId && !isManager(actor.role)) {
+    if (!mayDeleteFile(actor, file)) {
       throw forbidden('Only whoever uploaded a file, or a production manager, can delete it');
     }
     await announceToShow(tx, { id: file.showId, orgId: actor.orgId }, ['files']);

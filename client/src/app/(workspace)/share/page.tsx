@@ -1,6 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { showFailure } from '@/lib/overlays';
+import { pickDocuments } from '@/lib/pickers';
+import { receiveShare, useShareIn } from '@/lib/share-in';
+import { ShareSheet } from './components/ShareSheet';
 
-export function SharePage(): ReactElement {
-  return <Screen title="Share" back />;
+async function chooseFiles(): Promise<void> {
+  const files = await pickDocuments();
+  if (files.length > 0) await receiveShare(files);
+}
+
+export function SharePage({ navigation }: ScreenProps<'Share'>): ReactElement {
+  const files = useShareIn((shared) => shared.files);
+  const focused = useIsFocused();
+  return (
+    <Screen back title="Share into a show">
+      {files?.length === 0 && (
+        <EmptyState
+          icon="share"
+          title="Nothing is waiting to be shared"
+          hint="In your mail app, share an attachment to Crew Manager. If it is not offered there, as with Safari, save the attachment and choose it here."
+          action={{
+            label: 'Choose files',
+            icon: 'folder',
+            onPress: () => void chooseFiles().catch(showFailure),
+          }}
+        />
+      )}
+      {files && files.length > 0 && focused && (
+        <ShareSheet
+          files={files}
+          onQueued={(showId) => navigation.replace('Show', { showId, tab: 'files' })}
+          onDiscarded={() => navigation.goBack()}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,7 +1,83 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { FileAsset } from '@crew/core/files/schemas';
+import { formatDayAndTime } from '@crew/core/time/format';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
+import { AttachMenu } from '@/components/AttachMenu';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FileSheet } from '@/components/FileSheet';
+import { PagedList } from '@/components/PagedList';
+import { UploadRow } from '@/components/UploadRow';
+import { space } from '@/constants/layout';
+import { itemsOf } from '@/lib/api';
+import { filesQuery } from '@/lib/files';
+import { useFileDrop } from '@/lib/pickers/drop';
+import type { PickedFile } from '@/lib/pickers/picked-file';
+import { useHourCycle } from '@/lib/preferences';
+import { uploadFiles, useUploads } from '@/lib/uploads';
+import { DeleteButton } from './DeleteButton';
+import { FileCard } from './FileCard';
 
 export function FilesTab({ show }: ShowTabProps): ReactElement {
-  return <View testID={show.id} />;
+  const query = useInfiniteQuery(filesQuery(show.id));
+  const uploads = useUploads({ showId: show.id });
+  const cycle = useHourCycle();
+  const [choosing, setChoosing] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const upload = (files: PickedFile[]): void => void uploadFiles(files, { showId: show.id });
+  const { ref: dropZone, hovering } = useFileDrop(upload);
+  // Looked up, so that its sheet closes when someone deletes it.
+  const open = openId && itemsOf(query.data).find(({ id }) => id === openId);
+  const hasOwnRow = useCallback(
+    (file: FileAsset) => uploads.some(({ payload }) => payload.clientId === file.clientId),
+    [uploads],
+  );
+
+  const waiting = (
+    <View style={styles.waiting}>
+      {uploads.map((entry) => (
+        <UploadRow key={entry.id} upload={entry} />
+      ))}
+    </View>
+  );
+  const empty = (
+    <EmptyState
+      icon="folder"
+      title="No files yet"
+      hint="Upload riders, patch lists and console files of any type, up to 200 MB each."
+    />
+  );
+  return (
+    <View ref={dropZone} style={styles.tab}>
+      <PagedList
+        query={query}
+        hide={hasOwnRow}
+        header={uploads.length > 0 ? waiting : undefined}
+        empty={uploads.length > 0 ? null : empty}
+        renderItem={(file) => <FileCard file={file} onOpen={() => setOpenId(file.id)} />}
+      />
+      {hovering && <Banner tone="info" icon="upload" message="Drop to upload to this show" />}
+      <Button label="Upload" icon="upload" onPress={() => setChoosing(true)} />
+      {choosing && (
+        <AttachMenu title="Upload to this show" onPicked={upload} onClose={() => setChoosing(false)} />
+      )}
+      {open && (
+        <FileSheet
+          file={open}
+          detail={`${open.uploaderName} · ${formatDayAndTime(open.uploadedAt, show.timezone, cycle)}`}
+          onClose={() => setOpenId(undefined)}
+        >
+          <DeleteButton file={open} />
+        </FileSheet>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, gap: space.md },
+  waiting: { gap: space.md },
+});

@@ -1,0 +1,25 @@
+import { mayDeleteFile } from '@crew/core/files/rights';
+import type { FileAsset } from '@crew/core/files/schemas';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { deleteFile } from '@/lib/files';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { useMe } from '@/lib/session';
+
+/** Nothing for someone who may not delete the file. */
+export function DeleteButton({ file }: { file: FileAsset }): ReactElement | null {
+  const { member } = useMe();
+  if (!mayDeleteFile({ memberId: member.id, role: member.role }, file)) return null;
+
+  async function remove(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: `Delete ${file.name}?`,
+      message: 'It goes for everyone on the show, and cannot be brought back.',
+      confirmLabel: 'Delete',
+      danger: true,
+    });
+    if (confirmed) await deleteFile(file).catch(showFailure);
+  }
+
+  return <Button label="Delete" icon="trash-2" variant="danger" onPress={remove} />;
+}
