@@ -11,7 +11,11 @@ function project(platform) {
     rootDir: __dirname,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     globalSetup: '<rootDir>/test/support/start-server.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/native-modules.js',
+      '<rootDir>/test/support/device-modules.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/node-network.js'],
     // The configuration is named so that it also covers core and the server's test helpers.
     transform: {
@@ -25,6 +29,8 @@ function project(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // There is no XMLHttpRequest here, so axios calls the server as it does in Node.
       '^axios$': require.resolve('axios'),
+      // Its "react-native" entry, which Metro takes and Jest does not.
+      '^react-native-pdf-renderer$': 'react-native-pdf-renderer/src',
     },
   };
 }

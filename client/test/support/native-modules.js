@@ -35,22 +35,6 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// Not yet asked for permission, and granting it. A test changes an answer through jest.mocked().
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false, canAskAgain: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true, canAskAgain: true })),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async () => null),
-  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
-  dismissNotificationAsync: jest.fn(async () => {}),
-  setBadgeCountAsync: jest.fn(async () => true),
-}));
-
 // Android's date and time dialogs, which the person dismisses.
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
@@ -58,3 +42,8 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
     dismiss: jest.fn(async () => true),
   }));
 }
+
+// The drawer's use of a deprecated API, and a scroll view that has no native side here.
+const EXPECTED_WARNINGS = /InteractionManager has been deprecated|animatedRef is not initialized/;
+const { warn } = console;
+console.warn = (message, ...rest) => void (EXPECTED_WARNINGS.test(message) || warn(message, ...rest));

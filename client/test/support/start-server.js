@@ -9,6 +9,7 @@ module.exports = async function startServer() {
   // A zone no test show is in, so nothing passes by sharing the machine's clock.
   process.env.TZ = 'Europe/Berlin';
   const dataDir = mkdtempSync(join(tmpdir(), 'crew-test-'));
+  process.env.TEST_DATA_DIR = dataDir;
   const server = spawn(process.execPath, ['--import', 'tsx', 'src/cli.ts'], {
     cwd: join(__dirname, '../../../server'),
     env: { PORT: '0', RATE_LIMITS: 'off', DATA_DIR: dataDir },

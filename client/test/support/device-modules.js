@@ -1,0 +1,114 @@
+// Stand-ins for the modules that reach the device, written from each library's native source.
+jest.mock('expo-linking', () => {
+  const { device } = require('./device');
+  return {
+    ...jest.requireActual('expo-linking'),
+    getInitialURL: async () => device.initialLink,
+    addEventListener: device.listen,
+  };
+});
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: require('../../app.json').expo, executionEnvironment: 'bare' },
+}));
+
+jest.mock('expo-share-intent/build/ExpoShareIntentModule', () => {
+  const { device } = require('./device');
+  return {
+    addListener: device.listen,
+    clearShareIntent: () => void (device.heldShare = undefined),
+    async getShareIntent() {
+      if (device.heldShare) device.signals.emit('onChange', { value: device.heldShare });
+    },
+  };
+});
+
+jest.mock('expo-notifications', () => {
+  const { device } = require('./device');
+  const onAndroid = require('react-native').Platform.OS === 'android';
+  return {
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    async getPermissionsAsync() {
+      const permission = device.permission('notifications');
+      // Android 13 and later say "denied" before the question has been put.
+      return onAndroid && !permission.granted ? { ...permission, status: 'denied' } : permission;
+    },
+    requestPermissionsAsync: async () => device.ask('notifications'),
+    addNotificationResponseReceivedListener: (listener) => device.listen('notification-tap', listener),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+    setNotificationHandler() {},
+    setNotificationChannelAsync: async () => null,
+    scheduleNotificationAsync: async (request) =>
+      void device.notifications.set(request.identifier, { request }),
+    getPresentedNotificationsAsync: async () => [...device.notifications.values()],
+    dismissNotificationAsync: async (id) => void device.notifications.delete(id),
+    setBadgeCountAsync: async () => true,
+  };
+});
+
+jest.mock('expo-calendar', () => {
+  const { device } = require('./device');
+  const eventWith = (id) => ({
+    id,
+    update: async (details) => void Object.assign(device.events.get(id), details),
+    delete: async () => void device.events.delete(id),
+  });
+  const calendar = (title, traits) => ({
+    ...traits,
+    async createEvent(details) {
+      const id = require('node:crypto').randomUUID();
+      device.events.set(id, { ...details, calendar: title });
+      return eventWith(id);
+    },
+  });
+  const main = calendar('Main', { allowsModifications: true, isPrimary: true });
+  return {
+    getCalendarPermissions: async () => device.permission('calendar'),
+    requestCalendarPermissions: async () => device.ask('calendar'),
+    getDefaultCalendarSync: () => main,
+    getCalendars: async () => [calendar('Holidays', { allowsModifications: false }), main],
+    ExpoCalendarEvent: {
+      async get(id) {
+        if (!device.events.has(id)) throw new Error('Event not found');
+        return eventWith(id);
+      },
+    },
+  };
+});
+
+jest.mock('expo-image-picker', () => {
+  const { device } = require('./device');
+  const launch = async () => ({ canceled: false, assets: device.picked });
+  return {
+    getMediaLibraryPermissionsAsync: async () => device.permission('photos'),
+    requestMediaLibraryPermissionsAsync: async () => device.ask('photos'),
+    getCameraPermissionsAsync: async () => device.permission('camera'),
+    requestCameraPermissionsAsync: async () => device.ask('camera'),
+    launchImageLibraryAsync: launch,
+    launchCameraAsync: launch,
+  };
+});
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri) => void require('./device').device.handedOver.push(uri),
+}));
+
+// The library's own stand-in keeps files in memory. These two make its transfers real.
+jest.mock('expo-file-system', () => {
+  const library = jest.requireActual('expo-file-system');
+  library.File.prototype.upload = async function upload(url, { fieldName, mimeType, headers }) {
+    const body = new FormData();
+    body.append(fieldName, new Blob([await this.bytes()], { type: mimeType }), this.name);
+    const response = await fetch(url, { method: 'POST', headers, body });
+    return { status: response.status, body: await response.text() };
+  };
+  library.File.downloadFileAsync = async (url, file) => {
+    file.write(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+    return file;
+  };
+  return library;
+});

@@ -1,0 +1,41 @@
+// The device behind the stand-ins for native modules: what tests set up, and what they read back.
+const fresh = () => ({
+  /** The permissions that the person will refuse: calendar, notifications, photos or camera. */
+  refusing: [],
+  /** Each permission asked for so far, and whether it was granted. */
+  granted: {},
+  events: new Map(),
+  notifications: new Map(),
+  /** What the next picker returns. */
+  picked: [],
+  /** The URIs of the files handed to the share sheet. */
+  handedOver: [],
+});
+
+const device = {
+  ...fresh(),
+  reset: () => Object.assign(device, fresh()),
+  /** The link that started the app. */
+  initialLink: null,
+  /** What expo-share-intent's native side holds until it is asked. */
+  heldShare: undefined,
+  signals: new (require('node:events'))(),
+  listen(name, listener) {
+    device.signals.on(name, listener);
+    return { remove: () => void device.signals.off(name, listener) };
+  },
+
+  permission(name) {
+    const granted = device.granted[name];
+    const status = granted === undefined ? 'undetermined' : granted ? 'granted' : 'denied';
+    // Android lets an app ask a second time.
+    const canAskAgain = granted === undefined || require('react-native').Platform.OS === 'android';
+    return { status, granted: granted === true, canAskAgain };
+  },
+  ask(name) {
+    device.granted[name] ??= !device.refusing.includes(name);
+    return device.permission(name);
+  },
+};
+
+module.exports = { device };
