@@ -9,7 +9,6 @@ import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
@@ -58,7 +57,6 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
         {(all) => (
           <FlashList
             data={rowsOf(all)}
-            CellRendererComponent={ListCell}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
             maintainVisibleContentPosition={{ disabled: true }}

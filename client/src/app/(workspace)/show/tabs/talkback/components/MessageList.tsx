@@ -8,7 +8,6 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { ListCell } from '@/components/ListCell';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
@@ -117,7 +116,6 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         ref={list}
         testID="thread"
         data={messages}
-        CellRendererComponent={ListCell}
         keyExtractor={rowKey}
         getItemType={({ kind }) => kind}
         renderItem={({ item, index }) => (
