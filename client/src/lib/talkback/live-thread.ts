@@ -1,6 +1,6 @@
 import { isTemporary } from '@crew/core/refusal';
 import { THREAD_EVENTS } from '@crew/core/talkback/events';
-import type { ChangesReply, Receipt, ThreadChanges, ThreadPage } from '@crew/core/talkback/schemas';
+import type { ChangesReply, Message, Receipt, ThreadChanges, ThreadPage } from '@crew/core/talkback/schemas';
 import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
 import { createStore } from 'zustand';
@@ -11,6 +11,8 @@ import { schedule } from '@/lib/timers';
 
 /** How many of a thread's latest messages stay on the device. */
 const KEPT_MESSAGES = 60;
+/** After an event is drawn, those that follow within this time are drawn together. */
+const BATCH_MS = 150;
 const EVENTS = [...THREAD_EVENTS, 'receipt'];
 
 export const COPY_SUBJECT = 'thread';
@@ -33,6 +35,8 @@ export class LiveThread {
   private readonly copyKey: string[];
   private readonly socket = getSocket();
   private watchers = 0;
+  private readonly arrived: (ThreadChanges | Receipt)[] = [];
+  private batching = false;
 
   constructor(readonly ref: ThreadRef) {
     const { showId, threadId } = ref;
@@ -77,7 +81,14 @@ export class LiveThread {
     }
   }
 
+  /** Resolves once the thread shows the result of this device's own write. */
+  acknowledge(message: Message): Promise<void> {
+    this.applyArrived();
+    return this.sync.acknowledge(message);
+  }
+
   close(): void {
+    this.applyArrived();
     this.sync.stop();
     for (const event of EVENTS) this.socket.off(event, this.receive);
   }
@@ -87,8 +98,21 @@ export class LiveThread {
   }
 
   private readonly receive = (event: ThreadChanges | Receipt): void => {
-    if (event.threadId === this.ref.threadId) this.sync.receive(event);
+    if (event.threadId !== this.ref.threadId) return;
+    this.arrived.push(event);
+    if (!this.batching) this.drawBatch();
   };
+
+  private drawBatch(): void {
+    this.batching = this.arrived.length > 0;
+    this.applyArrived();
+    // Timed from after React has drawn them, so that a slow device gets its rest too.
+    if (this.batching) schedule(() => schedule(() => this.drawBatch(), BATCH_MS), 0);
+  }
+
+  private applyArrived(): void {
+    for (const event of this.arrived.splice(0)) this.sync.receive(event);
+  }
 
   private show(thread: Thread): void {
     this.state.setState({ thread });

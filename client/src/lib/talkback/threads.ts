@@ -43,10 +43,10 @@ export async function refreshThread(threadId: string, showId?: string): Promise<
   if (ref) await whileHeld(ref, (live) => live.sync.catchUp());
 }
 
-/** Resolves once the thread shows the result of this device's own write. */
+/** Passes the answer to this device's own write to its thread, open or not. */
 export async function acknowledge(message: Message): Promise<void> {
   const ref = knownRef(message.threadId);
-  if (ref) await whileHeld(ref, (live) => live.sync.acknowledge(message));
+  if (ref) await whileHeld(ref, (live) => live.acknowledge(message));
 }
 
 /** For fetching ahead. It holds no data, and goes stale with every other query on reconnecting. */

@@ -44,10 +44,9 @@ export function QuickReplies({ onSent }: { onSent: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 6 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   reply: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: target.normal,
     minHeight: target.glove,
     justifyContent: 'center',
