@@ -8,7 +8,7 @@ import { crewQuery } from '@/lib/crew';
 import { forgetShow, queryClient } from '@/lib/queries';
 import { onRefetch, showIdOf } from '@/lib/queries/changes';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/schedule/queries';
-import { showQuery } from '@/lib/shows';
+import { showListQuery, showQuery } from '@/lib/shows';
 import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/talkback/queries';
 import { threadCopyQuery } from '@/lib/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/timesheets/queries';
@@ -80,6 +80,7 @@ async function fetchShow(show: Show): Promise<void> {
 
 async function fetchAhead(wanted: () => boolean): Promise<void> {
   await whenShowsChange('hidden', forgetHiddenShows);
+  await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
   // One show at a time and the nearest first, in case the signal does not last.
   for (const show of await whenShowsChange('coming', listComingShows)) {
     if (wanted()) await fetchShow(show);

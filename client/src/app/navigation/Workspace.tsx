@@ -1,4 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,10 +17,21 @@ import { Navigation } from './Navigation';
 const Drawer = createDrawerNavigator<{ Workspace: undefined }>();
 const Stack = createNativeStackNavigator<WorkspaceParams>();
 
+/** A link puts screens under the one it opens. They are not drawn until Back reaches them. */
+function OnceSeen({ children }: { children: ReactElement }): ReactElement | null {
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  return seen ? children : null;
+}
+
 // One flat stack inside the drawer, so that any screen can open any other and Back retraces the way.
 function Screens(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
+      screenOptions={{ headerShown: false }}
+    >
       {routeNamesFor(useIsManager()).map((name) => (
         <Stack.Screen
           key={name}
