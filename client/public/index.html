@@ -42,6 +42,11 @@
           min-height: 520px;
         }
       }
+      /* A covered screen keeps its layout, or its list would take every row for zero high and load them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root {
         display: flex;
         height: 100%;

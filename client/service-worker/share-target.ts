@@ -1,10 +1,10 @@
 import { registerRoute } from 'workbox-routing';
 import { describeBlob } from '@/lib/pickers/picked-file';
 import { ShareInbox } from '@/lib/share-in/inbox';
-import { deviceStorage } from '@/lib/storage/device.web';
+import { indexedStorage } from '@/lib/storage/indexed-db';
 import { keptFiles } from '@/lib/uploads/kept-files.web';
 
-const inbox = new ShareInbox(deviceStorage, keptFiles, () => crypto.randomUUID());
+const inbox = new ShareInbox(indexedStorage, keptFiles, () => crypto.randomUUID());
 
 async function keepShare(request: Request): Promise<void> {
   const form = await request.formData().catch(() => undefined);

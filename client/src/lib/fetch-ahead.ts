@@ -5,6 +5,7 @@ import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/r
 import { fetchAll } from '@/lib/api';
 import { isOnline } from '@/lib/connection';
 import { crewQuery } from '@/lib/crew';
+import { plotsQuery } from '@/lib/plots';
 import { forgetShow, queryClient } from '@/lib/queries';
 import { onRefetch, showIdOf } from '@/lib/queries/changes';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/schedule/queries';
@@ -74,6 +75,7 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(threadCopyQuery(show)),
     prefetch(mentionChoicesQuery(show)),
     prefetch(venueQuery(show.venueId)),
+    queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
   ]);
 }

@@ -4,8 +4,8 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import { CommonActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { CountBadge } from '@/components/Badge';
@@ -24,6 +24,8 @@ import { ROUTES, routeNamesFor, type RouteName } from '../routes';
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const colors = useColors();
   const unread = useUnreadCount();
+  // It hands an action to the stack itself, which asks before leaving a form with unsaved changes.
+  const root = useContext(NavigationContainerRefContext);
   const { desktop } = useBreakpoints();
   // A closed drawer is only moved aside, where the keyboard would still reach it.
   const reachable = useDrawerStatus() === 'open' || desktop;
@@ -33,7 +35,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   function open(name: RouteName): void {
     navigation.closeDrawer();
     // In one step with closing, the browser's history would replace the last screen instead of keeping it.
-    setTimeout(() => navigation.dispatch(CommonActions.navigate('Workspace', { screen: name, pop: true })));
+    setTimeout(() => root?.dispatch(CommonActions.navigate(name, undefined, { pop: true })));
   }
 
   return (

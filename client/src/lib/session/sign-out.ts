@@ -1,3 +1,4 @@
+import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 import { api } from '@/lib/api';
 import { askToConfirm } from '@/lib/overlays';
@@ -9,7 +10,7 @@ const SERVER_WAIT_MS = 3_000;
 async function countUnsent(scopePrefix: string): Promise<number> {
   // A store that cannot be read must not keep anyone from signing out.
   const queued = await valuesAcross(scopePrefix, OUTBOX_KEY_PREFIX).catch(() => []);
-  return queued.filter((entry) => !(JSON.parse(entry) as { quiet?: boolean }).quiet).length;
+  return queued.filter((entry) => !(JSON.parse(entry) as OutboxEntry).quiet).length;
 }
 
 function agreesToLose(unsent: number): Promise<boolean> {
