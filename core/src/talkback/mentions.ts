@@ -9,6 +9,9 @@ export interface BodyPart {
   mentions: Mention[];
 }
 
+/** Any further "@" in one message is plain text. */
+export const MENTION_LIMIT = 100;
+
 // An "@" that starts a word, so that an email address mentions nobody.
 const MENTION_START = /(?<![\p{L}\p{N}])@/gu;
 const WORD_END = /[\p{L}\p{M}\p{N}]+|\S/gu;
@@ -35,7 +38,7 @@ export function splitMentions(body: string, choices: Mention[]): BodyPart[] {
   const names = [...byName.keys()];
   const parts: BodyPart[] = [];
   let taken = 0;
-  for (const { index } of body.matchAll(MENTION_START)) {
+  for (const { index } of [...body.matchAll(MENTION_START)].slice(0, MENTION_LIMIT)) {
     if (index < taken) continue;
     const typed = longestName(body.slice(index + 1), names);
     if (!typed) continue;
