@@ -125,7 +125,7 @@ async function indexWordsOnSqlite(db: UntypedDb): Promise<void> {
   const statements = [
     `create virtual table "messageWords" using fts5(
       words, content = '', tokenize = "ascii tokenchars '-'",
-      detail = none, columnsize = 0, prefix = '1 2 3')`,
+      detail = none, columnsize = 0, prefix = '1 2 3 4 5')`,
     `insert into "messageWords" ("messageWords", rank) values ('secure-delete', 1)`,
     `create table "indexedWords" as select 0 as reach`,
     `create trigger messages_index after insert on messages when new.sequence >= ${indexed} + 256 begin
