@@ -23,6 +23,7 @@ import { MessageRow } from './MessageRow';
 /** A message that only flew past has not been read. */
 const SETTLE_MS = 300;
 const AT_FOOT_PIXELS = 80;
+const DRAWN_AHEAD_PIXELS = 200;
 const HOLD_PLACE = { startRenderingFromBottom: true };
 
 interface Props {
@@ -128,6 +129,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         )}
         initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
         maintainVisibleContentPosition={HOLD_PLACE}
+        drawDistance={DRAWN_AHEAD_PIXELS}
         onStartReached={() => load('loadOlder')}
         onStartReachedThreshold={1}
         onEndReached={() => load('loadNewer')}

@@ -4,7 +4,6 @@ import { dateIn } from '@crew/core/time/zones';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
@@ -48,11 +47,15 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
   const grouped = sameDay && !firstUnread && continues(message, previous);
 
   const more = (
-    <Touchable aria-label="Message actions" onPress={() => openActions(message)} style={styles.more}>
-      <View style={styles.faint}>
-        <Icon name="more-horizontal" size={18} color="strong" />
-      </View>
-    </Touchable>
+    // Plainer than the kit's Touchable, whose ripple is too costly to mount in every row.
+    <Pressable
+      role="button"
+      aria-label="Message actions"
+      onPress={() => openActions(message)}
+      style={({ pressed }) => [styles.more, pressed && { backgroundColor: colors.pressed }]}
+    >
+      <Icon name="more-horizontal" size={18} color="strong" />
+    </Pressable>
   );
   const holdable = { accessible: false, tabIndex: -1, onLongPress: () => openActions(message) } as const;
 
@@ -104,6 +107,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+    opacity: 0.6,
   },
-  faint: { opacity: 0.6 },
 });
