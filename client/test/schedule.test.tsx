@@ -1,51 +1,13 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Calendar from 'expo-calendar';
 import { printAsync } from 'expo-print';
 import { ShowDay } from '../../server/test/schedule/show-day';
 import { owner, renderApp } from './support/app';
+import { device } from './support/device';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
-// A stand-in for the device's calendar, shaped by the library's types.
-jest.mock('expo-calendar', () => {
-  const device = { events: new Map(), status: 'undetermined', answer: 'granted' };
-  const permission = async () => ({ status: device.status, granted: device.status === 'granted' });
-  const calendar = {
-    allowsModifications: true,
-    async createEvent(details) {
-      const id = `event-${Math.random()}`;
-      device.events.set(id, details);
-      return { id };
-    },
-  };
-  return {
-    device,
-    getCalendarPermissions: permission,
-    requestCalendarPermissions() {
-      device.status = device.answer;
-      return permission();
-    },
-    getCalendars: async () => [{ allowsModifications: false, isPrimary: true }, calendar],
-    getDefaultCalendarSync: () => calendar,
-    ExpoCalendarEvent: {
-      async get(id) {
-        if (!device.events.has(id)) throw new Error('Event not found');
-        return {
-          update: async (details) => void device.events.set(id, details),
-          delete: async () => void device.events.delete(id),
-        };
-      },
-    },
-  };
-});
-
-const { device } = Calendar as any;
 const events = () => [...device.events.values()];
-
-beforeEach(() => {
-  Object.assign(device, { events: new Map(), status: 'undetermined', answer: 'granted' });
-});
 
 async function showWithDoors() {
   const pm = await owner();
@@ -58,7 +20,7 @@ test('an item in the calendar moves with the schedule, and goes when it is delet
   await renderApp(await day.join('Sam Reyes'), day.path);
   fireEvent.press(await screen.findByText('until 8:00 PM'));
   const add = await screen.findByText('Add to calendar');
-  expect(device.status).toBe('undetermined');
+  expect(device.granted).not.toHaveProperty('calendar');
 
   fireEvent.press(add);
   await screen.findByText(/^In your calendar/);
@@ -77,7 +39,7 @@ test('an item in the calendar moves with the schedule, and goes when it is delet
 });
 
 test('refusing the calendar replaces the button with a hint', async () => {
-  device.answer = 'denied';
+  device.refusing = ['calendar'];
   const { day } = await showWithDoors();
   await renderApp(await day.join('Sam Reyes'), day.path);
   fireEvent.press(await screen.findByText('until 8:00 PM'));
