@@ -54,7 +54,9 @@ test('a manager retypes a time and prints the day sheet', async () => {
   const { day } = await showWithDoors();
   await renderApp(day.pm, day.path);
   fireEvent.press(await screen.findByLabelText('7:00 PM: change the time of Doors'));
-  fireEvent.changeText(await screen.findByLabelText('Start'), '7:30');
+  const [picker] = await screen.findAllByLabelText('Pick a time');
+  fireEvent.press(picker);
+  fireEvent.changeText(screen.getByLabelText('Start'), '7:30');
   fireEvent.press(screen.getByText('Save'));
   await screen.findByLabelText('7:30 PM: change the time of Doors');
 

@@ -1,21 +1,26 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { fromPickerTime, toPickerTime, type TimePickerProps } from './picker';
 
-/** Android's clock dialog, which answers once. */
-export function TimePicker({ clock, cycle, onPick, onClose }: TimePickerProps): ReactElement {
-  function pick(date: Date): void {
+/** Android's clock dialog. The library's component would reopen it, losing the dial, at each render of the form. */
+export function TimePicker({ clock, cycle, onPick, onClose }: TimePickerProps): null {
+  const pick = useEffectEvent((date: Date) => {
     onClose();
     onPick(fromPickerTime(date));
-  }
-
-  return (
-    <DateTimePicker
-      mode="time"
-      is24Hour={cycle === 24}
-      value={toPickerTime(clock)}
-      onValueChange={(_event, date) => pick(date)}
-      onDismiss={onClose}
-    />
+  });
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: cycle === 24,
+      value: toPickerTime(clock),
+      onValueChange: (_event, date) => pick(date),
+      onDismiss: onClose,
+    }),
   );
+
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss('time');
+  }, []);
+  return null;
 }
