@@ -4,7 +4,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
-import { ListCell } from '@/components/ListCell';
 import { SearchBox } from '@/components/SearchBox';
 
 interface Props {
@@ -42,7 +41,6 @@ export function PeoplePicker({ people, chosenIds, onChange }: Props): ReactEleme
         />
       )}
       <FlashList
-        CellRendererComponent={ListCell}
         data={found}
         keyExtractor={(member) => member.id}
         keyboardShouldPersistTaps="handled"

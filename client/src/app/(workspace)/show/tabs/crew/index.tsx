@@ -9,7 +9,6 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { space } from '@/constants/layout';
 import { useOnline } from '@/lib/connection';
@@ -66,7 +65,6 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
       {manager && !online && <Banner tone="info" message="Changing the crew needs a connection" />}
       <View style={styles.list}>
         <FlashList
-          CellRendererComponent={ListCell}
           data={crew}
           keyExtractor={(assignment) => assignment.id}
           renderItem={renderRow}

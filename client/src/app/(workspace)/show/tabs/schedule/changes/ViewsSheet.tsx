@@ -9,7 +9,6 @@ import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
@@ -44,7 +43,6 @@ export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void 
       <QueryState query={query}>
         {(views) => (
           <FlashList
-            CellRendererComponent={ListCell}
             data={[...views.filter(({ current }) => !current), ...views.filter(({ current }) => current)]}
             keyExtractor={(view) => view.memberId}
             renderItem={renderView}

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { ListCell } from '@/components/ListCell';
 import { space } from '@/constants/layout';
 import { DragHandle, StepContext, type StepItem } from './DragHandle';
 import { ItemRow, type RowActions } from './ItemRow';
@@ -59,7 +58,6 @@ export function ItemList(props: Props): ReactElement {
     return (
       <View style={[styles.list, styles.long]}>
         <FlashList
-          CellRendererComponent={ListCell}
           data={rows}
           keyExtractor={keyOf}
           renderItem={(row) => <View style={styles.cell}>{renderItem(row)}</View>}
