@@ -1,6 +1,6 @@
 import { formatDayWithYear } from '@crew/core/time/dates';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 import { PickerBox } from '@/components/Field/PickerBox';
 import { fromPickerDate, toPickerDate } from './device-date';
@@ -9,12 +9,19 @@ import type { DateInputProps } from './types';
 export function DateInput({ label, value, onChange, invalid, disabled }: DateInputProps): ReactElement {
   const { dark } = useTheme();
   const [open, setOpen] = useState(false);
+  const [today] = useState(() => new Date());
   const chosen = toPickerDate(value);
 
-  function pick(date: Date): void {
+  // Android reopens its dialog, back at `value`, whenever a handler changes, so these never do.
+  const latestOnChange = useRef(onChange);
+  useLayoutEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback((_event: unknown, date: Date) => {
     setOpen(false);
-    onChange(fromPickerDate(date));
-  }
+    latestOnChange.current(fromPickerDate(date));
+  }, []);
 
   return (
     <>
@@ -33,9 +40,9 @@ export function DateInput({ label, value, onChange, invalid, disabled }: DateInp
           // iOS draws its calendar in place; Android knows no such style and opens its dialog.
           display="inline"
           themeVariant={dark ? 'dark' : 'light'}
-          value={chosen ?? new Date()}
-          onValueChange={(_event, date) => pick(date)}
-          onDismiss={() => setOpen(false)}
+          value={chosen ?? today}
+          onValueChange={pick}
+          onDismiss={close}
         />
       )}
     </>

@@ -17,6 +17,7 @@ export function ConfirmDialog(props: Props): ReactElement {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={() => answer(false)}
     >

@@ -4,7 +4,6 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { Loading } from '@/components/QueryState/Loading';
 import { space } from '@/constants/layout';
@@ -40,7 +39,6 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   return (
     <View style={styles.list}>
       <FlashList
-        CellRendererComponent={ListCell}
         key={columns}
         data={items}
         numColumns={columns}

@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
@@ -88,7 +87,6 @@ export function PickSheet(props: Props): ReactElement {
         onSubmit={() => pick(matches[0])}
       />
       <FlashList
-        CellRendererComponent={ListCell}
         data={matches}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"

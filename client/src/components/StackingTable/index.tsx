@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'flex-start' },
   value: { maxWidth: '100%' },
   pair: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { width: 88 },
+  title: { minWidth: 96 },
   stackedValue: { flex: 1, alignItems: 'flex-start' },
   buttons: { alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CountBadge } from '@/components/Badge';
 import type { Choice } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
@@ -18,47 +18,61 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Scrolls sideways where a small screen or large text leaves no room for every tab. */
 export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
+  const scroller = useRef<ScrollView>(null);
+  const inLastHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.track, borderColor: colors.line }]}>
-      {tabs.map(({ value: own, label, icon, count = 0 }) => {
-        const active = own === value;
-        const ink = active ? 'onAction' : 'text';
-        return (
-          <Touchable
-            key={own}
-            role="tab"
-            aria-selected={active}
-            aria-label={count > 0 ? `${label}, ${count} new` : label}
-            onPress={() => onChange(own)}
-            style={[styles.tab, !icon && styles.inline, active && { backgroundColor: colors.action }]}
-          >
-            {icon && <Icon name={icon} size={18} color={ink} />}
-            <Label
-              variant={icon ? 'small' : 'meta'}
-              color={ink}
-              bold
-              maxFontSizeMultiplier={1.4}
-              style={styles.label}
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => inLastHalf && scroller.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={styles.grow}
+      style={[styles.track, { backgroundColor: colors.track, borderColor: colors.line }]}
+    >
+      <View role="tablist" style={[styles.grow, styles.tabs]}>
+        {tabs.map(({ value: own, label, icon, count = 0 }) => {
+          const active = own === value;
+          const ink = active ? 'onAction' : 'text';
+          return (
+            <Touchable
+              key={own}
+              role="tab"
+              aria-selected={active}
+              aria-label={count > 0 ? `${label}, ${count} new` : label}
+              onPress={() => onChange(own)}
+              style={[styles.tab, !icon && styles.inline, active && { backgroundColor: colors.action }]}
             >
-              {label}
-            </Label>
-            <View style={icon && styles.corner}>
-              <CountBadge count={count} />
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+              {icon && <Icon name={icon} size={18} color={ink} />}
+              <Label
+                variant={icon ? 'small' : 'meta'}
+                color={ink}
+                bold
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
+                {label}
+              </Label>
+              <View style={icon && styles.corner}>
+                <CountBadge count={count} />
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: space.xs, borderRadius: radius.button, borderWidth: 1 },
+  grow: { flexGrow: 1 },
+  tabs: { flexDirection: 'row', padding: space.xs },
+  track: { flexGrow: 0, flexShrink: 0, borderRadius: radius.button, borderWidth: 1 },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: target.normal,
     minHeight: target.normal,
     alignItems: 'center',

@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
-import { ListCell } from '@/components/ListCell';
 import { QueryState } from '@/components/QueryState';
 import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
@@ -44,7 +43,6 @@ export function TotalsTab(): ReactElement {
           <>
             {totals.length > 0 && <TableHeader columns={COLUMNS} />}
             <FlashList
-              CellRendererComponent={ListCell}
               data={totals}
               keyExtractor={(total) => total.memberId}
               ListEmptyComponent={
