@@ -117,7 +117,7 @@ test('uploads wait without a connection, through a reload, and then arrive once'
   await upload(page, [design, textFile('Wrong one.txt', 'oops')]);
   await expect(uploadCard(page, design.name)).toContainText('Waiting for a connection');
   await button(uploadCard(page, 'Wrong one.txt'), 'Discard').click();
-  await button(page.getByRole('alertdialog'), 'Discard').click();
+  await button(page.getByRole('dialog', { name: 'Discard Wrong one.txt?' }), 'Discard').click();
   await expect.poll(() => keptFileCount(page)).toBe(1);
   await page.reload();
   await expect(uploadCard(page, design.name)).toContainText('Waiting for a connection');
@@ -191,12 +191,12 @@ test('crew delete their own files, and a PM anyone’s', async ({ server, open }
   const { pm, sam, path, listed } = await crewOnShow(server);
   await pm.upload(path, 'Contract.doc', 'terms');
   await sam.upload(path, 'Mine.doc', 'one');
-  await sam.upload(path, 'Also mine.doc', 'two');
+  await sam.upload(path, 'Spare.doc', 'two');
   async function remove(page: Page, name: string) {
-    await fileCard(page, name).first().click();
+    await fileCard(page, name).click();
     await button(page, 'Delete').click();
-    await button(page.getByRole('alertdialog'), 'Delete').click();
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await button(page.getByRole('dialog', { name: `Delete ${name}?` }), 'Delete').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
   const page = await open(sam, path);
@@ -204,7 +204,7 @@ test('crew delete their own files, and a PM anyone’s', async ({ server, open }
   await expect(button(page, 'Download')).toBeVisible();
   await expect(button(page, 'Delete')).toBeHidden();
   await button(page, 'Close').click();
-  await remove(page, 'Also mine.doc');
+  await remove(page, 'Spare.doc');
   await remove(await open(pm, path), 'Mine.doc');
   await expect(fileCard(page, 'Mine.doc')).toBeHidden();
   expect(await listed()).toEqual(['Contract.doc: ready']);
@@ -223,7 +223,7 @@ test('signing out warns about a waiting upload, then drops its bytes', async ({ 
   await page.getByText('No files yet').dispatchEvent('drop', { dataTransfer });
   await expect(uploadCard(page, 'Dropped.txt')).toBeVisible();
 
-  await page.getByText('Settings', { exact: true }).click();
+  await page.getByRole('link', { name: 'Settings' }).click();
   await button(page, 'Sign out').click();
   await expect(page.getByText('1 item has not been sent')).toBeVisible();
   await button(page, 'Sign out anyway').click();
