@@ -1,4 +1,4 @@
-import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/schemas';
+import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/size';
 import { UNKNOWN_TYPE, type PickedFile } from '@/lib/pickers/picked-file';
 import type { KeyValueStore } from '@/lib/storage/types';
 import type { KeptFiles } from '@/lib/uploads/kept-files.types';
@@ -6,6 +6,8 @@ import type { KeptFiles } from '@/lib/uploads/kept-files.types';
 const FOLDER = 'shared/';
 const NOT_A_FILE =
   'Only files can be shared into a show, since a link may expire or need a sign-in. Download the file, then share that';
+
+export type ShareRecords = Pick<KeyValueStore, 'set' | 'remove' | 'entries'>;
 
 export interface SharedFile extends Omit<PickedFile, 'source'> {
   id: string;
@@ -16,7 +18,7 @@ export interface SharedFile extends Omit<PickedFile, 'source'> {
 /** Files shared from other apps. They belong to no account until a show is chosen. */
 export class ShareInbox {
   constructor(
-    private readonly storage: KeyValueStore,
+    private readonly storage: ShareRecords,
     private readonly kept: KeptFiles,
     private readonly newId: () => string,
   ) {}

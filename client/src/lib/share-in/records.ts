@@ -1,0 +1,1 @@
+export { deviceStorage as shareRecords } from '@/lib/storage/device';
