@@ -86,7 +86,8 @@ export async function listTotals(db: Db, actor: Actor, { from, to }: TotalsQuery
     .innerJoin('members', 'members.id', 'timeEntries.memberId')
     .select(['members.id as memberId', 'members.displayName as memberName'])
     .select([quartersThatAre('approved').as('approved'), quartersThatAre('pending').as('pending')])
-    .where(isEntryVisibleTo(actor))
+    // Scoped by show, so that a period reads only its own shows' entries.
+    .where((row) => (isManager(actor.role) ? row('shows.orgId', '=', actor.orgId) : isOwnedBy(actor)))
     .where('timeEntries.status', '!=', 'rejected')
     .groupBy(['members.id', 'members.displayName']);
   if (from) totals = totals.where('shows.date', '>=', from);
