@@ -1,7 +1,9 @@
 import * as Notifications from 'expo-notifications';
+import { deviceStorage } from '@/lib/storage/device';
 import type { Notifier, Target } from './types';
 
 const CHANNEL = 'talkback';
+const ASKED_KEY = 'notifications-asked';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -26,14 +28,16 @@ export const notifier: Notifier = {
   hint: 'Allow them for Crew Manager in this device’s Settings.',
 
   async permission() {
-    const { granted, status } = await Notifications.getPermissionsAsync();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
-    return status === Notifications.PermissionStatus.UNDETERMINED ? 'unasked' : 'refused';
+    // Android gives the same answer before it has been asked as after a first refusal.
+    return canAskAgain && !(await deviceStorage.get(ASKED_KEY)) ? 'unasked' : 'refused';
   },
 
   async askPermission() {
     await createChannel();
     await Notifications.requestPermissionsAsync();
+    await deviceStorage.set(ASKED_KEY, 'yes');
   },
 
   async show({ id, title, body }, target) {
