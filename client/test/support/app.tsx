@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { startApp } from '@/app/start';
@@ -16,10 +17,11 @@ configure({ asyncUtilTimeout: 20_000 });
 
 const logged = jest.spyOn(console, 'error');
 
-beforeEach(() => {
+beforeEach(async () => {
   // A real server answers when it likes, so React cannot be promised that every update is inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   device.reset();
+  await AsyncStorage.clear();
   logged.mockClear();
 });
 
