@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { clientId } from '../fields';
 
-export const FILE_LIMIT_BYTES = 209_715_200;
+// Kept apart from the schemas, so that the service worker can have them without zod.
+export { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from './size';
 export const FILE_NAME_LIMIT = 255;
-export const FILE_TOO_LARGE = 'A file can be at most 200 MB';
 export const FILE_LINK_MINUTES = 60;
 
 export const fileAssetSchema = z.object({

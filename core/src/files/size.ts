@@ -1,3 +1,6 @@
+export const FILE_LIMIT_BYTES = 209_715_200;
+export const FILE_TOO_LARGE = 'A file can be at most 200 MB';
+
 const UNITS = ['KB', 'MB', 'GB'];
 const STEP = 1024;
 

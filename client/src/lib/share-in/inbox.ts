@@ -7,8 +7,6 @@ const FOLDER = 'shared/';
 const NOT_A_FILE =
   'Only files can be shared into a show, since a link may expire or need a sign-in. Download the file, then share that';
 
-export type ShareRecords = Pick<KeyValueStore, 'set' | 'remove' | 'entries'>;
-
 export interface SharedFile extends Omit<PickedFile, 'source'> {
   id: string;
   /** Why its bytes were not kept. */
@@ -18,7 +16,7 @@ export interface SharedFile extends Omit<PickedFile, 'source'> {
 /** Files shared from other apps. They belong to no account until a show is chosen. */
 export class ShareInbox {
   constructor(
-    private readonly storage: ShareRecords,
+    private readonly storage: KeyValueStore,
     private readonly kept: KeptFiles,
     private readonly newId: () => string,
   ) {}

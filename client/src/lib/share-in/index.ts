@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 import { newId } from '@/lib/ids';
 import type { PickedFile } from '@/lib/pickers/picked-file';
+import { deviceStorage } from '@/lib/storage';
 import { keptFiles } from '@/lib/uploads/kept-files';
 import { ShareInbox, type SharedFile } from './inbox';
-import { shareRecords } from './records';
 
-export const shareInbox: ShareInbox = new ShareInbox(shareRecords, keptFiles, newId);
+export const shareInbox: ShareInbox = new ShareInbox(deviceStorage, keptFiles, newId);
 
 /** What waits for a show to be chosen. Undefined until the device's storage has been read. */
 export const useShareIn = create<{ files?: SharedFile[] }>(() => ({}));

@@ -1,1 +1,0 @@
-export { deviceStorage as shareRecords } from '@/lib/storage/device';
