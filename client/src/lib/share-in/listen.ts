@@ -19,15 +19,15 @@ function discard(uri: string): void {
 
 async function take(value: unknown): Promise<void> {
   // Cleared first, or a share that arrives during a long copy would be cleared with it.
-  ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+  void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
   const files = filesIn(value);
   await receiveShare(files.map((file) => pickerHost.describe({ ...file, name: file.name || 'Shared file' })));
   for (const { spareCopy } of files) if (spareCopy) discard(spareCopy);
 }
 
-async function ask(link: string | null): Promise<void> {
+async function ask(link: string | null): Promise<unknown> {
   const request = requestFor(link);
-  if (request !== undefined) await ShareIntentModule?.getShareIntent(request);
+  return request !== undefined && ShareIntentModule?.getShareIntent(request);
 }
 
 /**
