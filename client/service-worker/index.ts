@@ -5,10 +5,25 @@ import { handleSharedFiles } from './share-target';
 
 declare const self: ServiceWorkerGlobalScope;
 
+interface RoutingInstallEvent extends ExtendableEvent {
+  addRoutes?(routes: object[]): Promise<void>;
+}
+
 // Only the app's own files are cached here. Its data belongs to an account, and the app keeps that.
 precacheAndRoute(self.__WB_MANIFEST);
 cleanupOutdatedCaches();
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/api\//] }));
+
+// Where the browser allows it, calls go straight past the worker. Each one would otherwise wake it, and
+// Chromium does not let a new version take over from a worker that is kept awake.
+self.addEventListener('install', (event: RoutingInstallEvent) => {
+  const routes = ['/api/*', '/socket.io/*'].map((urlPattern) => ({
+    condition: { urlPattern },
+    source: 'network',
+  }));
+  // Without the routes the worker still lets those calls through.
+  event.waitUntil(Promise.resolve(event.addRoutes?.(routes)).catch(() => undefined));
+});
 
 handleSharedFiles();
 handleNotificationClicks();
