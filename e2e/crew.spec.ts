@@ -48,6 +48,21 @@ test('several people are assigned at once, and a call follows its item until it 
   await expect(page.getByTestId('crew-member')).toHaveText([/Zoë Lind/]);
 });
 
+test("a manager chooses before overwriting another's change to the same call", async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const { assignment } = await day.join('Sam Reyes');
+  const page = await open(day.pm, `${day.path}/crew`);
+  await person(page, 'Sam Reyes').getByRole('button').click();
+  await field(page, 'Call time').fill('10a');
+  await day.pm.patch(`/assignments/${assignment.id}`, { callTime: day.at('7:00') });
+
+  await button(page, 'Save').click();
+  await expect(page.getByText('It is now Stagehand, called at 7:00 AM.')).toBeVisible();
+  expect(await day.calls()).toEqual(['07:00 Sam Reyes']);
+  await button(page, 'Use mine').click();
+  await expect(person(page, 'Sam Reyes')).toContainText('10:00 AM');
+});
+
 test('everyone sees arrivals as they are sent, and only a manager sees warnings', async ({
   server,
   open,

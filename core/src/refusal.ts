@@ -26,6 +26,11 @@ export const conflict = (message: string, current: unknown): Refusal =>
   new Refusal(409, message, { current });
 export const invalid = (message: string): Refusal => new Refusal(422, message);
 
+/** The record as it now stands, when someone else's change is why a call was refused. */
+export function conflictingRecord<Current>(error: unknown): Current | undefined {
+  return error instanceof Refusal && error.status === 409 ? (error.details.current as Current) : undefined;
+}
+
 /** Whether the same call may succeed later. No answer at all (any other error) counts. */
 export function isTemporary(error: unknown): boolean {
   return !(error instanceof Refusal) || error.status === 429 || error.status >= 500;

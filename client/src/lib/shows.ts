@@ -1,5 +1,5 @@
 import type { Page } from '@crew/core/paging';
-import type { Show, ShowInput, ShowPatch, ShowStatus } from '@crew/core/shows/schemas';
+import type { NewShowInput, Show, ShowInput, ShowPatch, ShowStatus } from '@crew/core/shows/schemas';
 import type { DuplicateInput } from '@crew/core/tours/schemas';
 import {
   useQuery,
@@ -55,8 +55,16 @@ function keepShow(show: Show): Show {
   return show;
 }
 
-export async function createShow(input: ShowInput): Promise<Show> {
-  return keepShow(await api.post<Show>('/shows', input));
+/** An earlier try whose answer was lost may have made the show before its form was corrected. */
+async function keepAsTyped(show: Show, typed: ShowInput & ShowPatch): Promise<Show> {
+  const { venueId, date, status, tourId = null, timezone = show.timezone, settled } = typed;
+  const wanted = { venueId, date, status, tourId, timezone };
+  const differs = Object.entries(wanted).some(([field, value]) => show[field as keyof Show] !== value);
+  return differs ? editShow(show.id, { ...wanted, timezone: typed.timezone, settled }) : keepShow(show);
+}
+
+export async function createShow(input: NewShowInput): Promise<Show> {
+  return keepAsTyped(await api.post<Show>('/shows', input), input);
 }
 
 export async function editShow(showId: string, patch: ShowPatch): Promise<Show> {
@@ -66,7 +74,7 @@ export async function editShow(showId: string, patch: ShowPatch): Promise<Show> 
 }
 
 export async function duplicateShow(showId: string, input: DuplicateInput): Promise<Show> {
-  return keepShow(await api.post<Show>(`/shows/${showId}/duplicates`, input));
+  return keepAsTyped(await api.post<Show>(`/shows/${showId}/duplicates`, input), input);
 }
 
 export async function setFollowing(showId: string, following: boolean): Promise<Show> {

@@ -1,6 +1,6 @@
 import { formatDuration } from '../time/format';
 import { addMinutes } from '../time/instants';
-import type { Follows } from './schemas';
+import type { Assignment, AssignmentPatch, CallInput, Follows } from './schemas';
 
 export function followingCallTime(item: { startsAt: string }, minutesBefore: number): string {
   return addMinutes(item.startsAt, -minutesBefore);
@@ -24,4 +24,26 @@ export function callsMovedBy<Call extends { callTime: string; follows: Follows |
     const callTime = followingCallTime(item, call.follows.minutesBefore);
     return callTime === call.callTime ? [] : [{ call, callTime }];
   });
+}
+
+/** A call that follows an item is still the same call after the item has moved. */
+function callKey({ callTime, follows }: CallInput): string | undefined {
+  return follows ? `${follows.minutesBefore} before ${follows.itemId}` : callTime;
+}
+
+/** What an edit would overwrite unseen. Repeating a value is no conflict. */
+export function conflictingParts(current: Assignment, patch: AssignmentPatch): ('role' | 'call')[] {
+  const { basedOn } = patch;
+  if (!basedOn) return [];
+  const parts: ('role' | 'call')[] = [];
+  if (patch.role !== undefined && ![basedOn.role, patch.role].includes(current.role)) parts.push('role');
+  if (changesCall(patch)) {
+    const wanted = { callTime: current.callTime, ...patch };
+    if (![basedOn, wanted].map(callKey).includes(callKey(current))) parts.push('call');
+  }
+  return parts;
+}
+
+export function changesCall({ callTime, follows }: AssignmentPatch): boolean {
+  return callTime !== undefined || follows !== undefined;
 }

@@ -49,7 +49,11 @@ export const assignmentBatchInput = z.object({
 
 /** A `callTime` unties the call from its item. So does `follows: null`, leaving it where it is. */
 export const assignmentPatch = callFields
-  .extend({ role: crewRole.optional() })
+  .extend({
+    role: crewRole.optional(),
+    /** The assignment as the editor saw it. With it, a role or call that has changed since is kept. */
+    basedOn: assignmentSchema.pick({ role: true, follows: true }).extend({ callTime: instant }).optional(),
+  })
   .refine((input) => !(input.callTime && input.follows), ONE_CALL);
 export type AssignmentPatch = z.infer<typeof assignmentPatch>;
 

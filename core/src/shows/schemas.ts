@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, id, timeZone } from '../fields';
+import { calendarDate, clientId, id, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { settledTimes } from '../time/settle';
 
@@ -36,6 +36,10 @@ export const showInput = z.object({
   timezone: timeZone.optional(),
 });
 export type ShowInput = z.infer<typeof showInput>;
+
+/** With a `clientId`, sending it twice makes one show. */
+export const newShowInput = showInput.extend({ clientId: clientId.optional() });
+export type NewShowInput = z.infer<typeof newShowInput>;
 
 /** A new venue brings its own zone unless one is given. */
 export const showPatch = showInput.partial().extend({ settled: settledTimes.optional() });

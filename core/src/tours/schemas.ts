@@ -3,7 +3,7 @@ import { crewRole, crewWarningSchema, minutesBefore } from '../crew/schemas';
 import { calendarDate, id, line, optionalLine, optionalParagraph } from '../fields';
 import { pageQuery } from '../paging';
 import { dayRows } from '../sheets/schemas';
-import { showInput, showSchema } from '../shows/schemas';
+import { newShowInput, showInput, showSchema } from '../shows/schemas';
 import { settledTimes } from '../time/settle';
 
 /** How many shows one request can create, fill from a template or crew. */
@@ -118,7 +118,7 @@ export const templateUseInput = z.object({
 });
 export type TemplateUseInput = z.infer<typeof templateUseInput>;
 
-export const duplicateInput = showInput.extend({
+export const duplicateInput = newShowInput.extend({
   withCrew: z.boolean().optional(),
   settled: settledTimes.optional(),
 });

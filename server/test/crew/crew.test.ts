@@ -67,6 +67,29 @@ describe('calls', () => {
     expect(items).toMatchObject([{ callTime: day.at('7:30'), follows: null }]);
   });
 
+  test('a second edit of one call is refused with the first, while other edits and repeats apply', async () => {
+    const day = await ShowDay.create(server);
+    const loadIn = await day.add('Load In', '9:00');
+    const { assignment } = await day.join('Sam', { follows: { itemId: loadIn.id, minutesBefore: 30 } });
+    const change = (patch, basedOn = assignment) =>
+      day.pm.attempt('PATCH', `/assignments/${assignment.id}`, { ...patch, basedOn });
+
+    await day.retime(loadIn, '8:00');
+    expect((await change({ callTime: day.at('7:00') })).status).toBe(200);
+    expect((await change({ callTime: day.at('7:00') })).status).toBe(200);
+    expect((await change({ role: 'Rigger' })).status).toBe(200);
+    expect((await change({ role: 'Driver' })).body.message).toBe("Someone else has just changed Sam's role");
+
+    const refused = await change({ callTime: day.at('10:00') });
+    expect(refused).toMatchObject({
+      status: 409,
+      body: { current: { role: 'Rigger', callTime: day.at('7:00') } },
+    });
+    expect(await day.calls()).toEqual(['07:00 Sam']);
+    await change({ callTime: day.at('10:00') }, refused.body.current);
+    expect(await day.calls()).toEqual(['10:00 Sam']);
+  });
+
   test('can be tied, kept through a change of role, untied and set', async () => {
     const day = await ShowDay.create(server);
     const doors = await day.add('Doors', '19:00');

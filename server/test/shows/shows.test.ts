@@ -31,6 +31,27 @@ test("a new show takes its venue's zone, and its creator follows it without bein
   });
 });
 
+test('a show or duplicate sent again after a lost answer is made once, for each sender', async () => {
+  const day = await ShowDay.create(server);
+  await day.add('Doors', '19:00');
+  const fields = { venueId: day.show.venueId, status: 'draft' };
+  const twice = (path, body) => Promise.all([day.pm.post(path, body), day.pm.post(path, body)]);
+
+  const input = { ...fields, date: '2027-03-13', clientId: randomUUID() };
+  const [show, again] = await twice('/shows', input);
+  expect(again).toEqual(show);
+  const [copy] = await twice(`${day.path}/duplicates`, {
+    ...fields,
+    date: '2027-03-14',
+    clientId: randomUUID(),
+  });
+  expect(await datesFor(day.pm)).toEqual(['2027-03-12', '2027-03-13', '2027-03-14']);
+  expect(await new ShowDay(day.pm, copy).sheet()).toEqual(['19:00 Doors']);
+
+  const other = await day.pm.invite('Ana', { role: 'pm' });
+  expect((await other.post('/shows', input)).id).not.toBe(show.id);
+});
+
 test("another organisation's venue or tour is not found, and bad fields are refused", async () => {
   const day = await ShowDay.create(server);
   const rival = await server.owner();

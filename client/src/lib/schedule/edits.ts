@@ -54,13 +54,6 @@ export function undoPush(showId: string, shiftId: string): Promise<Shift> {
   return changeSchedule(showId, api.post<Shift>(`/schedule-shifts/${shiftId}/undo`));
 }
 
-/** The item as it now stands, when someone else's change is why an edit was refused. */
-export function conflictingItem(error: unknown): ScheduleItem | undefined {
-  return error instanceof Refusal && error.status === 409
-    ? (error.details.current as ScheduleItem)
-    : undefined;
-}
-
 export async function markSeen(showId: string, revision: number): Promise<void> {
   const unseen = await api.put<UnseenChanges>(`/shows/${showId}/schedule-view`, { revision });
   // A later change may have been fetched while this answer was on its way.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { followingCallTime } from '@crew/core/crew/calls';
+import { changesCall, conflictingParts, followingCallTime } from '@crew/core/crew/calls';
 import {
+  assignmentSchema,
   CREW_LIMIT,
   type Assignment,
   type AssignmentInput,
@@ -8,7 +9,7 @@ import {
   type CallInput,
 } from '@crew/core/crew/schemas';
 import { isManager } from '@crew/core/members/roles';
-import { invalid, notFound } from '@crew/core/refusal';
+import { conflict, invalid, notFound } from '@crew/core/refusal';
 import type { ShowRow } from '../../access/shows';
 import { announce, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
@@ -100,13 +101,17 @@ export async function changeAssignment(
 ): Promise<Assignment> {
   const { tx, show } = open;
   const call = await readAssignment(tx.db, show.id, id);
+  const parts = conflictingParts(call, patch);
+  if (parts.length > 0) {
+    const message = `Someone else has just changed ${call.displayName}'s ${parts.join(' and ')}`;
+    throw conflict(message, assignmentSchema.parse(call));
+  }
   const callTime = callTimeOf(open, patch) ?? call.callTime;
-  const changesTie = patch.callTime !== undefined || patch.follows !== undefined;
   await tx.db
     .updateTable('assignments')
     .set((eb) => ({
       role: patch.role,
-      ...(changesTie && followColumns(patch)),
+      ...(changesCall(patch) && followColumns(patch)),
       version: eb('version', '+', 1),
     }))
     .where('id', '=', id)

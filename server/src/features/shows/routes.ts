@@ -1,6 +1,6 @@
 import { idParams as params } from '@crew/core/fields';
 import { pageOf } from '@crew/core/paging';
-import { showInput, showPatch, showQuery, showSchema } from '@crew/core/shows/schemas';
+import { newShowInput, showPatch, showQuery, showSchema } from '@crew/core/shows/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { lockShow, writeAs } from './lock';
@@ -17,7 +17,7 @@ export function showRoutes(api: Api, context: Context): void {
     ({ actor, query }) => listShows(db, actor, query, context.now()),
   );
 
-  api.post('/shows', { config, schema: { body: showInput, response } }, ({ actor, body }) =>
+  api.post('/shows', { config, schema: { body: newShowInput, response } }, ({ actor, body }) =>
     writeAs(context, actor, async (work) => {
       const { show } = await createShow(work, body);
       return readShow(work.tx.db, actor, show.id);

@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { invalid, notFound } from '@crew/core/refusal';
 import { showOverAt } from '@crew/core/shows/over';
 import { describeShowChange } from '@crew/core/shows/posts';
-import type { Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
+import type { NewShowInput, Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
 import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
 import { announce, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { repeatableId } from '../../repeatable-id';
 import { writeSystemPost } from '../talkback/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
 import { readVenue } from '../venues/queries';
-import type { LockedShow, Work } from './lock';
+import { lockShow, type LockedShow, type Work } from './lock';
 import { carryScheduleAndCalls } from './move';
 import { readShow } from './queries';
 
@@ -19,9 +20,13 @@ async function requireTour({ tx, actor }: Work, id: string): Promise<void> {
   if (!(await tours.where('id', '=', id).executeTakeFirst())) throw notFound('tour');
 }
 
-/** Its creator follows it, and is not assigned. */
-export async function createShow(work: Work, input: ShowInput): Promise<LockedShow> {
+/** Its creator follows it, and is not assigned. A repeated `clientId` answers with the first show. */
+export async function createShow(
+  work: Work,
+  input: NewShowInput,
+): Promise<LockedShow & { isRepeat: boolean }> {
   const { tx, actor } = work;
+  const id = repeatableId(actor, input.clientId);
   const venue = await readVenue(tx.db, actor.orgId, input.venueId);
   if (input.tourId) await requireTour(work, input.tourId);
   const day = { date: input.date, timezone: input.timezone ?? venue.timezone };
@@ -29,7 +34,7 @@ export async function createShow(work: Work, input: ShowInput): Promise<LockedSh
     .insertInto('shows')
     .values({
       ...day,
-      id: randomUUID(),
+      id,
       orgId: actor.orgId,
       tourId: input.tourId,
       venueId: venue.id,
@@ -37,12 +42,14 @@ export async function createShow(work: Work, input: ShowInput): Promise<LockedSh
       threadId: randomUUID(),
       overAt: showOverAt(day, null),
     })
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!show) return { ...(await lockShow(work, id)), isRepeat: true };
   await createThread(tx, show);
   announce(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
   await setFollowing({ ...work, show }, true);
-  return { ...work, show };
+  return { ...work, show, isRepeat: false };
 }
 
 export async function setFollowing({ tx, actor, show }: LockedShow, following: boolean): Promise<void> {

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { invalid, notFound, type Refusal } from '@crew/core/refusal';
 import type { OutgoingMessage } from '@crew/core/talkback/events';
@@ -10,6 +9,7 @@ import { loadActors, maySee } from '../../access/batches';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
+import { repeatableId } from '../../repeatable-id';
 import { isAmong, prepared, type Slots } from '../../store/prepared';
 import { orRefusal } from '../../store/shared-commit';
 import type { Db, Tx } from '../../store/store';
@@ -32,13 +32,6 @@ export interface Send {
   input: OutgoingMessage;
 }
 
-/** A message's id is made from its sender and client id, so the index on ids also finds a repeated send. */
-function messageIdOf({ claims, input }: Send): string {
-  const key = `${claims.orgId}/${claims.sub}/${input.clientId.toLowerCase()}`;
-  const digest = createHash('sha256').update(key).digest('hex');
-  return digest.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-a$4-$5');
-}
-
 const messagesById = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
   db
     .selectFrom('messages')
@@ -54,7 +47,10 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
     sends.map(({ claims }) => claims),
     context.now(),
   );
-  const identified = sends.map((send) => ({ id: messageIdOf(send), ...send }));
+  const identified = sends.map((send) => ({
+    id: repeatableId({ orgId: send.claims.orgId, userId: send.claims.sub }, send.input.clientId),
+    ...send,
+  }));
   const ids = identified.flatMap(({ id, input }) => (input.replyToId ? [id, input.replyToId] : id));
   const known = new Map<string, MessageRow>((await messagesById(tx.db, { ids })).map((row) => [row.id, row]));
   const added: { thread: LockedThread; message: Message; people: Person[] }[] = [];

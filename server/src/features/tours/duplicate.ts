@@ -15,6 +15,7 @@ export async function duplicateShow(source: LockedShow, input: DuplicateInput): 
   const { items } = await openSchedule(source);
   const crew = input.withCrew ? await listAssignments(tx.db, source.show.id) : [];
   const blank = await createShow(source, input);
+  if (blank.isRepeat) return readShow(tx.db, actor, blank.show.id);
 
   const move = { from: source.show, to: blank.show, settler: new TimeSettler(input.settled) };
   const add = items.map((item) => ({ ...item, clientId: undefined, ...movedItemTimes(item, move) }));

@@ -1,6 +1,6 @@
 import type { Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
@@ -13,6 +13,7 @@ import { useSettling } from '@/components/SettleSheet/useSettling';
 import { ShowFields, useShowForm } from '@/components/ShowFields';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
 import { useLeaveGuard } from '@/lib/leave-guard';
 import { createShow, editShow, useShow } from '@/lib/shows';
 import { useToday } from '@/lib/today';
@@ -51,6 +52,7 @@ function changesFrom(opened: Partial<ShowInput>, input: ShowInput): ShowPatch {
 
 function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show }): ReactElement {
   const navigation = useNavigation<Navigation>();
+  const [clientId] = useState(newId);
   const form = useShowForm(initial);
   const { isDirty, defaultValues: opened = {} } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
@@ -61,7 +63,7 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
   const submit = useSubmit(form, async (input) => {
     const saved = await (show
       ? withSettling((settled) => editShow(show.id, { ...changesFrom(opened, input), settled }))
-      : createShow(input));
+      : createShow({ ...input, clientId }));
     allowLeaving();
     if (show) navigation.popTo('Show', { showId: saved.id }, { merge: true });
     else navigation.replace('Show', { showId: saved.id });

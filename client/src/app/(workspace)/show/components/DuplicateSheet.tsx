@@ -9,17 +9,21 @@ import { useSettling } from '@/components/SettleSheet/useSettling';
 import { Sheet } from '@/components/Sheet';
 import { ShowFields, useShowForm } from '@/components/ShowFields';
 import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
 import { duplicateShow } from '@/lib/shows';
 
 export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const status = show.status === 'draft' ? 'draft' : 'confirmed';
   const form = useShowForm({ ...show, date: addDays(show.date, 1), status });
+  const [clientId] = useState(newId);
   const [withCrew, setWithCrew] = useState(true);
   const { withSettling, settleSheet } = useSettling();
 
   const submit = useSubmit(form, async (input) => {
-    const copy = await withSettling((settled) => duplicateShow(show.id, { ...input, withCrew, settled }));
+    const copy = await withSettling((settled) =>
+      duplicateShow(show.id, { ...input, clientId, withCrew, settled }),
+    );
     onClose();
     navigation.replace('Show', { showId: copy.id });
   });

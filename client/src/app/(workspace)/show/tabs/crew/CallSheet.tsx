@@ -1,6 +1,8 @@
-import type { Assignment } from '@crew/core/crew/schemas';
+import type { Assignment, AssignmentPatch } from '@crew/core/crew/schemas';
+import { conflictingRecord } from '@crew/core/refusal';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
+import { formatExactTime } from '@crew/core/time/exact-time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -10,7 +12,7 @@ import { FormButtons } from '@/components/FormButtons';
 import { Sheet } from '@/components/Sheet';
 import { editAssignment, unassign } from '@/lib/crew';
 import { useSubmit } from '@/lib/forms';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToConfirm, messageOf, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
 import { CallFields } from './CallFields';
@@ -31,11 +33,27 @@ export function CallSheet({ show, items, assignment, onClose }: Props): ReactEle
   const { isDirty, dirtyFields } = form.formState;
   const removal = useMutation({ mutationFn: unassign, onSuccess: onClose, onError: showFailure });
 
+  async function save(patch: AssignmentPatch, { role, callTime, follows }: Assignment): Promise<void> {
+    try {
+      await editAssignment(assignment, { ...patch, basedOn: { role, callTime, follows } });
+    } catch (error) {
+      const current = conflictingRecord<Assignment>(error);
+      if (!current) throw error;
+      const replaces = await askToConfirm({
+        title: messageOf(error),
+        message: `It is now ${current.role}, called at ${formatExactTime(current.callTime, show, setting.cycle)}.`,
+        confirmLabel: 'Use mine',
+        cancelLabel: 'Go back',
+      });
+      if (!replaces) throw error;
+      await save(patch, current);
+    }
+  }
+
   // Only what was touched is sent, so that correcting a role cannot undo someone else's new call.
   const submit = useSubmit(form, async ({ role, call }) => {
     const callTouched = Object.keys(dirtyFields).some((field) => field !== 'role');
-    if (isDirty)
-      await editAssignment(assignment, { ...(dirtyFields.role && { role }), ...(callTouched && call) });
+    if (isDirty) await save({ ...(dirtyFields.role && { role }), ...(callTouched && call) }, assignment);
     onClose();
   });
 

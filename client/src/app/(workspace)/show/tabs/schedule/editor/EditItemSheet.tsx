@@ -1,3 +1,4 @@
+import { conflictingRecord } from '@crew/core/refusal';
 import { changedFields, editedItem, FIELD_NAMES } from '@crew/core/schedule/items';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -10,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/lib/forms';
 import { newId } from '@/lib/ids';
 import { useHourCycle } from '@/lib/preferences';
-import { addItem, conflictingItem, editItem } from '@/lib/schedule/edits';
+import { addItem, editItem } from '@/lib/schedule/edits';
 import { ConflictSheet, type Conflict } from './ConflictSheet';
 import { DETAIL_FIELDS, editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
@@ -56,7 +57,7 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
       if (Object.keys(edit).length > 0) await editItem(saved, { ...edit, version });
       onClose();
     } catch (error) {
-      const theirs = conflictingItem(error);
+      const theirs = conflictingRecord<ScheduleItem>(error);
       if (!theirs) throw error;
       setConflict({ original: saved, edit, theirs });
     }
