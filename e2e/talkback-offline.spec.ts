@@ -135,6 +135,7 @@ test('tomorrow’s thread reads offline without having been opened, less what wa
   const secret = await say(pm, show, 'Door code 4471');
   await say(pm, show, 'Park behind the mill');
   const page = await open(crew[0], '/talkback');
+  await expect(page.getByText('Park behind the mill')).toBeVisible();
   await expectStored(page, 'Door code 4471');
   await pm.delete(`/messages/${secret.id}`);
   await expectStored(page, 'Door code 4471', false);

@@ -49,7 +49,7 @@ export async function act(page: Page, text: string, action: string) {
   await page.getByRole('menuitem', { name: action, exact: true }).click();
 }
 
-/** Waits until the device has stored something with this text in it. */
+/** Waits until the device has stored this text. The app must be on screen first, or this creates its database. */
 export async function expectStored(page: Page, text: string, stored = true) {
   const everything = () =>
     new Promise<string>((resolve) => {
