@@ -1,12 +1,8 @@
 // Runs every check even after one fails, so that one run shows all there is to fix.
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-import { announce, root, succeeds } from './lib/run';
+import { announce, succeeds } from './lib/run';
 import { tool } from './lib/tool';
 
-const projects = ['core', 'server', 'client', 'scripts', 'bench'].filter((folder) =>
-  existsSync(join(root, folder, 'tsconfig.json')),
-);
+const projects = ['core', 'server', 'client', 'client/service-worker', 'scripts', 'bench'];
 const checks: [title: string, args: string[]][] = [
   ['Prettier', [tool('prettier'), '--check', '--cache', '--cache-location', '.cache/prettier', '.']],
   ...projects.map((folder): [string, string[]] => [
