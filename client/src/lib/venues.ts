@@ -1,6 +1,6 @@
 import { fold } from '@crew/core/fold';
 import type { Page } from '@crew/core/paging';
-import type { Venue, VenueInput, VenueNote, VenueNoteInput, VenuePatch } from '@crew/core/venues/schemas';
+import type { NewVenueInput, Venue, VenueNote, VenueNoteInput, VenuePatch } from '@crew/core/venues/schemas';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -64,7 +64,7 @@ function keepVenue(venue: Venue): Venue {
   return venue;
 }
 
-export async function createVenue(input: VenueInput): Promise<Venue> {
+export async function createVenue(input: NewVenueInput): Promise<Venue> {
   return keepVenue(await api.post<Venue>('/venues', input));
 }
 

@@ -29,7 +29,6 @@ export const signInInput = z
   .refine((input) => (input.password === undefined) !== (input.code === undefined), {
     error: 'Enter either your password or a code',
   });
-export type SignInInput = z.infer<typeof signInInput>;
 
 export const renewInput = z.object({ orgId: id.optional() });
 export const tokenSchema = z.object({ token: z.string() });

@@ -1,9 +1,15 @@
 import { fold } from '../fold';
-import { invalid } from '../refusal';
+import { invalid, notFound } from '../refusal';
 import { addMinutes, minutesBetween } from '../time/instants';
 import { ITEM_FIELDS, type ItemField, type ItemFields, type ItemInput } from './schemas';
 
 export type Timed = Pick<ItemFields, 'startsAt' | 'endsAt'>;
+
+export function itemWithId<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  const item = items.find((each) => each.id === id);
+  if (!item) throw notFound('schedule item');
+  return item;
+}
 
 export function lastMoment(item: Timed): string {
   return item.endsAt ?? item.startsAt;

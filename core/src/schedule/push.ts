@@ -1,8 +1,7 @@
-import { notFound } from '../refusal';
 import { formatDuration } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import { binds, clashPair, findOverlaps, withOverlaps, type Clash } from './clashes';
-import { lastMoment, shiftedTimes, stageKey } from './items';
+import { itemWithId, lastMoment, shiftedTimes, stageKey } from './items';
 import { sortedByTime } from './order';
 import type { ScheduleItem, ShiftInput } from './schemas';
 
@@ -23,8 +22,7 @@ export interface PushPlan {
 }
 
 function reachedBy(push: Push, items: readonly ScheduleItem[]): ScheduleItem[] {
-  const from = items.find((item) => item.id === push.fromItemId);
-  if (!from) throw notFound('schedule item');
+  const from = itemWithId(items, push.fromItemId);
   if (push.onlyThisItem) return [from];
   const stage = push.allStages ? '' : stageKey(from);
   return items.filter((item) => item.startsAt >= from.startsAt && (!stage || stageKey(item) === stage));

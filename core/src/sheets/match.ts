@@ -1,4 +1,5 @@
 import { fold } from '../fold';
+import { groupedBy } from '../grouped-by';
 import { stageKey } from '../schedule/items';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
@@ -27,14 +28,14 @@ const candidateOf = ({ label, stage = null, start }: DayRow, index: number): Can
   start,
 });
 
-function groupedBy(candidates: Candidate[], keyOf: (each: Candidate) => string): Map<string, Candidate[]> {
-  const groups = new Map<string, Candidate[]>();
-  for (const each of [...candidates].sort((a, b) => a.start - b.start)) {
-    const group = groups.get(keyOf(each)) ?? [];
-    group.push(each);
-    groups.set(keyOf(each), group);
-  }
-  return groups;
+function groupedInOrder(
+  candidates: Set<Candidate>,
+  keyOf: (each: Candidate) => string,
+): Map<string, Candidate[]> {
+  return groupedBy(
+    [...candidates].sort((a, b) => a.start - b.start),
+    keyOf,
+  );
 }
 
 /** Three changeovers against three pair up in order, however far they moved. Otherwise the closest do. */
@@ -67,8 +68,8 @@ export function matchRows(
     (each: Candidate) => `${each.label}\n${each.stage}`,
     (each: Candidate) => each.label,
   ]) {
-    const itemGroups = groupedBy([...freeItems], keyOf);
-    for (const [key, group] of groupedBy([...freeRows], keyOf)) {
+    const itemGroups = groupedInOrder(freeItems, keyOf);
+    for (const [key, group] of groupedInOrder(freeRows, keyOf)) {
       for (const [row, item] of likeliestPairs(group, itemGroups.get(key) ?? [])) {
         const sameStage = row.stage === item.stage || !row.stage || !item.stage;
         if (!sameStage || !freeRows.has(row) || !freeItems.has(item)) continue;

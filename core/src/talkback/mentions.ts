@@ -1,4 +1,5 @@
 import { fold } from '../fold';
+import { groupedBy } from '../grouped-by';
 import type { Mention, Person } from './schemas';
 
 type Mentionable = Pick<Person, 'memberId' | 'displayName' | 'department'>;
@@ -30,11 +31,7 @@ export function mentionChoices(people: Mentionable[]): Mention[] {
 
 /** Cuts a body at each "@name" among `choices`, ignoring case and accents. The longest name wins. */
 export function splitMentions(body: string, choices: Mention[]): BodyPart[] {
-  const byName = new Map<string, Mention[]>();
-  for (const choice of choices) {
-    const name = fold(choice.name);
-    byName.set(name, [...(byName.get(name) ?? []), choice]);
-  }
+  const byName = groupedBy(choices, ({ name }) => fold(name));
   const names = [...byName.keys()];
   const parts: BodyPart[] = [];
   let taken = 0;

@@ -59,7 +59,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageBody = paragraph('A message', BODY_LIMIT);
+const messageBody = paragraph('A message', BODY_LIMIT);
 const sent = { clientId, replyToId: id.nullish(), writtenAt: instant.nullish() };
 const noFile = z.null('Send a file with the kind "file"').optional();
 

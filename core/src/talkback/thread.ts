@@ -93,7 +93,7 @@ function merged(held: Message | undefined, incoming: Message): Message {
   };
 }
 
-export function latestPinnedFirst(first: Message, second: Message): number {
+function latestPinnedFirst(first: Message, second: Message): number {
   return Date.parse(second.pinnedAt ?? '') - Date.parse(first.pinnedAt ?? '');
 }
 

@@ -16,7 +16,7 @@ export function formatClock(clock: number, cycle: HourCycle = 12): string {
 }
 
 /** "+1" for the morning after the show's date, "-1" for the day before, and "" for the date itself. */
-export function dayMark(clock: number): string {
+function dayMark(clock: number): string {
   const days = Math.floor(clock / DAY_MINUTES);
   if (days === 0) return '';
   return days > 0 ? `+${days}` : String(days);

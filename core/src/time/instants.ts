@@ -1,3 +1,4 @@
+import { milliseconds } from 'date-fns/milliseconds';
 import { MINUTE_MS } from './dates';
 
 /** A moment: ISO 8601 text as the API sends it, milliseconds since 1970, or a Date. */
@@ -14,6 +15,11 @@ export function toInstant(moment: Moment): string {
 
 export function addMinutes(moment: Moment, minutes: number): string {
   return toInstant(millisecondsOf(moment) + Math.round(minutes * MINUTE_MS));
+}
+
+/** Moved by elapsed time, whatever the clocks do. Negative goes back. */
+export function later(moment: Moment, duration: Parameters<typeof milliseconds>[0]): string {
+  return toInstant(millisecondsOf(moment) + milliseconds(duration));
 }
 
 /** Elapsed time, whatever the clocks did meanwhile. Negative when `to` is earlier. */

@@ -1,3 +1,4 @@
+import { groupedBy } from '../grouped-by';
 import type { Show } from '../shows/schemas';
 import { dayParts } from '../time/dates';
 import type { Tour } from './schemas';
@@ -10,17 +11,11 @@ export interface ShowGroup {
 
 /** A group for each tour and one for one-offs, in the order of their first shows. */
 export function groupByTour(shows: readonly Show[]): ShowGroup[] {
-  const groups = new Map<string | null, ShowGroup>();
-  for (const show of shows) {
-    const group = groups.get(show.tourId) ?? {
-      tourId: show.tourId,
-      name: show.tourName ?? 'One-offs',
-      shows: [],
-    };
-    group.shows.push(show);
-    groups.set(show.tourId, group);
-  }
-  return [...groups.values()];
+  return [...groupedBy(shows, ({ tourId }) => tourId)].map(([tourId, group]) => ({
+    tourId,
+    name: group[0]?.tourName ?? 'One-offs',
+    shows: group,
+  }));
 }
 
 /** "Mar 12 to Apr 18", with the year where it is not that of `today`. */

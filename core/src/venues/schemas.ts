@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, line, optionalLine, optionalParagraph, paragraph, timeZone } from '../fields';
+import { clientId, id, line, optionalLine, optionalParagraph, paragraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { settledTimes } from '../time/settle';
 
@@ -32,6 +32,10 @@ export const venueInput = z.object({
 });
 export type VenueInput = z.infer<typeof venueInput>;
 
+/** With a `clientId`, sending it twice makes one venue, as the second describes it. */
+export const newVenueInput = venueInput.extend({ clientId: clientId.optional() });
+export type NewVenueInput = z.infer<typeof newVenueInput>;
+
 export const venuePatch = venueInput.partial().extend({ settled: settledTimes.optional() });
 export type VenuePatch = z.infer<typeof venuePatch>;
 
@@ -51,5 +55,10 @@ export const venueNoteSchema = z.object({
 });
 export type VenueNote = z.infer<typeof venueNoteSchema>;
 
-export const venueNoteInput = z.object({ showId: id, body: paragraph('Note') });
+/** With a `clientId`, sending it twice leaves one note, with the second text. */
+export const venueNoteInput = z.object({
+  showId: id,
+  body: paragraph('Note'),
+  clientId: clientId.optional(),
+});
 export type VenueNoteInput = z.infer<typeof venueNoteInput>;

@@ -1,6 +1,8 @@
-import { invalid } from '@crew/core/refusal';
+import { invalid, type Refusal } from '@crew/core/refusal';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+
+export const cutShort = (): Refusal => invalid('The upload was cut short. Try again');
 
 /** The request's one file, as a stream that stops at `limitBytes` and is then marked `truncated`. */
 export async function openFilePart(request: FastifyRequest, limitBytes: number): Promise<MultipartFile> {

@@ -7,19 +7,17 @@ export function announce(tx: Tx, to: string[], changed: Changed): void {
   tx.signal({ type: 'emit', to, event: 'changed', payload: changed });
 }
 
-/** Tells everyone who can see the show, and `alsoMemberIds`, such as someone just unassigned. */
+/** Tells everyone who can see the show. */
 export async function announceToShow(
   tx: Tx,
   show: { id: string; orgId: string },
   subjects: Subject[],
-  alsoMemberIds: string[] = [],
 ): Promise<void> {
   const crew = await tx.db
     .selectFrom('assignments')
     .select('memberId')
     .where('showId', '=', show.id)
     .execute();
-  const memberIds = [...crew.map(({ memberId }) => memberId), ...alsoMemberIds];
-  const to = [rooms.managers(show.orgId), ...memberIds.map(rooms.member)];
+  const to = [rooms.managers(show.orgId), ...crew.map(({ memberId }) => rooms.member(memberId))];
   for (const subject of subjects) announce(tx, to, { subject, showId: show.id });
 }

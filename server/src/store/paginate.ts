@@ -1,15 +1,17 @@
 import type { Page, PageQuery } from '@crew/core/paging';
-import { invalid } from '@crew/core/refusal';
+import { invalid, type Refusal } from '@crew/core/refusal';
 import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 import { z } from 'zod';
 
 const cursorSchema = z.array(z.string().regex(/^[^\0]*$/));
 
+export const badCursor = (): Refusal => invalid('That cursor did not come from this list');
+
 function readCursor(cursor: string, length: number): string[] {
   try {
     return cursorSchema.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalid('That cursor did not come from this list');
+    throw badCursor();
   }
 }
 

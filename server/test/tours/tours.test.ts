@@ -36,6 +36,13 @@ describe('a tour', () => {
     expect((await pm.get('/tour-days')).items).toEqual([]);
   });
 
+  test("that is new reaches another manager's list, which devices keep with the shows", async () => {
+    const pm = await server.owner();
+    const device = await (await pm.invite('Ana', { role: 'pm' })).connect();
+    await pm.post('/tours', SPRING);
+    expect(await device.next('changed', ({ subject }) => subject === 'shows')).toEqual({ subject: 'shows' });
+  });
+
   test('and its days off are seen by crew only once they are on one of its shows', async () => {
     const { pm, path, on } = await springTour();
     const [first] = [await on('2027-03-12'), await on('2027-03-15')];

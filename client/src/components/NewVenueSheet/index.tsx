@@ -1,9 +1,10 @@
 import type { Venue } from '@crew/core/venues/schemas';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormButtons } from '@/components/FormButtons';
 import { Sheet } from '@/components/Sheet';
 import { useVenueForm, VenueFields } from '@/components/VenueFields';
 import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
 import { createVenue } from '@/lib/venues';
 
 interface Props {
@@ -15,9 +16,10 @@ interface Props {
 
 /** Creates a venue without leaving the form that needs it. */
 export function NewVenueSheet({ name = '', onCreated, onClose }: Props): ReactElement {
+  const [clientId] = useState(newId);
   const form = useVenueForm({ name });
   const submit = useSubmit(form, async (input) => {
-    onCreated(await createVenue(input));
+    onCreated(await createVenue({ ...input, clientId }));
     onClose();
   });
   return (

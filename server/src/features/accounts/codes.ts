@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_MINUTES, CODE_TRIES, type TokenClaims } from '@crew/core/accounts/schemas';
 import { Refusal } from '@crew/core/refusal';
+import { later } from '@crew/core/time/instants';
 import type { Context } from '../../context';
 import type { Tx } from '../../store/store';
 import { toFlag } from '../../store/tables/flag';
-import { later } from '../../time';
 import { CODES_BY_ACCOUNT, DAILY_CODES_BY_ACCOUNT } from './limits';
 import { endSessions, startSession } from './sessions';
 
@@ -18,7 +18,7 @@ export async function sendCode(
   const fresh = {
     digest: tokens.digest(email + code),
     tries: 0,
-    expiresAt: later(now().toISOString(), { minutes: CODE_MINUTES }),
+    expiresAt: later(now(), { minutes: CODE_MINUTES }),
   };
   await store.db
     .insertInto('signInCodes')

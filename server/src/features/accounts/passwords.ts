@@ -6,11 +6,11 @@ import {
   type TokenClaims,
 } from '@crew/core/accounts/schemas';
 import { invalid, Refusal } from '@crew/core/refusal';
+import { later } from '@crew/core/time/instants';
 import { hash, verify } from '@node-rs/argon2';
 import { findActor } from '../../access/actor';
 import type { Context } from '../../context';
 import type { Db } from '../../store/store';
-import { later } from '../../time';
 import { WRONG_PASSWORDS } from './limits';
 import { endSessions, startSession } from './sessions';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { SESSION_DAYS, type Me, type TokenClaims } from '@crew/core/accounts/schemas';
+import { later } from '@crew/core/time/instants';
 import { notAMember } from '../../access/actor';
 import { signedOut } from '../../access/tokens';
 import type { Context } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Db, Tx } from '../../store/store';
-import { later } from '../../time';
 
 type Session = Pick<TokenClaims, 'sub' | 'sid'>;
 

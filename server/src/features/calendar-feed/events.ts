@@ -1,13 +1,13 @@
 import { notFound } from '@crew/core/refusal';
 import { eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
+import { later } from '@crew/core/time/instants';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isMine, isVisibleTo, type ShowRow } from '../../access/shows';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { later } from '../../time';
 import { readOrganisation } from '../members/queries';
 import type { CalendarContents } from './text';
 
@@ -58,7 +58,7 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
 export async function readFeed(db: Db, actor: Actor, now: Date): Promise<CalendarContents> {
   const shows = await selectPlacedShows(db)
     .where(isMine(actor))
-    .where('shows.overAt', '>', later(now.toISOString(), { days: -FEED_PAST_DAYS }))
+    .where('shows.overAt', '>', later(now, { days: -FEED_PAST_DAYS }))
     .orderBy('shows.date')
     .limit(FEED_SHOW_LIMIT)
     .execute();

@@ -10,15 +10,15 @@ import {
 } from '@crew/core/crew/schemas';
 import { isManager } from '@crew/core/members/roles';
 import { conflict, invalid, notFound } from '@crew/core/refusal';
+import { itemWithId } from '@crew/core/schedule/items';
+import { later } from '@crew/core/time/instants';
 import type { ShowRow } from '../../access/shows';
 import { announce, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
-import { later } from '../../time';
 import { readMember } from '../members/queries';
 import { MAIL_HORIZON_HOURS } from '../notifications/notify';
 import type { OpenSchedule } from '../schedule/change';
-import { itemWithId } from '../schedule/rows';
 import type { LockedShow } from '../shows/lock';
 import { recountAnnouncements } from '../talkback/announcements';
 import { retimeCalls, tellOfCalls } from './calls';

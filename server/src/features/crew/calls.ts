@@ -1,4 +1,5 @@
 import type { Assignment } from '@crew/core/crew/schemas';
+import { groupedBy } from '@crew/core/grouped-by';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { zoneAbbreviation } from '@crew/core/time/zones';
 import { announce, announceToShow } from '../../realtime/announce';
@@ -18,13 +19,14 @@ export async function tellOfCalls(
   changes: CallChange[],
   wording: (time: string) => string,
 ): Promise<void> {
-  const byTime = new Map<string, Assignment[]>();
-  for (const { call, callTime } of changes) {
-    if (call.memberId !== actor.memberId) byTime.set(callTime, [...(byTime.get(callTime) ?? []), call]);
-  }
+  const byTime = groupedBy(
+    changes.filter(({ call }) => call.memberId !== actor.memberId),
+    ({ callTime }) => callTime,
+  );
   if (byTime.size === 0) return;
   const title = await showTitle(tx.db, show);
-  for (const [time, calls] of byTime) {
+  for (const [time, group] of byTime) {
+    const calls = group.map(({ call }) => call);
     const body = wording(`${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}`);
     await notify(
       tx,

@@ -2,11 +2,11 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { previewKindOf } from '@crew/core/files/preview';
 import { FILE_LINK_MINUTES, type FileAsset, type FileLink } from '@crew/core/files/schemas';
 import { invalid } from '@crew/core/refusal';
+import { later } from '@crew/core/time/instants';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { requireActor } from '../../access/actor';
 import type { Context } from '../../context';
-import { later } from '../../time';
 import { readFile } from './queries';
 
 /** The link is the caller's: it stops working when their session or their place on the show ends. */
@@ -15,7 +15,7 @@ export async function createLink(
   claims: TokenClaims,
   file: FileAsset,
 ): Promise<FileLink> {
-  const expiresAt = later(now().toISOString(), { minutes: FILE_LINK_MINUTES });
+  const expiresAt = later(now(), { minutes: FILE_LINK_MINUTES });
   const ticket = await tokens.sign(
     { ...claims, exp: Math.floor(Date.parse(expiresAt) / 1000) },
     `file:${file.id}`,

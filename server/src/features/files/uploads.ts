@@ -8,14 +8,15 @@ import {
   type UploadQuery,
 } from '@crew/core/files/schemas';
 import { invalid, Refusal } from '@crew/core/refusal';
+import { later } from '@crew/core/time/instants';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
+import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
 import { announceToShow } from '../../realtime/announce';
 import type { Tx } from '../../store/store';
-import { later } from '../../time';
 import { readFile, storedBytes } from './queries';
 import { isBeingWritten, pruneArriving, removeBytes, storeBytes } from './storage';
 
@@ -135,7 +136,7 @@ async function receive(context: Context, attempt: Attempt, { file }: MultipartFi
     const refusal = file.truncated ? new Refusal(413, FILE_TOO_LARGE) : error;
     await abandon(context, attempt, refusal instanceof Refusal ? 'refused' : 'failed');
     const isOurFault = refusal instanceof Refusal || (error as NodeJS.ErrnoException).syscall;
-    throw isOurFault ? refusal : invalid('The upload was cut short. Try again');
+    throw isOurFault ? refusal : cutShort();
   }
 }
 
@@ -157,7 +158,7 @@ export async function uploadFileToShow(context: Context, actor: Actor, upload: U
 
 /** Marks as failed the uploads that a stopped process left, which are those still for `quietSeconds`. */
 export async function failStalledUploads(context: Context, quietSeconds: number): Promise<void> {
-  const begunBy = later(context.now().toISOString(), { seconds: -quietSeconds });
+  const begunBy = later(context.now(), { seconds: -quietSeconds });
   const uploading = await context.store.db
     .selectFrom('files')
     .selectAll()

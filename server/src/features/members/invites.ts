@@ -8,12 +8,12 @@ import {
   type Joined,
 } from '@crew/core/members/schemas';
 import { invalid } from '@crew/core/refusal';
+import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { RateLimit } from '../../rate-limiter';
 import type { Tx } from '../../store/store';
-import { later } from '../../time';
 import { joinAssignedShows } from '../crew/removal';
 import { join } from './organisations';
 import { announceRoster, lockRoster, named, readMember, readOrganisation } from './queries';

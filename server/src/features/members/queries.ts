@@ -1,11 +1,12 @@
-import { fold } from '@crew/core/fold';
 import type { Member, Organisation } from '@crew/core/members/schemas';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { lockedIn } from '../../store/dialect';
 import { paginate } from '../../store/paginate';
+import { sortKeyOf } from '../../store/sort-key';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
@@ -37,11 +38,7 @@ export function readOrganisation(db: Db, id: string): Promise<Organisation> {
 
 /** Makes changes to one roster take turns, so that it never has two owners or none. */
 export async function lockRoster(tx: Tx, orgId: string): Promise<void> {
-  await tx.db
-    .updateTable('organisations')
-    .set((eb) => ({ name: eb.ref('name') }))
-    .where('id', '=', orgId)
-    .execute();
+  await tx.db.selectFrom('organisations').select('id').where('id', '=', orgId).$call(lockedIn(tx)).execute();
 }
 
 /** A member's name columns. The address stands in until the person has given a name. */
@@ -51,7 +48,7 @@ export function named(person: { displayName?: string; email: string }): {
   email: string;
 } {
   const displayName = person.displayName || person.email;
-  return { displayName, sortName: fold(displayName).slice(0, 120), email: person.email };
+  return { displayName, sortName: sortKeyOf(displayName), email: person.email };
 }
 
 /** Names and departments also show on every show's crew list. */

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isTemporary, Refusal } from '@crew/core/refusal';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
+import { later } from '@crew/core/time/instants';
 import type { Selectable } from 'kysely';
 import { isVisibleTo } from '../../access/shows';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL, type Mail } from '../../mail/mailer';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { later } from '../../time';
 
 export const MAIL_CHECK_SECONDS = 2;
 export const MAIL_RETRY_SECONDS = 60;
@@ -83,7 +83,7 @@ export async function sendDueMail(context: Context): Promise<void> {
 async function claim({ store, now }: Context, { id, dueAt }: QueuedMail): Promise<boolean> {
   const { numUpdatedRows } = await store.db
     .updateTable('queuedMail')
-    .set({ dueAt: later(now().toISOString(), { seconds: MAIL_RETRY_SECONDS }) })
+    .set({ dueAt: later(now(), { seconds: MAIL_RETRY_SECONDS }) })
     .where('id', '=', id)
     .where('dueAt', '=', dueAt)
     .executeTakeFirst();

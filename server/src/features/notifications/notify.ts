@@ -1,9 +1,9 @@
 import { MERGE_WINDOW_MS } from '@crew/core/schedule/posts';
 import type { Notification } from '@crew/core/talkback/notifications';
+import { later } from '@crew/core/time/instants';
 import type { Context } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
-import { later } from '../../time';
 import { dropQueuedMail, queueMail } from './mail-queue';
 
 export const MAIL_HORIZON_HOURS = 48;

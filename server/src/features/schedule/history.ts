@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@crew/core/paging';
-import { invalid } from '@crew/core/refusal';
 import type { ItemChange, Revision, RevisionCause } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
+import { badCursor } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { LockedShow } from '../shows/lock';
 
@@ -47,7 +47,7 @@ export async function listRevisions(
   showId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Revision>> {
-  if (cursor && !/^\d{1,9}$/.test(cursor)) throw invalid('That cursor did not come from this list');
+  if (cursor && !/^\d{1,9}$/.test(cursor)) throw badCursor();
   const rows = await db
     .selectFrom('scheduleRevisions')
     .innerJoin('members', 'members.id', 'authorId')

@@ -1,5 +1,5 @@
 import { conflict } from '@crew/core/refusal';
-import { conflictingFields, FIELD_NAMES } from '@crew/core/schedule/items';
+import { conflictingFields, FIELD_NAMES, itemWithId } from '@crew/core/schedule/items';
 import { repositioned, sortedByTime } from '@crew/core/schedule/order';
 import {
   scheduleItemSchema,
@@ -10,7 +10,7 @@ import {
   type ScheduleItem,
 } from '@crew/core/schedule/schemas';
 import { changeSchedule, type OpenSchedule } from './change';
-import { itemWithId, scheduleOf } from './rows';
+import { scheduleOf } from './rows';
 
 function staleEdit(item: ScheduleItem, what: string): Error {
   return conflict(`Someone else has just changed ${what}`, scheduleItemSchema.parse(item));

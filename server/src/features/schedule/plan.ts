@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { invalid } from '@crew/core/refusal';
 import { itemChange } from '@crew/core/schedule/history';
-import { changedFields, editedItem, newItemFields } from '@crew/core/schedule/items';
+import { changedFields, editedItem, itemWithId, newItemFields } from '@crew/core/schedule/items';
 import { placedByTime } from '@crew/core/schedule/order';
 import {
   ITEM_LIMIT,
@@ -11,7 +11,7 @@ import {
   type RevisionCause,
 } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { itemWithId, type StoredItem } from './rows';
+import type { StoredItem } from './rows';
 
 export interface ScheduleChange {
   cause: RevisionCause;

@@ -1,5 +1,4 @@
 import { wholePage } from '@crew/core/paging';
-import { notFound } from '@crew/core/refusal';
 import type { FieldVersions } from '@crew/core/schedule/items';
 import { ITEM_FIELDS, type Schedule, type ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowRow } from '../../access/shows';
@@ -9,7 +8,7 @@ import { toFlag } from '../../store/tables/flag';
 
 export type StoredItem = ScheduleItem & { fieldVersions: FieldVersions; clientId: string | null };
 
-export function toItem(row: Tables['scheduleItems']): StoredItem {
+function toItem(row: Tables['scheduleItems']): StoredItem {
   const fieldVersions = JSON.parse(row.fieldVersions) as FieldVersions;
   return { ...row, locked: row.locked === 1, tbc: row.tbc === 1, fieldVersions };
 }
@@ -17,12 +16,6 @@ export function toItem(row: Tables['scheduleItems']): StoredItem {
 export async function readItems(db: Db, showId: string): Promise<StoredItem[]> {
   const items = db.selectFrom('scheduleItems').selectAll().where('showId', '=', showId).orderBy('sortIndex');
   return (await items.execute()).map(toItem);
-}
-
-export function itemWithId<Item extends { id: string }>(items: readonly Item[], id: string): Item {
-  const item = items.find((each) => each.id === id);
-  if (!item) throw notFound('schedule item');
-  return item;
 }
 
 export function scheduleOf({ show, items }: { show: ShowRow; items: ScheduleItem[] }): Schedule {

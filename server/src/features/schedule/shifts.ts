@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { wholePage } from '@crew/core/paging';
 import { conflict, invalid } from '@crew/core/refusal';
-import { shiftedTimes } from '@crew/core/schedule/items';
+import { itemWithId, shiftedTimes } from '@crew/core/schedule/items';
 import { planPush } from '@crew/core/schedule/push';
 import { scheduleItemSchema, type Shift, type ShiftInput } from '@crew/core/schedule/schemas';
 import { changeSchedule, type OpenSchedule } from './change';
-import { itemWithId, type StoredItem } from './rows';
+import type { StoredItem } from './rows';
 
 interface Details {
   /** Where the push left each item that it moved. */

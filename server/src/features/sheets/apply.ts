@@ -1,9 +1,10 @@
 import { conflict, invalid } from '@crew/core/refusal';
+import { itemWithId } from '@crew/core/schedule/items';
 import { planRows, type RowsPlan } from '@crew/core/sheets/plan';
 import type { ImportInput, ImportResult } from '@crew/core/sheets/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
 import { changeSchedule, type OpenSchedule } from '../schedule/change';
-import { itemWithId, scheduleOf } from '../schedule/rows';
+import { scheduleOf } from '../schedule/rows';
 
 /** Moves, additions and removals as one change, so calls stay tied and one post goes out. */
 export async function applyPlan(

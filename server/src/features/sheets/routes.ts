@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { idParams as params } from '@crew/core/fields';
-import { invalid, Refusal } from '@crew/core/refusal';
+import { Refusal } from '@crew/core/refusal';
 import {
   importInput,
   importResultSchema,
@@ -13,7 +13,7 @@ import type { FastifyRequest } from 'fastify';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { managersOnly as config, type Api } from '../../http/api';
-import { openFilePart } from '../../http/multipart';
+import { cutShort, openFilePart } from '../../http/multipart';
 import type { RateLimit } from '../../rate-limiter';
 import { openSchedule } from '../schedule/change';
 import { lockShow, writeAs } from '../shows/lock';
@@ -31,7 +31,7 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   file.once('limit', () => file.destroy());
   const bytes = await buffer(file).catch(() => undefined);
   if (file.truncated) throw new Refusal(413, SHEET_TOO_LARGE);
-  if (!bytes) throw invalid('The upload was cut short. Try again');
+  if (!bytes) throw cutShort();
   return bytes;
 }
 

@@ -3,7 +3,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isVisibleTo, type ShowRow } from '../../access/shows';
 import type { Context } from '../../context';
-import { isPostgres } from '../../store/dialect';
+import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import type { Reach } from '../notifications/notify';
 
@@ -37,7 +37,7 @@ export function lockShows(tx: Tx, ...conditions: Expression<SqlBool>[]): Promise
     .selectAll()
     .where((eb) => eb.and(conditions))
     .orderBy('threadId')
-    .$if(isPostgres(tx.db), (shows) => shows.forNoKeyUpdate())
+    .$call(lockedIn(tx))
     .execute();
 }
 

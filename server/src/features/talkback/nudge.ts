@@ -1,8 +1,8 @@
 import { notFound, Refusal } from '@crew/core/refusal';
 import { NUDGE_SECONDS, type Nudge } from '@crew/core/talkback/schemas';
+import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
 import type { Tx } from '../../store/store';
-import { later } from '../../time';
 import { notify, type Reach } from '../notifications/notify';
 import { listConfirmations, requireAnnouncement } from './announcements';
 import { mailTextOf, notificationOf } from './message-notifications';

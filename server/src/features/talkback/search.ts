@@ -1,11 +1,11 @@
 import type { Page } from '@crew/core/paging';
-import { invalid } from '@crew/core/refusal';
 import type { MessageInShow, SearchQuery } from '@crew/core/talkback/inbox';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isVisibleTo } from '../../access/shows';
 import { isPostgres } from '../../store/dialect';
+import { badCursor } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import { withShows } from './inbox';
 import { requireThread } from './reads';
@@ -36,7 +36,7 @@ interface Search {
 /** Newest first. A common word is found among the recent messages, and the index finds the rest. */
 export async function searchMessages(db: Db, actor: Actor, query: SearchQuery): Promise<Page<MessageInShow>> {
   const { q, threadId, cursor, limit } = query;
-  if (cursor && !/^\d{1,15}$/.test(cursor)) throw invalid('That cursor did not come from this list');
+  if (cursor && !/^\d{1,15}$/.test(cursor)) throw badCursor();
   if (threadId) await requireThread(db, actor, threadId);
   const words = searchWords(q).slice(0, SEARCH_WORD_LIMIT);
   if (words.length === 0) return { items: [], nextCursor: null };

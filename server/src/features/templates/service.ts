@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { fold } from '@crew/core/fold';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
 import { rowOfItem } from '@crew/core/sheets/match';
@@ -12,14 +11,12 @@ import { requireShow } from '../../access/shows';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { paginate } from '../../store/paginate';
+import { sortKeyOf } from '../../store/sort-key';
 import type { Db } from '../../store/store';
 import { readItems } from '../schedule/rows';
 import { applyPlan } from '../sheets/apply';
 import type { Work } from '../shows/lock';
 import { forEachSchedule, lockChosenShows } from '../tours/batches';
-
-// Folding can lengthen text many times over, and an index entry has a size limit.
-const SORT_NAME_LIMIT = 300;
 
 export function listTemplates(db: Db, orgId: string, query: PageQuery): Promise<Page<Template>> {
   const templates = db.selectFrom('templates').select(['id', 'name', 'itemCount']).where('orgId', '=', orgId);
@@ -46,7 +43,7 @@ export async function saveTemplate({ tx, actor }: Work, { name, showId }: Templa
       id: randomUUID(),
       orgId: actor.orgId,
       name,
-      sortName: fold(name).slice(0, SORT_NAME_LIMIT),
+      sortName: sortKeyOf(name),
       itemCount: rows.length,
       rows: JSON.stringify(rows),
     })

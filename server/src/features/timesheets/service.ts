@@ -13,6 +13,7 @@ import {
 import type { Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { findSentEntry, isEntryVisibleTo, readEntry, requireWorkedShow } from './queries';
@@ -29,14 +30,14 @@ function checkedQuarters(span: WorkedSpan): number {
   return hoursOf(span) * QUARTERS_PER_HOUR;
 }
 
-/** Writing the row first holds it, so that an edit and a review of it happen one after the other. */
+/** Holds the row, so that an edit and a review of it happen one after the other. */
 async function lockEntry(tx: Tx, actor: Actor, id: string): Promise<StoredEntry> {
   const entry = await tx.db
-    .updateTable('timeEntries')
-    .set((eb) => ({ version: eb.ref('version') }))
+    .selectFrom('timeEntries')
+    .selectAll()
     .where('id', '=', id)
     .where(isEntryVisibleTo(actor))
-    .returningAll()
+    .$call(lockedIn(tx))
     .executeTakeFirst();
   if (!entry) throw notFound('time entry');
   return entry;

@@ -23,7 +23,7 @@ function announceToAll(tx: Tx, { orgId }: Actor, ...subjects: Subject[]): void {
 export async function createTour(tx: Tx, actor: Actor, input: TourInput): Promise<Tour> {
   const tour = { ...input, id: randomUUID(), orgId: actor.orgId };
   await tx.db.insertInto('tours').values(tour).execute();
-  announceToAll(tx, actor, 'tours');
+  announceToAll(tx, actor, 'tours', 'shows');
   return { ...tour, showCount: 0 };
 }
 

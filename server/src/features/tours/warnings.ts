@@ -1,4 +1,5 @@
-import { crewWarning, type Duty } from '@crew/core/crew/warnings';
+import { crewWarning } from '@crew/core/crew/warnings';
+import { groupedBy } from '@crew/core/grouped-by';
 import { daysBetween } from '@crew/core/time/dates';
 import type { TourWarning } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
@@ -30,8 +31,7 @@ export async function listTourWarnings(
     .select('memberId')
     .where('tourId', '=', tourId);
   const duties = await listDuties(db, actor.orgId, crew, first.date, last.date);
-  const byMember = new Map<string, Duty[]>();
-  for (const duty of duties) byMember.set(duty.memberId, [...(byMember.get(duty.memberId) ?? []), duty]);
+  const byMember = groupedBy(duties, ({ memberId }) => memberId);
 
   const onTour = new Set(shows.map(({ id }) => id));
   return duties

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
@@ -6,6 +5,7 @@ import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
 import type { Db, Tx } from '../../store/store';
 import { readVenue } from './queries';
@@ -36,20 +36,18 @@ export async function addNote(
   tx: Tx,
   actor: Actor,
   venueId: string,
-  input: VenueNoteInput,
+  { clientId, ...input }: VenueNoteInput,
 ): Promise<VenueNote> {
   await readVenue(tx.db, actor.orgId, venueId);
   const show = await requireShow(tx.db, actor, { id: input.showId });
   if (show.venueId !== venueId) throw invalid('That show is at another venue');
-  const note = {
-    ...input,
-    id: randomUUID(),
-    venueId,
-    showDate: show.date,
-    authorId: actor.memberId,
-    createdAt: tx.now,
-  };
-  await tx.db.insertInto('venueNotes').values(note).execute();
+  const written = { ...input, venueId, showDate: show.date };
+  const note = await tx.db
+    .insertInto('venueNotes')
+    .values({ ...written, id: repeatableId(actor, clientId), authorId: actor.memberId, createdAt: tx.now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(written))
+    .returningAll()
+    .executeTakeFirstOrThrow();
   announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venue-notes' });
   return { ...note, authorName: actor.displayName };
 }

@@ -1,7 +1,7 @@
 import { idParams as params } from '@crew/core/fields';
 import { pageOf, pageQuery } from '@crew/core/paging';
 import {
-  venueInput,
+  newVenueInput,
   venueNoteInput,
   venueNoteSchema,
   venuePatch,
@@ -25,8 +25,10 @@ export function venueRoutes(api: Api, context: Context): void {
     ({ actor, query }) => listVenues(store.db, actor.orgId, query),
   );
 
-  api.post('/venues', { config: managersOnly, schema: { body: venueInput, response } }, ({ actor, body }) =>
-    store.write((tx) => createVenue(tx, actor, body)),
+  api.post(
+    '/venues',
+    { config: managersOnly, schema: { body: newVenueInput, response } },
+    ({ actor, body }) => writeAs(context, actor, (work) => createVenue(work, body)),
   );
 
   api.get('/venues/:id', { schema: { params, response } }, ({ actor, params }) =>

@@ -1,31 +1,31 @@
-import { randomUUID } from 'node:crypto';
-import { fold } from '@crew/core/fold';
-import type { Venue, VenueInput, VenuePatch } from '@crew/core/venues/schemas';
-import type { Actor } from '../../access/actor';
+import type { NewVenueInput, Venue, VenuePatch } from '@crew/core/venues/schemas';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
-import type { Tx } from '../../store/store';
+import { repeatableId } from '../../repeatable-id';
+import { sortKeyOf } from '../../store/sort-key';
 import type { Work } from '../shows/lock';
 import { followVenue } from '../shows/venue-changes';
 import { readVenue } from './queries';
 
-// Folding can lengthen text many times over, and an index entry has a size limit.
-const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string =>
-  fold(`${name} ${city}`).slice(0, 300);
+const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => sortKeyOf(`${name} ${city}`);
 
-export async function createVenue(tx: Tx, { orgId }: Actor, input: VenueInput): Promise<Venue> {
-  announce(tx, [rooms.organisation(orgId)], { subject: 'venues' });
-  return tx.db
+export async function createVenue(work: Work, { clientId, ...input }: NewVenueInput): Promise<Venue> {
+  const { tx, actor } = work;
+  const id = repeatableId(actor, clientId);
+  announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venues' });
+  const venue = await tx.db
     .insertInto('venues')
     .values({
       ...input,
-      id: randomUUID(),
-      orgId,
+      id,
+      orgId: actor.orgId,
       addressText: input.addressText ?? '',
       searchText: searchTextOf(input),
     })
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  return venue ?? changeVenue(work, id, input);
 }
 
 export async function changeVenue(work: Work, id: string, { settled, ...patch }: VenuePatch): Promise<Venue> {

@@ -1,5 +1,5 @@
+import { counted } from '@crew/core/counted';
 import { addDays } from '@crew/core/time/dates';
-import { counted } from '@crew/core/tours/counted';
 import { formatTourDates } from '@crew/core/tours/groups';
 import type { TourDay, TourWarning } from '@crew/core/tours/schemas';
 import { useQuery } from '@tanstack/react-query';

@@ -1,7 +1,7 @@
 import type { Venue, VenueInput } from '@crew/core/venues/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Card } from '@/components/Card';
@@ -12,6 +12,7 @@ import { useSettling } from '@/components/SettleSheet/useSettling';
 import { useVenueForm, VenueFields } from '@/components/VenueFields';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
 import { useLeaveGuard } from '@/lib/leave-guard';
 import { createVenue, editVenue, venueQuery } from '@/lib/venues';
 
@@ -32,6 +33,7 @@ function SavedVenueForm({ venueId }: { venueId: string }): ReactElement {
 
 function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   const navigation = useNavigation();
+  const [clientId] = useState(newId);
   const form = useVenueForm(venue);
   const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
@@ -42,7 +44,7 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
     const edits = Object.entries(input).filter(([field]) => dirtyFields[field as keyof VenueInput]);
     const { id } = await (venue
       ? withSettling((settled) => editVenue(venue.id, { ...Object.fromEntries(edits), settled }))
-      : createVenue(input));
+      : createVenue({ ...input, clientId }));
     allowLeaving();
     navigation.dispatch(StackActions.popTo('Venue', { venueId: id }));
   });

@@ -1,5 +1,5 @@
+import { counted } from '@crew/core/counted';
 import type { ShowStatus } from '@crew/core/shows/schemas';
-import { counted } from '@crew/core/tours/counted';
 import { readRouting } from '@crew/core/tours/routing';
 import { SHOW_BATCH_LIMIT, type Tour } from '@crew/core/tours/schemas';
 import type { Venue } from '@crew/core/venues/schemas';

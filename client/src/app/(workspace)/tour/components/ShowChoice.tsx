@@ -1,7 +1,7 @@
+import { counted } from '@crew/core/counted';
 import { isUpcoming } from '@crew/core/shows/over';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
-import { counted } from '@crew/core/tours/counted';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';

@@ -1,8 +1,8 @@
+import { counted } from '@crew/core/counted';
 import { fold } from '@crew/core/fold';
 import type { Member } from '@crew/core/members/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
-import { counted } from '@crew/core/tours/counted';
 import { tourCrewInput } from '@crew/core/tours/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FlashList } from '@shopify/flash-list';

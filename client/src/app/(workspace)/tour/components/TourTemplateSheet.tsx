@@ -1,6 +1,6 @@
+import { counted } from '@crew/core/counted';
 import { describeImport } from '@crew/core/sheets/summary';
 import type { Show } from '@crew/core/shows/schemas';
-import { counted } from '@crew/core/tours/counted';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';

@@ -1,4 +1,4 @@
-import { counted } from '@crew/core/tours/counted';
+import { counted } from '@crew/core/counted';
 import type { Template } from '@crew/core/tours/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

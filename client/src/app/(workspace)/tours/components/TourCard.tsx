@@ -1,4 +1,4 @@
-import { counted } from '@crew/core/tours/counted';
+import { counted } from '@crew/core/counted';
 import { formatTourDates } from '@crew/core/tours/groups';
 import type { Tour } from '@crew/core/tours/schemas';
 import { useNavigation } from '@react-navigation/native';

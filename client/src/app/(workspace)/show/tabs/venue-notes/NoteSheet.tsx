@@ -1,21 +1,23 @@
 import { venueNoteInput } from '@crew/core/venues/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ShowTabProps } from '@/app/params';
 import { FormButtons } from '@/components/FormButtons';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
 import { addVenueNote } from '@/lib/venues';
 
 export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => void }): ReactElement {
+  const [clientId] = useState(newId);
   const form = useForm({
     resolver: zodResolver(venueNoteInput),
     defaultValues: { showId: show.id, body: '' },
   });
   const submit = useSubmit(form, async (input) => {
-    await addVenueNote(show.venueId, input);
+    await addVenueNote(show.venueId, { ...input, clientId });
     onClose();
   });
   return (
