@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { open as openFile } from 'node:fs/promises';
-import { FILE_LIMIT_BYTES } from '@crew/core/files/schemas';
+import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
 import type { Locator, Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import {

@@ -11,6 +11,26 @@ async function chooseForShow(page: Page, name: string) {
   await page.getByRole('menuitem', { name, exact: true }).click();
 }
 
+test('a show whose answer was lost is made once, as the form was last corrected', async ({
+  server,
+  open,
+}) => {
+  const pm = await server.owner();
+  await pm.createVenue();
+  const page = await open(pm, '/shows/new');
+  await button(page, /^Venue:/).click();
+  await button(page, /^Harbour Hall/).click();
+  await field(page, 'Date').fill('2027-03-12');
+  await page.route('**/api/shows', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByText('No connection to the server')).toBeVisible();
+
+  await field(page, 'Date').fill('2027-03-13');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Sat Mar 13 · Chicago time (CST)')).toBeVisible();
+  expect((await pm.get('/shows')).items).toMatchObject([{ date: '2027-03-13' }]);
+});
+
 test('a first show is made with its venue and tour, without leaving the editor', async ({ server, open }) => {
   const page = await open(await server.owner());
   await expect(page.getByText('No shows yet')).toBeVisible();

@@ -21,3 +21,9 @@ export function fold(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** A test of folded text: whether it holds every word typed, in any order. */
+export function holdingWords(typed: string): (folded: string) => boolean {
+  const words = fold(typed).split(' ');
+  return (folded) => words.every((word) => folded.includes(word));
+}

@@ -1,3 +1,4 @@
+import { fold, holdingWords } from '@crew/core/fold';
 import type { Invite, InviteInput, Member, MemberPatch } from '@crew/core/members/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { api, fetchAll } from '@/lib/api';
@@ -9,6 +10,19 @@ export const rosterQuery = queryOptions({
   queryKey: ['members'],
   queryFn: () => fetchAll<Member>('/members'),
 });
+
+/** What an assignment's role is when nobody gives one and the person has no department. */
+export const PLAIN_ROLE = 'Crew';
+
+export function searchMembers(members: readonly Member[], typed: string): Member[] {
+  const isMatch = holdingWords(typed);
+  return members.filter(({ displayName, department }) => isMatch(fold(`${displayName} ${department ?? ''}`)));
+}
+
+/** What goes under a name in a list to choose from. */
+export function memberHint({ department, status }: Member): string | undefined {
+  return [department, status === 'invited' && 'Invited'].filter(Boolean).join(' · ') || undefined;
+}
 
 async function changeRoster<Result>(call: Promise<Result>): Promise<Result> {
   const result = await call;

@@ -1,4 +1,4 @@
-import { fold } from '@crew/core/fold';
+import { fold, holdingWords } from '@crew/core/fold';
 import type { Page } from '@crew/core/paging';
 import type { NewVenueInput, Venue, VenueNote, VenueNoteInput, VenuePatch } from '@crew/core/venues/schemas';
 import {
@@ -30,8 +30,8 @@ export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages
   const online = useOnline();
   const keepMatches = useCallback(
     (data: VenuePages): VenuePages => {
-      const matches = ({ name, city }: Venue): boolean =>
-        search.split(' ').every((word) => fold(`${name} ${city}`).includes(word));
+      const isMatch = holdingWords(search);
+      const matches = ({ name, city }: Venue): boolean => isMatch(fold(`${name} ${city}`));
       return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(matches) })) };
     },
     [search],

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { clientId } from '../fields';
 
-// Kept apart from the schemas, so that the service worker can have them without zod.
-export { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from './size';
 export const FILE_NAME_LIMIT = 255;
 export const FILE_LINK_MINUTES = 60;
 

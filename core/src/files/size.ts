@@ -1,3 +1,4 @@
+// Kept apart from the schemas, so that the service worker can have them without zod.
 export const FILE_LIMIT_BYTES = 209_715_200;
 export const FILE_TOO_LARGE = 'A file can be at most 200 MB';
 

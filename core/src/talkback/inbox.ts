@@ -4,8 +4,6 @@ import { pageQuery } from '../paging';
 import { showStatus } from '../shows/schemas';
 import { messageSchema } from './schemas';
 
-/** Counting stops here, and a badge reads "99+". */
-export const UNREAD_LIMIT = 100;
 /** Badges cover this many threads with something unread, the most recently active first. */
 export const UNREAD_THREADS_LIMIT = 100;
 export const OWED_LIMIT = 100;

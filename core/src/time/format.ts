@@ -1,7 +1,7 @@
 // Written by hand because Intl's output differs between engines, and some put U+202F before AM.
 import { DAY_MINUTES, formatDay, MINUTE_MS } from './dates';
 import { minutesBetween, type Moment } from './instants';
-import { dateIn, wallMilliseconds } from './zones';
+import { dateIn, deviceZone, wallMilliseconds, zoneAbbreviation, zonesDiffer } from './zones';
 
 export type HourCycle = 12 | 24;
 
@@ -42,6 +42,18 @@ export function formatShowTime(
     (wallMilliseconds(moment, day.timezone) - Date.parse(day.date)) / MINUTE_MS,
     cycle,
   );
+}
+
+/** As `formatShowTime`, with the zone where this device's clock reads otherwise: "1:00 AM +1 CST". */
+export function formatTimeAway(
+  moment: Moment,
+  day: { date: string; timezone: string },
+  cycle: HourCycle,
+): string {
+  const time = formatShowTime(moment, day, cycle);
+  return zonesDiffer(moment, day.timezone, deviceZone())
+    ? `${time} ${zoneAbbreviation(moment, day.timezone)}`
+    : time;
 }
 
 /** "Fri Mar 12, 1:00 AM" */

@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
-import { FILE_LIMIT_BYTES } from '../../src/files/schemas';
-import { formatSize } from '../../src/files/size';
+import { FILE_LIMIT_BYTES, formatSize } from '../../src/files/size';
 
 it.each([
   [0, '0 bytes'],

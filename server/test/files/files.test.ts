@@ -1,7 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
-import { FILE_LIMIT_BYTES } from '@crew/core/files/schemas';
+import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
 import { describe, expect, it, vi } from 'vitest';
 import { serverForFile, serverForTest } from '../support/vitest-server';
 

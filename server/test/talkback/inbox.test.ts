@@ -1,4 +1,4 @@
-import { UNREAD_LIMIT } from '@crew/core/talkback/inbox';
+import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { describe, expect, test } from 'vitest';
 import { serverForFile, serverForTest } from '../support/vitest-server';
 import { bodiesOf, numbered, refused, say, sayAll, showWithCrew } from './support';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Label } from '@/components/Label';
-import { radius } from '@/constants/layout';
+import { StyleSheet } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 import { useColors } from '@/constants/theme';
 
 function initialsOf(name: string): string {
@@ -12,14 +11,18 @@ function initialsOf(name: string): string {
 export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: colors.accent }]}>
-      <Label variant="meta" color="onAccent" bold allowFontScaling={false}>
-        {initialsOf(name)}
-      </Label>
-    </View>
+    <PaperAvatar.Text
+      aria-hidden
+      label={initialsOf(name)}
+      size={size}
+      color={colors.onAccent}
+      maxFontSizeMultiplier={1}
+      labelStyle={[styles.initials, { lineHeight: size }]}
+      style={{ backgroundColor: colors.accent }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  initials: { fontSize: 14, fontWeight: '700' },
 });

@@ -1,8 +1,11 @@
+import { formatUnread } from '@crew/core/talkback/unread';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
 import { Label } from '@/components/Label';
 import { statusColors, type Status } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
 
 export interface BadgeProps {
   label: string;
@@ -21,24 +24,16 @@ export function Badge({ label, status = 'grey' }: BadgeProps): ReactElement {
 
 /** A red number; nothing at zero. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
+  const colors = useColors();
   if (count <= 0) return null;
   return (
-    <View style={styles.count}>
-      <Label variant="small" color="onAction" bold maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
-      </Label>
-    </View>
+    <PaperBadge maxFontSizeMultiplier={1.3} style={[styles.count, { color: colors.onAction }]}>
+      {formatUnread(count)}
+    </PaperBadge>
   );
 }
 
 const styles = StyleSheet.create({
   badge: { borderRadius: radius.pill, paddingHorizontal: space.md, paddingVertical: 3 },
-  count: {
-    minWidth: 20,
-    alignItems: 'center',
-    borderRadius: radius.pill,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    backgroundColor: statusColors.red,
-  },
+  count: { paddingHorizontal: 6, fontSize: 12, fontWeight: '700', backgroundColor: statusColors.red },
 });

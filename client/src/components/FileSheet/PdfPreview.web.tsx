@@ -1,3 +1,4 @@
+import { counted } from '@crew/core/counted';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +33,7 @@ export function PdfPreview({ file: { id, name } }: { file: FileSummary }): React
     <>
       <Row style={styles.tools}>
         <Label variant="meta" style={styles.count}>
-          {pdf.numPages === 1 ? '1 page' : `${pdf.numPages} pages`}
+          {counted(pdf.numPages, 'page')}
         </Label>
         <IconButton
           icon="zoom-out"

@@ -1,9 +1,8 @@
 import { nowAndNext } from '@crew/core/schedule/now-next';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatCountdown, formatShowTime } from '@crew/core/time/format';
+import { formatCountdown, formatTimeAway } from '@crew/core/time/format';
 import { millisecondsOf } from '@crew/core/time/instants';
-import { deviceZone, zoneAbbreviation, zonesDiffer } from '@crew/core/time/zones';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,11 +38,7 @@ export function NowNextCard({ show, title, onPress }: Props): ReactElement | nul
   const cycle = useHourCycle();
   if (show.status === 'cancelled') return null;
 
-  function timeOf(instant: string): string {
-    const time = formatShowTime(instant, show, cycle);
-    const elsewhere = zonesDiffer(instant, show.timezone, deviceZone());
-    return elsewhere ? `${time} ${zoneAbbreviation(instant, show.timezone)}` : time;
-  }
+  const timeOf = (instant: string): string => formatTimeAway(instant, show, cycle);
 
   const { now, next } = nowAndNext(data?.items ?? [], moment);
   const [current] = now;

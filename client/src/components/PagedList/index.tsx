@@ -3,11 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { QueryState } from '@/components/QueryState';
-import { Loading } from '@/components/QueryState/Loading';
 import { space } from '@/constants/layout';
 import { itemsOf } from '@/lib/api';
+import { loadMore, NextPage } from './NextPage';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -26,16 +25,6 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   const { query, renderItem, empty, header, columns = 1, hide } = props;
   const items = useMemo(() => itemsOf(query.data).filter((item) => !hide?.(item)), [query.data, hide]);
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  function footer(): ReactElement | null {
-    if (query.isFetchingNextPage) return <Loading />;
-    if (!query.isFetchNextPageError) return null;
-    return <Banner message="Could not load more" action={{ label: 'Retry', onPress: loadMore }} />;
-  }
-
   return (
     <View style={styles.list}>
       <FlashList
@@ -48,8 +37,12 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
         )}
         ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
         ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
-        ListFooterComponent={<View style={styles.cell}>{footer()}</View>}
-        onEndReached={loadMore}
+        ListFooterComponent={
+          <View style={styles.cell}>
+            <NextPage query={query} />
+          </View>
+        }
+        onEndReached={() => loadMore(query)}
         keyboardShouldPersistTaps="handled"
         // Holding the scroll position would hide a new first row above the fold.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import { fold } from '@crew/core/fold';
+import { fold, holdingWords } from '@crew/core/fold';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,10 +48,8 @@ export function PickSheet(props: Props): ReactElement {
       })),
     [options],
   );
-  const words = fold(typed).split(' ');
-  const matches = searchable
-    .filter(({ text }) => words.every((word) => text.includes(word)))
-    .map(({ option }) => option);
+  const isMatch = holdingWords(typed);
+  const matches = searchable.filter(({ text }) => isMatch(text)).map(({ option }) => option);
 
   function search(text: string): void {
     setTyped(text);

@@ -1,6 +1,6 @@
 import type { Show } from '@crew/core/shows/schemas';
-import { formatShowTime, type HourCycle } from '@crew/core/time/format';
-import { deviceZone, zoneAbbreviation, zonesDiffer } from '@crew/core/time/zones';
+import { formatUnread } from '@crew/core/talkback/unread';
+import { formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,10 +20,7 @@ interface Props {
 }
 
 function callOf(show: Show, cycle: HourCycle): string | null {
-  const { myCallTime: call, timezone } = show;
-  if (!call || show.status === 'cancelled') return null;
-  const time = formatShowTime(call, show, cycle);
-  return zonesDiffer(call, timezone, deviceZone()) ? `${time} ${zoneAbbreviation(call, timezone)}` : time;
+  return show.myCallTime && show.status !== 'cancelled' ? formatTimeAway(show.myCallTime, show, cycle) : null;
 }
 
 export function ShowCard({ show, today, warning }: Props): ReactElement {
@@ -31,7 +28,7 @@ export function ShowCard({ show, today, warning }: Props): ReactElement {
   const unread = useUnreadCount(show.id);
   const call = callOf(show, useHourCycle());
   const badge = SHOW_STATUSES[show.status];
-  const news = unread > 0 && `${unread > 99 ? '99+' : unread} new`;
+  const news = unread > 0 && `${formatUnread(unread)} new`;
 
   return (
     <Card

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { FieldProps } from '@/components/Field';
 import { NewVenueSheet } from '@/components/NewVenueSheet';
+import { loadMore } from '@/components/PagedList/NextPage';
 import { PickField } from '@/components/PickField';
 import { itemsOf } from '@/lib/api';
 import { useVenueSearch } from '@/lib/venues';
@@ -39,7 +40,7 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
         options={venues.map(({ id, name, city }) => ({ value: id, label: name, detail: city }))}
         chosenLabel={chosenName}
         onSearch={setTyped}
-        onEndReached={() => search.hasNextPage && !search.isFetching && void search.fetchNextPage()}
+        onEndReached={() => loadMore(search)}
         onPicked={(venueId) => choose(venues.find(({ id }) => id === venueId))}
         create={{ label: 'New venue', onPress: setNewName }}
       />

@@ -1,5 +1,5 @@
-import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, type FileAsset } from '@crew/core/files/schemas';
-import { formatSize } from '@crew/core/files/size';
+import type { FileAsset } from '@crew/core/files/schemas';
+import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, formatSize } from '@crew/core/files/size';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import type { Page } from '@crew/core/paging';
 import { api } from '@/lib/api';

@@ -1,11 +1,6 @@
 import { idParams as params } from '@crew/core/fields';
-import {
-  FILE_LIMIT_BYTES,
-  fileAssetSchema,
-  fileLinkQuery,
-  fileLinkSchema,
-  uploadQuery,
-} from '@crew/core/files/schemas';
+import { fileAssetSchema, fileLinkQuery, fileLinkSchema, uploadQuery } from '@crew/core/files/schemas';
+import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
 import { pageOf, pageQuery } from '@crew/core/paging';
 import { z } from 'zod';
 import type { Context } from '../../context';

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { line } from '@crew/core/fields';
-import {
-  FILE_LIMIT_BYTES,
-  FILE_NAME_LIMIT,
-  FILE_TOO_LARGE,
-  type FileAsset,
-  type UploadQuery,
-} from '@crew/core/files/schemas';
+import { FILE_NAME_LIMIT, type FileAsset, type UploadQuery } from '@crew/core/files/schemas';
+import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/size';
 import { invalid, Refusal } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import type { MultipartFile } from '@fastify/multipart';

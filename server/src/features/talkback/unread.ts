@@ -1,4 +1,5 @@
-import { UNREAD_LIMIT, UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
+import { UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
+import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
 import type { Db, Tx } from '../../store/store';

@@ -1,4 +1,4 @@
-import { fold } from '@crew/core/fold';
+import { fold, holdingWords } from '@crew/core/fold';
 import { ROLE_NAMES } from '@crew/core/members/roles';
 import type { Member } from '@crew/core/members/schemas';
 import { FlashList } from '@shopify/flash-list';
@@ -61,11 +61,11 @@ export function RosterPage(): ReactElement {
   const openedMember = roster.data?.find(({ id }) => id === opened?.id);
 
   const members = useMemo(() => {
-    const wanted = fold(search);
+    const isMatch = holdingWords(search);
     return roster.data?.filter(
       ({ status, displayName, email, department }) =>
         (filter === 'all' || status === filter) &&
-        fold(`${displayName} ${email} ${department ?? ''}`).includes(wanted),
+        isMatch(fold(`${displayName} ${email} ${department ?? ''}`)),
     );
   }, [roster.data, search, filter]);
 

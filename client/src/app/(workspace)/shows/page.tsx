@@ -4,11 +4,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
+import { loadMore, NextPage } from '@/components/PagedList/NextPage';
 import { QueryState } from '@/components/QueryState';
-import { Loading } from '@/components/QueryState/Loading';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ShowCard } from '@/components/ShowCard';
@@ -51,10 +50,6 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
   const columns = wide || (twoColumns && !desktop) ? 2 : 1;
   const lines = useMemo(() => linesOf(shows, columns), [shows, columns]);
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   function renderLine(line: Line): ReactElement {
     if ('group' in line) return <TourHeading group={line.group} today={today} />;
     return (
@@ -75,7 +70,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
         keyExtractor={(line) => line.key}
         getItemType={(line) => ('group' in line ? 'heading' : 'cards')}
         renderItem={({ item }) => renderLine(item)}
-        onEndReached={loadMore}
+        onEndReached={() => loadMore(query)}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.head}>
@@ -91,14 +86,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
         ListEmptyComponent={
           <QueryState query={query}>{() => <NoShows when={when} hasOthers={hasOthers} />}</QueryState>
         }
-        ListFooterComponent={
-          <>
-            {query.isFetchingNextPage && <Loading />}
-            {query.isFetchNextPageError && (
-              <Banner message="Could not load more" action={{ label: 'Retry', onPress: loadMore }} />
-            )}
-          </>
-        }
+        ListFooterComponent={<NextPage query={query} />}
       />
     </Screen>
   );

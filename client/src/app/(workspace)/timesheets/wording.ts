@@ -1,6 +1,5 @@
 import { formatDay } from '@crew/core/time/dates';
-import { formatShowTime, type HourCycle } from '@crew/core/time/format';
-import { deviceZone, zoneAbbreviation, zonesDiffer } from '@crew/core/time/zones';
+import { formatShowTime, formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import type { Status } from '@/constants/colors';
 import type { HoursRow } from '@/lib/timesheets/waiting';
 
@@ -19,9 +18,8 @@ export const describeShow = ({ showDate, venueName }: HoursRow): string =>
 
 /** "10:00 PM to 2:00 AM +1", with the show's zone when the device is in another. */
 export function describeSpan({ start, end, showDate, timezone }: HoursRow, cycle: HourCycle): string {
-  const times = [start, end].map((moment) => formatShowTime(moment, { date: showDate, timezone }, cycle));
-  const zone = zonesDiffer(start, timezone, deviceZone()) ? ` ${zoneAbbreviation(end, timezone)}` : '';
-  return times.join(' to ') + zone;
+  const day = { date: showDate, timezone };
+  return `${formatShowTime(start, day, cycle)} to ${formatTimeAway(end, day, cycle)}`;
 }
 
 export const describeBreak = ({ breakMinutes }: HoursRow): string =>

@@ -1,7 +1,6 @@
 import { inviteLink, type Member } from '@crew/core/members/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -11,15 +10,10 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { showToast } from '@/lib/overlays';
+import { copyText } from '@/lib/clipboard';
 import { useInstallation } from '@/lib/session/account';
 import { serverUrl } from '@/lib/session/server-address';
 import { hasExpired } from '../standing';
-
-async function copy(text: string): Promise<void> {
-  const copied = await setStringAsync(text);
-  showToast(copied ? 'Copied' : 'Could not copy. Select the text instead.');
-}
 
 /** A pending invite as text, a link and a QR code. `mailed` is known only just after it was made. */
 export function InviteCode({ member, mailed }: { member: Member; mailed?: boolean }): ReactElement | null {
@@ -50,8 +44,8 @@ export function InviteCode({ member, mailed }: { member: Member; mailed?: boolea
           Works once, until {formatDay(dateIn(inviteExpiresAt, deviceZone()))}
         </Label>
         <Row wrap justify="center">
-          <Button label="Copy link" icon="link" variant="secondary" onPress={() => copy(link)} />
-          <Button label="Copy code" icon="copy" variant="secondary" onPress={() => copy(inviteCode)} />
+          <Button label="Copy link" icon="link" variant="secondary" onPress={() => copyText(link)} />
+          <Button label="Copy code" icon="copy" variant="secondary" onPress={() => copyText(inviteCode)} />
         </Row>
       </View>
     </>

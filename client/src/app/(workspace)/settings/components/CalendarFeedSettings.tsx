@@ -1,7 +1,6 @@
 import { formatDayWithYear } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
@@ -10,7 +9,8 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { endFeed, feedQuery, replaceFeed } from '@/lib/calendar/feed';
-import { askToConfirm, showFailure, showToast } from '@/lib/overlays';
+import { copyText } from '@/lib/clipboard';
+import { askToConfirm, showFailure } from '@/lib/overlays';
 
 const STOPS_UPDATING = 'Calendars that use the present address will stop updating.';
 
@@ -28,10 +28,6 @@ export function CalendarFeedSettings(): ReactElement {
   async function end(): Promise<void> {
     const question = { title: 'Turn off the feed?', message: STOPS_UPDATING, confirmLabel: 'Turn off' };
     if (await askToConfirm({ ...question, danger: true })) ending.mutate();
-  }
-
-  async function copy(address: string): Promise<void> {
-    showToast((await setStringAsync(address)) ? 'Address copied' : 'Select the address and copy it');
   }
 
   return (
@@ -72,7 +68,7 @@ export function CalendarFeedSettings(): ReactElement {
             onPress={making.mutate}
           />
         )}
-        {url && <Button label="Copy address" icon="copy" onPress={() => copy(url)} />}
+        {url && <Button label="Copy address" icon="copy" onPress={() => copyText(url)} />}
       </Row>
     </Section>
   );

@@ -1,5 +1,4 @@
 import { addDays } from '@crew/core/time/dates';
-import { dateIn, deviceZone } from '@crew/core/time/zones';
 import type { TimeTotal } from '@crew/core/timesheets/schemas';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
@@ -11,8 +10,8 @@ import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
-import { useNow } from '@/lib/now';
 import { timeTotalsQuery } from '@/lib/timesheets/queries';
+import { useToday } from '@/lib/today';
 import { describeHours } from '../wording';
 
 const PERIODS = [
@@ -33,7 +32,7 @@ const COLUMNS: Column<TimeTotal>[] = [
 
 export function TotalsTab(): ReactElement {
   const [days, setDays] = useState(0);
-  const today = dateIn(useNow(), deviceZone());
+  const today = useToday();
   const query = useQuery(timeTotalsQuery(days ? { from: addDays(today, 1 - days) } : {}));
   return (
     <>

@@ -1,5 +1,4 @@
 import { counted } from '@crew/core/counted';
-import { fold } from '@crew/core/fold';
 import type { Member } from '@crew/core/members/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
@@ -22,11 +21,10 @@ import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
 import { showToast } from '@/lib/overlays';
-import { rosterQuery } from '@/lib/roster';
+import { memberHint, PLAIN_ROLE, rosterQuery, searchMembers } from '@/lib/roster';
 import { assignTourCrew } from '@/lib/tours';
 import { ShowChoice, upcomingIds } from './ShowChoice';
 
-const USUAL_ROLE = 'Crew';
 const callForm = tourCrewInput.pick({ minutesBefore: true });
 
 interface Props {
@@ -42,21 +40,19 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
   /** Of those chosen, by member id. */
   const [roles, setRoles] = useState(new Map<string, string>());
   const [search, setSearch] = useState('');
-  const listed = (roster.data ?? []).filter((member) =>
-    fold(`${member.displayName} ${member.department ?? ''}`).includes(fold(search)),
-  );
+  const listed = searchMembers(roster.data ?? [], search);
 
   function choose(members: Member[], chosen: boolean): void {
     const next = new Map(roles);
     for (const { id, department } of members) {
-      if (chosen) next.set(id, roles.get(id) ?? department ?? USUAL_ROLE);
+      if (chosen) next.set(id, roles.get(id) ?? department ?? PLAIN_ROLE);
       else next.delete(id);
     }
     setRoles(next);
   }
 
   const submit = useSubmit(form, async ({ minutesBefore }) => {
-    const crew = [...roles].map(([memberId, role]) => ({ memberId, role: role.trim() || USUAL_ROLE }));
+    const crew = [...roles].map(([memberId, role]) => ({ memberId, role: role.trim() || PLAIN_ROLE }));
     const { assigned, unscheduled } = await assignTourCrew(tourId, { crew, minutesBefore, showIds });
     const done = `${counted(assigned, 'call')} added`;
     if (unscheduled.length > 0) {
@@ -74,14 +70,14 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
   });
 
   function renderMember(member: Member): ReactElement {
-    const { id, displayName, department, status } = member;
+    const { id, displayName } = member;
     const role = roles.get(id);
     return (
       <Row style={styles.member}>
         <View style={styles.name}>
           <CheckRow
             label={displayName}
-            hint={[department, status === 'invited' && 'Invited'].filter(Boolean).join(' · ') || undefined}
+            hint={memberHint(member)}
             value={role !== undefined}
             onChange={(chosen) => choose([member], chosen)}
           />
@@ -89,7 +85,7 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
         {role !== undefined && (
           <Input
             aria-label={`Role of ${displayName}`}
-            placeholder={USUAL_ROLE}
+            placeholder={PLAIN_ROLE}
             value={role}
             onChangeText={(text) => setRoles(new Map(roles).set(id, text))}
             style={styles.role}

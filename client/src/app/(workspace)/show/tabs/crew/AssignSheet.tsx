@@ -12,12 +12,10 @@ import { Sheet } from '@/components/Sheet';
 import { assignCrew } from '@/lib/crew';
 import { useSubmit } from '@/lib/forms';
 import { useHourCycle } from '@/lib/preferences';
-import { rosterQuery } from '@/lib/roster';
+import { PLAIN_ROLE, rosterQuery } from '@/lib/roster';
 import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
 import { CallFields } from './CallFields';
 import { PeoplePicker } from './PeoplePicker';
-
-const PLAIN_ROLE = 'Crew';
 
 interface Props {
   show: Show;

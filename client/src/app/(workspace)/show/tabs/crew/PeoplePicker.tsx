@@ -1,10 +1,10 @@
-import { fold } from '@crew/core/fold';
 import type { Member } from '@crew/core/members/schemas';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchBox } from '@/components/SearchBox';
+import { memberHint, searchMembers } from '@/lib/roster';
 
 interface Props {
   people: Member[];
@@ -14,10 +14,7 @@ interface Props {
 
 export function PeoplePicker({ people, chosenIds, onChange }: Props): ReactElement {
   const [search, setSearch] = useState('');
-  const wanted = fold(search);
-  const found = people.filter(({ displayName, department }) =>
-    fold(`${displayName} ${department ?? ''}`).includes(wanted),
-  );
+  const found = searchMembers(people, search);
 
   function choose(members: Member[], chosen: boolean): void {
     const ids = new Set(chosenIds);
@@ -51,10 +48,7 @@ export function PeoplePicker({ people, chosenIds, onChange }: Props): ReactEleme
         renderItem={({ item: member }) => (
           <CheckRow
             label={member.displayName}
-            hint={
-              [member.department, member.status === 'invited' && 'Invited'].filter(Boolean).join(' · ') ||
-              undefined
-            }
+            hint={memberHint(member)}
             value={chosenIds.has(member.id)}
             onChange={(chosen) => choose([member], chosen)}
           />

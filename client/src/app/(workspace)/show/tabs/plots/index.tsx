@@ -1,3 +1,4 @@
+import { counted } from '@crew/core/counted';
 import { newShape } from '@crew/core/plots/geometry';
 import type { StagePlot } from '@crew/core/plots/schemas';
 import { formatDayAndTime } from '@crew/core/time/format';
@@ -44,9 +45,7 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
               <Label variant="card" numberOfLines={2}>
                 {plot.title}
               </Label>
-              <Label variant="meta">
-                {plot.items.length === 1 ? '1 shape' : `${plot.items.length} shapes`}
-              </Label>
+              <Label variant="meta">{counted(plot.items.length, 'shape')}</Label>
               <Label variant="meta">Saved {formatDayAndTime(plot.updatedAt, show.timezone, cycle)}</Label>
             </View>
             <Icon name="chevron-right" color="muted" />

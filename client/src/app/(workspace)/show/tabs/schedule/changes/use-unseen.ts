@@ -1,10 +1,10 @@
 import type { NetChange } from '@crew/core/schedule/schemas';
 import { describeUnseen } from '@crew/core/schedule/unseen';
 import type { Show } from '@crew/core/shows/schemas';
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useOnline } from '@/lib/connection';
+import { useInFront } from '@/lib/in-front';
 import { useHourCycle } from '@/lib/preferences';
 import { markSeen } from '@/lib/schedule/edits';
 import { unseenChangesQuery } from '@/lib/schedule/queries';
@@ -22,8 +22,7 @@ export function useUnseen(show: Show, shownRevision: number): Unseen {
   const { data } = useQuery(unseenChangesQuery(show.id));
   const cycle = useHourCycle();
   const online = useOnline();
-  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const inView = useIsFocused() && inFront;
+  const inView = useInFront();
   const [acknowledged, setAcknowledged] = useState<number>();
 
   const unseen = data?.revision === acknowledged ? undefined : data;

@@ -12,7 +12,7 @@ import { ItemRow, type RowActions } from './ItemRow';
 import type { ScheduleRow } from './rows';
 
 /** Dragging needs every row mounted. A longer list recycles its rows, and is reordered from an item's sheet. */
-export const DRAG_LIMIT = 100;
+const DRAG_LIMIT = 100;
 const LAYOUT_SETTLES_MS = 250;
 
 interface Props extends RowActions {

@@ -1,3 +1,4 @@
+import { counted } from '@crew/core/counted';
 import { callsMovedBy } from '@crew/core/crew/calls';
 import type { Assignment } from '@crew/core/crew/schemas';
 import { planPush, type Push } from '@crew/core/schedule/push';
@@ -34,8 +35,6 @@ interface Props {
   onPushed: (shift: Shift, summary: string) => void;
   onClose: () => void;
 }
-
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function reachesFrom({ stage }: ScheduleItem): Choice<Reach>[] {
   return [

@@ -1,9 +1,9 @@
 import { excerpt, mayDelete } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '@/components/ActionMenu';
-import { askToConfirm, showFailure, showToast } from '@/lib/overlays';
+import { copyText } from '@/lib/clipboard';
+import { askToConfirm, showFailure } from '@/lib/overlays';
 import { useIsManager, useMe } from '@/lib/session';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { deleteMessage, setPinned } from '@/lib/talkback/queries';
@@ -13,11 +13,6 @@ interface Props {
   message: ListedMessage;
   onReply: (message: Message) => void;
   onClose: () => void;
-}
-
-async function copyText({ body, file }: Message): Promise<void> {
-  const copied = await setStringAsync(body || (file?.name ?? ''));
-  showToast(copied ? 'Copied' : 'This browser would not copy it');
 }
 
 async function askToDelete(message: Message): Promise<void> {
@@ -40,7 +35,11 @@ export function MessageActions({ message, onReply, onClose }: Props): ReactEleme
       onClose={onClose}
       actions={[
         changeable && { label: 'Reply', icon: 'corner-up-left', onPress: () => onReply(message) },
-        { label: 'Copy text', icon: 'copy', onPress: () => void copyText(message).catch(showFailure) },
+        {
+          label: 'Copy text',
+          icon: 'copy',
+          onPress: () => void copyText(message.body || (message.file?.name ?? '')),
+        },
         changeable &&
           manager && {
             label: message.pinned ? 'Unpin' : 'Pin',

@@ -1,5 +1,5 @@
-import { UNREAD_LIMIT } from '@crew/core/talkback/inbox';
 import type { Thread } from '@crew/core/talkback/thread';
+import { formatUnread } from '@crew/core/talkback/unread';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
@@ -143,7 +143,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
       {backlog && backlogAbove && (
         <Button
           icon="arrow-up"
-          label={`${backlog.unreadCount < UNREAD_LIMIT ? backlog.unreadCount : '99+'} new`}
+          label={`${formatUnread(backlog.unreadCount)} new`}
           accessibilityLabel="Go to the first new message"
           onPress={() => jumpTo(backlogStart)}
           variant="secondary"
