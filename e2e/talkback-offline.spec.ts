@@ -144,3 +144,23 @@ test('tomorrow’s thread reads offline without having been opened, less what wa
   await page.getByRole('button', { name: /Mill Theatre/ }).click();
   await expect(row(page, 'Park behind the mill')).toBeVisible();
 });
+
+test('text deleted from an old show while the device was offline is erased unopened', async ({
+  server,
+  open,
+}) => {
+  const { pm, crew } = await crewOn(server, 'Sam Lee');
+  const show = await pm.createShow({ date: '2026-05-01' });
+  await pm.assign(show, crew[0]);
+  const secret = await say(pm, show, 'Door code 4471');
+  await say(pm, show, 'Thanks, all');
+  const page = await open(crew[0], talkbackOf(show));
+  await expect(row(page, 'Door code 4471')).toBeVisible();
+  await expectStored(page, 'Door code 4471');
+
+  await page.goto('about:blank');
+  await pm.delete(`/messages/${secret.id}`);
+  await page.goto('/settings');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await expectStored(page, 'Door code 4471', false);
+});

@@ -10,6 +10,7 @@ import { forgetShow, queryClient } from '@/lib/queries';
 import { onRefetch, showIdOf } from '@/lib/queries/changes';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/schedule/queries';
 import { showListQuery, showQuery } from '@/lib/shows';
+import { COPY_SUBJECT } from '@/lib/talkback/live-thread';
 import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/talkback/queries';
 import { threadCopyQuery } from '@/lib/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/timesheets/queries';
@@ -80,6 +81,14 @@ async function fetchShow(show: Show): Promise<void> {
   ]);
 }
 
+/** A thread kept from outside the window may hold a message that has since been deleted. */
+function showsWithKeptThreads(): Show[] {
+  const copies = queryClient.getQueryCache().findAll({ queryKey: [COPY_SUBJECT] });
+  return copies.flatMap(
+    ({ queryKey: [, showId] }) => queryClient.getQueryData<Show>(['shows', showId]) ?? [],
+  );
+}
+
 async function fetchAhead(wanted: () => boolean): Promise<void> {
   await whenShowsChange('hidden', forgetHiddenShows);
   await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
@@ -95,6 +104,9 @@ async function fetchAhead(wanted: () => boolean): Promise<void> {
     queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
   ]);
+  for (const show of showsWithKeptThreads()) {
+    if (wanted()) await prefetch(threadCopyQuery(show));
+  }
 }
 
 /** Keeps the device's copy of my coming shows current, opened or not. Returns a function that stops. */
