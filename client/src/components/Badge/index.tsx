@@ -35,5 +35,11 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 
 const styles = StyleSheet.create({
   badge: { borderRadius: radius.pill, paddingHorizontal: space.md, paddingVertical: 3 },
-  count: { paddingHorizontal: 6, fontSize: 12, fontWeight: '700', backgroundColor: statusColors.red },
+  count: {
+    alignSelf: 'auto',
+    paddingHorizontal: 6,
+    fontSize: 12,
+    fontWeight: '700',
+    backgroundColor: statusColors.red,
+  },
 });
