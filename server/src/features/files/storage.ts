@@ -1,9 +1,26 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, fdatasync, type WriteStream } from 'node:fs';
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { Transform, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { DataFolder } from '../../data-folder';
+
+const SYNC_EVERY_BYTES = 4 * 1024 * 1024;
+
+/** Syncing a large file all at once would hold up the database's own syncs, and so every message. */
+function syncingAlong(output: WriteStream): Transform {
+  let descriptor: number | undefined;
+  let unsynced = 0;
+  output.once('open', (opened) => (descriptor = opened));
+  return new Transform({
+    transform(chunk: Buffer, _encoding, done) {
+      unsynced += chunk.length;
+      if (unsynced < SYNC_EVERY_BYTES || descriptor === undefined) return done(null, chunk);
+      unsynced = 0;
+      fdatasync(descriptor, (error) => done(error, chunk));
+    },
+  });
+}
 
 /** Streams to disk and gives the size. The bytes appear under `key` only once they are whole and synced. */
 export async function storeBytes(
@@ -14,7 +31,7 @@ export async function storeBytes(
 ): Promise<number> {
   const arriving = join(folder.arrivingFiles, key);
   const output = createWriteStream(arriving, { mode: 0o600, flush: true });
-  await pipeline(bytes, output, { signal });
+  await pipeline(bytes, syncingAlong(output), output, { signal });
   await rename(arriving, join(folder.files, key));
   const directory = await open(folder.files);
   // Windows cannot sync a folder, and has no need to.
