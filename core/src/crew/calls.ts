@@ -1,4 +1,4 @@
-import { formatDuration } from '../time/format';
+import { formatMinutes } from '../time/format';
 import { addMinutes } from '../time/instants';
 import type { Assignment, AssignmentPatch, CallInput, Follows } from './schemas';
 
@@ -9,7 +9,7 @@ export function followingCallTime(item: { startsAt: string }, minutesBefore: num
 /** "30 min before Load In" */
 export function describeFollows(label: string, minutesBefore: number): string {
   if (minutesBefore === 0) return `At ${label}`;
-  return `${formatDuration(Math.abs(minutesBefore))} ${minutesBefore > 0 ? 'before' : 'after'} ${label}`;
+  return `${formatMinutes(Math.abs(minutesBefore))} ${minutesBefore > 0 ? 'before' : 'after'} ${label}`;
 }
 
 /** The calls that change when these items take their new times, each with its new `callTime`. */

@@ -1,5 +1,5 @@
 import { formatDay } from '../time/dates';
-import { formatDuration } from '../time/format';
+import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import type { CrewWarning } from './schemas';
 
@@ -40,6 +40,6 @@ export function crewWarning(duty: Duty, other: Duty): CrewWarning | null {
   }
   if (sameDate || rest >= REST_MINUTES) return null;
   const side = first === duty ? 'before their call at' : 'after';
-  const message = `${displayName} has only ${formatDuration(rest)} of rest ${side} ${place}`;
+  const message = `${displayName} has only ${formatMinutes(rest)} of rest ${side} ${place}`;
   return { ...warning, kind: 'short-rest', message };
 }

@@ -1,4 +1,4 @@
-import { formatDuration } from '../time/format';
+import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import { lastMoment, stageKey } from './items';
 import { sortedByTime } from './order';
@@ -21,7 +21,7 @@ export function binds(locked: ScheduleItem, item: ScheduleItem): boolean {
 
 function overlap(item: ScheduleItem, other: ScheduleItem, until: string): Clash {
   const minutes = minutesBetween(item.startsAt, until);
-  const message = `${item.label} overlaps ${other.label} by ${formatDuration(minutes)}`;
+  const message = `${item.label} overlaps ${other.label} by ${formatMinutes(minutes)}`;
   return { kind: 'overlap', item, other, minutes, message };
 }
 
@@ -51,7 +51,7 @@ function findOverruns(items: readonly ScheduleItem[]): Clash[] {
     );
     if (!other) return [];
     const minutes = minutesBetween(other.startsAt, end);
-    const message = `${item.label} ends ${formatDuration(minutes)} past ${other.label}`;
+    const message = `${item.label} ends ${formatMinutes(minutes)} past ${other.label}`;
     return [{ kind: 'overrun', item, other, minutes, message }];
   });
 }

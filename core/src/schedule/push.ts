@@ -1,4 +1,4 @@
-import { formatDuration } from '../time/format';
+import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import { binds, clashPair, findOverlaps, withOverlaps, type Clash } from './clashes';
 import { itemWithId, lastMoment, shiftedTimes, stageKey } from './items';
@@ -36,7 +36,7 @@ function overrunOf({ before, after }: PushedItem, locked: ScheduleItem): Clash |
     ? minutesBetween(locked.startsAt, lastMoment(after))
     : minutesBetween(after.startsAt, lastMoment(locked));
   if (minutes <= 0) return undefined;
-  const length = formatDuration(minutes);
+  const length = formatMinutes(minutes);
   const message = later
     ? `${after.label} would ${after.endsAt ? 'end' : 'start'} ${length} past ${locked.label}`
     : `${after.label} would start ${length} before ${locked.label}${locked.endsAt ? ' ends' : ''}`;
@@ -55,7 +55,7 @@ function clashesOf(moves: PushedItem[], items: readonly ScheduleItem[]): Clash[]
     .filter((clash) => clash.minutes > (known.get(clashPair(clash)) ?? 0))
     .map((clash) => ({
       ...clash,
-      message: `${clash.item.label} would overlap ${clash.other.label} by ${formatDuration(clash.minutes)}`,
+      message: `${clash.item.label} would overlap ${clash.other.label} by ${formatMinutes(clash.minutes)}`,
     }));
   return withOverlaps(overruns, overlaps);
 }

@@ -1,6 +1,6 @@
 import { describeDayChange } from '../shows/posts';
 import { clockTimeOf, earliestInstant, sameDay, type ShowDay } from '../time/clock';
-import { formatDuration, formatShowTime, type HourCycle } from '../time/format';
+import { formatMinutes, formatShowTime, type HourCycle } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import { changedFields } from './items';
 import { sortedByTime } from './order';
@@ -66,7 +66,7 @@ function describeNetChange(change: NetChange, day: ShowDay, cycle: HourCycle): s
   if (kind === 'removed') return `${label} was removed`;
   if (kind === 'edited') return `${label} has new details`;
   const minutes = minutesBetween(change.previousStartsAt ?? startsAt, startsAt);
-  return `${label} is ${formatDuration(Math.abs(minutes))} ${minutes < 0 ? 'earlier' : 'later'}`;
+  return `${label} is ${formatMinutes(Math.abs(minutes))} ${minutes < 0 ? 'earlier' : 'later'}`;
 }
 
 /** The lines of "Since you looked", such as "Load In is 1 h earlier". */

@@ -1,5 +1,5 @@
 import { addDays, DAY_MINUTES, DAY_MS, formatDay, MINUTE_MS } from './dates';
-import { formatClock, formatDuration } from './format';
+import { formatClock, formatMinutes } from './format';
 import { toInstant, type Moment } from './instants';
 import { offsetMinutes, wallMilliseconds, zoneAbbreviation, zoneCity } from './zones';
 
@@ -50,7 +50,7 @@ export function resolveClockTime(clock: ClockTime, day: ShowDay): ClockReading {
   });
   const time = formatClock(clock);
   const place = `${formatDay(addDays(day.date, Math.floor(clock / DAY_MINUTES)))} in ${zoneCity(zone)}`;
-  const change = formatDuration(Math.abs(offsetAfter - offsetBefore));
+  const change = formatMinutes(Math.abs(offsetAfter - offsetBefore));
   if (first && second) {
     const reason = `${time} happens twice on ${place}: the clocks go back ${change}`;
     return { kind: 'repeated', reason, choices: [choice(first), choice(second)] };

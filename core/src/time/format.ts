@@ -62,7 +62,7 @@ export function formatDayAndTime(moment: Moment, zone: string, cycle: HourCycle 
 }
 
 /** "45 min", "2 h" or "1 h 30 min" */
-export function formatDuration(minutes: number): string {
+export function formatMinutes(minutes: number): string {
   const whole = Math.round(minutes);
   const hours = Math.floor(whole / 60);
   if (hours === 0) return `${whole} min`;
@@ -70,7 +70,7 @@ export function formatDuration(minutes: number): string {
 }
 
 function roughDuration(minutes: number): string {
-  return minutes < 2 * DAY_MINUTES ? formatDuration(minutes) : `${Math.round(minutes / DAY_MINUTES)} days`;
+  return minutes < 2 * DAY_MINUTES ? formatMinutes(minutes) : `${Math.round(minutes / DAY_MINUTES)} days`;
 }
 
 /** "in 1 h 5 min", "in 3 days", "now" or "10 min ago". It agrees with a clock that shows no seconds. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clockTimeOf, endOfDay, resolveClockTime } from '../../src/time/clock';
 import { addDays, daysBetween, formatDay } from '../../src/time/dates';
-import { formatCountdown, formatDuration, formatShowTime, formatTime } from '../../src/time/format';
+import { formatCountdown, formatMinutes, formatShowTime, formatTime } from '../../src/time/format';
 import { dateIn, zoneAbbreviation, zoneLabel } from '../../src/time/zones';
 
 const chicago = (date) => ({ date, timezone: 'America/Chicago' });
@@ -90,7 +90,7 @@ test('days and zones are named plainly', () => {
 });
 
 test('lengths and countdowns', () => {
-  expect([45, 120, 90].map(formatDuration)).toEqual(['45 min', '2 h', '1 h 30 min']);
+  expect([45, 120, 90].map(formatMinutes)).toEqual(['45 min', '2 h', '1 h 30 min']);
   const from = (now) => formatCountdown('2027-03-12T14:00:00Z', `2027-03-${now}Z`);
   expect(['09T14:00:00', '12T12:55:00', '12T13:59:30', '12T14:00:30', '12T14:10:30'].map(from)).toEqual([
     'in 3 days',

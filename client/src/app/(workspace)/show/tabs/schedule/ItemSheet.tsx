@@ -3,7 +3,7 @@ import { editedItem } from '@crew/core/schedule/items';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
-import { formatDuration } from '@crew/core/time/format';
+import { formatMinutes } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn, zoneLabel } from '@crew/core/time/zones';
 import { useMutation } from '@tanstack/react-query';
@@ -55,7 +55,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   const facts = [
     formatDay(dateIn(startsAt, show.timezone)),
     zoneLabel(show.timezone),
-    endsAt && formatDuration(minutesBetween(startsAt, endsAt)),
+    endsAt && formatMinutes(minutesBetween(startsAt, endsAt)),
     item.stage,
     item.locked && 'Locked',
     item.tbc && 'To be confirmed',

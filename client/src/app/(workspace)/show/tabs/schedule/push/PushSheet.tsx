@@ -4,7 +4,7 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { planPush, type Push } from '@crew/core/schedule/push';
 import type { ScheduleItem, Shift } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatDuration } from '@crew/core/time/format';
+import { formatMinutes } from '@crew/core/time/format';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +62,7 @@ export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onCl
     onlyThisItem: reach === 'alone',
     allStages: reach === 'everywhere',
   };
-  const amount = `${formatDuration(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
+  const amount = `${formatMinutes(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
 
   const pushing = useMutation({
     mutationFn: () => pushItems(show.id, { ...push, clientId }),
