@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import {
   CODE_MINUTES,
   type PasswordChangeInput,
@@ -8,27 +9,32 @@ import {
 import { invalid, Refusal } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import { findActor } from '../../access/actor';
 import type { Context } from '../../context';
 import type { Db } from '../../store/store';
 import { WRONG_PASSWORDS } from './limits';
 import { endSessions, startSession } from './sessions';
 
+// A crew signing in at once must leave a core for talkback, and some of Node's four pool threads for files.
+const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
+
 // The same password typed on two keyboards can differ in how its accents are encoded.
-const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
+const hashPassword = (password: string): Promise<string> => inTurn(() => hash(password.normalize('NFKC')));
 
 async function isRightPassword(
   { limiter }: Context,
   user: { email: string; passwordHash?: string | null },
   password: string,
 ): Promise<boolean> {
+  const { passwordHash } = user;
   await limiter.take(WRONG_PASSWORDS, user.email);
-  if (!user.passwordHash) {
+  if (!passwordHash) {
     // Takes as long as a real check would.
     await hashPassword(password);
     return false;
   }
-  const right = await verify(user.passwordHash, password.normalize('NFKC'));
+  const right = await inTurn(() => verify(passwordHash, password.normalize('NFKC')));
   if (right) await limiter.refund(WRONG_PASSWORDS, user.email);
   return right;
 }
