@@ -92,3 +92,19 @@ test('everyone sees arrivals as they are sent, and only a manager sees warnings'
   await expect(person(crew, 'Sam Reyes')).toHaveText('8:00 AMSam ReyesYouStagehandRunning lateat 7:52 AM');
   await expect(button(crew, 'Assign crew')).toHaveCount(0);
 });
+
+test('a new owner invites their first crew member from the show', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  await day.add('Load In', '9:00');
+  const page = await open(day.pm, `${day.path}/crew`);
+
+  await button(page, 'Assign crew').click();
+  await button(page, 'Invite someone').click();
+  await field(page, 'Email').fill('sam@example.com');
+  await button(page, 'Create invite').click();
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
+  await button(page, 'Done').click();
+  await button(page, 'Next, with 1').click();
+  await button(page, 'Assign').click();
+  await expect(person(page, 'sam@example.com')).toContainText('before Load In');
+});

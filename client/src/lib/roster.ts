@@ -1,4 +1,5 @@
 import { fold, holdingWords } from '@crew/core/fold';
+import { ROLE_NAMES } from '@crew/core/members/roles';
 import type { Invite, InviteInput, Member, MemberPatch } from '@crew/core/members/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { api, fetchAll } from '@/lib/api';
@@ -13,6 +14,12 @@ export const rosterQuery = queryOptions({
 
 /** What an assignment's role is when nobody gives one and the person has no department. */
 export const PLAIN_ROLE = 'Crew';
+
+export const GRANTED_ROLES = (['crew', 'pm'] as const).map((value) => ({ value, label: ROLE_NAMES[value] }));
+
+export function hasExpired({ inviteExpiresAt }: Member): boolean {
+  return inviteExpiresAt !== null && Date.parse(inviteExpiresAt) <= Date.now();
+}
 
 export function searchMembers(members: readonly Member[], typed: string): Member[] {
   const isMatch = holdingWords(typed);

@@ -10,6 +10,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { InviteSheet } from '@/components/InviteSheet';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
@@ -19,7 +20,6 @@ import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
 import { rosterQuery } from '@/lib/roster';
 import { useInstallation } from '@/lib/session/account';
-import { InviteSheet } from './components/InviteSheet';
 import { MemberSheet } from './components/MemberSheet';
 import { standingOf } from './standing';
 
@@ -39,11 +39,9 @@ const COLUMNS: Column<Member>[] = [
 function Name({ member: { displayName, email } }: { member: Member }): ReactElement {
   return (
     <>
-      <Label variant="strong" style={styles.name}>
-        {displayName}
-      </Label>
+      <Label variant="strong">{displayName}</Label>
       {email !== displayName && (
-        <Label variant="meta" numberOfLines={1} style={styles.name}>
+        <Label variant="meta" numberOfLines={1}>
           {email}
         </Label>
       )}
@@ -127,5 +125,4 @@ export function RosterPage(): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   row: { paddingBottom: space.md },
-  name: { maxWidth: '100%' },
 });

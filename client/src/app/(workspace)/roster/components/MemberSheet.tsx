@@ -5,16 +5,16 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/ChoiceField';
 import { FormButtons } from '@/components/FormButtons';
+import { InviteCode } from '@/components/InviteCode';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { askToConfirm, showFailure, type Question } from '@/lib/overlays';
-import { editMember, handOverOwnership, inviteAgain, removeMember } from '@/lib/roster';
+import { editMember, GRANTED_ROLES, handOverOwnership, inviteAgain, removeMember } from '@/lib/roster';
 import { useMe } from '@/lib/session';
-import { GRANTED_ROLES, standingOf } from '../standing';
-import { InviteCode } from './InviteCode';
+import { standingOf } from '../standing';
 
 interface Props {
   member: Member;

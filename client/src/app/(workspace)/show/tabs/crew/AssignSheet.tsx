@@ -15,6 +15,7 @@ import { useHourCycle } from '@/lib/preferences';
 import { PLAIN_ROLE, rosterQuery } from '@/lib/roster';
 import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
 import { CallFields } from './CallFields';
+import { InviteNewcomer } from './InviteNewcomer';
 import { PeoplePicker } from './PeoplePicker';
 
 interface Props {
@@ -51,15 +52,18 @@ export function AssignSheet({ show, items, crew, onClose }: Props): ReactElement
   });
 
   if (step === 'who') {
-    const next = (
-      <Button
-        label={chosen.length > 0 ? `Next, with ${chosen.length}` : 'Next'}
-        disabled={chosen.length === 0}
-        onPress={() => setStep('call')}
-      />
+    const actions = (
+      <>
+        <InviteNewcomer onInvited={(id) => setChosenIds((ids) => new Set(ids).add(id))} />
+        <Button
+          label={chosen.length > 0 ? `Next, with ${chosen.length}` : 'Next'}
+          disabled={chosen.length === 0}
+          onPress={() => setStep('call')}
+        />
+      </>
     );
     return (
-      <Sheet key={step} title="Assign crew" fill dirty={chosen.length > 0} footer={next} onClose={onClose}>
+      <Sheet key={step} title="Assign crew" fill dirty={chosen.length > 0} footer={actions} onClose={onClose}>
         <QueryState query={roster}>
           {() => <PeoplePicker people={free} chosenIds={chosenIds} onChange={setChosenIds} />}
         </QueryState>

@@ -74,7 +74,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
             <EmptyState
               icon="users"
               title="No crew assigned"
-              hint="Assign people from the roster, and give them a call."
+              hint="Assign people from the roster or invite new ones, and give them a call."
             />
           }
         />

@@ -7,8 +7,7 @@ import { FormButtons } from '@/components/FormButtons';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { inviteMember } from '@/lib/roster';
-import { GRANTED_ROLES } from '../standing';
+import { GRANTED_ROLES, inviteMember } from '@/lib/roster';
 
 interface Props {
   onInvited: (invite: Invite) => void;

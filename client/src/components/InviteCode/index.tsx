@@ -11,9 +11,9 @@ import { Row } from '@/components/Row';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { copyText } from '@/lib/clipboard';
+import { hasExpired } from '@/lib/roster';
 import { useInstallation } from '@/lib/session/account';
 import { serverUrl } from '@/lib/session/server-address';
-import { hasExpired } from '../standing';
 
 /** A pending invite as text, a link and a QR code. `mailed` is known only just after it was made. */
 export function InviteCode({ member, mailed }: { member: Member; mailed?: boolean }): ReactElement | null {
