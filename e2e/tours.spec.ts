@@ -121,3 +121,39 @@ test('a tour has travel days and warnings, shows on the agenda, and is deleted w
   await expect(grid.getByText('One-offs')).toBeVisible();
   await expect(grid.getByRole('button')).toHaveCount(2);
 });
+
+test('a routing adds the venue it names, a tour is renamed, and a template is deleted', async ({
+  server,
+  open,
+}) => {
+  const day = await ShowDay.create(server);
+  const { pm, show } = day;
+  await day.add('Doors', '19:00');
+  await pm.post('/templates', { name: 'Club day', showId: show.id });
+  const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-12', endDate: '2027-03-20' });
+  const page = await open(pm, `/tours/${tour.id}`);
+
+  await button(page, 'Add dates').last().click();
+  await field(page, 'Dates').fill('Mar 13 The Van Buren, Phoenix');
+  await button(page, 'Add venue').click();
+  await expect(field(page, 'City')).toHaveValue('Phoenix');
+  await button(page, /^Time zone:/).click();
+  await page.getByLabel('Search', { exact: true }).fill('Phoenix');
+  await page.getByLabel('Search', { exact: true }).press('Enter');
+  await expect(button(page, 'Time zone: Phoenix')).toBeVisible();
+  await button(sheet(page, 'New venue'), 'Add venue').click();
+  await button(page, 'Add 1 date').click();
+  await expect(button(page, /^Sat 13 Mar The Van Buren Phoenix/)).toBeVisible();
+
+  await button(page, 'Tour menu').click();
+  await page.getByRole('menuitem', { name: 'Edit tour' }).click();
+  await field(page, 'Tour name').fill('Desert run');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Desert run' })).toBeVisible();
+
+  await page.goto('/tours');
+  await page.getByRole('radio', { name: 'Templates' }).click();
+  await button(page, 'Delete Club day').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No templates yet')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { ShowDay } from '../server/test/schedule/show-day';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
 import { storedKeys } from './support/device-storage';
@@ -128,4 +129,19 @@ test('a slow call offers Retry, which starts it afresh', async ({ server, open }
   await page.clock.fastForward(5_000);
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('No plots yet')).toBeVisible();
+});
+
+test('a new zone that skips a time offers the one that exists', async ({ server, open }) => {
+  const day = await ShowDay.create(server, { date: '2099-03-07' }, { timezone: 'America/Phoenix' });
+  await day.add('Bus call', '26:30');
+  const page = await open(day.pm, `/venues/${day.show.venueId}/edit`);
+
+  await page.getByRole('button', { name: /^Time zone/ }).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Denver');
+  await page.getByRole('button', { name: /^Denver/ }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('radio', { name: '3:30 AM MDT' })).toBeChecked();
+  await page.getByRole('button', { name: 'Use these times' }).click();
+  await expect(page.getByText('Denver time')).toBeVisible();
+  expect(await day.items()).toMatchObject([{ startsAt: '2099-03-08T09:30:00.000Z' }]);
 });

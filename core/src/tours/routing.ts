@@ -9,7 +9,7 @@ type KnownVenue = Pick<Venue, 'id' | 'name' | 'city'>;
 export type RoutingLine = { line: number; text: string } & (
   | { kind: 'show'; date: string; venue: KnownVenue }
   | { kind: 'day'; day: TourDayInput }
-  | { kind: 'unknown-venue'; date: string; name: string }
+  | { kind: 'unknown-venue'; date: string; name: string; city: string }
   | { kind: 'problem'; message: string }
 );
 
@@ -59,7 +59,8 @@ export function readRouting(text: string, venues: readonly KnownVenue[], tourSta
     if (namesake) return problem('More than one venue has that name. Add the city');
     if (venue) return [{ ...source, kind: 'show', date, venue }];
     const noShow = NO_SHOW.exec(place);
-    if (!noShow) return [{ ...source, kind: 'unknown-venue', date, name: cellsOf(place)[0] ?? place }];
+    const [name = place, city = ''] = cellsOf(place);
+    if (!noShow) return [{ ...source, kind: 'unknown-venue', date, name, city }];
     return [
       { ...source, kind: 'day', day: { kind: noShow[1] ? 'travel' : 'off', date, city: noShow[2] || null } },
     ];

@@ -40,7 +40,7 @@ test('a line that is not clear says why', () => {
     { message: expect.stringContaining('venue') },
     { message: expect.stringContaining('Add the city') },
     { venue: { id: 'detroit' } },
-    { kind: 'unknown-venue', name: 'Roxy' },
+    { kind: 'unknown-venue', name: 'Roxy', city: 'Boston' },
   ]);
 });
 

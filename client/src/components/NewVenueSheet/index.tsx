@@ -9,15 +9,16 @@ import { createVenue } from '@/lib/venues';
 
 interface Props {
   /** What was typed in the search that found nothing. */
-  name?: string;
+  name: string;
+  city?: string;
   onCreated: (venue: Venue) => void;
   onClose: () => void;
 }
 
 /** Creates a venue without leaving the form that needs it. */
-export function NewVenueSheet({ name = '', onCreated, onClose }: Props): ReactElement {
+export function NewVenueSheet({ name, city = '', onCreated, onClose }: Props): ReactElement {
   const [clientId] = useState(newId);
-  const form = useVenueForm({ name });
+  const form = useVenueForm({ name, city });
   const submit = useSubmit(form, async (input) => {
     onCreated(await createVenue({ ...input, clientId }));
     onClose();

@@ -44,12 +44,19 @@ export function PickSheet(props: Props): ReactElement {
     () =>
       options.map((option) => ({
         option,
+        name: fold(option.label),
         text: fold([option.label, option.detail, option.keywords].join(' ')),
       })),
     [options],
   );
   const isMatch = holdingWords(typed);
-  const matches = searchable.filter(({ text }) => isMatch(text)).map(({ option }) => option);
+  const wanted = fold(typed);
+  const found = searchable.filter(({ text }) => isMatch(text));
+  // Enter takes the first, so "Phoenix" must lead with Phoenix and not with the Phoenix Islands' Kanton.
+  const matches = [
+    ...found.filter(({ name }) => name.startsWith(wanted)),
+    ...found.filter(({ name }) => !name.startsWith(wanted)),
+  ].map(({ option }) => option);
 
   function search(text: string): void {
     setTyped(text);
@@ -72,7 +79,7 @@ export function PickSheet(props: Props): ReactElement {
     create?.onPress(typed.trim());
   }
 
-  const footer = create && (
+  const footer = create && matches.length > 0 && (
     <Button label={create.label} icon="plus" variant="secondary" onPress={startCreating} />
   );
   return (
@@ -91,7 +98,11 @@ export function PickSheet(props: Props): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
         ListEmptyComponent={
-          <EmptyState icon="search" title={typed ? 'Nothing matches' : 'Nothing to choose from yet'} />
+          <EmptyState
+            icon="search"
+            title={typed ? 'Nothing matches' : 'Nothing to choose from yet'}
+            action={create && { label: create.label, icon: 'plus', onPress: startCreating }}
+          />
         }
         renderItem={({ item }) => (
           <Touchable onPress={() => pick(item)} style={styles.option}>

@@ -12,9 +12,15 @@ interface Props {
   onClose: () => void;
 }
 
+function soleChoices(times: UnsettledTime[]): Record<string, string> {
+  return Object.fromEntries(
+    times.flatMap(({ key, choices: [only, other] }) => (only && !other ? [[key, only.instant]] : [])),
+  );
+}
+
 /** Asks what to do with each time that lands in a clock change. */
 export function SettleSheet({ times, onSettle, onClose }: Props): ReactElement {
-  const [chosen, setChosen] = useState<Record<string, string>>({});
+  const [chosen, setChosen] = useState(() => soleChoices(times));
   const settled = Object.entries(chosen).map(([key, instant]) => ({ key, instant }));
   return (
     <Sheet

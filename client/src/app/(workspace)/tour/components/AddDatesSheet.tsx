@@ -28,7 +28,7 @@ const STATUSES = (['confirmed', 'draft'] as const).map((value) => ({
 export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => void }): ReactElement {
   const [text, setText] = useState('');
   const [status, setStatus] = useState<ShowStatus>('confirmed');
-  const [newVenue, setNewVenue] = useState<string | null>(null);
+  const [newVenue, setNewVenue] = useState<Pick<Venue, 'name' | 'city'> | null>(null);
   const venues = useQuery({
     queryKey: ['venues', 'all'],
     queryFn: () => fetchAll<Venue>('/venues'),
@@ -94,7 +94,8 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
       )}
       {newVenue !== null && (
         <NewVenueSheet
-          name={newVenue}
+          name={newVenue.name}
+          city={newVenue.city}
           onCreated={() => void venues.refetch()}
           onClose={() => setNewVenue(null)}
         />

@@ -9,7 +9,7 @@ import { Row } from '@/components/Row';
 
 interface Props {
   line: RoutingLine;
-  onAddVenue: (name: string) => void;
+  onAddVenue: (venue: { name: string; city: string }) => void;
 }
 
 /** How one line of a routing list was read. */
@@ -20,7 +20,7 @@ export function RoutingPreview({ line, onAddVenue }: Props): ReactElement {
     return (
       <Banner
         message={`Line ${line.line}, “${line.text}”: no such venue yet`}
-        action={{ label: 'Add venue', onPress: () => onAddVenue(line.name) }}
+        action={{ label: 'Add venue', onPress: () => onAddVenue(line) }}
       />
     );
   }
