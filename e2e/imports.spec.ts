@@ -65,3 +65,21 @@ test('a template is applied to one show through the same preview', async ({ serv
   await button(page, 'Apply').click();
   await expectRows(page, ['7:00 PM Doors']);
 });
+
+test('reading a sheet as PM asks before it drops the edits to its preview', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path);
+  await button(page, 'Paste or import').click();
+  await field(page, 'Schedule text').fill('7 Doors\n8-8:45 Support\n9:15 Headliner');
+  await button(page, 'Preview').click();
+  await button(page, 'Leave out Support').click(READING);
+
+  await button(page, 'Use PM').click();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByText('2 added')).toBeVisible();
+  await button(page, 'Use PM').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Use AM')).toBeVisible(READING);
+  await button(page, 'Apply').click();
+  await expectRows(page, ['7:00 PM Doors', '8:00 PM Support', '9:15 PM Headliner']);
+});

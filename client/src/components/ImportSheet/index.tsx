@@ -1,4 +1,4 @@
-import type { HalfDay } from '@crew/core/sheets/schemas';
+import type { HalfDay, Preview } from '@crew/core/sheets/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -19,6 +19,8 @@ const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';
 /** Paste or import a day sheet. Nothing is saved until its preview is applied. */
 export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const [text, setText] = useState('');
+  // Kept apart from the call, so that the preview stays open while the sheet is read again.
+  const [reading, setReading] = useState<{ source: SheetSource; preview: Preview }>();
   const schedule = useQuery(scheduleQuery(show.id));
   const read = useMutation({
     async mutationFn({ source, assume }: { source: SheetSource; assume?: HalfDay }) {
@@ -26,6 +28,7 @@ export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void
       if (preview.rows.length + preview.problems.length > 0) return preview;
       throw new Error('No times were found. Each line needs a time and a name, such as “7pm Doors”.');
     },
+    onSuccess: (preview, { source }) => setReading({ source, preview }),
   });
 
   function chooseFile(): void {
@@ -35,29 +38,27 @@ export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void
     );
   }
 
-  if (read.data && schedule.data) {
-    const { rows, problems, assumed } = read.data;
+  if (reading && schedule.data) {
+    const { rows, problems, assumed } = reading.preview;
     const assume: HalfDay = assumed === 'am' ? 'pm' : 'am';
     return (
       <RowsReview
+        key={assumed}
         show={show}
         schedule={schedule.data}
         source="import"
         initialRows={rows}
         problems={problems}
-        notice={
-          assumed && (
-            <Banner
-              tone="info"
-              message={`The first time has no AM or PM, and was read as ${assumed.toUpperCase()}.`}
-              action={{
-                label: `Use ${assume.toUpperCase()}`,
-                onPress: () => read.mutate({ ...read.variables, assume }),
-              }}
-            />
-          )
+        guess={
+          assumed
+            ? {
+                message: `The first time has no AM or PM, and was read as ${assumed.toUpperCase()}.`,
+                otherwise: `Use ${assume.toUpperCase()}`,
+                onReadAgain: () => read.mutate({ source: reading.source, assume }, { onError: showFailure }),
+              }
+            : undefined
         }
-        onBack={read.reset}
+        onBack={() => setReading(undefined)}
         onClose={onClose}
       />
     );

@@ -7,7 +7,7 @@ import { formatShowTime } from '@crew/core/time/format';
 import { TimeSettler } from '@crew/core/time/settle';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -34,14 +34,15 @@ interface Props {
   source: ImportInput['source'];
   initialRows: DayRow[];
   problems?: Problem[];
-  notice?: ReactNode;
+  /** A guess that was made in reading the rows, and the way to read them again without it. */
+  guess?: { message: string; otherwise: string; onReadAgain: () => void };
   onBack: () => void;
   onClose: () => void;
 }
 
 /** What a sheet or template would do to a show's schedule, editable until it is applied. */
 export function RowsReview(props: Props): ReactElement {
-  const { show, schedule, source, initialRows, problems = [], notice, onBack, onClose } = props;
+  const { show, schedule, source, initialRows, problems = [], guess, onBack, onClose } = props;
   const cycle = useHourCycle();
   const [rows, setRows] = useState(initialRows);
   const [ticked, setTicked] = useState<string[]>([]);
@@ -122,8 +123,8 @@ export function RowsReview(props: Props): ReactElement {
     }
   }
 
-  async function goBack(): Promise<void> {
-    if (rows === initialRows || (await askToDiscard())) onBack();
+  async function dropEditsFor(action: () => void): Promise<void> {
+    if (rows === initialRows || (await askToDiscard())) action();
   }
 
   const saveRow = (saved: DayRow): void =>
@@ -140,7 +141,7 @@ export function RowsReview(props: Props): ReactElement {
           <Label variant="meta" color="text" bold role="status" style={styles.summary}>
             {describeImport(expected)}
           </Label>
-          <Button label="Back" variant="secondary" onPress={goBack} />
+          <Button label="Back" variant="secondary" onPress={() => dropEditsFor(onBack)} />
           <Button
             label="Apply"
             loading={apply.isPending}
@@ -150,7 +151,13 @@ export function RowsReview(props: Props): ReactElement {
         </>
       }
     >
-      {notice}
+      {guess && (
+        <Banner
+          tone="info"
+          message={guess.message}
+          action={{ label: guess.otherwise, onPress: () => dropEditsFor(guess.onReadAgain) }}
+        />
+      )}
       <FlashList
         data={lines}
         getItemType={(line) => line.type}
