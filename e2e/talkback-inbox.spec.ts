@@ -109,3 +109,18 @@ test('refused notifications hide their toggles and leave a hint', async ({ serve
   await expect(page.getByText(/Notifications are off\. Allow them/)).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Messages' })).toHaveCount(0);
 });
+
+test('a show’s card counts what is new until it is read', async ({ server, open }) => {
+  const { pm, show, crew } = await crewOn(server, 'Sam Lee');
+  await pm.patch(`/shows/${show.id}`, { date: '2099-03-12' });
+  const page = await open(crew[0], '/shows', { size: 'desktop' });
+  const card = button(page, /Harbour Hall Chicago/);
+  await expect(card).toContainText('1 new');
+  await say(pm, show, 'Catering is open');
+  await expect(card).toContainText('2 new');
+
+  await card.click();
+  await expect.poll(async () => (await crew[0].get(`/threads/${show.threadId}`)).unreadCount).toBe(0);
+  await button(page, 'Back').click();
+  await expect(card).not.toContainText('new');
+});

@@ -221,3 +221,31 @@ test('a removed member’s messages stay, with their name', async ({ server, ope
   await pm.delete(`/members/${crew[0].memberId}`);
   await expect(row(await open(pm, path), 'Keys are in the desk')).toContainText('Sam Lee');
 });
+
+test('a post that arrives while the thread is watched is not marked as missed', async ({ server, open }) => {
+  const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
+  await say(pm, show, 'North dock only');
+  const page = await open(crew[0], path, { size: 'desktop' });
+  const unread = async () => (await crew[0].get(`/threads/${show.threadId}`)).unreadCount;
+  await expect.poll(unread).toBe(0);
+
+  await pm.patch(`/shows/${show.id}`, { date: '2099-03-12' });
+  await expect(row(page, 'Show moved')).toBeVisible();
+  await expect.poll(unread).toBe(0);
+  await expect(page.getByTestId('thread')).toHaveText(/New messages.*North dock only.*Show moved/);
+  await expect(button(page, 'Go to the first new message')).toHaveCount(0);
+});
+
+test('the actions of a message that is still sending fill in once it arrives', async ({ server, open }) => {
+  const { pm, path } = await crewOn(server);
+  const page = await open(pm, path);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await write(page, 'North dock only');
+  await button(row(page, 'North dock only'), 'Message actions').click();
+  await expect(page.getByRole('menuitem')).toHaveText([/Copy text/]);
+
+  await page.context().setOffline(false);
+  await page.getByRole('menuitem', { name: 'Pin', exact: true }).click();
+  await expect(pins(page)).toContainText('North dock only');
+});

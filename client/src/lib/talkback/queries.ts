@@ -54,7 +54,10 @@ export function searchQuery(q: string, threadId: string | undefined): PagedQuery
   };
 }
 
-export function threadStatusQuery({ id, threadId }: Show): UseQueryOptions<ThreadStatus> {
+export function threadStatusQuery({
+  id,
+  threadId,
+}: Pick<Show, 'id' | 'threadId'>): UseQueryOptions<ThreadStatus> {
   return { queryKey: ['inbox', id], queryFn: () => api.get<ThreadStatus>(`/threads/${threadId}`) };
 }
 

@@ -115,7 +115,12 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
       )}
       {file && <FileSheet file={file} onClose={() => setFile(undefined)} />}
       {acting && (
-        <MessageActions message={acting} onReply={setReplyTo} onClose={() => setActing(undefined)} />
+        <MessageActions
+          live={live}
+          chosen={acting}
+          onReply={setReplyTo}
+          onClose={() => setActing(undefined)}
+        />
       )}
       {tracking && (
         <ConfirmationsSheet message={tracking} nudging={nudging} onClose={() => setTracking(undefined)} />

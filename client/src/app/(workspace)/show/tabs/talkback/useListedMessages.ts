@@ -1,10 +1,18 @@
 import type { Thread } from '@crew/core/talkback/thread';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { LiveThread } from '@/lib/talkback/live-thread';
 import { listedMessageOf, messageQueue, type ListedMessage } from '@/lib/talkback/outgoing';
 
 /** The same before and after delivery, so that a message keeps its row. */
 export function rowKey({ senderId, clientId, id }: ListedMessage): string {
   return clientId ? `${senderId}/${clientId}` : id;
+}
+
+/** The message as it now stands: it may have been delivered or pinned since it was chosen. */
+export function useCurrentMessage(live: LiveThread, chosen: ListedMessage): ListedMessage {
+  const key = rowKey(chosen);
+  return useStore(live.state, ({ thread }) => thread?.messages.find((one) => rowKey(one) === key)) ?? chosen;
 }
 
 /** The thread's messages, then mine that are still on their way. */

@@ -29,7 +29,7 @@ export function Announcement({
     <Card stripe={message.confirmedAt ? 'green' : 'amber'} style={styles.card}>
       <Row style={styles.heading}>
         <Icon name="volume-2" size={16} color="warning" />
-        <View style={styles.fill}>
+        <View style={styles.byline}>
           <Label variant="caps" color="warning">
             Announcement
           </Label>
@@ -118,6 +118,7 @@ function Answers({ message }: { message: Message }): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingTop: 2, paddingBottom: space.gutter, paddingHorizontal: 14 },
   heading: { marginRight: -space.gutter },
+  byline: { flex: 1, paddingVertical: space.sm },
   fill: { flex: 1 },
   answers: { gap: space.sm, marginTop: space.md },
   own: { gap: space.gutter },

@@ -5,12 +5,15 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { copyText } from '@/lib/clipboard';
 import { askToConfirm, showFailure } from '@/lib/overlays';
 import { useIsManager, useMe } from '@/lib/session';
+import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { deleteMessage, setPinned } from '@/lib/talkback/queries';
 import { useThreadTools } from '../context';
+import { useCurrentMessage } from '../useListedMessages';
 
 interface Props {
-  message: ListedMessage;
+  live: LiveThread;
+  chosen: ListedMessage;
   onReply: (message: Message) => void;
   onClose: () => void;
 }
@@ -25,7 +28,8 @@ async function askToDelete(message: Message): Promise<void> {
   if (sure) await deleteMessage(message);
 }
 
-export function MessageActions({ message, onReply, onClose }: Props): ReactElement {
+export function MessageActions({ live, chosen, onReply, onClose }: Props): ReactElement {
+  const message = useCurrentMessage(live, chosen);
   const { member } = useMe();
   const manager = useIsManager();
   const changeable = !useThreadTools().readOnly && !message.queued;

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   highlighted: { padding: 3, borderWidth: 2, borderRadius: radius.sheet },
   line: { flexDirection: 'row', alignItems: 'center' },
   mine: { flexDirection: 'row-reverse' },
-  centred: { justifyContent: 'center', paddingLeft: space.gutter },
+  centred: { justifyContent: 'center' },
   held: { cursor: 'auto', outlineWidth: 0 },
   content: { flexShrink: 1, maxWidth: 560 },
   more: {

@@ -11,26 +11,21 @@ import { useShowClock } from '../context';
 export function SystemPost({ message }: { message: Message }): ReactElement {
   const clock = useShowClock();
   return (
-    <Row style={[styles.post, { backgroundColor: useColors().warningTint }]}>
-      <Icon name="clock" color="warning" />
-      <View style={styles.text}>
-        <Label variant="meta" color="warning" bold>
-          {message.body}
-        </Label>
+    <View style={[styles.post, { backgroundColor: useColors().warningTint }]}>
+      <Label variant="meta" color="warning" bold>
+        {message.body}
+      </Label>
+      <Row style={styles.caption}>
+        <Icon name="clock" size={13} color="warning" />
         <Label variant="small" color="warning">
           Posted {clock(message.createdAt)}
         </Label>
-      </View>
-    </Row>
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  post: {
-    gap: space.md,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-  },
-  text: { flexShrink: 1 },
+  post: { gap: 2, paddingHorizontal: space.gutter, paddingVertical: space.sm, borderRadius: radius.button },
+  caption: { gap: space.xs },
 });
