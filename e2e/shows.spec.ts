@@ -39,6 +39,7 @@ test('a first show is made with its venue and tour, without leaving the editor',
   await expect(page.getByText('Choose a venue', { exact: true })).toBeVisible();
 
   await button(page, /^Venue:/).click();
+  await expect(page.getByText('Nothing to choose from yet').locator('..')).toContainText('New venue');
   await page.getByLabel('Search', { exact: true }).fill('Harbour Hall');
   await button(page, 'New venue').click();
   await field(page, 'City').fill('Chicago');
@@ -135,4 +136,17 @@ test("a show's menu duplicates, cancels, reinstates and deletes it", async ({ se
   await button(page, 'Delete').click();
   await expect(button(page, /Mar Harbour Hall/)).toHaveCount(1);
   await expect(button(page, /^Fri 12 Mar Harbour Hall/)).toBeVisible();
+});
+
+test('a toast goes on time, whatever opens over it', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path);
+  await chooseForShow(page, 'Unfollow');
+  const toast = page.getByText('You no longer follow this show');
+  await expect(toast).toBeVisible();
+
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 3_000));
+  await button(page, 'Show menu').click();
+  await page.clock.fastForward(2_500);
+  await expect(toast).toBeHidden();
 });

@@ -11,6 +11,8 @@ export interface Question {
 
 export interface Toast {
   id: number;
+  /** When it goes, in epoch milliseconds, however many sheets open and close meanwhile. */
+  until: number;
   message: string;
   action?: { label: string; onPress: () => void };
 }
@@ -46,10 +48,13 @@ export function askToDiscard(): Promise<boolean> {
   });
 }
 
+const SHOWN_MS = 5_000;
+const SHOWN_WITH_ACTION_MS = 10_000;
 let toastsShown = 0;
 
 export function showToast(message: string, action?: Toast['action']): void {
-  useOverlays.setState({ toast: { id: ++toastsShown, message, action } });
+  const until = Date.now() + (action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+  useOverlays.setState({ toast: { id: ++toastsShown, until, message, action } });
 }
 
 export function hideToast(): void {

@@ -7,20 +7,18 @@ import { maxWidth, radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { hideToast, type Toast } from '@/lib/overlays';
 
-const SHOWN_MS = 5_000;
-const SHOWN_WITH_ACTION_MS = 10_000;
 // Clears the row of actions at the foot of a screen.
 const LIFT = 76;
 
-export function ToastBar({ message, action }: Toast): ReactElement {
+export function ToastBar({ message, action, until }: Toast): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(hideToast, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(hideToast, until - Date.now());
     return () => clearTimeout(timer);
-  }, [message, action]);
+  }, [message, until]);
 
   function act(): void {
     hideToast();
