@@ -1,9 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
+import { ShowDay } from '../server/test/schedule/show-day';
+import { Person } from '../server/test/support/person';
+import { shift } from '../server/test/timesheets/support';
 import { expect, test } from './support/test';
 
 const bottomOf = async (locator: Locator) => {
   const { y, height } = await locator.boundingBox();
   return y + height;
+};
+
+const rightOf = async (locator: Locator) => {
+  const { x, width } = await locator.boundingBox();
+  return x + width;
 };
 
 /** Controls that reach past the side of the page, unless they are in a row that scrolls. */
@@ -108,4 +116,35 @@ test('at 200% no control is cut off, on a phone or a laptop', async ({ server, o
     await page.getByRole('button', { name: 'Account' }).click();
     await expect(page.getByRole('menuitem', { name: 'Sign out' })).toBeVisible();
   }
+});
+
+test('long names keep to their place, and a small phone fits the tabs and a time change', async ({
+  server,
+  open,
+}) => {
+  const viewport = { width: 360, height: 640 };
+  const name = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff';
+  const newcomer = await Person.signUp(server, name, `${name.replace(' ', '.')}@example.com`);
+  const welcome = await open(newcomer, '/', { viewport });
+  const signOut = welcome.getByRole('button', { name: 'Sign out' });
+  await expect(signOut).toBeVisible();
+  expect(await rightOf(signOut)).toBeLessThan(viewport.width);
+
+  const day = await ShowDay.create(server);
+  const crew = await day.join(name);
+  await crew.post('/time-entries', shift(day.show));
+  const laptop = await open(day.pm, '/timesheets', { size: 'desktop' });
+  const hours = laptop.getByRole('group', { name: `Hours of ${name}` });
+  expect(await rightOf(hours.getByText(name))).toBeLessThan(
+    (await hours.getByText('Harbour Hall').boundingBox()).x,
+  );
+
+  await day.retime(await day.add('Headliner', '21:15'), '21:35');
+  const phone = await open(crew, `${day.path}/talkback`, { viewport });
+  const post = await phone.getByText('Headliner moved 9:15 PM to 9:35 PM').boundingBox();
+  expect(post.height).toBeLessThan(30);
+  await expect(phone.getByRole('tab', { name: 'Venue notes' })).toBeInViewport({ ratio: 1 });
+  await phone.setViewportSize({ width: 320, height: 568 });
+  const tab = phone.getByRole('tab', { name: 'Schedule' });
+  expect((await rightOf(tab)) - (await rightOf(tab.getByText('Schedule')))).toBeGreaterThan(3);
 });

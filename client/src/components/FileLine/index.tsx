@@ -18,9 +18,8 @@ export function FileLine({ file, detail = formatSize(file.sizeBytes), children }
     <View style={styles.line}>
       <FileThumbnail file={file} />
       <View style={styles.text}>
-        <Label variant="strong" numberOfLines={2}>
-          {file.name}
-        </Label>
+        {/* Never cut short: the end of a name holds its version and type. */}
+        <Label variant="strong">{file.name}</Label>
         <Label variant="meta">{detail}</Label>
       </View>
       {children}

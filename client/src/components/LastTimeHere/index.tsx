@@ -64,9 +64,11 @@ function NoteCard({ note, fromThisShow }: { note: VenueNote; fromThisShow: boole
         <Avatar name={note.authorName} />
         <View style={styles.author}>
           <Label variant="strong">{note.authorName}</Label>
-          <Label variant="meta">{formatDayWithYear(note.showDate)}</Label>
+          <Row wrap>
+            <Label variant="meta">{formatDayWithYear(note.showDate)}</Label>
+            {fromThisShow && <Badge label="This show" status="blue" />}
+          </Row>
         </View>
-        {fromThisShow && <Badge label="This show" status="blue" />}
         {note.authorId === member.id && (
           <IconButton
             icon="trash-2"
@@ -86,6 +88,6 @@ function NoteCard({ note, fromThisShow }: { note: VenueNote; fromThisShow: boole
 const styles = StyleSheet.create({
   header: { gap: space.lg },
   note: { gap: space.sm },
-  author: { flex: 1 },
+  author: { flex: 1, gap: 2 },
   delete: { marginVertical: -space.xs, marginRight: -space.sm },
 });

@@ -48,7 +48,9 @@ export function TableRow<Item>({
   const { table } = useBreakpoints();
   const cells = columns.map(({ title, cell, flex = 1 }) => {
     const content = cell(item);
-    const value = typeof content === 'string' ? <Label style={styles.value}>{content}</Label> : content;
+    const value = (
+      <View style={styles.value}>{typeof content === 'string' ? <Label>{content}</Label> : content}</View>
+    );
     if (table) {
       return (
         <View key={title} style={[styles.cell, { flex }]}>

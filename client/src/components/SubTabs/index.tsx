@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '@/components/Badge';
 import type { Choice } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
@@ -8,8 +8,12 @@ import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
+const SMALL_PHONE = 375;
+
 export interface SubTab<Value> extends Choice<Value> {
   count?: number;
+  /** Shown in place of the label on a small phone. */
+  shortLabel?: string;
 }
 
 interface Props<Value> {
@@ -21,6 +25,7 @@ interface Props<Value> {
 /** Scrolls sideways where a small screen or large text leaves no room for every tab. */
 export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
+  const small = useWindowDimensions().width < SMALL_PHONE;
   const scroller = useRef<ScrollView>(null);
   const inLastHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
   return (
@@ -34,7 +39,7 @@ export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<V
       style={[styles.track, { backgroundColor: colors.track, borderColor: colors.line }]}
     >
       <View role="tablist" style={[styles.grow, styles.tabs]}>
-        {tabs.map(({ value: own, label, icon, count = 0 }) => {
+        {tabs.map(({ value: own, label, shortLabel = label, icon, count = 0 }) => {
           const active = own === value;
           const ink = active ? 'onAction' : 'text';
           return (
@@ -54,7 +59,7 @@ export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<V
                 maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
-                {label}
+                {small ? shortLabel : label}
               </Label>
               <View style={icon && styles.corner}>
                 <CountBadge count={count} />
@@ -78,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     borderRadius: radius.bar,
   },
   inline: { flexDirection: 'row', gap: 6 },

@@ -31,7 +31,7 @@ const TABS: Tab[] = [
   { value: 'talkback', label: 'Talkback', icon: 'message-square', Content: TalkbackTab },
   { value: 'files', label: 'Files', icon: 'folder', Content: FilesTab },
   { value: 'plots', label: 'Plots', icon: 'grid', Content: PlotsTab },
-  { value: 'venue-notes', label: 'Venue notes', icon: 'edit-3', Content: VenueNotesTab },
+  { value: 'venue-notes', label: 'Venue notes', shortLabel: 'Notes', icon: 'edit-3', Content: VenueNotesTab },
 ];
 const STATUS_NOTES: Partial<Record<Show['status'], string>> = { draft: 'Draft', cancelled: 'Cancelled' };
 

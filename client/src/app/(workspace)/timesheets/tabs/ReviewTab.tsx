@@ -39,7 +39,7 @@ export function ReviewTab(): ReactElement {
   });
 
   const columns: Column<TimeEntry>[] = [
-    { title: 'Who', flex: 1.5, cell: (entry) => <Label variant="card">{entry.memberName}</Label> },
+    { title: 'Who', flex: 2.2, cell: (entry) => <Label variant="card">{entry.memberName}</Label> },
     ...useHoursColumns().map((column) => ({
       ...column,
       cell: (entry: TimeEntry) => column.cell(savedRow(entry)),
