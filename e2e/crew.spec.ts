@@ -103,6 +103,7 @@ test('a new owner invites their first crew member from the show', async ({ serve
   await field(page, 'Email').fill('sam@example.com');
   await button(page, 'Create invite').click();
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
+  await expect(page.getByText('HOST=0.0.0.0')).toBeVisible();
   await button(page, 'Done').click();
   await button(page, 'Next, with 1').click();
   await button(page, 'Assign').click();

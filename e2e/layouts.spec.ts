@@ -148,3 +148,13 @@ test('long names keep to their place, and a small phone fits the tabs and a time
   const tab = phone.getByRole('tab', { name: 'Schedule' });
   expect((await rightOf(tab)) - (await rightOf(tab.getByText('Schedule')))).toBeGreaterThan(3);
 });
+
+test('a toast leaves the quick replies clear', async ({ server, open }) => {
+  const pm = await server.owner();
+  const page = await open(pm, `/shows/${(await pm.createShow()).id}/talkback`);
+  const replies = await page.getByRole('group', { name: 'Quick replies' }).boundingBox();
+  await page.getByRole('button', { name: 'Show menu' }).click();
+  await page.getByRole('menuitem', { name: 'Unfollow' }).click();
+  const toast = page.getByRole('status').filter({ hasText: 'You no longer follow' });
+  expect(await bottomOf(toast)).toBeLessThan(replies.y);
+});

@@ -7,8 +7,8 @@ import { maxWidth, radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { hideToast, type Toast } from '@/lib/overlays';
 
-// Clears the row of actions at the foot of a screen.
-const LIFT = 76;
+// Clears the two rows at the foot of a screen, so that a thumb aimed at a quick reply never lands on Undo.
+const LIFT = 136;
 
 export function ToastBar({ message, action, until }: Toast): ReactElement {
   const colors = useColors();

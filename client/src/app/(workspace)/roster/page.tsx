@@ -6,12 +6,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { InviteSheet } from '@/components/InviteSheet';
 import { Label } from '@/components/Label';
+import { LoopbackNotice } from '@/components/LoopbackNotice';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -19,7 +19,6 @@ import { SearchBox } from '@/components/SearchBox';
 import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
 import { rosterQuery } from '@/lib/roster';
-import { useInstallation } from '@/lib/session/account';
 import { MemberSheet } from './components/MemberSheet';
 import { standingOf } from './standing';
 
@@ -51,7 +50,6 @@ function Name({ member: { displayName, email } }: { member: Member }): ReactElem
 
 export function RosterPage(): ReactElement {
   const roster = useQuery(rosterQuery);
-  const installation = useInstallation();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const [inviting, setInviting] = useState(false);
@@ -69,12 +67,7 @@ export function RosterPage(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      {installation?.loopbackOnly && !installation.publicUrl && (
-        <Banner
-          tone="info"
-          message="Only this computer can reach the server. To let phones in, start it with HOST=0.0.0.0 and PUBLIC_URL set to the address they should use."
-        />
-      )}
+      <LoopbackNotice />
       <SearchBox label="Search the roster" value={search} onChange={setSearch} />
       <Row wrap justify="space-between">
         <ChipRow label="Show" options={FILTERS} value={filter} onChange={setFilter} />

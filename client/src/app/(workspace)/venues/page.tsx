@@ -60,9 +60,7 @@ function VenueCard({ venue, onPress }: { venue: Venue; onPress: () => void }): R
   return (
     <Card stripe="blue" onPress={onPress} style={styles.card}>
       <View style={styles.text}>
-        <Label variant="card" numberOfLines={2}>
-          {venue.name}
-        </Label>
+        <Label variant="card">{venue.name}</Label>
         <Label variant="meta" numberOfLines={2}>
           {venue.city}
           {capacity}

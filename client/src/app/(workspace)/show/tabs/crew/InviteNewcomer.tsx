@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { InviteCode } from '@/components/InviteCode';
 import { InviteSheet } from '@/components/InviteSheet';
+import { LoopbackNotice } from '@/components/LoopbackNotice';
 import { Sheet } from '@/components/Sheet';
 
 /** Invites someone who is not on the roster yet, without leaving the list they are missing from. */
@@ -27,6 +28,7 @@ export function InviteNewcomer({ onInvited }: { onInvited: (memberId: string) =>
           onClose={closeCode}
         >
           <InviteCode member={invite} mailed={invite.mailed} />
+          <LoopbackNotice />
         </Sheet>
       )}
     </>

@@ -130,7 +130,7 @@ export function QuickEntry(props: Props): ReactElement {
           <Input
             ref={box}
             aria-label="Quick entry"
-            placeholder="Type an item, like “8p-8:45 Support”"
+            placeholder="Type “8p-8:45 Support”"
             value={text}
             onChangeText={type}
             onSubmitEditing={submit}

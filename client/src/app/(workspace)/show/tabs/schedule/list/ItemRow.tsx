@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   struck: { textDecorationLine: 'line-through' },
-  badges: { alignItems: 'flex-end', gap: space.xs },
+  badges: { flexDirection: 'row', gap: space.xs },
 });
