@@ -38,8 +38,7 @@ interface Fixtures {
   open: (person: { token?: string } | null, path?: string, options?: DeviceOptions) => Promise<Page>;
 }
 
-/** `open` calls this itself. It is exported for a test that makes its own browser context. */
-export function collectErrors(context: BrowserContext, errors: string[]) {
+function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error' && !FAILED_REQUEST.test(message.text())) errors.push(message.text());
