@@ -54,6 +54,18 @@ describe('invites', () => {
 });
 
 describe('roles', () => {
+  it.each([
+    ['removing a PM', 'pm', 'DELETE', undefined, 422],
+    ['making a PM crew', 'pm', 'PATCH', { role: 'crew' }, 422],
+    ['removing crew, who saw none,', 'crew', 'DELETE', undefined, 200],
+  ])('after %s a pending invite code answers as it should', async (_name, role, method, body, status) => {
+    const owner = await server.owner();
+    const { memberId } = await owner.invite('Alex', { role });
+    const { inviteCode } = await owner.post('/members', { email: 'way.back@example.com', role: 'pm' });
+    await owner.call(method, `/members/${memberId}`, body);
+    expect((await accept(inviteCode)).status).toBe(status);
+  });
+
   it('removal ends calls and sockets at once, and the person can be invited back', async () => {
     const owner = await server.owner();
     const crew = await owner.invite('Sam');

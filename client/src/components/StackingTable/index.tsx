@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
 import type { Status } from '@/constants/colors';
-import { space, useBreakpoints } from '@/constants/layout';
+import { space, target, useBreakpoints } from '@/constants/layout';
 
 export interface Column<Item> {
   /** Empty for a column of buttons. */
@@ -81,7 +81,7 @@ export function TableRow<Item>({
 const styles = StyleSheet.create({
   // Lines up with the cells inside a card's stripe and padding.
   header: { flexDirection: 'row', gap: space.gutter, paddingLeft: space.lg + 5, paddingRight: space.lg },
-  card: { gap: space.sm, paddingVertical: space.gutter },
+  card: { gap: space.sm, paddingVertical: space.gutter, minHeight: target.normal, justifyContent: 'center' },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.gutter },
   down: { gap: 6 },
   cell: { alignItems: 'flex-start' },

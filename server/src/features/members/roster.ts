@@ -17,13 +17,22 @@ async function openRoster(tx: Tx, actor: Actor, id: string): Promise<{ me: Membe
   return { me, member: await readMember(tx.db, actor.orgId, id) };
 }
 
-async function unfollowShows(tx: Tx, memberId: string): Promise<void> {
-  await tx.db.deleteFrom('showFollows').where('memberId', '=', memberId).execute();
+/** For someone who is being removed, or made crew. */
+async function endManagerRights(tx: Tx, member: Member): Promise<void> {
+  if (!isManager(member.role) || member.status !== 'active') return;
+  await tx.db.deleteFrom('showFollows').where('memberId', '=', member.id).execute();
+  // They could read every pending code, and any of those would let them back in.
+  await tx.db
+    .updateTable('members')
+    .set({ inviteExpiresAt: tx.now })
+    .where('orgId', '=', member.orgId)
+    .where('inviteExpiresAt', '>', tx.now)
+    .execute();
 }
 
 async function changeRole(tx: Tx, member: Member, role: Role): Promise<void> {
   await tx.db.updateTable('members').set({ role }).where('id', '=', member.id).execute();
-  if (!isManager(role)) await unfollowShows(tx, member.id);
+  if (!isManager(role)) await endManagerRights(tx, member);
   announce(tx, [rooms.member(member.id)], { subject: 'me' });
   // Its sockets are in the rooms of the old role.
   if (isManager(role) !== isManager(member.role)) tx.signal({ type: 'drop', who: rooms.member(member.id) });
@@ -52,7 +61,7 @@ export async function removeMember(tx: Tx, actor: Actor, id: string): Promise<vo
     .where('id', '=', id)
     .execute();
   tx.signal({ type: 'drop', who: rooms.member(id) });
-  await unfollowShows(tx, id);
+  await endManagerRights(tx, member);
   await unassignEverywhere(tx, id);
 }
 

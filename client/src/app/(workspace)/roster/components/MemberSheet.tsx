@@ -1,3 +1,4 @@
+import { isManager } from '@crew/core/members/roles';
 import { memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -90,7 +91,9 @@ function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
 
   const removing = {
     title: `Remove ${name}?`,
-    message: 'They lose access at once and leave every crew list. Their messages and hours remain.',
+    message: `They lose access at once and leave every crew list. Their messages and hours remain.${
+      isManager(member.role) ? ' Pending invites expire, since they could read the codes.' : ''
+    }`,
     confirmLabel: 'Remove',
   };
   const handingOver = {
