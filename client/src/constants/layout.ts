@@ -22,3 +22,6 @@ export function useBreakpoints(): Breakpoints {
   const { width } = useWindowDimensions();
   return { twoColumns: width >= 700, table: width >= 768, desktop: width >= 900, wide: width >= 1200 };
 }
+
+/** A FlashList's `overrideProps`. By default it fills its first screen two rows at a time, with a layout for each. */
+export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 10 };

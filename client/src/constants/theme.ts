@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -35,4 +36,20 @@ export const darkTheme = paperTheme(MD3DarkTheme, darkColors);
 
 export function useColors(): Colors {
   return useTheme().dark ? darkColors : lightColors;
+}
+
+/**
+ * A hook for a StyleSheet made once for each theme. For parts that a list repeats: the web converts an
+ * inline style on every render, and a StyleSheet's only once.
+ */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Colors) => Styles,
+): () => Styles {
+  const [light, dark] = [
+    StyleSheet.create<Styles>(make(lightColors)),
+    StyleSheet.create<Styles>(make(darkColors)),
+  ];
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
 }

@@ -5,7 +5,7 @@ import {
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
-import { useContext, useState, type ReactElement } from 'react';
+import { memo, useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { CountBadge } from '@/components/Badge';
@@ -18,12 +18,11 @@ import { useColors } from '@/constants/theme';
 import { showFailure } from '@/lib/overlays';
 import { useIsManager, useMe } from '@/lib/session';
 import { switchOrganisation } from '@/lib/session/account';
+import { useSteadyCallback } from '@/lib/steady-callback';
 import { useUnreadCount } from '@/lib/talkback/unread';
 import { ROUTES, routeNamesFor, type RouteName } from '../routes';
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
-  const colors = useColors();
-  const unread = useUnreadCount();
   // It hands an action to the stack itself, which asks before leaving a form with unsaved changes.
   const root = useContext(NavigationContainerRefContext);
   const { desktop } = useBreakpoints();
@@ -32,12 +31,25 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   const stack = state.routes[0]?.state;
   const current = (stack?.routes.at(-1)?.name ?? 'Shows') as RouteName;
 
-  function open(name: RouteName): void {
+  const open = useSteadyCallback((name: RouteName) => {
     navigation.closeDrawer();
     // In one step with closing, the browser's history would replace the last screen instead of keeping it.
     setTimeout(() => root?.dispatch(CommonActions.navigate(name, undefined, { pop: true })));
-  }
+  });
 
+  return <Entries section={ROUTES[current].under ?? current} reachable={reachable} open={open} />;
+}
+
+interface EntriesProps {
+  section: RouteName;
+  reachable: boolean;
+  open: (name: RouteName) => void;
+}
+
+/** Memoised, since the drawer is given new state with every screen and tab. */
+const Entries = memo(function Entries({ section, reachable, open }: EntriesProps): ReactElement {
+  const colors = useColors();
+  const unread = useUnreadCount();
   return (
     <DrawerContentScrollView role="navigation" aria-hidden={!reachable} contentContainerStyle={styles.menu}>
       <View style={styles.logo}>
@@ -46,7 +58,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
       {routeNamesFor(useIsManager()).map((name) => {
         const { icon, title } = ROUTES[name];
         if (!icon) return null;
-        const active = name === (ROUTES[current].under ?? current);
+        const active = name === section;
         const ink = active ? 'onAccent' : 'text';
         const count = name === 'Inbox' ? unread : 0;
         return (
@@ -71,7 +83,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
       <OrganisationSwitcher reachable={reachable} onJoin={() => open('Organisations')} />
     </DrawerContentScrollView>
   );
-}
+});
 
 function OrganisationSwitcher({
   reachable,

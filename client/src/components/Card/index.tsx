@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/Touchable';
 import { statusColors, type Status } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
+import { themedStyles } from '@/constants/theme';
 
 interface Props {
   children: ReactNode;
@@ -24,13 +24,7 @@ export function Card({
   style,
   ...rest
 }: Props): ReactElement {
-  const colors = useColors();
-  const look = [
-    styles.card,
-    { backgroundColor: colors.card, boxShadow: `0 2px 6px ${colors.shadow}` },
-    stripe && { borderLeftWidth: 5, borderLeftColor: statusColors[stripe] },
-    style,
-  ];
+  const look = [useStyles().card, stripe && stripes[stripe], style];
   if (onPress) {
     return (
       <Touchable
@@ -52,6 +46,20 @@ export function Card({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, padding: space.lg },
-});
+const useStyles = themedStyles(({ card, shadow }) => ({
+  card: {
+    borderRadius: radius.card,
+    padding: space.lg,
+    backgroundColor: card,
+    boxShadow: `0 2px 6px ${shadow}`,
+  },
+}));
+
+const stripes = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(statusColors).map(([status, color]) => [
+      status,
+      { borderLeftWidth: 5, borderLeftColor: color },
+    ]),
+  ),
+);

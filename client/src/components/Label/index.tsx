@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { useColors } from '@/constants/theme';
+import { themedStyles } from '@/constants/theme';
 
 const VARIANT_COLORS = {
   page: 'strong',
@@ -24,10 +24,14 @@ interface Props extends TextProps {
 
 /** All text. Directly on the gradient, pass `color="strong"`. */
 export function Label({ variant = 'body', color, bold, style, ...text }: Props): ReactElement {
-  const colors = useColors();
-  const paint = { color: colors[color ?? VARIANT_COLORS[variant]] };
+  const paint = useInks()[color ?? VARIANT_COLORS[variant]];
   return <Text {...text} style={[variants[variant], paint, bold && styles.bold, style]} />;
 }
+
+const useInks = themedStyles((colors) => {
+  const inks = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(inks) as Record<ColorName, TextStyle>;
+});
 
 const variants = StyleSheet.create({
   page: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

@@ -10,7 +10,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
-import { space } from '@/constants/layout';
+import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { useOnline } from '@/lib/connection';
 import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/crew';
 import { scheduleQuery } from '@/lib/schedule/queries';
@@ -68,6 +68,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
           data={crew}
           keyExtractor={(assignment) => assignment.id}
           renderItem={renderRow}
+          overrideProps={SCREENFUL_AT_ONCE}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={heading || null}
           ListEmptyComponent={

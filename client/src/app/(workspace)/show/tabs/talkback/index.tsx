@@ -2,7 +2,7 @@ import type { Show } from '@crew/core/shows/schemas';
 import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ShowTabProps } from '@/app/params';
@@ -17,6 +17,7 @@ import { dismissNotifications, registerDevice } from '@/lib/notifications';
 import { showToast } from '@/lib/overlays';
 import { useFileDrop } from '@/lib/pickers/drop';
 import type { PickedFile } from '@/lib/pickers/picked-file';
+import { useSteadyCallback } from '@/lib/steady-callback';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { nudge } from '@/lib/talkback/queries';
@@ -76,10 +77,12 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
     [show, readOnly, jumpTo, forgetNudge, startNudge],
   );
 
-  function onSent(): void {
+  const onSent = useSteadyCallback(() => {
     jumpToLatest();
     void registerDevice();
-  }
+  });
+  const attach = useCallback(() => setAttaching(true), []);
+  const endReply = useCallback(() => setReplyTo(undefined), []);
 
   function sendFiles(files: PickedFile[]): void {
     if (readOnly) return showToast(READ_ONLY_REASON);
@@ -101,12 +104,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
         ) : (
           <>
             <QuickReplies onSent={onSent} />
-            <Composer
-              onAttach={() => setAttaching(true)}
-              replyTo={replyTo}
-              onEndReply={() => setReplyTo(undefined)}
-              onSent={onSent}
-            />
+            <Composer onAttach={attach} replyTo={replyTo} onEndReply={endReply} onSent={onSent} />
           </>
         )}
       </View>

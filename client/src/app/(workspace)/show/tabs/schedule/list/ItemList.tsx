@@ -7,9 +7,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { space } from '@/constants/layout';
+import { useSteadyCallback } from '@/lib/steady-callback';
 import { DragHandle, StepContext, type StepItem } from './DragHandle';
 import { ItemRow, type RowActions } from './ItemRow';
 import type { ScheduleRow } from './rows';
+import { useMounting } from './use-mounting';
 
 /** Dragging needs every row mounted. A longer list recycles its rows, and is reordered from an item's sheet. */
 const DRAG_LIMIT = 100;
@@ -27,12 +29,14 @@ interface Props extends RowActions {
   addedId: string | undefined;
 }
 
+const NO_ROWS: ScheduleRow[] = [];
 const keyOf = (row: ScheduleRow): string => row.item.id;
 
 export function ItemList(props: Props): ReactElement {
   const { rows, day, header, handles, onOpen, onRetime, onStep, onDrop, addedId } = props;
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const long = rows.length > DRAG_LIMIT;
+  const mounted = useMounting(long ? NO_ROWS : rows);
   const Handle = handles && !long ? DragHandle : undefined;
   const renderItem = useCallback(
     ({ item: row }: { item: ScheduleRow }) => (
@@ -40,9 +44,10 @@ export function ItemList(props: Props): ReactElement {
     ),
     [day, onOpen, onRetime, Handle],
   );
+  const step = useSteadyCallback(onStep);
 
   // Typing a day in order keeps its latest line in view.
-  const addedLast = addedId !== undefined && rows.at(-1)?.item.id === addedId;
+  const addedLast = addedId !== undefined && mounted.at(-1)?.item.id === addedId;
   useEffect(() => {
     if (!addedLast) return;
     const timer = setTimeout(() => scroller.current?.scrollToEnd(), LAYOUT_SETTLES_MS);
@@ -77,9 +82,9 @@ export function ItemList(props: Props): ReactElement {
       >
         {header}
         {Handle && rows.length > 0 ? (
-          <StepContext value={onStep}>
+          <StepContext value={onStep && step}>
             <Sortable.Grid
-              data={rows}
+              data={mounted}
               keyExtractor={keyOf}
               renderItem={renderItem}
               rowGap={space.md}
@@ -98,7 +103,7 @@ export function ItemList(props: Props): ReactElement {
             />
           </StepContext>
         ) : (
-          rows.map((row) => <View key={keyOf(row)}>{renderItem({ item: row })}</View>)
+          mounted.map((row) => <View key={keyOf(row)}>{renderItem({ item: row })}</View>)
         )}
       </Animated.ScrollView>
     </GestureHandlerRootView>

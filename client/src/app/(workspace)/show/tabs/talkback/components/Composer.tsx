@@ -1,6 +1,6 @@
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Mention, Message } from '@crew/core/talkback/schemas';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -28,7 +28,12 @@ interface Props {
   onSent: () => void;
 }
 
-export function Composer({ replyTo, onEndReply, onAttach, onSent }: Props): ReactElement {
+export const Composer = memo(function Composer({
+  replyTo,
+  onEndReply,
+  onAttach,
+  onSent,
+}: Props): ReactElement {
   const { threadId } = useThreadTools().show;
   const manager = useIsManager();
   const input = useRef<TextInput>(null);
@@ -143,7 +148,7 @@ export function Composer({ replyTo, onEndReply, onAttach, onSent }: Props): Reac
       </Row>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   composer: { gap: space.sm },

@@ -8,7 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { radius, space } from '@/constants/layout';
+import { radius, SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
@@ -130,6 +130,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
         maintainVisibleContentPosition={HOLD_PLACE}
         drawDistance={DRAWN_AHEAD_PIXELS}
+        overrideProps={SCREENFUL_AT_ONCE}
         onStartReached={() => load('loadOlder')}
         onStartReachedThreshold={1}
         onEndReached={() => load('loadNewer')}

@@ -1,5 +1,5 @@
 import { QUICK_REPLIES, type QuickReply } from '@crew/core/talkback/quick-replies';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buttonPaint } from '@/components/Button/paint';
 import { Label } from '@/components/Label';
@@ -13,7 +13,7 @@ import { useThreadTools } from '../context';
 /** The same reply again within this time is a glove bouncing. */
 const DOUBLE_TAP_MS = 1_000;
 
-export function QuickReplies({ onSent }: { onSent: () => void }): ReactElement {
+export const QuickReplies = memo(function QuickReplies({ onSent }: { onSent: () => void }): ReactElement {
   const { threadId } = useThreadTools().show;
   const { box } = buttonPaint('secondary', useColors());
   const last = useRef<{ body: QuickReply; at: number }>(undefined);
@@ -41,7 +41,7 @@ export function QuickReplies({ onSent }: { onSent: () => void }): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,0 +1,28 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { space, target } from '@/constants/layout';
+
+const SHORTEST_ROW = target.glove + space.md;
+/** The least that the bar, the tabs and the buttons take of the window's height. */
+const FRAME_HEIGHT = 200;
+const ROWS_AT_A_TIME = 6;
+
+/** A screenful of the rows at first, then a few more each frame, so that a long day opens as fast as a short one. */
+export function useMounting<Row>(rows: Row[]): Row[] {
+  const { height } = useWindowDimensions();
+  const [count, setCount] = useState(Math.max(1, Math.ceil((height - FRAME_HEIGHT) / SHORTEST_ROW)));
+  if (count >= rows.length && count !== Infinity) setCount(Infinity);
+
+  useEffect(() => {
+    if (count === Infinity) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // A frame's callbacks run before it is painted, and their timers after.
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setCount(count + ROWS_AT_A_TIME))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [count]);
+
+  return useMemo(() => rows.slice(0, count), [rows, count]);
+}
