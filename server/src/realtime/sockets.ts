@@ -53,12 +53,12 @@ export class Sockets {
   readonly onSignals = (signals: Signal[]): void => {
     for (const signal of signals) {
       if (signal.type === 'emit') {
-        // To socket.io, no rooms means everyone.
-        if (signal.to.length === 0) continue;
-        this.io
-          .to(signal.to)
-          .except(signal.except ?? [])
-          .emit(signal.event, signal.payload);
+        if (this.reachesAnyone(signal.to, signal.except)) {
+          this.io
+            .to(signal.to)
+            .except(signal.except ?? [])
+            .emit(signal.event, signal.payload);
+        }
         continue;
       }
       this.accessChanges += 1;
@@ -75,6 +75,18 @@ export class Sockets {
 
   close(): void {
     this.io.engine.close();
+  }
+
+  /** To socket.io no rooms means everyone, and it does a broadcast's work even when all are left out. */
+  private reachesAnyone(to: string[], except: string[] = []): boolean {
+    const { rooms: occupants } = this.io.sockets.adapter;
+    const leftOut = except.map((room) => occupants.get(room));
+    for (const room of to) {
+      for (const socketId of occupants.get(room) ?? []) {
+        if (!leftOut.some((socketIds) => socketIds?.has(socketId))) return true;
+      }
+    }
+    return false;
   }
 
   private drop(socketIds: Iterable<string>): void {

@@ -30,6 +30,9 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
   connection.pragma('foreign_keys = ON');
   // Deleted text must not linger in the file's free space.
   connection.pragma('secure_delete = ON');
+  connection.pragma('temp_store = MEMORY');
+  // Every send rewrites the same few pages, and a checkpoint copies each page once however often it changed.
+  connection.pragma('wal_autocheckpoint = 8000');
 
   const statements = new LRUCache<string, Database.Statement>({
     max: 1_000,

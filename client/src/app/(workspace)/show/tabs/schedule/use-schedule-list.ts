@@ -45,7 +45,8 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
 
   const stages = useMemo(() => stagesOf(sortedByTime(items)), [items]);
   const stage = stages.find((name) => stageKey({ stage: name }) === stageKey({ stage: chosenStage })) ?? null;
-  const myCall = crew.find(({ memberId }) => memberId === member.id);
+  const myCall =
+    show.status === 'cancelled' ? undefined : crew.find(({ memberId }) => memberId === member.id);
   const { changes } = unseen;
   const rows = useMemo(() => {
     // What has no stage, such as Doors or Curfew, concerns every stage.
