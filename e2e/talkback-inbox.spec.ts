@@ -92,6 +92,29 @@ test('notifications come for my other shows, follow mute and deletion, and open 
   await expect(row(page, 'bring gaffer')).toHaveAttribute('aria-current', 'true');
 });
 
+test('a second tab raises no notification for the thread on screen in the first', async ({
+  server,
+  open,
+}) => {
+  const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
+  const other = await pm.createShow({ date: '2027-03-13' });
+  await pm.assign(other, crew[0]);
+  const page = await open(crew[0], '/settings', { permissions: ['notifications'] });
+  const reading = await page.context().newPage();
+  await expect(async () => {
+    await say(pm, show, 'While away');
+    await expect.poll(() => notifications(page), { timeout: 2_000 }).toContain('While away');
+  }).toPass();
+
+  await reading.goto(path);
+  await expect.poll(async () => (await crew[0].get(`/threads/${show.threadId}`)).unreadCount).toBe(0);
+  await say(pm, show, 'On screen');
+  await expect(row(reading, 'On screen')).toBeVisible();
+  await say(pm, other, 'Elsewhere');
+  await expect.poll(() => notifications(page)).toContain('Elsewhere');
+  expect(await notifications(page)).not.toContain('On screen');
+});
+
 test('Settings turns a kind of notification off', async ({ server, open }) => {
   const { pm, show, crew } = await crewOn(server, 'Sam Lee');
   const page = await open(crew[0], '/settings', { permissions: ['notifications'] });

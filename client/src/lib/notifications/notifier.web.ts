@@ -6,6 +6,13 @@ const PERMISSIONS = { granted: 'granted', denied: 'refused', default: 'unasked' 
 const worker =
   'Notification' in globalThis ? (navigator.serviceWorker as ServiceWorkerContainer | undefined) : undefined;
 
+const onScreen = (threadId: string): string => `thread-on-screen:${threadId}`;
+
+async function isHushed(threadId: string): Promise<boolean> {
+  const { held = [] } = await navigator.locks.query();
+  return held.some(({ name }) => name === onScreen(threadId));
+}
+
 export const notifier: Notifier = {
   hint: 'Allow them in this browser’s settings for this site.',
 
@@ -13,7 +20,16 @@ export const notifier: Notifier = {
 
   askPermission: () => Notification.requestPermission(),
 
-  async show({ id, title, body }, target) {
+  hush(threadId) {
+    let release = (): void => undefined;
+    const released = new Promise<void>((resolve) => (release = resolve));
+    // A lock, because the browser frees it even if this window crashes.
+    if (worker) void navigator.locks.request(onScreen(threadId), { mode: 'shared' }, () => released);
+    return release;
+  },
+
+  async show({ id, kind, title, body, message }, target) {
+    if (message && kind !== 'nudge' && (await isHushed(message.threadId))) return;
     const registration = await worker?.ready;
     await registration?.showNotification(title, {
       body,

@@ -14,6 +14,8 @@ export interface Notifier {
   /** One with the same id takes the place of the one shown. */
   show(notification: Notification, target: Target): Promise<unknown>;
   dismiss(chosen: (id: string, target: Target) => boolean): Promise<unknown>;
+  /** Keeps this device's other windows, if it can have any, quiet about a thread that is on screen. */
+  hush?(threadId: string): () => void;
   /** Returns a function that stops. */
   onOpen(listener: (target: Target) => void): () => void;
 }

@@ -5,6 +5,7 @@ import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
 import { createStore } from 'zustand';
 import { api } from '@/lib/api';
+import { notifier } from '@/lib/notifications/notifier';
 import { queryClient } from '@/lib/queries';
 import { askSocket, getSocket } from '@/lib/socket';
 import { schedule } from '@/lib/timers';
@@ -59,10 +60,12 @@ export class LiveThread {
   /** Follows the thread as it happens, in place of its notifications. Returns a function that stops. */
   watch(): () => void {
     const catchUp = (): void => void this.sync.catchUp();
+    const stopHushing = notifier.hush?.(this.ref.threadId);
     this.watchers += 1;
     this.socket.on('connect', catchUp);
     catchUp();
     return () => {
+      stopHushing?.();
       this.watchers -= 1;
       this.socket.off('connect', catchUp);
       // A socket that cannot be told has left its rooms anyway.
