@@ -3,12 +3,14 @@ import { defineConfig } from 'vitest/config';
 // A zone no test show is in, so nothing passes by sharing the machine's clock.
 process.env.TZ = 'Pacific/Auckland';
 
-const server = { include: ['server/test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+// Each test has its own organisation or server, so a worker loads the code once for all its files.
+const shared = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
+const server = { ...shared, include: ['server/test/**/*.test.ts'] };
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
       { test: { ...server, name: 'sqlite' } },
       { test: { ...server, name: 'postgres', env: { TEST_STORE: 'postgres' } } },
     ],

@@ -98,7 +98,7 @@ test('a message queued for a show that is cancelled keeps its text, and other th
 
 test('a socket that dies silently is noticed within 30 seconds', async ({ server, open }) => {
   const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
-  const page = await open(crew[0], 'about:blank', { now: new Date().toISOString() });
+  const page = await open(crew[0], 'about:blank');
   const links: { dead: boolean }[] = [];
   await page.routeWebSocket(/socket\.io/, (socket) => {
     const link = { dead: false };
@@ -122,7 +122,7 @@ test('a message that waited for a signal shows both its times', async ({ server,
   const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
   await say(crew[0], show, 'On my way', {
     kind: 'quick',
-    writtenAt: new Date(Date.now() - 600_000).toISOString(),
+    writtenAt: new Date(server.clock.now().getTime() - 600_000).toISOString(),
   });
   await expect(row(await open(pm, path), 'On my way')).toContainText(/written .*M, delivered .*M/);
 });
@@ -132,7 +132,7 @@ test('tomorrow’s thread reads offline without having been opened, less what wa
   open,
 }) => {
   const { pm, crew } = await crewOn(server, 'Sam Lee');
-  const date = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
+  const date = new Date(server.clock.now().getTime() + 86_400_000).toISOString().slice(0, 10);
   const show = await pm.createShow({ date }, { name: 'Mill Theatre' });
   await pm.assign(show, crew[0]);
   const secret = await say(pm, show, 'Door code 4471');

@@ -5,6 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { testNow } from '../../server/test/support/clock';
 import { TestServer } from '../../server/test/support/server';
 
 export { expect };
@@ -25,7 +26,7 @@ const FAILED_REQUEST =
 
 interface DeviceOptions extends BrowserContextOptions {
   size?: keyof typeof SIZES;
-  /** Where the device's clock starts. It then runs at normal speed. */
+  /** Where the device's clock starts, if not where the server's did. It then runs at normal speed. */
   now?: string;
 }
 
@@ -78,7 +79,7 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       collectErrors(context, errors);
-      if (now) await context.clock.install({ time: now });
+      await context.clock.install({ time: now ?? testNow() });
       const page = await context.newPage();
       await page.goto(path);
       return page;

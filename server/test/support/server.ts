@@ -5,24 +5,11 @@ import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { startServer, type RunningServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
+import { TestClock } from './clock';
 import { createPostgresDatabase, onPostgres } from './database';
 import { Person } from './person';
 
 const WEB_ROOT = fileURLToPath(new URL('../../../client/dist', import.meta.url));
-
-/** Follows the real clock, or stands still once it has been set. */
-class TestClock {
-  private stoppedAt?: number;
-  private offset = 0;
-  now = () => new Date((this.stoppedAt ?? Date.now()) + this.offset);
-  set(instant: string) {
-    this.stoppedAt = Date.parse(instant);
-    this.offset = 0;
-  }
-  advance({ days = 0, minutes = 0, seconds = 0 }) {
-    this.offset += ((days * 24 * 60 + minutes) * 60 + seconds) * 1000;
-  }
-}
 
 /** An empty data folder, and an empty PostgreSQL database when the suite runs on that. */
 export async function createInstallation() {
