@@ -1,21 +1,24 @@
 // Runs every check even after one fails, so that one run shows all there is to fix.
+import { availableParallelism } from 'node:os';
+import { inLanes } from './lib/lanes';
 import { announce, succeeds } from './lib/run';
 import { tool } from './lib/tool';
 
-const projects = ['core', 'server', 'client', 'client/service-worker', 'scripts', 'bench'];
-const checks: [title: string, args: string[]][] = [
+const projects = ['client', 'server', 'bench', 'scripts', 'core', 'client/service-worker'];
+/** Longest first. */
+const checks: [label: string, args: string[]][] = [
+  ['ESLint', [tool('eslint'), '--max-warnings', '0', '.']],
   ['Prettier', [tool('prettier'), '--check', '--cache', '--cache-location', '.cache/prettier', '.']],
   ...projects.map((folder): [string, string[]] => [
-    `TypeScript in ${folder}`,
+    `tsc ${folder}`,
     [tool('typescript', 'tsc'), '--project', folder],
   ]),
-  ['ESLint', [tool('eslint'), '--max-warnings', '0', '.']],
 ];
 
+announce('Running ESLint, Prettier and tsc');
 const failed: string[] = [];
-for (const [title, args] of checks) {
-  announce(title);
-  if (!(await succeeds(process.execPath, args))) failed.push(title);
-}
+await inLanes(availableParallelism(), checks, async ([label, args]) => {
+  if (!(await succeeds(process.execPath, args, { label }))) failed.push(label);
+});
 announce(failed.length > 0 ? `Lint failed: ${failed.join(', ')}` : 'Lint is clean');
 process.exitCode = failed.length > 0 ? 1 : 0;

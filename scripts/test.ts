@@ -1,5 +1,8 @@
 // Runs the named suites, or all of them, and adds up their results.
+import { availableParallelism } from 'node:os';
+import { inLanes } from './lib/lanes';
 import { announce } from './lib/run';
+import { CORES_PER_SUITE } from './test/runners';
 import { type Outcome, suites } from './test/suites';
 
 const named = process.argv.slice(2);
@@ -14,11 +17,12 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.e
 
 const total = { passed: 0, failed: 0 };
 const summary: string[] = [];
-for (const [name, runSuite] of Object.entries(suites)) {
-  if (named.length > 0 && !named.includes(name)) continue;
+const chosen = Object.entries(suites).filter(([name]) => named.length === 0 || named.includes(name));
+const lanes = Math.max(Math.floor(availableParallelism() / CORES_PER_SUITE), 1);
+await inLanes(lanes, chosen, async ([name, runSuite]) => {
   announce(`Testing: ${name}`);
   const started = Date.now();
-  const outcome = await runSuite().catch((error: unknown): Outcome => {
+  const outcome = await runSuite(name).catch((error: unknown): Outcome => {
     console.error(error);
     return { passed: 0, failed: 1 };
   });
@@ -33,8 +37,8 @@ for (const [name, runSuite] of Object.entries(suites)) {
     total.passed += outcome.passed;
     total.failed += outcome.failed;
   }
-}
+});
 
 announce('Results');
-console.log(`${summary.join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
+console.log(`${summary.sort().join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 ? 1 : 0;

@@ -2,10 +2,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
+import { createInterface } from 'node:readline';
 
 export const root = resolve(import.meta.dirname, '../..');
 
-/** @typedef {{ cwd?: string, env?: NodeJS.ProcessEnv }} RunOptions */
+/**
+ * @typedef {object} RunOptions
+ * @property {string} [cwd]
+ * @property {NodeJS.ProcessEnv} [env]
+ * @property {string} [label] Starts each line of output, for a program that runs beside others.
+ */
 
 /**
  * @param {string} step
@@ -22,8 +28,12 @@ export function announce(step) {
  * @param {RunOptions} [options]
  * @returns {Promise<boolean>}
  */
-export async function succeeds(program, args, { cwd = root, env } = {}) {
-  const child = spawn(program, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit' });
+export async function succeeds(program, args, { cwd = root, env, label } = {}) {
+  const stdio = label ? 'pipe' : 'inherit';
+  const child = spawn(program, args, { cwd, env: { ...process.env, ...env }, stdio });
+  for (const output of [child.stdout, child.stderr]) {
+    if (output) createInterface(output).on('line', (line) => console.log(`[${label}] ${line}`));
+  }
   const [code] = await once(child, 'close');
   return code === 0;
 }

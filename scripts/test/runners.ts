@@ -18,19 +18,24 @@ interface PlaywrightReport {
   stats: { expected: number; unexpected: number };
 }
 
-const REPORT = join(root, '.cache/test-report.json');
+/** Each runner is given this many workers. */
+export const CORES_PER_SUITE = 2;
 
-/** Runs a test runner that writes REPORT. One that fails outside any test counts as one failure. */
+const reportOf = (suite: string): string => join(root, '.cache/test-reports', `${suite}.json`);
+
+/** Runs a test runner that writes the suite's report. One that fails outside any test counts as one failure. */
 async function count<Report>(
+  suite: string,
   args: string[],
   read: (report: Report) => Counts,
   env?: NodeJS.ProcessEnv,
 ): Promise<Counts> {
-  mkdirSync(dirname(REPORT), { recursive: true });
-  rmSync(REPORT, { force: true });
-  const succeeded = await succeeds(process.execPath, args, { env });
-  if (!existsSync(REPORT)) return { passed: 0, failed: 1 };
-  const { passed, failed } = read(JSON.parse(readFileSync(REPORT, 'utf8')) as Report);
+  const report = reportOf(suite);
+  mkdirSync(dirname(report), { recursive: true });
+  rmSync(report, { force: true });
+  const succeeded = await succeeds(process.execPath, args, { env, label: suite });
+  if (!existsSync(report)) return { passed: 0, failed: 1 };
+  const { passed, failed } = read(JSON.parse(readFileSync(report, 'utf8')) as Report);
   return { passed, failed: succeeded ? failed : Math.max(failed, 1) };
 }
 
@@ -38,26 +43,34 @@ function readJest(report: JestReport): Counts {
   return { passed: report.numPassedTests, failed: report.numFailedTests };
 }
 
-export function vitest(project: string, env?: NodeJS.ProcessEnv): Promise<Counts> {
-  const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`];
-  return count([tool('vitest'), 'run', '--project', project, ...reporters], readJest, env);
+export function vitest(suite: string, env?: NodeJS.ProcessEnv): Promise<Counts> {
+  const args = [tool('vitest'), 'run', '--project', suite, `--maxWorkers=${CORES_PER_SUITE}`];
+  const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${reportOf(suite)}`];
+  return count(suite, [...args, ...reporters], readJest, env);
 }
 
-export function jest(): Promise<Counts> {
-  const args = [tool('jest'), '--config', 'client/jest.config.js', '--json', `--outputFile=${REPORT}`];
-  return count(args, readJest);
+export function jest(suite: string): Promise<Counts> {
+  const args = [tool('jest'), '--config', 'client/jest.config.js', `--maxWorkers=${CORES_PER_SUITE}`];
+  return count(suite, [...args, '--json', `--outputFile=${reportOf(suite)}`], readJest);
 }
 
-export function playwright(): Promise<Counts> {
+export function playwright(suite: string): Promise<Counts> {
   return count<PlaywrightReport>(
-    [tool('@playwright/test', 'playwright'), 'test', '--reporter=list,json'],
+    suite,
+    [tool('@playwright/test', 'playwright'), 'test', `--workers=${CORES_PER_SUITE}`, '--reporter=list,json'],
     ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
-    { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
+    { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(suite) },
   );
 }
 
-/** A phone bundle catches the imports that only the web accepts. */
-export async function phoneBundle(platform: 'ios' | 'android'): Promise<Counts> {
-  await expoExport(platform, join(root, '.cache/bundles', platform));
-  return { passed: 1, failed: 0 };
+/** A phone bundle catches the imports that only the web accepts. Hermes compiles each on one core. */
+export async function phoneBundles(): Promise<Counts> {
+  const exports = await Promise.allSettled(
+    (['ios', 'android'] as const).map((platform) =>
+      expoExport(platform, join(root, '.cache/bundles', platform)),
+    ),
+  );
+  const failures = exports.filter((result) => result.status === 'rejected');
+  for (const { reason } of failures) console.error(reason);
+  return { passed: exports.length - failures.length, failed: failures.length };
 }

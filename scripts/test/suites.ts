@@ -4,39 +4,46 @@ import { web } from '../build/web';
 import { findChromium } from '../lib/programs';
 import { tryToInstall } from './debian';
 import { findPostgres, startPostgres } from './postgres';
-import { type Counts, jest, phoneBundle, playwright, vitest } from './runners';
+import { type Counts, jest, phoneBundles, playwright, vitest } from './runners';
 
 export type Outcome = Counts | { leftOutBecause: string };
 
-async function onSqlite(): Promise<Outcome> {
-  await buildIfStale(server);
-  return vitest('sqlite');
+let setUps: Promise<unknown> = Promise.resolve();
+
+/** Suites run side by side, but they share the builds and apt's lock. */
+function inTurn(setUp: () => Promise<void>): Promise<void> {
+  const done = setUps.then(setUp);
+  setUps = done.catch(() => undefined);
+  return done;
 }
 
-async function onPostgres(): Promise<Outcome> {
-  await buildIfStale(server);
-  if (process.env.TEST_DATABASE_URL) return vitest('postgres');
-  if (!findPostgres()) await tryToInstall('postgresql');
+async function onSqlite(name: string): Promise<Outcome> {
+  await inTurn(() => buildIfStale(server));
+  return vitest(name);
+}
+
+async function onPostgres(name: string): Promise<Outcome> {
+  await inTurn(() => buildIfStale(server));
+  if (process.env.TEST_DATABASE_URL) return vitest(name);
+  if (!findPostgres()) await inTurn(() => tryToInstall('postgresql'));
   const programs = findPostgres();
   if (!programs) return { leftOutBecause: 'PostgreSQL is missing. Install it, or set TEST_DATABASE_URL.' };
-  return vitest('postgres', { TEST_DATABASE_URL: await startPostgres(programs) });
+  return vitest(name, { TEST_DATABASE_URL: await startPostgres(programs) });
 }
 
-async function inBrowser(): Promise<Outcome> {
-  if (!findChromium()) await tryToInstall('chromium');
+async function inBrowser(name: string): Promise<Outcome> {
+  if (!findChromium()) await inTurn(() => tryToInstall('chromium'));
   if (!findChromium()) return { leftOutBecause: 'Chromium is missing. Install it, or set CHROMIUM_PATH.' };
-  await buildIfStale(server);
-  await buildIfStale(web);
-  return playwright();
+  for (const target of [server, web]) await inTurn(() => buildIfStale(target));
+  return playwright(name);
 }
 
-/** Quickest first. */
-export const suites: Record<string, () => Promise<Outcome>> = {
-  core: () => vitest('core'),
-  sqlite: onSqlite,
-  postgres: onPostgres,
-  native: jest,
+/** Longest first, so that the short ones fill the time beside it. */
+export const suites: Record<string, (name: string) => Promise<Outcome>> = {
   browser: inBrowser,
-  'ios-bundle': () => phoneBundle('ios'),
-  'android-bundle': () => phoneBundle('android'),
+  native: jest,
+  postgres: onPostgres,
+  sqlite: onSqlite,
+  bundles: phoneBundles,
+  core: (name) => vitest(name),
 };
