@@ -1,4 +1,4 @@
-import type { Show } from '@crew/core/shows/schemas';
+import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
@@ -39,16 +39,14 @@ function whenShowsChange<Data>(name: string, queryFn: () => Promise<Data>): Prom
 }
 
 async function forgetHiddenShows(): Promise<null> {
-  // Listed first, since a show that arrives during the call may be newer than its answer.
-  const held = new Set(
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: ['shows'] })
-      .flatMap((query) => showIdOf(query) ?? []),
-  );
-  if (held.size === 0) return null;
-  for (const id of await fetchAll<string>('/me/show-ids')) held.delete(id);
-  for (const id of held) {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: ['shows'] });
+  const held = [...new Set(queries.flatMap((query) => showIdOf(query) ?? []))];
+  const visible = new Set<string>();
+  for (let start = 0; start < held.length; start += SHOW_IDS_LIMIT) {
+    const among = held.slice(start, start + SHOW_IDS_LIMIT).join();
+    for (const id of await fetchAll<string>('/me/show-ids', { among })) visible.add(id);
+  }
+  for (const id of held.filter((each) => !visible.has(each))) {
     forgetShow(id);
     // A screen that has it open asks again, and is told why not.
     void queryClient.invalidateQueries({ queryKey: ['shows', id], exact: true });

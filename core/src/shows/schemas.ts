@@ -55,3 +55,14 @@ export const showQuery = pageQuery.extend({
   to: calendarDate.optional(),
 });
 export type ShowQuery = z.infer<typeof showQuery>;
+
+/** As many as fit in an address. */
+export const SHOW_IDS_LIMIT = 100;
+
+/** The shows that a device holds, to learn which it may keep. */
+export const showIdsQuery = z.object({
+  among: z
+    .string('Give the ids of the shows to check, with commas between them')
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(id).max(SHOW_IDS_LIMIT, `Check at most ${SHOW_IDS_LIMIT} shows at a time`)),
+});

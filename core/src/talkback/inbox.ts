@@ -6,7 +6,6 @@ import { messageSchema } from './schemas';
 
 /** Badges cover this many threads with something unread, the most recently active first. */
 export const UNREAD_THREADS_LIMIT = 100;
-export const OWED_LIMIT = 100;
 /** An unconfirmed announcement leaves the inbox this long after its show. */
 export const OWED_DAYS = 7;
 export const SEARCH_LIMIT = 200;

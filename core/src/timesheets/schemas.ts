@@ -71,7 +71,7 @@ export const timeEntryQuery = pageQuery.extend({
 export type TimeEntryQuery = z.infer<typeof timeEntryQuery>;
 
 /** Show dates, both included. */
-export const totalsQuery = z.object({ from: calendarDate.optional(), to: calendarDate.optional() });
+export const totalsQuery = pageQuery.extend({ from: calendarDate.optional(), to: calendarDate.optional() });
 export type TotalsQuery = z.infer<typeof totalsQuery>;
 
 export const timeTotalSchema = z.object({

@@ -6,11 +6,11 @@ import type { Tables } from '../store/tables';
 import type { Actor } from './actor';
 
 export type ShowRow = Selectable<Tables['shows']>;
-type Link = 'assignments' | 'formerAssignments' | 'showFollows';
+export type Link = 'assignments' | 'formerAssignments' | 'showFollows';
 
 const eb = expressionBuilder<Tables, 'shows'>();
 
-function linkedBy(table: Link, { memberId }: Actor): Expression<SqlBool> {
+export function linkedBy(table: Link, { memberId }: Actor): Expression<SqlBool> {
   return sql`exists (select 1 from ${sql.table(table)} where "showId" = shows.id and "memberId" = ${memberId})`;
 }
 

@@ -33,10 +33,16 @@ export interface Call {
   /** The record whose id goes in the path. */
   of?: Kind;
   body?: (scene: Scene) => unknown;
-  query?: string;
+  query?: string | ((scene: Scene) => Promise<string>);
 }
 
-const call = (name: string, answers: number[], of?: Kind, body?: Call['body'], query?: string): Call => ({
+const call = (
+  name: string,
+  answers: number[],
+  of?: Kind,
+  body?: Call['body'],
+  query?: Call['query'],
+): Call => ({
   name,
   answers,
   of,
@@ -91,7 +97,7 @@ export const CALLS: Call[] = [
     currentPassword: 'not theirs',
     password: PASSWORD,
   })),
-  call('GET /me/show-ids', member),
+  call('GET /me/show-ids', member, undefined, undefined, async (s) => `among=${await s.id('show')}`),
 
   call('POST /organisations', account, undefined, () => ({ name: 'Side project' })),
   call('POST /invites/accept', [401, 401, 422, 422, 422, 422, 422, 422], undefined, () => ({
@@ -299,7 +305,8 @@ export interface Prepared {
 export async function prepare({ name, of, body, query }: Call, scene: Scene): Promise<Prepared> {
   const [method, template] = name.split(' ');
   const path = template.replace('{id}', of ? await scene.id(of) : '').replace(/{\w+}/, 'a-guess');
-  return { method, path: query ? `${path}?${query}` : path, body: await body?.(scene) };
+  const search = typeof query === 'function' ? await query(scene) : query;
+  return { method, path: search ? `${path}?${search}` : path, body: await body?.(scene) };
 }
 
 /** Makes the call over HTTP or a new socket. Every success counts as 200. */

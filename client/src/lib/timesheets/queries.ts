@@ -14,7 +14,7 @@ export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>
   return pagedQuery<TimeEntry>(['time-entries', 'list', filter], '/time-entries', filter);
 }
 
-export function timeTotalsQuery(period: TotalsQuery): UseQueryOptions<TimeTotal[]> {
+export function timeTotalsQuery(period: Pick<TotalsQuery, 'from'>): UseQueryOptions<TimeTotal[]> {
   return {
     queryKey: ['time-entries', 'totals', period],
     queryFn: () => fetchAll<TimeTotal>('/time-totals', period),

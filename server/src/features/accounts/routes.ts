@@ -10,9 +10,6 @@ import {
   tokenSchema,
   type TokenClaims,
 } from '@crew/core/accounts/schemas';
-import { pageOf, wholePage } from '@crew/core/paging';
-import { z } from 'zod';
-import { isVisibleTo } from '../../access/shows';
 import type { Context } from '../../context';
 import { anyone, noContent, signedIn, type Api } from '../../http/api';
 import { isLoopbackOnly } from '../../settings';
@@ -111,9 +108,4 @@ export function accountRoutes(api: Api, context: Context): void {
       return reply.code(204).send();
     },
   );
-
-  api.get('/me/show-ids', { schema: { response: { 200: pageOf(z.string()) } } }, async ({ actor }) => {
-    const shows = await store.db.selectFrom('shows').select('id').where(isVisibleTo(actor)).execute();
-    return wholePage(shows.map(({ id }) => id));
-  });
 }

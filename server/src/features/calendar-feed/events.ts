@@ -5,10 +5,12 @@ import { later } from '@crew/core/time/instants';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isMine, isVisibleTo, type ShowRow } from '../../access/shows';
+import { isListed } from '../../access/show-lists';
+import { isVisibleTo, type ShowRow } from '../../access/shows';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { readOrganisation } from '../members/queries';
+import { isOverAfter } from '../shows/queries';
 import type { CalendarContents } from './text';
 
 const REFRESH_SECONDS = 15 * 60;
@@ -57,8 +59,8 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
 /** The member's calls and the schedules of their shows. */
 export async function readFeed(db: Db, actor: Actor, now: Date): Promise<CalendarContents> {
   const shows = await selectPlacedShows(db)
-    .where(isMine(actor))
-    .where('shows.overAt', '>', later(now, { days: -FEED_PAST_DAYS }))
+    .where(await isListed(db, actor, 'mine'))
+    .where(isOverAfter(actor.orgId, later(now, { days: -FEED_PAST_DAYS })))
     .orderBy('shows.date')
     .limit(FEED_SHOW_LIMIT)
     .execute();

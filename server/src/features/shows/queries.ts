@@ -1,10 +1,12 @@
 import type { Page } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
 import type { Show, ShowQuery } from '@crew/core/shows/schemas';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isMine, isVisibleTo } from '../../access/shows';
+import { isListed } from '../../access/show-lists';
+import { isVisibleTo } from '../../access/shows';
 import { paginate } from '../../store/paginate';
+import { checkedAfter } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
@@ -31,8 +33,7 @@ function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows' |
         .whereRef('showId', '=', 'shows.id')
         .where('memberId', '=', actor.memberId)
         .as('followerId'),
-    ])
-    .where(isVisibleTo(actor));
+    ]);
 }
 
 function toShow({ followerId, ...show }: ListedShow): Show {
@@ -40,19 +41,35 @@ function toShow({ followerId, ...show }: ListedShow): Show {
 }
 
 export async function readShow(db: Db, actor: Actor, id: string): Promise<Show> {
-  const show = await selectShows(db, actor).where('shows.id', '=', id).executeTakeFirst();
+  const show = await selectShows(db, actor)
+    .where('shows.id', '=', id)
+    .where(isVisibleTo(actor))
+    .executeTakeFirst();
   if (!show) throw notFound('show');
   return toShow(show);
 }
 
+/** A condition on `shows`. It gives their earliest date too, so that a list by date passes over none of the past. */
+export function isOverAfter(orgId: string, instant: string): RawBuilder<SqlBool> {
+  // The expression keeps either planner from finding that date by walking the past itself.
+  const earliest = sql`select min(date || '') from shows where "orgId" = ${orgId} and "overAt" > ${instant}`;
+  return sql`shows.date >= (${earliest}) and ${checkedAfter(sql`shows."overAt" > ${instant}`)}`;
+}
+
 export async function listShows(db: Db, actor: Actor, query: ShowQuery, now: Date): Promise<Page<Show>> {
   const { when, mine, tourId, from, to } = query;
-  let shows = selectShows(db, actor);
-  if (when) shows = shows.where('shows.overAt', when === 'upcoming' ? '>' : '<=', now.toISOString());
-  if (mine) shows = shows.where(isMine(actor));
+  let shows = selectShows(db, actor).where(await isListed(db, actor, mine ? 'mine' : 'visible'));
+  if (when === 'upcoming') shows = shows.where(isOverAfter(actor.orgId, now.toISOString()));
+  if (when === 'past') shows = shows.where(checkedAfter(sql`shows."overAt" <= ${now.toISOString()}`));
   if (tourId) shows = shows.where('shows.tourId', '=', tourId);
   if (from) shows = shows.where('shows.date', '>=', from);
   if (to) shows = shows.where('shows.date', '<=', to);
   const page = await paginate(shows, query, ['shows.date', 'shows.id'], when === 'past' ? 'desc' : 'asc');
   return { ...page, items: page.items.map(toShow) };
+}
+
+/** Those of these shows that the actor can still open. */
+export async function visibleAmong(db: Db, actor: Actor, ids: string[]): Promise<string[]> {
+  const shows = db.selectFrom('shows').select('id').where('id', 'in', ids);
+  return (await shows.where(checkedAfter(isVisibleTo(actor))).execute()).map(({ id }) => id);
 }

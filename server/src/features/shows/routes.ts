@@ -1,10 +1,11 @@
 import { idParams as params } from '@crew/core/fields';
-import { pageOf } from '@crew/core/paging';
-import { newShowInput, showPatch, showQuery, showSchema } from '@crew/core/shows/schemas';
+import { pageOf, wholePage } from '@crew/core/paging';
+import { newShowInput, showIdsQuery, showPatch, showQuery, showSchema } from '@crew/core/shows/schemas';
+import { z } from 'zod';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { lockShow, writeAs } from './lock';
-import { listShows, readShow } from './queries';
+import { listShows, readShow, visibleAmong } from './queries';
 import { changeShow, createShow, deleteShow, setFollowing } from './service';
 
 export function showRoutes(api: Api, context: Context): void {
@@ -15,6 +16,12 @@ export function showRoutes(api: Api, context: Context): void {
     '/shows',
     { schema: { querystring: showQuery, response: { 200: pageOf(showSchema) } } },
     ({ actor, query }) => listShows(db, actor, query, context.now()),
+  );
+
+  api.get(
+    '/me/show-ids',
+    { schema: { querystring: showIdsQuery, response: { 200: pageOf(z.string()) } } },
+    async ({ actor, query }) => wholePage(await visibleAmong(db, actor, query.among)),
   );
 
   api.post('/shows', { config, schema: { body: newShowInput, response } }, ({ actor, body }) =>

@@ -1,5 +1,5 @@
 import { idParams as params } from '@crew/core/fields';
-import { pageOf, wholePage } from '@crew/core/paging';
+import { pageOf, pageQuery, wholePage } from '@crew/core/paging';
 import {
   inboxQuery,
   inboxThreadSchema,
@@ -37,8 +37,10 @@ export function inboxRoutes(api: Api, { store, now }: Context): void {
     wholePage(await listUnread(store.db, actor)),
   );
 
-  api.get('/inbox/owed', { schema: { response: messagesInShows } }, async ({ actor }) =>
-    wholePage(await listOwed(store.db, actor, now())),
+  api.get(
+    '/inbox/owed',
+    { schema: { querystring: pageQuery, response: messagesInShows } },
+    ({ actor, query }) => listOwed(store.db, actor, query, now()),
   );
 
   api.get(

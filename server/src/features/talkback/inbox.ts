@@ -1,19 +1,15 @@
 import type { Page, PageQuery } from '@crew/core/paging';
-import {
-  OWED_DAYS,
-  OWED_LIMIT,
-  type InboxThread,
-  type MessageInShow,
-  type ShowLabel,
-} from '@crew/core/talkback/inbox';
+import { OWED_DAYS, type InboxThread, type MessageInShow, type ShowLabel } from '@crew/core/talkback/inbox';
 import { addDays } from '@crew/core/time/dates';
 import { dateIn } from '@crew/core/time/zones';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { paginate } from '../../store/paginate';
+import { linkedBy } from '../../access/shows';
+import { badCursor, paginate } from '../../store/paginate';
+import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import { selectMyThreads } from './my-threads';
-import { isAnnouncement, selectMessages, toOwnMessage, type MessageQuery } from './rows';
+import { isAnnouncement, selectMessages, toOwnMessage } from './rows';
 import { selectStatuses, toStatus } from './unread';
 
 const showColumns = [
@@ -30,14 +26,34 @@ function toShowLabel(row: Omit<ShowLabel, 'id'> & { showId: string }): ShowLabel
   return { id: showId, venueName, city, date, timezone, status };
 }
 
-/** Runs a query of messages, adding each one's show. */
-export async function withShows(messages: MessageQuery): Promise<MessageInShow[]> {
-  const rows = await messages
+// Search and the owed list go by the order in which messages arrived. The cursor is the last one's `sequence`.
+
+export function sequenceOfCursor(cursor: string | undefined): number | undefined {
+  if (cursor && !/^\d{1,15}$/.test(cursor)) throw badCursor();
+  return cursor ? Number(cursor) : undefined;
+}
+
+/** The page for these sequences, latest first. One more than `limit` means that another page follows. */
+export async function pageOfMessages(
+  db: Db,
+  actor: Actor,
+  found: number[],
+  limit: number,
+): Promise<Page<MessageInShow>> {
+  if (found.length === 0) return { items: [], nextCursor: null };
+  const page = found.slice(0, limit);
+  const rows = await selectMessages(db, actor.memberId)
     .innerJoin('shows', 'shows.threadId', 'messages.threadId')
     .innerJoin('venues', 'venues.id', 'shows.venueId')
     .select(showColumns)
+    .where('sequence', 'in', page)
+    .where('deleted', '=', 0)
+    .orderBy('sequence', 'desc')
     .execute();
-  return rows.map((row) => ({ message: toOwnMessage(row), show: toShowLabel(row) }));
+  return {
+    items: rows.map((row) => ({ message: toOwnMessage(row), show: toShowLabel(row) })),
+    nextCursor: found.length > limit ? String(page.at(-1)) : null,
+  };
 }
 
 /** My threads, the latest activity first. */
@@ -80,22 +96,39 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
 }
 
 /** Announcements that I can still confirm and have not, the latest first. */
-export function listOwed(db: Db, actor: Actor, now: Date): Promise<MessageInShow[]> {
+export async function listOwed(
+  db: Db,
+  actor: Actor,
+  query: PageQuery,
+  now: Date,
+): Promise<Page<MessageInShow>> {
+  const before = sequenceOfCursor(query.cursor);
   const current = db
     .selectFrom('shows')
-    .innerJoin('assignments', 'assignments.showId', 'shows.id')
     .select('shows.threadId')
     .where('shows.orgId', '=', actor.orgId)
     .where('shows.date', '>=', addDays(dateIn(now, 'UTC'), -OWED_DAYS))
     .where('shows.status', '!=', 'cancelled')
-    .where('assignments.memberId', '=', actor.memberId);
-  return withShows(
-    selectMessages(db, actor.memberId)
-      .where('messages.threadId', 'in', current)
-      .where(isAnnouncement)
-      .where(sql.ref('own.confirmedAt'), 'is', null)
-      .orderBy('messages.createdAt', 'desc')
-      .orderBy('messages.position', 'desc')
-      .limit(OWED_LIMIT),
+    .where(checkedAfter(linkedBy('assignments', actor)));
+  const confirmedAt = db
+    .selectFrom('confirmations')
+    .select('confirmedAt')
+    .where('messageId', '=', sql.ref<string>('messages.id'))
+    .where('memberId', '=', actor.memberId);
+  const owed = await db
+    .selectFrom('messages')
+    .select('sequence')
+    .where(isOneOf(db, 'messages.threadId', current))
+    .where(isAnnouncement)
+    .$if(before !== undefined, (earlier) => earlier.where('sequence', '<', Number(before)))
+    .where(confirmedAt, 'is', null)
+    .orderBy('sequence', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  return pageOfMessages(
+    db,
+    actor,
+    owed.map(({ sequence }) => sequence),
+    query.limit,
   );
 }

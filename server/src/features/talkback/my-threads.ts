@@ -1,25 +1,17 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { fewShowIds } from '../../access/show-lists';
 import { isMine } from '../../access/shows';
+import { isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
-const FEW_SHOWS = 150;
-
-/**
- * The threads of my shows, to be put in order of activity. A few are quickest to look up and sort.
- * Many are quickest to meet while walking the organisation's threads in that order.
- */
+/** The threads of my shows, to be put in order of activity. */
 export async function selectMyThreads(
   db: Db,
   actor: Actor,
 ): Promise<SelectQueryBuilder<Tables, 'threads', { id: string }>> {
-  const linked = db
-    .selectFrom('assignments')
-    .select('showId')
-    .where('memberId', '=', actor.memberId)
-    .unionAll(db.selectFrom('showFollows').select('showId').where('memberId', '=', actor.memberId));
-  const beyondFew = await linked.limit(1).offset(FEW_SHOWS).executeTakeFirst();
+  const few = await fewShowIds(db, actor, 'mine');
   const threads = db
     .selectFrom('threads')
     .select('threads.id')
@@ -34,7 +26,7 @@ export async function selectMyThreads(
         null,
       ),
     );
-  return beyondFew
-    ? threads.where('threads.orgId', '=', actor.orgId)
-    : threads.where('threads.showId', 'in', linked);
+  return few
+    ? threads.where(isOneOf(db, 'threads.showId', few))
+    : threads.where('threads.orgId', '=', actor.orgId);
 }

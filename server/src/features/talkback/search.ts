@@ -3,13 +3,11 @@ import type { MessageInShow, SearchQuery } from '@crew/core/talkback/inbox';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isVisibleTo } from '../../access/shows';
+import { isListed } from '../../access/show-lists';
 import { isPostgres } from '../../store/dialect';
-import { badCursor } from '../../store/paginate';
 import type { Db } from '../../store/store';
-import { withShows } from './inbox';
+import { pageOfMessages, sequenceOfCursor } from './inbox';
 import { requireThread } from './reads';
-import { selectMessages } from './rows';
 
 /** Further words of a search are ignored. */
 export const SEARCH_WORD_LIMIT = 12;
@@ -36,36 +34,33 @@ interface Search {
 /** Newest first. A common word is found among the recent messages, and the index finds the rest. */
 export async function searchMessages(db: Db, actor: Actor, query: SearchQuery): Promise<Page<MessageInShow>> {
   const { q, threadId, cursor, limit } = query;
-  if (cursor && !/^\d{1,15}$/.test(cursor)) throw badCursor();
+  const lastSeen = sequenceOfCursor(cursor);
   if (threadId) await requireThread(db, actor, threadId);
   const words = searchWords(q).slice(0, SEARCH_WORD_LIMIT);
   if (words.length === 0) return { items: [], nextCursor: null };
 
   const scope = await scopeOf(db, actor, threadId);
   if (scope.threadIds?.length === 0) return { items: [], nextCursor: null };
-  const before = cursor ? Number(cursor) : (await latestSequence(db)) + 1;
+  const before = lastSeen ?? (await latestSequence(db)) + 1;
   const found = await searchRecent(db, { words, scope, before, count: limit + 1 });
   if (found.length <= limit && before > RECENT_MESSAGES) {
     const older = { words, scope, before: before - RECENT_MESSAGES, count: limit + 1 - found.length };
     found.push(...(await sequencesOf(db, isPostgres(db) ? postgresIndex(older) : sqliteIndex(older))));
   }
-  if (found.length === 0) return { items: [], nextCursor: null };
-
-  const page = found.slice(0, limit);
-  const messages = selectMessages(db, actor.memberId).where('sequence', 'in', page).where('deleted', '=', 0);
-  return {
-    items: await withShows(messages.orderBy('sequence', 'desc')),
-    nextCursor: found.length > limit ? String(page.at(-1)) : null,
-  };
+  return pageOfMessages(db, actor, found, limit);
 }
 
 async function scopeOf(db: Db, actor: Actor, threadId?: string): Promise<Scope> {
-  const visible = db.selectFrom('shows').select('shows.threadId').where(isVisibleTo(actor));
-  const some = threadId ? [{ threadId }] : await visible.limit(NAMED_THREADS + 1).execute();
   // The expression keeps either planner from reading whole threads through their index.
-  const condition = sql`messages."threadId" || '' in ${threadId ? sql`(${threadId})` : visible}`;
+  const isIn = (threads: unknown): RawBuilder<unknown> => sql`messages."threadId" || '' in ${threads}`;
+  if (threadId) return { condition: isIn(sql`(${threadId})`), threadIds: [threadId] };
+  const visible = db
+    .selectFrom('shows')
+    .select('shows.threadId')
+    .where(await isListed(db, actor, 'visible'));
+  const some = await visible.limit(NAMED_THREADS + 1).execute();
   return {
-    condition,
+    condition: isIn(visible),
     threadIds: some.length > NAMED_THREADS ? undefined : some.map((show) => show.threadId),
   };
 }

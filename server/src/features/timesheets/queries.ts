@@ -1,24 +1,11 @@
 import { isManager } from '@crew/core/members/roles';
-import { wholePage, type Page, type PageQuery } from '@crew/core/paging';
+import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
 import { QUARTERS_PER_HOUR } from '@crew/core/timesheets/hours';
-import type {
-  TimeEntry,
-  TimeEntryQuery,
-  TimeEntryStatus,
-  TimeTotal,
-  TotalsQuery,
-  WorkedShow,
-} from '@crew/core/timesheets/schemas';
-import {
-  expressionBuilder,
-  sql,
-  type Expression,
-  type RawBuilder,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from 'kysely';
+import type { TimeEntry, TimeEntryQuery, WorkedShow } from '@crew/core/timesheets/schemas';
+import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { isListed } from '../../access/show-lists';
 import { isWorkedBy } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
@@ -73,35 +60,8 @@ export async function listEntries(db: Db, actor: Actor, query: TimeEntryQuery): 
   return { ...page, items: page.items.map(entryOf) };
 }
 
-// PostgreSQL may hand a sum over as text.
-function quartersThatAre(status: TimeEntryStatus): RawBuilder<number | string> {
-  return sql`sum(case when "timeEntries".status = ${status} then quarters else 0 end)`;
-}
-
-/** A row for each person with hours in the period. Rejected hours count nowhere. */
-export async function listTotals(db: Db, actor: Actor, { from, to }: TotalsQuery): Promise<Page<TimeTotal>> {
-  let totals = db
-    .selectFrom('timeEntries')
-    .innerJoin('shows', 'shows.id', 'timeEntries.showId')
-    .innerJoin('members', 'members.id', 'timeEntries.memberId')
-    .select(['members.id as memberId', 'members.displayName as memberName'])
-    .select([quartersThatAre('approved').as('approved'), quartersThatAre('pending').as('pending')])
-    // Scoped by show, so that a period reads only its own shows' entries.
-    .where((row) => (isManager(actor.role) ? row('shows.orgId', '=', actor.orgId) : isOwnedBy(actor)))
-    .where('timeEntries.status', '!=', 'rejected')
-    .groupBy(['members.id', 'members.displayName']);
-  if (from) totals = totals.where('shows.date', '>=', from);
-  if (to) totals = totals.where('shows.date', '<=', to);
-  const rows = (await totals.execute()).map(({ approved, pending, ...member }) => ({
-    ...member,
-    approvedHours: Number(approved) / QUARTERS_PER_HOUR,
-    pendingHours: Number(pending) / QUARTERS_PER_HOUR,
-  }));
-  return wholePage(rows.sort((a, b) => a.memberName.localeCompare(b.memberName, 'en')));
-}
-
 /** Latest first. */
-export function listWorkedShows(db: Db, actor: Actor, query: PageQuery): Promise<Page<WorkedShow>> {
+export async function listWorkedShows(db: Db, actor: Actor, query: PageQuery): Promise<Page<WorkedShow>> {
   const shows = db
     .selectFrom('shows')
     .innerJoin('venues', 'venues.id', 'shows.venueId')
@@ -110,7 +70,7 @@ export function listWorkedShows(db: Db, actor: Actor, query: PageQuery): Promise
     )
     .select(['shows.id', 'shows.date', 'shows.timezone', 'venues.name as venueName', 'venues.city'])
     .select('assignments.callTime as myCallTime')
-    .where(isWorkedBy(actor));
+    .where(await isListed(db, actor, 'worked'));
   return paginate(shows, query, ['shows.date', 'shows.id'], 'desc');
 }
 

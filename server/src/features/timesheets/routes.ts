@@ -12,8 +12,9 @@ import {
 } from '@crew/core/timesheets/schemas';
 import type { Context } from '../../context';
 import { managersOnly, noContent, type Api } from '../../http/api';
-import { listEntries, listTotals, listWorkedShows } from './queries';
+import { listEntries, listWorkedShows } from './queries';
 import { deleteEntry, editEntry, reviewEntry, submitEntry } from './service';
+import { listTotals } from './totals';
 
 export function timesheetRoutes(api: Api, { store }: Context): void {
   const response = { 200: timeEntrySchema };
@@ -52,7 +53,7 @@ export function timesheetRoutes(api: Api, { store }: Context): void {
   api.get(
     '/time-totals',
     { schema: { querystring: totalsQuery, response: { 200: pageOf(timeTotalSchema) } } },
-    ({ actor, query }) => listTotals(store.db, actor, query),
+    ({ actor, query }) => store.snapshot((db) => listTotals(db, actor, query)),
   );
 
   api.get(

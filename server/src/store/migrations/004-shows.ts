@@ -34,6 +34,7 @@ async function createShows(db: UntypedDb): Promise<void> {
     .addColumn('scheduleEndsAt', 'text')
     .execute();
   await addIndex(db, 'shows', ['orgId', 'date', 'id', 'overAt']);
+  await addIndex(db, 'shows', ['orgId', 'overAt', 'date']);
   await addIndex(db, 'shows', ['tourId', 'date', 'id']);
   await addIndex(db, 'shows', ['venueId']);
 }
