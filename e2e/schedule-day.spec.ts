@@ -145,6 +145,21 @@ test('a day of 500 items draws only those in view, and can still be reordered', 
   await expect.poll(async () => (await day.items())[0].label).toBe('Act 2');
   await button(details, 'Close').click();
 
+  // Held at the foot of the list, a row scrolls it until its own place has been recycled.
+  await button(page, 'Reorder Act 2').hover();
+  await page.mouse.down();
+  const foot = await field(page, 'Quick entry').boundingBox();
+  await page.mouse.move(foot.x + foot.width, foot.y, { steps: 5 });
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[aria-label^="Reorder Act"]')].some(
+      ({ ariaLabel }) => Number(ariaLabel.split(' ').at(-1)) > 50,
+    ),
+  );
+  await page.mouse.up();
+  await expect
+    .poll(async () => (await day.items()).findIndex(({ label }) => label === 'Act 2'))
+    .toBeGreaterThan(25);
+
   await page.getByRole('radio', { name: 'Stage 2', exact: true }).click();
   await expect(button(page, /^Reorder/)).toHaveCount(50);
 });

@@ -1,20 +1,21 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import { space } from '@/constants/layout';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
+import { usePainted } from '@/lib/after-paint';
 import { useSteadyCallback } from '@/lib/steady-callback';
-import { DragHandle, StepContext, type StepItem } from './DragHandle';
+import { DragContext, DragHandle, StepContext, type StepItem } from './drag/DragHandle';
+import { HeldRow } from './drag/HeldRow';
+import { RowDrag } from './drag/row-drag';
+import { RowSlot } from './drag/RowSlot';
 import { ItemRow, type RowActions } from './ItemRow';
 import type { ScheduleRow } from './rows';
 import { useMounting } from './use-mounting';
 
-/** Dragging needs every row mounted. A longer list recycles its rows, and is reordered from an item's sheet. */
-const DRAG_LIMIT = 100;
+/** Up to this many rows are all mounted, in order, for the keyboard and screen readers. A longer list recycles them. */
+const MOUNTED_LIMIT = 100;
 const LAYOUT_SETTLES_MS = 250;
 
 interface Props extends RowActions {
@@ -34,17 +35,40 @@ const keyOf = (row: ScheduleRow): string => row.item.id;
 
 export function ItemList(props: Props): ReactElement {
   const { rows, day, header, handles, onOpen, onRetime, onStep, onDrop, addedId } = props;
-  const scroller = useAnimatedRef<Animated.ScrollView>();
-  const long = rows.length > DRAG_LIMIT;
+  const frame = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const recycler = useRef<FlashListRef<ScheduleRow>>(null);
+  const long = rows.length > MOUNTED_LIMIT;
   const mounted = useMounting(long ? NO_ROWS : rows);
-  const Handle = handles && !long ? DragHandle : undefined;
-  const renderItem = useCallback(
-    ({ item: row }: { item: ScheduleRow }) => (
-      <ItemRow {...row} day={day} onOpen={onOpen} onRetime={onRetime} Handle={Handle} />
-    ),
-    [day, onOpen, onRetime, Handle],
-  );
   const step = useSteadyCallback(onStep);
+  const draggable = usePainted() && onStep !== undefined;
+
+  const [drag] = useState(() => new RowDrag());
+  useLayoutEffect(() => {
+    const view = scroller.current ?? recycler.current?.getNativeScrollRef();
+    drag.follow({ rows, frame: frame.current, scroller: view, onDrop });
+  });
+
+  const renderRow = useCallback(
+    (row: ScheduleRow) => (
+      <ItemRow
+        {...row}
+        day={day}
+        onOpen={onOpen}
+        onRetime={onRetime}
+        Handle={handles ? DragHandle : undefined}
+      />
+    ),
+    [day, onOpen, onRetime, handles],
+  );
+  const renderCell = useCallback(
+    ({ item: row, index }: { item: ScheduleRow; index: number }) => (
+      <RowSlot drag={drag} index={index} style={styles.cell}>
+        {renderRow(row)}
+      </RowSlot>
+    ),
+    [drag, renderRow],
+  );
 
   // Typing a day in order keeps its latest line in view.
   const addedLast = addedId !== undefined && mounted.at(-1)?.item.id === addedId;
@@ -52,61 +76,46 @@ export function ItemList(props: Props): ReactElement {
     if (!addedLast) return;
     const timer = setTimeout(() => scroller.current?.scrollToEnd(), LAYOUT_SETTLES_MS);
     return () => clearTimeout(timer);
-  }, [addedLast, addedId, scroller]);
+  }, [addedLast, addedId]);
 
-  function drop({ fromIndex, toIndex }: { fromIndex: number; toIndex: number }): void {
-    const [dragged, onto] = [rows[fromIndex], rows[toIndex]];
-    if (dragged && onto && dragged !== onto) onDrop(dragged.item, onto.item);
-  }
-
-  if (long) {
-    return (
-      <View style={[styles.list, styles.long]}>
-        <FlashList
-          data={rows}
-          keyExtractor={keyOf}
-          renderItem={(row) => <View style={styles.cell}>{renderItem(row)}</View>}
-          ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      </View>
-    );
-  }
+  const scrolling = {
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 1,
+    onScroll: ({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y),
+  } satisfies ScrollViewProps;
   return (
-    <GestureHandlerRootView style={styles.list}>
-      <Animated.ScrollView
-        ref={scroller}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {header}
-        {Handle && rows.length > 0 ? (
-          <StepContext value={onStep && step}>
-            <Sortable.Grid
-              data={mounted}
+    <View ref={frame} style={[styles.list, long && styles.long]}>
+      <StepContext value={onStep && step}>
+        <DragContext value={draggable ? drag : undefined}>
+          {long ? (
+            <FlashList
+              {...scrolling}
+              ref={recycler}
+              data={rows}
               keyExtractor={keyOf}
-              renderItem={renderItem}
-              rowGap={space.md}
-              customHandle
-              sortEnabled={Boolean(onStep)}
-              scrollableRef={scroller}
-              onDragEnd={drop}
-              overDrag="vertical"
-              dragActivationDelay={0}
-              dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
-              enableActiveItemSnap={false}
-              activeItemScale={1.01}
-              inactiveItemOpacity={0.8}
-              itemEntering={null}
-              itemExiting={null}
+              renderItem={renderCell}
+              overrideProps={SCREENFUL_AT_ONCE}
+              ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
+              maintainVisibleContentPosition={{ disabled: true }}
             />
-          </StepContext>
-        ) : (
-          mounted.map((row) => <View key={keyOf(row)}>{renderItem({ item: row })}</View>)
+          ) : (
+            <ScrollView {...scrolling} ref={scroller} contentContainerStyle={styles.content}>
+              {header}
+              {mounted.map((row, index) => (
+                <RowSlot key={keyOf(row)} drag={drag} index={index}>
+                  {renderRow(row)}
+                </RowSlot>
+              ))}
+            </ScrollView>
+          )}
+        </DragContext>
+        {draggable && (
+          <View style={styles.over}>
+            <HeldRow drag={drag} renderRow={renderRow} />
+          </View>
         )}
-      </Animated.ScrollView>
-    </GestureHandlerRootView>
+      </StepContext>
+    </View>
   );
 }
 
@@ -118,5 +127,12 @@ const styles = StyleSheet.create({
   long: { flexGrow: 1000, flexBasis: 0 },
   content: { gap: space.md, paddingHorizontal: BLEED, paddingBottom: 2 },
   cell: { paddingHorizontal: BLEED, paddingBottom: space.md },
+  over: {
+    position: 'absolute',
+    inset: 0,
+    paddingHorizontal: BLEED,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   header: { gap: space.md },
 });

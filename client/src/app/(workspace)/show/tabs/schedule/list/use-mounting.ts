@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { space, target } from '@/constants/layout';
+import { afterPaint } from '@/lib/after-paint';
 
 const SHORTEST_ROW = target.glove + space.md;
 /** The least that the bar, the tabs and the buttons take of the window's height. */
@@ -14,14 +15,7 @@ export function useMounting<Row>(rows: Row[]): Row[] {
   if (count >= rows.length && count !== Infinity) setCount(Infinity);
 
   useEffect(() => {
-    if (count === Infinity) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // A frame's callbacks run before it is painted, and their timers after.
-    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setCount(count + ROWS_AT_A_TIME))));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    if (count !== Infinity) return afterPaint(() => setCount(count + ROWS_AT_A_TIME));
   }, [count]);
 
   return useMemo(() => rows.slice(0, count), [rows, count]);

@@ -1,33 +1,35 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { Icon } from '@/components/Icon';
 import { radius, target } from '@/constants/layout';
+import { Grip } from './Grip';
+import type { RowDrag } from './row-drag';
 import { stepControls } from './step-controls';
 
 export type StepItem = (item: ScheduleItem, places: -1 | 1) => void;
 
 /** Undefined while the list cannot be reordered. */
 export const StepContext = createContext<StepItem | undefined>(undefined);
+/** Undefined then too, and until the list is on screen: the gesture libraries are not needed to read it. */
+export const DragContext = createContext<RowDrag | undefined>(undefined);
 
 export function DragHandle({ item }: { item: ScheduleItem }): ReactElement {
   const step = useContext(StepContext);
+  const drag = useContext(DragContext);
   const controls = step && {
     ...stepControls((places) => step(item, places)),
     'aria-label': `Reorder ${item.label}`,
   };
   return (
-    <Sortable.Handle style={styles.fill}>
-      <View {...controls} style={[styles.handle, controls?.style, !step && styles.off]}>
-        <Icon name="menu" color="muted" />
-      </View>
-    </Sortable.Handle>
+    <View {...controls} style={[styles.handle, controls?.style, !step && styles.off]}>
+      <Icon name="menu" color="muted" />
+      {drag && <Grip drag={drag} itemId={item.id} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flexDirection: 'row', flexGrow: 0, alignSelf: 'stretch' },
   handle: {
     width: target.normal,
     alignItems: 'center',

@@ -1,0 +1,4 @@
+import { View } from 'react-native';
+
+/** A browser runs CSS transitions itself. */
+export const Sliding = View;
