@@ -54,7 +54,7 @@ export function QuickEntry(props: Props): ReactElement {
   const [problem, setProblem] = useState<string>();
   const [unsaved, setUnsaved] = useState<Line[]>([]);
   const after = unsaved.at(-1)?.start ?? props.after;
-  const reading = readQuickEntry(text, { after, cycle });
+  const reading = text.trim() ? readQuickEntry(text, { after, cycle }) : undefined;
 
   const without = (line: Line, lines: Line[]): Line[] => lines.filter(({ input }) => input !== line.input);
   const saving = useMutation({
@@ -75,7 +75,7 @@ export function QuickEntry(props: Props): ReactElement {
   }
 
   function add(span: ClockSpan): void {
-    if (reading.kind === 'unreadable') return;
+    if (!reading || reading.kind === 'unreadable') return;
     const details = { label: reading.label, stage: reading.stage ?? props.stage, tbc: reading.tbc };
     const start = resolveClockTime(span.start, show);
     const end = span.end === null ? null : resolveClockTime(span.end, show);
@@ -96,8 +96,8 @@ export function QuickEntry(props: Props): ReactElement {
   }
 
   function submit(): void {
-    if (reading.kind === 'read') add(reading);
-    else if (reading.kind === 'unreadable' && text.trim()) setProblem(reading.message);
+    if (reading?.kind === 'read') add(reading);
+    else if (reading?.kind === 'unreadable') setProblem(reading.message);
   }
 
   const wording = ({ start, end }: ClockSpan): string =>
@@ -148,7 +148,7 @@ export function QuickEntry(props: Props): ReactElement {
         {children}
       </Row>
       {problem && <Banner tone="danger" message={problem} />}
-      {!problem && reading.kind !== 'unreadable' && (
+      {!problem && reading && reading.kind !== 'unreadable' && (
         <Row wrap role="status" style={[styles.reading, { backgroundColor: colors.card }]}>
           <Label variant="meta" color="strong" style={styles.said}>
             <Label variant="meta" color="strong" bold>
