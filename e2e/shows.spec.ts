@@ -31,6 +31,39 @@ test('a show whose answer was lost is made once, as the form was last corrected'
   expect((await pm.get('/shows')).items).toMatchObject([{ date: '2027-03-13' }]);
 });
 
+test('the empty screens lead a new owner to a show with a schedule and crew', async ({ server, open }) => {
+  const page = await open(await server.owner(), '/', { size: 'desktop' });
+  async function typeInto(label: string, text: string) {
+    await expect(field(page, label)).toBeFocused();
+    await page.keyboard.insertText(text);
+  }
+
+  await button(page, 'Add a show').click();
+  await button(page, /^Venue:/).click();
+  await button(page, 'New venue').click();
+  await typeInto('Venue name', 'The Foundry');
+  await field(page, 'City').fill('detroit');
+  await button(page, 'Use Eastern Time · United States').click();
+  await button(page, 'Add venue').click();
+  await button(page, 'Save').click();
+
+  await button(page, 'Paste or import').click();
+  await typeInto('Schedule text', '9am Load In\nDoors @ 7p');
+  await button(page, 'Preview').click();
+  await button(page, 'Apply').click();
+
+  await button(page, 'Add crew').click();
+  await button(page, 'Assign crew').click();
+  await button(page, 'Invite someone').click();
+  await typeInto('Email', 'sam@example.com');
+  await page.keyboard.press('Enter');
+  await button(page, 'Done').click();
+  await button(page, 'Next, with 1').click();
+  await button(page, 'Assign').click();
+  await expect(page.getByTestId('crew-member')).toContainText(/8:30\sAM.*sam@example.com/);
+  await expect(page.getByText('New York time')).toBeVisible();
+});
+
 test('a first show is made with its venue and tour, without leaving the editor', async ({ server, open }) => {
   const page = await open(await server.owner());
   await expect(page.getByText('No shows yet')).toBeVisible();

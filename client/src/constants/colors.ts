@@ -29,6 +29,8 @@ export const lightColors = {
   accent: '#FFA500',
   onAccent: '#0C0C1B',
   line: '#E3E3E5',
+  /** Around a button or chip that has the colour of the card or sheet under it. */
+  controlLine: '#CFD1D6',
   inputBorder: '#8A8A8A',
   warning: '#8A5C00',
   warningTint: '#FFF8E6',
@@ -58,6 +60,7 @@ export const darkColors: Colors = {
   actionText: '#7DB8FF',
   actionTint: '#14294A',
   line: '#2E2E48',
+  controlLine: '#4C4C6E',
   warning: '#FFC75F',
   warningTint: '#33260F',
   danger: '#FF9C94',

@@ -9,6 +9,8 @@ export const target = { normal: 48, glove: 56 } as const;
 export const maxWidth = { dialog: 420, sheet: 600, form: 680, content: 1450 } as const;
 
 export interface Breakpoints {
+  /** The smallest phones, where gutters and wording give way. */
+  cramped: boolean;
   twoColumns: boolean;
   /** Below this a table stacks into label and value pairs. */
   table: boolean;
@@ -20,7 +22,13 @@ export interface Breakpoints {
 
 export function useBreakpoints(): Breakpoints {
   const { width } = useWindowDimensions();
-  return { twoColumns: width >= 700, table: width >= 768, desktop: width >= 900, wide: width >= 1200 };
+  return {
+    cramped: width < 350,
+    twoColumns: width >= 700,
+    table: width >= 768,
+    desktop: width >= 900,
+    wide: width >= 1200,
+  };
 }
 
 /** A FlashList's `overrideProps`. By default it fills its first screen two rows at a time, with a layout for each. */

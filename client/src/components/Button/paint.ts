@@ -9,7 +9,7 @@ export function buttonPaint(
   colors: Colors,
   disabled = false,
 ): { ink: ColorName; box: ViewStyle } {
-  const outlined = { backgroundColor: colors.card, borderColor: colors.line };
+  const outlined = { backgroundColor: colors.card, borderColor: colors.controlLine };
   // Opaque, since a faded button turns muddy over the gradient.
   if (disabled && variant !== 'plain')
     return { ink: 'muted', box: { backgroundColor: colors.line, borderColor: colors.line } };

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import { radius, space, target } from '@/constants/layout';
+import { radius, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
 interface Props {
@@ -22,7 +22,7 @@ export function Chip({ label, onPress, selected, icon, disabled, role = 'checkbo
   const ink = selected ? 'onAction' : 'text';
   const box = selected
     ? { backgroundColor: colors.action, borderColor: colors.action }
-    : { backgroundColor: colors.chip, borderColor: colors.line };
+    : { backgroundColor: colors.chip, borderColor: colors.controlLine };
   return (
     <Touchable
       role={selected === undefined ? 'button' : role}
@@ -32,7 +32,7 @@ export function Chip({ label, onPress, selected, icon, disabled, role = 'checkbo
       style={[styles.chip, box, disabled && styles.off]}
     >
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Label variant="meta" color={ink} bold style={styles.label}>
+      <Label variant="meta" color={ink} bold numberOfLines={2} style={styles.label}>
         {label}
       </Label>
     </Touchable>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
     borderRadius: radius.pill,
     borderWidth: 1,
   },

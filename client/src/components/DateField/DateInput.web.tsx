@@ -1,9 +1,12 @@
+import { calendarDate } from '@crew/core/fields';
+import { formatDayWithYear } from '@crew/core/time/dates';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import DatePicker from 'react-datepicker';
 import 'react-datepicker/dist/react-datepicker.css';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
+import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { useColors } from '@/constants/theme';
 import './calendar.css';
@@ -48,6 +51,7 @@ export function DateInput({ label, value, onChange, invalid, disabled }: DateInp
           onPress={() => setOpen(!open)}
         />
       </Row>
+      {calendarDate.safeParse(value).success && <Label variant="meta">{formatDayWithYear(value)}</Label>}
       {open && (
         <div className="calendar" style={palette}>
           <DatePicker inline selected={toPickerDate(value)} onChange={pick} />

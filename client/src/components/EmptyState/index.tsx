@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
@@ -11,9 +11,11 @@ interface Props {
   /** What to do next. */
   hint?: string;
   action?: { label: string; onPress: () => void; icon?: IconName };
+  /** Other ways on, under the action. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
+export function EmptyState({ icon, title, hint, action, children }: Props): ReactElement {
   return (
     <View style={styles.empty}>
       <Icon name={icon} size={48} color="strong" />
@@ -26,6 +28,7 @@ export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
         </Label>
       )}
       {action && <Button {...action} />}
+      {children}
     </View>
   );
 }

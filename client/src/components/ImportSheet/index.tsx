@@ -95,6 +95,7 @@ export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void
         <Input
           aria-label="Schedule text"
           multiline
+          autoFocus
           value={text}
           onChangeText={setText}
           placeholder={EXAMPLE}

@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { reclaimFocus } from './reclaim-focus';
 
 export interface InputProps extends TextInputProps {
   invalid?: boolean;
@@ -9,7 +10,12 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The bare text box. Give it an `aria-label`. */
-export function Input({ invalid, style, ...input }: InputProps): ReactElement {
+export function Input({ invalid, style, ref, ...input }: InputProps): ReactElement {
+  const box = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => box.current, []);
+  useEffect(() => {
+    if (input.autoFocus) reclaimFocus(box);
+  }, [input.autoFocus]);
   const colors = useColors();
   const paint = {
     color: colors.strong,
@@ -18,6 +24,7 @@ export function Input({ invalid, style, ...input }: InputProps): ReactElement {
   };
   return (
     <TextInput
+      ref={box}
       placeholderTextColor={colors.muted}
       aria-invalid={invalid}
       {...input}

@@ -38,6 +38,7 @@ export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
         name="email"
         label="Email"
         inputMode="email"
+        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

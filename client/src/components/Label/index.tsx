@@ -25,7 +25,7 @@ interface Props extends TextProps {
 /** All text. Directly on the gradient, pass `color="strong"`. */
 export function Label({ variant = 'body', color, bold, style, ...text }: Props): ReactElement {
   const paint = useInks()[color ?? VARIANT_COLORS[variant]];
-  return <Text {...text} style={[variants[variant], paint, bold && styles.bold, style]} />;
+  return <Text {...text} style={[styles.breaking, variants[variant], paint, bold && styles.bold, style]} />;
 }
 
 const useInks = themedStyles((colors) => {
@@ -46,4 +46,8 @@ const variants = StyleSheet.create({
   caps: { fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.4, textTransform: 'uppercase' },
 });
 
-const styles = StyleSheet.create({ bold: { fontWeight: '700' } });
+const styles = StyleSheet.create({
+  // In a row, a browser would keep text as wide as its longest word and push its neighbours out.
+  breaking: { minWidth: 0 },
+  bold: { fontWeight: '700' },
+});

@@ -10,7 +10,12 @@ import { hideToast, type Toast } from '@/lib/overlays';
 // Clears the two rows at the foot of a screen, so that a thumb aimed at a quick reply never lands on Undo.
 const LIFT = 136;
 
-export function ToastBar({ message, action, until }: Toast): ReactElement {
+interface Props extends Toast {
+  /** A sheet's fields and buttons are at the foot of the screen, so the toast goes to its head. */
+  overSheet: boolean;
+}
+
+export function ToastBar({ message, action, until, overSheet }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
@@ -26,7 +31,12 @@ export function ToastBar({ message, action, until }: Toast): ReactElement {
   }
 
   return (
-    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+    <View
+      style={[
+        styles.place,
+        overSheet ? { top: insets.top + space.gutter } : { bottom: insets.bottom + LIFT },
+      ]}
+    >
       <View
         role="status"
         style={[styles.toast, { backgroundColor: colors.strong }, !action && styles.untouchable]}

@@ -12,7 +12,7 @@ export function OverlayHost({ layer }: { layer?: string }): ReactElement | null 
   if (layers[layers.length - 1] !== layer) return null;
   return (
     <>
-      {toast && <ToastBar key={toast.id} {...toast} />}
+      {toast && <ToastBar key={toast.id} {...toast} overSheet={layer !== undefined} />}
       {question && <ConfirmDialog {...question} />}
     </>
   );

@@ -24,6 +24,7 @@ export interface TopBarProps {
 export function TopBar({ title, back, subtitle, menu }: TopBarProps): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
+  const { cramped } = useBreakpoints();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
       {back ? (
@@ -34,7 +35,7 @@ export function TopBar({ title, back, subtitle, menu }: TopBarProps): ReactEleme
               {title}
             </Label>
             {subtitle && (
-              <Label variant="meta" numberOfLines={2}>
+              <Label variant={cramped ? 'small' : 'meta'} numberOfLines={2}>
                 {subtitle}
               </Label>
             )}

@@ -30,7 +30,7 @@ export function SearchBox({ label, value, onChange, onSubmit, autoFocus }: Props
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.clearable]}
       />
       <View style={styles.icon}>
         <Icon name="search" color="muted" />
@@ -44,7 +44,8 @@ export function SearchBox({ label, value, onChange, onSubmit, autoFocus }: Props
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { paddingLeft: 42, paddingRight: target.normal, borderRadius: radius.button },
+  input: { paddingLeft: 42, borderRadius: radius.button },
+  clearable: { paddingRight: target.normal },
   icon: { position: 'absolute', left: space.gutter, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

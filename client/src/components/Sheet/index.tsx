@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   grip: { width: 40, height: 4, borderRadius: 2, marginBottom: 2, opacity: 0.5 },
   heading: { paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
   body: { gap: space.gutter, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.gutter },
   footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 });

@@ -5,10 +5,11 @@ import type { Choice } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
-import { radius, space, target } from '@/constants/layout';
+import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
 const SMALL_PHONE = 375;
+const MOST_WITHIN_GUTTERS = 5;
 
 export interface SubTab<Value> extends Choice<Value> {
   count?: number;
@@ -26,6 +27,7 @@ interface Props<Value> {
 export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
   const small = useWindowDimensions().width < SMALL_PHONE;
+  const needsGutters = useBreakpoints().cramped && tabs.length > MOST_WITHIN_GUTTERS;
   const scroller = useRef<ScrollView>(null);
   const inLastHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
   return (
@@ -36,7 +38,11 @@ export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<V
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => inLastHalf && scroller.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.grow}
-      style={[styles.track, { backgroundColor: colors.track, borderColor: colors.line }]}
+      style={[
+        styles.track,
+        needsGutters && styles.edgeToEdge,
+        { backgroundColor: colors.track, borderColor: colors.line },
+      ]}
     >
       <View role="tablist" style={[styles.grow, styles.tabs]}>
         {tabs.map(({ value: own, label, shortLabel = label, icon, count = 0 }) => {
@@ -76,6 +82,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   tabs: { flexDirection: 'row', padding: space.xs },
   track: { flexGrow: 0, flexShrink: 0, borderRadius: radius.button, borderWidth: 1 },
+  edgeToEdge: { marginHorizontal: -space.gutter, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   tab: {
     flexGrow: 1,
     minWidth: target.normal,

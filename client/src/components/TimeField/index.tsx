@@ -1,3 +1,4 @@
+import { clockTimeOf } from '@crew/core/time/clock';
 import { DAY_MINUTES } from '@crew/core/time/dates';
 import { formatClock } from '@crew/core/time/format';
 import {
@@ -46,6 +47,7 @@ export function TimeField(props: Props): ReactElement {
   const reading = readField(value, context);
   const clock = 'clock' in reading ? reading.clock : null;
 
+  const nearby = context.endOf ? clockTimeOf(context.endOf, day) : (context.near ?? context.after);
   // Half-typed text is not yet a mistake.
   const error = props.error ?? (reading.kind === 'unreadable' && !typing ? reading.message : undefined);
   const said = reading.kind === 'set' ? describeInstant(reading.instant, day, cycle) : reading.message;
@@ -96,7 +98,7 @@ export function TimeField(props: Props): ReactElement {
       )}
       {picking && (
         <TimePicker
-          clock={clock ?? context.near ?? context.after ?? NOON}
+          clock={clock ?? nearby ?? NOON}
           cycle={cycle}
           onPick={(minutes) => onChange({ text: formatClock(minutes, cycle) })}
           onClose={() => setPicking(false)}
@@ -116,7 +118,7 @@ function DaySwitch({ on, disabled, onPress }: SwitchProps): ReactElement {
   const colors = useColors();
   const paint = on
     ? { backgroundColor: colors.action, borderColor: colors.action }
-    : { borderColor: colors.line };
+    : { borderColor: colors.controlLine };
   return (
     <Touchable
       role="switch"

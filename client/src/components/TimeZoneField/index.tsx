@@ -1,16 +1,23 @@
+import { fold } from '@crew/core/fold';
 import { deviceZone, zoneCity } from '@crew/core/time/zones';
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import type { ReactElement } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Chip } from '@/components/Chip';
 import type { FieldProps } from '@/components/Field';
 import { PickField } from '@/components/PickField';
 import type { PickOption } from '@/components/PickSheet';
+import { Row } from '@/components/Row';
+
+type Zone = (typeof zones)[number];
+
+const describe = (zone: Zone): string => `${zone.alternativeName} · ${zone.countryName}`;
 
 // Hermes cannot list its time zones, and people search by city or country rather than IANA name.
 const ZONES: PickOption[] = zones.map((zone) => ({
   value: zone.name,
   label: zoneCity(zone.name),
-  detail: `${zone.alternativeName} · ${zone.countryName}`,
+  detail: describe(zone),
   keywords: [...zone.group, ...zone.mainCities, zone.abbreviation].join(' '),
 }));
 
@@ -18,9 +25,40 @@ const HERE = deviceZone();
 const isHere = ({ value }: PickOption): number => Number(value === HERE);
 const OPTIONS = ZONES.sort((a, b) => isHere(b) - isHere(a) || (a.label < b.label ? -1 : 1));
 
-export function TimeZoneField<Values extends FieldValues, Parsed>(
-  props: FieldProps<Values, Parsed>,
-): ReactElement {
-  const zone: string | undefined = useWatch({ control: props.control, name: props.name });
-  return <PickField {...props} options={OPTIONS} chosenLabel={zone ? zoneCity(zone) : undefined} />;
+function zonesOfCity(city: string): Zone[] {
+  const wanted = fold(city);
+  return zones.filter(({ mainCities, group }) =>
+    [...mainCities, ...group.map(zoneCity)].some((known) => known !== '' && fold(known) === wanted),
+  );
+}
+
+interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
+  /** Its zones are offered and never assumed, since cities share names. */
+  city?: string;
+}
+
+export function TimeZoneField<Values extends FieldValues, Parsed>({
+  city,
+  ...props
+}: Props<Values, Parsed>): ReactElement {
+  const { field } = useController({ control: props.control, name: props.name });
+  const zone: string | undefined = field.value;
+  const offered = city && !zone ? zonesOfCity(city) : [];
+  return (
+    <>
+      <PickField {...props} options={OPTIONS} chosenLabel={zone ? zoneCity(zone) : undefined} />
+      {offered.length > 0 && (
+        <Row wrap>
+          {offered.map((each) => (
+            <Chip
+              key={each.name}
+              icon="globe"
+              label={`Use ${describe(each)}`}
+              onPress={() => field.onChange(each.name)}
+            />
+          ))}
+        </Row>
+      )}
+    </>
+  );
 }

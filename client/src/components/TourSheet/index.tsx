@@ -42,6 +42,7 @@ export function TourSheet({ tour, onSaved, onClose }: Props): ReactElement {
         control={control}
         name="name"
         label="Tour name"
+        autoFocus={!tour.name}
         autoCapitalize="words"
         onSubmitEditing={submit}
       />

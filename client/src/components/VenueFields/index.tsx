@@ -1,7 +1,7 @@
 import { venueInput, type VenueInput } from '@crew/core/venues/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { NumberField } from '@/components/NumberField';
 import { TextField } from '@/components/TextField';
 import { TimeZoneField } from '@/components/TimeZoneField';
@@ -33,17 +33,19 @@ interface Props {
 }
 
 export function VenueFields({ control, brief }: Props): ReactElement {
+  const [name, city] = useWatch({ control, name: ['name', 'city'] });
   return (
     <>
-      <TextField control={control} name="name" label="Venue name" autoCapitalize="words" />
+      <TextField control={control} name="name" label="Venue name" autoFocus={!name} autoCapitalize="words" />
       <TextField control={control} name="city" label="City" autoCapitalize="words" />
       <TimeZoneField
         control={control}
         name="timezone"
         label="Time zone"
+        city={city}
         hint="Shows here keep their times in this zone."
       />
-      <TextField control={control} name="addressText" label="Address" multiline />
+      <TextField control={control} name="addressText" label="Address" placeholder="Optional" multiline />
       {!brief && (
         <>
           <NumberField control={control} name="capacity" label="Capacity" />

@@ -18,4 +18,4 @@ export function SignedInAs(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ address: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({ address: { flex: 1 } });

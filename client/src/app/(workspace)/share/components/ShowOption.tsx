@@ -20,7 +20,7 @@ export function ShowOption({ show, chosen, onPress }: Props): ReactElement {
   const colors = useColors();
   const paint = chosen
     ? { backgroundColor: colors.actionTint, borderColor: colors.actionText }
-    : { borderColor: colors.line };
+    : { borderColor: colors.controlLine };
   return (
     <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={[styles.option, paint]}>
       <Icon name={chosen ? 'check-circle' : 'circle'} size={24} color={chosen ? 'actionText' : 'muted'} />

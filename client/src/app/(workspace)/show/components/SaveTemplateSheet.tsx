@@ -32,6 +32,7 @@ export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () =
         name="name"
         label="Template name"
         placeholder="Club day"
+        autoFocus
         hint="Keeps this schedule's clock times, to apply to one show or a whole tour."
         onSubmitEditing={submit}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useIsManager } from '@/lib/session';
 import type { When } from './useShowList';
@@ -19,8 +20,15 @@ export function NoShows({ when, hasOthers }: { when: When; hasOthers: boolean })
     <EmptyState
       icon="calendar"
       title={title}
-      hint="Add a show with its date and venue, then build its schedule and invite your crew. Or lay out a run of dates in one go."
-      action={{ label: 'Plan a tour', icon: 'truck', onPress: () => navigation.navigate('Tours') }}
-    />
+      hint="Start with a date and a venue. The schedule and the crew come next."
+      action={{ label: 'Add a show', icon: 'plus', onPress: () => navigation.navigate('NewShow') }}
+    >
+      <Button
+        label="Plan a whole tour"
+        icon="truck"
+        variant="secondary"
+        onPress={() => navigation.navigate('Tours')}
+      />
+    </EmptyState>
   );
 }

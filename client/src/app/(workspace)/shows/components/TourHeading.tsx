@@ -14,7 +14,7 @@ export function TourHeading({ group, today }: { group: ShowGroup; today: string 
   const { tourId, name } = group;
   const tour = useQuery(toursQuery).data?.find(({ id }) => id === tourId);
   const title = (
-    <Label variant="caps" color="strong" style={styles.title}>
+    <Label variant="caps" color="strong" numberOfLines={2} style={styles.title}>
       {tour ? `${name} · ${formatTourDates(tour, today)}` : name}
     </Label>
   );

@@ -73,6 +73,7 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
         <Input
           aria-label="Dates"
           multiline
+          autoFocus
           value={text}
           onChangeText={setText}
           placeholder={EXAMPLE}

@@ -50,7 +50,9 @@ export function CrewRow({ day, assignment, followed, arrival, warnings, mine, on
             {department && department !== role ? `${role} · ${department}` : role}
           </Label>
           {followed && follows && (
-            <Label variant="meta">{describeFollows(followed.label, follows.minutesBefore)}</Label>
+            <Label variant="meta" numberOfLines={2}>
+              {describeFollows(followed.label, follows.minutesBefore)}
+            </Label>
           )}
           {arrival && (
             <Row wrap style={[styles.line, styles.arrival]}>

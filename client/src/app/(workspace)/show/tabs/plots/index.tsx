@@ -16,6 +16,7 @@ import { PagedList } from '@/components/PagedList';
 import { PlotThumbnail } from '@/components/PlotDrawing/PlotThumbnail';
 import { PlotTitleSheet } from '@/components/PlotTitleSheet';
 import { space } from '@/constants/layout';
+import { keptTogether } from '@/lib/kept-together';
 import { createPlot, plotsQuery } from '@/lib/plots';
 import { useHourCycle } from '@/lib/preferences';
 import { useIsManager } from '@/lib/session';
@@ -46,7 +47,9 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
                 {plot.title}
               </Label>
               <Label variant="meta">{counted(plot.items.length, 'shape')}</Label>
-              <Label variant="meta">Saved {formatDayAndTime(plot.updatedAt, show.timezone, cycle)}</Label>
+              <Label variant="meta">
+                Saved {keptTogether(formatDayAndTime(plot.updatedAt, show.timezone, cycle))}
+              </Label>
             </View>
             <Icon name="chevron-right" color="muted" />
           </Card>

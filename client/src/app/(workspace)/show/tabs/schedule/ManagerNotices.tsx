@@ -1,10 +1,13 @@
 import { isInTimeOrder } from '@crew/core/schedule/order';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { useOnline } from '@/lib/connection';
+import { crewQuery } from '@/lib/crew';
 import { showFailure } from '@/lib/overlays';
 import { sortByTime } from '@/lib/schedule/edits';
 import { scheduleViewsQuery } from '@/lib/schedule/queries';
@@ -17,6 +20,8 @@ interface Props {
 
 /** What a production manager should know about a schedule that can still be changed. */
 export function ManagerNotices({ show, items, onWho }: Props): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
+  const { data: crew } = useQuery(crewQuery(show.id));
   const { data: views = [] } = useQuery(scheduleViewsQuery(show.id));
   const behind = views.filter(({ current }) => !current);
   if (!useOnline()) return <Banner tone="info" message="Changing the schedule needs a connection" />;
@@ -25,6 +30,14 @@ export function ManagerNotices({ show, items, onWho }: Props): ReactElement {
     behind.length === 1 ? `${behind[0]?.displayName} has` : `${behind.length} of ${views.length} have`;
   return (
     <>
+      {crew?.length === 0 && items.length > 0 && (
+        <Banner
+          tone="info"
+          icon="users"
+          message="Nobody is on this show yet"
+          action={{ label: 'Add crew', onPress: () => navigation.setParams({ tab: 'crew' }) }}
+        />
+      )}
       {behind.length > 0 && items.length > 0 && (
         <Banner
           tone="info"

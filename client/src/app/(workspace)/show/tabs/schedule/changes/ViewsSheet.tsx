@@ -13,6 +13,7 @@ import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { space, target } from '@/constants/layout';
+import { keptTogether } from '@/lib/kept-together';
 import { useHourCycle } from '@/lib/preferences';
 import { scheduleViewsQuery } from '@/lib/schedule/queries';
 import { PhoneButton } from '../../../components/PhoneButton';
@@ -27,13 +28,17 @@ export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void 
       <Row testID="schedule-view" style={styles.row}>
         <Avatar name={displayName} />
         <View style={styles.words}>
-          <Label variant="strong">{displayName}</Label>
+          <Row wrap style={styles.line}>
+            <Label variant="strong">{displayName}</Label>
+            <Badge label={current ? 'Seen' : 'Not seen'} status={current ? 'green' : 'amber'} />
+          </Row>
           <Label variant="meta">
-            {seenAt ? `Last looked ${formatDayAndTime(seenAt, show.timezone, cycle)}` : 'Has never looked'}
+            {seenAt
+              ? `Last looked ${keptTogether(formatDayAndTime(seenAt, show.timezone, cycle))}`
+              : 'Has never looked'}
           </Label>
         </View>
         {!current && phone && <PhoneButton name={displayName} phone={phone} />}
-        <Badge label={current ? 'Seen' : 'Not seen'} status={current ? 'green' : 'amber'} />
       </Row>
     );
   }
@@ -59,5 +64,6 @@ export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void 
 
 const styles = StyleSheet.create({
   row: { minHeight: target.glove, gap: space.gutter, paddingVertical: space.xs },
+  line: { rowGap: 0 },
   words: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space, target } from '@/constants/layout';
+import { keptTogether } from '@/lib/kept-together';
 import { showFailure } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { confirmAnnouncement, confirmationQueue, type ListedMessage } from '@/lib/talkback/outgoing';
@@ -65,7 +66,7 @@ function Answers({ message }: { message: Message }): ReactElement {
         <Row style={[styles.fill, styles.done]}>
           <Icon name={confirmedAt ? 'check-circle' : 'clock'} color={ink} />
           <Label variant="button" color={ink} style={styles.fill}>
-            {confirmedAt ? `You confirmed at ${clock(confirmedAt)}` : 'Confirmation sending'}
+            {confirmedAt ? `You confirmed at ${keptTogether(clock(confirmedAt))}` : 'Confirmation sending'}
           </Label>
         </Row>
       );

@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { space } from '@/constants/layout';
+import { space, useBreakpoints } from '@/constants/layout';
 import { messageOf } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { useDraft } from '@/lib/talkback/drafts';
@@ -36,6 +36,7 @@ export const Composer = memo(function Composer({
 }: Props): ReactElement {
   const { threadId } = useThreadTools().show;
   const manager = useIsManager();
+  const invitation = useBreakpoints().cramped && manager ? 'Message' : 'Message the crew';
   const input = useRef<TextInput>(null);
   const [text, setText] = useDraft(threadId);
   const [caret, setCaret] = useState(0);
@@ -124,7 +125,7 @@ export const Composer = memo(function Composer({
         <GrowingInput
           ref={input}
           aria-label="Message"
-          placeholder={announcing ? 'Announce' : 'Message the crew'}
+          placeholder={announcing ? 'Announce' : invitation}
           value={text}
           invalid={problem !== undefined}
           onChangeText={type}
