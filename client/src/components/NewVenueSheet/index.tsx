@@ -1,7 +1,6 @@
 import type { Venue } from '@crew/core/venues/schemas';
 import { useState, type ReactElement } from 'react';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useVenueForm, VenueFields } from '@/components/VenueFields';
 import { useSubmit } from '@/lib/forms';
 import { newId } from '@/lib/ids';
@@ -24,15 +23,14 @@ export function NewVenueSheet({ name, city = '', onCreated, onClose }: Props): R
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="New venue"
+      control={form.control}
+      submitLabel="Add venue"
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons control={form.control} submitLabel="Add venue" onSubmit={submit} onCancel={onClose} />
-      }
     >
       <VenueFields control={form.control} brief />
-    </Sheet>
+    </FormSheet>
   );
 }

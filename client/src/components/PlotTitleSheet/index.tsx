@@ -2,8 +2,7 @@ import { plotInput } from '@crew/core/plots/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 
@@ -23,13 +22,12 @@ export function PlotTitleSheet({ heading, submitLabel, title = '', onSubmit, onC
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={heading}
+      control={form.control}
+      submitLabel={submitLabel}
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons control={form.control} submitLabel={submitLabel} onSubmit={submit} onCancel={onClose} />
-      }
     >
       <TextField
         control={form.control}
@@ -39,6 +37,6 @@ export function PlotTitleSheet({ heading, submitLabel, title = '', onSubmit, onC
         autoFocus
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

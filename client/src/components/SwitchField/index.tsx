@@ -1,39 +1,26 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ToggleProps } from '@/components/CheckRow';
 import type { FieldProps } from '@/components/Field';
-import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
-import { radius, space, target } from '@/constants/layout';
+import { ToggleRow, type ToggleProps } from '@/components/ToggleRow';
+import { radius } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
-/** The whole row is the switch, since a platform switch alone is too small for gloves. */
-export function SwitchRow({ label, hint, value, onChange, disabled }: ToggleProps): ReactElement {
+export function SwitchRow(props: ToggleProps): ReactElement {
+  const { value } = props;
   const colors = useColors();
-  return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      disabled={disabled}
-      style={[styles.row, disabled && styles.off]}
+  const track = (
+    <View
+      style={[
+        styles.track,
+        value && styles.on,
+        { backgroundColor: value ? colors.action : colors.inputBorder },
+      ]}
     >
-      <View style={styles.text}>
-        <Label color="strong">{label}</Label>
-        {hint && <Label variant="meta">{hint}</Label>}
-      </View>
-      <View
-        style={[
-          styles.track,
-          value && styles.on,
-          { backgroundColor: value ? colors.action : colors.inputBorder },
-        ]}
-      >
-        <View style={[styles.thumb, { backgroundColor: colors.onAction }]} />
-      </View>
-    </Touchable>
+      <View style={[styles.thumb, { backgroundColor: colors.onAction }]} />
+    </View>
   );
+  return <ToggleRow role="switch" mark={track} {...props} />;
 }
 
 export function SwitchField<Values extends FieldValues, Parsed>(
@@ -45,16 +32,6 @@ export function SwitchField<Values extends FieldValues, Parsed>(
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: target.normal,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gutter,
-    paddingVertical: space.xs,
-    borderRadius: radius.input,
-  },
-  text: { flex: 1 },
-  off: { opacity: 0.55 },
   track: { width: 48, padding: 3, borderRadius: radius.pill },
   on: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.pill },

@@ -1,4 +1,5 @@
 import { api } from '@/lib/api';
+import { saveAs } from '@/lib/files/save-as';
 import type { UseCalendarEntry } from './types';
 
 const LINK_LIFE_MS = 60_000;
@@ -8,11 +9,9 @@ export const useCalendarEntry: UseCalendarEntry = (_show, item) => ({
   state: 'offered',
   async add() {
     const text = await api.get<string>(`/schedule-items/${item.id}/calendar`);
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: 'text/calendar' }));
-    link.download = `${item.label}.ics`;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
+    const address = URL.createObjectURL(new Blob([text], { type: 'text/calendar' }));
+    saveAs(address, `${item.label}.ics`);
+    setTimeout(() => URL.revokeObjectURL(address), LINK_LIFE_MS);
     return 'Open the file to add it. For times that follow changes, use the calendar feed in Settings.';
   },
 });

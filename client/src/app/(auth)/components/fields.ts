@@ -19,14 +19,6 @@ export const SERVER_INPUT = {
   autoCorrect: false,
 } as const;
 
-export const EMAIL_INPUT = {
-  label: 'Email',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
-
 /** Points the app at what was typed in the Server field: an address or an invite link. */
 export function adoptServer(typed: string): void {
   const [, scheme, host = '', port = ''] = ADDRESS.exec(typed.toLowerCase()) ?? [];

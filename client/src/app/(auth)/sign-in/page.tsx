@@ -1,14 +1,11 @@
 import { passwordSignInInput } from '@crew/core/accounts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FormButtons } from '@/components/FormButtons';
 import { Label } from '@/components/Label';
-import { PasswordField } from '@/components/PasswordField';
-import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { api } from '@/lib/api';
@@ -18,14 +15,15 @@ import { requestToken } from '@/lib/session/account';
 import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
 import { useSession } from '@/lib/session/store';
 import { AuthFrame } from '../components/AuthFrame';
-import { adoptServer, EMAIL_INPUT, SERVER_INPUT, serverField } from '../components/fields';
+import { CredentialFields } from '../components/CredentialFields';
+import { adoptServer, SERVER_INPUT, serverField } from '../components/fields';
 import { InviteNotice } from '../components/InviteNotice';
+import { OtherWayIn } from '../components/OtherWayIn';
 import { CodeForm } from './components/CodeForm';
 
 const schema = passwordSignInInput.extend({ server: serverField });
 
 export function SignInPage(): ReactElement {
-  const navigation = useNavigation();
   const focused = useIsFocused();
   const expired = useSession((state) => state.expired);
   const [codeSentTo, setCodeSentTo] = useState<string>();
@@ -72,20 +70,9 @@ export function SignInPage(): ReactElement {
       )}
       <Section title="Sign in">
         {ASKS_FOR_SERVER && <TextField control={control} name="server" {...SERVER_INPUT} />}
-        <TextField
-          control={control}
-          name="email"
-          {...EMAIL_INPUT}
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <PasswordField
-          control={control}
-          name="password"
-          label="Password"
-          autoComplete="current-password"
-          onSubmit={signIn}
-        />
-        <FormButtons control={control} onSubmit={signIn} submitLabel="Sign in" />
+        <FormProvider {...form}>
+          <CredentialFields autoComplete="current-password" submitLabel="Sign in" onSubmit={signIn} />
+        </FormProvider>
         <Label variant="meta">No password, or forgotten it?</Label>
         <Button
           label="Use a one-time code"
@@ -95,14 +82,7 @@ export function SignInPage(): ReactElement {
           onPress={askForCode}
         />
       </Section>
-      <Row wrap justify="center">
-        <Label color="strong">New here?</Label>
-        <Button
-          label="Create an account"
-          variant="secondary"
-          onPress={() => navigation.navigate('SignUp', undefined, { pop: true })}
-        />
-      </Row>
+      <OtherWayIn question="New here?" label="Create an account" screen="SignUp" />
     </AuthFrame>
   );
 }

@@ -4,9 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { CheckRow } from '@/components/CheckRow';
-import { FormButtons } from '@/components/FormButtons';
+import { FormSheet } from '@/components/FormSheet';
 import { useSettling } from '@/components/SettleSheet/useSettling';
-import { Sheet } from '@/components/Sheet';
 import { ShowFields, useShowForm } from '@/components/ShowFields';
 import { useSubmit } from '@/lib/forms';
 import { newId } from '@/lib/ids';
@@ -29,13 +28,12 @@ export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => v
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Duplicate show"
+      control={form.control}
+      submitLabel="Duplicate"
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons control={form.control} submitLabel="Duplicate" onSubmit={submit} onCancel={onClose} />
-      }
     >
       <ShowFields form={form} show={show} />
       <CheckRow
@@ -45,6 +43,6 @@ export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => v
         onChange={setWithCrew}
       />
       {settleSheet}
-    </Sheet>
+    </FormSheet>
   );
 }

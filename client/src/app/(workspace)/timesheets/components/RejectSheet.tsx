@@ -4,8 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { reviewEntry } from '@/lib/timesheets/queries';
@@ -21,13 +20,12 @@ export function RejectSheet({ entry, onClose }: { entry: TimeEntry; onClose: () 
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={`Reject ${entry.memberName}’s hours`}
+      control={form.control}
+      submitLabel="Reject"
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons control={form.control} submitLabel="Reject" onSubmit={submit} onCancel={onClose} />
-      }
     >
       <TextField
         control={form.control}
@@ -38,6 +36,6 @@ export function RejectSheet({ entry, onClose }: { entry: TimeEntry; onClose: () 
         autoFocus
       />
       <EntryFacts entry={entry} />
-    </Sheet>
+    </FormSheet>
   );
 }

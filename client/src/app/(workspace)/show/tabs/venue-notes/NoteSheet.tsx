@@ -3,8 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ShowTabProps } from '@/app/params';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { newId } from '@/lib/ids';
@@ -21,13 +20,12 @@ export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => voi
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={show.venueName}
+      control={form.control}
+      submitLabel="Save note"
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons control={form.control} submitLabel="Save note" onSubmit={submit} onCancel={onClose} />
-      }
     >
       <TextField
         control={form.control}
@@ -38,6 +36,6 @@ export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => voi
         numberOfLines={5}
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }
