@@ -4,7 +4,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/QueryState';
-import { space } from '@/constants/layout';
+import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { itemsOf } from '@/lib/api';
 import { loadMore, NextPage } from './NextPage';
 
@@ -42,6 +42,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
             <NextPage query={query} />
           </View>
         }
+        overrideProps={SCREENFUL_AT_ONCE}
         onEndReached={() => loadMore(query)}
         keyboardShouldPersistTaps="handled"
         // Holding the scroll position would hide a new first row above the fold.

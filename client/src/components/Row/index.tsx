@@ -8,7 +8,12 @@ interface Props extends ViewProps {
 }
 
 export function Row({ wrap, justify, style, ...view }: Props): ReactElement {
-  return <View {...view} style={[styles.row, wrap && styles.wrap, { justifyContent: justify }, style]} />;
+  return (
+    <View
+      {...view}
+      style={[styles.row, wrap && styles.wrap, justify && { justifyContent: justify }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

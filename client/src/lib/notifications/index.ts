@@ -43,7 +43,8 @@ export function usePermission(): Permission | undefined {
 
 /** Asks for permission if it has never been asked. Call it from a tap, as browsers require. */
 export async function registerDevice(): Promise<void> {
-  if ((await readPermission()) !== 'unasked') return;
+  // Reading it blocks a browser for a moment, and every message that is sent comes through here.
+  if ((useKnown.getState().permission ?? (await readPermission())) !== 'unasked') return;
   await notifier.askPermission();
   await readPermission();
 }

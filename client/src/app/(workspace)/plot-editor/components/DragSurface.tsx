@@ -27,7 +27,12 @@ export function DragSurface({ items, selected, scale, dispatch }: Props): ReactE
   const grip = useSharedValue<{ index: number; x: number; y: number } | null>(null);
   const travel = useSharedValue(AT_REST);
   const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: travel.get().right }, { translateY: travel.get().down }],
+    // Perspective changes nothing flat, but gives the shape a layer that moves without repainting the rest.
+    transform: [
+      { perspective: 1_000 },
+      { translateX: travel.get().right },
+      { translateY: travel.get().down },
+    ],
   }));
   useLayoutEffect(() => travel.set(AT_REST), [items, travel]);
 

@@ -1,7 +1,7 @@
 import type { DraftAction } from '@crew/core/plots/draft';
 import { placeOf, SHAPES } from '@crew/core/plots/geometry';
 import { PLOT_LABEL_LIMIT, type PlotItem } from '@crew/core/plots/schemas';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
@@ -28,6 +28,8 @@ interface Props {
 
 /** The selected shape, with a button for all that a drag or a key does. */
 export function Inspector({ item, dispatch }: Props): ReactElement {
+  // The press that selects a shape may start a drag, so it does not wait for the buttons.
+  const controlled = useDeferredValue(item !== undefined);
   return (
     <Card style={styles.card}>
       <Row>
@@ -42,19 +44,9 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
         </View>
         <IconButton icon="chevron-right" label="Next shape" onPress={() => dispatch(STEPS.next)} />
       </Row>
-      {item && (
+      {item && controlled && (
         <>
-          <Row wrap justify="space-between" style={styles.moves}>
-            {MOVES.map(({ icon, label, step }) => (
-              <IconButton
-                key={label}
-                icon={icon}
-                label={label}
-                variant="secondary"
-                onPress={() => dispatch(step)}
-              />
-            ))}
-          </Row>
+          <Moves dispatch={dispatch} />
           <Field label="Label">
             <Row>
               <Input
@@ -77,6 +69,22 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
     </Card>
   );
 }
+
+const Moves = memo(function Moves({ dispatch }: Pick<Props, 'dispatch'>): ReactElement {
+  return (
+    <Row wrap justify="space-between" style={styles.moves}>
+      {MOVES.map(({ icon, label, step }) => (
+        <IconButton
+          key={label}
+          icon={icon}
+          label={label}
+          variant="secondary"
+          onPress={() => dispatch(step)}
+        />
+      ))}
+    </Row>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.gutter },

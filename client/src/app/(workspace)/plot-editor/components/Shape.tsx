@@ -46,7 +46,7 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
   const lettering = { fontSize: LABEL.fontSize * scale, lineHeight: LABEL.lineHeight * scale };
   return (
     <View accessible role="img" aria-label={`${nameOf(item)}, ${placeOf(item)}`} style={[styles.shape, box]}>
-      <View style={{ transform: [{ rotate: `${item.rotation}deg` }] }}>
+      <View style={item.rotation !== 0 && { transform: [{ rotate: `${item.rotation}deg` }] }}>
         <Svg
           width={box.width}
           height={box.height}

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import { NowNextCard } from '@/components/NowNextCard';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
-import { space } from '@/constants/layout';
+import { space, target } from '@/constants/layout';
 import { useOnline } from '@/lib/connection';
 import { showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
@@ -32,6 +32,9 @@ import { useScheduleList } from './use-schedule-list';
 const ROWS_AT_A_GLANCE = 8;
 /** Below this width the three actions fit only without their icons. */
 const ROOM_FOR_ICONS = 360;
+/** The least that each takes, with its gap. */
+const QUICK_ENTRY_HEIGHT = target.normal + space.md;
+const NOW_NEXT_HEIGHT = 95;
 
 export function ScheduleTab({ show }: ShowTabProps): ReactElement {
   const query = useQuery(scheduleQuery(show.id));
@@ -69,6 +72,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const pushFrom = pushable.find((item) => millisecondsOf(item.startsAt) > now) ?? pushable.at(-1);
   const callAhead = show.myCallTime !== null && millisecondsOf(show.myCallTime) > now;
   const longAndUnderWay = rows.length > ROWS_AT_A_GLANCE && rows.some(({ mark }) => mark === 'Now');
+  const nowAndNext = !cancelled && (callAhead || longAndUnderWay);
 
   const header = (
     <>
@@ -76,7 +80,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         <Banner tone="danger" icon="slash" message="This show is cancelled, so its schedule is closed" />
       )}
       {managing && <ManagerNotices show={show} items={items} onWho={() => setSheet({ name: 'views' })} />}
-      {(callAhead || longAndUnderWay) && <NowNextCard show={show} />}
+      {nowAndNext && <NowNextCard show={show} />}
       {items.length === 0 && (
         <EmptyState
           icon="clock"
@@ -124,6 +128,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         rows={rows}
         day={show}
         header={header}
+        heightTaken={(managing ? QUICK_ENTRY_HEIGHT : 0) + (nowAndNext ? NOW_NEXT_HEIGHT : 0)}
         handles={managing}
         onOpen={openItem}
         onRetime={editable ? retime : undefined}

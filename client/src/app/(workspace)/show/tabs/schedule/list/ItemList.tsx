@@ -22,6 +22,8 @@ interface Props extends RowActions {
   rows: ScheduleRow[];
   day: ShowDay;
   header: ReactElement;
+  /** The least height that the header and the tab's other parts take from the rows. */
+  heightTaken: number;
   /** Whether rows have handles. They work while `onStep` is given. */
   handles: boolean;
   onStep: StepItem | undefined;
@@ -34,12 +36,12 @@ const NO_ROWS: ScheduleRow[] = [];
 const keyOf = (row: ScheduleRow): string => row.item.id;
 
 export function ItemList(props: Props): ReactElement {
-  const { rows, day, header, handles, onOpen, onRetime, onStep, onDrop, addedId } = props;
+  const { rows, day, header, heightTaken, handles, onOpen, onRetime, onStep, onDrop, addedId } = props;
   const frame = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
   const recycler = useRef<FlashListRef<ScheduleRow>>(null);
   const long = rows.length > MOUNTED_LIMIT;
-  const mounted = useMounting(long ? NO_ROWS : rows);
+  const mounted = useMounting(long ? NO_ROWS : rows, heightTaken);
   const step = useSteadyCallback(onStep);
   const draggable = usePainted() && onStep !== undefined;
 

@@ -5,13 +5,15 @@ import { afterPaint } from '@/lib/after-paint';
 
 const SHORTEST_ROW = target.glove + space.md;
 /** The least that the bar, the tabs and the buttons take of the window's height. */
-const FRAME_HEIGHT = 200;
+const FRAME_HEIGHT = 206;
 const ROWS_AT_A_TIME = 6;
 
 /** A screenful of the rows at first, then a few more each frame, so that a long day opens as fast as a short one. */
-export function useMounting<Row>(rows: Row[]): Row[] {
+export function useMounting<Row>(rows: Row[], heightTaken: number): Row[] {
   const { height } = useWindowDimensions();
-  const [count, setCount] = useState(Math.max(1, Math.ceil((height - FRAME_HEIGHT) / SHORTEST_ROW)));
+  const [count, setCount] = useState(
+    Math.max(1, Math.ceil((height - FRAME_HEIGHT - heightTaken) / SHORTEST_ROW)),
+  );
   if (count >= rows.length && count !== Infinity) setCount(Infinity);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { Thread } from '@crew/core/talkback/thread';
 import { formatUnread } from '@crew/core/talkback/unread';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { Banner } from '@/components/Banner';
@@ -17,6 +17,7 @@ import { useThreadTools } from '../context';
 import type { Place } from '../useJumps';
 import { rowKey } from '../useListedMessages';
 import { useReading } from '../useReading';
+import { useThreadRows, type ThreadRow } from '../useThreadRows';
 import { visibleRows } from '../visible-rows';
 import { MessageRow } from './MessageRow';
 
@@ -39,7 +40,8 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const { jumpTo, readOnly } = useThreadTools();
   const { member } = useMe();
   const colors = useColors();
-  const list = useRef<FlashListRef<ListedMessage>>(null);
+  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const rows = useThreadRows(messages);
   const following = useRef(true);
   const lastOffset = useRef(0);
   const [awayFromFoot, setAwayFromFoot] = useState(false);
@@ -51,9 +53,9 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const look = useDebouncedCallback(
     () => {
       if (!list.current) return;
-      const rows = visibleRows(list.current, messages.length);
-      const seen = rows.flatMap((index) => messages[index] ?? []).filter(({ queued }) => !queued);
-      const toTheEnd = !inThePast && rows.at(-1) === messages.length - 1;
+      const visible = visibleRows(list.current, messages.length);
+      const seen = visible.flatMap((index) => messages[index] ?? []).filter(({ queued }) => !queued);
+      const toTheEnd = !inThePast && visible.at(-1) === messages.length - 1;
       noteVisible(seen, toTheEnd);
       setAwayFromFoot(!toTheEnd && !following.current);
       const [first] = seen;
@@ -94,11 +96,6 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
     return <Banner message={message} action={{ label: 'Retry', onPress: () => load(direction) }} />;
   }
 
-  if (messages.length === 0 && !thread?.olderThan) {
-    const hint = readOnly ? undefined : 'Say something to the crew. Time changes are posted here too.';
-    return <EmptyState icon="message-square" title="No messages yet" hint={hint} />;
-  }
-
   const firstUnread =
     backlog &&
     messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
@@ -110,23 +107,33 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const { position: sought } = place;
   const soughtIndex = sought === undefined ? -1 : messages.findIndex(({ position }) => position >= sought);
 
+  const belowTheLine = backlogLoaded ? firstUnread : undefined;
+  const renderRow = useCallback(
+    ({ item }: { item: ThreadRow }) => (
+      <MessageRow
+        {...item}
+        firstUnread={item.message === belowTheLine}
+        highlighted={item.message.position === sought}
+      />
+    ),
+    [belowTheLine, sought],
+  );
+
+  if (messages.length === 0 && !thread?.olderThan) {
+    const hint = readOnly ? undefined : 'Say something to the crew. Time changes are posted here too.';
+    return <EmptyState icon="message-square" title="No messages yet" hint={hint} />;
+  }
+
   return (
     <View style={styles.fill}>
       <FlashList
         key={place.visit}
         ref={list}
         testID="thread"
-        data={messages}
-        keyExtractor={rowKey}
-        getItemType={({ kind }) => kind}
-        renderItem={({ item, index }) => (
-          <MessageRow
-            message={item}
-            previous={messages[index - 1]}
-            firstUnread={Boolean(backlogLoaded) && item === firstUnread}
-            highlighted={item.position === sought}
-          />
-        )}
+        data={rows}
+        keyExtractor={({ message }) => rowKey(message)}
+        getItemType={({ message }) => message.kind}
+        renderItem={renderRow}
         initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
         maintainVisibleContentPosition={HOLD_PLACE}
         drawDistance={DRAWN_AHEAD_PIXELS}
