@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { dirname, join } from 'node:path';
 import { expoExport } from '../build/expo-export';
 import { root, succeeds } from '../lib/run';
@@ -18,8 +19,9 @@ interface PlaywrightReport {
   stats: { expected: number; unexpected: number };
 }
 
-/** Each runner is given this many workers. */
 export const CORES_PER_SUITE = 2;
+/** The browser suite is as long as the rest together, so it gets more where there are more. */
+const BROWSER_WORKERS = availableParallelism() >= 2 * CORES_PER_SUITE ? 3 : CORES_PER_SUITE;
 
 const reportOf = (suite: string): string => join(root, '.cache/test-reports', `${suite}.json`);
 
@@ -57,7 +59,7 @@ export function jest(suite: string): Promise<Counts> {
 export function playwright(suite: string): Promise<Counts> {
   return count<PlaywrightReport>(
     suite,
-    [tool('@playwright/test', 'playwright'), 'test', `--workers=${CORES_PER_SUITE}`, '--reporter=list,json'],
+    [tool('@playwright/test', 'playwright'), 'test', `--workers=${BROWSER_WORKERS}`, '--reporter=list,json'],
     ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
     { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(suite) },
   );
