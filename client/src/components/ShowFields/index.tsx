@@ -10,10 +10,10 @@ import { DateField } from '@/components/DateField';
 import { PickField } from '@/components/PickField';
 import { TimeZoneField } from '@/components/TimeZoneField';
 import { TourSheet } from '@/components/TourSheet';
-import { VenueField } from '@/components/VenueField';
 import { SHOW_STATUSES } from '@/lib/shows';
 import { useToday } from '@/lib/today';
 import { toursQuery } from '@/lib/tours';
+import { VenueField } from './VenueField';
 
 const STATUS_OPTIONS = showStatus.options.map((value) => ({ value, label: SHOW_STATUSES[value].label }));
 

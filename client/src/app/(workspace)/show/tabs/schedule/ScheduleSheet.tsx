@@ -1,13 +1,13 @@
 import type { ScheduleItem, Shift } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { ReactElement } from 'react';
-import { ApplyTemplateSheet } from '@/components/ApplyTemplateSheet';
-import { ImportSheet } from '@/components/ImportSheet';
 import { HistorySheet } from './changes/HistorySheet';
 import { ViewsSheet } from './changes/ViewsSheet';
 import { EditItemSheet } from './editor/EditItemSheet';
 import type { ItemValues } from './editor/item-form';
 import { NewItemSheet } from './editor/NewItemSheet';
+import { ApplyTemplateSheet } from './import/ApplyTemplateSheet';
+import { ImportSheet } from './import/ImportSheet';
 import { ItemSheet, type ItemTools } from './ItemSheet';
 import { PushSheet } from './push/PushSheet';
 import type { ScheduleList } from './use-schedule-list';

@@ -6,9 +6,7 @@ import { useCallback, useEffect, useMemo, useState, type ComponentProps, type Re
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ShowTabProps } from '@/app/params';
-import { AttachMenu } from '@/components/AttachMenu';
 import { Banner } from '@/components/Banner';
-import { FileSheet } from '@/components/FileSheet';
 import { QueryState } from '@/components/QueryState';
 import { space } from '@/constants/layout';
 import type { FileSummary } from '@/lib/files';
@@ -23,6 +21,8 @@ import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { nudge } from '@/lib/talkback/queries';
 import { useLiveThread } from '@/lib/talkback/threads';
 import { uploadFiles } from '@/lib/uploads';
+import { AttachMenu } from '../../components/AttachMenu';
+import { FileSheet } from '../../components/FileSheet';
 import { Composer } from './components/Composer';
 import { ConfirmationsSheet } from './components/ConfirmationsSheet';
 import { MessageActions } from './components/MessageActions';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { UploadRow } from '@/components/UploadRow';
 import { space } from '@/constants/layout';
 import { useUploads } from '@/lib/uploads';
+import { UploadRow } from '../../../components/UploadRow';
 import { useThreadTools } from '../context';
 
 /** The files on their way to this thread. Each becomes a message once it is on the server. */

@@ -3,11 +3,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Loading } from '@/components/QueryState/Loading';
-import { RowsReview } from '@/components/RowsReview';
 import { Sheet } from '@/components/Sheet';
 import { TemplateChoice } from '@/components/TemplateChoice';
 import { scheduleQuery } from '@/lib/schedule/queries';
 import { fetchTemplate } from '@/lib/templates';
+import { RowsReview } from './RowsReview';
 
 /** Applies a template to one show, through the same preview as an import. */
 export function ApplyTemplateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {

@@ -7,12 +7,12 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Input } from '@/components/Input';
-import { RowsReview } from '@/components/RowsReview';
 import { Sheet } from '@/components/Sheet';
 import { previewSheet, type SheetSource } from '@/lib/imports';
 import { showFailure } from '@/lib/overlays';
 import { pickDocuments } from '@/lib/pickers';
 import { scheduleQuery } from '@/lib/schedule/queries';
+import { RowsReview } from './RowsReview';
 
 const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';
 
