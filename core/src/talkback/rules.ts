@@ -3,6 +3,7 @@ import type { Confirmation, Message, Quote } from './schemas';
 
 export const READ_ONLY_REASON = 'This show is cancelled, so its talkback is read-only';
 export const PIN_LIMIT_REASON = 'Unpin one first';
+export const FILE_DELETED = 'This file was deleted';
 export const LATE_MINUTES = 2;
 export const EXCERPT_LIMIT = 200;
 
@@ -35,7 +36,7 @@ export function groupConfirmations(
 
 /** A message in short, for a quote, a notification or a row of the inbox. */
 export function excerpt(message: Pick<Message, 'body' | 'file'>): string {
-  const text = message.body || (message.file?.name ?? '');
+  const text = message.body || (message.file?.name ?? FILE_DELETED);
   if (text.length <= EXCERPT_LIMIT) return text;
   return `${text.slice(0, EXCERPT_LIMIT - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }

@@ -1,7 +1,7 @@
 import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { describe, expect, test } from 'vitest';
 import { serverForFile, serverForTest } from '../support/vitest-server';
-import { bodiesOf, numbered, refused, say, sayAll, showWithCrew } from './support';
+import { addItem, bodiesOf, cancel, moveItem, numbered, refused, say, sayAll, showWithCrew } from './support';
 
 const server = await serverForFile({ now: '2027-03-12T16:00:00Z' });
 
@@ -24,6 +24,24 @@ test("unread counts are of other people's messages, and follow me across devices
   expect((await sam.get('/inbox/unread')).items).toEqual([]);
   await sayAll(pm, show, numbered(UNREAD_LIMIT + 5));
   expect(await sam.get(thread)).toMatchObject({ readPosition: 5, unreadCount: UNREAD_LIMIT });
+});
+
+test('an automatic post is unread for everyone but the manager who alone caused it', async () => {
+  const { pm, sam, show, thread } = await showWithCrew(server);
+  const ana = await pm.invite('Ana', { role: 'pm' });
+  const counts = () =>
+    Promise.all([pm, ana, sam].map(async (person) => (await person.get(thread)).unreadCount));
+  const loadIn = await moveItem(pm, await addItem(pm, show), '2027-03-12T14:00:00Z');
+  expect(await counts()).toEqual([0, 1, 1]);
+  expect((await pm.get('/inbox/unread')).items).toEqual([]);
+
+  await say(sam, show, 'Copy');
+  const merged = await moveItem(pm, loadIn, '2027-03-12T13:00:00Z');
+  expect(await counts()).toEqual([1, 2, 1]);
+  await moveItem(ana, merged, '2027-03-12T12:00:00Z');
+  expect(await counts()).toEqual([2, 2, 1]);
+  await cancel(pm, show);
+  expect(await counts()).toEqual([2, 3, 2]);
 });
 
 test('the inbox pages through my shows, the latest activity first', async () => {
@@ -88,6 +106,8 @@ describe('search', () => {
     const [hidden, stranger] = [await pm.createShow(), await own.owner()];
     const bodies = ['Café at the NORTH-dock', '100% ready 👍', '搬入口は北です', "Zoë's Straße"];
     const [cafe] = await sayAll(pm, show, bodies);
+    const file = (await pm.upload(`/shows/${show.id}/files`, 'Fees.xlsx', 'private')).body;
+    await say(pm, show, 'Settlement', { kind: 'file', fileId: file.id });
     await say(pm, hidden, 'cafe for managers');
     await say(stranger, await stranger.createShow(), 'cafe elsewhere');
 
@@ -108,6 +128,9 @@ describe('search', () => {
     expect(await search(sam, 'fill', '&limit=190')).toEqual(numbered(2_400, 'Filler').reverse());
     await pm.delete(`/messages/${cafe.id}`);
     expect(await search(sam, 'cafe')).toEqual([]);
+    expect(await search(sam, 'fees')).toEqual(['Settlement']);
+    await pm.delete(`/files/${file.id}`);
+    expect([await search(sam, 'fees'), await search(sam, 'settle')]).toEqual([[], ['Settlement']]);
     expect(await sam.attempt('GET', `/search?q=cafe&threadId=${hidden.threadId}`)).toMatchObject(
       refused(404),
     );

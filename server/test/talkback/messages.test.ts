@@ -101,6 +101,19 @@ describe('sending', () => {
     });
   });
 
+  test('a deleted file leaves the messages that carried it, on every device', async () => {
+    const { pm, sam, show } = await showWithCrew(server);
+    const file = (await sam.upload(`/shows/${show.id}/files`, 'Fees.xlsx', 'private')).body;
+    const { id } = await say(sam, show, 'For tonight', { kind: 'file', fileId: file.id });
+    const device = await watch(pm, show);
+    await sam.delete(`/files/${file.id}`);
+
+    const { messages } = await device.next('message');
+    expect(messages).toMatchObject([{ id, kind: 'file', body: 'For tonight', fileId: null }]);
+    expect(messages[0].file).toBeUndefined();
+    expect((await fetchThread(pm, show)).messages).toEqual(messages);
+  });
+
   test('a late message keeps when it was written, which is never in the future', async () => {
     const { sam, show } = await showWithCrew(server);
     const late = await say(sam, show, 'On my way', { writtenAt: '2027-03-12T09:30:00-06:00' });

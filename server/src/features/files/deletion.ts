@@ -1,8 +1,10 @@
 import { mayDeleteFile } from '@crew/core/files/rights';
 import { forbidden } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
+import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { announceToShow } from '../../realtime/announce';
+import { detachFile } from '../talkback/attachments';
 import { readFile } from './queries';
 import { removeBytes } from './storage';
 
@@ -12,7 +14,9 @@ export async function deleteFile({ store, folder }: Context, actor: Actor, id: s
     if (!mayDeleteFile(actor, file)) {
       throw forbidden('Only whoever uploaded a file, or a production manager, can delete it');
     }
-    await announceToShow(tx, { id: file.showId, orgId: actor.orgId }, ['files']);
+    const show = await requireShow(tx.db, actor, { id: file.showId });
+    await detachFile(tx, show.threadId, id);
+    await announceToShow(tx, show, ['files']);
     return tx.db.deleteFrom('files').where('id', '=', id).returning('storageKey').executeTakeFirst();
   });
   if (deleted) await removeBytes(folder, deleted.storageKey);

@@ -35,6 +35,7 @@ export const BLANK_ROW: MessageRow = {
   confirmedCount: null,
   assignedCount: null,
   nudgedAt: null,
+  causedBy: null,
   deleted: 0,
 };
 

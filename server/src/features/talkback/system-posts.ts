@@ -17,8 +17,8 @@ export interface SystemPost {
   notice?: string;
   /** The post that this one merges with, or null when the change that it merges with left none. */
   replacesId?: string | null;
-  /** Who made the change, and so needs no notification. */
-  byMemberId?: string;
+  /** Who made the change, to whom it is no news. */
+  byMemberId: string;
   /** The old and new times, which decide whether a time change is near enough to mail. */
   affects?: string[];
 }
@@ -31,16 +31,17 @@ export async function writeSystemPost(
   { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
 ): Promise<string | null> {
   const thread = await lockThread(tx, show.threadId);
-  const pin = replacesId
+  const replaced = replacesId
     ? await tx.db
         .selectFrom('messages')
-        .select(['pinnedAt', 'pinnedBy'])
+        .select(['pinnedAt', 'pinnedBy', 'causedBy'])
         .where('id', '=', replacesId)
         .executeTakeFirst()
     : undefined;
   const post = body
     ? thread.add({
-        ...pin,
+        ...replaced,
+        causedBy: !replaced || replaced.causedBy === byMemberId ? byMemberId : null,
         id: randomUUID(),
         kind: 'system',
         body,
@@ -72,6 +73,6 @@ export async function writeSystemPost(
       except: [rooms.thread(thread.id)],
     });
   }
-  if (byMemberId) announceUnread(tx, thread.id, [byMemberId]);
+  announceUnread(tx, thread.id, [byMemberId]);
   return post?.id ?? null;
 }

@@ -1,6 +1,6 @@
 import { UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
 import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
@@ -10,21 +10,26 @@ import { selectMyThreads } from './my-threads';
 import { requireThread } from './reads';
 
 /** Counting looks no further back, so a long run of one's own messages cannot slow it. */
-export const UNREAD_WINDOW = 1_000;
+const UNREAD_WINDOW = 1_000;
 
 type StatusRow = Omit<ThreadStatus, 'muted'> & { muted: Flag };
 type StatusQuery = SelectQueryBuilder<Tables, 'threads' | 'shows', StatusRow>;
 
 const readPosition = sql<number>`coalesce("threadMembers"."readPosition", 0)`;
 
-export function selectStatuses(db: Db, { memberId }: Actor): StatusQuery {
+/** For a query that reads `threads` and the member's `threadMembers`. What they wrote or caused is never unread. */
+function unreadMessages({ memberId }: Actor, limit: number): RawBuilder<number> {
   const windowStart = sql<number>`threads."lastPosition" - ${sql.lit(UNREAD_WINDOW)}`;
-  const unreadCount = sql<number>`(select count(*) from (
-    select 1 from messages
+  return sql`(select 1 from messages
     where messages."threadId" = threads.id
       and position > case when ${readPosition} > ${windowStart} then ${readPosition} else ${windowStart} end
-      and deleted = 0 and coalesce("senderId", '') != ${memberId}
-    order by position limit ${sql.lit(UNREAD_LIMIT)}) as unread)`;
+      and deleted = 0 and coalesce("senderId", "causedBy", '') != ${memberId}
+    order by position limit ${sql.lit(limit)})`;
+}
+
+export function selectStatuses(db: Db, actor: Actor): StatusQuery {
+  const { memberId } = actor;
+  const unreadCount = sql<number>`(select count(*) from ${unreadMessages(actor, UNREAD_LIMIT)} as unread)`;
   return db
     .selectFrom('threads')
     .innerJoin('shows', 'shows.id', 'threads.showId')
@@ -59,10 +64,11 @@ export async function listUnread(db: Db, actor: Actor): Promise<ThreadStatus[]> 
         .on('threadMembers.memberId', '=', actor.memberId),
     )
     .where('threads.lastPosition', '>', readPosition)
+    .where(unreadMessages(actor, 1), 'is not', null)
     .orderBy('threads.activeAt', 'desc')
     .limit(UNREAD_THREADS_LIMIT);
   const rows = await selectStatuses(db, actor).where('threads.id', 'in', mine).execute();
-  return rows.filter(({ unreadCount }) => unreadCount > 0).map(toStatus);
+  return rows.map(toStatus);
 }
 
 export async function markSeen(tx: Tx, actor: Actor, threadId: string, position: number): Promise<void> {

@@ -78,6 +78,7 @@ async function createMessages(db: UntypedDb): Promise<void> {
     .addColumn('confirmedCount', 'integer')
     .addColumn('assignedCount', 'integer')
     .addColumn('nudgedAt', 'text')
+    .addColumn('causedBy', 'text')
     .addColumn('createdAt', 'text', required)
     .addColumn('writtenAt', 'text', required)
     .addUniqueConstraint('messages_one_per_position', ['threadId', 'position'])
@@ -85,6 +86,7 @@ async function createMessages(db: UntypedDb): Promise<void> {
   await addIndex(db, 'messages', ['threadId', 'revision']);
   await indexSome(db, 'messages', 'pinned', ['threadId', 'pinnedAt'], '"pinnedAt" is not null');
   await indexSome(db, 'messages', 'replies', ['replyToId'], '"replyToId" is not null');
+  await indexSome(db, 'messages', 'files', ['fileId'], '"fileId" is not null');
   await indexSome(
     db,
     'messages',
@@ -138,6 +140,8 @@ async function indexWordsOnSqlite(db: UntypedDb): Promise<void> {
       when old.sequence <= ${indexed} and old.words != '' begin
       insert into "messageWords" ("messageWords", rowid, words)
         values ('delete', old.sequence, '§' || old."threadId" || old.words);
+      insert into "messageWords" (rowid, words)
+        select new.sequence, '§' || new."threadId" || new.words where new.words != '';
     end`,
     `create trigger messages_drop after delete on messages when old.sequence <= ${indexed} begin
       insert into "messageWords" ("messageWords", rowid, words)

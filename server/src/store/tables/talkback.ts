@@ -38,6 +38,8 @@ export interface TalkbackTables {
     confirmedCount: number | null;
     assignedCount: number | null;
     nudgedAt: string | null;
+    /** For an automatic post, the member who made every change in it. */
+    causedBy: string | null;
     createdAt: string;
     writtenAt: string;
     deleted: Flag;
