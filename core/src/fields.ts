@@ -50,6 +50,8 @@ export const id = z
   .max(64)
   .regex(/^[\w-]+$/, 'That is not an id');
 export const idParams = z.object({ id });
+
+/** Names one write, so that sending it again after a lost answer makes no second record. */
 export const clientId = z.uuid('clientId must be a UUID');
 
 const SUPPORTED_YEAR = /^(19[7-9]\d|2[01]\d\d)-/;

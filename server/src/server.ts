@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { Tokens } from './access/tokens';
 import type { Context } from './context';
 import { prepareDataFolder } from './data-folder';
+import { MAIL_CHECK_SECONDS, sendDueMail } from './features/notifications/mail-queue';
 import { talkbackEvents } from './features/talkback/events';
 import { buildApp } from './http/app';
 import { Jobs } from './jobs';
@@ -49,6 +50,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   if (store.kind === 'postgres') {
     context.jobs.every(PRESENCE_SHARE_SECONDS, () => context.presence.share(store.db, now()));
   }
+  if (context.mailer.configured) context.jobs.every(MAIL_CHECK_SECONDS, () => sendDueMail(context));
   const app = await buildApp(context, webRoot);
   const sockets = new Sockets(app.server, context, talkbackEvents(context));
 

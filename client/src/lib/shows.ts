@@ -1,6 +1,12 @@
 import type { Page } from '@crew/core/paging';
-import type { NewShowInput, Show, ShowInput, ShowPatch, ShowStatus } from '@crew/core/shows/schemas';
-import type { DuplicateInput } from '@crew/core/tours/schemas';
+import type {
+  DuplicateInput,
+  NewShowInput,
+  Show,
+  ShowInput,
+  ShowPatch,
+  ShowStatus,
+} from '@crew/core/shows/schemas';
 import {
   useQuery,
   type InfiniteData,

@@ -1,5 +1,5 @@
 import type { ImportResult } from '@crew/core/sheets/schemas';
-import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@crew/core/tours/schemas';
+import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@crew/core/templates/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { api, fetchAll } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, line, optionalLine } from '../fields';
+import { clientId, email, line, optionalLine } from '../fields';
 import { roleSchema } from './roles';
 
 export const INVITE_DAYS = 14;
@@ -7,7 +7,8 @@ export const INVITE_DAYS = 14;
 export const organisationSchema = z.object({ id: z.string(), name: z.string(), createdAt: z.string() });
 export type Organisation = z.infer<typeof organisationSchema>;
 
-export const organisationInput = z.object({ name: line('Organisation name') });
+export const organisationInput = z.object({ name: line('Organisation name'), clientId: clientId.optional() });
+export type OrganisationInput = z.infer<typeof organisationInput>;
 
 export const memberSchema = z.object({
   id: z.string(),
@@ -31,7 +32,12 @@ export type Invite = z.infer<typeof inviteSchema>;
 
 const grantedRole = z.enum(['pm', 'crew'], 'Choose production manager or crew');
 
-export const inviteInput = z.object({ email, role: grantedRole, department: optionalLine('Department') });
+export const inviteInput = z.object({
+  email,
+  role: grantedRole,
+  department: optionalLine('Department'),
+  clientId: clientId.optional(),
+});
 export type InviteInput = z.infer<typeof inviteInput>;
 
 export const memberPatch = inviteInput.pick({ role: true, department: true }).partial();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { line, optionalLine } from '../fields';
+import { clientId, line, optionalLine } from '../fields';
 
 export const PLOT_ITEM_LIMIT = 200;
 export const PLOT_LABEL_LIMIT = 40;
@@ -48,7 +48,12 @@ const itemsInput = z
   )
   .max(PLOT_ITEM_LIMIT, PLOT_FULL_MESSAGE);
 
-export const plotInput = z.object({ title: line('Title'), items: itemsInput.default([]) });
+export const plotInput = z.object({
+  title: line('Title'),
+  items: itemsInput.default([]),
+  clientId: clientId.optional(),
+});
+export type NewPlotInput = z.infer<typeof plotInput>;
 
 export const plotPatch = z.object({
   title: plotInput.shape.title.optional(),

@@ -51,7 +51,6 @@ export const itemInput = z.object({
 });
 export type ItemInput = z.infer<typeof itemInput>;
 
-/** With a `clientId`, sending it twice adds one item. */
 export const newItemInput = itemInput.extend({ clientId: clientId.optional() });
 export type NewItemInput = z.infer<typeof newItemInput>;
 

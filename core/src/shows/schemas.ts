@@ -37,7 +37,6 @@ export const showInput = z.object({
 });
 export type ShowInput = z.infer<typeof showInput>;
 
-/** With a `clientId`, sending it twice makes one show. */
 export const newShowInput = showInput.extend({ clientId: clientId.optional() });
 export type NewShowInput = z.infer<typeof newShowInput>;
 
@@ -66,3 +65,9 @@ export const showIdsQuery = z.object({
     .transform((ids) => ids.split(','))
     .pipe(z.array(id).max(SHOW_IDS_LIMIT, `Check at most ${SHOW_IDS_LIMIT} shows at a time`)),
 });
+
+export const duplicateInput = newShowInput.extend({
+  withCrew: z.boolean().optional(),
+  settled: settledTimes.optional(),
+});
+export type DuplicateInput = z.infer<typeof duplicateInput>;

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { crewRole, crewWarningSchema, minutesBefore } from '../crew/schemas';
-import { calendarDate, id, line, optionalLine, optionalParagraph } from '../fields';
+import { calendarDate, clientId, id, line, optionalLine, optionalParagraph } from '../fields';
 import { pageQuery } from '../paging';
-import { dayRows } from '../sheets/schemas';
-import { newShowInput, showInput, showSchema } from '../shows/schemas';
-import { settledTimes } from '../time/settle';
+import { showInput, showSchema } from '../shows/schemas';
 
 /** How many shows one request can create, fill from a template or crew. */
 export const SHOW_BATCH_LIMIT = 200;
@@ -32,6 +30,9 @@ export const tourInput = tourFields.refine(({ startDate, endDate }) => startDate
 });
 export type TourInput = z.infer<typeof tourInput>;
 
+export const newTourInput = tourInput.safeExtend({ clientId: clientId.optional() });
+export type NewTourInput = z.infer<typeof newTourInput>;
+
 export const tourPatch = tourFields.partial();
 export type TourPatch = z.infer<typeof tourPatch>;
 
@@ -57,6 +58,10 @@ export const tourDayInput = z.object({
   note: optionalParagraph('Note', TOUR_DAY_NOTE_LIMIT),
 });
 export type TourDayInput = z.infer<typeof tourDayInput>;
+
+export const newTourDayInput = tourDayInput.extend({ clientId: clientId.optional() });
+export type NewTourDayInput = z.infer<typeof newTourDayInput>;
+
 export const tourDayPatch = tourDayInput.partial();
 
 export const tourDayQuery = pageQuery.extend({
@@ -67,7 +72,7 @@ export const tourDayQuery = pageQuery.extend({
 export type TourDayQuery = z.infer<typeof tourDayQuery>;
 
 const BATCH_MESSAGE = `Choose from 1 to ${SHOW_BATCH_LIMIT} shows at a time`;
-const showIds = z.array(id).min(1, BATCH_MESSAGE).max(SHOW_BATCH_LIMIT, BATCH_MESSAGE);
+export const showIds = z.array(id).min(1, BATCH_MESSAGE).max(SHOW_BATCH_LIMIT, BATCH_MESSAGE);
 
 const DATES_MESSAGE = `Add at most ${SHOW_BATCH_LIMIT} dates at a time`;
 
@@ -100,26 +105,3 @@ export type TourCrewResult = z.infer<typeof tourCrewResultSchema>;
 
 export const tourWarningSchema = crewWarningSchema.extend({ showId: z.string() });
 export type TourWarning = z.infer<typeof tourWarningSchema>;
-
-export const templateSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.number() });
-export type Template = z.infer<typeof templateSchema>;
-
-export const fullTemplateSchema = templateSchema.extend({ rows: dayRows });
-export type FullTemplate = z.infer<typeof fullTemplateSchema>;
-
-export const templateInput = z.object({ name: line('Template name'), showId: id });
-export type TemplateInput = z.infer<typeof templateInput>;
-
-export const templateUseInput = z.object({
-  showIds,
-  /** Also removes the items that the template does not have. */
-  removeOthers: z.boolean().optional(),
-  settled: settledTimes.optional(),
-});
-export type TemplateUseInput = z.infer<typeof templateUseInput>;
-
-export const duplicateInput = newShowInput.extend({
-  withCrew: z.boolean().optional(),
-  settled: settledTimes.optional(),
-});
-export type DuplicateInput = z.infer<typeof duplicateInput>;

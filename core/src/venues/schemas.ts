@@ -32,7 +32,6 @@ export const venueInput = z.object({
 });
 export type VenueInput = z.infer<typeof venueInput>;
 
-/** With a `clientId`, sending it twice makes one venue, as the second describes it. */
 export const newVenueInput = venueInput.extend({ clientId: clientId.optional() });
 export type NewVenueInput = z.infer<typeof newVenueInput>;
 
@@ -55,7 +54,6 @@ export const venueNoteSchema = z.object({
 });
 export type VenueNote = z.infer<typeof venueNoteSchema>;
 
-/** With a `clientId`, sending it twice leaves one note, with the second text. */
 export const venueNoteInput = z.object({
   showId: id,
   body: paragraph('Note'),

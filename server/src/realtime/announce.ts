@@ -7,6 +7,10 @@ export function announce(tx: Tx, to: string[], changed: Changed): void {
   tx.signal({ type: 'emit', to, event: 'changed', payload: changed });
 }
 
+export function announceToOrganisation(tx: Tx, { orgId }: { orgId: string }, subjects: Subject[]): void {
+  for (const subject of subjects) announce(tx, [rooms.organisation(orgId)], { subject });
+}
+
 /** Tells everyone who can see the show. */
 export async function announceToShow(
   tx: Tx,

@@ -36,6 +36,38 @@ describe('a tour', () => {
     expect((await pm.get('/tour-days')).items).toEqual([]);
   });
 
+  test('cannot be cut short of a show or day, unless the show is cancelled', async () => {
+    const { pm, path, on } = await springTour();
+    const last = await on('2027-04-10');
+    await pm.post(`${path}/days`, { kind: 'travel', date: '2027-03-13' });
+    const refusalOf = async (patch) => (await pm.attempt('PATCH', path, patch)).body.message;
+
+    expect(await refusalOf({ endDate: '2027-04-09' })).toMatch('leave out the show on Sat Apr 10');
+    expect(await refusalOf({ startDate: '2027-03-14' })).toMatch('leave out the travel day on Sat Mar 13');
+    expect(await pm.get(path)).toMatchObject(SPRING);
+    await pm.patch(path, { startDate: '2027-03-13', endDate: '2027-04-10' });
+    await last.change({ status: 'cancelled' });
+    expect((await pm.patch(path, { endDate: '2027-04-01' })).endDate).toBe('2027-04-01');
+    await last.change({ status: 'confirmed' });
+    expect((await pm.get(path)).endDate).toBe('2027-04-10');
+  });
+
+  test('widens for a show or day that is added, moved or copied outside it', async () => {
+    const { pm, tour, path, on } = await springTour();
+    const span = async () => pm.get(path).then(({ startDate, endDate }) => `${startDate} ${endDate}`);
+    const day = await on('2027-04-19');
+    const off = await pm.post(`${path}/days`, { kind: 'off', date: '2027-03-11' });
+    expect(await span()).toBe('2027-03-11 2027-04-19');
+
+    await day.change({ date: '2027-04-20' });
+    await pm.patch(`/tour-days/${off.id}`, { date: '2027-03-10' });
+    expect(await span()).toBe('2027-03-10 2027-04-20');
+
+    await pm.post(`${day.path}/duplicates`, { ...day.show, date: '2027-04-21' });
+    await pm.patch(`/shows/${(await pm.createShow({ date: '2027-03-09' })).id}`, { tourId: tour.id });
+    expect(await span()).toBe('2027-03-09 2027-04-21');
+  });
+
   test("that is new reaches another manager's list, which devices keep with the shows", async () => {
     const pm = await server.owner();
     const device = await (await pm.invite('Ana', { role: 'pm' })).connect();

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import {
   INVITE_DAYS,
@@ -6,6 +6,7 @@ import {
   type Invite,
   type InviteInput,
   type Joined,
+  type Member,
 } from '@crew/core/members/schemas';
 import { invalid } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
@@ -13,8 +14,9 @@ import type { Actor } from '../../access/actor';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { RateLimit } from '../../rate-limiter';
+import { repeatableId } from '../../repeatable-id';
 import type { Tx } from '../../store/store';
-import { joinAssignedShows } from '../crew/removal';
+import { joinAssignedShows } from '../crew/membership';
 import { join } from './organisations';
 import { announceRoster, lockRoster, named, readMember, readOrganisation } from './queries';
 
@@ -36,6 +38,20 @@ const INVITE_TRIES_BY_ACCOUNT: RateLimit = {
 function newCode(now: string): { inviteCode: string; inviteExpiresAt: string } {
   const letters = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]);
   return { inviteCode: letters.join(''), inviteExpiresAt: later(now, { days: INVITE_DAYS }) };
+}
+
+function findOtherWithAddress(
+  tx: Tx,
+  { id, orgId }: Pick<Member, 'id' | 'orgId'>,
+  email: string,
+): Promise<Pick<Member, 'status'> | undefined> {
+  return tx.db
+    .selectFrom('members')
+    .select('status')
+    .where((eb) => eb.and({ orgId, email }))
+    .where('status', '!=', 'removed')
+    .where('id', '!=', id)
+    .executeTakeFirst();
 }
 
 /** Saves an invite with `save`, then mails it. The invite stands whether or not the mail goes. */
@@ -76,23 +92,22 @@ async function sendInvite(
   return { ...member, mailed };
 }
 
-export function invite(context: Context, actor: Actor, input: InviteInput): Promise<Invite> {
+/** A repeated `clientId` replaces its first invite, whose code stops working. */
+export function invite(context: Context, actor: Actor, { clientId, ...input }: InviteInput): Promise<Invite> {
+  const { orgId } = actor;
+  const id = repeatableId(actor, clientId);
   return sendInvite(context, actor, async (tx) => {
-    const invited = await tx.db
+    await lockRoster(tx, orgId);
+    if (await findOtherWithAddress(tx, { id, orgId }, input.email))
+      throw invalid('That address is already on the roster');
+    const details = { ...input, ...named(input), ...newCode(tx.now), status: 'invited' as const };
+    await tx.db
       .insertInto('members')
-      .values({
-        id: randomUUID(),
-        orgId: actor.orgId,
-        status: 'invited',
-        ...input,
-        ...named(input),
-        ...newCode(tx.now),
-      })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ ...details, id, orgId })
+      .onConflict((repeat) => repeat.column('id').doUpdateSet(details).where('members.userId', 'is', null))
       .returning('id')
-      .executeTakeFirst();
-    if (!invited) throw invalid('That address is already on the roster');
-    return invited.id;
+      .executeTakeFirstOrThrow(() => invalid('That invite has already been accepted'));
+    return id;
   });
 }
 
@@ -125,14 +140,7 @@ export async function acceptInvite(
     if (!invited)
       throw invalid('That invite code is wrong, used or expired. Ask your production manager for a new one');
 
-    const other = await tx.db
-      .selectFrom('members')
-      .select('status')
-      .where('orgId', '=', invited.orgId)
-      .where('email', '=', person.email)
-      .where('status', '!=', 'removed')
-      .where('id', '!=', invited.id)
-      .executeTakeFirst();
+    const other = await findOtherWithAddress(tx, invited, person.email);
     if (other?.status === 'active') throw invalid('You are already a member of that organisation');
     if (other) throw invalid(`That code is someone else's. Use the one made for ${person.email}`);
 

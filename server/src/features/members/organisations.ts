@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { TokenClaims } from '@crew/core/accounts/schemas';
-import type { Joined } from '@crew/core/members/schemas';
-import { forbidden } from '@crew/core/refusal';
+import type { Joined, OrganisationInput } from '@crew/core/members/schemas';
+import { forbidden, invalid } from '@crew/core/refusal';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
+import { repeatableId } from '../../repeatable-id';
 import type { Settings } from '../../settings';
 import type { Db, Tx } from '../../store/store';
 import { renewSession } from '../accounts/sessions';
@@ -47,19 +48,35 @@ export async function join(
 export async function createOrganisation(
   context: Context,
   claims: TokenClaims,
-  name: string,
+  { name, clientId }: OrganisationInput,
 ): Promise<Joined> {
   await context.limiter.take(NEW_ORGANISATIONS_BY_ACCOUNT, claims.sub);
+  const orgId = repeatableId({ userId: claims.sub }, clientId);
   return join(context, claims, async (tx, person) => {
+    const owner = { orgId, userId: claims.sub, role: 'owner' as const };
+    const repeat = await tx.db
+      .selectFrom('members')
+      .select('id')
+      .where((eb) => eb.and(owner))
+      .executeTakeFirst();
+    if (repeat) {
+      await tx.db.updateTable('organisations').set({ name }).where('id', '=', orgId).execute();
+      return { id: repeat.id, orgId };
+    }
     if (!(await mayCreateOrganisation(tx.db, context.settings))) {
       throw forbidden('This server takes no new organisations. Ask your production manager for an invite');
     }
-    const owner = { id: randomUUID(), orgId: randomUUID() };
-    await tx.db.insertInto('organisations').values({ id: owner.orgId, name, createdAt: tx.now }).execute();
+    await tx.db
+      .insertInto('organisations')
+      .values({ id: orgId, name, createdAt: tx.now })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => invalid('That organisation has already been created'));
+    const id = randomUUID();
     await tx.db
       .insertInto('members')
-      .values({ ...owner, ...person, userId: claims.sub, role: 'owner', status: 'active' })
+      .values({ ...owner, ...person, id, status: 'active' })
       .execute();
-    return owner;
+    return { id, orgId };
   });
 }

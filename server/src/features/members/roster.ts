@@ -5,7 +5,7 @@ import { requireManager, type Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
-import { unassignEverywhere } from '../crew/removal';
+import { unassignEverywhere } from '../crew/membership';
 import { announceRoster, lockRoster, readMember } from './queries';
 
 /** Reads both people afresh under the lock, since either role may just have changed. */

@@ -22,7 +22,7 @@ export function memberRoutes(api: Api, context: Context): void {
   api.post(
     '/organisations',
     { config: signedIn, schema: { body: organisationInput, response: { 200: joinedSchema } } },
-    ({ claims, body }) => createOrganisation(context, claims, body.name),
+    ({ claims, body }) => createOrganisation(context, claims, body),
   );
 
   api.post(

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { plotSchema, type PlotContent, type PlotPatch, type StagePlot } from '@crew/core/plots/schemas';
+import { plotSchema, type NewPlotInput, type PlotPatch, type StagePlot } from '@crew/core/plots/schemas';
 import { conflict } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { announceToShow } from '../../realtime/announce';
+import { repeatableId } from '../../repeatable-id';
 import type { Tx } from '../../store/store';
 import { plotOf, readPlot } from './queries';
 
@@ -16,16 +16,19 @@ export async function createPlot(
   tx: Tx,
   actor: Actor,
   showId: string,
-  content: PlotContent,
+  { clientId, title, items }: NewPlotInput,
 ): Promise<StagePlot> {
   await requireShow(tx.db, actor, { id: showId });
-  const plot = { ...content, id: randomUUID(), showId, version: 1, updatedAt: tx.now };
+  const id = repeatableId(actor, clientId);
+  const content = { title, items: JSON.stringify(items), updatedAt: tx.now };
   await tx.db
     .insertInto('plots')
-    .values({ ...plot, items: JSON.stringify(plot.items), createdAt: tx.now })
+    .values({ ...content, id, showId, version: 1, createdAt: tx.now })
+    // A repeat must not wipe out what someone has drawn since.
+    .onConflict((repeat) => repeat.column('id').doUpdateSet(content).where('plots.version', '=', 1))
     .execute();
   await announcePlots(tx, actor, showId);
-  return plot;
+  return readPlot(tx.db, actor, id);
 }
 
 export async function savePlot(tx: Tx, actor: Actor, id: string, patch: PlotPatch): Promise<StagePlot> {

@@ -9,6 +9,7 @@ import {
   type Schedule,
   type ScheduleItem,
 } from '@crew/core/schedule/schemas';
+import { repeatableId } from '../../repeatable-id';
 import { changeSchedule, type OpenSchedule } from './change';
 import { scheduleOf } from './rows';
 
@@ -17,9 +18,10 @@ function staleEdit(item: ScheduleItem, what: string): Error {
 }
 
 export async function addItem(open: OpenSchedule, input: NewItemInput): Promise<ScheduleItem> {
-  const repeat = open.items.find((item) => item.clientId === input.clientId);
+  const clientId = input.clientId && repeatableId(open.actor, input.clientId);
+  const repeat = open.items.find((item) => item.clientId === clientId);
   if (repeat) return repeat;
-  const { added } = await changeSchedule(open, { cause: 'edit', add: [input] });
+  const { added } = await changeSchedule(open, { cause: 'edit', add: [{ ...input, clientId }] });
   return added[0] as ScheduleItem;
 }
 

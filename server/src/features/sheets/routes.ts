@@ -18,7 +18,7 @@ import type { RateLimit } from '../../rate-limiter';
 import { openSchedule } from '../schedule/change';
 import { lockShow, writeAs } from '../shows/lock';
 import { importRows } from './apply';
-import { previewOnThread } from './thread';
+import { previewInWorker } from './workers';
 
 const PREVIEWS: RateLimit = {
   count: 30,
@@ -51,7 +51,7 @@ export function sheetRoutes(api: Api, context: Context): void {
     async (request) => {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
-      return previewOnThread({
+      return previewInWorker({
         bytes: await receiveFile(request),
         day: { date, timezone },
         ...request.query,

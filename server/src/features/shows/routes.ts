@@ -1,9 +1,17 @@
 import { idParams as params } from '@crew/core/fields';
 import { pageOf, wholePage } from '@crew/core/paging';
-import { newShowInput, showIdsQuery, showPatch, showQuery, showSchema } from '@crew/core/shows/schemas';
+import {
+  duplicateInput,
+  newShowInput,
+  showIdsQuery,
+  showPatch,
+  showQuery,
+  showSchema,
+} from '@crew/core/shows/schemas';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
+import { duplicateShow } from './duplicate';
 import { lockShow, writeAs } from './lock';
 import { listShows, readShow, visibleAmong } from './queries';
 import { changeShow, createShow, deleteShow, setFollowing } from './service';
@@ -29,6 +37,13 @@ export function showRoutes(api: Api, context: Context): void {
       const { show } = await createShow(work, body);
       return readShow(work.tx.db, actor, show.id);
     }),
+  );
+
+  api.post(
+    '/shows/:id/duplicates',
+    { config, schema: { params, body: duplicateInput, response } },
+    ({ actor, params, body }) =>
+      writeAs(context, actor, async (work) => duplicateShow(await lockShow(work, params.id), body)),
   );
 
   api.get('/shows/:id', { schema: { params, response } }, ({ actor, params }) =>

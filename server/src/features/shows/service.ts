@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invalid, notFound } from '@crew/core/refusal';
+import { invalid } from '@crew/core/refusal';
 import { showOverAt } from '@crew/core/shows/over';
 import { describeShowChange } from '@crew/core/shows/posts';
 import type { NewShowInput, Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
@@ -10,14 +10,17 @@ import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
 import { writeSystemPost } from '../talkback/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
+import { fitTourAround } from '../tours/span';
 import { readVenue } from '../venues/queries';
 import { lockShow, type LockedShow, type Work } from './lock';
 import { carryScheduleAndCalls } from './move';
 import { readShow } from './queries';
 
-async function requireTour({ tx, actor }: Work, id: string): Promise<void> {
-  const tours = tx.db.selectFrom('tours').select('id').where('orgId', '=', actor.orgId);
-  if (!(await tours.where('id', '=', id).executeTakeFirst())) throw notFound('tour');
+async function fitTour(
+  { tx, actor }: Work,
+  { tourId, date, status }: Omit<ShowInput, 'venueId'>,
+): Promise<void> {
+  if (tourId) await fitTourAround(tx, actor, tourId, status === 'cancelled' ? [] : [date]);
 }
 
 /** Its creator follows it, and is not assigned. A repeated `clientId` answers with the first show. */
@@ -28,7 +31,7 @@ export async function createShow(
   const { tx, actor } = work;
   const id = repeatableId(actor, input.clientId);
   const venue = await readVenue(tx.db, actor.orgId, input.venueId);
-  if (input.tourId) await requireTour(work, input.tourId);
+  await fitTour(work, input);
   const day = { date: input.date, timezone: input.timezone ?? venue.timezone };
   const show = await tx.db
     .insertInto('shows')
@@ -94,7 +97,8 @@ export async function reviseShow(
   const before = await readShow(tx.db, actor, locked.show.id);
   const { venueId = before.venueId, date = before.date, status = before.status } = patch;
   const { tourId = before.tourId } = patch;
-  if (tourId && tourId !== before.tourId) await requireTour(locked, tourId);
+  if (tourId !== before.tourId || date !== before.date || status !== before.status)
+    await fitTour(locked, { tourId, date, status });
   const newVenue = venueId === before.venueId ? undefined : await readVenue(tx.db, actor.orgId, venueId);
   const day = { date, timezone: patch.timezone ?? newVenue?.timezone ?? before.timezone };
   const moves = !sameDay(before, day);

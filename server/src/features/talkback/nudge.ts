@@ -6,7 +6,7 @@ import type { Tx } from '../../store/store';
 import { notify, type Reach } from '../notifications/notify';
 import { listConfirmations, requireAnnouncement } from './announcements';
 import { mailTextOf, notificationOf } from './message-notifications';
-import { lockMessage } from './moderation';
+import { lockMessage } from './lock-message';
 import { toMessage } from './rows';
 
 export async function nudge(tx: Tx, reach: Reach, actor: Actor, id: string): Promise<Nudge> {

@@ -6,7 +6,7 @@ import {
   templateInput,
   templateSchema,
   templateUseInput,
-} from '@crew/core/tours/schemas';
+} from '@crew/core/templates/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { writeAs } from '../shows/lock';

@@ -1,15 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
 import { rowOfItem } from '@crew/core/sheets/match';
 import { planRows } from '@crew/core/sheets/plan';
 import type { DayRow, ImportResult } from '@crew/core/sheets/schemas';
+import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@crew/core/templates/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { TimeSettler } from '@crew/core/time/settle';
-import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@crew/core/tours/schemas';
 import { requireShow } from '../../access/shows';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Db } from '../../store/store';
@@ -32,15 +32,20 @@ export async function readTemplate(db: Db, orgId: string, id: string): Promise<F
   return { ...template, rows: JSON.parse(template.rows) as DayRow[] };
 }
 
-export async function saveTemplate({ tx, actor }: Work, { name, showId }: TemplateInput): Promise<Template> {
+export async function saveTemplate(
+  { tx, actor }: Work,
+  { name, showId, clientId }: TemplateInput,
+): Promise<Template> {
   const show = await requireShow(tx.db, actor, { id: showId });
   const rows = (await readItems(tx.db, show.id)).map((item) => rowOfItem(item, show));
   if (rows.length === 0) throw invalid('This show has no schedule to save yet');
   announce(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
+  const id = repeatableId(actor, clientId);
+  await tx.db.deleteFrom('templates').where('id', '=', id).execute();
   return tx.db
     .insertInto('templates')
     .values({
-      id: randomUUID(),
+      id,
       orgId: actor.orgId,
       name,
       sortName: sortKeyOf(name),

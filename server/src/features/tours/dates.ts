@@ -3,19 +3,18 @@ import type { TourDatesInput } from '@crew/core/tours/schemas';
 import type { Work } from '../shows/lock';
 import { readShow } from '../shows/queries';
 import { createShow } from '../shows/service';
-import { readTour } from './queries';
-import { addTourDay, changeTour } from './service';
+import { addTourDay } from './days';
+import { fitTourAround } from './span';
 
-/** Adds the dates that the tour does not have yet, so sending them twice is harmless, and widens it to fit. */
+/** Adds the dates that the tour does not have yet, so sending them twice is harmless. */
 export async function addTourDates(
   work: Work,
   tourId: string,
   { shows, days = [] }: TourDatesInput,
 ): Promise<Show[]> {
   const { tx, actor } = work;
-  const tour = await readTour(tx.db, actor, tourId);
-  const dates = [tour.startDate, tour.endDate, ...[...shows, ...days].map(({ date }) => date)].sort();
-  await changeTour(tx, actor, tourId, { startDate: dates[0], endDate: dates.at(-1) });
+  const dates = [...shows, ...days].map(({ date }) => date);
+  await fitTourAround(tx, actor, tourId, dates);
 
   const existing = await tx.db
     .selectFrom('shows')

@@ -2,14 +2,13 @@ import { idParams as params } from '@crew/core/fields';
 import { pageOf, pageQuery, wholePage } from '@crew/core/paging';
 import { showSchema } from '@crew/core/shows/schemas';
 import {
-  duplicateInput,
+  newTourDayInput,
+  newTourInput,
   tourCrewInput,
   tourCrewResultSchema,
-  tourDayInput,
   tourDayPatch,
   tourDayQuery,
   tourDaySchema,
-  tourInput,
   tourPatch,
   tourSchema,
   tourDatesInput,
@@ -17,12 +16,12 @@ import {
 } from '@crew/core/tours/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
-import { lockShow, writeAs } from '../shows/lock';
+import { writeAs } from '../shows/lock';
 import { assignTourCrew } from './crew';
 import { addTourDates } from './dates';
-import { duplicateShow } from './duplicate';
+import { addTourDay, changeTourDay, deleteTourDay } from './days';
 import { listTourDays, listTours, readTour } from './queries';
-import { addTourDay, changeTour, changeTourDay, createTour, deleteTour, deleteTourDay } from './service';
+import { changeTour, createTour, deleteTour } from './service';
 import { listTourWarnings } from './warnings';
 
 function recordRoutes(api: Api, { store }: Context): void {
@@ -34,7 +33,7 @@ function recordRoutes(api: Api, { store }: Context): void {
     ({ actor, query }) => listTours(store.db, actor, query),
   );
 
-  api.post('/tours', { config, schema: { body: tourInput, response } }, ({ actor, body }) =>
+  api.post('/tours', { config, schema: { body: newTourInput, response } }, ({ actor, body }) =>
     store.write((tx) => createTour(tx, actor, body)),
   );
 
@@ -69,7 +68,7 @@ function dayRoutes(api: Api, { store }: Context): void {
 
   api.post(
     '/tours/:id/days',
-    { config, schema: { params, body: tourDayInput, response } },
+    { config, schema: { params, body: newTourDayInput, response } },
     ({ actor, params, body }) => store.write((tx) => addTourDay(tx, actor, params.id, body)),
   );
 
@@ -108,13 +107,6 @@ function wholeTourRoutes(api: Api, context: Context): void {
     { config, schema: { params, response: { 200: pageOf(tourWarningSchema) } } },
     async ({ actor, params }) =>
       wholePage(await listTourWarnings(context.store.db, actor, params.id, context.now())),
-  );
-
-  api.post(
-    '/shows/:id/duplicates',
-    { config, schema: { params, body: duplicateInput, response: { 200: showSchema } } },
-    ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => duplicateShow(await lockShow(work, params.id), body)),
   );
 }
 

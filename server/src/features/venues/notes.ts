@@ -3,8 +3,7 @@ import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
-import { announce } from '../../realtime/announce';
-import { rooms } from '../../realtime/signals';
+import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
 import type { Db, Tx } from '../../store/store';
@@ -48,7 +47,7 @@ export async function addNote(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(written))
     .returningAll()
     .executeTakeFirstOrThrow();
-  announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venue-notes' });
+  announceToOrganisation(tx, actor, ['venue-notes']);
   return { ...note, authorName: actor.displayName };
 }
 
@@ -63,5 +62,5 @@ export async function deleteNote(tx: Tx, actor: Actor, id: string): Promise<void
   if (!note) throw notFound('note');
   if (note.authorId !== actor.memberId) throw forbidden('Only its author can delete a note');
   await tx.db.deleteFrom('venueNotes').where('id', '=', id).execute();
-  announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venue-notes' });
+  announceToOrganisation(tx, actor, ['venue-notes']);
 }

@@ -1,6 +1,5 @@
 import type { NewVenueInput, Venue, VenuePatch } from '@crew/core/venues/schemas';
-import { announce } from '../../realtime/announce';
-import { rooms } from '../../realtime/signals';
+import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Work } from '../shows/lock';
@@ -12,7 +11,7 @@ const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => s
 export async function createVenue(work: Work, { clientId, ...input }: NewVenueInput): Promise<Venue> {
   const { tx, actor } = work;
   const id = repeatableId(actor, clientId);
-  announce(tx, [rooms.organisation(actor.orgId)], { subject: 'venues' });
+  announceToOrganisation(tx, actor, ['venues']);
   const venue = await tx.db
     .insertInto('venues')
     .values({
@@ -42,7 +41,6 @@ export async function changeVenue(work: Work, id: string, { settled, ...patch }:
     .returningAll()
     .executeTakeFirstOrThrow();
   await followVenue(work, before, venue, settled);
-  for (const subject of ['venues', 'shows'] as const)
-    announce(tx, [rooms.organisation(actor.orgId)], { subject });
+  announceToOrganisation(tx, actor, ['venues', 'shows']);
   return venue;
 }

@@ -1,5 +1,5 @@
 import type { Show } from '@crew/core/shows/schemas';
-import { templateInput, type TemplateInput } from '@crew/core/tours/schemas';
+import { templateInput, type TemplateInput } from '@crew/core/templates/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

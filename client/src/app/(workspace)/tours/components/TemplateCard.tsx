@@ -1,5 +1,5 @@
 import { counted } from '@crew/core/counted';
-import type { Template } from '@crew/core/tours/schemas';
+import type { Template } from '@crew/core/templates/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';

@@ -42,7 +42,7 @@ async function runWorker(job: PreviewJob): Promise<PreviewReply> {
 }
 
 /** Reads a file on a thread of its own, so that talkback never waits for a spreadsheet. */
-export async function previewOnThread(job: PreviewJob): Promise<Preview> {
+export async function previewInWorker(job: PreviewJob): Promise<Preview> {
   if (inTurn.pendingCount >= WAITING_LIMIT)
     throw new Refusal(429, 'Many files are being read. Try again in a moment');
   const reply = await inTurn(runWorker, job);

@@ -1,13 +1,12 @@
 import { movedCallTime, movedItemTimes } from '@crew/core/shows/move';
-import type { Show } from '@crew/core/shows/schemas';
+import type { DuplicateInput, Show } from '@crew/core/shows/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
-import type { DuplicateInput } from '@crew/core/tours/schemas';
 import { assignCrew } from '../crew/assignments';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
-import type { LockedShow } from '../shows/lock';
-import { readShow } from '../shows/queries';
-import { createShow } from '../shows/service';
+import type { LockedShow } from './lock';
+import { readShow } from './queries';
+import { createShow } from './service';
 
 /** A new show with this one's schedule, and its crew if asked, at the same clock times. */
 export async function duplicateShow(source: LockedShow, input: DuplicateInput): Promise<Show> {

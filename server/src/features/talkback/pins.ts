@@ -1,0 +1,34 @@
+import { invalid, notFound } from '@crew/core/refusal';
+import { PIN_LIMIT_REASON } from '@crew/core/talkback/rules';
+import { PIN_LIMIT, type Message } from '@crew/core/talkback/schemas';
+import type { Actor } from '../../access/actor';
+import type { Tx } from '../../store/store';
+import { lockMessage } from './lock-message';
+import { isPinned, toOwnMessage } from './rows';
+import type { LockedThread } from './threads';
+
+export async function setPinned(tx: Tx, actor: Actor, id: string, pinned: boolean): Promise<Message> {
+  const { thread, message } = await lockMessage(tx, actor, id);
+  if (message.deleted) throw notFound('message');
+  thread.requireWritable();
+  if (pinned === (message.pinnedAt !== null)) return toOwnMessage(message);
+  const pin = pinned
+    ? { pinnedBy: actor.memberId, pinnedAt: await nextPinTime(tx, thread) }
+    : { pinnedBy: null, pinnedAt: null };
+  const [changed] = await thread.change((eb) => eb('id', '=', id), pin);
+  await thread.publish('pin');
+  return toOwnMessage({ ...message, ...changed });
+}
+
+/** Always later than the other pins, so that their order is the order of pinning. Refuses one too many. */
+async function nextPinTime(tx: Tx, thread: LockedThread): Promise<string> {
+  const pins = await tx.db
+    .selectFrom('messages')
+    .select('pinnedAt')
+    .where('threadId', '=', thread.id)
+    .where(isPinned)
+    .execute();
+  if (pins.length >= PIN_LIMIT) throw invalid(PIN_LIMIT_REASON);
+  const earliest = pins.map(({ pinnedAt }) => Date.parse(pinnedAt ?? '') + 1);
+  return new Date(Math.max(Date.parse(tx.now), ...earliest)).toISOString();
+}

@@ -1,0 +1,50 @@
+import { notFound } from '@crew/core/refusal';
+import type { NewTourDayInput, TourDay, TourDayInput } from '@crew/core/tours/schemas';
+import type { Actor } from '../../access/actor';
+import { announceToOrganisation } from '../../realtime/announce';
+import { repeatableId } from '../../repeatable-id';
+import type { Tx } from '../../store/store';
+import { fitTourAround } from './span';
+
+export async function addTourDay(
+  tx: Tx,
+  actor: Actor,
+  tourId: string,
+  { clientId, ...input }: NewTourDayInput,
+): Promise<TourDay> {
+  await fitTourAround(tx, actor, tourId, [input.date]);
+  announceToOrganisation(tx, actor, ['tours']);
+  const day = { ...input, tourId };
+  return tx.db
+    .insertInto('tourDays')
+    .values({ ...day, id: repeatableId(actor, clientId), orgId: actor.orgId })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(day))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function changeTourDay(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  patch: Partial<TourDayInput>,
+): Promise<TourDay> {
+  const day = await tx.db
+    .updateTable('tourDays')
+    .set({ ...patch, id })
+    .where((eb) => eb.and({ id, orgId: actor.orgId }))
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound('day'));
+  await fitTourAround(tx, actor, day.tourId, [day.date]);
+  announceToOrganisation(tx, actor, ['tours']);
+  return day;
+}
+
+export async function deleteTourDay(tx: Tx, actor: Actor, id: string): Promise<void> {
+  announceToOrganisation(tx, actor, ['tours']);
+  await tx.db
+    .deleteFrom('tourDays')
+    .where((eb) => eb.and({ id, orgId: actor.orgId }))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => notFound('day'));
+}
