@@ -1,4 +1,5 @@
 import { fold } from '../fold';
+import { splitLine } from '../typed-time/line';
 import { parseRange, type WrittenRange } from '../typed-time/notation';
 import { endAfter } from '../typed-time/readings';
 import { findDate, type DateContext } from './dates';
@@ -24,7 +25,7 @@ const START_HEADINGS = new Set(HEADINGS.start.split(','));
 /** The position of each part's column. */
 export type Columns = Partial<Record<Part, number>>;
 
-export interface TimeCell {
+interface TimeCell {
   range: WrittenRange;
   date: string | null;
   tbc: boolean;
@@ -117,6 +118,11 @@ function totalLength(rows: SheetRow[], from: Column, to: Column, dates: DateCont
 /** Finds the columns of a sheet without headings by what they hold. Null when it is not a table. */
 export function columnsByContents(allRows: SheetRow[], dates: DateContext): Columns | null {
   const rows = allRows.filter(({ cells }) => cells.filter(Boolean).length > 1);
+  const plainLines = allRows.filter(
+    ({ cells }) => cells.length === 1 && splitLine(cells[0]?.slice(0, TIME_CELL_LIMIT) ?? ''),
+  );
+  // A list in which a line or two has a comma is not a table.
+  if (plainLines.length > rows.length) return null;
   const columns = columnsOf(rows);
   const timed = columns.filter((column) => mostly(column, (value) => parseTimeCell(value, dates)));
   const written = timed.filter((column) => !mostly(column, isNumber));

@@ -9,11 +9,11 @@ import type { HalfDay } from './schemas';
 
 const EVENING = 18 * 60;
 const NIGHT_ENDS_AT = 8 * 60;
-const EARLIEST_LIKELY_START = 6 * 60;
+export const EARLIEST_LIKELY_START = 6 * 60;
 // "7:00 Doors, 6:45 House lights" is slightly out of order, not a twelve-hour gap.
 const OUT_OF_ORDER_MINUTES = 60;
 
-export interface PlacedEntry {
+interface PlacedEntry {
   entry: Entry;
   /** On the clock of the entry's own date. Null for a duration with no end before it to start from. */
   start: ClockTime | null;
@@ -102,7 +102,9 @@ export function placeEntries(
   assume?: HalfDay,
 ): { placed: PlacedEntry[]; assumed: HalfDay | null } {
   const entries = onTwentyFourHourClock(written)
-    ? written.map((entry) => ({ ...entry, range: entry.range && asWritten(entry.range) }))
+    ? written.map((entry) =>
+        entry.range && !entry.loneHour ? { ...entry, range: asWritten(entry.range) } : entry,
+      )
     : written;
   let assumed: HalfDay | null = null;
   const placed = runsOf(entries).flatMap((run) => {

@@ -28,6 +28,8 @@ export interface Entry {
   note: string | null;
   /** Null when there is only a duration. */
   range: WrittenRange | null;
+  /** Written as in `11 Curfew`, which follows the day's order even on a 24-hour sheet. */
+  loneHour?: true;
   duration: number | null;
   dated: { date: string; by: 'time' | 'column' | 'heading' } | null;
   /** The date written with the end, if any. */

@@ -1,6 +1,7 @@
 import { splitLine } from '../typed-time/line';
 import { findDate, type DateContext } from './dates';
 import { hasWords, parseDuration, problemAt, type Entry, type Findings } from './entries';
+import { linesWithLoneHours } from './lone-hours';
 
 const LINE_LIMIT = 500;
 const BULLET = /^(?:[-*•·▪◦\u2010-\u2015] ?|\d{1,2}[.)] (?=\D|\d+[:.ap]))/;
@@ -13,6 +14,8 @@ const STAGE_HEADING = /^(?:\S+ ){0,2}(?:stage|tent|room|hall)(?: \w{1,2})?:?$/i;
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
 const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?min(?:ute)?s?)\)?)$/i;
 
+const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
+
 /** Reads free text a line at a time, and remembers the day and stage headings above. */
 export class LineReader {
   date: string | null = null;
@@ -22,8 +25,8 @@ export class LineReader {
   constructor(
     private readonly findings: Findings,
     private readonly dates: DateContext,
-    /** Whether a lone number, as in `8 Load In`, is a time in this sheet. */
-    private readonly digitsAreTimes: boolean,
+    /** The lines on which a lone number, as in `8 Load In`, is a time. */
+    private readonly loneHours: ReadonlySet<number> = new Set(),
   ) {}
 
   /** Takes a line such as `FRIDAY 12 MARCH` as the date of what follows. */
@@ -35,8 +38,8 @@ export class LineReader {
   }
 
   read(written: string, line: number): void {
-    const unquoted = written.replace(QUOTE_MARKS, '');
-    const text = unquoted.replace(BULLET, '').trim();
+    const text = withoutMarks(written);
+    const hasBullet = text !== written.replace(QUOTE_MARKS, '');
     const report = (reason: string): void => {
       this.findings.problems.push(problemAt({ line, text }, reason));
       this.lastListedLine = line;
@@ -46,7 +49,7 @@ export class LineReader {
 
     const dated = findDate(text, this.dates);
     if (dated && ABOUT_THE_SHEET.test(text)) return;
-    const timed = this.readTimes(dated?.rest ?? text);
+    const timed = this.readTimes(dated?.rest ?? text, line);
     if (timed && !timed.label) return report('has no name');
     if (timed) {
       const heading = this.date === null ? null : { date: this.date, by: 'heading' as const };
@@ -69,27 +72,33 @@ export class LineReader {
       this.stage = text.replace(/:$/, '');
     } else if (
       TIME_LIKE.test(dated?.rest ?? text) ||
-      (!isTitle && (text !== unquoted || this.lastListedLine === line - 1 || /^\d/.test(text)))
+      (!isTitle && (hasBullet || this.lastListedLine === line - 1 || /^\d/.test(text)))
     ) {
       report('has no time that can be read');
     }
   }
 
-  private readTimes(text: string): Pick<Entry, 'label' | 'range' | 'duration'> | null {
+  private readTimes(
+    text: string,
+    line: number,
+  ): Pick<Entry, 'label' | 'range' | 'duration' | 'loneHour'> | null {
     const split = splitLine(text);
     if (split && !split.onlyDigits) return { label: split.rest, range: split.range, duration: null };
     const [, leading, after, before, trailing] = ONLY_A_DURATION.exec(text) ?? [];
     const duration = parseDuration(leading ?? trailing ?? '');
     if (duration) return { label: after ?? before ?? '', range: null, duration };
-    return split && this.digitsAreTimes ? { label: split.rest, range: split.range, duration: null } : null;
+    if (!split || !this.loneHours.has(line)) return null;
+    return { label: split.rest, range: split.range, duration: null, loneHour: true };
   }
 }
 
 export function readLines(lines: string[], dates: DateContext): Findings {
   const findings: Findings = { entries: [], problems: [] };
-  const timed = lines.flatMap((line) => (line.length > LINE_LIMIT ? [] : (splitLine(line) ?? [])));
-  const inDigits = timed.filter(({ onlyDigits }) => onlyDigits).length;
-  const reader = new LineReader(findings, dates, inDigits * 3 >= timed.length);
+  const mayBeItem = (text: string): boolean => text.length <= LINE_LIMIT && !STAGE_HEADING.test(text);
+  const texts = lines
+    .map(withoutMarks)
+    .map((text) => (mayBeItem(text) ? (findDate(text, dates)?.rest ?? text) : ''));
+  const reader = new LineReader(findings, dates, linesWithLoneHours(texts));
   lines.forEach((line, index) => reader.read(line, index + 1));
   return findings;
 }

@@ -42,7 +42,7 @@ export function readTable(rows: SheetRow[], dates: DateContext): Findings | null
   if (!firstColumns) return null;
 
   const findings: Findings = { entries: [], problems: [] };
-  const lines = new LineReader(findings, dates, false);
+  const lines = new LineReader(findings, dates);
   let columns = firstColumns;
   // A date is often written once, on the first row of its day.
   let columnDate: string | null = null;

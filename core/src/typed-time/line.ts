@@ -1,5 +1,6 @@
 import { parseRange, RANGE_JOINER, singleSpaced, TIME_PATTERN, type WrittenRange } from './notation';
 import { readRange, type TimeContext, type TimeReading, type Unreadable } from './read';
+import { endAfter } from './readings';
 
 export interface TimedLine {
   range: WrittenRange;
@@ -12,10 +13,14 @@ export interface TimedLine {
 const NUMBERS_TRIED = 8;
 const EDGE = String.raw`\s,;:|@=()\[\]*_~>\u2010-\u2015-`;
 const TIME_IN_LINE = new RegExp(
-  `(^|[${EDGE}])(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)(?=$|[${EDGE}]|[.!](?: |$))(?!:\\d)`,
+  `(^|[${EDGE}])(?<!\\d:)(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)(?=$|[${EDGE}]|[.!](?: |$))(?!:\\d)`,
   'gi',
 );
-const NUMBERED_NAME = /^\d+ [-\u2010-\u2015] /;
+const NUMBER_THEN_DASH = /^\d+ [-\u2010-\u2015] /;
+const OFTEN_NUMBERED =
+  /\b(?:act|band|bus|day|dj|group|heat|panel|part|room|round|session|set|stage|talk|truck)$/i;
+const LONGEST_LIKELY_MINUTES = 4 * 60;
+const DOT_LEADER = /\.{2,}|…+/g;
 const PUNCTUATION = String.raw`[ ,;:|@=*_~>•·\u2010-\u2015-]`;
 const LEADING = new RegExp(`^(?:${PUNCTUATION}|[.!](?= |$))+`);
 const TRAILING = new RegExp(`(?:${PUNCTUATION}| (?:at|from)(?= ))+$`, 'i');
@@ -23,12 +28,23 @@ const TO_BE_CONFIRMED = /(?:^|[ ([])(?:tbc|tba|tbd)[)\]]?(?= |$)/i;
 
 const trimPunctuation = (text: string): string => text.replace(LEADING, '').replace(TRAILING, '');
 
+/** In "Set 1 - 8pm" the first number belongs to the name, and in "Support 8 - 8:45" it starts a range. */
+function numberOfName(words: string, found: string): string {
+  const number = words && NUMBER_THEN_DASH.exec(found)?.[0];
+  if (!number) return '';
+  const { start, end } = parseRange(found) ?? {};
+  const isShort =
+    start &&
+    end &&
+    endAfter(start.minutes, { ...end, clock: 'bare' }) - start.minutes <= LONGEST_LIKELY_MINUTES;
+  return isShort && !OFTEN_NUMBERED.test(words) ? '' : number;
+}
+
 function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
   return [...line.matchAll(TIME_IN_LINE)].slice(0, NUMBERS_TRIED).flatMap((match) => {
     const [, edge = '', found = ''] = match;
     const from = match.index + edge.length;
-    // In "Set 1 - 8pm" the first number belongs to the name.
-    const name = trimPunctuation(line.slice(0, from)) ? (NUMBERED_NAME.exec(found)?.[0] ?? '') : '';
+    const name = numberOfName(trimPunctuation(line.slice(0, from)), found);
     const text = found.slice(name.length);
     const range = parseRange(text);
     if (!range) return [];
@@ -44,7 +60,7 @@ function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
 
 /** Finds the time in a line that has its label before or after. `2 Chainz 9pm` is at nine. */
 export function splitLine(text: string): TimedLine | null {
-  const found = timedLinesIn(singleSpaced(text));
+  const found = timedLinesIn(singleSpaced(text.replace(DOT_LEADER, ' ')));
   return (
     found.find(({ onlyDigits, atEdge }) => !onlyDigits && atEdge) ??
     found.find(({ onlyDigits }) => !onlyDigits) ??
@@ -59,13 +75,13 @@ export function splitTbc(text: string): { label: string; tbc: boolean } {
   return label && TO_BE_CONFIRMED.test(text) ? { label, tbc: true } : { label: text, tbc: false };
 }
 
-export interface QuickEntry {
+interface QuickEntry {
   label: string;
   stage: string | null;
   tbc: boolean;
 }
 
-export type QuickEntryReading = (Exclude<TimeReading, Unreadable> & QuickEntry) | Unreadable;
+type QuickEntryReading = (Exclude<TimeReading, Unreadable> & QuickEntry) | Unreadable;
 
 /** Reads `8p-8:45 Support`, `Doors 7` or `9:15 Headliner @ Main TBC`. */
 export function readQuickEntry(text: string, context: TimeContext = {}): QuickEntryReading {

@@ -53,6 +53,52 @@ describe('a sheet without AM or PM', () => {
   });
 });
 
+test.each([
+  ['7:00pm Doors\n8:15pm Support\n9:30pm Headliner\n11 Curfew', '23:00 Curfew'],
+  ['- 7:00pm Doors\n\n- 8 Support\n\n- 9:30pm Headliner\n\n- 10:45pm Out', '20:00 Support'],
+  ['8 Load In\n12:30 Lunch\n4:30 Soundcheck\n7:30 Doors', '08:00 Load In'],
+  ['Doors 7pm\nSupport 8pm\nHeadliner 9:30pm\nBus call 1', '01:00 +1 Bus call'],
+  ['19:00 Doors\n2000 Support\n21:30 Headliner\n23:00 Curfew', '20:00 Support'],
+  ['19:00 Doors\n20:00 Support\n21:30 Headliner\n11 Curfew', '23:00 Curfew'],
+])('a lone hour among full times is read: %j', (text, item) => {
+  const { items, problems } = read(text);
+  expect(problems).toEqual([]);
+  expect(items).toContain(item);
+});
+
+test.each(['10 stagehands', '4 Riggers', 'Dressing room 10'])(
+  '%j among full times is listed instead',
+  (line) => {
+    expect(read(`8am Load In\n${line}\n1pm Lunch`)).toMatchObject({
+      items: ['08:00 Load In', '13:00 Lunch'],
+      problems: [{ line: 2 }],
+    });
+  },
+);
+
+test('facts under a 12-hour list are not taken for 24-hour times', () => {
+  const { items, problems } = read('Load In 8am\nLunch 1pm\nDoors 7pm\nCapacity 2000\nWifi code 1234');
+  expect([items.length, problems.length]).toEqual([3, 2]);
+});
+
+test.each([
+  ['Support 8 - 8:45', '20:00-20:45 Support'],
+  ['Support 8 - 9pm', '20:00-21:00 Support'],
+  ['Support 2 - 8:45', '20:45 Support 2'],
+  ['Band 8 - 8:45', '20:45 Band 8'],
+  ['Support.......8:10 PM', '20:10 Support'],
+  ['Support|8:10 PM', '20:10 Support'],
+])('%j in a list is %s', (line, item) => {
+  expect(read(`Doors @ 7p\n${line}\nHeadliner 9:15-10:45`)).toMatchObject({
+    items: ['19:00 Doors', item, '21:15-22:45 Headliner'],
+    problems: [],
+  });
+});
+
+test('the minutes of a time that touches its label are not taken for an hour', () => {
+  expect(read('Lunch12:10pm')).toMatchObject({ items: [], problems: [{ line: 1 }] });
+});
+
 test('a count in a sentence is not taken for a time', () => {
   const { items, problems } = read('8am Load In\n3 trucks this time\n1pm Lunch\n7pm Doors');
   expect(items).toHaveLength(3);

@@ -28,18 +28,12 @@ const resultOf = ({ items, problems }) => ({
   problems: problems.map((text) => expect.stringContaining(text)),
 });
 
-const WINDOWS_1252 = { '–': '\x96' };
 const savedAs: Record<string, (text: string) => Buffer> = {
   'Windows line ends': (text) => Buffer.from(text.replace(/\r?\n/g, '\r\n')),
   'old Mac line ends': (text) => Buffer.from(text.replace(/\r?\n/g, '\r')),
   'UTF-8 with a byte order mark': (text) => Buffer.from(`\ufeff${text}`),
   'UTF-8 without one': (text) => Buffer.from(text),
   'UTF-16': (text) => Buffer.from(`\ufeff${text}`, 'utf16le'),
-  'Windows-1252': (text) =>
-    Buffer.from(
-      text.replace(/–/g, (dash) => WINDOWS_1252[dash]),
-      'latin1',
-    ),
   'a title and blank rows': (text) => Buffer.from(`Spring tour\n\n${text}\n\n`),
 };
 
@@ -53,6 +47,13 @@ describe.each(Object.entries(expected))('%s', (name, result) => {
   if (name.endsWith('.xlsx')) return;
   test.each(Object.entries(savedAs))('and so it does with %s', async (_way, save) => {
     expect(await read(save(text))).toEqual(resultOf(result));
+  });
+
+  test('and in Windows-1252, or it names the first line that the encoding garbles', async () => {
+    const reading = read(Buffer.from(text.replaceAll('–', '\x96'), 'latin1'));
+    const line = text.split('\n').findIndex((each) => /[^\s -~]/.test(each)) + 1;
+    if (line) await expect(reading).rejects.toThrow(`Line ${line} is in an older encoding than UTF-8`);
+    else expect(await reading).toEqual(resultOf(result));
   });
 
   test('and in capitals', async () => {
@@ -77,6 +78,11 @@ describe.each(Object.entries(expected))('%s', (name, result) => {
       resultOf(result),
     );
   });
+});
+
+test('a quote that is never closed loses no row', async () => {
+  const { items } = await read(Buffer.from('Time,Item\n9:00 AM,"Focus\n7:00 PM,"Doors, all"\n8:00 PM,Show'));
+  expect(items.map(([label]) => label)).toEqual(['Focus', 'Doors, all', 'Show']);
 });
 
 test('a spreadsheet cell holding 10:25:59.5 is 10:26', async () => {

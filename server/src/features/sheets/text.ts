@@ -1,7 +1,6 @@
 import { invalid } from '@crew/core/refusal';
 import type { Sheet, SheetRow } from '@crew/core/sheets/entries';
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import chardet from 'chardet';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { refuseTooManyRows } from './limits';
 
@@ -17,11 +16,23 @@ function refuseIfNotText(text: string): void {
   }
 }
 
+/** A file in one of the older encodings does not say which, and a guess would misspell names. */
+function refuseIfGarbled(lines: string[]): void {
+  const index = lines.findIndex((line) => line.includes('\ufffd'));
+  if (index < 0) return;
+  throw invalid(
+    `Line ${index + 1} is in an older encoding than UTF-8, so some letters cannot be read. Save the file as “CSV UTF-8” or .xlsx, or paste its text`,
+  );
+}
+
 function rowsOf(lines: string[]): SheetRow[] {
   // Titles and comments above a table have no separators, and would mislead the guess.
   const timed = lines.filter((line) => HAS_A_TIME.test(line) && !line.startsWith('#'));
   const { delimiter } = Papa.parse(timed.join('\n'), { preview: 10, newline: '\n' }).meta;
-  const { data } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
+  const parse = (text: string): Papa.ParseResult<string[]> => Papa.parse(text, { delimiter, newline: '\n' });
+  const whole = parse(lines.join('\n'));
+  // A quote that someone opened and never closed would swallow the rows below it.
+  const data = whole.errors.length > 0 ? lines.map((line) => parse(line).data[0] ?? []) : whole.data;
   let next = 1;
   return data.map((cells) => {
     const line = next;
@@ -31,9 +42,10 @@ function rowsOf(lines: string[]): SheetRow[] {
 }
 
 export function sheetOfText(bytes: Uint8Array): Sheet {
-  const text = legacyHookDecode(bytes, chardet.detect(bytes) ?? undefined);
+  const text = legacyHookDecode(bytes);
   refuseIfNotText(text);
   const lines = text.trimEnd().split(/\r\n|[\r\n\u2028]/);
   refuseTooManyRows(lines.length);
+  refuseIfGarbled(lines);
   return { lines, rows: rowsOf(lines) };
 }
