@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const NAME_LIMIT = 120;
-export const NOTE_LIMIT = 5_000;
+const NOTE_LIMIT = 5_000;
 
 // PostgreSQL cannot store NUL, and neither store keeps half of a surrogate pair.
 const STORABLE = /^[^\0\uD800-\uDFFF]*$/u;

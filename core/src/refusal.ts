@@ -7,7 +7,7 @@ export const refusalBodySchema = z.object({
   /** On a 409, the record as it now stands. */
   current: z.unknown().optional(),
 });
-export type RefusalBody = z.infer<typeof refusalBodySchema>;
+type RefusalBody = z.infer<typeof refusalBodySchema>;
 
 /** A "no" with an HTTP status, in words a crew member can act on. Thrown by rules, server and client alike. */
 export class Refusal extends Error {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, instant, line } from '../fields';
 
 export const CREW_LIMIT = 1_000;
-export const FOLLOW_LIMIT_MINUTES = 24 * 60;
+const FOLLOW_LIMIT_MINUTES = 24 * 60;
 
 const FOLLOW_MESSAGE = 'A call can be a whole number of minutes, up to 24 hours, from its item';
 

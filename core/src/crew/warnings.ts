@@ -3,7 +3,7 @@ import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import type { CrewWarning } from './schemas';
 
-export const REST_MINUTES = 8 * 60;
+const REST_MINUTES = 8 * 60;
 
 /** One person's day on one show: from their call to the end of its schedule. */
 export interface Duty {

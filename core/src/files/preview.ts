@@ -1,4 +1,4 @@
-export type PreviewKind = 'image' | 'pdf' | 'text';
+type PreviewKind = 'image' | 'pdf' | 'text';
 
 // SVG is left out: it is a page that can run.
 const IMAGE = /^image\/(png|jpeg|gif|webp|avif|bmp)$/;

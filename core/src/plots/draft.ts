@@ -4,7 +4,7 @@ import { PLOT_ITEM_LIMIT, type PlotContent, type PlotItem, type ShapeType, type 
 export const UNDO_LIMIT = 100;
 
 /** A plot being edited. */
-export interface Draft {
+interface Draft {
   /** What the server had at `version`. */
   saved: PlotContent;
   version: number;

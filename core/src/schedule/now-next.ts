@@ -3,9 +3,9 @@ import { stageKey, type Timed } from './items';
 import { sortedByTime } from './order';
 
 /** How long a stage's last item counts as Now when it has no end. */
-export const OPEN_ENDED_MINUTES = 60;
+const OPEN_ENDED_MINUTES = 60;
 
-export interface NowNext<Item> {
+interface NowNext<Item> {
   /** Everything under way, the latest to start first. */
   now: Item[];
   /** The first item yet to start, and any that start with it. */

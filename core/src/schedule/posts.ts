@@ -37,7 +37,7 @@ export function continuesBurst(burst: Burst, now: Moment): boolean {
   return millisecondsOf(now) - Date.parse(burst.lastChangeAt) <= MERGE_WINDOW_MS;
 }
 
-export interface TimeChangePost {
+interface TimeChangePost {
   /** Null when every item is back where it began. */
   body: string | null;
   /** The notification, which replaces the last one and so also says what went back. */

@@ -3,8 +3,8 @@ import { clientId, id, instant, line, optionalLine, optionalParagraph } from '..
 import { pageOf } from '../paging';
 
 export const ITEM_LIMIT = 500;
-export const ITEM_NOTE_LIMIT = 1_000;
-export const SHIFT_LIMIT_MINUTES = 24 * 60;
+const ITEM_NOTE_LIMIT = 1_000;
+const SHIFT_LIMIT_MINUTES = 24 * 60;
 export const FEED_PAST_DAYS = 30;
 export const FEED_SHOW_LIMIT = 500;
 

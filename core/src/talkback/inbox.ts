@@ -8,7 +8,7 @@ import { messageSchema } from './schemas';
 export const UNREAD_THREADS_LIMIT = 100;
 /** An unconfirmed announcement leaves the inbox this long after its show. */
 export const OWED_DAYS = 7;
-export const SEARCH_LIMIT = 200;
+const SEARCH_LIMIT = 200;
 
 /** One member's view of a thread, the same on all their devices. */
 export const threadStatusSchema = z.object({

@@ -4,14 +4,14 @@ import type { Mention, Person } from './schemas';
 
 type Mentionable = Pick<Person, 'memberId' | 'displayName' | 'department'>;
 
-export interface BodyPart {
+interface BodyPart {
   text: string;
   /** Empty for plain text; several where people share a name. */
   mentions: Mention[];
 }
 
 /** Any further "@" in one message is plain text. */
-export const MENTION_LIMIT = 100;
+const MENTION_LIMIT = 100;
 
 // An "@" that starts a word, so that an email address mentions nobody.
 const MENTION_START = /(?<![\p{L}\p{N}])@/gu;

@@ -5,7 +5,7 @@ import type { Attachment, Message, Quote } from './schemas';
 /** `file` and `quote` only draw the message while it waits. */
 export type QueuedMessage = OutgoingMessage & { writtenAt: string; file?: Attachment; quote?: Quote };
 
-export interface TalkbackKinds {
+interface TalkbackKinds {
   message: OutboxKind<QueuedMessage>;
   confirmation: OutboxKind<{ threadId: string; messageId: string; clientId: string }>;
   read: OutboxKind<{ messageIds: string[] }>;

@@ -4,7 +4,7 @@ import type { Confirmation, Message, Quote } from './schemas';
 export const READ_ONLY_REASON = 'This show is cancelled, so its talkback is read-only';
 export const PIN_LIMIT_REASON = 'Unpin one first';
 export const FILE_DELETED = 'This file was deleted';
-export const LATE_MINUTES = 2;
+const LATE_MINUTES = 2;
 export const EXCERPT_LIMIT = 200;
 
 /** Authors delete their own and PMs any, except system posts. */

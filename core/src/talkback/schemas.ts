@@ -5,9 +5,9 @@ import { QUICK_REPLIES } from './quick-replies';
 
 export const BODY_LIMIT = 10_000;
 export const PIN_LIMIT = 3;
-export const THREAD_PAGE = 50;
+const THREAD_PAGE = 50;
 /** How many messages one `read` event can name. */
-export const READ_LIMIT = 200;
+const READ_LIMIT = 200;
 
 export const messageKind = z.enum(['text', 'quick', 'file', 'system', 'announcement']);
 export type MessageKind = z.infer<typeof messageKind>;

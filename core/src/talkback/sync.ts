@@ -12,14 +12,14 @@ import {
 } from './thread';
 
 /** Each call must settle in bounded time: the next waits for it. */
-export interface ThreadTransport {
+interface ThreadTransport {
   /** Enters the thread's room. Resolve without doing so while there is no socket. */
   join(): Promise<unknown>;
   fetchPage(query: Partial<ThreadQuery>): Promise<ThreadPage>;
   fetchChanges(since: number): Promise<ChangesReply>;
 }
 
-export interface ThreadSyncOptions {
+interface ThreadSyncOptions {
   transport: ThreadTransport;
   schedule: Schedule;
   /** What the device stored last time. */

@@ -1,4 +1,5 @@
 import { fold } from '../fold';
+import { groupedBy } from '../grouped-by';
 import { dateContextFor, findDate, type DateContext, type FoundDate } from '../sheets/dates';
 import { tidy } from '../sheets/entries';
 import type { Venue } from '../venues/schemas';
@@ -19,7 +20,15 @@ const NO_SHOW = /^(?:(travel)(?: day)?(?: to)?|day off(?: in)?|off(?=$|,| in )(?
 const cellsOf = (text: string): string[] => text.split(SEPARATORS).map(tidy).filter(Boolean);
 const wordsOf = (text: string): string => fold(cellsOf(text).join(' '));
 
-function dateIn(written: string, context: DateContext): FoundDate | null {
+function waysToName(venue: KnownVenue): { words: string; venue: KnownVenue }[] {
+  const { name, city } = venue;
+  return [...new Set([name, `${name} ${city}`, `${city} ${name}`].map(wordsOf))].map((words) => ({
+    words,
+    venue,
+  }));
+}
+
+function dateOfLine(written: string, context: DateContext): FoundDate | null {
   const text = cellsOf(written).join(', ');
   // A short date such as 3/12 only counts as one when it stands alone.
   const [, short = '', rest = ''] = /^(\d\d?\/\d\d?)[ ,]+(.*)$/.exec(text) ?? [];
@@ -29,13 +38,7 @@ function dateIn(written: string, context: DateContext): FoundDate | null {
 
 /** Reads a routing list: a line for each date, with a venue, "Travel" or "Day off". */
 export function readRouting(text: string, venues: readonly KnownVenue[], tourStart: string): RoutingLine[] {
-  const byWords = new Map<string, KnownVenue[]>();
-  for (const venue of venues) {
-    const { name, city } = venue;
-    for (const words of new Set([name, `${name} ${city}`, `${city} ${name}`].map(wordsOf))) {
-      byWords.set(words, [...(byWords.get(words) ?? []), venue]);
-    }
-  }
+  const byWords = groupedBy(venues.flatMap(waysToName), ({ words }) => words);
 
   const lines = text.split(/\r\n?|\n/);
   const context = dateContextFor(
@@ -46,7 +49,7 @@ export function readRouting(text: string, venues: readonly KnownVenue[], tourSta
     const source = { line: index + 1, text: tidy(written) };
     const problem = (message: string): RoutingLine[] => [{ ...source, kind: 'problem', message }];
     if (!source.text) return [];
-    const found = dateIn(written, context);
+    const found = dateOfLine(written, context);
     if (!found) return problem('Start the line with a date, such as Mar 12');
 
     const { date } = found;
@@ -55,9 +58,9 @@ export function readRouting(text: string, venues: readonly KnownVenue[], tourSta
     const place = cellsOf(found.rest.replace(/^[ :–-]+/, '')).join(', ');
     if (!place) return problem('Add a venue, Travel or Day off');
 
-    const [venue, namesake] = byWords.get(wordsOf(place)) ?? [];
+    const [named, namesake] = byWords.get(wordsOf(place)) ?? [];
     if (namesake) return problem('More than one venue has that name. Add the city');
-    if (venue) return [{ ...source, kind: 'show', date, venue }];
+    if (named) return [{ ...source, kind: 'show', date, venue: named.venue }];
     const noShow = NO_SHOW.exec(place);
     const [name = place, city = ''] = cellsOf(place);
     if (!noShow) return [{ ...source, kind: 'unknown-venue', date, name, city }];

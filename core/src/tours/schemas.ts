@@ -8,8 +8,8 @@ import { showInput, showSchema } from '../shows/schemas';
 export const SHOW_BATCH_LIMIT = 200;
 /** How many items or calls one such request can write. */
 export const WRITE_BATCH_LIMIT = 10_000;
-export const TOUR_CREW_LIMIT = 200;
-export const TOUR_DAY_NOTE_LIMIT = 500;
+const TOUR_CREW_LIMIT = 200;
+const TOUR_DAY_NOTE_LIMIT = 500;
 
 export const tourSchema = z.object({
   id: z.string(),

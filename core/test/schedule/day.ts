@@ -1,6 +1,6 @@
 import { resolveClockTime } from '../../src/time/clock';
 
-export const DAY = { date: '2027-03-12', timezone: 'America/Chicago' };
+const DAY = { date: '2027-03-12', timezone: 'America/Chicago' };
 
 /** `at('25:00')` is 1:00 AM the morning after. */
 export function at(time, day = DAY) {

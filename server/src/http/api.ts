@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { Actor } from '../access/actor';
 
 /** Who may call a route at all: anyone, anyone signed in, an active member (the default), or a PM or owner. */
-export type RouteAccess = 'public' | 'account' | 'member' | 'manager';
+type RouteAccess = 'public' | 'account' | 'member' | 'manager';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -26,7 +26,7 @@ const worked = [401, 401, 404, 404, OK, 403, 422, 422];
 const author = [401, 401, 404, 404, OK, 403, 403, 403];
 const always = (status: number) => CALLERS.map(() => status);
 
-export interface Call {
+interface Call {
   /** A route as OpenAPI names it, or `SOCKET` and an event. */
   name: string;
   answers: number[];
@@ -296,7 +296,7 @@ export const CALLS: Call[] = [
   call('GET /worked-shows', member),
 ];
 
-export interface Prepared {
+interface Prepared {
   method: string;
   path: string;
   body?: any;

@@ -4,7 +4,7 @@ import type { Person } from '../support/person';
 export const SHOW_DATE = '2027-03-12';
 export const at = (time: string) => `${SHOW_DATE}T${time}:00.000Z`;
 
-export interface Cast {
+interface Cast {
   owner: Person;
   /** Assigned to the scene's show, and the author of whatever crew can write. */
   crew: Person;

@@ -8,7 +8,7 @@ import { showTitle } from '../notifications/audience';
 import { notify } from '../notifications/notify';
 import type { LockedShow } from '../shows/lock';
 
-export interface CallChange {
+interface CallChange {
   call: Assignment;
   callTime: string;
 }

@@ -20,7 +20,7 @@ const ENVELOPE_BYTES = 64 * 1024;
 const MIME_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,100}$/;
 const fileName = line('File name', FILE_NAME_LIMIT);
 
-export interface Upload extends UploadQuery {
+interface Upload extends UploadQuery {
   showId: string;
   /** The request's own length, where it states one. */
   declaredBytes: number;

@@ -12,7 +12,7 @@ import type { Tables } from '../../store/tables';
 export const MAIL_CHECK_SECONDS = 2;
 export const MAIL_RETRY_SECONDS = 60;
 /** Mail that could not be sent for this long is no longer news. */
-export const MAIL_KEPT_HOURS = 48;
+const MAIL_KEPT_HOURS = 48;
 const MAIL_PER_ROUND = 100;
 
 type QueuedMail = Selectable<Tables['queuedMail']>;

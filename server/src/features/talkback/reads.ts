@@ -16,9 +16,9 @@ import { splitDeleted } from './threads';
 export const CHANGES_PAGE = 200;
 /** A device further behind than this many revisions reloads the thread. */
 export const CATCH_UP_LIMIT = 5_000;
-export const RECEIPTS_IN_CATCH_UP = 50;
+const RECEIPTS_IN_CATCH_UP = 50;
 
-export interface ThreadHead {
+interface ThreadHead {
   id: string;
   showId: string;
   revision: number;

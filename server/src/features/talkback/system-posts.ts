@@ -9,7 +9,7 @@ import { announceUnread } from './message-notifications';
 import { toMessage, wordsColumn } from './rows';
 import { lockThread, type ThreadOwner } from './threads';
 
-export interface SystemPost {
+interface SystemPost {
   kind: 'time-change' | 'cancellation';
   /** Null writes no post, as when every time is back where it began. */
   body: string | null;
