@@ -3,10 +3,12 @@ import type { z } from 'zod';
 
 /** Parses what a caller sent, or refuses with the first problem. A schema's own wording wins. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input, {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  // zod parses at half the speed when it is given options, so only a refusal pays for them.
+  const { error } = schema.safeParse(input, {
     error: (issue) =>
       `${issue.path?.join('.') || 'The request'} is ${issue.input === undefined ? 'missing' : 'not valid'}`,
   });
-  if (!result.success) throw invalid(result.error.issues[0]?.message ?? 'The request is not valid');
-  return result.data;
+  throw invalid(error?.issues[0]?.message ?? 'The request is not valid');
 }

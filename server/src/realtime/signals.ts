@@ -1,6 +1,14 @@
 /** Something to do to sockets, on whichever process holds them, once a transaction has committed. */
 export type Signal =
   | { type: 'emit'; to: string[]; except?: string[]; event: string; payload: unknown }
+  /** Several of one event, for sockets that are found once. Each may leave out more rooms. */
+  | {
+      type: 'emit-each';
+      to: string[];
+      except: string[];
+      event: string;
+      each: { payload: unknown; except: string[] }[];
+    }
   /** The sockets in the room `who` leave `rooms`. */
   | { type: 'leave'; who: string; rooms: string[] }
   /** The sockets in the room `who` are closed. They reconnect, and the handshake decides afresh. */
@@ -10,7 +18,8 @@ export type Signal =
 export const rooms = {
   session: (sessionId: string): string => `session:${sessionId}`,
   user: (userId: string): string => `user:${userId}`,
-  member: (memberId: string): string => `member:${memberId}`,
+  // Every message looks up a room for each member of its show, so this name is not built.
+  member: (memberId: string): string => memberId,
   organisation: (orgId: string): string => `organisation:${orgId}`,
   managers: (orgId: string): string => `managers:${orgId}`,
   thread: (threadId: string): string => `thread:${threadId}`,

@@ -6,6 +6,7 @@ import { Server, type DefaultEventsMap as Events, type Socket } from 'socket.io'
 import { hasExpired, requireActor, type Actor } from '../access/actor';
 import type { Context } from '../context';
 import { asRefusal } from '../faults';
+import { emit } from './emit';
 import type { Caller, SocketHandlers } from './events';
 import { rooms, type Signal } from './signals';
 
@@ -52,13 +53,8 @@ export class Sockets {
 
   readonly onSignals = (signals: Signal[]): void => {
     for (const signal of signals) {
-      if (signal.type === 'emit') {
-        if (this.reachesAnyone(signal.to, signal.except)) {
-          this.io
-            .to(signal.to)
-            .except(signal.except ?? [])
-            .emit(signal.event, signal.payload);
-        }
+      if (signal.type === 'emit' || signal.type === 'emit-each') {
+        emit(this.io.sockets, signal);
         continue;
       }
       this.accessChanges += 1;
@@ -75,18 +71,6 @@ export class Sockets {
 
   close(): void {
     this.io.engine.close();
-  }
-
-  /** To socket.io no rooms means everyone, and it does a broadcast's work even when all are left out. */
-  private reachesAnyone(to: string[], except: string[] = []): boolean {
-    const { rooms: occupants } = this.io.sockets.adapter;
-    const leftOut = except.map((room) => occupants.get(room));
-    for (const room of to) {
-      for (const socketId of occupants.get(room) ?? []) {
-        if (!leftOut.some((socketIds) => socketIds?.has(socketId))) return true;
-      }
-    }
-    return false;
   }
 
   private drop(socketIds: Iterable<string>): void {

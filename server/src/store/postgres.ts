@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Signal } from '../realtime/signals';
 import { PostgresSignals, sendSignals } from './postgres-signals';
@@ -30,6 +30,8 @@ export function openPostgres(connectionString: string, { now, onQuery }: StoreOp
         const signals: Signal[] = [];
         const result = await work({
           db: trx,
+          run: async <Row>(sql: string, values: unknown[]) =>
+            (await trx.executeQuery<Row>(CompiledQuery.raw(sql, values))).rows,
           now: now().toISOString(),
           signal: (signal) => signals.push(signal),
         });

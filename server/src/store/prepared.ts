@@ -1,12 +1,15 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import { isPostgres } from './dialect';
-import type { Db } from './store';
-
-const SLOT = Symbol('slot');
-type Slot = { [SLOT]: string };
+import type { Db, Tx } from './store';
 
 /** In `build`, each argument stands for the value that a call will give. */
 export type Slots<Args> = { [Name in keyof Args]: RawBuilder<Args[Name]> };
+
+class Slot {
+  constructor(readonly name: PropertyKey) {}
+}
+
+const slots = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) });
 
 /**
  * A query that is built and compiled once. On the path of every message, building one with Kysely costs
@@ -14,26 +17,33 @@ export type Slots<Args> = { [Name in keyof Args]: RawBuilder<Args[Name]> };
  */
 export function prepared<Args extends object, Row>(
   build: (db: Db, args: Slots<Args>) => Compilable<Row>,
-): (db: Db, args: Args) => Promise<Row[]> {
+): (tx: Tx, args: Args) => Promise<Row[]> {
   const byDialect = new Map<boolean, CompiledQuery<Row>>();
-  const slots = new Proxy({}, { get: (_target, name) => sql.val({ [SLOT]: name }) }) as Slots<Args>;
-  return async (db, args) => {
-    const postgres = isPostgres(db);
-    const query = byDialect.get(postgres) ?? build(db, slots).compile();
+  return (tx, args) => {
+    const postgres = isPostgres(tx.db);
+    const query = byDialect.get(postgres) ?? build(tx.db, slots as Slots<Args>).compile();
     byDialect.set(postgres, query);
-    const parameters = query.parameters.map((parameter) => {
-      const name = (parameter as Partial<Slot> | null)?.[SLOT];
-      if (name === undefined) return parameter;
-      const value = args[name as keyof Args];
-      return Array.isArray(value) ? JSON.stringify(value) : value;
-    });
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const values = query.parameters.map((value) =>
+      value instanceof Slot ? args[value.name as keyof Args] : value,
+    );
+    return tx.run(query.sql, values);
   };
 }
 
-/** `column in (…)` for a prepared query, whose text cannot grow with its list. */
-export function isAmong(db: Db, column: string, list: RawBuilder<string[]>): RawBuilder<SqlBool> {
-  return isPostgres(db)
-    ? sql`${sql.ref(column)} = any (array(select json_array_elements_text(${list})))`
-    : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+/** A prepared query for a list of ids. One is kept for each length, so the list must be of bounded size. */
+export function preparedForIds<Row>(
+  build: (db: Db, ids: RawBuilder<string>[]) => Compilable<Row>,
+): (tx: Tx, ids: string[]) => Promise<Row[]> {
+  const byLength: ((tx: Tx, ids: string[]) => Promise<Row[]>)[] = [];
+  return (tx, ids) => {
+    const { length } = ids;
+    if (length === 0) return Promise.resolve([]);
+    byLength[length] ??= prepared((db) =>
+      build(
+        db,
+        Array.from({ length }, (_, index) => sql.val(new Slot(index)).$castTo<string>()),
+      ),
+    );
+    return byLength[length](tx, ids);
+  };
 }

@@ -49,6 +49,14 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
   });
   let listener: SignalListener | undefined;
 
+  function run<Row>(sql: string, values: unknown[]): Promise<Row[]> {
+    onQuery?.(sql);
+    const statement = prepare(sql);
+    if (statement.reader) return Promise.resolve(statement.all(...values) as Row[]);
+    statement.run(...values);
+    return Promise.resolve([]);
+  }
+
   return {
     kind: 'sqlite',
     db,
@@ -57,7 +65,7 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
       const result = await db
         .transaction()
         .execute((trx) =>
-          work({ db: trx, now: now().toISOString(), signal: (signal) => signals.push(signal) }),
+          work({ db: trx, run, now: now().toISOString(), signal: (signal) => signals.push(signal) }),
         );
       listener?.onSignals(signals);
       return result;

@@ -7,6 +7,8 @@ export type Db = Kysely<Tables>;
 /** One transaction. Query only through its `db`: on SQLite the outer one waits for it to end. */
 export interface Tx {
   db: Db;
+  /** Runs SQL that is already compiled. It is for `prepared`. */
+  run: <Row>(sql: string, values: unknown[]) => Promise<Row[]>;
   /** When the transaction began, as it is stored. */
   now: string;
   /** Reaches sockets on every process after the commit, in commit order, and never after a rollback. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { THREAD_EVENTS } from '@crew/core/talkback/events';
+import { rooms } from '../../src/realtime/signals';
 
 /** An organisation with one show, its PM (not assigned) and these people assigned. */
 export async function showWithCrew(server, names: string[] = ['Sam']) {
@@ -56,7 +57,7 @@ export async function watch(person, show) {
 export async function settle(server, device, person) {
   const payload = randomUUID();
   await server.context.store.write(async (tx) =>
-    tx.signal({ type: 'emit', to: [`member:${person.memberId}`], event: 'settled', payload }),
+    tx.signal({ type: 'emit', to: [rooms.member(person.memberId)], event: 'settled', payload }),
   );
   await device.next('settled', (received) => received === payload);
 }

@@ -17,10 +17,12 @@ export interface Audience {
 }
 
 function memberIdsIn(table: string, condition: RawBuilder<unknown>): RawBuilder<string | null> {
-  return sql`(select string_agg("memberId", ',') from ${sql.table(table)} where ${condition})`;
+  return sql`(select '["' || string_agg("memberId", '","') || '"]' from ${sql.table(table)} where ${condition})`;
 }
 
-/** What `audienceOf` needs from a query that reads `shows` and `venues`. Each list is one text, for speed. */
+const idsIn = (list: string | null): string[] => (list ? (JSON.parse(list) as string[]) : []);
+
+/** What `audienceOf` needs from a query that reads `shows` and `venues`. Each list is one JSON text, for speed. */
 export const audienceColumns = [
   'shows.id as showId',
   'shows.orgId',
@@ -37,8 +39,8 @@ type AudienceRow = Pick<Audience, 'showId' | 'orgId' | 'status'> &
   Record<'crew' | 'followers' | 'muted', string | null>;
 
 export function audienceOf(row: AudienceRow): Audience {
-  const crewIds = row.crew?.split(',') ?? [];
-  const followerIds = row.followers?.split(',') ?? [];
+  const crewIds = idsIn(row.crew);
+  const followerIds = idsIn(row.followers);
   return {
     showId: row.showId,
     orgId: row.orgId,
@@ -46,7 +48,7 @@ export function audienceOf(row: AudienceRow): Audience {
     title: titleOf(row.venueName, row.date),
     crewIds,
     memberIds: crewIds.concat(followerIds.filter((id) => !crewIds.includes(id))),
-    mutedIds: row.muted?.split(',') ?? [],
+    mutedIds: idsIn(row.muted),
   };
 }
 

@@ -9,14 +9,12 @@ import { requireThread } from './reads';
 import { markSeen } from './unread';
 import { writersOf } from './writers';
 
-const sentFields = threadRef.loose();
-
 export function talkbackEvents(context: Context): SocketHandlers {
   const { store, now } = context;
   const { send, mark } = writersOf(context);
 
-  async function sendMessage(payload: { threadId: string }, { claims }: Caller): Promise<object> {
-    const input = Object.assign(parseInput(messageInput, payload), { threadId: payload.threadId });
+  async function sendMessage(payload: unknown, { claims }: Caller): Promise<object> {
+    const input = Object.assign(parseInput(threadRef, payload), parseInput(messageInput, payload));
     return { message: await send({ claims, input }) };
   }
 
@@ -37,9 +35,9 @@ export function talkbackEvents(context: Context): SocketHandlers {
       return Promise.resolve({});
     }),
 
-    message: socketEvent(sentFields, sendMessage),
+    message: sendMessage,
 
-    'quick-reply': socketEvent(sentFields, (payload, caller) =>
+    'quick-reply': socketEvent(threadRef.loose(), (payload, caller) =>
       sendMessage(Object.assign(payload, { kind: 'quick' }), caller),
     ),
 

@@ -26,51 +26,52 @@ export function mailTextOf(message: Message): string {
   return `${message.senderName}: ${message.body}`;
 }
 
+/** A new message, with the people that it may mention. */
+export interface Sent {
+  message: Message;
+  people: Person[];
+}
+
 /**
  * Each socket hears of a message once: those in the room by its event, the rest by a notification,
  * or by `unread` where the show is muted. Mentions and announcements get through a mute.
  */
-export async function notifyOfMessage(
+export async function notifyOfMessages(
   tx: Tx,
   reach: Reach,
   thread: LockedThread,
-  message: Message,
-  people: Person[],
+  sent: Sent[],
 ): Promise<void> {
-  const { audience } = thread;
-  const except = [rooms.thread(thread.id)];
-  const tell = (kind: NotificationKind, memberIds: string[]): Promise<unknown> =>
-    notify(tx, reach, memberIds, notificationOf(kind, audience, message), {
-      except,
-      mailText: mailTextOf(message),
-    });
-  const others = audience.memberIds.filter((memberId) => memberId !== message.senderId);
+  const { id: threadId, audience } = thread;
+  const except = [rooms.thread(threadId)];
+  const plain: { message: Message; told: string[] }[] = [];
 
-  if (message.kind === 'announcement') {
-    await tell('announcement', others);
-    return announceOwed(tx, thread, audience.crewIds);
+  for (const { message, people } of sent) {
+    const isAnnouncement = message.kind === 'announcement';
+    const called = isAnnouncement
+      ? audience.memberIds
+      : people.filter((one) => isMentioned(message.mentions, one)).map((one) => one.memberId);
+    const others = called.filter((memberId) => memberId !== message.senderId);
+    if (others.length > 0) {
+      const notification = notificationOf(isAnnouncement ? 'announcement' : 'mention', audience, message);
+      await notify(tx, reach, others, notification, { except, mailText: mailTextOf(message) });
+    }
+    if (isAnnouncement) announceOwed(tx, thread, audience.crewIds);
+    else plain.push({ message, told: others.concat(message.senderId ?? []).map(rooms.member) });
   }
-  const named = new Set(
-    people.filter((one) => isMentioned(message.mentions, one)).map((one) => one.memberId),
-  );
-  const groups = { mention: [] as string[], message: [] as string[], muted: [] as string[] };
-  for (const memberId of others) {
-    groups[named.has(memberId) ? 'mention' : audience.mutedIds.includes(memberId) ? 'muted' : 'message'].push(
-      memberId,
-    );
+
+  function tellOfPlain(isMuted: boolean, event: string, payloadOf: (message: Message) => object): void {
+    const to = audience.memberIds
+      .filter((id) => audience.mutedIds.includes(id) === isMuted)
+      .map(rooms.member);
+    if (to.length === 0) return;
+    const each = plain.map(({ message, told }) => ({ payload: payloadOf(message), except: told }));
+    tx.signal({ type: 'emit-each', to, except, event, each });
   }
-  if (groups.mention.length > 0) await tell('mention', groups.mention);
-  if (groups.message.length > 0) await tell('message', groups.message);
-  announceUnread(tx, thread.id, groups.muted, except);
+  tellOfPlain(false, 'notification', (message) => notificationOf('message', audience, message));
+  tellOfPlain(true, 'unread', () => ({ threadId }));
 }
 
-export function announceUnread(tx: Tx, threadId: string, memberIds: string[], except?: string[]): void {
-  if (memberIds.length === 0) return;
-  tx.signal({
-    type: 'emit',
-    to: memberIds.map(rooms.member),
-    except,
-    event: 'unread',
-    payload: { threadId },
-  });
+export function announceUnread(tx: Tx, threadId: string, memberIds: string[]): void {
+  tx.signal({ type: 'emit', to: memberIds.map(rooms.member), event: 'unread', payload: { threadId } });
 }

@@ -32,11 +32,7 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
   const messages = new Map<string, MessageRow>(
     (await named.selectAll().execute()).map((row) => [row.id, row]),
   );
-  const actorOf = await loadActors(
-    db,
-    marks.map(({ claims }) => claims),
-    new Date(tx.now),
-  );
+  const actorOf = await loadActors(tx, marks);
   const receipts = await loadReceipts(tx, ids, marks);
   const changed = new Map<string, ReceiptRow>();
 

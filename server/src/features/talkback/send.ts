@@ -1,4 +1,5 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
+import { groupedBy } from '@crew/core/grouped-by';
 import { invalid, notFound, type Refusal } from '@crew/core/refusal';
 import type { OutgoingMessage } from '@crew/core/talkback/events';
 import { findMentions, mentionChoices } from '@crew/core/talkback/mentions';
@@ -10,13 +11,13 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
 import { repeatableId } from '../../repeatable-id';
-import { isAmong, prepared, type Slots } from '../../store/prepared';
+import { preparedForIds } from '../../store/prepared';
 import { orRefusal } from '../../store/shared-commit';
 import type { Db, Tx } from '../../store/store';
 import { listPeople } from '../notifications/audience';
 import { countCrew } from './announcements';
 import { announceArrival } from './arrivals';
-import { notifyOfMessage } from './message-notifications';
+import { notifyOfMessages, type Sent } from './message-notifications';
 import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from './rows';
 import { lockThreads, type LockedThread, type NewMessage } from './threads';
 
@@ -32,28 +33,21 @@ export interface Send {
   input: OutgoingMessage;
 }
 
-const messagesById = prepared((db, { ids }: Slots<{ ids: string[] }>) =>
-  db
-    .selectFrom('messages')
-    .selectAll()
-    .where(isAmong(db, 'id', ids)),
+const messagesById = preparedForIds((db, ids) =>
+  db.selectFrom('messages').selectAll().where('id', 'in', ids),
 );
 
 /** Writes the sends that share a commit. For each: access, then replay, then rules. */
 export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<(Message | Refusal)[]> {
   const threads = await lockThreads(tx, [...new Set(sends.map(({ input }) => input.threadId))]);
-  const actorOf = await loadActors(
-    tx.db,
-    sends.map(({ claims }) => claims),
-    context.now(),
-  );
+  const actorOf = await loadActors(tx, sends);
   const identified = sends.map((send) => ({
     id: repeatableId({ orgId: send.claims.orgId, userId: send.claims.sub }, send.input.clientId),
     ...send,
   }));
   const ids = identified.flatMap(({ id, input }) => (input.replyToId ? [id, input.replyToId] : id));
-  const known = new Map<string, MessageRow>((await messagesById(tx.db, { ids })).map((row) => [row.id, row]));
-  const added: { thread: LockedThread; message: Message; people: Person[] }[] = [];
+  const known = new Map<string, MessageRow>((await messagesById(tx, ids)).map((row) => [row.id, row]));
+  const added: (Sent & { thread: LockedThread })[] = [];
 
   async function sendOne({ id, claims, input }: Send & { id: string }): Promise<Message> {
     const actor = actorOf(claims);
@@ -78,10 +72,10 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
 
   const answers: (Message | Refusal)[] = [];
   for (const send of identified) answers.push(await orRefusal(() => sendOne(send)));
-  for (const thread of threads.values()) await thread.publish('message');
-  for (const { thread, message, people } of added) {
-    await notifyOfMessage(tx, context, thread, message, people);
-    announceArrival(tx, thread.audience, message);
+  for (const [thread, sent] of groupedBy(added, ({ thread }) => thread)) {
+    await thread.publish('message');
+    await notifyOfMessages(tx, context, thread, sent);
+    for (const { message } of sent) announceArrival(tx, thread.audience, message);
   }
   return answers;
 }

@@ -6,7 +6,7 @@ import type { ExpressionOrFactory, SqlBool, UpdateObject } from 'kysely';
 import type { ShowRow } from '../../access/shows';
 import { rooms } from '../../realtime/signals';
 import { isPostgres } from '../../store/dialect';
-import { isAmong, prepared, type Slots } from '../../store/prepared';
+import { prepared, preparedForIds, type Slots } from '../../store/prepared';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { audienceColumns, audienceOf, type Audience } from '../notifications/audience';
@@ -35,25 +35,18 @@ export async function hasMemberMessages(db: Db, threadId: string): Promise<boole
   return message !== undefined;
 }
 
-type Ids = Slots<{ ids: string[] }>;
-
-const lockRows = prepared((db, { ids }: Ids) =>
-  db
-    .selectFrom('threads')
-    .select('id')
-    .where(isAmong(db, 'id', ids))
-    .orderBy('id')
-    .forNoKeyUpdate(),
+const lockRows = preparedForIds((db, ids) =>
+  db.selectFrom('threads').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate(),
 );
 
-const readThreads = prepared((db, { ids }: Ids) =>
+const readThreads = preparedForIds((db, ids) =>
   db
     .selectFrom('threads')
     .innerJoin('shows', 'shows.id', 'threads.showId')
     .innerJoin('venues', 'venues.id', 'shows.venueId')
     .select(['threads.id', 'threads.revision', 'threads.lastPosition', 'threads.activeAt'])
     .select(audienceColumns)
-    .where(isAmong(db, 'threads.id', ids)),
+    .where('threads.id', 'in', ids),
 );
 
 type ThreadRow = { id: string; revision: number; lastPosition: number; activeAt: string };
@@ -73,8 +66,8 @@ const insertMessage = prepared((db, row: Slots<MessageRow>) =>
 /** Threads that do not exist are left out. Everything read after this is current until the commit. */
 export async function lockThreads(tx: Tx, ids: string[]): Promise<Map<string, LockedThread>> {
   // SQLite has one writer at a time. PostgreSQL needs the lock, in a statement of its own.
-  if (isPostgres(tx.db)) await lockRows(tx.db, { ids });
-  const rows = await readThreads(tx.db, { ids });
+  if (isPostgres(tx.db)) await lockRows(tx, ids);
+  const rows = await readThreads(tx, ids);
   return new Map(rows.map((row) => [row.id, new LockedThread(tx, row, audienceOf(row))]));
 }
 
@@ -143,7 +136,7 @@ export class LockedThread {
     );
     if (rows.length === 0) return;
     await this.insertAdded();
-    await saveThread(tx.db, {
+    await saveThread(tx, {
       id,
       revision,
       lastPosition,
@@ -157,7 +150,7 @@ export class LockedThread {
     const { db } = this.tx;
     // Building one statement for many rows pays only where each statement is a round trip.
     if (this.added.length > 1 && isPostgres(db)) await db.insertInto('messages').values(this.added).execute();
-    else for (const row of this.added) await insertMessage(db, row);
+    else for (const row of this.added) await insertMessage(this.tx, row);
   }
 }
 
