@@ -8,10 +8,12 @@ const STORABLE = /^[^\0\uD800-\uDFFF]*$/u;
 const ONE_LINE = /^[^\r\n]*$/;
 
 function storableText(label: string, limit: number): z.ZodString {
+  // Worded only when needed, since a phone takes a while to load its number formats.
+  const tooLong = (): string => `${label} can be at most ${limit.toLocaleString('en-US')} characters`;
   return z
     .string(`${label} is required`)
     .trim()
-    .max(limit, `${label} can be at most ${limit.toLocaleString('en-US')} characters`)
+    .max(limit, { error: tooLong })
     .refine((text) => STORABLE.test(text), `${label} has a character that cannot be saved`);
 }
 
