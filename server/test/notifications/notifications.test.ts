@@ -6,6 +6,7 @@ import {
   addItem,
   announce,
   cancel,
+  draft,
   moveItem,
   received,
   refused,
@@ -70,6 +71,23 @@ test('a socket hears of a message once: by the event in the room, by a notificat
   await say(pm, show, 'Doors');
   expect(await kindsOf(looking, sam)).toEqual(['message']);
   expect(received(looking, 'message')).toHaveLength(1);
+});
+
+test('messages sent at the same moment each notify everyone but their own sender, once', async () => {
+  const { show, thread, crew } = await showWithCrew(server, ['Sam', 'Ines', 'Noor']);
+  await crew[2].put(`${thread}/mute`);
+  const devices = await Promise.all(crew.map((person) => person.connect()));
+  const send = (from: number, body: string) =>
+    devices[from].ask('message', { threadId: show.threadId, ...draft(body) });
+  await Promise.all([send(0, 'Truck is in'), send(1, 'On it'), send(0, '@Ines ramp'), send(1, '@Noor keys')]);
+
+  const heard = async (who: number) =>
+    (await notificationsOf(devices[who], crew[who])).map(({ kind, body }) => `${kind} ${body}`).sort();
+  expect([await heard(0), await heard(1), await heard(2)]).toEqual([
+    ['message Ines: @Noor keys', 'message Ines: On it'],
+    ['mention Sam: @Ines ramp', 'message Sam: Truck is in'],
+    ['mention Ines: @Noor keys'],
+  ]);
 });
 
 test('mentions, announcements and time changes get through a mute, and nothing else', async () => {
