@@ -69,6 +69,17 @@ it('the first code sign-in shuts out whoever signed up with the address, and lat
   ).toBe(200);
 });
 
+it('stands in for a forgotten password for 10 minutes', async () => {
+  const email = newAddress();
+  const person = new Person(server, (await signIn(email, await askForCode(email))).body.token);
+  const change = async () => (await person.attempt('PUT', '/me/password', { password: PASSWORD })).status;
+  await change();
+  server.clock.advance({ minutes: 9 });
+  expect(await change()).toBe(204);
+  server.clock.advance({ minutes: 1 });
+  expect(await change()).toBe(422);
+});
+
 it('without a mail server, writes the code where only the operator can read it', async () => {
   const plain = await serverForTest();
   const person = new Person(plain);

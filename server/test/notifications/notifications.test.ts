@@ -1,3 +1,4 @@
+import { addMinutes } from '@crew/core/time/instants';
 import { expect, onTestFinished, test } from 'vitest';
 import { MAIL_RETRY_SECONDS } from '../../src/features/notifications/mail-queue';
 import { startMailServer } from '../support/mail-server';
@@ -117,6 +118,17 @@ test('mentions, announcements and time changes get through a mute, and nothing e
   ]);
 });
 
+test('a manager who is made crew hears no more of the shows they followed', async () => {
+  const owner = await server.owner();
+  const alex = await owner.invite('Alex', { role: 'pm' });
+  const show = await alex.createShow();
+  await owner.patch(`/members/${alex.memberId}`, { role: 'crew' });
+  await settle(server, await owner.connect(), owner);
+  const device = await alex.connect();
+  await say(owner, show, 'Fees are settled');
+  expect(await kindsOf(device, alex)).toEqual([]);
+});
+
 test("a merged post's notification replaces the last, and says when a time went back", async () => {
   const { pm, sam, show } = await showWithCrew(server);
   const device = await sam.connect();
@@ -221,4 +233,24 @@ test('queued mail outlasts a mail outage and a restart, but not deletion or unas
   expect(back.received).toMatchObject([
     { to: [sam.email], text: expect.stringContaining('Bus at midnight') },
   ]);
+});
+
+test.each([
+  [48 * 60, 1],
+  [48 * 60 + 1, 0],
+])('a time %i minutes ahead gets %i mail', async (minutes, mails) => {
+  const { mail, own, sendAfter, pm, show } = await withMail(['Sam']);
+  const time = addMinutes(own.clock.now(), minutes);
+  await moveItem(pm, await addItem(pm, show, 'Bus call', addMinutes(time, 60)), time);
+  await sendAfter(60);
+  expect(mail.received).toHaveLength(mails);
+});
+
+test('mail that has waited over 48 hours is dropped', async () => {
+  const { mail, own, sendAfter, pm, show } = await withMail(['Sam']);
+  await announce(pm, show, 'Old news');
+  own.clock.advance({ seconds: 1 });
+  await announce(pm, show, 'Still news');
+  await sendAfter(48 * 60 * 60);
+  expect(mail.received).toMatchObject([{ text: expect.stringContaining('Still news') }]);
 });
