@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { Worker, type WorkerOptions } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { Refusal } from '@crew/core/refusal';
 import type { Preview } from '@crew/core/sheets/schemas';
 import pLimit from 'p-limit';
@@ -13,17 +13,8 @@ const MEMORY_LIMIT_MB = 512;
 
 const inTurn = pLimit(THREADS);
 
-function startWorker(options: WorkerOptions): Worker {
-  if (!import.meta.url.endsWith('.ts'))
-    return new Worker(new URL('preview.worker.js', import.meta.url), options);
-  // Run from source, as tests are, a new thread has no TypeScript loader of its own.
-  const source = JSON.stringify(new URL('preview.worker.ts', import.meta.url).href);
-  const load = `import('tsx/esm/api').then(({ register }) => register() && import(${source}))`;
-  return new Worker(load, { ...options, eval: true, execArgv: [] });
-}
-
 async function runWorker(job: PreviewJob): Promise<PreviewReply> {
-  const worker = startWorker({
+  const worker = new Worker(new URL('preview.worker.js', import.meta.url), {
     workerData: job,
     resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
   });

@@ -1,0 +1,5 @@
+// Stands where the build puts the bundled worker. Run from source, a new thread has no TypeScript loader.
+import { register } from 'tsx/esm/api';
+
+register();
+await import('./preview.worker.ts');
