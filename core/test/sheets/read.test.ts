@@ -99,6 +99,11 @@ test('the minutes of a time that touches its label are not taken for an hour', (
   expect(read('Lunch12:10pm')).toMatchObject({ items: [], problems: [{ line: 1 }] });
 });
 
+test('after an evening row, a time before 8:00 AM is the next morning', () => {
+  expect(read('11pm Load Out\n7:59am Bus').items).toEqual(['23:00 Load Out', '07:59 +1 Bus']);
+  expect(read('11pm Load Out\n8:00am Bus').items).toEqual(['23:00 Load Out', '08:00 Bus']);
+});
+
 test('a count in a sentence is not taken for a time', () => {
   const { items, problems } = read('8am Load In\n3 trucks this time\n1pm Lunch\n7pm Doors');
   expect(items).toHaveLength(3);

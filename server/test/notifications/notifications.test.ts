@@ -118,6 +118,16 @@ test('mentions, announcements and time changes get through a mute, and nothing e
   ]);
 });
 
+test('joining a show notifies only when the call is within 48 hours, so that a whole tour does not', async () => {
+  const { pm, sam } = await showWithCrew(server);
+  await settle(server, await pm.connect(), pm);
+  const device = await sam.connect();
+  for (const minutes of [48 * 60, 48 * 60 + 1]) {
+    await pm.assign(await pm.createShow(), sam, { callTime: addMinutes(server.clock.now(), minutes) });
+  }
+  expect(await kindsOf(device, sam)).toEqual(['call-change']);
+});
+
 test('a manager who is made crew hears no more of the shows they followed', async () => {
   const owner = await server.owner();
   const alex = await owner.invite('Alex', { role: 'pm' });
@@ -216,14 +226,19 @@ test('a time change is mailed once it has settled, if it is within 48 hours and 
   expect(mail.received).toHaveLength(1);
 });
 
-test('queued mail outlasts a mail outage and a restart, but not deletion or unassignment', async () => {
-  const { mail, own, sendAfter, pm, sam, show, assignments } = await withMail(['Sam', 'Leaving']);
+test('queued mail outlasts a mail outage and a restart, but not deletion, unassignment or turning it off', async () => {
+  const { mail, own, sendAfter, pm, sam, crew, show, assignments } = await withMail([
+    'Sam',
+    'Leaving',
+    'Quiet',
+  ]);
   await mail.stop();
   const mistake = await announce(pm, show, 'Wrong show');
   await announce(pm, show, 'Bus at midnight');
   await sendAfter();
   await pm.delete(`/messages/${mistake.id}`);
   await pm.delete(`/assignments/${assignments[1].id}`);
+  await crew[2].patch('/me', { mailWhenAway: false });
   await own.restart();
 
   const back = await startMailServer(mail.port);
