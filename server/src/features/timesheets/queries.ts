@@ -30,12 +30,7 @@ function selectEntries(db: Db): SelectQueryBuilder<Tables, EntryTables, EntryRow
     .innerJoin('venues', 'venues.id', 'shows.venueId')
     .innerJoin('members', 'members.id', 'timeEntries.memberId')
     .selectAll('timeEntries')
-    .select([
-      'members.displayName as memberName',
-      'venues.name as venueName',
-      'shows.date as showDate',
-      'shows.timezone',
-    ]);
+    .select(['members.displayName as memberName', 'venues.name as venueName', 'shows.timezone']);
 }
 
 const entryOf = (row: EntryRow): TimeEntry => ({ ...row, hours: row.quarters / QUARTERS_PER_HOUR });
@@ -74,14 +69,14 @@ export async function listWorkedShows(db: Db, actor: Actor, query: PageQuery): P
   return paginate(shows, query, ['shows.date', 'shows.id'], 'desc');
 }
 
-export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<void> {
+export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<{ date: string }> {
   const show = await db
     .selectFrom('shows')
-    .select(sql<SqlBool>`${isWorkedBy(actor)}`.as('worked'))
+    .select(['date', sql<SqlBool>`${isWorkedBy(actor)}`.as('worked')])
     .where('id', '=', showId)
     .where('orgId', '=', actor.orgId)
     .executeTakeFirst();
-  if (show?.worked) return;
+  if (show?.worked) return show;
   // A production manager can see the show, so "not found" would only puzzle them.
   throw show && isManager(actor.role)
     ? invalid('Assign yourself to this show before logging hours for it')

@@ -10,12 +10,14 @@ import {
   type TimeEntryInput,
   type TimeEntryPatch,
 } from '@crew/core/timesheets/schemas';
+import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
+import { lockShows } from '../shows/lock';
 import { findSentEntry, isEntryVisibleTo, readEntry, requireWorkedShow } from './queries';
 
 type StoredEntry = Tables['timeEntries'];
@@ -28,6 +30,11 @@ function checkedQuarters(span: WorkedSpan): number {
   const problem = findSpanProblem(span);
   if (problem) throw invalid(problem.message);
   return hoursOf(span) * QUARTERS_PER_HOUR;
+}
+
+/** Keeps a show from moving while its date is copied. A move locks it before its entries, so this comes first. */
+async function holdShow(tx: Tx, { orgId }: Actor, showId: string): Promise<void> {
+  await lockShows(tx, sql`id = ${showId} and "orgId" = ${orgId}`);
 }
 
 /** Holds the row, so that an edit and a review of it happen one after the other. */
@@ -57,7 +64,8 @@ async function updateEntry(tx: Tx, entry: StoredEntry, change: Partial<StoredEnt
 }
 
 export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): Promise<TimeEntry> {
-  await requireWorkedShow(tx.db, actor, input.showId);
+  await holdShow(tx, actor, input.showId);
+  const { date: showDate } = await requireWorkedShow(tx.db, actor, input.showId);
   const earlier = await findSentEntry(tx.db, actor, input.clientId);
   if (earlier) return earlier;
 
@@ -65,7 +73,16 @@ export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): 
   const quarters = checkedQuarters(input);
   const { id } = await tx.db
     .insertInto('timeEntries')
-    .values({ ...input, id: randomUUID(), orgId, memberId, quarters, status: 'pending', version: 1 })
+    .values({
+      ...input,
+      id: randomUUID(),
+      orgId,
+      memberId,
+      showDate,
+      quarters,
+      status: 'pending',
+      version: 1,
+    })
     // Two copies can arrive at once. The second changes nothing and learns the first one's id.
     .onConflict((sent) => sent.columns(['memberId', 'clientId']).doUpdateSet({ memberId }))
     .returning('id')
@@ -75,6 +92,7 @@ export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): 
 }
 
 export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEntryPatch): Promise<TimeEntry> {
+  if (patch.showId) await holdShow(tx, actor, patch.showId);
   const entry = await lockOwnEntry(tx, actor, id);
   const { clientId = null, ...values } = patch;
   const unchanged = Object.entries(values).every(
@@ -84,9 +102,10 @@ export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEnt
   if (unchanged && (repeated || entry.status === 'pending')) return readEntry(tx.db, id);
 
   if (isLocked(entry)) throw invalid(LOCKED_MESSAGE);
-  if (values.showId) await requireWorkedShow(tx.db, actor, values.showId);
+  const show = values.showId ? await requireWorkedShow(tx.db, actor, values.showId) : undefined;
   return updateEntry(tx, entry, {
     ...values,
+    showDate: show?.date ?? entry.showDate,
     quarters: checkedQuarters({ ...entry, ...values }),
     status: 'pending',
     reviewerId: null,

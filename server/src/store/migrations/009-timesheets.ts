@@ -7,6 +7,7 @@ export async function up(db: UntypedDb): Promise<void> {
     .addColumn('clientId', 'text', required)
     .addColumn('orgId', 'text', refersTo('organisations'))
     .addColumn('showId', 'text', refersTo('shows'))
+    .addColumn('showDate', 'text', required)
     .addColumn('memberId', 'text', refersTo('members'))
     .addColumn('start', 'text', required)
     .addColumn('end', 'text', required)
@@ -21,6 +22,8 @@ export async function up(db: UntypedDb): Promise<void> {
     .addUniqueConstraint('timeEntries_sent_once', ['memberId', 'clientId'])
     .execute();
   await addIndex(db, 'timeEntries', ['memberId', 'start', 'id']);
+  await addIndex(db, 'timeEntries', ['memberId', 'status', 'start', 'id']);
+  await addIndex(db, 'timeEntries', ['memberId', 'showDate', 'status', 'quarters']);
   await addIndex(db, 'timeEntries', ['orgId', 'start', 'id']);
   await addIndex(db, 'timeEntries', ['orgId', 'status', 'start', 'id']);
   await addIndex(db, 'timeEntries', ['showId', 'start', 'id']);
