@@ -3,16 +3,17 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { checkedAfter, isOneOf } from '../store/plans';
 import type { Db } from '../store/store';
 import type { Actor } from './actor';
-import { isMine, isVisibleTo, isWorkedBy, type Link } from './shows';
+import { isAssignedTo, isMine, isVisibleTo, isWorkedBy, type Link } from './shows';
 
 // A member's few shows are quickest to look up and sort. Many are quickest to meet while walking the
 // organisation's in order.
 export const FEW_SHOWS = 150;
 
-type ShowList = 'visible' | 'mine' | 'worked';
+type ShowList = 'assigned' | 'visible' | 'mine' | 'worked';
 
 /** Each list's rule, and the tables that between them name every show that passes it for crew. */
 const LISTS: Record<ShowList, { rule: (actor: Actor) => Expression<SqlBool>; links: Link[] }> = {
+  assigned: { rule: isAssignedTo, links: ['assignments'] },
   visible: { rule: isVisibleTo, links: ['assignments'] },
   mine: { rule: isMine, links: ['assignments', 'showFollows'] },
   worked: { rule: isWorkedBy, links: ['assignments', 'formerAssignments'] },

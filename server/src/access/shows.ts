@@ -10,16 +10,19 @@ export type Link = 'assignments' | 'formerAssignments' | 'showFollows';
 
 const eb = expressionBuilder<Tables, 'shows'>();
 
-export function linkedBy(table: Link, { memberId }: Actor): Expression<SqlBool> {
+function linkedBy(table: Link, { memberId }: Actor): Expression<SqlBool> {
   return sql`exists (select 1 from ${sql.table(table)} where "showId" = shows.id and "memberId" = ${memberId})`;
 }
 
-// Each of these three is a condition for a query that reads `shows`.
+// Each of these four is a condition for a query that reads `shows`.
+
+export function isAssignedTo(actor: Actor): Expression<SqlBool> {
+  return eb.and([linkedBy('assignments', actor), eb('shows.orgId', '=', actor.orgId)]);
+}
 
 /** A production manager sees all the organisation's shows, and crew those they are assigned to. */
 export function isVisibleTo(actor: Actor): Expression<SqlBool> {
-  const ours = eb('shows.orgId', '=', actor.orgId);
-  return isManager(actor.role) ? ours : eb.and([ours, linkedBy('assignments', actor)]);
+  return isManager(actor.role) ? eb('shows.orgId', '=', actor.orgId) : isAssignedTo(actor);
 }
 
 /** "My shows", for notifications, the inbox and offline: assigned or followed. */

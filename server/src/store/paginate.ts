@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 const cursorSchema = z.array(z.string().regex(/^[^\0]*$/));
 
-export const badCursor = (): Refusal => invalid('That cursor did not come from this list');
+const badCursor = (): Refusal => invalid('That cursor did not come from this list');
 
 function readCursor(cursor: string, length: number): string[] {
   try {
@@ -13,6 +13,13 @@ function readCursor(cursor: string, length: number): string[] {
   } catch {
     throw badCursor();
   }
+}
+
+/** For a list in the order of one whole number, which is then its cursor. `most` is what the column can hold. */
+export function numberOfCursor(cursor: string | undefined, most: number = 2 ** 31 - 1): number | undefined {
+  if (!cursor) return undefined;
+  if (!/^\d+$/.test(cursor) || Number(cursor) > most) throw badCursor();
+  return Number(cursor);
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@crew/core/paging';
 import type { ItemChange, Revision, RevisionCause } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { badCursor } from '../../store/paginate';
+import { numberOfCursor } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { LockedShow } from '../shows/lock';
 
@@ -47,13 +47,13 @@ export async function listRevisions(
   showId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Revision>> {
-  if (cursor && !/^\d{1,9}$/.test(cursor)) throw badCursor();
+  const before = numberOfCursor(cursor);
   const rows = await db
     .selectFrom('scheduleRevisions')
     .innerJoin('members', 'members.id', 'authorId')
     .select(['revision', 'cause', 'createdAt', 'details', 'displayName as authorName'])
     .where('showId', '=', showId)
-    .$if(Boolean(cursor), (revisions) => revisions.where('revision', '<', Number(cursor)))
+    .$if(before !== undefined, (revisions) => revisions.where('revision', '<', Number(before)))
     .orderBy('revision', 'desc')
     .limit(limit)
     .execute();

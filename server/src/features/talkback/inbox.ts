@@ -1,60 +1,17 @@
 import type { Page, PageQuery } from '@crew/core/paging';
-import { OWED_DAYS, type InboxThread, type MessageInShow, type ShowLabel } from '@crew/core/talkback/inbox';
+import { OWED_DAYS, type InboxThread, type MessageInShow } from '@crew/core/talkback/inbox';
 import { addDays } from '@crew/core/time/dates';
 import { dateIn } from '@crew/core/time/zones';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { linkedBy } from '../../access/shows';
-import { badCursor, paginate } from '../../store/paginate';
-import { checkedAfter, isOneOf } from '../../store/plans';
+import { isListed } from '../../access/show-lists';
+import { paginate } from '../../store/paginate';
+import { isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
+import { pageOfMessages, sequenceOfCursor, showColumns, toShowLabel } from './across-shows';
 import { selectMyThreads } from './my-threads';
 import { isAnnouncement, selectMessages, toOwnMessage } from './rows';
 import { selectStatuses, toStatus } from './unread';
-
-const showColumns = [
-  'shows.id as showId',
-  'shows.date',
-  'shows.timezone',
-  'shows.status',
-  'venues.name as venueName',
-  'venues.city',
-] as const;
-
-function toShowLabel(row: Omit<ShowLabel, 'id'> & { showId: string }): ShowLabel {
-  const { showId, venueName, city, date, timezone, status } = row;
-  return { id: showId, venueName, city, date, timezone, status };
-}
-
-// Search and the owed list go by the order in which messages arrived. The cursor is the last one's `sequence`.
-
-export function sequenceOfCursor(cursor: string | undefined): number | undefined {
-  if (cursor && !/^\d{1,15}$/.test(cursor)) throw badCursor();
-  return cursor ? Number(cursor) : undefined;
-}
-
-/** The page for these sequences, latest first. One more than `limit` means that another page follows. */
-export async function pageOfMessages(
-  db: Db,
-  actor: Actor,
-  found: number[],
-  limit: number,
-): Promise<Page<MessageInShow>> {
-  if (found.length === 0) return { items: [], nextCursor: null };
-  const page = found.slice(0, limit);
-  const rows = await selectMessages(db, actor.memberId)
-    .innerJoin('shows', 'shows.threadId', 'messages.threadId')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .select(showColumns)
-    .where('sequence', 'in', page)
-    .where('deleted', '=', 0)
-    .orderBy('sequence', 'desc')
-    .execute();
-  return {
-    items: rows.map((row) => ({ message: toOwnMessage(row), show: toShowLabel(row) })),
-    nextCursor: found.length > limit ? String(page.at(-1)) : null,
-  };
-}
 
 /** My threads, the latest activity first. */
 export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise<Page<InboxThread>> {
@@ -106,10 +63,14 @@ export async function listOwed(
   const current = db
     .selectFrom('shows')
     .select('shows.threadId')
-    .where('shows.orgId', '=', actor.orgId)
+    .where(await isListed(db, actor, 'assigned'))
     .where('shows.date', '>=', addDays(dateIn(now, 'UTC'), -OWED_DAYS))
-    .where('shows.status', '!=', 'cancelled')
-    .where(checkedAfter(linkedBy('assignments', actor)));
+    .where('shows.status', '!=', 'cancelled');
+  const announcements = db
+    .selectFrom('messages')
+    .select('sequence')
+    .where(isOneOf(db, 'messages.threadId', current))
+    .where(isAnnouncement);
   const confirmedAt = db
     .selectFrom('confirmations')
     .select('confirmedAt')
@@ -118,8 +79,7 @@ export async function listOwed(
   const owed = await db
     .selectFrom('messages')
     .select('sequence')
-    .where(isOneOf(db, 'messages.threadId', current))
-    .where(isAnnouncement)
+    .where(isOneOf(db, 'sequence', announcements))
     .$if(before !== undefined, (earlier) => earlier.where('sequence', '<', Number(before)))
     .where(confirmedAt, 'is', null)
     .orderBy('sequence', 'desc')

@@ -115,9 +115,13 @@ async function indexSome(
 
 // Both indexes hold a message's thread as one more word, after a "§" that no real word starts with.
 
+// Each word starts with its message's block, so that search can stop at the latest blocks. Every block asked
+// reads the whole pending list, which is therefore as short as it can be.
 async function indexWordsOnPostgres(db: UntypedDb): Promise<void> {
   await sql`create index messages_words on messages
-    using gin (array_to_tsvector(string_to_array('§' || "threadId" || words, ' ')))`.execute(db);
+    using gin (array_to_tsvector(string_to_array(ltrim(replace(
+      ' §' || "threadId" || words, ' ', ' ' || (sequence / 16384)::text || '/')), ' ')))
+    with (gin_pending_list_limit = 64)`.execute(db);
 }
 
 // Indexing each message as it arrives would slow every send, so each 256th indexes the run that it ends.
