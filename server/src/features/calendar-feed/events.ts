@@ -1,3 +1,4 @@
+import { groupedBy } from '@crew/core/grouped-by';
 import { notFound } from '@crew/core/refusal';
 import { eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
@@ -7,6 +8,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isListed } from '../../access/show-lists';
 import { isVisibleTo, type ShowRow } from '../../access/shows';
+import { inTurns } from '../../in-turns';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { readOrganisation } from '../members/queries';
@@ -14,6 +16,7 @@ import { isOverAfter } from '../shows/queries';
 import type { CalendarContents } from './text';
 
 const REFRESH_SECONDS = 15 * 60;
+const SHOWS_A_TURN = 20;
 
 type PlacedShow = ShowRow & { venueName: string; addressText: string; city: string };
 
@@ -64,14 +67,25 @@ export async function readFeed(db: Db, actor: Actor, now: Date): Promise<Calenda
     .orderBy('shows.date')
     .limit(FEED_SHOW_LIMIT)
     .execute();
-  const showsById = new Map(shows.map((show) => [show.id, show]));
-  const entries = shows.length > 0 ? await readEntries(db, actor, [...showsById.keys()]) : [];
-  const events = entries.flatMap((entry) => {
-    const show = showsById.get(entry.showId);
-    return show ? eventOf(show, entry, now) : [];
-  });
   const { name } = await readOrganisation(db, actor.orgId);
-  return { name, ttl: REFRESH_SECONDS, events };
+  return { name, ttl: REFRESH_SECONDS, events: readEvents(db, actor, shows, now) };
+}
+
+async function* readEvents(
+  db: Db,
+  actor: Actor,
+  shows: PlacedShow[],
+  now: Date,
+): AsyncGenerator<ICalEventData[]> {
+  for await (const some of inTurns(shows, SHOWS_A_TURN)) {
+    const entries = await readEntries(
+      db,
+      actor,
+      some.map(({ id }) => id),
+    );
+    const byShow = groupedBy(entries, ({ showId }) => showId);
+    yield some.flatMap((show) => byShow.get(show.id)?.map((entry) => eventOf(show, entry, now)) ?? []);
+  }
 }
 
 async function readEntries(db: Db, actor: Actor, showIds: string[]): Promise<(Entry & { showId: string })[]> {

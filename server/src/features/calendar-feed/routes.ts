@@ -6,10 +6,12 @@ import type { Context } from '../../context';
 import { anyone, noContent, type Api } from '../../http/api';
 import { endFeed, readFeedStatus, replaceSecret, requireSubscriber } from './addresses';
 import { readFeed, readItemEvent } from './events';
-import { calendarText } from './text';
+import { calendarStream } from './text';
 
 const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
-const calendarFile = { 200: { content: { 'text/calendar': { schema: z.string() } } } };
+const calendarFile = {
+  200: { content: { 'text/calendar': { schema: z.unknown().meta({ type: 'string' }) } } },
+};
 
 export function calendarFeedRoutes(api: Api, { store, settings, now }: Context): void {
   api.get('/calendar-feed', { schema: { response: { 200: calendarFeedStatusSchema } } }, ({ actor }) =>
@@ -32,10 +34,8 @@ export function calendarFeedRoutes(api: Api, { store, settings, now }: Context):
     '/calendar-feed/:secret/crew.ics',
     { config: anyone, schema: { params: z.object({ secret: id }), response: calendarFile } },
     async ({ params }, reply) => {
-      const feed = await store.snapshot(async (db) =>
-        readFeed(db, await requireSubscriber(db, params.secret), now()),
-      );
-      return reply.type(CALENDAR_TYPE).send(await calendarText(feed));
+      const feed = await readFeed(store.db, await requireSubscriber(store.db, params.secret), now());
+      return reply.type(CALENDAR_TYPE).send(calendarStream(feed));
     },
   );
 
@@ -48,7 +48,7 @@ export function calendarFeedRoutes(api: Api, { store, settings, now }: Context):
       return reply
         .type(CALENDAR_TYPE)
         .header('content-disposition', contentDisposition(fileName))
-        .send(await calendarText({ events: [event] }));
+        .send(calendarStream({ events: [[event]] }));
     },
   );
 }

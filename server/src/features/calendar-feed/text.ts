@@ -1,16 +1,18 @@
-import { setImmediate } from 'node:timers/promises';
+import { Readable } from 'node:stream';
 import ical, { foldLines, type ICalEventData } from 'ical-generator';
+import { inTurns } from '../../in-turns';
 
 const PRODUCT = { company: 'Crew Manager', product: 'Schedule', language: 'EN' };
 const LAST_LINE = 'END:VCALENDAR';
 const LINE_LIMIT_BYTES = 74;
-const EVENTS_PER_TURN = 50;
+const EVENTS_A_TURN = 200;
 
 export interface CalendarContents {
   name?: string;
   /** Seconds between refreshes. */
   ttl?: number;
-  events: ICalEventData[];
+  /** In batches. */
+  events: AsyncIterable<ICalEventData[]> | ICalEventData[][];
 }
 
 function folded(line: string): string {
@@ -21,12 +23,19 @@ function folded(line: string): string {
  * The library's own `toString` measures every character of every line, which holds up the whole server for a
  * second on a long tour. So only the long lines are folded, and other requests get a turn in between.
  */
-export async function calendarText({ events, ...heading }: CalendarContents): Promise<string> {
+async function* calendarParts({ events, ...heading }: CalendarContents): AsyncGenerator<string> {
   const calendar = ical({ prodId: PRODUCT, ...heading });
-  let text = calendar.toString().slice(0, -LAST_LINE.length);
-  for (const [index, event] of events.entries()) {
-    if (index % EVENTS_PER_TURN === 0) await setImmediate();
-    text += calendar.createEvent(event).toString().split('\r\n').map(folded).join('\r\n');
+  yield calendar.toString().slice(0, -LAST_LINE.length);
+  for await (const batch of events) {
+    for await (const some of inTurns(batch, EVENTS_A_TURN)) {
+      const text = some.map((event) => calendar.createEvent(event).toString()).join('');
+      calendar.clear();
+      yield text.split('\r\n').map(folded).join('\r\n');
+    }
   }
-  return `${text}${LAST_LINE}\r\n`;
+  yield `${LAST_LINE}\r\n`;
+}
+
+export function calendarStream(contents: CalendarContents): Readable {
+  return Readable.from(calendarParts(contents));
 }

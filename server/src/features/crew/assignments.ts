@@ -15,12 +15,14 @@ import { later } from '@crew/core/time/instants';
 import type { ShowRow } from '../../access/shows';
 import { announce, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
 import { readMember } from '../members/queries';
 import { MAIL_HORIZON_HOURS } from '../notifications/notify';
 import type { OpenSchedule } from '../schedule/change';
 import type { LockedShow } from '../shows/lock';
 import { recountAnnouncements } from '../talkback/announcements';
+import { lockThread } from '../talkback/threads';
 import { retimeCalls, tellOfCalls } from './calls';
 import { listAssignments, readAssignment } from './queries';
 
@@ -34,7 +36,7 @@ function followColumns({ follows }: CallInput): { followsItemId: string | null; 
 
 /** After these members have come onto a show or left it. */
 async function announceCrewChange(tx: Tx, show: ShowRow, memberIds: string[]): Promise<void> {
-  await recountAnnouncements(tx, show);
+  await recountAnnouncements(tx, [await lockThread(tx, show.threadId)]);
   await announceToShow(tx, show, ['crew', 'schedule-views']);
   announce(tx, memberIds.map(rooms.member), { subject: 'shows', showId: show.id });
   announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
@@ -80,7 +82,7 @@ export async function assignCrew(open: OpenSchedule, inputs: AssignmentInput[]):
     callTime: callTimeOf(open, input) as string,
     ...followColumns(input),
   }));
-  await tx.db.insertInto('assignments').values(rows).execute();
+  await insertAll(tx.db, 'assignments', rows).execute();
   await announceCrewChange(tx, show, memberIds);
 
   const assigned = (await listAssignments(tx.db, show.id)).filter(({ memberId }) =>

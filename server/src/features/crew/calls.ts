@@ -4,6 +4,7 @@ import { formatDayAndTime } from '@crew/core/time/format';
 import { zoneAbbreviation } from '@crew/core/time/zones';
 import { announce, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { insertAll } from '../../store/insert-all';
 import { showTitle } from '../notifications/audience';
 import { notify } from '../notifications/notify';
 import type { LockedShow } from '../shows/lock';
@@ -42,17 +43,14 @@ export async function tellOfCalls(
 export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Promise<void> {
   if (changes.length === 0) return;
   const { tx, show } = locked;
-  await tx.db
-    .insertInto('assignments')
-    .values(
-      changes.map(({ call: { id, showId, memberId, role }, callTime }) => ({
-        id,
-        showId,
-        memberId,
-        role,
-        callTime,
-      })),
-    )
+  const rows = changes.map(({ call: { id, showId, memberId, role }, callTime }) => ({
+    id,
+    showId,
+    memberId,
+    role,
+    callTime,
+  }));
+  await insertAll(tx.db, 'assignments', rows)
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet((eb) => ({
         callTime: eb.ref('excluded.callTime'),

@@ -15,7 +15,7 @@ function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
 async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
   if (!shows[0]) return;
   const threadIds = shows.map((show) => show.threadId);
-  await lockThreads(tx, threadIds);
+  const threads = await lockThreads(tx, threadIds);
   const counted = await tx.db
     .selectFrom('messages')
     .select('threadId')
@@ -23,8 +23,10 @@ async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
     .where('threadId', 'in', threadIds)
     .where('assignedCount', 'is not', null)
     .execute();
-  const countedIds = new Set(counted.map(({ threadId }) => threadId));
-  for (const show of shows) if (countedIds.has(show.threadId)) await recountAnnouncements(tx, show);
+  await recountAnnouncements(
+    tx,
+    counted.flatMap(({ threadId }) => threads.get(threadId) ?? []),
+  );
   announce(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
 }
 

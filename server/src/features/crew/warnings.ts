@@ -1,8 +1,9 @@
 import type { CrewWarning } from '@crew/core/crew/schemas';
 import { crewWarning, type Duty } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { ShowRow } from '../../access/shows';
+import { checkedAfter } from '../../store/plans';
 import type { Db } from '../../store/store';
 
 /** Far enough for a call on the eve of a show, and for a flight over the date line. */
@@ -27,7 +28,7 @@ export function listDuties(
     .where('date', '>=', addDays(fromDate, -NEARBY_DAYS))
     .where('date', '<=', addDays(toDate, NEARBY_DAYS))
     .where('shows.status', '!=', 'cancelled')
-    .where(sql<SqlBool>`"memberId" in ${crew}`)
+    .where(checkedAfter(sql`"memberId" in ${crew}`))
     .orderBy('sortName')
     .orderBy('callTime')
     .execute();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { invalid } from '@crew/core/refusal';
+import { invalid, notFound } from '@crew/core/refusal';
 import { itemChange } from '@crew/core/schedule/history';
-import { changedFields, editedItem, itemWithId, newItemFields } from '@crew/core/schedule/items';
+import { changedFields, editedItem, newItemFields } from '@crew/core/schedule/items';
 import { placedByTime } from '@crew/core/schedule/order';
 import {
   ITEM_LIMIT,
@@ -51,11 +51,22 @@ function created(showId: string, input: NewItemInput): StoredItem {
   return { ...newItemFields(input), ...identity, sortIndex: 0, version: 1, fieldVersions: {} };
 }
 
+/** An import asks for every item, so they are not searched for one by one. */
+function finderOf(items: StoredItem[]): (id: string) => StoredItem {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  return (id) => {
+    const item = byId.get(id);
+    if (!item) throw notFound('schedule item');
+    return item;
+  };
+}
+
 /** Works out a change without saving it, and refuses one that breaks a rule. */
 export function planChange(showId: string, before: StoredItem[], change: ScheduleChange): SchedulePlan {
   const { add = [], edit = [], remove = [], draggedId } = change;
-  const removed = new Set(remove.map((id) => itemWithId(before, id)));
-  const edits = new Map(edit.map((fields) => [itemWithId(before, fields.id), fields]));
+  const itemBefore = finderOf(before);
+  const removed = new Set(remove.map(itemBefore));
+  const edits = new Map(edit.map((fields) => [itemBefore(fields.id), fields]));
   if (before.length - removed.size + add.length > ITEM_LIMIT) {
     throw invalid(`A show can have at most ${ITEM_LIMIT} schedule items`);
   }
@@ -78,6 +89,7 @@ export function planChange(showId: string, before: StoredItem[], change: Schedul
     item.sortIndex === sortIndex ? item : { ...item, sortIndex },
   );
 
-  if (draggedId) changes.push(itemChange('reordered', itemWithId(items, draggedId)));
-  return { items, added: additions.map(({ id }) => itemWithId(items, id)), changes };
+  const itemAfter = finderOf(items);
+  if (draggedId) changes.push(itemChange('reordered', itemAfter(draggedId)));
+  return { items, added: additions.map(({ id }) => itemAfter(id)), changes };
 }

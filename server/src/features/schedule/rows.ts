@@ -2,6 +2,7 @@ import { wholePage } from '@crew/core/paging';
 import type { FieldVersions } from '@crew/core/schedule/items';
 import { ITEM_FIELDS, type Schedule, type ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowRow } from '../../access/shows';
+import { insertAll } from '../../store/insert-all';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { toFlag } from '../../store/tables/flag';
@@ -33,9 +34,7 @@ export async function saveItems(db: Db, items: StoredItem[]): Promise<void> {
     tbc: toFlag(item.tbc),
     fieldVersions: JSON.stringify(item.fieldVersions),
   }));
-  await db
-    .insertInto('scheduleItems')
-    .values(rows)
+  await insertAll(db, 'scheduleItems', rows)
     .onConflict((conflict) =>
       conflict
         .column('id')

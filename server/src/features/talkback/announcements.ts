@@ -5,9 +5,9 @@ import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { personColumns } from '../notifications/audience';
+import { personColumns, type Audience } from '../notifications/audience';
 import { isAnnouncement, type MessageRow } from './rows';
-import { lockThread, type LockedThread, type ThreadOwner } from './threads';
+import type { LockedThread } from './threads';
 
 /** Whom a count is over: the active members assigned now. */
 function activeCrew(db: Db, showId: string): SelectQueryBuilder<Tables, 'assignments' | 'members', object> {
@@ -42,18 +42,27 @@ export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Pro
   );
 }
 
-/** Call after any change to who is assigned. */
-export async function recountAnnouncements(tx: Tx, show: ThreadOwner): Promise<void> {
-  const thread = await lockThread(tx, show.threadId);
-  const changed = await recount(tx, thread);
-  await thread.publish('confirmation');
-  if (changed.length > 0) announceOwed(tx, thread, thread.audience.crewIds);
+/** Call after any change to who is assigned to these threads' shows. Each device hears of it once. */
+export async function recountAnnouncements(tx: Tx, threads: LockedThread[]): Promise<void> {
+  const changed: Audience[] = [];
+  for (const thread of threads) {
+    if ((await recount(tx, thread)).length > 0) changed.push(thread.audience);
+    await thread.publish('confirmation');
+  }
+  const crewIds = new Set(changed.flatMap((audience) => audience.crewIds));
+  if (changed.length > 0) announceOwedOn(tx, changed, [...crewIds]);
+}
+
+function announceOwedOn(tx: Tx, shows: Audience[], memberIds: string[]): void {
+  announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
+  for (const { orgId, showId } of shows) {
+    announce(tx, [rooms.managers(orgId)], { subject: 'confirmations', showId });
+  }
 }
 
 /** What these members owe has changed, and with it the production managers' lists. */
 export function announceOwed(tx: Tx, { audience }: LockedThread, memberIds: string[]): void {
-  announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
-  announce(tx, [rooms.managers(audience.orgId)], { subject: 'confirmations', showId: audience.showId });
+  announceOwedOn(tx, [audience], memberIds);
 }
 
 export function requireAnnouncement(message: Pick<MessageRow, 'kind'>): void {

@@ -45,6 +45,6 @@ export function templateRoutes(api: Api, context: Context): void {
   api.post(
     '/templates/:id/uses',
     { config, schema: { params, body: templateUseInput, response: { 200: importResultSchema } } },
-    ({ actor, params, body }) => writeAs(context, actor, (work) => applyTemplate(work, params.id, body)),
+    ({ actor, params, body }) => applyTemplate(context, actor, params.id, body),
   );
 }

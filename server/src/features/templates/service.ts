@@ -6,17 +6,21 @@ import type { DayRow, ImportResult } from '@crew/core/sheets/schemas';
 import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@crew/core/templates/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { TimeSettler } from '@crew/core/time/settle';
+import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
+import type { Context } from '../../context';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Db } from '../../store/store';
+import { openSchedule } from '../schedule/change';
 import { readItems } from '../schedule/rows';
 import { applyPlan } from '../sheets/apply';
-import type { Work } from '../shows/lock';
-import { forEachSchedule, lockChosenShows } from '../tours/batches';
+import { lockShow, type Work } from '../shows/lock';
+import { chosenShowIds } from '../tours/chosen-shows';
+import { writeDayByDay } from '../tours/day-by-day';
 
 export function listTemplates(db: Db, orgId: string, query: PageQuery): Promise<Page<Template>> {
   const templates = db.selectFrom('templates').select(['id', 'name', 'itemCount']).where('orgId', '=', orgId);
@@ -68,24 +72,29 @@ export async function deleteTemplate({ tx, actor: { orgId } }: Work, id: string)
     .executeTakeFirstOrThrow(() => notFound('template'));
 }
 
-/** Fills every show in its own zone, or none: one refusal lists the times to settle in all of them. */
-export async function applyTemplate(work: Work, id: string, input: TemplateUseInput): Promise<ImportResult> {
-  const { rows } = await readTemplate(work.tx.db, work.actor.orgId, id);
-  const shows = await lockChosenShows(work, input.showIds);
-  const cancelled = shows.find(({ status }) => status === 'cancelled');
-  if (cancelled) throw invalid(`The show on ${formatDay(cancelled.date)} is cancelled. Leave it out`);
-
-  const settler = new TimeSettler(input.settled);
-  const total: ImportResult = { added: 0, changed: 0, removed: 0 };
-  await forEachSchedule(work, shows, rows.length, async (open) => {
-    const plan = planRows(rows, open.items, open.show, settler);
-    if (settler.unsettled.length > 0) return;
-    const removeIds = input.removeOthers ? plan.unmatched.map((item) => item.id) : [];
-    const { added, changed, removed } = await applyPlan(open, plan, removeIds, 'template');
-    total.added += added;
-    total.changed += changed;
-    total.removed += removed;
+/** Fills every show in its own zone. One refusal lists the times to settle in all of them. */
+export async function applyTemplate(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { showIds, removeOthers, settled }: TemplateUseInput,
+): Promise<ImportResult> {
+  const { rows } = await readTemplate(context.store.db, actor.orgId, id);
+  const settler = new TimeSettler(settled);
+  const results = await writeDayByDay(context, actor, {
+    days: await chosenShowIds(context.store.db, actor, { showIds }, rows.length),
+    refuseTogether: () => settler.refuseUnsettled(),
+    async write(work, showId) {
+      const open = await openSchedule(await lockShow(work, showId));
+      if (open.show.status === 'cancelled') {
+        throw invalid(`The show on ${formatDay(open.show.date)} is cancelled. Leave it out`);
+      }
+      const plan = planRows(rows, open.items, open.show, settler);
+      if (settler.unsettled.length > 0) return undefined;
+      return applyPlan(open, plan, removeOthers ? plan.unmatched.map((item) => item.id) : [], 'template');
+    },
   });
-  settler.refuseUnsettled();
-  return total;
+  const total = (count: keyof ImportResult): number =>
+    results.reduce((sum, result) => sum + (result?.[count] ?? 0), 0);
+  return { added: total('added'), changed: total('changed'), removed: total('removed') };
 }

@@ -1,41 +1,44 @@
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { TourCrewInput, TourCrewResult } from '@crew/core/tours/schemas';
-import { sql, type SqlBool } from 'kysely';
+import type { Actor } from '../../access/actor';
+import type { Context } from '../../context';
 import { assignCrew } from '../crew/assignments';
 import { listAssignments } from '../crew/queries';
-import { lockShows, type Work } from '../shows/lock';
-import { forEachSchedule, lockChosenShows } from './batches';
+import { openSchedule } from '../schedule/change';
+import { lockShow, type LockedShow } from '../shows/lock';
+import { chosenShowIds } from './chosen-shows';
+import { writeDayByDay } from './day-by-day';
 import { readTour } from './queries';
 
-/** Each call follows its day's first item. Whoever is already on a show keeps their role and call there. */
+/** Each call follows the day's first item. Whoever is already on the show keeps their role and call. */
+async function assignDay(
+  locked: LockedShow,
+  { crew, minutesBefore }: TourCrewInput,
+): Promise<TourCrewResult> {
+  const open = await openSchedule(locked);
+  const onShow = new Set((await listAssignments(open.tx.db, open.show.id)).map(({ memberId }) => memberId));
+  const joining = crew.filter(({ memberId }) => !onShow.has(memberId));
+  const [first] = sortedByTime(open.items);
+  if (!first) return { assigned: 0, unscheduled: joining.length > 0 ? [open.show] : [] };
+  const calls = joining.map((person) => ({ ...person, follows: { itemId: first.id, minutesBefore } }));
+  await assignCrew(open, calls);
+  return { assigned: calls.length, unscheduled: [] };
+}
+
 export async function assignTourCrew(
-  work: Work,
+  context: Context,
+  actor: Actor,
   tourId: string,
   input: TourCrewInput,
 ): Promise<TourCrewResult> {
-  const { crew, minutesBefore, showIds } = input;
-  await readTour(work.tx.db, work.actor, tourId);
-  const ofTour = sql<SqlBool>`shows."tourId" = ${tourId}`;
-  const shows = showIds
-    ? await lockChosenShows(work, showIds, ofTour)
-    : await lockShows(work.tx, ofTour, sql`shows.status <> 'cancelled'`);
-
-  const result: TourCrewResult = { assigned: 0, unscheduled: [] };
-  await forEachSchedule(work, shows, crew.length, async (open) => {
-    const onShow = new Set((await listAssignments(work.tx.db, open.show.id)).map(({ memberId }) => memberId));
-    const joining = crew.filter(({ memberId }) => !onShow.has(memberId));
-    const [first] = sortedByTime(open.items);
-    if (!first) {
-      if (joining.length > 0) result.unscheduled.push(open.show);
-      return;
-    }
-    const follows = { itemId: first.id, minutesBefore };
-    await assignCrew(
-      open,
-      joining.map((person) => ({ ...person, follows })),
-    );
-    result.assigned += joining.length;
+  const { db } = context.store;
+  await readTour(db, actor, tourId);
+  const results = await writeDayByDay(context, actor, {
+    days: await chosenShowIds(db, actor, { tourId, showIds: input.showIds }, input.crew.length),
+    write: async (work, showId) => assignDay(await lockShow(work, showId), input),
   });
-  result.unscheduled.sort((a, b) => a.date.localeCompare(b.date));
-  return result;
+  return {
+    assigned: results.reduce((sum, { assigned }) => sum + assigned, 0),
+    unscheduled: results.flatMap(({ unscheduled }) => unscheduled),
+  };
 }

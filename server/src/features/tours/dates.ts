@@ -1,45 +1,54 @@
 import type { Show } from '@crew/core/shows/schemas';
-import type { TourDatesInput } from '@crew/core/tours/schemas';
+import type { TourDatesInput, TourDayInput } from '@crew/core/tours/schemas';
+import type { Actor } from '../../access/actor';
+import type { Context } from '../../context';
 import type { Work } from '../shows/lock';
 import { readShow } from '../shows/queries';
 import { createShow } from '../shows/service';
+import { writeDayByDay } from './day-by-day';
 import { addTourDay } from './days';
+import { readTour } from './queries';
 import { fitTourAround } from './span';
+
+async function addDayOnce({ tx, actor }: Work, tourId: string, day: TourDayInput): Promise<void> {
+  const entered = await tx.db
+    .selectFrom('tourDays')
+    .select('id')
+    .where((eb) => eb.and({ tourId, date: day.date, kind: day.kind }))
+    .executeTakeFirst();
+  if (!entered) await addTourDay(tx, actor, tourId, day);
+}
+
+async function addShowOnce(
+  work: Work,
+  tourId: string,
+  input: TourDatesInput['shows'][number],
+): Promise<Show | undefined> {
+  const booked = await work.tx.db
+    .selectFrom('shows')
+    .select('id')
+    .where((eb) => eb.and({ tourId, date: input.date, venueId: input.venueId }))
+    .executeTakeFirst();
+  if (booked) return undefined;
+  const { show } = await createShow(work, { ...input, tourId });
+  return readShow(work.tx.db, work.actor, show.id);
+}
 
 /** Adds the dates that the tour does not have yet, so sending them twice is harmless. */
 export async function addTourDates(
-  work: Work,
+  context: Context,
+  actor: Actor,
   tourId: string,
   { shows, days = [] }: TourDatesInput,
 ): Promise<Show[]> {
-  const { tx, actor } = work;
-  const dates = [...shows, ...days].map(({ date }) => date);
-  await fitTourAround(tx, actor, tourId, dates);
-
-  const existing = await tx.db
-    .selectFrom('shows')
-    .select(['date', 'venueId'])
-    .where('tourId', '=', tourId)
-    .execute();
-  const booked = new Set(existing.map(({ date, venueId }) => `${date} ${venueId}`));
-  const entered = await tx.db
-    .selectFrom('tourDays')
-    .select(['date', 'kind'])
-    .where('tourId', '=', tourId)
-    .execute();
-  for (const day of days) {
-    if (!entered.some(({ date, kind }) => date === day.date && kind === day.kind)) {
-      entered.push(await addTourDay(tx, actor, tourId, day));
-    }
-  }
-
-  const added: Show[] = [];
-  for (const input of shows) {
-    const booking = `${input.date} ${input.venueId}`;
-    if (booked.has(booking)) continue;
-    booked.add(booking);
-    const { show } = await createShow(work, { ...input, tourId });
-    added.push(await readShow(tx.db, actor, show.id));
-  }
-  return added;
+  await readTour(context.store.db, actor, tourId);
+  const added = await writeDayByDay(context, actor, {
+    days: [...shows, ...days],
+    async write(work, day) {
+      // Its lock on the tour keeps two requests from adding the same date.
+      await fitTourAround(work.tx, actor, tourId, [day.date]);
+      return 'kind' in day ? addDayOnce(work, tourId, day) : addShowOnce(work, tourId, day);
+    },
+  });
+  return added.filter((show) => show !== undefined);
 }

@@ -16,7 +16,6 @@ import {
 } from '@crew/core/tours/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
-import { writeAs } from '../shows/lock';
 import { assignTourCrew } from './crew';
 import { addTourDates } from './dates';
 import { addTourDay, changeTourDay, deleteTourDay } from './days';
@@ -92,14 +91,13 @@ function wholeTourRoutes(api: Api, context: Context): void {
   api.post(
     '/tours/:id/shows',
     { config, schema: { params, body: tourDatesInput, response: { 200: pageOf(showSchema) } } },
-    async ({ actor, params, body }) =>
-      wholePage(await writeAs(context, actor, (work) => addTourDates(work, params.id, body))),
+    async ({ actor, params, body }) => wholePage(await addTourDates(context, actor, params.id, body)),
   );
 
   api.post(
     '/tours/:id/assignments',
     { config, schema: { params, body: tourCrewInput, response: { 200: tourCrewResultSchema } } },
-    ({ actor, params, body }) => writeAs(context, actor, (work) => assignTourCrew(work, params.id, body)),
+    ({ actor, params, body }) => assignTourCrew(context, actor, params.id, body),
   );
 
   api.get(

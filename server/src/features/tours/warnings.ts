@@ -1,11 +1,33 @@
 import { crewWarning } from '@crew/core/crew/warnings';
 import { groupedBy } from '@crew/core/grouped-by';
-import { daysBetween } from '@crew/core/time/dates';
+import { addDays } from '@crew/core/time/dates';
 import type { TourWarning } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
+import type { ShowRow } from '../../access/shows';
+import { inTurns } from '../../in-turns';
 import type { Db } from '../../store/store';
 import { listDuties, NEARBY_DAYS } from '../crew/warnings';
 import { readTour } from './queries';
+
+const SHOWS_A_TURN = 20;
+
+type Day = Pick<ShowRow, 'id' | 'date'>;
+
+async function warningsOn(db: Db, { orgId }: Actor, shows: [Day, ...Day[]]): Promise<TourWarning[]> {
+  const showIds = shows.map(({ id }) => id);
+  const crew = db.selectFrom('assignments').select('memberId').where('showId', 'in', showIds);
+  const duties = await listDuties(db, orgId, crew, shows[0].date, (shows.at(-1) ?? shows[0]).date);
+  const byMember = groupedBy(duties, ({ memberId }) => memberId);
+  return duties
+    .filter(({ showId }) => showIds.includes(showId))
+    .flatMap((duty) => {
+      const [from, to] = [addDays(duty.date, -NEARBY_DAYS), addDays(duty.date, NEARBY_DAYS)];
+      return (byMember.get(duty.memberId) ?? [])
+        .filter((other) => other !== duty && other.date >= from && other.date <= to)
+        .flatMap((other) => crewWarning(duty, other) ?? [])
+        .map((warning) => ({ ...warning, showId: duty.showId }));
+    });
+}
 
 /** The double bookings and short rests of everyone on a tour's shows that are not over yet. */
 export async function listTourWarnings(
@@ -22,24 +44,7 @@ export async function listTourWarnings(
     .where('overAt', '>', now.toISOString())
     .orderBy('date')
     .execute();
-  const [first, last] = [shows[0], shows.at(-1)];
-  if (!first || !last) return [];
-
-  const crew = db
-    .selectFrom('assignments')
-    .innerJoin('shows', 'shows.id', 'assignments.showId')
-    .select('memberId')
-    .where('tourId', '=', tourId);
-  const duties = await listDuties(db, actor.orgId, crew, first.date, last.date);
-  const byMember = groupedBy(duties, ({ memberId }) => memberId);
-
-  const onTour = new Set(shows.map(({ id }) => id));
-  return duties
-    .filter(({ showId }) => onTour.has(showId))
-    .flatMap((duty) =>
-      (byMember.get(duty.memberId) ?? [])
-        .filter((other) => other !== duty && Math.abs(daysBetween(duty.date, other.date)) <= NEARBY_DAYS)
-        .flatMap((other) => crewWarning(duty, other) ?? [])
-        .map((warning) => ({ ...warning, showId: duty.showId })),
-    );
+  const warnings: TourWarning[][] = [];
+  for await (const some of inTurns(shows, SHOWS_A_TURN)) warnings.push(await warningsOn(db, actor, some));
+  return warnings.flat();
 }

@@ -1,0 +1,91 @@
+import type { Changed } from '@crew/core/changes';
+import { groupedBy } from '@crew/core/grouped-by';
+import { Refusal } from '@crew/core/refusal';
+import type { Actor } from '../../access/actor';
+import type { Context } from '../../context';
+import { asRefusal, logFault } from '../../faults';
+import { inTurns } from '../../in-turns';
+import { announce } from '../../realtime/announce';
+import type { Tx } from '../../store/store';
+import { writeAs, type Work } from '../shows/lock';
+
+interface TourChange<Day, Result> {
+  days: Day[];
+  /** Must be harmless to repeat. */
+  write: (work: Work, day: Day) => Promise<Result>;
+  /** For a refusal that names what `write` found on several days. */
+  refuseTogether?: () => void;
+}
+
+interface Announcement extends Changed {
+  to: string[];
+}
+
+const REHEARSED = new Error('A rehearsal is rolled back');
+
+async function rehearse(
+  context: Context,
+  actor: Actor,
+  write: (work: Work) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await writeAs(context, actor, async (work) => {
+      await write(work);
+      throw REHEARSED;
+    });
+  } catch (error) {
+    if (error !== REHEARSED) throw error;
+  }
+}
+
+/** Devices would otherwise fetch their lists again for every day. */
+function holdingAnnouncements(tx: Tx, held: Announcement[]): Tx {
+  return {
+    ...tx,
+    signal(signal) {
+      if (signal.type !== 'emit' || signal.event !== 'changed') return tx.signal(signal);
+      held.push({ ...(signal.payload as Changed), to: signal.to });
+    },
+  };
+}
+
+function announceEachSubject(tx: Tx, held: Announcement[]): void {
+  for (const [subject, group] of groupedBy(held, (each) => each.subject)) {
+    const [showId, ...otherShows] = new Set(group.map((each) => each.showId));
+    const to = [...new Set(group.flatMap((each) => each.to))];
+    announce(tx, to, otherShows.length > 0 ? { subject } : { subject, showId });
+  }
+}
+
+/**
+ * Changes a whole tour with a transaction for each day, since a single one would hold up talkback for seconds.
+ * Every day is rehearsed first, so a refusal changes nothing. Only a fault or someone else's change can stop it
+ * part of the way, and then it says so.
+ */
+export async function writeDayByDay<Day, Result>(
+  context: Context,
+  actor: Actor,
+  { days, write, refuseTogether }: TourChange<Day, Result>,
+): Promise<Result[]> {
+  for await (const [day] of inTurns(days, 1)) await rehearse(context, actor, (work) => write(work, day));
+  refuseTogether?.();
+
+  const results: Result[] = [];
+  const held: Announcement[] = [];
+  const save = (day: Day): Promise<Result> =>
+    writeAs(context, actor, async (work) => {
+      const result = await write({ ...work, tx: holdingAnnouncements(work.tx, held) }, day);
+      refuseTogether?.();
+      return result;
+    });
+  try {
+    for await (const [day] of inTurns(days, 1)) results.push(await save(day));
+    return results;
+  } catch (error) {
+    if (results.length === 0) throw error;
+    const { status, message, details } = asRefusal(error);
+    throw new Refusal(status, `Stopped after ${results.length} of ${days.length} dates. ${message}`, details);
+  } finally {
+    await context.store.write((tx) => Promise.resolve(announceEachSubject(tx, held))).catch(logFault);
+  }
+}

@@ -1,0 +1,93 @@
+import { ITEM_LIMIT } from '@crew/core/schedule/schemas';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { NOW, ShowDay } from '../schedule/show-day';
+import { serverForFile } from '../support/vitest-server';
+
+const server = await serverForFile({ now: NOW });
+
+/** Three empty days, and a call that gives each a Load In. */
+async function tourAndTemplate() {
+  const source = await ShowDay.create(server);
+  const { pm } = source;
+  await source.add('Load In', '9:00');
+  const template = await pm.post('/templates', { name: 'Club day', showId: source.show.id });
+  const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-04-01', endDate: '2027-04-03' });
+  const { items } = await pm.post(`/tours/${tour.id}/shows`, {
+    shows: [1, 2, 3].map((day) => ({
+      date: `2027-04-0${day}`,
+      venueId: source.show.venueId,
+      status: 'draft',
+    })),
+  });
+  const apply = () =>
+    pm.attempt('POST', `/templates/${template.id}/uses`, { showIds: items.map(({ id }) => id) });
+  const days = items.map((show) => new ShowDay(pm, show));
+  const itemCounts = () => Promise.all(days.map(async (day) => (await day.items()).length));
+  return { pm, tour, days, apply, itemCounts };
+}
+
+test('a refusal on the last date leaves the earlier ones as they were', async () => {
+  const { pm, days, apply, itemCounts } = await tourAndTemplate();
+  const rows = Array.from({ length: ITEM_LIMIT }, (_, cue) => ({ label: `Cue ${cue}`, start: 600 + cue }));
+  await pm.post(`${days[2].path}/schedule-imports`, { rows });
+
+  expect(await apply()).toEqual({
+    status: 422,
+    body: { message: 'A show can have at most 500 schedule items' },
+  });
+  expect(await itemCounts()).toEqual([0, 0, ITEM_LIMIT]);
+  expect((await pm.get(`${days[0].path}/schedule-history`)).items).toEqual([]);
+});
+
+test('others can write between its dates; stopped by that, it says how far it got and a repeat finishes', async () => {
+  const { pm, days, apply, itemCounts } = await tourAndTemplate();
+  const device = await pm.connect();
+  const { store } = server.context;
+  const write = store.write.bind(store);
+  const firstCommit = vi.spyOn(store, 'write').mockImplementation(async (work) => {
+    const result = await write(work);
+    if ((await days[0].items()).length === 0) return result;
+    firstCommit.mockRestore();
+    await pm.patch(days[2].path, { status: 'cancelled' });
+    return result;
+  });
+  onTestFinished(() => firstCommit.mockRestore());
+
+  expect((await apply()).body.message).toBe(
+    'Stopped after 2 of 3 dates. The show on Sat Apr 3 is cancelled. Leave it out',
+  );
+  expect(await itemCounts()).toEqual([1, 1, 0]);
+  await device.next('changed', ({ subject }) => subject === 'schedule');
+
+  await pm.patch(days[2].path, { status: 'confirmed' });
+  expect((await apply()).body).toEqual({ added: 1, changed: 0, removed: 0 });
+  expect(await itemCounts()).toEqual([1, 1, 1]);
+});
+
+test('crew hear of a whole tour in one event, once all of it is there', async () => {
+  const { pm, tour, apply } = await tourAndTemplate();
+  await apply();
+  const sam = await pm.invite('Sam');
+  const device = await sam.connect();
+  const crew = [{ memberId: sam.memberId, role: 'Audio' }];
+
+  const assigning = pm.post(`/tours/${tour.id}/assignments`, { crew, minutesBefore: 0 });
+  expect(await device.next('changed', ({ subject }) => subject === 'shows')).toEqual({ subject: 'shows' });
+  expect((await sam.get('/shows')).items).toHaveLength(3);
+  await assigning;
+});
+
+test('the same dates sent twice at once are added once', async () => {
+  const { pm, tour, days } = await tourAndTemplate();
+  const shows = [4, 5, 6].map((day) => ({
+    date: `2027-04-0${day}`,
+    venueId: days[0].show.venueId,
+    status: 'draft',
+  }));
+  const send = () =>
+    pm.post(`/tours/${tour.id}/shows`, { shows, days: [{ kind: 'off', date: '2027-04-07' }] });
+
+  await Promise.all([send(), send()]);
+  expect(await pm.get(`/tours/${tour.id}`)).toMatchObject({ showCount: 6, endDate: '2027-04-07' });
+  expect((await pm.get('/tour-days')).items).toHaveLength(1);
+});
