@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from '../time/dates';
 import { minutesBetween } from '../time/instants';
 
-export const ENTRY_LIMIT_MINUTES = DAY_MINUTES;
+const ENTRY_LIMIT_MINUTES = DAY_MINUTES;
 export const QUARTERS_PER_HOUR = 4;
 
 export interface WorkedSpan {
@@ -10,7 +10,7 @@ export interface WorkedSpan {
   breakMinutes: number;
 }
 
-export interface SpanProblem {
+interface SpanProblem {
   field: keyof WorkedSpan;
   message: string;
 }

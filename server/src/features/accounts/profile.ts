@@ -4,7 +4,9 @@ import type { Context } from '../../context';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { toFlag } from '../../store/tables/flag';
-import { announceRoster, named, readMember, readOrganisation } from '../members/queries';
+import { named } from '../members/names';
+import { readMember, readOrganisation } from '../members/queries';
+import { announceRoster } from '../members/roster';
 import { needsCurrentPassword } from './passwords';
 import { listMemberships } from './sessions';
 

@@ -17,8 +17,10 @@ import type { RateLimit } from '../../rate-limiter';
 import { repeatableId } from '../../repeatable-id';
 import type { Tx } from '../../store/store';
 import { joinAssignedShows } from '../crew/membership';
+import { named } from './names';
 import { join } from './organisations';
-import { announceRoster, lockRoster, named, readMember, readOrganisation } from './queries';
+import { readMember, readOrganisation } from './queries';
+import { announceRoster, lockRoster } from './roster';
 
 // No 0, O, 1, I or L, since a code may be read out over a noisy stage.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

@@ -8,7 +8,8 @@ import { repeatableId } from '../../repeatable-id';
 import type { Settings } from '../../settings';
 import type { Db, Tx } from '../../store/store';
 import { renewSession } from '../accounts/sessions';
-import { named, readMember, readOrganisation } from './queries';
+import { named } from './names';
+import { readMember, readOrganisation } from './queries';
 
 const NEW_ORGANISATIONS_BY_ACCOUNT: RateLimit = {
   count: 10,

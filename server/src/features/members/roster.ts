@@ -4,9 +4,21 @@ import { forbidden, invalid } from '@crew/core/refusal';
 import { requireManager, type Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import { unassignEverywhere } from '../crew/membership';
-import { announceRoster, lockRoster, readMember } from './queries';
+import { readMember } from './queries';
+
+/** Makes changes to one roster take turns, so that it never has two owners or none. */
+export async function lockRoster(tx: Tx, orgId: string): Promise<void> {
+  await tx.db.selectFrom('organisations').select('id').where('id', '=', orgId).$call(lockedIn(tx)).execute();
+}
+
+/** Names and departments also show on every show's crew list. */
+export function announceRoster(tx: Tx, orgId: string): void {
+  announce(tx, [rooms.managers(orgId)], { subject: 'members' });
+  announce(tx, [rooms.organisation(orgId)], { subject: 'crew' });
+}
 
 /** Reads both people afresh under the lock, since either role may just have changed. */
 async function openRoster(tx: Tx, actor: Actor, id: string): Promise<{ me: Member; member: Member }> {

@@ -1,0 +1,11 @@
+import { sortKeyOf } from '../../store/sort-key';
+
+/** A member's name columns. The address stands in until the person has given a name. */
+export function named(person: { displayName?: string; email: string }): {
+  displayName: string;
+  sortName: string;
+  email: string;
+} {
+  const displayName = person.displayName || person.email;
+  return { displayName, sortName: sortKeyOf(displayName), email: person.email };
+}
