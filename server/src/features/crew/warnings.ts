@@ -3,7 +3,7 @@ import { crewWarning, type Duty } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
 import { sql, type Expression } from 'kysely';
 import type { ShowRow } from '../../access/shows';
-import { checkedAfter } from '../../store/plans';
+import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 
 /** Far enough for a call on the eve of a show, and for a flight over the date line. */
@@ -17,17 +17,21 @@ export function listDuties(
   fromDate: string,
   toDate: string,
 ): Promise<Duty[]> {
-  return db
+  const nearby = db
     .selectFrom('shows')
-    .innerJoin('assignments', 'assignments.showId', 'shows.id')
+    .select('shows.id')
+    .where('shows.orgId', '=', orgId)
+    .where('date', '>=', addDays(fromDate, -NEARBY_DAYS))
+    .where('date', '<=', addDays(toDate, NEARBY_DAYS))
+    .where('shows.status', '!=', 'cancelled');
+  return db
+    .selectFrom('assignments')
+    .innerJoin('shows', 'shows.id', 'assignments.showId')
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .innerJoin('venues', 'venues.id', 'shows.venueId')
     .select(['memberId', 'displayName', 'showId', 'date', 'callTime', 'scheduleEndsAt'])
     .select('venues.name as venueName')
-    .where('shows.orgId', '=', orgId)
-    .where('date', '>=', addDays(fromDate, -NEARBY_DAYS))
-    .where('date', '<=', addDays(toDate, NEARBY_DAYS))
-    .where('shows.status', '!=', 'cancelled')
+    .where(isOneOf(db, 'showId', nearby))
     .where(checkedAfter(sql`"memberId" in ${crew}`))
     .orderBy('sortName')
     .orderBy('callTime')

@@ -2,6 +2,7 @@ import { UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inb
 import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { isOneOf } from '../../store/plans';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { toFlag, type Flag } from '../../store/tables/flag';
@@ -67,7 +68,9 @@ export async function listUnread(db: Db, actor: Actor): Promise<ThreadStatus[]> 
     .where(unreadMessages(actor, 1), 'is not', null)
     .orderBy('threads.activeAt', 'desc')
     .limit(UNREAD_THREADS_LIMIT);
-  const rows = await selectStatuses(db, actor).where('threads.id', 'in', mine).execute();
+  const rows = await selectStatuses(db, actor)
+    .where(isOneOf(db, 'threads.id', mine))
+    .execute();
   return rows.map(toStatus);
 }
 

@@ -22,7 +22,7 @@ function visibleShowsOfTour(actor: Actor, table: TourTable): RawBuilder<unknown>
 function isTourVisibleTo(actor: Actor, table: TourTable): Expression<SqlBool> {
   const ours = sql<SqlBool>`${sql.table(table)}."orgId" = ${actor.orgId}`;
   if (isManager(actor.role)) return ours;
-  return sql`${ours} and (select 1 from ${visibleShowsOfTour(actor, table)} limit 1) = 1`;
+  return sql`${ours} and (select 1 from ${visibleShowsOfTour(actor, table)} limit 1) is not null`;
 }
 
 /** The same for a list. Where the actor's shows are few, it starts from those. */

@@ -9,7 +9,7 @@ import type { Db } from '../../store/store';
 import { listDuties, NEARBY_DAYS } from '../crew/warnings';
 import { readTour } from './queries';
 
-const SHOWS_A_TURN = 20;
+const SHOWS_A_TURN = 10;
 
 type Day = Pick<ShowRow, 'id' | 'date'>;
 
