@@ -16,7 +16,7 @@ import { isOverAfter } from '../shows/queries';
 import type { CalendarContents } from './text';
 
 const REFRESH_SECONDS = 15 * 60;
-const SHOWS_A_TURN = 20;
+const SHOWS_A_TURN = 10;
 
 type PlacedShow = ShowRow & { venueName: string; addressText: string; city: string };
 

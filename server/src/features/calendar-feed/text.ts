@@ -5,7 +5,7 @@ import { inTurns } from '../../in-turns';
 const PRODUCT = { company: 'Crew Manager', product: 'Schedule', language: 'EN' };
 const LAST_LINE = 'END:VCALENDAR';
 const LINE_LIMIT_BYTES = 74;
-const EVENTS_A_TURN = 200;
+const EVENTS_A_TURN = 100;
 
 export interface CalendarContents {
   name?: string;

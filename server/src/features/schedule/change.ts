@@ -8,7 +8,7 @@ import { retimeCalls } from '../crew/calls';
 import { listAssignments } from '../crew/queries';
 import type { LockedShow } from '../shows/lock';
 import { recordRevision } from './history';
-import { planChange, type ScheduleChange } from './plan';
+import { planChange, type ScheduleChange, type SchedulePlan } from './plan';
 import { endBurst, postTimeChanges } from './posts';
 import { readItems, saveItems, type StoredItem } from './rows';
 import { keepAuthorCurrent } from './views';
@@ -43,13 +43,14 @@ function raiseRevision({ tx, show }: LockedShow, items: StoredItem[]): Promise<S
 export async function changeSchedule(
   open: OpenSchedule,
   change: ScheduleChange,
+  plan?: SchedulePlan,
 ): Promise<OpenSchedule & { added: StoredItem[] }> {
   const { tx } = open;
   const { cause, remove = [], movedFrom } = change;
   if (open.show.status === 'cancelled' && !movedFrom) {
     throw invalid('This show is cancelled. Reinstate it to change its schedule');
   }
-  const { items, added, changes } = planChange(open.show.id, open.items, change);
+  const { items, added, changes } = plan ?? planChange(open.show.id, open.items, change);
   const untouched = new Set(open.items);
   const touched = items.filter((item) => !untouched.has(item));
   if (touched.length === 0 && remove.length === 0 && !movedFrom) return { ...open, added };

@@ -3,36 +3,82 @@ import { itemWithId } from '@crew/core/schedule/items';
 import { planRows, type RowsPlan } from '@crew/core/sheets/plan';
 import type { ImportInput, ImportResult } from '@crew/core/sheets/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
-import { changeSchedule, type OpenSchedule } from '../schedule/change';
-import { scheduleOf } from '../schedule/rows';
+import type { Actor } from '../../access/actor';
+import { requireShow } from '../../access/shows';
+import type { Context } from '../../context';
+import { giveWay } from '../../in-turns';
+import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
+import { planChange, type ScheduleChange, type SchedulePlan } from '../schedule/plan';
+import { readItems, scheduleOf } from '../schedule/rows';
+import { lockShow, writeAs } from '../shows/lock';
+
+type SheetChange = Required<Pick<ScheduleChange, 'cause' | 'add' | 'edit' | 'remove'>>;
 
 /** Moves, additions and removals as one change, so calls stay tied and one post goes out. */
-export async function applyPlan(
-  open: OpenSchedule,
+export function changeOf(
   { outcomes }: RowsPlan,
   remove: string[],
   cause: ImportInput['source'],
-): Promise<ImportResult> {
+): SheetChange {
   const add = outcomes.flatMap((outcome) => (outcome.kind === 'add' ? outcome.input : []));
   const edit = outcomes.flatMap((outcome) =>
     outcome.kind === 'move' || outcome.kind === 'edit' ? { ...outcome.edit, id: outcome.item.id } : [],
   );
-  await changeSchedule(open, { cause, add, edit, remove });
-  return { added: add.length, changed: edit.length, removed: remove.length };
+  return { cause, add, edit, remove };
 }
 
-export function importRows(open: OpenSchedule, input: ImportInput): Promise<ImportResult> {
-  if (input.revision !== undefined && input.revision !== open.show.scheduleRevision) {
-    throw conflict('The schedule has just changed. Check the preview, then apply it again', scheduleOf(open));
+export async function applyChange(
+  open: OpenSchedule,
+  change: SheetChange,
+  plan?: SchedulePlan,
+): Promise<ImportResult> {
+  await changeSchedule(open, change, plan);
+  return { added: change.add.length, changed: change.edit.length, removed: change.remove.length };
+}
+
+function checkedImport(schedule: Pick<OpenSchedule, 'show' | 'items'>, input: ImportInput): SheetChange {
+  const { show, items } = schedule;
+  if (input.revision !== undefined && input.revision !== show.scheduleRevision) {
+    throw conflict(
+      'The schedule has just changed. Check the preview, then apply it again',
+      scheduleOf(schedule),
+    );
   }
   const settler = new TimeSettler(input.settled);
-  const plan = planRows(input.rows, open.items, open.show, settler);
+  const plan = planRows(input.rows, items, show, settler);
   settler.refuseUnsettled();
 
   const removeIds = [...new Set(input.removeIds)];
-  const wanted = removeIds
-    .map((id) => itemWithId(open.items, id))
-    .find((item) => !plan.unmatched.includes(item));
+  const wanted = removeIds.map((id) => itemWithId(items, id)).find((item) => !plan.unmatched.includes(item));
   if (wanted) throw invalid(`${wanted.label} is in the sheet, so it cannot also be removed`);
-  return applyPlan(open, plan, removeIds, input.source);
+  return changeOf(plan, removeIds, input.source);
+}
+
+/**
+ * Saves a sheet in one transaction. Most of the work is done before that, giving way to talkback, and is done
+ * again inside it only if someone has changed the schedule meanwhile.
+ */
+export async function importRows(
+  context: Context,
+  actor: Actor,
+  id: string,
+  input: ImportInput,
+): Promise<ImportResult> {
+  const seen = await context.store.snapshot(async (db) => ({
+    show: await requireShow(db, actor, { id }),
+    items: await readItems(db, id),
+  }));
+  await giveWay();
+  const change = checkedImport(seen, input);
+  await giveWay();
+  const plan = planChange(id, seen.items, change);
+  await giveWay();
+  return writeAs(context, actor, async (work) => {
+    const locked = await lockShow(work, id);
+    if (locked.show.scheduleRevision === seen.show.scheduleRevision) {
+      return applyChange({ ...locked, items: seen.items }, change, plan);
+    }
+    const open = await openSchedule(locked);
+    return applyChange(open, checkedImport(open, input));
+  });
 }

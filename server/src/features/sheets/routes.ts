@@ -15,8 +15,6 @@ import type { Context } from '../../context';
 import { managersOnly as config, type Api } from '../../http/api';
 import { cutShort, openFilePart } from '../../http/multipart';
 import type { RateLimit } from '../../rate-limiter';
-import { openSchedule } from '../schedule/change';
-import { lockShow, writeAs } from '../shows/lock';
 import { importRows } from './apply';
 import { previewInWorker } from './workers';
 
@@ -62,9 +60,6 @@ export function sheetRoutes(api: Api, context: Context): void {
   api.post(
     '/shows/:id/schedule-imports',
     { config, schema: { params, body: importInput, response: { 200: importResultSchema } } },
-    ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) =>
-        importRows(await openSchedule(await lockShow(work, params.id)), body),
-      ),
+    ({ actor, params, body }) => importRows(context, actor, params.id, body),
   );
 }

@@ -17,7 +17,7 @@ import { sortKeyOf } from '../../store/sort-key';
 import type { Db } from '../../store/store';
 import { openSchedule } from '../schedule/change';
 import { readItems } from '../schedule/rows';
-import { applyPlan } from '../sheets/apply';
+import { applyChange, changeOf } from '../sheets/apply';
 import { lockShow, type Work } from '../shows/lock';
 import { chosenShowIds } from '../tours/chosen-shows';
 import { writeDayByDay } from '../tours/day-by-day';
@@ -91,7 +91,8 @@ export async function applyTemplate(
       }
       const plan = planRows(rows, open.items, open.show, settler);
       if (settler.unsettled.length > 0) return undefined;
-      return applyPlan(open, plan, removeOthers ? plan.unmatched.map((item) => item.id) : [], 'template');
+      const removeIds = removeOthers ? plan.unmatched.map((item) => item.id) : [];
+      return applyChange(open, changeOf(plan, removeIds, 'template'));
     },
   });
   const total = (count: keyof ImportResult): number =>
