@@ -1,12 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { PASSWORD, Person } from '../server/test/support/person';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import { storedKeys } from './support/device-storage';
+import { takeSignInCode } from './support/mail';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 async function signUp(page: Page, name: string, email: string) {
@@ -27,12 +26,7 @@ async function signInByCode(page: Page, server, email: string) {
   await page.getByLabel('Email').fill(email);
   await button(page, 'Use a one-time code').click();
   await expect(page.getByText('Ask whoever runs it')).toBeVisible();
-  const { dataDir } = server.installation;
-  const mail = readdirSync(dataDir, { recursive: true, encoding: 'utf8' }).find((file) =>
-    file.endsWith('.txt'),
-  );
-  const [, code] = /code is (\d{6})/.exec(readFileSync(join(dataDir, mail), 'utf8'));
-  await page.getByLabel('Code').fill(code);
+  await page.getByLabel('Code').fill(takeSignInCode(server));
   await button(page, 'Sign in').click();
 }
 

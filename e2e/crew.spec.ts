@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, field, sheet } from './support/schedule';
+import { button, field, sheet } from './support/controls';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });

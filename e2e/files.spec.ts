@@ -3,9 +3,11 @@ import { open as openFile } from 'node:fs/promises';
 import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
 import type { Locator, Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import {
   download,
   fileCard,
+  isUpload,
   keptFileCount,
   pdfOf,
   photo,
@@ -17,9 +19,6 @@ import {
   uploadCard,
 } from './support/files';
 import { expect, test } from './support/test';
-
-const button = (within: Page | Locator, name: string) => within.getByRole('button', { name, exact: true });
-const isUpload = (url: URL) => url.searchParams.has('clientId');
 
 async function crewOnShow(server) {
   const pm = await server.owner();

@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, chooseFromMenu, expectRows, field, sheet } from './support/schedule';
+import { button, field, sheet } from './support/controls';
+import { chooseFromMenu, expectRows } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });

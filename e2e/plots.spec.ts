@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import { expect, test } from './support/test';
 
 const mic = { type: 'mic', label: 'Lead', x: 0.5, y: 0.5, rotation: 0 };
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const shape = (page: Page, name: string) => page.getByRole('img', { name });
 
 async function drawn(server, items: object[] = [mic]) {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { Person } from '../server/test/support/person';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, name: string) => page.getByRole('button', { name });
 
 test('a PM invites, resends and revokes', async ({ server, open }) => {

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, chooseFromMenu, expectRows, field, openItem, row, sheet } from './support/schedule';
+import { button, field, sheet } from './support/controls';
+import { chooseFromMenu, expectRows, openItem, row } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });

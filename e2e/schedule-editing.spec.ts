@@ -1,6 +1,9 @@
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, expectRows, field, openItem, quickEnter, retype, row, sheet } from './support/schedule';
+import { button, field, sheet } from './support/controls';
+import { storedKeys } from './support/device-storage';
+import { expectInEveryView } from './support/every-view';
+import { expectRows, openItem, quickEnter, retype, row } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -199,6 +202,7 @@ test('two managers editing one item never overwrite each other silently', async 
   await expect(editor).toContainText('Someone else has just changed the start');
   await button(editor, 'Save').click();
   await expect(choice.getByRole('group')).toHaveText([/7:15 PM/, /7:30 PM/]);
+  await expectInEveryView(page, 'conflict');
   await button(choice, 'Keep mine').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(await day.items()).toMatchObject([{ startsAt: day.at('19:30'), note: 'Two queues' }]);
@@ -214,6 +218,44 @@ test('two managers editing one item never overwrite each other silently', async 
   await other.delete(`/schedule-items/${doors.id}`);
   await button(editor, 'Add it back').click();
   await expectRows(page, ['9:00 PM Doors']);
+});
+
+test('one tap keeps a line in the small hours on the show’s own date', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path);
+  await field(page, 'Quick entry').fill('3a Rigging call');
+  await page.getByRole('switch', { name: '+1, the day after', checked: true }).click();
+  await page.keyboard.press('Enter');
+  await quickEnter(page, '1a Bus call');
+  await expectRows(page, ['3:00 AM Rigging call', '1:00 AM +1 Bus call']);
+});
+
+test('a line that was not added, and one half typed, outlast the tab and a reload', async ({
+  server,
+  open,
+}) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path);
+  let breakOff;
+  const broken = new Promise((resolve) => (breakOff = resolve));
+  await expect(page.getByText('No schedule yet')).toBeVisible();
+  await page.route('**/schedule-items', (route) =>
+    route.request().method() === 'POST' ? broken.then(() => route.abort()) : route.fallback(),
+  );
+  await quickEnter(page, '7p Doors');
+  await field(page, 'Quick entry').fill('9p Head');
+  await page.getByRole('tab', { name: 'Crew' }).click();
+  breakOff();
+
+  for (const comeBack of [() => page.getByRole('tab', { name: 'Schedule' }).click(), () => page.reload()]) {
+    await comeBack();
+    await expect(page.getByRole('alert')).toContainText('“7p Doors” was not added');
+    await expect(field(page, 'Quick entry')).toHaveValue('9p Head');
+  }
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expectRows(page, ['7:00 PM Doors']);
+  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toEqual([]);
 });
 
 test('without a connection or once cancelled, the schedule says why it cannot change', async ({

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, expectRows, field, sheet } from './support/schedule';
+import { button, field, sheet } from './support/controls';
+import { expectRows } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -20,7 +21,11 @@ test('a show whose answer was lost is made once, as the form was last corrected'
   const page = await open(pm, '/shows/new');
   await button(page, /^Venue:/).click();
   await button(page, /^Harbour Hall/).click();
-  await field(page, 'Date').fill('2027-03-12');
+  await field(page, 'Date').fill('3/12/2027');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a date as YYYY-MM-DD');
+  await field(page, 'Date').fill('12 march');
+  await expect(page.getByText('Fri Mar 12, 2027')).toBeVisible();
   await page.route('**/api/shows', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Save').click();
   await expect(page.getByText('No connection to the server')).toBeVisible();
@@ -40,7 +45,6 @@ test('the empty screens lead a new owner to a show with a schedule and crew', as
 
   await button(page, 'Add a show').click();
   await button(page, /^Venue:/).click();
-  await button(page, 'New venue').click();
   await typeInto('Venue name', 'The Foundry');
   await field(page, 'City').fill('detroit');
   await button(page, 'Use Eastern Time · United States').click();
@@ -64,6 +68,28 @@ test('the empty screens lead a new owner to a show with a schedule and crew', as
   await expect(page.getByText('New York time')).toBeVisible();
 });
 
+test('venues that fail to load do not pass for none, and a search that finds none starts one', async ({
+  server,
+  open,
+}) => {
+  const pm = await server.owner();
+  await pm.createVenue();
+  const page = await open(pm, 'about:blank', { serviceWorkers: 'block' });
+  await page.route('**/api/venues*', (route) =>
+    route.fulfill({ status: 500, json: { message: 'Try again' } }),
+  );
+  await page.goto('/shows/new');
+  await button(page, /^Venue:/).click();
+  await expect(sheet(page, 'Venue')).toContainText('Could not load this');
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(sheet(page, 'Venue')).toContainText('Harbour Hall');
+  await page.getByRole('searchbox').fill('The Foundry');
+  await button(page, 'New venue').click();
+  await expect(field(page, 'Venue name')).toHaveValue('The Foundry');
+});
+
 test('a first show is made with its venue and tour, without leaving the editor', async ({ server, open }) => {
   const page = await open(await server.owner());
   await expect(page.getByText('No shows yet')).toBeVisible();
@@ -72,9 +98,7 @@ test('a first show is made with its venue and tour, without leaving the editor',
   await expect(page.getByText('Choose a venue', { exact: true })).toBeVisible();
 
   await button(page, /^Venue:/).click();
-  await expect(page.getByText('Nothing to choose from yet').locator('..')).toContainText('New venue');
-  await page.getByLabel('Search', { exact: true }).fill('Harbour Hall');
-  await button(page, 'New venue').click();
+  await field(page, 'Venue name').fill('Harbour Hall');
   await field(page, 'City').fill('Chicago');
   await button(sheet(page, 'New venue'), /^Time zone:/).click();
   await page.getByLabel('Search', { exact: true }).fill('Chicago');
@@ -86,7 +110,11 @@ test('a first show is made with its venue and tour, without leaving the editor',
   await button(page, /^Tour:/).click();
   await button(page, 'New tour').click();
   await field(page, 'Tour name').fill('Spring tour');
+  await field(page, 'First day').fill('Apr 1');
+  await expect(field(page, 'Last day')).toHaveValue('2027-04-01');
   await field(page, 'Last day').fill('2027-04-18');
+  await field(page, 'First day').fill('Mar 12');
+  await expect(field(page, 'Last day')).toHaveValue('2027-04-18');
   await button(page, 'Add tour').click();
   await expect(button(page, 'Tour: Spring tour')).toBeVisible();
   await page.getByRole('radio', { name: 'Draft' }).click();

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { button, composer, crewOn, row } from './support/talkback';
+import { button } from './support/controls';
+import { isUpload, pick, textFile, uploadCard } from './support/files';
+import { composer, crewOn, row } from './support/talkback';
 import { expect, test } from './support/test';
 
 test('a photo chosen offline waits, then shows in everyone’s thread and opens', async ({ server, open }) => {
@@ -23,6 +25,28 @@ test('a photo chosen offline waits, then shows in everyone’s thread and opens'
   await button(manager, /Dock\.png/).click();
   await expect(button(manager, 'Download')).toBeVisible();
   expect((await pm.get(`/shows/${show.id}/files`)).items).toMatchObject([{ sizeBytes: buffer.length }]);
+});
+
+test('an upload that failed in the thread is sent once by Retry', async ({ server, open }) => {
+  const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
+  const page = await open(crew[0], path, { serviceWorkers: 'block' });
+  await page.route(isUpload, (route) => route.abort('connectionreset'));
+  await button(page, 'Attach a file or photo').click();
+  await pick(
+    page,
+    () => page.getByRole('menuitem', { name: 'Choose files' }).click(),
+    textFile('Patch.txt', 'Kick, snare'),
+  );
+  const card = uploadCard(page, 'Patch.txt');
+  await expect(card).toContainText('The connection broke');
+
+  await page.unroute(isUpload);
+  await button(card, 'Retry').click();
+  await expect(row(page, 'Patch.txt')).toHaveCount(1);
+  await expect(card).toHaveCount(0);
+  await expect
+    .poll(async () => (await pm.get(`/threads/${show.threadId}/messages`)).messages)
+    .toMatchObject([{ kind: 'file', file: { name: 'Patch.txt', sizeBytes: 11 } }]);
 });
 
 test('files can be pasted and dropped into the thread', async ({ server, open }) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { button, crewOn, row, say, sayMany, talkbackOf } from './support/talkback';
+import { button } from './support/controls';
+import { crewOn, row, say, sayMany, talkbackOf } from './support/talkback';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { env: { RATE_LIMITS: 'off' } } });

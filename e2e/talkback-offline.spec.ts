@@ -1,6 +1,6 @@
+import { button } from './support/controls';
 import {
   bodiesOnServer,
-  button,
   composer,
   crewOn,
   expectStored,

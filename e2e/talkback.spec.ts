@@ -1,9 +1,9 @@
 import { BODY_LIMIT } from '@crew/core/talkback/schemas';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/controls';
 import {
   act,
   bodiesOnServer,
-  button,
   composer,
   crewOn,
   expectStored,
@@ -101,7 +101,7 @@ test('an announcement is read once it is on screen, and a nudge says who was rea
   const manager = await open(pm, `${path}?messageId=${id}`);
   await button(manager, '0/2 confirmed').click();
   await expect(manager.getByRole('heading', { name: 'Not seen · 2' })).toBeVisible();
-  await button(ana, 'Go to the first new message').click();
+  await button(ana, /new: go to the first$/).click();
   await expect(ana.getByText('New messages')).toBeInViewport();
   await expect(manager.getByRole('heading', { name: 'Read · 1' })).toBeVisible();
   await expectAccessible(ana);
@@ -122,7 +122,7 @@ test('a thread too short to scroll is read whole', async ({ server, open }) => {
   const page = await open(crew[0], path, { size: 'desktop' });
   await expect.poll(async () => (await crew[0].get(`/messages/${id}`)).readAt).not.toBeNull();
   await expect.poll(async () => (await crew[0].get(`/threads/${show.threadId}`)).unreadCount).toBe(0);
-  await expect(button(page, 'Go to the first new message')).toHaveCount(0);
+  await expect(button(page, /new: go to the first$/)).toHaveCount(0);
 });
 
 test('history scrolls back without end, and a pin leads to its message however old', async ({
@@ -233,7 +233,7 @@ test('a post that arrives while the thread is watched is not marked as missed', 
   await expect(row(page, 'Show moved')).toBeVisible();
   await expect.poll(unread).toBe(0);
   await expect(page.getByTestId('thread')).toHaveText(/New messages.*North dock only.*Show moved/);
-  await expect(button(page, 'Go to the first new message')).toHaveCount(0);
+  await expect(button(page, /new: go to the first$/)).toHaveCount(0);
 });
 
 test('the actions of a message that is still sending fill in once it arrives', async ({ server, open }) => {

@@ -1,7 +1,8 @@
 import { addDays, formatDay } from '@crew/core/time/dates';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, expectRows, field, openItem, sheet } from './support/schedule';
+import { button, field, sheet } from './support/controls';
+import { expectRows, openItem } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });

@@ -16,6 +16,8 @@ export const textFile = (name: string, text: string, mimeType = 'text/plain') =>
   buffer: Buffer.from(text),
 });
 
+export const isUpload = (url: URL) => url.searchParams.has('clientId');
+
 /** Answers the file picker that `action` opens. */
 export async function pick(page: Page, action: () => Promise<unknown>, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);

@@ -1,13 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { button, field, sheet } from './controls';
 import { expect } from './test';
-
-export const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-
-export const field = (scope: Page | Locator, name: string) =>
-  scope.getByRole('textbox', { name, exact: true });
-
-export const sheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name, exact: true });
 
 export const row = (page: Page, label: string) =>
   page.getByTestId('schedule-item').filter({ has: page.getByText(label, { exact: true }) });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { button } from './controls';
 import { expect } from './test';
 
 /** A PM's show with these people assigned to it. */
@@ -37,7 +38,6 @@ export async function bodiesOnServer(person, show): Promise<string[]> {
 
 export const row = (page: Page, text: string | RegExp) => page.getByRole('article').filter({ hasText: text });
 export const composer = (page: Page) => page.getByRole('textbox', { name: 'Message', exact: true });
-export const button = (within, name: string | RegExp) => within.getByRole('button', { name, exact: true });
 
 export async function write(page: Page, text: string) {
   await composer(page).fill(text);

@@ -12,8 +12,9 @@ export { expect };
 
 const TOKEN_KEY = 'crew-manager.token';
 
-const SIZES = {
+export const SIZES = {
   small: { width: 320, height: 568 },
+  narrow: { width: 360, height: 740 },
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
   desktop: { width: 1360, height: 860 },

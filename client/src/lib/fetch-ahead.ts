@@ -5,6 +5,7 @@ import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/r
 import { fetchAll } from '@/lib/api';
 import { isOnline } from '@/lib/connection';
 import { crewQuery } from '@/lib/crew';
+import { dropDownloads, showsWithDownloads } from '@/lib/files/downloads';
 import { plotsQuery } from '@/lib/plots';
 import { forgetShow, queryClient } from '@/lib/queries';
 import { onRefetch, showIdOf } from '@/lib/queries/changes';
@@ -40,7 +41,7 @@ function whenShowsChange<Data>(name: string, queryFn: () => Promise<Data>): Prom
 
 async function forgetHiddenShows(): Promise<null> {
   const queries = queryClient.getQueryCache().findAll({ queryKey: ['shows'] });
-  const held = [...new Set(queries.flatMap((query) => showIdOf(query) ?? []))];
+  const held = [...new Set([...queries.flatMap((query) => showIdOf(query) ?? []), ...showsWithDownloads()])];
   const visible = new Set<string>();
   for (let start = 0; start < held.length; start += SHOW_IDS_LIMIT) {
     const among = held.slice(start, start + SHOW_IDS_LIMIT).join();
@@ -48,6 +49,7 @@ async function forgetHiddenShows(): Promise<null> {
   }
   for (const id of held.filter((each) => !visible.has(each))) {
     forgetShow(id);
+    dropDownloads(id);
     // A screen that has it open asks again, and is told why not.
     void queryClient.invalidateQueries({ queryKey: ['shows', id], exact: true });
   }

@@ -38,6 +38,10 @@ export function askToConfirm(question: Question): Promise<boolean> {
   });
 }
 
+export function askToDelete(what: string, message?: string): Promise<boolean> {
+  return askToConfirm({ title: `Delete ${what}?`, message, confirmLabel: 'Delete', danger: true });
+}
+
 export function askToDiscard(): Promise<boolean> {
   return askToConfirm({
     title: 'Discard your changes?',

@@ -1,5 +1,5 @@
 import type { Page } from '@crew/core/paging';
-import type { PlotContent, PlotPatch, StagePlot } from '@crew/core/plots/schemas';
+import type { NewPlotInput, PlotPatch, StagePlot } from '@crew/core/plots/schemas';
 import type { InfiniteData, UseQueryOptions } from '@tanstack/react-query';
 import { api, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
@@ -26,8 +26,8 @@ function keepPlot(plot: StagePlot): StagePlot {
   return plot;
 }
 
-export async function createPlot(showId: string, content: PlotContent): Promise<StagePlot> {
-  return keepPlot(await api.post<StagePlot>(`/shows/${showId}/plots`, content));
+export async function createPlot(showId: string, input: NewPlotInput): Promise<StagePlot> {
+  return keepPlot(await api.post<StagePlot>(`/shows/${showId}/plots`, input));
 }
 
 export async function savePlot(plotId: string, patch: PlotPatch): Promise<StagePlot> {

@@ -23,7 +23,9 @@ export function hasExpired({ inviteExpiresAt }: Member): boolean {
 
 export function searchMembers(members: readonly Member[], typed: string): Member[] {
   const isMatch = holdingWords(typed);
-  return members.filter(({ displayName, department }) => isMatch(fold(`${displayName} ${department ?? ''}`)));
+  return members.filter(({ displayName, email, department }) =>
+    isMatch(fold(`${displayName} ${email} ${department ?? ''}`)),
+  );
 }
 
 /** What goes under a name in a list to choose from. */

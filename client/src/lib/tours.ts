@@ -36,8 +36,14 @@ export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]
   };
 }
 
-export async function saveTour(tourId: string | undefined, input: TourInput): Promise<Tour> {
-  const tour = await (tourId ? api.patch<Tour>(`/tours/${tourId}`, input) : api.post<Tour>('/tours', input));
+export async function saveTour(
+  tourId: string | undefined,
+  input: TourInput,
+  clientId: string,
+): Promise<Tour> {
+  const tour = await (tourId
+    ? api.patch<Tour>(`/tours/${tourId}`, input)
+    : api.post<Tour>('/tours', { ...input, clientId }));
   await applyChange({ subject: 'shows' });
   return tour;
 }
@@ -62,8 +68,11 @@ export async function saveTourDay(
   tourId: string,
   dayId: string | undefined,
   input: TourDayInput,
+  clientId: string,
 ): Promise<void> {
-  await (dayId ? api.patch(`/tour-days/${dayId}`, input) : api.post(`/tours/${tourId}/days`, input));
+  await (dayId
+    ? api.patch(`/tour-days/${dayId}`, input)
+    : api.post(`/tours/${tourId}/days`, { ...input, clientId }));
   await applyChange({ subject: 'tours' });
 }
 

@@ -26,7 +26,7 @@ const LINKING: LinkingOptions<ParamListBase> = {
   },
 };
 
-export type Step = 'sign-in' | 'name' | 'new-password' | 'welcome';
+type Step = 'sign-in' | 'name' | 'new-password' | 'welcome';
 
 /** What still stands between a signed-in person and the workspace, if anything. */
 export function stepFor({ user, member }: Me, invited: boolean): Step | undefined {

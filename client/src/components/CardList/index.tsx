@@ -25,6 +25,7 @@ export function CardList<Item extends { id: string }>({
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

@@ -57,7 +57,7 @@ interface RowProps<Value> {
 /** One choice out of a few. */
 export function ChipRow<Value>({ label, options, value, onChange, disabled }: RowProps<Value>): ReactElement {
   return (
-    <Row wrap role="radiogroup" aria-label={label} style={styles.label}>
+    <Row wrap role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -86,6 +86,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  row: { flexShrink: 1 },
+  // Narrower than a phone, so that a chip in a sliding row can be seen whole.
+  label: { flexShrink: 1, maxWidth: 250 },
   off: { opacity: 0.55 },
 });

@@ -1,8 +1,9 @@
 import { formatDayWithYear } from '@crew/core/time/dates';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 import { PickerBox } from '@/components/Field/PickerBox';
+import { useSteadyCallback } from '@/lib/steady-callback';
 import { fromPickerDate, toPickerDate } from './device-date';
 import type { DateInputProps } from './types';
 
@@ -13,15 +14,11 @@ export function DateInput({ label, value, onChange, invalid, disabled }: DateInp
   const chosen = toPickerDate(value);
 
   // Android reopens its dialog, back at `value`, whenever a handler changes, so these never do.
-  const latestOnChange = useRef(onChange);
-  useLayoutEffect(() => {
-    latestOnChange.current = onChange;
-  });
   const close = useCallback(() => setOpen(false), []);
-  const pick = useCallback((_event: unknown, date: Date) => {
+  const pick = useSteadyCallback((_event: unknown, date: Date) => {
     setOpen(false);
-    latestOnChange.current(fromPickerDate(date));
-  }, []);
+    onChange(fromPickerDate(date));
+  });
 
   return (
     <>

@@ -1,30 +1,32 @@
 import { calendarDate } from '@crew/core/fields';
 import { formatDayWithYear } from '@crew/core/time/dates';
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import { enGB } from 'date-fns/locale/en-GB';
+import { useState, type ReactElement } from 'react';
 import DatePicker from 'react-datepicker';
 import 'react-datepicker/dist/react-datepicker.css';
 import { StyleSheet } from 'react-native';
+import { usePickerPalette } from '@/components/Field/picker-palette';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { useColors } from '@/constants/theme';
 import './calendar.css';
+import { useToday } from '@/lib/today';
 import { fromPickerDate, toPickerDate } from './device-date';
+import { readTypedDate } from './typed-date';
 import type { DateInputProps } from './types';
 
 /** Typed, or picked from a calendar that opens in place so that no sheet can clip it. */
 export function DateInput({ label, value, onChange, invalid, disabled }: DateInputProps): ReactElement {
-  const colors = useColors();
   const [open, setOpen] = useState(false);
-  const palette: CSSProperties & Record<`--${string}`, string> = {
-    '--surface': colors.inset,
-    '--text': colors.strong,
-    '--muted': colors.muted,
-    '--hover': colors.pressed,
-    '--action': colors.action,
-    '--on-action': colors.onAction,
-  };
+  const [typed, setTyped] = useState('');
+  const today = useToday();
+  const palette = usePickerPalette();
+
+  function type(text: string): void {
+    setTyped(text);
+    onChange(readTypedDate(text, today));
+  }
 
   function pick(date: Date | null): void {
     setOpen(false);
@@ -36,9 +38,10 @@ export function DateInput({ label, value, onChange, invalid, disabled }: DateInp
       <Row>
         <Input
           aria-label={label}
-          placeholder="YYYY-MM-DD"
-          value={value}
-          onChangeText={onChange}
+          placeholder="Mar 12, or YYYY-MM-DD"
+          value={readTypedDate(typed, today) === value ? typed : value}
+          onChangeText={type}
+          selectTextOnFocus
           invalid={invalid}
           readOnly={disabled}
           style={styles.input}
@@ -54,7 +57,14 @@ export function DateInput({ label, value, onChange, invalid, disabled }: DateInp
       {calendarDate.safeParse(value).success && <Label variant="meta">{formatDayWithYear(value)}</Label>}
       {open && (
         <div className="calendar" style={palette}>
-          <DatePicker inline selected={toPickerDate(value)} onChange={pick} />
+          {/* This locale names a day “28”, as it is shown, for someone who taps by voice. */}
+          <DatePicker
+            inline
+            locale={enGB}
+            calendarStartDay={0}
+            selected={toPickerDate(value)}
+            onChange={pick}
+          />
         </div>
       )}
     </>

@@ -20,7 +20,9 @@ export function FileLine({ file, detail = formatSize(file.sizeBytes), children }
       <View style={styles.text}>
         {/* Never cut short: the end of a name holds its version and type. */}
         <Label variant="strong">{file.name}</Label>
-        <Label variant="meta">{detail}</Label>
+        <Label variant="meta" numberOfLines={2}>
+          {detail}
+        </Label>
       </View>
       {children}
     </View>

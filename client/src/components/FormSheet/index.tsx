@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import type { BadgeProps } from '@/components/Badge';
 import { FormButtons } from '@/components/FormButtons';
 import { Sheet } from '@/components/Sheet';
 
 interface Props<Values extends FieldValues, Parsed> {
   title: string;
+  badge?: BadgeProps;
   control: Control<Values, unknown, Parsed>;
+  /** For a form whose unsaved changes are not those that react-hook-form sees. */
+  dirty?: boolean;
+  /** Another button, such as Delete, placed before Cancel. */
+  aside?: ReactNode;
   submitLabel?: string;
   /** From `useSubmit`. */
   onSubmit: () => void;
@@ -15,14 +21,19 @@ interface Props<Values extends FieldValues, Parsed> {
 
 /** A sheet that holds one form, and asks before closing on unsaved changes. */
 export function FormSheet<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
-  const { title, onClose, children, ...buttons } = props;
+  const { title, badge, dirty, aside, onClose, children, ...buttons } = props;
   const { isDirty } = useFormState({ control: props.control });
   return (
     <Sheet
       title={title}
+      badge={badge}
       onClose={onClose}
-      dirty={isDirty}
-      footer={<FormButtons {...buttons} onCancel={onClose} />}
+      dirty={dirty ?? isDirty}
+      footer={
+        <FormButtons {...buttons} onCancel={onClose}>
+          {aside}
+        </FormButtons>
+      }
     >
       {children}
     </Sheet>

@@ -3,8 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ChoiceField } from '@/components/ChoiceField';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { GRANTED_ROLES, inviteMember } from '@/lib/roster';
@@ -20,18 +19,17 @@ export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
     defaultValues: { email: '', role: 'crew', department: '' },
   });
   const { control } = form;
-  const invite = useSubmit(form, async (input) => {
-    onInvited(await inviteMember(input));
+  const invite = useSubmit(form, async (input, clientId) => {
+    onInvited(await inviteMember({ ...input, clientId }));
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="Invite someone"
-      dirty={form.formState.isDirty}
+      control={control}
+      submitLabel="Create invite"
+      onSubmit={invite}
       onClose={onClose}
-      footer={
-        <FormButtons control={control} onSubmit={invite} submitLabel="Create invite" onCancel={onClose} />
-      }
     >
       <TextField
         control={control}
@@ -52,6 +50,6 @@ export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
         hint="Optional, such as Audio or Lighting"
         onSubmitEditing={invite}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -12,7 +12,7 @@ import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
 import { deleteVenueNote, venueNotesQuery } from '@/lib/venues';
 
@@ -47,9 +47,7 @@ export function LastTimeHere({ venueId, showId, emptyHint, children }: Props): R
 
 async function confirmDeletion({ id }: VenueNote): Promise<void> {
   const message = 'It will be gone for every later visit too.';
-  if (await askToConfirm({ title: 'Delete this note?', message, confirmLabel: 'Delete', danger: true })) {
-    await deleteVenueNote(id).catch(showFailure);
-  }
+  if (await askToDelete('this note', message)) await deleteVenueNote(id).catch(showFailure);
 }
 
 function NoteCard({ note, fromThisShow }: { note: VenueNote; fromThisShow: boolean }): ReactElement {

@@ -1,8 +1,10 @@
 import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { OverlayHost } from '@/components/OverlayHost';
+import { WHOLE_WINDOW } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useOverlays } from '@/lib/overlays';
+import { useCoveredProps } from './covered';
 import { rememberFocus } from './return-focus';
 
 interface Props {
@@ -25,14 +27,7 @@ export function ModalLayer({ label, onDismiss, children }: Props): ReactElement 
   }, [layer]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <Modal {...WHOLE_WINDOW} {...useCoveredProps(layer)} aria-label={label} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <View style={styles.fill}>
           <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.outside} />

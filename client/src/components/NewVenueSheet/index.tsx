@@ -1,9 +1,8 @@
 import type { Venue } from '@crew/core/venues/schemas';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/FormSheet';
 import { useVenueForm, VenueFields } from '@/components/VenueFields';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { createVenue } from '@/lib/venues';
 
 interface Props {
@@ -16,9 +15,8 @@ interface Props {
 
 /** Creates a venue without leaving the form that needs it. */
 export function NewVenueSheet({ name, city = '', onCreated, onClose }: Props): ReactElement {
-  const [clientId] = useState(newId);
   const form = useVenueForm({ name, city });
-  const submit = useSubmit(form, async (input) => {
+  const submit = useSubmit(form, async (input, clientId) => {
     onCreated(await createVenue({ ...input, clientId }));
     onClose();
   });

@@ -37,7 +37,12 @@ export function OrganisationChoices(): ReactElement {
   );
 }
 
-function Memberships(): ReactElement | null {
+async function openOrganisation(orgId: string): Promise<void> {
+  await switchOrganisation(orgId);
+  setInviteCode(undefined);
+}
+
+export function Memberships(): ReactElement | null {
   const me = useSession((state) => state.me);
   if (!me?.memberships.length) return null;
   return (
@@ -55,7 +60,7 @@ function Memberships(): ReactElement | null {
               label="Open"
               accessibilityLabel={`Open ${name}`}
               variant="secondary"
-              onPress={() => switchOrganisation(orgId).catch(showFailure)}
+              onPress={() => openOrganisation(orgId).catch(showFailure)}
             />
           )}
         </Row>
@@ -68,10 +73,13 @@ function Memberships(): ReactElement | null {
 export function AcceptInvite({ linkedCode }: { linkedCode?: string }): ReactElement {
   const form = useForm({ resolver: zodResolver(codeOrLink), values: { code: linkedCode ?? '' } });
   const accept = useSubmit(form, async (invite) => {
-    await requestToken('/invites/accept', invite);
-    setInviteCode(undefined);
-    // Someone invited back after removal has a token for the same organisation as before.
-    await refreshMe();
+    try {
+      await requestToken('/invites/accept', invite);
+      setInviteCode(undefined);
+    } finally {
+      // The token tells nothing to someone invited back after removal, or whose first answer was lost.
+      await refreshMe();
+    }
   });
   return (
     <Section
@@ -101,7 +109,7 @@ export function AcceptInvite({ linkedCode }: { linkedCode?: string }): ReactElem
 
 function CreateOrganisation(): ReactElement {
   const form = useForm({ resolver: zodResolver(organisationInput), defaultValues: { name: '' } });
-  const create = useSubmit(form, (organisation) => requestToken('/organisations', organisation));
+  const create = useSubmit(form, ({ name }, clientId) => requestToken('/organisations', { name, clientId }));
   return (
     <Section title="Start your own" hint="You become its owner, and invite the rest.">
       <TextField control={form.control} name="name" label="Organisation name" onSubmitEditing={create} />

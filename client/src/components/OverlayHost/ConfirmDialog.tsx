@@ -3,7 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { maxWidth, radius, space } from '@/constants/layout';
+import { maxWidth, radius, space, WHOLE_WINDOW } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import type { Question } from '@/lib/overlays';
 
@@ -13,14 +13,7 @@ export function ConfirmDialog(props: Props): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = props;
   const colors = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Modal {...WHOLE_WINDOW} aria-label={title} onRequestClose={() => answer(false)}>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <ScrollView
           style={[styles.dialog, { backgroundColor: colors.surface }]}

@@ -45,6 +45,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
         overrideProps={SCREENFUL_AT_ONCE}
         onEndReached={() => loadMore(query)}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         // Holding the scroll position would hide a new first row above the fold.
         maintainVisibleContentPosition={{ disabled: true }}
       />

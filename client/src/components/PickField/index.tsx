@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from '@/components/Field';
 import { PickerBox } from '@/components/Field/PickerBox';
 import { PickSheet, type PickList } from '@/components/PickSheet';
 
-export interface PickFieldProps<Values extends FieldValues, Parsed>
-  extends FieldProps<Values, Parsed>, PickList {
+interface PickFieldProps<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed>, PickList {
   placeholder?: string;
   /** Names the current value when it is not among the loaded options. */
   chosenLabel?: string;
@@ -31,6 +30,15 @@ export function PickField<Values extends FieldValues, Parsed>(
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
 
+  const skipped = open && list.create?.only;
+  const createInstead = useEffectEvent(() => {
+    setOpen(false);
+    list.create?.onPress('');
+  });
+  useEffect(() => {
+    if (skipped) createInstead();
+  }, [skipped]);
+
   function pick(value: string | null): void {
     field.onChange(value);
     onPicked?.(value);
@@ -47,7 +55,7 @@ export function PickField<Values extends FieldValues, Parsed>(
         disabled={disabled}
         onPress={() => setOpen(true)}
       />
-      {open && (
+      {open && !skipped && (
         <PickSheet {...list} title={label} value={field.value} onPick={pick} onClose={() => setOpen(false)} />
       )}
     </Field>

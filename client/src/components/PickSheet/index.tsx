@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
+import { QueryState, type Loadable } from '@/components/QueryState';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
@@ -21,11 +22,18 @@ export interface PickOption {
 
 export interface PickList {
   options: readonly PickOption[];
+  /** Where the options come from, so that a load that is slow or has failed does not pass for an empty list. */
+  source?: Loadable<unknown>;
   /** Hears what is typed, for a list that the server searches. */
   onSearch?: (text: string) => void;
   onEndReached?: () => void;
   /** A button such as "New venue". It closes the sheet and gets what was typed. */
-  create?: { label: string; onPress: (typed: string) => void };
+  create?: {
+    label: string;
+    onPress: (typed: string) => void;
+    /** There is nothing to choose from, so a field goes straight to it. */
+    only?: boolean;
+  };
 }
 
 interface Props extends PickList {
@@ -36,7 +44,7 @@ interface Props extends PickList {
 }
 
 export function PickSheet(props: Props): ReactElement {
-  const { title, options, value, onPick, onClose, onSearch, onEndReached, create } = props;
+  const { title, options, source, value, onPick, onClose, onSearch, onEndReached, create } = props;
   // On a phone the keyboard would cover the choices.
   const { desktop } = useBreakpoints();
   const [typed, setTyped] = useState('');
@@ -79,6 +87,13 @@ export function PickSheet(props: Props): ReactElement {
     create?.onPress(typed.trim());
   }
 
+  const nothing = (
+    <EmptyState
+      icon="search"
+      title={typed ? 'Nothing matches' : 'Nothing to choose from yet'}
+      action={create && { label: create.label, icon: 'plus', onPress: startCreating }}
+    />
+  );
   const footer = create && matches.length > 0 && (
     <Button label={create.label} icon="plus" variant="secondary" onPress={startCreating} />
   );
@@ -97,13 +112,7 @@ export function PickSheet(props: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={typed ? 'Nothing matches' : 'Nothing to choose from yet'}
-            action={create && { label: create.label, icon: 'plus', onPress: startCreating }}
-          />
-        }
+        ListEmptyComponent={source ? <QueryState query={source}>{() => nothing}</QueryState> : nothing}
         renderItem={({ item }) => (
           <Touchable onPress={() => pick(item)} style={styles.option}>
             <View style={styles.text}>

@@ -10,15 +10,15 @@ interface Props {
   heading: string;
   submitLabel: string;
   title?: string;
-  onSubmit: (title: string) => unknown;
+  onSubmit: (title: string, clientId: string) => unknown;
   onClose: () => void;
 }
 
 /** Asks for a title: for a new plot, a copy or a rename. */
 export function PlotTitleSheet({ heading, submitLabel, title = '', onSubmit, onClose }: Props): ReactElement {
   const form = useForm({ resolver: zodResolver(plotInput), defaultValues: { title } });
-  const submit = useSubmit(form, async (values) => {
-    await onSubmit(values.title);
+  const submit = useSubmit(form, async (values, clientId) => {
+    await onSubmit(values.title, clientId);
     onClose();
   });
   return (

@@ -70,21 +70,23 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
               style={[fill ? { height: tallest } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}
             >
               <Row style={styles.heading}>
-                <Label variant="sheet" role="heading" numberOfLines={3} style={styles.title}>
-                  {title}
-                </Label>
-                {badge && <Badge {...badge} />}
+                <Row wrap justify="space-between" style={styles.named}>
+                  <Label variant="sheet" role="heading" numberOfLines={3} style={styles.title}>
+                    {title}
+                  </Label>
+                  {badge && <Badge {...badge} />}
+                </Row>
                 <IconButton icon="x" label="Close" onPress={dismiss} />
               </Row>
               {fill ? (
-                <View style={[styles.body, styles.title]}>{children}</View>
+                <View style={[styles.body, styles.fill]}>{children}</View>
               ) : (
                 <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
                   {children}
                 </ScrollView>
               )}
               {footer && (
-                <Row wrap justify="flex-end" style={styles.footer}>
+                <Row wrap justify="flex-end" style={[styles.footer, { borderColor: colors.line }]}>
                   {footer}
                 </Row>
               )}
@@ -118,7 +120,9 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   grip: { width: 40, height: 4, borderRadius: 2, marginBottom: 2, opacity: 0.5 },
   heading: { paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1 },
+  named: { flex: 1, rowGap: space.xs, paddingVertical: space.xs },
+  title: { flexShrink: 1 },
+  fill: { flex: 1 },
   body: { gap: space.gutter, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.gutter },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.gutter, borderTopWidth: 1 },
 });

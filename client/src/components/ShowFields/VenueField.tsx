@@ -1,4 +1,5 @@
 import type { Venue } from '@crew/core/venues/schemas';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { FieldProps } from '@/components/Field';
@@ -6,7 +7,7 @@ import { NewVenueSheet } from '@/components/NewVenueSheet';
 import { loadMore } from '@/components/PagedList/NextPage';
 import { PickField } from '@/components/PickField';
 import { itemsOf } from '@/lib/api';
-import { useVenueSearch } from '@/lib/venues';
+import { useVenueSearch, venuesQuery } from '@/lib/venues';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   /** The name of the venue that the form starts with. */
@@ -23,6 +24,7 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
   const [newName, setNewName] = useState<string | null>(null);
   const search = useVenueSearch(typed);
   const venues = itemsOf(search.data);
+  const isFirst = useInfiniteQuery(venuesQuery()).data?.pages[0]?.items.length === 0;
 
   function choose(venue: Venue | undefined): void {
     setTyped('');
@@ -38,11 +40,12 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
         {...fieldProps}
         placeholder="Choose or add a venue"
         options={venues.map(({ id, name, city }) => ({ value: id, label: name, detail: city }))}
+        source={search}
         chosenLabel={chosenName}
         onSearch={setTyped}
         onEndReached={() => loadMore(search)}
         onPicked={(venueId) => choose(venues.find(({ id }) => id === venueId))}
-        create={{ label: 'New venue', onPress: setNewName }}
+        create={{ label: 'New venue', onPress: setNewName, only: isFirst }}
       />
       {newName !== null && (
         <NewVenueSheet name={newName} onCreated={choose} onClose={() => setNewName(null)} />

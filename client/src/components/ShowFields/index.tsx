@@ -16,6 +16,7 @@ import { toursQuery } from '@/lib/tours';
 import { VenueField } from './VenueField';
 
 const STATUS_OPTIONS = showStatus.options.map((value) => ({ value, label: SHOW_STATUSES[value].label }));
+const FIRST_STATUSES = STATUS_OPTIONS.filter(({ value }) => value !== 'cancelled');
 
 export function useShowForm(values: Partial<ShowInput>): UseFormReturn<ShowInput> {
   const { tourId = null, venueId, date, timezone, status = 'confirmed' } = values;
@@ -31,9 +32,11 @@ interface Props {
   form: UseFormReturn<ShowInput>;
   /** The show that the form starts from. */
   show?: Show;
+  /** That show itself is being changed, not a new one made. */
+  editing?: boolean;
 }
 
-export function ShowFields({ form: { control, setValue }, show }: Props): ReactElement {
+export function ShowFields({ form: { control, setValue }, show, editing }: Props): ReactElement {
   const today = useToday();
   const tours = useQuery(toursQuery).data ?? [];
   const [date, venueId] = useWatch({ control, name: ['date', 'venueId'] });
@@ -73,7 +76,12 @@ export function ShowFields({ form: { control, setValue }, show }: Props): ReactE
           hint="Every time of this show is entered and shown in this zone."
         />
       )}
-      <ChoiceField control={control} name="status" label="Status" options={STATUS_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="status"
+        label="Status"
+        options={editing ? STATUS_OPTIONS : FIRST_STATUSES}
+      />
       {newTour && (
         <TourSheet
           tour={newTour}

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   down: { gap: 6 },
   cell: { alignItems: 'flex-start' },
   value: { maxWidth: '100%' },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  pair: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   title: { minWidth: 96 },
   stackedValue: { flex: 1, alignItems: 'flex-start' },
   buttons: { alignItems: 'flex-end' },

@@ -1,13 +1,10 @@
 import type { Stop } from '@crew/core/tours/itinerary';
 import { TOUR_DAY_NAMES, type TourDay } from '@crew/core/tours/schemas';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/Card';
-import { DateBlock } from '@/components/DateBlock';
+import { DatedCard } from '@/components/DatedCard';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { ShowCard } from '@/components/ShowCard';
-import { space } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
 
 interface Props {
@@ -23,27 +20,21 @@ export function StopCard({ stop, today, warning, onEditDay }: Props): ReactEleme
   if ('show' in stop) return <ShowCard show={stop.show} today={today} warning={warning} />;
 
   const { kind, date, city, note } = stop.day;
-  const name = TOUR_DAY_NAMES[kind];
   return (
-    <Card stripe="amber" onPress={isManager ? () => onEditDay(stop.day) : undefined} style={styles.card}>
-      <DateBlock date={date} today={today} />
-      <View style={styles.text}>
-        <Label variant="strong">{name}</Label>
-        {city && <Label variant="meta">{city}</Label>}
-        {note && <Label variant="meta">{note}</Label>}
-      </View>
-      <Icon name={kind === 'travel' ? 'truck' : 'coffee'} color="muted" />
-    </Card>
+    <DatedCard
+      date={date}
+      today={today}
+      stripe="amber"
+      onPress={isManager ? () => onEditDay(stop.day) : undefined}
+      aside={<Icon name={kind === 'travel' ? 'truck' : 'coffee'} color="muted" />}
+    >
+      <Label variant="strong">{TOUR_DAY_NAMES[kind]}</Label>
+      {city && (
+        <Label variant="meta" numberOfLines={1}>
+          {city}
+        </Label>
+      )}
+      {note && <Label variant="meta">{note}</Label>}
+    </DatedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gutter,
-    paddingVertical: space.gutter,
-    paddingHorizontal: space.gutter,
-  },
-  text: { flex: 1, gap: 1 },
-});

@@ -1,20 +1,13 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import DatePicker from 'react-datepicker';
 import 'react-datepicker/dist/react-datepicker.css';
-import { useColors } from '@/constants/theme';
+import { usePickerPalette } from '@/components/Field/picker-palette';
 import { fromPickerTime, toPickerTime, type TimePickerProps } from './picker';
 import './times.css';
 
 /** Opens in place, so that no sheet can clip it. */
 export function TimePicker({ clock, cycle, onPick, onClose }: TimePickerProps): ReactElement {
-  const colors = useColors();
-  const palette: CSSProperties & Record<`--${string}`, string> = {
-    '--surface': colors.inset,
-    '--text': colors.strong,
-    '--hover': colors.pressed,
-    '--action': colors.action,
-    '--on-action': colors.onAction,
-  };
+  const palette = usePickerPalette();
 
   function pick(date: Date | null): void {
     onClose();

@@ -13,11 +13,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
-import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
-import { radius, space, target } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
+import { space } from '@/constants/layout';
+import { DaySwitch } from './DaySwitch';
 import { TimeChoices } from './TimeChoices';
 import { TimePicker } from './TimePicker';
 
@@ -108,43 +106,7 @@ export function TimeField(props: Props): ReactElement {
   );
 }
 
-interface SwitchProps {
-  on: boolean;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function DaySwitch({ on, disabled, onPress }: SwitchProps): ReactElement {
-  const colors = useColors();
-  const paint = on
-    ? { backgroundColor: colors.action, borderColor: colors.action }
-    : { borderColor: colors.controlLine };
-  return (
-    <Touchable
-      role="switch"
-      aria-label="+1, the day after"
-      aria-checked={on}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.daySwitch, paint, disabled && styles.off]}
-    >
-      <Label variant="button" color={on ? 'onAction' : 'muted'}>
-        +1
-      </Label>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   input: { flex: 1 },
-  daySwitch: {
-    minWidth: target.normal,
-    minHeight: target.normal,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.button,
-    borderWidth: 1,
-  },
-  off: { opacity: 0.55 },
 });

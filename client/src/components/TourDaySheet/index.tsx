@@ -12,17 +12,16 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/ChoiceField';
 import { DateField } from '@/components/DateField';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { deleteTourDay, saveTourDay } from '@/lib/tours';
 
 const KINDS = tourDayKind.options.map((value) => ({ value, label: TOUR_DAY_NAMES[value] }));
 
 /** With an id it is edited, and without one created. */
-export type TourDayDraft = Partial<TourDay> & Pick<TourDay, 'tourId' | 'date'>;
+type TourDayDraft = Partial<TourDay> & Pick<TourDay, 'tourId' | 'date'>;
 
 export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () => void }): ReactElement {
   const { id, tourId, kind = 'travel', date, city, note } = day;
@@ -31,35 +30,31 @@ export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () 
     defaultValues: { kind, date, city, note },
   });
   const { control } = form;
-  const submit = useSubmit(form, async (input) => {
-    await saveTourDay(tourId, id, input);
+  const submit = useSubmit(form, async (input, clientId) => {
+    await saveTourDay(tourId, id, input, clientId);
     onClose();
   });
 
   async function remove(dayId: string): Promise<void> {
-    const title = `Delete the ${TOUR_DAY_NAMES[kind].toLowerCase()} on ${formatDay(date)}?`;
-    if (!(await askToConfirm({ title, confirmLabel: 'Delete', danger: true }))) return;
+    if (!(await askToDelete(`the ${TOUR_DAY_NAMES[kind].toLowerCase()} on ${formatDay(date)}`))) return;
     await deleteTourDay(dayId);
     onClose();
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={id ? TOUR_DAY_NAMES[kind] : 'Travel day or day off'}
-      onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons control={control} onSubmit={submit} onCancel={onClose}>
-          {id && (
-            <Button label="Delete" variant="danger" onPress={() => void remove(id).catch(showFailure)} />
-          )}
-        </FormButtons>
+      control={control}
+      aside={
+        id && <Button label="Delete" variant="danger" onPress={() => void remove(id).catch(showFailure)} />
       }
+      onSubmit={submit}
+      onClose={onClose}
     >
       <ChoiceField control={control} name="kind" label="Kind of day" options={KINDS} />
       <DateField control={control} name="date" label="Date" />
       <TextField control={control} name="city" label="City" autoCapitalize="words" />
       <TextField control={control} name="note" label="Note" multiline />
-    </Sheet>
+    </FormSheet>
   );
 }

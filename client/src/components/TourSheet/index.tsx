@@ -1,10 +1,11 @@
+import { calendarDate } from '@crew/core/fields';
+import { addDays, daysBetween } from '@crew/core/time/dates';
 import { tourInput, type Tour, type TourInput } from '@crew/core/tours/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/DateField';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { saveTour } from '@/lib/tours';
@@ -18,25 +19,33 @@ interface Props {
 
 export function TourSheet({ tour, onSaved, onClose }: Props): ReactElement {
   const form = useForm<TourInput>({ resolver: zodResolver(tourInput), defaultValues: tour });
-  const { control } = form;
-  const submit = useSubmit(form, async (input) => {
-    const saved = await saveTour(tour.id, input);
+  const { control, getFieldState, resetField } = form;
+  const startDate = useWatch({ control, name: 'startDate' });
+  const length = tour.id ? undefined : daysBetween(tour.startDate, tour.endDate);
+
+  // A new tour keeps its length until its last day is given.
+  useEffect(() => {
+    if (
+      length === undefined ||
+      !calendarDate.safeParse(startDate).success ||
+      getFieldState('endDate').isDirty
+    )
+      return;
+    resetField('endDate', { defaultValue: addDays(startDate, length || 0) });
+  }, [startDate, length, getFieldState, resetField]);
+
+  const submit = useSubmit(form, async (input, clientId) => {
+    const saved = await saveTour(tour.id, input, clientId);
     onClose();
     onSaved?.(saved);
   });
   return (
-    <Sheet
+    <FormSheet
       title={tour.id ? 'Edit tour' : 'New tour'}
+      control={control}
+      submitLabel={tour.id ? 'Save' : 'Add tour'}
+      onSubmit={submit}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={
-        <FormButtons
-          control={control}
-          submitLabel={tour.id ? 'Save' : 'Add tour'}
-          onSubmit={submit}
-          onCancel={onClose}
-        />
-      }
     >
       <TextField
         control={control}
@@ -48,6 +57,6 @@ export function TourSheet({ tour, onSaved, onClose }: Props): ReactElement {
       />
       <DateField control={control} name="startDate" label="First day" />
       <DateField control={control} name="endDate" label="Last day" />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -15,7 +15,7 @@ const PREFIX = 'calendar/';
 type EventDetails = Record<'title' | 'location' | 'notes' | 'timeZone' | 'startDate' | 'endDate', string>;
 
 /** Ties an item to the event that was made for it on this device. */
-export interface CalendarLink {
+interface CalendarLink {
   showId: string;
   itemId: string;
   eventId: string;

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { accountScope, onAccountCleared } from '@/lib/storage';
-import { linkTo, type FileSummary } from '.';
+import { linkTo, type ShowFile } from '.';
 
 const ROOT = 'downloads';
 
@@ -9,9 +9,21 @@ onAccountCleared((scopePrefix) => {
   if (directory.exists) directory.delete();
 });
 
+const accountFolder = (): Directory => new Directory(Paths.cache, ROOT, accountScope());
+
+export function showsWithDownloads(): string[] {
+  const folder = accountFolder();
+  return folder.exists ? folder.list().map(({ name }) => name) : [];
+}
+
+export function dropDownloads(showId: string): void {
+  const directory = new Directory(accountFolder(), showId);
+  if (directory.exists) directory.delete();
+}
+
 /** The URI of a whole copy on the device, under the file's own name. An earlier copy is used again. */
-export async function downloadFile({ id, name, sizeBytes }: FileSummary): Promise<string> {
-  const directory = new Directory(Paths.cache, ROOT, accountScope(), id);
+export async function downloadFile({ id, showId, name, sizeBytes }: ShowFile): Promise<string> {
+  const directory = new Directory(accountFolder(), showId, id);
   const copy = new File(directory, name.replace(/[/\\]|^\.+$/g, '_'));
   if (copy.exists && copy.size === sizeBytes) return copy.uri;
 

@@ -1,9 +1,9 @@
 import type { IconName } from '@/components/Icon';
-import type { FileSummary } from '.';
+import type { ShowFile } from '.';
 
 /** How the original file leaves the app. */
 export interface HandOver {
   label: string;
   icon: IconName;
-  run(file: FileSummary): Promise<void>;
+  run(file: ShowFile): Promise<void>;
 }

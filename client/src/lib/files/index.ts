@@ -8,6 +8,7 @@ import { serverUrl } from '@/lib/session/server-address';
 
 /** What it takes to show or fetch a file. A message carries this much. */
 export type FileSummary = Pick<FileAsset, 'id' | 'name' | 'mimeType' | 'sizeBytes'>;
+export type ShowFile = FileSummary & Pick<FileAsset, 'showId'>;
 
 const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
 

@@ -12,14 +12,12 @@ import { applyChange } from '@/lib/queries/changes';
 import { formOfFile, formOfText } from './form';
 
 const READ_TIMEOUT_MS = 60_000;
-// It marks the text as UTF-8, so that the server has no encoding to guess.
-const BYTE_ORDER_MARK = '\ufeff';
 
 export type SheetSource = { text: string } | { file: PickedFile };
 
 export async function previewSheet(showId: string, source: SheetSource, assume?: HalfDay): Promise<Preview> {
   if ('file' in source && source.file.sizeBytes > SHEET_BYTE_LIMIT) throw new Error(SHEET_TOO_LARGE);
-  const form = 'file' in source ? formOfFile(source.file) : formOfText(BYTE_ORDER_MARK + source.text);
+  const form = 'file' in source ? formOfFile(source.file) : formOfText(source.text);
   return api.post<Preview>(`/shows/${showId}/schedule-previews`, form, {
     params: { assume },
     headers: { 'Content-Type': 'multipart/form-data' },

@@ -14,7 +14,7 @@ import { html, type Html } from './html';
 const BUSY_LINES = 22;
 const DENSE_LINES = 34;
 
-export interface DaySheet {
+interface DaySheet {
   show: Show;
   schedule: Schedule;
   /** Missing when the device is offline and has no copy. */

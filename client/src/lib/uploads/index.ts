@@ -15,7 +15,7 @@ import { keptFiles } from './kept-files';
 import { keyOf, sendUpload, stopSending, type Upload } from './sending';
 
 export type WaitingUpload = OutboxEntry<Upload>;
-export type Destination = Pick<Upload, 'showId' | 'threadId'>;
+type Destination = Pick<Upload, 'showId' | 'threadId'>;
 
 const queue = defineQueue<Upload>({
   name: 'upload',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { AcceptInvite, OrganisationChoices } from '@/components/OrganisationChoices';
+import { AcceptInvite, Memberships, OrganisationChoices } from '@/components/OrganisationChoices';
 import { useArrival } from '@/lib/links';
 import { useSession } from '@/lib/session/store';
 import { AuthFrame } from '../components/AuthFrame';
@@ -12,7 +12,14 @@ export function WelcomePage(): ReactElement {
   return (
     <AuthFrame>
       {removed && <Banner message="You are no longer a member of that organisation." />}
-      {inviteCode ? <AcceptInvite linkedCode={inviteCode} /> : <OrganisationChoices />}
+      {inviteCode ? (
+        <>
+          <AcceptInvite linkedCode={inviteCode} />
+          <Memberships />
+        </>
+      ) : (
+        <OrganisationChoices />
+      )}
       <SignedInAs />
     </AuthFrame>
   );

@@ -1,24 +1,20 @@
-import { fold, holdingWords } from '@crew/core/fold';
 import { ROLE_NAMES } from '@crew/core/members/roles';
 import type { Member } from '@crew/core/members/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
 import { ChipRow, type Choice } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { InviteSheet } from '@/components/InviteSheet';
 import { Label } from '@/components/Label';
 import { LoopbackNotice } from '@/components/LoopbackNotice';
-import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
 import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
-import { space } from '@/constants/layout';
-import { rosterQuery } from '@/lib/roster';
+import { rosterQuery, searchMembers } from '@/lib/roster';
 import { MemberSheet } from './components/MemberSheet';
 import { standingOf } from './standing';
 
@@ -56,17 +52,15 @@ export function RosterPage(): ReactElement {
   const [opened, setOpened] = useState<{ id: string; mailed?: boolean }>();
   const openedMember = roster.data?.find(({ id }) => id === opened?.id);
 
-  const members = useMemo(() => {
-    const isMatch = holdingWords(search);
-    return roster.data?.filter(
-      ({ status, displayName, email, department }) =>
-        (filter === 'all' || status === filter) &&
-        isMatch(fold(`${displayName} ${email} ${department ?? ''}`)),
-    );
-  }, [roster.data, search, filter]);
+  const members = useMemo(
+    () =>
+      roster.data &&
+      searchMembers(roster.data, search).filter(({ status }) => filter === 'all' || status === filter),
+    [roster.data, search, filter],
+  );
 
   const header = (
-    <View style={styles.header}>
+    <>
       <LoopbackNotice />
       <SearchBox label="Search the roster" value={search} onChange={setSearch} />
       <Row wrap justify="space-between">
@@ -74,7 +68,7 @@ export function RosterPage(): ReactElement {
         <Button label="Invite" icon="user-plus" onPress={() => setInviting(true)} />
       </Row>
       <TableHeader columns={COLUMNS} />
-    </View>
+    </>
   );
   const nobody = search ? (
     <EmptyState icon="search" title="Nobody matches" hint="Try a name, an address or a department." />
@@ -84,23 +78,18 @@ export function RosterPage(): ReactElement {
 
   return (
     <Screen title="Roster">
-      <FlashList
-        data={members}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <TableRow
-              columns={COLUMNS}
-              item={item}
-              stripe={standingOf(item).status}
-              onPress={() => setOpened({ id: item.id })}
-            />
-          </View>
+      <CardList
+        query={{ ...roster, data: members }}
+        header={header}
+        empty={nobody}
+        renderItem={(member) => (
+          <TableRow
+            columns={COLUMNS}
+            item={member}
+            stripe={standingOf(member).status}
+            onPress={() => setOpened({ id: member.id })}
+          />
         )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<QueryState query={roster}>{() => nobody}</QueryState>}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {inviting && <InviteSheet onInvited={setOpened} onClose={() => setInviting(false)} />}
       {openedMember && (
@@ -114,8 +103,3 @@ export function RosterPage(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: space.md, paddingBottom: space.md },
-  row: { paddingBottom: space.md },
-});

@@ -1,6 +1,6 @@
 import type { Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
@@ -9,11 +9,10 @@ import { Card } from '@/components/Card';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { useSettling } from '@/components/SettleSheet/useSettling';
+import { useSettling } from '@/components/SettleSheet/use-settling';
 import { ShowFields, useShowForm } from '@/components/ShowFields';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { useLeaveGuard } from '@/lib/leave-guard';
 import { createShow, editShow, useShow } from '@/lib/shows';
 import { useToday } from '@/lib/today';
@@ -52,7 +51,6 @@ function changesFrom(opened: Partial<ShowInput>, input: ShowInput): ShowPatch {
 
 function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show }): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const [clientId] = useState(newId);
   const form = useShowForm(initial);
   const { isDirty, defaultValues: opened = {} } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
@@ -60,7 +58,7 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
   const [date, timezone] = useWatch({ control: form.control, name: ['date', 'timezone'] });
   const isMoving = show && (date !== opened.date || timezone !== opened.timezone);
 
-  const submit = useSubmit(form, async (input) => {
+  const submit = useSubmit(form, async (input, clientId) => {
     const saved = await (show
       ? withSettling((settled) => editShow(show.id, { ...changesFrom(opened, input), settled }))
       : createShow({ ...input, clientId }));
@@ -71,7 +69,7 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
 
   return (
     <Card style={styles.form}>
-      <ShowFields form={form} show={show} />
+      <ShowFields form={form} show={show} editing={show !== undefined} />
       {isMoving && (
         <Banner
           tone="info"

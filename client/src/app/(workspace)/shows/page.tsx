@@ -18,7 +18,7 @@ import { useToday } from '@/lib/today';
 import { CurrentShows } from './components/CurrentShows';
 import { NoShows } from './components/NoShows';
 import { TourHeading } from './components/TourHeading';
-import { useShowList, type When } from './components/useShowList';
+import { useShowList, type When } from './use-show-list';
 
 const WHEN: Choice<When>[] = [
   { value: 'upcoming', label: 'Upcoming' },

@@ -1,18 +1,17 @@
 import type { Venue, VenueInput } from '@crew/core/venues/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Card } from '@/components/Card';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { useSettling } from '@/components/SettleSheet/useSettling';
+import { useSettling } from '@/components/SettleSheet/use-settling';
 import { useVenueForm, VenueFields } from '@/components/VenueFields';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { useLeaveGuard } from '@/lib/leave-guard';
 import { createVenue, editVenue, venueQuery } from '@/lib/venues';
 
@@ -33,13 +32,12 @@ function SavedVenueForm({ venueId }: { venueId: string }): ReactElement {
 
 function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   const navigation = useNavigation();
-  const [clientId] = useState(newId);
   const form = useVenueForm(venue);
   const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
   const { withSettling, settleSheet } = useSettling();
 
-  const submit = useSubmit(form, async (input) => {
+  const submit = useSubmit(form, async (input, clientId) => {
     // Only what was edited here is sent, so that someone else's edit to another field stands.
     const edits = Object.entries(input).filter(([field]) => dirtyFields[field as keyof VenueInput]);
     const { id } = await (venue

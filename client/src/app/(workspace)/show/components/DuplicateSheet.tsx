@@ -5,21 +5,19 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { CheckRow } from '@/components/CheckRow';
 import { FormSheet } from '@/components/FormSheet';
-import { useSettling } from '@/components/SettleSheet/useSettling';
+import { useSettling } from '@/components/SettleSheet/use-settling';
 import { ShowFields, useShowForm } from '@/components/ShowFields';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { duplicateShow } from '@/lib/shows';
 
 export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const status = show.status === 'draft' ? 'draft' : 'confirmed';
   const form = useShowForm({ ...show, date: addDays(show.date, 1), status });
-  const [clientId] = useState(newId);
   const [withCrew, setWithCrew] = useState(true);
   const { withSettling, settleSheet } = useSettling();
 
-  const submit = useSubmit(form, async (input) => {
+  const submit = useSubmit(form, async (input, clientId) => {
     const copy = await withSettling((settled) =>
       duplicateShow(show.id, { ...input, clientId, withCrew, settled }),
     );

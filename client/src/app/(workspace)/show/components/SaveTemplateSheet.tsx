@@ -3,8 +3,7 @@ import { templateInput, type TemplateInput } from '@crew/core/templates/schemas'
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { showToast } from '@/lib/overlays';
@@ -15,18 +14,13 @@ export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () =
     resolver: zodResolver(templateInput),
     defaultValues: { name: '', showId: show.id },
   });
-  const submit = useSubmit(form, async (input) => {
-    await saveTemplate(input);
+  const submit = useSubmit(form, async (input, clientId) => {
+    await saveTemplate({ ...input, clientId });
     onClose();
     showToast(`Saved the template ${input.name}`);
   });
   return (
-    <Sheet
-      title="Save as template"
-      onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={<FormButtons control={form.control} onSubmit={submit} onCancel={onClose} />}
-    >
+    <FormSheet title="Save as template" control={form.control} onSubmit={submit} onClose={onClose}>
       <TextField
         control={form.control}
         name="name"
@@ -36,6 +30,6 @@ export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () =
         hint="Keeps this schedule's clock times, to apply to one show or a whole tour."
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

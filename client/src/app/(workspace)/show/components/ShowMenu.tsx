@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
-import { askToConfirm, showFailure, showToast } from '@/lib/overlays';
+import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { deleteShow, editShow, setFollowing } from '@/lib/shows';
 import { useThreadMenu } from '../tabs/talkback/useThreadMenu';
@@ -43,13 +43,8 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: `Delete ${name}?`,
-      message: 'Its schedule, calls and stage plots go with it. This cannot be undone.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (!confirmed) return;
+    const message = 'Its schedule, calls and stage plots go with it. This cannot be undone.';
+    if (!(await askToDelete(name, message))) return;
     await deleteShow(showId);
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Shows');

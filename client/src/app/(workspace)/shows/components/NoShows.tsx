@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useIsManager } from '@/lib/session';
-import type { When } from './useShowList';
+import type { When } from '../use-show-list';
 
 export function NoShows({ when, hasOthers }: { when: When; hasOthers: boolean }): ReactElement {
   const navigation = useNavigation();

@@ -10,14 +10,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
-import { FormButtons } from '@/components/FormButtons';
+import { FormSheet } from '@/components/FormSheet';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/lib/forms';
 import { newId } from '@/lib/ids';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { hoursQueue } from '@/lib/timesheets/queue';
 import { deleteEntry, workedShowsQuery } from '@/lib/timesheets/queries';
@@ -93,18 +93,17 @@ function HoursFormSheet({ entry, shows, onClose }: Props & { shows: WorkedShow[]
   });
 
   async function confirmDeletion({ id }: TimeEntry): Promise<void> {
-    if (!(await askToConfirm({ title: 'Delete these hours?', confirmLabel: 'Delete', danger: true }))) return;
-    await deleteEntry(id).then(onClose, showFailure);
+    if (await askToDelete('these hours')) await deleteEntry(id).then(onClose, showFailure);
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={entry ? 'Edit hours' : 'Log hours'}
       badge={entry && STATE_BADGES[entry.status]}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-      footer={
-        <FormButtons control={form.control} submitLabel="Submit" onSubmit={submit} onCancel={onClose}>
+      control={form.control}
+      submitLabel="Submit"
+      aside={
+        <>
           <View role="status" style={styles.total}>
             <Label variant="caps">Hours</Label>
             <Label variant="time">{hours === null ? '–' : describeHours(hours)}</Label>
@@ -117,12 +116,14 @@ function HoursFormSheet({ entry, shows, onClose }: Props & { shows: WorkedShow[]
               onPress={() => confirmDeletion(entry)}
             />
           )}
-        </FormButtons>
+        </>
       }
+      onSubmit={submit}
+      onClose={onClose}
     >
       {entry?.reason && <Banner tone="danger" message={`Rejected: ${entry.reason}`} />}
       <HoursFields form={form} shows={shows} onSubmit={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

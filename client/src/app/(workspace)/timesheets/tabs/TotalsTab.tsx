@@ -43,6 +43,7 @@ export function TotalsTab(): ReactElement {
             {totals.length > 0 && <TableHeader columns={COLUMNS} />}
             <FlashList
               data={totals}
+              tabIndex={0}
               keyExtractor={(total) => total.memberId}
               ListEmptyComponent={
                 <EmptyState

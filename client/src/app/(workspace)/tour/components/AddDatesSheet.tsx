@@ -5,13 +5,12 @@ import { SHOW_BATCH_LIMIT, type Tour } from '@crew/core/tours/schemas';
 import type { Venue } from '@crew/core/venues/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
-import { Input } from '@/components/Input';
 import { NewVenueSheet } from '@/components/NewVenueSheet';
+import { PasteField } from '@/components/PasteField';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { fetchAll } from '@/lib/api';
@@ -65,22 +64,14 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
       }
     >
       {add.error && <Banner tone="danger" message={add.error.message} />}
-      <Field
+      <PasteField
         label="Dates"
         hint="Type or paste a line for each day: the date, then a venue, Travel or Day off."
         error={tooMany ? `Add at most ${SHOW_BATCH_LIMIT} dates at a time` : undefined}
-      >
-        <Input
-          aria-label="Dates"
-          multiline
-          autoFocus
-          value={text}
-          onChangeText={setText}
-          placeholder={EXAMPLE}
-          autoCorrect={false}
-          style={styles.text}
-        />
-      </Field>
+        example={EXAMPLE}
+        value={text}
+        onChange={setText}
+      />
       <Field label="Status of the new shows">
         <ChipRow label="Status of the new shows" options={STATUSES} value={status} onChange={setStatus} />
       </Field>
@@ -104,7 +95,3 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { height: 160 },
-});

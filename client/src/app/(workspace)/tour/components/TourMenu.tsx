@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/app/params';
 import { MenuButton } from '@/components/ActionMenu';
 import { TourDaySheet } from '@/components/TourDaySheet';
 import { TourSheet } from '@/components/TourSheet';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { deleteTour } from '@/lib/tours';
 
 interface Props {
@@ -20,13 +20,8 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
   const next = { tourId: tour.id, date: nextDate };
 
   async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: `Delete ${tour.name}?`,
-      message: 'Its shows stay, as one-offs. Its travel days and days off are deleted.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (!confirmed) return;
+    const message = 'Its shows stay, as one-offs. Its travel days and days off are deleted.';
+    if (!(await askToDelete(tour.name, message))) return;
     await deleteTour(tour.id);
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Tours');

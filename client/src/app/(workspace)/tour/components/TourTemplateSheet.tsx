@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
-import { useSettling } from '@/components/SettleSheet/useSettling';
+import { useSettling } from '@/components/SettleSheet/use-settling';
 import { Sheet } from '@/components/Sheet';
 import { TemplateChoice } from '@/components/TemplateChoice';
 import { showToast } from '@/lib/overlays';

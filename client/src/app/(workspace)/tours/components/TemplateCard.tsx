@@ -6,13 +6,12 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { space } from '@/constants/layout';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { deleteTemplate } from '@/lib/templates';
 
 export function TemplateCard({ template: { id, name, itemCount } }: { template: Template }): ReactElement {
   async function remove(): Promise<void> {
-    const question = { title: `Delete ${name}?`, message: 'Shows built from it keep their schedules.' };
-    if (await askToConfirm({ ...question, confirmLabel: 'Delete', danger: true })) await deleteTemplate(id);
+    if (await askToDelete(name, 'Shows built from it keep their schedules.')) await deleteTemplate(id);
   }
   return (
     <Card stripe="blue" style={styles.card}>

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 import { QueryState } from '@/components/QueryState';
 import { useColors } from '@/constants/theme';
-import type { FileSummary } from '@/lib/files';
+import type { ShowFile } from '@/lib/files';
 import { downloadFile } from '@/lib/files/downloads';
 import { Unreadable } from './Unreadable';
 
-export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
+export function PdfPreview({ file }: { file: ShowFile }): ReactElement {
   const colors = useColors();
   const [broken, setBroken] = useState(false);
   const copy = useQuery({

@@ -40,6 +40,8 @@ export function AssignSheet({ show, items, crew, onClose }: Props): ReactElement
   const free = (roster.data ?? []).filter(({ id }) => !assigned.has(id));
   const chosen = free.filter(({ id }) => chosenIds.has(id));
   const submit = useSubmit(form, async ({ role, call }) => {
+    // A try whose answer was lost has assigned them already.
+    if (chosen.length === 0) return onClose();
     await assignCrew(
       show.id,
       chosen.map(({ id, department }) => ({

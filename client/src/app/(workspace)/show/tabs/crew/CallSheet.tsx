@@ -8,8 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { editAssignment, unassign } from '@/lib/crew';
 import { useSubmit } from '@/lib/forms';
 import { askToConfirm, messageOf, showFailure } from '@/lib/overlays';
@@ -64,14 +63,15 @@ export function CallSheet({ show, items, assignment, onClose }: Props): ReactEle
       removal.mutate(assignment);
   }
 
-  const footer = (
-    <FormButtons control={form.control} onSubmit={submit} onCancel={onClose}>
-      <Button label="Unassign" variant="danger" loading={removal.isPending} onPress={remove} />
-    </FormButtons>
-  );
   return (
-    <Sheet title={assignment.displayName} dirty={isDirty} footer={footer} onClose={onClose}>
+    <FormSheet
+      title={assignment.displayName}
+      control={form.control}
+      aside={<Button label="Unassign" variant="danger" loading={removal.isPending} onPress={remove} />}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <CallFields form={form} setting={setting} onSubmit={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

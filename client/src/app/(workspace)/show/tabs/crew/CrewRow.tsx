@@ -36,44 +36,47 @@ export function CrewRow({ day, assignment, followed, arrival, warnings, mine, on
 
   return (
     <Card stripe={stripe} testID="crew-member" style={styles.card}>
-      <Body {...(onEdit && { onPress: onEdit })} style={styles.body}>
-        <KeyTime instant={callTime} day={day} />
-        <View style={styles.words}>
-          <Row wrap style={styles.line}>
-            <Label variant="strong" style={styles.name}>
-              {displayName}
-            </Label>
-            {mine && <Badge label="You" status="blue" />}
-            {invited && <Badge label="Invited" />}
-          </Row>
-          <Label variant="meta" color="text">
-            {department && department !== role ? `${role} · ${department}` : role}
-          </Label>
-          {followed && follows && (
-            <Label variant="meta" numberOfLines={2}>
-              {describeFollows(followed.label, follows.minutesBefore)}
-            </Label>
-          )}
-          {arrival && (
-            <Row wrap style={[styles.line, styles.arrival]}>
-              <Badge label={arrival.body} status={arrivalStatus} />
-              <Label variant="meta">at {formatShowTime(arrival.writtenAt, day, cycle)}</Label>
+      <View style={styles.main}>
+        <Body {...(onEdit && { onPress: onEdit })} style={styles.body}>
+          <KeyTime instant={callTime} day={day} />
+          <View style={styles.words}>
+            <Row wrap style={styles.line}>
+              <Label variant="strong" numberOfLines={3} style={styles.name}>
+                {displayName}
+              </Label>
+              {mine && <Badge label="You" status="blue" />}
+              {invited && <Badge label="Invited" />}
             </Row>
-          )}
-          {warnings.map(({ otherShowId, message }) => (
-            <Label key={otherShowId} variant="meta" color="warning" bold>
-              {message}
+            <Label variant="meta" color="text" numberOfLines={3}>
+              {department && department !== role ? `${role} · ${department}` : role}
             </Label>
-          ))}
-        </View>
-      </Body>
-      {phone && !mine && <PhoneButton name={displayName} phone={phone} />}
+            {followed && follows && (
+              <Label variant="meta" numberOfLines={2}>
+                {describeFollows(followed.label, follows.minutesBefore)}
+              </Label>
+            )}
+            {arrival && (
+              <Row wrap style={[styles.line, styles.arrival]}>
+                <Badge label={arrival.body} status={arrivalStatus} />
+                <Label variant="meta">at {formatShowTime(arrival.writtenAt, day, cycle)}</Label>
+              </Row>
+            )}
+          </View>
+        </Body>
+        {phone && !mine && <PhoneButton name={displayName} phone={phone} />}
+      </View>
+      {warnings.map(({ otherShowId, message }) => (
+        <Label key={otherShowId} variant="meta" color="warning" bold style={styles.warning}>
+          {message}
+        </Label>
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.xs },
+  card: { padding: 0 },
+  main: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   body: {
     flex: 1,
     minHeight: target.glove,
@@ -88,4 +91,5 @@ const styles = StyleSheet.create({
   line: { rowGap: 0 },
   name: { flexShrink: 1 },
   arrival: { marginTop: space.xs },
+  warning: { paddingHorizontal: space.gutter, paddingBottom: space.md },
 });

@@ -66,6 +66,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
       <View style={styles.list}>
         <FlashList
           data={crew}
+          tabIndex={0}
           keyExtractor={(assignment) => assignment.id}
           renderItem={renderRow}
           overrideProps={SCREENFUL_AT_ONCE}

@@ -3,7 +3,7 @@ import type { FileAsset } from '@crew/core/files/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { deleteFile } from '@/lib/files';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
 
 /** Nothing for someone who may not delete the file. */
@@ -12,13 +12,8 @@ export function DeleteButton({ file }: { file: FileAsset }): ReactElement | null
   if (!mayDeleteFile({ memberId: member.id, role: member.role }, file)) return null;
 
   async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: `Delete ${file.name}?`,
-      message: 'It goes for everyone on the show, and cannot be brought back.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (confirmed) await deleteFile(file).catch(showFailure);
+    const message = 'It goes for everyone on the show, and cannot be brought back.';
+    if (await askToDelete(file.name, message)) await deleteFile(file).catch(showFailure);
   }
 
   return <Button label="Delete" icon="trash-2" variant="danger" onPress={remove} />;

@@ -28,8 +28,8 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
   const cycle = useHourCycle();
   const [creating, setCreating] = useState(false);
   const open = (plot: StagePlot): void => navigation.navigate('Plot', { showId: show.id, plotId: plot.id });
-  const create = (title: string): Promise<void> =>
-    createPlot(show.id, { title, items: [newShape('stage', [])] }).then(open);
+  const create = (title: string, clientId: string): Promise<void> =>
+    createPlot(show.id, { title, clientId, items: [newShape('stage', [])] }).then(open);
 
   const hint = manager
     ? 'Draw where the risers, monitors, mics and power go.'

@@ -15,7 +15,7 @@ import { Field } from '@/components/Field';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { removeItem } from '@/lib/schedule/edits';
 import { CalendarButton } from './CalendarButton';
@@ -63,8 +63,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
 
   async function remove(): Promise<void> {
     const message = followers.length > 0 ? 'Calls that follow it stay where they are.' : undefined;
-    const question = { title: `Delete ${item.label}?`, message, confirmLabel: 'Delete', danger: true };
-    if (await askToConfirm(question)) removal.mutate(item);
+    if (await askToDelete(item.label, message)) removal.mutate(item);
   }
 
   const saving = unsavedStart !== undefined;

@@ -1,21 +1,19 @@
 import { venueNoteInput } from '@crew/core/venues/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ShowTabProps } from '@/app/params';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { addVenueNote } from '@/lib/venues';
 
 export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => void }): ReactElement {
-  const [clientId] = useState(newId);
   const form = useForm({
     resolver: zodResolver(venueNoteInput),
     defaultValues: { showId: show.id, body: '' },
   });
-  const submit = useSubmit(form, async (input) => {
+  const submit = useSubmit(form, async (input, clientId) => {
     await addVenueNote(show.venueId, { ...input, clientId });
     onClose();
   });

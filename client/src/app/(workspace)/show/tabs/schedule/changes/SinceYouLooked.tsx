@@ -1,9 +1,11 @@
 import { counted } from '@crew/core/counted';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Sheet } from '@/components/Sheet';
+import { space } from '@/constants/layout';
 import type { Unseen } from './use-unseen';
 
 const LINES_IN_BANNER = 3;
@@ -28,13 +30,17 @@ export function SinceYouLooked({ lines, acknowledge }: Unseen): ReactElement {
           onClose={() => setOpen(false)}
           footer={<Button label="Got it" onPress={acknowledge} />}
         >
-          {lines.map((line, index) => (
-            <Label key={index} color="strong">
-              {line}
-            </Label>
-          ))}
+          <View tabIndex={0} style={styles.lines}>
+            {lines.map((line, index) => (
+              <Label key={index} color="strong">
+                {line}
+              </Label>
+            ))}
+          </View>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ lines: { gap: space.gutter } });

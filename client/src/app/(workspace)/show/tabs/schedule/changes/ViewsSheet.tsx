@@ -49,6 +49,7 @@ export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void 
         {(views) => (
           <FlashList
             data={[...views.filter(({ current }) => !current), ...views.filter(({ current }) => current)]}
+            tabIndex={0}
             keyExtractor={(view) => view.memberId}
             renderItem={renderView}
             maintainVisibleContentPosition={{ disabled: true }}

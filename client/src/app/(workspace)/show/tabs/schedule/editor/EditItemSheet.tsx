@@ -6,10 +6,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { useHourCycle } from '@/lib/preferences';
 import { addItem, editItem } from '@/lib/schedule/edits';
 import { ConflictSheet, type Conflict } from './ConflictSheet';
@@ -31,7 +29,6 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
   // The version that my edit is based on.
   const [saved, setSaved] = useState(opened);
   const [conflict, setConflict] = useState<Conflict>();
-  const [clientId] = useState(newId);
   const setting = { day: show, cycle: useHourCycle(), saved, after: null };
   const form = useForm<ItemValues, unknown, ItemInput>({
     resolver: zodResolver(itemForm(setting)),
@@ -63,7 +60,7 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
     }
   }
 
-  const submit = useSubmit(form, async (typed) => {
+  const submit = useSubmit(form, async (typed, clientId) => {
     if (live) return send(editOf(saved, typed), saved.version);
     await addItem(show.id, { ...editedItem(saved, editOf(saved, typed)), clientId });
     onClose();
@@ -71,18 +68,13 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
 
   const names = contested.map((field) => FIELD_NAMES[field]).join(' and ');
   return (
-    <Sheet
+    <FormSheet
       title={`Edit ${saved.label}`}
-      onClose={onClose}
+      control={form.control}
       dirty={mine.length > 0}
-      footer={
-        <FormButtons
-          control={form.control}
-          onSubmit={submit}
-          submitLabel={live ? 'Save' : 'Add it back'}
-          onCancel={onClose}
-        />
-      }
+      submitLabel={live ? 'Save' : 'Add it back'}
+      onSubmit={submit}
+      onClose={onClose}
     >
       {!live && !isSubmitting && <Banner message="Someone else has just deleted this item" />}
       {names !== '' && <Banner message={`Someone else has just changed the ${names}. Save to compare.`} />}
@@ -95,6 +87,6 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
           onClose={() => setConflict(undefined)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

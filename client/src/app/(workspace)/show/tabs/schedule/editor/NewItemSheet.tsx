@@ -2,12 +2,10 @@ import type { ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { ClockTime } from '@crew/core/time/clock';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
 import { useHourCycle } from '@/lib/preferences';
 import { addItem, editItem } from '@/lib/schedule/edits';
 import { editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
@@ -27,12 +25,11 @@ interface Props {
 
 export function NewItemSheet({ show, stages, stage, after, draft, onAdded, onClose }: Props): ReactElement {
   const setting = { day: show, cycle: useHourCycle(), saved: undefined, after };
-  const [clientId] = useState(newId);
   const form = useForm<ItemValues, unknown, ItemInput>({
     resolver: zodResolver(itemForm(setting)),
     defaultValues: { ...valuesOf({ stage }), ...draft },
   });
-  const submit = useSubmit(form, async (typed) => {
+  const submit = useSubmit(form, async (typed, clientId) => {
     const item = await addItem(show.id, { ...typed, clientId });
     // An earlier try whose answer was lost may have added it before the form was corrected.
     const correction = editOf(item, typed);
@@ -42,11 +39,13 @@ export function NewItemSheet({ show, stages, stage, after, draft, onAdded, onClo
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="New item"
-      onClose={onClose}
+      control={form.control}
       dirty={touchedFields(form.watch(), { stage }).length > 0}
-      footer={<FormButtons control={form.control} onSubmit={submit} submitLabel="Add" onCancel={onClose} />}
+      submitLabel="Add"
+      onSubmit={submit}
+      onClose={onClose}
     >
       <ItemFormFields
         form={form}
@@ -55,6 +54,6 @@ export function NewItemSheet({ show, stages, stage, after, draft, onAdded, onClo
         focus={draft ? undefined : 'label'}
         onSubmit={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

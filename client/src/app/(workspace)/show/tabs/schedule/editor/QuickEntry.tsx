@@ -1,11 +1,11 @@
-import { newItemInput, type NewItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
+import { newItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { resolveClockTime, type ClockTime } from '@crew/core/time/clock';
+import { DAY_MINUTES } from '@crew/core/time/dates';
 import { formatMarkedClock } from '@crew/core/time/format';
 import { spanText } from '@crew/core/typed-time/field';
 import { readQuickEntry } from '@crew/core/typed-time/line';
-import type { ClockSpan } from '@crew/core/typed-time/readings';
-import { useMutation } from '@tanstack/react-query';
+import { switchDay, type ClockSpan } from '@crew/core/typed-time/readings';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -14,13 +14,15 @@ import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
+import { DaySwitch } from '@/components/TimeField/DaySwitch';
 import { TimeChoices } from '@/components/TimeField/TimeChoices';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { newId } from '@/lib/ids';
 import { useHourCycle } from '@/lib/preferences';
-import { addItem } from '@/lib/schedule/edits';
+import { useDraft } from '@/lib/talkback/drafts';
 import type { ItemValues } from './item-form';
+import { useUnsavedLines } from './use-unsaved-lines';
 
 interface Props {
   show: Show;
@@ -36,42 +38,30 @@ interface Props {
   children: ReactNode;
 }
 
-interface Line {
-  text: string;
-  start: ClockTime;
-  input: NewItemInput;
-  /** Why it was not added. */
-  failure?: string;
-}
-
 /** "8p-8:45 Support", Enter, and straight on to the next line while that one saves. */
 export function QuickEntry(props: Props): ReactElement {
   const { show, disabled, onAdded, onUnsettled, children } = props;
   const colors = useColors();
   const cycle = useHourCycle();
   const box = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft(`quick-entry/${show.id}`);
   const [problem, setProblem] = useState<string>();
-  const [unsaved, setUnsaved] = useState<Line[]>([]);
-  const after = unsaved.at(-1)?.start ?? props.after;
-  const reading = text.trim() ? readQuickEntry(text, { after, cycle }) : undefined;
-
-  const without = (line: Line, lines: Line[]): Line[] => lines.filter(({ input }) => input !== line.input);
-  const saving = useMutation({
-    scope: { id: `quick entry ${show.id}` },
-    mutationFn: (line: Line) => addItem(show.id, line.input),
-    onMutate: (line) => setUnsaved((lines) => [...without(line, lines), { ...line, failure: undefined }]),
-    onSuccess(item, line) {
-      setUnsaved((lines) => without(line, lines));
-      onAdded(item);
-    },
-    onError: ({ message }, line) =>
-      setUnsaved((lines) => [...without(line, lines), { ...line, failure: message }]),
-  });
+  const [sameDay, setSameDay] = useState(false);
+  const unsaved = useUnsavedLines(show.id, onAdded);
+  const after = unsaved.lines.at(-1)?.start ?? props.after;
+  const asTyped = text.trim() ? readQuickEntry(text, { after, cycle }) : undefined;
+  const pastMidnight = asTyped?.kind === 'read' && asTyped.start >= DAY_MINUTES;
+  const reading = pastMidnight && sameDay ? { ...asTyped, ...switchDay(asTyped) } : asTyped;
 
   function type(typed: string): void {
     setText(typed);
     setProblem(undefined);
+    if (typed === '') setSameDay(false);
+  }
+
+  function toggleDay(): void {
+    setSameDay(!sameDay);
+    box.current?.focus();
   }
 
   function add(span: ClockSpan): void {
@@ -90,7 +80,7 @@ export function QuickEntry(props: Props): ReactElement {
       clientId: newId(),
     });
     if (!data) return setProblem(error.issues[0]?.message);
-    saving.mutate({ text, start: span.start, input: data });
+    unsaved.save({ text, start: span.start, input: data });
     type('');
     box.current?.focus();
   }
@@ -105,7 +95,7 @@ export function QuickEntry(props: Props): ReactElement {
 
   return (
     <View style={styles.entry}>
-      {unsaved.map(
+      {unsaved.lines.map(
         (line) =>
           line.failure && (
             <Row key={line.input.clientId}>
@@ -113,14 +103,14 @@ export function QuickEntry(props: Props): ReactElement {
                 <Banner
                   tone="danger"
                   message={`“${line.text}” was not added. ${line.failure}`}
-                  action={{ label: 'Retry', onPress: () => saving.mutate(line) }}
+                  action={{ label: 'Retry', onPress: () => unsaved.save(line) }}
                 />
               </View>
               <IconButton
                 icon="x"
                 label={`Discard ${line.text}`}
                 variant="secondary"
-                onPress={() => setUnsaved(without(line, unsaved))}
+                onPress={() => unsaved.discard(line)}
               />
             </Row>
           ),
@@ -158,6 +148,7 @@ export function QuickEntry(props: Props): ReactElement {
               .flat()
               .join(' · ')}
           </Label>
+          {pastMidnight && <DaySwitch on={!sameDay} disabled={disabled} onPress={toggleDay} />}
           {reading.kind === 'ask' && (
             <TimeChoices
               choices={reading.choices.map((span) => ({ ...span, label: wording(span) }))}

@@ -2,11 +2,9 @@ import type { HalfDay, Preview } from '@crew/core/sheets/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Input } from '@/components/Input';
+import { PasteField } from '@/components/PasteField';
 import { Sheet } from '@/components/Sheet';
 import { previewSheet, type SheetSource } from '@/lib/imports';
 import { showFailure } from '@/lib/overlays';
@@ -88,26 +86,14 @@ export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void
         </>
       }
     >
-      <Field
+      <PasteField
         label="Schedule text"
         hint="Paste an email or spreadsheet cells, or choose a text, CSV or .xlsx file. You check it before anything is saved."
-      >
-        <Input
-          aria-label="Schedule text"
-          multiline
-          autoFocus
-          value={text}
-          onChangeText={setText}
-          placeholder={EXAMPLE}
-          autoCorrect={false}
-          style={styles.text}
-        />
-      </Field>
+        example={EXAMPLE}
+        value={text}
+        onChange={setText}
+      />
       {failure && <Banner tone="danger" message={failure.message} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { height: 220 },
-});

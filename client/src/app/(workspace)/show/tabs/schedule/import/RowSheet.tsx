@@ -5,8 +5,7 @@ import { NO_TIME, readField, type FieldReading, type TypedTime } from '@crew/cor
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormButtons } from '@/components/FormButtons';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { TimeField } from '@/components/TimeField';
 import { useSubmit } from '@/lib/forms';
@@ -50,11 +49,13 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={row ? 'Edit row' : 'Add a row'}
-      onClose={onClose}
+      control={form.control}
       dirty={form.formState.isDirty || typedStart !== null || typedEnd !== null}
-      footer={<FormButtons control={form.control} submitLabel="Done" onSubmit={submit} onCancel={onClose} />}
+      submitLabel="Done"
+      onSubmit={submit}
+      onClose={onClose}
     >
       <TextField control={form.control} name="label" label="Label" />
       <TimeField
@@ -74,6 +75,6 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
       />
       <TextField control={form.control} name="stage" label="Stage or place" />
       <TextField control={form.control} name="note" label="Note" multiline />
-    </Sheet>
+    </FormSheet>
   );
 }

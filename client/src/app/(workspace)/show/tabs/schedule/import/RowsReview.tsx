@@ -13,7 +13,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Label } from '@/components/Label';
-import { useSettling } from '@/components/SettleSheet/useSettling';
+import { useSettling } from '@/components/SettleSheet/use-settling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
 import { importRows } from '@/lib/imports';

@@ -152,7 +152,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         <Button
           icon="arrow-up"
           label={`${formatUnread(backlog.unreadCount)} new`}
-          accessibilityLabel="Go to the first new message"
+          accessibilityLabel={`${formatUnread(backlog.unreadCount)} new: go to the first`}
           onPress={() => jumpTo(backlogStart)}
           variant="secondary"
           style={[styles.backlog, floating]}

@@ -1,0 +1,71 @@
+import type { NewItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
+import type { ClockTime } from '@crew/core/time/clock';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { queryClient } from '@/lib/queries';
+import { addItem } from '@/lib/schedule/edits';
+import { accountStorage } from '@/lib/storage';
+
+interface Line {
+  text: string;
+  start: ClockTime;
+  input: NewItemInput;
+  /** Why it was not added. */
+  failure?: string;
+}
+
+interface UnsavedLines {
+  lines: Line[];
+  save: (line: Line) => void;
+  discard: (line: Line) => void;
+}
+
+/** Quick entry's lines until each is added or discarded. They outlast the tab and the app. */
+export function useUnsavedLines(showId: string, onAdded: (item: ScheduleItem) => void): UnsavedLines {
+  const [storage] = useState(accountStorage);
+  const prefix = `unsaved-lines/${showId}/`;
+  const keyOf = (line: Line): string => prefix + line.input.clientId;
+  const queryKey = ['unsaved-lines', showId];
+
+  async function readStored(): Promise<Line[]> {
+    const stored = await storage.entries(prefix).catch(() => []);
+    return stored
+      .map(([, line]) => ({ ...(JSON.parse(line) as Line), failure: 'It was kept from earlier.' }))
+      .sort((a, b) => a.start - b.start);
+  }
+
+  function replace(line: Line, ...replacement: Line[]): void {
+    queryClient.setQueryData<Line[]>(
+      queryKey,
+      (lines) => lines && [...lines.filter((other) => keyOf(other) !== keyOf(line)), ...replacement],
+    );
+  }
+
+  function discard(line: Line): void {
+    replace(line);
+    storage.remove(keyOf(line)).catch(() => undefined);
+  }
+
+  const { data = [] } = useQuery({
+    queryKey,
+    queryFn: readStored,
+    staleTime: 'static',
+    meta: { persist: false },
+  });
+  const saving = useMutation({
+    scope: { id: `quick entry ${showId}` },
+    mutationFn: (line: Line) => addItem(showId, line.input),
+    onMutate(line) {
+      replace(line, { ...line, failure: undefined });
+      // With a full store the line is still on screen.
+      storage.set(keyOf(line), JSON.stringify(line)).catch(() => undefined);
+    },
+    onSuccess(item, line) {
+      discard(line);
+      onAdded(item);
+    },
+    onError: ({ message }, line) => replace(line, { ...line, failure: message }),
+  });
+
+  return { lines: data, save: saving.mutate, discard };
+}

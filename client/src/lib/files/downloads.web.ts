@@ -1,0 +1,7 @@
+// A browser saves a download where the person chooses, and the app keeps no copy.
+
+export function showsWithDownloads(): string[] {
+  return [];
+}
+
+export function dropDownloads(_showId: string): void {}

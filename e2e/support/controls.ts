@@ -1,0 +1,9 @@
+import type { Locator, Page } from '@playwright/test';
+
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+
+export const field = (scope: Page | Locator, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });
+
+export const sheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name, exact: true });

@@ -1,0 +1,151 @@
+import type { Step } from './steps';
+
+/** Each sheet, menu or other state of a screen, and the steps that lead to it. */
+export type States = Record<string, Step[]>;
+
+export interface Screen {
+  /** Its `:names` are filled from the sample tour. */
+  path: string;
+  /** Some text that is there once the sample has loaded. */
+  shows: string;
+  managersOnly?: true;
+  pm?: States;
+  crew?: States;
+}
+
+const SCHEDULE_MENU = 'More for the schedule';
+const PASTED: Step[] = [
+  SCHEDULE_MENU,
+  'Paste or import',
+  ['Schedule text', '7am Breakfast\n8:30am Load In\n7pm Doors\n99:99 Fireworks\n1am Bus call'],
+  'Preview',
+];
+
+/** Every screen inside an organisation. A state that is not a sheet stays, so it comes last. */
+export const SCREENS: Record<string, Screen> = {
+  shows: {
+    path: '/shows',
+    shows: 'The Foundry',
+    pm: { account: ['Account'], past: ['Past'] },
+    crew: { drawer: ['Menu'] },
+  },
+  'new-show': {
+    path: '/shows/new',
+    shows: 'Status',
+    managersOnly: true,
+    pm: {
+      venues: [/^Venue:/],
+      'new-venue': [/^Venue:/, 'New venue', ['City', 'Chicago']],
+      zones: [/^Venue:/, 'New venue', /^Time zone:/],
+      calendar: ['Show calendar'],
+    },
+  },
+  'edit-show': {
+    path: '/shows/:show/edit',
+    shows: 'Status',
+    managersOnly: true,
+    // The clocks go forward that night, past the sample's bus call.
+    pm: { settle: [['Date', '2027-03-13'], 'Save'] },
+  },
+  schedule: {
+    path: '/shows/:show/schedule',
+    shows: 'Load In',
+    pm: {
+      item: [/^Load In/],
+      edit: [/change the time of Load In/],
+      new: ['Add item', 'Pick a time'],
+      push: ['Push', '20 minutes later'],
+      menu: [SCHEDULE_MENU],
+      paste: [SCHEDULE_MENU, 'Paste or import'],
+      review: PASTED,
+      row: [...PASTED, /Breakfast New/],
+      template: [SCHEDULE_MENU, 'Apply a template'],
+      views: [SCHEDULE_MENU, 'Who has seen it'],
+      history: [SCHEDULE_MENU, 'History'],
+      'show-menu': ['Show menu'],
+      duplicate: ['Show menu', 'Duplicate'],
+      'save-template': ['Show menu', 'Save as template'],
+      cancel: ['Show menu', 'Cancel show'],
+    },
+    crew: { item: [/^8:00 AM Load In/], changes: ['See them'] },
+  },
+  crew: {
+    path: '/shows/:show/crew',
+    shows: 'Ines Duarte',
+    pm: {
+      call: [/AM Ines Duarte/],
+      assign: ['Assign crew'],
+      'assign-call': ['Assign crew', /^Pat Morgan/, /^Next/],
+    },
+  },
+  talkback: {
+    path: '/shows/:show/talkback',
+    shows: 'Buses leave',
+    pm: { confirmations: [/confirmed$/], actions: ['Message actions'], pins: ['Show all pins'] },
+  },
+  files: {
+    path: '/shows/:show/files',
+    shows: 'Input list v3.csv',
+    pm: {
+      text: [/^Input list/],
+      image: [/^Dock door/],
+      pdf: [/^Rider/],
+      'no-preview': [/^Main hang/],
+      upload: ['Upload'],
+    },
+  },
+  plots: { path: '/shows/:show/plots', shows: 'Headliner', pm: { new: ['New plot'] } },
+  plot: {
+    path: '/shows/:show/plots/:plot',
+    shows: 'Drums',
+    pm: { menu: ['Plot menu'], shape: ['Previous shape'] },
+  },
+  'venue-notes': {
+    path: '/shows/:show/venue-notes',
+    shows: 'No signal below the stage',
+    crew: { new: ['Add note'] },
+  },
+  inbox: { path: '/talkback', shows: 'Harbour Hall' },
+  search: {
+    path: '/talkback/search?showId=:show',
+    shows: 'All shows',
+    crew: { found: [['Search messages', 'dock']] },
+  },
+  share: { path: '/share', shows: 'Nothing is waiting' },
+  agenda: { path: '/agenda', shows: 'Detroit' },
+  tours: {
+    path: '/tours',
+    shows: 'Paper Lanterns Tour',
+    managersOnly: true,
+    pm: { new: ['New tour'], templates: ['Templates'] },
+  },
+  tour: {
+    path: '/tours/:tour',
+    shows: 'The Granary',
+    pm: {
+      dates: ['Add dates', ['Dates', 'Mar 22 Travel to Seattle\nMar 23 The Boathouse, Seattle\nSoon']],
+      template: ['Template', /^Theatre day/, 'Choose shows'],
+      crew: ['Crew', 'Everyone'],
+      menu: ['Tour menu'],
+      day: ['Tour menu', 'Add a travel day or day off'],
+    },
+  },
+  venues: { path: '/venues', shows: 'Lakeside Arena' },
+  venue: { path: '/venues/:venue', shows: 'Lantern Pier' },
+  'new-venue': { path: '/venues/new', shows: 'Capacity', managersOnly: true },
+  'edit-venue': { path: '/venues/:venue/edit', shows: 'Capacity', managersOnly: true },
+  timesheets: {
+    path: '/timesheets',
+    shows: 'The Granary',
+    pm: { reject: ['Reject'], totals: ['Totals'] },
+    crew: { log: ['Log hours'], edit: [/The Granary/], locked: [/Harbour Hall/] },
+  },
+  roster: {
+    path: '/roster',
+    shows: 'Ines Duarte',
+    managersOnly: true,
+    pm: { member: [/Ines Duarte/], invite: ['Invite'], code: ['Invited', /new\.hand/] },
+  },
+  settings: { path: '/settings', shows: 'Profile' },
+  organisations: { path: '/organisations', shows: 'Northern Lights Touring' },
+};
