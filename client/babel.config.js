@@ -1,10 +1,18 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  plugins: ['./flash-list-fix'],
+module.exports = (api) => ({
+  // The preset's own copy of the worklets plugin takes no options.
+  presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+  plugins: [
+    './flash-list-fix',
+    // A browser has no use for each worklet's source text.
+    [
+      'react-native-worklets/plugin',
+      { omitNativeOnlyData: api.caller((caller) => caller?.platform === 'web') },
+    ],
+  ],
   // Rewrites imports from Paper's index, so that a bundle holds only the components in use.
   env: {
     production: {
       plugins: [['react-native-paper/babel', { mappings: require.resolve('./paper-mappings') }]],
     },
   },
-};
+});

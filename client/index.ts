@@ -1,9 +1,11 @@
-import '@/app/configure-zod';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
+import { startApp } from '@/app/start';
 import { startCrashReports } from '@/lib/crash-reports';
 import { webAppHost } from '@/lib/web-app/host';
 
 startCrashReports();
 webAppHost?.start();
+// Storage answers while React draws its first frame.
+void startApp();
 registerRootComponent(App);

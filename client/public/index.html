@@ -47,6 +47,13 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Where it can, the browser skips the screen outright instead of restyling each part of it. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          visibility: inherit;
+          content-visibility: hidden;
+        }
+      }
       #root {
         display: flex;
         height: 100%;

@@ -6,6 +6,8 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/Backdrop';
+// In a browser this sends for the icons' font, ahead of the first screen.
+import '@/components/Icon';
 import { OverlayHost } from '@/components/OverlayHost';
 import { darkTheme, lightTheme } from '@/constants/theme';
 import { usePreferences } from '@/lib/preferences';

@@ -47,7 +47,7 @@ async function arriveBy(link: string): Promise<void> {
   }
 }
 
-function pathOf(link: string): string {
+export function pathOf(link: string): string {
   return link.replace(WEB_ORIGIN, '').replace(APP_LINK_PREFIX, '').replace(/#.*/, '');
 }
 

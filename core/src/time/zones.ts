@@ -1,6 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { enUS } from 'date-fns/locale/en-US';
-import { DAY_MS, MINUTE_MS, utcDate } from './dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS, utcDate } from './dates';
 import { millisecondsOf, type Moment } from './instants';
 
 const REMEMBERED_LIMIT = 20_000;
@@ -22,18 +22,21 @@ function lookUpOffset(milliseconds: number, zone: string): number {
   return offset.startsWith('-') ? -minutes : minutes;
 }
 
-const midnightOffsets = new Map<string, number>();
+const offsets = new Map<string, number>();
 
-function offsetAtUtcMidnight(day: number, zone: string): number {
-  return remembered(midnightOffsets, `${zone} ${day}`, () => lookUpOffset(day * DAY_MS, zone));
+function rememberedOffset(milliseconds: number, zone: string): number {
+  return remembered(offsets, `${zone} ${milliseconds}`, () => lookUpOffset(milliseconds, zone));
 }
 
-/** Minutes ahead of UTC. Long lists call this per row, so only days with a clock change are looked up each time. */
+/** Minutes ahead of UTC. Long lists call this per row, so only the hour of a clock change is looked up each time. */
 export function offsetMinutes(moment: Moment, zone: string): number {
   const milliseconds = millisecondsOf(moment);
-  const day = Math.floor(milliseconds / DAY_MS);
-  const offset = offsetAtUtcMidnight(day, zone);
-  return offset === offsetAtUtcMidnight(day + 1, zone) ? offset : lookUpOffset(milliseconds, zone);
+  for (const span of [DAY_MS, HOUR_MS]) {
+    const start = Math.floor(milliseconds / span) * span;
+    const offset = rememberedOffset(start, zone);
+    if (offset === rememberedOffset(start + span, zone)) return offset;
+  }
+  return lookUpOffset(milliseconds, zone);
 }
 
 /** What the zone's clocks read, counted as if it were UTC. */
@@ -66,8 +69,13 @@ export function zoneLabel(zone: string): string {
   return `${zoneCity(zone)} time`;
 }
 
+const deviceZones = new Map<string, string>();
+
+/** Asking is slow and lists ask for each row, so it is asked again only each hour or once the clock has shifted. */
 export function deviceZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const now = new Date();
+  const key = `${Math.floor(now.getTime() / HOUR_MS)} ${now.getTimezoneOffset()}`;
+  return remembered(deviceZones, key, () => new Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
 /** Whether clocks in the two zones read differently at that moment, so that the screen must name the zone. */

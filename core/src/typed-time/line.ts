@@ -21,7 +21,8 @@ const OFTEN_NUMBERED =
   /\b(?:act|band|bus|day|dj|group|heat|panel|part|room|round|session|set|stage|talk|truck)$/i;
 const LONGEST_LIKELY_MINUTES = 4 * 60;
 const DOT_LEADER = /\.{2,}|…+/g;
-const PUNCTUATION = String.raw`[ ,;:|@=*_~>•·\u2010-\u2015-]`;
+// Escaped, since one raw bullet would double the size of the web app's script in memory.
+const PUNCTUATION = String.raw`[ ,;:|@=*_~>\u2022\u00b7\u2010-\u2015-]`;
 const LEADING = new RegExp(`^(?:${PUNCTUATION}|[.!](?= |$))+`);
 const TRAILING = new RegExp(`(?:${PUNCTUATION}| (?:at|from)(?= ))+$`, 'i');
 const TO_BE_CONFIRMED = /(?:^|[ ([])(?:tbc|tba|tbd)[)\]]?(?= |$)/i;

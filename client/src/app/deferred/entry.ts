@@ -1,4 +1,6 @@
 // Metro loads up front whatever two lazy chunks share, so all that can wait sits behind this one entry.
+import '@/lib/outbox/queues';
+
 export { AgendaPage } from '../(workspace)/agenda/page';
 export { Background } from '../(workspace)/background/Background';
 export { InboxPage } from '../(workspace)/inbox/page';
@@ -16,3 +18,4 @@ export { ToursPage } from '../(workspace)/tours/page';
 export { VenueEditorPage } from '../(workspace)/venue-editor/page';
 export { VenuePage } from '../(workspace)/venue/page';
 export { VenuesPage } from '../(workspace)/venues/page';
+export { warmUp } from './warm-up';

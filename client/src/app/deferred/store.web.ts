@@ -9,9 +9,12 @@ const HEAD_START_MS = 500;
 // React.lazy would suspend each screen's first opening, and React holds a fallback for 300 ms.
 const useLoaded = create<DeferredState>(() => ({ failed: false }));
 
-function load(): void {
-  import('./entry').then(
-    (entry) => useLoaded.setState({ entry, failed: false }),
+export function loadDeferred(): Promise<void> {
+  return import('./entry').then(
+    (entry) => {
+      useLoaded.setState({ entry, failed: false });
+      entry.warmUp();
+    },
     () => useLoaded.setState({ failed: true }),
   );
 }
@@ -22,8 +25,8 @@ export function useDeferred(needed: boolean): DeferredState {
   const online = useOnline();
   useEffect(() => {
     if (state.entry) return;
-    if (needed) return load();
-    const timer = setTimeout(load, HEAD_START_MS);
+    if (needed) return void loadDeferred();
+    const timer = setTimeout(loadDeferred, HEAD_START_MS);
     return () => clearTimeout(timer);
   }, [state.entry, needed, online]);
   return state;

@@ -1,6 +1,6 @@
 import type * as entry from './entry';
 
-export type DeferredEntry = typeof entry;
+export type DeferredEntry = Omit<typeof entry, 'warmUp'>;
 
 export interface DeferredState {
   entry?: DeferredEntry;

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AfterPaint } from '@/components/AfterPaint';
 import { useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useArrival } from '@/lib/links';
@@ -55,7 +56,15 @@ export function Workspace(): ReactElement {
       onReady={() => useArrival.setState({ path: '' })}
     >
       <Drawer.Navigator
-        drawerContent={(drawer) => <DrawerMenu {...drawer} />}
+        drawerContent={(drawer) =>
+          desktop ? (
+            <DrawerMenu {...drawer} />
+          ) : (
+            <AfterPaint>
+              <DrawerMenu {...drawer} />
+            </AfterPaint>
+          )
+        }
         screenOptions={{
           headerShown: false,
           drawerType: desktop ? 'permanent' : 'front',
@@ -68,7 +77,9 @@ export function Workspace(): ReactElement {
       >
         <Drawer.Screen name="Workspace" component={Screens} />
       </Drawer.Navigator>
-      <DeferredBackground />
+      <AfterPaint>
+        <DeferredBackground />
+      </AfterPaint>
     </Navigation>
   );
 }

@@ -15,7 +15,7 @@ export const WORKSPACE_LINKING: LinkingOptions<{ Workspace: NavigatorScreenParam
   config: { screens: { Workspace: { screens } } },
 };
 
-function routeAt(path: string): { name: string; params?: object } | undefined {
+export function routeAt(path: string): { name: string; params?: object } | undefined {
   try {
     return getStateFromPath(path, { screens })?.routes[0];
   } catch {

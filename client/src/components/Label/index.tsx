@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { themedStyles } from '@/constants/theme';
+import { inked } from '@/constants/paints';
+import { useColors } from '@/constants/theme';
 
 const VARIANT_COLORS = {
   page: 'strong',
@@ -24,14 +25,9 @@ interface Props extends TextProps {
 
 /** All text. Directly on the gradient, pass `color="strong"`. */
 export function Label({ variant = 'body', color, bold, style, ...text }: Props): ReactElement {
-  const paint = useInks()[color ?? VARIANT_COLORS[variant]];
+  const paint = inked(useColors()[color ?? VARIANT_COLORS[variant]]);
   return <Text {...text} style={[styles.breaking, variants[variant], paint, bold && styles.bold, style]} />;
 }
-
-const useInks = themedStyles((colors) => {
-  const inks = Object.entries(colors).map(([name, color]) => [name, { color }]);
-  return Object.fromEntries(inks) as Record<ColorName, TextStyle>;
-});
 
 const variants = StyleSheet.create({
   page: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '@/components/Badge';
 import type { Choice } from '@/components/Chip';
@@ -6,7 +6,9 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
+import { filled, outlined } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
+import { useSteadyCallback } from '@/lib/steady-callback';
 
 const SMALL_PHONE = 375;
 const MOST_WITHIN_GUTTERS = 5;
@@ -30,6 +32,7 @@ export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<V
   const needsGutters = useBreakpoints().cramped && tabs.length > MOST_WITHIN_GUTTERS;
   const scroller = useRef<ScrollView>(null);
   const inLastHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
+  const choose = useSteadyCallback((chosen: string) => onChange(chosen as Value));
   return (
     <ScrollView
       ref={scroller}
@@ -38,45 +41,53 @@ export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<V
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => inLastHalf && scroller.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.grow}
-      style={[
-        styles.track,
-        needsGutters && styles.edgeToEdge,
-        { backgroundColor: colors.track, borderColor: colors.line },
-      ]}
+      style={[styles.track, needsGutters && styles.edgeToEdge, filled(colors.track), outlined(colors.line)]}
     >
       <View role="tablist" style={[styles.grow, styles.tabs]}>
-        {tabs.map(({ value: own, label, shortLabel = label, icon, count = 0 }) => {
-          const active = own === value;
-          const ink = active ? 'onAction' : 'text';
-          return (
-            <Touchable
-              key={own}
-              role="tab"
-              aria-selected={active}
-              aria-label={count > 0 ? `${label}, ${count} new` : label}
-              onPress={() => onChange(own)}
-              style={[styles.tab, !icon && styles.inline, active && { backgroundColor: colors.action }]}
-            >
-              {icon && <Icon name={icon} size={18} color={ink} />}
-              <Label
-                variant={icon ? 'small' : 'meta'}
-                color={ink}
-                bold
-                maxFontSizeMultiplier={1.4}
-                style={styles.label}
-              >
-                {small ? shortLabel : label}
-              </Label>
-              <View style={icon && styles.corner}>
-                <CountBadge count={count} />
-              </View>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab key={tab.value} {...tab} small={small} active={tab.value === value} onChoose={choose} />
+        ))}
       </View>
     </ScrollView>
   );
 }
+
+interface TabProps extends SubTab<string> {
+  small: boolean;
+  active: boolean;
+  onChoose: (value: string) => void;
+}
+
+const Tab = memo(function Tab(props: TabProps): ReactElement {
+  const { value, label, shortLabel = label, icon, count = 0, small, active, onChoose } = props;
+  const colors = useColors();
+  const ink = active ? 'onAction' : 'text';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      aria-label={count > 0 ? `${label}, ${count} new` : label}
+      onPress={() => onChoose(value)}
+      style={[styles.tab, !icon && styles.inline, active && filled(colors.action)]}
+    >
+      {icon && <Icon name={icon} size={18} color={ink} />}
+      <Label
+        variant={icon ? 'small' : 'meta'}
+        color={ink}
+        bold
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
+        {small ? shortLabel : label}
+      </Label>
+      {count > 0 && (
+        <View style={icon && styles.corner}>
+          <CountBadge count={count} />
+        </View>
+      )}
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },

@@ -65,7 +65,7 @@ export interface Queue<Payload> {
   useEntries(where?: (payload: Payload) => boolean): OutboxEntry<Payload>[];
 }
 
-/** Adds a sort of write to the outbox. Call it once, at the top level of a module. */
+/** Adds a sort of write to the outbox. Call it once, at the top level of a module that `queues.ts` imports. */
 export function defineQueue<Payload>(kind: OutboxKind<Payload>): Queue<Payload> {
   kinds.push(kind);
   return {

@@ -9,8 +9,6 @@ import { restoreServerUrl } from './server-address';
 import { scopeOf, setToken, useSession } from './store';
 import { tokenStorage } from './token-storage';
 
-const RENEW_WITH_MS_LEFT = (SESSION_DAYS - 1) * DAY_MS;
-
 let copy: DeviceCopy | undefined;
 let stopFollowingSync: (() => void) | undefined;
 
@@ -46,7 +44,8 @@ function followServer(me: Me): void {
   if (claims.orgId && !me.member) return dropOrganisation();
   // Invited back after a removal.
   if (!copy) void keepCopy();
-  if (claims.exp * 1000 - Date.now() < RENEW_WITH_MS_LEFT || claims.role !== me.member?.role) {
+  const overADayOld = claims.exp * 1000 - Date.now() < (SESSION_DAYS - 1) * DAY_MS;
+  if (overADayOld || claims.role !== me.member?.role) {
     // The current token still works, and the next answer from /me tries again.
     requestToken('/auth/renew', {}).catch(() => undefined);
   }

@@ -35,7 +35,7 @@ export const inboxQuery = listQuery<InboxThread>(['inbox', 'threads'], '/inbox',
 
 export const owedQuery = queryOptions({
   queryKey: ['inbox', 'owed'],
-  queryFn: async () => (await api.get<Page<MessageInShow>>('/inbox/owed')).items,
+  queryFn: () => fetchAll<MessageInShow>('/inbox/owed'),
   staleTime: 0,
 });
 

@@ -3,7 +3,8 @@ import { startOfDay } from '@crew/core/time/clock';
 import { formatDay } from '@crew/core/time/dates';
 import { addMinutes } from '@crew/core/time/instants';
 import { zoneAbbreviation, zoneLabel } from '@crew/core/time/zones';
-import type { ComponentType, ReactElement } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
 import { QueryState } from '@/components/QueryState';
@@ -19,6 +20,8 @@ import { PlotsTab } from './tabs/plots';
 import { ScheduleTab } from './tabs/schedule';
 import { TalkbackTab } from './tabs/talkback';
 import { VenueNotesTab } from './tabs/venue-notes';
+
+type Props = ScreenProps<'Show'>;
 
 interface Tab extends SubTab<ShowTab> {
   Content: ComponentType<ShowTabProps>;
@@ -42,10 +45,14 @@ function subtitleOf(show: Show): string {
   return [STATUS_NOTES[show.status], formatDay(show.date), zone].filter(Boolean).join(' · ');
 }
 
-export function ShowPage({ route, navigation }: ScreenProps<'Show'>): ReactElement {
-  const query = useShow(route.params.showId);
+export function ShowPage({ route }: Props): ReactElement {
+  return <ShowFrame showId={route.params.showId} />;
+}
+
+/** Memoised, so that a change of tab leaves the bar alone. */
+const ShowFrame = memo(function ShowFrame({ showId }: { showId: string }): ReactElement {
+  const query = useShow(showId);
   const { data } = query;
-  const choose = (tab: ShowTab): void => navigation.setParams({ tab, messageId: undefined });
   return (
     <Screen
       back
@@ -53,19 +60,14 @@ export function ShowPage({ route, navigation }: ScreenProps<'Show'>): ReactEleme
       subtitle={data && subtitleOf(data)}
       menu={data && <ShowMenu show={data} />}
     >
-      <QueryState query={query}>
-        {(show) => <ShowTabs key={show.id} show={show} chosen={route.params.tab} onChoose={choose} />}
-      </QueryState>
+      <QueryState query={query}>{(show) => <ShowTabs key={show.id} show={show} />}</QueryState>
     </Screen>
   );
-}
+});
 
-interface TabsProps extends ShowTabProps {
-  chosen: ShowTab | undefined;
-  onChoose: (tab: ShowTab) => void;
-}
-
-function ShowTabs({ show, chosen, onChoose }: TabsProps): ReactElement {
+function ShowTabs({ show }: ShowTabProps): ReactElement {
+  const navigation = useNavigation<Props['navigation']>();
+  const chosen = useRoute<Props['route']>().params.tab;
   const { wide } = useBreakpoints();
   const count = useUnreadCount(show.id);
   const tabs = TABS.flatMap((tab) => (tab.value !== 'talkback' ? tab : wide ? [] : { ...tab, count }));
@@ -73,7 +75,11 @@ function ShowTabs({ show, chosen, onChoose }: TabsProps): ReactElement {
   return (
     <View style={styles.columns}>
       <View style={styles.main}>
-        <SubTabs tabs={tabs} value={value} onChange={onChoose} />
+        <SubTabs
+          tabs={tabs}
+          value={value}
+          onChange={(tab) => navigation.setParams({ tab, messageId: undefined })}
+        />
         <View style={styles.main}>
           <Content show={show} />
         </View>

@@ -17,22 +17,23 @@ const FRAME_HEIGHT = 180;
 interface Props {
   /** Draws the shapes, given the pixels to a canvas unit. */
   children: (scale: number) => ReactNode;
-  /** Beside the board on a wide screen, under it on a narrow one. */
+  /** Beside the board on a wide screen, under it on a narrow or upright one. */
   panel: ReactNode;
 }
 
 /** The grid and its audience edge, as large as fits. */
 export function Board({ children, panel }: Props): ReactElement {
   const colors = useColors();
-  const { twoColumns } = useBreakpoints();
-  const tallest = Math.max(height, useWindowDimensions().height - FRAME_HEIGHT);
+  const screen = useWindowDimensions();
+  const sideBySide = useBreakpoints().twoColumns && screen.width > screen.height;
+  const tallest = Math.max(height, screen.height - FRAME_HEIGHT);
   const [scale, setScale] = useState(0);
   return (
-    <View style={[styles.layout, twoColumns && styles.sideBySide]}>
+    <View style={[styles.layout, sideBySide && styles.sideBySide]}>
       <View
         style={[
           styles.board,
-          twoColumns && styles.share,
+          sideBySide && styles.share,
           { maxWidth: (tallest * width) / height, backgroundColor: colors.surface },
         ]}
       >
@@ -61,7 +62,7 @@ export function Board({ children, panel }: Props): ReactElement {
           Audience
         </Label>
       </View>
-      <View style={[styles.layout, twoColumns && styles.panel]}>{panel}</View>
+      <View style={[styles.layout, sideBySide && styles.panel]}>{panel}</View>
     </View>
   );
 }

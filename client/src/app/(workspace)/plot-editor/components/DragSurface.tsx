@@ -1,7 +1,7 @@
 import type { DraftAction } from '@crew/core/plots/draft';
 import { CANVAS, layerOf, movedBy, shapeAt } from '@crew/core/plots/geometry';
 import type { PlotItem } from '@crew/core/plots/schemas';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { startTransition, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -36,6 +36,9 @@ export function DragSurface({ items, selected, scale, dispatch }: Props): ReactE
   }));
   useLayoutEffect(() => travel.set(AT_REST), [items, travel]);
 
+  // Drawn in slices between the finger's moves, since a full plot takes a while.
+  const edit = (action: DraftAction): void => startTransition(() => dispatch(action));
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
@@ -44,7 +47,7 @@ export function DragSurface({ items, selected, scale, dispatch }: Props): ReactE
       const point = { x: x / scale / CANVAS.width, y: y / scale / CANVAS.height };
       const index = shapeAt(items, point, target.normal / 2 / scale);
       grip.set(index === null ? null : { index, x: absoluteX, y: absoluteY });
-      dispatch({ type: 'select', index });
+      edit({ type: 'select', index });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       const from = grip.get();
@@ -56,7 +59,7 @@ export function DragSurface({ items, selected, scale, dispatch }: Props): ReactE
       if (!item) return;
       const [right, down] = [absoluteX - from.x, absoluteY - from.y];
       if (!completed || Math.hypot(right, down) < TAP_SLOP) travel.set(AT_REST);
-      else dispatch({ type: 'place', position: movedBy(item, right / scale, down / scale) });
+      else edit({ type: 'place', position: movedBy(item, right / scale, down / scale) });
     });
 
   return (

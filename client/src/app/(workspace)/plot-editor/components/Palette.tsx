@@ -1,6 +1,7 @@
+import type { DraftAction } from '@crew/core/plots/draft';
 import { SHAPES } from '@crew/core/plots/geometry';
-import { PLOT_FULL_MESSAGE, SHAPE_TYPES, type ShapeType } from '@crew/core/plots/schemas';
-import type { ReactElement } from 'react';
+import { PLOT_FULL_MESSAGE, SHAPE_TYPES } from '@crew/core/plots/schemas';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -9,7 +10,12 @@ import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { GlyphIcon } from './GlyphIcon';
 
-export function Palette({ full, onAdd }: { full: boolean; onAdd: (type: ShapeType) => void }): ReactElement {
+interface Props {
+  full: boolean;
+  dispatch: (action: DraftAction) => void;
+}
+
+export const Palette = memo(function Palette({ full, dispatch }: Props): ReactElement {
   if (full) return <Banner message={`${PLOT_FULL_MESSAGE}. Delete one to add another.`} />;
   return (
     <Card style={styles.card}>
@@ -21,7 +27,7 @@ export function Palette({ full, onAdd }: { full: boolean; onAdd: (type: ShapeTyp
           <Touchable
             key={type}
             aria-label={`Add ${SHAPES[type].name}`}
-            onPress={() => onAdd(type)}
+            onPress={() => dispatch({ type: 'add', shape: type })}
             style={styles.shape}
           >
             <GlyphIcon type={type} />
@@ -33,7 +39,7 @@ export function Palette({ full, onAdd }: { full: boolean; onAdd: (type: ShapeTyp
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: space.xs },

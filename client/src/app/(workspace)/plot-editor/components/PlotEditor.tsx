@@ -131,10 +131,7 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
       <Board
         panel={
           <>
-            <Palette
-              full={content.items.length >= PLOT_ITEM_LIMIT}
-              onAdd={(shape) => dispatch({ type: 'add', shape })}
-            />
+            <Palette full={content.items.length >= PLOT_ITEM_LIMIT} dispatch={dispatch} />
             <Inspector item={selected === null ? undefined : content.items[selected]} dispatch={dispatch} />
           </>
         }

@@ -41,39 +41,45 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
   const label = {
     top: (height / 2 + labelOffset(item)) * scale,
     left: ((width - LABEL.width) / 2) * scale,
-    width: LABEL.width * scale,
+    minWidth: LABEL.width * scale,
+    maxWidth: LABEL.width * scale,
+    fontSize: LABEL.fontSize * scale,
+    lineHeight: LABEL.lineHeight * scale,
   };
-  const lettering = { fontSize: LABEL.fontSize * scale, lineHeight: LABEL.lineHeight * scale };
+  const drawing = (
+    <Svg width={box.width} height={box.height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+      <Glyph type={item.type} />
+      {selected && (
+        <Rect
+          x={1 - width / 2}
+          y={1 - height / 2}
+          width={width - 2}
+          height={height - 2}
+          rx={RING}
+          fill="none"
+          stroke={colors.actionText}
+          strokeWidth={1.5}
+          strokeDasharray="4 2"
+        />
+      )}
+    </Svg>
+  );
   return (
     <View accessible role="img" aria-label={`${nameOf(item)}, ${placeOf(item)}`} style={[styles.shape, box]}>
-      <View style={item.rotation !== 0 && { transform: [{ rotate: `${item.rotation}deg` }] }}>
-        <Svg
-          width={box.width}
-          height={box.height}
-          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-        >
-          <Glyph type={item.type} />
-          {selected && (
-            <Rect
-              x={1 - width / 2}
-              y={1 - height / 2}
-              width={width - 2}
-              height={height - 2}
-              rx={RING}
-              fill="none"
-              stroke={colors.actionText}
-              strokeWidth={1.5}
-              strokeDasharray="4 2"
-            />
-          )}
-        </Svg>
-      </View>
+      {item.rotation === 0 ? (
+        drawing
+      ) : (
+        <View style={{ transform: [{ rotate: `${item.rotation}deg` }] }}>{drawing}</View>
+      )}
       {item.label !== '' && (
-        <View style={[styles.shape, label]}>
-          <Label color="strong" allowFontScaling={false} numberOfLines={3} style={[styles.label, lettering]}>
-            {item.label}
-          </Label>
-        </View>
+        <Label
+          color="strong"
+          allowFontScaling={false}
+          numberOfLines={3}
+          style={[styles.shape, styles.label, label]}
+        >
+          {item.label}
+        </Label>
       )}
     </View>
   );

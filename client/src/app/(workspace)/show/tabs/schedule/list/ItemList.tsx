@@ -1,16 +1,15 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
-import type { ShowDay } from '@crew/core/time/clock';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, useTransition, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { usePainted } from '@/lib/after-paint';
 import { useSteadyCallback } from '@/lib/steady-callback';
-import { DragContext, DragHandle, StepContext, type StepItem } from './drag/DragHandle';
+import { DragContext, StepContext, type StepItem } from './drag/DragHandle';
 import { HeldRow } from './drag/HeldRow';
 import { RowDrag } from './drag/row-drag';
 import { RowSlot } from './drag/RowSlot';
-import { ItemRow, type RowActions } from './ItemRow';
+import type { RowSetting } from './ItemRow';
 import type { ScheduleRow } from './rows';
 import { useMounting } from './use-mounting';
 
@@ -18,14 +17,12 @@ import { useMounting } from './use-mounting';
 const MOUNTED_LIMIT = 100;
 const LAYOUT_SETTLES_MS = 250;
 
-interface Props extends RowActions {
+interface Props extends RowSetting {
   rows: ScheduleRow[];
-  day: ShowDay;
   header: ReactElement;
   /** The least height that the header and the tab's other parts take from the rows. */
   heightTaken: number;
-  /** Whether rows have handles. They work while `onStep` is given. */
-  handles: boolean;
+  /** The handles work while this is given. */
   onStep: StepItem | undefined;
   onDrop: (item: ScheduleItem, onto: ScheduleItem) => void;
   /** An item that I have just added. */
@@ -36,7 +33,7 @@ const NO_ROWS: ScheduleRow[] = [];
 const keyOf = (row: ScheduleRow): string => row.item.id;
 
 export function ItemList(props: Props): ReactElement {
-  const { rows, day, header, heightTaken, handles, onOpen, onRetime, onStep, onDrop, addedId } = props;
+  const { rows, header, heightTaken, onStep, onDrop, addedId, ...setting } = props;
   const frame = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
   const recycler = useRef<FlashListRef<ScheduleRow>>(null);
@@ -46,31 +43,15 @@ export function ItemList(props: Props): ReactElement {
   const draggable = usePainted() && onStep !== undefined;
 
   const [drag] = useState(() => new RowDrag());
+  const [dropping, startDrop] = useTransition();
+  const drop: Props['onDrop'] = (item, onto) => startDrop(() => onDrop(item, onto));
+  useLayoutEffect(() => {
+    if (!dropping) drag.letGo();
+  }, [drag, dropping]);
   useLayoutEffect(() => {
     const view = scroller.current ?? recycler.current?.getNativeScrollRef();
-    drag.follow({ rows, frame: frame.current, scroller: view, onDrop });
+    drag.follow({ rows, frame: frame.current, scroller: view, onDrop: drop });
   });
-
-  const renderRow = useCallback(
-    (row: ScheduleRow) => (
-      <ItemRow
-        {...row}
-        day={day}
-        onOpen={onOpen}
-        onRetime={onRetime}
-        Handle={handles ? DragHandle : undefined}
-      />
-    ),
-    [day, onOpen, onRetime, handles],
-  );
-  const renderCell = useCallback(
-    ({ item: row, index }: { item: ScheduleRow; index: number }) => (
-      <RowSlot drag={drag} index={index} style={styles.cell}>
-        {renderRow(row)}
-      </RowSlot>
-    ),
-    [drag, renderRow],
-  );
 
   // Typing a day in order keeps its latest line in view.
   const addedLast = addedId !== undefined && mounted.at(-1)?.item.id === addedId;
@@ -95,7 +76,9 @@ export function ItemList(props: Props): ReactElement {
               ref={recycler}
               data={rows}
               keyExtractor={keyOf}
-              renderItem={renderCell}
+              renderItem={({ item, index }) => (
+                <RowSlot {...item} {...setting} drag={drag} index={index} style={styles.cell} />
+              )}
               overrideProps={SCREENFUL_AT_ONCE}
               ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
               maintainVisibleContentPosition={{ disabled: true }}
@@ -104,16 +87,14 @@ export function ItemList(props: Props): ReactElement {
             <ScrollView {...scrolling} ref={scroller} contentContainerStyle={styles.content}>
               {header}
               {mounted.map((row, index) => (
-                <RowSlot key={keyOf(row)} drag={drag} index={index}>
-                  {renderRow(row)}
-                </RowSlot>
+                <RowSlot key={keyOf(row)} {...row} {...setting} drag={drag} index={index} />
               ))}
             </ScrollView>
           )}
         </DragContext>
         {draggable && (
           <View style={styles.over}>
-            <HeldRow drag={drag} renderRow={renderRow} />
+            <HeldRow {...setting} drag={drag} />
           </View>
         )}
       </StepContext>

@@ -26,6 +26,9 @@ const CHANGE_MARKS: Partial<Record<NetChange['kind'], Mark>> = {
   edited: 'Changed',
 };
 
+/** The item's sheet has the whole name. */
+const LONG_STAGE = /^(.{30}).{2,}$/u;
+
 /** What the list says about an item. All but the item are plain values, so that an unchanged row is not redrawn. */
 export interface ScheduleRow {
   item: ScheduleItem;
@@ -60,7 +63,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
     const date = dateIn(item.startsAt, show.timezone);
     const soon = next.has(item) && minutesBetween(now, item.startsAt) < DAY_MINUTES;
     const details = [
-      item.stage,
+      item.stage?.replace(LONG_STAGE, '$1…'),
       date !== show.date && formatDay(date),
       soon && formatCountdown(item.startsAt, now),
       item.endsAt && `until ${timeOf(item.endsAt)}`,

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { space, target } from '@/constants/layout';
 import { afterPaint } from '@/lib/after-paint';
@@ -17,7 +17,7 @@ export function useMounting<Row>(rows: Row[], heightTaken: number): Row[] {
   if (count >= rows.length && count !== Infinity) setCount(Infinity);
 
   useEffect(() => {
-    if (count !== Infinity) return afterPaint(() => setCount(count + ROWS_AT_A_TIME));
+    if (count !== Infinity) return afterPaint(() => startTransition(() => setCount(count + ROWS_AT_A_TIME)));
   }, [count]);
 
   return useMemo(() => rows.slice(0, count), [rows, count]);

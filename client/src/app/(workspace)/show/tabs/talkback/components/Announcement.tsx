@@ -13,7 +13,7 @@ import { showFailure } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { confirmAnnouncement, confirmationQueue, type ListedMessage } from '@/lib/talkback/outgoing';
 import { useShowClock, useThreadTools } from '../context';
-import { useStamp } from '../useStamp';
+import { Byline } from './Byline';
 import { MessageBody } from './MessageBody';
 import { QuotedMessage } from './QuotedMessage';
 import { Refused } from './Refused';
@@ -25,7 +25,6 @@ export function Announcement({
   message: ListedMessage;
   more: ReactElement;
 }): ReactElement {
-  const stamp = useStamp(message);
   return (
     <Card stripe={message.confirmedAt ? 'green' : 'amber'} style={styles.card}>
       <Row style={styles.heading}>
@@ -34,9 +33,7 @@ export function Announcement({
           <Label variant="caps" color="warning">
             Announcement
           </Label>
-          <Label variant="small">
-            {message.senderName} · <Label variant="small">{stamp}</Label>
-          </Label>
+          <Byline message={message} />
         </View>
         {message.pinned && <Icon name="bookmark" size={16} color="muted" />}
         {more}

@@ -1,4 +1,5 @@
 import { formatSize } from '@crew/core/files/size';
+import { FILE_DELETED } from '@crew/core/talkback/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FileThumbnail, hasThumbnail } from '@/components/FileThumbnail';
@@ -21,7 +22,7 @@ export function Attachment({
 }): ReactElement {
   const { openFile, openActions } = useThreadTools();
   const faint = onAction ? 'onAction' : 'muted';
-  if (!message.file || !message.fileId) return <Label color={faint}>This file was deleted</Label>;
+  if (!message.file || !message.fileId) return <Label color={faint}>{FILE_DELETED}</Label>;
 
   const file = { ...message.file, id: message.fileId };
   const pictured = hasThumbnail(file);

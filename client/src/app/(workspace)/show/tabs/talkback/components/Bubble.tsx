@@ -6,11 +6,12 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { statusColors } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
+import { filled } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
-import { useStamp } from '../useStamp';
 import { Attachment } from './Attachment';
+import { Byline } from './Byline';
 import { MessageBody } from './MessageBody';
 import { QuotedMessage } from './QuotedMessage';
 
@@ -22,39 +23,23 @@ interface Props {
 }
 
 export function Bubble({ message, mine, grouped }: Props): ReactElement {
-  const { kind, body, senderName, queued } = message;
+  const { kind, body, queued } = message;
   const colors = useColors();
   const { id: memberId, department } = useMe().member;
-  const stamp = useStamp(message);
   const ink = mine ? 'onAction' : 'strong';
   const faint = mine ? 'onAction' : 'muted';
-  const named = !mine || kind === 'quick';
   const forMe = !mine && isMentioned(message.mentions, { memberId, department });
 
   const caption = (
     <Row style={styles.caption}>
       {message.pinned && <Icon name="bookmark" size={13} color={faint} />}
       {queued && <Icon name={queued.refusal ? 'alert-circle' : 'clock'} size={13} color={faint} />}
-      <Label variant="small" color={faint} style={styles.captionText}>
-        {named && (
-          <>
-            <Label variant="small" color={ink} bold style={styles.captionText}>
-              {senderName}
-            </Label>
-            {' · '}
-          </>
-        )}
-        <Label variant="small" color={faint} style={styles.captionText}>
-          {stamp}
-        </Label>
-      </Label>
+      <Byline message={message} named={!mine || kind === 'quick'} onAction={mine} />
     </Row>
   );
 
   return (
-    <View
-      style={[styles.bubble, { backgroundColor: mine ? colors.action : colors.card }, forMe && styles.forMe]}
-    >
+    <View style={[styles.bubble, filled(mine ? colors.action : colors.card), forMe && styles.forMe]}>
       {!mine && !grouped && caption}
       {message.replyToId && <QuotedMessage quote={message.quote} />}
       {kind === 'file' && <Attachment message={message} onAction={mine} />}
@@ -84,6 +69,5 @@ const styles = StyleSheet.create({
   },
   forMe: { borderLeftWidth: 5, borderLeftColor: statusColors.blue },
   caption: { gap: space.xs },
-  captionText: { flexShrink: 1, fontSize: 13 },
   thumb: { fontSize: 28, lineHeight: 34 },
 });

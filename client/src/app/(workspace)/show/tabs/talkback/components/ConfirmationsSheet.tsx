@@ -56,6 +56,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
       <QueryState query={query}>
         {(all) => (
           <FlashList
+            tabIndex={0}
             data={rowsOf(all)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
@@ -102,7 +103,9 @@ function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Conf
     <Row testID="confirmation" style={styles.person}>
       <Avatar name={displayName} />
       <View style={styles.name}>
-        <Label variant="strong">{displayName}</Label>
+        <Label variant="strong" numberOfLines={2}>
+          {displayName}
+        </Label>
         {detail !== '' && <Label variant="meta">{detail}</Label>}
       </View>
       {phone && !confirmedAt && <PhoneButton name={displayName} phone={phone} />}
@@ -113,6 +116,6 @@ function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Conf
 const styles = StyleSheet.create({
   heading: { paddingTop: space.gutter, paddingBottom: space.xs },
   outcome: { gap: space.sm },
-  person: { minHeight: target.glove, gap: space.gutter },
+  person: { minHeight: target.glove, gap: space.gutter, paddingVertical: space.xs },
   name: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { dateIn } from '@crew/core/time/zones';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
@@ -47,15 +48,9 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
   const grouped = sameDay && !firstUnread && continues(message, previous);
 
   const more = (
-    // Plainer than the kit's Touchable, whose ripple is too costly to mount in every row.
-    <Pressable
-      role="button"
-      aria-label="Message actions"
-      onPress={() => openActions(message)}
-      style={({ pressed }) => [styles.more, pressed && { backgroundColor: colors.pressed }]}
-    >
+    <PlainTouchable aria-label="Message actions" onPress={() => openActions(message)} style={styles.more}>
       <Icon name="more-horizontal" size={18} color="strong" />
-    </Pressable>
+    </PlainTouchable>
   );
   const holdable = { accessible: false, tabIndex: -1, onLongPress: () => openActions(message) } as const;
 

@@ -3,7 +3,7 @@ import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buttonPaint } from '@/components/Button/paint';
 import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
+import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { showFailure } from '@/lib/overlays';
@@ -29,7 +29,7 @@ export const QuickReplies = memo(function QuickReplies({ onSent }: { onSent: () 
   return (
     <View role="group" aria-label="Quick replies" style={styles.bar}>
       {QUICK_REPLIES.map((body) => (
-        <Touchable key={body} onPress={() => send(body)} style={[styles.reply, box]}>
+        <PlainTouchable key={body} onPress={() => send(body)} style={[styles.reply, box]}>
           <Label
             variant="button"
             maxFontSizeMultiplier={1.3}
@@ -37,7 +37,7 @@ export const QuickReplies = memo(function QuickReplies({ onSent }: { onSent: () 
           >
             {body}
           </Label>
-        </Touchable>
+        </PlainTouchable>
       ))}
     </View>
   );

@@ -4,16 +4,11 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useStore } from 'zustand';
 import { radius } from '@/constants/layout';
 import { themedStyles } from '@/constants/theme';
-import type { ScheduleRow } from '../rows';
+import { ItemRow, type RowSetting } from '../ItemRow';
 import type { RowDrag } from './row-drag';
 
-interface Props {
-  drag: RowDrag;
-  renderRow: (row: ScheduleRow) => ReactElement;
-}
-
 /** A copy of the held row, over the list. It follows a shared value, so moving it renders nothing. */
-export function HeldRow({ drag, renderRow }: Props): ReactElement {
+export function HeldRow({ drag, ...setting }: RowSetting & { drag: RowDrag }): ReactElement {
   const styles = useStyles();
   const hold = useStore(drag.state, (state) => state.hold);
   const travel = useSharedValue(0);
@@ -23,7 +18,11 @@ export function HeldRow({ drag, renderRow }: Props): ReactElement {
 
   return (
     <Animated.View aria-hidden style={following}>
-      {hold && <View style={[styles.lifted, { top: hold.top }]}>{renderRow(hold.row)}</View>}
+      {hold && (
+        <View style={[styles.lifted, { top: hold.top }]}>
+          <ItemRow {...hold.row} {...setting} />
+        </View>
+      )}
     </Animated.View>
   );
 }

@@ -75,12 +75,14 @@ export class RowDrag {
     this.aim();
   }
 
+  /** A row that has moved stays held, for the list to let go once it shows the new order. */
   drop(): void {
     const { hold } = this.state.getState();
     const { rows, onDrop } = this.list;
     const onto = hold && rows[hold.to];
-    this.letGo();
+    cancelAnimationFrame(this.nextFrame);
     if (onto && hold.to !== hold.from) onDrop(hold.row.item, onto.item);
+    else this.letGo();
   }
 
   letGo(): void {

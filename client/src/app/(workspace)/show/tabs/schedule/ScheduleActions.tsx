@@ -1,0 +1,125 @@
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { useMutation } from '@tanstack/react-query';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ActionMenu } from '@/components/ActionMenu';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { showFailure } from '@/lib/overlays';
+import { useHourCycle } from '@/lib/preferences';
+import { printDaySheet } from '@/lib/printing';
+import { useIsManager } from '@/lib/session';
+import { QuickEntry } from './editor/QuickEntry';
+import type { OpenSheet } from './ScheduleSheet';
+import type { ScheduleList } from './use-schedule-list';
+
+/** Below this width the three actions fit only without their icons. */
+const ROOM_FOR_ICONS = 360;
+
+interface Props extends Pick<ScheduleList, 'stage' | 'after'> {
+  show: Show;
+  managing: boolean;
+  editable: boolean;
+  pushFrom: ScheduleItem | undefined;
+  undoLast: (() => void) | undefined;
+  onOpen: (sheet: OpenSheet) => void;
+  onAdded: (item: ScheduleItem) => void;
+}
+
+/** Quick entry, the buttons and the menu under the list. */
+export const ScheduleActions = memo(function ScheduleActions(props: Props): ReactElement {
+  const { show, stage, after, managing, editable, pushFrom, undoLast, onOpen, onAdded } = props;
+  const cycle = useHourCycle();
+  const manager = useIsManager();
+  const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
+  const [menuOpen, setMenuOpen] = useState(false);
+  const printing = useMutation({ mutationFn: () => printDaySheet(show, cycle), onError: showFailure });
+
+  const more = (
+    <IconButton
+      icon="more-horizontal"
+      label="More for the schedule"
+      variant="secondary"
+      onPress={() => setMenuOpen(true)}
+    />
+  );
+
+  return (
+    <>
+      {managing && (
+        <QuickEntry
+          show={show}
+          stage={stage}
+          after={after}
+          disabled={!editable}
+          onAdded={onAdded}
+          onUnsettled={(draft) => onOpen({ name: 'new', draft })}
+        >
+          {more}
+        </QuickEntry>
+      )}
+      <Row style={styles.actions}>
+        {managing && (
+          <Button
+            label="Push"
+            icon={roomy ? 'fast-forward' : undefined}
+            variant="secondary"
+            grow
+            disabled={!editable || !pushFrom}
+            onPress={() => pushFrom && onOpen({ name: 'push', item: pushFrom })}
+          />
+        )}
+        <Button
+          label="Day sheet"
+          icon={roomy ? 'printer' : undefined}
+          variant="secondary"
+          grow
+          loading={printing.isPending}
+          onPress={printing.mutate}
+        />
+        {managing && (
+          <Button
+            label="Add item"
+            icon={roomy ? 'plus' : undefined}
+            grow
+            disabled={!editable}
+            onPress={() => onOpen({ name: 'new' })}
+          />
+        )}
+        {manager && !managing && more}
+      </Row>
+      {menuOpen && (
+        <ActionMenu
+          title="Schedule"
+          onClose={() => setMenuOpen(false)}
+          actions={[
+            undoLast !== undefined && {
+              label: 'Undo the last push',
+              icon: 'rotate-ccw',
+              disabled: !editable,
+              onPress: undoLast,
+            },
+            {
+              label: 'Paste or import',
+              icon: 'upload',
+              disabled: !editable,
+              onPress: () => onOpen({ name: 'import' }),
+            },
+            {
+              label: 'Apply a template',
+              icon: 'copy',
+              disabled: !editable,
+              onPress: () => onOpen({ name: 'template' }),
+            },
+            { label: 'Who has seen it', icon: 'eye', onPress: () => onOpen({ name: 'views' }) },
+            { label: 'History', icon: 'list', onPress: () => onOpen({ name: 'history' }) },
+          ]}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ actions: { marginTop: 'auto' } });

@@ -1,0 +1,64 @@
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { NowNextCard } from '@/components/NowNextCard';
+import { Row } from '@/components/Row';
+import { space } from '@/constants/layout';
+import { ManagerNotices } from './ManagerNotices';
+import type { OpenSheet } from './ScheduleSheet';
+
+interface Props {
+  show: Show;
+  items: ScheduleItem[];
+  managing: boolean;
+  editable: boolean;
+  nowAndNext: boolean;
+  onOpen: (sheet: OpenSheet) => void;
+}
+
+/** What scrolls above the rows, or stands in for them on an empty day. */
+export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactElement {
+  const { show, items, managing, editable, nowAndNext, onOpen } = props;
+  return (
+    <>
+      {show.status === 'cancelled' && (
+        <Banner tone="danger" icon="slash" message="This show is cancelled, so its schedule is closed" />
+      )}
+      {managing && <ManagerNotices show={show} items={items} onWho={() => onOpen({ name: 'views' })} />}
+      {nowAndNext && <NowNextCard show={show} />}
+      {items.length === 0 && (
+        <EmptyState
+          icon="clock"
+          title="No schedule yet"
+          hint={
+            managing
+              ? 'Type the first item below, or start from a day sheet or a template.'
+              : 'It appears here as soon as a production manager adds it.'
+          }
+        />
+      )}
+      {items.length === 0 && editable && (
+        <Row wrap justify="center" style={styles.starters}>
+          <Button
+            label="Paste or import"
+            icon="upload"
+            variant="secondary"
+            onPress={() => onOpen({ name: 'import' })}
+          />
+          <Button
+            label="Apply a template"
+            icon="copy"
+            variant="secondary"
+            onPress={() => onOpen({ name: 'template' })}
+          />
+        </Row>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ starters: { marginTop: -space.xl, marginBottom: space.lg } });
