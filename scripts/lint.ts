@@ -1,6 +1,6 @@
 // Runs every check even after one fails, so that one run shows all there is to fix.
 import { availableParallelism } from 'node:os';
-import { inLanes } from './lib/lanes';
+import pLimit from 'p-limit';
 import { announce, succeeds } from './lib/run';
 import { tool } from './lib/tool';
 
@@ -17,7 +17,7 @@ const checks: [label: string, args: string[]][] = [
 
 announce('Running ESLint, Prettier and tsc');
 const failed: string[] = [];
-await inLanes(availableParallelism(), checks, async ([label, args]) => {
+await pLimit(availableParallelism()).map(checks, async ([label, args]) => {
   if (!(await succeeds(process.execPath, args, { label }))) failed.push(label);
 });
 announce(failed.length > 0 ? `Lint failed: ${failed.join(', ')}` : 'Lint is clean');

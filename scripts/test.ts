@@ -1,6 +1,6 @@
 // Runs the named suites, or all of them, and adds up their results.
 import { availableParallelism } from 'node:os';
-import { inLanes } from './lib/lanes';
+import pLimit from 'p-limit';
 import { announce } from './lib/run';
 import { CORES_PER_SUITE } from './test/runners';
 import { type Outcome, suites } from './test/suites';
@@ -19,7 +19,7 @@ const total = { passed: 0, failed: 0 };
 const summary: string[] = [];
 const chosen = Object.entries(suites).filter(([name]) => named.length === 0 || named.includes(name));
 const lanes = Math.max(Math.floor(availableParallelism() / CORES_PER_SUITE), 1);
-await inLanes(lanes, chosen, async ([name, runSuite]) => {
+await pLimit(lanes).map(chosen, async ([name, runSuite]) => {
   announce(`Testing: ${name}`);
   const started = Date.now();
   const outcome = await runSuite(name).catch((error: unknown): Outcome => {

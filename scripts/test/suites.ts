@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { buildIfStale } from '../build/freshness';
 import { server } from '../build/server';
 import { web } from '../build/web';
@@ -8,14 +9,8 @@ import { type Counts, jest, phoneBundles, playwright, vitest } from './runners';
 
 export type Outcome = Counts | { leftOutBecause: string };
 
-let setUps: Promise<unknown> = Promise.resolve();
-
 /** Suites run side by side, but they share the builds and apt's lock. */
-function inTurn(setUp: () => Promise<void>): Promise<void> {
-  const done = setUps.then(setUp);
-  setUps = done.catch(() => undefined);
-  return done;
-}
+const inTurn = pLimit(1);
 
 async function onSqlite(name: string): Promise<Outcome> {
   await inTurn(() => buildIfStale(server));
