@@ -19,10 +19,10 @@ const withSentry = test.extend<{ sentry: { dsn: string; received: string[] } }>(
   serverOptions: ({ sentry }, use) => use({ env: { SENTRY_DSN: sentry.dsn } }),
 });
 
-/** Throws from a script of the page, as a fault in the app would. */
+/** Throws from a script of the page. Not from a timer, whose errors the test's clock catches. */
 async function crash(page: Page, statement: string) {
   const thrown = page.waitForEvent('pageerror');
-  await page.evaluate(`setTimeout(function openShow() { ${statement} })
+  await page.evaluate(`queueMicrotask(function openShow() { ${statement} })
 //# sourceURL=${new URL('/faulty.js', page.url())}`);
   await thrown;
 }
