@@ -13,9 +13,9 @@ const HEADINGS = {
     'start,starts,begin,begins,from,on stage,on,time,times,set,set times,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
   end: 'end,ends,finish,stop,until,to,off stage,off,fin,ende,bis',
   duration: 'duration,length,dur,mins,minutes,set length,duree,dauer,duracion',
-  date: 'date,day,jour,datum,tag,fecha,dia',
+  date: 'date,start date,show date,event date,day,jour,datum,tag,fecha,dia',
   label:
-    'item,label,title,name,activity,event,artist,act,band,performer,session,what,task,description,activite,titre,artiste,programmpunkt,programm,actividad',
+    'item,label,title,subject,name,activity,event,artist,act,band,performer,session,what,task,description,activite,titre,artiste,programmpunkt,programm,actividad',
   stage: 'stage,location,place,room,area,where,scene,lieu,salle,buhne,ort,escenario,lugar',
   note: 'notes,note,comments,comment,remarks,details,info,description,remarques,commentaires,bemerkung,notizen,notas',
 };
@@ -65,6 +65,11 @@ export function columnsNamedBy({ cells }: SheetRow): Columns | null {
   return cells.filter(Boolean).length > 1 ? columns : null;
 }
 
+/** Whether a row of headings names its start again, as two tables side by side do. */
+export function repeatsStart({ cells }: SheetRow, { start = 0 }: Columns): boolean {
+  return cells.lastIndexOf(cells[start] ?? '') > start;
+}
+
 interface Column {
   index: number;
   /** Without the blank ones. */
@@ -94,7 +99,8 @@ const variety = ({ values }: Column): number => new Set(values).size;
 /** The label is the text that varies most, and a stage is text whose every value comes back. */
 export function withTextColumns(known: Columns, rows: SheetRow[], dates: DateContext): Columns {
   if (known.label !== undefined) return known;
-  const isText = (value: string): boolean => !isNumber(value) && !parseTimeCell(value, dates);
+  const isText = (value: string): boolean =>
+    !isNumber(value) && !parseTimeCell(value, dates) && !/^\d[\d./-]+$/.test(value);
   const [label, ...others] = columnsOf(rows)
     .filter((column) => !Object.values(known).includes(column.index) && mostly(column, isText))
     .sort((a, b) => variety(b) - variety(a) || a.index - b.index);

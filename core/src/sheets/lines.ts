@@ -4,17 +4,34 @@ import { hasWords, parseDuration, problemAt, type Entry, type Findings } from '.
 import { linesWithLoneHours } from './lone-hours';
 
 const LINE_LIMIT = 500;
-const BULLET = /^(?:[-*•·▪◦\u2010-\u2015] ?|\d{1,2}[.)] (?=\D|\d+[:.ap]))/;
-const QUOTE_MARKS = /^(?:> ?)+/;
+const BULLET =
+  /^(?:[-*•·▪◦\u2010-\u2015] ?|\p{Emoji_Presentation}+\ufe0f? ?|\p{Extended_Pictographic}\ufe0f ?|\d{1,2}[.)] (?=\D|\d+[:.ap]))/u;
+// A mail's "> ", or the "[3/10/27, 9:14 AM] Pat: " of a message copied from a chat.
+const QUOTE_MARKS = /^(?:> ?)+|^\[(?=[^\]]*\d[/.]\d+[/.]\d)[^\]]{10,30}\] [^:]{1,40}: /;
+const BETWEEN_ITEMS = / \/\/? | [|•·] |[,;] /;
+const ZONE_NAME = /^(?:[ECMP][SD]?T|CES?T|BST|GMT|UTC)$/;
 const GREETING =
   /^(?:(?:hi|hello|hey|dear)\b[^,\d]{0,20}(?:[,!]|$)|(?:many )?thanks\b|thank you|cheers|(?:best |kind )?regards|best,?$|see you)/i;
 const ABOUT_THE_SHEET =
   /^#|^date:|\b(?:exported|generated|printed|updated|revised|created|sent|as of|wrote)\b/i;
-const STAGE_HEADING = /^(?:\S+ ){0,2}(?:stage|tent|room|hall)(?: \w{1,2})?:?$/i;
+export const STAGE_HEADING = /^(?:\S+ ){0,2}(?:stage|tent|room|hall)(?: \w{1,2})?:?$/i;
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
 const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?min(?:ute)?s?)\)?)$/i;
 
 const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
+
+type Timing = Pick<Entry, 'label' | 'range' | 'duration' | 'loneHour'>;
+
+/** The items of "Doors 7pm / Support 8pm". None unless every part has a time and a name, in the same order. */
+function runTogetherIn(text: string): Timing[] {
+  const parts = text.split(BETWEEN_ITEMS);
+  if (parts.length === 1 || new Set(parts.map((part) => /^\d/.test(part))).size > 1) return [];
+  const items = parts
+    .flatMap((part) => splitLine(part) ?? [])
+    .filter(({ rest, onlyDigits }) => rest && !onlyDigits && !ZONE_NAME.test(rest))
+    .map(({ rest, range }) => ({ label: rest, range, duration: null }));
+  return items.length === parts.length ? items : [];
+}
 
 /** Reads free text a line at a time, and remembers the day and stage headings above. */
 export class LineReader {
@@ -50,19 +67,14 @@ export class LineReader {
     const dated = findDate(text, this.dates);
     if (dated && ABOUT_THE_SHEET.test(text)) return;
     const timed = this.readTimes(dated?.rest ?? text, line);
-    if (timed && !timed.label) return report('has no name');
+    if (timed && !timed.label) return report('has no name on the same line');
     if (timed) {
       const heading = this.date === null ? null : { date: this.date, by: 'heading' as const };
       const when = dated ? { date: dated.date, by: 'time' as const } : heading;
-      this.findings.entries.push({
-        line,
-        text,
-        stage: this.stage,
-        note: null,
-        dated: when,
-        endDate: null,
-        ...timed,
-      });
+      const entry = { line, text, stage: this.stage, note: null, dated: when, endDate: null };
+      const several = runTogetherIn(dated?.rest ?? text);
+      for (const item of several.length > 0 ? several : [timed])
+        this.findings.entries.push({ ...entry, ...item });
       this.lastListedLine = line;
       return;
     }
@@ -78,10 +90,7 @@ export class LineReader {
     }
   }
 
-  private readTimes(
-    text: string,
-    line: number,
-  ): Pick<Entry, 'label' | 'range' | 'duration' | 'loneHour'> | null {
+  private readTimes(text: string, line: number): Timing | null {
     const split = splitLine(text);
     if (split && !split.onlyDigits) return { label: split.rest, range: split.range, duration: null };
     const [, leading, after, before, trailing] = ONLY_A_DURATION.exec(text) ?? [];

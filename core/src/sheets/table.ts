@@ -1,9 +1,17 @@
-import { columnsByContents, columnsNamedBy, parseTimeCell, withTextColumns, type Columns } from './columns';
+import {
+  columnsByContents,
+  columnsNamedBy,
+  parseTimeCell,
+  repeatsStart,
+  withTextColumns,
+  type Columns,
+} from './columns';
 import { findDate, type DateContext } from './dates';
 import { hasWords, parseDuration, problemAt, type Entry, type Findings, type SheetRow } from './entries';
 import { LineReader } from './lines';
 
 const NO_END = /^(?:tbc|tba|tbd|n\/a|late|close|[^a-z\d]*)$/i;
+const SIDE_BY_SIDE = 'heads tables side by side, and only the first was read. Put one below the other';
 
 const textOf = ({ cells }: SheetRow): string => cells.filter(Boolean).join(' ');
 
@@ -51,6 +59,9 @@ export function readTable(rows: SheetRow[], dates: DateContext): Findings | null
     const text = textOf(row);
     const heading = headings[index];
     if (heading?.label !== undefined) columns = heading;
+    if (heading && repeatsStart(row, heading)) {
+      findings.problems.push(problemAt({ line: row.line, text }, SIDE_BY_SIDE));
+    }
     if (heading || !hasWords(text)) return;
 
     const filled = row.cells.filter(Boolean).length;

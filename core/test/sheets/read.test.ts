@@ -121,6 +121,46 @@ test('columns without headings are found by what they hold', () => {
   ]);
 });
 
+test.each([
+  ['Doors 7pm / Support 8pm / Headliner 9pm', ['19:00 Doors', '20:00 Support', '21:00 Headliner']],
+  ['2pm Load in, 4-5pm soundcheck', ['14:00 Load in', '16:00-17:00 soundcheck']],
+  ['9:00am Keynote, Room 2.14', ['09:00 Keynote, Room 2.14']],
+  ['Stream 9pm ET / 8pm CT', ['21:00 Stream ET / 8pm CT']],
+  ['Runner 2pm 312-555-0142', ['14:00 Runner 312-555-0142']],
+  ['Pat Lee, (312) 555-0142', []],
+  ['🚪7pm Doors\n🍽️ 7:30pm Dinner', ['19:00 Doors', '19:30 Dinner']],
+  ['[3/10/27, 9:14:22 AM] Pat: 8am Load In\n7pm Doors', ['08:00 Load In', '19:00 Doors']],
+  ['Start|Item\n2027-03-13T01:00:00Z|Doors\n2027-03-12T21:00-05:00|Show', ['19:00 Doors', '20:00 Show']],
+])('%j is read as %j', (text, items) => {
+  expect(read(text)).toMatchObject({ items, problems: [] });
+});
+
+test("a calendar's export keeps its other days out, and its end date out of the notes", () => {
+  const text =
+    'Subject|Start Date|Start Time|End Date\nDoors|3/12/2027|7 PM|3/12/2027\nDoors|3/13/2027|6 PM|3/13/2027';
+  expect(readSheet(sheetOf(text), day)).toMatchObject({
+    rows: [{ row: { label: 'Doors', start: 19 * 60, note: null } }],
+    problems: [{ line: 3, message: expect.stringContaining('is on Sat Mar 13') }],
+  });
+});
+
+test('a grid with a column for each stage gives an item for each act', () => {
+  const text =
+    'Time|Main Stage|Stage 2|Barn\n12:00|Opener|DJ|\n1:00|||\n2:00|||Folk\n|SATURDAY||\n12:00|Choir||';
+  expect(read(text)).toMatchObject({
+    items: ['12:00 Opener @ Main Stage', '12:00 DJ @ Stage 2', '14:00 Folk @ Barn'],
+    problems: [{ line: 6, message: expect.stringContaining('is on Sat Mar 13') }],
+  });
+  expect(read('Time|Who|Stage|Dressing room\n19:00|Opener|Main|B').items).toEqual(['19:00 Opener @ Main']);
+});
+
+test('a second table beside the first is not dropped unsaid', () => {
+  expect(read('Time|Item|Time|Item\n8am|Load In|7pm|Doors')).toMatchObject({
+    items: ['08:00 Load In'],
+    problems: [{ line: 1, message: expect.stringContaining('side by side') }],
+  });
+});
+
 test('a row that cannot be used is quoted with its line', () => {
   const text = `Start|End|Item|Duration\n||Intro|0:10\n19:00|soon|Doors|\n20:00|||\n21:00||${'x'.repeat(121)}|`;
   const { items, problems } = read(text);

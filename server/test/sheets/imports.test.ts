@@ -55,11 +55,13 @@ describe('a preview', () => {
       '50 MB',
     ],
     ['half a workbook', () => workbookOf({ Day: [['7pm', 'Doors']] }).subarray(0, 300), 'cannot be read'],
-    ['a PDF', () => Buffer.from('%PDF-1.7\n1 0 obj'), 'not text, CSV or .xlsx'],
+    ['a PDF', () => Buffer.from('%PDF-1.7\n1 0 obj'), 'not plain text, CSV or .xlsx'],
+    ['rich text', () => Buffer.from('{\\rtf1\\ansi\n7pm Doors\\par\n}'), 'not plain text'],
+    ['a calendar', () => Buffer.from('BEGIN:VCALENDAR\r\nEND:VCALENDAR'), 'not plain text'],
     [
       'other binary data',
       () => Buffer.from(Array.from({ length: 900 }, (_, index) => index * 7)),
-      'not text, CSV or .xlsx',
+      'not plain text, CSV or .xlsx',
     ],
   ])('says what is wrong with %s', async (_name, bytes, message) => {
     const day = { date: '2027-03-12', timezone: 'America/Chicago' };

@@ -5,14 +5,15 @@ import Papa from 'papaparse';
 import { refuseTooManyRows } from './limits';
 
 const SAMPLE_LENGTH = 2_000;
+const OTHER_FORMAT = /^(?:%PDF|\{\\rtf|BEGIN:VCALENDAR)/;
 const HAS_A_TIME = /\d[:.h]\d|\d ?[ap]|\d{4}/i;
 
 /** A PDF, a picture or an old workbook would otherwise come back as hundreds of unreadable lines. */
 function refuseIfNotText(text: string): void {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const controlCharacters = sample.replace(/[\s -\uffff]/g, '').length;
-  if (sample.startsWith('%PDF') || controlCharacters > 5 + sample.length / 50) {
-    throw invalid('That file is not text, CSV or .xlsx. Save it as one of those, or paste its text');
+  if (OTHER_FORMAT.test(sample) || controlCharacters > 5 + sample.length / 50) {
+    throw invalid('That file is not plain text, CSV or .xlsx. Save it as one of those, or paste its text');
   }
 }
 
