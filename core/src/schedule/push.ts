@@ -7,7 +7,7 @@ import type { ScheduleItem, ShiftInput } from './schemas';
 
 export type Push = Omit<ShiftInput, 'clientId'>;
 
-export interface PushedItem {
+interface PushedItem {
   before: ScheduleItem;
   /** The same as `before` for a locked item. */
   after: ScheduleItem;

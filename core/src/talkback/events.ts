@@ -8,7 +8,7 @@ export type ThreadEvent = (typeof THREAD_EVENTS)[number];
 export type OutgoingMessage = MessageInput & { threadId: string };
 
 /** What a device sends, and what each is acknowledged with. */
-export interface TalkbackRequests {
+interface TalkbackRequests {
   /** Join while the thread is on screen: a socket in the room gets its events and not its notifications. */
   join: { payload: { threadId: string }; result: { revision: number } };
   leave: { payload: { threadId: string }; result: object };

@@ -1,4 +1,5 @@
 import { isManager, type Role } from '../members/roles';
+import { minutesBetween } from '../time/instants';
 import type { Confirmation, Message, Quote } from './schemas';
 
 export const READ_ONLY_REASON = 'This show is cancelled, so its talkback is read-only';
@@ -17,7 +18,7 @@ export function mayDelete(
 
 /** A late message shows both its times, so that an old "On my way" does not mislead. */
 export function wasDeliveredLate(message: Pick<Message, 'createdAt' | 'writtenAt'>): boolean {
-  return Date.parse(message.createdAt) - Date.parse(message.writtenAt) > LATE_MINUTES * 60_000;
+  return minutesBetween(message.writtenAt, message.createdAt) > LATE_MINUTES;
 }
 
 export function confirmationCount({ confirmedCount = 0, assignedCount = 0 }: Message): string {

@@ -9,11 +9,11 @@ const THREAD_PAGE = 50;
 /** How many messages one `read` event can name. */
 const READ_LIMIT = 200;
 
-export const messageKind = z.enum(['text', 'quick', 'file', 'system', 'announcement']);
+const messageKind = z.enum(['text', 'quick', 'file', 'system', 'announcement']);
 export type MessageKind = z.infer<typeof messageKind>;
 
 /** Whom "@name" in a body means. */
-export const mentionSchema = z.object({
+const mentionSchema = z.object({
   kind: z.enum(['member', 'department', 'everyone']),
   name: z.string(),
   memberId: z.string().optional(),
@@ -115,7 +115,7 @@ export const threadPageSchema = z.object({
 });
 export type ThreadPage = z.infer<typeof threadPageSchema>;
 
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   threadId: z.string(),
   messageId: z.string(),
   readAt: z.string().nullable(),
@@ -124,7 +124,7 @@ export const receiptSchema = z.object({
 export type Receipt = z.infer<typeof receiptSchema>;
 
 /** The current state of every message that changed after `since`, up to `revision`. */
-export const threadChangesSchema = z.object({
+const threadChangesSchema = z.object({
   threadId: z.string(),
   since: z.number(),
   revision: z.number(),

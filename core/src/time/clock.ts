@@ -21,7 +21,7 @@ export interface ClockChoice {
   label: string;
 }
 
-export type ClockReading =
+type ClockReading =
   | { kind: 'exact'; instant: string }
   /** `suggestion` is as long after the change as the time would have been: 3:30 for 2:30. */
   | { kind: 'skipped'; reason: string; suggestion: ClockChoice }

@@ -21,7 +21,7 @@ export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-export interface DayParts {
+interface DayParts {
   weekday: string;
   month: string;
   day: number;

@@ -20,7 +20,7 @@ export interface UnsettledTime {
   choices: ClockChoice[];
 }
 
-export interface NamedClockTime {
+interface NamedClockTime {
   key: string;
   name: string;
   clock: ClockTime;

@@ -4,7 +4,7 @@ import { pageQuery } from '../paging';
 
 export const ENTRY_NOTE_LIMIT = 1_000;
 
-export const timeEntryStatus = z.enum(['pending', 'approved', 'rejected']);
+const timeEntryStatus = z.enum(['pending', 'approved', 'rejected']);
 export type TimeEntryStatus = z.infer<typeof timeEntryStatus>;
 
 export const LOCKED_MESSAGE = 'This entry is approved, so it is locked';

@@ -1,3 +1,4 @@
+import { utcDate } from '../time/dates';
 import type { Stop } from './itinerary';
 import type { Tour } from './schemas';
 
@@ -22,5 +23,5 @@ export function lanesOf(tours: readonly Tour[], stops: readonly Stop[], from: st
 /** The first of the month that is `months` from that of `date`. */
 export function firstOfMonth(date: string, months: number): string {
   const day = new Date(date);
-  return new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + months, 1)).toISOString().slice(0, 10);
+  return utcDate(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + months, 1));
 }

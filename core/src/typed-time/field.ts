@@ -25,7 +25,7 @@ export interface FieldContext extends TimeContext {
   takesRange?: boolean;
 }
 
-export interface TimeChoice {
+interface TimeChoice {
   label: string;
   value: TypedTime;
 }

@@ -7,7 +7,7 @@ import { isAssignedTo, isMine, isVisibleTo, isWorkedBy, type Link } from './show
 
 // A member's few shows are quickest to look up and sort. Many are quickest to meet while walking the
 // organisation's in order.
-export const FEW_SHOWS = 150;
+const FEW_SHOWS = 150;
 
 type ShowList = 'assigned' | 'visible' | 'mine' | 'worked';
 

@@ -11,6 +11,11 @@ export function announceToOrganisation(tx: Tx, { orgId }: { orgId: string }, sub
   for (const subject of subjects) announce(tx, [rooms.organisation(orgId)], { subject });
 }
 
+/** The rooms of everyone who can see a show. */
+export function roomsOfShow({ orgId, crewIds }: { orgId: string; crewIds: string[] }): string[] {
+  return [rooms.managers(orgId), ...crewIds.map(rooms.member)];
+}
+
 /** Tells everyone who can see the show. */
 export async function announceToShow(
   tx: Tx,
@@ -22,6 +27,6 @@ export async function announceToShow(
     .select('memberId')
     .where('showId', '=', show.id)
     .execute();
-  const to = [rooms.managers(show.orgId), ...crew.map(({ memberId }) => rooms.member(memberId))];
+  const to = roomsOfShow({ orgId: show.orgId, crewIds: crew.map(({ memberId }) => memberId) });
   for (const subject of subjects) announce(tx, to, { subject, showId: show.id });
 }

@@ -11,7 +11,7 @@ export interface Caller {
 }
 
 /** Called at once, in the order a socket's events arrive. Its result is the acknowledgement. */
-export type SocketHandler = (payload: unknown, caller: Caller) => Promise<object>;
+type SocketHandler = (payload: unknown, caller: Caller) => Promise<object>;
 export type SocketHandlers = Record<string, SocketHandler>;
 
 export function socketEvent<Schema extends z.ZodType>(

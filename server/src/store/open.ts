@@ -4,7 +4,7 @@ import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Db, Store, StoreOptions } from './store';
 
-export interface StoreLocation {
+interface StoreLocation {
   databaseUrl?: string;
   sqlitePath: string;
 }

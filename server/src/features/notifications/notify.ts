@@ -11,7 +11,7 @@ export const MAIL_HORIZON_HOURS = 48;
 /** What it takes to know how a member can be reached. */
 export type Reach = Pick<Context, 'presence' | 'mailer'>;
 
-export interface NotifyOptions {
+interface NotifyOptions {
   /** For a time or call change, its old and new times. It is mailed only if one of them is near. */
   affects?: string[];
   /** The whole text, where the notification has only its start. */

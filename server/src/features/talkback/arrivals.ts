@@ -4,8 +4,7 @@ import { DAY_TURNS_AT, earliestInstant, startOfDay } from '@crew/core/time/clock
 import { DAY_MINUTES } from '@crew/core/time/dates';
 import { sql, type SqlBool } from 'kysely';
 import type { ShowRow } from '../../access/shows';
-import { announce } from '../../realtime/announce';
-import { rooms } from '../../realtime/signals';
+import { announce, roomsOfShow } from '../../realtime/announce';
 import type { Db, Tx } from '../../store/store';
 import type { Audience } from '../notifications/audience';
 import type { MessageRow } from './rows';
@@ -35,9 +34,9 @@ export function listArrivals(db: Db, show: ShowRow): Promise<Arrival[]> {
 /** Call when a message is sent or deleted. */
 export function announceArrival(
   tx: Tx,
-  { orgId, showId, crewIds }: Audience,
+  audience: Audience,
   message: Pick<MessageRow, 'kind' | 'body'>,
 ): void {
   if (message.kind !== 'quick' || !ARRIVAL_REPLIES.includes(message.body)) return;
-  announce(tx, [rooms.managers(orgId), ...crewIds.map(rooms.member)], { subject: 'arrivals', showId });
+  announce(tx, roomsOfShow(audience), { subject: 'arrivals', showId: audience.showId });
 }

@@ -1,7 +1,7 @@
 import { forbidden } from '@crew/core/refusal';
 import { mayDelete } from '@crew/core/talkback/rules';
 import type { Actor } from '../../access/actor';
-import { rooms } from '../../realtime/signals';
+import { roomsOfShow } from '../../realtime/announce';
 import type { Tx } from '../../store/store';
 import { announceOwed } from './announcements';
 import { announceArrival } from './arrivals';
@@ -23,8 +23,8 @@ export async function deleteMessage(tx: Tx, actor: Actor, id: string): Promise<v
   await eraseMessage(tx, thread, id);
   await thread.publish('message');
 
-  const { orgId, memberIds, crewIds } = thread.audience;
-  const to = [rooms.managers(orgId), ...crewIds.map(rooms.member)];
+  const { memberIds, crewIds } = thread.audience;
+  const to = roomsOfShow(thread.audience);
   tx.signal({ type: 'emit', to, event: 'withdrawn', payload: { threadId: thread.id, ids: [id] } });
   announceUnread(tx, thread.id, memberIds);
   announceArrival(tx, thread.audience, message);

@@ -81,7 +81,7 @@ export function toOwnMessage(row: MessageRow & Partial<OwnReceipt>): Message {
   return { ...toMessage(row), readAt: row.readAt ?? null, confirmedAt: row.confirmedAt ?? null };
 }
 
-export type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow & OwnReceipt>;
+type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow & OwnReceipt>;
 
 /** Messages, deleted ones too, each with this member's receipt. */
 export function selectMessages(db: Db, memberId: string): MessageQuery {

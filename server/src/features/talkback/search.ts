@@ -11,7 +11,7 @@ import { requireThread } from './reads';
 import { findSequences, type Search } from './word-index';
 
 /** Further words of a search are ignored. */
-export const SEARCH_WORD_LIMIT = 12;
+const SEARCH_WORD_LIMIT = 12;
 /** Up to this many threads are named to the index. */
 export const NAMED_THREADS = 300;
 

@@ -4,7 +4,7 @@ import { sharedCommit } from '../../store/shared-commit';
 import { markAll, type Mark } from './receipts';
 import { sendAll, type Send } from './send';
 
-export interface Writers {
+interface Writers {
   send: (send: Send) => Promise<Message>;
   mark: (mark: Mark) => Promise<Message>;
 }
