@@ -1,3 +1,6 @@
+// Expo sets up `import()` in a browser, and this module runs before any other has asked for it.
+import 'expo';
+
 let reporter: Promise<typeof import('./sentry') | undefined> | undefined;
 
 /** Starts Sentry once, if this build or the server names a DSN. Without one, none of it is loaded. */
