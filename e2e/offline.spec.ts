@@ -54,7 +54,7 @@ test('a week after the last sync, with the server stopped, a show that was never
   await pm.post(`/venues/${show.venueId}/notes`, { showId: show.id, body: 'The lift is slow' });
   const first = await open(sam);
   await untilStartsOffline(first);
-  for (const saved of ['schedule', '"thread"', 'venue-notes', 'time-entries']) {
+  for (const saved of ['schedule', '"thread"', '"files"', 'venue-notes', 'time-entries']) {
     await expect.poll(() => storedKeys(first, saved), { message: saved }).not.toEqual([]);
   }
 
@@ -68,6 +68,7 @@ test('a week after the last sync, with the server stopped, a show that was never
     [`/shows/${show.id}`]: 'Load In',
     [`/shows/${show.id}/talkback`]: 'Trucks use the north dock',
     [`/shows/${show.id}/crew`]: 'Sam Okafor',
+    [`/shows/${show.id}/files`]: 'No files yet',
     '/venues': 'Harbour Hall',
     [`/venues/${show.venueId}`]: 'The lift is slow',
   };

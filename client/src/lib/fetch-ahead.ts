@@ -5,6 +5,7 @@ import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/r
 import { fetchAll } from '@/lib/api';
 import { isOnline } from '@/lib/connection';
 import { crewQuery } from '@/lib/crew';
+import { filesQuery } from '@/lib/files';
 import { dropDownloads, showsWithDownloads } from '@/lib/files/downloads';
 import { plotsQuery } from '@/lib/plots';
 import { forgetShow, queryClient } from '@/lib/queries';
@@ -76,6 +77,7 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(threadCopyQuery(show)),
     prefetch(mentionChoicesQuery(show)),
     prefetch(venueQuery(show.venueId)),
+    queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
   ]);
