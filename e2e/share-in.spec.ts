@@ -45,6 +45,7 @@ test('Acceptance check 10: Share-in from mail', async ({ server, open }) => {
   await share(page, [design, scene]);
   await expect(sheet(page).getByText(design.name)).toBeVisible();
   await expect(sheet(page).getByRole('radio', { name: 'Union Chapel' })).toBeVisible();
+  await expect(sheet(page).getByRole('button', { name: 'Upload' })).toBeDisabled();
   await expectAccessible(page);
   await uploadToHarbourHall(page);
 
@@ -71,7 +72,8 @@ test('a file shared while signed out waits for sign-in, even after the app is cl
   await page.getByLabel('Email').fill(sam.email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await uploadToHarbourHall(page);
+  // The only show is chosen already.
+  await sheet(page).getByRole('button', { name: 'Upload to Harbour Hall' }).click();
   await expect(fileCard(page, 'Patch.csv')).toBeVisible();
   expect(await listed()).toEqual(['Patch.csv']);
 });

@@ -11,6 +11,7 @@ import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
+import { itemsOf } from '@/lib/api';
 import { showFailure, type Question } from '@/lib/overlays';
 import { dropShared, readShared, shareInbox } from '@/lib/share-in';
 import type { SharedFile } from '@/lib/share-in/inbox';
@@ -47,8 +48,10 @@ async function queueShared(files: SharedFile[], showId: string): Promise<void> {
 
 export function ShareSheet({ files, onQueued, onDiscarded }: Props): ReactElement {
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
-  const [chosen, setChosen] = useState<Show>();
+  const [picked, setPicked] = useState<Show>();
   const shows = useInfiniteQuery(showListQuery(when));
+  const [first, second] = itemsOf(shows.data);
+  const chosen = picked ?? (second ? undefined : first);
   const usable = files.filter((file) => !file.problem);
   const queueing = useMutation({
     mutationFn: (showId: string) => queueShared(files, showId),
@@ -106,7 +109,7 @@ export function ShareSheet({ files, onQueued, onDiscarded }: Props): ReactElemen
           />
         }
         renderItem={(show) => (
-          <ShowOption show={show} chosen={show.id === chosen?.id} onPress={() => setChosen(show)} />
+          <ShowOption show={show} chosen={show.id === chosen?.id} onPress={() => setPicked(show)} />
         )}
       />
     </Sheet>
