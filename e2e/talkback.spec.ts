@@ -16,6 +16,8 @@ import { expect, test } from './support/test';
 
 test.use({ serverOptions: { env: { RATE_LIMITS: 'off' } } });
 
+const ABOVE_KEYBOARD = { width: 360, height: 320 };
+
 const pins = (page) => page.getByRole('group', { name: 'Pinned messages' });
 
 test('Acceptance check 3: Pin limit', async ({ server, open }) => {
@@ -153,24 +155,28 @@ test('history scrolls back without end, and a pin leads to its message however o
   await expect(row(page, 'Case 1.')).toBeInViewport();
 });
 
-test('a reply quotes its message, mentions are offered and only safe links open', async ({
+test('a reply fits above the keyboard and quotes its message, mentions are offered and only safe links open', async ({
   server,
   open,
 }) => {
   const { pm, show, crew, path } = await crewOn(server, 'Sam Lee', 'Zoë Park');
   const first = await say(pm, show, 'Plot: example.com/plot javascript:alert(1) file:///etc <b>now</b>');
-  const page = await open(crew[0], path, { size: 'desktop' });
+  const page = await open(crew[0], path);
   await expect(row(page, '<b>now</b>').getByRole('link')).toHaveAttribute('href', 'https://example.com/plot');
 
   await act(page, 'Plot:', 'Reply');
   await expect(composer(page)).toBeFocused();
+  await page.setViewportSize(ABOVE_KEYBOARD);
   await page.keyboard.type('Ask @zoe');
+  await expect(button(page, 'On my way')).toBeHidden();
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
   await button(page, 'Zoë Park').click();
   await page.keyboard.type('first');
   await page.keyboard.press('Shift+Enter');
   await page.keyboard.type('then me');
   await page.keyboard.press('Enter');
   await expect(row(page, 'then me')).toContainText('Pat Morgan');
+  await expect(button(page, 'On my way')).toBeVisible();
   await expect
     .poll(async () => (await pm.get(`/threads/${show.threadId}/messages`)).messages[1])
     .toMatchObject({

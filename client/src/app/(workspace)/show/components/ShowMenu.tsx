@@ -6,7 +6,7 @@ import { MenuButton, type MenuAction } from '@/components/ActionMenu';
 import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { deleteShow, editShow, setFollowing } from '@/lib/shows';
-import { useThreadMenu } from '../tabs/talkback/useThreadMenu';
+import { useThreadMenu } from '../tabs/talkback/use-thread-menu';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SaveTemplateSheet } from './SaveTemplateSheet';
 

@@ -31,8 +31,9 @@ import { PinnedBar } from './components/PinnedBar';
 import { QuickReplies } from './components/QuickReplies';
 import { Uploads } from './components/Uploads';
 import { ThreadContext, type ThreadTools } from './context';
-import { useJumps } from './useJumps';
-import { useListedMessages } from './useListedMessages';
+import { useJumps } from './use-jumps';
+import { useListedMessages } from './use-listed-messages';
+import { useRoom } from './use-room';
 
 export function TalkbackTab({ show }: ShowTabProps): ReactElement | null {
   const live = useLiveThread(show);
@@ -48,6 +49,11 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
   const [tracking, setTracking] = useState<Message>();
   const [attaching, setAttaching] = useState(false);
   const [file, setFile] = useState<FileSummary>();
+  const [room, measureRoom] = useRoom();
+  const [writing, setWriting] = useState(false);
+  const short = room !== 'ample';
+  const composerOnly = short && writing && !readOnly;
+  const inOneRow = room === 'short-and-wide';
   const drop = useFileDrop(sendFiles);
   const nudging = useMutation({ mutationFn: nudge });
   const { mutate: startNudge, reset: forgetNudge } = nudging;
@@ -79,7 +85,8 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
 
   const onSent = useSteadyCallback(() => {
     jumpToLatest();
-    void registerDevice();
+    // Settings offers it again, and the message has gone either way.
+    registerDevice().catch(() => undefined);
   });
   const attach = useCallback(() => setAttaching(true), []);
   const endReply = useCallback(() => setReplyTo(undefined), []);
@@ -92,8 +99,8 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
 
   return (
     <ThreadContext value={tools}>
-      <View ref={drop.ref} style={styles.tab}>
-        <PinnedBar live={live} />
+      <View ref={drop.ref} onLayout={measureRoom} style={[styles.tab, short && styles.short]}>
+        {!composerOnly && <PinnedBar live={live} />}
         <History live={live} place={place} inFront={inFront} onLatest={jumpToLatest} />
         <Uploads />
         {drop.hovering && !readOnly && (
@@ -102,10 +109,22 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
         {readOnly ? (
           <Banner icon="lock" message={READ_ONLY_REASON} />
         ) : (
-          <>
-            <QuickReplies onSent={onSent} />
-            <Composer onAttach={attach} replyTo={replyTo} onEndReply={endReply} onSent={onSent} />
-          </>
+          <View style={[styles.foot, inOneRow && styles.row]}>
+            {!composerOnly && (
+              <View style={inOneRow && styles.fill}>
+                <QuickReplies onSent={onSent} />
+              </View>
+            )}
+            <View style={inOneRow && styles.fill}>
+              <Composer
+                replyTo={replyTo}
+                onEndReply={endReply}
+                onAttach={attach}
+                onSent={onSent}
+                onWriting={short ? setWriting : undefined}
+              />
+            </View>
+          </View>
         )}
       </View>
       {attaching && (
@@ -147,5 +166,10 @@ function History(props: HistoryProps): ReactElement {
 
 const styles = StyleSheet.create({
   tab: { flex: 1, gap: space.sm },
+  // Whatever still does not fit goes off the top, so that the composer stays above the keyboard.
+  short: { justifyContent: 'flex-end', overflow: 'hidden' },
+  foot: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  fill: { flex: 1 },
   history: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/Label';
 import { space } from '@/constants/layout';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
-import { useStamp } from '../useStamp';
+import { useStamp } from '../use-stamp';
 
 interface Props {
   message: ListedMessage;

@@ -16,7 +16,7 @@ import { useDraft } from '@/lib/talkback/drafts';
 import { sendMessage } from '@/lib/talkback/outgoing';
 import { useThreadTools } from '../context';
 import { isSendKey } from '../enter-key';
-import { useMentionChoices } from '../useMentionChoices';
+import { useMentionChoices } from '../use-mention-choices';
 import { GrowingInput } from './GrowingInput';
 
 const MENTION_ICONS = { everyone: 'radio', department: 'users', member: 'user' } as const;
@@ -26,6 +26,8 @@ interface Props {
   onEndReply: () => void;
   onAttach: () => void;
   onSent: () => void;
+  /** Told whether a message or a reply has been begun. */
+  onWriting?: (writing: boolean) => void;
 }
 
 export const Composer = memo(function Composer({
@@ -33,6 +35,7 @@ export const Composer = memo(function Composer({
   onEndReply,
   onAttach,
   onSent,
+  onWriting,
 }: Props): ReactElement {
   const { threadId } = useThreadTools().show;
   const manager = useIsManager();
@@ -44,6 +47,9 @@ export const Composer = memo(function Composer({
   const [problem, setProblem] = useState<string>();
   const { choices, complete } = useMentionChoices(text.slice(0, caret));
   const blank = text.trim() === '';
+  const writing = text !== '' || replyTo !== undefined || announcing;
+
+  useEffect(() => onWriting?.(writing), [onWriting, writing]);
 
   useEffect(() => {
     if (!replyTo) return;

@@ -3,13 +3,13 @@ import type { Message } from '@crew/core/talkback/schemas';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '@/components/ActionMenu';
 import { copyText } from '@/lib/clipboard';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { useIsManager, useMe } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { deleteMessage, setPinned } from '@/lib/talkback/queries';
 import { useThreadTools } from '../context';
-import { useCurrentMessage } from '../useListedMessages';
+import { useCurrentMessage } from '../use-listed-messages';
 
 interface Props {
   live: LiveThread;
@@ -18,14 +18,8 @@ interface Props {
   onClose: () => void;
 }
 
-async function askToDelete(message: Message): Promise<void> {
-  const sure = await askToConfirm({
-    title: 'Delete this message?',
-    message: 'It is erased for everyone.',
-    confirmLabel: 'Delete',
-    danger: true,
-  });
-  if (sure) await deleteMessage(message);
+async function confirmDeletion(message: Message): Promise<void> {
+  if (await askToDelete('this message', 'It is erased for everyone.')) await deleteMessage(message);
 }
 
 export function MessageActions({ live, chosen, onReply, onClose }: Props): ReactElement {
@@ -55,7 +49,7 @@ export function MessageActions({ live, chosen, onReply, onClose }: Props): React
             label: 'Delete',
             icon: 'trash-2',
             danger: true,
-            onPress: () => void askToDelete(message).catch(showFailure),
+            onPress: () => void confirmDeletion(message).catch(showFailure),
           },
       ]}
     />

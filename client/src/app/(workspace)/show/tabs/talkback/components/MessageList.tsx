@@ -14,10 +14,10 @@ import { useMe } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { useThreadTools } from '../context';
-import type { Place } from '../useJumps';
-import { rowKey } from '../useListedMessages';
-import { useReading } from '../useReading';
-import { useThreadRows, type ThreadRow } from '../useThreadRows';
+import type { Place } from '../use-jumps';
+import { rowKey } from '../use-listed-messages';
+import { useReading } from '../use-reading';
+import { useThreadRows, type ThreadRow } from '../use-thread-rows';
 import { visibleRows } from '../visible-rows';
 import { MessageRow } from './MessageRow';
 

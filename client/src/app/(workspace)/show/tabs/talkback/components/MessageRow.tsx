@@ -30,6 +30,7 @@ function continues(message: ListedMessage, previous: ListedMessage): boolean {
   return (
     message.senderId === previous.senderId &&
     message.kind !== 'quick' &&
+    message.kind !== 'announcement' &&
     previous.kind !== 'announcement' &&
     !message.pinned &&
     !wasDeliveredLate(message) &&
