@@ -14,9 +14,9 @@ export function SettingsPage(): ReactElement {
   return (
     <Screen title="Settings" scroll narrow>
       <ProfileSettings />
-      <DisplaySettings />
-      <InstallSettings />
       <NotificationSettings />
+      <InstallSettings />
+      <DisplaySettings />
       <CalendarFeedSettings />
       <Section title="Password" hint="Changing it signs out your other devices.">
         <PasswordForm />
