@@ -1,7 +1,7 @@
 import type { OutboxOptions } from '@crew/core/outbox/outbox';
 
 /** The app's other windows, which share this one's stored queue. */
-export interface OtherTabs extends Pick<OutboxOptions, 'exclusively'> {
+interface OtherTabs extends Pick<OutboxOptions, 'exclusively'> {
   tell(): void;
   stopListening(): void;
 }

@@ -20,7 +20,7 @@ export interface PickerHost {
   describe(asset: PickerAsset): PickedFile;
 }
 
-export interface FileDrop {
+interface FileDrop {
   /** For the view that takes dropped and pasted files. */
   ref?: (view: unknown) => (() => void) | undefined;
   /** Whether files are being dragged over it. */

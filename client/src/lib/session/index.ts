@@ -3,7 +3,7 @@ import { isManager } from '@crew/core/members/roles';
 import type { Member, Organisation } from '@crew/core/members/schemas';
 import { useSession } from './store';
 
-export interface WorkspaceMe extends Me {
+interface WorkspaceMe extends Me {
   member: Member;
   organisation: Organisation;
 }

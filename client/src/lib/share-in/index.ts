@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { newId } from '@/lib/ids';
 import type { PickedFile } from '@/lib/pickers/picked-file';
-import { deviceStorage } from '@/lib/storage';
+import { deviceStorage } from '@/lib/storage/device';
 import { keptFiles } from '@/lib/uploads/kept-files';
 import { ShareInbox, type SharedFile } from './inbox';
 

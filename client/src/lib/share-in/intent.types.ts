@@ -1,6 +1,6 @@
 import type { PickerAsset } from '@/lib/pickers/types';
 
-export interface LentFile extends PickerAsset {
+interface LentFile extends PickerAsset {
   /** A copy that expo-share-intent's native side made, to delete once the app has its own. */
   spareCopy?: string;
 }

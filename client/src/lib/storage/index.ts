@@ -2,7 +2,7 @@ import { scopeOf, useSession } from '@/lib/session/store';
 import { deviceStorage } from './device';
 import type { KeyValueStore } from './types';
 
-export { deviceStorage, type KeyValueStore };
+export type { KeyValueStore };
 
 /** What is stored under this prefix can be fetched again, so it gives way when the store is full. */
 export const CACHE_PREFIX = 'cache';

@@ -11,7 +11,7 @@ import { PlotTitleSheet } from '@/components/PlotTitleSheet';
 import { Screen } from '@/components/Screen';
 import { useBreakpoints } from '@/constants/layout';
 import { useLeaveGuard } from '@/lib/leave-guard';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/overlays';
 import { createPlot, deletePlot, savePlot } from '@/lib/plots';
 import { applyChange } from '@/lib/queries/changes';
 import { Board } from './Board';
@@ -57,8 +57,7 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const question = { title: `Delete ${plot.title}?`, message: 'It will be gone for everyone on the show.' };
-    if (!(await askToConfirm({ ...question, confirmLabel: 'Delete', danger: true }))) return;
+    if (!(await askToDelete(plot.title, 'It will be gone for everyone on the show.'))) return;
     await deletePlot(plot);
     allowLeaving();
     navigation.goBack();

@@ -10,13 +10,13 @@ import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { TableHeader, TableRow } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
-import { askToConfirm } from '@/lib/overlays';
+import { askToConfirm, showFailure } from '@/lib/overlays';
 import { hoursQueue } from '@/lib/timesheets/queue';
 import { timeEntriesQuery } from '@/lib/timesheets/queries';
 import { isSuperseded, savedRow, waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
-import { useHoursColumns } from '../components/columns';
 import { HoursSheet } from '../components/HoursSheet';
 import { LockedEntrySheet } from '../components/LockedEntrySheet';
+import { useHoursColumns } from '../use-hours-columns';
 import { STATE_BADGES } from '../wording';
 
 export function MyHoursTab(): ReactElement {
@@ -91,8 +91,16 @@ function WaitingRow({ hours }: { hours: WaitingHours }): ReactElement {
         <>
           <Banner tone="danger" message={hours.refusal.message} />
           <Row justify="flex-end">
-            <Button label="Discard" variant="danger" onPress={() => confirmDiscard(hours)} />
-            <Button label="Retry" variant="secondary" onPress={() => hoursQueue.retry(hours.id)} />
+            <Button
+              label="Discard"
+              variant="danger"
+              onPress={() => confirmDiscard(hours).catch(showFailure)}
+            />
+            <Button
+              label="Retry"
+              variant="secondary"
+              onPress={() => hoursQueue.retry(hours.id).catch(showFailure)}
+            />
           </Row>
         </>
       )}

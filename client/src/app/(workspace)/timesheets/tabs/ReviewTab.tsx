@@ -12,8 +12,8 @@ import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { showFailure, showToast } from '@/lib/overlays';
 import { reviewEntry, timeEntriesQuery } from '@/lib/timesheets/queries';
 import { savedRow } from '@/lib/timesheets/waiting';
-import { useHoursColumns } from '../components/columns';
 import { RejectSheet } from '../components/RejectSheet';
+import { useHoursColumns } from '../use-hours-columns';
 import { describeHours, STATE_BADGES } from '../wording';
 
 const FILTERS = (['pending', 'approved', 'rejected'] as const).map((value) => ({

@@ -3,7 +3,7 @@ import { Label } from '@/components/Label';
 import type { Column } from '@/components/StackingTable';
 import { useHourCycle } from '@/lib/preferences';
 import type { HoursRow } from '@/lib/timesheets/waiting';
-import { describeBreak, describeHours, describeShow, describeSpan, STATE_BADGES } from '../wording';
+import { describeBreak, describeHours, describeShow, describeSpan, STATE_BADGES } from './wording';
 
 export function useHoursColumns(): Column<HoursRow>[] {
   const cycle = useHourCycle();
