@@ -1,6 +1,6 @@
 import { copyFileSync, existsSync, linkSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { open } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { dirname, join, relative } from 'node:path';
 import Database from 'better-sqlite3';
 import { create } from 'tar';
 import { dataFolderAt, prepareDataFolder, type DataFolder } from '../data-folder';
@@ -38,6 +38,7 @@ export async function backUp(settings: Settings, archive: string): Promise<void>
   const live = dataFolderAt(settings.dataDir);
   if (!existsSync(live.database)) throw new Error(`There is no database in ${live.root}. Check DATA_DIR`);
   if (existsSync(archive)) throw new Error(`${archive} already exists. Choose another name`);
+  if (!existsSync(dirname(archive))) throw new Error(`There is no folder ${dirname(archive)}`);
 
   const copy = prepareDataFolder(mkdtempSync(join(live.files, 'backup-')));
   const unfinished = `${archive}.part`;

@@ -1,11 +1,20 @@
 import { startServer, type RunningServer, type ServerOptions } from '../server';
-import { isLoopbackOnly } from '../settings';
+import { isLoopbackOnly, type Settings } from '../settings';
+
+function listeningProblem({ code, syscall }: NodeJS.ErrnoException, { host, port }: Settings): string | null {
+  if (code === 'EADDRINUSE') return `Port ${port} is already in use. Set PORT to another`;
+  if (code === 'EACCES' && syscall === 'listen')
+    return `This user may not use port ${port}. Set PORT to another`;
+  if (code === 'EADDRNOTAVAIL' || syscall === 'getaddrinfo') {
+    return `HOST must be one of this machine's addresses, with no port, and ${host} is not`;
+  }
+  return null;
+}
 
 export async function serve(options: ServerOptions): Promise<RunningServer> {
   const { settings } = options;
   const server = await startServer(options).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new Error(`Port ${settings.port} is already in use. Set PORT to another`);
+    throw new Error(listeningProblem(error, settings) ?? error.message);
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
 

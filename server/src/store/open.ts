@@ -27,7 +27,9 @@ async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
-  const reason = error instanceof Error ? error.message : 'unknown fault';
+  // A host with several addresses fails with an error for each, and no message of its own.
+  const first: unknown = error instanceof AggregateError ? error.errors[0] : error;
+  const reason = first instanceof Error ? first.message : 'unknown fault';
   throw new Error(
     /previously executed migration .* is missing/.test(reason)
       ? 'The database was written by a newer version of Crew Manager and was left untouched. Upgrade to open it'

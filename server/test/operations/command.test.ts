@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
@@ -54,6 +54,14 @@ describe('start-up gives a one-line reason for', () => {
   });
 });
 
+it.each(['backup tour copy.tar', '--demo backup copy.tar'])('%j gets the usage', async (line) => {
+  const { env } = await installationForTest();
+  expect(await Command.run(env, ...line.split(' '))).toEqual({
+    code: 1,
+    output: expect.stringContaining('crew-manager backup FILE'),
+  });
+});
+
 it('stops cleanly with devices connected, keeps its data private, and logs no secret', async () => {
   const { env, dataDir } = await installationForTest();
   const server = await Command.serve(env);
@@ -82,7 +90,7 @@ it('stops cleanly with devices connected, keeps its data private, and logs no se
 });
 
 it('--demo has a show today and sign-ins that work, and leaves the real data without them', async () => {
-  const { env } = await installationForTest();
+  const { env, dataDir } = await installationForTest();
   const demo = await Command.serve(env, ['--demo']);
   const signIn = async (server, [, email, password]) =>
     new Person(server).attempt('POST', '/auth/sign-in', { email, password });
@@ -97,6 +105,13 @@ it('--demo has a show today and sign-ins that work, and leaves the real data wit
   expect(new Set(items.map((show) => show.timezone)).size).toBeGreaterThan(2);
   const { messages } = await crew.get(`/threads/${today.threadId}/messages`);
   expect(messages.map(({ body }) => body)).toContain('Load In moved 9:00 AM to 8:00 AM');
+
+  expect(await Command.run(env, '--demo')).toEqual({
+    code: 1,
+    output: 'Another Crew Manager is using this DATA_DIR. Stop it first',
+  });
+  const [file] = (await crew.get(`/shows/${today.id}/files`)).items;
+  expect(existsSync(join(dataDir, 'demo', 'files', file.storageKey))).toBe(true);
   await demo.end('SIGTERM');
 
   const real = await Command.serve(env);
