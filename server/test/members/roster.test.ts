@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { decodeJwt } from 'jose';
 import { describe, expect, it } from 'vitest';
 import { Person } from '../support/person';
@@ -82,6 +83,21 @@ describe('roles', () => {
 
     await crew.accept((await owner.post('/members', { email: crew.email, role: 'crew' })).inviteCode);
     expect((await crew.attempt('GET', '/venues')).status).toBe(200);
+  });
+
+  it('a message that overtakes the closing of its socket is refused', async () => {
+    const owner = await server.owner();
+    const { threadId } = await owner.createShow();
+    const pm = await owner.invite('Alex', { role: 'pm' });
+    const device = await pm.connect();
+    const send = () => device.ask('message', { threadId, clientId: randomUUID(), kind: 'text', body: 'Hi' });
+    // Written directly, so that no signal closes the socket.
+    const { db } = server.context.store;
+
+    await db.updateTable('members').set({ status: 'removed' }).where('id', '=', pm.memberId).execute();
+    expect(await send()).toMatchObject({ error: { status: 403 } });
+    await db.deleteFrom('sessions').where('id', '=', decodeJwt<{ sid: string }>(pm.token).sid).execute();
+    expect(await send()).toMatchObject({ error: { status: 401 } });
   });
 
   it("rights follow the database, not the token's role", async () => {

@@ -67,6 +67,18 @@ test('a skipped time is refused by name with the reason, and nothing moves until
   expect(await day.sheet()).toEqual(['03:30 +1-04:00 +1 Bus']);
 });
 
+test('a copy onto a clock change is not made until its times are settled', async () => {
+  const day = await ShowDay.create(server);
+  await day.add('Bus', '26:30');
+  const copy = { venueId: day.show.venueId, date: '2027-03-13', status: 'draft' };
+  const { status, body } = await day.pm.attempt('POST', `${day.path}/duplicates`, copy);
+  expect([status, (await day.pm.get('/shows')).items.length]).toEqual([422, 1]);
+
+  const settled = [{ key: body.unsettled[0].key, instant: '2027-03-14T07:45:00Z' }];
+  day.show = await day.pm.post(`${day.path}/duplicates`, { ...copy, settled });
+  expect(await day.sheet()).toEqual(['01:45 +1 Bus']);
+});
+
 test('repeated times, of ends and calls too, ask which', async () => {
   const day = await ShowDay.create(server);
   await day.add('Load Out', '24:00-25:30');
