@@ -1,3 +1,4 @@
+const { basename, dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -25,6 +26,9 @@ function substitute(name, importer) {
   if (name === 'date-fns' && importer.includes('tzIntlTimeZoneName')) return 'date-fns/getDefaultOptions';
   // Its compiled form requires all of react-native-web.
   if (name === '@shopify/flash-list') return '@shopify/flash-list/src';
+  // Its `exports` name this folder in a form that Metro warns about.
+  if (name.startsWith('react-datepicker/dist/'))
+    return join(dirname(require.resolve('react-datepicker')), basename(name));
   return name;
 }
 
