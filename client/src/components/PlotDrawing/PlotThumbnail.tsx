@@ -2,6 +2,7 @@ import { CANVAS, layerOf } from '@crew/core/plots/geometry';
 import type { PlotItem } from '@crew/core/plots/schemas';
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
+import { AfterPaint } from '@/components/AfterPaint';
 import { useColors } from '@/constants/theme';
 import { Glyph } from './Glyph';
 
@@ -13,14 +14,16 @@ export function PlotThumbnail({ items }: { items: PlotItem[] }): ReactElement {
   return (
     <Svg width={WIDTH} height={(WIDTH * height) / width} viewBox={`0 0 ${width} ${height}`} aria-hidden>
       <Rect width={width} height={height} rx={24} fill={useColors().inset} />
-      {layered.map(({ type, x, y, rotation }, index) => (
-        <Glyph
-          key={index}
-          type={type}
-          strokeWidth={3}
-          transform={`translate(${x * width} ${y * height}) rotate(${rotation})`}
-        />
-      ))}
+      <AfterPaint>
+        {layered.map(({ type, x, y, rotation }, index) => (
+          <Glyph
+            key={index}
+            type={type}
+            strokeWidth={3}
+            transform={`translate(${x * width} ${y * height}) rotate(${rotation})`}
+          />
+        ))}
+      </AfterPaint>
     </Svg>
   );
 }

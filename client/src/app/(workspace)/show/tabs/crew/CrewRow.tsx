@@ -10,7 +10,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
+import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import type { Status } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
 import { useHourCycle } from '@/lib/preferences';
@@ -32,7 +32,7 @@ export function CrewRow({ day, assignment, followed, arrival, warnings, mine, on
   const cycle = useHourCycle();
   const arrivalStatus: Status | undefined = arrival && (arrival.body === 'Running late' ? 'red' : 'green');
   const stripe = arrivalStatus ?? (warnings.length > 0 ? 'amber' : mine ? 'blue' : 'grey');
-  const Body = onEdit ? Touchable : View;
+  const Body = onEdit ? PlainTouchable : View;
 
   return (
     <Card stripe={stripe} testID="crew-member" style={styles.card}>
