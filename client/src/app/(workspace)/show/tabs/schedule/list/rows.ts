@@ -11,7 +11,7 @@ import { dateIn } from '@crew/core/time/zones';
 import type { Status } from '@/constants/colors';
 import { keptTogether } from '@/lib/kept-together';
 
-export type Mark = 'Now' | 'Moved' | 'New' | 'Changed';
+type Mark = 'Now' | 'Moved' | 'New' | 'Changed';
 
 export const MARK_STATUS: Record<Mark, Status> = {
   Now: 'blue',

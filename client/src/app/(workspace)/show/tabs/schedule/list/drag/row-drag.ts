@@ -8,7 +8,7 @@ import type { ScheduleRow } from '../rows';
 const EDGE = target.glove / 2;
 const FASTEST_PIXELS_A_SECOND = 1_200;
 
-export interface Hold {
+interface Hold {
   row: ScheduleRow;
   /** Where it was lifted from, below the list's top. */
   top: number;
