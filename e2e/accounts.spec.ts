@@ -168,7 +168,12 @@ test('Back and reload follow the address, and a bad address opens Shows', async 
   await page.goto(`/shows/${show.id}`);
   await page.getByRole('tab', { name: 'Files' }).click();
   await expect(page).toHaveURL(`/shows/${show.id}/files`);
+  await button(page, 'Show menu').click();
+  await page.getByRole('menuitem', { name: 'Venue details' }).click();
+  await expect(page).toHaveURL(`/venues/${show.venueId}`);
   await page.reload();
+  await expect(heading(page, 'Harbour Hall')).toBeVisible();
+  await page.goBack();
   await expect(page.getByRole('tab', { name: 'Files', selected: true })).toBeVisible();
   await expect(page.getByText('Fri Mar 12 · Chicago time (CST)')).toBeVisible();
   await button(page, 'Back').click();

@@ -12,7 +12,8 @@ const screens = Object.fromEntries(Object.entries(ROUTES).map(([name, { path }])
 
 export const WORKSPACE_LINKING: LinkingOptions<{ Workspace: NavigatorScreenParams<WorkspaceParams> }> = {
   prefixes: [APP_LINK_PREFIX],
-  config: { screens: { Workspace: { screens } } },
+  // After a reload the browser's Back rebuilds the stack from the address alone, and our Back needs a screen beneath.
+  config: { screens: { Workspace: { initialRouteName: 'Shows', screens } } },
 };
 
 export function routeAt(path: string): { name: string; params?: object } | undefined {

@@ -76,11 +76,7 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
           message="The schedule and calls keep their clock times, and talkback posts the move."
         />
       )}
-      <FormButtons
-        control={form.control}
-        onSubmit={submit}
-        onCancel={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Shows'))}
-      />
+      <FormButtons control={form.control} onSubmit={submit} onCancel={() => navigation.goBack()} />
       {settleSheet}
     </Card>
   );

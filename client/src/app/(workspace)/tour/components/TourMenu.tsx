@@ -1,7 +1,6 @@
 import type { Tour } from '@crew/core/tours/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { ScreenProps } from '@/app/params';
 import { MenuButton } from '@/components/ActionMenu';
 import { TourDaySheet } from '@/components/TourDaySheet';
 import { TourSheet } from '@/components/TourSheet';
@@ -15,7 +14,7 @@ interface Props {
 }
 
 export function TourMenu({ tour, nextDate }: Props): ReactElement {
-  const navigation = useNavigation<ScreenProps<'Tour'>['navigation']>();
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState<'tour' | 'day' | null>(null);
   const next = { tourId: tour.id, date: nextDate };
 
@@ -23,8 +22,7 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
     const message = 'Its shows stay, as one-offs. Its travel days and days off are deleted.';
     if (!(await askToDelete(tour.name, message))) return;
     await deleteTour(tour.id);
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('Tours');
+    navigation.goBack();
   }
 
   return (
