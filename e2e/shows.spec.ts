@@ -65,7 +65,7 @@ test('the empty screens lead a new owner to a show with a schedule and crew', as
   await button(page, 'Next, with 1').click();
   await button(page, 'Assign').click();
   await expect(page.getByTestId('crew-member')).toContainText(/8:30\sAM.*sam@example.com/);
-  await expect(page.getByText('New York time')).toBeVisible();
+  await expect(page.getByText('Detroit time')).toBeVisible();
 });
 
 test('venues that fail to load do not pass for none, and a search that finds none starts one', async ({

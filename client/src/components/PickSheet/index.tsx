@@ -24,6 +24,8 @@ export interface PickList {
   options: readonly PickOption[];
   /** Where the options come from, so that a load that is slow or has failed does not pass for an empty list. */
   source?: Loadable<unknown>;
+  /** What else to try when a search finds nothing. */
+  searchHint?: string;
   /** Hears what is typed, for a list that the server searches. */
   onSearch?: (text: string) => void;
   onEndReached?: () => void;
@@ -91,6 +93,7 @@ export function PickSheet(props: Props): ReactElement {
     <EmptyState
       icon="search"
       title={typed ? 'Nothing matches' : 'Nothing to choose from yet'}
+      hint={props.searchHint}
       action={create && { label: create.label, icon: 'plus', onPress: startCreating }}
     />
   );

@@ -25,11 +25,15 @@ const HERE = deviceZone();
 const isHere = ({ value }: PickOption): number => Number(value === HERE);
 const OPTIONS = ZONES.sort((a, b) => isHere(b) - isHere(a) || (a.label < b.label ? -1 : 1));
 
+/** A city with an IANA name of its own gets it, so that a show in Detroit is not on "New York time". */
 function zonesOfCity(city: string): Zone[] {
   const wanted = fold(city);
-  return zones.filter(({ mainCities, group }) =>
-    [...mainCities, ...group.map(zoneCity)].some((known) => known !== '' && fold(known) === wanted),
-  );
+  const isCity = (known: string): boolean => known !== '' && fold(known) === wanted;
+  return zones.flatMap((zone) => {
+    const name = zone.group.find((alias) => isCity(zoneCity(alias)));
+    if (name) return { ...zone, name };
+    return zone.mainCities.some(isCity) ? zone : [];
+  });
 }
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
@@ -46,7 +50,12 @@ export function TimeZoneField<Values extends FieldValues, Parsed>({
   const offered = city && !zone ? zonesOfCity(city) : [];
   return (
     <>
-      <PickField {...props} options={OPTIONS} chosenLabel={zone ? zoneCity(zone) : undefined} />
+      <PickField
+        {...props}
+        options={OPTIONS}
+        chosenLabel={zone ? zoneCity(zone) : undefined}
+        searchHint="Try a large city nearby, the country, or the zone’s name, such as Central."
+      />
       {offered.length > 0 && (
         <Row wrap>
           {offered.map((each) => (
