@@ -7,7 +7,7 @@ import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
 
-test('a 30-date tour is built from a template, 12 people are assigned, and doors are pushed 20 minutes', async ({
+test('a 30-date tour is built from a template, 12 people and a newcomer are assigned, and doors are pushed 20 minutes', async ({
   server,
   open,
 }) => {
@@ -55,8 +55,12 @@ test('a 30-date tour is built from a template, 12 people are assigned, and doors
   await page.getByLabel('Search by name or department').fill('Stage');
   await page.getByRole('checkbox', { name: 'Everyone found' }).click();
   await expectAccessible(page);
-  await button(page, 'Assign 12 people').click();
-  await expect(page.getByText('360 calls added')).toBeVisible();
+  await button(page, 'Invite someone').click();
+  await field(page, 'Email').fill('driver@example.com');
+  await button(page, 'Create invite').click();
+  await button(page, 'Done').click();
+  await button(page, 'Assign 13 people').click();
+  await expect(page.getByText('390 calls added')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, /^Fri 12 Mar Millrace Theatre/).click();

@@ -58,7 +58,7 @@ export function ToursPage({ navigation }: ScreenProps<'Tours'>): ReactElement {
       )}
       {creating && (
         <TourSheet
-          tour={{ name: '', startDate: today, endDate: addDays(today, USUAL_TOUR_DAYS) }}
+          tour={{ name: '', startDate: today, endDate: addDays(today, USUAL_TOUR_DAYS - 1) }}
           onSaved={({ id }) => navigation.navigate('Tour', { tourId: id })}
           onClose={() => setCreating(false)}
         />

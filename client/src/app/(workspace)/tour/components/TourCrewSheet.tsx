@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '@/components/CheckRow';
 import { FormButtons } from '@/components/FormButtons';
 import { Input } from '@/components/Input';
+import { InviteNewcomer } from '@/components/InviteNewcomer';
 import { Label } from '@/components/Label';
 import { NumberField } from '@/components/NumberField';
 import { QueryState } from '@/components/QueryState';
@@ -26,6 +27,13 @@ import { assignTourCrew } from '@/lib/tours';
 import { ShowChoice, upcomingIds } from './ShowChoice';
 
 const callForm = tourCrewInput.pick({ minutesBefore: true });
+const DATES_NAMED = 3;
+
+function whyLeftOut(unscheduled: Pick<Show, 'date'>[]): string {
+  const dates = unscheduled.slice(0, DATES_NAMED).map(({ date }) => formatDay(date));
+  const more = unscheduled.length > DATES_NAMED ? '…' : '';
+  return `No schedule yet on ${counted(unscheduled.length, 'show')} (${dates.join(', ')}${more}), so a call has nothing to follow. Add one, then assign again.`;
+}
 
 interface Props {
   tourId: string;
@@ -55,16 +63,7 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
     const crew = [...roles].map(([memberId, role]) => ({ memberId, role: role.trim() || PLAIN_ROLE }));
     const { assigned, unscheduled } = await assignTourCrew(tourId, { crew, minutesBefore, showIds });
     const done = `${counted(assigned, 'call')} added`;
-    if (unscheduled.length > 0) {
-      const dates =
-        unscheduled
-          .slice(0, 3)
-          .map(({ date }) => formatDay(date))
-          .join(', ') + (unscheduled.length > 3 ? '…' : '');
-      throw new Error(
-        `${done}. No schedule yet on ${counted(unscheduled.length, 'show')} (${dates}), so a call has nothing to follow. Add one, then assign again.`,
-      );
-    }
+    if (unscheduled.length > 0) throw new Error(`${done}. ${whyLeftOut(unscheduled)}`);
     onClose();
     showToast(done);
   });
@@ -107,8 +106,9 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
           submitLabel={roles.size > 0 ? `Assign ${counted(roles.size, 'person', 'people')}` : 'Assign'}
           disabled={roles.size === 0 || showIds.length === 0}
           onSubmit={submit}
-          onCancel={onClose}
-        />
+        >
+          <InviteNewcomer onInvited={(invite) => choose([invite], true)} />
+        </FormButtons>
       }
     >
       <FlashList
@@ -122,18 +122,27 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
             <NumberField
               control={form.control}
               name="minutesBefore"
-              label="Call, in minutes before each day's first item"
+              label="Call, in minutes before each day’s first item"
               hint="It moves with that item. Anyone already on a show keeps their call."
             />
             <ShowChoice shows={shows} value={showIds} onChange={setShowIds} />
             <SearchBox label="Search by name or department" value={search} onChange={setSearch} />
-            {listed.length > 1 && (
-              <CheckRow
-                label={search ? 'Everyone found' : 'Everyone'}
-                value={listed.every(({ id }) => roles.has(id))}
-                onChange={(chosen) => choose(listed, chosen)}
-              />
-            )}
+            <Row>
+              <View style={styles.name}>
+                {listed.length > 1 && (
+                  <CheckRow
+                    label={search ? 'Everyone found' : 'Everyone'}
+                    value={listed.every(({ id }) => roles.has(id))}
+                    onChange={(chosen) => choose(listed, chosen)}
+                  />
+                )}
+              </View>
+              {listed.some(({ id }) => roles.has(id)) && (
+                <Label variant="caps" style={[styles.role, styles.overRoles]}>
+                  Role
+                </Label>
+              )}
+            </Row>
           </View>
         }
         ListEmptyComponent={
@@ -151,4 +160,5 @@ const styles = StyleSheet.create({
   member: { paddingVertical: space.xs },
   name: { flex: 1 },
   role: { width: '42%' },
+  overRoles: { alignSelf: 'flex-end' },
 });
