@@ -1,13 +1,11 @@
-import { ROLE_NAMES } from '@crew/core/members/roles';
 import {
   DrawerContentScrollView,
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
-import { memo, useContext, useState, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionMenu } from '@/components/ActionMenu';
 import { CountBadge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
@@ -15,12 +13,11 @@ import { Logo } from '@/components/Logo';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { showFailure } from '@/lib/overlays';
-import { useIsManager, useMe } from '@/lib/session';
-import { switchOrganisation } from '@/lib/session/account';
+import { useIsManager } from '@/lib/session';
 import { useSteadyCallback } from '@/lib/steady-callback';
 import { useUnreadCount } from '@/lib/talkback/unread';
 import { ROUTES, routeNamesFor, type RouteName } from '../routes';
+import { OrganisationSwitcher } from './OrganisationSwitcher';
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
   // It hands an action to the stack itself, which asks before leaving a form with unsaved changes.
@@ -80,54 +77,10 @@ const Entries = memo(function Entries({ section, reachable, open }: EntriesProps
         );
       })}
       <View style={styles.spacer} />
-      <OrganisationSwitcher reachable={reachable} onJoin={() => open('Organisations')} />
+      <OrganisationSwitcher reachable={reachable} onJoin={() => open('Organisations')} style={styles.entry} />
     </DrawerContentScrollView>
   );
 });
-
-function OrganisationSwitcher({
-  reachable,
-  onJoin,
-}: {
-  reachable: boolean;
-  onJoin: () => void;
-}): ReactElement {
-  const colors = useColors();
-  const { organisation, member, memberships } = useMe();
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Touchable
-        aria-label={`${organisation.name}, ${ROLE_NAMES[member.role]}: switch organisation`}
-        tabIndex={reachable ? 0 : -1}
-        onPress={() => setOpen(true)}
-        style={[styles.entry, { backgroundColor: colors.inset }]}
-      >
-        <View style={styles.fill}>
-          <Label variant="meta" color="strong" bold numberOfLines={2}>
-            {organisation.name}
-          </Label>
-          <Label variant="small">{ROLE_NAMES[member.role]}</Label>
-        </View>
-        <Icon name="repeat" size={18} color="muted" />
-      </Touchable>
-      {open && (
-        <ActionMenu
-          title="Switch organisation"
-          onClose={() => setOpen(false)}
-          actions={[
-            ...memberships.map(({ orgId, name }) => ({
-              label: name,
-              icon: orgId === organisation.id ? ('check' as const) : ('briefcase' as const),
-              onPress: () => switchOrganisation(orgId).catch(showFailure),
-            })),
-            { label: 'Join or create another', icon: 'plus', onPress: onJoin },
-          ]}
-        />
-      )}
-    </>
-  );
-}
 
 const styles = StyleSheet.create({
   menu: { flexGrow: 1 },

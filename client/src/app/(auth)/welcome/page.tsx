@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { AcceptInvite, Memberships, OrganisationChoices } from '@/components/OrganisationChoices';
+import { OrganisationChoices } from '@/components/OrganisationChoices';
+import { AcceptInvite } from '@/components/OrganisationChoices/AcceptInvite';
+import { Memberships } from '@/components/OrganisationChoices/Memberships';
 import { useArrival } from '@/lib/links';
 import { useSession } from '@/lib/session/store';
 import { AuthFrame } from '../components/AuthFrame';

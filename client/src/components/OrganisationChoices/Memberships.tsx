@@ -1,0 +1,46 @@
+import { ROLE_NAMES } from '@crew/core/members/roles';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { setInviteCode } from '@/lib/links';
+import { showFailure } from '@/lib/overlays';
+import { switchOrganisation } from '@/lib/session/account';
+import { useSession } from '@/lib/session/store';
+
+async function openOrganisation(orgId: string): Promise<void> {
+  await switchOrganisation(orgId);
+  setInviteCode(undefined);
+}
+
+export function Memberships(): ReactElement | null {
+  const me = useSession((state) => state.me);
+  if (!me?.memberships.length) return null;
+  return (
+    <Section title="Your organisations">
+      {me.memberships.map(({ orgId, name, role }) => (
+        <Row key={orgId}>
+          <View style={styles.name}>
+            <Label variant="strong">{name}</Label>
+            <Label variant="meta">{ROLE_NAMES[role]}</Label>
+          </View>
+          {orgId === me.organisation?.id ? (
+            <Badge label="Current" status="green" />
+          ) : (
+            <Button
+              label="Open"
+              accessibilityLabel={`Open ${name}`}
+              variant="secondary"
+              onPress={() => openOrganisation(orgId).catch(showFailure)}
+            />
+          )}
+        </Row>
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });
