@@ -7,6 +7,9 @@ import { expect, SIZES } from './test';
 /** A theme changes nothing else that axe checks. */
 const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 
+/** After a resize an open sheet slides to its new place. */
+const SHEET_SETTLES_MS = 500;
+
 const themeOf = (page: Page) => page.evaluate(() => document.documentElement.style.colorScheme);
 
 async function switchTheme(page: Page) {
@@ -26,26 +29,28 @@ async function resize(page: Page, viewport: typeof SIZES.phone) {
   );
 }
 
+async function pictureBothThemes(page: Page, path: string) {
+  await page.waitForTimeout(SHEET_SETTLES_MS);
+  for (let taken = 0; taken < 2; taken++) {
+    await page.screenshot({ path: `${path}-${await themeOf(page)}.png` });
+    await switchTheme(page);
+  }
+}
+
 /** Checks that what is in front is accessible in both themes and fits at each size. It leaves the theme switched. */
 export async function expectInEveryView(page: Page, name: string) {
   const original = page.viewportSize();
 
-  async function picture(size: string) {
-    const folder = process.env.SCREENSHOTS;
-    if (folder) await page.screenshot({ path: `${folder}/${name}-${size}-${await themeOf(page)}.png` });
-  }
-
   async function fits(size: keyof typeof SIZES) {
     await resize(page, SIZES[size]);
     await expectToFit(page);
-    await picture(size);
+    if (process.env.SCREENSHOTS) await pictureBothThemes(page, `${process.env.SCREENSHOTS}/${name}-${size}`);
   }
 
   await fits('narrow');
   await expectAccessible(page);
   await switchTheme(page);
   await expectAccessible(page, COLOUR_RULES);
-  await picture('narrow');
   await fits('tablet');
   // A sheet grows no further, while a screen gains the drawer and talkback.
   if (!(await hasSheetOpen(page))) {

@@ -1,9 +1,9 @@
 import type { Step } from './steps';
 
 /** Each sheet, menu or other state of a screen, and the steps that lead to it. */
-export type States = Record<string, Step[]>;
+type States = Record<string, Step[]>;
 
-export interface Screen {
+interface Screen {
   /** Its `:names` are filled from the sample tour. */
   path: string;
   /** Some text that is there once the sample has loaded. */
@@ -109,7 +109,7 @@ export const SCREENS: Record<string, Screen> = {
   search: {
     path: '/talkback/search?showId=:show',
     shows: 'All shows',
-    crew: { found: [['Search messages', 'dock']] },
+    crew: { found: [['Search messages', 'dock'], { until: 'Meet at the dock' }] },
   },
   share: { path: '/share', shows: 'Nothing is waiting' },
   agenda: { path: '/agenda', shows: 'Detroit' },

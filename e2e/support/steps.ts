@@ -1,14 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
-/** A control to tap, by its name, or a field and the text to put in it. */
-export type Step = string | RegExp | [field: string, text: string];
+/** A control to tap, by its name; a field and the text to put in it; or text to wait for. */
+export type Step = string | RegExp | [field: string, text: string] | { until: string };
 
 const layers = (page: Page) => page.locator('[aria-modal]');
 
 /** The topmost sheet, menu or question, or else the screen. */
 const front = (page: Page) => page.getByRole('main').or(layers(page)).last();
 
-export async function untilLoaded(page: Page) {
+async function untilLoaded(page: Page) {
   const waits = page.getByLabel('Loading', { exact: true }).or(front(page).locator('[aria-busy=true]'));
   await expect(waits.filter({ visible: true })).toHaveCount(0);
 }
@@ -17,6 +17,8 @@ export async function follow(page: Page, steps: Step[]) {
   for (const step of steps) {
     if (Array.isArray(step)) {
       await front(page).getByLabel(step[0], { exact: true }).fill(step[1]);
+    } else if (typeof step === 'object' && 'until' in step) {
+      await expect(front(page).getByText(step.until).first()).toBeVisible();
     } else {
       const controls = (['button', 'menuitem', 'tab', 'radio', 'checkbox'] as const).map((role) =>
         front(page).getByRole(role, { name: step, exact: true }),
