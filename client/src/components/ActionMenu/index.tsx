@@ -97,7 +97,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    padding: space.gutter,
+    // Less than a screen's gutter, so that no button shows round the menu's corners.
+    padding: space.sm,
     pointerEvents: 'box-none',
   },
   centred: { justifyContent: 'center' },

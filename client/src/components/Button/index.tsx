@@ -60,6 +60,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: target.glove },
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
-
   label: { flexShrink: 1, textAlign: 'center' },
 });

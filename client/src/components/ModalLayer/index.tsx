@@ -41,5 +41,6 @@ export function ModalLayer({ label, onDismiss, children }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  outside: { position: 'absolute', inset: 0, cursor: 'auto', outlineWidth: 0 },
+  // It takes the focus when a layer opens, and a browser's own style of ring ignores the width.
+  outside: { position: 'absolute', inset: 0, cursor: 'auto', outlineStyle: 'solid', outlineWidth: 0 },
 });

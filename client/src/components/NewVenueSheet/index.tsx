@@ -28,7 +28,7 @@ export function NewVenueSheet({ name, city = '', onCreated, onClose }: Props): R
       onSubmit={submit}
       onClose={onClose}
     >
-      <VenueFields control={form.control} brief />
+      <VenueFields control={form.control} brief onSubmit={submit} />
     </FormSheet>
   );
 }

@@ -25,7 +25,7 @@ export function TemplateChoice({ value, onChange }: Props): ReactElement {
         ) : (
           <Field
             label="Template"
-            hint="An item that a show already has is moved to the template's time, and never doubled."
+            hint="An item that a show already has is moved to the template’s time, and never doubled."
           >
             <ChipRow
               label="Template"

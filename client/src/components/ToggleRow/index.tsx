@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
   },
   checkbox: { flexDirection: 'row', paddingHorizontal: space.xs },
-  switch: { flexDirection: 'row-reverse' },
+  // In line with the fields around it, with room inside the shade of a press.
+  switch: { flexDirection: 'row-reverse', marginHorizontal: -space.sm, paddingHorizontal: space.sm },
   text: { flex: 1 },
   off: { opacity: 0.55 },
 });

@@ -53,7 +53,7 @@ export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () 
     >
       <ChoiceField control={control} name="kind" label="Kind of day" options={KINDS} />
       <DateField control={control} name="date" label="Date" />
-      <TextField control={control} name="city" label="City" autoCapitalize="words" />
+      <TextField control={control} name="city" label="City" autoCapitalize="words" onSubmitEditing={submit} />
       <TextField control={control} name="note" label="Note" multiline />
     </FormSheet>
   );

@@ -30,14 +30,28 @@ interface Props {
   control: Control<VenueInput>;
   /** Only what a show needs of its venue. */
   brief?: boolean;
+  onSubmit: () => void;
 }
 
-export function VenueFields({ control, brief }: Props): ReactElement {
+export function VenueFields({ control, brief, onSubmit }: Props): ReactElement {
   const [name, city] = useWatch({ control, name: ['name', 'city'] });
   return (
     <>
-      <TextField control={control} name="name" label="Venue name" autoFocus={!name} autoCapitalize="words" />
-      <TextField control={control} name="city" label="City" autoCapitalize="words" />
+      <TextField
+        control={control}
+        name="name"
+        label="Venue name"
+        autoFocus={!name}
+        autoCapitalize="words"
+        onSubmitEditing={onSubmit}
+      />
+      <TextField
+        control={control}
+        name="city"
+        label="City"
+        autoCapitalize="words"
+        onSubmitEditing={onSubmit}
+      />
       <TimeZoneField
         control={control}
         name="timezone"
@@ -48,7 +62,7 @@ export function VenueFields({ control, brief }: Props): ReactElement {
       <TextField control={control} name="addressText" label="Address" placeholder="Optional" multiline />
       {!brief && (
         <>
-          <NumberField control={control} name="capacity" label="Capacity" />
+          <NumberField control={control} name="capacity" label="Capacity" onSubmitEditing={onSubmit} />
           <TextField control={control} name="loadingInfo" label="Dock and loading" multiline />
           <TextField control={control} name="powerInfo" label="Power" multiline />
           <TextField control={control} name="contacts" label="Contacts" multiline />

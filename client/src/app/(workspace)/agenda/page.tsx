@@ -17,6 +17,7 @@ import { useToday } from '@/lib/today';
 import { tourDaysQuery, toursQuery } from '@/lib/tours';
 import { AgendaControls, type Span } from './components/AgendaControls';
 import { AgendaGrid } from './components/AgendaGrid';
+import { AgendaLegend } from './components/AgendaLegend';
 
 export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement {
   const today = useToday();
@@ -44,7 +45,12 @@ export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement 
         header={
           <>
             <AgendaControls span={span} today={today} onChange={setSpan} />
-            {lanes.length > 0 && <AgendaGrid lanes={lanes} dates={dates} today={today} onOpen={open} />}
+            {lanes.length > 0 && (
+              <>
+                <AgendaLegend />
+                <AgendaGrid lanes={lanes} dates={dates} today={today} onOpen={open} />
+              </>
+            )}
           </>
         }
         renderItem={(stop) => <StopCard stop={stop} today={today} onEditDay={setDay} />}

@@ -49,7 +49,7 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
 
   return (
     <Card style={styles.form}>
-      <VenueFields control={form.control} />
+      <VenueFields control={form.control} onSubmit={submit} />
       <FormButtons control={form.control} onSubmit={submit} onCancel={() => navigation.goBack()} />
       {settleSheet}
     </Card>

@@ -1,19 +1,16 @@
 import { addDays, dayParts } from '@crew/core/time/dates';
 import { firstOfMonth } from '@crew/core/tours/agenda';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ChipRow } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { statusColors } from '@/constants/colors';
-import { radius, space } from '@/constants/layout';
-import { SHOW_STATUSES } from '@/lib/shows';
+import { space } from '@/constants/layout';
 
 const LENGTHS = [7, 15, 30].map((value) => ({ value, label: `${value} days` }));
-const LEGEND = [...Object.values(SHOW_STATUSES), { label: 'Travel or day off', status: 'amber' as const }];
 
 export interface Span {
   from: string;
@@ -62,16 +59,6 @@ export function AgendaControls({ span, today, onChange }: Props): ReactElement {
         />
         <Button label="Today" variant="secondary" onPress={() => goTo(today)} />
       </Row>
-      <Row wrap style={styles.legend}>
-        {LEGEND.map(({ label, status }) => (
-          <Row key={label} style={styles.entry}>
-            <View style={[styles.dot, { backgroundColor: statusColors[status] }]} />
-            <Label variant="small" color="strong">
-              {label}
-            </Label>
-          </Row>
-        ))}
-      </Row>
     </>
   );
 }
@@ -79,7 +66,4 @@ export function AgendaControls({ span, today, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
   month: { flex: 1, textAlign: 'center' },
-  legend: { paddingHorizontal: space.xs },
-  entry: { gap: space.xs },
-  dot: { width: 9, height: 9, borderRadius: radius.pill },
 });

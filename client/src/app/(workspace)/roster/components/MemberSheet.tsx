@@ -1,6 +1,7 @@
 import { isManager } from '@crew/core/members/roles';
 import { memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
@@ -66,6 +67,7 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
 function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
   const iAmOwner = useMe().member.role === 'owner';
   const name = member.displayName;
+  const resend = useMutation({ mutationFn: inviteAgain, onSuccess: onInvited, onError: showFailure });
 
   async function afterAsking(question: Question, act: (member: Member) => Promise<void>): Promise<void> {
     if (await askToConfirm({ ...question, danger: true })) await act(member).then(onClose, showFailure);
@@ -83,7 +85,8 @@ function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
         <Button
           label="Resend with a new code"
           variant="secondary"
-          onPress={() => inviteAgain(member).then(onInvited, showFailure)}
+          loading={resend.isPending}
+          onPress={() => resend.mutate(member)}
         />
       </Row>
     );

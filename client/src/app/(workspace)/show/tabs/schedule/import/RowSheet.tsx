@@ -57,7 +57,13 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextField control={form.control} name="label" label="Label" />
+      <TextField
+        control={form.control}
+        name="label"
+        label="Label"
+        autoFocus={!row}
+        onSubmitEditing={submit}
+      />
       <TimeField
         label="Start"
         value={startValue}
@@ -73,7 +79,7 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
         onChange={setTypedEnd}
         onSubmit={submit}
       />
-      <TextField control={form.control} name="stage" label="Stage or place" />
+      <TextField control={form.control} name="stage" label="Stage or place" onSubmitEditing={submit} />
       <TextField control={form.control} name="note" label="Note" multiline />
     </FormSheet>
   );
