@@ -182,3 +182,12 @@ test('any run of pushes, in any zone, leaves one true post for each burst, and c
   );
   await fc.assert(runs, { seed: 14, numRuns: 24 });
 });
+
+test('a change of seconds alone neither posts nor replaces the last post', async () => {
+  const day = await ShowDay.create(server);
+  const doors = await day.add('Doors', '19:00');
+  const { startsAt } = await day.retime(doors, '19:30');
+  const before = await day.thread();
+  await day.edit(doors, { startsAt: startsAt.replace(':00.000Z', ':20.000Z') });
+  expect(await day.thread()).toEqual(before);
+});

@@ -6,10 +6,10 @@ import { serverForFile } from '../support/vitest-server';
 const server = await serverForFile({ now: NOW });
 
 /** Three empty days, and a call that gives each a Load In. */
-async function tourAndTemplate() {
+async function tourAndTemplate(loadIn = '9:00') {
   const source = await ShowDay.create(server);
   const { pm } = source;
-  await source.add('Load In', '9:00');
+  await source.add('Load In', loadIn);
   const template = await pm.post('/templates', { name: 'Club day', showId: source.show.id });
   const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-04-01', endDate: '2027-04-03' });
   const { items } = await pm.post(`/tours/${tour.id}/shows`, {
@@ -24,6 +24,20 @@ async function tourAndTemplate() {
   const days = items.map((show) => new ShowDay(pm, show));
   const itemCounts = () => Promise.all(days.map(async (day) => (await day.items()).length));
   return { pm, tour, days, apply, itemCounts };
+}
+
+/** Runs `interrupt` straight after the commit that gives `day` its first item. */
+function onceFilled(day: ShowDay, interrupt: () => Promise<unknown>) {
+  const { store } = server.context;
+  const write = store.write.bind(store);
+  const commits = vi.spyOn(store, 'write').mockImplementation(async (work) => {
+    const result = await write(work);
+    if ((await day.items()).length === 0) return result;
+    commits.mockRestore();
+    await interrupt();
+    return result;
+  });
+  onTestFinished(() => commits.mockRestore());
 }
 
 test('a refusal on the last date leaves the earlier ones as they were', async () => {
@@ -42,16 +56,7 @@ test('a refusal on the last date leaves the earlier ones as they were', async ()
 test('others can write between its dates; stopped by that, it says how far it got and a repeat finishes', async () => {
   const { pm, days, apply, itemCounts } = await tourAndTemplate();
   const device = await pm.connect();
-  const { store } = server.context;
-  const write = store.write.bind(store);
-  const firstCommit = vi.spyOn(store, 'write').mockImplementation(async (work) => {
-    const result = await write(work);
-    if ((await days[0].items()).length === 0) return result;
-    firstCommit.mockRestore();
-    await pm.patch(days[2].path, { status: 'cancelled' });
-    return result;
-  });
-  onTestFinished(() => firstCommit.mockRestore());
+  onceFilled(days[0], () => days[2].change({ status: 'cancelled' }));
 
   expect((await apply()).body.message).toBe(
     'Stopped after 2 of 3 dates. The show on Sat Apr 3 is cancelled. Leave it out',
@@ -62,6 +67,28 @@ test('others can write between its dates; stopped by that, it says how far it go
   await pm.patch(days[2].path, { status: 'confirmed' });
   expect((await apply()).body).toEqual({ added: 1, changed: 0, removed: 0 });
   expect(await itemCounts()).toEqual([1, 1, 1]);
+});
+
+test('a date moved onto a clock change meanwhile is asked about, not passed over', async () => {
+  const { days, apply, itemCounts } = await tourAndTemplate('26:30');
+  onceFilled(days[0], () => days[2].change({ date: '2027-03-13' }));
+
+  expect((await apply()).body).toMatchObject({
+    message: expect.stringContaining('Stopped after 2 of 3 dates. Load In: 2:30 AM does not exist'),
+    unsettled: [{ name: 'Load In' }],
+  });
+  expect(await itemCounts()).toEqual([1, 1, 0]);
+});
+
+test("a tour's crew cannot be put on a show that has left it", async () => {
+  const { pm, tour, days } = await tourAndTemplate();
+  await days[2].change({ tourId: null });
+  const input = {
+    crew: [{ memberId: pm.memberId, role: 'Audio' }],
+    minutesBefore: 0,
+    showIds: days.map(({ show }) => show.id),
+  };
+  expect((await pm.attempt('POST', `/tours/${tour.id}/assignments`, input)).status).toBe(404);
 });
 
 test('crew hear of a whole tour in one event, once all of it is there', async () => {
