@@ -63,6 +63,8 @@ export function TalkbackBackground(): null {
       socket.off('notification', onNotification).off('unread', onChanged).off('withdrawn', onWithdrawn);
       socket.off('connect', keepInboxCopySoon);
       stopOpening();
+      refreshSoon.cancel();
+      keepInboxCopySoon.cancel();
     };
   }, [navigation, refreshSoon, keepInboxCopySoon]);
 
