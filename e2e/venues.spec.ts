@@ -101,7 +101,12 @@ test('a sheet holds the focus, asks before losing text, and gives the focus back
   open,
 }) => {
   const { sam, show } = await crewedShow(server);
-  const page = await open(sam, `/shows/${show.id}/venue-notes`);
+  const page = await open(sam);
+  await page
+    .getByRole('button', { name: /Harbour Hall/ })
+    .last()
+    .click();
+  await page.getByRole('tab', { name: /notes$/i }).click();
   const add = page.getByRole('button', { name: 'Add note' });
   const note = page.getByRole('textbox', { name: 'Note' });
 
@@ -113,6 +118,11 @@ test('a sheet holds the focus, asks before losing text, and gives the focus back
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(note).toHaveValue('Half a thought');
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(note).toHaveValue('Half a thought');
+  await expect(page).toHaveURL(`/shows/${show.id}/venue-notes`);
 
   await page.mouse.click(200, 100);
   await page.getByRole('button', { name: 'Discard' }).click();

@@ -4,12 +4,13 @@ import { OverlayHost } from '@/components/OverlayHost';
 import { WHOLE_WINDOW } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useOverlays } from '@/lib/overlays';
+import { useBrowserBack } from './browser-back';
 import { useCoveredProps } from './covered';
 import { rememberFocus } from './return-focus';
 
 interface Props {
   label: string;
-  /** Called for Escape, Android's Back and a tap outside. */
+  /** Called for Escape, Back and a tap outside. */
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ export function ModalLayer({ label, onDismiss, children }: Props): ReactElement 
   const layer = useId();
   const [returnFocus] = useState(rememberFocus);
   useEffect(() => returnFocus, [returnFocus]);
+  useBrowserBack(layer, onDismiss);
 
   useEffect(() => {
     useOverlays.setState(({ layers }) => ({ layers: [...layers, layer] }));

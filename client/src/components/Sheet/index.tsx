@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { ModalLayer } from '@/components/ModalLayer';
 import { Row } from '@/components/Row';
 import { maxWidth, radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { warnBeforeUnload } from '@/lib/leave-guard/unload';
 import { askToConfirm, askToDiscard, type Question } from '@/lib/overlays';
 
 const TALLEST = 0.92;
@@ -39,6 +40,8 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
   // Less than the window while the keyboard is up.
   const [room, setRoom] = useState(window.height);
   const tallest = Math.min(room * TALLEST, room - insets.top) - HANDLE_HEIGHT;
+
+  useEffect(() => (dirty === true ? warnBeforeUnload() : undefined), [dirty]);
 
   async function dismiss(): Promise<void> {
     if (!dirty || (await (dirty === true ? askToDiscard() : askToConfirm(dirty)))) onClose();
