@@ -3,8 +3,7 @@ import { startOfDay } from '@crew/core/time/clock';
 import { formatDay } from '@crew/core/time/dates';
 import { addMinutes } from '@crew/core/time/instants';
 import { zoneAbbreviation, zoneLabel } from '@crew/core/time/zones';
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { memo, type ComponentType, type ReactElement } from 'react';
+import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
 import { QueryState } from '@/components/QueryState';
@@ -20,8 +19,7 @@ import { PlotsTab } from './tabs/plots';
 import { ScheduleTab } from './tabs/schedule';
 import { TalkbackTab } from './tabs/talkback';
 import { VenueNotesTab } from './tabs/venue-notes';
-
-type Props = ScreenProps<'Show'>;
+import { useChosenTab } from './use-chosen-tab';
 
 interface Tab extends SubTab<ShowTab> {
   Content: ComponentType<ShowTabProps>;
@@ -45,7 +43,7 @@ function subtitleOf(show: Show): string {
   return [STATUS_NOTES[show.status], formatDay(show.date), zone].filter(Boolean).join(' · ');
 }
 
-export function ShowPage({ route }: Props): ReactElement {
+export function ShowPage({ route }: ScreenProps<'Show'>): ReactElement {
   return <ShowFrame showId={route.params.showId} />;
 }
 
@@ -66,23 +64,17 @@ const ShowFrame = memo(function ShowFrame({ showId }: { showId: string }): React
 });
 
 function ShowTabs({ show }: ShowTabProps): ReactElement {
-  const navigation = useNavigation<Props['navigation']>();
-  const chosen = useRoute<Props['route']>().params.tab;
+  const [chosen, choose] = useChosenTab();
   const { wide } = useBreakpoints();
   const count = useUnreadCount(show.id);
   const tabs = TABS.flatMap((tab) => (tab.value !== 'talkback' ? tab : wide ? [] : { ...tab, count }));
   const { value, Content } = tabs.find((tab) => tab.value === chosen) ?? SCHEDULE;
+  const content = useMemo(() => <Content show={show} />, [Content, show]);
   return (
     <View style={styles.columns}>
       <View style={styles.main}>
-        <SubTabs
-          tabs={tabs}
-          value={value}
-          onChange={(tab) => navigation.setParams({ tab, messageId: undefined })}
-        />
-        <View style={styles.main}>
-          <Content show={show} />
-        </View>
+        <SubTabs tabs={tabs} value={value} onChange={choose} />
+        <View style={styles.main}>{content}</View>
       </View>
       {wide && (
         <View role="region" aria-label="Talkback" style={styles.beside}>
