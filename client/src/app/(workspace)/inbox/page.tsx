@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
-import { CountBadge } from '@/components/Badge';
+import { Badge, CountBadge } from '@/components/Badge';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { inputBox } from '@/components/Input';
@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { messageQueue } from '@/lib/talkback/outgoing';
 import { inboxQuery } from '@/lib/talkback/queries';
 import { refreshInbox } from '@/lib/talkback/unread';
 import { Owed } from './components/Owed';
@@ -22,6 +23,7 @@ import { Owed } from './components/Owed';
 export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const colors = useColors();
   const threads = useInfiniteQuery(inboxQuery);
+  const refused = messageQueue.useEntries().filter(({ refusal }) => refusal);
   // What was said in a thread while it was on screen told the inbox nothing.
   useFocusEffect(refreshInbox);
 
@@ -53,13 +55,16 @@ export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
             hint="Each show that you are on or follow has one here."
           />
         }
-        renderItem={({ show, lastMessage, unreadCount, muted }) => (
+        renderItem={({ show, threadId, lastMessage, unreadCount, muted }) => (
           <MessageCard
             show={show}
             message={lastMessage}
             stripe={unreadCount > 0 && !muted ? 'blue' : 'grey'}
             onPress={() => navigation.navigate('Show', { showId: show.id, tab: 'talkback' })}
           >
+            {refused.some(({ payload }) => payload.threadId === threadId) && (
+              <Badge label="Not sent" status="red" />
+            )}
             {muted && <Label variant="caps">Muted</Label>}
             <CountBadge count={unreadCount} />
           </MessageCard>
