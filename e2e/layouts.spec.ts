@@ -65,7 +65,7 @@ test('content keeps clear of a notch and a home bar', async ({ server, open }) =
   expect(await bottomOf(page.getByPlaceholder('Message the crew'))).toBeLessThan(844 - 34);
 });
 
-test('the composer and a sheet’s buttons stay above a keyboard that covers the page', async ({
+test('the composer and a sheet’s field and buttons stay above a keyboard that covers the page', async ({
   server,
   open,
 }) => {
@@ -83,13 +83,15 @@ test('the composer and a sheet’s buttons stay above a keyboard that covers the
   await raiseKeyboard();
   await expect.poll(() => bottomOf(page.getByPlaceholder('Message the crew'))).toBeLessThan(ABOVE_KEYBOARD);
 
-  await page.goto('/roster');
-  await page.getByRole('button', { name: 'Invite', exact: true }).click();
-  await page.getByLabel('Email').focus();
+  await page.reload();
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await page.getByRole('button', { name: 'Add item' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).click();
   await raiseKeyboard();
   await expect
-    .poll(() => bottomOf(page.getByRole('button', { name: 'Create invite' })))
+    .poll(() => bottomOf(page.getByRole('button', { name: 'Add', exact: true })))
     .toBeLessThan(ABOVE_KEYBOARD);
+  await expect(page.getByRole('textbox', { name: 'Note' })).toBeInViewport({ ratio: 0.9 });
 });
 
 test('at 200% no control is cut off, on a phone or a laptop', async ({ server, open }) => {

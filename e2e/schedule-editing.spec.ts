@@ -34,7 +34,7 @@ test('a moved time reaches a crew member in another zone without a reload', asyn
 
   await expectRows(crew, ['8:00 AM Load In 9:00 AM · your call 7:30 AM Moved']);
   await expect(crew.getByText('Load In moved 9:00 AM to 8:00 AM', { exact: true }).first()).toBeVisible();
-  await expect(crew.getByTestId('now-next')).toContainText('My call7:30 AM CST');
+  await expect(crew.getByTestId('now-next')).toContainText('Your call7:30 AM CST');
   await expect(crew.getByText('Since you looked: Load In is 1 h earlier')).toBeVisible();
   await expectAccessible(crew);
 

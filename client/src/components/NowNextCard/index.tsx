@@ -46,7 +46,7 @@ export function NowNextCard({ show, title, onPress }: Props): ReactElement | nul
   const facts: Fact[] = [];
   if (show.myCallTime && millisecondsOf(show.myCallTime) > moment) {
     const detail = formatCountdown(show.myCallTime, moment);
-    facts.push({ name: 'My call', headline: timeOf(show.myCallTime), detail });
+    facts.push({ name: 'Your call', headline: timeOf(show.myCallTime), detail });
   }
   if (current) {
     const detail = current.endsAt ? `until ${timeOf(current.endsAt)}` : `since ${timeOf(current.startsAt)}`;

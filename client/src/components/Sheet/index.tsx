@@ -12,6 +12,7 @@ import { maxWidth, radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { warnBeforeUnload } from '@/lib/leave-guard/unload';
 import { askToConfirm, askToDiscard, type Question } from '@/lib/overlays';
+import { revealFocusedField } from './reveal-field';
 
 const TALLEST = 0.92;
 const HANDLE_HEIGHT = 16;
@@ -22,8 +23,8 @@ interface Props {
   onClose: () => void;
   children: ReactNode;
   badge?: BadgeProps;
-  /** Buttons that stay in view under the body. */
-  footer?: ReactNode;
+  /** Buttons that stay in view under the body. A Cancel among them takes `dismiss`, which asks as Close does. */
+  footer?: ReactNode | ((dismiss: () => void) => ReactNode);
   /** Asks before closing: about unsaved changes, or this question. */
   dirty?: boolean | Question;
   /** Full height and no scrolling, for a body that is a list of its own. */
@@ -84,13 +85,17 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
               {fill ? (
                 <View style={[styles.body, styles.fill]}>{children}</View>
               ) : (
-                <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+                <ScrollView
+                  contentContainerStyle={styles.body}
+                  keyboardShouldPersistTaps="handled"
+                  onLayout={revealFocusedField}
+                >
                   {children}
                 </ScrollView>
               )}
               {footer && (
                 <Row wrap justify="flex-end" style={[styles.footer, { borderColor: colors.line }]}>
-                  {footer}
+                  {typeof footer === 'function' ? footer(dismiss) : footer}
                 </Row>
               )}
             </View>

@@ -47,7 +47,7 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
       badge={standingOf(member)}
       dirty={isDirty}
       onClose={onClose}
-      footer={isDirty && <FormButtons control={control} onSubmit={save} onCancel={onClose} />}
+      footer={isDirty && ((dismiss) => <FormButtons control={control} onSubmit={save} onCancel={dismiss} />)}
     >
       {member.status === 'active' && (
         <Label selectable>{[member.email, member.phone].filter(Boolean).join(' · ')}</Label>

@@ -51,9 +51,9 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
       title="Add dates"
       onClose={onClose}
       dirty={text.trim() !== ''}
-      footer={
+      footer={(dismiss) => (
         <>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Cancel" variant="secondary" onPress={dismiss} />
           <Button
             label={lines.length > 0 ? `Add ${counted(lines.length, 'date')}` : 'Add'}
             loading={add.isPending}
@@ -61,7 +61,7 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
             onPress={add.mutate}
           />
         </>
-      }
+      )}
     >
       {add.error && <Banner tone="danger" message={add.error.message} />}
       <PasteField
