@@ -46,8 +46,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
     const message = 'Its schedule, calls and stage plots go with it. This cannot be undone.';
     if (!(await askToDelete(name, message))) return;
     await deleteShow(showId);
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('Shows');
+    navigation.goBack();
   }
 
   const forEveryone: (MenuAction | false)[] = [
@@ -63,7 +62,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
     { label: 'Edit show', icon: 'edit-2', onPress: () => navigation.navigate('EditShow', { showId }) },
     {
       label: following ? 'Unfollow' : 'Follow',
-      icon: following ? 'bell-off' : 'bell',
+      icon: following ? 'eye-off' : 'eye',
       onPress: reporting(toggleFollowing),
     },
     { label: 'Duplicate', icon: 'copy', onPress: () => setSheet('duplicate') },

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { FormButtons } from '@/components/FormButtons';
+import { InviteNewcomer } from '@/components/InviteNewcomer';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { assignCrew } from '@/lib/crew';
@@ -15,7 +16,6 @@ import { useHourCycle } from '@/lib/preferences';
 import { PLAIN_ROLE, rosterQuery } from '@/lib/roster';
 import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
 import { CallFields } from './CallFields';
-import { InviteNewcomer } from './InviteNewcomer';
 import { PeoplePicker } from './PeoplePicker';
 
 interface Props {
@@ -56,7 +56,7 @@ export function AssignSheet({ show, items, crew, onClose }: Props): ReactElement
   if (step === 'who') {
     const actions = (
       <>
-        <InviteNewcomer onInvited={(id) => setChosenIds((ids) => new Set(ids).add(id))} />
+        <InviteNewcomer onInvited={({ id }) => setChosenIds((ids) => new Set(ids).add(id))} />
         <Button
           label={chosen.length > 0 ? `Next, with ${chosen.length}` : 'Next'}
           disabled={chosen.length === 0}
