@@ -23,7 +23,7 @@ export const SIZES = {
 // Refusals and being offline are part of normal use, and Chromium logs both as errors.
 // The last wording is its own for a service worker that could not be downloaded.
 const FAILED_REQUEST =
-  /^Failed to load resource|^WebSocket connection to .* failed|^An unknown error occurred when fetching the script\.$/;
+  /^Failed to load resource|^WebSocket (connection to .* failed|is already in CLOSING or CLOSED state)|^An unknown error occurred when fetching the script\.$/;
 
 interface DeviceOptions extends BrowserContextOptions {
   size?: keyof typeof SIZES;
