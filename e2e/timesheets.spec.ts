@@ -71,6 +71,7 @@ test('a rejected entry goes back with its reason, and a rejection is of the valu
   await reject(() => sam.patch(`/time-entries/${id}`, { breakMinutes: 0 }));
   await expect(sheet).toContainText('edited after you opened it');
   await sheet.getByRole('button', { name: 'Cancel' }).click();
+  await laptop.getByRole('button', { name: 'Discard' }).click();
   await reject();
 
   const phone = await open(sam, '/timesheets');

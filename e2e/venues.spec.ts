@@ -119,6 +119,8 @@ test('a sheet holds the focus, asks before losing text, and gives the focus back
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(note).toHaveValue('Half a thought');
 
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.goBack();
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(note).toHaveValue('Half a thought');

@@ -29,11 +29,11 @@ export function FormSheet<Values extends FieldValues, Parsed>(props: Props<Value
       badge={badge}
       onClose={onClose}
       dirty={dirty ?? isDirty}
-      footer={
-        <FormButtons {...buttons} onCancel={onClose}>
+      footer={(dismiss) => (
+        <FormButtons {...buttons} onCancel={dismiss}>
           {aside}
         </FormButtons>
-      }
+      )}
     >
       {children}
     </Sheet>
