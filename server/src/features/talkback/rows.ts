@@ -1,6 +1,6 @@
 import type { Attachment, Mention, Message, Quote } from '@crew/core/talkback/schemas';
 import { searchWords } from '@crew/core/talkback/search-words';
-import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
@@ -85,11 +85,13 @@ type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow & OwnRecei
 
 /** Messages, deleted ones too, each with this member's receipt. */
 export function selectMessages(db: Db, memberId: string): MessageQuery {
+  // Given a join, PostgreSQL may read every confirmation to fill one page.
+  const own = (column: keyof OwnReceipt): AliasedRawBuilder<string | null, keyof OwnReceipt> =>
+    sql<string | null>`case when messages.kind = 'announcement' then (
+      select ${sql.ref(column)} from confirmations where "messageId" = messages.id and "memberId" = ${memberId}
+    ) end`.as(column);
   return db
     .selectFrom('messages')
-    .leftJoin('confirmations as own', (join) =>
-      join.onRef('own.messageId', '=', 'messages.id').on('own.memberId', '=', memberId),
-    )
     .selectAll('messages')
-    .select(['own.readAt', 'own.confirmedAt']) as MessageQuery;
+    .select([own('readAt'), own('confirmedAt')]) as MessageQuery;
 }
