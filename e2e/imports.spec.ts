@@ -31,7 +31,7 @@ test('a pasted revision is checked, edited and applied as one change', async ({ 
   await button(page, 'Done').click();
   await button(review, 'Leave out Café').click();
   await review.getByRole('checkbox', { name: 'Remove Radio visit' }).click();
-  await expect(review.getByText('1 added, 1 changed, 1 removed')).toBeVisible();
+  await expect(review.getByText('1 to add, 1 to change, 1 to remove')).toBeVisible();
   expect(await day.sheet()).toEqual(['09:00 Load In', '14:00 Radio visit']);
 
   await button(review, 'Apply').click();
@@ -77,7 +77,7 @@ test('reading a sheet as PM asks before it drops the edits to its preview', asyn
 
   await button(page, 'Use PM').click();
   await button(page, 'Keep editing').click();
-  await expect(page.getByText('2 added')).toBeVisible();
+  await expect(page.getByText('2 to add')).toBeVisible();
   await button(page, 'Use PM').click();
   await button(page, 'Discard').click();
   await expect(button(page, 'Use AM')).toBeVisible(READING);

@@ -1,7 +1,17 @@
 import type { ImportResult } from './schemas';
 
-/** "3 added, 1 changed" */
-export function describeImport({ added, changed, removed }: ImportResult): string {
-  const parts = Object.entries({ added, changed, removed }).filter(([, count]) => count > 0);
-  return parts.map(([verb, count]) => `${count} ${verb}`).join(', ') || 'Nothing to change';
+const WORDINGS = {
+  done: ['added', 'changed', 'removed'],
+  planned: ['to add', 'to change', 'to remove'],
+};
+
+/** "3 added, 1 changed", or before it is saved "3 to add, 1 to change". */
+export function describeImport(
+  { added, changed, removed }: ImportResult,
+  stage: keyof typeof WORDINGS = 'done',
+): string {
+  const parts = [added, changed, removed].flatMap((count, index) =>
+    count > 0 ? `${count} ${WORDINGS[stage][index]}` : [],
+  );
+  return parts.join(', ') || 'Nothing to change';
 }

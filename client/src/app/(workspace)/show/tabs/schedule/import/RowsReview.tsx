@@ -139,7 +139,7 @@ export function RowsReview(props: Props): ReactElement {
       footer={
         <>
           <Label variant="meta" color="text" bold role="status" style={styles.summary}>
-            {describeImport(expected)}
+            {describeImport(expected, 'planned')}
           </Label>
           <Button label="Back" variant="secondary" onPress={() => dropEditsFor(onBack)} />
           <Button
