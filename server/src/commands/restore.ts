@@ -8,6 +8,15 @@ import { openStore } from '../store/open';
 
 const NOT_A_BACKUP = 'That file is not a whole Crew Manager backup';
 
+function unpack(archive: string, copy: DataFolder): void {
+  try {
+    // Otherwise tar goes on writing after it has failed, into a folder that is being removed.
+    extract({ sync: true, file: archive, cwd: copy.root, strict: true, preserveOwner: false });
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).syscall ? error : new Error(NOT_A_BACKUP);
+  }
+}
+
 async function checkAndPrepare(copy: DataFolder): Promise<void> {
   if (![copy.database, copy.signingKey, copy.files].every(existsSync)) throw new Error(NOT_A_BACKUP);
   const store = await openStore({ sqlitePath: copy.database }, { now: () => new Date() });
@@ -43,11 +52,7 @@ export async function restore(settings: Settings, archive: string): Promise<void
 
   const copy = dataFolderAt(mkdtempSync(join(live.root, 'restore-')));
   try {
-    await extract({ file: archive, cwd: copy.root, strict: true, preserveOwner: false }).catch(
-      (error: NodeJS.ErrnoException) => {
-        throw error.syscall ? error : new Error(NOT_A_BACKUP);
-      },
-    );
+    unpack(archive, copy);
     await checkAndPrepare(copy);
     for (const part of ['files', 'signingKey', 'database'] as const) renameSync(copy[part], live[part]);
   } finally {

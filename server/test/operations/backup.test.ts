@@ -72,13 +72,16 @@ describe.runIf(!onPostgres)('backup and restore', () => {
       output: expect.stringContaining('is not empty'),
     });
 
-    truncateSync(archive, statSync(archive).size - 2_048);
+    const { size } = statSync(archive);
     const target = join(elsewhere, 'restored');
-    expect(await Command.run({ ...env, DATA_DIR: target }, 'restore', archive)).toEqual({
-      code: 1,
-      output: expect.stringContaining('not a whole Crew Manager backup'),
-    });
-    expect(readdirSync(target)).toEqual([]);
+    for (const length of [size - 2_048, Math.floor(size / 2), 100]) {
+      truncateSync(archive, length);
+      expect(await Command.run({ ...env, DATA_DIR: target }, 'restore', archive)).toEqual({
+        code: 1,
+        output: expect.stringContaining('not a whole Crew Manager backup'),
+      });
+      expect(readdirSync(target)).toEqual([]);
+    }
   });
 });
 
