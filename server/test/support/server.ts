@@ -33,6 +33,7 @@ export class TestServer {
   queries: string[] = [];
   people: Person[] = [];
   url = '';
+  hasPaused = false;
   webRoot = WEB_ROOT;
   installation: Awaited<ReturnType<typeof createInstallation>>;
   private env: Record<string, string | undefined>;
@@ -58,6 +59,7 @@ export class TestServer {
 
   /** Takes the server down, keeping its data and its port for `resume`. */
   async pause() {
+    this.hasPaused = true;
     await this.running?.close();
     this.running = undefined;
     // Two turns of the event loop let `fetch` see that its kept-alive connections have closed.
