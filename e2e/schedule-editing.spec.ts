@@ -1,7 +1,7 @@
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, field, sheet } from './support/controls';
-import { storedKeys } from './support/device-storage';
+import { button, field, openShowTab, sheet } from './support/controls';
+import { holdStore, storedKeys } from './support/device-storage';
 import { expectInEveryView } from './support/every-view';
 import { expectRows, openItem, quickEnter, retype, row } from './support/schedule';
 import { expect, test } from './support/test';
@@ -244,10 +244,10 @@ test('a line that was not added, and one half typed, outlast the tab and a reloa
   );
   await quickEnter(page, '7p Doors');
   await field(page, 'Quick entry').fill('9p Head');
-  await page.getByRole('tab', { name: 'Crew' }).click();
+  await openShowTab(page, 'Crew');
   breakOff();
 
-  for (const comeBack of [() => page.getByRole('tab', { name: 'Schedule' }).click(), () => page.reload()]) {
+  for (const comeBack of [() => openShowTab(page, 'Schedule'), () => page.reload()]) {
     await comeBack();
     await expect(page.getByRole('alert')).toContainText('“7p Doors” was not added');
     await expect(field(page, 'Quick entry')).toHaveValue('9p Head');
@@ -256,6 +256,29 @@ test('a line that was not added, and one half typed, outlast the tab and a reloa
   await button(page, 'Retry').click();
   await expectRows(page, ['7:00 PM Doors']);
   await expect.poll(() => storedKeys(page, 'unsaved-lines')).toEqual([]);
+});
+
+test('a line that fails while the device’s store is busy is shown, beside those kept from earlier', async ({
+  server,
+  open,
+}) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path);
+  await page.route('**/schedule-items', (route) =>
+    route.request().method() === 'POST' ? route.fulfill({ status: 500 }) : route.fallback(),
+  );
+  await quickEnter(page, '5p Soundcheck');
+  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toHaveLength(1);
+  await openShowTab(page, 'Crew');
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();
+
+  const release = await holdStore(page);
+  await openShowTab(page, 'Schedule');
+  await quickEnter(page, '7p Doors');
+  await expect(page.getByRole('alert')).toHaveText([/“7p Doors” was not added/]);
+  await release();
+  await expect(page.getByRole('alert')).toHaveText([/“5p Soundcheck” was not/, /“7p Doors” was not/]);
 });
 
 test('without a connection or once cancelled, the schedule says why it cannot change', async ({

@@ -14,3 +14,17 @@ export async function storedKeys(page: Page, containing: string) {
   });
   return keys.filter((key) => key.includes(containing));
 }
+
+/** Makes every read and write of the store wait, as a long write does. Resolves to the way to end that. */
+export async function holdStore(page: Page) {
+  const hold = await page.evaluateHandle(async () => {
+    const opening = indexedDB.open('crew-manager');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const store = opening.result.transaction('entries', 'readwrite').objectStore('entries');
+    const state = { held: true };
+    const keepBusy = () => state.held && (store.count('').onsuccess = keepBusy);
+    keepBusy();
+    return state;
+  });
+  return () => hold.evaluate((state) => (state.held = false));
+}

@@ -26,19 +26,22 @@ export function useUnsavedLines(showId: string, onAdded: (item: ScheduleItem) =>
   const prefix = `unsaved-lines/${showId}/`;
   const keyOf = (line: Line): string => prefix + line.input.clientId;
   const queryKey = ['unsaved-lines', showId];
+  const held = (): Line[] => queryClient.getQueryData(queryKey) ?? [];
 
   async function readStored(): Promise<Line[]> {
     const stored = await storage.entries(prefix).catch(() => []);
-    return stored
+    const kept = stored
       .map(([, line]) => ({ ...(JSON.parse(line) as Line), failure: 'It was kept from earlier.' }))
       .sort((a, b) => a.start - b.start);
+    // Lines can be typed while a busy store is still being read.
+    return [...kept, ...held()];
   }
 
   function replace(line: Line, ...replacement: Line[]): void {
-    queryClient.setQueryData<Line[]>(
-      queryKey,
-      (lines) => lines && [...lines.filter((other) => keyOf(other) !== keyOf(line)), ...replacement],
-    );
+    // Signing out drops the query, and a late answer must not bring it back.
+    if (!queryClient.getQueryState(queryKey)) return;
+    const others = held().filter((other) => keyOf(other) !== keyOf(line));
+    queryClient.setQueryData(queryKey, [...others, ...replacement]);
   }
 
   function discard(line: Line): void {
