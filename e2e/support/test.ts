@@ -53,6 +53,13 @@ function collectErrors(context: BrowserContext, server: TestServer, errors: stri
   });
 }
 
+/** A race that a loaded machine loses now and then is lost often in a slow browser. */
+async function slowDown(page: Page) {
+  if (!process.env.CPU_SLOWDOWN) return;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: Number(process.env.CPU_SLOWDOWN) });
+}
+
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
@@ -86,6 +93,7 @@ export const test = base.extend<Fixtures>({
       collectErrors(context, server, errors);
       await context.clock.install({ time: now ?? testNow() });
       const page = await context.newPage();
+      await slowDown(page);
       await page.goto(path);
       return page;
     });
