@@ -69,11 +69,18 @@ const SPOTS = [0, 1, -1, 2, -2]
   .sort((a, b) => Math.hypot(a.row, a.column) - Math.hypot(b.row, b.column))
   .map(({ row, column }) => movedBy(CENTRE, column * SPACING, row * SPACING));
 
+/** The nearest position at which all of a level shape is on the canvas. */
+function whollyOnCanvas(type: ShapeType, { x, y }: Position): Position {
+  const inset = (value: number, margin: number): number => Math.min(1 - margin, Math.max(margin, value));
+  const { width, height } = SHAPES[type];
+  return { x: inset(x, width / 2 / CANVAS.width), y: inset(y, height / 2 / CANVAS.height) };
+}
+
 /** A new shape, as near the centre as it can be without hiding another. */
 export function newShape(type: ShapeType, items: readonly PlotItem[]): PlotItem {
   const rivals = items.filter((item) => (isPlatform(type) ? item.type === type : !isPlatform(item.type)));
   const free = SPOTS.find((spot) => rivals.every((item) => Math.hypot(...offset(item, spot)) >= SPACING - 1));
-  return { type, label: '', rotation: 0, ...(free ?? CENTRE) };
+  return { type, label: '', rotation: 0, ...whollyOnCanvas(type, free ?? CENTRE) };
 }
 
 /** "Mic: Lead vocal" */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { draftOf, isUnsaved, reduceDraft, UNDO_LIMIT, type DraftAction } from '../../src/plots/draft';
-import { placeOf, shapeAt } from '../../src/plots/geometry';
+import { CANVAS, placeOf, shapeAt, SHAPES } from '../../src/plots/geometry';
 import {
   PLOT_ITEM_LIMIT,
   plotInput,
@@ -41,6 +41,16 @@ test('new shapes do not hide each other, and stop at the limit', () => {
   const { items } = after(Array(PLOT_ITEM_LIMIT + 1).fill({ type: 'add', shape: 'mic' })).content;
   expect(items).toHaveLength(PLOT_ITEM_LIMIT);
   expect(new Set(items.slice(0, 40).map(({ x, y }) => `${x} ${y}`)).size).toBe(40);
+});
+
+test.each(SHAPE_TYPES)('each new %s lies wholly on the canvas', (type) => {
+  const { items } = after(Array(50).fill({ type: 'add', shape: type })).content;
+  const overhangs = items.flatMap(({ x, y }) => [
+    SHAPES[type].width / 2 - Math.min(x, 1 - x) * CANVAS.width,
+    SHAPES[type].height / 2 - Math.min(y, 1 - y) * CANVAS.height,
+  ]);
+  expect(Math.max(...overhangs)).toBeLessThan(0.01);
+  expect(items[1]).not.toEqual(items[0]);
 });
 
 test('a typed label is undone in one step', () => {
