@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Tokens } from './access/tokens';
 import type { Context } from './context';
 import { prepareDataFolder } from './data-folder';
@@ -57,12 +58,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   async function close(): Promise<void> {
     // A device that reconnects at once must not keep the server open.
     app.server.removeAllListeners('upgrade');
-    sockets.close();
+    const socketsClosed = Promise.race([sockets.close(), sleep(SHUTDOWN_GRACE_MS, null, { ref: false })]);
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await app.close();
     clearInterval(sweep);
     clearTimeout(deadline);
+    await socketsClosed;
     await context.jobs.stop();
     await store.close();
   }

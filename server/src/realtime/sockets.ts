@@ -25,6 +25,7 @@ export class Sockets {
   private readonly io: Server<Events, Events, Events, Identity>;
   /** Rises with each withdrawal of access, so a check that raced one is made again. */
   private accessChanges = 0;
+  private readonly underWay = new Set<Promise<void>>();
 
   constructor(
     http: HttpServer,
@@ -39,13 +40,14 @@ export class Sockets {
       pingTimeout: 10_000,
     });
     this.io.use((socket, next) => {
-      this.identify(socket).then(
+      const handshake = this.identify(socket).then(
         () => next(),
         (error: unknown) => {
           const { status, message, details } = asRefusal(error);
           next(Object.assign(new Error(message), { data: { status, message, ...details } }));
         },
       );
+      this.track(handshake);
     });
     this.io.on('connection', (socket) => this.welcome(socket));
     context.jobs.every(1, () => Promise.resolve(this.dropExpired()));
@@ -69,8 +71,15 @@ export class Sockets {
     this.drop(this.io.sockets.sockets.keys());
   };
 
-  close(): void {
+  /** Resolves once the events already taken in are done with the database. */
+  async close(): Promise<void> {
     this.io.engine.close();
+    await Promise.all(this.underWay);
+  }
+
+  private track(work: Promise<void>): void {
+    this.underWay.add(work);
+    void work.then(() => this.underWay.delete(work));
   }
 
   private drop(socketIds: Iterable<string>): void {
@@ -112,7 +121,7 @@ export class Sockets {
       join: (room, check) => this.join(socket, room, check),
       leave: (room) => void socket.leave(room),
     };
-    socket.onAny((event: string, ...args: unknown[]) => void this.answer(event, args, caller));
+    socket.onAny((event: string, ...args: unknown[]) => this.track(this.answer(event, args, caller)));
   }
 
   private async join<Result>(

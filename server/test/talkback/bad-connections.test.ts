@@ -1,12 +1,13 @@
 import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { serverForFile, serverForTest } from '../support/vitest-server';
 import { onlinePhone, Phone, until, type Fault } from './phone';
 import {
   announce,
   bodiesOf,
   cancel,
+  draft,
   fetchThread,
   numbered,
   received,
@@ -213,3 +214,19 @@ test('whatever is dropped, lost or restarted, every device ends equal to a fresh
     endOnFailure: true,
   });
 }, 180_000);
+
+test('a server that stops first saves the messages it has taken in', async () => {
+  const own = await serverForTest();
+  const { pm, show } = await showWithCrew(own);
+  const device = await pm.connect();
+  const logged = vi.spyOn(console, 'error');
+  const bodies = numbered(1_000);
+  const send = (body) => device.socket.emit('message', { threadId: show.threadId, ...draft(body) });
+  // Leaving waits for no commit, so its answer shows that the sends before it have been taken in.
+  bodies.forEach(send);
+  await device.socket.emitWithAck('leave', { threadId: show.threadId });
+  await own.restart();
+  const [latest] = bodiesOf((await fetchThread(pm, show)).messages).slice(-1);
+  expect([latest, logged.mock.calls]).toEqual([bodies.at(-1), []]);
+  logged.mockRestore();
+});
