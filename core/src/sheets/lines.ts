@@ -2,6 +2,7 @@ import { splitLine } from '../typed-time/line';
 import { findDate, type DateContext } from './dates';
 import { hasWords, parseDuration, problemAt, type Entry, type Findings } from './entries';
 import { linesWithLoneHours } from './lone-hours';
+import { ZONE_NAMES } from './named-zones';
 
 const LINE_LIMIT = 500;
 const BULLET =
@@ -9,7 +10,6 @@ const BULLET =
 // A mail's "> ", or the "[3/10/27, 9:14 AM] Pat: " of a message copied from a chat.
 const QUOTE_MARKS = /^(?:> ?)+|^\[(?=[^\]]*\d[/.]\d+[/.]\d)[^\]]{10,30}\] [^:]{1,40}: /;
 const BETWEEN_ITEMS = / \/\/? | [|•·] |[,;] /;
-const ZONE_NAME = /^(?:[ECMP][SD]?T|CES?T|BST|GMT|UTC)$/;
 const GREETING =
   /^(?:(?:hi|hello|hey|dear)\b[^,\d]{0,20}(?:[,!]|$)|(?:many )?thanks\b|thank you|cheers|(?:best |kind )?regards|best,?$|see you)/i;
 const ABOUT_THE_SHEET =
@@ -28,7 +28,7 @@ function runTogetherIn(text: string): Timing[] {
   if (parts.length === 1 || new Set(parts.map((part) => /^\d/.test(part))).size > 1) return [];
   const items = parts
     .flatMap((part) => splitLine(part) ?? [])
-    .filter(({ rest, onlyDigits }) => rest && !onlyDigits && !ZONE_NAME.test(rest))
+    .filter(({ rest, onlyDigits }) => rest && !onlyDigits && !ZONE_NAMES.has(rest))
     .map(({ rest, range }) => ({ label: rest, range, duration: null }));
   return items.length === parts.length ? items : [];
 }

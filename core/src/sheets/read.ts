@@ -1,13 +1,12 @@
 import type { ClockTime, ShowDay } from '../time/clock';
 import { addDays, DAY_MINUTES, formatDay } from '../time/dates';
-import { toInstant } from '../time/instants';
-import { wallMilliseconds } from '../time/zones';
 import { splitTbc } from '../typed-time/line';
 import { dateContextFor, findDate } from './dates';
 import { onShowClock, placeEntries } from './day';
 import { problemAt, tidy, type Entry, type Sheet } from './entries';
 import { withGridsUnfolded } from './grid';
 import { readLines } from './lines';
+import { NamedZones } from './named-zones';
 import { dayRow, SHEET_COLUMN_LIMIT, type DayRow, type HalfDay, type Problem } from './schemas';
 import { readTable } from './table';
 
@@ -17,18 +16,10 @@ export interface SheetReading {
   assumed: HalfDay | null;
 }
 
-const ZONED_TIME = /\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)/g;
-
-/** An export's `2027-03-12T20:00Z` as the show's clocks read it. An offset would pass for the end of a range. */
-function inZone(text: string, zone: string): string {
-  return text.replace(ZONED_TIME, (written) =>
-    Number.isNaN(Date.parse(written)) ? written : toInstant(wallMilliseconds(written, zone)).slice(0, 19),
-  );
-}
-
 /** Reads a day sheet into rows on the show's clock. What it cannot read becomes a problem: it never throws. */
 export function readSheet(sheet: Sheet, day: ShowDay, assume?: HalfDay): SheetReading {
-  const plain = (text: string): string => inZone(tidy(text), day.timezone);
+  const zones = new NamedZones(day);
+  const plain = (text: string): string => zones.onShowClock(tidy(text));
   const table = sheet.rows.map(({ line, cells }) => ({
     line,
     cells: cells.slice(0, SHEET_COLUMN_LIMIT).map(plain),
@@ -37,8 +28,8 @@ export function readSheet(sheet: Sheet, day: ShowDay, assume?: HalfDay): SheetRe
     table.flatMap(({ cells }) => cells),
     day.date,
   );
-  const { entries, problems } =
-    readTable(withGridsUnfolded(table), dates) ?? readLines(sheet.lines.map(plain), dates);
+  const findings = readTable(withGridsUnfolded(table), dates) ?? readLines(sheet.lines.map(plain), dates);
+  const { entries, problems } = zones.check(findings, table);
   const tabDate = findDate(tidy(sheet.name ?? ''), dates)?.date;
   if (tabDate) for (const entry of entries) entry.dated ??= { date: tabDate, by: 'heading' };
   const { placed, assumed } = placeEntries(entries, day, assume);

@@ -20,7 +20,10 @@ const NUMBER_THEN_DASH = /^\d+ [-\u2010-\u2015] /;
 const OFTEN_NUMBERED =
   /\b(?:act|band|bus|day|dj|group|heat|panel|part|room|round|session|set|stage|talk|truck)$/i;
 const LONGEST_LIKELY_MINUTES = 4 * 60;
-const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}[ .-])\d{3}[.-]\d{4}\b|\+\d{1,3}(?:[ .-]?\(?\d{2,4}\)?){3,5}/g;
+const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}[ .-])\d{3}[.-]\d{4}\b|\+\d{1,3}(?:[ .-]?\(?\d{2,4}\)?){3,5}/;
+const PRICE =
+  /\b\d+\.\d\d ?(?:(?:each|per|pp|EUR|USD|GBP)\b|[\u20ac\u00a3$](?! ?\d))|[\u20ac\u00a3$] \d+\.\d\d/;
+const NOT_A_TIME = new RegExp(`${PHONE_NUMBER.source}|${PRICE.source}`, 'g');
 const DOT_LEADER = /\.{2,}|…+/g;
 // Escaped, since one raw bullet would double the size of the web app's script in memory.
 const PUNCTUATION = String.raw`[ ,;:|@=*_~>\u2022\u00b7\u2010-\u2015-]`;
@@ -43,8 +46,8 @@ function numberOfName(words: string, found: string): string {
 }
 
 function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
-  // 312-555-0142 would run from 3:12 to 5:55.
-  const masked = line.replace(PHONE_NUMBER, (number) => '#'.repeat(number.length));
+  // 312-555-0142 would run from 3:12 to 5:55, and "10.00 each" would start at ten.
+  const masked = line.replace(NOT_A_TIME, (number) => '#'.repeat(number.length));
   return [...masked.matchAll(TIME_IN_LINE)].slice(0, NUMBERS_TRIED).flatMap((match) => {
     const [, edge = '', found = ''] = match;
     const from = match.index + edge.length;

@@ -125,7 +125,12 @@ test.each([
   ['Doors 7pm / Support 8pm / Headliner 9pm', ['19:00 Doors', '20:00 Support', '21:00 Headliner']],
   ['2pm Load in, 4-5pm soundcheck', ['14:00 Load in', '16:00-17:00 soundcheck']],
   ['9:00am Keynote, Room 2.14', ['09:00 Keynote, Room 2.14']],
-  ['Stream 9pm ET / 8pm CT', ['21:00 Stream ET / 8pm CT']],
+  ['Stream 9pm ET / 8pm CT', ['20:00 Stream / 9pm ET']],
+  ['Stream 8-9pm CT/9-10pm ET', ['20:00-21:00 Stream / 9-10pm ET']],
+  ['All times CT\nDoors 7pm (CST)\n8pm CT - Support', ['19:00 Doors', '20:00 Support']],
+  ['Time|Item|Notes\n7pm CT|Doors|Stream from 9pm ET', ['19:00 Doors']],
+  ['19h et plus Dîner', ['19:00 et plus Dîner']],
+  ['Doors 19.00, tickets 10.00 EUR', ['19:00 Doors tickets 10.00 EUR']],
   ['Runner 2pm 312-555-0142', ['14:00 Runner 312-555-0142']],
   ['Pat Lee, (312) 555-0142', []],
   ['🚪7pm Doors\n🍽️ 7:30pm Dinner', ['19:00 Doors', '19:30 Dinner']],
@@ -133,6 +138,38 @@ test.each([
   ['Start|Item\n2027-03-13T01:00:00Z|Doors\n2027-03-12T21:00-05:00|Show', ['19:00 Doors', '20:00 Show']],
 ])('%j is read as %j', (text, items) => {
   expect(read(text)).toMatchObject({ items, problems: [] });
+});
+
+test.each([
+  ['7pm Doors\nStream 9pm ET', '“Stream 9pm ET” is in another time zone. Use Chicago time'],
+  ['7pm Doors\n02:00 (UTC) Stream', '“02:00 (UTC) Stream” is in another time zone. Use Chicago time'],
+  ['Time|Item\n9pm ET|Stream\n7pm|Doors', expect.stringMatching(/^“9pm ET Stream” .* Use Chicago time$/)],
+  ['7pm Doors\nGuest list 10.00 each', '“Guest list 10.00 each” has no time that can be read'],
+])('the second line of %j is not taken for a time of the show’s', (text, message) => {
+  const { items, problems } = read(text);
+  expect(items).toEqual(['19:00 Doors']);
+  expect(problems).toContainEqual({ line: 2, message });
+});
+
+test.each([
+  ['7pm Doors\nAll times are in ET', 2, []],
+  ['Start (UTC)|Item\n19:00|Doors', 1, []],
+  ['Times CT\n7pm Doors\nTimes PT\n7pm Stream', 3, ['19:00 Doors']],
+])('in %j, line %i names another zone for its items', (text, line, items) => {
+  const reading = read(text);
+  expect(reading.items).toEqual(items);
+  expect(reading.problems).toContainEqual({
+    line,
+    message: expect.stringContaining('names another time zone'),
+  });
+});
+
+test('a zone’s name is the show’s wherever the clocks agree on that day', () => {
+  const inJuly = (timezone: string, text: string) => read(text, undefined, { date: '2027-07-09', timezone });
+  expect(inJuly('America/Toronto', 'Doors 7pm EST').items).toEqual(['19:00 Doors']);
+  expect(inJuly('America/Phoenix', 'Doors 7pm MST').items).toEqual(['19:00 Doors']);
+  expect(inJuly('America/Phoenix', 'Doors 7pm MDT').items).toEqual([]);
+  expect(inJuly('America/Denver', '9PM MT. JOY').items).toEqual(['21:00 MT. JOY']);
 });
 
 test("a calendar's export keeps its other days out, and its end date out of the notes", () => {

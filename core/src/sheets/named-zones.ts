@@ -1,0 +1,107 @@
+import { startOfDay, type ShowDay } from '../time/clock';
+import { addMinutes, toInstant } from '../time/instants';
+import { wallMilliseconds, zoneLabel, zonesDiffer } from '../time/zones';
+import { HALF_DAY, RANGE_JOINER, TIME_PATTERN } from '../typed-time/notation';
+import { problemAt, type Entry, type Findings, type SheetRow } from './entries';
+
+// People write EST all year, and some places do keep standard time all year, so a name can mean either.
+const NAMES_BY_ZONE = {
+  'America/New_York': ['ET', 'EST', 'EDT'],
+  'America/Chicago': ['CT', 'CST', 'CDT'],
+  'America/Denver': ['MT', 'MST', 'MDT'],
+  'America/Los_Angeles': ['PT', 'PST', 'PDT'],
+  'America/Panama': ['EST'],
+  'America/Regina': ['CST'],
+  'America/Phoenix': ['MST'],
+  'Asia/Shanghai': ['CST'],
+  'Europe/Berlin': ['CET', 'CEST'],
+  'Europe/London': ['BST', 'GMT'],
+  UTC: ['UTC', 'GMT'],
+};
+export const ZONE_NAMES = new Set(Object.values(NAMES_BY_ZONE).flat());
+
+const NAME = String.raw`(${[...ZONE_NAMES].join('|')})\b`;
+const TIMES = String.raw`\b(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)`;
+const NAMED_TIME = new RegExp(String.raw`${TIMES} ?\(?${NAME}`, 'gi');
+// A name that runs on into words, as in "9PM MT JOY", may be an act's and must stay.
+const ENDS_WITH_NAME = new RegExp(String.raw`${TIMES} ?(?:\(${NAME}\)|${NAME}(?!\.? ?\w|\+))`, 'gi');
+const IN_TWO_ZONES = new RegExp(String.raw`${TIMES} ?${NAME} ?/ ?${TIMES} ?${NAME}`, 'gi');
+const FOR_ALL_TIMES = new RegExp(
+  String.raw`\b(?:times?|start)(?: (?:are|in|shown|listed))* ?\(?${NAME}`,
+  'i',
+);
+const ISO_TIME = /\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)/g;
+
+/** Keeps a time that names another zone from passing for the show's. */
+export class NamedZones {
+  private readonly own: Set<string>;
+
+  constructor(private readonly day: ShowDay) {
+    const midday = addMinutes(startOfDay(day), HALF_DAY);
+    const alike = Object.entries(NAMES_BY_ZONE).filter(([zone]) => !zonesDiffer(midday, zone, day.timezone));
+    this.own = new Set(alike.flatMap(([, names]) => names));
+  }
+
+  /** Converts an export's `2027-03-12T20:00Z`, puts the show's time first of two, and drops its zone's name. */
+  onShowClock(text: string): string {
+    return text
+      .replace(ISO_TIME, (written) =>
+        Number.isNaN(Date.parse(written))
+          ? written
+          : toInstant(wallMilliseconds(written, this.day.timezone)).slice(0, 19),
+      )
+      .replace(IN_TWO_ZONES, (_, first: string, firstName: string, second: string, secondName: string) => {
+        const both = [`${first} ${firstName}`, `${second} ${secondName}`];
+        return (this.own.has(secondName) ? both.reverse() : both).join(' / ');
+      })
+      .replace(ENDS_WITH_NAME, (named, times: string, bracketed?: string, bare?: string) =>
+        this.own.has(bracketed ?? bare ?? '') && !isCount(times) ? times : named,
+      );
+  }
+
+  /** Leaves out what is timed in another zone, on its own line or by a heading, and says so. */
+  check({ entries, problems }: Findings, rows: SheetRow[]): Findings {
+    const advice = `Use ${zoneLabel(this.day.timezone)}`;
+    const foreign = new Map(entries.filter((entry) => this.isForeign(entry)).map((one) => [one.line, one]));
+    const headings = rows.flatMap(({ line, cells }) => {
+      const text = cells.filter(Boolean).join(' ');
+      const name = FOR_ALL_TIMES.exec(text)?.[1] ?? '';
+      return ZONE_NAMES.has(name) ? { line, text, isOther: this.isOther(name) } : [];
+    });
+    // The first also covers the lines above it, since "All times ET" is often a footnote.
+    const isUnderOther = (line: number): boolean =>
+      (headings.findLast((heading) => heading.line <= line) ?? headings[0])?.isOther ?? false;
+    return {
+      entries: entries.filter(({ line }) => !foreign.has(line) && !isUnderOther(line)),
+      problems: [
+        ...problems.map(({ line, message }) => ({
+          line,
+          message: this.countIn(message) > 0 ? `${message}. ${advice}` : message,
+        })),
+        ...[...foreign.values()].map((entry) => problemAt(entry, `is in another time zone. ${advice}`)),
+        ...headings
+          .filter(({ isOther }) => isOther)
+          .map((heading) =>
+            problemAt(heading, `names another time zone, so its items were left out. ${advice}`),
+          ),
+      ],
+    };
+  }
+
+  /** The name counts only in capitals: "et" is French. */
+  private isOther(name = ''): boolean {
+    return ZONE_NAMES.has(name) && !this.own.has(name);
+  }
+
+  private countIn(text: string): number {
+    const named = [...text.matchAll(NAMED_TIME)];
+    return named.filter(([, times = '', name]) => this.isOther(name) && !isCount(times)).length;
+  }
+
+  /** A time left in the label or the note is only mentioned. */
+  private isForeign({ text, label, note }: Entry): boolean {
+    return this.countIn(text) > this.countIn(label) + this.countIn(note ?? '');
+  }
+}
+
+const isCount = (times: string): boolean => /^\d{1,2}$/.test(times);
