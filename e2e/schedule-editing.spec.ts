@@ -1,7 +1,7 @@
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, openShowTab, sheet } from './support/controls';
-import { holdStore, storedKeys } from './support/device-storage';
+import { expectStored, holdStore, storedKeys } from './support/device-storage';
 import { expectInEveryView } from './support/every-view';
 import { expectRows, openItem, quickEnter, retype, row } from './support/schedule';
 import { expect, test } from './support/test';
@@ -68,6 +68,35 @@ test('a day is typed line by line, and an overlap warns without blocking', async
   await expectAccessible(page);
 });
 
+test('on a slow link, a line runs on from one that is saved and not listed yet', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  await day.add('Rigging', '10:00');
+  const page = await open(day.pm, day.path);
+  await expectRows(page, ['10:00 AM Rigging']);
+  const waiting = [];
+  let slow = true;
+  await page.route('**/schedule-items', (route) =>
+    slow && route.request().method() === 'GET' ? void waiting.push(route) : route.continue(),
+  );
+
+  await quickEnter(page, '8p Support');
+  await expect.poll(() => waiting.length).toBeGreaterThan(0);
+  // The notice of any change makes the device drop the answer that it was waiting for, and ask again.
+  const asked = waiting.length;
+  await day.add('Breakfast', '8:00');
+  await expect.poll(() => waiting.length).toBeGreaterThan(asked);
+  await quickEnter(page, '12:30 Load Out');
+
+  slow = false;
+  await Promise.all(waiting.map((route) => route.continue()));
+  await expectRows(page, [
+    '8:00 AM Breakfast',
+    '10:00 AM Rigging',
+    '8:00 PM Support',
+    '12:30 AM +1 Load Out',
+  ]);
+});
+
 test('an item is added with every field, picked, switched a day and deleted', async ({ server, open }) => {
   const day = await ShowDay.create(server);
   const page = await open(day.pm, day.path);
@@ -132,6 +161,7 @@ test('15:00, 00:00 and 12:00 reopen unchanged on both clocks', async ({ server, 
   await resave({ Lunch: '12:00 PM', Soundcheck: '3:00 PM', Curfew: '12:00 AM' });
   await page.goto('/settings');
   await page.getByRole('radio', { name: /24/ }).click();
+  await expectStored(page, '"clock":"24h"');
   await page.goto(day.path);
   await expectRows(page, saved);
   await resave({ Lunch: '12:00', Soundcheck: '15:00', Curfew: '00:00' });
@@ -244,6 +274,7 @@ test('a line that was not added, and one half typed, outlast the tab and a reloa
   );
   await quickEnter(page, '7p Doors');
   await field(page, 'Quick entry').fill('9p Head');
+  await expectStored(page, '9p Head');
   await openShowTab(page, 'Crew');
   breakOff();
 

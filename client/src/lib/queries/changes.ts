@@ -30,8 +30,19 @@ function isAbout(query: Query, { subject, showId }: Changed): boolean {
   return query.queryKey[0] === subject && (!showId || (showIdOf(query) ?? showId) === showId);
 }
 
-export function applyChange(change: Changed): Promise<void> {
-  return refetchWhere((query) => isAbout(query, change));
+function isBehind(query: Query): boolean {
+  const { isInvalidated, status } = query.state;
+  return isInvalidated && status !== 'error' && query.isActive() && !query.isStatic();
+}
+
+/** Resolves once what is on screen has the change, or has failed to load. */
+export async function applyChange(change: Changed): Promise<void> {
+  await refetchWhere((query) => isAbout(query, change));
+  // The server's own notice of the change cancels a fetch that is still under way, and starts another.
+  const predicate = (query: Query): boolean => isAbout(query, change) && isBehind(query);
+  while (queryClient.getQueryCache().getAll().some(predicate)) {
+    await queryClient.refetchQueries({ predicate }, { cancelRefetch: false });
+  }
 }
 
 let burst: Changed[] = [];
