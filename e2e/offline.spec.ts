@@ -3,7 +3,7 @@ import { appendFileSync, cpSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../server/test/support/person';
-import { storedKeys } from './support/device-storage';
+import { expectStored, storedKeys } from './support/device-storage';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: '2027-03-01T12:00:00.000Z' } });
@@ -42,6 +42,8 @@ async function queueMessage(page: Page, text: string) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(composer(page)).toHaveValue('');
   await expect(page.getByText(text)).toBeVisible();
+  // It is listed a moment before it is stored, and a reload can be quicker than any hand.
+  await expectStored(page, `"body":"${text}"`);
 }
 
 test('a week after the last sync, with the server stopped, a show that was never opened is there', async ({

@@ -1,6 +1,7 @@
 import { PASSWORD, Person } from '../server/test/support/person';
 import { expectAccessible } from './support/accessibility';
 import { storedKeys } from './support/device-storage';
+import { expectStored } from './support/device-storage';
 import { expect, test } from './support/test';
 
 test('profile and password are saved', async ({ server, open }) => {
@@ -37,6 +38,7 @@ test('the clock and the theme hold after a reload', async ({ server, open }) => 
   await page.getByRole('radio', { name: '24 hour' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await expectAccessible(page);
+  await expectStored(page, '"theme":"dark"');
 
   await page.goto('/shows');
   await expect(page.getByText('14:30')).toBeVisible();

@@ -3,6 +3,7 @@ import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { expectRows } from './support/schedule';
+import { breakUntilRetry } from './support/retry';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -75,14 +76,13 @@ test('venues that fail to load do not pass for none, and a search that finds non
   const pm = await server.owner();
   await pm.createVenue();
   const page = await open(pm, 'about:blank', { serviceWorkers: 'block' });
-  await page.route('**/api/venues*', (route) =>
+  await breakUntilRetry(page, '**/api/venues*', (route) =>
     route.fulfill({ status: 500, json: { message: 'Try again' } }),
   );
   await page.goto('/shows/new');
   await button(page, /^Venue:/).click();
   await expect(sheet(page, 'Venue')).toContainText('Could not load this');
 
-  await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(sheet(page, 'Venue')).toContainText('Harbour Hall');
   await page.getByRole('searchbox').fill('The Foundry');

@@ -1,14 +1,6 @@
 import { button } from './support/controls';
-import {
-  bodiesOnServer,
-  composer,
-  crewOn,
-  expectStored,
-  row,
-  say,
-  talkbackOf,
-  write,
-} from './support/talkback';
+import { expectStored } from './support/device-storage';
+import { bodiesOnServer, composer, crewOn, row, say, talkbackOf, write } from './support/talkback';
 import { expect, test } from './support/test';
 
 test('Acceptance check 11: Offline message', async ({ server, open }) => {

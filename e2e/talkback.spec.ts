@@ -1,17 +1,8 @@
 import { BODY_LIMIT } from '@crew/core/talkback/schemas';
 import { expectAccessible } from './support/accessibility';
 import { button } from './support/controls';
-import {
-  act,
-  bodiesOnServer,
-  composer,
-  crewOn,
-  expectStored,
-  row,
-  say,
-  sayMany,
-  write,
-} from './support/talkback';
+import { expectStored } from './support/device-storage';
+import { act, bodiesOnServer, composer, crewOn, row, say, sayMany, write } from './support/talkback';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { env: { RATE_LIMITS: 'off' } } });

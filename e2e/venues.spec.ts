@@ -2,6 +2,7 @@ import { ShowDay } from '../server/test/schedule/show-day';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
 import { storedKeys } from './support/device-storage';
+import { breakUntilRetry } from './support/retry';
 import { expect, test } from './support/test';
 
 test('Acceptance check 9: Venue notes carry over', async ({ server, open }) => {
@@ -134,8 +135,9 @@ test('a sheet holds the focus, asks before losing text, and gives the focus back
 
 test('a slow call offers Retry, which starts it afresh', async ({ server, open }) => {
   const { sam, show } = await crewedShow(server);
-  const page = await open(sam, `/shows/${show.id}/crew`, { now: '2027-01-10T12:00:00Z' });
-  await page.route('**/plots*', () => undefined, { times: 1 });
+  const page = await open(sam, 'about:blank', { now: '2027-01-10T12:00:00Z' });
+  await breakUntilRetry(page, '**/api/**/plots*', () => undefined);
+  await page.goto(`/shows/${show.id}/crew`);
   await page.getByRole('tab', { name: 'Plots' }).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await page.clock.fastForward(5_000);

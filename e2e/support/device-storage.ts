@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** The keys in the app's own store on this device that contain the text. */
 export async function storedKeys(page: Page, containing: string) {
@@ -27,4 +27,17 @@ export async function holdStore(page: Page) {
     return state;
   });
   return () => hold.evaluate((state) => (state.held = false));
+}
+
+/** Waits until the device has stored this text. The app must be on screen first, or this creates its database. */
+export async function expectStored(page: Page, text: string, stored = true) {
+  const everything = () =>
+    new Promise<string>((resolve) => {
+      const opening = indexedDB.open('crew-manager');
+      opening.onsuccess = () => {
+        const reading = opening.result.transaction('entries').objectStore('entries').getAll();
+        reading.onsuccess = () => resolve([...reading.result, ...Object.values(localStorage)].join());
+      };
+    });
+  await expect.poll(async () => (await page.evaluate(everything)).includes(text)).toBe(stored);
 }

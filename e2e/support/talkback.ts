@@ -48,16 +48,3 @@ export async function act(page: Page, text: string, action: string) {
   await button(row(page, text), 'Message actions').click();
   await page.getByRole('menuitem', { name: action, exact: true }).click();
 }
-
-/** Waits until the device has stored this text. The app must be on screen first, or this creates its database. */
-export async function expectStored(page: Page, text: string, stored = true) {
-  const everything = () =>
-    new Promise<string>((resolve) => {
-      const opening = indexedDB.open('crew-manager');
-      opening.onsuccess = () => {
-        const reading = opening.result.transaction('entries').objectStore('entries').getAll();
-        reading.onsuccess = () => resolve(reading.result.join());
-      };
-    });
-  await expect.poll(async () => (await page.evaluate(everything)).includes(text)).toBe(stored);
-}

@@ -1,0 +1,16 @@
+import type { Page, Route } from '@playwright/test';
+
+/**
+ * Breaks these calls until Retry is pressed, so that no fetch in the background mends the screen first.
+ * Call it before the app is opened.
+ */
+export async function breakUntilRetry(page: Page, url: string, breakCall: (route: Route) => unknown) {
+  await page.addInitScript(() => {
+    const note = ({ target }) => (window['retried'] ||= /Retry/.test(target.closest('button')?.textContent));
+    addEventListener('pointerdown', note, true);
+  });
+  await page.route(url, async (route) => {
+    const retried = await page.evaluate('window.retried').catch(() => false);
+    await (retried ? route.fallback() : breakCall(route));
+  });
+}
