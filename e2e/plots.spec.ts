@@ -151,3 +151,15 @@ test('the browser’s Back and the drawer ask too, and work survives the plot’
   await expect(page.getByRole('heading', { name: 'Main stage (copy)' })).toBeVisible();
   expect((await pm.get(`/shows/${show.id}/plots`)).items[0].items).toHaveLength(2);
 });
+
+test('a deleted plot is not put back from a list that is behind', async ({ server, open }) => {
+  const { pm, sam, api, show } = await drawn(server);
+  const page = await open(sam, `/shows/${show.id}/plots`);
+  await page.getByRole('button', { name: 'Main stage' }).click();
+  await expect(shape(page, 'Mic: Lead')).toBeVisible();
+
+  await page.route('**/api/shows/*/plots*', () => undefined);
+  await pm.delete(api);
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  await expect(shape(page, 'Mic: Lead')).toBeHidden();
+});

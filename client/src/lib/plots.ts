@@ -2,21 +2,18 @@ import type { Page } from '@crew/core/paging';
 import type { NewPlotInput, PlotPatch, StagePlot } from '@crew/core/plots/schemas';
 import type { InfiniteData, UseQueryOptions } from '@tanstack/react-query';
 import { api, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
-import { queryClient } from '@/lib/queries';
+import { queryClient, startingFrom } from '@/lib/queries';
 import { applyChange } from '@/lib/queries/changes';
 
 export function plotsQuery(showId: string): PagedQuery<StagePlot> {
   return pagedQuery<StagePlot>(['plots', showId], `/shows/${showId}/plots`);
 }
 
-/** Starts from the list's copy, so that a plot opens at once and offline. */
 export function plotQuery(showId: string, plotId: string): UseQueryOptions<StagePlot> {
   const list = queryClient.getQueryData<InfiniteData<Page<StagePlot>>>(['plots', showId]);
   return {
-    queryKey: ['plots', showId, plotId],
+    ...startingFrom(['plots', showId, plotId], () => itemsOf(list).find(({ id }) => id === plotId)),
     queryFn: () => api.get<StagePlot>(`/plots/${plotId}`),
-    initialData: () => itemsOf(list).find(({ id }) => id === plotId),
-    initialDataUpdatedAt: 0,
   };
 }
 

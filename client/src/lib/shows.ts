@@ -15,7 +15,7 @@ import {
 } from '@tanstack/react-query';
 import type { Status } from '@/constants/colors';
 import { api, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
-import { queryClient } from '@/lib/queries';
+import { queryClient, startingFrom } from '@/lib/queries';
 import { applyChange } from '@/lib/queries/changes';
 
 export const SHOW_STATUSES: Record<ShowStatus, { label: string; status: Status }> = {
@@ -37,17 +37,15 @@ export function showsBetweenQuery(from: string, to: string): UseQueryOptions<Sho
   return { queryKey: ['shows', 'between', from, to], queryFn: () => fetchAll<Show>('/shows', { from, to }) };
 }
 
-/** Starts from the list's copy, so that a show opens at once and offline. */
 export function showQuery(showId: string): UseQueryOptions<Show> {
   return {
-    queryKey: ['shows', showId],
-    queryFn: () => api.get<Show>(`/shows/${encodeURIComponent(showId)}`),
-    initialData: () =>
+    ...startingFrom(['shows', showId], () =>
       queryClient
         .getQueriesData<InfiniteData<Page<Show>>>({ queryKey: ['shows', 'list'] })
         .flatMap(([, pages]) => itemsOf(pages))
         .find(({ id }) => id === showId),
-    initialDataUpdatedAt: 0,
+    ),
+    queryFn: () => api.get<Show>(`/shows/${encodeURIComponent(showId)}`),
   };
 }
 

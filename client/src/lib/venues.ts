@@ -12,7 +12,7 @@ import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
 import { api, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
 import { useOnline } from '@/lib/connection';
-import { queryClient } from '@/lib/queries';
+import { queryClient, startingFrom } from '@/lib/queries';
 import { applyChange } from '@/lib/queries/changes';
 
 const SEARCH_DELAY_MS = 250;
@@ -43,14 +43,11 @@ export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages
   });
 }
 
-/** Starts from the list's copy, so that a venue opens at once and offline. */
 export function venueQuery(venueId: string): UseQueryOptions<Venue> {
   const list = queryClient.getQueryState<VenuePages>(venuesQuery().queryKey);
   return {
-    queryKey: ['venues', venueId],
+    ...startingFrom(['venues', venueId], () => itemsOf(list?.data).find(({ id }) => id === venueId)),
     queryFn: () => api.get<Venue>(`/venues/${venueId}`),
-    initialData: () => itemsOf(list?.data).find(({ id }) => id === venueId),
-    initialDataUpdatedAt: 0,
   };
 }
 

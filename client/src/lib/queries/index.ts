@@ -1,5 +1,5 @@
 import { Refusal } from '@crew/core/refusal';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -10,6 +10,13 @@ declare module '@tanstack/react-query' {
 
 const FRESH_MS = 30_000;
 
+const emptied = new WeakSet<object>();
+
+function empty(query: Pick<Query, 'setState'>): void {
+  emptied.add(query);
+  query.setState({ data: undefined });
+}
+
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error, query) {
@@ -17,7 +24,7 @@ export const queryClient: QueryClient = new QueryClient({
       const hidden = error instanceof Refusal && (error.status === 403 || error.status === 404);
       if (!hidden) return;
       const [subject, id, ...rest] = query.queryKey;
-      query.setState({ data: undefined });
+      empty(query);
       if (subject === 'shows' && typeof id === 'string' && rest.length === 0) forgetShow(id);
     },
   }),
@@ -40,9 +47,22 @@ export function forgetShow(showId: string): void {
   for (const query of cache.getAll()) {
     const own = query.queryKey[1] === showId;
     if (query.getObserversCount() > 0) {
-      if (own) query.setState({ data: undefined });
+      if (own) empty(query);
     } else if (own || JSON.stringify(query.state.data ?? null).includes(`"${showId}"`)) {
       cache.remove(query);
     }
   }
+}
+
+/** Options for a record that starts from a list's copy, so that it opens at once and offline. */
+export function startingFrom<Data>(
+  queryKey: QueryKey,
+  listed: () => Data | undefined,
+): { queryKey: QueryKey; initialData: () => Data | undefined; initialDataUpdatedAt: number } {
+  function initialData(): Data | undefined {
+    // It is asked for again whenever the data is gone, and the list may still hold what the server hides.
+    const query = queryClient.getQueryCache().find({ queryKey });
+    return query && emptied.has(query) ? undefined : listed();
+  }
+  return { queryKey, initialData, initialDataUpdatedAt: 0 };
 }
