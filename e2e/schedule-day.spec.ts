@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
+import { loseNextAnswer } from './support/broken-calls';
 import { chooseFromMenu, expectRows, openItem, row } from './support/schedule';
 import { expect, test } from './support/test';
 
@@ -46,7 +47,7 @@ test('a push holds a locked item, shows the overrun, posts once and is undone', 
   await expectAccessible(page);
 
   server.clock.advance({ minutes: 1 });
-  await page.route('**/schedule-shifts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page, '**/schedule-shifts');
   await button(push, 'Push 20 min').click();
   await expect(push.getByRole('alert')).toContainText('No connection');
   await button(push, 'Push 20 min').click();

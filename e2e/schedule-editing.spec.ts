@@ -3,6 +3,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, field, openShowTab, sheet } from './support/controls';
 import { expectStored, holdStore, storedKeys } from './support/device-storage';
 import { expectInEveryView } from './support/every-view';
+import { loseNextAnswer } from './support/broken-calls';
 import { expectRows, openItem, quickEnter, retype, row } from './support/schedule';
 import { expect, test } from './support/test';
 
@@ -321,14 +322,14 @@ test('without a connection or once cancelled, the schedule says why it cannot ch
   const page = await open(day.pm, day.path);
   await expectRows(page, ['7:00 PM Doors']);
 
-  await page.route('**/schedule-items', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page, '**/schedule-items');
   await quickEnter(page, '9 Headliner');
   await expect(page.getByRole('alert')).toContainText('“9 Headliner” was not added');
   await button(page, 'Retry').click();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await expectRows(page, ['7:00 PM Doors', '9:00 PM Headliner']);
 
-  await page.route('**/schedule-items', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page, '**/schedule-items');
   await button(page, 'Add item').click();
   await field(page, 'Label').fill('Curfew');
   await field(page, 'Start').fill('10');

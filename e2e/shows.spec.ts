@@ -3,7 +3,7 @@ import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { expectRows } from './support/schedule';
-import { breakUntilRetry } from './support/retry';
+import { breakUntilRetry, loseNextAnswer } from './support/broken-calls';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -27,7 +27,7 @@ test('a show whose answer was lost is made once, as the form was last corrected'
   await expect(page.getByRole('alert')).toHaveText('Enter a date as YYYY-MM-DD');
   await field(page, 'Date').fill('12 march');
   await expect(page.getByText('Fri Mar 12, 2027')).toBeVisible();
-  await page.route('**/api/shows', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page, '**/api/shows');
   await button(page, 'Save').click();
   await expect(page.getByText('No connection to the server')).toBeVisible();
 

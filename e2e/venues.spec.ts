@@ -2,7 +2,7 @@ import { ShowDay } from '../server/test/schedule/show-day';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
 import { storedKeys } from './support/device-storage';
-import { breakUntilRetry } from './support/retry';
+import { breakUntilRetry } from './support/broken-calls';
 import { expect, test } from './support/test';
 
 test('Acceptance check 9: Venue notes carry over', async ({ server, open }) => {

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { button } from './controls';
-import { expect } from './test';
 
 /** A PM's show with these people assigned to it. */
 export async function crewOn(server, ...names: string[]) {

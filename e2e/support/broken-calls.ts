@@ -14,3 +14,13 @@ export async function breakUntilRetry(page: Page, url: string, breakCall: (route
     await (retried ? route.fallback() : breakCall(route));
   });
 }
+
+/** Lets the next POST to this address reach the server, and loses its answer. */
+export async function loseNextAnswer(page: Page, url: string) {
+  let lost = false;
+  await page.route(url, (route) => {
+    if (lost || route.request().method() !== 'POST') return route.fallback();
+    lost = true;
+    return route.fetch().then(() => route.abort());
+  });
+}
