@@ -6,13 +6,14 @@ import { follow, type Step } from './support/steps';
 import { expect, test } from './support/test';
 
 /** Taps a button whose write reaches the server, and whose answer does not come back. Then taps it again. */
-async function submitTwice(page: Page, label: string) {
+async function submitTwice(page: Page, label: string, between = async () => {}) {
   await page.route('**/api/**', (route) =>
     route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.fallback(),
   );
   await follow(page, [label]);
   await expect(page.getByRole('alert')).toContainText('No connection');
   await page.unrouteAll();
+  await between();
   await follow(page, [label]);
 }
 
@@ -30,12 +31,14 @@ test('a form sent again after its answer was lost makes one record', async ({ se
     ['/roster', ['Invite', ['Email', 'sam@example.com']], 'Create invite', '/members'],
   ];
   const page = await open(pm, 'about:blank', { serviceWorkers: 'block' });
+  // Assigning has no client id. Until the list has heard of the first try, a second is told "already on this show".
+  const untilCrewIsListed = () => expect(page.getByText('No crew assigned')).toHaveCount(0);
 
   for (const [screen, steps, submit, list] of forms) {
     const before = (await pm.get(list)).items.length;
     await page.goto(screen);
     await follow(page, steps);
-    await submitTwice(page, submit);
+    await submitTwice(page, submit, untilCrewIsListed);
     await expect(button(page.getByRole('dialog'), submit)).toBeHidden();
     expect((await pm.get(list)).items, list).toHaveLength(before + 1);
   }

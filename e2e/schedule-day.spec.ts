@@ -94,6 +94,9 @@ test('pushing the main stage leaves the tent, which overlaps nothing on another 
   await expectRows(page, ['6:20 PM Opener', '6:30 PM Folk set', '8:20 PM Headliner']);
 });
 
+/** This notice comes with the crew, after the schedule, and moves the rows down. */
+const untilRowsSettle = (page) => expect(page.getByText('Nobody is on this show yet')).toBeVisible();
+
 test('items are reordered by mouse, touch and keyboard without changing a time', async ({ server, open }) => {
   const day = await ShowDay.create(server);
   const [a, b, c] = ['09:00 Load In', '16:00 Soundcheck', '19:00 Doors'];
@@ -110,6 +113,7 @@ test('items are reordered by mouse, touch and keyboard without changing a time',
   }
   const frame = () => page.evaluate(() => new Promise(requestAnimationFrame));
 
+  await untilRowsSettle(page);
   const mouse = await path('Load In', 'Doors');
   await page.mouse.down();
   for (const { x, y } of mouse) await page.mouse.move(x, y).then(frame);
@@ -141,6 +145,7 @@ test('items are reordered by mouse, touch and keyboard without changing a time',
 test('a day of 500 items draws only those in view, and can still be reordered', async ({ server, open }) => {
   const day = await festival(server, 500);
   const page = await open(day.pm, day.path);
+  await untilRowsSettle(page);
   const details = await openItem(page, 'Act 2');
   expect(await page.getByTestId('schedule-item').count()).toBeLessThan(60);
   await button(details, 'Move up').click();
