@@ -24,8 +24,12 @@ export const SIZES = {
 // The last wording is its own for a service worker that could not be downloaded.
 const FAILED_REQUEST =
   /^Failed to load resource|^WebSocket connection to .* failed|^An unknown error occurred when fetching the script\.$/;
-// Chromium logs this for a send that crosses the server's stopping. In any other test it is a fault.
-const SENT_WHILE_CLOSING = 'WebSocket is already in CLOSING or CLOSED state.';
+// Chromium logs these when a send, or the service worker's download, crosses the server's stopping.
+// In any other test they are faults.
+const CROSSED_THE_STOP = [
+  'WebSocket is already in CLOSING or CLOSED state.',
+  'A bad HTTP response code (503) was received when fetching the script.',
+];
 
 interface DeviceOptions extends BrowserContextOptions {
   size?: keyof typeof SIZES;
@@ -46,7 +50,7 @@ interface Fixtures {
 
 function collectErrors(context: BrowserContext, server: TestServer, errors: string[]) {
   const isExpected = (text: string) =>
-    FAILED_REQUEST.test(text) || (server.hasPaused && text === SENT_WHILE_CLOSING);
+    FAILED_REQUEST.test(text) || (server.hasPaused && CROSSED_THE_STOP.includes(text));
   context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error' && !isExpected(message.text())) errors.push(message.text());
