@@ -142,6 +142,31 @@ test('items are reordered by mouse, touch and keyboard without changing a time',
   expect(await day.posts()).toEqual([]);
 });
 
+test('a moved row does not spring back as its save ends', async ({ server, open }) => {
+  const day = await festival(server, 2);
+  const page = await open(day.pm, day.path);
+  await expect(page.getByTestId('schedule-item')).toHaveText([/Act 1/, /Act 2/]);
+  const firstRows = await page.evaluateHandle(() => {
+    const seen = ['Act 1'];
+    new MutationObserver(() => {
+      const [label] = document.querySelector('[data-testid=schedule-item]').textContent.match(/Act \d/);
+      if (label !== seen.at(-1)) seen.push(label);
+    }).observe(document.body, { childList: true, subtree: true });
+    return seen;
+  });
+
+  const moved = ['Act 1', 'Act 2', 'Act 1', 'Act 2', 'Act 1', 'Act 2', 'Act 1', 'Act 2'];
+  for (const label of moved) {
+    const listed = page.waitForResponse('**/schedule-items');
+    await button(page, `Reorder ${label}`).press('ArrowDown');
+    await expect.poll(async () => (await day.items())[1].label).toBe(label);
+    await listed;
+  }
+  await day.add('Curfew', '23:00');
+  await expect(row(page, 'Curfew')).toBeVisible();
+  expect(await firstRows.jsonValue()).toEqual([...moved, 'Act 1']);
+});
+
 test('a day of 500 items draws only those in view, and can still be reordered', async ({ server, open }) => {
   const day = await festival(server, 500);
   const page = await open(day.pm, day.path);

@@ -1,6 +1,6 @@
 import type { Changed } from '@crew/core/changes';
 import type { Show } from '@crew/core/shows/schemas';
-import type { Query } from '@tanstack/react-query';
+import { notifyManager, type Query } from '@tanstack/react-query';
 import { queryClient } from '.';
 
 const BURST_MS = 50;
@@ -43,6 +43,8 @@ export async function applyChange(change: Changed): Promise<void> {
   while (queryClient.getQueryCache().getAll().some(predicate)) {
     await queryClient.refetchQueries({ predicate }, { cancelRefetch: false });
   }
+  // Screens hear of new data a tick later. A caller that dropped its own copy sooner would flash the old.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }
 
 let burst: Changed[] = [];
