@@ -69,11 +69,14 @@ const SPOTS = [0, 1, -1, 2, -2]
   .sort((a, b) => Math.hypot(a.row, a.column) - Math.hypot(b.row, b.column))
   .map(({ row, column }) => movedBy(CENTRE, column * SPACING, row * SPACING));
 
-/** The nearest position at which all of a level shape is on the canvas. */
+/** The nearest position at which all of a level shape is on the canvas, with room for its outline. */
 function whollyOnCanvas(type: ShapeType, { x, y }: Position): Position {
-  const inset = (value: number, margin: number): number => Math.min(1 - margin, Math.max(margin, value));
+  function inset(value: number, size: number, canvasSize: number): number {
+    const margin = (size + CANVAS.grid) / 2 / canvasSize;
+    return Math.min(1 - margin, Math.max(margin, value));
+  }
   const { width, height } = SHAPES[type];
-  return { x: inset(x, width / 2 / CANVAS.width), y: inset(y, height / 2 / CANVAS.height) };
+  return { x: inset(x, width, CANVAS.width), y: inset(y, height, CANVAS.height) };
 }
 
 /** A new shape, as near the centre as it can be without hiding another. */

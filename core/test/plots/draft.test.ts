@@ -43,13 +43,13 @@ test('new shapes do not hide each other, and stop at the limit', () => {
   expect(new Set(items.slice(0, 40).map(({ x, y }) => `${x} ${y}`)).size).toBe(40);
 });
 
-test.each(SHAPE_TYPES)('each new %s lies wholly on the canvas', (type) => {
+test.each(SHAPE_TYPES)('each new %s lies clear of the canvas’s edge', (type) => {
   const { items } = after(Array(50).fill({ type: 'add', shape: type })).content;
   const overhangs = items.flatMap(({ x, y }) => [
     SHAPES[type].width / 2 - Math.min(x, 1 - x) * CANVAS.width,
     SHAPES[type].height / 2 - Math.min(y, 1 - y) * CANVAS.height,
   ]);
-  expect(Math.max(...overhangs)).toBeLessThan(0.01);
+  expect(Math.max(...overhangs)).toBeLessThan(0.01 - CANVAS.grid / 2);
   expect(items[1]).not.toEqual(items[0]);
 });
 
