@@ -5,12 +5,17 @@ import type { Db } from '../store/store';
 import { signedOut } from './tokens';
 
 /** An active member, with the rights the database gives them at this moment. */
-export interface Actor {
+export interface Viewer {
   userId: string;
   orgId: string;
   memberId: string;
   role: Role;
   displayName: string;
+}
+
+/** A member who called with a token, and so may write. A calendar feed or a mail has only a viewer. */
+export interface Actor extends Viewer {
+  claims: TokenClaims;
 }
 
 export function hasExpired(claims: TokenClaims, now: Date): boolean {
@@ -41,7 +46,14 @@ export async function findActor(db: Db, claims: TokenClaims, now: Date): Promise
     .executeTakeFirst();
   if (!row) throw signedOut();
   if (row.id === null || row.role === null || row.displayName === null) return null;
-  return { userId: claims.sub, orgId, memberId: row.id, role: row.role, displayName: row.displayName };
+  return {
+    userId: claims.sub,
+    orgId,
+    memberId: row.id,
+    role: row.role,
+    displayName: row.displayName,
+    claims,
+  };
 }
 
 export async function requireActor(db: Db, claims: TokenClaims, now: Date): Promise<Actor> {

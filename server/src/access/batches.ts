@@ -32,7 +32,7 @@ export async function loadActors(
     if (memberships.length === 0 || hasExpired(claims, now)) throw signedOut();
     const { id, orgId, role, displayName } = memberships.find((row) => row.orgId === claims.orgId) ?? {};
     if (!id || !orgId || !role) throw notAMember(claims.orgId);
-    return { userId: claims.sub, orgId, memberId: id, role, displayName: displayName ?? '' };
+    return { userId: claims.sub, orgId, memberId: id, role, displayName: displayName ?? '', claims };
   };
 }
 

@@ -3,48 +3,48 @@ import { notFound } from '@crew/core/refusal';
 import { expressionBuilder, sql, type Expression, type Selectable, type SqlBool } from 'kysely';
 import type { Db } from '../store/store';
 import type { Tables } from '../store/tables';
-import type { Actor } from './actor';
+import type { Viewer } from './actor';
 
 export type ShowRow = Selectable<Tables['shows']>;
 export type Link = 'assignments' | 'formerAssignments' | 'showFollows';
 
 const eb = expressionBuilder<Tables, 'shows'>();
 
-function linkedBy(table: Link, { memberId }: Actor): Expression<SqlBool> {
+function linkedBy(table: Link, { memberId }: Viewer): Expression<SqlBool> {
   return sql`exists (select 1 from ${sql.table(table)} where "showId" = shows.id and "memberId" = ${memberId})`;
 }
 
 // Each of these four is a condition for a query that reads `shows`.
 
-export function isAssignedTo(actor: Actor): Expression<SqlBool> {
-  return eb.and([linkedBy('assignments', actor), eb('shows.orgId', '=', actor.orgId)]);
+export function isAssignedTo(viewer: Viewer): Expression<SqlBool> {
+  return eb.and([linkedBy('assignments', viewer), eb('shows.orgId', '=', viewer.orgId)]);
 }
 
 /** A production manager sees all the organisation's shows, and crew those they are assigned to. */
-export function isVisibleTo(actor: Actor): Expression<SqlBool> {
-  return isManager(actor.role) ? eb('shows.orgId', '=', actor.orgId) : isAssignedTo(actor);
+export function isVisibleTo(viewer: Viewer): Expression<SqlBool> {
+  return isManager(viewer.role) ? eb('shows.orgId', '=', viewer.orgId) : isAssignedTo(viewer);
 }
 
 /** "My shows", for notifications, the inbox and offline: assigned or followed. */
-export function isMine(actor: Actor): Expression<SqlBool> {
+export function isMine(viewer: Viewer): Expression<SqlBool> {
   return eb.and([
-    isVisibleTo(actor),
-    eb.or([linkedBy('assignments', actor), linkedBy('showFollows', actor)]),
+    isVisibleTo(viewer),
+    eb.or([linkedBy('assignments', viewer), linkedBy('showFollows', viewer)]),
   ]);
 }
 
-/** Shows the actor may submit hours for: assigned now or before. */
-export function isWorkedBy(actor: Actor): Expression<SqlBool> {
+/** Shows the viewer may submit hours for: assigned now or before. */
+export function isWorkedBy(viewer: Viewer): Expression<SqlBool> {
   return eb.and([
-    eb('shows.orgId', '=', actor.orgId),
-    eb.or([linkedBy('assignments', actor), linkedBy('formerAssignments', actor)]),
+    eb('shows.orgId', '=', viewer.orgId),
+    eb.or([linkedBy('assignments', viewer), linkedBy('formerAssignments', viewer)]),
   ]);
 }
 
 /** The show, or a 404 that names `thing` and does not say whether it exists. */
 export async function requireShow(
   db: Db,
-  actor: Actor,
+  viewer: Viewer,
   where: { id: string } | { threadId: string },
   thing: string = 'show',
 ): Promise<ShowRow> {
@@ -52,7 +52,7 @@ export async function requireShow(
     .selectFrom('shows')
     .selectAll()
     .where('id' in where ? eb('shows.id', '=', where.id) : eb('shows.threadId', '=', where.threadId))
-    .where(isVisibleTo(actor))
+    .where(isVisibleTo(viewer))
     .executeTakeFirst();
   if (!show) throw notFound(thing);
   return show;

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { notFound } from '@crew/core/refusal';
 import type { CalendarFeedStatus } from '@crew/core/schedule/schemas';
-import type { Actor } from '../../access/actor';
+import type { Viewer } from '../../access/actor';
 import type { Db, Tx } from '../../store/store';
 
 // Only the digest is stored, so a copy of the database opens nobody's feed.
@@ -33,7 +33,7 @@ export async function readFeedStatus(db: Db, memberId: string): Promise<Calendar
 }
 
 /** The active member whose feed this is, with the rights they have now. */
-export async function requireSubscriber(db: Db, secret: string): Promise<Actor> {
+export async function requireSubscriber(db: Db, secret: string): Promise<Viewer> {
   const member = await db
     .selectFrom('calendarFeeds')
     .innerJoin('members', 'members.id', 'memberId')

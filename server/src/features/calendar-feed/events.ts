@@ -5,7 +5,7 @@ import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
 import { later } from '@crew/core/time/instants';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
-import type { Actor } from '../../access/actor';
+import type { Viewer } from '../../access/actor';
 import { isListed } from '../../access/show-lists';
 import { isVisibleTo, type ShowRow } from '../../access/shows';
 import { inTurns } from '../../in-turns';
@@ -60,27 +60,27 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
 }
 
 /** The member's calls and the schedules of their shows. */
-export async function readFeed(db: Db, actor: Actor, now: Date): Promise<CalendarContents> {
+export async function readFeed(db: Db, viewer: Viewer, now: Date): Promise<CalendarContents> {
   const shows = await selectPlacedShows(db)
-    .where(await isListed(db, actor, 'mine'))
-    .where(isOverAfter(actor.orgId, later(now, { days: -FEED_PAST_DAYS })))
+    .where(await isListed(db, viewer, 'mine'))
+    .where(isOverAfter(viewer.orgId, later(now, { days: -FEED_PAST_DAYS })))
     .orderBy('shows.date')
     .limit(FEED_SHOW_LIMIT)
     .execute();
-  const { name } = await readOrganisation(db, actor.orgId);
-  return { name, ttl: REFRESH_SECONDS, events: readEvents(db, actor, shows, now) };
+  const { name } = await readOrganisation(db, viewer.orgId);
+  return { name, ttl: REFRESH_SECONDS, events: readEvents(db, viewer, shows, now) };
 }
 
 async function* readEvents(
   db: Db,
-  actor: Actor,
+  viewer: Viewer,
   shows: PlacedShow[],
   now: Date,
 ): AsyncGenerator<ICalEventData[]> {
   for await (const some of inTurns(shows, SHOWS_A_TURN)) {
     const entries = await readEntries(
       db,
-      actor,
+      viewer,
       some.map(({ id }) => id),
     );
     const byShow = groupedBy(entries, ({ showId }) => showId);
@@ -88,11 +88,15 @@ async function* readEvents(
   }
 }
 
-async function readEntries(db: Db, actor: Actor, showIds: string[]): Promise<(Entry & { showId: string })[]> {
+async function readEntries(
+  db: Db,
+  viewer: Viewer,
+  showIds: string[],
+): Promise<(Entry & { showId: string })[]> {
   const calls = await db
     .selectFrom('assignments')
     .selectAll()
-    .where('memberId', '=', actor.memberId)
+    .where('memberId', '=', viewer.memberId)
     .where('showId', 'in', showIds)
     .execute();
   const items = await db
@@ -110,7 +114,7 @@ async function readEntries(db: Db, actor: Actor, showIds: string[]): Promise<(En
 /** One item, under the UID that it has in the feed. */
 export async function readItemEvent(
   db: Db,
-  actor: Actor,
+  viewer: Viewer,
   id: string,
   now: Date,
 ): Promise<{ label: string; event: ICalEventData }> {
@@ -119,7 +123,7 @@ export async function readItemEvent(
     item &&
     (await selectPlacedShows(db)
       .where('shows.id', '=', item.showId)
-      .where(isVisibleTo(actor))
+      .where(isVisibleTo(viewer))
       .executeTakeFirst());
   if (!item || !show) throw notFound('schedule item');
   return {

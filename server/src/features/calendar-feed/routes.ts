@@ -2,6 +2,7 @@ import { id, idParams } from '@crew/core/fields';
 import { calendarFeedSchema, calendarFeedStatusSchema } from '@crew/core/schedule/schemas';
 import { create as contentDisposition } from 'content-disposition';
 import { z } from 'zod';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { anyone, noContent, type Api } from '../../http/api';
 import { endFeed, readFeedStatus, replaceSecret, requireSubscriber } from './addresses';
@@ -19,14 +20,16 @@ export function calendarFeedRoutes(api: Api, { store, settings, now }: Context):
   );
 
   api.post('/calendar-feed', { schema: { response: { 200: calendarFeedSchema } } }, async (request) => {
-    const secret = await store.write((tx) => replaceSecret(tx, request.actor.memberId));
+    const secret = await checkedWrite(store, request.actor, (tx) =>
+      replaceSecret(tx, request.actor.memberId),
+    );
     // The answer goes to the caller alone, so the address they used is safe to repeat.
     const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
     return { url: `${origin}/api/calendar-feed/${secret}/crew.ics` };
   });
 
   api.delete('/calendar-feed', { schema: { response: noContent } }, async ({ actor }, reply) => {
-    await store.write((tx) => endFeed(tx, actor.memberId));
+    await checkedWrite(store, actor, (tx) => endFeed(tx, actor.memberId));
     return reply.code(204).send();
   });
 

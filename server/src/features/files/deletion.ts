@@ -2,6 +2,7 @@ import { mayDeleteFile } from '@crew/core/files/rights';
 import { forbidden } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { announceToShow } from '../../realtime/announce';
 import { detachFile } from '../talkback/attachments';
@@ -9,7 +10,7 @@ import { readFile } from './queries';
 import { removeBytes } from './storage';
 
 export async function deleteFile({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
-  const deleted = await store.write(async (tx) => {
+  const deleted = await checkedWrite(store, actor, async (tx) => {
     const file = await readFile(tx.db, actor, id);
     if (!mayDeleteFile(actor, file)) {
       throw forbidden('Only whoever uploaded a file, or a production manager, can delete it');

@@ -11,6 +11,7 @@ import {
 import { invalid } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { RateLimit } from '../../rate-limiter';
@@ -64,7 +65,7 @@ async function sendInvite(
 ): Promise<Invite> {
   const { store, mailer, limiter, settings } = context;
   await limiter.take(INVITES_BY_ORGANISATION, actor.orgId);
-  const member = await store.write(async (tx) => {
+  const member = await checkedWrite(store, actor, async (tx) => {
     const id = await save(tx);
     announceRoster(tx, actor.orgId);
     return readMember(tx.db, actor.orgId, id);

@@ -9,6 +9,7 @@ import {
   organisationInput,
 } from '@crew/core/members/schemas';
 import { pageOf, pageQuery } from '@crew/core/paging';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { managersOnly, noContent, signedIn, type Api } from '../../http/api';
 import { acceptInvite, invite, inviteAgain } from './invites';
@@ -52,20 +53,20 @@ export function memberRoutes(api: Api, context: Context): void {
   api.patch(
     '/members/:id',
     { config: managersOnly, schema: { params, body: memberPatch, response: { 200: memberSchema } } },
-    ({ actor, params, body }) => store.write((tx) => changeMember(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => changeMember(tx, actor, params.id, body)),
   );
 
   api.post(
     '/members/:id/ownership',
     { config: managersOnly, schema: { params, response: { 200: memberSchema } } },
-    ({ actor, params }) => store.write((tx) => handOverOwnership(tx, actor, params.id)),
+    ({ actor, params }) => checkedWrite(store, actor, (tx) => handOverOwnership(tx, actor, params.id)),
   );
 
   api.delete(
     '/members/:id',
     { config: managersOnly, schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => removeMember(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => removeMember(tx, actor, params.id));
       return reply.code(204).send();
     },
   );

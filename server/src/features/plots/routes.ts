@@ -1,6 +1,7 @@
 import { idParams as params } from '@crew/core/fields';
 import { pageOf, pageQuery } from '@crew/core/paging';
 import { plotInput, plotPatch, plotSchema } from '@crew/core/plots/schemas';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { managersOnly, noContent, type Api } from '../../http/api';
 import { listPlots, readPlot } from './queries';
@@ -18,7 +19,7 @@ export function plotRoutes(api: Api, { store }: Context): void {
   api.post(
     '/shows/:id/plots',
     { config: managersOnly, schema: { params, body: plotInput, response } },
-    ({ actor, params, body }) => store.write((tx) => createPlot(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => createPlot(tx, actor, params.id, body)),
   );
 
   api.get('/plots/:id', { schema: { params, response } }, ({ actor, params }) =>
@@ -28,14 +29,14 @@ export function plotRoutes(api: Api, { store }: Context): void {
   api.patch(
     '/plots/:id',
     { config: managersOnly, schema: { params, body: plotPatch, response } },
-    ({ actor, params, body }) => store.write((tx) => savePlot(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => savePlot(tx, actor, params.id, body)),
   );
 
   api.delete(
     '/plots/:id',
     { config: managersOnly, schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => deletePlot(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => deletePlot(tx, actor, params.id));
       return reply.code(204).send();
     },
   );

@@ -2,6 +2,7 @@ import { notFound } from '@crew/core/refusal';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isVisibleTo, type ShowRow } from '../../access/shows';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
@@ -24,7 +25,7 @@ export function writeAs<Result>(
   actor: Actor,
   write: (work: Work) => Promise<Result>,
 ): Promise<Result> {
-  return context.store.write((tx) => write({ tx, reach: context, actor }));
+  return checkedWrite(context.store, actor, (tx) => write({ tx, reach: context, actor }));
 }
 
 /**

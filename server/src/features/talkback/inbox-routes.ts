@@ -7,6 +7,7 @@ import {
   searchQuery,
   threadStatusSchema,
 } from '@crew/core/talkback/inbox';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { listInbox, listOwed } from './inbox';
@@ -20,11 +21,11 @@ export function inboxRoutes(api: Api, { store, now }: Context): void {
   api.get('/threads/:id', { schema }, ({ actor, params }) => readStatus(store.db, actor, params.id));
 
   api.put('/threads/:id/mute', { schema }, ({ actor, params }) =>
-    store.write((tx) => setMuted(tx, actor, params.id, true)),
+    checkedWrite(store, actor, (tx) => setMuted(tx, actor, params.id, true)),
   );
 
   api.delete('/threads/:id/mute', { schema }, ({ actor, params }) =>
-    store.write((tx) => setMuted(tx, actor, params.id, false)),
+    checkedWrite(store, actor, (tx) => setMuted(tx, actor, params.id, false)),
   );
 
   api.get(

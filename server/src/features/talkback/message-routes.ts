@@ -13,6 +13,7 @@ import {
   threadQuery,
 } from '@crew/core/talkback/schemas';
 import { requireShow } from '../../access/shows';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { managersOnly, noContent, type Api } from '../../http/api';
 import { listPeople } from '../notifications/audience';
@@ -63,17 +64,17 @@ export function messageRoutes(api: Api, context: Context): void {
     '/messages/:id',
     { schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => deleteMessage(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => deleteMessage(tx, actor, params.id));
       return reply.code(204).send();
     },
   );
 
   api.put('/messages/:id/pin', { config: managersOnly, schema }, ({ actor, params }) =>
-    store.write((tx) => setPinned(tx, actor, params.id, true)),
+    checkedWrite(store, actor, (tx) => setPinned(tx, actor, params.id, true)),
   );
 
   api.delete('/messages/:id/pin', { config: managersOnly, schema }, ({ actor, params }) =>
-    store.write((tx) => setPinned(tx, actor, params.id, false)),
+    checkedWrite(store, actor, (tx) => setPinned(tx, actor, params.id, false)),
   );
 
   api.put('/messages/:id/confirmation', { schema }, ({ claims, params }) =>
@@ -93,7 +94,7 @@ export function messageRoutes(api: Api, context: Context): void {
   api.post(
     '/messages/:id/nudges',
     { config: managersOnly, schema: { params, response: { 200: nudgeSchema } } },
-    ({ actor, params }) => store.write((tx) => nudge(tx, context, actor, params.id)),
+    ({ actor, params }) => checkedWrite(store, actor, (tx) => nudge(tx, context, actor, params.id)),
   );
 
   api.get(

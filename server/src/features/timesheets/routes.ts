@@ -10,6 +10,7 @@ import {
   totalsQuery,
   workedShowSchema,
 } from '@crew/core/timesheets/schemas';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { managersOnly, noContent, type Api } from '../../http/api';
 import { listEntries, listWorkedShows } from './queries';
@@ -26,20 +27,20 @@ export function timesheetRoutes(api: Api, { store }: Context): void {
   );
 
   api.post('/time-entries', { schema: { body: timeEntryInput, response } }, ({ actor, body }) =>
-    store.write((tx) => submitEntry(tx, actor, body)),
+    checkedWrite(store, actor, (tx) => submitEntry(tx, actor, body)),
   );
 
   api.patch(
     '/time-entries/:id',
     { schema: { params, body: timeEntryPatch, response } },
-    ({ actor, params, body }) => store.write((tx) => editEntry(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => editEntry(tx, actor, params.id, body)),
   );
 
   api.delete(
     '/time-entries/:id',
     { schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => deleteEntry(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => deleteEntry(tx, actor, params.id));
       return reply.code(204).send();
     },
   );
@@ -47,7 +48,7 @@ export function timesheetRoutes(api: Api, { store }: Context): void {
   api.post(
     '/time-entries/:id/review',
     { config: managersOnly, schema: { params, body: reviewInput, response } },
-    ({ actor, params, body }) => store.write((tx) => reviewEntry(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => reviewEntry(tx, actor, params.id, body)),
   );
 
   api.get(

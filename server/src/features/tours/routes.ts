@@ -14,6 +14,7 @@ import {
   tourDatesInput,
   tourWarningSchema,
 } from '@crew/core/tours/schemas';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { assignTourCrew } from './crew';
@@ -33,7 +34,7 @@ function recordRoutes(api: Api, { store }: Context): void {
   );
 
   api.post('/tours', { config, schema: { body: newTourInput, response } }, ({ actor, body }) =>
-    store.write((tx) => createTour(tx, actor, body)),
+    checkedWrite(store, actor, (tx) => createTour(tx, actor, body)),
   );
 
   api.get('/tours/:id', { schema: { params, response } }, ({ actor, params }) =>
@@ -43,14 +44,14 @@ function recordRoutes(api: Api, { store }: Context): void {
   api.patch(
     '/tours/:id',
     { config, schema: { params, body: tourPatch, response } },
-    ({ actor, params, body }) => store.write((tx) => changeTour(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => changeTour(tx, actor, params.id, body)),
   );
 
   api.delete(
     '/tours/:id',
     { config, schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => deleteTour(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => deleteTour(tx, actor, params.id));
       return reply.code(204).send();
     },
   );
@@ -68,20 +69,21 @@ function dayRoutes(api: Api, { store }: Context): void {
   api.post(
     '/tours/:id/days',
     { config, schema: { params, body: newTourDayInput, response } },
-    ({ actor, params, body }) => store.write((tx) => addTourDay(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => addTourDay(tx, actor, params.id, body)),
   );
 
   api.patch(
     '/tour-days/:id',
     { config, schema: { params, body: tourDayPatch, response } },
-    ({ actor, params, body }) => store.write((tx) => changeTourDay(tx, actor, params.id, body)),
+    ({ actor, params, body }) =>
+      checkedWrite(store, actor, (tx) => changeTourDay(tx, actor, params.id, body)),
   );
 
   api.delete(
     '/tour-days/:id',
     { config, schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => deleteTourDay(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => deleteTourDay(tx, actor, params.id));
       return reply.code(204).send();
     },
   );

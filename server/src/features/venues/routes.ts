@@ -8,6 +8,7 @@ import {
   venueQuery,
   venueSchema,
 } from '@crew/core/venues/schemas';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { managersOnly, noContent, type Api } from '../../http/api';
 import { writeAs } from '../shows/lock';
@@ -50,14 +51,14 @@ export function venueRoutes(api: Api, context: Context): void {
   api.post(
     '/venues/:id/notes',
     { schema: { params, body: venueNoteInput, response: { 200: venueNoteSchema } } },
-    ({ actor, params, body }) => store.write((tx) => addNote(tx, actor, params.id, body)),
+    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => addNote(tx, actor, params.id, body)),
   );
 
   api.delete(
     '/venue-notes/:id',
     { schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await store.write((tx) => deleteNote(tx, actor, params.id));
+      await checkedWrite(store, actor, (tx) => deleteNote(tx, actor, params.id));
       return reply.code(204).send();
     },
   );
