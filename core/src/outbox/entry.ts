@@ -1,3 +1,5 @@
+import type { Refusal } from '../refusal';
+
 /** Raise it when a stored entry changes shape. Entries of another version are left in storage, unsent. */
 export const ENTRY_VERSION = 1;
 
@@ -29,7 +31,7 @@ export interface OutboxEntry<Payload = unknown> {
   /** Plain JSON. */
   payload: Payload;
   /** Why the server refused it. It then waits for Retry or Discard and holds up nothing. */
-  refusal: { status: number; message: string } | null;
+  refusal: { status: number; message: string; details?: Refusal['details'] } | null;
 }
 
 export function entriesOf<Payload>(

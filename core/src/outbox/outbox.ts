@@ -61,7 +61,18 @@ export class Outbox {
   }
 
   async retry(id: string): Promise<void> {
-    await this.queue.setRefusal(id, null);
+    await this.queue.amend(id, { refusal: null });
+    this.endPauses();
+    this.startLanes();
+  }
+
+  /**
+   * Corrects an entry in its place and lifts its refusal. The earlier payload may have reached the server
+   * already, even if the entry is still here. The correction is sent in either case.
+   */
+  async replace<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload): Promise<void> {
+    const found = await this.queue.amend(id, { payload, lane: kind.lane(payload), refusal: null });
+    if (!found) await this.add(kind, id, payload);
     this.endPauses();
     this.startLanes();
   }
@@ -128,15 +139,15 @@ export class Outbox {
     const entry = this.nextIn(lane, await this.queue.load());
     const kind = entry && this.kindOf(entry);
     if (!entry || !kind || !this.sending) return;
+    let refusal: OutboxEntry['refusal'] = null;
     try {
       await this.withTimeout(kind.send(entry.payload), kind.timeoutMs);
     } catch (error) {
       // After a 401 the entry waits for its account to sign in again.
       if (!(error instanceof Refusal) || isTemporary(error) || error.status === 401) throw error;
-      if (!kind.quiet)
-        return this.queue.setRefusal(entry.id, { status: error.status, message: error.message });
+      if (!kind.quiet) refusal = { status: error.status, message: error.message, details: error.details };
     }
-    await this.remove(entry);
+    if (await this.queue.settle(entry, refusal)) await kind.release?.(entry.payload);
   }
 
   private async remove(entry: OutboxEntry): Promise<void> {

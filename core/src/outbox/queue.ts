@@ -46,20 +46,37 @@ export class StoredQueue {
     });
   }
 
-  /** Does nothing to an entry that has gone meanwhile. */
-  setRefusal(id: string, refusal: OutboxEntry['refusal']): Promise<void> {
+  /** Resolves to false if the entry has gone meanwhile. */
+  amend(id: string, changes: Partial<Pick<OutboxEntry, 'lane' | 'payload' | 'refusal'>>): Promise<boolean> {
     return this.inTurn(async () => {
       await this.read();
       const entry = this.stored.get(id);
-      if (entry) await this.write({ ...entry, refusal });
+      if (entry) await this.write({ ...entry, ...changes });
+      return entry !== undefined;
+    });
+  }
+
+  /**
+   * Records how a send ended: with a refusal, or else by removing the entry. An entry that was corrected
+   * meanwhile is left to be sent again. Resolves to whether the entry has gone.
+   */
+  settle(sent: OutboxEntry, refusal: OutboxEntry['refusal']): Promise<boolean> {
+    return this.inTurn(async () => {
+      await this.read();
+      const entry = this.stored.get(sent.id);
+      if (entry && JSON.stringify(entry.payload) === JSON.stringify(sent.payload))
+        await (refusal ? this.write({ ...entry, refusal }) : this.erase(entry.id));
+      return !this.stored.has(sent.id);
     });
   }
 
   remove(id: string): Promise<void> {
-    return this.inTurn(async () => {
-      await this.storage.remove(OUTBOX_KEY_PREFIX + id);
-      this.stored.delete(id);
-    });
+    return this.inTurn(() => this.erase(id));
+  }
+
+  private async erase(id: string): Promise<void> {
+    await this.storage.remove(OUTBOX_KEY_PREFIX + id);
+    this.stored.delete(id);
   }
 
   private async write(entry: OutboxEntry): Promise<void> {
@@ -97,7 +114,7 @@ function inOrder(first: OutboxEntry, second: OutboxEntry): number {
   return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
-function parseEntry(text: string | null): OutboxEntry | undefined {
+export function parseEntry(text: string | null): OutboxEntry | undefined {
   try {
     const entry = JSON.parse(text ?? 'null') as OutboxEntry | null;
     return entry?.version === ENTRY_VERSION ? entry : undefined;

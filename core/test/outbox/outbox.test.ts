@@ -17,6 +17,7 @@ function openTab(storage = memoryStorage(), kindOptions = {}) {
     send,
     storage,
     add: (...texts: string[]) => Promise.all(texts.map((text) => outbox.add(kind, text, text))),
+    replace: (id: string, text: string) => outbox.replace(kind, id, text),
     sent: () => send.mock.calls.map(([text]) => text),
     queued: () => outbox.entries.map((entry) => entry.payload),
     async connect(ms = 0) {
@@ -92,6 +93,49 @@ test('a refusal keeps the entry and its reason across a restart, and holds up no
   await vi.advanceTimersByTimeAsync(0);
   expect([second.sent(), second.queued()]).toEqual([['a1'], []]);
   expect(release.mock.calls).toEqual([['a2'], ['a1']]);
+});
+
+test('a refusal keeps its details, and a correction is sent in the place of what was refused', async () => {
+  const tab = openTab();
+  tab.send.mockRejectedValueOnce(new Refusal(409, 'Changed', { current: { version: 2 } }));
+  await tab.add('a1');
+  await tab.connect();
+  tab.outbox.stop();
+
+  const later = openTab(tab.storage);
+  await later.add('a2');
+  expect(later.outbox.entries[0].refusal.details).toEqual({ current: { version: 2 } });
+  await later.replace('a1', 'a1 corrected');
+  await later.connect();
+  expect([later.sent(), later.queued()]).toEqual([['a1 corrected', 'a2'], []]);
+});
+
+test.each(['delivered', 'refused'])(
+  'a correction outlives a send that was under way and is %s',
+  async (end) => {
+    const tab = openTab();
+    let finish;
+    tab.send.mockReturnValueOnce(
+      new Promise((resolve, reject) => {
+        finish = () => (end === 'delivered' ? resolve() : reject(new Refusal(422, 'Too long')));
+      }),
+    );
+    await tab.add('a1');
+    await tab.connect();
+    await openTab(tab.storage).replace('a1', 'a1 corrected');
+    finish();
+    await vi.advanceTimersByTimeAsync(0);
+    expect([tab.sent(), tab.queued()]).toEqual([['a1', 'a1 corrected'], []]);
+  },
+);
+
+test('a correction to an entry that has just left is still sent', async () => {
+  const tab = openTab();
+  await tab.add('a1');
+  await tab.connect();
+  await tab.replace('a1', 'a1 corrected');
+  await vi.advanceTimersByTimeAsync(0);
+  expect(tab.sent()).toEqual(['a1', 'a1 corrected']);
 });
 
 test('a quiet kind drops what is refused', async () => {

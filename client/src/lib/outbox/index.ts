@@ -58,6 +58,8 @@ export function getOutbox(): Outbox {
 export interface Queue<Payload> {
   /** Lists the entry at once, and resolves when it is stored. Rejects if it could not be. */
   add(id: string, payload: Payload): Promise<void>;
+  /** Corrects a waiting or refused entry. The server may have its earlier payload, and is sent this one too. */
+  replace(id: string, payload: Payload): Promise<void>;
   retry(id: string): Promise<void>;
   discard(id: string): Promise<void>;
   entries(): OutboxEntry<Payload>[];
@@ -70,6 +72,7 @@ export function defineQueue<Payload>(kind: OutboxKind<Payload>): Queue<Payload> 
   kinds.push(kind);
   return {
     add: (id, payload) => getOutbox().add(kind, id, payload),
+    replace: (id, payload) => getOutbox().replace(kind, id, payload),
     retry: (id) => getOutbox().retry(id),
     discard: (id) => getOutbox().discard(id),
     entries: () => entriesOf(useListed.getState().entries, kind),
