@@ -11,19 +11,26 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   '’': "'",
 };
 
+/** Thai, kana and CJK ideographs, which are written without spaces. For use in a character class. */
+export const UNSPACED = '\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff';
+
+// Normalising sorts each run of marks in quadratic time. No script puts more than a dozen on one letter.
+const PILED_MARKS = /([\p{M}\uff9e\uff9f]{12})[\p{M}\uff9e\uff9f]+/gu;
+
 /** Text as search and matching compare it: without case, accents or repeated spaces. */
 export function fold(text: string): string {
   return text
+    .replace(PILED_MARKS, '$1')
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f]+/g, '')
     .toLowerCase()
     .replace(/[ßæœøłđıς’]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 
 /** A test of folded text: whether it holds every word typed, in any order. */
 export function holdingWords(typed: string): (folded: string) => boolean {
-  const words = fold(typed).split(' ');
+  const words = [...new Set(fold(typed).split(' '))];
   return (folded) => words.every((word) => folded.includes(word));
 }

@@ -1,10 +1,11 @@
-import { fold } from '../fold';
+import { fold, UNSPACED } from '../fold';
 
 /** Longer words are told apart by their start alone. */
 const WORD_LIMIT = 40;
+/** Folding triples the longest Korean message. Only ligatures, which can grow 18 times, get past this. */
+const FOLDED_LIMIT = 32_000;
 
-// Kana, CJK ideographs and Thai are written without spaces, so each character counts as a word. So does an emoji.
-const UNSPACED = '\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff';
+// Each character of an unspaced script counts as a word. So does an emoji.
 const WORD = new RegExp(
   `[${UNSPACED}]|\\p{So}|(?![${UNSPACED}])[\\p{L}\\p{N}](?:(?![${UNSPACED}])[\\p{L}\\p{M}\\p{N}])*`,
   'gu',
@@ -12,10 +13,10 @@ const WORD = new RegExp(
 
 /** A message matches a search when each word searched for starts one of the message's words. */
 export function searchWords(text: string): string[] {
-  const words = fold(text).match(WORD) ?? [];
+  const words = fold(text).slice(0, FOLDED_LIMIT).match(WORD) ?? [];
   return [...new Set(words.map((word) => (word.length > WORD_LIMIT ? firstLetters(word) : word)))];
 }
 
 function firstLetters(word: string): string {
-  return [...word].slice(0, WORD_LIMIT).join('');
+  return [...word.slice(0, 2 * WORD_LIMIT)].slice(0, WORD_LIMIT).join('');
 }

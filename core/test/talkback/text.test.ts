@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { findMentions, isMentioned, mentionChoices, splitMentions } from '../../src/talkback/mentions';
+import {
+  findMentions,
+  isMentioned,
+  mentionBeingTyped,
+  mentionChoices,
+  splitMentions,
+} from '../../src/talkback/mentions';
 import { confirmationCount, EXCERPT_LIMIT, excerpt, wasDeliveredLate } from '../../src/talkback/rules';
 import type { Message } from '../../src/talkback/schemas';
 import { searchWords } from '../../src/talkback/search-words';
@@ -9,6 +15,10 @@ const people = [
   { memberId: 'lee', displayName: 'Sam Lee', department: 'audio' },
   { memberId: 'zoe', displayName: 'Zoë O’Neil', department: 'Front of House' },
   { memberId: 'twin', displayName: 'Sam Lee', department: null },
+  { memberId: 'ana', displayName: 'Ana Ruiz', department: null },
+  { memberId: 'jo', displayName: 'Jo Park', department: null },
+  { memberId: 'jo2', displayName: 'Jo Diaz', department: null },
+  { memberId: 'tanaka', displayName: '田中 健', department: null },
 ];
 const choices = mentionChoices(people);
 
@@ -17,7 +27,13 @@ test.each([
   ['ask @sam lee', ['lee', 'twin']],
   ["(@zoe o'neil)", ['zoe']],
   ['@AUDIO and @front of house', ['sam', 'lee', 'zoe']],
-  ['@everyone!', ['sam', 'lee', 'zoe', 'twin']],
+  ['@everyone!', people.map((one) => one.memberId)],
+  ['@Ana, dock please', ['ana']],
+  ['@Jo, dock please', []],
+  ['@jo park/@ana', ['ana', 'jo']],
+  ['搬入は@Anaさんお願いします', ['ana']],
+  ['＠田中さん、@Sam님', ['sam', 'tanaka']],
+  ['@Anatole, see https://example.com/@ana', []],
   ['@Samantha, ops@audio.example, doors @ Sam', []],
 ])('%s mentions %j', (body, expected) => {
   const mentions = findMentions(body, choices);
@@ -26,6 +42,23 @@ test.each([
   );
   const parts = splitMentions(body, mentions);
   expect(parts.map((part) => part.text).join('')).toBe(body);
+});
+
+test.each([
+  ['@Sam', ['Sam', 'Sam Lee', 'Sam Lee']],
+  ['@Sam ', []],
+  ['@Sam L', ['Sam Lee', 'Sam Lee']],
+  ['@ana', ['Ana Ruiz']],
+  ['@Ana Ruiz', []],
+  ['@Jo ', ['Jo Park', 'Jo Diaz']],
+  ['お疲れ様@田', ['田中 健']],
+  ['ops@a', []],
+])('typing "%s" offers %j', (typed, expected) => {
+  expect(mentionBeingTyped(typed, choices).offered.map(({ name }) => name)).toEqual(expected);
+});
+
+test('a first name that two people have is marked as unclear', () => {
+  expect(splitMentions('@Jo hi', choices)[0]).toEqual({ text: '@Jo', mentions: [], unclear: true });
 });
 
 test('search words ignore case, accents and punctuation', () => {
