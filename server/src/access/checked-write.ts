@@ -1,23 +1,44 @@
+import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { forbidden } from '@crew/core/refusal';
+import { lockName } from '../store/named-locks';
 import type { Store, Tx } from '../store/store';
-import { requireActor, type Actor } from './actor';
+import { findActor, requireActor, type Actor } from './actor';
+
+// The check before a request's body is as old as the caller cares to make it, so each transaction checks again.
+// It first takes the locks that keep the answer true until its commit: the account's, then the organisation's.
+// A write shares them, and whatever takes rights away holds one alone.
 
 const ROLES_BY_RIGHTS = ['crew', 'pm', 'owner'] as const satisfies Actor['role'][];
 
-/**
- * A member's transaction. It checks their rights again as it begins, because the check before a request's body
- * is as old as the caller cares to make it.
- */
-export function checkedWrite<Result>(
-  store: Store,
-  actor: Actor,
-  work: (tx: Tx) => Promise<Result>,
-): Promise<Result> {
+type Work<Result> = (tx: Tx) => Promise<Result>;
+
+/** Waits for an account's writes and holds off new ones. Take it before any other lock. */
+export const lockAccount = (tx: Tx, userId: string): Promise<void> => lockName(tx, `account/${userId}`);
+
+async function holdRights(tx: Tx, actor: Actor, organisation: 'alone' | 'shared'): Promise<void> {
+  await lockName(tx, `account/${actor.userId}`, 'shared');
+  await lockName(tx, `rights/${actor.orgId}`, organisation);
+  const { role } = await requireActor(tx.db, actor.claims, new Date(tx.now));
+  if (ROLES_BY_RIGHTS.indexOf(role) < ROLES_BY_RIGHTS.indexOf(actor.role)) {
+    throw forbidden('Your role changed before that was saved');
+  }
+}
+
+/** A member's transaction. */
+export function checkedWrite<Result>(store: Store, actor: Actor, work: Work<Result>): Promise<Result> {
+  return store.write((tx) => holdRights(tx, actor, 'shared').then(() => work(tx)));
+}
+
+/** A member's transaction that may remove someone or lower their role. */
+export function rightsWrite<Result>(store: Store, actor: Actor, work: Work<Result>): Promise<Result> {
+  return store.write((tx) => holdRights(tx, actor, 'alone').then(() => work(tx)));
+}
+
+/** The transaction of someone signed in, on their own account. It may end their other sessions. */
+export function accountWrite<Result>(store: Store, claims: TokenClaims, work: Work<Result>): Promise<Result> {
   return store.write(async (tx) => {
-    const { role } = await requireActor(tx.db, actor.claims, new Date(tx.now));
-    if (ROLES_BY_RIGHTS.indexOf(role) < ROLES_BY_RIGHTS.indexOf(actor.role)) {
-      throw forbidden('Your role changed before that was saved');
-    }
+    await lockAccount(tx, claims.sub);
+    await findActor(tx.db, claims, new Date(tx.now));
     return work(tx);
   });
 }

@@ -5,6 +5,7 @@ import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { announceToShow } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
+import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { plotOf, readPlot } from './queries';
 
@@ -20,6 +21,7 @@ export async function createPlot(
 ): Promise<StagePlot> {
   await requireShow(tx.db, actor, { id: showId });
   const id = repeatableId(actor, clientId);
+  await requireRoom(tx, 'plots', { id, showId });
   const content = { title, items: JSON.stringify(items), updatedAt: tx.now };
   await tx.db
     .insertInto('plots')

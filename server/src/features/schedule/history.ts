@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@crew/core/paging';
 import type { ItemChange, Revision, RevisionCause } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
 import { numberOfCursor } from '../../store/paginate';
+import { requireRoom } from '../../store/record-limits';
 import type { Db } from '../../store/store';
 import type { LockedShow } from '../shows/lock';
 
@@ -15,6 +16,7 @@ export async function recordRevision(
   changes: ItemChange[],
   movedFrom?: ShowDay,
 ): Promise<void> {
+  await requireRoom(tx, 'scheduleChanges', { showId: show.id });
   const details: Details = { day: dayOf(show), movedFrom: movedFrom ? dayOf(movedFrom) : null, changes };
   await tx.db
     .insertInto('scheduleRevisions')

@@ -13,6 +13,7 @@ import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
+import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Db } from '../../store/store';
 import { openSchedule } from '../schedule/change';
@@ -45,6 +46,7 @@ export async function saveTemplate(
   if (rows.length === 0) throw invalid('This show has no schedule to save yet');
   announce(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
   const id = repeatableId(actor, clientId);
+  await requireRoom(tx, 'templates', { id, orgId: actor.orgId });
   await tx.db.deleteFrom('templates').where('id', '=', id).execute();
   return tx.db
     .insertInto('templates')

@@ -15,6 +15,7 @@ import type { Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
+import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { lockShows } from '../shows/lock';
@@ -71,6 +72,7 @@ export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): 
 
   const { orgId, memberId } = actor;
   const quarters = checkedQuarters(input);
+  await requireRoom(tx, 'timeEntries', { memberId });
   const { id } = await tx.db
     .insertInto('timeEntries')
     .values({

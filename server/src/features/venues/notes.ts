@@ -6,6 +6,7 @@ import { requireShow } from '../../access/shows';
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
+import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
 import { readVenue } from './queries';
 
@@ -40,10 +41,12 @@ export async function addNote(
   await readVenue(tx.db, actor.orgId, venueId);
   const show = await requireShow(tx.db, actor, { id: input.showId });
   if (show.venueId !== venueId) throw invalid('That show is at another venue');
+  const id = repeatableId(actor, clientId);
+  await requireRoom(tx, 'venueNotes', { id, venueId, authorId: actor.memberId });
   const written = { ...input, venueId, showDate: show.date };
   const note = await tx.db
     .insertInto('venueNotes')
-    .values({ ...written, id: repeatableId(actor, clientId), authorId: actor.memberId, createdAt: tx.now })
+    .values({ ...written, id, authorId: actor.memberId, createdAt: tx.now })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(written))
     .returningAll()
     .executeTakeFirstOrThrow();
