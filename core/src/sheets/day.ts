@@ -3,12 +3,11 @@ import { clockTimeOf, DAY_TURNS_AT, earliestInstant, type ClockTime, type ShowDa
 import { DAY_MINUTES, daysBetween } from '../time/dates';
 import { addMinutes } from '../time/instants';
 import type { WrittenRange, WrittenTime } from '../typed-time/notation';
-import { endAfter, onShowDay, possibleStarts } from '../typed-time/readings';
+import { endAfter, NIGHT_ENDS_AT, onShowDay, possibleStarts } from '../typed-time/readings';
 import type { Entry } from './entries';
 import type { HalfDay } from './schemas';
 
 const EVENING = 18 * 60;
-const NIGHT_ENDS_AT = 8 * 60;
 export const EARLIEST_LIKELY_START = 6 * 60;
 // "7:00 Doors, 6:45 House lights" is slightly out of order, not a twelve-hour gap.
 const OUT_OF_ORDER_MINUTES = 60;

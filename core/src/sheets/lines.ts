@@ -1,8 +1,8 @@
 import { splitLine } from '../typed-time/line';
+import { ZONE_NAMES } from '../typed-time/zones';
 import { findDate, type DateContext } from './dates';
 import { hasWords, parseDuration, problemAt, type Entry, type Findings } from './entries';
 import { linesWithLoneHours } from './lone-hours';
-import { ZONE_NAMES } from './named-zones';
 
 const LINE_LIMIT = 500;
 const BULLET =

@@ -1,24 +1,9 @@
-import { startOfDay, type ShowDay } from '../time/clock';
-import { addMinutes, toInstant } from '../time/instants';
-import { wallMilliseconds, zoneLabel, zonesDiffer } from '../time/zones';
-import { HALF_DAY, RANGE_JOINER, TIME_PATTERN } from '../typed-time/notation';
+import type { ShowDay } from '../time/clock';
+import { toInstant } from '../time/instants';
+import { wallMilliseconds } from '../time/zones';
+import { RANGE_JOINER, TIME_PATTERN } from '../typed-time/notation';
+import { ZONE_NAMES, zoneAdvice, zoneNamed } from '../typed-time/zones';
 import { problemAt, type Entry, type Findings, type SheetRow } from './entries';
-
-// People write EST all year, and some places do keep standard time all year, so a name can mean either.
-const NAMES_BY_ZONE = {
-  'America/New_York': ['ET', 'EST', 'EDT'],
-  'America/Chicago': ['CT', 'CST', 'CDT'],
-  'America/Denver': ['MT', 'MST', 'MDT'],
-  'America/Los_Angeles': ['PT', 'PST', 'PDT'],
-  'America/Panama': ['EST'],
-  'America/Regina': ['CST'],
-  'America/Phoenix': ['MST'],
-  'Asia/Shanghai': ['CST'],
-  'Europe/Berlin': ['CET', 'CEST'],
-  'Europe/London': ['BST', 'GMT'],
-  UTC: ['UTC', 'GMT'],
-};
-export const ZONE_NAMES = new Set(Object.values(NAMES_BY_ZONE).flat());
 
 const NAME = String.raw`(${[...ZONE_NAMES].join('|')})\b`;
 const TIMES = String.raw`\b(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)`;
@@ -37,9 +22,7 @@ export class NamedZones {
   private readonly own: Set<string>;
 
   constructor(private readonly day: ShowDay) {
-    const midday = addMinutes(startOfDay(day), HALF_DAY);
-    const alike = Object.entries(NAMES_BY_ZONE).filter(([zone]) => !zonesDiffer(midday, zone, day.timezone));
-    this.own = new Set(alike.flatMap(([, names]) => names));
+    this.own = new Set([...ZONE_NAMES].filter((name) => zoneNamed(name, day)?.shift === 0));
   }
 
   /** Converts an export's `2027-03-12T20:00Z`, puts the show's time first of two, and drops its zone's name. */
@@ -61,7 +44,7 @@ export class NamedZones {
 
   /** Leaves out what is timed in another zone, on its own line or by a heading, and says so. */
   check({ entries, problems }: Findings, rows: SheetRow[]): Findings {
-    const advice = `Use ${zoneLabel(this.day.timezone)}`;
+    const advice = zoneAdvice(this.day);
     const foreign = new Map(entries.filter((entry) => this.isForeign(entry)).map((one) => [one.line, one]));
     const headings = rows.flatMap(({ line, cells }) => {
       const text = cells.filter(Boolean).join(' ');

@@ -45,8 +45,15 @@ export function typedTimeOf(moment: Moment | null, day: ShowDay, cycle?: HourCyc
   return { text: formatClock(clockTimeOf(moment, day), cycle), instant: toInstant(moment) };
 }
 
-export function spanText({ start, end }: ClockSpan, cycle: HourCycle | undefined): string {
+function spanText({ start, end }: ClockSpan, cycle: HourCycle | undefined): string {
   return [start, ...(end === null ? [] : [end])].map((clock) => formatClock(clock, cycle)).join('–');
+}
+
+/** What a field must hold to read as this span, on its day. */
+export function typedSpan(span: ClockSpan, context: TimeContext): TypedTime {
+  const text = spanText(span, context.cycle);
+  const reading = readTypedTime(text, context);
+  return { text, otherDay: reading.kind === 'read' && reading.start !== span.start };
 }
 
 function readSpan(value: TypedTime, context: FieldContext): ClockSpan | FieldReading {
@@ -55,7 +62,7 @@ function readSpan(value: TypedTime, context: FieldContext): ClockSpan | FieldRea
     const start = clockTimeOf(endOf, day);
     // Once the clocks go back, an end can read earlier than its start.
     const slack = resolveClockTime(start, day).kind === 'repeated' ? LONGEST_CLOCK_CHANGE : 0;
-    const reading = readTypedEnd(value.text, start - slack, cycle);
+    const reading = readTypedEnd(value.text, start - slack, cycle, day);
     return reading.kind === 'read' ? { start: reading.end, end: null } : reading;
   }
 

@@ -1,19 +1,22 @@
 import { parseRange, RANGE_JOINER, singleSpaced, TIME_PATTERN, type WrittenRange } from './notation';
-import { readRange, type TimeContext, type TimeReading, type Unreadable } from './read';
+import { readRange, TYPED_LIMIT, type TimeContext, type TimeReading, type Unreadable } from './read';
 import { endAfter } from './readings';
+import { ZONE_PATTERN } from './zones';
 
 export interface TimedLine {
   range: WrittenRange;
   /** The line without its time. */
   rest: string;
+  /** What `rest` has from after the time. */
+  after: string;
   /** The time is only digits, such as `8` or `2000`, so it may be a count or part of a name. */
   onlyDigits: boolean;
 }
 
 const NUMBERS_TRIED = 8;
-const EDGE = String.raw`\s,;:|@=()\[\]*_~>\u2010-\u2015-`;
+const EDGE = String.raw`\s,;|@=()\[\]*_~>\u2010-\u2015-`;
 const TIME_IN_LINE = new RegExp(
-  `(^|[${EDGE}])(?<!\\d:)(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)(?=$|[${EDGE}]|[.!](?: |$))(?!:\\d)`,
+  `(^|[${EDGE}]|(?:^|\\D):)(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)(?=$|[:${EDGE}]|[.!](?: |$))(?!:\\d)`,
   'gi',
 );
 const NUMBER_THEN_DASH = /^\d+ [-\u2010-\u2015] /;
@@ -28,10 +31,21 @@ const DOT_LEADER = /\.{2,}|…+/g;
 // Escaped, since one raw bullet would double the size of the web app's script in memory.
 const PUNCTUATION = String.raw`[ ,;:|@=*_~>\u2022\u00b7\u2010-\u2015-]`;
 const LEADING = new RegExp(`^(?:${PUNCTUATION}|[.!](?= |$))+`);
-const TRAILING = new RegExp(`(?:${PUNCTUATION}| (?:at|from)(?= ))+$`, 'i');
+const IS_PUNCTUATION = new RegExp(PUNCTUATION);
+const LEADS_TO_TIME = / (?:at|from) $/i;
+const STARTS_WITH_ZONE = new RegExp(`^${ZONE_PATTERN}`, 'i');
 const TO_BE_CONFIRMED = /(?:^|[ ([])(?:tbc|tba|tbd)[)\]]?(?= |$)/i;
 
-const trimPunctuation = (text: string): string => text.replace(LEADING, '').replace(TRAILING, '');
+// A loop, since a pattern that ends in `+$` starts again at every dash of a long run.
+function trimPunctuation(written: string): string {
+  const text = written.replace(LEADING, '');
+  let end = text.length;
+  while (end > 0 && IS_PUNCTUATION.test(text.charAt(end - 1))) {
+    const word = text.charAt(end - 1) === ' ' && LEADS_TO_TIME.exec(text.slice(Math.max(0, end - 6), end));
+    end -= word ? word[0].length - 1 : 1;
+  }
+  return text.slice(0, end);
+}
 
 /** In "Set 1 - 8pm" the first number belongs to the name, and in "Support 8 - 8:45" it starts a range. */
 function numberOfName(words: string, found: string): string {
@@ -61,7 +75,7 @@ function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
     const after = trimPunctuation(line.slice(from + found.length + Number(bracketed)));
     const rest = singleSpaced(`${before} ${after}`);
     const announced = /(?:\bat|@) ?$/i.test(line.slice(0, from));
-    return { range, rest, onlyDigits: /^\d+$/.test(text) && !announced, atEdge: !before || !after };
+    return { range, rest, after, onlyDigits: /^\d+$/.test(text) && !announced, atEdge: !before || !after };
   });
 }
 
@@ -86,17 +100,36 @@ interface QuickEntry {
   label: string;
   stage: string | null;
   tbc: boolean;
+  /** The zone that the time was typed in, if it named one. */
+  zoneName: string | undefined;
 }
 
 type QuickEntryReading = (Exclude<TimeReading, Unreadable> & QuickEntry) | Unreadable;
 
-/** Reads `8p-8:45 Support`, `Doors 7` or `9:15 Headliner @ Main TBC`. */
+/** Takes the zone out of "7pm ET Stream". "Mt. Joy" is an act, and the "et" of "19h et plus" is French. */
+function splitZone({ range, rest, after }: TimedLine): { words: string; zoneName?: string } {
+  const [found = '', name = ''] = STARTS_WITH_ZONE.exec(after) ?? [];
+  const isZone =
+    name === name.toUpperCase() || (name === name.toLowerCase() && (range.end ?? range.start).clock === 12);
+  if (!found || !isZone || /^[.'’]\s?\w/.test(after.slice(found.length))) return { words: rest };
+  const before = rest.slice(0, rest.length - after.length);
+  const words = trimPunctuation(singleSpaced(`${before} ${after.slice(found.length)}`));
+  return { words, zoneName: name.toUpperCase() };
+}
+
+/** Reads `8p-8:45 Support`, `Doors 7`, `7pm ET Stream` or `9:15 Headliner @ Main TBC`. */
 export function readQuickEntry(text: string, context: TimeContext = {}): QuickEntryReading {
+  if (text.length > TYPED_LIMIT) {
+    return { kind: 'unreadable', message: `A line can be at most ${TYPED_LIMIT} characters` };
+  }
   const line = splitLine(text);
   if (!line) return { kind: 'unreadable', message: 'Add a time, as in “8p-8:45 Support”' };
-  if (!line.rest) return { kind: 'unreadable', message: 'Add a name, as in “8p-8:45 Support”' };
+  const { words, zoneName } = splitZone(line);
+  if (!words) return { kind: 'unreadable', message: 'Add a name, as in “8p-8:45 Support”' };
 
-  const { label: placed, tbc } = splitTbc(line.rest);
+  const reading = readRange(line.range, context, zoneName);
+  if (reading.kind === 'unreadable') return reading;
+  const { label: placed, tbc } = splitTbc(words);
   const [, label = placed, stage = null] = /^(.+) @ ?(.+)$/.exec(placed) ?? [];
-  return { ...readRange(line.range, context), label, stage, tbc };
+  return { ...reading, label, stage, tbc, zoneName };
 }

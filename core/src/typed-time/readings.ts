@@ -2,6 +2,9 @@ import { DAY_TURNS_AT, type ClockTime } from '../time/clock';
 import { DAY_MINUTES } from '../time/dates';
 import { HALF_DAY, type WrittenRange, type WrittenTime } from './notation';
 
+/** A night that is still running can go on until then. */
+export const NIGHT_ENDS_AT = 8 * 60;
+
 export interface ClockSpan {
   start: ClockTime;
   end: ClockTime | null;

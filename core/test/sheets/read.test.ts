@@ -168,6 +168,7 @@ test('a zone’s name is the show’s wherever the clocks agree on that day', ()
   const inJuly = (timezone: string, text: string) => read(text, undefined, { date: '2027-07-09', timezone });
   expect(inJuly('America/Toronto', 'Doors 7pm EST').items).toEqual(['19:00 Doors']);
   expect(inJuly('America/Phoenix', 'Doors 7pm MST').items).toEqual(['19:00 Doors']);
+  expect(inJuly('America/Chicago', 'Doors 7pm EST').items).toEqual([]);
   expect(inJuly('America/Phoenix', 'Doors 7pm MDT').items).toEqual([]);
   expect(inJuly('America/Denver', '9PM MT. JOY').items).toEqual(['21:00 MT. JOY']);
 });

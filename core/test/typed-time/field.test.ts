@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MINUTES } from '../../src/time/dates';
 import { addMinutes } from '../../src/time/instants';
-import { instantOf, onOtherDay, readField, typedTimeOf } from '../../src/typed-time/field';
+import { instantOf, onOtherDay, readField, typedSpan, typedTimeOf } from '../../src/typed-time/field';
 
 const day = { date: '2027-03-12', timezone: 'America/Chicago' };
 const autumn = { ...day, date: '2027-11-06' };
@@ -57,6 +57,17 @@ test('an end is the first such time after its start', () => {
   const context = { day, endOf: '2027-03-13T04:00:00.000Z' };
   expect(instantOf(readField({ text: '02:00' }, context))).toBe('2027-03-13T08:00:00.000Z');
   expect(readField(typedTimeOf(context.endOf, day), context).kind).toBe('unreadable');
+});
+
+test('a start and an end that name another zone are converted', () => {
+  expect(instantOf(readField({ text: '7pm ET' }, { day }))).toBe('2027-03-13T00:00:00.000Z');
+  const context = { day, endOf: '2027-03-13T00:00:00.000Z' };
+  expect(instantOf(readField({ text: '5pm PT' }, context))).toBe('2027-03-13T01:00:00.000Z');
+});
+
+test.each([150, 1590, 270, 1710])('a span from minute %i keeps its day in a field', (start) => {
+  const context = { day, after: 1560 };
+  expect(readField(typedSpan({ start, end: null }, context), context)).toMatchObject({ clock: start });
 });
 
 test('an end can read earlier than its start once the clocks go back', () => {

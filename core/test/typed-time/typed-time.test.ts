@@ -74,6 +74,35 @@ describe('a typed time', () => {
     expect(read('7:30', { after: at(23) })).toBe('ask');
   });
 
+  test('an early morning after an item that is past midnight continues the night', () => {
+    expect(read('4:30am', { after: at(26) })).toBe('4:30 AM +1');
+    expect(read('4:30-6am', { after: at(26) })).toBe('4:30 AM +1 to 6:00 AM +1');
+    expect(read('9am', { after: at(26) })).toBe('9:00 AM');
+    expect(read('5am', { after: at(23) })).toBe('5:00 AM');
+    expect(readTypedTime('4:30', { after: at(26) })).toMatchObject({
+      choices: [{ start: at(28, 30) }, { start: at(16, 30) }],
+    });
+  });
+
+  test.each([
+    ['7pm ET', '2027-03-12', 'America/Chicago', '6:00 PM'],
+    ['7-8pm (et)', '2027-03-12', 'America/Chicago', '6:00 PM to 7:00 PM'],
+    ['7pm CT', '2027-03-12', 'America/Chicago', '7:00 PM'],
+    ['7pm EST', '2027-07-09', 'America/Chicago', '6:00 PM'],
+    ['7pm MST', '2027-07-09', 'America/Phoenix', '7:00 PM'],
+    ['7pm MT', '2027-07-09', 'America/Phoenix', '6:00 PM'],
+    ['1am ET', '2027-03-12', 'America/Los_Angeles', '10:00 PM'],
+    ['10pm PT', '2027-03-12', 'America/New_York', '1:00 AM +1'],
+    ['20:00 CET', '2027-03-20', 'America/Chicago', '2:00 PM'],
+    ['19:00 GMT', '2027-07-09', 'Europe/London', '7:00 PM'],
+    ['19:00 UTC', '2027-07-09', 'Europe/London', '8:00 PM'],
+    ['19:00 GMT+2', '2027-07-09', 'Europe/London', 'unreadable'],
+    ['7pm AEST', '2027-03-12', 'America/Chicago', 'unreadable'],
+    ['1:30am PT', '2027-03-13', 'America/Chicago', 'unreadable'],
+  ])('%s on %s in %s is %s', (text, date, timezone, expected) => {
+    expect(read(text, { day: { date, timezone } })).toBe(expected);
+  });
+
   test.each([12, 24] as const)(
     '15:00, 00:00 and 12:00 in turn are as typed on the %i-hour clock',
     (cycle) => {
@@ -110,6 +139,20 @@ describe('quick entry', () => {
     ['7pm Amber', { label: 'Amber', start: at(19) }],
     ['7 Amber', { label: 'Amber', start: at(19) }],
   ])('%s', (text, expected) => expect(readQuickEntry(text, { after: at(16) })).toMatchObject(expected));
+
+  test.each([
+    ['7pm ET Stream', { label: 'Stream', start: at(18), zoneName: 'ET' }],
+    ['Stream 7-8pm (ET) @ Main', { label: 'Stream', stage: 'Main', start: at(18), end: at(19) }],
+    ['Stream 7pm et', { label: 'Stream', start: at(18) }],
+    ['9pm Mt Joy', { label: 'Mt Joy', start: at(21) }],
+    ['9PM MT. JOY', { label: 'MT. JOY', start: at(21) }],
+    ['19h et plus', { label: 'et plus', start: at(19) }],
+    ['7pm Etta', { label: 'Etta', start: at(19) }],
+    ['7pm JST Stream', { message: 'Leave out “JST”. Use Chicago time' }],
+  ])('%s, in Chicago', (text, expected) => {
+    const day = { date: '2027-03-12', timezone: 'America/Chicago' };
+    expect(readQuickEntry(text, { day })).toMatchObject(expected);
+  });
 
   test('says which half is missing', () => {
     expect(readQuickEntry('Support')).toMatchObject({ message: expect.stringContaining('Add a time') });

@@ -3,7 +3,8 @@ import type { Show } from '@crew/core/shows/schemas';
 import { resolveClockTime, type ClockTime } from '@crew/core/time/clock';
 import { DAY_MINUTES } from '@crew/core/time/dates';
 import { formatMarkedClock } from '@crew/core/time/format';
-import { spanText } from '@crew/core/typed-time/field';
+import { zoneLabel } from '@crew/core/time/zones';
+import { typedSpan } from '@crew/core/typed-time/field';
 import { readQuickEntry } from '@crew/core/typed-time/line';
 import { switchDay, type ClockSpan } from '@crew/core/typed-time/readings';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -46,21 +47,20 @@ export function QuickEntry(props: Props): ReactElement {
   const box = useRef<TextInput>(null);
   const [text, setText] = useDraft(`quick-entry/${show.id}`);
   const [problem, setProblem] = useState<string>();
-  const [sameDay, setSameDay] = useState(false);
+  const [otherDay, setOtherDay] = useState(false);
   const unsaved = useUnsavedLines(show.id, onAdded);
   const after = unsaved.lines.at(-1)?.start ?? props.after;
-  const asTyped = text.trim() ? readQuickEntry(text, { after, cycle }) : undefined;
-  const pastMidnight = asTyped?.kind === 'read' && asTyped.start >= DAY_MINUTES;
-  const reading = pastMidnight && sameDay ? { ...asTyped, ...switchDay(asTyped) } : asTyped;
+  const asTyped = text.trim() ? readQuickEntry(text, { after, cycle, day: show }) : undefined;
+  const reading = asTyped?.kind === 'read' && otherDay ? { ...asTyped, ...switchDay(asTyped) } : asTyped;
 
   function type(typed: string): void {
     setText(typed);
     setProblem(undefined);
-    if (typed === '') setSameDay(false);
+    if (typed === '') setOtherDay(false);
   }
 
   function toggleDay(): void {
-    setSameDay(!sameDay);
+    setOtherDay(!otherDay);
     box.current?.focus();
   }
 
@@ -70,7 +70,7 @@ export function QuickEntry(props: Props): ReactElement {
     const start = resolveClockTime(span.start, show);
     const end = span.end === null ? null : resolveClockTime(span.end, show);
     if (start.kind !== 'exact' || (end && end.kind !== 'exact')) {
-      onUnsettled({ ...details, start: { text: spanText(span, cycle) } });
+      onUnsettled({ ...details, start: typedSpan(span, { after: props.after, cycle }) });
       return type('');
     }
     const { data, error } = newItemInput.safeParse({
@@ -144,11 +144,14 @@ export function QuickEntry(props: Props): ReactElement {
             <Label variant="meta" color="strong" bold>
               {reading.kind === 'read' ? wording(reading) : 'AM or PM?'}
             </Label>
+            {reading.zoneName && ` ${zoneLabel(show.timezone)}`}
             {['', reading.label, reading.stage ?? props.stage ?? [], reading.tbc ? 'TBC' : []]
               .flat()
               .join(' · ')}
           </Label>
-          {pastMidnight && <DaySwitch on={!sameDay} disabled={disabled} onPress={toggleDay} />}
+          {reading.kind === 'read' && (
+            <DaySwitch on={reading.start >= DAY_MINUTES} disabled={disabled} onPress={toggleDay} />
+          )}
           {reading.kind === 'ask' && (
             <TimeChoices
               choices={reading.choices.map((span) => ({ ...span, label: wording(span) }))}
@@ -167,5 +170,5 @@ const styles = StyleSheet.create({
   input: { paddingLeft: 34, paddingRight: space.xs },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   reading: { paddingHorizontal: space.gutter, paddingVertical: space.sm, borderRadius: radius.button },
-  said: { flexGrow: 1, flexShrink: 1 },
+  said: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });
