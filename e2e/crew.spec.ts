@@ -57,9 +57,12 @@ test("a manager chooses before overwriting another's change to the same call", a
   await day.pm.patch(`/assignments/${assignment.id}`, { callTime: day.at('7:00') });
 
   await button(page, 'Save').click();
-  await expect(page.getByText('It is now Stagehand, called at 7:00 AM.')).toBeVisible();
+  await expect(sheet(page, 'Someone else changed Sam Reyes').getByRole('group')).toHaveText([
+    /7:00 AM/,
+    /10:00 AM/,
+  ]);
   expect(await day.calls()).toEqual(['07:00 Sam Reyes']);
-  await button(page, 'Use mine').click();
+  await button(page, 'Keep mine').click();
   await expect(person(page, 'Sam Reyes')).toContainText('10:00 AM');
 });
 

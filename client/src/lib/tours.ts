@@ -4,7 +4,9 @@ import type {
   TourCrewResult,
   TourDay,
   TourDayInput,
+  TourDayPatch,
   TourInput,
+  TourPatch,
   TourDatesInput,
   TourWarning,
 } from '@crew/core/tours/schemas';
@@ -36,14 +38,16 @@ export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]
   };
 }
 
-export async function saveTour(
-  tourId: string | undefined,
-  input: TourInput,
-  clientId: string,
-): Promise<Tour> {
-  const tour = await (tourId
-    ? api.patch<Tour>(`/tours/${tourId}`, input)
-    : api.post<Tour>('/tours', { ...input, clientId }));
+export function createTour(input: TourInput, clientId: string): Promise<Tour> {
+  return keepTour(api.post<Tour>('/tours', { ...input, clientId }));
+}
+
+export function editTour(tourId: string, patch: TourPatch): Promise<Tour> {
+  return keepTour(api.patch<Tour>(`/tours/${tourId}`, patch));
+}
+
+async function keepTour(saving: Promise<Tour>): Promise<Tour> {
+  const tour = await saving;
   await applyChange({ subject: 'shows' });
   return tour;
 }
@@ -64,15 +68,13 @@ export async function assignTourCrew(tourId: string, input: TourCrewInput): Prom
   return result;
 }
 
-export async function saveTourDay(
-  tourId: string,
-  dayId: string | undefined,
-  input: TourDayInput,
-  clientId: string,
-): Promise<void> {
-  await (dayId
-    ? api.patch(`/tour-days/${dayId}`, input)
-    : api.post(`/tours/${tourId}/days`, { ...input, clientId }));
+export async function addTourDay(tourId: string, input: TourDayInput, clientId: string): Promise<void> {
+  await api.post(`/tours/${tourId}/days`, { ...input, clientId });
+  await applyChange({ subject: 'tours' });
+}
+
+export async function editTourDay(dayId: string, patch: TourDayPatch): Promise<void> {
+  await api.patch(`/tour-days/${dayId}`, patch);
   await applyChange({ subject: 'tours' });
 }
 

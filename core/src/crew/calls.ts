@@ -1,3 +1,4 @@
+import { contestedFields } from '../edits';
 import { formatMinutes } from '../time/format';
 import { addMinutes } from '../time/instants';
 import type { Assignment, AssignmentPatch, CallInput, Follows } from './schemas';
@@ -31,17 +32,16 @@ function callKey({ callTime, follows }: CallInput): string | undefined {
   return follows ? `${follows.minutesBefore} before ${follows.itemId}` : callTime;
 }
 
-/** What an edit would overwrite unseen. Repeating a value is no conflict. */
+/** What an edit would overwrite unseen. A call's time and what it follows are one part. */
 export function conflictingParts(current: Assignment, patch: AssignmentPatch): ('role' | 'call')[] {
   const { basedOn } = patch;
-  if (!basedOn) return [];
-  const parts: ('role' | 'call')[] = [];
-  if (patch.role !== undefined && ![basedOn.role, patch.role].includes(current.role)) parts.push('role');
-  if (changesCall(patch)) {
-    const wanted = { callTime: current.callTime, ...patch };
-    if (![basedOn, wanted].map(callKey).includes(callKey(current))) parts.push('call');
-  }
-  return parts;
+  const wanted = changesCall(patch) ? callKey({ callTime: current.callTime, ...patch }) : undefined;
+  return contestedFields(
+    ['role', 'call'],
+    { role: current.role, call: callKey(current) },
+    { role: patch.role, call: wanted },
+    basedOn && { role: basedOn.role, call: callKey(basedOn) },
+  );
 }
 
 export function changesCall({ callTime, follows }: AssignmentPatch): boolean {

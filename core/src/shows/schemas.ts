@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { basedOnSchema } from '../edits';
 import { calendarDate, clientId, id, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { settledTimes } from '../time/settle';
@@ -40,8 +41,18 @@ export type ShowInput = z.infer<typeof showInput>;
 export const newShowInput = showInput.extend({ clientId: clientId.optional() });
 export type NewShowInput = z.infer<typeof newShowInput>;
 
+export const SHOW_FIELDS = {
+  venueId: 'venue',
+  date: 'date',
+  tourId: 'tour',
+  timezone: 'time zone',
+  status: 'status',
+};
+
 /** A new venue brings its own zone unless one is given. */
-export const showPatch = showInput.partial().extend({ settled: settledTimes.optional() });
+export const showPatch = showInput
+  .partial()
+  .extend({ settled: settledTimes.optional(), basedOn: basedOnSchema(showSchema, SHOW_FIELDS) });
 export type ShowPatch = z.infer<typeof showPatch>;
 
 export const showQuery = pageQuery.extend({

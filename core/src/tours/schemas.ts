@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { crewRole, crewWarningSchema, minutesBefore } from '../crew/schemas';
+import { basedOnSchema } from '../edits';
 import { calendarDate, clientId, id, line, optionalLine, optionalParagraph } from '../fields';
 import { pageQuery } from '../paging';
 import { showInput, showSchema } from '../shows/schemas';
@@ -33,7 +34,9 @@ export type TourInput = z.infer<typeof tourInput>;
 export const newTourInput = tourInput.safeExtend({ clientId: clientId.optional() });
 export type NewTourInput = z.infer<typeof newTourInput>;
 
-export const tourPatch = tourFields.partial();
+export const TOUR_FIELDS = { name: 'name', startDate: 'first day', endDate: 'last day' };
+
+export const tourPatch = tourFields.partial().extend({ basedOn: basedOnSchema(tourSchema, TOUR_FIELDS) });
 export type TourPatch = z.infer<typeof tourPatch>;
 
 export const tourDayKind = z.enum(['travel', 'off'], 'Choose a travel day or a day off');
@@ -62,7 +65,12 @@ export type TourDayInput = z.infer<typeof tourDayInput>;
 export const newTourDayInput = tourDayInput.extend({ clientId: clientId.optional() });
 export type NewTourDayInput = z.infer<typeof newTourDayInput>;
 
-export const tourDayPatch = tourDayInput.partial();
+export const TOUR_DAY_FIELDS = { kind: 'kind of day', date: 'date', city: 'city', note: 'note' };
+
+export const tourDayPatch = tourDayInput
+  .partial()
+  .extend({ basedOn: basedOnSchema(tourDaySchema, TOUR_DAY_FIELDS) });
+export type TourDayPatch = z.infer<typeof tourDayPatch>;
 
 export const tourDayQuery = pageQuery.extend({
   tourId: id.optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { basedOnSchema } from '../edits';
 import { clientId, id, line, optionalLine, optionalParagraph, paragraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { settledTimes } from '../time/settle';
@@ -35,7 +36,20 @@ export type VenueInput = z.infer<typeof venueInput>;
 export const newVenueInput = venueInput.extend({ clientId: clientId.optional() });
 export type NewVenueInput = z.infer<typeof newVenueInput>;
 
-export const venuePatch = venueInput.partial().extend({ settled: settledTimes.optional() });
+export const VENUE_FIELDS = {
+  name: 'name',
+  city: 'city',
+  timezone: 'time zone',
+  addressText: 'address',
+  capacity: 'capacity',
+  loadingInfo: 'dock and loading',
+  powerInfo: 'power',
+  contacts: 'contacts',
+};
+
+export const venuePatch = venueInput
+  .partial()
+  .extend({ settled: settledTimes.optional(), basedOn: basedOnSchema(venueSchema, VENUE_FIELDS) });
 export type VenuePatch = z.infer<typeof venuePatch>;
 
 export const venueQuery = pageQuery.extend({ search: optionalLine('Search') });

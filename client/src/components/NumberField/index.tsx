@@ -1,3 +1,4 @@
+import { readWholeNumber } from '@crew/core/typed-number';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from '@/components/Field';
@@ -5,16 +6,7 @@ import { Input, type InputProps } from '@/components/Input';
 
 type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & Omit<InputProps, 'style'>;
 
-const GROUPED_THOUSANDS = /^\d{1,3}([, ]\d{3})+$/;
-
-/** Text that is no number becomes NaN, which the form's schema refuses in its own words. */
-function readNumber(text: string): number | null {
-  const typed = text.trim();
-  if (typed === '') return null;
-  return Number(GROUPED_THOUSANDS.test(typed) ? typed.replace(/\D/g, '') : typed);
-}
-
-/** Holds a number, or null while blank. */
+/** Holds a whole number, or null while blank. Other text is NaN, which the form's schema refuses in its own words. */
 export function NumberField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
   const { control, name, label, hint, disabled, style, ...input } = props;
   const {
@@ -25,7 +17,7 @@ export function NumberField<Values extends FieldValues, Parsed>(props: Props<Val
 
   function change(text: string): void {
     setTyped(text);
-    onChange(readNumber(text));
+    onChange(readWholeNumber(text));
   }
 
   return (
@@ -34,7 +26,7 @@ export function NumberField<Values extends FieldValues, Parsed>(props: Props<Val
         ref={ref}
         aria-label={label}
         inputMode="numeric"
-        value={Object.is(readNumber(typed), value) ? typed : String(value ?? '')}
+        value={Object.is(readWholeNumber(typed), value) ? typed : String(value ?? '')}
         onChangeText={change}
         onBlur={onBlur}
         invalid={fieldState.invalid}

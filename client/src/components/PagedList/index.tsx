@@ -18,12 +18,17 @@ interface Props<Item> {
   columns?: number;
   /** Leaves out rows that something else on the screen stands in for. */
   hide?: (item: Item) => boolean;
+  /** Listed in place of the query's own rows. */
+  rows?: Item[];
 }
 
 /** An infinite query as a recycling list that fetches the next page near its end. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { query, renderItem, empty, header, columns = 1, hide } = props;
-  const items = useMemo(() => itemsOf(query.data).filter((item) => !hide?.(item)), [query.data, hide]);
+  const { query, renderItem, empty, header, columns = 1, hide, rows } = props;
+  const items = useMemo(
+    () => (rows ?? itemsOf(query.data)).filter((item) => !hide?.(item)),
+    [rows, query.data, hide],
+  );
 
   return (
     <View style={styles.list}>

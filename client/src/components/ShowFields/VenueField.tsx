@@ -20,7 +20,7 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
   const { initialName, onChosen, ...fieldProps } = props;
   const { field } = useController({ control: props.control, name: props.name });
   const [typed, setTyped] = useState('');
-  const [chosenName, setChosenName] = useState(initialName);
+  const [chosen, setChosen] = useState<Venue>();
   const [newName, setNewName] = useState<string | null>(null);
   const search = useVenueSearch(typed);
   const venues = itemsOf(search.data);
@@ -30,7 +30,7 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
     setTyped('');
     if (!venue) return;
     field.onChange(venue.id);
-    setChosenName(venue.name);
+    setChosen(venue);
     onChosen?.(venue);
   }
 
@@ -41,7 +41,7 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
         placeholder="Choose or add a venue"
         options={venues.map(({ id, name, city }) => ({ value: id, label: name, detail: city }))}
         source={search}
-        chosenLabel={chosenName}
+        chosenLabel={chosen && chosen.id === field.value ? chosen.name : initialName}
         onSearch={setTyped}
         onEndReached={() => loadMore(search)}
         onPicked={(venueId) => choose(venues.find(({ id }) => id === venueId))}

@@ -1,5 +1,6 @@
 import { formatDay } from '@crew/core/time/dates';
 import {
+  TOUR_DAY_FIELDS,
   TOUR_DAY_NAMES,
   tourDayInput,
   tourDayKind,
@@ -7,16 +8,18 @@ import {
   type TourDayInput,
 } from '@crew/core/tours/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/ChoiceField';
+import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { DateField } from '@/components/DateField';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { askToDelete, showFailure } from '@/lib/overlays';
-import { deleteTourDay, saveTourDay } from '@/lib/tours';
+import { addTourDay, deleteTourDay, editTourDay, tourDaysQuery } from '@/lib/tours';
 
 const KINDS = tourDayKind.options.map((value) => ({ value, label: TOUR_DAY_NAMES[value] }));
 
@@ -30,8 +33,21 @@ export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () 
     defaultValues: { kind, date, city, note },
   });
   const { control } = form;
+  const { data: days } = useQuery({
+    ...tourDaysQuery({ tourId }),
+    enabled: Boolean(id),
+    refetchOnMount: 'always',
+  });
+  const { saveEdit, conflicts } = useRecordEdit({
+    form,
+    live: id ? (days?.find((each) => each.id === id) ?? { ...day, kind }) : undefined,
+    subject: 'this day',
+    names: TOUR_DAY_FIELDS,
+    describe: { kind: (record) => TOUR_DAY_NAMES[record.kind], date: (record) => formatDay(record.date) },
+    paragraphs: ['note'],
+  });
   const submit = useSubmit(form, async (input, clientId) => {
-    await saveTourDay(tourId, id, input, clientId);
+    await (id ? saveEdit(input, (patch) => editTourDay(id, patch)) : addTourDay(tourId, input, clientId));
     onClose();
   });
 
@@ -55,6 +71,7 @@ export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () 
       <DateField control={control} name="date" label="Date" />
       <TextField control={control} name="city" label="City" autoCapitalize="words" onSubmitEditing={submit} />
       <TextField control={control} name="note" label="Note" multiline />
+      {conflicts}
     </FormSheet>
   );
 }

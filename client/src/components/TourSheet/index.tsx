@@ -1,14 +1,16 @@
 import { calendarDate } from '@crew/core/fields';
-import { addDays, daysBetween } from '@crew/core/time/dates';
-import { tourInput, type Tour, type TourInput } from '@crew/core/tours/schemas';
+import { addDays, daysBetween, formatDayWithYear } from '@crew/core/time/dates';
+import { TOUR_FIELDS, tourInput, type Tour, type TourInput } from '@crew/core/tours/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { DateField } from '@/components/DateField';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { saveTour } from '@/lib/tours';
+import { createTour, editTour, toursQuery } from '@/lib/tours';
 
 interface Props {
   /** With an id it is edited, and without one created. */
@@ -34,8 +36,21 @@ export function TourSheet({ tour, onSaved, onClose }: Props): ReactElement {
     resetField('endDate', { defaultValue: addDays(startDate, length || 0) });
   }, [startDate, length, getFieldState, resetField]);
 
+  const { data: tours } = useQuery({ ...toursQuery, enabled: Boolean(tour.id), refetchOnMount: 'always' });
+  const { saveEdit, conflicts } = useRecordEdit({
+    form,
+    live: tour.id ? (tours?.find(({ id }) => id === tour.id) ?? tour) : undefined,
+    subject: 'this tour',
+    names: TOUR_FIELDS,
+    describe: {
+      startDate: (record) => formatDayWithYear(record.startDate),
+      endDate: (record) => formatDayWithYear(record.endDate),
+    },
+  });
+
   const submit = useSubmit(form, async (input, clientId) => {
-    const saved = await saveTour(tour.id, input, clientId);
+    const { id } = tour;
+    const saved = await (id ? saveEdit(input, (patch) => editTour(id, patch)) : createTour(input, clientId));
     onClose();
     onSaved?.(saved);
   });
@@ -57,6 +72,7 @@ export function TourSheet({ tour, onSaved, onClose }: Props): ReactElement {
       />
       <DateField control={control} name="startDate" label="First day" />
       <DateField control={control} name="endDate" label="Last day" />
+      {conflicts}
     </FormSheet>
   );
 }

@@ -8,8 +8,9 @@ import {
   type AssignmentPatch,
   type CallInput,
 } from '@crew/core/crew/schemas';
+import { listNames, staleEdit } from '@crew/core/edits';
 import { isManager } from '@crew/core/members/roles';
-import { conflict, invalid, notFound } from '@crew/core/refusal';
+import { invalid, notFound } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
 import { later } from '@crew/core/time/instants';
 import type { ShowRow } from '../../access/shows';
@@ -104,10 +105,8 @@ export async function changeAssignment(
   const { tx, show } = open;
   const call = await readAssignment(tx.db, show.id, id);
   const parts = conflictingParts(call, patch);
-  if (parts.length > 0) {
-    const message = `Someone else has just changed ${call.displayName}'s ${parts.join(' and ')}`;
-    throw conflict(message, assignmentSchema.parse(call));
-  }
+  if (parts.length > 0)
+    throw staleEdit(`${call.displayName}'s ${listNames(parts)}`, assignmentSchema.parse(call));
   const callTime = callTimeOf(open, patch) ?? call.callTime;
   await tx.db
     .updateTable('assignments')

@@ -1,4 +1,4 @@
-import { conflict } from '@crew/core/refusal';
+import { listNames, staleEdit } from '@crew/core/edits';
 import { conflictingFields, FIELD_NAMES, itemWithId } from '@crew/core/schedule/items';
 import { repositioned, sortedByTime } from '@crew/core/schedule/order';
 import {
@@ -13,8 +13,8 @@ import { repeatableId } from '../../repeatable-id';
 import { changeSchedule, type OpenSchedule } from './change';
 import { scheduleOf } from './rows';
 
-function staleEdit(item: ScheduleItem, what: string): Error {
-  return conflict(`Someone else has just changed ${what}`, scheduleItemSchema.parse(item));
+function staleItem(item: ScheduleItem, what: string): Error {
+  return staleEdit(what, scheduleItemSchema.parse(item));
 }
 
 export async function addItem(open: OpenSchedule, input: NewItemInput): Promise<ScheduleItem> {
@@ -28,17 +28,16 @@ export async function addItem(open: OpenSchedule, input: NewItemInput): Promise<
 export async function editItem(open: OpenSchedule, id: string, patch: ItemPatch): Promise<ScheduleItem> {
   const item = itemWithId(open.items, id);
   // A version from the future was read before the database was restored.
-  if (patch.version > item.version) throw staleEdit(item, item.label);
+  if (patch.version > item.version) throw staleItem(item, item.label);
   const fields = conflictingFields(item, patch).map((field) => FIELD_NAMES[field]);
-  if (fields.length > 0)
-    throw staleEdit(item, `the ${new Intl.ListFormat('en-GB').format(fields)} of ${item.label}`);
+  if (fields.length > 0) throw staleItem(item, `the ${listNames(fields)} of ${item.label}`);
   const { items } = await changeSchedule(open, { cause: 'edit', edit: [{ ...patch, id }] });
   return itemWithId(items, id);
 }
 
 export async function removeItem(open: OpenSchedule, id: string, version?: number): Promise<void> {
   const item = itemWithId(open.items, id);
-  if (version !== undefined && version !== item.version) throw staleEdit(item, item.label);
+  if (version !== undefined && version !== item.version) throw staleItem(item, item.label);
   await changeSchedule(open, { cause: 'edit', remove: [id] });
 }
 

@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { refuseOverwriting } from '@crew/core/edits';
 import { invalid } from '@crew/core/refusal';
 import { showOverAt } from '@crew/core/shows/over';
 import { describeShowChange } from '@crew/core/shows/posts';
-import type { NewShowInput, Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
+import {
+  SHOW_FIELDS,
+  showSchema,
+  type NewShowInput,
+  type Show,
+  type ShowInput,
+  type ShowPatch,
+} from '@crew/core/shows/schemas';
 import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
 import { announce, announceToShow } from '../../realtime/announce';
@@ -119,6 +127,8 @@ export async function reviseShow(
 }
 
 export async function changeShow(locked: LockedShow, patch: ShowPatch): Promise<Show> {
+  const current = await readShow(locked.tx.db, locked.actor, locked.show.id);
+  refuseOverwriting(SHOW_FIELDS, showSchema.parse(current), patch);
   const settler = new TimeSettler(patch.settled);
   const show = await reviseShow(locked, patch, settler);
   settler.refuseUnsettled();

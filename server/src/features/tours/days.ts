@@ -1,8 +1,16 @@
+import { refuseOverwriting } from '@crew/core/edits';
 import { notFound } from '@crew/core/refusal';
-import type { NewTourDayInput, TourDay, TourDayInput } from '@crew/core/tours/schemas';
+import {
+  TOUR_DAY_FIELDS,
+  tourDaySchema,
+  type NewTourDayInput,
+  type TourDay,
+  type TourDayPatch,
+} from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
+import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import { fitTourAround } from './span';
 
@@ -27,14 +35,21 @@ export async function changeTourDay(
   tx: Tx,
   actor: Actor,
   id: string,
-  patch: Partial<TourDayInput>,
+  { basedOn, ...patch }: TourDayPatch,
 ): Promise<TourDay> {
+  const before = await tx.db
+    .selectFrom('tourDays')
+    .selectAll()
+    .where((eb) => eb.and({ id, orgId: actor.orgId }))
+    .$call(lockedIn(tx))
+    .executeTakeFirstOrThrow(() => notFound('day'));
+  refuseOverwriting(TOUR_DAY_FIELDS, tourDaySchema.parse(before), { ...patch, basedOn });
   const day = await tx.db
     .updateTable('tourDays')
     .set({ ...patch, id })
-    .where((eb) => eb.and({ id, orgId: actor.orgId }))
+    .where('id', '=', id)
     .returningAll()
-    .executeTakeFirstOrThrow(() => notFound('day'));
+    .executeTakeFirstOrThrow();
   await fitTourAround(tx, actor, day.tourId, [day.date]);
   announceToOrganisation(tx, actor, ['tours']);
   return day;

@@ -1,8 +1,17 @@
-import { tourInput, type NewTourInput, type Tour, type TourPatch } from '@crew/core/tours/schemas';
+import { refuseOverwriting } from '@crew/core/edits';
+import {
+  TOUR_FIELDS,
+  tourSchema,
+  tourInput,
+  type NewTourInput,
+  type Tour,
+  type TourPatch,
+} from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import { parseInput } from '../../parse-input';
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
+import { lockRecord } from '../../store/lock-record';
 import type { Tx } from '../../store/store';
 import { readTour } from './queries';
 import { refuseDatesLeftOut } from './span';
@@ -20,7 +29,14 @@ export async function createTour(tx: Tx, actor: Actor, { clientId, ...input }: N
   return { ...tour, showCount: 0 };
 }
 
-export async function changeTour(tx: Tx, actor: Actor, id: string, patch: TourPatch): Promise<Tour> {
+export async function changeTour(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  { basedOn, ...patch }: TourPatch,
+): Promise<Tour> {
+  await lockRecord(tx, 'tours', actor.orgId, id);
+  refuseOverwriting(TOUR_FIELDS, tourSchema.parse(await readTour(tx.db, actor, id)), { ...patch, basedOn });
   await tx.db
     .updateTable('tours')
     .set({ ...patch, id })

@@ -1,6 +1,14 @@
-import type { NewVenueInput, Venue, VenuePatch } from '@crew/core/venues/schemas';
+import { refuseOverwriting } from '@crew/core/edits';
+import {
+  VENUE_FIELDS,
+  venueSchema,
+  type NewVenueInput,
+  type Venue,
+  type VenuePatch,
+} from '@crew/core/venues/schemas';
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
+import { lockRecord } from '../../store/lock-record';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Work } from '../shows/lock';
 import { followVenue } from '../shows/venue-changes';
@@ -27,9 +35,15 @@ export async function createVenue(work: Work, { clientId, ...input }: NewVenueIn
   return venue ?? changeVenue(work, id, input);
 }
 
-export async function changeVenue(work: Work, id: string, { settled, ...patch }: VenuePatch): Promise<Venue> {
+export async function changeVenue(
+  work: Work,
+  id: string,
+  { settled, basedOn, ...patch }: VenuePatch,
+): Promise<Venue> {
   const { tx, actor } = work;
+  await lockRecord(tx, 'venues', actor.orgId, id);
   const before = await readVenue(tx.db, actor.orgId, id);
+  refuseOverwriting(VENUE_FIELDS, venueSchema.parse(before), { ...patch, basedOn });
   const venue = await tx.db
     .updateTable('venues')
     .set({

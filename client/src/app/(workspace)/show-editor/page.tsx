@@ -1,11 +1,15 @@
-import type { Show, ShowInput, ShowPatch } from '@crew/core/shows/schemas';
+import { SHOW_FIELDS, type Show, type ShowInput } from '@crew/core/shows/schemas';
+import { formatDayWithYear } from '@crew/core/time/dates';
+import { zoneLabel } from '@crew/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -14,8 +18,10 @@ import { ShowFields, useShowForm } from '@/components/ShowFields';
 import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/forms';
 import { useLeaveGuard } from '@/lib/leave-guard';
-import { createShow, editShow, useShow } from '@/lib/shows';
+import { createShow, editShow, SHOW_STATUSES, showQuery } from '@/lib/shows';
 import { useToday } from '@/lib/today';
+import { toursQuery } from '@/lib/tours';
+import { venueQuery } from '@/lib/venues';
 
 type Navigation = ScreenProps<'NewShow' | 'EditShow'>['navigation'];
 
@@ -34,33 +40,45 @@ export function ShowEditorPage({ route }: ScreenProps<'NewShow'> | ScreenProps<'
 
 function SavedShow({ showId }: { showId: string }): ReactElement {
   return (
-    <QueryState query={useShow(showId)}>
+    <QueryState query={useQuery({ ...showQuery(showId), refetchOnMount: 'always' })}>
       {(show) => <ShowForm key={show.id} initial={show} show={show} />}
     </QueryState>
   );
 }
 
-/** Only what was changed here, so that another manager's edit to a different field stands. */
-function changesFrom(opened: Partial<ShowInput>, input: ShowInput): ShowPatch {
-  const changed = Object.entries(input).filter(
-    ([field, value]) => opened[field as keyof ShowInput] !== value,
-  );
-  const zone = input.venueId !== opened.venueId && { timezone: input.timezone };
-  return { ...Object.fromEntries(changed), ...zone };
-}
-
 function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const form = useShowForm(initial);
-  const { isDirty, defaultValues: opened = {} } = form.formState;
-  const allowLeaving = useLeaveGuard(isDirty);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const { withSettling, settleSheet } = useSettling();
-  const [date, timezone] = useWatch({ control: form.control, name: ['date', 'timezone'] });
-  const isMoving = show && (date !== opened.date || timezone !== opened.timezone);
+  const [date, timezone, venueId] = useWatch({
+    control: form.control,
+    name: ['date', 'timezone', 'venueId'],
+  });
+  const isMoving = show && (date !== show.date || timezone !== show.timezone);
+
+  const { data: tours } = useQuery(toursQuery);
+  const { data: myVenue } = useQuery({ ...venueQuery(venueId), enabled: show !== undefined });
+  const { saveEdit, conflicts } = useRecordEdit({
+    form,
+    live: show,
+    subject: 'this show',
+    names: SHOW_FIELDS,
+    describe: {
+      venueId: ({ venueName }, side) =>
+        side === 'mine' ? (myVenue?.name ?? 'The one you chose') : venueName,
+      date: (record) => formatDayWithYear(record.date),
+      tourId: ({ tourId }) =>
+        tourId ? (tours?.find(({ id }) => id === tourId)?.name ?? 'A new tour') : 'No tour',
+      timezone: (record) => zoneLabel(record.timezone),
+      status: ({ status }) => SHOW_STATUSES[status].label,
+    },
+    tied: { venueId: ['timezone'] },
+  });
 
   const submit = useSubmit(form, async (input, clientId) => {
     const saved = await (show
-      ? withSettling((settled) => editShow(show.id, { ...changesFrom(opened, input), settled }))
+      ? saveEdit(input, (patch) => withSettling((settled) => editShow(show.id, { ...patch, settled })))
       : createShow({ ...input, clientId }));
     allowLeaving();
     if (show) navigation.popTo('Show', { showId: saved.id }, { merge: true });
@@ -76,6 +94,7 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
           message="The schedule and calls keep their clock times, and talkback posts the move."
         />
       )}
+      {conflicts}
       <FormButtons control={form.control} onSubmit={submit} onCancel={() => navigation.goBack()} />
       {settleSheet}
     </Card>

@@ -1,10 +1,12 @@
-import type { Venue, VenueInput } from '@crew/core/venues/schemas';
+import { zoneLabel } from '@crew/core/time/zones';
+import { VENUE_FIELDS, type Venue } from '@crew/core/venues/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Card } from '@/components/Card';
+import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -25,23 +27,27 @@ export function VenueEditorPage({ route }: ScreenProps<'NewVenue'> | ScreenProps
 }
 
 function SavedVenueForm({ venueId }: { venueId: string }): ReactElement {
-  return (
-    <QueryState query={useQuery(venueQuery(venueId))}>{(venue) => <VenueForm venue={venue} />}</QueryState>
-  );
+  const query = useQuery({ ...venueQuery(venueId), refetchOnMount: 'always' });
+  return <QueryState query={query}>{(venue) => <VenueForm key={venue.id} venue={venue} />}</QueryState>;
 }
 
 function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   const navigation = useNavigation();
   const form = useVenueForm(venue);
-  const { isDirty, dirtyFields } = form.formState;
-  const allowLeaving = useLeaveGuard(isDirty);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { saveEdit, conflicts } = useRecordEdit({
+    form,
+    live: venue,
+    subject: 'this venue',
+    names: VENUE_FIELDS,
+    describe: { timezone: ({ timezone }) => zoneLabel(timezone) },
+    paragraphs: ['loadingInfo', 'powerInfo', 'contacts'],
+  });
   const { withSettling, settleSheet } = useSettling();
 
   const submit = useSubmit(form, async (input, clientId) => {
-    // Only what was edited here is sent, so that someone else's edit to another field stands.
-    const edits = Object.entries(input).filter(([field]) => dirtyFields[field as keyof VenueInput]);
     const { id } = await (venue
-      ? withSettling((settled) => editVenue(venue.id, { ...Object.fromEntries(edits), settled }))
+      ? saveEdit(input, (patch) => withSettling((settled) => editVenue(venue.id, { ...patch, settled })))
       : createVenue({ ...input, clientId }));
     allowLeaving();
     navigation.dispatch(StackActions.popTo('Venue', { venueId: id }));
@@ -50,6 +56,7 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   return (
     <Card style={styles.form}>
       <VenueFields control={form.control} onSubmit={submit} />
+      {conflicts}
       <FormButtons control={form.control} onSubmit={submit} onCancel={() => navigation.goBack()} />
       {settleSheet}
     </Card>

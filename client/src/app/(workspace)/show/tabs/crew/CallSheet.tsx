@@ -1,17 +1,21 @@
+import { conflictingParts, describeFollows } from '@crew/core/crew/calls';
 import type { Assignment, AssignmentPatch } from '@crew/core/crew/schemas';
-import { conflictingRecord } from '@crew/core/refusal';
+import { listNames } from '@crew/core/edits';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatExactTime } from '@crew/core/time/exact-time';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import type { Dispute } from '@/components/ConflictSheet/disputes';
+import { useConflictChoice } from '@/components/ConflictSheet/use-conflict-choice';
 import { FormSheet } from '@/components/FormSheet';
-import { editAssignment, unassign } from '@/lib/crew';
+import { crewQuery, editAssignment, unassign } from '@/lib/crew';
 import { useSubmit } from '@/lib/forms';
-import { askToConfirm, messageOf, showFailure } from '@/lib/overlays';
+import { askToConfirm, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
 import { CallFields } from './CallFields';
@@ -29,30 +33,41 @@ export function CallSheet({ show, items, assignment, onClose }: Props): ReactEle
     resolver: zodResolver(callForm(setting)),
     defaultValues: callValuesOf(setting),
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
   const removal = useMutation({ mutationFn: unassign, onSuccess: onClose, onError: showFailure });
 
-  async function save(patch: AssignmentPatch, { role, callTime, follows }: Assignment): Promise<void> {
-    try {
-      await editAssignment(assignment, { ...patch, basedOn: { role, callTime, follows } });
-    } catch (error) {
-      const current = conflictingRecord<Assignment>(error);
-      if (!current) throw error;
-      const replaces = await askToConfirm({
-        title: messageOf(error),
-        message: `It is now ${current.role}, called at ${formatExactTime(current.callTime, show, setting.cycle)}.`,
-        confirmLabel: 'Use mine',
-        cancelLabel: 'Go back',
-      });
-      if (!replaces) throw error;
-      await save(patch, current);
-    }
+  const { withChoice, conflictSheet } = useConflictChoice(`Someone else changed ${assignment.displayName}`);
+  const { data: crew } = useQuery({ ...crewQuery(show.id), refetchOnMount: 'always' });
+  const live = crew?.find(({ id }) => id === assignment.id) ?? assignment;
+  const changed = isSubmitting ? [] : conflictingParts(live, { ...assignment, basedOn: assignment });
+
+  function describeCall({ callTime, follows }: AssignmentPatch): string {
+    const followed = items.find(({ id }) => id === follows?.itemId);
+    if (follows && followed) return describeFollows(followed.label, follows.minutesBefore);
+    return callTime ? formatExactTime(callTime, show, setting.cycle) : 'None';
+  }
+
+  function compare(
+    edit: AssignmentPatch,
+    basedOn: Assignment,
+    theirs: Assignment,
+  ): Dispute<AssignmentPatch>[] {
+    return conflictingParts(theirs, { ...edit, basedOn }).map((name) =>
+      name === 'role'
+        ? { name, theirs: theirs.role, mine: edit.role ?? '', fields: ['role'] }
+        : { name, theirs: describeCall(theirs), mine: describeCall(edit), fields: ['callTime', 'follows'] },
+    );
+  }
+
+  function send(edit: AssignmentPatch, { role, callTime, follows }: Assignment): Promise<void> {
+    return editAssignment(assignment, { ...edit, basedOn: { role, callTime, follows } });
   }
 
   // Only what was touched is sent, so that correcting a role cannot undo someone else's new call.
   const submit = useSubmit(form, async ({ role, call }) => {
     const callTouched = Object.keys(dirtyFields).some((field) => field !== 'role');
-    if (isDirty) await save({ ...(dirtyFields.role && { role }), ...(callTouched && call) }, assignment);
+    const edit: AssignmentPatch = { ...(dirtyFields.role && { role }), ...(callTouched && call) };
+    if (isDirty) await withChoice({ edit, base: assignment, send, compare });
     onClose();
   });
 
@@ -71,7 +86,13 @@ export function CallSheet({ show, items, assignment, onClose }: Props): ReactEle
       onSubmit={submit}
       onClose={onClose}
     >
+      {changed.length > 0 && (
+        <Banner
+          message={`Someone else has just changed the ${listNames(changed)}. It is now ${live.role}, ${describeCall(live)}.`}
+        />
+      )}
       <CallFields form={form} setting={setting} onSubmit={submit} />
+      {conflictSheet}
     </FormSheet>
   );
 }

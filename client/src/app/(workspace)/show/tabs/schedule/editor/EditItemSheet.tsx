@@ -1,4 +1,3 @@
-import { conflictingRecord } from '@crew/core/refusal';
 import { changedFields, editedItem, FIELD_NAMES } from '@crew/core/schedule/items';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -6,11 +5,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
+import { useConflictChoice } from '@/components/ConflictSheet/use-conflict-choice';
 import { FormSheet } from '@/components/FormSheet';
 import { useSubmit } from '@/lib/forms';
 import { useHourCycle } from '@/lib/preferences';
 import { addItem, editItem } from '@/lib/schedule/edits';
-import { ConflictSheet, type Conflict } from './ConflictSheet';
+import { itemDisputes } from './item-disputes';
 import { DETAIL_FIELDS, editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 
@@ -28,7 +28,7 @@ interface Props {
 export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Props): ReactElement {
   // The version that my edit is based on.
   const [saved, setSaved] = useState(opened);
-  const [conflict, setConflict] = useState<Conflict>();
+  const { withChoice, conflictSheet } = useConflictChoice(`Someone else changed ${saved.label}`);
   const setting = { day: show, cycle: useHourCycle(), saved, after: null };
   const form = useForm<ItemValues, unknown, ItemInput>({
     resolver: zodResolver(itemForm(setting)),
@@ -49,20 +49,15 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
     setSaved(adopted);
   }, [adopted, saved, form]);
 
-  async function send(edit: Partial<ItemFields>, version: number): Promise<void> {
-    try {
-      if (Object.keys(edit).length > 0) await editItem(saved, { ...edit, version });
-      onClose();
-    } catch (error) {
-      const theirs = conflictingRecord<ScheduleItem>(error);
-      if (!theirs) throw error;
-      setConflict({ original: saved, edit, theirs });
-    }
+  async function send(edit: Partial<ItemFields>, { version }: ScheduleItem): Promise<void> {
+    if (Object.keys(edit).length > 0) await editItem(saved, { ...edit, version });
   }
 
   const submit = useSubmit(form, async (typed, clientId) => {
-    if (live) return send(editOf(saved, typed), saved.version);
-    await addItem(show.id, { ...editedItem(saved, editOf(saved, typed)), clientId });
+    const edit = editOf(saved, typed);
+    await (live
+      ? withChoice({ edit, base: saved, send, compare: (...versions) => itemDisputes(setting, ...versions) })
+      : addItem(show.id, { ...editedItem(saved, edit), clientId }));
     onClose();
   });
 
@@ -79,14 +74,7 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
       {!live && !isSubmitting && <Banner message="Someone else has just deleted this item" />}
       {names !== '' && <Banner message={`Someone else has just changed the ${names}. Save to compare.`} />}
       <ItemFormFields form={form} setting={setting} stages={stages} focus={focus} onSubmit={submit} />
-      {conflict && (
-        <ConflictSheet
-          day={show}
-          conflict={conflict}
-          onChoose={send}
-          onClose={() => setConflict(undefined)}
-        />
-      )}
+      {conflictSheet}
     </FormSheet>
   );
 }

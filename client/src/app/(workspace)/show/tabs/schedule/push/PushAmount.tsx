@@ -1,4 +1,5 @@
 import { shiftInput } from '@crew/core/schedule/schemas';
+import { readWholeNumber } from '@crew/core/typed-number';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipRow } from '@/components/Chip';
@@ -25,7 +26,7 @@ export function PushAmount({ minutes, onChange }: Props): ReactElement {
   const [other, setOther] = useState<{ text: string; sign: number; error?: string }>();
 
   function type(text: string, sign: number): void {
-    const { data = 0, error } = shiftInput.shape.minutes.safeParse(sign * Number(text));
+    const { data = 0, error } = shiftInput.shape.minutes.safeParse(sign * (readWholeNumber(text) ?? 0));
     setOther({ text, sign, error: text ? error?.issues[0]?.message : undefined });
     onChange(data);
   }
