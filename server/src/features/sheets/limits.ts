@@ -6,3 +6,6 @@ export function refuseTooManyRows(count: number): void {
   const limit = SHEET_ROW_LIMIT.toLocaleString('en-US');
   throw new Refusal(413, `A schedule file can have at most ${limit} rows. Keep only this show's day`);
 }
+
+export const tooBigToRead = (): Refusal =>
+  new Refusal(413, 'That file is too big to read. Save just the schedule as CSV');

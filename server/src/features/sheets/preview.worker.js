@@ -1,4 +1,4 @@
-// Stands where the build puts the bundled worker. Run from source, a new thread has no TypeScript loader.
+// Stands where the build puts the bundled worker. Run from source, a new process has no TypeScript loader.
 import { register } from 'tsx/esm/api';
 
 register();

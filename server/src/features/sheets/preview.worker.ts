@@ -1,17 +1,18 @@
-import { parentPort, workerData } from 'node:worker_threads';
 import { Refusal } from '@crew/core/refusal';
 import type { Preview } from '@crew/core/sheets/schemas';
 import { previewFile, type PreviewJob } from './preview';
 
-export type PreviewReply = { preview: Preview } | { status: number; message: string };
+export type PreviewReply = { preview: Preview } | { status: number; message: string } | { fault: Error };
 
-async function reply(): Promise<PreviewReply> {
+async function replyTo(job: PreviewJob): Promise<PreviewReply> {
   try {
-    return { preview: await previewFile(workerData as PreviewJob) };
+    return { preview: await previewFile(job) };
   } catch (error) {
-    if (error instanceof Refusal) return { status: error.status, message: error.message };
-    throw error;
+    return error instanceof Refusal
+      ? { status: error.status, message: error.message }
+      : { fault: error as Error };
   }
 }
 
-parentPort?.postMessage(await reply());
+// Listening keeps the process until the server has the reply and ends it, or is itself gone.
+process.on('message', (job: PreviewJob) => void replyTo(job).then((reply) => process.send?.(reply)));

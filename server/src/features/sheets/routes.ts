@@ -49,7 +49,7 @@ export function sheetRoutes(api: Api, context: Context): void {
     async (request) => {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
-      return previewInWorker({
+      return previewInWorker(request.actor.orgId, {
         bytes: await receiveFile(request),
         day: { date, timezone },
         ...request.query,

@@ -4,7 +4,7 @@ import { MEGABYTE, SHEET_UNPACKED_LIMIT } from '@crew/core/sheets/schemas';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, utcDate } from '@crew/core/time/dates';
 import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
-import { refuseTooManyRows } from './limits';
+import { refuseTooManyRows, tooBigToRead } from './limits';
 
 // A cell that holds only a time arrives as a date in 1899, or in 1904 from an old Mac.
 const FIRST_REAL_DATE = Date.UTC(1910, 0);
@@ -25,6 +25,15 @@ function refuseIfTooLarge(bytes: Uint8Array): void {
   if (unpacked > SHEET_UNPACKED_LIMIT) {
     const limit = SHEET_UNPACKED_LIMIT / MEGABYTE;
     throw new Refusal(413, `That workbook unpacks to more than ${limit} MB. Save just the schedule as CSV`);
+  }
+}
+
+/** Cells can share one long string, and an empty one takes no room in the file. */
+function refuseIfTooFull(rows: unknown[][]): void {
+  let size = 0;
+  for (const row of rows) {
+    for (const cell of row) size += 1 + (typeof cell === 'string' ? cell.length : 0);
+    if (size > SHEET_UNPACKED_LIMIT) throw tooBigToRead();
   }
 }
 
@@ -64,7 +73,9 @@ export async function sheetsOfWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     refuseIfTooLarge(bytes);
     const sheets = await readWorkbook(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-    refuseTooManyRows(sheets.reduce((rows, { data }) => rows + data.length, 0));
+    const rows = sheets.flatMap(({ data }) => data);
+    refuseTooManyRows(rows.length);
+    refuseIfTooFull(rows);
     return sheets.map(({ sheet, data }) => ({ ...sheetOf(data), name: sheet }));
   } catch (error) {
     // Whatever the libraries throw here is about the file.

@@ -1,42 +1,60 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { fork } from 'node:child_process';
 import { Refusal } from '@crew/core/refusal';
 import type { Preview } from '@crew/core/sheets/schemas';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { tooBigToRead } from './limits';
 import type { PreviewJob } from './preview';
 import type { PreviewReply } from './preview.worker';
 
-const THREADS = 2;
-const WAITING_LIMIT = 10;
+const PROCESSES = 2;
+const HELD_LIMIT = 12;
+const HELD_LIMIT_PER_ORGANISATION = 4;
 const TIME_LIMIT_MS = 30_000;
 const MEMORY_LIMIT_MB = 512;
+/** Node's code for an uncaught error. A process that runs out of memory or time ends in other ways. */
+const FAILED = 1;
 
-const inTurn = pLimit(THREADS);
+const inTurn = pLimit(PROCESSES);
+const turnsByOrganisation = new Map<string, LimitFunction>();
 
-async function runWorker(job: PreviewJob): Promise<PreviewReply> {
-  const worker = new Worker(new URL('preview.worker.js', import.meta.url), {
-    workerData: job,
-    resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
+/** A thread would not do: one large allocation past its limit aborts the process that it is in. */
+function runWorker(job: PreviewJob): Promise<PreviewReply> {
+  return new Promise((resolve, reject) => {
+    const worker = fork(new URL('preview.worker.js', import.meta.url), {
+      execArgv: [`--max-old-space-size=${MEMORY_LIMIT_MB}`],
+      env: {},
+      stdio: 'ignore',
+      serialization: 'advanced',
+      timeout: TIME_LIMIT_MS,
+      killSignal: 'SIGKILL',
+    });
+    let reply: PreviewReply | undefined;
+    worker.on('error', reject);
+    worker.once('message', (message) => {
+      reply = message as PreviewReply;
+      worker.kill('SIGKILL');
+    });
+    worker.once('close', (code) => {
+      if (reply) resolve(reply);
+      else reject(code === FAILED ? new Error('The reader of schedule files did not start') : tooBigToRead());
+    });
+    // A reader that is gone before it has the file is reported when it closes.
+    if (worker.connected) worker.send(job, () => undefined);
   });
-  try {
-    const [reply] = (await once(worker, 'message', { signal: AbortSignal.timeout(TIME_LIMIT_MS) })) as [
-      PreviewReply,
-    ];
-    return reply;
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    if (code !== 'ABORT_ERR' && code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    return { status: 413, message: 'That file is too big to read. Save just the schedule as CSV' };
-  } finally {
-    await worker.terminate();
-  }
 }
 
-/** Reads a file on a thread of its own, so that talkback never waits for a spreadsheet. */
-export async function previewInWorker(job: PreviewJob): Promise<Preview> {
-  if (inTurn.pendingCount >= WAITING_LIMIT)
+const heldBy = (turns: LimitFunction): number => turns.activeCount + turns.pendingCount;
+
+/** Reads a file in a process of its own. An organisation has one at a time, so it cannot keep the others waiting. */
+export async function previewInWorker(orgId: string, job: PreviewJob): Promise<Preview> {
+  for (const [id, turns] of turnsByOrganisation) if (heldBy(turns) === 0) turnsByOrganisation.delete(id);
+  const ownTurn = turnsByOrganisation.get(orgId) ?? pLimit(1);
+  const held = [...turnsByOrganisation.values()].reduce((sum, turns) => sum + heldBy(turns), 0);
+  if (held >= HELD_LIMIT || heldBy(ownTurn) >= HELD_LIMIT_PER_ORGANISATION) {
     throw new Refusal(429, 'Many files are being read. Try again in a moment');
-  const reply = await inTurn(runWorker, job);
+  }
+  turnsByOrganisation.set(orgId, ownTurn);
+  const reply = await ownTurn(() => inTurn(runWorker, job));
   if ('preview' in reply) return reply.preview;
-  throw new Refusal(reply.status, reply.message);
+  throw 'fault' in reply ? reply.fault : new Refusal(reply.status, reply.message);
 }
