@@ -1,9 +1,17 @@
-import { formatDay } from '../time/dates';
+import { daysBetween, formatDay } from '../time/dates';
 import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import type { CrewWarning } from './schemas';
 
 const REST_MINUTES = 8 * 60;
+/** Far enough for a call on the eve of a show, and for a flight over the date line. */
+export const NEARBY_DAYS = 3;
+/** For one person on one show. Someone on 200 shows at once would otherwise have 39,800. */
+const WARNINGS_A_DUTY = 3;
+/** In the list for a whole tour. */
+export const TOUR_WARNINGS_A_SHOW = 50;
+/** Places in a person's order of calls, nearest first. */
+const NEIGHBOURS = [-1, 1, -2, 2, -3, 3, -4, 4];
 
 /** One person's day on one show: from their call to the end of its schedule. */
 export interface Duty {
@@ -28,18 +36,43 @@ export function crewWarning(duty: Duty, other: Duty): CrewWarning | null {
   const sameDate = first.date === second.date;
   const { memberId, displayName } = duty;
   const warning = { memberId, displayName, otherShowId: other.showId };
-  const place = `${other.venueName} on ${formatDay(other.date)}`;
+  const place = (): string => `${other.venueName} on ${formatDay(other.date)}`;
 
   // A day without a schedule has no known end, so it is taken to fill its date.
   if (rest < 0 || (sameDate && !firstEnd)) {
     return {
       ...warning,
       kind: 'double-booked',
-      message: `${displayName} is also on ${place} at the same time`,
+      message: `${displayName} is also on ${place()} at the same time`,
     };
   }
   if (sameDate || rest >= REST_MINUTES) return null;
   const side = first === duty ? 'before their call at' : 'after';
-  const message = `${displayName} has only ${formatMinutes(rest)} of rest ${side} ${place}`;
+  const message = `${displayName} has only ${formatMinutes(rest)} of rest ${side} ${place()}`;
   return { ...warning, kind: 'short-rest', message };
+}
+
+/**
+ * The warnings on those of one person's duties that are wanted. The duties come by call, and each is compared
+ * with the few around it and with the earlier one that ends last, so the work grows only with their number.
+ */
+export function warningsOf(
+  duties: readonly Duty[],
+  isWanted: (duty: Duty) => boolean,
+): (CrewWarning & { showId: string })[] {
+  let endsLast: Duty | undefined;
+  return duties.flatMap((duty, index) => {
+    const others = new Set([endsLast, ...NEIGHBOURS.map((step) => duties[index + step])]);
+    if (!endsLast || (knownEnd(duty) ?? duty.callTime) >= (knownEnd(endsLast) ?? '')) endsLast = duty;
+    if (!isWanted(duty)) return [];
+
+    const warnings: CrewWarning[] = [];
+    for (const other of others) {
+      if (warnings.length === WARNINGS_A_DUTY) break;
+      const warning =
+        other && Math.abs(daysBetween(duty.date, other.date)) <= NEARBY_DAYS && crewWarning(duty, other);
+      if (warning) warnings.push(warning);
+    }
+    return warnings.map((warning) => ({ ...warning, showId: duty.showId }));
+  });
 }

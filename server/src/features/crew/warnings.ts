@@ -1,28 +1,25 @@
 import type { CrewWarning } from '@crew/core/crew/schemas';
-import { crewWarning, type Duty } from '@crew/core/crew/warnings';
+import { NEARBY_DAYS, warningsOf, type Duty } from '@crew/core/crew/warnings';
+import { groupedBy } from '@crew/core/grouped-by';
 import { addDays } from '@crew/core/time/dates';
-import { sql, type Expression } from 'kysely';
+import type { TourWarning } from '@crew/core/tours/schemas';
 import type { ShowRow } from '../../access/shows';
-import { checkedAfter, isOneOf } from '../../store/plans';
+import { inTurns } from '../../in-turns';
+import { isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 
-/** Far enough for a call on the eve of a show, and for a flight over the date line. */
-export const NEARBY_DAYS = 3;
+const PEOPLE_A_TURN = 5;
+
+type Day = Pick<ShowRow, 'id' | 'date'>;
 
 /** What these people work on and around those dates, by name and then call. */
-export function listDuties(
-  db: Db,
-  orgId: string,
-  crew: Expression<{ memberId: string }>,
-  fromDate: string,
-  toDate: string,
-): Promise<Duty[]> {
+function listDuties(db: Db, orgId: string, memberIds: string[], from: string, to: string): Promise<Duty[]> {
   const nearby = db
     .selectFrom('shows')
     .select('shows.id')
     .where('shows.orgId', '=', orgId)
-    .where('date', '>=', addDays(fromDate, -NEARBY_DAYS))
-    .where('date', '<=', addDays(toDate, NEARBY_DAYS))
+    .where('date', '>=', addDays(from, -NEARBY_DAYS))
+    .where('date', '<=', addDays(to, NEARBY_DAYS))
     .where('shows.status', '!=', 'cancelled');
   return db
     .selectFrom('assignments')
@@ -32,20 +29,45 @@ export function listDuties(
     .select(['memberId', 'displayName', 'showId', 'date', 'callTime', 'scheduleEndsAt'])
     .select('venues.name as venueName')
     .where(isOneOf(db, 'showId', nearby))
-    .where(checkedAfter(sql`"memberId" in ${crew}`))
+    .where('memberId', 'in', memberIds)
     .orderBy('sortName')
     .orderBy('callTime')
     .execute();
 }
 
-export async function listCrewWarnings(db: Db, show: ShowRow): Promise<CrewWarning[]> {
-  const crew = db.selectFrom('assignments').select('memberId').where('showId', '=', show.id);
-  const duties = await listDuties(db, show.orgId, crew, show.date, show.date);
-  const here = new Map(
-    duties.filter(({ showId }) => showId === show.id).map((duty) => [duty.memberId, duty]),
-  );
-  return duties.flatMap((other) => {
-    const duty = here.get(other.memberId);
-    return (duty && duty !== other && crewWarning(duty, other)) || [];
-  });
+/** The first `limit` warnings of each of these shows, which come by date. It holds a few people's days at a time. */
+export async function listWarnings(
+  db: Db,
+  orgId: string,
+  shows: Day[],
+  limit: number,
+): Promise<TourWarning[]> {
+  const [first, last] = [shows[0], shows.at(-1)];
+  if (!first || !last) return [];
+  const byShow = new Map(shows.map(({ id }): [string, TourWarning[]] => [id, []]));
+  const assigned = db
+    .selectFrom('assignments')
+    .select('memberId')
+    .where('showId', 'in', [...byShow.keys()])
+    .distinct();
+  const crew = await db
+    .selectFrom('members')
+    .select('id')
+    .where(isOneOf(db, 'members.id', assigned))
+    .orderBy('sortName')
+    .execute();
+
+  const hasRoom = ({ showId }: Duty): boolean => (byShow.get(showId)?.length ?? limit) < limit;
+  for await (const people of inTurns(crew, PEOPLE_A_TURN)) {
+    const memberIds = people.map(({ id }) => id);
+    const duties = await listDuties(db, orgId, memberIds, first.date, last.date);
+    for (const own of groupedBy(duties, ({ memberId }) => memberId).values()) {
+      for (const warning of warningsOf(own, hasRoom)) byShow.get(warning.showId)?.push(warning);
+    }
+  }
+  return [...byShow.values()].flatMap((warnings) => warnings.slice(0, limit));
+}
+
+export function listCrewWarnings(db: Db, show: ShowRow): Promise<CrewWarning[]> {
+  return listWarnings(db, show.orgId, [show], Infinity);
 }

@@ -1,4 +1,5 @@
 import { counted } from '@crew/core/counted';
+import { TOUR_WARNINGS_A_SHOW } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
 import { formatTourDates } from '@crew/core/tours/groups';
 import type { TourDay, TourWarning } from '@crew/core/tours/schemas';
@@ -25,7 +26,8 @@ import { TourTemplateSheet } from './components/TourTemplateSheet';
 
 function warningFor(showId: string, warnings: TourWarning[]): string | undefined {
   const [first, ...others] = warnings.filter((warning) => warning.showId === showId);
-  return first && others.length > 0 ? `${first.message}, and ${others.length} more` : first?.message;
+  const more = others.length + 1 < TOUR_WARNINGS_A_SHOW ? others.length : `at least ${others.length}`;
+  return first && others.length > 0 ? `${first.message}, and ${more} more` : first?.message;
 }
 
 export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactElement {
