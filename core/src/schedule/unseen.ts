@@ -5,39 +5,64 @@ import { minutesBetween } from '../time/instants';
 import { changedFields } from './items';
 import { sortedByTime } from './order';
 import { sameMinute } from './posts';
-import type { ItemChange, ItemFields, NetChange, Revision, ScheduleItem, UnseenChanges } from './schemas';
+import type {
+  ItemChange,
+  ItemField,
+  ItemFields,
+  NetChange,
+  Revision,
+  ScheduleItem,
+  UnseenChanges,
+} from './schemas';
+
+/** A revision, and whether the person who is looking made it. */
+export type RevisionSince = Pick<Revision, 'day' | 'movedFrom' | 'changes'> & { own: boolean };
 
 interface Trail {
   added: boolean;
-  last: ItemChange;
-  /** Each changed field as it was last seen. */
+  last: Pick<ItemChange, 'itemId' | 'label' | 'startsAt'>;
+  /** Each changed field as it was last seen, on the show's present day. */
   seen: Partial<ItemFields>;
 }
 
-function trailsOf(changes: ItemChange[]): Trail[] {
+/** Moving the show keeps clock times, so it is one change and not one for every item. */
+function carried(time: string, from: ShowDay, to: ShowDay): string {
+  return sameDay(from, to) ? time : earliestInstant(clockTimeOf(time, from), to);
+}
+
+function trailsOf(revisions: readonly RevisionSince[], present: ShowDay): Trail[] {
   const trails = new Map<string, Trail>();
-  for (const change of changes) {
-    const trail = trails.get(change.itemId);
-    trails.set(change.itemId, {
-      added: trail?.added ?? change.kind === 'added',
-      last: change,
-      seen: { ...change.before, ...trail?.seen },
-    });
+  for (const { day, movedFrom, changes, own } of revisions) {
+    if (own && movedFrom) continue;
+    for (const { kind, itemId, label, startsAt, before } of changes) {
+      const trail = trails.get(itemId);
+      if (own) {
+        // I know what I set a field to, whatever it was before.
+        if (kind === 'removed') trails.delete(itemId);
+        else for (const field of Object.keys(before) as ItemField[]) delete trail?.seen[field];
+        continue;
+      }
+      const seen = { ...before };
+      if (seen.startsAt) seen.startsAt = carried(seen.startsAt, movedFrom ?? day, present);
+      if (seen.endsAt) seen.endsAt = carried(seen.endsAt, movedFrom ?? day, present);
+      trails.set(itemId, {
+        added: trail?.added ?? kind === 'added',
+        last: { itemId, label, startsAt: carried(startsAt, day, present) },
+        seen: { ...seen, ...trail?.seen },
+      });
+    }
   }
   return [...trails.values()];
 }
 
-/** What is different after `revisions`, oldest first. Whatever was changed and changed back is left out. */
+/** What others have made different in `revisions`, oldest first. Whatever was changed and changed back is left out. */
 export function netChanges(
-  revisions: readonly Pick<Revision, 'movedFrom' | 'changes'>[],
+  revisions: readonly RevisionSince[],
   items: readonly ScheduleItem[],
   day: ShowDay,
 ): Pick<UnseenChanges, 'showMovedFrom' | 'changes'> {
-  const seenDay = revisions.find(({ movedFrom }) => movedFrom)?.movedFrom ?? day;
-  const showMovedFrom = sameDay(seenDay, day) ? null : seenDay;
-  // Moving the show keeps clock times, so it is one change and not one for every item.
-  const onPresentDay = (time: string): string =>
-    showMovedFrom ? earliestInstant(clockTimeOf(time, showMovedFrom), day) : time;
+  const moves = revisions.filter(({ movedFrom }) => movedFrom);
+  const seenDay = moves.findLast(({ own }) => own)?.day ?? moves[0]?.movedFrom ?? day;
   const itemsById = new Map(items.map((item) => [item.id, item]));
 
   function netChangeOf({ added, last, seen }: Trail): NetChange[] {
@@ -46,18 +71,17 @@ export function netChanges(
     const change = { itemId: last.itemId, label, startsAt, previousStartsAt: null };
     if (added) return item ? [{ ...change, kind: 'added' }] : [];
 
-    const seenStart = onPresentDay(seen.startsAt ?? startsAt);
+    const seenStart = seen.startsAt ?? startsAt;
     if (!item) return [{ ...change, kind: 'removed', label: seen.label ?? label, startsAt: seenStart }];
-    if (seen.startsAt && !sameMinute(seenStart, startsAt)) {
-      return [{ ...change, kind: 'moved', previousStartsAt: seenStart }];
-    }
-    const endsAt = seen.endsAt && onPresentDay(seen.endsAt);
-    const edits = changedFields(item, { ...seen, endsAt, startsAt: undefined, locked: undefined });
+    if (!sameMinute(seenStart, startsAt)) return [{ ...change, kind: 'moved', previousStartsAt: seenStart }];
+    const edits = changedFields(item, { ...seen, startsAt: undefined, locked: undefined });
     return edits.length > 0 ? [{ ...change, kind: 'edited' }] : [];
   }
 
-  const trails = trailsOf(revisions.flatMap(({ changes }) => changes));
-  return { showMovedFrom, changes: sortedByTime(trails.flatMap(netChangeOf)) };
+  return {
+    showMovedFrom: sameDay(seenDay, day) ? null : seenDay,
+    changes: sortedByTime(trailsOf(revisions, day).flatMap(netChangeOf)),
+  };
 }
 
 function describeNetChange(change: NetChange, day: ShowDay, cycle: HourCycle): string {

@@ -82,6 +82,46 @@ test("my own edits are not news to me, but they do not hide someone else's", asy
   expect(await unseenBy(day, day.pm)).toEqual(['Load In is 1 h earlier']);
 });
 
+test("my own edits stay out of what I am told, also after someone else's", async () => {
+  const day = await ShowDay.create(server);
+  const jo = await day.pm.invite('Jo', { role: 'pm' });
+  const [loadIn, lunch, doors] = [
+    await day.add('Load In', '9:00-11:00'),
+    await day.add('Lunch', '12:00'),
+    await day.add('Doors', '19:00'),
+  ];
+  await day.retime(loadIn, '8:00', jo);
+  await day.retime(lunch, '12:30', jo);
+  await day.retime(doors, '19:30');
+  await day.pm.delete(`/schedule-items/${lunch.id}`);
+  const bus = await day.add('Bus', '25:00');
+  await day.change({ date: '2027-03-15' });
+  expect(await unseenBy(day, day.pm)).toEqual(['Load In is 1 h earlier']);
+
+  await day.retime(doors, '19:45', jo);
+  await day.retime(bus, '24:30', jo);
+  await day.retime(loadIn, '7:00');
+  expect(await unseenBy(day, day.pm)).toEqual(['Doors is 15 min later', 'Bus is 30 min earlier']);
+});
+
+test('a change that is taken back leaves everyone as having seen the schedule', async () => {
+  const day = await ShowDay.create(server);
+  const sam = await day.join('Sam');
+  const [loadIn, doors] = [await day.add('Load In', '9:00-11:00'), await day.add('Doors', '19:00')];
+  await look(day, sam);
+  const isCurrent = async () => (await day.pm.get(`${day.path}/schedule-views`)).items[0].current;
+
+  await day.pm.put(`/schedule-items/${loadIn.id}/position`, { afterId: doors.id });
+  await day.pm.put(`/schedule-items/${loadIn.id}/position`, { beforeId: doors.id });
+  expect(await isCurrent()).toBe(true);
+  await day.retime(loadIn, '9:30');
+  expect(await isCurrent()).toBe(false);
+  await day.retime(loadIn, '9:00');
+  expect(await isCurrent()).toBe(true);
+  await day.change({ date: '2027-03-15' });
+  expect(await isCurrent()).toBe(false);
+});
+
 test('a production manager sees, live, who has not seen the current schedule', async () => {
   const day = await ShowDay.create(server);
   const [ali, sam] = [await day.join('Ali'), await day.join('Sam'), await day.join('Zed')];

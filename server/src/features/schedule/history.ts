@@ -31,16 +31,18 @@ export async function recordRevision(
     .execute();
 }
 
+export type AuthoredRevision = Details & { revision: number; authorId: string };
+
 /** Oldest first. */
-export async function revisionsAfter(db: Db, showId: string, revision: number): Promise<Details[]> {
+export async function revisionsAfter(db: Db, showId: string, revision: number): Promise<AuthoredRevision[]> {
   const rows = await db
     .selectFrom('scheduleRevisions')
-    .select('details')
+    .select(['revision', 'authorId', 'details'])
     .where('showId', '=', showId)
     .where('revision', '>', revision)
     .orderBy('revision')
     .execute();
-  return rows.map(({ details }) => JSON.parse(details) as Details);
+  return rows.map(({ details, ...row }) => ({ ...row, ...(JSON.parse(details) as Details) }));
 }
 
 /** Newest first. The cursor is the last revision of the page before. */

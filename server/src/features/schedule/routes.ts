@@ -126,8 +126,7 @@ function historyRoutes(api: Api, context: Context): void {
   api.get(
     '/shows/:id/schedule-views',
     { config, schema: { params, response: { 200: pageOf(scheduleViewSchema) } } },
-    ({ actor, params }) =>
-      store.snapshot(async (db) => wholePage(await listViews(db, await requireShow(db, actor, params)))),
+    async ({ actor, params }) => wholePage(await listViews(store, actor, params.id)),
   );
 }
 

@@ -1,13 +1,21 @@
 import type { ScheduleView, UnseenChanges } from '@crew/core/schedule/schemas';
-import { netChanges } from '@crew/core/schedule/unseen';
-import type { ShowRow } from '../../access/shows';
+import { netChanges, type RevisionSince } from '@crew/core/schedule/unseen';
+import type { Viewer } from '../../access/actor';
+import { requireShow, type ShowRow } from '../../access/shows';
+import { giveWay } from '../../in-turns';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
-import type { Db } from '../../store/store';
+import type { Db, Store } from '../../store/store';
 import { selectCrew } from '../crew/queries';
 import type { LockedShow } from '../shows/lock';
-import { revisionsAfter } from './history';
+import { revisionsAfter, type AuthoredRevision } from './history';
 import { readItems } from './rows';
+
+/** Someone further behind than this has not seen the schedule, whatever came of the changes. */
+const REVISIONS_COMPARED = 50;
+
+const asSeenBy = (memberId: string, revisions: AuthoredRevision[]): RevisionSince[] =>
+  revisions.map((revision) => ({ ...revision, own: revision.authorId === memberId }));
 
 async function readSeenRevision(db: Db, showId: string, memberId: string): Promise<number | null> {
   const views = db.selectFrom('scheduleViews').select('revision');
@@ -49,22 +57,49 @@ export async function readUnseenChanges(db: Db, show: ShowRow, memberId: string)
   if (seenRevision === null || seenRevision === revision) {
     return { revision, seenRevision, showMovedFrom: null, changes: [] };
   }
-  const revisions = await revisionsAfter(db, show.id, seenRevision);
+  const revisions = asSeenBy(memberId, await revisionsAfter(db, show.id, seenRevision));
   return { revision, seenRevision, ...netChanges(revisions, await readItems(db, show.id), show) };
 }
 
-export async function listViews(db: Db, show: ShowRow): Promise<ScheduleView[]> {
-  const crew = await selectCrew(db, show.id)
-    .leftJoin('scheduleViews', (join) =>
-      join.on('scheduleViews.showId', '=', show.id).onRef('scheduleViews.memberId', '=', 'members.id'),
-    )
-    .select(['scheduleViews.revision', 'scheduleViews.seenAt'])
-    .execute();
-  return crew.map(({ memberId, displayName, phone, seenAt, revision }) => ({
-    memberId,
-    displayName,
-    phone,
-    seenAt,
-    current: revision === show.scheduleRevision,
-  }));
+/** A person has seen the schedule as it stands when "Since you looked" would tell them nothing. */
+export async function listViews(store: Store, viewer: Viewer, id: string): Promise<ScheduleView[]> {
+  const { show, crew, since, revisions, items } = await store.snapshot(async (db) => {
+    const show = await requireShow(db, viewer, { id });
+    const crew = await selectCrew(db, id)
+      .leftJoin('scheduleViews', (join) =>
+        join.on('scheduleViews.showId', '=', id).onRef('scheduleViews.memberId', '=', 'members.id'),
+      )
+      .select(['scheduleViews.revision', 'scheduleViews.seenAt'])
+      .execute();
+    const oldest = Math.min(show.scheduleRevision, ...crew.flatMap(({ revision }) => revision ?? []));
+    const since = Math.max(oldest, show.scheduleRevision - REVISIONS_COMPARED);
+    return {
+      show,
+      crew,
+      since,
+      revisions: await revisionsAfter(db, id, since),
+      items: await readItems(db, id),
+    };
+  });
+
+  const known = new Map<string, boolean>();
+  async function isCurrent(memberId: string, seen: number): Promise<boolean> {
+    const unseen = revisions.filter(({ revision }) => revision > seen);
+    if (unseen.length === 0) return true;
+    // The answer is the same for all who saw one revision and made none after it.
+    const key = unseen.some(({ authorId }) => authorId === memberId) ? memberId : String(seen);
+    if (!known.has(key)) {
+      await giveWay();
+      const { showMovedFrom, changes } = netChanges(asSeenBy(memberId, unseen), items, show);
+      known.set(key, !showMovedFrom && changes.length === 0);
+    }
+    return known.get(key) === true;
+  }
+
+  const views: ScheduleView[] = [];
+  for (const { memberId, displayName, phone, seenAt, revision } of crew) {
+    const current = revision !== null && revision >= since && (await isCurrent(memberId, revision));
+    views.push({ memberId, displayName, phone, seenAt, current });
+  }
+  return views;
 }
