@@ -49,8 +49,8 @@ test('a push holds a locked item, shows the overrun, posts once and is undone', 
   server.clock.advance({ minutes: 1 });
   await loseNextAnswer(page, '**/schedule-shifts');
   await button(push, 'Push 20 min').click();
-  await expect(push.getByRole('alert')).toContainText('No connection');
-  await button(push, 'Push 20 min').click();
+  // The change itself still reaches the device, which then finds out that it was this push.
+  await expect(push).toBeHidden();
   await expectRows(page, ['4:00 PM Soundcheck', '7:20 PM Doors', '9:35 PM Headliner', '11:00 PM Curfew']);
   await expect(row(page, 'Headliner')).toContainText('Headliner ends 5 min past Curfew');
   expect((await day.posts()).slice(1)).toEqual([
@@ -65,6 +65,26 @@ test('a push holds a locked item, shows the overrun, posts once and is undone', 
   await expect(page.getByTestId('revision').first()).toContainText(
     /Doors moved 7:20 PM to 7:00 PM.*Pat Morgan.*Push undone/s,
   );
+});
+
+test('a push that got no answer keeps its preview, and is not made on top of someone else’s', async ({
+  server,
+  open,
+}) => {
+  const day = await ShowDay.create(server);
+  const doors = await day.add('Doors', '19:00');
+  const page = await open(day.pm, day.path);
+  await button(page, 'Push').click();
+  const push = page.getByRole('dialog');
+  await button(push, '20 minutes later').click();
+  await page.route('**/schedule-shifts', (route) => route.abort(), { times: 1 });
+  await button(push, 'Push 20 min').click();
+  await expect(push).toContainText('This push may have gone through');
+
+  await day.push(doors, 20);
+  await expect(push).toContainText('Nothing was pushed');
+  await expect(push.getByLabel('Doors from 7:20 PM to 7:40 PM')).toBeVisible();
+  expect(await day.sheet()).toEqual(['19:20 Doors']);
 });
 
 test('pushing the main stage leaves the tent, which overlaps nothing on another stage', async ({

@@ -81,6 +81,8 @@ export const shiftInput = z.object({
   onlyThisItem: z.boolean().optional(),
   /** Widens a push from an item with a stage to the whole show. */
   allStages: z.boolean().optional(),
+  /** With the schedule's revision, a schedule that has changed since is left alone. */
+  revision: z.int().min(0).optional(),
 });
 export type ShiftInput = z.infer<typeof shiftInput>;
 

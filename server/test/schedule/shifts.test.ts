@@ -158,3 +158,13 @@ test('any push over a clock change keeps lengths and locks, and its undo restore
   );
   await fc.assert(runs, { seed: 8, numRuns: 24 });
 });
+
+test('a push that names its revision is repeated harmlessly, and never lands on a schedule that has changed', async () => {
+  const day = await ShowDay.create(server);
+  const doors = await day.add('Doors', '19:00');
+  const push = { clientId: crypto.randomUUID(), revision: 1 };
+  const { shiftId } = await day.push(doors, 20, push);
+  expect(await day.push(doors, 20, push)).toMatchObject({ shiftId });
+  await expect(day.push(doors, 20, { revision: 1 })).rejects.toThrow('409 Nothing was pushed');
+  expect(await day.sheet()).toEqual(['19:20 Doors']);
+});

@@ -5,7 +5,7 @@ import { itemWithId, shiftedTimes } from '@crew/core/schedule/items';
 import { planPush } from '@crew/core/schedule/push';
 import { scheduleItemSchema, type Shift, type ShiftInput } from '@crew/core/schedule/schemas';
 import { changeSchedule, type OpenSchedule } from './change';
-import type { StoredItem } from './rows';
+import { scheduleOf, type StoredItem } from './rows';
 
 interface Details {
   /** Where the push left each item that it moved. */
@@ -29,6 +29,9 @@ export async function pushItems(open: OpenSchedule, input: ShiftInput): Promise<
     .executeTakeFirst();
   if (earlier) return shiftOf(earlier.id, JSON.parse(earlier.details) as Details, open.items);
 
+  if (input.revision !== undefined && input.revision !== show.scheduleRevision) {
+    throw conflict('Nothing was pushed, because the schedule has just changed', scheduleOf(open));
+  }
   const moved = planPush(open.items, input).moves.map(({ after }) => after);
   if (moved.length === 0) {
     throw invalid(`${itemWithId(open.items, input.fromItemId).label} is locked. Unlock it, or edit its time`);

@@ -37,7 +37,7 @@ export function ScheduleSheet({
   onAdded,
   onPushed,
 }: Props): ReactElement | null {
-  const { items, rows, stages, stage, after, crew } = list;
+  const { items, revision, rows, stages, stage, after, crew } = list;
   const common = { show, onClose: () => onOpen(undefined) };
 
   function toolsFor(item: ScheduleItem): ItemTools {
@@ -76,7 +76,16 @@ export function ScheduleSheet({
         />
       );
     case 'push':
-      return <PushSheet {...common} items={items} crew={crew} fromId={sheet.item.id} onPushed={onPushed} />;
+      return (
+        <PushSheet
+          {...common}
+          items={items}
+          revision={revision}
+          crew={crew}
+          fromId={sheet.item.id}
+          onPushed={onPushed}
+        />
+      );
     case 'import':
       return <ImportSheet {...common} />;
     case 'template':

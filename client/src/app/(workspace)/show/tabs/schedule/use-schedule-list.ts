@@ -18,6 +18,7 @@ import { useOrder } from './list/use-order';
 export interface ScheduleList {
   /** Every item, whatever the stage shown. */
   items: ScheduleItem[];
+  revision: number;
   /** The rows of the stage shown. */
   rows: ScheduleRow[];
   stages: string[];
@@ -58,6 +59,7 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
   const last = rows.filter(({ item }) => !stage || item.stage).at(-1)?.item;
   return {
     items,
+    revision: schedule.revision,
     rows,
     stages,
     stage,

@@ -1,12 +1,13 @@
 import { counted } from '@crew/core/counted';
 import { callsMovedBy } from '@crew/core/crew/calls';
 import type { Assignment } from '@crew/core/crew/schemas';
+import { isTemporary } from '@crew/core/refusal';
 import { planPush, type Push } from '@crew/core/schedule/push';
 import type { ScheduleItem, Shift } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatMinutes } from '@crew/core/time/format';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -24,12 +25,14 @@ import { PushAmount } from './PushAmount';
 import { PushPreview } from './PushPreview';
 
 const CLASHES_SHOWN = 2;
+const UNANSWERED = 'This push may have gone through. Send it again: nothing moves twice.';
 
 type Reach = 'later' | 'everywhere' | 'alone';
 
 interface Props {
   show: Show;
   items: ScheduleItem[];
+  revision: number;
   crew: Assignment[];
   fromId: string;
   onPushed: (shift: Shift, summary: string) => void;
@@ -44,7 +47,8 @@ function reachesFrom({ stage }: ScheduleItem): Choice<Reach>[] {
   ];
 }
 
-export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onClose }: Props): ReactElement {
+export function PushSheet(props: Props): ReactElement {
+  const { show, items: liveItems, revision, crew, fromId, onPushed, onClose } = props;
   const cycle = useHourCycle();
   // One id for one choice, so that sending it again after a lost answer moves nothing twice.
   const [choice, setChoice] = useState(() => ({
@@ -54,7 +58,7 @@ export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onCl
     clientId: newId(),
   }));
   const [picking, setPicking] = useState(false);
-  const [seenItems, setSeenItems] = useState(liveItems);
+  const [seen, setSeen] = useState({ items: liveItems, revision });
   const { minutes, reach, clientId } = choice;
   const push: Push = {
     fromItemId: choice.fromId,
@@ -65,16 +69,31 @@ export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onCl
   const amount = `${formatMinutes(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
 
   const pushing = useMutation({
-    mutationFn: () => pushItems(show.id, { ...push, clientId }),
-    onMutate: () => setSeenItems(liveItems),
+    mutationFn: (previewed: number) => pushItems(show.id, { ...push, clientId, revision: previewed }),
     onSuccess(shift) {
       onPushed(shift, `Pushed ${counted(shift.items.length, 'item')} ${amount}`);
       onClose();
     },
   });
-  // My own push arrives as a change too, and must not be previewed on top of itself.
+  const { mutate } = pushing;
   const sent = pushing.isPending || pushing.isSuccess;
-  const items = sent ? seenItems : liveItems;
+  const unanswered = pushing.isError && isTemporary(pushing.error);
+  // My own push arrives as a change too, and must not be previewed on top of itself.
+  const previewed = sent || unanswered ? seen : { items: liveItems, revision };
+  const { items } = previewed;
+
+  // A change after a lost answer may be that push. Sending it again finds out, and on a past revision moves nothing.
+  const askedAt = useRef<number>(undefined);
+  useEffect(() => {
+    if (!unanswered || revision === seen.revision || askedAt.current === revision) return;
+    askedAt.current = revision;
+    mutate(seen.revision);
+  }, [unanswered, revision, seen.revision, mutate]);
+
+  function send(): void {
+    setSeen(previewed);
+    mutate(previewed.revision);
+  }
 
   function choose(change: Partial<typeof choice>): void {
     if (sent || Object.entries(change).every(([key, value]) => choice[key as keyof typeof choice] === value))
@@ -91,6 +110,7 @@ export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onCl
   ).length;
   const moved = counted(moves.length, 'item') + (calls > 0 ? ` and ${counted(calls, 'call time')}` : '');
   const stuck = minutes === 0 ? 'Choose how far to push.' : 'Locked items hold, so nothing would move.';
+  const outcome = moves.length > 0 ? `Moves ${moved}. One post goes to talkback.` : stuck;
   const warnings = clashes.slice(0, CLASHES_SHOWN).map(({ message }) => message);
   if (clashes.length > CLASHES_SHOWN) warnings.push(`And ${clashes.length - CLASHES_SHOWN} more`);
 
@@ -99,25 +119,21 @@ export function PushSheet({ show, items: liveItems, crew, fromId, onPushed, onCl
       <View style={styles.outcome}>
         {warnings.length > 0 && <Banner icon="alert-triangle" message={warnings.join('\n')} />}
         {pushing.error && <Banner tone="danger" message={pushing.error.message} />}
-        {from && (
-          <Label variant="meta">
-            {moves.length > 0 ? `Moves ${moved}. One post goes to talkback.` : stuck}
-          </Label>
-        )}
+        {from && <Label variant="meta">{unanswered ? UNANSWERED : outcome}</Label>}
       </View>
       <Button label="Cancel" variant="secondary" onPress={onClose} />
       <Button
         label={minutes === 0 ? 'Push' : `Push ${amount}`}
         disabled={moves.length === 0}
         loading={sent}
-        onPress={pushing.mutate}
+        onPress={send}
       />
     </>
   );
 
   return (
     <Sheet title={from ? `Push from ${from.label}` : 'Push'} footer={footer} onClose={onClose}>
-      {items !== seenItems && (
+      {items !== seen.items && (
         <Banner
           message={
             from
