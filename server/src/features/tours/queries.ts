@@ -5,61 +5,78 @@ import type { Tour, TourDay, TourDayQuery } from '@crew/core/tours/schemas';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { fewShowIds } from '../../access/show-lists';
-import { isVisibleTo } from '../../access/shows';
+import { isAssignedTo, isVisibleTo } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
-const TOUR_ID = { tours: 'tours.id', tourDays: 'tourDays.tourId' };
-type TourTable = keyof typeof TOUR_ID;
-
-function visibleShowsOfTour(actor: Actor, table: TourTable): RawBuilder<unknown> {
-  return sql`shows where shows."tourId" = ${sql.ref(TOUR_ID[table])} and ${checkedAfter(isVisibleTo(actor))}`;
+function visibleShowsOfTour(actor: Actor): RawBuilder<unknown> {
+  return sql`shows where shows."tourId" = tours.id and ${checkedAfter(isVisibleTo(actor))}`;
 }
 
-/** Crew see a tour, and its travel days and days off, once they are on one of its shows. */
-function isTourVisibleTo(actor: Actor, table: TourTable): Expression<SqlBool> {
-  const ours = sql<SqlBool>`${sql.table(table)}."orgId" = ${actor.orgId}`;
+/** Crew see a tour once they are on one of its shows. */
+function isTourVisibleTo(actor: Actor): Expression<SqlBool> {
+  const ours = sql<SqlBool>`tours."orgId" = ${actor.orgId}`;
   if (isManager(actor.role)) return ours;
-  return sql`${ours} and (select 1 from ${visibleShowsOfTour(actor, table)} limit 1) is not null`;
+  return sql`${ours} and (select 1 from ${visibleShowsOfTour(actor)} limit 1) is not null`;
 }
 
 /** The same for a list. Where the actor's shows are few, it starts from those. */
-async function isTourListed(db: Db, actor: Actor, table: TourTable): Promise<Expression<SqlBool>> {
+async function isTourListed(db: Db, actor: Actor): Promise<Expression<SqlBool>> {
   const few = await fewShowIds(db, actor, 'visible');
-  if (!few) return isTourVisibleTo(actor, table);
+  if (!few) return isTourVisibleTo(actor);
   const shows = db
     .selectFrom('shows')
     .where(isOneOf(db, 'shows.id', few))
     .where(checkedAfter(isVisibleTo(actor)));
-  return isOneOf(db, TOUR_ID[table], shows.select('shows.tourId').distinct());
+  return isOneOf(db, 'tours.id', shows.select('shows.tourId').distinct());
+}
+
+/** Whether the actor is on more than half of the tour's shows that are not cancelled. */
+function travelsWithTour(actor: Actor): Expression<SqlBool> {
+  return sql`(select sum(case when ${isAssignedTo(actor)} then 1 else -1 end) from shows
+    where shows."tourId" = tours.id and shows.status != 'cancelled') > 0`;
 }
 
 function selectTours(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'tours', Tour> {
-  const showCount = sql<number>`(select count(*) from ${visibleShowsOfTour(actor, 'tours')})`;
+  const showCount = sql<number>`(select count(*) from ${visibleShowsOfTour(actor)})`;
   return db.selectFrom('tours').selectAll().select(showCount.as('showCount'));
 }
 
 export async function readTour(db: Db, actor: Actor, id: string): Promise<Tour> {
   const tour = await selectTours(db, actor)
     .where('id', '=', id)
-    .where(isTourVisibleTo(actor, 'tours'))
+    .where(isTourVisibleTo(actor))
     .executeTakeFirst();
   if (!tour) throw notFound('tour');
   return tour;
 }
 
 export async function listTours(db: Db, actor: Actor, query: PageQuery): Promise<Page<Tour>> {
-  const tours = selectTours(db, actor).where(await isTourListed(db, actor, 'tours'));
+  const tours = selectTours(db, actor).where(await isTourListed(db, actor));
   return paginate(tours, query, ['startDate', 'id'], 'desc');
 }
 
+async function isOfTourTravelled(
+  db: Db,
+  actor: Actor,
+  { tourId, from, to }: TourDayQuery,
+): Promise<Expression<SqlBool>> {
+  let tours = db
+    .selectFrom('tours')
+    .select('tours.id')
+    .where(await isTourListed(db, actor));
+  if (tourId) tours = tours.where('tours.id', '=', tourId);
+  if (from) tours = tours.where('endDate', '>=', from);
+  if (to) tours = tours.where('startDate', '<=', to);
+  return isOneOf(db, 'tourDays.tourId', tours.where(travelsWithTour(actor)));
+}
+
+/** Travel days and days off hold booking references, so crew who only work a show or two do not get them. */
 export async function listTourDays(db: Db, actor: Actor, query: TourDayQuery): Promise<Page<TourDay>> {
-  let days = db
-    .selectFrom('tourDays')
-    .selectAll()
-    .where(await isTourListed(db, actor, 'tourDays'));
+  let days = db.selectFrom('tourDays').selectAll().where('orgId', '=', actor.orgId);
+  if (!isManager(actor.role)) days = days.where(await isOfTourTravelled(db, actor, query));
   if (query.tourId) days = days.where('tourId', '=', query.tourId);
   if (query.from) days = days.where('date', '>=', query.from);
   if (query.to) days = days.where('date', '<=', query.to);
