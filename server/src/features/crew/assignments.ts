@@ -41,6 +41,7 @@ async function announceCrewChange(tx: Tx, show: ShowRow, memberIds: string[]): P
   await announceToShow(tx, show, ['crew', 'schedule-views']);
   announce(tx, memberIds.map(rooms.member), { subject: 'shows', showId: show.id });
   announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
+  if (show.tourId) announce(tx, memberIds.map(rooms.member), { subject: 'tours' });
 }
 
 async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[]): Promise<void> {

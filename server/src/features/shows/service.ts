@@ -13,9 +13,10 @@ import {
 } from '@crew/core/shows/schemas';
 import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
-import { announce, announceToShow } from '../../realtime/announce';
+import { announce, announceToOrganisation, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
+import type { Tx } from '../../store/store';
 import { writeSystemPost } from '../talkback/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
 import { fitTourAround } from '../tours/span';
@@ -29,6 +30,12 @@ async function fitTour(
   { tourId, date, status }: Omit<ShowInput, 'venueId'>,
 ): Promise<void> {
   if (tourId) await fitTourAround(tx, actor, tourId, status === 'cancelled' ? [] : [date]);
+}
+
+/** Who may read a tour's travel days depends on how many shows it has. */
+function announceTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): void {
+  const touring = states.find(({ tourId }) => tourId);
+  if (touring) announceToOrganisation(tx, touring, ['tours']);
 }
 
 /** Its creator follows it, and is not assigned. A repeated `clientId` answers with the first show. */
@@ -58,6 +65,7 @@ export async function createShow(
     .executeTakeFirst();
   if (!show) return { ...(await lockShow(work, id)), isRepeat: true };
   await createThread(tx, show);
+  announceTourShows(tx, show);
   announce(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
   await setFollowing({ ...work, show }, true);
   return { ...work, show, isRepeat: false };
@@ -123,6 +131,7 @@ export async function reviseShow(
   const after = await readShow(tx.db, actor, show.id);
   await postShowChange(locked, before, after);
   await announceToShow(tx, show, ['shows', 'crew', 'inbox']);
+  if (tourId !== before.tourId || status !== before.status) announceTourShows(tx, before, after);
   return after;
 }
 
@@ -150,6 +159,7 @@ export async function deleteShow({ tx, show }: LockedShow): Promise<void> {
     );
   }
   await announceToShow(tx, show, ['shows', 'inbox']);
+  announceTourShows(tx, show);
   const thread = rooms.thread(show.threadId);
   tx.signal({ type: 'leave', who: thread, rooms: [thread] });
   await tx.db.deleteFrom('shows').where('id', '=', show.id).execute();
