@@ -17,9 +17,7 @@ test(
     while (shows.length < 200) shows.push(await pm.createShow({ tourId: tour.id, venueId }));
     const crew = [];
     while (crew.length < 20) {
-      crew.push(
-        (await pm.post('/members', { email: `hand${crew.length}@example.com`, role: 'crew' })).member,
-      );
+      crew.push(await pm.post('/members', { email: `hand${crew.length}@example.com`, role: 'crew' }));
     }
     const calls = shows.flatMap(({ id: showId }) =>
       crew.map(({ id: memberId }) => ({
