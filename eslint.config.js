@@ -21,6 +21,17 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+const runtimeZoneRules = [
+  'MemberExpression[object.name="Intl"][property.name="DateTimeFormat"]',
+  'MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
+  'CallExpression[callee.property.name="toLocaleString"][arguments.length=2]',
+  'MemberExpression[property.name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset)$/]',
+  'ImportDeclaration[source.value=/^(date-fns-tz|@date-fns.tz)/]',
+].map((selector) => ({
+  selector,
+  message: "A runtime's time zone rules may be out of date. Use core/src/time, which has the product's.",
+}));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'client/{ios,android}/', 'data/', 'test-results/']),
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
@@ -50,6 +61,12 @@ export default defineConfig(
     files: ['client/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{core,server,client}/src/**/*.{ts,tsx}'],
+    // These only learn the device's zone, or hand a clock reading to a picker.
+    ignores: ['core/src/time/zones.ts', 'client/src/components/TimeField/picker.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...runtimeZoneRules] },
   },
   forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
   forbid(['server/src/**'], workspaces('client')),

@@ -22,8 +22,6 @@ function substitute(name, importer) {
   if (name === 'zod' && importer !== CONFIGURED_ZOD && !importer.includes('node_modules'))
     return CONFIGURED_ZOD;
   if (MATERIAL_ICONS.has(name)) return '@expo/vector-icons/Feather';
-  // It imports all of date-fns for this one function.
-  if (name === 'date-fns' && importer.includes('tzIntlTimeZoneName')) return 'date-fns/getDefaultOptions';
   // Its compiled form requires all of react-native-web.
   if (name === '@shopify/flash-list') return '@shopify/flash-list/src';
   // Its `exports` name this folder in a form that Metro warns about.

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isKnownZone } from './time/zones';
 
 export const NAME_LIMIT = 120;
 const NOTE_LIMIT = 5_000;
@@ -67,19 +68,10 @@ export const instant = z.iso
   .regex(SUPPORTED_YEAR, YEAR_MESSAGE)
   .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
 
-function isTimeZone(name: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name });
-    return /^[A-Za-z]/.test(name);
-  } catch {
-    return false;
-  }
-}
-
 export const timeZone = z
   .string('Choose a time zone')
   .max(64)
-  .refine(isTimeZone, 'Choose a time zone, such as America/Chicago');
+  .refine(isKnownZone, 'Choose a time zone, such as America/Chicago');
 
 export const email = z
   .string('Enter your email address')

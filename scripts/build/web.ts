@@ -3,6 +3,7 @@ import type { Target } from './freshness';
 import { copyPdfJs } from './pdf-js';
 import { precompress } from './precompress';
 import { buildServiceWorker } from './service-worker';
+import { writeZoneRules } from './zone-rules';
 
 export const web: Target = {
   title: 'the web app (about a minute the first time)',
@@ -12,6 +13,7 @@ export const web: Target = {
   async build(output) {
     await expoExport('web', output);
     await copyPdfJs(output);
+    await writeZoneRules(output);
     await buildServiceWorker(output);
     await precompress(output);
   },

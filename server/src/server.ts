@@ -5,6 +5,7 @@ import type { Context } from './context';
 import { prepareDataFolder } from './data-folder';
 import { MAIL_CHECK_SECONDS, sendDueMail } from './features/notifications/mail-queue';
 import { talkbackEvents } from './features/talkback/events';
+import { adoptZoneRules } from './features/zones/adopt';
 import { buildApp } from './http/app';
 import { Jobs } from './jobs';
 import { createMailer } from './mail/mailer';
@@ -70,6 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   try {
+    await adoptZoneRules(store);
     await store.listen(sockets);
     await app.listen({ port: settings.port, host: settings.host, backlog: 4_096 });
   } catch (error) {

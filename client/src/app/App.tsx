@@ -13,9 +13,11 @@ import { darkTheme, lightTheme } from '@/constants/theme';
 import { usePreferences } from '@/lib/preferences';
 import { queryClient } from '@/lib/queries';
 import { webAppHost } from '@/lib/web-app/host';
+import { followZoneRules } from '@/lib/zone-rules';
 import { CrashBoundary } from './CrashBoundary';
 import { Gate } from './navigation/Gate';
 import { startApp } from './start';
+import { ZoneRulesGate } from './ZoneRulesGate';
 
 export function App(): ReactElement {
   const system = useColorScheme();
@@ -24,7 +26,7 @@ export function App(): ReactElement {
   const [started, setStarted] = useState(false);
 
   useEffect(() => {
-    void startApp().finally(() => setStarted(true));
+    void Promise.all([followZoneRules(), startApp()]).finally(() => setStarted(true));
   }, []);
 
   useEffect(() => {
@@ -37,7 +39,15 @@ export function App(): ReactElement {
       <PaperProvider theme={theme}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={theme.dark ? 'light' : 'dark'} />
-          <CrashBoundary>{started ? <Gate /> : <Backdrop />}</CrashBoundary>
+          <CrashBoundary>
+            {started ? (
+              <ZoneRulesGate>
+                <Gate />
+              </ZoneRulesGate>
+            ) : (
+              <Backdrop />
+            )}
+          </CrashBoundary>
           <OverlayHost />
         </QueryClientProvider>
       </PaperProvider>

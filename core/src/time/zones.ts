@@ -1,42 +1,33 @@
-import { formatInTimeZone } from 'date-fns-tz';
-import { enUS } from 'date-fns/locale/en-US';
-import { DAY_MS, HOUR_MS, MINUTE_MS, utcDate } from './dates';
+import { builtInRules } from './built-in-rules';
+import { HOUR_MS, MINUTE_MS, utcDate } from './dates';
 import { millisecondsOf, type Moment } from './instants';
+import { periodAt, type ZoneRules } from './zone-rules';
 
-const REMEMBERED_LIMIT = 20_000;
+// A runtime's own rules are as old as the runtime, so no two agree. Everything here uses the product's.
+let rulesInUse = builtInRules;
 
-function remembered<Value>(memory: Map<string, Value>, key: string, compute: () => Value): Value {
-  const known = memory.get(key);
-  if (known !== undefined) return known;
-  if (memory.size >= REMEMBERED_LIMIT) memory.clear();
-  const value = compute();
-  memory.set(key, value);
-  return value;
+/** For a device, which follows its server's rules. */
+export function setZoneRules(rules: ZoneRules): void {
+  rulesInUse = rules;
 }
 
-// The library's getTimezoneOffset and toZonedTime go through the device's own zone and are an hour out
-// around clock changes. Its offset token is computed from the instant itself.
-function lookUpOffset(milliseconds: number, zone: string): number {
-  const offset = formatInTimeZone(milliseconds, zone, 'xxx');
-  const minutes = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4, 6));
-  return offset.startsWith('-') ? -minutes : minutes;
+/** A browser starts with none. */
+export function loadedZoneRules(): ZoneRules | undefined {
+  return rulesInUse;
 }
 
-const offsets = new Map<string, number>();
-
-function rememberedOffset(milliseconds: number, zone: string): number {
-  return remembered(offsets, `${zone} ${milliseconds}`, () => lookUpOffset(milliseconds, zone));
+export function zoneRules(): ZoneRules {
+  if (!rulesInUse) throw new Error('The time zone rules have not been loaded');
+  return rulesInUse;
 }
 
-/** Minutes ahead of UTC. Long lists call this per row, so only the hour of a clock change is looked up each time. */
-export function offsetMinutes(moment: Moment, zone: string): number {
-  const milliseconds = millisecondsOf(moment);
-  for (const span of [DAY_MS, HOUR_MS]) {
-    const start = Math.floor(milliseconds / span) * span;
-    const offset = rememberedOffset(start, zone);
-    if (offset === rememberedOffset(start + span, zone)) return offset;
-  }
-  return lookUpOffset(milliseconds, zone);
+export function isKnownZone(zone: string): boolean {
+  return zoneRules().periodsOf(zone) !== undefined;
+}
+
+/** Minutes ahead of UTC. */
+export function offsetMinutes(moment: Moment, zone: string, rules: ZoneRules = zoneRules()): number {
+  return periodAt(rules, zone, millisecondsOf(moment)).offset;
 }
 
 /** What the zone's clocks read, counted as if it were UTC. */
@@ -49,14 +40,13 @@ export function dateIn(moment: Moment, zone: string): string {
   return utcDate(wallMilliseconds(moment, zone));
 }
 
-const abbreviations = new Map<string, string>();
-
-/** "CST", or "GMT+2" where the zone has no short name. */
+/** "CST", or "GMT+3" where the zone has no short name. */
 export function zoneAbbreviation(moment: Moment, zone: string): string {
-  const key = `${zone} ${dateIn(moment, zone)} ${offsetMinutes(moment, zone)}`;
-  return remembered(abbreviations, key, () =>
-    formatInTimeZone(millisecondsOf(moment), zone, 'zzz', { locale: enUS }),
-  );
+  const { abbreviation, offset } = periodAt(zoneRules(), zone, millisecondsOf(moment));
+  if (/^[A-Z]/.test(abbreviation)) return abbreviation;
+  if (offset === 0) return 'GMT';
+  const [hours, minutes] = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
+  return `GMT${offset < 0 ? '-' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
 
 /** "Chicago" for America/Chicago. */
@@ -69,13 +59,25 @@ export function zoneLabel(zone: string): string {
   return `${zoneCity(zone)} time`;
 }
 
-const deviceZones = new Map<string, string>();
+/** For a name that the rules lack, such as "GMT+05:30": a zone at that offset, and a fixed one if possible. */
+export function zoneAtOffset(moment: Moment, offset: number): string {
+  const { names } = zoneRules();
+  const fixedFirst = [...names.filter((name) => name.startsWith('Etc/')), ...names];
+  return fixedFirst.find((name) => offsetMinutes(moment, name) === offset) ?? 'UTC';
+}
+
+let here = { key: '', zone: '' };
 
 /** Asking is slow and lists ask for each row, so it is asked again only each hour or once the clock has shifted. */
 export function deviceZone(): string {
   const now = new Date();
-  const key = `${Math.floor(now.getTime() / HOUR_MS)} ${now.getTimezoneOffset()}`;
-  return remembered(deviceZones, key, () => new Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const offset = -now.getTimezoneOffset();
+  const key = `${Math.floor(now.getTime() / HOUR_MS)} ${offset} ${zoneRules().version}`;
+  if (here.key !== key) {
+    const named: string | undefined = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    here = { key, zone: named && isKnownZone(named) ? named : zoneAtOffset(now, offset) };
+  }
+  return here.zone;
 }
 
 /** Whether clocks in the two zones read differently at that moment, so that the screen must name the zone. */

@@ -144,7 +144,7 @@ test.each([
     '2027-10-30T08:00Z',
     '2027-11-01T09:00Z',
     'Europe/Madrid',
-    '10:00 AM to 10:00 AM (Sat Oct 30 to Mon Nov 1) (GMT+2 to GMT+1)',
+    '10:00 AM to 10:00 AM (Sat Oct 30 to Mon Nov 1) (CEST to CET)',
   ],
 ])('%s to %s in %s reads "%s"', (from, to, zone, wording) => {
   expect(describeTimeChange(from, to, zone)).toBe(wording);

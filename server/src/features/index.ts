@@ -14,6 +14,7 @@ import { templateRoutes } from './templates/routes';
 import { timesheetRoutes } from './timesheets/routes';
 import { tourRoutes } from './tours/routes';
 import { venueRoutes } from './venues/routes';
+import { zoneRoutes } from './zones/routes';
 
 const features = [
   accountRoutes,
@@ -30,6 +31,7 @@ const features = [
   talkbackRoutes,
   timesheetRoutes,
   plotRoutes,
+  zoneRoutes,
 ];
 
 export function addFeatureRoutes(api: Api, context: Context): void {

@@ -77,6 +77,9 @@ function fileForm() {
 /** Every route and socket event, with a call that succeeds for whoever has the right. */
 export const CALLS: Call[] = [
   call('GET /health', anyone),
+  call('GET /zone-rules', anyone),
+  call('GET /zone-checks', manager),
+  call('POST /shows/{id}/zone-check', ourManager, 'show', () => ({ move: [] })),
   call('GET /openapi.json', anyone),
   call('GET /installation', anyone),
   call('POST /auth/sign-up', anyone, undefined, () => ({

@@ -114,6 +114,9 @@ const CLOCK_CHANGES = [
   { date: '2027-06-01', timezone: 'Asia/Kathmandu' },
 ];
 
+// American English has no short names for these.
+const IANA_NAMES = { 'Europe/Madrid': { 'GMT+1': 'CET', 'GMT+2': 'CEST' } };
+
 /** The wording, worked out with Intl and none of the product's code. */
 function expectedLine(label, from, to, timeZone) {
   const both = (options) =>
@@ -123,7 +126,9 @@ function expectedLine(label, from, to, timeZone) {
   const days = both({ weekday: 'short', month: 'short', day: 'numeric' }).map((text) =>
     text.replace(',', ''),
   );
-  const zones = both({ year: 'numeric', timeZoneName: 'short' }).map((text) => text.split(' ').at(-1));
+  const zones = both({ year: 'numeric', timeZoneName: 'short' })
+    .map((text) => text.split(' ').at(-1))
+    .map((name) => IANA_NAMES[timeZone]?.[name] ?? name);
   const far = Math.abs(Date.parse(to) - Date.parse(from)) >= 12 * 3_600_000;
   const suffixes = [far ? days : [], zones]
     .filter(([a, b]) => a !== b)

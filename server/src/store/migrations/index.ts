@@ -9,6 +9,7 @@ import * as talkback from './007-talkback';
 import * as templates from './008-templates';
 import * as timesheets from './009-timesheets';
 import * as plots from './010-plots';
+import * as zoneRules from './011-zone-rules';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-templates': templates,
   '009-timesheets': timesheets,
   '010-plots': plots,
+  '011-zone-rules': zoneRules,
 };

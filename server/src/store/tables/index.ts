@@ -7,6 +7,7 @@ import type { TemplateTables } from './templates';
 import type { TimesheetTables } from './timesheets';
 import type { TourTables } from './tours';
 import type { VenueTables } from './venues';
+import type { ZoneTables } from './zones';
 
 export interface Tables
   extends
@@ -18,4 +19,5 @@ export interface Tables
     TemplateTables,
     TimesheetTables,
     TourTables,
-    VenueTables {}
+    VenueTables,
+    ZoneTables {}

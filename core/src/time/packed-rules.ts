@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { MINUTE_MS } from './dates';
+import { END_OF_RULES, zoneRulesFrom, type ZonePeriod, type ZoneRules } from './zone-rules';
+
+const RADIX = 36;
+
+const packedZoneSchema = z.object({
+  /** All whose clocks have agreed since 1970. */
+  names: z.array(z.string()),
+  /** Each offset in minutes that the zone has used, with its abbreviation. */
+  clocks: z.array(z.object({ offset: z.number(), abbreviation: z.string() })),
+  /** For each period, in base 36: one digit for its place in `clocks`, then its minutes unless it is the last. */
+  periods: z.string(),
+});
+type PackedZone = z.infer<typeof packedZoneSchema>;
+
+/** Every zone's rules, as they are sent and stored. */
+export const packedRulesSchema = z.object({ version: z.string(), zones: z.array(packedZoneSchema) });
+export type PackedRules = z.infer<typeof packedRulesSchema>;
+
+function packZone(all: ZonePeriod[]): Omit<PackedZone, 'names'> {
+  const clocks: PackedZone['clocks'] = [];
+  const periods: string[] = [];
+  let start = 0;
+  for (const { until, ...clock } of all.filter(({ until }) => until > 0)) {
+    const known = clocks.findIndex(
+      ({ offset, abbreviation }) => offset === clock.offset && abbreviation === clock.abbreviation,
+    );
+    const place = (known < 0 ? clocks.push(clock) - 1 : known).toString(RADIX);
+    if (until >= END_OF_RULES) return { clocks, periods: [...periods, place].join(' ') };
+    const end = Math.round(until / MINUTE_MS);
+    periods.push(place + (end - start).toString(RADIX));
+    start = end;
+  }
+  throw new Error('A time zone has no last period');
+}
+
+function unpackZone({ clocks, periods }: PackedZone): ZonePeriod[] {
+  let until = 0;
+  return periods.split(' ').flatMap((period) => {
+    until += period.length > 1 ? parseInt(period.slice(1), RADIX) * MINUTE_MS : Infinity;
+    const clock = clocks[parseInt(period.charAt(0), RADIX)];
+    return clock ? { ...clock, until } : [];
+  });
+}
+
+export function packRules({ version, names, periodsOf }: ZoneRules): PackedRules {
+  const zones = new Map<string, PackedZone>();
+  for (const name of names) {
+    const zone = packZone(periodsOf(name) ?? []);
+    const key = JSON.stringify(zone);
+    zones.set(key, { names: [...(zones.get(key)?.names ?? []), name], ...zone });
+  }
+  return { version, zones: [...zones.values()] };
+}
+
+export function unpackRules({ version, zones }: PackedRules): ZoneRules {
+  const byName = new Map(zones.flatMap((zone) => zone.names.map((name) => [name, zone] as const)));
+  return zoneRulesFrom(version, [...byName.keys()], (name) => {
+    const zone = byName.get(name);
+    return zone ? unpackZone(zone) : [];
+  });
+}

@@ -1,0 +1,58 @@
+import { packRules, unpackRules, type PackedRules } from '@crew/core/time/packed-rules';
+import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
+import { zoneRules } from '@crew/core/time/zones';
+import { sql } from 'kysely';
+import type { ShowRow } from '../../access/shows';
+import { lockedIn } from '../../store/dialect';
+import type { Store, Tx } from '../../store/store';
+import { lockShows } from '../shows/lock';
+import { keepClockTimes } from './carry';
+import { doubtTimes, firstReleaseRules, renameUnknownZones } from './first-release';
+
+const packed = new WeakMap<ZoneRules, string>();
+
+function packedText(rules: ZoneRules): string {
+  const text = packed.get(rules) ?? JSON.stringify(packRules(rules));
+  packed.set(rules, text);
+  return text;
+}
+
+async function comingShowsAffected(tx: Tx, former: ZoneRules): Promise<ShowRow[]> {
+  const shows = await lockShows(tx, sql`"overAt" > ${tx.now}`);
+  const affected = [...new Set(shows.map(({ timezone }) => timezone))].filter((zone) =>
+    rulesDiffer(former, zoneRules(), zone, Date.parse(tx.now)),
+  );
+  return shows.filter(({ timezone }) => affected.includes(timezone));
+}
+
+/** At start-up, brings stored times into line with this release's rules. Of two processes, the first does it. */
+export async function adoptZoneRules(store: Store): Promise<void> {
+  const rules = zoneRules();
+  const known = await store.db.selectFrom('zoneRules').select('version').executeTakeFirst();
+  if (known?.version === rules.version) return;
+  const row = { version: rules.version, packed: packedText(rules) };
+
+  await store.write(async (tx) => {
+    const isFirst = await tx.db
+      .insertInto('zoneRules')
+      .values({ id: 1, ...row })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (isFirst) {
+      await renameUnknownZones(tx);
+      const former = firstReleaseRules();
+      for (const show of await comingShowsAffected(tx, former)) await doubtTimes(tx, show, former);
+      return;
+    }
+    const stored = await tx.db
+      .selectFrom('zoneRules')
+      .selectAll()
+      .$call(lockedIn(tx))
+      .executeTakeFirstOrThrow();
+    if (stored.version === rules.version) return;
+    const former = unpackRules(JSON.parse(stored.packed) as PackedRules);
+    for (const show of await comingShowsAffected(tx, former)) await keepClockTimes(tx, show, former);
+    await tx.db.updateTable('zoneRules').set(row).execute();
+  });
+}
