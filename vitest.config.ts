@@ -5,7 +5,8 @@ process.env.TZ = 'Pacific/Auckland';
 
 // Each test has its own organisation or server, so a worker loads the code once for all its files.
 const shared = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
-const server = { ...shared, include: ['server/test/**/*.test.ts'] };
+const behindProxies = ['server/test/proxies/*.test.ts'];
+const server = { ...shared, include: ['server/test/**/*.test.ts'], exclude: behindProxies };
 
 export default defineConfig({
   test: {
@@ -13,6 +14,7 @@ export default defineConfig({
       { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
       { test: { ...server, name: 'sqlite' } },
       { test: { ...server, name: 'postgres', env: { TEST_STORE: 'postgres' } } },
+      { test: { ...shared, name: 'https', include: behindProxies } },
     ],
   },
 });

@@ -3,8 +3,9 @@ import { buildIfStale } from '../build/freshness';
 import { server } from '../build/server';
 import { web } from '../build/web';
 import { findChromium } from '../lib/programs';
-import { tryToInstall } from './debian';
+import { tryToInstall, tryToUnpack } from './debian';
 import { findPostgres, startPostgres } from './postgres';
+import { findProxy, PROXIES, UNPACKED_PROXIES } from './proxies';
 import { type Counts, jest, phoneBundles, playwright, vitest } from './runners';
 
 export type Outcome = Counts | { leftOutBecause: string };
@@ -33,6 +34,14 @@ async function inBrowser(name: string): Promise<Outcome> {
   return playwright(name);
 }
 
+async function behindProxies(name: string): Promise<Outcome> {
+  for (const proxy of PROXIES) {
+    if (!findProxy(proxy)) await inTurn(() => tryToUnpack(proxy, UNPACKED_PROXIES));
+    if (!findProxy(proxy)) return { leftOutBecause: `${proxy} is missing. Install it.` };
+  }
+  return vitest(name);
+}
+
 /** Longest first, so that the short ones fill the time beside it. */
 export const suites: Record<string, (name: string) => Promise<Outcome>> = {
   browser: inBrowser,
@@ -40,5 +49,6 @@ export const suites: Record<string, (name: string) => Promise<Outcome>> = {
   postgres: onPostgres,
   sqlite: onSqlite,
   bundles: phoneBundles,
+  https: behindProxies,
   core: (name) => vitest(name),
 };
