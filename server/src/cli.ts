@@ -11,8 +11,8 @@ import { readSettings } from './settings';
 
 const USAGE = `crew-manager                   serve the app and its API
 crew-manager --demo            the same, on a separate sample organisation
-crew-manager backup FILE       copy the embedded database, files and key to FILE
-crew-manager restore FILE      unpack a backup into an empty DATA_DIR
+crew-manager backup FILE       copy the database, files and key to FILE
+crew-manager restore FILE      check a backup and put it into an empty installation
 crew-manager move-to-postgres  copy the embedded database to DATABASE_URL
 crew-manager --version         print the version`;
 

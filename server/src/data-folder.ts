@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export interface DataFolder {
@@ -9,6 +9,8 @@ export interface DataFolder {
   /** Inside `files`, so that finishing an upload is a rename. */
   arrivingFiles: string;
   unsentMail: string;
+  /** An empty file, which says that this folder's database is in PostgreSQL. */
+  postgresMark: string;
 }
 
 export function dataFolderAt(root: string): DataFolder {
@@ -19,6 +21,7 @@ export function dataFolderAt(root: string): DataFolder {
     files: join(root, 'files'),
     arrivingFiles: join(root, 'files', 'arriving'),
     unsentMail: join(root, 'unsent-mail'),
+    postgresMark: join(root, 'uses-postgresql'),
   };
 }
 
@@ -28,4 +31,15 @@ export function prepareDataFolder(root: string): DataFolder {
   for (const path of [folder.arrivingFiles, folder.unsentMail])
     mkdirSync(path, { recursive: true, mode: 0o700 });
   return folder;
+}
+
+export function markAsUsingPostgres({ postgresMark }: DataFolder): void {
+  if (!existsSync(postgresMark)) writeFileSync(postgresMark, '', { mode: 0o600, flush: true });
+}
+
+/** Refuses to go on with an embedded database that was left behind, or to begin an empty one. */
+export function requireEmbedded({ root, postgresMark }: DataFolder): void {
+  if (existsSync(postgresMark)) {
+    throw new Error(`The database of ${root} is in PostgreSQL. Set DATABASE_URL to it`);
+  }
 }

@@ -1,59 +1,36 @@
-import { copyFileSync, existsSync, linkSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
-import { open } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
-import Database from 'better-sqlite3';
-import { create } from 'tar';
-import { dataFolderAt, prepareDataFolder, type DataFolder } from '../data-folder';
+import { existsSync, renameSync } from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
+import { writeArchive } from '../backups/archive';
+import { inScratchFolder } from '../backups/scratch';
+import { copyEmbedded } from '../backups/snapshot';
+import { copyFromPostgres } from '../backups/tables';
+import { dataFolderAt, requireEmbedded } from '../data-folder';
 import type { Settings } from '../settings';
 
-function copyDatabase(live: DataFolder, copy: DataFolder): void {
-  const database = new Database(live.database, { readonly: true });
-  database.prepare('vacuum into ?').run(copy.database);
-  database.close();
-}
-
-/** Links rather than copies, so a file deleted while the archive is written is still there to read. */
-function holdFiles(live: DataFolder, copy: DataFolder): void {
-  const database = new Database(copy.database);
-  const keys = database
-    .prepare<[], string>(`select "storageKey" from files where status = 'ready'`)
-    .pluck()
-    .all();
-  for (const key of keys) {
-    try {
-      linkSync(join(live.files, key), join(copy.files, key));
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-      // Deleted in the moment since the database was copied.
-      database.prepare(`update files set status = 'failed', "sizeBytes" = 0 where "storageKey" = ?`).run(key);
-    }
+/** Writes the database, its files and the signing key to one tar file. The server may be running. */
+export async function backUp({ dataDir, databaseUrl }: Settings, archive: string): Promise<void> {
+  const live = dataFolderAt(dataDir);
+  if (!databaseUrl) requireEmbedded(live);
+  if (!existsSync(databaseUrl ? live.signingKey : live.database)) {
+    throw new Error(`There is no Crew Manager data in ${live.root}. Check DATA_DIR`);
   }
-  database.close();
-}
-
-/** Writes the embedded database, its files and the signing key to one tar file. The server may be running. */
-export async function backUp(settings: Settings, archive: string): Promise<void> {
-  if (settings.databaseUrl)
-    throw new Error('backup is for the embedded database. With PostgreSQL, use pg_dump and copy DATA_DIR');
-  const live = dataFolderAt(settings.dataDir);
-  if (!existsSync(live.database)) throw new Error(`There is no database in ${live.root}. Check DATA_DIR`);
   if (existsSync(archive)) throw new Error(`${archive} already exists. Choose another name`);
-  if (!existsSync(dirname(archive))) throw new Error(`There is no folder ${dirname(archive)}`);
+  const destination = dirname(resolve(archive));
+  if (!existsSync(destination)) throw new Error(`There is no folder ${destination}`);
 
-  const copy = prepareDataFolder(mkdtempSync(join(live.files, 'backup-')));
-  const unfinished = `${archive}.part`;
-  try {
-    copyDatabase(live, copy);
-    holdFiles(live, copy);
-    copyFileSync(live.signingKey, copy.signingKey);
-    const entries = [copy.database, copy.signingKey, copy.files].map((path) => relative(copy.root, path));
-    await create({ file: unfinished, cwd: copy.root, mode: 0o600, strict: true }, entries);
-    const written = await open(unfinished, 'r+');
-    await written.sync().finally(() => written.close());
+  // Beside the archive, because the data's own disk may be full.
+  await inScratchFolder(destination, async (scratch) => {
+    const copy = dataFolderAt(scratch);
+    if (databaseUrl) await copyFromPostgres(databaseUrl, copy.database);
+    else copyEmbedded(live.database, copy.database);
+    const unfinished = join(scratch, 'archive.tar');
+    const missing = await writeArchive(unfinished, live, copy);
     renameSync(unfinished, archive);
-  } finally {
-    rmSync(unfinished, { force: true });
-    rmSync(copy.root, { recursive: true, force: true });
-  }
+    for (const { name } of missing) {
+      console.error(
+        `${name} was deleted meanwhile, or is missing or cut short. The backup lists it as failed`,
+      );
+    }
+  });
   console.log(`Backed up to ${archive}`);
 }

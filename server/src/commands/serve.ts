@@ -1,3 +1,8 @@
+import { existsSync } from 'node:fs';
+import { removeAbandonedCopies } from '../backups/scratch';
+import type { Context } from '../context';
+import { dataFolderAt, markAsUsingPostgres, requireEmbedded } from '../data-folder';
+import { logFault } from '../faults';
 import { startServer, type RunningServer, type ServerOptions } from '../server';
 import { isLoopbackOnly, type Settings } from '../settings';
 
@@ -11,12 +16,22 @@ function listeningProblem({ code, syscall }: NodeJS.ErrnoException, { host, port
   return null;
 }
 
+/** Trying out an empty PostgreSQL database does not abandon the embedded one. */
+async function tidyDataFolder({ store, folder }: Context): Promise<void> {
+  removeAbandonedCopies(folder);
+  if (store.kind !== 'postgres') return;
+  const anyUser = await store.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (anyUser || !existsSync(folder.database)) markAsUsingPostgres(folder);
+}
+
 export async function serve(options: ServerOptions): Promise<RunningServer> {
   const { settings } = options;
+  if (!settings.databaseUrl) requireEmbedded(dataFolderAt(settings.dataDir));
   const server = await startServer(options).catch((error: NodeJS.ErrnoException) => {
     throw new Error(listeningProblem(error, settings) ?? error.message);
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  await tidyDataFolder(server.context).catch(logFault);
 
   console.log(`Crew Manager is ready at ${server.url}`);
   if (isLoopbackOnly(settings)) {

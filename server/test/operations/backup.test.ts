@@ -1,53 +1,54 @@
-import { randomUUID } from 'node:crypto';
-import { readdirSync, statSync, truncateSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createCast, Scene } from '../access/scene';
-import { createPostgresDatabase, onPostgres } from '../support/database';
+import { gunzipSync } from 'node:zlib';
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+import { openStore } from '../../src/store/open';
+import { onPostgres } from '../support/database';
+import { PASSWORD, Person } from '../support/person';
 import { Command, installationForTest } from '../support/process';
+import { refusal, runningInstallation, say, view } from './installation';
 
-const say = (person, threadId, body) =>
-  person.post(`/threads/${threadId}/messages`, { clientId: randomUUID(), kind: 'text', body });
+const EMBEDDED = { DATABASE_URL: undefined };
+/** Made by `crew-manager backup` of version 0.1.0. */
+const firstRelease = () => gunzipSync(readFileSync(new URL('backup-0.1.0.tar.gz', import.meta.url)));
 
-async function runningInstallation() {
-  const { env } = await installationForTest();
-  const embedded = { ...env, DATABASE_URL: undefined };
-  const server = await Command.serve(embedded);
-  const scene = await new Scene(await createCast(server)).makeEverything();
-  return { env: embedded, server, scene, threadId: await scene.id('thread') };
+/** Every row of every table, as the database itself lists them. */
+async function everyRow({ DATA_DIR, DATABASE_URL }) {
+  const location = { sqlitePath: join(DATA_DIR, 'crew.sqlite'), databaseUrl: DATABASE_URL };
+  const { db, close } = await openStore(location, { now: () => new Date() });
+  const tables = {};
+  for (const { name } of await db.introspection.getTables()) {
+    // The word index is SQLite's alone, and running processes come and go.
+    if (/^(messageWords|indexedWords|processes)/.test(name)) continue;
+    const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
+    const kept = name === 'threads' ? rows.map((row) => ({ ...row, revision: 0 })) : rows;
+    tables[name] = kept.map((row) => JSON.stringify(row)).sort();
+  }
+  await close();
+  return tables;
 }
 
-/** What a PM sees of the scene, through `server`. */
-async function view(server, scene) {
-  const pm = server.as(scene.owner);
-  const show = `/shows/${await scene.id('show')}`;
-  const paths = [
-    show,
-    `${show}/schedule-items`,
-    `${show}/assignments`,
-    `${show}/files`,
-    `${show}/plots`,
-    '/members',
-    '/templates',
-    '/time-entries',
-    '/search?q=gaffer',
-    `/files/${await scene.id('file')}/content`,
-  ];
-  const { messages } = await pm.get(`/threads/${await scene.id('thread')}/messages`);
-  return { messages, records: await Promise.all(paths.map(pm.get)) };
+async function expectRefused(archive: string, bytes: Buffer, env, why: string) {
+  writeFileSync(archive, bytes);
+  expect(await Command.run(env, 'restore', archive)).toEqual(refusal(why));
+  expect(readdirSync(env.DATA_DIR)).toEqual([]);
 }
 
-describe.runIf(!onPostgres)('backup and restore', () => {
+const zeroed = (bytes: Buffer, from: number, length: number) =>
+  Buffer.from(bytes).fill(0, from, from + length);
+const thirdPageOf = (bytes: Buffer) => bytes.indexOf('SQLite format 3') + 2 * 4_096;
+
+describe('backup and restore', () => {
   it('bring back data, files and sign-ins, and a device that is ahead reloads', async () => {
-    const { env, server, scene, threadId } = await runningInstallation();
-    const { dataDir: elsewhere } = await installationForTest();
-    const archive = join(elsewhere, 'crew.tar');
+    const { env, server, scene, threadId, archive, elsewhere } = await runningInstallation();
     const before = await view(server, scene);
-    expect(await Command.run(env, 'backup', archive)).toMatchObject({ code: 0 });
+    expect(await Command.run(env, 'backup', archive)).toEqual({ code: 0, output: `Backed up to ${archive}` });
     expect(statSync(archive).mode & 0o077).toBe(0);
+    expect(readdirSync(elsewhere)).toEqual(['crew.tar']);
     const { revision: ahead } = await say(scene.crew, threadId, 'Written after the backup');
 
-    const restoredEnv = { ...env, DATA_DIR: join(elsewhere, 'restored') };
+    const { env: restoredEnv } = await installationForTest();
     expect(await Command.run(restoredEnv, 'restore', archive)).toMatchObject({ code: 0 });
     const restored = await Command.serve(restoredEnv);
     expect(await view(restored, scene)).toEqual(before);
@@ -58,56 +59,108 @@ describe.runIf(!onPostgres)('backup and restore', () => {
     expect(await crew.get(`/threads/${threadId}/changes?since=${ahead}`)).toEqual({ reload: true });
   });
 
-  it('overwrite nothing, and refuse a backup that is cut short', async () => {
-    const { env } = await runningInstallation();
-    const { dataDir: elsewhere } = await installationForTest();
-    const archive = join(elsewhere, 'crew.tar');
+  it('keep every row of every table, into either store, and old messages can still be found', async () => {
+    const { env, server, scene, threadId, archive } = await runningInstallation();
+    for (let batch = 0; batch < 22; batch++) {
+      await Promise.all(Array.from({ length: 50 }, () => say(scene.crew, threadId, 'Copy')));
+    }
+    const before = await view(server, scene);
+    await server.end('SIGTERM');
     await Command.run(env, 'backup', archive);
-    expect(await Command.run(env, 'backup', archive)).toEqual({
-      code: 1,
-      output: expect.stringContaining('already exists'),
-    });
+
+    for (const store of onPostgres ? [{}, EMBEDDED] : [{}]) {
+      const restoredEnv = { ...(await installationForTest()).env, ...store };
+      expect(await Command.run(restoredEnv, 'restore', archive)).toMatchObject({ code: 0 });
+      expect(await everyRow(restoredEnv)).toEqual(await everyRow(env));
+      expect(await view(await Command.serve(restoredEnv), scene)).toEqual(before);
+    }
+  });
+
+  it('overwrite nothing', async () => {
+    const { env, archive } = await runningInstallation();
+    await Command.run(env, 'backup', archive);
+    expect(await Command.run(env, 'backup', archive)).toEqual(refusal('already exists'));
+    expect(await Command.run(env, 'restore', archive)).toEqual(refusal('is not empty'));
+  });
+
+  it('refuse an archive that is cut short or has zeroes in its database, key or any file', async () => {
+    const { env, scene, archive } = await runningInstallation();
+    await scene.owner.upload(`/shows/${await scene.id('show')}/files`, 'rider.txt', 'No brown sweets');
+    await Command.run(env, 'backup', archive);
+    const whole = readFileSync(archive);
+    const { env: target } = await installationForTest();
+    const refuses = (bytes: Buffer, why: string) => expectRefused(archive, bytes, target, why);
+
+    for (const length of [whole.length - 2_048, whole.length / 2, 100]) {
+      await refuses(whole.subarray(0, length), 'not a whole Crew Manager backup');
+    }
+    await refuses(zeroed(whole, thirdPageOf(whole), 4_096), 'its database is damaged');
+    await refuses(zeroed(whole, whole.indexOf('Steep ramp'), 5), 'its database is damaged');
+    await refuses(zeroed(whole, whole.indexOf('No brown'), 2), 'rider.txt is damaged');
+    await refuses(zeroed(whole, 512, 8), 'its signing key is damaged');
+    const list = whole.indexOf('SHA256SUMS');
+    await refuses(zeroed(whole, list, whole.indexOf('crew.sqlite\0') - list), 'not a whole');
+
+    writeFileSync(archive, whole);
+    expect(await Command.run(target, 'restore', archive)).toMatchObject({ code: 0 });
+  });
+
+  it('take an archive of version 0.1.0, unless its database is damaged', async () => {
+    const archive = join((await installationForTest()).dataDir, 'crew.tar');
+    const { env } = await installationForTest();
+    const whole = firstRelease();
+    await expectRefused(archive, zeroed(whole, thirdPageOf(whole), 4_096), env, 'its database is damaged');
+    writeFileSync(archive, whole);
     expect(await Command.run(env, 'restore', archive)).toEqual({
-      code: 1,
-      output: expect.stringContaining('is not empty'),
+      code: 0,
+      output: expect.stringContaining('checked by size alone'),
     });
 
-    const { size } = statSync(archive);
-    const target = join(elsewhere, 'restored');
-    for (const length of [size - 2_048, Math.floor(size / 2), 100]) {
-      truncateSync(archive, length);
-      expect(await Command.run({ ...env, DATA_DIR: target }, 'restore', archive)).toEqual({
-        code: 1,
-        output: expect.stringContaining('not a whole Crew Manager backup'),
-      });
-      expect(readdirSync(target)).toEqual([]);
-    }
+    const pm = new Person(await Command.serve(env));
+    pm.token = (await pm.post('/auth/sign-in', { email: 'pat@example.com', password: PASSWORD })).token;
+    const [found] = (await pm.get('/search?q=gaffer')).items;
+    const show = `/shows/${found.show.id}`;
+    expect((await pm.get(`${show}/schedule-items`)).items).toMatchObject([
+      { label: 'Load In', startsAt: '2027-03-12T15:00:00.000Z' },
+    ]);
+    const [file] = (await pm.get(`${show}/files`)).items;
+    expect(await pm.get(`/files/${file.id}/content`)).toBe('1 Kick\n2 Snare\n');
   });
 });
 
-it.runIf(onPostgres)('move-to-postgres carries a stopped installation over whole, once', async () => {
-  const { env, server, scene, threadId } = await runningInstallation();
-  const database = await createPostgresDatabase();
-  onTestFinished(() => database.drop());
-  const movedEnv = { ...env, DATABASE_URL: database.url };
-  const before = await view(server, scene);
-  expect(await Command.run(movedEnv, 'move-to-postgres')).toEqual({
-    code: 1,
-    output: expect.stringContaining('Stop it first'),
+describe.runIf(onPostgres)('with PostgreSQL', () => {
+  it('restore leaves a database that has accounts alone, and the folder remembers its store', async () => {
+    const { env, archive } = await runningInstallation();
+    await Command.run(env, 'backup', archive);
+    const { env: target } = await installationForTest();
+    const inUse = { ...target, DATABASE_URL: env.DATABASE_URL };
+    expect(await Command.run(inUse, 'restore', archive)).toEqual(refusal('already has accounts'));
+    expect(await Command.run(target, 'restore', archive)).toMatchObject({ code: 0 });
+    for (const each of [env, target]) {
+      expect(await Command.run({ ...each, ...EMBEDDED })).toEqual(refusal('Set DATABASE_URL'));
+    }
   });
-  await server.end('SIGTERM');
 
-  expect(await Command.run(movedEnv, 'move-to-postgres')).toEqual({
-    code: 0,
-    output: expect.stringContaining('Moved'),
+  it('move-to-postgres carries a stopped installation over whole, and abandons the embedded one', async () => {
+    const { env, server, scene, threadId, archive } = await runningInstallation(EMBEDDED);
+    const movedEnv = { ...env, DATABASE_URL: (await installationForTest()).env.DATABASE_URL };
+    const before = await view(server, scene);
+    expect(await Command.run(movedEnv, 'move-to-postgres')).toEqual(refusal('Stop it first'));
+    await server.end('SIGTERM');
+    // A start on the empty database, by mistake, must not stand in the way.
+    await (await Command.serve(movedEnv)).end('SIGTERM');
+
+    expect(await Command.run(movedEnv, 'move-to-postgres')).toEqual({
+      code: 0,
+      output: expect.stringContaining('Moved'),
+    });
+    expect(await Command.run(movedEnv, 'move-to-postgres')).toEqual(refusal('already in PostgreSQL'));
+    expect(await Command.run(env)).toEqual(refusal('Set DATABASE_URL'));
+    expect(await Command.run(env, 'backup', archive)).toEqual(refusal('Set DATABASE_URL'));
+    const moved = await Command.serve(movedEnv);
+    expect(await view(moved, scene)).toEqual(before);
+    expect((await say(moved.as(scene.crew), threadId, 'Still here')).position).toBe(
+      before.messages.at(-1).position + 1,
+    );
   });
-  expect(await Command.run(movedEnv, 'move-to-postgres')).toEqual({
-    code: 1,
-    output: expect.stringContaining('already has accounts'),
-  });
-  const moved = await Command.serve(movedEnv);
-  expect(await view(moved, scene)).toEqual(before);
-  expect((await say(moved.as(scene.crew), threadId, 'Still here')).position).toBe(
-    before.messages.at(-1).position + 1,
-  );
 });
