@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { button } from './support/controls';
-import { crewOn, row, say, sayMany, talkbackOf } from './support/talkback';
+import { crewOn, notifications, row, say, sayMany, talkbackOf } from './support/talkback';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { env: { RATE_LIMITS: 'off' } } });
-
-async function notifications(page: Page) {
-  const bodies = await page.evaluate(async () =>
-    (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body),
-  );
-  return bodies.sort().join('\n');
-}
 
 async function chooseInShowMenu(page: Page, name: string) {
   await button(page, 'Show menu').click();

@@ -8,7 +8,7 @@ const NOTE_LIMIT = 5_000;
 const STORABLE = /^[^\0\uD800-\uDFFF]*$/u;
 const ONE_LINE = /^[^\r\n]*$/;
 
-function storableText(label: string, limit: number): z.ZodString {
+export function storableText(label: string, limit: number): z.ZodString {
   // Worded only when needed, since a phone takes a while to load its number formats.
   const tooLong = (): string => `${label} can be at most ${limit.toLocaleString('en-US')} characters`;
   return z

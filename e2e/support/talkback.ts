@@ -47,3 +47,11 @@ export async function act(page: Page, text: string, action: string) {
   await button(row(page, text), 'Message actions').click();
   await page.getByRole('menuitem', { name: action, exact: true }).click();
 }
+
+/** The texts in the system's tray, a line each. */
+export async function notifications(page: Page) {
+  const bodies = await page.evaluate(async () =>
+    (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body),
+  );
+  return bodies.sort().join('\n');
+}

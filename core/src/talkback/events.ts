@@ -9,7 +9,7 @@ export type OutgoingMessage = MessageInput & { threadId: string };
 
 /** What a device sends, and what each is acknowledged with. */
 interface TalkbackRequests {
-  /** Join while the thread is on screen: a socket in the room gets its events and not its notifications. */
+  /** Join while the thread is on screen: a socket in the room gets its events, and no notification of plain messages. */
   join: { payload: { threadId: string }; result: { revision: number } };
   leave: { payload: { threadId: string }; result: object };
   message: { payload: OutgoingMessage; result: { message: Message } };

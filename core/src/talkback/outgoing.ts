@@ -1,12 +1,21 @@
 import type { OutboxKind } from '../outbox/entry';
+import { toInstant } from '../time/instants';
 import type { Ask, OutgoingMessage } from './events';
-import type { Attachment, Message, Quote } from './schemas';
+import type { Attachment, Message } from './schemas';
+import type { MessagePlace } from './thread';
+
+/** The message that an unsent reply answers. Its text is looked up when drawn, since it may be deleted. */
+export type ReplyTarget = MessagePlace & Pick<Message, 'senderName'>;
 
 /** `file` and `quote` only draw the message while it waits. */
-export type QueuedMessage = OutgoingMessage & { writtenAt: string; file?: Attachment; quote?: Quote };
+export type QueuedMessage = OutgoingMessage & {
+  writtenAt: string;
+  file?: Attachment;
+  quote?: Omit<ReplyTarget, 'id'>;
+};
 
 interface TalkbackKinds {
-  message: OutboxKind<QueuedMessage>;
+  message: { send(message: QueuedMessage): Promise<Message> } & OutboxKind<QueuedMessage>;
   confirmation: OutboxKind<{ threadId: string; messageId: string; clientId: string }>;
   read: OutboxKind<{ messageIds: string[] }>;
   seen: OutboxKind<{ threadId: string; position: number }>;
@@ -19,14 +28,18 @@ const receiptLane = (): string => 'receipts';
 export function talkbackKinds(
   ask: Ask,
   delivered: (message: Message) => Promise<void> | void,
+  now: () => number,
 ): TalkbackKinds {
   return {
     message: {
       name: 'message',
       lane: threadLane,
       async send({ threadId, clientId, kind, body, fileId, replyToId, writtenAt }) {
-        const message = { threadId, clientId, kind, body, fileId, replyToId, writtenAt } as OutgoingMessage;
-        await delivered((await ask(kind === 'quick' ? 'quick-reply' : 'message', message)).message);
+        const written = { threadId, clientId, kind, body, fileId, replyToId, writtenAt };
+        const outgoing = { ...written, sentAt: toInstant(now()) } as OutgoingMessage;
+        const { message } = await ask(kind === 'quick' ? 'quick-reply' : 'message', outgoing);
+        await delivered(message);
+        return message;
       },
     },
     confirmation: {

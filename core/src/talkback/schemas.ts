@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientId, id, instant, paragraph } from '../fields';
+import { clientId, id, instant, paragraph, storableText } from '../fields';
 import { PAGE_LIMIT } from '../paging';
 import { QUICK_REPLIES } from './quick-replies';
 
@@ -60,13 +60,26 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 const messageBody = paragraph('A message', BODY_LIMIT);
-const sent = { clientId, replyToId: id.nullish(), writtenAt: instant.nullish() };
+const caption = storableText('A message', BODY_LIMIT).default('');
+const sent = {
+  clientId,
+  replyToId: id.nullish(),
+  writtenAt: instant.nullish(),
+  /** The time of sending by the clock that gave `writtenAt`, so that a wrong clock cancels out. */
+  sentAt: instant.nullish(),
+};
 const noFile = z.null('Send a file with the kind "file"').optional();
 
 export const messageInput = z.discriminatedUnion(
   'kind',
   [
-    z.object({ ...sent, kind: z.enum(['text', 'announcement']), body: messageBody, fileId: noFile }),
+    z.object({ ...sent, kind: z.literal('text'), body: messageBody, fileId: noFile }),
+    z
+      .object({ ...sent, kind: z.literal('announcement'), body: caption, fileId: id.nullish() })
+      .refine(({ body, fileId }) => body !== '' || fileId, {
+        path: ['body'],
+        error: 'A message is required',
+      }),
     z.object({
       ...sent,
       kind: z.literal('quick'),
@@ -76,7 +89,7 @@ export const messageInput = z.discriminatedUnion(
     z.object({
       ...sent,
       kind: z.literal('file'),
-      body: z.string().trim().pipe(z.literal('').or(messageBody)).default(''),
+      body: caption,
       fileId: z.string('Choose a file to send').pipe(id),
     }),
   ],

@@ -113,6 +113,18 @@ export function findMessage(thread: Thread, id: string): Message | undefined {
   return thread.pinned.find(matches) ?? thread.messages.find(matches);
 }
 
+/** Where a message stood. Without a revision, the thread is taken to be as recent as the message. */
+export type MessagePlace = Pick<Message, 'id' | 'position'> & { revision?: number };
+
+/** False also where the device cannot tell, because it does not hold that part of the thread. */
+export function wasDeleted(
+  thread: Thread | undefined,
+  { id, position, revision = 0 }: MessagePlace,
+): boolean {
+  if (!thread || thread.revision < revision) return false;
+  return isInRun(thread, position) && !findMessage(thread, id);
+}
+
 /** Whether an event cannot be applied as it is, and the device must fetch the changes instead. */
 export function needsCatchUp(thread: Thread, event: ThreadChanges): boolean {
   if (event.revision <= thread.revision) return false;

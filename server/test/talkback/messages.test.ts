@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { addMinutes, minutesBetween } from '@crew/core/time/instants';
 import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import { BODY_LIMIT } from '@crew/core/talkback/schemas';
 import { describe, expect, test } from 'vitest';
@@ -119,6 +121,42 @@ describe('sending', () => {
     const late = await say(sam, show, 'On my way', { writtenAt: '2027-03-12T09:30:00-06:00' });
     const early = await say(sam, show, 'On my way', { writtenAt: '2030-01-01T00:00:00Z' });
     expect([late.writtenAt, early.writtenAt]).toEqual(['2027-03-12T15:30:00.000Z', early.createdAt]);
+  });
+
+  test.each([-600, 600])('a clock that is out by %i minutes changes no written time', async (minutes) => {
+    const { sam, show } = await showWithCrew(server);
+    const onDevice = (ago: number) => addMinutes(server.clock.now(), minutes - ago);
+    const live = await say(sam, show, 'On my way', { writtenAt: onDevice(0), sentAt: onDevice(0) });
+    const late = await say(sam, show, 'On my way', { writtenAt: onDevice(10), sentAt: onDevice(0) });
+    expect(minutesBetween(live.writtenAt, live.createdAt)).toBeCloseTo(0);
+    expect(minutesBetween(late.writtenAt, late.createdAt)).toBeCloseTo(10);
+  });
+
+  test('deleting a message erases the file uploaded with it, and not one shared from Files', async () => {
+    const { pm, sam, show } = await showWithCrew(server);
+    const files = `/shows/${show.id}/files`;
+    const photo = (await sam.upload(files, 'Dock.png', 'photo bytes')).body;
+    const rider = (await sam.upload(files, 'Rider.pdf', 'rider')).body;
+    const own = await say(sam, show, '', { kind: 'file', fileId: photo.id, clientId: photo.clientId });
+    const shared = await say(sam, show, '', { kind: 'file', fileId: rider.id });
+    const again = await say(pm, show, '', { kind: 'announcement', fileId: photo.id });
+    await say(sam, show, 'Seen', { replyToId: again.id });
+    const { storageKey } = await server.context.store.db
+      .selectFrom('files')
+      .selectAll()
+      .where('id', '=', photo.id)
+      .executeTakeFirst();
+    const isOnDisk = () =>
+      readdirSync(server.context.folder.files, { recursive: true }).some((name) => name.includes(storageKey));
+    expect(isOnDisk()).toBe(true);
+
+    await pm.delete(`/messages/${own.id}`);
+    await pm.delete(`/messages/${shared.id}`);
+    expect((await pm.get(files)).items).toMatchObject([{ name: 'Rider.pdf' }]);
+    expect(isOnDisk()).toBe(false);
+    const { messages } = await fetchThread(pm, show);
+    expect(messages).toMatchObject([{ id: again.id, fileId: null, assignedCount: 1 }, { body: 'Seen' }]);
+    expect(JSON.stringify(messages)).not.toContain('Dock.png');
   });
 
   test('a flood is slowed, while repeats and other people are not', async () => {

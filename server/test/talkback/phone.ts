@@ -26,6 +26,7 @@ export class Phone {
   private kinds = talkbackKinds(
     (name, payload) => this.ask(name, payload),
     (message) => (message.threadId === this.show.threadId ? this.sync.acknowledge(message) : undefined),
+    Date.now,
   );
   private socket;
   private saved = 'null';

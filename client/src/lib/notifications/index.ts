@@ -50,7 +50,7 @@ export async function registerDevice(): Promise<void> {
 }
 
 export function targetOf({ showId, message }: Notification): Target {
-  return { showId, messageId: message?.id };
+  return { showId, threadId: message?.threadId, messageId: message?.id };
 }
 
 function isWanted(kind: NotificationKind): boolean {
@@ -58,15 +58,41 @@ function isWanted(kind: NotificationKind): boolean {
   return !toggle || usePreferences.getState().notifications[toggle.name] !== false;
 }
 
+const hushed: string[] = [];
+
+/** Call while the foot of a thread is in view, where what arrives needs no notification. Returns a function that stops. */
+export function hush(threadId: string): () => void {
+  const stopInOtherWindows = notifier.hush?.(threadId);
+  hushed.push(threadId);
+  return () => {
+    hushed.splice(hushed.indexOf(threadId), 1);
+    stopInOtherWindows?.();
+  };
+}
+
+export function isInView({ kind, message }: Notification): boolean {
+  return kind !== 'nudge' && message !== undefined && hushed.includes(message.threadId);
+}
+
+/** Showing one takes a moment, and a dismissal that overtook it would leave it in the tray. */
+let tray: Promise<unknown> = Promise.resolve();
+
 /** The device's end of the server's `notify`. */
-export async function raiseNotification(notification: Notification): Promise<void> {
+export function raiseNotification(notification: Notification): void {
   const { kind, replacesId } = notification;
-  if ((await readPermission()) !== 'granted') return;
-  if (replacesId) await notifier.dismiss((id) => id === replacesId);
-  if (isWanted(kind)) await notifier.show(notification, targetOf(notification));
+  const wanted = isWanted(kind) && !isInView(notification);
+  if (replacesId) dismissNotifications((id) => id === replacesId);
+  if (!wanted) return;
+  inTurn(async () => {
+    if ((await readPermission()) === 'granted') await notifier.show(notification, targetOf(notification));
+  });
 }
 
 export function dismissNotifications(chosen: (id: string, target: Target) => boolean): void {
-  // One that cannot be taken down is left for the user to clear.
-  notifier.dismiss(chosen).catch(() => undefined);
+  inTurn(() => notifier.dismiss(chosen));
+}
+
+function inTurn(work: () => Promise<unknown>): void {
+  // The badges still tell of one that is not shown, and one that is not taken down is left for the user.
+  tray = tray.then(work).catch(() => undefined);
 }

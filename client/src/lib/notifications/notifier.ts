@@ -49,6 +49,8 @@ export const notifier: Notifier = {
     });
   },
 
+  shown: async () => (await Notifications.getPresentedNotificationsAsync()).map(targetOf),
+
   async dismiss(chosen) {
     for (const shown of await Notifications.getPresentedNotificationsAsync()) {
       const { identifier } = shown.request;

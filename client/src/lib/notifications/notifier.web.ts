@@ -13,6 +13,10 @@ async function isHushed(threadId: string): Promise<boolean> {
   return held.some(({ name }) => name === onScreen(threadId));
 }
 
+async function inTray(): Promise<Notification[]> {
+  return (await (await worker?.ready)?.getNotifications()) ?? [];
+}
+
 export const notifier: Notifier = {
   hint: 'Allow them in this browser’s settings for this site.',
 
@@ -40,11 +44,10 @@ export const notifier: Notifier = {
     });
   },
 
+  shown: async () => (await inTray()).map(({ data }) => data as Target),
+
   async dismiss(chosen) {
-    const registration = await worker?.ready;
-    for (const shown of (await registration?.getNotifications()) ?? []) {
-      if (chosen(shown.tag, shown.data as Target)) shown.close();
-    }
+    for (const shown of await inTray()) if (chosen(shown.tag, shown.data as Target)) shown.close();
   },
 
   onOpen(listener) {

@@ -3,7 +3,7 @@ import type { Notification } from '@crew/core/talkback/notifications';
 export type Permission = 'granted' | 'refused' | 'unasked' | 'unavailable';
 
 /** Where a tap on a notification leads. */
-export type Target = { showId: string; messageId?: string };
+export type Target = { showId: string; threadId?: string; messageId?: string };
 
 /** Raises notifications on this device. Nothing wakes a closed app, since no push service is used. */
 export interface Notifier {
@@ -13,6 +13,8 @@ export interface Notifier {
   askPermission(): Promise<unknown>;
   /** One with the same id takes the place of the one shown. */
   show(notification: Notification, target: Target): Promise<unknown>;
+  /** Those still in the tray. */
+  shown(): Promise<Target[]>;
   dismiss(chosen: (id: string, target: Target) => boolean): Promise<unknown>;
   /** Keeps this device's other windows, if it can have any, quiet about a thread that is on screen. */
   hush?(threadId: string): () => void;

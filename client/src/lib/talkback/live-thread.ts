@@ -5,10 +5,10 @@ import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
 import { createStore } from 'zustand';
 import { api } from '@/lib/api';
-import { notifier } from '@/lib/notifications/notifier';
 import { queryClient } from '@/lib/queries';
 import { askSocket, getSocket } from '@/lib/socket';
 import { schedule } from '@/lib/timers';
+import { forgetMessages } from './withdrawal';
 
 /** How many of a thread's latest messages stay on the device. */
 const KEPT_MESSAGES = 60;
@@ -47,7 +47,7 @@ export class LiveThread {
       transport: {
         join: async () => this.watchers > 0 && this.socket.connected && askSocket('join', { threadId }),
         fetchPage: (query) => api.get<ThreadPage>(`/threads/${threadId}/messages`, query),
-        fetchChanges: (since) => api.get<ChangesReply>(`/threads/${threadId}/changes`, { since }),
+        fetchChanges: (since) => this.fetchChanges(since),
       },
       schedule,
       cached: this.copy,
@@ -57,15 +57,13 @@ export class LiveThread {
     for (const event of EVENTS) this.socket.on(event, this.receive);
   }
 
-  /** Follows the thread as it happens, in place of its notifications. Returns a function that stops. */
+  /** Follows the thread as it happens, in place of notifications of plain messages. Returns a function that stops. */
   watch(): () => void {
     const catchUp = (): void => void this.sync.catchUp();
-    const stopHushing = notifier.hush?.(this.ref.threadId);
     this.watchers += 1;
     this.socket.on('connect', catchUp);
     catchUp();
     return () => {
-      stopHushing?.();
       this.watchers -= 1;
       this.socket.off('connect', catchUp);
       // A socket that cannot be told has left its rooms anyway.
@@ -94,6 +92,13 @@ export class LiveThread {
     this.applyArrived();
     this.sync.stop();
     for (const event of EVENTS) this.socket.off(event, this.receive);
+  }
+
+  private async fetchChanges(since: number): Promise<ChangesReply> {
+    const reply = await api.get<ChangesReply>(`/threads/${this.ref.threadId}/changes`, { since });
+    // They may have been deleted while this device could not be told.
+    if ('removedIds' in reply) forgetMessages(reply.removedIds);
+    return reply;
   }
 
   private get copy(): Thread | undefined {

@@ -1,19 +1,31 @@
 import type { FileAsset } from '@crew/core/files/schemas';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
+import { ACKNOWLEDGEMENT_MS } from '@crew/core/outbox/outbox';
 import type { Ask } from '@crew/core/talkback/events';
-import { talkbackKinds, type QueuedMessage } from '@crew/core/talkback/outgoing';
+import { talkbackKinds, type QueuedMessage, type ReplyTarget } from '@crew/core/talkback/outgoing';
 import { quoteOf } from '@crew/core/talkback/rules';
-import { messageInput, type Message } from '@crew/core/talkback/schemas';
+import { messageInput, type Message, type Quote } from '@crew/core/talkback/schemas';
+import { findMessage, wasDeleted, type Thread } from '@crew/core/talkback/thread';
+import { toInstant } from '@crew/core/time/instants';
 import { newId } from '@/lib/ids';
 import { defineQueue } from '@/lib/outbox';
 import { getMe } from '@/lib/session';
 import { askSocket } from '@/lib/socket';
+import type { Intent } from './drafts';
+import { entryOf, HOLD_MS, waitForEarlierFiles, waitForEarlierMessages } from './send-order';
 import { acknowledge } from './threads';
 import { refreshInbox } from './unread';
 
-const kinds = talkbackKinds(askSocket as Ask, acknowledge);
+const kinds = talkbackKinds(askSocket as Ask, acknowledge, () => Date.now());
 
-export const messageQueue = defineQueue(kinds.message);
+export const messageQueue = defineQueue<QueuedMessage>({
+  ...kinds.message,
+  timeoutMs: HOLD_MS + ACKNOWLEDGEMENT_MS,
+  async send(message) {
+    await waitForEarlierFiles(message.clientId);
+    return kinds.message.send(message);
+  },
+});
 export const confirmationQueue = defineQueue(kinds.confirmation);
 export const readQueue = defineQueue(kinds.read);
 export const seenQueue = defineQueue({ ...kinds.seen, release: () => refreshInbox() });
@@ -21,29 +33,47 @@ export const seenQueue = defineQueue({ ...kinds.seen, release: () => refreshInbo
 interface Written {
   kind: 'text' | 'announcement' | 'quick';
   body: string;
-  replyTo?: Message;
+  replyTo?: ReplyTarget;
 }
 
 /** Throws at once what the server would refuse, and rejects if the device cannot store it. */
 export function sendMessage(threadId: string, { kind, body, replyTo }: Written): Promise<void> {
   const { data, error } = messageInput.safeParse({ clientId: newId(), kind, body, replyToId: replyTo?.id });
   if (error) throw new Error(error.issues[0]?.message);
-  const quote = replyTo && quoteOf(replyTo);
-  return messageQueue.add(data.clientId, { ...data, threadId, quote, writtenAt: new Date().toISOString() });
+  return messageQueue.add(data.clientId, {
+    ...data,
+    threadId,
+    quote: replyTo,
+    writtenAt: new Date().toISOString(),
+  });
 }
 
 /** Posts a finished upload. The message takes the upload's client id, so repeating this posts it once. */
-export function sendFileMessage(threadId: string, file: FileAsset): Promise<void> {
-  const { id: fileId, clientId, name, mimeType, sizeBytes } = file;
-  return messageQueue.add(`message-${clientId}`, {
+export async function postFile(
+  threadId: string,
+  file: FileAsset,
+  { announcing, replyTo }: Intent,
+): Promise<Message> {
+  const { id: fileId, clientId } = file;
+  await waitForEarlierMessages(clientId);
+  return kinds.message.send({
     threadId,
     clientId,
-    kind: 'file',
+    kind: announcing ? 'announcement' : 'file',
     body: '',
     fileId,
-    file: { name, mimeType, sizeBytes },
-    writtenAt: new Date().toISOString(),
+    replyToId: replyTo?.id,
+    // An entry's place in the queue is the time when it was added.
+    writtenAt: toInstant(entryOf('upload', clientId)?.order ?? Date.now()),
   });
+}
+
+/** What an unsent reply quotes, as the thread now stands. Undefined once that has been deleted. */
+export function currentQuote(thread: Thread | undefined, target: ReplyTarget): Quote | undefined {
+  const message = thread && findMessage(thread, target.id);
+  if (message) return quoteOf(message);
+  const { senderName, position } = target;
+  return wasDeleted(thread, target) ? undefined : { senderName, position, body: 'An earlier message' };
 }
 
 export function confirmAnnouncement({ id: messageId, threadId }: Message): Promise<void> {
@@ -67,6 +97,7 @@ export function listedMessageOf(queued: OutboxEntry<QueuedMessage>): ListedMessa
     senderName: member.displayName,
     fileId,
     replyToId,
+    quote: undefined,
     pinned: false,
     pinnedBy: null,
     pinnedAt: null,

@@ -86,8 +86,16 @@ export function fetchMessage(id: string): Promise<Message> {
   return api.get<Message>(`/messages/${encodeURIComponent(id)}`);
 }
 
-export function nudge(message: Message): Promise<Nudge> {
-  return api.post<Nudge>(`/messages/${message.id}/nudges`);
+export type NudgeOutcome = Nudge & { at: string };
+
+/** The latest nudge that this device made. It is kept, since the server refuses another within a minute. */
+export function lastNudge(showId: string, message: Message): NudgeOutcome | undefined {
+  return queryClient.getQueryData<NudgeOutcome>(['nudge', showId, message.id]);
+}
+
+export async function nudge(showId: string, message: Message): Promise<void> {
+  const outcome = await api.post<Nudge>(`/messages/${message.id}/nudges`);
+  queryClient.setQueryData(['nudge', showId, message.id], { ...outcome, at: new Date().toISOString() });
 }
 
 export async function setPinned(message: Message, pinned: boolean): Promise<void> {

@@ -2,6 +2,7 @@ import type { FileAsset } from '@crew/core/files/schemas';
 import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, formatSize } from '@crew/core/files/size';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import type { Page } from '@crew/core/paging';
+import { isTemporary } from '@crew/core/refusal';
 import { api } from '@/lib/api';
 import { deleteFile } from '@/lib/files';
 import { newId } from '@/lib/ids';
@@ -10,12 +11,27 @@ import { messageOf, showToast } from '@/lib/overlays';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import { applyChange } from '@/lib/queries/changes';
 import { accountScope, onAccountCleared } from '@/lib/storage';
-import { sendFileMessage } from '@/lib/talkback/outgoing';
+import { postFile } from '@/lib/talkback/outgoing';
 import { keptFiles } from './kept-files';
 import { keyOf, sendUpload, stopSending, type Upload } from './sending';
 
 export type WaitingUpload = OutboxEntry<Upload>;
-type Destination = Pick<Upload, 'showId' | 'threadId'>;
+type Destination = Pick<Upload, 'showId' | 'threadId' | 'intent'>;
+
+/** Files that are on the server while their message is not, so that trying again does not send the bytes again. */
+const uploaded = new Map<string, FileAsset>();
+
+async function postToThread(upload: Upload, threadId: string, file: FileAsset): Promise<void> {
+  uploaded.set(keyOf(upload), file);
+  try {
+    const message = await postFile(threadId, file, upload.intent ?? {});
+    // An earlier try arrived and has been deleted since, so this one must not bring the file back.
+    if (message.deleted) await deleteFile(file).catch(() => undefined);
+  } catch (error) {
+    if (!isTemporary(error)) uploaded.delete(keyOf(upload));
+    throw error;
+  }
+}
 
 const queue = defineQueue<Upload>({
   name: 'upload',
@@ -23,14 +39,15 @@ const queue = defineQueue<Upload>({
   lane: ({ threadId }) => `uploads/${threadId ?? 'files'}`,
   timeoutMs: null,
   async send(upload) {
-    const file = await sendUpload(upload);
+    const file = uploaded.get(keyOf(upload)) ?? (await sendUpload(upload));
     if (accountScope() !== upload.scope) throw new Error('The account changed during the upload.');
-    if (upload.threadId) await sendFileMessage(upload.threadId, file);
+    if (upload.threadId) await postToThread(upload, upload.threadId, file);
     // Awaited, so that the list has the file before its waiting row goes.
     await applyChange({ subject: 'files', showId: upload.showId });
   },
   release(upload) {
     stopSending(keyOf(upload));
+    uploaded.delete(keyOf(upload));
     return keptFiles.drop(keyOf(upload));
   },
 });
@@ -40,11 +57,11 @@ onAccountCleared(stopSending);
 /** Keeps a copy of the file and queues it. With an earlier upload's `clientId`, it takes that one's place. */
 export async function queueUpload(
   { source, name, mimeType, sizeBytes }: PickedFile,
-  { showId, threadId }: Destination,
+  destination: Destination,
   clientId: string = newId(),
 ): Promise<void> {
   if (sizeBytes > FILE_LIMIT_BYTES) throw new Error(`${FILE_TOO_LARGE}. ${name} is larger.`);
-  const upload = { clientId, scope: accountScope(), showId, threadId, name, mimeType, sizeBytes };
+  const upload = { clientId, scope: accountScope(), ...destination, name, mimeType, sizeBytes };
   try {
     await keptFiles.keep(keyOf(upload), source);
     await queue.add(`upload-${clientId}`, upload);

@@ -3,6 +3,7 @@ import { invalid, isTemporary, Refusal } from '@crew/core/refusal';
 import { create } from 'zustand';
 import { api } from '@/lib/api';
 import type { PickedFile } from '@/lib/pickers/picked-file';
+import type { Intent } from '@/lib/talkback/drafts';
 import { keptFiles } from './kept-files';
 import { transfer } from './transfer';
 
@@ -18,6 +19,7 @@ export interface Upload extends Omit<PickedFile, 'source'> {
   showId: string;
   /** The thread that gets a message once the file is ready. */
   threadId?: string;
+  intent?: Intent;
 }
 
 /** The share sent, from 0 to 1, of each running transfer by its client id. */

@@ -1,20 +1,49 @@
+import { quoteOf } from '@crew/core/talkback/rules';
+import { announce, roomsOfShow } from '../../realtime/announce';
 import type { Tx } from '../../store/store';
 import { announceUnread } from './message-notifications';
-import { wordsColumn } from './rows';
-import { lockThread } from './threads';
+import { toMessage, wordsColumn, type MessageRow } from './rows';
+import { lockThread, type LockedThread } from './threads';
 
-/** The messages that carried a deleted file stay, with their captions. */
+/** The messages that carried a deleted file stay, with their captions. Answers whether there were any. */
+async function takeFromMessages(tx: Tx, thread: LockedThread, fileId: string): Promise<boolean> {
+  const carriers = await tx.db.selectFrom('messages').selectAll().where('fileId', '=', fileId).execute();
+  for (const carrier of carriers) {
+    const detached = { fileId: null, file: null, words: wordsColumn(carrier.body) };
+    const quote = JSON.stringify(quoteOf(toMessage({ ...carrier, ...detached })));
+    await thread.change((eb) => eb('id', '=', carrier.id), detached);
+    // Without a caption, a quote holds the file's name.
+    if (carrier.body === '') await thread.change((eb) => eb('replyToId', '=', carrier.id), { quote });
+  }
+  return carriers.length > 0;
+}
+
 export async function detachFile(tx: Tx, threadId: string, fileId: string): Promise<void> {
   const thread = await lockThread(tx, threadId);
-  const carriers = await tx.db
-    .selectFrom('messages')
-    .select(['id', 'body'])
-    .where('fileId', '=', fileId)
-    .execute();
-  if (carriers.length === 0) return;
-  for (const { id, body } of carriers) {
-    await thread.change((eb) => eb('id', '=', id), { fileId: null, file: null, words: wordsColumn(body) });
-  }
+  if (!(await takeFromMessages(tx, thread, fileId))) return;
   await thread.publish('message');
   announceUnread(tx, threadId, thread.audience.memberIds);
+}
+
+/**
+ * Deletes the file that was uploaded with a message: its sender's, under the same client id. One that was
+ * shared from Files stays. Answers with the key of the bytes, to be removed after the commit.
+ */
+export async function deleteOwnFile(
+  tx: Tx,
+  thread: LockedThread,
+  { fileId, senderId, clientId }: MessageRow,
+): Promise<string | undefined> {
+  if (!fileId || !senderId || !clientId) return undefined;
+  const own = { id: fileId, uploadedBy: senderId, clientId };
+  const file = await tx.db
+    .selectFrom('files')
+    .select('storageKey')
+    .where((eb) => eb.and(own))
+    .executeTakeFirst();
+  if (!file) return undefined;
+  await takeFromMessages(tx, thread, fileId);
+  await tx.db.deleteFrom('files').where('id', '=', fileId).execute();
+  announce(tx, roomsOfShow(thread.audience), { subject: 'files', showId: thread.audience.showId });
+  return file.storageKey;
 }

@@ -1,15 +1,25 @@
 import { forbidden } from '@crew/core/refusal';
 import { mayDelete } from '@crew/core/talkback/rules';
 import type { Actor } from '../../access/actor';
+import { checkedWrite } from '../../access/checked-write';
+import type { Context } from '../../context';
 import { roomsOfShow } from '../../realtime/announce';
 import type { Tx } from '../../store/store';
+import { removeBytes } from '../files/storage';
 import { announceOwed } from './announcements';
 import { announceArrival } from './arrivals';
+import { deleteOwnFile } from './attachments';
 import { eraseMessage } from './erase';
 import { lockMessage } from './lock-message';
 import { announceUnread } from './message-notifications';
 
-export async function deleteMessage(tx: Tx, actor: Actor, id: string): Promise<void> {
+export async function deleteMessage({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
+  const storageKey = await checkedWrite(store, actor, (tx) => withdraw(tx, actor, id));
+  if (storageKey) await removeBytes(folder, storageKey);
+}
+
+/** Answers with the key of the file that went with the message, if one did. */
+async function withdraw(tx: Tx, actor: Actor, id: string): Promise<string | undefined> {
   const { thread, message } = await lockMessage(tx, actor, id);
   if (!mayDelete(message, { id: actor.memberId, role: actor.role })) {
     throw forbidden(
@@ -18,9 +28,10 @@ export async function deleteMessage(tx: Tx, actor: Actor, id: string): Promise<v
         : 'You can delete only your own messages',
     );
   }
-  if (message.deleted) return;
+  if (message.deleted) return undefined;
   thread.requireWritable();
   await eraseMessage(tx, thread, id);
+  const storageKey = await deleteOwnFile(tx, thread, message);
   await thread.publish('message');
 
   const { memberIds, crewIds } = thread.audience;
@@ -29,4 +40,5 @@ export async function deleteMessage(tx: Tx, actor: Actor, id: string): Promise<v
   announceUnread(tx, thread.id, memberIds);
   announceArrival(tx, thread.audience, message);
   if (message.kind === 'announcement') announceOwed(tx, thread, crewIds);
+  return storageKey;
 }

@@ -23,7 +23,7 @@ export function notificationOf(kind: NotificationKind, audience: Audience, messa
 }
 
 export function mailTextOf(message: Message): string {
-  return `${message.senderName}: ${message.body}`;
+  return `${message.senderName}: ${message.body || excerpt(message)}`;
 }
 
 /** A new message, with the people that it may mention. */
@@ -33,8 +33,9 @@ export interface Sent {
 }
 
 /**
- * Each socket hears of a message once: those in the room by its event, the rest by a notification,
- * or by `unread` where the show is muted. Mentions and announcements get through a mute.
+ * A plain message reaches those in the room by its event, and the rest by a notification, or by `unread` where
+ * the show is muted. Mentions and announcements get through a mute, and go to the room too: only a device
+ * knows whether the foot of its thread is in view.
  */
 export async function notifyOfMessages(
   tx: Tx,
@@ -54,7 +55,7 @@ export async function notifyOfMessages(
     const others = called.filter((memberId) => memberId !== message.senderId);
     if (others.length > 0) {
       const notification = notificationOf(isAnnouncement ? 'announcement' : 'mention', audience, message);
-      await notify(tx, reach, others, notification, { except, mailText: mailTextOf(message) });
+      await notify(tx, reach, others, notification, { mailText: mailTextOf(message) });
     }
     if (isAnnouncement) announceOwed(tx, thread, audience.crewIds);
     else plain.push({ message, told: others.concat(message.senderId ?? []).map(rooms.member) });

@@ -64,7 +64,7 @@ export function messageRoutes(api: Api, context: Context): void {
     '/messages/:id',
     { schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await checkedWrite(store, actor, (tx) => deleteMessage(tx, actor, params.id));
+      await deleteMessage(context, actor, params.id);
       return reply.code(204).send();
     },
   );

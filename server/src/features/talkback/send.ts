@@ -5,6 +5,7 @@ import type { OutgoingMessage } from '@crew/core/talkback/events';
 import { findMentions, mentionChoices } from '@crew/core/talkback/mentions';
 import { quoteOf } from '@crew/core/talkback/rules';
 import type { Attachment, Message, Person } from '@crew/core/talkback/schemas';
+import { millisecondsOf, toInstant } from '@crew/core/time/instants';
 import { requireManager, type Actor } from '../../access/actor';
 import { loadActors, maySee } from '../../access/batches';
 import { requireShow } from '../../access/shows';
@@ -101,9 +102,10 @@ async function canOpenThread(db: Db, actor: Actor, threadId: string): Promise<bo
 async function draftOf(
   tx: Tx,
   { audience }: LockedThread,
-  { clientId, kind, body, fileId, writtenAt }: OutgoingMessage,
+  input: OutgoingMessage,
   people: Person[],
 ): Promise<Omit<NewMessage, 'id'>> {
+  const { clientId, kind, body, fileId } = input;
   const file = fileId ? await attachmentOf(tx.db, audience.showId, fileId) : undefined;
   const mentions = people.length > 0 ? findMentions(body, mentionChoices(people)) : [];
   const isAnnouncement = kind === 'announcement';
@@ -112,14 +114,20 @@ async function draftOf(
     kind,
     body,
     words: wordsColumn(file ? `${body} ${file.name}` : body),
-    // A device whose clock is ahead cannot have written it later than now.
-    writtenAt: writtenAt && writtenAt < tx.now ? writtenAt : tx.now,
+    writtenAt: whenWritten(input, tx.now),
     fileId: fileId ?? null,
     file: file ? JSON.stringify(file) : null,
     mentions: mentions.length > 0 ? JSON.stringify(mentions) : null,
     confirmedCount: isAnnouncement ? 0 : null,
     assignedCount: isAnnouncement ? await countCrew(tx.db, audience.showId) : null,
   };
+}
+
+/** By the server's clock. A device's own may be wrong, but still measures how long the message waited. */
+function whenWritten({ writtenAt, sentAt }: OutgoingMessage, now: string): string {
+  if (!writtenAt) return now;
+  const waitedMs = millisecondsOf(sentAt ?? now) - millisecondsOf(writtenAt);
+  return waitedMs > 0 ? toInstant(Math.max(0, millisecondsOf(now) - waitedMs)) : now;
 }
 
 async function attachmentOf(db: Db, showId: string, fileId: string): Promise<Attachment> {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { quoteOf } from '@crew/core/talkback/rules';
-import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import { notify, type Reach } from '../notifications/notify';
 import { eraseMessage } from './erase';
@@ -68,10 +67,7 @@ export async function writeSystemPost(
     };
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
     // Those who were away for the whole run of changes missed nothing if it came to nothing.
-    await notify(tx, reach, others, notification, {
-      affects: post && affects,
-      except: [rooms.thread(thread.id)],
-    });
+    await notify(tx, reach, others, notification, { affects: post && affects });
   }
   announceUnread(tx, thread.id, [byMemberId]);
   return post?.id ?? null;

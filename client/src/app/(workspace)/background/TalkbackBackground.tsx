@@ -1,17 +1,19 @@
+import type { Changed } from '@crew/core/changes';
 import type { TalkbackEvents } from '@crew/core/talkback/events';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
-import { dismissNotifications, raiseNotification, targetOf } from '@/lib/notifications';
+import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/lib/notifications';
 import { notifier } from '@/lib/notifications/notifier';
 import type { Target } from '@/lib/notifications/types';
 import { getOutbox } from '@/lib/outbox';
-import { showToast } from '@/lib/overlays';
+import { hideToast, showToast, useOverlays } from '@/lib/overlays';
 import { getSocket } from '@/lib/socket';
 import { keepInboxCopy } from '@/lib/talkback/queries';
 import { refreshThread } from '@/lib/talkback/threads';
 import { refreshInbox } from '@/lib/talkback/unread';
+import { dismissLostShows, forgetMessages, refreshSearch } from '@/lib/talkback/withdrawal';
 
 const REFRESH_EVERY_MS = 2_000;
 
@@ -28,7 +30,15 @@ export function TalkbackBackground(): null {
 
   const keepInboxCopySoon = useDebouncedCallback(keepInboxCopy, REFRESH_EVERY_MS);
 
+  const forgetLostShowsSoon = useThrottledCallback(() => {
+    refreshSearch();
+    // Reconnecting tries again.
+    dismissLostShows().catch(() => undefined);
+  }, REFRESH_EVERY_MS);
+
   useEffect(() => {
+    let nudged: { messageId?: string; toastId?: number } = {};
+
     function open({ showId, messageId }: Target): void {
       navigation.navigate('Show', { showId, messageId, tab: messageId ? 'talkback' : 'schedule' });
     }
@@ -40,33 +50,51 @@ export function TalkbackBackground(): null {
 
     function onNotification(notification: Notification): void {
       const { kind, body, showId, message } = notification;
-      if (message) onChanged({ threadId: message.threadId, showId });
+      if (message && !isInView(notification)) onChanged({ threadId: message.threadId, showId });
       // The PM is told that a nudge arrived, so it shows even where notifications are refused.
-      if (kind === 'nudge') showToast(body, { label: 'Open', onPress: () => open(targetOf(notification)) });
-      // The badges still tell of one that the system would not show.
-      raiseNotification(notification).catch(() => undefined);
+      if (kind === 'nudge') {
+        showToast(body, { label: 'Open', onPress: () => open(targetOf(notification)) });
+        nudged = { messageId: message?.id, toastId: useOverlays.getState().toast?.id };
+      }
+      raiseNotification(notification);
     }
 
     function onWithdrawn({ threadId, ids }: TalkbackEvents['withdrawn']): void {
-      dismissNotifications((id, { messageId = id }) => ids.includes(messageId));
+      if (ids.includes(nudged.messageId ?? '') && useOverlays.getState().toast?.id === nudged.toastId)
+        hideToast();
+      forgetMessages(ids);
       onChanged({ threadId });
       keepInboxCopySoon();
+    }
+
+    function onShowsChanged({ subject }: Changed): void {
+      if (subject === 'shows' || subject === 'me') forgetLostShowsSoon();
+    }
+
+    function onConnect(): void {
+      keepInboxCopySoon();
+      // Catching up takes down the notifications of what was deleted meanwhile.
+      dismissLostShows().then(
+        (shown) => shown.forEach(({ threadId, showId }) => threadId && onChanged({ threadId, showId })),
+        () => undefined,
+      );
     }
 
     getOutbox();
     const socket = getSocket();
     socket.on('notification', onNotification).on('unread', onChanged).on('withdrawn', onWithdrawn);
-    socket.on('connect', keepInboxCopySoon);
-    keepInboxCopySoon();
+    socket.on('connect', onConnect).on('changed', onShowsChanged);
+    onConnect();
     const stopOpening = notifier.onOpen(open);
     return () => {
       socket.off('notification', onNotification).off('unread', onChanged).off('withdrawn', onWithdrawn);
-      socket.off('connect', keepInboxCopySoon);
+      socket.off('connect', onConnect).off('changed', onShowsChanged);
       stopOpening();
       refreshSoon.cancel();
+      forgetLostShowsSoon.cancel();
       keepInboxCopySoon.cancel();
     };
-  }, [navigation, refreshSoon, keepInboxCopySoon]);
+  }, [navigation, refreshSoon, keepInboxCopySoon, forgetLostShowsSoon]);
 
   // They would lead into an account or organisation that has been left.
   useEffect(() => () => dismissNotifications(() => true), []);

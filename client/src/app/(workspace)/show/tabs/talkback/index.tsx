@@ -1,6 +1,7 @@
 import type { Show } from '@crew/core/shows/schemas';
 import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
+import { wasDeleted, type Thread } from '@crew/core/talkback/thread';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,11 +12,12 @@ import { QueryState } from '@/components/QueryState';
 import { space } from '@/constants/layout';
 import type { FileSummary } from '@/lib/files';
 import { useInFront } from '@/lib/in-front';
-import { dismissNotifications, registerDevice } from '@/lib/notifications';
+import { registerDevice } from '@/lib/notifications';
 import { showToast } from '@/lib/overlays';
 import { useFileDrop } from '@/lib/pickers/drop';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import { useSteadyCallback } from '@/lib/steady-callback';
+import { useIntent } from '@/lib/talkback/drafts';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { nudge } from '@/lib/talkback/queries';
@@ -32,7 +34,7 @@ import { QuickReplies } from './components/QuickReplies';
 import { Uploads } from './components/Uploads';
 import { ThreadContext, type ThreadTools } from './context';
 import { useJumps } from './use-jumps';
-import { useListedMessages } from './use-listed-messages';
+import { useListedMessages, useOpened } from './use-listed-messages';
 import { useRoom } from './use-room';
 
 export function TalkbackTab({ show }: ShowTabProps): ReactElement | null {
@@ -40,29 +42,33 @@ export function TalkbackTab({ show }: ShowTabProps): ReactElement | null {
   return live ? <ThreadView show={show} live={live} /> : null;
 }
 
+const lostFile = ({ messages }: Thread, file: FileSummary): boolean =>
+  !messages.some(({ fileId }) => fileId === file.id);
+
 function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElement {
   const inFront = useInFront();
   const readOnly = show.status === 'cancelled';
   const { place, jumpTo, jumpToLatest } = useJumps(live);
-  const [acting, setActing] = useState<ListedMessage>();
-  const [replyTo, setReplyTo] = useState<Message>();
-  const [tracking, setTracking] = useState<Message>();
+  const [acting, setActing] = useOpened<ListedMessage>(
+    live,
+    (thread, one) => !one.queued && wasDeleted(thread, one),
+  );
+  const [tracking, setTracking] = useOpened<Message>(live, wasDeleted);
+  const [intent, changeIntent] = useIntent(show.threadId);
+  const [repliesBegun, setRepliesBegun] = useState(0);
   const [attaching, setAttaching] = useState(false);
-  const [file, setFile] = useState<FileSummary>();
+  const [file, setFile] = useOpened(live, lostFile);
   const [room, measureRoom] = useRoom();
-  const [writing, setWriting] = useState(false);
+  const [typed, setTyped] = useState(false);
+  const writing = typed || Boolean(intent.announcing || intent.replyTo);
   const short = room !== 'ample';
   const composerOnly = short && writing && !readOnly;
   const inOneRow = room === 'short-and-wide';
   const drop = useFileDrop(sendFiles);
-  const nudging = useMutation({ mutationFn: nudge });
+  const nudging = useMutation({ mutationFn: (message: Message) => nudge(show.id, message) });
   const { mutate: startNudge, reset: forgetNudge } = nudging;
 
-  useEffect(() => {
-    if (!inFront) return;
-    dismissNotifications((_id, { showId, messageId }) => showId === show.id && messageId !== undefined);
-    return live.watch();
-  }, [live, inFront, show.id]);
+  useEffect(() => (inFront ? live.watch() : undefined), [live, inFront]);
 
   const tools = useMemo<ThreadTools>(
     () => ({
@@ -80,7 +86,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
         setTracking(message);
       },
     }),
-    [show, readOnly, jumpTo, forgetNudge, startNudge],
+    [show, readOnly, jumpTo, forgetNudge, startNudge, setActing, setFile, setTracking],
   );
 
   const onSent = useSteadyCallback(() => {
@@ -89,11 +95,22 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
     registerDevice().catch(() => undefined);
   });
   const attach = useCallback(() => setAttaching(true), []);
-  const endReply = useCallback(() => setReplyTo(undefined), []);
+
+  // Text that is still in the box keeps its Reply and Announce when a quick reply or a file goes before it.
+  const onQuickReply = useSteadyCallback(() => {
+    if (!typed) changeIntent({ replyTo: undefined });
+    onSent();
+  });
+
+  function beginReply({ id, position, revision, senderName }: Message): void {
+    changeIntent({ replyTo: { id, position, revision, senderName } });
+    setRepliesBegun(repliesBegun + 1);
+  }
 
   function sendFiles(files: PickedFile[]): void {
     if (readOnly) return showToast(READ_ONLY_REASON);
-    void uploadFiles(files, { showId: show.id, threadId: show.threadId });
+    void uploadFiles(files, { showId: show.id, threadId: show.threadId, intent });
+    if (!typed) changeIntent({ announcing: false, replyTo: undefined });
     jumpToLatest();
   }
 
@@ -112,30 +129,36 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
           <View style={[styles.foot, inOneRow && styles.row]}>
             {!composerOnly && (
               <View style={inOneRow && styles.fill}>
-                <QuickReplies onSent={onSent} />
+                <QuickReplies replyTo={intent.replyTo} onSent={onQuickReply} />
               </View>
             )}
             <View style={inOneRow && styles.fill}>
               <Composer
-                replyTo={replyTo}
-                onEndReply={endReply}
+                live={live}
+                intent={intent}
+                onIntent={changeIntent}
+                repliesBegun={repliesBegun}
                 onAttach={attach}
                 onSent={onSent}
-                onWriting={short ? setWriting : undefined}
+                onTyped={setTyped}
               />
             </View>
           </View>
         )}
       </View>
       {attaching && (
-        <AttachMenu title="Send to the crew" onPicked={sendFiles} onClose={() => setAttaching(false)} />
+        <AttachMenu
+          title={intent.announcing ? 'Announce to the crew' : 'Send to the crew'}
+          onPicked={sendFiles}
+          onClose={() => setAttaching(false)}
+        />
       )}
       {file && <FileSheet file={file} onClose={() => setFile(undefined)} />}
       {acting && (
         <MessageActions
           live={live}
           chosen={acting}
-          onReply={setReplyTo}
+          onReply={beginReply}
           onClose={() => setActing(undefined)}
         />
       )}

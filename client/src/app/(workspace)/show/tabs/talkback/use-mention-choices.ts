@@ -1,11 +1,10 @@
-import { fold } from '@crew/core/fold';
+import { mentionBeingTyped } from '@crew/core/talkback/mentions';
 import type { Mention } from '@crew/core/talkback/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { mentionChoicesQuery } from '@/lib/talkback/queries';
 import { useThreadTools } from './context';
 
 const CHOICES_SHOWN = 12;
-const NAME_BEING_TYPED = /(?:^|\s)@((?:[^\s@][^@\n]{0,40})?)$/;
 
 interface MentionChoices {
   choices: Mention[];
@@ -13,15 +12,15 @@ interface MentionChoices {
   complete(choice: Mention): string;
 }
 
+export function useMentionable(): Mention[] {
+  return useQuery(mentionChoicesQuery(useThreadTools().show)).data ?? [];
+}
+
 /** Who the "@" just before the caret could mean. */
 export function useMentionChoices(beforeCaret: string): MentionChoices {
-  const { data = [] } = useQuery(mentionChoicesQuery(useThreadTools().show));
-  const typed = NAME_BEING_TYPED.exec(beforeCaret.slice(-50))?.[1];
-  const start = fold(typed ?? '');
-  const finished = typed === undefined || data.some(({ name }) => fold(name) === start);
-  const choices = finished ? [] : data.filter(({ name }) => ` ${fold(name)}`.includes(` ${start}`));
+  const { from, offered } = mentionBeingTyped(beforeCaret, useMentionable());
   return {
-    choices: choices.slice(0, CHOICES_SHOWN),
-    complete: ({ name }) => `${beforeCaret.slice(0, beforeCaret.length - (typed?.length ?? 0))}${name} `,
+    choices: offered.slice(0, CHOICES_SHOWN),
+    complete: ({ name }) => `${beforeCaret.slice(0, from)}${name} `,
   };
 }

@@ -2,6 +2,7 @@ import type { ThreadStatus } from '@crew/core/talkback/inbox';
 import type { Message } from '@crew/core/talkback/schemas';
 import { useEffect, useRef, useState } from 'react';
 import { newId } from '@/lib/ids';
+import { dismissNotifications } from '@/lib/notifications';
 import { queryClient } from '@/lib/queries';
 import { readQueue, seenQueue } from '@/lib/talkback/outgoing';
 import { threadStatusQuery } from '@/lib/talkback/queries';
@@ -18,7 +19,7 @@ interface Reading {
 }
 
 /** Read receipts, and the read position that unread counts start from. */
-export function useReading(inFront: boolean): Reading {
+export function useReading(inFront: boolean, covered: boolean): Reading {
   const { show } = useThreadTools();
   const { id: showId, threadId } = show;
   const [start, setStart] = useState<{ status?: ThreadStatus }>();
@@ -47,12 +48,13 @@ export function useReading(inFront: boolean): Reading {
   }
 
   function noteVisible(messages: Message[], toTheEnd: boolean): void {
-    if (!inFront) return;
+    if (!inFront || covered) return;
     noteAnnouncements(messages);
     const position = messages.at(-1)?.position ?? 0;
     if (!start || position <= Math.max(reported.current.position, start.status?.readPosition ?? 0)) return;
     reported.current.position = position;
-    if (toTheEnd) clearUnread(threadId);
+    if (!toTheEnd) dismissNotifications((_id, { messageId }) => messages.some(({ id }) => id === messageId));
+    else clearUnread(threadId);
     seenQueue.add(newId(), { threadId, position }).catch(() => (reported.current.position = 0));
   }
 

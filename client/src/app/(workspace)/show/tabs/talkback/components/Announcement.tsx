@@ -13,6 +13,7 @@ import { showFailure } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { confirmAnnouncement, confirmationQueue, type ListedMessage } from '@/lib/talkback/outgoing';
 import { useShowClock, useThreadTools } from '../context';
+import { Attachment } from './Attachment';
 import { Byline } from './Byline';
 import { MessageBody } from './MessageBody';
 import { QuotedMessage } from './QuotedMessage';
@@ -39,7 +40,8 @@ export function Announcement({
         {more}
       </Row>
       {message.replyToId && <QuotedMessage quote={message.quote} />}
-      <MessageBody message={message} />
+      {(message.fileId !== null || message.body === '') && <Attachment message={message} onAction={false} />}
+      {message.body !== '' && <MessageBody message={message} />}
       {!message.queued && <Answers message={message} />}
     </Card>
   );

@@ -1,41 +1,45 @@
-import { excerpt } from '@crew/core/talkback/rules';
-import type { Mention, Message } from '@crew/core/talkback/schemas';
+import type { Mention } from '@crew/core/talkback/schemas';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space, useBreakpoints } from '@/constants/layout';
 import { messageOf } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
-import { useDraft } from '@/lib/talkback/drafts';
+import { useDraft, type Intent } from '@/lib/talkback/drafts';
+import type { LiveThread } from '@/lib/talkback/live-thread';
 import { sendMessage } from '@/lib/talkback/outgoing';
 import { useThreadTools } from '../context';
 import { isSendKey } from '../enter-key';
 import { useMentionChoices } from '../use-mention-choices';
 import { GrowingInput } from './GrowingInput';
+import { ReplyBar } from './ReplyBar';
+import { WhoIsCalled } from './WhoIsCalled';
 
 const MENTION_ICONS = { everyone: 'radio', department: 'users', member: 'user' } as const;
 
 interface Props {
-  replyTo: Message | undefined;
-  onEndReply: () => void;
+  live: LiveThread;
+  intent: Intent;
+  onIntent: (change: Intent) => void;
+  /** Counts the times that Reply was chosen, each of which moves the focus here. */
+  repliesBegun: number;
   onAttach: () => void;
   onSent: () => void;
-  /** Told whether a message or a reply has been begun. */
-  onWriting?: (writing: boolean) => void;
+  /** Told whether there is text in the box. */
+  onTyped: (typed: boolean) => void;
 }
 
 export const Composer = memo(function Composer({
-  replyTo,
-  onEndReply,
+  live,
+  intent,
+  onIntent,
+  repliesBegun,
   onAttach,
   onSent,
-  onWriting,
+  onTyped,
 }: Props): ReactElement {
   const { threadId } = useThreadTools().show;
   const manager = useIsManager();
@@ -43,20 +47,19 @@ export const Composer = memo(function Composer({
   const input = useRef<TextInput>(null);
   const [text, setText] = useDraft(threadId);
   const [caret, setCaret] = useState(0);
-  const [announcing, setAnnouncing] = useState(false);
+  const { announcing = false, replyTo } = intent;
   const [problem, setProblem] = useState<string>();
   const { choices, complete } = useMentionChoices(text.slice(0, caret));
   const blank = text.trim() === '';
-  const writing = text !== '' || replyTo !== undefined || announcing;
 
-  useEffect(() => onWriting?.(writing), [onWriting, writing]);
+  useEffect(() => onTyped(!blank), [onTyped, blank]);
 
   useEffect(() => {
-    if (!replyTo) return;
+    if (repliesBegun === 0) return;
     // After the closing menu has handed the focus back to its button.
     const frame = requestAnimationFrame(() => input.current?.focus());
     return () => cancelAnimationFrame(frame);
-  }, [replyTo]);
+  }, [repliesBegun]);
 
   function type(typed: string): void {
     setCaret(Math.max(0, caret + typed.length - text.length));
@@ -78,13 +81,13 @@ export const Composer = memo(function Composer({
         replyTo,
       });
       type('');
-      setAnnouncing(false);
-      onEndReply();
+      onIntent({ announcing: false, replyTo: undefined });
       onSent();
       input.current?.focus();
       await stored;
     } catch (error) {
       setText(text);
+      onIntent(intent);
       setProblem(messageOf(error));
     }
   }
@@ -113,19 +116,9 @@ export const Composer = memo(function Composer({
       {problem && <Banner tone="danger" message={problem} />}
       {announcing && <Banner icon="volume-2" message="Announcement: everyone assigned is asked to confirm" />}
       {replyTo && (
-        <Card style={styles.reply}>
-          <Icon name="corner-up-left" />
-          <View style={styles.quoted}>
-            <Label variant="small" color="strong" bold numberOfLines={1}>
-              Replying to {replyTo.senderName ?? 'an automatic post'}
-            </Label>
-            <Label variant="meta" numberOfLines={1}>
-              {excerpt(replyTo)}
-            </Label>
-          </View>
-          <IconButton icon="x" label="Cancel reply" onPress={onEndReply} />
-        </Card>
+        <ReplyBar live={live} replyTo={replyTo} onCancel={() => onIntent({ replyTo: undefined })} />
       )}
+      <WhoIsCalled text={text} />
       <Row style={styles.entry}>
         <IconButton icon="paperclip" label="Attach a file or photo" variant="secondary" onPress={onAttach} />
         <GrowingInput
@@ -138,12 +131,12 @@ export const Composer = memo(function Composer({
           onKeyPress={onKeyPress}
           onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
         />
-        {manager && (
+        {(manager || announcing) && (
           <IconButton
             icon="volume-2"
             label={announcing ? 'Make it a plain message' : 'Make it an announcement'}
             variant={announcing ? 'primary' : 'secondary'}
-            onPress={() => setAnnouncing(!announcing)}
+            onPress={() => onIntent({ announcing: !announcing })}
           />
         )}
         <IconButton
@@ -160,7 +153,5 @@ export const Composer = memo(function Composer({
 const styles = StyleSheet.create({
   composer: { gap: space.sm },
   choices: { gap: 6 },
-  reply: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 0, paddingLeft: space.gutter },
-  quoted: { flex: 1 },
   entry: { alignItems: 'flex-end', gap: 6 },
 });

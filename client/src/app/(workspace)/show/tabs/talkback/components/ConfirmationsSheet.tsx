@@ -1,5 +1,5 @@
 import { excerpt, groupConfirmations } from '@crew/core/talkback/rules';
-import type { Confirmation, Contact, Message, Nudge } from '@crew/core/talkback/schemas';
+import type { Confirmation, Contact, Message } from '@crew/core/talkback/schemas';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
@@ -15,13 +15,13 @@ import { Sheet } from '@/components/Sheet';
 import { space, target } from '@/constants/layout';
 import { useHourCycle } from '@/lib/preferences';
 import { useMe } from '@/lib/session';
-import { confirmationsQuery } from '@/lib/talkback/queries';
+import { confirmationsQuery, lastNudge, type NudgeOutcome } from '@/lib/talkback/queries';
 import { PhoneButton } from '../../../components/PhoneButton';
 import { useThreadTools } from '../context';
 
 interface Props {
   message: Message;
-  nudging: UseMutationResult<Nudge, Error, Message>;
+  nudging: UseMutationResult<void, Error, Message>;
   onClose: () => void;
 }
 
@@ -38,6 +38,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   const { show, readOnly, nudge } = useThreadTools();
   const { member } = useMe();
   const query = useQuery(confirmationsQuery(show.id, message.id));
+  const outcome = lastNudge(show.id, message);
   const owing = (query.data ?? []).filter((one) => !one.confirmedAt && one.memberId !== member.id).length;
   const nudgeButton = (
     <Button
@@ -52,7 +53,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   return (
     <Sheet fill title="Confirmations" onClose={onClose} footer={owing > 0 && !readOnly && nudgeButton}>
       <Label numberOfLines={2}>{excerpt(message)}</Label>
-      {nudging.error && <Banner tone="danger" message={nudging.error.message} />}
+      {nudging.error && <Banner message={nudging.error.message} />}
       <QueryState query={query}>
         {(all) => (
           <FlashList
@@ -61,7 +62,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
             maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={nudging.data && <NudgeOutcome {...nudging.data} />}
+            ListHeaderComponent={outcome && <Outcome {...outcome} />}
             renderItem={({ item }) =>
               typeof item === 'string' ? (
                 <Label variant="caps" role="heading" aria-level={3} style={styles.heading}>
@@ -78,10 +79,13 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   );
 }
 
-function NudgeOutcome({ notified, mailed, unreachable }: Nudge): ReactElement {
+function Outcome({ notified, mailed, unreachable, at }: NudgeOutcome): ReactElement {
+  const { timezone } = useThreadTools().show;
+  const cycle = useHourCycle();
   const names = (people: Contact[]): string => people.map(({ displayName }) => displayName).join(', ');
   return (
     <View style={styles.outcome}>
+      <Label variant="meta">Your nudge of {formatDayAndTime(at, timezone, cycle)}</Label>
       {unreachable.length > 0 && (
         <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />
       )}

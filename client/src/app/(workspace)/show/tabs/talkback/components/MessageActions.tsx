@@ -19,7 +19,9 @@ interface Props {
 }
 
 async function confirmDeletion(message: Message): Promise<void> {
-  if (await askToDelete('this message', 'It is erased for everyone.')) await deleteMessage(message);
+  const withFile = message.fileId ? ', as is a file that was uploaded with it' : '';
+  if (await askToDelete('this message', `It is erased for everyone${withFile}.`))
+    await deleteMessage(message);
 }
 
 export function MessageActions({ live, chosen, onReply, onClose }: Props): ReactElement {

@@ -10,10 +10,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { radius, SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { useCovered } from '@/lib/in-front';
 import { useMe } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { useThreadTools } from '../context';
+import { useAttention } from '../use-attention';
 import type { Place } from '../use-jumps';
 import { rowKey } from '../use-listed-messages';
 import { useReading } from '../use-reading';
@@ -47,8 +49,11 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const [awayFromFoot, setAwayFromFoot] = useState(false);
   const [earliestSeen, setEarliestSeen] = useState<number>();
   const [failed, setFailed] = useState<'loadOlder' | 'loadNewer'>();
-  const { backlog, started, noteVisible } = useReading(inFront);
+  const [footShown, setFootShown] = useState(place.position === undefined);
+  const covered = useCovered();
+  const { backlog, started, noteVisible } = useReading(inFront, covered);
   const inThePast = Boolean(thread?.newerThan);
+  useAttention(live, inFront && !covered && footShown);
 
   const look = useDebouncedCallback(
     () => {
@@ -57,6 +62,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
       const seen = visible.flatMap((index) => messages[index] ?? []).filter(({ queued }) => !queued);
       const toTheEnd = !inThePast && visible.at(-1) === messages.length - 1;
       noteVisible(seen, toTheEnd);
+      setFootShown(following.current);
       setAwayFromFoot(!toTheEnd && !following.current);
       const [first] = seen;
       if (first) setEarliestSeen((earliest = first.position) => Math.min(earliest, first.position));
@@ -64,7 +70,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
     SETTLE_MS,
     { maxWait: SETTLE_MS * 3 },
   );
-  useEffect(() => void look(), [look, messages, inFront, started]);
+  useEffect(() => void look(), [look, messages, inFront, covered, started, place]);
 
   function keepAtFoot(): void {
     if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
@@ -83,6 +89,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
     if (atFoot) following.current = !inThePast;
     else if (contentOffset.y < lastOffset.current) following.current = false;
     lastOffset.current = contentOffset.y;
+    setFootShown(following.current);
     look();
   }
 

@@ -1,4 +1,5 @@
 import { excerpt } from '@crew/core/talkback/rules';
+import type { Message } from '@crew/core/talkback/schemas';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,11 +11,13 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
+import { isOnline } from '@/lib/connection';
 import { showFailure } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import { setPinned } from '@/lib/talkback/queries';
 import { useThreadTools } from '../context';
+import { PinSheet } from './PinSheet';
 
 /** The latest pin on one line, and all of them when unfolded. */
 export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
@@ -22,9 +25,13 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
   const pinned = useStore(live.state, ({ thread }) => thread?.pinned);
   const manager = useIsManager();
   const [unfolded, setUnfolded] = useState(false);
+  const [readingId, setReadingId] = useState<string>();
   if (!pinned?.length) return null;
+  const reading = pinned.find(({ id }) => id === readingId);
 
-  function goTo(position: number): void {
+  function goTo({ id, position }: Message): void {
+    const inReach = isOnline() || live.sync.thread?.messages.some((message) => message.id === id);
+    if (!inReach) return setReadingId(id);
     setUnfolded(false);
     jumpTo(position);
   }
@@ -32,34 +39,42 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
   return (
     <Card accessibilityLabel="Pinned messages" style={styles.card}>
       {pinned.slice(0, unfolded ? undefined : 1).map((message, index) => (
-        <Row key={message.id} style={styles.row}>
-          <Touchable onPress={() => goTo(message.position)} style={styles.pin}>
-            <Icon name="bookmark" />
-            <View style={styles.text}>
-              <Label variant="caps">
-                {pinned.length > 1 ? `Pinned · ${index + 1} of ${pinned.length}` : 'Pinned'}
-              </Label>
-              <Label numberOfLines={unfolded ? 3 : 1}>{excerpt(message)}</Label>
-            </View>
-          </Touchable>
-          {unfolded && manager && !readOnly && (
-            <Button
-              variant="plain"
-              label="Unpin"
-              onPress={() => void setPinned(message, false).catch(showFailure)}
-            />
+        <View key={message.id}>
+          <Row style={styles.row}>
+            <Touchable onPress={() => goTo(message)} style={styles.pin}>
+              <Icon name="bookmark" />
+              <View style={styles.text}>
+                <Label variant="caps">
+                  {pinned.length > 1 ? `Pinned · ${index + 1} of ${pinned.length}` : 'Pinned'}
+                </Label>
+                <Label numberOfLines={unfolded ? 2 : 1}>{excerpt(message)}</Label>
+              </View>
+            </Touchable>
+            {index === 0 ? (
+              <IconButton
+                icon={unfolded ? 'chevron-up' : 'chevron-down'}
+                label={unfolded ? 'Fold pins' : 'Show all pins'}
+                onPress={() => setUnfolded(!unfolded)}
+              />
+            ) : (
+              <View style={styles.gap} />
+            )}
+          </Row>
+          {unfolded && (
+            <Row justify="flex-end" style={styles.actions}>
+              {manager && !readOnly && (
+                <Button
+                  variant="plain"
+                  label="Unpin"
+                  onPress={() => void setPinned(message, false).catch(showFailure)}
+                />
+              )}
+              <Button variant="plain" label="Read all" onPress={() => setReadingId(message.id)} />
+            </Row>
           )}
-          {index === 0 ? (
-            <IconButton
-              icon={unfolded ? 'chevron-up' : 'chevron-down'}
-              label={unfolded ? 'Fold pins' : 'Show all pins'}
-              onPress={() => setUnfolded(!unfolded)}
-            />
-          ) : (
-            <View style={styles.gap} />
-          )}
-        </Row>
+        </View>
       ))}
+      {reading && <PinSheet message={reading} onClose={() => setReadingId(undefined)} />}
     </Card>
   );
 }
@@ -67,6 +82,7 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   row: { gap: 0 },
+  actions: { marginTop: -space.sm, paddingRight: space.xs },
   pin: {
     flex: 1,
     flexDirection: 'row',

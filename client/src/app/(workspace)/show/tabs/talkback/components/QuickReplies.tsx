@@ -1,3 +1,4 @@
+import type { ReplyTarget } from '@crew/core/talkback/outgoing';
 import { QUICK_REPLIES, type QuickReply } from '@crew/core/talkback/quick-replies';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,12 @@ import { useThreadTools } from '../context';
 /** The same reply again within this time is a glove bouncing. */
 const DOUBLE_TAP_MS = 1_000;
 
-export const QuickReplies = memo(function QuickReplies({ onSent }: { onSent: () => void }): ReactElement {
+interface Props {
+  replyTo: ReplyTarget | undefined;
+  onSent: () => void;
+}
+
+export const QuickReplies = memo(function QuickReplies({ replyTo, onSent }: Props): ReactElement {
   const { threadId } = useThreadTools().show;
   const { box } = buttonPaint('secondary', useColors());
   const last = useRef<{ body: QuickReply; at: number }>(undefined);
@@ -22,7 +28,7 @@ export const QuickReplies = memo(function QuickReplies({ onSent }: { onSent: () 
     const at = performance.now();
     if (last.current?.body === body && at - last.current.at < DOUBLE_TAP_MS) return;
     last.current = { body, at };
-    sendMessage(threadId, { kind: 'quick', body }).catch(showFailure);
+    sendMessage(threadId, { kind: 'quick', body, replyTo }).catch(showFailure);
     onSent();
   }
 

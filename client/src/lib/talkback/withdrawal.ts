@@ -1,0 +1,47 @@
+import type { Page } from '@crew/core/paging';
+import { SHOW_IDS_LIMIT } from '@crew/core/shows/schemas';
+import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
+import type { Message } from '@crew/core/talkback/schemas';
+import type { InfiniteData } from '@tanstack/react-query';
+import { fetchAll } from '@/lib/api';
+import { dismissNotifications } from '@/lib/notifications';
+import { notifier } from '@/lib/notifications/notifier';
+import type { Target } from '@/lib/notifications/types';
+import { queryClient } from '@/lib/queries';
+import { refetchWhere } from '@/lib/queries/changes';
+
+function changeItems<Item>(queryKey: string[], change: (items: Item[]) => Item[]): void {
+  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
+    { queryKey },
+    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) },
+  );
+}
+
+export function refreshSearch(): void {
+  void refetchWhere(({ queryKey }) => queryKey[0] === 'search');
+}
+
+/** Takes deleted messages out of everything outside their thread, without waiting for the server. */
+export function forgetMessages(ids: string[]): void {
+  if (ids.length === 0) return;
+  const isDeleted = (message: Message | null): boolean => message !== null && ids.includes(message.id);
+  const remaining = (items: MessageInShow[]): MessageInShow[] =>
+    items.filter(({ message }) => !isDeleted(message));
+  dismissNotifications((id, { messageId = id }) => ids.includes(messageId));
+  changeItems(['search'], remaining);
+  changeItems<InboxThread>(['inbox', 'threads'], (threads) =>
+    threads.map((thread) => (isDeleted(thread.lastMessage) ? { ...thread, lastMessage: null } : thread)),
+  );
+  queryClient.setQueryData<MessageInShow[]>(['inbox', 'owed'], (owed) => owed && remaining(owed));
+  void refetchWhere(({ queryKey: [subject] }) => subject === 'search' || subject === 'inbox');
+}
+
+/** Takes down the notifications of shows that can no longer be opened. Answers with the rest. */
+export async function dismissLostShows(): Promise<Target[]> {
+  const shown = await notifier.shown();
+  const among = [...new Set(shown.map(({ showId }) => showId))].slice(0, SHOW_IDS_LIMIT);
+  if (among.length === 0) return [];
+  const visible = await fetchAll<string>('/me/show-ids', { among: among.join() });
+  dismissNotifications((_id, { showId }) => among.includes(showId) && !visible.includes(showId));
+  return shown.filter(({ showId }) => visible.includes(showId));
+}
