@@ -1,3 +1,4 @@
+import { addMinutes } from '@crew/core/time/instants';
 import type { Page } from '@playwright/test';
 import { button } from './support/controls';
 import { isUpload, pick, textFile, uploadCard } from './support/files';
@@ -6,12 +7,19 @@ import { expect, test } from './support/test';
 
 async function attach(page: Page, name: string) {
   await button(page, 'Attach a file or photo').click();
-  await pick(page, () => page.getByRole('menuitem', { name: 'Choose files' }).click(), textFile(name, 'Kick'));
+  await pick(
+    page,
+    () => page.getByRole('menuitem', { name: 'Choose files' }).click(),
+    textFile(name, 'Kick'),
+  );
 }
 
 const messagesOf = async (person, show) => (await person.get(`/threads/${show.threadId}/messages`)).messages;
 
-test('Reply and Announce outlast another tab and a restart, and apply to files and quick replies', async ({ server, open }) => {
+test('Reply and Announce outlast another tab and a restart, and apply to files and quick replies', async ({
+  server,
+  open,
+}) => {
   const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
   const { id: replyToId } = await say(crew[0], show, 'Which dock?');
   const page = await open(pm, path);
@@ -21,14 +29,17 @@ test('Reply and Announce outlast another tab and a restart, and apply to files a
   await page.getByRole('tab', { name: 'Crew' }).click();
   await page.getByRole('tab', { name: /Talkback/ }).click();
   await expect(page.getByText('Replying to Sam Lee')).toBeVisible();
-  await page.reload();
+  await page.goto(path);
   await expect(button(page, 'Make it a plain message')).toBeVisible();
   await expect(composer(page)).toHaveValue('Dock B for everyone');
   await button(page, 'Send').click();
   await expect(button(page, '0/1 confirmed')).toBeVisible();
 
   async function replyToQuestion() {
-    await button(page.getByRole('article').filter({ hasText: 'Which dock?', hasNotText: /Announcement/i }), 'Message actions').click();
+    await button(
+      page.getByRole('article').filter({ hasText: 'Which dock?', hasNotText: /Announcement/i }),
+      'Message actions',
+    ).click();
     await page.getByRole('menuitem', { name: 'Reply' }).click();
   }
   await replyToQuestion();
@@ -38,19 +49,22 @@ test('Reply and Announce outlast another tab and a restart, and apply to files a
   await expect(page.getByText('Replying to')).toHaveCount(0);
   await replyToQuestion();
   await button(page, 'On my way').click();
-  await expect.poll(async () => (await messagesOf(pm, show)).slice(1)).toMatchObject([
-    { kind: 'announcement', body: 'Dock B for everyone', replyToId },
-    { kind: 'announcement', file: { name: 'Docks.txt' }, replyToId },
-    { kind: 'quick', body: 'On my way', replyToId },
-  ]);
+  await expect
+    .poll(async () => (await messagesOf(pm, show)).slice(1))
+    .toMatchObject([
+      { kind: 'announcement', body: 'Dock B for everyone', replyToId },
+      { kind: 'announcement', file: { name: 'Docks.txt' }, replyToId },
+      { kind: 'quick', body: 'On my way', replyToId },
+    ]);
   await expect(page.getByText('Replying to')).toHaveCount(0);
 });
 
-test('a file keeps its place among queued messages and says when it was written, by any clock', async ({ server, open }) => {
+test('a file keeps its place among queued messages and says when it was written, by any clock', async ({
+  server,
+  open,
+}) => {
   const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
-  const page = await open(crew[0], '/shows');
-  await page.clock.install({ time: server.clock.now().getTime() - 3_600_000 });
-  await page.goto(path);
+  const page = await open(crew[0], path, { now: addMinutes(server.clock.now(), -60) });
   await write(page, 'Live');
   await expect.poll(() => bodiesOnServer(pm, show)).toEqual(['Live']);
   await expect(row(page, 'Live')).not.toContainText(/sending|written/);
@@ -63,15 +77,15 @@ test('a file keeps its place among queued messages and says when it was written,
   await write(page, 'Who signs?');
   await page.clock.fastForward(600_000);
   await page.context().setOffline(false);
-  await expect.poll(() => bodiesOnServer(pm, show)).toEqual(['Live', 'Before', '', 'Look at that', 'Who signs?']);
+  await expect
+    .poll(() => bodiesOnServer(pm, show))
+    .toEqual(['Live', 'Before', '', 'Look at that', 'Who signs?']);
   await expect(row(page, 'Damage.txt')).toContainText(/written .*M, delivered .*M/);
 });
 
 test('an upload that hangs holds messages up only briefly', async ({ server, open }) => {
   const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
-  const page = await open(crew[0], '/shows', { serviceWorkers: 'block' });
-  await page.clock.install({ time: server.clock.now() });
-  await page.goto(path);
+  const page = await open(crew[0], path, { serviceWorkers: 'block' });
   await page.route(isUpload, () => undefined);
   await attach(page, 'Damage.txt');
   await expect(uploadCard(page, 'Damage.txt')).toContainText('Uploading');
@@ -90,5 +104,7 @@ test('the composer says who will be called', async ({ server, open }) => {
   await expect(page.getByText('Calls Sam, Ana Ruiz')).toBeVisible();
   await expect(page.getByText('@Jo fits several people')).toBeVisible();
   await button(page, 'Send').click();
-  await expect.poll(() => messagesOf(pm, show)).toMatchObject([{ mentions: [{ name: 'Sam' }, { name: 'Ana Ruiz' }] }]);
+  await expect
+    .poll(() => messagesOf(pm, show))
+    .toMatchObject([{ mentions: [{ name: 'Sam' }, { name: 'Ana Ruiz' }] }]);
 });
