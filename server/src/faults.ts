@@ -7,6 +7,9 @@ const LOST_A_RACE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
 // The pg driver gives these no code.
 const CONNECTION_LOST = /Connection terminated|connection error|timeout exceeded when trying to connect/;
 
+export const databaseAway = (): Refusal =>
+  new Refusal(503, 'The server cannot reach its database. Try again in a moment');
+
 /** Logs the stack alone: an error's other fields can hold the values that were being saved. */
 export function logFault(error: unknown): void {
   console.error(new Date().toISOString(), error instanceof Error ? error.stack : 'Unknown fault');
@@ -24,8 +27,6 @@ export function asRefusal(error: unknown): Refusal {
     );
   }
   if (LOST_A_RACE.test(code)) return invalid('Someone has just changed or deleted part of that. Try again');
-  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
-    return new Refusal(503, 'The server cannot reach its database. Try again in a moment');
-  }
+  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(message)) return databaseAway();
   return new Refusal(500, 'Something went wrong on the server. Try again');
 }

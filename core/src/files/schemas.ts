@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { clientId } from '../fields';
+import { plainFileName } from './names';
 
 export const FILE_NAME_LIMIT = 255;
 export const FILE_LINK_MINUTES = 60;
+
+const shownFileName = z.string().overwrite(plainFileName);
 
 export const fileAssetSchema = z.object({
   id: z.string(),
   showId: z.string(),
   clientId: z.string(),
-  name: z.string(),
+  name: shownFileName,
   mimeType: z.string(),
   /** 0 until the file is ready. */
   sizeBytes: z.number(),

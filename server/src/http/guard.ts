@@ -1,21 +1,35 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findActor, requireActor, requireManager } from '../access/actor';
 import type { Context } from '../context';
 
-/** Checks the caller before any body is read. A route that names no access is for members. */
+/**
+ * Checks the caller before any body is read, and again after one that came later, since a caller can hold it
+ * back for as long as they like. A route that names no access is for members.
+ */
 export function guardRoutes(api: FastifyInstance, { tokens, store, now }: Context): void {
+  const awaitingBody = new WeakSet<FastifyRequest>();
+
+  async function check(request: FastifyRequest): Promise<void> {
+    const { access } = request.routeOptions.config;
+    if (access === 'account') return void (await findActor(store.db, request.claims, now()));
+    request.actor = await requireActor(store.db, request.claims, now());
+    if (access === 'manager') requireManager(request.actor);
+  }
+
   api.decorateRequest('claims');
   api.decorateRequest('actor');
   api.addHook('onRequest', async (request, reply) => {
     void reply.header('cache-control', 'no-store');
-    const access = request.routeOptions.config.access ?? 'member';
-    if (access === 'public') return;
+    if (request.routeOptions.config.access === 'public') return;
     request.claims = await tokens.read(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
-    if (access === 'account') {
-      await findActor(store.db, request.claims, now());
-      return;
-    }
-    request.actor = await requireActor(store.db, request.claims, now());
-    if (access === 'manager') requireManager(request.actor);
+    if (request.method !== 'GET' && !request.raw.complete) awaitingBody.add(request);
+    await check(request);
+  });
+  api.addHook('preValidation', async (request) => {
+    if (awaitingBody.has(request) && request.body !== undefined) await check(request);
+  });
+  // A route reads a file for itself, so here the second check comes before the answer.
+  api.addHook('preSerialization', async (request) => {
+    if (awaitingBody.has(request) && request.isMultipart()) await check(request);
   });
 }

@@ -1,8 +1,16 @@
 import { invalid, type Refusal } from '@crew/core/refusal';
 import type { MultipartFile } from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 export const cutShort = (): Refusal => invalid('The upload was cut short. Try again');
+
+/** A browser reads no answer until it has sent everything, so the rest of a refused file is taken and dropped. */
+export function discardRefusedFiles(api: FastifyInstance): void {
+  api.addHook('onError', ({ raw }, _reply, _error, done) => {
+    raw.unpipe().resume();
+    done();
+  });
+}
 
 /** The request's one file, as a stream that stops at `limitBytes` and is then marked `truncated`. */
 export async function openFilePart(request: FastifyRequest, limitBytes: number): Promise<MultipartFile> {

@@ -1,5 +1,6 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import type { z } from 'zod';
+import { USUAL_EVENT_LIMIT, type EventLimit } from './event-limits';
 import { parseInput } from '../parse-input';
 
 export interface Caller {
@@ -10,13 +11,17 @@ export interface Caller {
   leave: (room: string) => void;
 }
 
-/** Called at once, in the order a socket's events arrive. Its result is the acknowledgement. */
-type SocketHandler = (payload: unknown, caller: Caller) => Promise<object>;
+export interface SocketHandler {
+  /** Called in the order a socket's events arrive. Its result is the acknowledgement. */
+  handle: (payload: unknown, caller: Caller) => Promise<object>;
+  limit: EventLimit;
+}
 export type SocketHandlers = Record<string, SocketHandler>;
 
 export function socketEvent<Schema extends z.ZodType>(
   schema: Schema,
   handle: (payload: z.output<Schema>, caller: Caller) => Promise<object>,
+  limit: EventLimit = USUAL_EVENT_LIMIT,
 ): SocketHandler {
-  return async (payload, caller) => handle(parseInput(schema, payload), caller);
+  return { handle: (payload, caller) => handle(parseInput(schema, payload), caller), limit };
 }

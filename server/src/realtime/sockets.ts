@@ -7,10 +7,20 @@ import { hasExpired, requireActor, type Actor } from '../access/actor';
 import type { Context } from '../context';
 import { asRefusal } from '../faults';
 import { emit } from './emit';
-import type { Caller, SocketHandlers } from './events';
+import { EventLimiter, USUAL_EVENT_LIMIT } from './event-limits';
+import type { Caller, SocketHandler, SocketHandlers } from './events';
+import { surplusSocket } from './member-sockets';
+import { Readers, type Connection } from './readers';
 import { rooms, type Signal } from './signals';
 
 export const SOCKET_PAYLOAD_LIMIT_BYTES = 256 * 1024;
+/** A socket that is told this many times running to slow down is closed. */
+export const IGNORED_REFUSALS_LIMIT = 1_000;
+
+const UNKNOWN_EVENT: SocketHandler = {
+  handle: () => Promise.reject(notFound('event')),
+  limit: USUAL_EVENT_LIMIT,
+};
 
 interface Identity {
   claims: TokenClaims;
@@ -19,6 +29,7 @@ interface Identity {
   checkedAt: number;
 }
 type DeviceSocket = Socket<Events, Events, Events, Identity>;
+type Acknowledge = (result: object) => void;
 
 /** This process's socket.io server: who gets in, what they may send, and what reaches them. */
 export class Sockets {
@@ -26,6 +37,8 @@ export class Sockets {
   /** Rises with each withdrawal of access, so a check that raced one is made again. */
   private accessChanges = 0;
   private readonly underWay = new Set<Promise<void>>();
+  private readonly greeted = new WeakSet<Connection>();
+  private readonly limiter: EventLimiter;
 
   constructor(
     http: HttpServer,
@@ -39,10 +52,16 @@ export class Sockets {
       pingInterval: 15_000,
       pingTimeout: 10_000,
     });
+    this.limiter = new EventLimiter(context.limiter);
+    const readers = new Readers(http, this.io.engine);
     this.io.use((socket, next) => {
+      // A connection carries one socket at a time, or it could start handshakes without end.
+      if (this.greeted.has(socket.conn)) return socket.conn.close(true);
+      this.greeted.add(socket.conn);
       const handshake = this.identify(socket).then(
         () => next(),
         (error: unknown) => {
+          this.greeted.delete(socket.conn);
           const { status, message, details } = asRefusal(error);
           next(Object.assign(new Error(message), { data: { status, message, ...details } }));
         },
@@ -51,6 +70,7 @@ export class Sockets {
     });
     this.io.on('connection', (socket) => this.welcome(socket));
     context.jobs.every(1, () => Promise.resolve(this.dropExpired()));
+    context.jobs.every(1, () => Promise.resolve(readers.dropStalled(context.now())));
   }
 
   readonly onSignals = (signals: Signal[]): void => {
@@ -114,14 +134,54 @@ export class Sockets {
       ...(isManager(actor.role) ? [rooms.managers(actor.orgId)] : []),
     ]);
     this.context.presence.count(actor.memberId, 1);
-    socket.on('disconnect', () => this.context.presence.count(actor.memberId, -1));
+    socket.on('disconnect', () => {
+      this.context.presence.count(actor.memberId, -1);
+      // Nothing would count or close a connection that has left its socket.
+      socket.conn.close();
+    });
+    this.dropSurplus(actor.memberId);
+    this.listen(socket);
+  }
 
+  private dropSurplus(memberId: string): void {
+    const { adapter, sockets } = this.io.sockets;
+    const theirs = [...(adapter.rooms.get(rooms.member(memberId)) ?? [])].flatMap(
+      (id) => sockets.get(id) ?? [],
+    );
+    surplusSocket(theirs)?.conn.close(true);
+  }
+
+  private listen(socket: DeviceSocket): void {
+    const { claims, actor } = socket.data;
     const caller: Caller = {
       claims,
       join: (room, check) => this.join(socket, room, check),
       leave: (room) => void socket.leave(room),
     };
-    socket.onAny((event: string, ...args: unknown[]) => this.track(this.answer(event, args, caller)));
+    let ignoredRefusals = 0;
+
+    const answer = async (result: Promise<object>, key: string, acknowledge?: Acknowledge): Promise<void> => {
+      try {
+        const answered = await result;
+        ignoredRefusals = 0;
+        acknowledge?.(answered);
+      } catch (error) {
+        const { status, message, details } = asRefusal(error);
+        acknowledge?.({ error: { status, message, ...details } });
+        if (status === 429 && ++ignoredRefusals >= IGNORED_REFUSALS_LIMIT) socket.conn.close(true);
+      } finally {
+        this.limiter.release(key);
+      }
+    };
+
+    socket.onAny((event: string, ...args: unknown[]) => {
+      const handler = Object.hasOwn(this.handlers, event) ? this.handlers[event] : undefined;
+      const { handle, limit } = handler ?? UNKNOWN_EVENT;
+      const key = handler ? `${actor.memberId} ${event}` : actor.memberId;
+      const last = args.at(-1);
+      const result = this.limiter.take(limit, key).then(() => handle(args[0], caller));
+      this.track(answer(result, key, typeof last === 'function' ? (last as Acknowledge) : undefined));
+    });
   }
 
   private async join<Result>(
@@ -135,20 +195,6 @@ export class Sockets {
       if (checkedAt !== this.accessChanges) continue;
       void socket.join(room);
       return result;
-    }
-  }
-
-  private async answer(event: string, args: unknown[], caller: Caller): Promise<void> {
-    const last = args.at(-1);
-    const acknowledge = typeof last === 'function' ? (last as (result: object) => void) : undefined;
-    try {
-      const handler = Object.hasOwn(this.handlers, event) ? this.handlers[event] : undefined;
-      if (!handler) throw notFound('event');
-      const result = await handler(args[0], caller);
-      acknowledge?.(result);
-    } catch (error) {
-      const { status, message, details } = asRefusal(error);
-      acknowledge?.({ error: { status, message, ...details } });
     }
   }
 }

@@ -1,5 +1,6 @@
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { WatchedPool } from './postgres-pulse';
 import type { Signal } from '../realtime/signals';
 import { PostgresSignals, sendSignals } from './postgres-signals';
 import type { Store, StoreOptions } from './store';
@@ -11,11 +12,7 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export function openPostgres(connectionString: string, { now, onQuery }: StoreOptions): Store {
   const config = { connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 };
-  const pool = new pg.Pool(config);
-  // A lost connection fails the query that was using it; unheard, it would also end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
-
+  const pool = new WatchedPool(config);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     log: onQuery && ((event) => onQuery(event.query.sql)),
@@ -40,6 +37,8 @@ export function openPostgres(connectionString: string, { now, onQuery }: StoreOp
       }),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     listen(listener) {
+      // Only a running server has callers to answer. Migrations and commands wait as long as it takes.
+      pool.watch();
       subscription = new PostgresSignals(config, listener);
       return subscription.connect();
     },

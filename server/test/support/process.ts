@@ -15,8 +15,10 @@ export class Command {
   child: ChildProcess;
   exited: Promise<number | null>;
 
-  constructor(env: Record<string, string | undefined>, args: string[] = []) {
-    this.child = spawn(process.execPath, [COMMAND, ...args], {
+  /** `launcher` is a command that sets something up and then becomes the one that follows it. */
+  constructor(env: Record<string, string | undefined>, args: string[] = [], launcher: string[] = []) {
+    const [program, ...rest] = [...launcher, process.execPath, COMMAND, ...args];
+    this.child = spawn(program, rest, {
       env: { PATH: process.env.PATH, TZ: process.env.TZ, ...env },
     });
     for (const stream of [this.child.stdout, this.child.stderr])
@@ -33,8 +35,8 @@ export class Command {
     return { code: await command.exited, output: command.output.trim() };
   }
 
-  static async serve(env, args: string[] = []) {
-    const command = new Command(env, args);
+  static async serve(env, args: string[] = [], launcher: string[] = []) {
+    const command = new Command(env, args, launcher);
     command.url = (await command.printed(/ready at (\S+)/))[1];
     return command;
   }

@@ -1,4 +1,5 @@
 import { id, idParams } from '@crew/core/fields';
+import { plainFileName } from '@crew/core/files/names';
 import { calendarFeedSchema, calendarFeedStatusSchema } from '@crew/core/schedule/schemas';
 import { create as contentDisposition } from 'content-disposition';
 import { z } from 'zod';
@@ -47,7 +48,7 @@ export function calendarFeedRoutes(api: Api, { store, settings, now }: Context):
     { schema: { params: idParams, response: calendarFile } },
     async ({ actor, params }, reply) => {
       const { label, event } = await store.snapshot((db) => readItemEvent(db, actor, params.id, now()));
-      const fileName = `${label.replace(/[/\\]/g, '-')}.ics`;
+      const fileName = `${plainFileName(label).replace(/[/\\]/g, '-')}.ics`;
       return reply
         .type(CALENDAR_TYPE)
         .header('content-disposition', contentDisposition(fileName))

@@ -15,6 +15,11 @@ export interface CalendarContents {
   events: AsyncIterable<ICalEventData[]> | ICalEventData[][];
 }
 
+// RFC 5545 allows no control character in text but a tab, and the library escapes only line breaks.
+const CONTROLS = /[^\P{Cc}\t\r\n]/gu;
+
+const withoutControls = (text: string): string => text.replace(CONTROLS, '');
+
 function folded(line: string): string {
   return Buffer.byteLength(line) > LINE_LIMIT_BYTES ? foldLines(line) : line;
 }
@@ -25,12 +30,12 @@ function folded(line: string): string {
  */
 async function* calendarParts({ events, ...heading }: CalendarContents): AsyncGenerator<string> {
   const calendar = ical({ prodId: PRODUCT, ...heading });
-  yield calendar.toString().slice(0, -LAST_LINE.length);
+  yield withoutControls(calendar.toString()).slice(0, -LAST_LINE.length);
   for await (const batch of events) {
     for await (const some of inTurns(batch, EVENTS_A_TURN)) {
       const text = some.map((event) => calendar.createEvent(event).toString()).join('');
       calendar.clear();
-      yield text.split('\r\n').map(folded).join('\r\n');
+      yield withoutControls(text).split('\r\n').map(folded).join('\r\n');
     }
   }
   yield `${LAST_LINE}\r\n`;

@@ -1,4 +1,5 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
+import { plainFileName } from '@crew/core/files/names';
 import { previewKindOf } from '@crew/core/files/preview';
 import { FILE_LINK_MINUTES, type FileAsset, type FileLink } from '@crew/core/files/schemas';
 import { invalid } from '@crew/core/refusal';
@@ -42,7 +43,7 @@ export function sendContent(
   if (file.status !== 'ready') throw invalid('That file has not finished uploading');
   const kind = previewKindOf(file.mimeType);
   // The header would drop all before a slash, as it does a folder's name.
-  const name = file.name.replace(/[/\\]/g, '_');
+  const name = plainFileName(file.name).replace(/[/\\]/g, '_');
   return (
     reply
       .type(kind === 'text' ? 'text/plain; charset=utf-8' : kind ? file.mimeType : 'application/octet-stream')

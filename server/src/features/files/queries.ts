@@ -41,12 +41,3 @@ export async function listFiles(
     'desc',
   );
 }
-
-export async function storedBytes(db: Db, orgId: string): Promise<number> {
-  const { total } = await db
-    .selectFrom('files')
-    .select((eb) => eb.fn.sum<number | null>('sizeBytes').as('total'))
-    .where('orgId', '=', orgId)
-    .executeTakeFirstOrThrow();
-  return total ?? 0;
-}

@@ -22,16 +22,29 @@ function syncingAlong(output: WriteStream): Transform {
   });
 }
 
+/** Told the size that the file is about to reach. It stops the file by rejecting. */
+export type Allow = (sizeBytes: number) => Promise<void>;
+
+function askingFirst(allow: Allow): Transform {
+  let sizeBytes = 0;
+  return new Transform({
+    transform(chunk: Buffer, _encoding, done) {
+      sizeBytes += chunk.length;
+      allow(sizeBytes).then(() => done(null, chunk), done);
+    },
+  });
+}
+
 /** Streams to disk and gives the size. The bytes appear under `key` only once they are whole and synced. */
 export async function storeBytes(
   folder: DataFolder,
   key: string,
   bytes: Readable,
-  signal: AbortSignal,
+  { signal, allow }: { signal: AbortSignal; allow: Allow },
 ): Promise<number> {
   const arriving = join(folder.arrivingFiles, key);
   const output = createWriteStream(arriving, { mode: 0o600, flush: true });
-  await pipeline(bytes, syncingAlong(output), output, { signal });
+  await pipeline(bytes, askingFirst(allow), syncingAlong(output), output, { signal });
   await rename(arriving, join(folder.files, key));
   const directory = await open(folder.files);
   // Windows cannot sync a folder, and has no need to.

@@ -1,22 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { line } from '@crew/core/fields';
+import { plainFileName } from '@crew/core/files/names';
 import { FILE_NAME_LIMIT, type FileAsset, type UploadQuery } from '@crew/core/files/schemas';
 import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/size';
 import { invalid, Refusal } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Actor } from '../../access/actor';
+import { checkedWrite } from '../../access/checked-write';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
 import { announceToShow } from '../../realtime/announce';
+import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
-import { readFile, storedBytes } from './queries';
-import { isBeingWritten, pruneArriving, removeBytes, storeBytes } from './storage';
+import { readFile } from './queries';
+import { holdStorage, releaseStorage, requireDiskRoom, requireStorage, type Holder } from './room';
+import { isBeingWritten, pruneArriving, removeBytes, storeBytes, type Allow } from './storage';
 
 // More than the multipart headers around a file can take.
 const ENVELOPE_BYTES = 64 * 1024;
+const DISK_CHECK_BYTES = 1024 * 1024;
+// An upload that states no length takes its room in steps.
+const STORAGE_STEP_BYTES = 8 * 1024 * 1024;
 const MIME_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,100}$/;
 const fileName = line('File name', FILE_NAME_LIMIT);
 
@@ -27,19 +34,12 @@ interface Upload extends UploadQuery {
   openPart: () => Promise<MultipartFile>;
 }
 
-interface Attempt {
+interface Attempt extends Holder {
   id: string;
   showId: string;
-  orgId: string;
-  storageKey: string;
 }
 
-async function refuseIfNoRoom({ store, settings }: Context, orgId: string, bytes: number): Promise<void> {
-  if (bytes > FILE_LIMIT_BYTES) throw new Refusal(413, FILE_TOO_LARGE);
-  if ((await storedBytes(store.db, orgId)) + bytes > settings.storageLimitBytes) {
-    throw new Refusal(413, "The organisation's file storage is full. Delete some files, then try again");
-  }
-}
+const leastBytes = ({ declaredBytes }: Upload): number => Math.max(0, declaredBytes - ENVELOPE_BYTES);
 
 const announceFiles = (tx: Tx, { showId, orgId }: Attempt): Promise<void> =>
   announceToShow(tx, { id: showId, orgId }, ['files']);
@@ -47,37 +47,58 @@ const announceFiles = (tx: Tx, { showId, orgId }: Attempt): Promise<void> =>
 /** Lists the file as uploading. A repeated `clientId` takes over its earlier record, unless that is ready. */
 async function begin(
   tx: Tx,
+  context: Context,
   actor: Actor,
   upload: Upload,
   part: MultipartFile,
 ): Promise<Attempt & Pick<FileAsset, 'status'>> {
   const mine = { uploadedBy: actor.memberId, clientId: upload.clientId ?? randomUUID() };
+  const { showId } = upload;
+  await requireShow(tx.db, actor, { id: showId });
+  const selectMine = tx.db
+    .selectFrom('files')
+    .selectAll()
+    .where((eb) => eb.and(mine));
+  const earlier = await selectMine.executeTakeFirst();
+  if (!earlier) {
+    await requireRoom(tx, 'organisationFiles', { orgId: actor.orgId });
+    await requireRoom(tx, 'showFiles', { showId });
+  }
   const fresh = {
-    name: parseInput(fileName, upload.name ?? part.filename),
+    name: parseInput(fileName, plainFileName(upload.name ?? part.filename ?? '')),
     mimeType: MIME_TYPE.test(part.mimetype) ? part.mimetype : 'application/octet-stream',
     storageKey: randomUUID(),
     uploadedAt: tx.now,
     status: 'uploading' as const,
   };
+  if (earlier?.status !== 'ready') {
+    await holdStorage(tx, context, { ...mine, ...fresh, orgId: actor.orgId }, leastBytes(upload));
+  }
   await tx.db
     .insertInto('files')
-    .values({ ...mine, ...fresh, id: randomUUID(), orgId: actor.orgId, showId: upload.showId, sizeBytes: 0 })
+    .values({ ...mine, ...fresh, id: randomUUID(), orgId: actor.orgId, showId, sizeBytes: 0 })
     .onConflict((conflict) =>
       conflict.columns(['uploadedBy', 'clientId']).doUpdateSet(fresh).where('files.status', '!=', 'ready'),
     )
     .execute();
-  const file = await tx.db
-    .selectFrom('files')
-    .selectAll()
-    .where((eb) => eb.and(mine))
-    .executeTakeFirstOrThrow();
-  if (file.showId !== upload.showId) throw invalid('That clientId was used for a file of another show');
+  const file = await selectMine.executeTakeFirstOrThrow();
+  if (file.status === 'ready') await releaseStorage(tx, fresh.storageKey);
+  if (file.showId !== showId) throw invalid('That clientId was used for a file of another show');
   await announceFiles(tx, file);
   return file;
 }
 
 /** False when another attempt at the same file finished first, or the file was deleted meanwhile. */
-async function finish(tx: Tx, attempt: Attempt, sizeBytes: number): Promise<boolean> {
+async function finish(
+  tx: Tx,
+  context: Context,
+  actor: Actor,
+  attempt: Attempt,
+  sizeBytes: number,
+): Promise<boolean> {
+  await requireShow(tx.db, actor, { id: attempt.showId });
+  await requireStorage(tx, context, attempt, sizeBytes);
+  await releaseStorage(tx, attempt.storageKey);
   const { numUpdatedRows } = await tx.db
     .updateTable('files')
     .set({ status: 'ready', storageKey: attempt.storageKey, sizeBytes })
@@ -107,6 +128,7 @@ async function abandon(
         .set({ status: 'failed' })
         .where((eb) => eb.and(isThisAttempt))
         .execute();
+    await releaseStorage(tx, attempt.storageKey);
     await announceFiles(tx, attempt);
   });
   const inUse = await store.db
@@ -117,36 +139,72 @@ async function abandon(
   if (!inUse) await removeBytes(folder, attempt.storageKey);
 }
 
-async function receive(context: Context, attempt: Attempt, { file }: MultipartFile): Promise<number> {
+/** Keeps an upload within the room that it holds, and off the last of the disk. */
+function allowance(context: Context, actor: Actor, attempt: Attempt, heldAtFirst: number): Allow {
+  let held = heldAtFirst;
+  let diskCheckedAt = 0;
+  return async (sizeBytes) => {
+    if (sizeBytes > held + ENVELOPE_BYTES) {
+      held = await checkedWrite(context.store, actor, (tx) =>
+        holdStorage(tx, context, attempt, sizeBytes, STORAGE_STEP_BYTES),
+      );
+    }
+    if (sizeBytes - diskCheckedAt < DISK_CHECK_BYTES) return;
+    diskCheckedAt = sizeBytes;
+    await requireDiskRoom(context, 0);
+  };
+}
+
+async function receive(
+  { folder }: Context,
+  attempt: Attempt,
+  { file }: MultipartFile,
+  allow: Allow,
+): Promise<number> {
   // The parser would otherwise cut the file at the limit and report success.
   const pastLimit = new AbortController();
   file.once('limit', () => pastLimit.abort());
   try {
-    const sizeBytes = await storeBytes(context.folder, attempt.storageKey, file, pastLimit.signal);
-    await refuseIfNoRoom(context, attempt.orgId, file.truncated ? Infinity : sizeBytes);
-    return sizeBytes;
+    const sizeBytes = await storeBytes(folder, attempt.storageKey, file, { signal: pastLimit.signal, allow });
+    if (!file.truncated) return sizeBytes;
   } catch (error) {
-    // First, since a full disk needs the room back before the database can record anything.
-    await removeBytes(context.folder, attempt.storageKey);
-    const refusal = file.truncated ? new Refusal(413, FILE_TOO_LARGE) : error;
-    await abandon(context, attempt, refusal instanceof Refusal ? 'refused' : 'failed');
-    const isOurFault = refusal instanceof Refusal || (error as NodeJS.ErrnoException).syscall;
-    throw isOurFault ? refusal : cutShort();
+    const isOurFault = error instanceof Refusal || (error as NodeJS.ErrnoException).syscall;
+    if (!file.truncated) throw isOurFault ? error : cutShort();
   }
+  throw new Refusal(413, FILE_TOO_LARGE);
 }
+
+const isFinal = (error: unknown): boolean =>
+  error instanceof Refusal && [403, 404, 413].includes(error.status);
 
 export async function uploadFileToShow(context: Context, actor: Actor, upload: Upload): Promise<FileAsset> {
   const { store, folder } = context;
   await requireShow(store.db, actor, { id: upload.showId });
-  await refuseIfNoRoom(context, actor.orgId, upload.declaredBytes - ENVELOPE_BYTES);
+  if (leastBytes(upload) > FILE_LIMIT_BYTES) throw new Refusal(413, FILE_TOO_LARGE);
+  await requireDiskRoom(context, upload.declaredBytes);
   const part = await upload.openPart();
-  const attempt = await store.write((tx) => begin(tx, actor, upload, part));
+  const attempt = await checkedWrite(store, actor, (tx) => begin(tx, context, actor, upload, part));
   if (attempt.status === 'ready') {
     part.file.resume();
-  } else {
-    const sizeBytes = await receive(context, attempt, part);
-    if (!(await store.write((tx) => finish(tx, attempt, sizeBytes))))
+    return readFile(store.db, actor, attempt.id);
+  }
+  let isWhole = false;
+  try {
+    const sizeBytes = await receive(
+      context,
+      attempt,
+      part,
+      allowance(context, actor, attempt, leastBytes(upload)),
+    );
+    isWhole = true;
+    if (!(await checkedWrite(store, actor, (tx) => finish(tx, context, actor, attempt, sizeBytes))))
       await removeBytes(folder, attempt.storageKey);
+  } catch (error) {
+    // First, since a full disk needs the room back before the database can record anything. A whole file is left
+    // to `abandon`, because its commit may have succeeded unheard.
+    if (!isWhole) await removeBytes(folder, attempt.storageKey);
+    await abandon(context, attempt, isFinal(error) ? 'refused' : 'failed');
+    throw error;
   }
   return readFile(store.db, actor, attempt.id);
 }
@@ -164,6 +222,17 @@ export async function failStalledUploads(context: Context, quietSeconds: number)
   for (const attempt of uploading) {
     if (!(await isBeingWritten(context.folder, attempt.storageKey, quietMs)))
       await abandon(context, attempt, 'failed');
+  }
+  // An attempt holds room even once its record is deleted, or taken over by a retry.
+  const { db } = context.store;
+  const holders = await db
+    .selectFrom('uploads')
+    .select('storageKey')
+    .where('startedAt', '<=', begunBy)
+    .execute();
+  for (const { storageKey } of holders) {
+    if (!(await isBeingWritten(context.folder, storageKey, quietMs)))
+      await releaseStorage({ db }, storageKey);
   }
   await pruneArriving(context.folder, quietMs);
 }

@@ -16,6 +16,7 @@ import { TimeSettler } from '@crew/core/time/settle';
 import { announce, announceToOrganisation, announceToShow } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
+import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { writeSystemPost } from '../talkback/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
@@ -47,6 +48,7 @@ export async function createShow(
   const id = repeatableId(actor, input.clientId);
   const venue = await readVenue(tx.db, actor.orgId, input.venueId);
   await fitTour(work, input);
+  await requireRoom(tx, 'shows', { id, orgId: actor.orgId });
   const day = { date: input.date, timezone: input.timezone ?? venue.timezone };
   const show = await tx.db
     .insertInto('shows')

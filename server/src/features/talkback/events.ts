@@ -3,19 +3,26 @@ import { confirmInput, messageInput, readInput, seenInput, threadRef } from '@cr
 import { requireActor } from '../../access/actor';
 import type { Context } from '../../context';
 import { parseInput } from '../../parse-input';
+import { eventLimit } from '../../realtime/event-limits';
 import { socketEvent, type Caller, type SocketHandlers } from '../../realtime/events';
 import { rooms } from '../../realtime/signals';
 import { requireThread } from './reads';
 import { markSeen } from './unread';
 import { writersOf } from './writers';
 
+// Above `SEND_RATE`, which counts only new messages.
+const SENDS = eventLimit(1_000, 1_000);
+// One event may name 200 messages, and the app sends one at a time.
+export const READS = eventLimit(50, 20);
+
 export function talkbackEvents(context: Context): SocketHandlers {
   const { store, now } = context;
   const { send, mark } = writersOf(context);
 
-  async function sendMessage(payload: unknown, { claims }: Caller): Promise<object> {
+  // Not `async`, which would keep the whole payload in memory until the commit.
+  function sendMessage(payload: unknown, { claims }: Caller): Promise<object> {
     const input = Object.assign(parseInput(threadRef, payload), parseInput(messageInput, payload));
-    return { message: await send({ claims, input }) };
+    return send({ claims, input }).then((message) => ({ message }));
   }
 
   return {
@@ -35,22 +42,28 @@ export function talkbackEvents(context: Context): SocketHandlers {
       return Promise.resolve({});
     }),
 
-    message: sendMessage,
+    message: { handle: sendMessage, limit: SENDS },
 
-    'quick-reply': socketEvent(threadRef.loose(), (payload, caller) =>
-      sendMessage(Object.assign(payload, { kind: 'quick' }), caller),
+    'quick-reply': socketEvent(
+      threadRef.loose(),
+      (payload, caller) => sendMessage(Object.assign(payload, { kind: 'quick' }), caller),
+      SENDS,
     ),
 
     confirm: socketEvent(confirmInput, async ({ messageId }, { claims }) => ({
       message: await mark({ claims, messageId, confirm: true }),
     })),
 
-    read: socketEvent(readInput, async ({ messageIds }, { claims }) => {
-      await Promise.all(
-        messageIds.map((messageId) => mark({ claims, messageId, confirm: false }).catch(skipOthers)),
-      );
-      return {};
-    }),
+    read: socketEvent(
+      readInput,
+      async ({ messageIds }, { claims }) => {
+        await Promise.all(
+          messageIds.map((messageId) => mark({ claims, messageId, confirm: false }).catch(skipOthers)),
+        );
+        return {};
+      },
+      READS,
+    ),
 
     seen: socketEvent(seenInput, async ({ threadId, position }, { claims }) => {
       await store.write(async (tx) =>

@@ -1,3 +1,4 @@
+import { plainFileName } from '@crew/core/files/names';
 import type { Attachment, Mention, Message, Quote } from '@crew/core/talkback/schemas';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
@@ -64,7 +65,10 @@ export function toMessage(row: MessageRow): Message {
     position: row.position,
     revision: row.revision,
   };
-  if (row.file) message.file = JSON.parse(row.file) as Attachment;
+  if (row.file) {
+    message.file = JSON.parse(row.file) as Attachment;
+    message.file.name = plainFileName(message.file.name);
+  }
   if (row.quote) message.quote = JSON.parse(row.quote) as Quote;
   if (row.mentions) message.mentions = JSON.parse(row.mentions) as Mention[];
   if (row.assignedCount !== null) {

@@ -11,6 +11,7 @@ import type { Actor } from '../../access/actor';
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
 import { lockedIn } from '../../store/dialect';
+import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { fitTourAround } from './span';
 
@@ -22,10 +23,12 @@ export async function addTourDay(
 ): Promise<TourDay> {
   await fitTourAround(tx, actor, tourId, [input.date]);
   announceToOrganisation(tx, actor, ['tours']);
+  const id = repeatableId(actor, clientId);
+  await requireRoom(tx, 'tourDays', { id, tourId });
   const day = { ...input, tourId };
   return tx.db
     .insertInto('tourDays')
-    .values({ ...day, id: repeatableId(actor, clientId), orgId: actor.orgId })
+    .values({ ...day, id, orgId: actor.orgId })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(day))
     .returningAll()
     .executeTakeFirstOrThrow();

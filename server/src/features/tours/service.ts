@@ -12,12 +12,14 @@ import { parseInput } from '../../parse-input';
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
+import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { readTour } from './queries';
 import { refuseDatesLeftOut } from './span';
 
 export async function createTour(tx: Tx, actor: Actor, { clientId, ...input }: NewTourInput): Promise<Tour> {
   const id = repeatableId(actor, clientId);
+  await requireRoom(tx, 'tours', { id, orgId: actor.orgId });
   const tour = await tx.db
     .insertInto('tours')
     .values({ ...input, id, orgId: actor.orgId })

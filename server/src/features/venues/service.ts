@@ -9,6 +9,7 @@ import {
 import { announceToOrganisation } from '../../realtime/announce';
 import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
+import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Work } from '../shows/lock';
 import { followVenue } from '../shows/venue-changes';
@@ -19,6 +20,7 @@ const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => s
 export async function createVenue(work: Work, { clientId, ...input }: NewVenueInput): Promise<Venue> {
   const { tx, actor } = work;
   const id = repeatableId(actor, clientId);
+  await requireRoom(tx, 'venues', { id, orgId: actor.orgId });
   announceToOrganisation(tx, actor, ['venues']);
   const venue = await tx.db
     .insertInto('venues')

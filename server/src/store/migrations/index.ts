@@ -10,6 +10,7 @@ import * as templates from './008-templates';
 import * as timesheets from './009-timesheets';
 import * as plots from './010-plots';
 import * as zoneRules from './011-zone-rules';
+import * as uploads from './012-uploads';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '009-timesheets': timesheets,
   '010-plots': plots,
   '011-zone-rules': zoneRules,
+  '012-uploads': uploads,
 };
