@@ -101,7 +101,10 @@ test('an unassigned show leaves the screen and the device', async ({ server, ope
     await pm.delete(`/assignments/${assignment.id}`);
     await expect.poll(() => storedKeys(page, id)).toEqual([]);
   }
-  await expect(page.getByText('That show was not found')).toBeVisible();
+  await expect(page.getByText('You are no longer on this show’s crew')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
+  await page.getByRole('button', { name: 'Go to Shows' }).click();
+  await expect(page).toHaveURL('/shows');
 });
 
 test('a new version waits for Reload, and loses neither typing nor a queued message', async ({

@@ -160,6 +160,6 @@ test('a deleted plot is not put back from a list that is behind', async ({ serve
 
   await page.route('**/api/shows/*/plots*', () => undefined);
   await pm.delete(api);
-  await expect(page.getByText('Could not load this')).toBeVisible();
+  await expect(page.getByText('This plot was deleted')).toBeVisible();
   await expect(shape(page, 'Mic: Lead')).toBeHidden();
 });

@@ -1,5 +1,6 @@
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
+import { failOnServer } from './support/broken-calls';
 import { button, field, openShowTab } from './support/controls';
 import { expectStored, holdStore, storedKeys } from './support/device-storage';
 import { expectRows, quickEnter } from './support/schedule';
@@ -95,7 +96,7 @@ test('a line that fails while the device’s store is busy is shown, beside thos
   const day = await ShowDay.create(server);
   const page = await open(day.pm, day.path);
   await page.route('**/schedule-items', (route) =>
-    route.request().method() === 'POST' ? route.fulfill({ status: 500 }) : route.fallback(),
+    route.request().method() === 'POST' ? failOnServer(route) : route.fallback(),
   );
   await quickEnter(page, '5p Soundcheck');
   await expect.poll(() => storedKeys(page, 'unsaved-lines')).toHaveLength(1);

@@ -1,4 +1,10 @@
-import { cleanupOutdatedCaches, createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+import { ANSWER_HEADER } from '@crew/core/answer-header';
+import {
+  addPlugins,
+  cleanupOutdatedCaches,
+  createHandlerBoundToURL,
+  precacheAndRoute,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { handleNotificationClicks } from './notification-click';
 import { handleSharedFiles } from './share-target';
@@ -8,6 +14,15 @@ declare const self: ServiceWorkerGlobalScope;
 interface RoutingInstallEvent extends ExtendableEvent {
   addRoutes?(routes: object[]): Promise<void>;
 }
+
+// A portal's page must never be kept as the app. The other files are checked against their hashes, and a
+// failed check leaves the version that is installed in place.
+addPlugins([
+  {
+    cacheWillUpdate: async ({ request, response }) =>
+      response.ok && (request.integrity || response.headers.has(ANSWER_HEADER)) ? response : null,
+  },
+]);
 
 // Only the app's own files are cached here. Its data belongs to an account, and the app keeps that.
 precacheAndRoute(self.__WB_MANIFEST);

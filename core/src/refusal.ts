@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 export const refusalBodySchema = z.object({
   message: z.string(),
-  /** Set when the caller has no place in the token's organisation, as opposed to lacking a right. */
-  reason: z.literal('not-a-member').optional(),
+  /** Set when the caller has no place in the token's organisation, or was taken off the show's crew. */
+  reason: z.enum(['not-a-member', 'unassigned']).optional(),
   /** On a 409, the record as it now stands. */
   current: z.unknown().optional(),
 });

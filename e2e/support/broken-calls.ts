@@ -1,4 +1,10 @@
+import { ANSWER_HEADER } from '@crew/core/answer-header';
 import type { Page, Route } from '@playwright/test';
+
+/** Answers as the server does when it has a fault. Without its header, the app would go offline. */
+export function failOnServer(route: Route, status = 500, message = 'Try again') {
+  return route.fulfill({ status, json: { message }, headers: { [ANSWER_HEADER]: route.request().method() } });
+}
 
 /**
  * Breaks these calls until Retry is pressed, so that no fetch in the background mends the screen first.

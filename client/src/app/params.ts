@@ -22,6 +22,7 @@ export type WorkspaceParams = {
   Timesheets: undefined;
   Share: undefined;
   Roster: undefined;
+  Unsent: undefined;
   Settings: undefined;
   Organisations: undefined;
 };

@@ -41,6 +41,7 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
   Timesheets: { path: 'timesheets', title: 'Timesheets', page: deferred('TimesheetsPage'), icon: 'clock' },
   Roster: { path: 'roster', title: 'Roster', page: deferred('RosterPage'), icon: 'users', managersOnly: true },
 
+  Unsent: { path: 'unsent', title: 'Unsent', page: deferred('UnsentPage'), icon: 'upload-cloud' },
   Settings: { path: 'settings', title: 'Settings', page: deferred('SettingsPage'), icon: 'settings' },
   Organisations: { path: 'organisations', title: 'Organisations', page: deferred('OrganisationsPage'), under: 'Settings' },
 };

@@ -6,6 +6,7 @@ import { startSession } from '@/lib/session/lifecycle';
 import { tokenStorage } from '@/lib/session/token-storage';
 import { listenForShares } from '@/lib/share-in/listen';
 import { onAccountCleared } from '@/lib/storage';
+import { watchUnsent } from '@/lib/unsent';
 import { clearKeptFiles } from '@/lib/uploads/clearing';
 import { useWebApp } from '@/lib/web-app/store';
 import { loadDeferred } from './deferred/store';
@@ -23,7 +24,8 @@ async function loadLinkedScreen(): Promise<void> {
 
 async function readDevice(): Promise<void> {
   watchConnection();
-  onAccountCleared(clearKeptFiles);
+  watchUnsent();
+  onAccountCleared((scopePrefix, unsentToo) => (unsentToo ? clearKeptFiles(scopePrefix) : undefined));
   await Promise.all([loadLinkedScreen(), restorePreferences().catch(() => undefined), startSession()]);
   await followLinks();
   listenForShares();

@@ -1,17 +1,15 @@
 import { PAGE_LIMIT, type Page } from '@crew/core/paging';
-import { Refusal, refusalBodySchema } from '@crew/core/refusal';
+import { Refusal } from '@crew/core/refusal';
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { noteServerAnswered, noteServerSilent } from '@/lib/connection';
+import axios, { type AxiosRequestConfig } from 'axios';
+import { NoAnswer, readAnswer, type Reply } from '@/lib/answer';
+import { noteServerSilent } from '@/lib/connection';
+import { showToast } from '@/lib/overlays';
 import { queryClient } from '@/lib/queries';
 import { serverUrl } from '@/lib/session/server-address';
 import { scopeOf, setToken, useSession } from '@/lib/session/store';
 
 const TIMEOUT_MS = 15_000;
-/** What a proxy answers when the server behind it is down. */
-const GATEWAY_STATUSES = [502, 503, 504];
-
-export const NO_CONNECTION = 'No connection to the server. Try again when you have a signal.';
 
 export function apiUrl(path: string): string {
   return `${serverUrl()}/api${path}`;
@@ -22,45 +20,65 @@ export function authHeaders(): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-/** Turns an error reply into a Refusal, and acts on the two that end a session or a membership. */
-export function refusalFrom(status: number, body: unknown): Refusal {
-  const { message, ...details } = refusalBodySchema.loose().safeParse(body).data ?? {
-    message: `The server could not do that (${status}). Try again.`,
-  };
-  const refusal = new Refusal(status, message, details);
-  if (status === 401 && useSession.getState().token) setToken(undefined, { expired: true });
+/** Acts on the two refusals that end a session or a membership. */
+export function heed(refusal: Refusal): Refusal {
+  if (refusal.status === 401 && useSession.getState().token) setToken(undefined, { expired: true });
   if (refusal.details.reason === 'not-a-member') void queryClient.invalidateQueries({ queryKey: ['me'] });
   return refusal;
 }
 
-async function send(path: string, config: AxiosRequestConfig): Promise<AxiosResponse> {
+let renewing: Promise<void> | undefined;
+
+/** An organisation that was opened offline gets its token before anything is asked in its name. */
+export async function ensureOwnToken(): Promise<void> {
+  const { claims, token, needsToken } = useSession.getState();
+  if (!needsToken) return;
+  renewing ??= api
+    .post<{ token: string }>('/auth/renew', { orgId: claims?.orgId })
+    .then(
+      (renewed) => setToken(renewed.token),
+      (error: unknown) => {
+        // Removed from it meanwhile, so back to the organisation that the token is for.
+        if (error instanceof Refusal && error.details.reason === 'not-a-member') {
+          setToken(token);
+          showToast('You are no longer a member of that organisation.');
+        }
+        throw error;
+      },
+    )
+    .finally(() => (renewing = undefined));
+  await renewing;
+}
+
+async function send(path: string, config: AxiosRequestConfig): Promise<Reply> {
   try {
-    return await axios.request({
+    const { status, headers, data } = await axios.request<string>({
       url: apiUrl(path),
       timeout: TIMEOUT_MS,
       validateStatus: null,
       ...config,
+      responseType: 'text',
       headers: { ...authHeaders(), ...config.headers },
     });
+    return { status, headers, body: data };
   } catch (error) {
     if (axios.isCancel(error)) throw error;
     noteServerSilent();
-    throw new Error(NO_CONNECTION, { cause: error });
+    throw new NoAnswer(undefined, { cause: error });
   }
 }
 
 async function request<Result>(path: string, config: AxiosRequestConfig): Promise<Result> {
-  const asker = useSession.getState().claims;
-  const { status, data } = await send(path, config);
-  if (GATEWAY_STATUSES.includes(status)) noteServerSilent();
-  else noteServerAnswered();
+  const { claims: asker, needsToken } = useSession.getState();
+  if (needsToken && !path.startsWith('/auth/')) await ensureOwnToken();
+  const answer = readAnswer(config.method ?? 'get', await send(path, config), config.responseType === 'text');
 
   const { claims } = useSession.getState();
   if (scopeOf(claims) !== scopeOf(asker) || claims?.sid !== asker?.sid) {
     throw new Error('The account changed before the server answered.');
   }
-  if (status >= 400) throw refusalFrom(status, data);
-  return data as Result;
+  if (answer instanceof Refusal) throw heed(answer);
+  return answer as Result;
 }
 
 type Call = <Result = void>(path: string, input?: unknown, config?: AxiosRequestConfig) => Promise<Result>;

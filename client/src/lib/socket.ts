@@ -1,7 +1,9 @@
 import type { Acknowledgement } from '@crew/core/changes';
+import { Refusal } from '@crew/core/refusal';
 import { focusManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
-import { NO_CONNECTION, refusalFrom } from '@/lib/api';
+import { NoAnswer } from '@/lib/answer';
+import { ensureOwnToken, heed } from '@/lib/api';
 import { noteServerAnswered, useConnection } from '@/lib/connection';
 import { onNetworkChange } from '@/lib/connection/network';
 import { probeServer } from '@/lib/connection/watch';
@@ -55,9 +57,16 @@ function open(): Socket {
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
     reconnectionDelayMax: LONGEST_BACKOFF_MS,
-    auth: (send) => send({ token: useSession.getState().token }),
+    auth(send) {
+      // Without its token the socket stays silent, and is started again when the server next answers.
+      ensureOwnToken().then(
+        () => send({ token: useSession.getState().token }),
+        () => undefined,
+      );
+    },
   });
-  socket.io.on('ping', noteServerAnswered);
+  // Before the handshake, a portal's page that starts with a 2 reads as a ping.
+  socket.io.on('ping', () => socket.connected && noteServerAnswered());
   socket.on('changed', applyChangeSoon);
   socket.on('connect', () => {
     noteServerAnswered();
@@ -87,14 +96,15 @@ export function getSocket(): Socket {
 /** Sends an event and waits for its acknowledgement. Nothing is buffered while disconnected. */
 export async function askSocket<Result extends object>(event: string, payload: object): Promise<Result> {
   const socket = current;
-  if (!socket?.connected) throw new Error(NO_CONNECTION);
+  if (!socket?.connected) throw new NoAnswer();
   let reply: Acknowledgement<Result>;
   try {
     reply = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload);
   } catch (error) {
     if (socket.connected) restart(socket);
-    throw new Error(NO_CONNECTION, { cause: error });
+    throw new NoAnswer(undefined, { cause: error });
   }
-  if ('error' in reply) throw refusalFrom(reply.error.status, reply.error);
-  return reply;
+  if (!('error' in reply)) return reply;
+  const { status, message, ...details } = reply.error;
+  throw heed(new Refusal(status, message, details));
 }

@@ -104,7 +104,8 @@ jest.mock('expo-file-system', () => {
     const body = new FormData();
     body.append(fieldName, new Blob([await this.bytes()], { type: mimeType }), this.name);
     const response = await fetch(url, { method: 'POST', headers, body });
-    return { status: response.status, body: await response.text() };
+    const { status } = response;
+    return { status, headers: Object.fromEntries(response.headers), body: await response.text() };
   };
   library.File.downloadFileAsync = async (url, file) => {
     file.write(new Uint8Array(await (await fetch(url)).arrayBuffer()));

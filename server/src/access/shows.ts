@@ -1,5 +1,5 @@
 import { isManager } from '@crew/core/members/roles';
-import { notFound } from '@crew/core/refusal';
+import { notFound, type Refusal } from '@crew/core/refusal';
 import { expressionBuilder, sql, type Expression, type Selectable, type SqlBool } from 'kysely';
 import type { Db } from '../store/store';
 import type { Tables } from '../store/tables';
@@ -39,6 +39,24 @@ export function isWorkedBy(viewer: Viewer): Expression<SqlBool> {
     eb('shows.orgId', '=', viewer.orgId),
     eb.or([linkedBy('assignments', viewer), linkedBy('formerAssignments', viewer)]),
   ]);
+}
+
+/** The 404 for a show, or a part of one. Only someone who was taken off its crew learns that it exists. */
+export async function notFoundIn(
+  db: Db,
+  viewer: Viewer,
+  showId: string | Expression<{ showId: string }>,
+  thing: string,
+): Promise<Refusal> {
+  const refusal = notFound(thing);
+  const worked = await db
+    .selectFrom('shows')
+    .select('id')
+    .where('shows.id', '=', sql<string>`${showId}`)
+    .where(isWorkedBy(viewer))
+    .executeTakeFirst();
+  if (worked) refusal.details.reason = 'unassigned';
+  return refusal;
 }
 
 /** The show, or a 404 that names `thing` and does not say whether it exists. */

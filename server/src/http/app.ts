@@ -1,3 +1,4 @@
+import { ANSWER_HEADER } from '@crew/core/answer-header';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -38,6 +39,7 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
     connectionTimeout: 90_000,
     routerOptions: { maxParamLength: 1_000 },
   });
+  app.addHook('onRequest', async (request, reply) => void reply.header(ANSWER_HEADER, request.method));
   readJsonBodies(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);

@@ -1,3 +1,4 @@
+import { ANSWER_HEADER } from '@crew/core/answer-header';
 import { invalid, Refusal } from '@crew/core/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { asRefusal } from '../faults';
@@ -13,10 +14,12 @@ function refusalFor(error: FastifyError): Refusal {
   return status < 500 ? new Refusal(status, error.message) : asRefusal(error);
 }
 
-export function sendError(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void {
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, message, details } = refusalFor(error);
   void reply
     .code(status)
+    // An address that cannot be read is refused before any hook has run.
+    .header(ANSWER_HEADER, request.method)
     .type('application/json')
     .send(JSON.stringify({ message, ...details }));
 }

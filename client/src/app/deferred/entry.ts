@@ -15,6 +15,8 @@ export { ShowPage } from '../(workspace)/show/page';
 export { TimesheetsPage } from '../(workspace)/timesheets/page';
 export { TourPage } from '../(workspace)/tour/page';
 export { ToursPage } from '../(workspace)/tours/page';
+export { LeftBehind } from '../(workspace)/unsent/components/LeftBehind';
+export { UnsentPage } from '../(workspace)/unsent/page';
 export { VenueEditorPage } from '../(workspace)/venue-editor/page';
 export { VenuePage } from '../(workspace)/venue/page';
 export { VenuesPage } from '../(workspace)/venues/page';

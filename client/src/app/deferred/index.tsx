@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import type { ComponentType, ReactElement } from 'react';
 import { Backdrop } from '@/components/Backdrop';
+import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/QueryState/Loading';
 import { Screen } from '@/components/Screen';
@@ -38,6 +39,12 @@ function NotFetched(): ReactElement {
       />
     </Screen>
   );
+}
+
+export function DeferredLeftBehind(): ReactElement {
+  const { entry, failed } = useDeferred(true);
+  if (entry) return <entry.LeftBehind />;
+  return failed ? <Banner message="What you had not sent is kept. Reload to read it." /> : <Loading />;
 }
 
 export function DeferredBackground(): ReactElement | null {

@@ -3,7 +3,7 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '@/components/Badge';
@@ -13,9 +13,11 @@ import { Logo } from '@/components/Logo';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { menuAction } from '@/lib/leave-guard';
 import { useIsManager } from '@/lib/session';
 import { useSteadyCallback } from '@/lib/steady-callback';
 import { useUnreadCount } from '@/lib/talkback/unread';
+import { isOutstanding, useUnsentCount } from '@/lib/unsent';
 import { ROUTES, routeNamesFor, type RouteName } from '../routes';
 import { OrganisationSwitcher } from './OrganisationSwitcher';
 
@@ -31,7 +33,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   const open = useSteadyCallback((name: RouteName) => {
     navigation.closeDrawer();
     // In one step with closing, the browser's history would replace the last screen instead of keeping it.
-    setTimeout(() => root?.dispatch(CommonActions.navigate(name, undefined, { pop: true })));
+    setTimeout(() => root?.dispatch(menuAction(name, root.getRootState()?.routes[0]?.state?.routes ?? [])));
   });
 
   return <Entries section={ROUTES[current].under ?? current} reachable={reachable} open={open} />;
@@ -46,7 +48,10 @@ interface EntriesProps {
 /** Memoised, since the drawer is given new state with every screen and tab. */
 const Entries = memo(function Entries({ section, reachable, open }: EntriesProps): ReactElement {
   const colors = useColors();
-  const unread = useUnreadCount();
+  const counts: Partial<Record<RouteName, [count: number, of: string]>> = {
+    Inbox: [useUnreadCount(), 'unread'],
+    Unsent: [useUnsentCount(isOutstanding), 'waiting'],
+  };
   return (
     <DrawerContentScrollView role="navigation" aria-hidden={!reachable} contentContainerStyle={styles.menu}>
       <View style={styles.logo}>
@@ -57,12 +62,12 @@ const Entries = memo(function Entries({ section, reachable, open }: EntriesProps
         if (!icon) return null;
         const active = name === section;
         const ink = active ? 'onAccent' : 'text';
-        const count = name === 'Inbox' ? unread : 0;
+        const [count = 0, of] = counts[name] ?? [];
         return (
           <Touchable
             key={name}
             role="link"
-            aria-label={count > 0 ? `${title}, ${count} unread` : title}
+            aria-label={count > 0 ? `${title}, ${count} ${of}` : title}
             aria-current={active ? 'page' : undefined}
             tabIndex={reachable ? 0 : -1}
             onPress={() => open(name)}

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useColors } from '@/constants/theme';
 import { showFailure } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
-import { switchOrganisation } from '@/lib/session/account';
+import { switchOrganisation } from '@/lib/session/organisations';
 
 interface Props {
   reachable: boolean;

@@ -8,7 +8,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { setInviteCode } from '@/lib/links';
 import { showFailure } from '@/lib/overlays';
-import { switchOrganisation } from '@/lib/session/account';
+import { switchOrganisation } from '@/lib/session/organisations';
 import { useSession } from '@/lib/session/store';
 
 async function openOrganisation(orgId: string): Promise<void> {

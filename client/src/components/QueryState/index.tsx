@@ -1,8 +1,10 @@
-import { isTemporary } from '@crew/core/refusal';
+import { isTemporary, Refusal } from '@crew/core/refusal';
 import { useQueryClient, type FetchStatus } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { useOnline } from '@/lib/connection';
+import { useSession } from '@/lib/session/store';
+import { Gone, type Thing } from './Gone';
 import { Loading } from './Loading';
 
 export interface Loadable<Data> {
@@ -14,15 +16,19 @@ export interface Loadable<Data> {
 
 interface Props<Data> {
   query: Loadable<Data>;
+  /** The record that the screen is about, so that it can say what became of it. */
+  of?: Thing;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, even stale, or else why there is none. */
-export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
+export function QueryState<Data>({ query, of: thing, children }: Props<Data>): ReactNode {
   const client = useQueryClient();
   const online = useOnline();
   const { data, error, fetchStatus } = query;
-  const refused = error !== null && !isTemporary(error);
+  const role = useSession((state) => state.me?.member?.role);
+  const [seenAs, setSeenAs] = useState<typeof role>();
+  if (data !== undefined && role && !seenAs) setSeenAs(role);
   const retry = { label: 'Retry', icon: 'refresh-cw', onPress: query.refetch } as const;
 
   // A refetch joins a first load that is still under way, so the hung one has to be dropped.
@@ -34,7 +40,14 @@ export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
   }
 
   if (data !== undefined) return children(data);
-  if (!refused && !online) {
+  if (error instanceof Refusal && !isTemporary(error)) {
+    // Asking again would get the same answer, so there is no Retry.
+    if (!thing || error.status !== 404) return <EmptyState icon="slash" title={error.message} />;
+    if (error.details.reason === 'unassigned') return <Gone thing={thing} because="unassigned" />;
+    // It was there for this person, and they have the rights that they had.
+    return <Gone thing={thing} because={seenAs === role ? 'deleted' : undefined} />;
+  }
+  if (!online) {
     const hint = 'This is not saved on this device yet. It loads when you are back online.';
     return <EmptyState icon="wifi-off" title="No connection" hint={hint} action={retry} />;
   }

@@ -5,6 +5,7 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { Avatar } from '@/components/Avatar';
 import { Touchable } from '@/components/Touchable';
 import { radius, target } from '@/constants/layout';
+import { menuAction } from '@/lib/leave-guard';
 import { useMe } from '@/lib/session';
 import { askToSignOut } from '@/lib/session/sign-out';
 import { useWebApp } from '@/lib/web-app/store';
@@ -15,7 +16,7 @@ export function AccountMenu(): ReactElement {
   const installability = useWebApp((state) => state.installability);
   const [open, setOpen] = useState(false);
   const go = (name: 'Settings' | 'Organisations'): void =>
-    navigation.navigate(name, undefined, { pop: true });
+    navigation.dispatch(menuAction(name, navigation.getState()?.routes ?? []));
   return (
     <>
       <View style={styles.place}>

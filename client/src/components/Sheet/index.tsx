@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { ModalLayer } from '@/components/ModalLayer';
 import { Row } from '@/components/Row';
 import { maxWidth, radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { warnBeforeUnload } from '@/lib/leave-guard/unload';
+import { useUnsavedChanges } from '@/lib/leave-guard';
 import { askToConfirm, askToDiscard, type Question } from '@/lib/overlays';
 import { revealFocusedField } from './reveal-field';
 
@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
   const [room, setRoom] = useState(window.height);
   const tallest = Math.min(room * TALLEST, room - insets.top) - HANDLE_HEIGHT;
 
-  useEffect(() => (dirty === true ? warnBeforeUnload() : undefined), [dirty]);
+  useUnsavedChanges(dirty === true);
 
   async function dismiss(): Promise<void> {
     if (!dirty || (await (dirty === true ? askToDiscard() : askToConfirm(dirty)))) onClose();

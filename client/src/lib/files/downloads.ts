@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { NoAnswer } from '@/lib/answer';
 import { accountScope, onAccountCleared } from '@/lib/storage';
 import { linkTo, type ShowFile } from '.';
 
@@ -21,16 +22,24 @@ export function dropDownloads(showId: string): void {
   if (directory.exists) directory.delete();
 }
 
+export function placeForDownload({ id, showId, name }: Pick<ShowFile, 'id' | 'showId' | 'name'>): File {
+  return new File(accountFolder(), showId, id, name.replace(/[/\\]|^\.+$/g, '_'));
+}
+
 /** The URI of a whole copy on the device, under the file's own name. An earlier copy is used again. */
-export async function downloadFile({ id, showId, name, sizeBytes }: ShowFile): Promise<string> {
-  const directory = new Directory(accountFolder(), showId, id);
-  const copy = new File(directory, name.replace(/[/\\]|^\.+$/g, '_'));
+export async function downloadFile(file: ShowFile): Promise<string> {
+  const { id, name, sizeBytes } = file;
+  const copy = placeForDownload(file);
   if (copy.exists && copy.size === sizeBytes) return copy.uri;
 
   const link = await linkTo(id);
   try {
-    directory.create({ intermediates: true, idempotent: true });
-    return (await File.downloadFileAsync(link, copy, { idempotent: true })).uri;
+    copy.parentDirectory.create({ intermediates: true, idempotent: true });
+    const saved = await File.downloadFileAsync(link, copy, { idempotent: true });
+    if (saved.size === sizeBytes) return saved.uri;
+    // Cut short, or a portal's page in its place.
+    saved.delete();
+    throw new NoAnswer();
   } catch (cause) {
     throw new Error(`Could not download ${name}. Check your connection and free space.`, { cause });
   }

@@ -1,13 +1,15 @@
 import { entriesOf, type OutboxEntry, type OutboxKind } from '@crew/core/outbox/entry';
 import { Outbox } from '@crew/core/outbox/outbox';
+import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isInOrganisation } from '@/lib/session';
 import { useSession } from '@/lib/session/store';
 import { getSocket } from '@/lib/socket';
-import { accountScope, accountStorage } from '@/lib/storage';
+import { accountScope, accountStorage, storageOf } from '@/lib/storage';
 import { schedule } from '@/lib/timers';
+import { refreshUnsentSoon } from '@/lib/unsent';
 import { joinTabs } from './tabs';
 
 const kinds: OutboxKind<unknown>[] = [];
@@ -31,7 +33,11 @@ function open(): Outbox {
     now: Date.now,
     schedule,
     exclusively: tabs.exclusively,
-    onChange: (entries) => useListed.setState({ entries }),
+    onChange(entries) {
+      useListed.setState({ entries });
+      // The change may be another tab's.
+      refreshUnsentSoon();
+    },
   });
 
   const stops = [
@@ -53,6 +59,12 @@ function open(): Outbox {
 /** The one outbox of this account in this organisation. It closes itself when either changes. */
 export function getOutbox(): Outbox {
   return (current ??= open());
+}
+
+/** For an entry of an organisation that the account was removed from, whose outbox no longer opens. */
+export async function discardStored(scope: string, { id, kind, payload }: OutboxEntry): Promise<void> {
+  await storageOf(scope).remove(OUTBOX_KEY_PREFIX + id);
+  await kinds.find(({ name }) => name === kind)?.release?.(payload);
 }
 
 export interface Queue<Payload> {

@@ -1,7 +1,7 @@
 import type { Show } from '@crew/core/shows/schemas';
 import type { HourCycle } from '@crew/core/time/format';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { NO_CONNECTION } from '@/lib/api';
+import { NoAnswer } from '@/lib/answer';
 import { isOnline } from '@/lib/connection';
 import { crewQuery } from '@/lib/crew';
 import { queryClient } from '@/lib/queries';
@@ -22,6 +22,6 @@ export async function printDaySheet(show: Show, cycle: HourCycle): Promise<void>
     latest(venueQuery(show.venueId)),
     latest(crewQuery(show.id)),
   ]);
-  if (!schedule) throw new Error(NO_CONNECTION);
+  if (!schedule) throw new NoAnswer();
   await printPage(daySheetHtml({ show, schedule, venue, crew, cycle, printedAt: Date.now() }));
 }

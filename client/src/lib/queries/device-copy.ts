@@ -25,13 +25,20 @@ export interface DeviceCopy {
 
 const keyOf = (queryHash: string): string => `${CACHE_PREFIX}-${queryHash}`;
 
+const ME_KEY = keyOf('["me"]');
+
+/** Whether there is enough in this storage to open its organisation offline. */
+export async function hasSavedCopy(accountStore: KeyValueStore): Promise<boolean> {
+  return (await accountStore.get(ME_KEY).catch(() => undefined)) !== undefined;
+}
+
 /** Fills the query cache from one account's storage, then saves each query under its own key as it changes. */
 export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
   let open = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const changed = new Map<string, Query>();
   const cache = queryClient.getQueryCache();
-  const storage = cappedStorage(accountStore, { limit: COPY_CHARACTERS, keep: keyOf('["me"]') });
+  const storage = cappedStorage(accountStore, { limit: COPY_CHARACTERS, keep: ME_KEY });
 
   async function restore(): Promise<void> {
     for (const [key, text] of await storage.entries(keyOf(''))) {

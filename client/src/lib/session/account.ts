@@ -23,10 +23,6 @@ export async function requestToken(path: string, body: object): Promise<void> {
   setToken(token);
 }
 
-export async function switchOrganisation(orgId: string): Promise<void> {
-  await requestToken('/auth/renew', { orgId });
-}
-
 export async function refreshMe(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: meQuery.queryKey });
 }

@@ -1,23 +1,33 @@
-import type { OutboxEntry } from '@crew/core/outbox/entry';
-import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
+import { counted } from '@crew/core/counted';
 import { api } from '@/lib/api';
+import { isOnline } from '@/lib/connection';
+import { mayLeave } from '@/lib/leave-guard';
 import { askToConfirm } from '@/lib/overlays';
-import { clearAccountData, valuesAcross } from '@/lib/storage';
+import { clearAccountData } from '@/lib/storage';
+import { readUnsent } from '@/lib/unsent/stored';
 import { setToken, useSession } from './store';
 
-const SERVER_WAIT_MS = 3_000;
+const BRIEFLY = { timeout: 3_000 };
 
-async function countUnsent(scopePrefix: string): Promise<number> {
-  // A store that cannot be read must not keep anyone from signing out.
-  const queued = await valuesAcross(scopePrefix, OUTBOX_KEY_PREFIX).catch(() => []);
-  return queued.filter((entry) => !(JSON.parse(entry) as OutboxEntry).quiet).length;
-}
+async function agreesToLose(userId: string): Promise<boolean> {
+  const [{ length: unsent }] = await Promise.all([
+    // A store that cannot be read must not keep anyone from signing out.
+    readUnsent(userId).catch(() => []),
+    // The signal may have gone since the last call.
+    isOnline() && api.get('/health', undefined, BRIEFLY).catch(() => undefined),
+  ]);
+  if (unsent === 0 && isOnline()) return true;
 
-function agreesToLose(unsent: number): Promise<boolean> {
+  const losses = [
+    unsent > 0 && 'Signing out clears this device, and whatever is unsent is lost. Unsent lists it.',
+    !isOnline() && 'Your saved schedules are erased, and you cannot sign in again until you have a signal.',
+  ];
   return askToConfirm({
-    title: unsent === 1 ? '1 item has not been sent' : `${unsent} items have not been sent`,
-    message:
-      'Signing out clears this device, and whatever is unsent is lost. Stay signed in to send it first.',
+    title:
+      unsent > 0
+        ? `${counted(unsent, 'item')} ${unsent === 1 ? 'has' : 'have'} not been sent`
+        : 'Sign out while offline?',
+    message: losses.filter(Boolean).join(' '),
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     danger: true,
@@ -27,12 +37,10 @@ function agreesToLose(unsent: number): Promise<boolean> {
 /** Clears the account from this device, in every organisation, whether or not the server can be told. */
 export async function askToSignOut(): Promise<void> {
   const { claims } = useSession.getState();
-  if (!claims) return;
-  const everyOrganisation = `${claims.sub}/`;
-  const unsent = await countUnsent(everyOrganisation);
-  if (unsent > 0 && !(await agreesToLose(unsent))) return;
+  if (!claims || !(await mayLeave()) || !(await agreesToLose(claims.sub))) return;
 
-  await api.post('/auth/sign-out', undefined, { timeout: SERVER_WAIT_MS }).catch(() => undefined);
+  const telling = api.post('/auth/sign-out', undefined, BRIEFLY).catch(() => undefined);
+  if (isOnline()) await telling;
   setToken(undefined);
-  await clearAccountData(everyOrganisation);
+  await clearAccountData(`${claims.sub}/`);
 }

@@ -5,6 +5,8 @@ import { create } from 'zustand';
 interface SessionState {
   token?: string;
   claims?: TokenClaims;
+  /** The organisation in `claims` was opened offline, and `token` is still that of another. */
+  needsToken: boolean;
   /** The latest answer to GET /me, from the server or the device's copy. */
   me?: Me;
   /** False until the device's copy for this account and organisation has been read. */
@@ -13,7 +15,11 @@ interface SessionState {
   expired: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ restored: false, expired: false }));
+export const useSession = create<SessionState>(() => ({
+  restored: false,
+  expired: false,
+  needsToken: false,
+}));
 
 export function scopeOf(claims: TokenClaims | undefined): string {
   return `${claims?.sub ?? ''}/${claims?.orgId ?? ''}/`;
@@ -27,13 +33,23 @@ function readClaims(token: string): TokenClaims | undefined {
   }
 }
 
+function enter(claims: TokenClaims | undefined, changes: Partial<SessionState>): void {
+  useSession.setState((state) => ({
+    ...changes,
+    claims,
+    ...(scopeOf(claims) !== scopeOf(state.claims) && { me: undefined, restored: false }),
+  }));
+}
+
 /** Signs in, renews, changes organisation or, without a token, signs out. The rest follows the store. */
 export function setToken(token: string | undefined, { expired = false } = {}): void {
   const claims = token ? readClaims(token) : undefined;
-  useSession.setState((state) => ({
-    token: claims && token,
-    claims,
-    expired,
-    ...(scopeOf(claims) !== scopeOf(state.claims) && { me: undefined, restored: false }),
-  }));
+  enter(claims, { token: claims && token, expired, needsToken: false });
+}
+
+/** Opens another of the account's organisations from the device's copy, until a token can be had for it. */
+export function openWithoutToken(orgId: string): void {
+  const { token } = useSession.getState();
+  const issued = token ? readClaims(token) : undefined;
+  if (issued) enter({ ...issued, orgId }, { needsToken: orgId !== issued.orgId });
 }

@@ -1,19 +1,12 @@
 import { fileAssetSchema } from '@crew/core/files/schemas';
+import { Refusal } from '@crew/core/refusal';
 import { File, UploadType } from 'expo-file-system';
-import { apiUrl, authHeaders, refusalFrom } from '@/lib/api';
+import { readAnswer } from '@/lib/answer';
+import { apiUrl, authHeaders, heed } from '@/lib/api';
 import type { Transfer } from './transfer.types';
 
-function parseReply(body: string): unknown {
-  try {
-    return JSON.parse(body);
-  } catch {
-    // A proxy's error page.
-    return undefined;
-  }
-}
-
 export const transfer: Transfer = async (path, { source, mimeType }, { signal, onProgress }) => {
-  const { status, body } = await new File(source as string).upload(apiUrl(path), {
+  const reply = await new File(source as string).upload(apiUrl(path), {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     mimeType,
@@ -21,6 +14,7 @@ export const transfer: Transfer = async (path, { source, mimeType }, { signal, o
     signal,
     onProgress: ({ bytesSent }) => onProgress(bytesSent),
   });
-  if (status >= 400) throw refusalFrom(status, parseReply(body));
-  return fileAssetSchema.parse(parseReply(body));
+  const answer = readAnswer('post', reply);
+  if (answer instanceof Refusal) throw heed(answer);
+  return fileAssetSchema.parse(answer);
 };

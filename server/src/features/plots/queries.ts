@@ -1,8 +1,7 @@
 import type { Page, PageQuery } from '@crew/core/paging';
 import type { PlotItem, StagePlot } from '@crew/core/plots/schemas';
-import { notFound } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
-import { isVisibleTo, requireShow } from '../../access/shows';
+import { isVisibleTo, requireShow, notFoundIn } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
@@ -20,8 +19,8 @@ export async function readPlot(db: Db, actor: Actor, id: string): Promise<StageP
     .where('plots.id', '=', id)
     .where(isVisibleTo(actor))
     .executeTakeFirst();
-  if (!row) throw notFound('plot');
-  return plotOf(row);
+  if (row) return plotOf(row);
+  throw await notFoundIn(db, actor, db.selectFrom('plots').select('showId').where('id', '=', id), 'plot');
 }
 
 export async function listPlots(

@@ -1,10 +1,9 @@
 import type { Page } from '@crew/core/paging';
-import { notFound } from '@crew/core/refusal';
 import type { Show, ShowQuery } from '@crew/core/shows/schemas';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isListed } from '../../access/show-lists';
-import { isVisibleTo } from '../../access/shows';
+import { isVisibleTo, notFoundIn } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import { checkedAfter } from '../../store/plans';
 import type { Db } from '../../store/store';
@@ -45,7 +44,7 @@ export async function readShow(db: Db, actor: Actor, id: string): Promise<Show> 
     .where('shows.id', '=', id)
     .where(isVisibleTo(actor))
     .executeTakeFirst();
-  if (!show) throw notFound('show');
+  if (!show) throw await notFoundIn(db, actor, id, 'show');
   return toShow(show);
 }
 

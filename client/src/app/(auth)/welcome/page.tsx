@@ -5,15 +5,19 @@ import { AcceptInvite } from '@/components/OrganisationChoices/AcceptInvite';
 import { Memberships } from '@/components/OrganisationChoices/Memberships';
 import { useArrival } from '@/lib/links';
 import { useSession } from '@/lib/session/store';
+import { useUnsentCount } from '@/lib/unsent';
+import { DeferredLeftBehind } from '../../deferred';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';
 
 export function WelcomePage(): ReactElement {
   const inviteCode = useArrival((arrival) => arrival.inviteCode);
   const removed = useSession(({ claims, me }) => claims?.orgId !== undefined && !me?.member);
+  const leftBehind = useUnsentCount(({ standing }) => standing === 'removed');
   return (
     <AuthFrame>
       {removed && <Banner message="You are no longer a member of that organisation." />}
+      {leftBehind > 0 && <DeferredLeftBehind />}
       {inviteCode ? (
         <>
           <AcceptInvite linkedCode={inviteCode} />

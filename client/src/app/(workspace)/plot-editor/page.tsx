@@ -20,7 +20,9 @@ export function PlotEditorPage({ route }: ScreenProps<'Plot'>): ReactElement {
     return <PlotEditor key={plotId} plot={latest} deleted={!query.data} />;
   return (
     <Screen back scroll title={query.data?.title ?? 'Stage plot'}>
-      <QueryState query={query}>{(plot) => <PlotViewer items={plot.items} />}</QueryState>
+      <QueryState key={plotId} query={query} of="plot">
+        {(plot) => <PlotViewer items={plot.items} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ export function ShowEditorPage({ route }: ScreenProps<'NewShow'> | ScreenProps<'
 
 function SavedShow({ showId }: { showId: string }): ReactElement {
   return (
-    <QueryState query={useQuery({ ...showQuery(showId), refetchOnMount: 'always' })}>
+    <QueryState of="show" query={useQuery({ ...showQuery(showId), refetchOnMount: 'always' })}>
       {(show) => <ShowForm key={show.id} initial={show} show={show} />}
     </QueryState>
   );

@@ -58,7 +58,9 @@ const ShowFrame = memo(function ShowFrame({ showId }: { showId: string }): React
       subtitle={data && subtitleOf(data)}
       menu={data && <ShowMenu show={data} />}
     >
-      <QueryState query={query}>{(show) => <ShowTabs key={show.id} show={show} />}</QueryState>
+      <QueryState key={showId} query={query} of="show">
+        {(show) => <ShowTabs show={show} />}
+      </QueryState>
     </Screen>
   );
 });

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
+import { Gone } from '@/components/QueryState/Gone';
 import { Screen } from '@/components/Screen';
 import { StopCard } from '@/components/StopCard';
 import { TourDaySheet } from '@/components/TourDaySheet';
@@ -41,17 +42,14 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
   const itinerary = useItinerary(tourShowsQuery(tourId), tourDaysQuery({ tourId }));
   const warnings = useQuery({ ...tourWarningsQuery(tourId), enabled: isManager && Boolean(tour) }).data ?? [];
 
+  const [seen, setSeen] = useState(false);
+  if (tour && !seen) setSeen(true);
+
   if (!tour) {
     return (
       <Screen title="Tour" back>
         <QueryState query={tours}>
-          {() => (
-            <EmptyState
-              icon="truck"
-              title="That tour was not found"
-              hint="It may have been deleted. Go back to see your shows."
-            />
-          )}
+          {() => <Gone thing="tour" because={seen && isManager ? 'deleted' : undefined} />}
         </QueryState>
       </Screen>
     );

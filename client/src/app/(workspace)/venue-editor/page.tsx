@@ -28,7 +28,11 @@ export function VenueEditorPage({ route }: ScreenProps<'NewVenue'> | ScreenProps
 
 function SavedVenueForm({ venueId }: { venueId: string }): ReactElement {
   const query = useQuery({ ...venueQuery(venueId), refetchOnMount: 'always' });
-  return <QueryState query={query}>{(venue) => <VenueForm key={venue.id} venue={venue} />}</QueryState>;
+  return (
+    <QueryState of="venue" query={query}>
+      {(venue) => <VenueForm key={venue.id} venue={venue} />}
+    </QueryState>
+  );
 }
 
 function VenueForm({ venue }: { venue?: Venue }): ReactElement {

@@ -33,7 +33,7 @@ export function VenuePage({ route, navigation }: ScreenProps<'Venue'>): ReactEle
       subtitle={query.data?.city}
       menu={editable ? edit : undefined}
     >
-      <QueryState query={query}>
+      <QueryState key={venueId} query={query} of="venue">
         {(venue) => (
           <LastTimeHere
             venueId={venueId}

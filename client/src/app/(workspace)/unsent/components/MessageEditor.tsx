@@ -1,0 +1,63 @@
+import type { OutboxEntry } from '@crew/core/outbox/entry';
+import type { QueuedMessage } from '@crew/core/talkback/outgoing';
+import { messageInput } from '@crew/core/talkback/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormSheet } from '@/components/FormSheet';
+import { SwitchField } from '@/components/SwitchField';
+import { TextField } from '@/components/TextField';
+import { useSubmit } from '@/lib/forms';
+import { messageQueue } from '@/lib/talkback/outgoing';
+
+const correction = z.object({
+  body: messageInput.options[0].shape.body,
+  announce: z.boolean(),
+  reply: z.boolean(),
+});
+
+interface Props {
+  entry: OutboxEntry<QueuedMessage>;
+  onClose: () => void;
+}
+
+export function MessageEditor({ entry: { id, payload }, onClose }: Props): ReactElement {
+  const wasAnnouncement = payload.kind === 'announcement';
+  const wasReply = Boolean(payload.replyToId);
+  const form = useForm({
+    resolver: zodResolver(correction),
+    defaultValues: { body: payload.body, announce: wasAnnouncement, reply: wasReply },
+  });
+
+  const submit = useSubmit(form, async ({ body, announce, reply }, newClientId) => {
+    const unchanged = body === payload.body && announce === wasAnnouncement && reply === wasReply;
+    // The server may have the first wording, and would take the same client id for a repeat of it.
+    const corrected: QueuedMessage = {
+      ...payload,
+      ...(!reply && { replyToId: null, quote: undefined }),
+      clientId: newClientId,
+      kind: announce ? 'announcement' : 'text',
+      fileId: null,
+      body,
+    };
+    await messageQueue.replace(id, unchanged ? payload : corrected);
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title="Edit message"
+      control={form.control}
+      submitLabel="Send"
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="body" label="Message" multiline />
+      {wasAnnouncement && (
+        <SwitchField control={form.control} name="announce" label="Send as an announcement" />
+      )}
+      {wasReply && <SwitchField control={form.control} name="reply" label="Send as a reply" />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatDayAndTime } from '@crew/core/time/format';
+import { deviceZone } from '@crew/core/time/zones';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Label } from '@/components/Label';
+import { Row } from '@/components/Row';
+import { space } from '@/constants/layout';
+import { copyText } from '@/lib/clipboard';
+import { discardStored, getOutbox } from '@/lib/outbox';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { useHourCycle } from '@/lib/preferences';
+import { storageOf } from '@/lib/storage';
+import { refreshUnsent, type UnsentItem } from '@/lib/unsent';
+import { describe, type Description } from '../kinds';
+
+const NOT_SENT: BadgeProps = { label: 'Not sent', status: 'red' };
+
+function badgeOf({ standing, entry }: UnsentItem): BadgeProps {
+  if (standing === 'waiting') return { label: 'Waiting', status: 'amber' };
+  return entry ? NOT_SENT : { label: 'Draft', status: standing === 'draft' ? 'grey' : 'red' };
+}
+
+function reasonOf({ standing, entry, showId, showName, organisationName }: UnsentItem): string | undefined {
+  if (standing === 'removed')
+    return `You are no longer a member of ${organisationName ?? 'its organisation'}.`;
+  if (standing === 'stranded')
+    return showId ? 'Its show was cancelled.' : 'Its show is no longer on this device.';
+  const showIsLost = entry?.refusal?.status === 404 && showName !== undefined && !showId;
+  return showIsLost ? 'Its show was deleted, or you were taken off its crew.' : entry?.refusal?.message;
+}
+
+async function discard({ scope, key, entry, standing }: UnsentItem, description: Description): Promise<void> {
+  const agreed = await askToConfirm({
+    title: 'Discard this?',
+    message: 'It is erased from this device, and cannot be brought back.',
+    confirmLabel: 'Discard',
+    danger: true,
+  });
+  if (!agreed) return;
+  if (!entry) await storageOf(scope).remove(key);
+  else if (standing === 'removed') await discardStored(scope, entry);
+  else await (description.discard?.() ?? getOutbox().discard(entry.id));
+}
+
+interface Props {
+  item: UnsentItem;
+  /** Both are left out where there is no organisation to send to. */
+  onEdit?: (editor: NonNullable<Description['editor']>) => void;
+  onOpenShow?: (showId: string) => void;
+}
+
+export function UnsentCard({ item, onEdit, onOpenShow }: Props): ReactElement {
+  const cycle = useHourCycle();
+  const { standing, entry, showId } = item;
+  const description = describe(item, cycle);
+  const { title, text, place = item.showName, editor, save } = description;
+  const badge = badgeOf(item);
+  const reason = reasonOf(item);
+  const written = entry && `Written ${formatDayAndTime(entry.order, deviceZone(), cycle)}`;
+  const run = (action: Promise<void>): void => void action.then(refreshUnsent, showFailure);
+
+  return (
+    <Card
+      stripe={badge.status}
+      accessibilityLabel={[title, place].filter(Boolean).join(', ')}
+      style={styles.card}
+    >
+      <Row justify="space-between" style={styles.heading}>
+        <View style={styles.names}>
+          <Label variant="strong">{title}</Label>
+          {place && <Label variant="meta">{place}</Label>}
+          {written && <Label variant="small">{written}</Label>}
+        </View>
+        <Badge {...badge} />
+      </Row>
+      {text ? <Label selectable>{text}</Label> : null}
+      {reason && (
+        <Label variant="meta" color="danger" bold>
+          {reason}
+        </Label>
+      )}
+      <Row wrap justify="flex-end">
+        {/* A draft that can be finished belongs to its own screen, which may be holding it. */}
+        {standing !== 'draft' && (
+          <Button label="Discard" variant="danger" onPress={() => run(discard(item, description))} />
+        )}
+        {save && <Button label="Save file" variant="secondary" onPress={() => run(save())} />}
+        {text && !save ? (
+          <Button label="Copy text" variant="secondary" onPress={() => copyText(text)} />
+        ) : null}
+        {editor && onEdit && standing !== 'removed' && (
+          <Button label="Edit" variant="secondary" onPress={() => onEdit(editor)} />
+        )}
+        {entry && standing === 'refused' && (
+          <Button label="Retry" onPress={() => run(getOutbox().retry(entry.id))} />
+        )}
+        {showId && onOpenShow && standing === 'draft' && (
+          <Button label="Open show" onPress={() => onOpenShow(showId)} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  heading: { alignItems: 'flex-start' },
+  names: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,92 @@
+import { formatSize } from '@crew/core/files/size';
+import type { OutboxEntry } from '@crew/core/outbox/entry';
+import type { QueuedMessage } from '@crew/core/talkback/outgoing';
+import type { HourCycle } from '@crew/core/time/format';
+import type { ReactElement } from 'react';
+import { UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
+import type { UnsentItem } from '@/lib/unsent';
+import { saveFile } from '@/lib/unsent/save-file';
+import { discardUpload, type WaitingUpload } from '@/lib/uploads';
+import { keptFiles } from '@/lib/uploads/kept-files';
+import { keyOf } from '@/lib/uploads/sending';
+import { describeBreak, describeHours, describeShow, describeSpan } from '../timesheets/wording';
+import { MessageEditor } from './components/MessageEditor';
+
+/** How one unsent item reads, and what can be done with it beyond Retry and Discard. */
+export interface Description {
+  title: string;
+  /** What its writer would want back. */
+  text?: string;
+  /** In place of the show's name. */
+  place?: string;
+  editor?: (onClose: () => void) => ReactElement;
+  save?: () => Promise<void>;
+  /** For a kind that has more to tidy than its entry. */
+  discard?: () => Promise<void>;
+}
+
+const MESSAGE_TITLES: Record<QueuedMessage['kind'], string> = {
+  text: 'Message',
+  announcement: 'Announcement',
+  quick: 'Quick reply',
+  file: 'File for talkback',
+};
+
+function describeMessage(entry: OutboxEntry<QueuedMessage>): Description {
+  const { kind, body, file } = entry.payload;
+  return {
+    title: MESSAGE_TITLES[kind],
+    text: [file?.name, body].filter(Boolean).join('\n'),
+    editor: kind === 'file' ? undefined : (onClose) => <MessageEditor entry={entry} onClose={onClose} />,
+  };
+}
+
+function describeUpload(entry: WaitingUpload): Description {
+  const upload = entry.payload;
+  return {
+    title: upload.threadId ? MESSAGE_TITLES.file : 'File',
+    text: `${upload.name} (${formatSize(upload.sizeBytes)})`,
+    async save() {
+      const source = await keptFiles.find(keyOf(upload));
+      if (source === undefined) throw new Error('This device no longer has the file.');
+      await saveFile(upload, source);
+    },
+    discard: () => discardUpload(entry),
+  };
+}
+
+function describeQueuedHours(entry: WaitingHours, cycle: HourCycle): Description {
+  const row = waitingRow(entry);
+  const worked = `${describeSpan(row, cycle)}, ${describeHours(row.hours)} hours. Break: ${describeBreak(row)}`;
+  return {
+    title: 'Hours',
+    place: describeShow(row),
+    text: [worked, row.note].filter(Boolean).join('\n'),
+  };
+}
+
+/** By the name of the outbox kind. */
+const KINDS: Record<string, (entry: OutboxEntry<never>, cycle: HourCycle) => Description> = {
+  message: describeMessage,
+  confirmation: () => ({ title: 'Confirmation of an announcement' }),
+  upload: describeUpload,
+  'time-entry': describeQueuedHours,
+};
+
+/** Every text in a payload but its ids, so that a kind with no description above can still be read and copied. */
+function wordsIn(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([name, inner]) => (/^id$|Ids?$/.test(name) ? [] : wordsIn(inner)));
+}
+
+export function describe({ entry, key, value }: UnsentItem, cycle: HourCycle): Description {
+  if (entry) {
+    const described = KINDS[entry.kind]?.(entry as OutboxEntry<never>, cycle);
+    return described ?? { title: 'Change', text: wordsIn(entry.payload).join('\n') };
+  }
+  if (key.startsWith(UNSAVED_LINE_PREFIX))
+    return { title: 'Schedule line', text: (JSON.parse(value) as { text: string }).text };
+  return { title: 'Message', text: value };
+}

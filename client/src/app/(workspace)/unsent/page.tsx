@@ -1,0 +1,66 @@
+import { counted } from '@crew/core/counted';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/params';
+import { Banner } from '@/components/Banner';
+import { CardList } from '@/components/CardList';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { showFailure } from '@/lib/overlays';
+import { useMe } from '@/lib/session';
+import { switchOrganisation } from '@/lib/session/organisations';
+import { UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { refreshUnsent, useUnsent } from '@/lib/unsent';
+import { UnsentCard } from './components/UnsentCard';
+import type { Description } from './kinds';
+
+export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement {
+  const { memberships } = useMe();
+  const { items, error = null } = useUnsent();
+  // Held here, so that it stays open if its item is sent meanwhile.
+  const [editing, setEditing] = useState<Pick<Description, 'editor'>>({});
+  useEffect(() => void refreshUnsent(), []);
+
+  // One organisation does not show what was written for another.
+  const here = items?.flatMap((item) =>
+    item.standing === 'elsewhere' ? [] : { ...item, id: item.scope + item.key },
+  );
+  const elsewhere = memberships.flatMap(({ orgId, name }) => {
+    const count = items?.filter((item) => item.standing === 'elsewhere' && item.orgId === orgId).length;
+    return count ? { orgId, name, count } : [];
+  });
+
+  return (
+    <Screen narrow title="Unsent">
+      {elsewhere.map(({ orgId, name, count }) => (
+        <Banner
+          key={orgId}
+          message={`${counted(count, 'item waits', 'items wait')} until you open ${name}`}
+          action={{ label: 'Open', onPress: () => switchOrganisation(orgId).catch(showFailure) }}
+        />
+      ))}
+      <CardList
+        query={{ data: here, error, fetchStatus: 'idle', refetch: refreshUnsent }}
+        empty={
+          <EmptyState
+            icon="check-circle"
+            title={elsewhere.length > 0 ? 'Nothing is waiting here' : 'Nothing is waiting'}
+            hint="Messages, files and hours that have not reached the server are kept here, with your drafts."
+          />
+        }
+        renderItem={(item) => (
+          <UnsentCard
+            item={item}
+            onEdit={(editor) => setEditing({ editor })}
+            onOpenShow={(showId) =>
+              navigation.navigate('Show', {
+                showId,
+                tab: item.key.startsWith(UNSAVED_LINE_PREFIX) ? 'schedule' : 'talkback',
+              })
+            }
+          />
+        )}
+      />
+      {editing.editor?.(() => setEditing({}))}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDay } from '@crew/core/time/dates';
+import { queryClient } from '@/lib/queries';
+import { storageOf } from '@/lib/storage';
+import { UNSENT_PLACES_KEY } from '@/lib/storage/keys';
+
+/** The names of what unsent work is for, kept because it can outlast the show and the membership. */
+export interface Places {
+  organisation?: string;
+  /** By the id of a show or its thread. */
+  shows: Record<string, string | undefined>;
+}
+
+/** The open organisation's shows that are on this device, by their ids and those of their threads. */
+export function showsOnDevice(): Map<string, Show> {
+  const shows = new Map<string, Show>();
+  for (const [[, id], show] of queryClient.getQueriesData<Show>({ queryKey: ['shows'] })) {
+    if (id && show && show.id === id) shows.set(show.id, show).set(show.threadId, show);
+  }
+  return shows;
+}
+
+export function nameOfShow({ date, venueName }: Show): string {
+  return `${formatDay(date)} · ${venueName}`;
+}
+
+export async function readPlaces(scope: string): Promise<Places> {
+  const stored = await storageOf(scope).get(UNSENT_PLACES_KEY);
+  return stored ? (JSON.parse(stored) as Places) : { shows: {} };
+}
+
+export function keepPlaces(scope: string, places: Places | undefined): Promise<void> {
+  const storage = storageOf(scope);
+  return places ? storage.set(UNSENT_PLACES_KEY, JSON.stringify(places)) : storage.remove(UNSENT_PLACES_KEY);
+}
