@@ -9,6 +9,7 @@ export type Subject =
   | 'shows'
   | 'schedule'
   | 'schedule-views'
+  | 'zone-checks'
   | 'crew'
   | 'files'
   | 'plots'

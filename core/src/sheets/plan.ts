@@ -14,14 +14,14 @@ export function timesOfRow(
   settler: TimeSettler,
   current?: Timed,
 ): Timed {
-  const instantOf = (clock: ClockTime, part: string, name: string, known?: string | null): string =>
+  const instantOf = (clock: ClockTime, part: string, name: string, known?: string | null, after?: string): string =>
     known && clockTimeOf(known, day) === clock
       ? known
-      : settler.instantOf({ key: `${key}:${part}`, name, clock, day });
+      : settler.instantOf({ key: `${key}:${part}`, name, clock, day, startsAt: after });
   const { label, start, end } = row;
   const startsAt = instantOf(start, 'start', label, current?.startsAt);
   if (typeof end !== 'number' || end <= start) return { startsAt, endsAt: null };
-  const endsAt = instantOf(end, 'end', `End of ${label}`, current?.endsAt);
+  const endsAt = instantOf(end, 'end', `End of ${label}`, current?.endsAt, startsAt);
   // A start that was settled past a clock change can overtake its end; the length is then what is kept.
   return { startsAt, endsAt: endsAt > startsAt ? endsAt : addMinutes(startsAt, end - start) };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instant } from '../fields';
-import { Refusal } from '../refusal';
+import { invalid, Refusal } from '../refusal';
 import { resolveClockTime, type ClockChoice, type ClockTime, type ShowDay } from './clock';
 
 const SETTLED_LIMIT = 5_000;
@@ -18,6 +18,9 @@ export interface UnsettledTime {
   reason: string;
   /** Both readings of a repeated time, or the nearest that exists to a skipped one. Any instant will do. */
   choices: ClockChoice[];
+  /** The reading that is open, and its day, by which another time is read if one is typed. */
+  clock: ClockTime;
+  day: ShowDay;
 }
 
 interface NamedClockTime {
@@ -25,6 +28,8 @@ interface NamedClockTime {
   name: string;
   clock: ClockTime;
   day: ShowDay;
+  /** Makes this an end. */
+  startsAt?: string;
 }
 
 /** A 422 that names the times, and lists them as `unsettled` for the screen. */
@@ -51,13 +56,18 @@ export class TimeSettler {
   }
 
   /** An open time gets a provisional instant, so call `refuseUnsettled` before saving any. */
-  instantOf({ key, name, clock, day }: NamedClockTime): string {
+  instantOf({ key, name, clock, day, startsAt }: NamedClockTime): string {
     const reading = resolveClockTime(clock, day);
     if (reading.kind === 'exact') return reading.instant;
-    const chosen = this.chosen.get(key);
-    if (chosen) return chosen;
     const choices = reading.kind === 'skipped' ? ([reading.suggestion] as const) : reading.choices;
-    this.unsettled.push({ key, name, reason: reading.reason, choices: [...choices] });
+    const chosen = this.chosen.get(key);
+    if (chosen) {
+      const wasTyped = !choices.some(({ instant }) => instant === chosen);
+      if (wasTyped && startsAt && chosen <= startsAt) throw invalid(`${name} must come after its start`);
+      return chosen;
+    }
+    const { date, timezone } = day;
+    this.unsettled.push({ key, name, reason: reading.reason, choices: [...choices], clock, day: { date, timezone } });
     return choices[0].instant;
   }
 

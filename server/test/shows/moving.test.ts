@@ -67,6 +67,15 @@ test('a skipped time is refused by name with the reason, and nothing moves until
   expect(await day.sheet()).toEqual(['03:30 +1-04:00 +1 Bus']);
 });
 
+test('an end that is settled before its start is refused', async () => {
+  const day = await ShowDay.create(server);
+  await day.add('Load Out', '24:30-26:30');
+  const move = (settled?) => day.pm.attempt('PATCH', day.path, { date: '2027-03-13', settled });
+  const [{ key }] = (await move()).body.unsettled;
+  const { status, body } = await move([{ key, instant: '2027-03-14T06:00:00Z' }]);
+  expect([status, body.message]).toEqual([422, 'End of Load Out must come after its start']);
+});
+
 test('a copy onto a clock change is not made until its times are settled', async () => {
   const day = await ShowDay.create(server);
   await day.add('Bus', '26:30');

@@ -1,26 +1,13 @@
 import { unpackRules } from '@crew/core/time/packed-rules';
-import { offsetMinutes, setZoneRules, zoneRules } from '@crew/core/time/zones';
+import { offsetMinutes, setZoneRules } from '@crew/core/time/zones';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { firstReleaseRules } from '../../src/features/zones/first-release';
-import { ShowDay } from '../schedule/show-day';
 import { serverForTest } from '../support/vitest-server';
+import { NOW, OLDER, restartOn, SHIPPED, showIn, upgradeFromFirstRelease } from './support';
 
-const NOW = '2027-01-10T12:00:00Z';
-const [OLDER, SHIPPED] = [firstReleaseRules(), zoneRules()];
-
-const showIn = (server, timezone, date = '2027-01-20') => ShowDay.create(server, { date }, { timezone });
-
-/** A server that runs on one set of rules until `upgrade` restarts it on another. */
-async function serverOn(rules, now = NOW) {
+function serverOn(rules) {
   setZoneRules(rules);
   onTestFinished(() => setZoneRules(SHIPPED));
-  const server = await serverForTest({ now });
-  async function upgrade(to = SHIPPED) {
-    await server.pause();
-    setZoneRules(to);
-    await server.resume();
-  }
-  return { server, upgrade };
+  return serverForTest({ now: NOW });
 }
 
 async function fillDay(day) {
@@ -46,7 +33,7 @@ test('devices are given the rules that every answer names, in under 20 kB', asyn
 
 describe('a release with other rules', () => {
   test('keeps the clock times of coming shows, and tells nobody', async () => {
-    const { server, upgrade } = await serverOn(OLDER);
+    const server = await serverOn(OLDER);
     const day = await showIn(server, 'America/Vancouver');
     const { loadOut } = await fillDay(day);
     const { shiftId } = await day.push(loadOut, 15);
@@ -60,7 +47,7 @@ describe('a release with other rules', () => {
     const before = [await readings(), await itemsElsewhere()];
     expect((await day.items())[0].startsAt).toBe('2027-01-20T16:00:00.000Z');
 
-    await upgrade();
+    await restartOn(server, SHIPPED);
     await server.restart();
     expect([await readings(), await itemsElsewhere()]).toEqual(before);
     expect((await day.items())[0].startsAt).toBe('2027-01-20T15:00:00.000Z');
@@ -78,11 +65,11 @@ describe('a release with other rules', () => {
   });
 
   test('asks about a time that the new rules skip', async () => {
-    const { server, upgrade } = await serverOn(SHIPPED);
+    const server = await serverOn(SHIPPED);
     const day = await showIn(server, 'America/Vancouver', '2027-03-13');
     await day.add('Doors', '19:00');
     await day.add('Bus call', '26:30');
-    await upgrade(OLDER);
+    await restartOn(server, OLDER);
     expect(await day.sheet()).toEqual(['19:00 Doors', '03:30 +1 Bus call']);
     expect(await checksOf(day)).toMatchObject([
       { times: [{ name: 'Bus call', alternative: day.at('25:30') }] },
@@ -92,7 +79,7 @@ describe('a release with other rules', () => {
 
 describe('data from version 0.1', () => {
   async function storedByFirstRelease() {
-    const { server, upgrade } = await serverOn(OLDER);
+    const server = await serverOn(OLDER);
     const [day, chicago] = [
       await showIn(server, 'America/Vancouver'),
       await showIn(server, 'America/Chicago'),
@@ -100,9 +87,8 @@ describe('data from version 0.1', () => {
     const items = await fillDay(day);
     await fillDay(chicago);
     const { db } = server.context.store;
-    await db.deleteFrom('zoneRules').execute();
     await db.updateTable('shows').set({ timezone: 'CST' }).where('id', '=', chicago.show.id).execute();
-    await upgrade();
+    await upgradeFromFirstRelease(server);
     return { server, day, chicago, ...items };
   }
 

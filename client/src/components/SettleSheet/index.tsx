@@ -1,10 +1,10 @@
 import type { SettledTimes, UnsettledTime } from '@crew/core/time/settle';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { ChipRow } from '@/components/Chip';
-import { Field } from '@/components/Field';
 import { Label } from '@/components/Label';
 import { Sheet } from '@/components/Sheet';
+import { useHourCycle } from '@/lib/preferences';
+import { instantAnswered, SettleField, type Answer } from './SettleField';
 
 interface Props {
   times: UnsettledTime[];
@@ -12,7 +12,7 @@ interface Props {
   onClose: () => void;
 }
 
-function soleChoices(times: UnsettledTime[]): Record<string, string> {
+function soleChoices(times: UnsettledTime[]): Record<string, Answer> {
   return Object.fromEntries(
     times.flatMap(({ key, choices: [only, other] }) => (only && !other ? [[key, only.instant]] : [])),
   );
@@ -20,8 +20,12 @@ function soleChoices(times: UnsettledTime[]): Record<string, string> {
 
 /** Asks what to do with each time that lands in a clock change. */
 export function SettleSheet({ times, onSettle, onClose }: Props): ReactElement {
-  const [chosen, setChosen] = useState(() => soleChoices(times));
-  const settled = Object.entries(chosen).map(([key, instant]) => ({ key, instant }));
+  const cycle = useHourCycle();
+  const [answers, setAnswers] = useState(() => soleChoices(times));
+  const settled = times.flatMap((time) => {
+    const instant = instantAnswered(time, answers[time.key], cycle);
+    return instant ? { key: time.key, instant } : [];
+  });
   return (
     <Sheet
       title="Times to settle"
@@ -38,15 +42,8 @@ export function SettleSheet({ times, onSettle, onClose }: Props): ReactElement {
       }
     >
       <Label>The clocks change that night. Nothing is saved until each of these has a time.</Label>
-      {times.map(({ key, name, reason, choices }) => (
-        <Field key={key} label={name} hint={`${reason}.`}>
-          <ChipRow
-            label={name}
-            options={choices.map(({ instant, label }) => ({ value: instant, label }))}
-            value={chosen[key]}
-            onChange={(instant) => setChosen({ ...chosen, [key]: instant })}
-          />
-        </Field>
+      {times.map((time) => (
+        <SettleField key={time.key} time={time} answer={answers[time.key]} cycle={cycle} onChange={(answer) => setAnswers({ ...answers, [time.key]: answer })} />
       ))}
     </Sheet>
   );

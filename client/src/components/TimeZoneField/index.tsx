@@ -1,7 +1,7 @@
 import { fold } from '@crew/core/fold';
-import { deviceZone, zoneCity } from '@crew/core/time/zones';
+import { deviceZone, isKnownZone, zoneCity } from '@crew/core/time/zones';
 import zones from '@vvo/tzdb/raw-time-zones.json';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Chip } from '@/components/Chip';
 import type { FieldProps } from '@/components/Field';
@@ -13,7 +13,7 @@ type Zone = (typeof zones)[number];
 
 const describe = (zone: Zone): string => `${zone.alternativeName} · ${zone.countryName}`;
 
-// Hermes cannot list its time zones, and people search by city or country rather than IANA name.
+// People search by city or country rather than IANA name. Only the words come from this list, never a rule.
 const ZONES: PickOption[] = zones.map((zone) => ({
   value: zone.name,
   label: zoneCity(zone.name),
@@ -21,9 +21,14 @@ const ZONES: PickOption[] = zones.map((zone) => ({
   keywords: [...zone.group, ...zone.mainCities, zone.abbreviation].join(' '),
 }));
 
-const HERE = deviceZone();
-const isHere = ({ value }: PickOption): number => Number(value === HERE);
-const OPTIONS = ZONES.sort((a, b) => isHere(b) - isHere(a) || (a.label < b.label ? -1 : 1));
+/** Those that the server's rules have, with the device's first. */
+function zoneOptions(): PickOption[] {
+  const here = deviceZone();
+  const isHere = ({ value }: PickOption): number => Number(value === here);
+  return ZONES.filter(({ value }) => value && isKnownZone(value)).sort(
+    (a, b) => isHere(b) - isHere(a) || (a.label < b.label ? -1 : 1),
+  );
+}
 
 /** A city with an IANA name of its own gets it, so that a show in Detroit is not on "New York time". */
 function zonesOfCity(city: string): Zone[] {
@@ -47,12 +52,13 @@ export function TimeZoneField<Values extends FieldValues, Parsed>({
 }: Props<Values, Parsed>): ReactElement {
   const { field } = useController({ control: props.control, name: props.name });
   const zone: string | undefined = field.value;
-  const offered = city && !zone ? zonesOfCity(city) : [];
+  const offered = city && !zone ? zonesOfCity(city).filter(({ name }) => isKnownZone(name)) : [];
+  const options = useMemo(zoneOptions, []);
   return (
     <>
       <PickField
         {...props}
-        options={OPTIONS}
+        options={options}
         chosenLabel={zone ? zoneCity(zone) : undefined}
         searchHint="Try a large city nearby, the country, or the zone’s name, such as Central."
       />

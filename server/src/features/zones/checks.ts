@@ -101,5 +101,5 @@ export async function answerZoneCheck(locked: LockedShow, move: string[]): Promi
   await retimeCalls(locked, calls);
 
   await tx.db.deleteFrom('zoneChecks').where('showId', '=', show.id).execute();
-  announce(tx, [rooms.managers(show.orgId)], { subject: 'schedule', showId: show.id });
+  announce(tx, [rooms.managers(show.orgId)], { subject: 'zone-checks' });
 }

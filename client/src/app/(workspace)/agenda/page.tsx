@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { StopCard } from '@/components/StopCard';
 import { TourDaySheet } from '@/components/TourDaySheet';
 import { useItinerary } from '@/lib/itinerary';
+import { useRunningShows } from '@/lib/running-shows';
 import { useIsManager } from '@/lib/session';
 import { showsBetweenQuery } from '@/lib/shows';
 import { useToday } from '@/lib/today';
@@ -22,9 +23,10 @@ import { AgendaLegend } from './components/AgendaLegend';
 export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement {
   const today = useToday();
   const isManager = useIsManager();
-  const [span, setSpan] = useState<Span>({ from: today, length: 15 });
+  const start = useRunningShows()[0]?.date ?? today;
+  // Until another date is chosen it starts at the present, which a show still running is part of.
+  const [{ from = start, length }, setSpan] = useState<Partial<Span> & { length: number }>({ length: 15 });
   const [day, setDay] = useState<TourDay | null>(null);
-  const { from, length } = span;
   const to = addDays(from, length - 1);
   const dates = Array.from({ length }, (_, index) => addDays(from, index));
 
@@ -44,7 +46,7 @@ export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement 
         query={itinerary}
         header={
           <>
-            <AgendaControls span={span} today={today} onChange={setSpan} />
+            <AgendaControls span={{ from, length }} today={start} onChange={(span) => setSpan(span.from === start ? { length: span.length } : span)} />
             {lanes.length > 0 && (
               <>
                 <AgendaLegend />

@@ -11,6 +11,7 @@ import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ShowCard } from '@/components/ShowCard';
+import { ZoneCheckNotice } from '@/components/ZoneCheckNotice';
 import { space, useBreakpoints } from '@/constants/layout';
 import { useNow } from '@/lib/now';
 import { useIsManager } from '@/lib/session';
@@ -74,6 +75,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.head}>
+            {isManager && <ZoneCheckNotice />}
             <CurrentShows shows={current} now={now} />
             <Row wrap justify="space-between">
               <ChipRow label="Which shows" options={WHEN} value={when} onChange={setWhen} />

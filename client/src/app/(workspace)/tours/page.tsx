@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { NoTemplates } from '@/components/TemplateChoice';
 import { TourSheet } from '@/components/TourSheet';
+import { useRunningShows } from '@/lib/running-shows';
 import { templatesQuery } from '@/lib/templates';
 import { useToday } from '@/lib/today';
 import { toursQuery } from '@/lib/tours';
@@ -24,6 +25,7 @@ const LISTS = [
 
 export function ToursPage({ navigation }: ScreenProps<'Tours'>): ReactElement {
   const today = useToday();
+  const running = useRunningShows();
   const [list, setList] = useState('tours');
   const [creating, setCreating] = useState(false);
   const tours = useQuery(toursQuery);
@@ -39,7 +41,7 @@ export function ToursPage({ navigation }: ScreenProps<'Tours'>): ReactElement {
         <CardList
           key="tours"
           query={tours}
-          renderItem={(tour) => <TourCard tour={tour} today={today} />}
+          renderItem={(tour) => <TourCard tour={tour} today={today} isRunning={running.some(({ tourId }) => tourId === tour.id)} />}
           empty={
             <EmptyState
               icon="truck"

@@ -9,14 +9,21 @@ import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
 import { space } from '@/constants/layout';
 
-function standingOf({ startDate, endDate }: Tour, today: string): BadgeProps {
+function standingOf({ startDate, endDate }: Tour, today: string, isRunning: boolean): BadgeProps {
   if (today < startDate) return { label: 'Upcoming', status: 'blue' };
-  return today > endDate ? { label: 'Finished', status: 'grey' } : { label: 'On the road', status: 'green' };
+  return today > endDate && !isRunning ? { label: 'Finished', status: 'grey' } : { label: 'On the road', status: 'green' };
 }
 
-export function TourCard({ tour, today }: { tour: Tour; today: string }): ReactElement {
+interface Props {
+  tour: Tour;
+  today: string;
+  /** Whether one of its shows is still going on after its date. */
+  isRunning: boolean;
+}
+
+export function TourCard({ tour, today, isRunning }: Props): ReactElement {
   const navigation = useNavigation();
-  const standing = standingOf(tour, today);
+  const standing = standingOf(tour, today, isRunning);
   return (
     <Card
       stripe={standing.status}

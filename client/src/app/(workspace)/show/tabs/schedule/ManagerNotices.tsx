@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
+import { ZoneCheckNotice } from '@/components/ZoneCheckNotice';
 import { useOnline } from '@/lib/connection';
 import { crewQuery } from '@/lib/crew';
 import { showFailure } from '@/lib/overlays';
@@ -30,6 +31,7 @@ export function ManagerNotices({ show, items, onWho }: Props): ReactElement {
     behind.length === 1 ? `${behind[0]?.displayName} has` : `${behind.length} of ${views.length} have`;
   return (
     <>
+      <ZoneCheckNotice showId={show.id} />
       {crew?.length === 0 && items.length > 0 && (
         <Banner
           tone="info"

@@ -1,0 +1,63 @@
+import type { ZoneCheck } from '@crew/core/shows/zone-checks';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { CardList } from '@/components/CardList';
+import { EmptyState } from '@/components/EmptyState';
+import { Label } from '@/components/Label';
+import { Screen } from '@/components/Screen';
+import { answerZoneCheck, zoneChecksQuery } from '@/lib/zone-checks';
+import { CheckCard, type Answer } from './components/CheckCard';
+
+export function ZoneCheckPage(): ReactElement {
+  const query = useQuery({ ...zoneChecksQuery, refetchOnMount: 'always' });
+  // An answered show keeps its place, so that a second tap cannot land on the next.
+  const [answers, setAnswers] = useState<Record<string, Answer & { check: ZoneCheck }>>({});
+  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const checks = query.data && [
+    ...query.data.filter(({ id }) => !answers[id]),
+    ...Object.values(answers).map(({ check }) => check),
+  ];
+  checks?.sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id));
+
+  async function answer(check: ZoneCheck, move: string[]): Promise<void> {
+    const note = (state: Answer['state'], error?: string): void =>
+      setAnswers((all) => ({ ...all, [check.id]: { check, move, state, error } }));
+    note('saving');
+    await answerZoneCheck(check.id, move).then(
+      () => note('saved'),
+      (error: Error) => note('failed', error.message),
+    );
+  }
+
+  return (
+    <Screen title="Check times" back narrow>
+      <CardList
+        query={{ ...query, data: checks }}
+        header={
+          checks?.length ? (
+            <Label>
+              The clock rules for these places have changed, so a time entered earlier may now read differently
+              than you meant. Compare each show with its advance. The crew is told of any time that you move.
+            </Label>
+          ) : undefined
+        }
+        renderItem={(check) => (
+          <CheckCard
+            check={check}
+            answer={answers[check.id]}
+            leftOut={leftOut}
+            onLeaveOut={setLeftOut}
+            onAnswer={(move) => void answer(check, move)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="check-circle"
+            title="Nothing to check"
+            hint="No coming show has times that a change of time zone rules left in doubt."
+          />
+        }
+      />
+    </Screen>
+  );
+}

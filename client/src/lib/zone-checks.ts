@@ -1,0 +1,17 @@
+import type { ZoneCheck } from '@crew/core/shows/zone-checks';
+import { queryOptions } from '@tanstack/react-query';
+import { api, fetchAll } from '@/lib/api';
+import { applyChange } from '@/lib/queries/changes';
+
+export const zoneChecksQuery = queryOptions({
+  queryKey: ['zone-checks'],
+  // New ones appear only as the server starts, and reconnecting asks again.
+  staleTime: Infinity,
+  queryFn: () => fetchAll<ZoneCheck>('/zone-checks'),
+});
+
+export async function answerZoneCheck(showId: string, move: string[]): Promise<void> {
+  await api.post(`/shows/${showId}/zone-check`, { move });
+  void applyChange({ subject: 'schedule', showId });
+  void applyChange({ subject: 'zone-checks' });
+}
