@@ -1,6 +1,13 @@
 import { setZoneRules } from '@crew/core/time/zones';
 import type { Page } from '@playwright/test';
-import { NOW, OLDER, restartOn, SHIPPED, showIn, upgradeFromFirstRelease } from '../server/test/zones/support';
+import {
+  NOW,
+  OLDER,
+  restartOn,
+  SHIPPED,
+  showIn,
+  upgradeFromFirstRelease,
+} from '../server/test/zones/support';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { expectStored } from './support/device-storage';
@@ -29,7 +36,10 @@ function forgetRules(page: Page) {
   });
 }
 
-test('in Vancouver, an imported Load In is moved, and every device and the post agree', async ({ server, open }) => {
+test('in Vancouver, an imported Load In is moved, and every device and the post agree', async ({
+  server,
+  open,
+}) => {
   const day = await showIn(server, VANCOUVER);
   const [sam, ana] = [await day.join('Sam Lee'), await day.join('Ana Ruiz')];
   const pm = await open(day.pm, day.path, { size: 'desktop', timezoneId: 'America/New_York' });
@@ -88,7 +98,11 @@ test('a production manager checks the shows of version 0.1 with one tap each', a
   const day = await showIn(server, VANCOUVER);
   await day.add('Load In', '8:00');
   await day.add('Doors', '18:00');
-  const next = await day.pm.post(`${day.path}/duplicates`, { venueId: day.show.venueId, date: '2027-01-21', status: 'confirmed' });
+  const next = await day.pm.post(`${day.path}/duplicates`, {
+    venueId: day.show.venueId,
+    date: '2027-01-21',
+    status: 'confirmed',
+  });
   await upgradeFromFirstRelease(server);
   const page = await open(day.pm);
 
@@ -111,9 +125,16 @@ test('a production manager checks the shows of version 0.1 with one tap each', a
   await expect(page.getByText('Nothing to check')).toBeVisible();
 });
 
-test('a show that runs past midnight stays on the agenda, and its tour on the road', async ({ server, open }) => {
+test('a show that runs past midnight stays on the agenda, and its tour on the road', async ({
+  server,
+  open,
+}) => {
   const day = await showIn(server, 'America/Chicago', '2027-01-10');
-  const tour = await day.pm.post('/tours', { name: 'Winter Run', startDate: '2027-01-08', endDate: '2027-01-10' });
+  const tour = await day.pm.post('/tours', {
+    name: 'Winter Run',
+    startDate: '2027-01-08',
+    endDate: '2027-01-10',
+  });
   await day.change({ tourId: tour.id });
   await day.add('Load Out', '23:00-26:00');
   const now = day.at('24:30');

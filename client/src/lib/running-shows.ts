@@ -10,5 +10,7 @@ import { useToday } from '@/lib/today';
 export function useRunningShows(): Show[] {
   const [now, today] = [useNow(), useToday()];
   const { data } = useInfiniteQuery(showListQuery('upcoming'));
-  return itemsOf(data).filter((show) => show.date < today && show.status !== 'cancelled' && isUpcoming(show, now));
+  return itemsOf(data).filter(
+    (show) => show.date < today && show.status !== 'cancelled' && isUpcoming(show, now),
+  );
 }

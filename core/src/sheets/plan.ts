@@ -14,7 +14,13 @@ export function timesOfRow(
   settler: TimeSettler,
   current?: Timed,
 ): Timed {
-  const instantOf = (clock: ClockTime, part: string, name: string, known?: string | null, after?: string): string =>
+  const instantOf = (
+    clock: ClockTime,
+    part: string,
+    name: string,
+    known?: string | null,
+    after?: string,
+  ): string =>
     known && clockTimeOf(known, day) === clock
       ? known
       : settler.instantOf({ key: `${key}:${part}`, name, clock, day, startsAt: after });

@@ -11,14 +11,21 @@ export interface DayMove {
   settler: TimeSettler;
 }
 
-function carried(time: string, key: string, name: string, { from, to, settler }: DayMove, startsAt?: string): string {
+function carried(
+  time: string,
+  key: string,
+  name: string,
+  { from, to, settler }: DayMove,
+  startsAt?: string,
+): string {
   return settler.instantOf({ key, name, clock: clockTimeOf(time, from), day: to, startsAt });
 }
 
 /** An item's times on another date or in another zone, reading the same on the clock. */
 export function movedItemTimes(item: Timed & Pick<ScheduleItem, 'id' | 'label'>, move: DayMove): Timed {
   const startsAt = carried(item.startsAt, `${item.id}:start`, item.label, move);
-  const endsAt = item.endsAt && carried(item.endsAt, `${item.id}:end`, `End of ${item.label}`, move, startsAt);
+  const endsAt =
+    item.endsAt && carried(item.endsAt, `${item.id}:end`, `End of ${item.label}`, move, startsAt);
   // Around a clock change the end can read earlier than the start; the length is then what is kept.
   if (endsAt && endsAt <= startsAt) return shiftedTimes(item, minutesBetween(item.startsAt, startsAt));
   return { startsAt, endsAt };

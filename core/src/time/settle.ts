@@ -67,7 +67,14 @@ export class TimeSettler {
       return chosen;
     }
     const { date, timezone } = day;
-    this.unsettled.push({ key, name, reason: reading.reason, choices: [...choices], clock, day: { date, timezone } });
+    this.unsettled.push({
+      key,
+      name,
+      reason: reading.reason,
+      choices: [...choices],
+      clock,
+      day: { date, timezone },
+    });
     return choices[0].instant;
   }
 

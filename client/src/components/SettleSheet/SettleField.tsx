@@ -1,6 +1,12 @@
 import type { HourCycle } from '@crew/core/time/format';
 import type { UnsettledTime } from '@crew/core/time/settle';
-import { instantOf, NO_TIME, readField, type FieldContext, type TypedTime } from '@crew/core/typed-time/field';
+import {
+  instantOf,
+  NO_TIME,
+  readField,
+  type FieldContext,
+  type TypedTime,
+} from '@crew/core/typed-time/field';
 import type { ReactElement } from 'react';
 import { ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
@@ -41,7 +47,13 @@ export function SettleField({ time, answer, cycle, onChange }: Props): ReactElem
         />
       </Field>
       {typed && (
-        <TimeField label={`Time for ${name}`} value={typed} onChange={onChange} context={contextOf(time, cycle)} autoFocus />
+        <TimeField
+          label={`Time for ${name}`}
+          value={typed}
+          onChange={onChange}
+          context={contextOf(time, cycle)}
+          autoFocus
+        />
       )}
     </>
   );

@@ -43,7 +43,13 @@ export function SettleSheet({ times, onSettle, onClose }: Props): ReactElement {
     >
       <Label>The clocks change that night. Nothing is saved until each of these has a time.</Label>
       {times.map((time) => (
-        <SettleField key={time.key} time={time} answer={answers[time.key]} cycle={cycle} onChange={(answer) => setAnswers({ ...answers, [time.key]: answer })} />
+        <SettleField
+          key={time.key}
+          time={time}
+          answer={answers[time.key]}
+          cycle={cycle}
+          onChange={(answer) => setAnswers({ ...answers, [time.key]: answer })}
+        />
       ))}
     </Sheet>
   );

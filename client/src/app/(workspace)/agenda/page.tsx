@@ -46,7 +46,11 @@ export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement 
         query={itinerary}
         header={
           <>
-            <AgendaControls span={{ from, length }} today={start} onChange={(span) => setSpan(span.from === start ? { length: span.length } : span)} />
+            <AgendaControls
+              span={{ from, length }}
+              today={start}
+              onChange={(span) => setSpan(span.from === start ? { length: span.length } : span)}
+            />
             {lanes.length > 0 && (
               <>
                 <AgendaLegend />

@@ -41,7 +41,13 @@ export function ToursPage({ navigation }: ScreenProps<'Tours'>): ReactElement {
         <CardList
           key="tours"
           query={tours}
-          renderItem={(tour) => <TourCard tour={tour} today={today} isRunning={running.some(({ tourId }) => tourId === tour.id)} />}
+          renderItem={(tour) => (
+            <TourCard
+              tour={tour}
+              today={today}
+              isRunning={running.some(({ tourId }) => tourId === tour.id)}
+            />
+          )}
           empty={
             <EmptyState
               icon="truck"

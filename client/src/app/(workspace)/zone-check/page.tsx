@@ -5,23 +5,20 @@ import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { Screen } from '@/components/Screen';
+import { useHeldRows } from '@/lib/held-rows';
 import { answerZoneCheck, zoneChecksQuery } from '@/lib/zone-checks';
 import { CheckCard, type Answer } from './components/CheckCard';
 
 export function ZoneCheckPage(): ReactElement {
   const query = useQuery({ ...zoneChecksQuery, refetchOnMount: 'always' });
-  // An answered show keeps its place, so that a second tap cannot land on the next.
-  const [answers, setAnswers] = useState<Record<string, Answer & { check: ZoneCheck }>>({});
+  const { rows: checks, hold } = useHeldRows(query.data ?? []);
+  const [answers, setAnswers] = useState<Record<string, Answer>>({});
   const [leftOut, setLeftOut] = useState<string[]>([]);
-  const checks = query.data && [
-    ...query.data.filter(({ id }) => !answers[id]),
-    ...Object.values(answers).map(({ check }) => check),
-  ];
-  checks?.sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id));
 
   async function answer(check: ZoneCheck, move: string[]): Promise<void> {
     const note = (state: Answer['state'], error?: string): void =>
-      setAnswers((all) => ({ ...all, [check.id]: { check, move, state, error } }));
+      setAnswers((all) => ({ ...all, [check.id]: { move, state, error } }));
+    hold(check);
     note('saving');
     await answerZoneCheck(check.id, move).then(
       () => note('saved'),
@@ -32,12 +29,13 @@ export function ZoneCheckPage(): ReactElement {
   return (
     <Screen title="Check times" back narrow>
       <CardList
-        query={{ ...query, data: checks }}
+        query={{ ...query, data: query.data && checks }}
         header={
-          checks?.length ? (
+          checks.length > 0 ? (
             <Label>
-              The clock rules for these places have changed, so a time entered earlier may now read differently
-              than you meant. Compare each show with its advance. The crew is told of any time that you move.
+              The clock rules for these places have changed, so a time entered earlier may now read
+              differently than you meant. Compare each show with its advance. The crew is told of any time
+              that you move.
             </Label>
           ) : undefined
         }

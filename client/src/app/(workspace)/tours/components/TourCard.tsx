@@ -11,7 +11,9 @@ import { space } from '@/constants/layout';
 
 function standingOf({ startDate, endDate }: Tour, today: string, isRunning: boolean): BadgeProps {
   if (today < startDate) return { label: 'Upcoming', status: 'blue' };
-  return today > endDate && !isRunning ? { label: 'Finished', status: 'grey' } : { label: 'On the road', status: 'green' };
+  return today > endDate && !isRunning
+    ? { label: 'Finished', status: 'grey' }
+    : { label: 'On the road', status: 'green' };
 }
 
 interface Props {

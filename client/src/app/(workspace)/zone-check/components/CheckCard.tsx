@@ -34,7 +34,9 @@ interface Props {
 }
 
 function moveLabel(times: DoubtfulTime[]): string {
-  const [minutes, other] = new Set(times.map(({ instant, alternative }) => minutesBetween(instant, alternative)));
+  const [minutes, other] = new Set(
+    times.map(({ instant, alternative }) => minutesBetween(instant, alternative)),
+  );
   if (minutes === undefined || other !== undefined) return 'Move the ticked times';
   return `Move ${formatMinutes(Math.abs(minutes))} ${minutes < 0 ? 'earlier' : 'later'}`;
 }
@@ -80,7 +82,13 @@ export function CheckCard({ check, answer, leftOut, onLeaveOut, onAnswer }: Prop
         ))}
       </View>
       <Row wrap>
-        <Button label="Right as they are" variant="secondary" grow disabled={decided || !online} onPress={() => onAnswer([])} />
+        <Button
+          label="Right as they are"
+          variant="secondary"
+          grow
+          disabled={decided || !online}
+          onPress={() => onAnswer([])}
+        />
         <Button
           label={moveLabel(ticked)}
           grow
