@@ -43,7 +43,7 @@ async function takeServerRules(): Promise<void> {
   const packed = await download(`${serverUrl()}/api/zone-rules`);
   const before = useZoneRules.getState().rules;
   const rules = adopt(packed, true);
-  if (before) dropOutdatedShows(before, rules);
+  if (before) await dropOutdatedShows(before, rules).catch(() => undefined);
   // A full store costs only another download at the next start.
   await deviceStorage.set(KEY, JSON.stringify(packed)).catch(() => undefined);
 }

@@ -1,24 +1,38 @@
 import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
-import type { Query } from '@tanstack/react-query';
 import { queryClient } from '@/lib/queries';
 import { showIdOf } from '@/lib/queries/changes';
+import { accountScope, CACHE_PREFIX } from '@/lib/storage';
+import { deviceStorage } from '@/lib/storage/device';
 
-function zonesIn(query: Query): string[] {
-  const named = JSON.stringify(query.state.data ?? null).matchAll(/"timezone":"([^"]+)"/g);
-  return [...new Set([...named].map(([, zone = '']) => zone))];
-}
+/** Whether some JSON holds a record in a zone whose rules changed. */
+type IsOutdated = (json: string) => boolean;
 
-/** The server has moved the times in a zone whose rules changed, and the device's copies would now read wrongly. */
-export function dropOutdatedShows(before: ZoneRules, after: ZoneRules): void {
-  if (before.version === after.version) return;
-  const outdated = new Set(
-    queryClient
-      .getQueryCache()
-      .getAll()
-      .filter((query) => zonesIn(query).some((zone) => rulesDiffer(before, after, zone, Date.now()))),
-  );
+function resetOpenCopy(isOutdated: IsOutdated): void {
+  const queries = queryClient.getQueryCache().getAll();
+  const outdated = new Set(queries.filter(({ state }) => isOutdated(JSON.stringify(state.data ?? null))));
   const showIds = new Set<unknown>([...outdated].flatMap((query) => showIdOf(query) ?? []));
   void queryClient.resetQueries({
     predicate: (query) => outdated.has(query) || showIds.has(query.queryKey[1]),
   });
+}
+
+/** Those of organisations that are not open. Only what can be fetched again is dropped. */
+async function dropOtherCopies(isOutdated: IsOutdated): Promise<void> {
+  const copies = (await deviceStorage.entries('')).flatMap(([key, json]) => {
+    const [scope = '', rest] = key.split(`/${CACHE_PREFIX}-`);
+    return rest === undefined || `${scope}/`.endsWith(accountScope()) ? [] : { key, scope, json };
+  });
+  const scopes = new Set(copies.filter(({ json }) => isOutdated(json)).map(({ scope }) => scope));
+  await Promise.all(copies.filter(({ scope }) => scopes.has(scope)).map(({ key }) => deviceStorage.remove(key)));
+}
+
+/** The server has moved the times in a zone whose rules changed, and the device's copies would now read wrongly. */
+export async function dropOutdatedShows(before: ZoneRules, after: ZoneRules): Promise<void> {
+  if (before.version === after.version) return;
+  const isOutdated: IsOutdated = (json) =>
+    [...new Set(json.match(/"timezone":"[^"]+/g))].some((field) =>
+      rulesDiffer(before, after, field.slice(field.lastIndexOf('"') + 1), Date.now()),
+    );
+  resetOpenCopy(isOutdated);
+  await dropOtherCopies(isOutdated);
 }
