@@ -45,7 +45,7 @@ export const SCREENS: Record<string, Screen> = {
     shows: 'Status',
     managersOnly: true,
     // The clocks go forward that night, past the sample's bus call.
-    pm: { settle: [['Date', '2027-03-13'], 'Save'] },
+    pm: { settle: [['Date', '2027-03-13'], 'Save', 'Another time'] },
   },
   schedule: {
     path: '/shows/:show/schedule',
@@ -111,6 +111,7 @@ export const SCREENS: Record<string, Screen> = {
     shows: 'All shows',
     crew: { found: [['Search messages', 'dock'], { until: 'Meet at the dock' }] },
   },
+  'check-times': { path: '/check-times', shows: 'Nothing to check', managersOnly: true },
   share: { path: '/share', shows: 'Nothing is waiting' },
   agenda: { path: '/agenda', shows: 'Detroit' },
   tours: {

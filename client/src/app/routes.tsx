@@ -24,6 +24,7 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
   EditShow: { path: 'shows/:showId/edit', title: 'Edit show', page: deferred('ShowEditorPage'), under: 'Shows', managersOnly: true },
   Show: { path: 'shows/:showId/:tab?', title: 'Show', page: deferred('ShowPage'), under: 'Shows' },
   Plot: { path: 'shows/:showId/plots/:plotId', title: 'Stage plot', page: deferred('PlotEditorPage'), under: 'Shows' },
+  ZoneCheck: { path: 'check-times', title: 'Check times', page: deferred('ZoneCheckPage'), under: 'Shows', managersOnly: true },
   Share: { path: 'share', title: 'Share into a show', page: deferred('SharePage'), under: 'Shows' },
 
   Inbox: { path: 'talkback', title: 'Talkback', page: deferred('InboxPage'), icon: 'message-square' },

@@ -20,4 +20,5 @@ export { UnsentPage } from '../(workspace)/unsent/page';
 export { VenueEditorPage } from '../(workspace)/venue-editor/page';
 export { VenuePage } from '../(workspace)/venue/page';
 export { VenuesPage } from '../(workspace)/venues/page';
+export { ZoneCheckPage } from '../(workspace)/zone-check/page';
 export { warmUp } from './warm-up';

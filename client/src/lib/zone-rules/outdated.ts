@@ -23,7 +23,9 @@ async function dropOtherCopies(isOutdated: IsOutdated): Promise<void> {
     return rest === undefined || `${scope}/`.endsWith(accountScope()) ? [] : { key, scope, json };
   });
   const scopes = new Set(copies.filter(({ json }) => isOutdated(json)).map(({ scope }) => scope));
-  await Promise.all(copies.filter(({ scope }) => scopes.has(scope)).map(({ key }) => deviceStorage.remove(key)));
+  await Promise.all(
+    copies.filter(({ scope }) => scopes.has(scope)).map(({ key }) => deviceStorage.remove(key)),
+  );
 }
 
 /** The server has moved the times in a zone whose rules changed, and the device's copies would now read wrongly. */
