@@ -17,10 +17,11 @@ export const UNSPACED = '\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff';
 // Normalising sorts each run of marks in quadratic time. No script puts more than a dozen on one letter.
 const PILED_MARKS = /([\p{M}\uff9e\uff9f]{12})[\p{M}\uff9e\uff9f]+/gu;
 
+export const withoutPiledMarks = (text: string): string => text.replace(PILED_MARKS, '$1');
+
 /** Text as search and matching compare it: without case, accents or repeated spaces. */
 export function fold(text: string): string {
-  return text
-    .replace(PILED_MARKS, '$1')
+  return withoutPiledMarks(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]+/g, '')
     .toLowerCase()

@@ -27,6 +27,13 @@ export function shiftedTimes(item: Timed, minutes: number): Timed {
   };
 }
 
+/** "Load-in" is "Load In" and "Sound check" is "Soundcheck", but "Set 1-2" is not "Set 12". */
+export function labelKey(label: string): string {
+  return fold(label).replace(/[ ./_\u2010-\u2015-]+/g, (gap, at: number, text: string) =>
+    /^\d\d$/.test(text.charAt(at - 1) + text.charAt(at + gap.length)) ? ' ' : '',
+  );
+}
+
 /** "Main Stage" and "main stage" are one stage. Items without one share the empty key. */
 export function stageKey(item: Pick<ItemFields, 'stage'>): string {
   return item.stage ? fold(item.stage) : '';

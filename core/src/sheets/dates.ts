@@ -27,10 +27,15 @@ const WEEKDAYS = [
   'sat|saturday|samedi|samstag|sabado',
 ].map((names) => names.split('|'));
 
+const LONGEST_WEEKDAY = 'Donnerstag:'.length;
+
 const anyOf = (names: string[][]): string =>
   names.flat().join('|').replace(/e/g, '[eé]').replace(/a/g, '[aäá]').replace(/u/g, '[uû]');
-const indexIn = (names: string[][], name: string): number =>
-  names.findIndex((spellings) => spellings.includes(fold(name)));
+
+function indexIn(names: string[][], written: string): number {
+  const name = fold(written);
+  return names.findIndex((spellings) => spellings.includes(name));
+}
 
 const WEEKDAY = String.raw`(?:(?:${anyOf(WEEKDAYS)})\.?,? )`;
 const MONTH = String.raw`(${anyOf(MONTHS)})\b\.?`;
@@ -98,7 +103,7 @@ function nearestWeekday(weekday: number, showDate: string): string {
 /** Finds a date in a line or cell. One without a year, or a weekday alone, is the one nearest the show. */
 export function findDate(written: string, context: DateContext): FoundDate | null {
   const text = written.replace(/(\d{4}-\d\d-\d\d)T(?=\d)/, '$1 ');
-  const weekday = indexIn(WEEKDAYS, text.replace(/[.:]$/, ''));
+  const weekday = text.length <= LONGEST_WEEKDAY ? indexIn(WEEKDAYS, text.replace(/[.:]$/, '')) : -1;
   if (weekday >= 0) return { date: nearestWeekday(weekday, context.showDate), rest: '', prominent: true };
 
   const [match, date] = matchDate(text, context) ?? [];

@@ -1,3 +1,4 @@
+import { withoutPiledMarks } from '../fold';
 import { singleSpaced, type WrittenRange } from '../typed-time/notation';
 import type { Problem } from './schemas';
 
@@ -49,7 +50,11 @@ export function problemAt({ line, text }: Pick<Entry, 'line' | 'text'>, reason: 
 
 /** One line of visible text, with accents joined to their letters. */
 export function tidy(text: string): string {
-  return singleSpaced(text.normalize('NFC').replace(/[^\s -~\u00a0-\u200a\u200c-\uffff]/g, ''));
+  return singleSpaced(
+    withoutPiledMarks(text)
+      .normalize('NFC')
+      .replace(/[^\s -~\u00a0-\u200a\u200c-\uffff]+/g, ''),
+  );
 }
 
 export function hasWords(text: string): boolean {

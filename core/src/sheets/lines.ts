@@ -48,7 +48,8 @@ export class LineReader {
 
   /** Takes a line such as `FRIDAY 12 MARCH` as the date of what follows. */
   takeHeading(text: string): boolean {
-    const found = findDate(text.replace(/^[#*= ]+|[*= ]+$/g, ''), this.dates);
+    if (text.length > LINE_LIMIT) return false;
+    const found = findDate(text.replace(/^[#*= ]+/, '').replace(/([^*= ])[*= ]+$/, '$1'), this.dates);
     if (!found?.prominent || splitLine(found.rest)?.onlyDigits === false) return false;
     if (!ABOUT_THE_SHEET.test(found.rest.replace(/^date:/i, ''))) this.date = found.date;
     return true;

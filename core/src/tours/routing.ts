@@ -14,6 +14,9 @@ export type RoutingLine = { line: number; text: string } & (
   | { kind: 'problem'; message: string }
 );
 
+/** Room for a date, a venue and its city. */
+export const ROUTING_LINE_LIMIT = 300;
+
 const SEPARATORS = /[\t,;|]| [-–] /;
 const NO_SHOW = /^(?:(travel)(?: day)?(?: to)?|day off(?: in)?|off(?=$|,| in )(?: in)?)(?:$|[ ,]+(.*))/i;
 
@@ -42,14 +45,17 @@ export function readRouting(text: string, venues: readonly KnownVenue[], tourSta
 
   const lines = text.split(/\r\n?|\n/);
   const context = dateContextFor(
-    lines.map((line) => line.trim().split(/[\s,;]/)[0] ?? ''),
+    lines.map((line) => line.trim().split(/[\s,;]/, 1)[0] ?? ''),
     tourStart,
   );
   return lines.flatMap((written, index): RoutingLine[] => {
-    const source = { line: index + 1, text: tidy(written) };
+    const source = { line: index + 1, text: tidy(written.slice(0, ROUTING_LINE_LIMIT)) };
     const problem = (message: string): RoutingLine[] => [{ ...source, kind: 'problem', message }];
+    if (written.trimEnd().length > ROUTING_LINE_LIMIT) {
+      return problem(`A line can be at most ${ROUTING_LINE_LIMIT} characters`);
+    }
     if (!source.text) return [];
-    const found = dateOfLine(written, context);
+    const found = dateOfLine(written.trimEnd(), context);
     if (!found) return problem('Start the line with a date, such as Mar 12');
 
     const { date } = found;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { crewWarning } from '../../src/crew/warnings';
+import { crewWarning, warningsOf } from '../../src/crew/warnings';
 import { at } from '../schedule/day';
 
 function duty(venueName, date, call, end) {
@@ -32,4 +32,16 @@ test('two shows at once warn, and a matinee before an evening does not', () => {
     'double-booked',
   );
   expect(crewWarning(duty('A', '2027-03-12', '8:00', '15:00'), duty('B', '2027-03-12', '18:00'))).toBeNull();
+});
+
+test('a long day is found behind many short ones, and the work grows only with the number of shows', () => {
+  let looks = 0;
+  const short = Array.from({ length: 600 }, (_, index) => {
+    const time = (minutes: number) => `${9 + Math.floor(minutes / 60)}:${minutes % 60}`;
+    const each = duty(`Room ${index}`, '2027-03-12', time(index), time(index + 1));
+    return new Proxy(each, { get: (target, key) => ((looks += 1), target[key]) });
+  });
+  const warnings = warningsOf([friday, ...short], () => true);
+  expect(warnings.filter(({ otherShowId }) => otherShowId === 'Harbour Hall')).toHaveLength(600);
+  expect(looks).toBeLessThan(600 * 200);
 });
