@@ -162,3 +162,36 @@ test('a routing adds the venue it names, a tour is renamed, and a template is de
   await button(page, 'Delete').click();
   await expect(page.getByText('No templates yet')).toBeVisible();
 });
+
+test('a template that removes items shows them first, with what becomes of their calls', async ({
+  server,
+  open,
+}) => {
+  const model = await ShowDay.create(server, { date: '2027-03-05' });
+  const { pm } = model;
+  await model.add('Load In', '8:00');
+  await model.add('Soundcheck', '16:00');
+  await pm.post('/templates', { name: 'Club day', showId: model.show.id });
+  const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-12', endDate: '2027-03-20' });
+  const day = new ShowDay(pm, await pm.createShow({ tourId: tour.id }));
+  const getIn = await day.add('Get in', '9:00');
+  await day.add('Sound check', '15:00');
+  await day.join('Sam', { follows: { itemId: getIn.id, minutesBefore: 30 } });
+  const page = await open(pm, `/tours/${tour.id}`);
+
+  await button(page, 'Template').click();
+  await page.getByRole('radio', { name: 'Club day' }).click();
+  await page.getByRole('checkbox', { name: /Remove other items/ }).click();
+  await button(page, 'Preview').click();
+  const preview = sheet(page, 'Check before saving');
+  await expect(preview).toContainText('1 to add, 1 to change, 1 to remove');
+  await expect(preview).toContainText('Remove Get in, 9:00 AM');
+  await expect(preview).toContainText('1 call will move from 8:30 AM to 7:30 AM (30 min before Load In)');
+  await expectAccessible(page);
+
+  await day.add('Radio visit', '13:00');
+  await button(preview, 'Apply to 1 show').click();
+  await expect(page.getByText('Template applied: 1 added, 1 changed, 1 removed')).toBeVisible();
+  expect(await day.sheet()).toEqual(['08:00 Load In', '13:00 Radio visit', '16:00 Sound check']);
+  expect(await day.calls()).toEqual(['07:30 Sam']);
+});

@@ -1,5 +1,12 @@
+import type { Page } from '@crew/core/paging';
 import type { ImportResult } from '@crew/core/sheets/schemas';
-import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@crew/core/templates/schemas';
+import type {
+  FullTemplate,
+  Template,
+  TemplateInput,
+  TemplatePreview,
+  TemplateUseInput,
+} from '@crew/core/templates/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { api, fetchAll } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
@@ -22,6 +29,11 @@ export async function saveTemplate(input: TemplateInput): Promise<void> {
 export async function deleteTemplate(templateId: string): Promise<void> {
   await api.delete(`/templates/${templateId}`);
   void applyChange({ subject: 'templates' });
+}
+
+export async function previewTemplate(templateId: string, showIds: string[]): Promise<TemplatePreview[]> {
+  const path = `/templates/${templateId}/previews`;
+  return (await api.post<Page<TemplatePreview>>(path, { showIds }, WHOLE_TOUR)).items;
 }
 
 export async function applyTemplate(templateId: string, input: TemplateUseInput): Promise<ImportResult> {

@@ -1,6 +1,6 @@
 import { fold } from '../fold';
 import { groupedBy } from '../grouped-by';
-import { stageKey } from '../schedule/items';
+import { labelKey, stageKey } from '../schedule/items';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import type { DayRow } from './schemas';
@@ -16,6 +16,8 @@ export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
 
 interface Candidate {
   index: number;
+  /** With its spaces and hyphens, which `label` is without. */
+  spelling: string;
   label: string;
   stage: string;
   start: number;
@@ -23,7 +25,8 @@ interface Candidate {
 
 const candidateOf = ({ label, stage = null, start }: DayRow, index: number): Candidate => ({
   index,
-  label: fold(label),
+  spelling: fold(label),
+  label: labelKey(label),
   stage: stageKey({ stage }),
   start,
 });
@@ -65,6 +68,7 @@ export function matchRows(
   const matches: (ScheduleItem | undefined)[] = rows.map(() => undefined);
 
   for (const keyOf of [
+    (each: Candidate) => `${each.spelling}\n${each.stage}`,
     (each: Candidate) => `${each.label}\n${each.stage}`,
     (each: Candidate) => each.label,
   ]) {

@@ -1,4 +1,12 @@
+import type { RowOutcome, RowsPlan } from './plan';
 import type { ImportResult } from './schemas';
+
+/** What a plan comes to, with this many items removed. */
+export function countsOf({ outcomes }: RowsPlan, removed: number): ImportResult {
+  const count = (...kinds: RowOutcome['kind'][]): number =>
+    outcomes.filter(({ kind }) => kinds.includes(kind)).length;
+  return { added: count('add'), changed: count('move', 'edit'), removed };
+}
 
 const WORDINGS = {
   done: ['added', 'changed', 'removed'],

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { clientId, id, line } from '../fields';
-import { dayRows } from '../sheets/schemas';
+import { removalSchema } from '../sheets/removals';
+import { dayRows, importResultSchema } from '../sheets/schemas';
 import { settledTimes } from '../time/settle';
-import { showIds } from '../tours/schemas';
+import { showIds, WRITE_BATCH_LIMIT } from '../tours/schemas';
 
 export const templateSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.number() });
 export type Template = z.infer<typeof templateSchema>;
@@ -21,6 +22,17 @@ export const templateUseInput = z.object({
   showIds,
   /** Also removes the items that the template does not have. */
   removeOthers: z.boolean().optional(),
+  /** Removes only these of them, so that an item added since a preview stays. */
+  removeIds: z.array(id).max(WRITE_BATCH_LIMIT).optional(),
   settled: settledTimes.optional(),
 });
 export type TemplateUseInput = z.infer<typeof templateUseInput>;
+
+export const templatePreviewInput = z.object({ showIds });
+
+/** What a template would do to one show, with `removeOthers`. */
+export const templatePreviewSchema = importResultSchema.extend({
+  showId: z.string(),
+  removals: z.array(removalSchema),
+});
+export type TemplatePreview = z.infer<typeof templatePreviewSchema>;

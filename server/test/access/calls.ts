@@ -167,6 +167,9 @@ export const CALLS: Call[] = [
   })),
   call('GET /templates/{id}', ourManager, 'template'),
   call('DELETE /templates/{id}', ourManager, 'template'),
+  call('POST /templates/{id}/previews', ourManager, 'template', async (s) => ({
+    showIds: [await s.id('show')],
+  })),
   call('POST /templates/{id}/uses', ourManager, 'template', async (s) => ({ showIds: [await s.id('show')] })),
 
   call('GET /shows', member, undefined, undefined, 'when=upcoming'),

@@ -1,3 +1,4 @@
+import type { RetiedCall } from '@crew/core/crew/retied';
 import type { Assignment } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { formatDayAndTime } from '@crew/core/time/format';
@@ -62,4 +63,23 @@ export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Pr
   const owners = changes.map(({ call }) => rooms.member(call.memberId));
   announce(tx, owners, { subject: 'shows', showId: show.id });
   await tellOfCalls(locked, changes, (time) => `Your call is now ${time}`);
+}
+
+/** Ties calls to other items, and moves those whose time changes with that. */
+export async function retieCalls(locked: LockedShow, changes: RetiedCall<Assignment>[]): Promise<void> {
+  const byTie = groupedBy(changes, ({ follows }) => `${follows?.itemId} ${follows?.minutesBefore}`);
+  for (const group of byTie.values()) {
+    const follows = group[0]?.follows;
+    if (!follows) continue;
+    const ids = group.map(({ call }) => call.id);
+    await locked.tx.db
+      .updateTable('assignments')
+      .set({ followsItemId: follows.itemId, minutesBefore: follows.minutesBefore })
+      .where('id', 'in', ids)
+      .execute();
+  }
+  await retimeCalls(
+    locked,
+    changes.filter(({ call, callTime }) => callTime !== call.callTime),
+  );
 }

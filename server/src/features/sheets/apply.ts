@@ -1,3 +1,4 @@
+import { callsRetied } from '@crew/core/crew/retied';
 import { conflict, invalid } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
 import { planRows, type RowsPlan } from '@crew/core/sheets/plan';
@@ -7,6 +8,8 @@ import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { giveWay } from '../../in-turns';
+import { retieCalls } from '../crew/calls';
+import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { planChange, type ScheduleChange, type SchedulePlan } from '../schedule/plan';
 import { readItems, scheduleOf } from '../schedule/rows';
@@ -32,7 +35,10 @@ export async function applyChange(
   change: SheetChange,
   plan?: SchedulePlan,
 ): Promise<ImportResult> {
-  await changeSchedule(open, change, plan);
+  // Read first, since removing an item unties its calls.
+  const calls = change.remove.length > 0 ? await listAssignments(open.tx.db, open.show.id) : [];
+  const after = await changeSchedule(open, change, plan);
+  await retieCalls(after, callsRetied(calls, open.items, after.items));
   return { added: change.add.length, changed: change.edit.length, removed: change.remove.length };
 }
 

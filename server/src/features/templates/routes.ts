@@ -1,15 +1,18 @@
 import { idParams as params } from '@crew/core/fields';
-import { pageOf, pageQuery } from '@crew/core/paging';
+import { pageOf, pageQuery, wholePage } from '@crew/core/paging';
 import { importResultSchema } from '@crew/core/sheets/schemas';
 import {
   fullTemplateSchema,
   templateInput,
+  templatePreviewInput,
+  templatePreviewSchema,
   templateSchema,
   templateUseInput,
 } from '@crew/core/templates/schemas';
 import type { Context } from '../../context';
 import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { writeAs } from '../shows/lock';
+import { previewTemplate } from './preview';
 import { applyTemplate, deleteTemplate, listTemplates, readTemplate, saveTemplate } from './service';
 
 export function templateRoutes(api: Api, context: Context): void {
@@ -40,6 +43,21 @@ export function templateRoutes(api: Api, context: Context): void {
       await writeAs(context, actor, (work) => deleteTemplate(work, params.id));
       return reply.code(204).send();
     },
+  );
+
+  api.post(
+    '/templates/:id/previews',
+    {
+      config,
+      schema: {
+        params,
+        body: templatePreviewInput,
+        description: 'What using the template with `removeOthers` would do to each show. Saves nothing.',
+        response: { 200: pageOf(templatePreviewSchema) },
+      },
+    },
+    async ({ actor, params, body }) =>
+      wholePage(await previewTemplate(store, actor, params.id, body.showIds)),
   );
 
   api.post(

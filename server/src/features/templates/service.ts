@@ -7,7 +7,6 @@ import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@c
 import { formatDay } from '@crew/core/time/dates';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { Actor } from '../../access/actor';
-import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
@@ -37,11 +36,10 @@ export async function readTemplate(db: Db, orgId: string, id: string): Promise<F
   return { ...template, rows: JSON.parse(template.rows) as DayRow[] };
 }
 
-export async function saveTemplate(
-  { tx, actor }: Work,
-  { name, showId, clientId }: TemplateInput,
-): Promise<Template> {
-  const show = await requireShow(tx.db, actor, { id: showId });
+export async function saveTemplate(work: Work, { name, showId, clientId }: TemplateInput): Promise<Template> {
+  const { tx, actor } = work;
+  // The lock also makes a repeat wait for the first try, whose row it then replaces.
+  const { show } = await lockShow(work, showId);
   const rows = (await readItems(tx.db, show.id)).map((item) => rowOfItem(item, show));
   if (rows.length === 0) throw invalid('This show has no schedule to save yet');
   announce(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
@@ -79,9 +77,10 @@ export async function applyTemplate(
   context: Context,
   actor: Actor,
   id: string,
-  { showIds, removeOthers, settled }: TemplateUseInput,
+  { showIds, removeOthers, removeIds, settled }: TemplateUseInput,
 ): Promise<ImportResult> {
   const { rows } = await readTemplate(context.store.db, actor.orgId, id);
+  const listed = new Set(removeIds);
   const settler = new TimeSettler(settled);
   const results = await writeDayByDay(context, actor, {
     days: await chosenShowIds(context.store.db, actor, { showIds }, rows.length),
@@ -93,8 +92,10 @@ export async function applyTemplate(
       }
       const plan = planRows(rows, open.items, open.show, settler);
       if (settler.unsettled.length > 0) return undefined;
-      const removeIds = removeOthers ? plan.unmatched.map((item) => item.id) : [];
-      return applyChange(open, changeOf(plan, removeIds, 'template'));
+      const remove = plan.unmatched
+        .map((item) => item.id)
+        .filter((itemId) => removeOthers || listed.has(itemId));
+      return applyChange(open, changeOf(plan, remove, 'template'));
     },
   });
   const total = (count: keyof ImportResult): number =>

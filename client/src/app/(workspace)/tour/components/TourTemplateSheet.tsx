@@ -10,23 +10,69 @@ import { useSettling } from '@/components/SettleSheet/use-settling';
 import { Sheet } from '@/components/Sheet';
 import { TemplateChoice } from '@/components/TemplateChoice';
 import { showToast } from '@/lib/overlays';
-import { applyTemplate } from '@/lib/templates';
+import { applyTemplate, previewTemplate } from '@/lib/templates';
 import { ShowChoice, upcomingIds } from './ShowChoice';
+import { TemplatePreview } from './TemplatePreview';
 
 export function TourTemplateSheet({ shows, onClose }: { shows: Show[]; onClose: () => void }): ReactElement {
   const [templateId, setTemplateId] = useState<string | null>(null);
   const [showIds, setShowIds] = useState(() => upcomingIds(shows));
   const [removeOthers, setRemoveOthers] = useState(false);
   const { withSettling, settleSheet } = useSettling();
+  const preview = useMutation({ mutationFn: (id: string) => previewTemplate(id, showIds) });
+  const removeIds = preview.data?.flatMap(({ removals }) => removals.map(({ id }) => id));
   const apply = useMutation({
-    mutationFn: (id: string) =>
-      withSettling((settled) => applyTemplate(id, { showIds, removeOthers, settled })),
+    mutationFn: (id: string) => withSettling((settled) => applyTemplate(id, { showIds, removeIds, settled })),
     onSuccess(result) {
       onClose();
       showToast(`Template applied: ${describeImport(result)}`);
     },
   });
 
+  const next = removeOthers && !preview.data ? preview : apply;
+  const failure = next.error && <Banner tone="danger" message={next.error.message} />;
+  const nextButton = (
+    <Button
+      label={next === preview ? 'Preview' : `Apply to ${counted(showIds.length, 'show')}`}
+      loading={next.isPending}
+      disabled={!templateId || showIds.length === 0}
+      onPress={() => templateId && next.mutate(templateId)}
+    />
+  );
+
+  /** A preview, also one still on its way, is only for the choices that it was asked with. */
+  function dropPreview(): void {
+    preview.reset();
+    if (!apply.isPending) apply.reset();
+  }
+
+  const choosing =
+    <Value,>(set: (value: Value) => void) =>
+    (value: Value): void => {
+      dropPreview();
+      set(value);
+    };
+
+  if (preview.data) {
+    return (
+      <Sheet
+        key="preview"
+        title="Check before saving"
+        fill
+        onClose={onClose}
+        footer={
+          <>
+            <Button label="Back" variant="secondary" onPress={dropPreview} />
+            {nextButton}
+          </>
+        }
+      >
+        <TemplatePreview previews={preview.data} shows={shows} />
+        {failure}
+        {settleSheet}
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title="Apply a template"
@@ -34,26 +80,21 @@ export function TourTemplateSheet({ shows, onClose }: { shows: Show[]; onClose: 
       footer={
         <>
           <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button
-            label={`Apply to ${counted(showIds.length, 'show')}`}
-            loading={apply.isPending}
-            disabled={!templateId || showIds.length === 0}
-            onPress={() => templateId && apply.mutate(templateId)}
-          />
+          {nextButton}
         </>
       }
     >
-      {apply.error && <Banner tone="danger" message={apply.error.message} />}
-      <TemplateChoice value={templateId} onChange={setTemplateId} />
+      {failure}
+      <TemplateChoice value={templateId} onChange={choosing<string>(setTemplateId)} />
       {templateId && (
         <>
           <CheckRow
             label="Remove other items"
-            hint="Those that the template does not have."
+            hint="Those that the template does not have. You see them first."
             value={removeOthers}
-            onChange={setRemoveOthers}
+            onChange={choosing<boolean>(setRemoveOthers)}
           />
-          <ShowChoice shows={shows} value={showIds} onChange={setShowIds} />
+          <ShowChoice shows={shows} value={showIds} onChange={choosing<string[]>(setShowIds)} />
         </>
       )}
       {settleSheet}

@@ -1,12 +1,13 @@
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { planRows, type RowOutcome } from '@crew/core/sheets/plan';
+import { describeRetiedCalls, previewRemovals } from '@crew/core/sheets/removals';
 import type { DayRow, ImportInput, Problem } from '@crew/core/sheets/schemas';
-import { describeImport } from '@crew/core/sheets/summary';
+import { countsOf, describeImport } from '@crew/core/sheets/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatShowTime } from '@crew/core/time/format';
 import { TimeSettler } from '@crew/core/time/settle';
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -16,6 +17,7 @@ import { Label } from '@/components/Label';
 import { useSettling } from '@/components/SettleSheet/use-settling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
+import { crewQuery } from '@/lib/crew';
 import { importRows } from '@/lib/imports';
 import { askToDiscard, showToast } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
@@ -47,16 +49,16 @@ export function RowsReview(props: Props): ReactElement {
   const [rows, setRows] = useState(initialRows);
   const [ticked, setTicked] = useState<string[]>([]);
   const [editing, setEditing] = useState<{ row?: DayRow } | null>(null);
+  const { data: crew = [] } = useQuery(crewQuery(show.id));
   const { withSettling, settleSheet } = useSettling();
 
   const plan = useMemo(
     () => planRows(rows, schedule.items, show, new TimeSettler()),
     [rows, schedule.items, show],
   );
-  const removeIds = plan.unmatched.map(({ id }) => id).filter((id) => ticked.includes(id));
-  const count = (...kinds: RowOutcome['kind'][]): number =>
-    plan.outcomes.filter(({ kind }) => kinds.includes(kind)).length;
-  const expected = { added: count('add'), changed: count('move', 'edit'), removed: removeIds.length };
+  const removals = previewRemovals(plan, new Set(ticked), crew);
+  const removeIds = removals.map(({ id }) => id);
+  const expected = countsOf(plan, removeIds.length);
 
   const apply = useMutation({
     mutationFn: () =>
@@ -109,10 +111,12 @@ export function RowsReview(props: Props): ReactElement {
         );
       case 'unmatched': {
         const { id, label, startsAt, stage } = line.item;
+        const removal = removals.find((each) => each.id === id);
+        const place = [formatShowTime(startsAt, show, cycle), stage].filter(Boolean).join(' · ');
         return (
           <CheckRow
             label={`Remove ${label}`}
-            hint={[formatShowTime(startsAt, show, cycle), stage].filter(Boolean).join(' · ')}
+            hint={[place, ...(removal ? describeRetiedCalls(removal, show, cycle) : [])].join('\n')}
             value={ticked.includes(id)}
             onChange={(remove) =>
               setTicked(remove ? [...ticked, id] : ticked.filter((other) => other !== id))
