@@ -2,6 +2,8 @@ import { crewedShow } from '../server/test/timesheets/support';
 import { storedKeys } from './support/device-storage';
 import { expect, test } from './support/test';
 
+test.use({ serverOptions: { now: '2027-03-13T12:00:00Z' } });
+
 test('hours queued before the app closed are sent without Timesheets being opened', async ({
   server,
   open,

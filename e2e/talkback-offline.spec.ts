@@ -78,6 +78,7 @@ test('a message queued for a show that is cancelled keeps its text, and other th
 
   await expect(row(page, 'Truck is here')).toContainText('Not sent: This show is cancelled');
   await button(row(page, 'Never mind'), 'Discard').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
   await expect(row(page, 'Never mind')).toHaveCount(0);
   await expect(composer(page)).toHaveCount(0);
   await expect.poll(() => bodiesOnServer(pm, other)).toEqual(['See you tomorrow']);

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
-import { crewedShow, shift } from '../server/test/timesheets/support';
+import { crewedShow, shift, storeCopyOf } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
+import { button, field } from './support/controls';
+import { expectInEveryView } from './support/every-view';
 import { expect, test } from './support/test';
+
+test.use({ serverOptions: { now: '2027-03-13T12:00:00Z' } });
 
 const row = (page: Page) => page.getByRole('button', { name: /Harbour Hall.*Hours/i });
 
@@ -118,4 +122,112 @@ test('an edit that arrives after the approval is refused and kept until discarde
   await waiting.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(waiting).toBeHidden();
+});
+
+test('a double tap on Approve decides one row, which stays where it was', async ({ server, open }) => {
+  const { pm, sam, show } = await crewedShow(server);
+  await sam.post(
+    '/time-entries',
+    shift(show, { start: '2027-03-13T01:00:00Z', end: '2027-03-13T05:00:00Z' }),
+  );
+  await storeCopyOf(server, await sam.post('/time-entries', shift(show)));
+  const page = await open(pm, '/timesheets');
+  const rows = page.getByRole('group', { name: 'Hours of Sam Okafor' });
+  await expect(rows.nth(1)).toContainText('Overlaps 10:00 AM to 6:10 PM at Harbour Hall on Fri Mar 12');
+  const next = await rows.nth(1).boundingBox();
+  const { x, y } = await button(rows.first(), 'Approve').boundingBox();
+
+  await page.mouse.click(x + 20, y + 20);
+  await expect(rows.first()).toContainText('Approved 3.50 hours');
+  await page.mouse.click(x + 20, y + 20);
+  expect(await rows.nth(1).boundingBox()).toEqual(next);
+  await expectInEveryView(page, 'hours-decided');
+  expect((await pm.get('/time-entries?status=approved')).items).toHaveLength(1);
+});
+
+test('hours that overlap or have not ended are questioned, and refused ones can be corrected', async ({
+  server,
+  open,
+}) => {
+  const { sam, show } = await crewedShow(server);
+  await sam.post('/time-entries', shift(show));
+  const page = await open(sam, '/timesheets');
+  await typeHours(page, '6pm', '10:30', '');
+  await expect(page.getByRole('dialog').getByText('4.50')).toBeVisible();
+  await page.getByRole('switch', { name: '+1, the day after' }).last().click();
+  await expect(page.getByRole('dialog').getByText('16.50')).toBeVisible();
+  await expectInEveryView(page, 'hours-next-day');
+  await button(page, 'Submit').click();
+  await expect(page.getByText('They run until Sat Mar 13, 10:30 AM')).toBeVisible();
+  await button(page, 'Submit anyway').click();
+
+  const waiting = page.getByRole('group', { name: 'Unsent hours' });
+  await expect(waiting).toContainText('These hours overlap your entry for 10:00 AM to 6:10 PM');
+  await expectInEveryView(page, 'hours-refused');
+  await button(waiting, 'Edit').click();
+  await field(page, 'Start').fill('19:00');
+  await field(page, 'End').fill('23:00');
+  await button(page, 'Submit').click();
+  await expect(waiting).toBeHidden();
+  await expect(row(page)).toHaveText([/7:00 PM to 11:00 PM/, /10:00 AM to 6:10 PM/]);
+});
+
+test('hours corrected after their answer was lost end as one entry, as last typed', async ({
+  server,
+  open,
+}) => {
+  const { sam } = await crewedShow(server);
+  const page = await open(sam, '/timesheets');
+  await page.route('**/api/time-entries', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await typeHours(page, '10:00', '18:00', '');
+  await button(page, 'Submit').click();
+  await expect.poll(async () => (await sam.get('/time-entries')).items).toMatchObject([{ hours: 8 }]);
+  await button(page, 'Edit').click();
+  await field(page, 'Break in minutes').fill('60');
+  await page.unroute('**/api/time-entries');
+  await button(page, 'Submit').click();
+  await expect(row(page)).toHaveText([/7\.00/]);
+  expect((await sam.get('/time-entries')).items).toMatchObject([{ hours: 7 }]);
+});
+
+test('an edit queued offline asks before it replaces one from another device', async ({ server, open }) => {
+  const { pm, sam, show } = await crewedShow(server);
+  const { id } = await sam.post('/time-entries', shift(show));
+  await pm.patch(`/shows/${show.id}`, { date: '2027-05-22' });
+  const page = await open(sam, '/timesheets');
+  await row(page).click();
+  await expect(page.getByRole('dialog')).toContainText('10:00 AM · Fri Mar 12');
+  await page.context().setOffline(true);
+  await field(page, 'Break in minutes').fill('60');
+  await button(page, 'Submit').click();
+  await sam.patch(`/time-entries/${id}`, { breakMinutes: 45, note: 'Late truck' });
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('The break of this entry changed after you opened it')).toBeVisible();
+  await button(page, 'Edit').click();
+  await button(page, 'Submit').click();
+  await button(page, 'Keep mine').click();
+  await expect
+    .poll(async () => (await sam.get('/time-entries')).items)
+    .toMatchObject([{ breakMinutes: 60, note: 'Late truck', showDate: '2027-03-12' }]);
+});
+
+test('the last 7 days end today', async ({ server, open }) => {
+  const { pm, sam, show } = await crewedShow(server);
+  const coming = await pm.createShow({ date: '2027-03-15' });
+  await pm.assign(coming, sam);
+  await sam.post('/time-entries', shift(show));
+  await sam.post(
+    '/time-entries',
+    shift(coming, { start: '2027-03-15T15:00:00Z', end: '2027-03-15T17:30:00Z' }),
+  );
+  const page = await open(sam, '/timesheets');
+  await page.getByRole('tab', { name: 'Totals' }).click();
+  const totals = page.getByRole('group', { name: 'Totals of Sam Okafor' });
+  await expect(totals).toContainText('9.75');
+  await page.getByText('Last 7 days').click();
+  await expect(totals).toContainText('7.75');
 });

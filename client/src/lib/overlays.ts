@@ -52,6 +52,17 @@ export function askToDiscard(): Promise<boolean> {
   });
 }
 
+export function askToDiscardUnsent(what: string = 'this'): Promise<boolean> {
+  const message = 'The server did not take it, and it will be gone from this device.';
+  return askToConfirm({
+    title: `Discard ${what}?`,
+    message,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+    danger: true,
+  });
+}
+
 const SHOWN_MS = 5_000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 let toastsShown = 0;

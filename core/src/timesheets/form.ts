@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { clockTimeOf, startOfDay } from '../time/clock';
+import { startOfDay } from '../time/clock';
 import type { HourCycle } from '../time/format';
-import { instantOf, readField, type FieldContext, type TypedTime } from '../typed-time/field';
+import { readField, type TypedTime } from '../typed-time/field';
 import { findSpanProblem, hoursOf } from './hours';
 import { timeEntryValues, type TimeEntryValues, type WorkedShow } from './schemas';
+import { timeContexts } from './times';
 
 /** A time entry as it is typed. */
 export interface HoursForm {
@@ -17,17 +18,6 @@ export interface HoursForm {
 /** The show that someone is most likely logging, of a list that is latest first: the last one called. */
 export function likeliestShow(shows: readonly WorkedShow[], now: string): WorkedShow | undefined {
   return shows.find((show) => (show.myCallTime ?? startOfDay(show)) <= now) ?? shows[shows.length - 1];
-}
-
-/** A start without AM or PM is the one nearest the person's call, and the end is the first such time after it. */
-export function timeContexts(
-  show: WorkedShow,
-  start: TypedTime,
-  cycle: HourCycle,
-): Record<'start' | 'end', FieldContext> {
-  const near = show.myCallTime === null ? null : clockTimeOf(show.myCallTime, show);
-  const starting = { day: show, cycle, near };
-  return { start: starting, end: { day: show, cycle, endOf: instantOf(readField(start, starting)) } };
 }
 
 export function hoursFormSchema(
@@ -44,7 +34,7 @@ export function hoursFormSchema(
       const show = shows.find(({ id }) => id === form.showId);
       if (!show) return refuse('showId', 'Choose a show');
 
-      const contexts = timeContexts(show, form.start, cycle);
+      const contexts = timeContexts(show, form, cycle);
       const start = readField(form.start, contexts.start);
       if (start.kind !== 'set') return refuse('start', start.message);
       const end = readField(form.end, contexts.end);

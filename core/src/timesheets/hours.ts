@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from '../time/dates';
 import { minutesBetween } from '../time/instants';
 
-const ENTRY_LIMIT_MINUTES = DAY_MINUTES;
+export const ENTRY_LIMIT_MINUTES = DAY_MINUTES;
 export const QUARTERS_PER_HOUR = 4;
 
 export interface WorkedSpan {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { calendarDate, clientId, id, instant, optionalParagraph } from '../fields';
+import { basedOnSchema } from '../edits';
+import { calendarDate, clientId, id, instant, line, optionalParagraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 
 export const ENTRY_NOTE_LIMIT = 1_000;
@@ -13,7 +14,14 @@ export function isLocked({ status }: { status: string }): boolean {
   return status === 'approved';
 }
 
-export const timeEntrySchema = z.object({
+/** The show as it was when the hours were worked. An entry keeps this, whatever happens to its show. */
+const workedDaySchema = z.object({ venueName: z.string(), showDate: z.string(), timezone: z.string() });
+export type WorkedDay = z.infer<typeof workedDaySchema>;
+
+const overlapSchema = workedDaySchema.extend({ id: z.string(), start: z.string(), end: z.string() });
+export type Overlap = z.infer<typeof overlapSchema>;
+
+export const timeEntrySchema = workedDaySchema.extend({
   id: z.string(),
   clientId: z.string(),
   showId: z.string(),
@@ -30,9 +38,8 @@ export const timeEntrySchema = z.object({
   /** Raised by each edit of the values, so that a review can name the ones it is about. */
   version: z.number(),
   memberName: z.string(),
-  venueName: z.string(),
-  showDate: z.string(),
-  timezone: z.string(),
+  /** Another of this person's entries that counts some of the same time. No write can make one. */
+  overlap: overlapSchema.nullable(),
 });
 export type TimeEntry = z.infer<typeof timeEntrySchema>;
 
@@ -47,11 +54,27 @@ export const timeEntryValues = z.object({
 });
 export type TimeEntryValues = z.infer<typeof timeEntryValues>;
 
-export const timeEntryInput = timeEntryValues.extend({ clientId });
+export const ENTRY_FIELDS = {
+  showId: 'show',
+  start: 'start',
+  end: 'end',
+  breakMinutes: 'break',
+  note: 'note',
+};
+
+export const timeEntryInput = timeEntryValues.extend({
+  clientId,
+  /** The show as the sender saw it. It counts only if the show has since moved from that date and zone. */
+  workedOn: z
+    .object({ venueName: line('Venue name'), showDate: calendarDate, timezone: timeZone })
+    .optional(),
+});
 export type TimeEntryInput = z.infer<typeof timeEntryInput>;
 
 /** A `clientId` here makes the edit safe to repeat after the entry has been reviewed. */
-export const timeEntryPatch = timeEntryInput.partial();
+export const timeEntryPatch = timeEntryInput
+  .partial()
+  .extend({ basedOn: basedOnSchema(timeEntrySchema, ENTRY_FIELDS) });
 export type TimeEntryPatch = z.infer<typeof timeEntryPatch>;
 
 export const reviewInput = z.object({
@@ -70,7 +93,7 @@ export const timeEntryQuery = pageQuery.extend({
 });
 export type TimeEntryQuery = z.infer<typeof timeEntryQuery>;
 
-/** Show dates, both included. */
+/** The dates that entries were worked on, both included. */
 export const totalsQuery = pageQuery.extend({ from: calendarDate.optional(), to: calendarDate.optional() });
 export type TotalsQuery = z.infer<typeof totalsQuery>;
 

@@ -3,6 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { addMinutes } from '../../src/time/instants';
 import { hoursFormSchema, likeliestShow, previewHours } from '../../src/timesheets/form';
 import { findSpanProblem, hoursOf } from '../../src/timesheets/hours';
+import { timeContexts } from '../../src/timesheets/times';
+import { onOtherDay, readField } from '../../src/typed-time/field';
 
 const start = '2027-03-12T16:00:00.000Z';
 const span = (minutes: number, breakMinutes = 0) => ({
@@ -80,6 +82,44 @@ describe('the form', () => {
     });
   });
 
+  test.each([
+    ['17:00', '10:00', '18:10', 7.75],
+    ['17:00', '10', '6:10pm', 7.75],
+    ['17:00', '9:00', '17:10', 7.75],
+    ['17:00', '22:00', '10:30', 12],
+    ['17:00', '22:00', '2', 3.5],
+    ['17:00', '5', '11', 5.5],
+    ['17:00', '5:00', '23:00', 5.5],
+    ['21:00', '9:00', '17:00', 7.5],
+    ['08:00', '8', '11pm', 14.5],
+    ['08:00', '8', '2am', 17.5],
+    ['08:00', '10:00', '02:00', 15.5],
+    ['08:00', '13:00', '5:30', 4],
+    ['08:00', '11pm', '9am', 9.5],
+    [null, '10', '2pm', 3.5],
+  ])('with a call at %s, %s to %s less 30 minutes is %d hours', (call, from, to, hours) => {
+    const show = showOn('2027-03-12', call && new Date(`2027-03-12T${call}-06:00`).toISOString());
+    expect(previewHours(hoursFormSchema([show], 12), typed(show.id, from, to, 30))).toBe(hours);
+  });
+
+  test("switches an end's day, and back", () => {
+    const form = typed('2027-03-12', '10pm', '10:30');
+    const switched = (values) => ({
+      ...values,
+      end: onOtherDay(values.end, timeContexts(shows[2], values, 12).end),
+    });
+    expect(
+      [form, switched(form), switched(switched(form))].map((each) => previewHours(schema, each)),
+    ).toEqual([0.5, 12.5, 0.5]);
+  });
+
+  test('takes an end that reads earlier than its start once the clocks have gone back', () => {
+    const start = { text: '1:45 AM', instant: '2027-11-07T06:45:00.000Z' };
+    const form = { ...typed('2027-11-06', '', '1:15am'), start };
+    const { choices } = readField(form.end, timeContexts(shows[0], form, 12).end);
+    expect(previewHours(schema, { ...form, end: choices.at(-1).value })).toBe(0.5);
+  });
+
   test('counts elapsed time across a clock change', () => {
     expect(previewHours(schema, typed('2027-03-13', '22:00', '4am'))).toBe(5);
     expect(previewHours(schema, typed('2027-11-06', '22:00', '4am'))).toBe(7);
@@ -87,7 +127,7 @@ describe('the form', () => {
 
   test.each([
     [typed('', '10:00', '18:00'), 'showId', /Choose a show/],
-    [typed('2027-03-01', '10:00', '18:00'), 'start', /AM or PM/],
+    [typed('2027-03-01', '10:00', '6:00'), 'start', /AM or PM/],
     [typed('2027-03-12', '10:00', ''), 'end', /Type a time/],
     [typed('2027-11-06', '10am', '10am'), 'end', /24 hours/],
     [typed('2027-03-12', '10:00', '11:00', 90), 'breakMinutes', /longer than/],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { later } from '@crew/core/time/instants';
 import type { Person } from '../support/person';
 
 export const SHOW_DATE = '2027-03-12';
@@ -57,6 +58,8 @@ const makers = {
 };
 export type Kind = keyof typeof makers;
 
+let hoursLogged = 0;
+
 /** One show and everything that hangs from it, each made when a call first needs it. */
 export class Scene {
   owner: Person;
@@ -80,12 +83,14 @@ export class Scene {
     return (await this.get(kind)).id;
   }
 
+  /** Each is on a day of its own, since one person's hours cannot overlap. */
   async hours() {
+    const days = hoursLogged++;
     return {
       clientId: randomUUID(),
       showId: await this.id('show'),
-      start: at('15:00'),
-      end: at('20:00'),
+      start: later(at('15:00'), { days }),
+      end: later(at('20:00'), { days }),
       breakMinutes: 30,
     };
   }

@@ -20,3 +20,16 @@ export function shift(show, fields = {}) {
     ...fields,
   };
 }
+
+/** The same shift a second time, as format 1 allowed. Answers with the copy's id. */
+export async function storeCopyOf(server, entry) {
+  const id = randomUUID();
+  await server.context.store.write(async ({ db }) => {
+    const row = await db.selectFrom('timeEntries').selectAll().where('id', '=', entry.id).executeTakeFirst();
+    await db
+      .insertInto('timeEntries')
+      .values({ ...row, id, clientId: id })
+      .execute();
+  });
+  return id;
+}

@@ -14,7 +14,7 @@ export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>
   return pagedQuery<TimeEntry>(['time-entries', 'list', filter], '/time-entries', filter);
 }
 
-export function timeTotalsQuery(period: Pick<TotalsQuery, 'from'>): UseQueryOptions<TimeTotal[]> {
+export function timeTotalsQuery(period: Pick<TotalsQuery, 'from' | 'to'>): UseQueryOptions<TimeTotal[]> {
   return {
     queryKey: ['time-entries', 'totals', period],
     queryFn: () => fetchAll<TimeTotal>('/time-totals', period),
@@ -31,9 +31,9 @@ export function refreshTimeEntries(): Promise<void> {
 }
 
 /** Applies only to the values in `entry`. Refused or not, the lists then show how it stands. */
-export async function reviewEntry(entry: TimeEntry, review: Omit<ReviewInput, 'version'>): Promise<void> {
-  await api
-    .post(`/time-entries/${entry.id}/review`, { ...review, version: entry.version })
+export function reviewEntry(entry: TimeEntry, review: Omit<ReviewInput, 'version'>): Promise<TimeEntry> {
+  return api
+    .post<TimeEntry>(`/time-entries/${entry.id}/review`, { ...review, version: entry.version })
     .finally(refreshTimeEntries);
 }
 

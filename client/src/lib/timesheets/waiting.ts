@@ -21,10 +21,12 @@ export function waitingRow({ payload: { input, show }, refusal }: WaitingHours):
   };
 }
 
+/** Whether this is the saved entry that queued hours edit, or have already made. */
+export function isAbout({ entryId, input }: QueuedHours, entry: TimeEntry): boolean {
+  return entryId === entry.id || input.clientId === entry.clientId;
+}
+
 /** Whether a waiting row stands in for this saved entry. A refused edit does not: the saved one still counts. */
 export function isSuperseded(entry: TimeEntry, waiting: readonly WaitingHours[]): boolean {
-  return waiting.some(
-    ({ payload, refusal }) =>
-      !refusal && (payload.entryId === entry.id || payload.input.clientId === entry.clientId),
-  );
+  return waiting.some(({ payload, refusal }) => !refusal && isAbout(payload, entry));
 }

@@ -4,7 +4,7 @@ import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
 import type { LockedShow } from './lock';
 
-/** Keeps the clock times of a show that has just been given a new date or zone, and dates its hours anew. */
+/** Keeps the clock times of a show that has just been given a new date or zone. */
 export async function carryScheduleAndCalls(locked: LockedShow, move: DayMove): Promise<void> {
   const schedule = await openSchedule(locked);
   const edit = schedule.items.map((item) => ({ id: item.id, ...movedItemTimes(item, move) }));
@@ -18,7 +18,4 @@ export async function carryScheduleAndCalls(locked: LockedShow, move: DayMove): 
       .map((call) => ({ call, callTime: movedCallTime(call, move) }))
       .filter(({ call, callTime }) => callTime !== call.callTime),
   );
-
-  const { id, date } = locked.show;
-  await locked.tx.db.updateTable('timeEntries').set({ showDate: date }).where('showId', '=', id).execute();
 }

@@ -2,7 +2,7 @@ import { isManager } from '@crew/core/members/roles';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
 import { QUARTERS_PER_HOUR } from '@crew/core/timesheets/hours';
-import type { TimeEntry, TimeEntryQuery, WorkedShow } from '@crew/core/timesheets/schemas';
+import type { TimeEntry, TimeEntryQuery, WorkedDay, WorkedShow } from '@crew/core/timesheets/schemas';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isListed } from '../../access/show-lists';
@@ -10,9 +10,10 @@ import { isWorkedBy } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
+import { findOverlaps } from './overlaps';
 
-type EntryTables = 'timeEntries' | 'shows' | 'venues' | 'members';
-type EntryRow = Omit<TimeEntry, 'hours'> & { quarters: number };
+type EntryTables = 'timeEntries' | 'members';
+type EntryRow = Omit<TimeEntry, 'hours' | 'overlap'> & { quarters: number };
 
 const eb = expressionBuilder<Tables, 'timeEntries'>();
 
@@ -26,25 +27,31 @@ export function isEntryVisibleTo(actor: Actor): Expression<SqlBool> {
 function selectEntries(db: Db): SelectQueryBuilder<Tables, EntryTables, EntryRow> {
   return db
     .selectFrom('timeEntries')
-    .innerJoin('shows', 'shows.id', 'timeEntries.showId')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
     .innerJoin('members', 'members.id', 'timeEntries.memberId')
     .selectAll('timeEntries')
-    .select(['members.displayName as memberName', 'venues.name as venueName', 'shows.timezone']);
+    .select('members.displayName as memberName');
 }
 
-const entryOf = (row: EntryRow): TimeEntry => ({ ...row, hours: row.quarters / QUARTERS_PER_HOUR });
+async function entriesOf(db: Db, rows: EntryRow[]): Promise<TimeEntry[]> {
+  const overlaps = await findOverlaps(db, rows);
+  return rows.map((row) => ({
+    ...row,
+    hours: row.quarters / QUARTERS_PER_HOUR,
+    overlap: overlaps.get(row.id) ?? null,
+  }));
+}
 
 export async function readEntry(db: Db, id: string): Promise<TimeEntry> {
-  return entryOf(await selectEntries(db).where('timeEntries.id', '=', id).executeTakeFirstOrThrow());
+  const row = await selectEntries(db).where('timeEntries.id', '=', id).executeTakeFirstOrThrow();
+  return (await entriesOf(db, [row]))[0] as TimeEntry;
 }
 
 export async function findSentEntry(db: Db, actor: Actor, clientId: string): Promise<TimeEntry | undefined> {
-  const row = await selectEntries(db)
+  const rows = await selectEntries(db)
     .where(isOwnedBy(actor))
     .where('timeEntries.clientId', '=', clientId)
-    .executeTakeFirst();
-  return row && entryOf(row);
+    .execute();
+  return (await entriesOf(db, rows))[0];
 }
 
 export async function listEntries(db: Db, actor: Actor, query: TimeEntryQuery): Promise<Page<TimeEntry>> {
@@ -52,7 +59,7 @@ export async function listEntries(db: Db, actor: Actor, query: TimeEntryQuery): 
   if (query.status) entries = entries.where('timeEntries.status', '=', query.status);
   if (query.showId) entries = entries.where('timeEntries.showId', '=', query.showId);
   const page = await paginate(entries, query, ['timeEntries.start', 'timeEntries.id'], 'desc');
-  return { ...page, items: page.items.map(entryOf) };
+  return { ...page, items: await entriesOf(db, page.items) };
 }
 
 /** Latest first. */
@@ -69,14 +76,16 @@ export async function listWorkedShows(db: Db, actor: Actor, query: PageQuery): P
   return paginate(shows, query, ['shows.date', 'shows.id'], 'desc');
 }
 
-export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<{ date: string }> {
+export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<WorkedDay> {
   const show = await db
     .selectFrom('shows')
-    .select(['date', sql<SqlBool>`${isWorkedBy(actor)}`.as('worked')])
-    .where('id', '=', showId)
-    .where('orgId', '=', actor.orgId)
+    .innerJoin('venues', 'venues.id', 'shows.venueId')
+    .select(['shows.date as showDate', 'shows.timezone', 'venues.name as venueName'])
+    .select(sql<SqlBool>`${isWorkedBy(actor)}`.as('worked'))
+    .where('shows.id', '=', showId)
+    .where('shows.orgId', '=', actor.orgId)
     .executeTakeFirst();
-  if (show?.worked) return show;
+  if (show?.worked) return { showDate: show.showDate, timezone: show.timezone, venueName: show.venueName };
   // A production manager can see the show, so "not found" would only puzzle them.
   throw show && isManager(actor.role)
     ? invalid('Assign yourself to this show before logging hours for it')

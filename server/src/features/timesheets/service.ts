@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { contestedFields, differingFields, fieldsOf, listNames, pick } from '@crew/core/edits';
 import { conflict, forbidden, invalid, notFound } from '@crew/core/refusal';
+import { startsOn } from '@crew/core/timesheets/day';
 import { findSpanProblem, hoursOf, QUARTERS_PER_HOUR, type WorkedSpan } from '@crew/core/timesheets/hours';
 import {
+  ENTRY_FIELDS,
   isLocked,
   LOCKED_MESSAGE,
   timeEntrySchema,
@@ -16,10 +19,13 @@ import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
 import { requireRoom } from '../../store/record-limits';
+import { lockRecord } from '../../store/lock-record';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { lockShows } from '../shows/lock';
+import { refuseOverlap } from './overlaps';
 import { findSentEntry, isEntryVisibleTo, readEntry, requireWorkedShow } from './queries';
+import { dayWorked } from './worked-day';
 
 type StoredEntry = Tables['timeEntries'];
 
@@ -33,9 +39,13 @@ function checkedQuarters(span: WorkedSpan): number {
   return hoursOf(span) * QUARTERS_PER_HOUR;
 }
 
-/** Keeps a show from moving while its date is copied. A move locks it before its entries, so this comes first. */
-async function holdShow(tx: Tx, { orgId }: Actor, showId: string): Promise<void> {
-  await lockShows(tx, sql`id = ${showId} and "orgId" = ${orgId}`);
+/**
+ * One person's entries are written in turn, so that two cannot both pass the check for overlaps. The show is held
+ * too, so that it neither moves nor goes while its day is copied.
+ */
+async function takeTurn(tx: Tx, { orgId, memberId }: Actor, showId: string | undefined): Promise<void> {
+  await lockRecord(tx, 'members', orgId, memberId);
+  if (showId) await lockShows(tx, sql`id = ${showId} and "orgId" = ${orgId}`);
 }
 
 /** Holds the row, so that an edit and a review of it happen one after the other. */
@@ -64,51 +74,65 @@ async function updateEntry(tx: Tx, entry: StoredEntry, change: Partial<StoredEnt
   return readEntry(tx.db, entry.id);
 }
 
-export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): Promise<TimeEntry> {
-  await holdShow(tx, actor, input.showId);
-  const { date: showDate } = await requireWorkedShow(tx.db, actor, input.showId);
+export async function submitEntry(
+  tx: Tx,
+  actor: Actor,
+  { workedOn, ...input }: TimeEntryInput,
+): Promise<TimeEntry> {
+  await takeTurn(tx, actor, input.showId);
+  const show = await requireWorkedShow(tx.db, actor, input.showId);
   const earlier = await findSentEntry(tx.db, actor, input.clientId);
   if (earlier) return earlier;
 
-  const { orgId, memberId } = actor;
-  const quarters = checkedQuarters(input);
-  await requireRoom(tx, 'timeEntries', { memberId });
-  const { id } = await tx.db
-    .insertInto('timeEntries')
-    .values({
-      ...input,
-      id: randomUUID(),
-      orgId,
-      memberId,
-      showDate,
-      quarters,
-      status: 'pending',
-      version: 1,
-    })
-    // Two copies can arrive at once. The second changes nothing and learns the first one's id.
-    .onConflict((sent) => sent.columns(['memberId', 'clientId']).doUpdateSet({ memberId }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const entry = {
+    ...input,
+    ...(await dayWorked(tx.db, input.showId, show, workedOn)),
+    id: randomUUID(),
+    orgId: actor.orgId,
+    memberId: actor.memberId,
+    quarters: checkedQuarters(input),
+    status: 'pending',
+    version: 1,
+  } as const;
+  await refuseOverlap(tx.db, entry);
+  await tx.db.insertInto('timeEntries').values(entry).execute();
   announceEntries(tx, actor);
-  return readEntry(tx.db, id);
+  return readEntry(tx.db, entry.id);
+}
+
+/** Only its owner edits an entry, so a change that they have not seen came from another of their devices. */
+async function refuseStaleEdit(tx: Tx, entry: StoredEntry, patch: TimeEntryPatch): Promise<void> {
+  const contested = contestedFields(fieldsOf(ENTRY_FIELDS), entry, patch, patch.basedOn);
+  if (contested.length === 0) return;
+  const what = listNames(contested.map((field) => ENTRY_FIELDS[field]));
+  const current = timeEntrySchema.parse(await readEntry(tx.db, entry.id));
+  throw conflict(`The ${what} of this entry changed after you opened it`, current);
 }
 
 export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEntryPatch): Promise<TimeEntry> {
-  if (patch.showId) await holdShow(tx, actor, patch.showId);
+  await takeTurn(tx, actor, patch.showId);
   const entry = await lockOwnEntry(tx, actor, id);
-  const { clientId = null, ...values } = patch;
-  const unchanged = Object.entries(values).every(
-    ([field, value]) => entry[field as keyof typeof values] === value,
-  );
+  const edited = differingFields(fieldsOf(ENTRY_FIELDS), entry, patch);
+  const { clientId = null, workedOn } = patch;
   const repeated = clientId !== null && clientId === entry.lastEditId;
-  if (unchanged && (repeated || entry.status === 'pending')) return readEntry(tx.db, id);
+  if (edited.length === 0 && (repeated || entry.status === 'pending')) return readEntry(tx.db, id);
 
   if (isLocked(entry)) throw invalid(LOCKED_MESSAGE);
-  const show = values.showId ? await requireWorkedShow(tx.db, actor, values.showId) : undefined;
+  await refuseStaleEdit(tx, entry, patch);
+  const values = pick(patch, edited);
+  const after = { ...entry, ...values, status: 'pending' } as StoredEntry;
+  const leavesDay = edited.includes('showId') || (edited.includes('start') && !startsOn(after.start, entry));
+  const day =
+    leavesDay &&
+    (await dayWorked(tx.db, after.showId, await requireWorkedShow(tx.db, actor, after.showId), workedOn));
+  const quarters = checkedQuarters(after);
+  // An overlap that is already stored does not stand in the way of correcting a note or a break.
+  if (entry.status === 'rejected' || edited.includes('start') || edited.includes('end'))
+    await refuseOverlap(tx.db, after);
   return updateEntry(tx, entry, {
     ...values,
-    showDate: show?.date ?? entry.showDate,
-    quarters: checkedQuarters({ ...entry, ...values }),
+    ...day,
+    quarters,
     status: 'pending',
     reviewerId: null,
     reason: null,

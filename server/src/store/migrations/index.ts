@@ -11,6 +11,7 @@ import * as timesheets from './009-timesheets';
 import * as plots from './010-plots';
 import * as zoneRules from './011-zone-rules';
 import * as uploads from './012-uploads';
+import * as workedDays from './013-worked-days';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '010-plots': plots,
   '011-zone-rules': zoneRules,
   '012-uploads': uploads,
+  '013-worked-days': workedDays,
 };

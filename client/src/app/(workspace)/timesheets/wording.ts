@@ -1,5 +1,6 @@
 import { formatDay } from '@crew/core/time/dates';
 import { formatShowTime, formatTimeAway, type HourCycle } from '@crew/core/time/format';
+import type { WorkedDay } from '@crew/core/timesheets/schemas';
 import type { Status } from '@/constants/colors';
 import type { HoursRow } from '@/lib/timesheets/waiting';
 
@@ -13,7 +14,7 @@ export const STATE_BADGES: Record<HoursRow['state'], { label: string; status: St
 
 export const describeHours = (hours: number): string => hours.toFixed(2);
 
-export const describeShow = ({ showDate, venueName }: HoursRow): string =>
+export const describeShow = ({ showDate, venueName }: WorkedDay): string =>
   `${formatDay(showDate)} · ${venueName}`;
 
 /** "10:00 PM to 2:00 AM +1", with the show's zone when the device is in another. */

@@ -1,7 +1,8 @@
 import { formatDayWithYear } from '@crew/core/time/dates';
 import { zoneLabel } from '@crew/core/time/zones';
-import { timeContexts, type HoursForm } from '@crew/core/timesheets/form';
+import type { HoursForm } from '@crew/core/timesheets/form';
 import type { TimeEntryValues, WorkedShow } from '@crew/core/timesheets/schemas';
+import { timeContexts } from '@crew/core/timesheets/times';
 import { useMemo, type ReactElement } from 'react';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { NumberField } from '@/components/NumberField';
@@ -24,7 +25,7 @@ interface Props {
 export function HoursFields({ form, shows, onSubmit }: Props): ReactElement {
   const { control } = form;
   const cycle = useHourCycle();
-  const [showId, start] = useWatch({ control, name: ['showId', 'start'] });
+  const [showId, start, end] = useWatch({ control, name: ['showId', 'start', 'end'] });
   const show = shows.find(({ id }) => id === showId);
   const options = useMemo(
     () =>
@@ -57,13 +58,13 @@ export function HoursFields({ form, shows, onSubmit }: Props): ReactElement {
             key={name}
             control={control}
             name={name}
-            rules={{ deps: form.formState.isSubmitted ? ['end', 'breakMinutes'] : undefined }}
+            rules={{ deps: form.formState.isSubmitted ? ['start', 'end', 'breakMinutes'] : undefined }}
             render={({ field, fieldState }) => (
               <TimeField
                 {...words}
                 value={field.value}
                 onChange={field.onChange}
-                context={timeContexts(show, start, cycle)[name]}
+                context={timeContexts(show, { start, end }, cycle)[name]}
                 error={fieldState.error?.message}
                 onSubmit={onSubmit}
               />

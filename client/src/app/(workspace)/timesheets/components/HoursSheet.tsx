@@ -1,11 +1,12 @@
+import { sameDay } from '@crew/core/time/clock';
 import { toInstant } from '@crew/core/time/instants';
-import type { HourCycle } from '@crew/core/time/format';
+import { formatDayAndTime, type HourCycle } from '@crew/core/time/format';
 import { hoursFormSchema, likeliestShow, previewHours, type HoursForm } from '@crew/core/timesheets/form';
 import type { TimeEntry, WorkedShow } from '@crew/core/timesheets/schemas';
 import { NO_TIME, typedTimeOf } from '@crew/core/typed-time/field';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -16,24 +17,28 @@ import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
-import { askToDelete, showFailure } from '@/lib/overlays';
+import { askToConfirm, askToDelete, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
-import { hoursQueue } from '@/lib/timesheets/queue';
 import { deleteEntry, workedShowsQuery } from '@/lib/timesheets/queries';
-import { savedRow, type HoursRow } from '@/lib/timesheets/waiting';
+import { savedRow, waitingRow, type HoursRow, type WaitingHours } from '@/lib/timesheets/waiting';
+import { useQueueHours } from '../use-queue-hours';
 import { describeHours, STATE_BADGES } from '../wording';
 import { HoursFields } from './HoursFields';
 
 interface Props {
-  /** Left out to log new hours. */
+  /** A saved entry to edit. */
   entry?: TimeEntry;
+  /** Hours still in the outbox, to correct. With neither, the sheet logs new hours. */
+  queued?: WaitingHours;
   onClose: () => void;
 }
 
-export function HoursSheet({ entry, onClose }: Props): ReactElement {
+export function HoursSheet(props: Props): ReactElement {
+  const { entry, queued, onClose } = props;
+  const [opened] = useState(queued ? waitingRow(queued) : entry && savedRow(entry));
   const query = useQuery({ ...workedShowsQuery(), staleTime: 0 });
-  if (query.data?.length) return <HoursFormSheet entry={entry} shows={query.data} onClose={onClose} />;
+  const shows = useMemo(() => withWorkedShow(query.data ?? [], opened), [query.data, opened]);
+  if (shows.length > 0) return <HoursFormSheet {...props} opened={opened} shows={shows} />;
   return (
     <Sheet title="Log hours" onClose={onClose}>
       <QueryState query={query}>
@@ -47,6 +52,27 @@ export function HoursSheet({ entry, onClose }: Props): ReactElement {
       </QueryState>
     </Sheet>
   );
+}
+
+/** The show of the hours being edited is offered as it was worked, whatever has become of it since. */
+function withWorkedShow(shows: WorkedShow[], opened: HoursRow | undefined): WorkedShow[] {
+  if (!opened) return shows;
+  const { showId: id, showDate: date, timezone, venueName } = opened;
+  const now = shows.find((show) => show.id === id);
+  if (now?.venueName === venueName && sameDay(now, { date, timezone })) return shows;
+  return [
+    { id, date, timezone, venueName, city: '', myCallTime: null },
+    ...shows.filter((show) => show !== now),
+  ];
+}
+
+function askAboutFutureEnd(end: string, { timezone }: WorkedShow, cycle: HourCycle): Promise<boolean> {
+  return askToConfirm({
+    title: 'These hours have not ended yet',
+    message: `They run until ${formatDayAndTime(end, timezone, cycle)}. Check the show and the times.`,
+    confirmLabel: 'Submit anyway',
+    cancelLabel: 'Go back',
+  });
 }
 
 function blankForm(shows: WorkedShow[]): HoursForm {
@@ -68,27 +94,26 @@ function formOf(
   };
 }
 
-function HoursFormSheet({ entry, shows, onClose }: Props & { shows: WorkedShow[] }): ReactElement {
+function HoursFormSheet(props: Props & { opened?: HoursRow; shows: WorkedShow[] }): ReactElement {
+  const { entry, queued, opened, shows, onClose } = props;
   const cycle = useHourCycle();
   const schema = useMemo(() => hoursFormSchema(shows, cycle), [shows, cycle]);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: entry ? formOf(savedRow(entry), cycle) : blankForm(shows),
+    defaultValues: opened ? formOf(opened, cycle) : blankForm(shows),
   });
   const hours = useWatch({
     control: form.control,
     compute: (values: HoursForm) => previewHours(schema, values),
   });
 
+  const { queueHours, changedElsewhere, conflictSheet } = useQueueHours({ entry, queued, opened });
   const submit = useSubmit(form, async (values) => {
     const show = shows.find(({ id }) => id === values.showId);
     if (!show) return;
-    const input = { ...values, clientId: newId() };
-    await hoursQueue.add(input.clientId, {
-      entryId: entry?.id ?? null,
-      input,
-      show: { venueName: show.venueName, showDate: show.date, timezone: show.timezone },
-    });
+    const endsInFuture = values.end > toInstant(Date.now());
+    if (endsInFuture && !(await askAboutFutureEnd(values.end, show, cycle))) return;
+    await queueHours(values, show);
     onClose();
   });
 
@@ -98,8 +123,8 @@ function HoursFormSheet({ entry, shows, onClose }: Props & { shows: WorkedShow[]
 
   return (
     <FormSheet
-      title={entry ? 'Edit hours' : 'Log hours'}
-      badge={entry && STATE_BADGES[entry.status]}
+      title={opened ? 'Edit hours' : 'Log hours'}
+      badge={opened && STATE_BADGES[opened.state]}
       control={form.control}
       submitLabel="Submit"
       aside={
@@ -122,7 +147,10 @@ function HoursFormSheet({ entry, shows, onClose }: Props & { shows: WorkedShow[]
       onClose={onClose}
     >
       {entry?.reason && <Banner tone="danger" message={`Rejected: ${entry.reason}`} />}
+      {queued?.refusal && <Banner tone="danger" message={queued.refusal.message} />}
+      {changedElsewhere && !form.formState.isSubmitting && <Banner message={changedElsewhere} />}
       <HoursFields form={form} shows={shows} onSubmit={submit} />
+      {conflictSheet}
     </FormSheet>
   );
 }

@@ -7,16 +7,21 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { reviewEntry } from '@/lib/timesheets/queries';
 import { EntryFacts } from './EntryFacts';
 
 // The API takes a rejection without one, but a person cannot act on that.
 const rejection = z.object({ reason: paragraph('Reason', ENTRY_NOTE_LIMIT) });
 
-export function RejectSheet({ entry, onClose }: { entry: TimeEntry; onClose: () => void }): ReactElement {
+interface Props {
+  entry: TimeEntry;
+  onReject: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function RejectSheet({ entry, onReject, onClose }: Props): ReactElement {
   const form = useForm({ resolver: zodResolver(rejection), defaultValues: { reason: '' } });
   const submit = useSubmit(form, async ({ reason }) => {
-    await reviewEntry(entry, { status: 'rejected', reason });
+    await onReject(reason);
     onClose();
   });
   return (

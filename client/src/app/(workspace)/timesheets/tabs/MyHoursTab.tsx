@@ -10,12 +10,13 @@ import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { TableHeader, TableRow } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDiscardUnsent, showFailure } from '@/lib/overlays';
 import { hoursQueue } from '@/lib/timesheets/queue';
 import { timeEntriesQuery } from '@/lib/timesheets/queries';
 import { isSuperseded, savedRow, waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
 import { HoursSheet } from '../components/HoursSheet';
 import { LockedEntrySheet } from '../components/LockedEntrySheet';
+import { OverlapWarning } from '../components/OverlapWarning';
 import { useHoursColumns } from '../use-hours-columns';
 import { STATE_BADGES } from '../wording';
 
@@ -24,6 +25,7 @@ export function MyHoursTab(): ReactElement {
   const waiting = hoursQueue.useEntries();
   const columns = useHoursColumns();
   const [opened, setOpened] = useState<TimeEntry | null>(null);
+  const [correcting, setCorrecting] = useState<WaitingHours | null>(null);
   const anyRows = waiting.length > 0 || Boolean(query.data?.pages[0]?.items.length);
   const EntrySheet = opened && isLocked(opened) ? LockedEntrySheet : HoursSheet;
 
@@ -37,7 +39,7 @@ export function MyHoursTab(): ReactElement {
           waiting.length > 0 ? (
             <View style={styles.waiting}>
               {waiting.map((hours) => (
-                <WaitingRow key={hours.id} hours={hours} />
+                <WaitingRow key={hours.id} hours={hours} onEdit={() => setCorrecting(hours)} />
               ))}
             </View>
           ) : undefined
@@ -63,21 +65,21 @@ export function MyHoursTab(): ReactElement {
                 {entry.reason ?? 'Correct it and send it again.'}
               </Label>
             )}
+            <OverlapWarning entry={entry} />
           </TableRow>
         )}
       />
       {opened && <EntrySheet entry={opened} onClose={() => setOpened(null)} />}
+      {correcting && <HoursSheet queued={correcting} onClose={() => setCorrecting(null)} />}
     </>
   );
 }
 
 async function confirmDiscard({ id }: WaitingHours): Promise<void> {
-  const question = { title: 'Discard these hours?', message: 'They have not reached the server.' };
-  if (await askToConfirm({ ...question, confirmLabel: 'Discard', danger: true }))
-    await hoursQueue.discard(id);
+  if (await askToDiscardUnsent('these hours')) await hoursQueue.discard(id);
 }
 
-function WaitingRow({ hours }: { hours: WaitingHours }): ReactElement {
+function WaitingRow({ hours, onEdit }: { hours: WaitingHours; onEdit: () => void }): ReactElement {
   const row = waitingRow(hours);
   return (
     <TableRow
@@ -87,10 +89,10 @@ function WaitingRow({ hours }: { hours: WaitingHours }): ReactElement {
       accessibilityLabel="Unsent hours"
     >
       {row.note && <Label variant="meta">{row.note}</Label>}
-      {hours.refusal && (
-        <>
-          <Banner tone="danger" message={hours.refusal.message} />
-          <Row justify="flex-end">
+      {hours.refusal && <Banner tone="danger" message={hours.refusal.message} />}
+      <Row wrap justify="flex-end">
+        {hours.refusal && (
+          <>
             <Button
               label="Discard"
               variant="danger"
@@ -101,9 +103,10 @@ function WaitingRow({ hours }: { hours: WaitingHours }): ReactElement {
               variant="secondary"
               onPress={() => hoursQueue.retry(hours.id).catch(showFailure)}
             />
-          </Row>
-        </>
-      )}
+          </>
+        )}
+        <Button label="Edit" variant="secondary" onPress={onEdit} />
+      </Row>
     </TableRow>
   );
 }

@@ -1,18 +1,19 @@
-import type { TimeEntry, TimeEntryStatus } from '@crew/core/timesheets/schemas';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import type { ReviewInput, TimeEntry, TimeEntryStatus } from '@crew/core/timesheets/schemas';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
-import { Row } from '@/components/Row';
-import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
-import { showFailure, showToast } from '@/lib/overlays';
+import { TableHeader, type Column } from '@/components/StackingTable';
+import { itemsOf } from '@/lib/api';
+import { useHeldRows } from '@/lib/held-rows';
+import { useNow } from '@/lib/now';
+import { showFailure } from '@/lib/overlays';
 import { reviewEntry, timeEntriesQuery } from '@/lib/timesheets/queries';
 import { savedRow } from '@/lib/timesheets/waiting';
 import { RejectSheet } from '../components/RejectSheet';
+import { ReviewRow } from '../components/ReviewRow';
 import { useHoursColumns } from '../use-hours-columns';
 import { describeHours, STATE_BADGES } from '../wording';
 
@@ -29,14 +30,34 @@ const EMPTY: Record<TimeEntryStatus, { title: string; hint: string }> = {
 
 export function ReviewTab(): ReactElement {
   const [status, setStatus] = useState<TimeEntryStatus>('pending');
-  const [rejecting, setRejecting] = useState<TimeEntry | null>(null);
+  return (
+    <>
+      <ChipRow label="Status" options={FILTERS} value={status} onChange={setStatus} />
+      <ReviewList key={status} status={status} />
+    </>
+  );
+}
+
+/** An entry that is decided here keeps its place until the list is left. */
+function ReviewList({ status }: { status: TimeEntryStatus }): ReactElement {
+  const now = useNow();
   const query = useInfiniteQuery(timeEntriesQuery({ status }));
-  const approval = useMutation({
-    mutationFn: (entry: TimeEntry) => reviewEntry(entry, { status: 'approved' }),
-    onSuccess: (_, { hours, memberName }) =>
-      showToast(`Approved ${describeHours(hours)} hours for ${memberName}`),
-    onError: showFailure,
-  });
+  const { rows, hold, hasLeft } = useHeldRows(useMemo(() => itemsOf(query.data), [query.data]));
+  const [rejecting, setRejecting] = useState<TimeEntry | null>(null);
+  const [decisions, setDecisions] = useState<Record<string, TimeEntry | 'sending' | undefined>>({});
+
+  async function decide(entry: TimeEntry, review: ReviewInput): Promise<void> {
+    const note = (decision?: TimeEntry | 'sending'): void =>
+      setDecisions((known) => ({ ...known, [entry.id]: decision }));
+    hold(entry);
+    note('sending');
+    try {
+      note(await reviewEntry(entry, review));
+    } catch (error) {
+      note(undefined);
+      throw error;
+    }
+  }
 
   const columns: Column<TimeEntry>[] = [
     { title: 'Who', flex: 2.2, cell: (entry) => <Label variant="card">{entry.memberName}</Label> },
@@ -45,53 +66,43 @@ export function ReviewTab(): ReactElement {
       cell: (entry: TimeEntry) => column.cell(savedRow(entry)),
     })),
   ];
+
+  function renderRow(entry: TimeEntry): ReactElement {
+    const decision = decisions[entry.id];
+    // A rejected entry that is sent again has a new version, and is pending once more.
+    const decided = typeof decision === 'object' && decision.version === entry.version ? decision : undefined;
+    const gone = hasLeft(entry) && decision !== 'sending' ? 'No longer pending' : undefined;
+    return (
+      <ReviewRow
+        columns={columns}
+        entry={{ ...entry, status: decided?.status ?? entry.status }}
+        outcome={
+          decided ? `${STATE_BADGES[decided.status].label} ${describeHours(decided.hours)} hours` : gone
+        }
+        approving={decision === 'sending'}
+        now={now}
+        onApprove={() => void decide(entry, { status: 'approved' }).catch(showFailure)}
+        onReject={() => setRejecting(entry)}
+      />
+    );
+  }
+
   return (
     <>
-      <ChipRow label="Status" options={FILTERS} value={status} onChange={setStatus} />
-      {Boolean(query.data?.pages[0]?.items.length) && <TableHeader columns={columns} />}
+      {rows.length > 0 && <TableHeader columns={columns} />}
       <PagedList
         query={query}
+        rows={rows}
         empty={<EmptyState icon="check-circle" {...EMPTY[status]} />}
-        renderItem={(entry) => (
-          <TableRow
-            columns={columns}
-            item={entry}
-            stripe={STATE_BADGES[entry.status].status}
-            accessibilityLabel={`Hours of ${entry.memberName}`}
-          >
-            {entry.status !== 'pending' ? (
-              <Remarks entry={entry} />
-            ) : (
-              <Row wrap justify="flex-end">
-                <View style={styles.remarks}>
-                  <Remarks entry={entry} />
-                </View>
-                <Row>
-                  <Button label="Reject" variant="danger" onPress={() => setRejecting(entry)} />
-                  <Button
-                    label="Approve"
-                    icon="check"
-                    loading={approval.isPending && approval.variables.id === entry.id}
-                    onPress={() => approval.mutate(entry)}
-                  />
-                </Row>
-              </Row>
-            )}
-          </TableRow>
-        )}
+        renderItem={renderRow}
       />
-      {rejecting && <RejectSheet entry={rejecting} onClose={() => setRejecting(null)} />}
+      {rejecting && (
+        <RejectSheet
+          entry={rejecting}
+          onReject={(reason) => decide(rejecting, { status: 'rejected', reason })}
+          onClose={() => setRejecting(null)}
+        />
+      )}
     </>
   );
 }
-
-function Remarks({ entry: { note, reason } }: { entry: TimeEntry }): ReactElement {
-  return (
-    <>
-      {note && <Label variant="meta">Note: {note}</Label>}
-      {reason && <Label variant="meta">Reason: {reason}</Label>}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ remarks: { flexGrow: 1, flexShrink: 1 } });

@@ -33,7 +33,7 @@ const COLUMNS: Column<TimeTotal>[] = [
 export function TotalsTab(): ReactElement {
   const [days, setDays] = useState(0);
   const today = useToday();
-  const query = useQuery(timeTotalsQuery(days ? { from: addDays(today, 1 - days) } : {}));
+  const query = useQuery(timeTotalsQuery(days ? { from: addDays(today, 1 - days), to: today } : {}));
   return (
     <>
       <ChipRow label="Period" options={PERIODS} value={days} onChange={setDays} />
@@ -49,7 +49,7 @@ export function TotalsTab(): ReactElement {
                 <EmptyState
                   icon="clock"
                   title="No hours in this period"
-                  hint="Totals count approved and pending entries by their show’s date."
+                  hint="Totals count approved and pending entries by the date of the show as it was worked."
                 />
               }
               renderItem={({ item }) => (

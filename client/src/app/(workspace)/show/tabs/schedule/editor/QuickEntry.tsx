@@ -20,6 +20,7 @@ import { TimeChoices } from '@/components/TimeField/TimeChoices';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { newId } from '@/lib/ids';
+import { askToDiscardUnsent } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { useDraft } from '@/lib/talkback/drafts';
 import type { ItemValues } from './item-form';
@@ -110,7 +111,7 @@ export function QuickEntry(props: Props): ReactElement {
                 icon="x"
                 label={`Discard ${line.text}`}
                 variant="secondary"
-                onPress={() => unsaved.discard(line)}
+                onPress={async () => (await askToDiscardUnsent()) && unsaved.discard(line)}
               />
             </Row>
           ),

@@ -12,6 +12,7 @@ import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { isOnline } from '@/lib/connection';
+import { useHeldRows } from '@/lib/held-rows';
 import { showFailure } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import type { LiveThread } from '@/lib/talkback/live-thread';
@@ -19,34 +20,50 @@ import { setPinned } from '@/lib/talkback/queries';
 import { useThreadTools } from '../context';
 import { PinSheet } from './PinSheet';
 
+const NO_PINS: Message[] = [];
+
 /** The latest pin on one line, and all of them when unfolded. */
 export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
   const { jumpTo, readOnly } = useThreadTools();
-  const pinned = useStore(live.state, ({ thread }) => thread?.pinned);
+  const pinned = useStore(live.state, ({ thread }) => thread?.pinned ?? NO_PINS);
+  const { rows, hold, hasLeft, release } = useHeldRows(pinned);
   const manager = useIsManager();
   const [unfolded, setUnfolded] = useState(false);
   const [readingId, setReadingId] = useState<string>();
-  if (!pinned?.length) return null;
+  if (rows.length === 0) return null;
   const reading = pinned.find(({ id }) => id === readingId);
+
+  function fold(): void {
+    setUnfolded(false);
+    release();
+  }
+
+  function unpin(message: Message): void {
+    hold(message);
+    setPinned(message, false).catch(showFailure);
+  }
+
+  function captionOf(message: Message): string {
+    if (hasLeft(message)) return 'Unpinned';
+    return pinned.length > 1 ? `Pinned · ${pinned.indexOf(message) + 1} of ${pinned.length}` : 'Pinned';
+  }
 
   function goTo({ id, position }: Message): void {
     const inReach = isOnline() || live.sync.thread?.messages.some((message) => message.id === id);
     if (!inReach) return setReadingId(id);
-    setUnfolded(false);
+    fold();
     jumpTo(position);
   }
 
   return (
     <Card accessibilityLabel="Pinned messages" style={styles.card}>
-      {pinned.slice(0, unfolded ? undefined : 1).map((message, index) => (
+      {rows.slice(0, unfolded ? undefined : 1).map((message, index) => (
         <View key={message.id}>
           <Row style={styles.row}>
             <Touchable onPress={() => goTo(message)} style={styles.pin}>
               <Icon name="bookmark" />
               <View style={styles.text}>
-                <Label variant="caps">
-                  {pinned.length > 1 ? `Pinned · ${index + 1} of ${pinned.length}` : 'Pinned'}
-                </Label>
+                <Label variant="caps">{captionOf(message)}</Label>
                 <Label numberOfLines={unfolded ? 2 : 1}>{excerpt(message)}</Label>
               </View>
             </Touchable>
@@ -54,7 +71,7 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
               <IconButton
                 icon={unfolded ? 'chevron-up' : 'chevron-down'}
                 label={unfolded ? 'Fold pins' : 'Show all pins'}
-                onPress={() => setUnfolded(!unfolded)}
+                onPress={unfolded ? fold : () => setUnfolded(true)}
               />
             ) : (
               <View style={styles.gap} />
@@ -66,10 +83,16 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
                 <Button
                   variant="plain"
                   label="Unpin"
-                  onPress={() => void setPinned(message, false).catch(showFailure)}
+                  disabled={hasLeft(message)}
+                  onPress={() => unpin(message)}
                 />
               )}
-              <Button variant="plain" label="Read all" onPress={() => setReadingId(message.id)} />
+              <Button
+                variant="plain"
+                label="Read all"
+                disabled={hasLeft(message)}
+                onPress={() => setReadingId(message.id)}
+              />
             </Row>
           )}
         </View>

@@ -6,7 +6,7 @@ import { Row } from '@/components/Row';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import type { Queue } from '@/lib/outbox';
-import { showFailure } from '@/lib/overlays';
+import { askToDiscardUnsent, showFailure } from '@/lib/overlays';
 
 interface Props {
   label: string;
@@ -17,13 +17,17 @@ interface Props {
 
 /** Why the server turned down something that was queued, and the two ways on. */
 export function Refused({ label, reason, queue, id }: Props): ReactElement {
+  async function discard(): Promise<void> {
+    if (await askToDiscardUnsent()) await queue.discard(id);
+  }
+
   return (
     <View style={[styles.box, { backgroundColor: useColors().dangerTint }]}>
       <Label role="alert" variant="meta" color="danger" bold>
         {label}: {reason}
       </Label>
       <Row justify="flex-end">
-        <Button label="Discard" variant="danger" onPress={() => void queue.discard(id).catch(showFailure)} />
+        <Button label="Discard" variant="danger" onPress={() => void discard().catch(showFailure)} />
         <Button label="Retry" variant="secondary" onPress={() => void queue.retry(id).catch(showFailure)} />
       </Row>
     </View>
