@@ -1,4 +1,5 @@
-import { addMinutes } from '@crew/core/time/instants';
+import { randomUUID } from 'node:crypto';
+import { addMinutes, toInstant } from '@crew/core/time/instants';
 import type { Page } from '@playwright/test';
 import { button } from './support/controls';
 import { isUpload, pick, textFile, uploadCard } from './support/files';
@@ -107,4 +108,68 @@ test('the composer says who will be called', async ({ server, open }) => {
   await expect
     .poll(() => messagesOf(pm, show))
     .toMatchObject([{ mentions: [{ name: 'Sam' }, { name: 'Ana Ruiz' }] }]);
+});
+
+test('a draft, a reply and an upload stored by version 1 open and send', async ({ server, open }) => {
+  const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
+  const { id: replyToId, position } = await say(pm, show, 'Which dock?');
+  const page = await open(crew[0], path);
+  await attach(page, 'Opens the store.txt');
+  await expect(row(page, 'Opens the store.txt')).toBeVisible();
+  const { user } = await crew[0].get('/me');
+  const scope = `${user.id}/${crew[0].orgId}/`;
+  const { id: showId, threadId } = show;
+  const order = server.clock.now().getTime() - 600_000;
+  const upload = {
+    clientId: randomUUID(),
+    scope,
+    showId,
+    threadId,
+    name: 'Old.txt',
+    mimeType: 'text/plain',
+    sizeBytes: 4,
+  };
+  const quote = { senderName: 'Pat Morgan', body: 'Which dock?', position };
+  const reply = {
+    clientId: randomUUID(),
+    kind: 'text',
+    body: 'Dock B',
+    threadId,
+    replyToId,
+    quote,
+    writtenAt: toInstant(order),
+  };
+  const entries = [
+    { id: `upload-${upload.clientId}`, kind: 'upload', lane: `uploads/${threadId}`, order, payload: upload },
+    { id: reply.clientId, kind: 'message', lane: `thread:${threadId}`, order: order + 1, payload: reply },
+  ].map((entry) => [`outbox/${entry.id}`, JSON.stringify({ version: 1, ...entry, refusal: null })]);
+  await page.evaluate(
+    async ({ scope, fileKey, stored }) => {
+      async function put(database, store, key, value) {
+        const opening = indexedDB.open(database);
+        await new Promise((resolve) => (opening.onsuccess = resolve));
+        const writing = opening.result.transaction(store, 'readwrite');
+        writing.objectStore(store).put(value, key);
+        await new Promise((resolve) => (writing.oncomplete = resolve));
+      }
+      await put('crew-manager-uploads', 'files', fileKey, new Blob(['Kick']));
+      for (const [key, value] of stored)
+        await put('crew-manager', 'entries', `account/${scope}${key}`, value);
+    },
+    {
+      scope,
+      fileKey: scope + upload.clientId,
+      stored: [...entries, [`draft/${threadId}`, '{"half written']],
+    },
+  );
+
+  await page.goto(path);
+  await expect(composer(page)).toHaveValue('{"half written');
+  await expect
+    .poll(async () => (await messagesOf(pm, show)).slice(2))
+    .toMatchObject([
+      { kind: 'file', file: { name: 'Old.txt', sizeBytes: 4 } },
+      { body: 'Dock B', replyToId },
+    ]);
+  await expect(row(page, 'Old.txt')).toContainText('written');
 });

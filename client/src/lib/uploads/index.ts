@@ -92,9 +92,12 @@ export function retryUpload({ id }: WaitingUpload): Promise<void> {
   return queue.retry(id);
 }
 
-async function deleteUnfinished({ showId, clientId }: Upload): Promise<void> {
+/** A file for a thread is unfinished until its message is posted. */
+async function deleteUnfinished({ showId, threadId, clientId }: Upload): Promise<void> {
   const { items } = await api.get<Page<FileAsset>>(`/shows/${showId}/files`);
-  const unfinished = items.find((file) => file.clientId === clientId && file.status !== 'ready');
+  const unfinished = items.find(
+    (file) => file.clientId === clientId && (threadId || file.status !== 'ready'),
+  );
   if (unfinished) await deleteFile(unfinished);
 }
 
