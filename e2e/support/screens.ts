@@ -81,7 +81,12 @@ export const SCREENS: Record<string, Screen> = {
   talkback: {
     path: '/shows/:show/talkback',
     shows: 'Buses leave',
-    pm: { confirmations: [/confirmed$/], actions: ['Message actions'], pins: ['Show all pins'] },
+    pm: {
+      confirmations: [/confirmed$/],
+      actions: ['Message actions'],
+      pins: ['Show all pins'],
+      pin: ['Show all pins', 'Read all'],
+    },
   },
   files: {
     path: '/shows/:show/files',
