@@ -2,6 +2,7 @@
 export type Subject =
   | 'me'
   | 'members'
+  | 'mail-problems'
   | 'venues'
   | 'venue-notes'
   | 'tours'

@@ -1,5 +1,6 @@
 import type { Tokens } from './access/tokens';
 import type { DataFolder } from './data-folder';
+import type { MailSender } from './features/notifications/mail-sender';
 import type { Jobs } from './jobs';
 import type { Mailer } from './mail/mailer';
 import type { RateLimiter } from './rate-limiter';
@@ -15,6 +16,7 @@ export interface Context {
   store: Store;
   tokens: Tokens;
   mailer: Mailer;
+  mailSender: MailSender;
   limiter: RateLimiter;
   presence: Presence;
   jobs: Jobs;

@@ -3,12 +3,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Tokens } from './access/tokens';
 import type { Context } from './context';
 import { prepareDataFolder } from './data-folder';
-import { MAIL_CHECK_SECONDS, sendDueMail } from './features/notifications/mail-queue';
+import { MailSender } from './features/notifications/mail-sender';
 import { talkbackEvents } from './features/talkback/events';
 import { adoptZoneRules } from './features/zones/adopt';
 import { buildApp } from './http/app';
 import { Jobs } from './jobs';
 import { createMailer } from './mail/mailer';
+import { MailProblems } from './mail/problems';
 import { RateLimiter } from './rate-limiter';
 import { Presence, PRESENCE_SHARE_SECONDS } from './realtime/presence';
 import { Sockets } from './realtime/sockets';
@@ -38,21 +39,25 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     { databaseUrl: settings.databaseUrl, sqlitePath: folder.database },
     { now, onQuery },
   );
+  const mailProblems = new MailProblems(store);
+  const mailer = createMailer(settings, folder.unsentMail, mailProblems);
+  const limiter = new RateLimiter(settings.rateLimits);
   const context: Context = {
     settings,
     folder,
     now,
     store,
     tokens: new Tokens(folder.signingKey),
-    mailer: createMailer(settings, folder.unsentMail),
-    limiter: new RateLimiter(settings.rateLimits),
+    mailer,
+    mailSender: new MailSender({ store, limiter, mailer, settings, now }, mailProblems),
+    limiter,
     presence: new Presence(),
     jobs: new Jobs(),
   };
   if (store.kind === 'postgres') {
     context.jobs.every(PRESENCE_SHARE_SECONDS, () => context.presence.share(store.db, now()));
   }
-  if (context.mailer.configured) context.jobs.every(MAIL_CHECK_SECONDS, () => sendDueMail(context));
+  if (mailer.configured) context.mailSender.start();
   const app = await buildApp(context, webRoot);
   const sockets = new Sockets(app.server, context, talkbackEvents(context));
 
@@ -66,7 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     clearInterval(sweep);
     clearTimeout(deadline);
     await socketsClosed;
-    await context.jobs.stop();
+    await Promise.all([context.jobs.stop(), context.mailSender.stop()]);
     await store.close();
   }
 

@@ -5,6 +5,7 @@ import { calendarFeedRoutes } from './calendar-feed/routes';
 import { crewRoutes } from './crew/routes';
 import { fileRoutes } from './files/routes';
 import { memberRoutes } from './members/routes';
+import { notificationRoutes } from './notifications/routes';
 import { plotRoutes } from './plots/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { sheetRoutes } from './sheets/routes';
@@ -29,6 +30,7 @@ const features = [
   templateRoutes,
   sheetRoutes,
   talkbackRoutes,
+  notificationRoutes,
   timesheetRoutes,
   plotRoutes,
   zoneRoutes,

@@ -107,6 +107,7 @@ export const CALLS: Call[] = [
     code: 'AAAAAAAAAA',
   })),
   call('GET /members', manager),
+  call('GET /mail-problems', manager),
   call('POST /members', manager, undefined, () => ({ email: newEmail(), role: 'crew' })),
   call('POST /members/{id}/invite', ourManager, 'invite'),
   call('PATCH /members/{id}', ourManager, 'invite', () => ({ role: 'pm', department: 'Audio' })),

@@ -124,7 +124,7 @@ describe('calls', () => {
     await day.join('Sam', { follows: { itemId: loadIn.id, minutesBefore: 30 } });
     const mailed = async () => {
       mailing.clock.advance({ seconds: 12 });
-      await mailing.context.jobs.runAll();
+      await mailing.context.mailSender.flush();
       return mail.received.splice(0).map(({ text }) => text.split('\r\n\r\n')[1]);
     };
     expect(await mailed()).toContain('You are on this show. Your call is Fri Mar 12, 8:30 AM CST');

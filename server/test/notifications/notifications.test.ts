@@ -33,7 +33,7 @@ async function withMail(crew: string[]) {
   const own = await serverForTest({ now, env: { SMTP_URL: mail.url } });
   async function sendAfter(seconds = 0) {
     own.clock.advance({ seconds });
-    await own.context.jobs.runAll();
+    await own.context.mailSender.flush();
   }
   const people = await showWithCrew(own, crew);
   // Invites and first calls are mailed too.

@@ -1,12 +1,21 @@
 import { MERGE_WINDOW_MS } from '@crew/core/schedule/posts';
-import type { Notification } from '@crew/core/talkback/notifications';
+import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
 import { later } from '@crew/core/time/instants';
 import type { Context } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
-import { dropQueuedMail, queueMail } from './mail-queue';
+import { dropQueuedMail, MAIL_RETRY_SECONDS, queueMail } from './mail-queue';
 
 export const MAIL_HORIZON_HOURS = 48;
+
+// A second past the window, so that the last change that can merge still finds the mail queued.
+const SETTLING_SECONDS = MERGE_WINDOW_MS / 1000 + 1;
+const MAIL_WAITS_SECONDS: Partial<Record<NotificationKind, number>> = {
+  'time-change': SETTLING_SECONDS,
+  'call-change': SETTLING_SECONDS,
+  // The nudge sends its own mail, to learn who got it. The queue steps in only if that never happens.
+  nudge: MAIL_RETRY_SECONDS,
+};
 
 /** What it takes to know how a member can be reached. */
 export type Reach = Pick<Context, 'presence' | 'mailer'>;
@@ -20,17 +29,14 @@ interface NotifyOptions {
   except?: string[];
 }
 
-/**
- * Tells the members' connected devices, after the commit, and queues mail for those who are away.
- * Answers with the members who will be mailed.
- */
+/** Tells the members' connected devices, after the commit, and queues mail for those who are away. */
 export async function notify(
   tx: Tx,
   reach: Reach,
   memberIds: string[],
   notification: Notification,
   { affects = [], mailText = notification.body, except }: NotifyOptions = {},
-): Promise<string[]> {
+): Promise<void> {
   const { kind } = notification;
   tx.signal({
     type: 'emit',
@@ -39,15 +45,14 @@ export async function notify(
     event: 'notification',
     payload: notification,
   });
-  if (kind === 'message' || kind === 'mention' || !reach.mailer.configured) return [];
+  if (kind === 'message' || kind === 'mention' || !reach.mailer.configured) return;
 
   await dropQueuedMail(tx, notification.id, memberIds);
   const mayChangeAgain = kind === 'time-change' || kind === 'call-change';
   const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
-  if (mayChangeAgain && !affects.some((time) => time >= tx.now && time <= horizon)) return [];
+  if (mayChangeAgain && !affects.some((time) => time >= tx.now && time <= horizon)) return;
 
   const away = memberIds.filter((memberId) => !reach.presence.isConnected(memberId));
-  // A second past the window, so that the last change that can merge still finds the mail queued.
-  const dueAt = mayChangeAgain ? later(tx.now, { seconds: MERGE_WINDOW_MS / 1000 + 1 }) : tx.now;
-  return queueMail(tx, away, { ...notification, body: mailText }, dueAt);
+  const dueAt = later(tx.now, { seconds: MAIL_WAITS_SECONDS[kind] ?? 0 });
+  await queueMail(tx, away, { ...notification, body: mailText }, dueAt);
 }

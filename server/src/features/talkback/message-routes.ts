@@ -94,7 +94,7 @@ export function messageRoutes(api: Api, context: Context): void {
   api.post(
     '/messages/:id/nudges',
     { config: managersOnly, schema: { params, response: { 200: nudgeSchema } } },
-    ({ actor, params }) => checkedWrite(store, actor, (tx) => nudge(tx, context, actor, params.id)),
+    ({ actor, params }) => nudge(context, actor, params.id),
   );
 
   api.get(

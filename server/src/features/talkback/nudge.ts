@@ -1,7 +1,9 @@
 import { notFound, Refusal } from '@crew/core/refusal';
-import { NUDGE_SECONDS, type Nudge } from '@crew/core/talkback/schemas';
+import { NUDGE_SECONDS, type Contact, type Nudge } from '@crew/core/talkback/schemas';
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
+import { checkedWrite } from '../../access/checked-write';
+import type { Context } from '../../context';
 import type { Tx } from '../../store/store';
 import { notify, type Reach } from '../notifications/notify';
 import { listConfirmations, requireAnnouncement } from './announcements';
@@ -9,7 +11,12 @@ import { mailTextOf, notificationOf } from './message-notifications';
 import { lockMessage } from './lock-message';
 import { toMessage } from './rows';
 
-export async function nudge(tx: Tx, reach: Reach, actor: Actor, id: string): Promise<Nudge> {
+async function notifyOwing(
+  tx: Tx,
+  reach: Reach,
+  actor: Actor,
+  id: string,
+): Promise<Record<'notified' | 'away', Contact[]>> {
   const { thread, message: row } = await lockMessage(tx, actor, id);
   if (row.deleted) throw notFound('message');
   requireAnnouncement(row);
@@ -24,14 +31,25 @@ export async function nudge(tx: Tx, reach: Reach, actor: Actor, id: string): Pro
   );
   const notified = owing.filter(({ memberId }) => reach.presence.isConnected(memberId));
   const message = toMessage(row);
-  const mailedIds = await notify(
+  await notify(
     tx,
     reach,
     owing.map(({ memberId }) => memberId),
     notificationOf('nudge', thread.audience, message),
     { mailText: mailTextOf(message) },
   );
-  const away = owing.filter((person) => !notified.includes(person));
+  return { notified, away: owing.filter((person) => !notified.includes(person)) };
+}
+
+/** Someone counts as mailed only once the mail server has taken their mail. */
+export async function nudge(context: Context, actor: Actor, id: string): Promise<Nudge> {
+  const { notified, away } = await checkedWrite(context.store, actor, (tx) =>
+    notifyOwing(tx, context, actor, id),
+  );
+  const mailedIds = await context.mailSender.sendAtOnce(
+    id,
+    away.map(({ memberId }) => memberId),
+  );
   return {
     notified,
     mailed: away.filter(({ memberId }) => mailedIds.includes(memberId)),

@@ -12,6 +12,7 @@ import * as plots from './010-plots';
 import * as zoneRules from './011-zone-rules';
 import * as uploads from './012-uploads';
 import * as workedDays from './013-worked-days';
+import * as mailProblems from './014-mail-problems';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-zone-rules': zoneRules,
   '012-uploads': uploads,
   '013-worked-days': workedDays,
+  '014-mail-problems': mailProblems,
 };

@@ -1,5 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { FileTables } from './files';
+import type { MailTables } from './mail';
 import type { PlotTables } from './plots';
 import type { ShowTables } from './shows';
 import type { TalkbackTables } from './talkback';
@@ -13,6 +14,7 @@ export interface Tables
   extends
     AccountTables,
     FileTables,
+    MailTables,
     PlotTables,
     ShowTables,
     TalkbackTables,
