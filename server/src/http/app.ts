@@ -2,14 +2,14 @@ import { ANSWER_HEADER } from '@crew/core/answer-header';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Context } from '../context';
 import { addFeatureRoutes } from '../features';
 import { parseInput } from '../parse-input';
-import { anyone } from './api';
 import { sendError } from './errors';
 import { guardRoutes } from './guard';
+import { healthRoute, keepDiskReserve } from './health';
+import { discardRefusedFiles } from './multipart';
 import { describeApi } from './openapi';
 import { addSecurityHeaders, serveWebApp } from './web-app';
 
@@ -52,14 +52,9 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
     (scope, _options, done) => {
       guardRoutes(scope, context);
       const api = scope.withTypeProvider<ZodTypeProvider>();
-      api.get(
-        '/health',
-        { config: anyone, schema: { response: { 200: z.object({ ready: z.literal(true) }) } } },
-        async () => {
-          await sql`select 1`.execute(context.store.db);
-          return { ready: true as const };
-        },
-      );
+      discardRefusedFiles(scope);
+      keepDiskReserve(api, context);
+      healthRoute(api, context);
       addFeatureRoutes(api, context);
       done();
     },

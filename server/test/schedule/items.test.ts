@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ITEM_LIMIT } from '@crew/core/schedule/schemas';
 import { describe, expect, test } from 'vitest';
+import { requireActor } from '../../src/access/actor';
 import { changeSchedule, openSchedule } from '../../src/features/schedule/change';
 import { lockShow, writeAs } from '../../src/features/shows/lock';
 import { serverForFile } from '../support/vitest-server';
@@ -147,7 +148,9 @@ test('a full schedule refuses one more, and is pushed in as many queries as a sh
     label: `Act ${n}`,
     startsAt: full.at(`9:${n}`),
   }));
-  await writeAs(server.context, { ...full.pm, role: 'owner' }, async (work) =>
+  const { store, tokens, now } = server.context;
+  const actor = await requireActor(store.db, await tokens.read(full.pm.token), now());
+  await writeAs(server.context, actor, async (work) =>
     changeSchedule(await openSchedule(await lockShow(work, full.show.id)), { cause: 'import', add }),
   );
   await expect(full.add('One more', '9:00')).rejects.toThrow(

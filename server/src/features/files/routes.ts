@@ -5,7 +5,7 @@ import { pageOf, pageQuery } from '@crew/core/paging';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { anyone, noContent, type Api } from '../../http/api';
-import { discardRefusedFiles, openFilePart } from '../../http/multipart';
+import { openFilePart } from '../../http/multipart';
 import { deleteFile } from './deletion';
 import { createLink, readLinkedFile, sendContent } from './downloads';
 import { listFiles, readFile } from './queries';
@@ -16,7 +16,6 @@ const STALLED_SECONDS = 120;
 
 export function fileRoutes(api: Api, context: Context): void {
   const { store } = context;
-  discardRefusedFiles(api);
   context.jobs.every(30, () => failStalledUploads(context, STALLED_SECONDS));
   // The embedded store has one process, so whatever was uploading when it starts is dead.
   if (store.kind === 'sqlite') api.addHook('onListen', () => failStalledUploads(context, 0));
