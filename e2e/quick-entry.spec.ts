@@ -31,6 +31,28 @@ test('a day is typed line by line, and an overlap warns without blocking', async
   await expectAccessible(page);
 });
 
+test('a line says which day and whose clock it was read by, and its day can be switched', async ({
+  server,
+  open,
+}) => {
+  const day = await ShowDay.create(server);
+  await day.add('Load Out', '26:00');
+  const page = await open(day.pm, day.path);
+  await expectRows(page, ['2:00 AM +1 Load Out']);
+  const reading = (text: string) => page.getByRole('status').filter({ hasText: text });
+
+  await quickEnter(page, '4:30am Bus call');
+  await field(page, 'Quick entry').fill('5am Rigging');
+  await expect(reading('5:00 AM +1 · Rigging')).toBeVisible();
+  await page.getByRole('switch', { name: '+1, the day after' }).click();
+  await field(page, 'Quick entry').press('Enter');
+  await field(page, 'Quick entry').fill('7pm ET Stream');
+  await expect(reading('6:00 PM Chicago time · Stream')).toBeVisible();
+  await field(page, 'Quick entry').press('Enter');
+
+  await expectRows(page, ['5:00 AM Rigging', '6:00 PM Stream', '2:00 AM +1 Load Out', '4:30 AM +1 Bus call']);
+});
+
 test('on a slow link, a line runs on from one that is saved and not listed yet', async ({ server, open }) => {
   const day = await ShowDay.create(server);
   await day.add('Rigging', '10:00');
