@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Tokens } from './access/tokens';
 import type { Context } from './context';
 import { prepareDataFolder } from './data-folder';
+import { drawOnReserve } from './disk';
 import { MailSender } from './features/notifications/mail-sender';
 import { talkbackEvents } from './features/talkback/events';
 import { adoptZoneRules } from './features/zones/adopt';
@@ -35,6 +36,7 @@ export interface RunningServer {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, webRoot, onQuery, now = (): Date => new Date() } = options;
   const folder = prepareDataFolder(settings.dataDir);
+  await drawOnReserve(folder);
   const store = await openStore(
     { databaseUrl: settings.databaseUrl, sqlitePath: folder.database },
     { now, onQuery },
