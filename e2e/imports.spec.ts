@@ -30,6 +30,9 @@ test('a pasted revision is checked, edited and applied as one change', async ({ 
   await field(page, 'Start').fill('7:30');
   await button(page, 'Done').click();
   await button(review, 'Leave out Café').click();
+  await button(review, 'Put back Café').click();
+  await button(review, 'Leave out Café').click();
+  await expect(button(review, /Café.*Left out/)).toBeVisible();
   await review.getByRole('checkbox', { name: 'Remove Radio visit' }).click();
   await expect(review.getByText('1 to add, 1 to change, 1 to remove')).toBeVisible();
   expect(await day.sheet()).toEqual(['09:00 Load In', '14:00 Radio visit']);

@@ -19,20 +19,24 @@ const BADGES: Record<RowOutcome['kind'], BadgeProps> = {
   keep: { label: 'Same', status: 'grey' },
 };
 
+const LEFT_OUT: BadgeProps = { label: 'Left out', status: 'grey' };
+
 interface Props {
   row: DayRow;
-  outcome: RowOutcome;
+  /** Undefined for a row that is left out. */
+  outcome: RowOutcome | undefined;
   day: ShowDay;
   onEdit: () => void;
   onLeaveOut: () => void;
+  onPutBack: () => void;
 }
 
-export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut }: Props): ReactElement {
+export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, onPutBack }: Props): ReactElement {
   const cycle = useHourCycle();
   const start = formatMarkedClock(row.start, cycle);
-  const badge = BADGES[outcome.kind];
+  const badge = outcome ? BADGES[outcome.kind] : LEFT_OUT;
   const details = [
-    outcome.kind === 'move' && `was ${formatShowTime(outcome.item.startsAt, day, cycle)}`,
+    outcome?.kind === 'move' && `was ${formatShowTime(outcome.item.startsAt, day, cycle)}`,
     typeof row.end === 'number' && `until ${formatMarkedClock(row.end, cycle)}`,
     row.tbc && 'TBC',
     row.stage,
@@ -41,12 +45,18 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut }: Props): Rea
 
   return (
     <View style={[styles.row, { borderColor: useColors().line }]}>
-      <Touchable onPress={onEdit} accessibilityHint="Edits this row" style={styles.main}>
+      <Touchable
+        onPress={outcome ? onEdit : onPutBack}
+        accessibilityHint={outcome ? 'Edits this row' : 'Puts this row back'}
+        style={styles.main}
+      >
         <Label variant="strong" style={styles.time}>
           {start}
         </Label>
         <View style={styles.text}>
-          <Label color="strong">{row.label}</Label>
+          <Label color={outcome ? 'strong' : 'muted'} style={!outcome && styles.struck}>
+            {row.label}
+          </Label>
           {details.length > 0 && (
             <Label variant="meta" numberOfLines={2}>
               {details.join(' · ')}
@@ -55,7 +65,11 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut }: Props): Rea
         </View>
         <Badge {...badge} />
       </Touchable>
-      <IconButton icon="x" label={`Leave out ${row.label}`} onPress={onLeaveOut} />
+      {outcome ? (
+        <IconButton icon="x" label={`Leave out ${row.label}`} onPress={onLeaveOut} />
+      ) : (
+        <IconButton icon="rotate-ccw" label={`Put back ${row.label}`} onPress={onPutBack} />
+      )}
     </View>
   );
 }
@@ -72,4 +86,5 @@ const styles = StyleSheet.create({
   },
   time: { width: 78 },
   text: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
 });

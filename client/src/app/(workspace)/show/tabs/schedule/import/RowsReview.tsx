@@ -26,7 +26,7 @@ import { RowSheet } from './RowSheet';
 
 type Line =
   | { type: 'problem'; problem: Problem }
-  | { type: 'row'; row: DayRow; outcome: RowOutcome }
+  | { type: 'row'; row: DayRow; outcome: RowOutcome | undefined }
   | { type: 'add' }
   | { type: 'unmatched'; item: ScheduleItem };
 
@@ -46,7 +46,11 @@ interface Props {
 export function RowsReview(props: Props): ReactElement {
   const { show, schedule, source, initialRows, problems = [], guess, onBack, onClose } = props;
   const cycle = useHourCycle();
-  const [rows, setRows] = useState(initialRows);
+  // A row that is left out stays listed, so that a second tap cannot land on the next.
+  const [listed, setListed] = useState(initialRows);
+  const [leftOut, setLeftOut] = useState<DayRow[]>([]);
+  const rows = useMemo(() => listed.filter((row) => !leftOut.includes(row)), [listed, leftOut]);
+  const edited = listed !== initialRows || leftOut.length > 0;
   const [ticked, setTicked] = useState<string[]>([]);
   const [editing, setEditing] = useState<{ row?: DayRow } | null>(null);
   const { data: crew = [] } = useQuery(crewQuery(show.id));
@@ -73,9 +77,7 @@ export function RowsReview(props: Props): ReactElement {
 
   const lines: Line[] = [
     ...problems.map((problem) => ({ type: 'problem' as const, problem })),
-    ...plan.outcomes.flatMap((outcome, index) =>
-      rows[index] ? { type: 'row' as const, row: rows[index], outcome } : [],
-    ),
+    ...listed.map((row) => ({ type: 'row' as const, row, outcome: plan.outcomes[rows.indexOf(row)] })),
     { type: 'add' },
     ...plan.unmatched.map((item) => ({ type: 'unmatched' as const, item })),
   ];
@@ -95,7 +97,8 @@ export function RowsReview(props: Props): ReactElement {
             outcome={line.outcome}
             day={show}
             onEdit={() => setEditing({ row: line.row })}
-            onLeaveOut={() => setRows(rows.filter((row) => row !== line.row))}
+            onLeaveOut={() => setLeftOut([...leftOut, line.row])}
+            onPutBack={() => setLeftOut(leftOut.filter((row) => row !== line.row))}
           />
         );
       case 'add':
@@ -128,18 +131,18 @@ export function RowsReview(props: Props): ReactElement {
   }
 
   async function dropEditsFor(action: () => void): Promise<void> {
-    if (rows === initialRows || (await askToDiscard())) action();
+    if (!edited || (await askToDiscard())) action();
   }
 
   const saveRow = (saved: DayRow): void =>
-    setRows(editing?.row ? rows.map((row) => (row === editing.row ? saved : row)) : [...rows, saved]);
+    setListed(editing?.row ? listed.map((row) => (row === editing.row ? saved : row)) : [...listed, saved]);
 
   return (
     <Sheet
       title="Check before saving"
       fill
       onClose={onClose}
-      dirty={source === 'import' || rows !== initialRows}
+      dirty={source === 'import' || edited}
       footer={
         <>
           <Label variant="meta" color="text" bold role="status" style={styles.summary}>
