@@ -183,7 +183,7 @@ export const NUDGE_SECONDS = 60;
 export const nudgeSchema = z.object({
   /** Connected at that moment. */
   notified: z.array(contactSchema),
-  /** Mail to them is queued, which does not mean that it has arrived. */
+  /** The mail server took their mail, which does not mean that it has arrived. */
   mailed: z.array(contactSchema),
   unreachable: z.array(contactSchema),
 });

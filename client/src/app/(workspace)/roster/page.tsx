@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { InviteSheet } from '@/components/InviteSheet';
 import { Label } from '@/components/Label';
 import { LoopbackNotice } from '@/components/LoopbackNotice';
+import { MailNotice } from '@/components/MailNotice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
@@ -62,6 +63,7 @@ export function RosterPage(): ReactElement {
   const header = (
     <>
       <LoopbackNotice />
+      <MailNotice byPerson />
       <SearchBox label="Search the roster" value={search} onChange={setSearch} />
       <Row wrap justify="space-between">
         <ChipRow label="Show" options={FILTERS} value={filter} onChange={setFilter} />

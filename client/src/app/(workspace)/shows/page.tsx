@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
+import { MailNotice } from '@/components/MailNotice';
 import { loadMore, NextPage } from '@/components/PagedList/NextPage';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
@@ -76,6 +77,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
         ListHeaderComponent={
           <View style={styles.head}>
             {isManager && <ZoneCheckNotice />}
+            <MailNotice />
             <CurrentShows shows={current} now={now} />
             <Row wrap justify="space-between">
               <ChipRow label="Which shows" options={WHEN} value={when} onChange={setWhen} />

@@ -89,7 +89,7 @@ function Outcome({ notified, mailed, unreachable, at }: NudgeOutcome): ReactElem
       {unreachable.length > 0 && (
         <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />
       )}
-      {mailed.length > 0 && <Banner tone="info" icon="mail" message={`Mail queued for: ${names(mailed)}`} />}
+      {mailed.length > 0 && <Banner tone="info" icon="mail" message={`Mailed: ${names(mailed)}`} />}
       {notified.length > 0 && (
         <Banner tone="success" icon="bell" message={`Nudged in the app: ${names(notified)}`} />
       )}
