@@ -13,13 +13,14 @@ type Call = <Reply>(method: string, path: string, body?: object) => Promise<Repl
 
 function caller(origin: string, token?: string): Call {
   return async <Reply>(method: string, path: string, body?: object): Promise<Reply> => {
+    const isForm = body instanceof FormData;
     const response = await fetch(`${origin}/api${path}`, {
       method,
       headers: {
-        ...(body && { 'content-type': 'application/json' }),
+        ...(body && !isForm && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
       },
-      body: JSON.stringify(body),
+      body: isForm ? body : JSON.stringify(body),
     });
     const text = await response.text();
     assert.ok(response.ok, `${method} ${path} answered ${response.status}: ${text}`);
@@ -59,6 +60,15 @@ export async function doMainJob(origin: string): Promise<void> {
     label: 'Load In',
     startsAt: `${date}T15:00:00Z`,
   });
+  // Files are read by a second program in the package.
+  const form = new FormData();
+  form.append('file', new Blob(['7pm Doors']), 'day.txt');
+  const preview = await pm<{ items: { label: string }[] }>(
+    'POST',
+    `/shows/${show.id}/schedule-previews`,
+    form,
+  );
+  assert.equal(preview.items[0]?.label, 'Doors');
   await pm('POST', `/shows/${show.id}/assignments`, {
     memberId: crew.member.id,
     role: 'Monitors',

@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 type Cell = string | { time: string };
 
 const MAIN = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
-const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+export const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 function cellXml(cell: Cell, address: string) {
   if (typeof cell === 'string') {
