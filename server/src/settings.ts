@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-const onOff = z.stringbool({ truthy: ['on'], falsy: ['off'], error: 'must be on or off' }).default(true);
+const onOff = z.stringbool({ truthy: ['on'], falsy: ['off'], error: 'must be on or off' });
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
@@ -33,8 +33,8 @@ const environmentSchema = z.object({
       "must list the proxy's addresses or ranges, or be loopback",
     )
     .optional(),
-  NEW_ORGANISATIONS: onOff,
-  RATE_LIMITS: onOff,
+  NEW_ORGANISATIONS: onOff.optional(),
+  RATE_LIMITS: onOff.default(true),
   STORAGE_LIMIT_GB: z.coerce.number('must be a number').positive('must be above 0').default(50),
 });
 
@@ -48,7 +48,8 @@ export interface Settings {
   mailFrom?: string;
   sentryDsn?: string;
   trustedProxies?: string[];
-  newOrganisations: boolean;
+  /** As the operator set it. `isOpenToAnyone` says what unset means. */
+  newOrganisations?: boolean;
   rateLimits: boolean;
   /** For each organisation's files. */
   storageLimitBytes: number;
@@ -77,4 +78,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
 /** Whether only this machine can reach the server. */
 export function isLoopbackOnly(settings: Settings): boolean {
   return !settings.publicUrl && /^(localhost|127\.[\d.]+|::1)$/.test(settings.host);
+}
+
+/** Whether a stranger may create an organisation, and have a sign-in code mailed. */
+export function isOpenToAnyone(settings: Settings): boolean {
+  return settings.newOrganisations ?? (isLoopbackOnly(settings) && !settings.trustedProxies);
 }

@@ -15,7 +15,7 @@ const typedPassword = z
 const newPassword = typedPassword.min(8, 'Use at least 8 characters for the password');
 const code = z
   .string('Enter the code')
-  .trim()
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'The code is 6 digits');
 
 export const signUpInput = z.object({ email, password: newPassword, displayName: line('Name') });
@@ -24,6 +24,7 @@ export type SignUpInput = z.infer<typeof signUpInput>;
 export const codeRequestInput = z.object({ email });
 export const passwordSignInInput = z.object({ email, password: typedPassword });
 export const codeSignInInput = z.object({ email, code });
+export const addressProofInput = z.object({ code });
 export const signInInput = z
   .object({ email, password: typedPassword.optional(), code: code.optional() })
   .refine((input) => (input.password === undefined) !== (input.code === undefined), {
@@ -61,10 +62,16 @@ export const passwordChangeInput = z.object({
 });
 export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
 
+export const accountDeletionInput = passwordChangeInput.pick({ currentPassword: true });
+export type AccountDeletionInput = z.infer<typeof accountDeletionInput>;
+
 /** What anyone may know about this installation. */
 export const installationSchema = z.object({
   mailConfigured: z.boolean(),
+  /** Whether anyone may create one. */
   newOrganisations: z.boolean(),
+  /** A sign-in code goes only to a member or an invited address. */
+  invitedOnly: z.boolean(),
   loopbackOnly: z.boolean(),
   publicUrl: z.string().nullable(),
   sentryDsn: z.string().nullable(),
@@ -86,6 +93,19 @@ export const meSchema = z.object({
   /** Null before joining an organisation, and after removal from the token's. */
   member: memberSchema.nullable(),
   organisation: organisationSchema.nullable(),
-  memberships: z.array(z.object({ orgId: z.string(), name: z.string(), role: roleSchema })),
+  memberships: z.array(
+    z.object({
+      orgId: z.string(),
+      name: z.string(),
+      role: roleSchema,
+      /** The invite that was accepted, whose link now leads here. */
+      usedInviteCode: z.string().optional(),
+      /** Joined before the address was proven, perhaps by someone else, and not opened since. */
+      inherited: z.literal(true).optional(),
+    }),
+  ),
+  mayCreateOrganisation: z.boolean(),
+  /** The organisation sends no mail until its owner has proven their address. */
+  mailHeld: z.boolean(),
 });
 export type Me = z.infer<typeof meSchema>;

@@ -27,6 +27,8 @@ export const assignmentSchema = z.object({
   phone: z.string().nullable(),
   /** Assigned ahead of accepting their invite. */
   invited: z.boolean(),
+  /** Worked this show and has since left the organisation. The call is a record, and cannot be changed. */
+  removed: z.literal(true).optional(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 

@@ -10,6 +10,9 @@ export type Organisation = z.infer<typeof organisationSchema>;
 export const organisationInput = z.object({ name: line('Organisation name'), clientId: clientId.optional() });
 export type OrganisationInput = z.infer<typeof organisationInput>;
 
+/** The name is typed again, since nothing brings the organisation back. */
+export const organisationDeletionInput = organisationInput.pick({ name: true });
+
 export const memberSchema = z.object({
   id: z.string(),
   orgId: z.string(),
@@ -44,6 +47,17 @@ export const memberPatch = inviteInput.pick({ role: true, department: true }).pa
 export type MemberPatch = z.infer<typeof memberPatch>;
 
 export const acceptInviteInput = z.object({ code: line('Invite code', 64) });
+
+/** A code as it is stored, however it was typed. */
+export function plainInviteCode(typed: string): string {
+  return typed.toUpperCase().replace(/[\s-]/g, '');
+}
+
+/** What accepting a pending invite would give, and whom it was made for. */
+export const invitePreviewSchema = memberSchema
+  .pick({ email: true, role: true })
+  .extend({ organisationName: z.string() });
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const joinedSchema = z.object({
   token: z.string(),

@@ -15,9 +15,13 @@ type Work<Result> = (tx: Tx) => Promise<Result>;
 /** Waits for an account's writes and holds off new ones. Take it before any other lock. */
 export const lockAccount = (tx: Tx, userId: string): Promise<void> => lockName(tx, `account/${userId}`);
 
+/** Waits for an organisation's writes and, held `alone`, holds off new ones. Take it after an account's. */
+export const lockRights = (tx: Tx, orgId: string, how: 'alone' | 'shared' = 'alone'): Promise<void> =>
+  lockName(tx, `rights/${orgId}`, how);
+
 async function holdRights(tx: Tx, actor: Actor, organisation: 'alone' | 'shared'): Promise<void> {
   await lockName(tx, `account/${actor.userId}`, 'shared');
-  await lockName(tx, `rights/${actor.orgId}`, organisation);
+  await lockRights(tx, actor.orgId, organisation);
   const { role } = await requireActor(tx.db, actor.claims, new Date(tx.now));
   if (ROLES_BY_RIGHTS.indexOf(role) < ROLES_BY_RIGHTS.indexOf(actor.role)) {
     throw forbidden('Your role changed before that was saved');

@@ -58,7 +58,7 @@ it.each(CALLS)('$name answers each caller by their rights', async (call) => {
 
 describe('lists', () => {
   const lists = CALLS.filter(({ name, of }) => name.startsWith('GET') && !of);
-  const OPEN_TO_EVERY_MEMBER = ['venue', 'spare'];
+  const OPEN_TO_EVERY_MEMBER = ['organisation', 'venue', 'spare'];
 
   async function kindsShownTo(person) {
     const shown = new Set<Kind>();

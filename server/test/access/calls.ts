@@ -100,11 +100,22 @@ export const CALLS: Call[] = [
     currentPassword: 'not theirs',
     password: PASSWORD,
   })),
+  call('POST /me/address-proof', [401, 401, 422, 422, 422, 422, 422, 422], undefined, () => ({
+    code: '000000',
+  })),
+  call('DELETE /me', [401, 401, 422, 422, 422, 422, 422, 422], undefined, () => ({
+    currentPassword: 'not theirs',
+  })),
   call('GET /me/show-ids', member, undefined, undefined, async (s) => `among=${await s.id('show')}`),
 
   call('POST /organisations', account, undefined, () => ({ name: 'Side project' })),
   call('POST /invites/accept', [401, 401, 422, 422, 422, 422, 422, 422], undefined, () => ({
     code: 'AAAAAAAAAA',
+  })),
+  call('POST /invites/preview', always(422), undefined, () => ({ code: 'AAAAAAAAAA' })),
+  // The owner is refused only because there are other members.
+  call('DELETE /organisations/{id}', [401, 401, 404, 403, 403, 403, 403, 422], 'organisation', () => ({
+    name: 'Northern Lights Touring',
   })),
   call('GET /members', manager),
   call('GET /mail-problems', manager),

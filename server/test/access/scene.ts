@@ -54,6 +54,7 @@ const makers = {
     s.crew.post(`/venues/${await s.id('venue')}/notes`, { showId: await s.id('show'), body: 'Steep ramp' }),
   entry: async (s) => s.crew.post('/time-entries', await s.hours()),
   invite: (s) => s.owner.post('/members', { email: `${randomUUID()}@example.com`, role: 'crew' }),
+  organisation: (s) => ({ id: s.owner.orgId }),
   spare: (s) => ({ id: s.spare.memberId }),
 };
 export type Kind = keyof typeof makers;

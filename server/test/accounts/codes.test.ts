@@ -114,3 +114,47 @@ it('says so while the mail server is down, still makes invites, and recovers', a
   expect(resent.mailed).toBe(true);
   expect(back.to(email)[0].text).toContain(`https://crew.example.com/invite/${resent.inviteCode}`);
 });
+
+it.each(['$1 $2', ' $1-$2 ', '$1\u00a0$2'])('takes a code typed as "%s"', async (layout) => {
+  const email = newAddress();
+  const typed = (await askForCode(email)).replace(/(...)(...)/, layout);
+  expect((await signIn(email, typed)).status).toBe(200);
+});
+
+it('a resend replaces the code only if its mail goes', async () => {
+  const flaky = await startMailServer();
+  const person = new Person(await serverForTest({ env: { SMTP_URL: flaky.url } }));
+  const email = newAddress();
+  await person.post('/auth/code', { email });
+  await person.post('/auth/code', { email });
+  await flaky.stop();
+  expect((await person.attempt('POST', '/auth/code', { email })).status).toBe(503);
+
+  const answers = [];
+  for (const { text } of flaky.to(email)) {
+    answers.push((await person.attempt('POST', '/auth/sign-in', { email, code: codeIn(text) })).status);
+  }
+  expect(answers).toEqual([401, 200]);
+});
+
+it('the holder of an address opens what was joined under it only by choice', async () => {
+  const accomplice = await server.owner();
+  const squatter = await accomplice.invite('Not Sam');
+  const { email, orgId } = squatter;
+  const { url } = await squatter.post('/calendar-feed');
+  const byCode = async () => new Person(server, (await signIn(email, await askForCode(email))).body.token);
+  const phones = async () => (await accomplice.get('/members')).items.map(({ phone }) => phone);
+
+  await byCode();
+  expect((await fetch(url)).status).toBe(404);
+  const holder = await byCode();
+  expect(await holder.patch('/me', { phone: '555 0142' })).toMatchObject({
+    member: null,
+    memberships: [{ orgId, inherited: true }],
+  });
+  expect(await phones()).toEqual([null, null]);
+
+  await holder.post('/auth/renew', { orgId });
+  expect((await (await byCode()).get('/me')).member.orgId).toBe(orgId);
+  expect(await phones()).toContain('555 0142');
+});

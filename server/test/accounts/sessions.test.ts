@@ -121,3 +121,14 @@ it('a new name reaches the roster and my other devices', async () => {
     mailWhenAway: false,
   });
 });
+
+it('a new password ends the calendar feeds of every organisation', async () => {
+  const owner = await server.owner();
+  const first = await owner.post('/calendar-feed');
+  await owner.createOrganisation('Second');
+  const feeds = [first, await owner.post('/calendar-feed')];
+  const statuses = () => Promise.all(feeds.map(async ({ url }) => (await fetch(url)).status));
+  expect(await statuses()).toEqual([200, 200]);
+  await owner.put('/me/password', { currentPassword: PASSWORD, password: 'a new password' });
+  expect(await statuses()).toEqual([404, 404]);
+});

@@ -8,14 +8,33 @@ export const SIGN_UPS_BY_NETWORK: RateLimit = { count: 300, seconds: 60 * MINUTE
 export const SIGN_INS_BY_NETWORK: RateLimit = { count: 1_000, seconds: 10 * MINUTES, message: WAIT };
 export const CODES_BY_NETWORK: RateLimit = { count: 300, seconds: 60 * MINUTES, message: WAIT };
 
-export const WRONG_PASSWORDS: RateLimit = {
-  count: 10,
-  seconds: 10 * MINUTES,
-  message: 'Too many wrong passwords. Wait 10 minutes, or sign in with a code',
+/**
+ * Limits on one account. No network can use up `together` by itself, even in two of its own periods back to
+ * back, so a stranger's tries leave the holder some.
+ */
+export interface AccountLimits {
+  eachNetwork: RateLimit[];
+  /** Counted once for the networks where the account has been used, and once for all the others. */
+  together: RateLimit;
+}
+
+const anHour = {
+  seconds: 60 * MINUTES,
+  message: 'Too many wrong passwords. Wait an hour, or sign in with a code',
 };
-export const CODES_BY_ACCOUNT: RateLimit = { count: 5, seconds: 10 * MINUTES, message: WAIT };
-export const DAILY_CODES_BY_ACCOUNT: RateLimit = {
-  count: 20,
+export const WRONG_PASSWORDS: AccountLimits = {
+  eachNetwork: [{ count: 10, ...anHour }],
+  together: { count: 30, ...anHour },
+};
+
+const aDay = {
   seconds: 24 * 60 * MINUTES,
   message: 'Too many codes were asked for today. Use your password, or try again tomorrow',
+};
+export const CODES_BY_ACCOUNT: AccountLimits = {
+  eachNetwork: [
+    { count: 5, seconds: 10 * MINUTES, message: WAIT },
+    { count: 8, ...aDay },
+  ],
+  together: { count: 20, ...aDay },
 };

@@ -1,23 +1,22 @@
 import type { Me, ProfilePatch, TokenClaims } from '@crew/core/accounts/schemas';
 import { findActor } from '../../access/actor';
+import { accountWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { toFlag } from '../../store/tables/flag';
+import { mayOrganisationMail } from '../members/mail-rights';
 import { named } from '../members/names';
+import { mayCreateOrganisation } from '../members/organisations';
 import { readMember, readOrganisation } from '../members/queries';
 import { announceRoster } from '../members/roster';
 import { needsCurrentPassword } from './passwords';
-import { listMemberships } from './sessions';
+import { listMemberships, readUser } from './sessions';
 
-export function readMe({ store, now }: Context, claims: TokenClaims): Promise<Me> {
+export function readMe({ store, settings, now }: Context, claims: TokenClaims): Promise<Me> {
   return store.snapshot(async (db) => {
     const actor = await findActor(db, claims, now());
-    const user = await db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', claims.sub)
-      .executeTakeFirstOrThrow();
+    const user = await readUser(db, claims);
     return {
       user: {
         id: user.id,
@@ -31,12 +30,15 @@ export function readMe({ store, now }: Context, claims: TokenClaims): Promise<Me
       member: actor && (await readMember(db, actor.orgId, actor.memberId)),
       organisation: actor && (await readOrganisation(db, actor.orgId)),
       memberships: await listMemberships(db, claims.sub),
+      mayCreateOrganisation: await mayCreateOrganisation(db, settings, claims.sub),
+      mailHeld: actor !== null && !(await mayOrganisationMail(db, settings, actor.orgId)),
     };
   });
 }
 
-export function changeProfile({ store }: Context, userId: string, patch: ProfilePatch): Promise<void> {
-  return store.write(async (tx) => {
+export function changeProfile({ store }: Context, claims: TokenClaims, patch: ProfilePatch): Promise<void> {
+  const userId = claims.sub;
+  return accountWrite(store, claims, async (tx) => {
     const { mailWhenAway, ...details } = patch;
     const user = await tx.db
       .updateTable('users')

@@ -1,4 +1,6 @@
 import {
+  accountDeletionInput,
+  addressProofInput,
   codeRequestInput,
   installationSchema,
   meSchema,
@@ -10,13 +12,16 @@ import {
   tokenSchema,
   type TokenClaims,
 } from '@crew/core/accounts/schemas';
+import { accountWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { anyone, noContent, signedIn, type Api } from '../../http/api';
-import { isLoopbackOnly } from '../../settings';
+import { isLoopbackOnly, isOpenToAnyone } from '../../settings';
 import { mayCreateOrganisation } from '../members/organisations';
-import { sendCode, signInByCode } from './codes';
+import { proveAddress, sendCode, signInByCode } from './codes';
+import { deleteAccount } from './deletion';
 import { CODES_BY_NETWORK, SIGN_INS_BY_NETWORK, SIGN_UPS_BY_NETWORK } from './limits';
-import { changePassword, signInByPassword, signUp } from './passwords';
+import { networkOf, rememberNetwork } from './networks';
+import { changePassword, requireCurrentPassword, signInByPassword, signUp } from './passwords';
 import { changeProfile, readMe } from './profile';
 import { endSessions, forgetExpired, renewSession } from './sessions';
 
@@ -34,6 +39,7 @@ export function accountRoutes(api: Api, context: Context): void {
     async () => ({
       mailConfigured: context.mailer.configured,
       newOrganisations: await mayCreateOrganisation(store.db, settings),
+      invitedOnly: !isOpenToAnyone(settings),
       loopbackOnly: isLoopbackOnly(settings),
       publicUrl: settings.publicUrl ?? null,
       sentryDsn: settings.sentryDsn ?? null,
@@ -44,8 +50,9 @@ export function accountRoutes(api: Api, context: Context): void {
     '/auth/sign-up',
     { config: anyone, schema: { body: signUpInput, response } },
     async ({ ip, body }) => {
-      await limiter.take(SIGN_UPS_BY_NETWORK, ip);
-      return issue(await signUp(context, body));
+      const network = networkOf(context, ip);
+      await limiter.take(SIGN_UPS_BY_NETWORK, network);
+      return issue(await signUp(context, body, network));
     },
   );
 
@@ -53,8 +60,9 @@ export function accountRoutes(api: Api, context: Context): void {
     '/auth/code',
     { config: anyone, schema: { body: codeRequestInput, response: noContent } },
     async ({ ip, body }, reply) => {
-      await limiter.take(CODES_BY_NETWORK, ip);
-      await sendCode(context, body.email);
+      const network = networkOf(context, ip);
+      await limiter.take(CODES_BY_NETWORK, network);
+      await sendCode(context, body.email, network);
       return reply.code(204).send();
     },
   );
@@ -63,10 +71,13 @@ export function accountRoutes(api: Api, context: Context): void {
     '/auth/sign-in',
     { config: anyone, schema: { body: signInInput, response } },
     async ({ ip, body }) => {
-      await limiter.take(SIGN_INS_BY_NETWORK, ip);
+      const network = networkOf(context, ip);
+      await limiter.take(SIGN_INS_BY_NETWORK, network);
       const { email, password, code = '' } = body;
       return issue(
-        await (password ? signInByPassword(context, email, password) : signInByCode(context, email, code)),
+        await (password
+          ? signInByPassword(context, email, password, network)
+          : signInByCode(context, email, code, network)),
       );
     },
   );
@@ -74,15 +85,18 @@ export function accountRoutes(api: Api, context: Context): void {
   api.post(
     '/auth/renew',
     { config: signedIn, schema: { body: renewInput.nullish(), response } },
-    async ({ claims, body }) =>
-      issue(await store.write((tx) => renewSession(tx, claims, body?.orgId ?? claims.orgId))),
+    ({ claims, body, ip }) =>
+      accountWrite(store, claims, async (tx) => {
+        await rememberNetwork(tx, claims.sub, networkOf(context, ip));
+        return renewSession(tx, claims, body?.orgId ?? claims.orgId);
+      }).then(issue),
   );
 
   api.post(
     '/auth/sign-out',
     { config: signedIn, schema: { response: noContent } },
     async ({ claims }, reply) => {
-      await store.write((tx) => endSessions(tx, claims.sub, { only: claims.sid }));
+      await accountWrite(store, claims, (tx) => endSessions(tx, claims.sub, { only: claims.sid }));
       return reply.code(204).send();
     },
   );
@@ -95,7 +109,7 @@ export function accountRoutes(api: Api, context: Context): void {
     '/me',
     { config: signedIn, schema: { body: profilePatch, response: { 200: meSchema } } },
     async ({ claims, body }) => {
-      await changeProfile(context, claims.sub, body);
+      await changeProfile(context, claims, body);
       return readMe(context, claims);
     },
   );
@@ -103,8 +117,27 @@ export function accountRoutes(api: Api, context: Context): void {
   api.put(
     '/me/password',
     { config: signedIn, schema: { body: passwordChangeInput, response: noContent } },
-    async ({ claims, body }, reply) => {
-      await changePassword(context, claims, body);
+    async ({ claims, body, ip }, reply) => {
+      await changePassword(context, claims, body, networkOf(context, ip));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/me/address-proof',
+    { config: signedIn, schema: { body: addressProofInput, response: noContent } },
+    async ({ claims, body, ip }, reply) => {
+      await proveAddress(context, claims, body.code, networkOf(context, ip));
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/me',
+    { config: signedIn, schema: { body: accountDeletionInput.nullish(), response: noContent } },
+    async ({ claims, body, ip }, reply) => {
+      await requireCurrentPassword(context, claims, body?.currentPassword, networkOf(context, ip));
+      await accountWrite(store, claims, (tx) => deleteAccount(tx, claims));
       return reply.code(204).send();
     },
   );

@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { SESSION_DAYS, type Me, type TokenClaims } from '@crew/core/accounts/schemas';
 import { later } from '@crew/core/time/instants';
+import type { Selectable } from 'kysely';
 import { notAMember } from '../../access/actor';
 import { signedOut } from '../../access/tokens';
 import type { Context } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Db, Tx } from '../../store/store';
+import type { Tables } from '../../store/tables';
+import { rememberNetwork } from './networks';
 
 type Session = Pick<TokenClaims, 'sub' | 'sid'>;
+
+/** The caller's account. One that has just been deleted is refused as its session would be. */
+export function readUser(db: Db, { sub }: Session): Promise<Selectable<Tables['users']>> {
+  return db.selectFrom('users').selectAll().where('id', '=', sub).executeTakeFirstOrThrow(signedOut);
+}
 
 /** Extends the session, and gives the claims of a token for `orgId`. */
 export async function renewSession(
@@ -30,21 +38,30 @@ export async function renewSession(
   const membership = (await listMemberships(tx.db, sub)).find((each) => each.orgId === orgId);
   if (!membership) throw notAMember(orgId);
   await tx.db.updateTable('users').set({ lastOrgId: orgId }).where('id', '=', sub).execute();
+  if (membership.inherited) {
+    await tx.db
+      .updateTable('members')
+      .set({ inherited: 0 })
+      .where((eb) => eb.and({ userId: sub, orgId }))
+      .execute();
+  }
   return { ...claims, orgId, role: membership.role };
 }
 
-/** Starts a session in the organisation used last. */
+/** Starts a session in the organisation used last, but never in one that someone else may have chosen. */
 export async function startSession(
   tx: Tx,
   user: { id: string; lastOrgId: string | null },
   proof: 'password' | 'code',
+  network: string,
 ): Promise<TokenClaims> {
   const sid = randomUUID();
   await tx.db
     .insertInto('sessions')
     .values({ id: sid, userId: user.id, codeUsedAt: proof === 'code' ? tx.now : null, expiresAt: tx.now })
     .execute();
-  const memberships = await listMemberships(tx.db, user.id);
+  await rememberNetwork(tx, user.id, network);
+  const memberships = (await listMemberships(tx.db, user.id)).filter(({ inherited }) => !inherited);
   const membership = memberships.find(({ orgId }) => orgId === user.lastOrgId) ?? memberships[0];
   return renewSession(tx, { sub: user.id, sid }, membership?.orgId);
 }
@@ -52,7 +69,7 @@ export async function startSession(
 export async function endSessions(
   tx: Tx,
   userId: string,
-  which: { only: string } | { allBut: string },
+  which: { only: string } | { allBut: string } = { allBut: '' },
 ): Promise<void> {
   const ended = await tx.db
     .deleteFrom('sessions')
@@ -64,18 +81,23 @@ export async function endSessions(
 }
 
 export async function forgetExpired({ store, now }: Context): Promise<void> {
-  for (const table of ['sessions', 'signInCodes'] as const) {
+  for (const table of ['sessions', 'signInCodes', 'familiarNetworks'] as const) {
     await store.db.deleteFrom(table).where('expiresAt', '<', now().toISOString()).execute();
   }
 }
 
-export function listMemberships(db: Db, userId: string): Promise<Me['memberships']> {
-  return db
+export async function listMemberships(db: Db, userId: string): Promise<Me['memberships']> {
+  const rows = await db
     .selectFrom('members')
     .innerJoin('organisations', 'organisations.id', 'members.orgId')
-    .select(['members.orgId', 'members.role', 'organisations.name'])
+    .select(['members.orgId', 'members.role', 'organisations.name', 'usedInviteCode', 'inherited'])
     .where('members.userId', '=', userId)
     .where('members.status', '=', 'active')
     .orderBy('organisations.createdAt')
     .execute();
+  return rows.map((row) => ({
+    ...row,
+    usedInviteCode: row.usedInviteCode ?? undefined,
+    inherited: row.inherited ? true : undefined,
+  }));
 }

@@ -23,6 +23,12 @@ export async function endFeed(tx: Tx, memberId: string): Promise<void> {
   await tx.db.deleteFrom('calendarFeeds').where('memberId', '=', memberId).execute();
 }
 
+/** Ends an account's feeds, in all its organisations. */
+export async function endFeedsOf(tx: Tx, userId: string): Promise<void> {
+  const memberIds = tx.db.selectFrom('members').select('id').where('userId', '=', userId);
+  await tx.db.deleteFrom('calendarFeeds').where('memberId', 'in', memberIds).execute();
+}
+
 export async function readFeedStatus(db: Db, memberId: string): Promise<CalendarFeedStatus> {
   const feed = await db
     .selectFrom('calendarFeeds')

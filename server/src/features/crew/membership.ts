@@ -1,11 +1,14 @@
+import type { Member } from '@crew/core/members/schemas';
 import { sql } from 'kysely';
 import type { ShowRow } from '../../access/shows';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
 import { lockShows } from '../shows/lock';
 import { recountAnnouncements } from '../talkback/announcements';
 import { lockThreads } from '../talkback/threads';
+import { selectPastCalls } from './queries';
 
 function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
   return lockShows(tx, sql`id in (select "showId" from assignments where "memberId" = ${memberId})`);
@@ -30,14 +33,62 @@ async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
   announce(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
 }
 
-/** Takes a member who is being removed off every show. */
-export async function unassignEverywhere(tx: Tx, memberId: string): Promise<void> {
-  const shows = await lockShowsOf(tx, memberId);
-  await tx.db.deleteFrom('assignments').where('memberId', '=', memberId).execute();
+/** Whoever was assigned may still submit a show's hours. */
+async function noteFormerShows(tx: Tx, memberId: string, showIds: string[]): Promise<void> {
+  if (showIds.length === 0) return;
+  const rows = showIds.map((showId) => ({ showId, memberId }));
+  await insertAll(tx.db, 'formerAssignments', rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Takes a member who is being removed off every show. Those they have worked keep a record of their call. */
+export async function unassignEverywhere(
+  tx: Tx,
+  { id, status }: Pick<Member, 'id' | 'status'>,
+): Promise<void> {
+  const shows = await lockShowsOf(tx, id);
+  if (status === 'active') {
+    const worked = tx.db
+      .selectFrom('assignments')
+      .innerJoin('shows', 'shows.id', 'assignments.showId')
+      .select(['assignments.id', 'showId', 'shows.date', 'memberId', 'role', 'callTime'])
+      .where('memberId', '=', id)
+      .where('shows.overAt', '<=', tx.now);
+    await tx.db
+      .insertInto('pastCalls')
+      .columns(['id', 'showId', 'showDate', 'memberId', 'role', 'callTime'])
+      .expression(worked)
+      .execute();
+    await noteFormerShows(
+      tx,
+      id,
+      shows.map((show) => show.id),
+    );
+  }
+  await tx.db.deleteFrom('assignments').where('memberId', '=', id).execute();
   await recount(tx, shows);
 }
 
-/** An invited member who was already assigned has accepted, and now counts as crew on those shows. */
-export async function joinAssignedShows(tx: Tx, memberId: string): Promise<void> {
-  await recount(tx, await lockShowsOf(tx, memberId));
+/**
+ * Someone has accepted an invite, and now counts as crew on the shows that it was assigned to. If they are
+ * returning, `memberId` is their earlier record, which is also back on the shows that it worked.
+ */
+export async function joinAssignedShows(tx: Tx, memberId: string, inviteId: string): Promise<void> {
+  const shows = await lockShows(
+    tx,
+    sql`id in (select "showId" from assignments where "memberId" = ${inviteId}
+      union select "showId" from "pastCalls" where "memberId" = ${memberId})`,
+  );
+  if (memberId !== inviteId) {
+    await tx.db.updateTable('assignments').set({ memberId }).where('memberId', '=', inviteId).execute();
+    await tx.db
+      .insertInto('assignments')
+      .columns(['id', 'showId', 'memberId', 'role', 'callTime'])
+      .expression(selectPastCalls(tx.db).where('memberId', '=', memberId))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await tx.db.deleteFrom('pastCalls').where('memberId', '=', memberId).execute();
+  }
+  await recount(tx, shows);
 }

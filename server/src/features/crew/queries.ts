@@ -4,6 +4,7 @@ import { notFound } from '@crew/core/refusal';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
+import { phoneColumn } from '../members/queries';
 
 type CrewRow = Selectable<Tables['assignments']> &
   Pick<Member, 'displayName' | 'department' | 'status' | 'phone'>;
@@ -17,12 +18,7 @@ export function selectCrew(
     .selectFrom('assignments')
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .selectAll('assignments')
-    .select((eb) => [
-      'members.displayName',
-      'members.department',
-      'members.status',
-      eb.selectFrom('users').select('phone').whereRef('users.id', '=', 'members.userId').as('phone'),
-    ])
+    .select(['members.displayName', 'members.department', 'members.status', phoneColumn])
     .where('assignments.showId', '=', showId)
     .where('members.status', '!=', 'removed')
     .orderBy('assignments.callTime')
@@ -35,6 +31,37 @@ function toAssignment({ followsItemId: itemId, minutesBefore, status, ...row }: 
 
 export async function listAssignments(db: Db, showId: string): Promise<Assignment[]> {
   return (await selectCrew(db, showId).execute()).map(toAssignment);
+}
+
+/** A show that has since moved to another date is not the one that was worked. */
+export function selectPastCalls(
+  db: Db,
+): SelectQueryBuilder<Tables, 'pastCalls' | 'shows', Omit<Tables['pastCalls'], 'showDate'>> {
+  return db
+    .selectFrom('pastCalls')
+    .innerJoin('shows', 'shows.id', 'pastCalls.showId')
+    .select(['pastCalls.id', 'showId', 'memberId', 'pastCalls.role', 'callTime'])
+    .whereRef('shows.date', '=', 'pastCalls.showDate');
+}
+
+/** The list that people read: the crew, and among them those who worked the show and have since been removed. */
+export async function listCrew(db: Db, showId: string): Promise<Assignment[]> {
+  const past = await selectPastCalls(db)
+    .innerJoin('members', 'members.id', 'pastCalls.memberId')
+    .select(['displayName', 'department'])
+    .where('showId', '=', showId)
+    .orderBy('sortName')
+    .execute();
+  const removed = past.map((call): Assignment => ({
+    ...call,
+    follows: null,
+    phone: null,
+    invited: false,
+    removed: true,
+  }));
+  return [...(await listAssignments(db, showId)), ...removed].sort(
+    (one, other) => Date.parse(one.callTime) - Date.parse(other.callTime),
+  );
 }
 
 export async function readAssignment(db: Db, showId: string, id: string): Promise<Assignment> {

@@ -16,7 +16,7 @@ import { managersOnly as config, noContent, type Api } from '../../http/api';
 import { openSchedule } from '../schedule/change';
 import { lockShow, lockShowOf, writeAs } from '../shows/lock';
 import { assignCrew, changeAssignment, unassign } from './assignments';
-import { listAssignments } from './queries';
+import { listCrew } from './queries';
 import { listCrewWarnings } from './warnings';
 
 export function crewRoutes(api: Api, context: Context): void {
@@ -29,7 +29,7 @@ export function crewRoutes(api: Api, context: Context): void {
     );
 
   api.get('/shows/:id/assignments', { schema: { params, response: list } }, async ({ actor, params }) =>
-    wholePage(await listAssignments(db, (await requireShow(db, actor, params)).id)),
+    wholePage(await listCrew(db, (await requireShow(db, actor, params)).id)),
   );
 
   api.post(

@@ -3,21 +3,25 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import {
   INVITE_DAYS,
   inviteLink,
+  plainInviteCode,
   type Invite,
   type InviteInput,
+  type InvitePreview,
   type Joined,
   type Member,
 } from '@crew/core/members/schemas';
-import { invalid } from '@crew/core/refusal';
+import { invalid, type Refusal } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
-import { checkedWrite } from '../../access/checked-write';
+import { checkedWrite, lockRights } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { RateLimit } from '../../rate-limiter';
 import { repeatableId } from '../../repeatable-id';
-import type { Tx } from '../../store/store';
+import { requireRoom } from '../../store/record-limits';
+import type { Db, Tx } from '../../store/store';
 import { joinAssignedShows } from '../crew/membership';
+import { mayOrganisationMail } from './mail-rights';
 import { named } from './names';
 import { join } from './organisations';
 import { readMember, readOrganisation } from './queries';
@@ -37,6 +41,12 @@ const INVITE_TRIES_BY_ACCOUNT: RateLimit = {
   seconds: 10 * 60,
   message: 'Too many invite codes tried. Wait 10 minutes',
 };
+const WRONG_INVITES_BY_NETWORK: RateLimit = { ...INVITE_TRIES_BY_ACCOUNT, count: 300 };
+
+type Place = Pick<Member, 'id' | 'orgId' | 'department'>;
+
+const deadCode = (): Refusal =>
+  invalid('That invite code is wrong, used or expired. Ask your production manager for a new one');
 
 function newCode(now: string): { inviteCode: string; inviteExpiresAt: string } {
   const letters = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]);
@@ -70,13 +80,16 @@ async function sendInvite(
     announceRoster(tx, actor.orgId);
     return readMember(tx.db, actor.orgId, id);
   });
-  if (!mailer.configured || !member.inviteCode) return { ...member, mailed: false };
+  const mayMail = mailer.configured && (await mayOrganisationMail(store.db, settings, actor.orgId));
+  if (!mayMail || !member.inviteCode) return { ...member, mailed: false };
 
   const { name } = await readOrganisation(store.db, actor.orgId);
   const paragraphs = [
     `${actor.displayName} has invited you to join ${name} on Crew Manager.`,
     // The address in a request's headers is the sender's to choose, so only the setting is trusted.
-    ...(settings.publicUrl ? [inviteLink(settings.publicUrl, member.inviteCode)] : []),
+    settings.publicUrl
+      ? inviteLink(settings.publicUrl, member.inviteCode)
+      : `Ask ${actor.displayName} for the address to open.`,
     `Your invite code is ${member.inviteCode}. It works once, for ${INVITE_DAYS} days.`,
   ];
   const mailed = await limiter
@@ -84,14 +97,12 @@ async function sendInvite(
     .then(() =>
       mailer.send({
         to: member.email,
+        orgId: actor.orgId,
         subject: `Join ${name} on Crew Manager`,
         text: paragraphs.join('\n\n'),
       }),
     )
-    .then(
-      () => true,
-      () => false,
-    );
+    .catch(() => false);
   return { ...member, mailed };
 }
 
@@ -103,11 +114,19 @@ export function invite(context: Context, actor: Actor, { clientId, ...input }: I
     await lockRoster(tx, orgId);
     if (await findOtherWithAddress(tx, { id, orgId }, input.email))
       throw invalid('That address is already on the roster');
+    await requireRoom(tx, 'members', { id, orgId });
     const details = { ...input, ...named(input), ...newCode(tx.now), status: 'invited' as const };
     await tx.db
       .insertInto('members')
       .values({ ...details, id, orgId })
-      .onConflict((repeat) => repeat.column('id').doUpdateSet(details).where('members.userId', 'is', null))
+      // A record without an address was accepted too: by someone returning, or who has since deleted their account.
+      .onConflict((repeat) =>
+        repeat
+          .column('id')
+          .doUpdateSet(details)
+          .where('members.userId', 'is', null)
+          .where('members.email', '!=', ''),
+      )
       .returning('id')
       .executeTakeFirstOrThrow(() => invalid('That invite has already been accepted'));
     return id;
@@ -125,35 +144,85 @@ export function inviteAgain(context: Context, actor: Actor, id: string): Promise
   });
 }
 
+async function readPendingInvite(
+  db: Db,
+  typedCode: string,
+  now: string,
+): Promise<InvitePreview & { orgId: string }> {
+  return db
+    .selectFrom('members')
+    .innerJoin('organisations', 'organisations.id', 'members.orgId')
+    .select(['orgId', 'email', 'role', 'organisations.name as organisationName'])
+    .where('inviteCode', '=', plainInviteCode(typedCode))
+    .where('inviteExpiresAt', '>', now)
+    .executeTakeFirstOrThrow(deadCode);
+}
+
+export async function previewInvite(
+  { store, limiter, now }: Context,
+  typedCode: string,
+  network: string,
+): Promise<InvitePreview> {
+  await limiter.take(WRONG_INVITES_BY_NETWORK, network);
+  const preview = await readPendingInvite(store.db, typedCode, now().toISOString());
+  await limiter.refund(WRONG_INVITES_BY_NETWORK, network);
+  return preview;
+}
+
 export async function acceptInvite(
   context: Context,
   claims: TokenClaims,
   typedCode: string,
 ): Promise<Joined> {
   await context.limiter.take(INVITE_TRIES_BY_ACCOUNT, claims.sub);
-  const code = typedCode.toUpperCase().replace(/[\s-]/g, '');
+  const code = plainInviteCode(typedCode);
   return join(context, claims, async (tx, person) => {
+    const { orgId } = await readPendingInvite(tx.db, code, tx.now);
+    await lockRights(tx, orgId, 'shared');
+    await lockRoster(tx, orgId);
     const invited = await tx.db
       .updateTable('members')
       .set({ inviteCode: null, inviteExpiresAt: null })
       .where('inviteCode', '=', code)
       .where('inviteExpiresAt', '>', tx.now)
-      .returning(['id', 'orgId'])
-      .executeTakeFirst();
-    if (!invited)
-      throw invalid('That invite code is wrong, used or expired. Ask your production manager for a new one');
+      .returning(['id', 'orgId', 'role', 'department'])
+      .executeTakeFirstOrThrow(deadCode);
 
     const other = await findOtherWithAddress(tx, invited, person.email);
     if (other?.status === 'active') throw invalid('You are already a member of that organisation');
     if (other) throw invalid(`That code is someone else's. Use the one made for ${person.email}`);
 
+    const { id, department } = await placeFor(tx, claims.sub, invited);
     await tx.db
       .updateTable('members')
-      .set({ ...person, userId: claims.sub, status: 'active' })
-      .where('id', '=', invited.id)
+      .set({
+        ...person,
+        userId: claims.sub,
+        status: 'active',
+        role: invited.role,
+        department,
+        usedInviteCode: code,
+      })
+      .where('id', '=', id)
       .execute();
-    await joinAssignedShows(tx, invited.id);
-    announceRoster(tx, invited.orgId);
-    return invited;
+    await joinAssignedShows(tx, id, invited.id);
+    announceRoster(tx, orgId);
+    return { id, orgId };
   });
+}
+
+/** Someone invited back takes up their earlier record, with its hours and messages, in place of the invite's. */
+async function placeFor(tx: Tx, userId: string, invited: Place): Promise<Place> {
+  const earlier = await tx.db
+    .selectFrom('members')
+    .select(['id', 'orgId', 'department'])
+    .where((eb) => eb.and({ userId, orgId: invited.orgId }))
+    .executeTakeFirst();
+  if (!earlier) return invited;
+  await tx.db
+    .updateTable('members')
+    .set({ status: 'removed', email: '' })
+    .where('id', '=', invited.id)
+    .execute();
+  return { ...earlier, department: invited.department ?? earlier.department };
 }

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import type { Joined, OrganisationInput } from '@crew/core/members/schemas';
 import { forbidden, invalid } from '@crew/core/refusal';
+import { accountWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
 import { repeatableId } from '../../repeatable-id';
-import type { Settings } from '../../settings';
+import { isOpenToAnyone, type Settings } from '../../settings';
+import { lockName } from '../../store/named-locks';
 import type { Db, Tx } from '../../store/store';
-import { renewSession } from '../accounts/sessions';
+import { listMemberships, readUser, renewSession } from '../accounts/sessions';
 import { named } from './names';
 import { readMember, readOrganisation } from './queries';
 
@@ -17,11 +19,15 @@ const NEW_ORGANISATIONS_BY_ACCOUNT: RateLimit = {
   message: 'You have created as many organisations as you may today',
 };
 
-export async function mayCreateOrganisation(db: Db, settings: Settings): Promise<boolean> {
-  return (
-    settings.newOrganisations ||
-    !(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst())
-  );
+/** Anyone may create the first. On a server that is not open, only an owner creates more. */
+export async function mayCreateOrganisation(
+  db: Db,
+  settings: Settings,
+  userId: string = '',
+): Promise<boolean> {
+  if (isOpenToAnyone(settings)) return true;
+  if (!(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst())) return true;
+  return (await listMemberships(db, userId)).some(({ role }) => role === 'owner');
 }
 
 /** Runs `place`, which gives the user a place in an organisation, and moves their session into it. */
@@ -30,12 +36,8 @@ export async function join(
   claims: TokenClaims,
   place: (tx: Tx, person: ReturnType<typeof named>) => Promise<{ id: string; orgId: string }>,
 ): Promise<Joined> {
-  const { renewed, ...joined } = await store.write(async (tx) => {
-    const user = await tx.db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', claims.sub)
-      .executeTakeFirstOrThrow();
+  const { renewed, ...joined } = await accountWrite(store, claims, async (tx) => {
+    const user = await readUser(tx.db, claims);
     const { id, orgId } = await place(tx, named(user));
     return {
       renewed: await renewSession(tx, claims, orgId),
@@ -54,7 +56,7 @@ export async function createOrganisation(
   await context.limiter.take(NEW_ORGANISATIONS_BY_ACCOUNT, claims.sub);
   const orgId = repeatableId({ userId: claims.sub }, clientId);
   return join(context, claims, async (tx, person) => {
-    const owner = { orgId, userId: claims.sub, role: 'owner' as const };
+    const owner = { orgId, userId: claims.sub, role: 'owner', status: 'active' } as const;
     const repeat = await tx.db
       .selectFrom('members')
       .select('id')
@@ -64,7 +66,9 @@ export async function createOrganisation(
       await tx.db.updateTable('organisations').set({ name }).where('id', '=', orgId).execute();
       return { id: repeat.id, orgId };
     }
-    if (!(await mayCreateOrganisation(tx.db, context.settings))) {
+    // Two strangers at once must not both be first.
+    await lockName(tx, 'new organisation');
+    if (!(await mayCreateOrganisation(tx.db, context.settings, claims.sub))) {
       throw forbidden('This server takes no new organisations. Ask your production manager for an invite');
     }
     await tx.db
@@ -76,7 +80,7 @@ export async function createOrganisation(
     const id = randomUUID();
     await tx.db
       .insertInto('members')
-      .values({ ...owner, ...person, id, status: 'active' })
+      .values({ ...owner, ...person, id })
       .execute();
     return { id, orgId };
   });

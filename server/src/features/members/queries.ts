@@ -1,18 +1,20 @@
 import type { Member, Organisation } from '@crew/core/members/schemas';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
+
+/** For a query that reads `members`. An organisation that the account's holder never chose does not get it. */
+export const phoneColumn = sql<string | null>`(
+  select phone from users where users.id = members."userId" and members.inherited = 0)`.as('phone');
 
 function selectRoster(db: Db, orgId: string): SelectQueryBuilder<Tables, 'members', Member> {
   return db
     .selectFrom('members')
     .selectAll()
-    .select((eb) =>
-      eb.selectFrom('users').select('phone').whereRef('users.id', '=', 'members.userId').as('phone'),
-    )
+    .select(phoneColumn)
     .where('orgId', '=', orgId)
     .where('status', '!=', 'removed');
 }

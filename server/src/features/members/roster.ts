@@ -6,8 +6,11 @@ import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
+import { endFeed } from '../calendar-feed/addresses';
 import { unassignEverywhere } from '../crew/membership';
 import { readMember } from './queries';
+
+type Standing = Pick<Member, 'id' | 'orgId' | 'userId' | 'role' | 'status'>;
 
 /** Makes changes to one roster take turns, so that it never has two owners or none. */
 export async function lockRoster(tx: Tx, orgId: string): Promise<void> {
@@ -30,7 +33,7 @@ async function openRoster(tx: Tx, actor: Actor, id: string): Promise<{ me: Membe
 }
 
 /** For someone who is being removed, or made crew. */
-async function endManagerRights(tx: Tx, member: Member): Promise<void> {
+async function endManagerRights(tx: Tx, member: Standing): Promise<void> {
   if (!isManager(member.role) || member.status !== 'active') return;
   await tx.db.deleteFrom('showFollows').where('memberId', '=', member.id).execute();
   // They could read every pending code, and any of those would let them back in.
@@ -63,18 +66,26 @@ export async function changeMember(tx: Tx, actor: Actor, id: string, patch: Memb
   return readMember(tx.db, actor.orgId, id);
 }
 
-/** Also revokes an invite. The row stays, so past messages and hours keep their name. */
-export async function removeMember(tx: Tx, actor: Actor, id: string): Promise<void> {
-  const { member } = await openRoster(tx, actor, id);
-  if (member.role === 'owner') throw forbidden('The owner cannot be removed. Hand over ownership first');
+/** The row stays, so past messages and hours keep their name. Hold the organisation's rights alone. */
+export async function endMembership(tx: Tx, member: Standing): Promise<void> {
   await tx.db
     .updateTable('members')
     .set({ status: 'removed', inviteCode: null, inviteExpiresAt: null })
-    .where('id', '=', id)
+    .where('id', '=', member.id)
     .execute();
-  tx.signal({ type: 'drop', who: rooms.member(id) });
+  // For their devices that have another organisation open.
+  if (member.userId) announce(tx, [rooms.user(member.userId)], { subject: 'me' });
+  tx.signal({ type: 'drop', who: rooms.member(member.id) });
+  await endFeed(tx, member.id);
   await endManagerRights(tx, member);
-  await unassignEverywhere(tx, id);
+  await unassignEverywhere(tx, member);
+}
+
+/** Also revokes an invite. */
+export async function removeMember(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const { member } = await openRoster(tx, actor, id);
+  if (member.role === 'owner') throw forbidden('The owner cannot be removed. Hand over ownership first');
+  await endMembership(tx, member);
 }
 
 export async function handOverOwnership(tx: Tx, actor: Actor, id: string): Promise<Member> {

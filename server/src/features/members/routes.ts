@@ -2,28 +2,48 @@ import { idParams as params } from '@crew/core/fields';
 import {
   acceptInviteInput,
   inviteInput,
+  invitePreviewSchema,
   inviteSchema,
   joinedSchema,
   memberPatch,
   memberSchema,
+  organisationDeletionInput,
   organisationInput,
 } from '@crew/core/members/schemas';
 import { pageOf, pageQuery } from '@crew/core/paging';
-import { checkedWrite } from '../../access/checked-write';
+import { rightsWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { managersOnly, noContent, signedIn, type Api } from '../../http/api';
-import { acceptInvite, invite, inviteAgain } from './invites';
+import { anyone, managersOnly, noContent, signedIn, type Api } from '../../http/api';
+import { networkOf } from '../accounts/networks';
+import { acceptInvite, invite, inviteAgain, previewInvite } from './invites';
+import { deleteOrganisation, eraseClosedOrganisations } from './organisation-deletion';
 import { createOrganisation } from './organisations';
 import { listMembers } from './queries';
 import { changeMember, handOverOwnership, removeMember } from './roster';
 
 export function memberRoutes(api: Api, context: Context): void {
   const { store } = context;
+  context.jobs.every(3_600, () => eraseClosedOrganisations(context));
 
   api.post(
     '/organisations',
     { config: signedIn, schema: { body: organisationInput, response: { 200: joinedSchema } } },
     ({ claims, body }) => createOrganisation(context, claims, body),
+  );
+
+  api.delete(
+    '/organisations/:id',
+    { config: managersOnly, schema: { params, body: organisationDeletionInput, response: noContent } },
+    async ({ actor, params, body }, reply) => {
+      await deleteOrganisation(context, actor, params.id, body.name);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/invites/preview',
+    { config: anyone, schema: { body: acceptInviteInput, response: { 200: invitePreviewSchema } } },
+    ({ body, ip }) => previewInvite(context, body.code, networkOf(context, ip)),
   );
 
   api.post(
@@ -53,20 +73,20 @@ export function memberRoutes(api: Api, context: Context): void {
   api.patch(
     '/members/:id',
     { config: managersOnly, schema: { params, body: memberPatch, response: { 200: memberSchema } } },
-    ({ actor, params, body }) => checkedWrite(store, actor, (tx) => changeMember(tx, actor, params.id, body)),
+    ({ actor, params, body }) => rightsWrite(store, actor, (tx) => changeMember(tx, actor, params.id, body)),
   );
 
   api.post(
     '/members/:id/ownership',
     { config: managersOnly, schema: { params, response: { 200: memberSchema } } },
-    ({ actor, params }) => checkedWrite(store, actor, (tx) => handOverOwnership(tx, actor, params.id)),
+    ({ actor, params }) => rightsWrite(store, actor, (tx) => handOverOwnership(tx, actor, params.id)),
   );
 
   api.delete(
     '/members/:id',
     { config: managersOnly, schema: { params, response: noContent } },
     async ({ actor, params }, reply) => {
-      await checkedWrite(store, actor, (tx) => removeMember(tx, actor, params.id));
+      await rightsWrite(store, actor, (tx) => removeMember(tx, actor, params.id));
       return reply.code(204).send();
     },
   );

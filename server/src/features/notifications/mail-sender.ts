@@ -10,6 +10,7 @@ import { MailFailure } from '../../mail/failure';
 import { ORGANISATION_MAIL, type Mail } from '../../mail/mailer';
 import type { MailProblems } from '../../mail/problems';
 import type { Tables } from '../../store/tables';
+import { mayOrganisationMail } from '../members/mail-rights';
 import { MAIL_RETRY_SECONDS } from './mail-queue';
 
 const CHECK_SECONDS = 2;
@@ -194,7 +195,7 @@ export class MailSender {
       .where('id', '=', queued.showId)
       .where(isVisibleTo({ ...member, memberId: queued.memberId }))
       .executeTakeFirst();
-    if (!show) return 'unwanted';
+    if (!show || !(await mayOrganisationMail(store.db, settings, member.orgId))) return 'unwanted';
 
     const { orgId, email: to } = member;
     try {

@@ -13,6 +13,7 @@ import * as zoneRules from './011-zone-rules';
 import * as uploads from './012-uploads';
 import * as workedDays from './013-worked-days';
 import * as mailProblems from './014-mail-problems';
+import * as accountSafety from './015-accounts';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '012-uploads': uploads,
   '013-worked-days': workedDays,
   '014-mail-problems': mailProblems,
+  '015-accounts': accountSafety,
 };

@@ -18,9 +18,16 @@ export interface AccountTables {
     createdAt: string;
   };
   sessions: { id: string; userId: string; codeUsedAt: string | null; expiresAt: string };
-  signInCodes: { email: string; digest: string; tries: number; expiresAt: string };
+  /** One for each network that asked, so that a stranger's request does not replace the holder's code. */
+  signInCodes: { email: string; network: string; digest: string; tries: number; expiresAt: string };
+  /** Where the account has been used. */
+  familiarNetworks: { userId: string; network: string; expiresAt: string };
   /** The name is a copy of the user's, so that it stays on a removed member's messages. */
-  members: Omit<Member, 'phone'> & { sortName: string };
+  members: Omit<Member, 'phone'> & {
+    sortName: string;
+    usedInviteCode: string | null;
+    inherited: Generated<Flag>;
+  };
   /** Who is connected to each server process that shares a PostgreSQL database. */
   processes: { id: string; connectedMemberIds: string; seenAt: string };
 }

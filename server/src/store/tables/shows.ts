@@ -70,6 +70,8 @@ export interface ShowTables {
   };
   /** Who was once assigned, and so may still submit hours. */
   formerAssignments: { showId: string; memberId: string };
+  /** What removed members worked. It stays on the crew list while the show keeps that date, and grants nothing. */
+  pastCalls: Record<'id' | 'showId' | 'showDate' | 'memberId' | 'role' | 'callTime', string>;
   /** Only production managers follow: a demotion or removal deletes the rows. */
   showFollows: { showId: string; memberId: string };
   calendarFeeds: { memberId: string; digest: string; createdAt: string };
