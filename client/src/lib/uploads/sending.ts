@@ -1,6 +1,7 @@
 import type { FileAsset } from '@crew/core/files/schemas';
 import { invalid, isTemporary, Refusal } from '@crew/core/refusal';
 import { create } from 'zustand';
+import { NoAnswer } from '@/lib/answer';
 import { api } from '@/lib/api';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import type { Intent } from '@/lib/talkback/drafts';
@@ -58,6 +59,13 @@ async function transferWatched(upload: Upload, source: PickedFile['source']): Pr
   }
 }
 
+function whyItBroke(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  return error instanceof NoAnswer && error.status === 413
+    ? 'This network, or a proxy in front of the server, does not let a file this large through'
+    : 'The connection broke before it had all arrived';
+}
+
 /** Throws a Refusal to leave the upload failed, and anything else to have it tried again. */
 export async function sendUpload(upload: Upload): Promise<FileAsset> {
   const source = await keptFiles.find(keyOf(upload));
@@ -72,8 +80,6 @@ export async function sendUpload(upload: Upload): Promise<FileAsset> {
     const tries = (brokenTries.get(upload.clientId) ?? 0) + 1;
     brokenTries.set(upload.clientId, tries % TRIES_LIMIT);
     if (tries < TRIES_LIMIT) throw error;
-    throw invalid(
-      error instanceof Refusal ? error.message : 'The connection broke before it had all arrived',
-    );
+    throw invalid(whyItBroke(error));
   }
 }

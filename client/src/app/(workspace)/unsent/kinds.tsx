@@ -38,7 +38,7 @@ function describeMessage(entry: OutboxEntry<QueuedMessage>): Description {
   return {
     title: MESSAGE_TITLES[kind],
     text: [file?.name, body].filter(Boolean).join('\n'),
-    editor: kind === 'file' ? undefined : (onClose) => <MessageEditor entry={entry} onClose={onClose} />,
+    editor: file ? undefined : (onClose) => <MessageEditor entry={entry} onClose={onClose} />,
   };
 }
 

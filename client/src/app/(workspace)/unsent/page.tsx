@@ -1,10 +1,11 @@
 import { counted } from '@crew/core/counted';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useHeldRows } from '@/lib/held-rows';
 import { showFailure } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
 import { switchOrganisation } from '@/lib/session/organisations';
@@ -21,9 +22,15 @@ export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement 
   useEffect(() => void refreshUnsent(), []);
 
   // One organisation does not show what was written for another.
-  const here = items?.flatMap((item) =>
-    item.standing === 'elsewhere' ? [] : { ...item, id: item.scope + item.key },
+  const here = useMemo(
+    () =>
+      (items ?? []).flatMap((item) =>
+        item.standing === 'elsewhere' ? [] : { ...item, id: item.scope + item.key },
+      ),
+    [items],
   );
+  const { rows, hold, hasLeft, release } = useHeldRows(here);
+  useEffect(() => navigation.addListener('blur', release), [navigation, release]);
   const elsewhere = memberships.flatMap(({ orgId, name }) => {
     const count = items?.filter((item) => item.standing === 'elsewhere' && item.orgId === orgId).length;
     return count ? { orgId, name, count } : [];
@@ -39,7 +46,7 @@ export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement 
         />
       ))}
       <CardList
-        query={{ data: here, error, fetchStatus: 'idle', refetch: refreshUnsent }}
+        query={{ data: items && rows, error, fetchStatus: 'idle', refetch: refreshUnsent }}
         empty={
           <EmptyState
             icon="check-circle"
@@ -50,6 +57,9 @@ export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement 
         renderItem={(item) => (
           <UnsentCard
             item={item}
+            sent={hasLeft(item)}
+            onRetry={() => hold(item)}
+            onDiscard={release}
             onEdit={(editor) => setEditing({ editor })}
             onOpenShow={(showId) =>
               navigation.navigate('Show', {

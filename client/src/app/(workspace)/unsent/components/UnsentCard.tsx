@@ -17,6 +17,7 @@ import { refreshUnsent, type UnsentItem } from '@/lib/unsent';
 import { describe, type Description } from '../kinds';
 
 const NOT_SENT: BadgeProps = { label: 'Not sent', status: 'red' };
+const SENT: BadgeProps = { label: 'Sent', status: 'green' };
 
 function badgeOf({ standing, entry }: UnsentItem): BadgeProps {
   if (standing === 'waiting') return { label: 'Waiting', status: 'amber' };
@@ -24,6 +25,7 @@ function badgeOf({ standing, entry }: UnsentItem): BadgeProps {
 }
 
 function reasonOf({ standing, entry, showId, showName, organisationName }: UnsentItem): string | undefined {
+  if (standing === 'waiting') return 'It goes as soon as the server can take it.';
   if (standing === 'removed')
     return `You are no longer a member of ${organisationName ?? 'its organisation'}.`;
   if (standing === 'stranded')
@@ -47,18 +49,22 @@ async function discard({ scope, key, entry, standing }: UnsentItem, description:
 
 interface Props {
   item: UnsentItem;
-  /** Both are left out where there is no organisation to send to. */
+  /** It was retried from here and has left, but keeps its place so that no other card slides under the finger. */
+  sent?: boolean;
+  /** These are left out where there is no organisation to send to. */
+  onRetry?: () => void;
+  onDiscard?: () => void;
   onEdit?: (editor: NonNullable<Description['editor']>) => void;
   onOpenShow?: (showId: string) => void;
 }
 
-export function UnsentCard({ item, onEdit, onOpenShow }: Props): ReactElement {
+export function UnsentCard({ item, sent, onRetry, onDiscard, onEdit, onOpenShow }: Props): ReactElement {
   const cycle = useHourCycle();
   const { standing, entry, showId } = item;
   const description = describe(item, cycle);
   const { title, text, place = item.showName, editor, save } = description;
-  const badge = badgeOf(item);
-  const reason = reasonOf(item);
+  const badge = sent ? SENT : badgeOf(item);
+  const reason = sent ? 'It has reached the server.' : reasonOf(item);
   const written = entry && `Written ${formatDayAndTime(entry.order, deviceZone(), cycle)}`;
   const run = (action: Promise<void>): void => void action.then(refreshUnsent, showFailure);
 
@@ -78,24 +84,39 @@ export function UnsentCard({ item, onEdit, onOpenShow }: Props): ReactElement {
       </Row>
       {text ? <Label selectable>{text}</Label> : null}
       {reason && (
-        <Label variant="meta" color="danger" bold>
+        <Label variant="meta" color={badge.status === 'red' ? 'danger' : 'muted'} bold>
           {reason}
         </Label>
       )}
       <Row wrap justify="flex-end">
         {/* A draft that can be finished belongs to its own screen, which may be holding it. */}
         {standing !== 'draft' && (
-          <Button label="Discard" variant="danger" onPress={() => run(discard(item, description))} />
+          <Button
+            label="Discard"
+            variant="danger"
+            disabled={sent}
+            onPress={() => {
+              onDiscard?.();
+              run(discard(item, description));
+            }}
+          />
         )}
-        {save && <Button label="Save file" variant="secondary" onPress={() => run(save())} />}
+        {save && <Button label="Save file" variant="secondary" disabled={sent} onPress={() => run(save())} />}
         {text && !save ? (
           <Button label="Copy text" variant="secondary" onPress={() => copyText(text)} />
         ) : null}
         {editor && onEdit && standing !== 'removed' && (
-          <Button label="Edit" variant="secondary" onPress={() => onEdit(editor)} />
+          <Button label="Edit" variant="secondary" disabled={sent} onPress={() => onEdit(editor)} />
         )}
-        {entry && standing === 'refused' && (
-          <Button label="Retry" onPress={() => run(getOutbox().retry(entry.id))} />
+        {entry && standing !== 'removed' && (
+          <Button
+            label="Retry"
+            disabled={sent}
+            onPress={() => {
+              onRetry?.();
+              run(getOutbox().retry(entry.id));
+            }}
+          />
         )}
         {showId && onOpenShow && standing === 'draft' && (
           <Button label="Open show" onPress={() => onOpenShow(showId)} />
