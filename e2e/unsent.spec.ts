@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { expectStored, storedKeys } from './support/device-storage';
@@ -103,6 +104,26 @@ test('someone who was removed keeps what they had not sent, and nothing else', a
     await discard(page, text);
   await expect(page.getByText('What you had not sent')).toBeHidden();
   await expect.poll(() => storedKeys(page, pm.orgId)).toEqual([]);
+});
+
+test('hours that are waiting can be corrected before they are sent', async ({ server, open }) => {
+  server.clock.advance({ days: 13 });
+  const { sam } = await crewedShow(server);
+  const page = await open(sam, '/timesheets', { now: '2027-03-14T12:00:00Z' });
+  await button(page, 'Log hours').click();
+  await page.getByLabel('Start', { exact: true }).fill('10:00am');
+  await page.getByLabel('End', { exact: true }).fill('2:00pm');
+  await page.context().setOffline(true);
+  await button(page, 'Submit').click();
+  await button(page, '1 unsent').click();
+  await button(card(page, '4.00 hours'), 'Edit').click();
+  await page.getByLabel('End', { exact: true }).fill('3:00pm');
+  await button(page, 'Submit').click();
+  await expect(card(page, '5.00 hours')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  expect((await sam.get('/time-entries')).items).toMatchObject([{ hours: 5 }]);
 });
 
 test('a queue and a draft in the first format open whole', async ({ server, open }) => {

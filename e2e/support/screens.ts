@@ -152,6 +152,7 @@ export const SCREENS: Record<string, Screen> = {
     managersOnly: true,
     pm: { member: [/Ines Duarte/], invite: ['Invite'], code: ['Invited', /new\.hand/] },
   },
+  unsent: { path: '/unsent', shows: 'Nothing is waiting' },
   settings: { path: '/settings', shows: 'Profile' },
   organisations: { path: '/organisations', shows: 'Northern Lights Touring' },
 };

@@ -10,6 +10,7 @@ import { saveFile } from '@/lib/unsent/save-file';
 import { discardUpload, type WaitingUpload } from '@/lib/uploads';
 import { keptFiles } from '@/lib/uploads/kept-files';
 import { keyOf } from '@/lib/uploads/sending';
+import { HoursSheet } from '../timesheets/components/HoursSheet';
 import { describeBreak, describeHours, describeShow, describeSpan } from '../timesheets/wording';
 import { MessageEditor } from './components/MessageEditor';
 
@@ -63,6 +64,7 @@ function describeQueuedHours(entry: WaitingHours, cycle: HourCycle): Description
     title: 'Hours',
     place: describeShow(row),
     text: [worked, row.note].filter(Boolean).join('\n'),
+    editor: (onClose) => <HoursSheet queued={entry} onClose={onClose} />,
   };
 }
 

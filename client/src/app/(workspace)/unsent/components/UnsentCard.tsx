@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
 import { copyText } from '@/lib/clipboard';
 import { discardStored, getOutbox } from '@/lib/outbox';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { askToDiscardUnsent, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { storageOf } from '@/lib/storage';
 import { refreshUnsent, type UnsentItem } from '@/lib/unsent';
@@ -35,13 +36,7 @@ function reasonOf({ standing, entry, showId, showName, organisationName }: Unsen
 }
 
 async function discard({ scope, key, entry, standing }: UnsentItem, description: Description): Promise<void> {
-  const agreed = await askToConfirm({
-    title: 'Discard this?',
-    message: 'It is erased from this device, and cannot be brought back.',
-    confirmLabel: 'Discard',
-    danger: true,
-  });
-  if (!agreed) return;
+  if (!(await askToDiscardUnsent('this'))) return;
   if (!entry) await storageOf(scope).remove(key);
   else if (standing === 'removed') await discardStored(scope, entry);
   else await (description.discard?.() ?? getOutbox().discard(entry.id));
@@ -103,7 +98,7 @@ export function UnsentCard({ item, sent, onRetry, onDiscard, onEdit, onOpenShow 
         )}
         {save && <Button label="Save file" variant="secondary" disabled={sent} onPress={() => run(save())} />}
         {text && !save ? (
-          <Button label="Copy text" variant="secondary" onPress={() => copyText(text)} />
+          <IconButton icon="copy" label="Copy text" variant="secondary" onPress={() => copyText(text)} />
         ) : null}
         {editor && onEdit && standing !== 'removed' && (
           <Button label="Edit" variant="secondary" disabled={sent} onPress={() => onEdit(editor)} />
