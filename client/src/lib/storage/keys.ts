@@ -2,10 +2,22 @@ import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 
 /** Followed by a thread's id. */
 export const DRAFT_PREFIX = 'draft/';
+/** Followed by a show's id. */
+const QUICK_ENTRY_DRAFT_PREFIX = `${DRAFT_PREFIX}quick-entry/`;
 /** Followed by a show's id, a slash and the line's own. */
 export const UNSAVED_LINE_PREFIX = 'unsaved-lines/';
 /** The names of the shows that unsent work is for. */
 export const UNSENT_PLACES_KEY = 'unsent-places';
+
+/** Whether a draft or line was typed into a schedule, and not into a thread. */
+export function isForSchedule(key: string): boolean {
+  return key.startsWith(QUICK_ENTRY_DRAFT_PREFIX) || key.startsWith(UNSAVED_LINE_PREFIX);
+}
+
+/** The show or thread that a draft or line was typed into. */
+export function placeIdIn(key: string): string | undefined {
+  return key.split('/')[key.startsWith(QUICK_ENTRY_DRAFT_PREFIX) ? 2 : 1];
+}
 
 /** Whether a key holds what a person wrote and the server lacks. It outlasts their membership. */
 export function holdsUnsentWork(key: string): boolean {

@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { OUTBOX_KEY_PREFIX, parseEntry } from '@crew/core/outbox/queue';
 import { storageOf, storedScopes } from '@/lib/storage';
-import { DRAFT_PREFIX, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { DRAFT_PREFIX, placeIdIn, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
 
 /** Something that a person wrote and the server lacks, as the device holds it. */
 export interface StoredUnsent {
@@ -38,7 +38,7 @@ async function readScope(owner: Pick<StoredUnsent, 'scope' | 'orgId'>): Promise<
   });
   return [
     ...written.sort((first, second) => first.entry.order - second.entry.order),
-    ...[...drafts, ...lines].map(([key, value]) => ({ ...owner, key, value, placeId: key.split('/')[1] })),
+    ...[...drafts, ...lines].map(([key, value]) => ({ ...owner, key, value, placeId: placeIdIn(key) })),
   ];
 }
 

@@ -3,7 +3,7 @@ import type { OutboxEntry } from '@crew/core/outbox/entry';
 import type { QueuedMessage } from '@crew/core/talkback/outgoing';
 import type { HourCycle } from '@crew/core/time/format';
 import type { ReactElement } from 'react';
-import { UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { isForSchedule, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
 import { waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
 import type { UnsentItem } from '@/lib/unsent';
 import { saveFile } from '@/lib/unsent/save-file';
@@ -88,7 +88,8 @@ export function describe({ entry, key, value }: UnsentItem, cycle: HourCycle): D
     const described = KINDS[entry.kind]?.(entry as OutboxEntry<never>, cycle);
     return described ?? { title: 'Change', text: wordsIn(entry.payload).join('\n') };
   }
-  if (key.startsWith(UNSAVED_LINE_PREFIX))
-    return { title: 'Schedule line', text: (JSON.parse(value) as { text: string }).text };
-  return { title: 'Message', text: value };
+  return {
+    title: isForSchedule(key) ? 'Schedule line' : 'Message',
+    text: key.startsWith(UNSAVED_LINE_PREFIX) ? (JSON.parse(value) as { text: string }).text : value,
+  };
 }

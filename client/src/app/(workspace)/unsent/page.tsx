@@ -9,7 +9,7 @@ import { useHeldRows } from '@/lib/held-rows';
 import { showFailure } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
 import { switchOrganisation } from '@/lib/session/organisations';
-import { UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { isForSchedule } from '@/lib/storage/keys';
 import { refreshUnsent, useUnsent } from '@/lib/unsent';
 import { UnsentCard } from './components/UnsentCard';
 import type { Description } from './kinds';
@@ -64,7 +64,7 @@ export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement 
             onOpenShow={(showId) =>
               navigation.navigate('Show', {
                 showId,
-                tab: item.key.startsWith(UNSAVED_LINE_PREFIX) ? 'schedule' : 'talkback',
+                tab: isForSchedule(item.key) ? 'schedule' : 'talkback',
               })
             }
           />
