@@ -10,6 +10,8 @@ import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { rememberNetwork } from './networks';
 
+export const SESSION_LIMIT = 500;
+
 type Session = Pick<TokenClaims, 'sub' | 'sid'>;
 
 /** The caller's account. One that has just been deleted is refused as its session would be. */
@@ -48,6 +50,17 @@ export async function renewSession(
   return { ...claims, orgId, role: membership.role };
 }
 
+/** Makes room for one more by ending those renewed longest ago, so that signing in is never refused. */
+async function endSurplusSessions(tx: Tx, userId: string): Promise<void> {
+  const sessions = await tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  for (const { id } of sessions.slice(SESSION_LIMIT - 1)) await endSessions(tx, userId, { only: id });
+}
+
 /** Starts a session in the organisation used last, but never in one that someone else may have chosen. */
 export async function startSession(
   tx: Tx,
@@ -55,6 +68,7 @@ export async function startSession(
   proof: 'password' | 'code',
   network: string,
 ): Promise<TokenClaims> {
+  await endSurplusSessions(tx, user.id);
   const sid = randomUUID();
   await tx.db
     .insertInto('sessions')
