@@ -58,8 +58,9 @@ test('in Vancouver, an imported Load In is moved, and every device and the post 
   for (const page of [pm, local, away]) await expectRows(page, ['8:00 AM Load In']);
   expect((await day.items())[0].startsAt).toBe(EIGHT_AM);
   await expect(away.getByText('Vancouver time (MST)')).toBeVisible();
+  // A desktop has the thread beside the schedule.
+  await local.getByRole('tab', { name: /^Talkback/ }).click();
   for (const page of [pm, local]) {
-    await page.getByRole('tab', { name: /^Talkback/ }).click();
     await expect(page.getByText('Load In moved 9:00 AM to 8:00 AM', { exact: true })).toBeVisible();
   }
 
