@@ -82,6 +82,8 @@ test('the first code sign-in ends other sessions and asks for a new password', a
   await signInByCode(page, server, pm.email);
   await page.getByLabel('New password').fill('a better password');
   await button(page, 'Save password').click();
+  await expect(page.getByText('perhaps by someone else')).toBeVisible();
+  await button(page, 'Open Northern Lights Touring').click();
   await expect(heading(page, 'Shows')).toBeVisible();
 
   await expect(earlier.getByText('Your session has ended')).toBeVisible();
@@ -95,14 +97,92 @@ test('an invite link survives a reload and signing up', async ({ server, open })
   const page = await open(null, `/invite/${inviteCode}`, { size: 'desktop' });
   await expect(page).toHaveURL('/sign-up');
   await page.reload();
+  await expect(page.getByText('Northern Lights Touring has invited sam@example.com as crew.')).toBeVisible();
   await signUp(page, 'Sam Okafor', 'sam@example.com');
-  await expect(page.getByLabel('Invite code')).toHaveValue(inviteCode);
   await button(page, 'Accept invite').click();
 
   await expect(page.getByRole('link', { name: 'Timesheets' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Roster' })).toBeHidden();
   await page.goto('/roster');
   await expect(heading(page, 'Shows')).toBeVisible();
+
+  await page.goto(`/invite/${inviteCode}`);
+  await expect(heading(page, 'Shows')).toBeVisible();
+  await expect(page).toHaveURL('/shows');
+});
+
+test('someone else’s invite is named as theirs, and is forgotten on signing out', async ({
+  server,
+  open,
+}) => {
+  const pm = await server.owner();
+  const [lee, robin] = [await Person.signUp(server, 'Lee'), await Person.signUp(server, 'Robin')];
+  const { id, inviteCode } = await pm.post('/members', { email: 'sam@example.com', role: 'pm' });
+  const page = await open(null, `/invite/${inviteCode}`);
+  await button(page, 'Sign in').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await signIn(page, lee.email);
+  for (const text of ['Northern Lights Touring', 'Production manager', 'sam@example.com']) {
+    await expect(page.getByText(text, { exact: true })).toBeVisible();
+  }
+  await expect(page.getByText(`You are signed in as ${lee.email}`)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await page.reload();
+  await signIn(page, robin.email);
+  await page.getByLabel('Invite code').fill(inviteCode);
+  await button(page, 'Accept invite').click();
+  await expect(button(page, 'Accept anyway')).toBeVisible();
+
+  await pm.delete(`/members/${id}`);
+  await page.reload();
+  await expect(heading(page, 'This invite no longer works')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Join a crew')).toBeVisible();
+});
+
+test('the code screen survives a reload, and a code sign-in offers a new password', async ({
+  server,
+  open,
+}) => {
+  const pm = await server.owner();
+  await pm.post('/auth/code', { email: pm.email });
+  await pm.post('/me/address-proof', { code: takeSignInCode(server) });
+  const page = await open(null);
+  await page.getByLabel('Email').fill(pm.email);
+  await button(page, 'Use a one-time code').click();
+  await expect.poll(() => storedKeys(page, 'code-request')).not.toEqual([]);
+  await page.reload();
+  await page.getByLabel('Code').fill(takeSignInCode(server).replace(/.../, '$& '));
+  await button(page, 'Sign in').click();
+  await expect(heading(page, 'Choose a new password')).toBeVisible();
+  await button(page, 'Not now').click();
+  await expect(heading(page, 'Shows')).toBeVisible();
+});
+
+test('an owner deletes their organisation, and then their account', async ({ server, open }) => {
+  const pm = await server.owner();
+  await pm.createShow();
+  const page = await open(pm, '/settings');
+  await button(page, 'Delete account').click();
+  await expect(page.getByText('You own Northern Lights Touring')).toBeVisible();
+  await expect(button(page, 'Delete my account')).toBeDisabled();
+
+  await button(page, 'Delete organisation').click();
+  await page.getByLabel('Organisation name').fill('northern lights touring');
+  await button(page, 'Delete for good').click();
+  await expect(heading(page, 'Join a crew')).toBeVisible();
+
+  await button(page, 'Delete account').click();
+  await page.getByLabel('Your password').fill(PASSWORD);
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect.poll(() => storedKeys(page, 'account/')).toEqual([]);
+  await signIn(page, pm.email);
+  await expect(page.getByText('do not match')).toBeVisible();
 });
 
 test('a removed member loses access at once, and the device drops its copy', async ({ server, open }) => {

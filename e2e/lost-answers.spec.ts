@@ -58,7 +58,7 @@ test('a lost answer on the way in makes one organisation, and leaves a way into 
   const sam = await Person.signUp(server, 'Sam Lee');
   const { inviteCode } = await (await server.owner()).post('/members', { email: sam.email, role: 'crew' });
   const joining = await open(sam, `/invite/${inviteCode}`, { serviceWorkers: 'block' });
-  await submitTwice(joining, 'Accept invite');
-  await button(joining, 'Open Northern Lights Touring').click();
+  await joining.route('**/api/invites/accept', (route) => route.fetch().then(() => route.abort()));
+  await button(joining, 'Accept invite').click();
   await expect(joining.getByText('No shows yet')).toBeVisible();
 });

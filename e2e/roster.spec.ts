@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { startMailServer } from '../server/test/support/mail-server';
 import { Person } from '../server/test/support/person';
 import { expectAccessible } from './support/accessibility';
 import { button } from './support/controls';
@@ -77,3 +78,65 @@ test('the owner removes a member and hands over, and cannot be removed', async (
   await expect(page.getByText('The owner stays until')).toBeVisible();
   await expect(button(page, 'Remove member')).toBeHidden();
 });
+
+test('making a PM crew says first that pending invites expire', async ({ server, open }) => {
+  const pm = await server.owner();
+  await pm.invite('Alex Kim', { role: 'pm' });
+  await pm.post('/members', { email: 'sam@example.com', role: 'crew' });
+  const page = await open(pm, '/roster');
+  await row(page, 'Alex Kim').click();
+  await page.getByRole('radio', { name: 'Crew' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('1 pending invite will expire')).toBeVisible();
+  await button(page, 'Make crew').click();
+  await expect(row(page, 'sam@example.com')).toContainText('Expired');
+});
+
+test('a removed member stays on the crew list of a show that is over', async ({ server, open }) => {
+  const pm = await server.owner();
+  const sam = await pm.invite('Sam Okafor');
+  const show = await pm.createShow({ date: '2027-01-10' });
+  await pm.assign(show, sam);
+  const page = await open(pm, `/shows/${show.id}/crew`);
+  await expect(page.getByText('1 assigned')).toBeVisible();
+  await pm.delete(`/members/${sam.memberId}`);
+  await expect(page.getByTestId('crew-member')).toContainText(/Sam Okafor.*Former member/);
+});
+
+const openTest = test.extend<{ mail: Awaited<ReturnType<typeof startMailServer>> }>({
+  // Playwright reads a fixture's needs from this pattern.
+  // eslint-disable-next-line no-empty-pattern
+  mail: async ({}, use) => {
+    const mail = await startMailServer();
+    await use(mail);
+    await mail.stop();
+  },
+  serverOptions: ({ mail }, use) => use({ env: { SMTP_URL: mail.url, NEW_ORGANISATIONS: 'on' } }),
+});
+
+openTest(
+  'a PM is told when an invite was not mailed, or mailed with no address',
+  async ({ server, open, mail }) => {
+    const pm = await server.owner();
+    await pm.post('/members', { email: 'sam@example.com', role: 'crew' });
+    const page = await open(pm, '/roster');
+    async function resend() {
+      await row(page, 'sam@example.com').click();
+      await button(page, 'Resend with a new code').click();
+    }
+    await resend();
+    await expect(page.getByText('the owner has not confirmed their address')).toBeVisible();
+
+    await page.goto('/settings');
+    await button(page, 'Mail me a code').click();
+    await expect(page.getByLabel('Code')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByLabel('Code').fill(/code is (\d{6})/.exec(mail.to(pm.email)[0].text)[1]);
+    await button(page, 'Confirm address').click();
+    await expect(page.getByText('Confirm your address')).toBeHidden();
+
+    await page.goto('/roster');
+    await resend();
+    await expect(page.getByText('with the code but no address to open')).toBeVisible();
+  },
+);

@@ -11,7 +11,7 @@ const WEB_ORIGIN = /^https?:\/\/[^/?#]+/i;
 interface Arrival {
   /** Where the link that opened the app leads, kept through signing in. */
   path: string;
-  /** The code of an invite link, kept through signing up and restarts until it is used or put aside. */
+  /** The code of an invite link, kept through signing up and restarts until it is used, put aside or signed out of. */
   inviteCode?: string;
 }
 
@@ -60,4 +60,7 @@ export async function followLinks(): Promise<void> {
   useArrival.setState({ inviteCode, path: pathOf(link ?? '') });
   if (link) await arriveBy(link);
   Linking.addEventListener('url', ({ url }) => void arriveBy(url));
+  useSession.subscribe(({ token, expired }, previous) => {
+    if (previous.token && !token && !expired) setInviteCode(undefined);
+  });
 }

@@ -8,6 +8,7 @@ import { useArrival } from '@/lib/links';
 import { meQuery, useInstallation } from '@/lib/session/account';
 import { askToSignOut } from '@/lib/session/sign-out';
 import { scopeOf, useSession } from '@/lib/session/store';
+import { useSignInCode } from '@/lib/sign-in-code';
 import { AuthFrame } from '../(auth)/components/AuthFrame';
 import { stepFor, WayIn } from './WayIn';
 import { Workspace } from './Workspace';
@@ -22,6 +23,7 @@ function Scope(): ReactElement {
   const signedIn = useSession((state) => state.token !== undefined);
   const me = useSession((state) => state.me);
   const invited = useArrival((arrival) => arrival.inviteCode !== undefined);
+  const offersPassword = useSignInCode((state) => state.offersPassword);
   const account = useQuery({ ...meQuery, enabled: signedIn, refetchOnMount: 'always' });
 
   const dsn = useInstallation()?.sentryDsn;
@@ -37,6 +39,6 @@ function Scope(): ReactElement {
       </AuthFrame>
     );
   }
-  const step = me ? stepFor(me, invited) : 'sign-in';
+  const step = me ? stepFor(me, invited, offersPassword) : 'sign-in';
   return step ? <WayIn step={step} /> : <Workspace />;
 }

@@ -29,9 +29,9 @@ const LINKING: LinkingOptions<ParamListBase> = {
 type Step = 'sign-in' | 'name' | 'new-password' | 'welcome';
 
 /** What still stands between a signed-in person and the workspace, if anything. */
-export function stepFor({ user, member }: Me, invited: boolean): Step | undefined {
+export function stepFor({ user, member }: Me, invited: boolean, offersPassword: boolean): Step | undefined {
   if (!user.displayName) return 'name';
-  if (user.passwordCleared) return 'new-password';
+  if (user.passwordCleared || offersPassword) return 'new-password';
   return invited || !member ? 'welcome' : undefined;
 }
 

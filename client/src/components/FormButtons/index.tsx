@@ -13,13 +13,15 @@ interface Props<Values extends FieldValues, Parsed> {
   submitLabel?: string;
   onCancel?: () => void;
   disabled?: boolean;
+  /** Submitting destroys something. */
+  danger?: boolean;
   /** Other buttons, such as Delete, placed before Cancel. */
   children?: ReactNode;
 }
 
 /** A form's buttons, under the reason that the last save was refused. */
 export function FormButtons<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
-  const { control, onSubmit, submitLabel = 'Save', onCancel, disabled, children } = props;
+  const { control, onSubmit, submitLabel = 'Save', onCancel, disabled, danger, children } = props;
   const { errors, isSubmitting } = useFormState({ control });
   return (
     <View style={styles.foot}>
@@ -27,7 +29,13 @@ export function FormButtons<Values extends FieldValues, Parsed>(props: Props<Val
       <Row wrap justify="flex-end">
         {children}
         {onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}
-        <Button label={submitLabel} loading={isSubmitting} disabled={disabled} onPress={onSubmit} />
+        <Button
+          variant={danger ? 'danger' : undefined}
+          label={submitLabel}
+          loading={isSubmitting}
+          disabled={disabled}
+          onPress={onSubmit}
+        />
       </Row>
     </View>
   );

@@ -12,6 +12,7 @@ import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { copyText } from '@/lib/clipboard';
 import { hasExpired } from '@/lib/roster';
+import { useMe } from '@/lib/session';
 import { useInstallation } from '@/lib/session/account';
 import { serverUrl } from '@/lib/session/server-address';
 
@@ -19,6 +20,7 @@ import { serverUrl } from '@/lib/session/server-address';
 export function InviteCode({ member, mailed }: { member: Member; mailed?: boolean }): ReactElement | null {
   const colors = useColors();
   const publicUrl = useInstallation()?.publicUrl;
+  const { mailHeld } = useMe();
   const { inviteCode, inviteExpiresAt, email } = member;
   if (!inviteCode || !inviteExpiresAt) return null;
   if (hasExpired(member)) return <Banner message="This invite has expired. Resend it for a new code." />;
@@ -26,9 +28,17 @@ export function InviteCode({ member, mailed }: { member: Member; mailed?: boolea
   const link = inviteLink(publicUrl ?? serverUrl(), inviteCode);
   return (
     <>
-      {mailed === true && <Banner tone="success" message={`Mailed to ${email}`} />}
+      {mailed === true && publicUrl !== null && <Banner tone="success" message={`Mailed to ${email}`} />}
+      {mailed === true && publicUrl === null && (
+        <Banner
+          message={`Mailed to ${email}, with the code but no address to open, because the server has no PUBLIC_URL. Send them the link too.`}
+        />
+      )}
       {mailed === false && (
-        <Banner tone="info" message="No mail was sent. Pass on the code, the link or the QR code." />
+        <Banner
+          tone="info"
+          message={`No mail was sent${mailHeld ? ', because the owner has not confirmed their address in Settings' : ''}. Pass on the code, the link or the QR code.`}
+        />
       )}
       <View style={[styles.panel, { backgroundColor: colors.inset }]}>
         <View role="img" aria-label="QR code of the invite link">

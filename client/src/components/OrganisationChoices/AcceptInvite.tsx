@@ -3,13 +3,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '@/components/Button';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
+import { acceptInvite, joinedWith, previewInvite } from '@/lib/invites';
 import { readInviteLink, setInviteCode } from '@/lib/links';
-import { refreshMe, requestToken } from '@/lib/session/account';
+import { useSession } from '@/lib/session/store';
 
 const codeOrLink = z.object({
   code: z
@@ -18,27 +18,17 @@ const codeOrLink = z.object({
     .pipe(acceptInviteInput.shape.code),
 });
 
-/** `linkedCode` is the code of the invite link that was opened, which can also be put aside. */
-export function AcceptInvite({ linkedCode }: { linkedCode?: string }): ReactElement {
-  const form = useForm({ resolver: zodResolver(codeOrLink), values: { code: linkedCode ?? '' } });
-  const accept = useSubmit(form, async (invite) => {
-    try {
-      await requestToken('/invites/accept', invite);
-      setInviteCode(undefined);
-    } finally {
-      // The token tells nothing to someone invited back after removal, or whose first answer was lost.
-      await refreshMe();
-    }
+/** A typed code that was made for me is accepted at once. Any other is opened as its link would be. */
+export function AcceptInvite(): ReactElement {
+  const me = useSession((state) => state.me);
+  const form = useForm({ resolver: zodResolver(codeOrLink), defaultValues: { code: '' } });
+  const accept = useSubmit(form, async ({ code }) => {
+    const isForMe = !joinedWith(me, code) && (await previewInvite(code)).email === me?.user.email;
+    if (isForMe) await acceptInvite(code);
+    else setInviteCode(code);
   });
   return (
-    <Section
-      title={linkedCode ? 'You are invited' : 'Join a crew'}
-      hint={
-        linkedCode
-          ? 'Accept to join the crew and see your shows.'
-          : 'Your production manager has the code or a link.'
-      }
-    >
+    <Section title="Join a crew" hint="Your production manager has the code or a link.">
       <TextField
         control={form.control}
         name="code"
@@ -47,11 +37,7 @@ export function AcceptInvite({ linkedCode }: { linkedCode?: string }): ReactElem
         autoCorrect={false}
         onSubmitEditing={accept}
       />
-      <FormButtons control={form.control} onSubmit={accept} submitLabel="Accept invite">
-        {linkedCode && (
-          <Button label="Not now" variant="secondary" onPress={() => setInviteCode(undefined)} />
-        )}
-      </FormButtons>
+      <FormButtons control={form.control} onSubmit={accept} submitLabel="Accept invite" />
     </Section>
   );
 }

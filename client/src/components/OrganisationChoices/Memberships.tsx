@@ -2,6 +2,7 @@ import { ROLE_NAMES } from '@crew/core/members/roles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
@@ -21,6 +22,9 @@ export function Memberships(): ReactElement | null {
   if (!me?.memberships.length) return null;
   return (
     <Section title="Your organisations">
+      {me.memberships.some(({ inherited }) => inherited) && (
+        <Banner message="Joined before this address was proven to be yours, so perhaps by someone else. Open only an organisation that you know." />
+      )}
       {me.memberships.map(({ orgId, name, role }) => (
         <Row key={orgId}>
           <View style={styles.name}>

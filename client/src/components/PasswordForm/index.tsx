@@ -1,17 +1,25 @@
 import { passwordChangeInput, type PasswordChangeInput } from '@crew/core/accounts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormButtons } from '@/components/FormButtons';
 import { PasswordField } from '@/components/PasswordField';
 import { api } from '@/lib/api';
+import { feedQuery } from '@/lib/calendar/feed';
 import { useSubmit } from '@/lib/forms';
 import { showToast } from '@/lib/overlays';
+import { queryClient } from '@/lib/queries';
 import { refreshMe } from '@/lib/session/account';
 import { useSession } from '@/lib/session/store';
 
+interface Props {
+  onSaved?: () => void;
+  /** Other buttons. */
+  children?: ReactNode;
+}
+
 /** Sets the account's password, asking for the current one where the server will. */
-export function PasswordForm(): ReactElement {
+export function PasswordForm({ onSaved, children }: Props): ReactElement {
   const needsCurrent = useSession((state) => state.me?.user.needsCurrentPassword);
   const form = useForm({
     resolver: zodResolver<PasswordChangeInput, unknown, PasswordChangeInput>(
@@ -25,7 +33,8 @@ export function PasswordForm(): ReactElement {
     await api.put('/me/password', passwords);
     form.reset();
     showToast('Password saved');
-    await refreshMe();
+    await Promise.all([refreshMe(), queryClient.invalidateQueries(feedQuery)]);
+    onSaved?.();
   });
 
   return (
@@ -46,7 +55,9 @@ export function PasswordForm(): ReactElement {
         autoComplete="new-password"
         onSubmit={save}
       />
-      <FormButtons control={control} onSubmit={save} submitLabel="Save password" />
+      <FormButtons control={control} onSubmit={save} submitLabel="Save password">
+        {children}
+      </FormButtons>
     </>
   );
 }

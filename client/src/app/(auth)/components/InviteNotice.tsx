@@ -1,19 +1,30 @@
+import { isTemporary } from '@crew/core/refusal';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
+import { describeInvite, useInvitePreview } from '@/lib/invites';
 import { appInviteLink, useArrival } from '@/lib/links';
 import { ASKS_FOR_SERVER, serverUrl } from '@/lib/session/server-address';
 
-/** Tells someone who came by an invite link that it is being kept for them. */
+/** Tells someone who came by an invite link whose it is, and that it is being kept for them. */
 export function InviteNotice(): ReactElement | null {
   const code = useArrival((arrival) => arrival.inviteCode);
-  if (!code) return null;
+  return code ? <Notice code={code} /> : null;
+}
+
+function Notice({ code }: { code: string }): ReactElement {
+  const { data: invite, error } = useInvitePreview(code);
+  if (error && !isTemporary(error)) {
+    return (
+      <Banner message="This invite has been used or has expired. If you used it, sign in to see your shows." />
+    );
+  }
   const handOver = { label: 'Open in app', onPress: () => openURL(appInviteLink(serverUrl(), code)) };
   return (
     <Banner
       tone="info"
       icon="mail"
-      message="You have an invite. Sign up or sign in to accept it."
+      message={`${invite ? describeInvite(invite) : 'You have an invite.'} Sign up or sign in to accept it.`}
       action={ASKS_FOR_SERVER ? undefined : handOver}
     />
   );

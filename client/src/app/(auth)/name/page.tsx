@@ -7,6 +7,7 @@ import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { saveProfile } from '@/lib/session/account';
+import { endPasswordOffer } from '@/lib/sign-in-code';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';
 
@@ -14,7 +15,11 @@ const schema = signUpInput.pick({ displayName: true });
 
 export function NamePage(): ReactElement {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName: '' } });
-  const save = useSubmit(form, saveProfile);
+  const save = useSubmit(form, (profile) => {
+    // A new account has no password to have forgotten.
+    endPasswordOffer();
+    return saveProfile(profile);
+  });
   return (
     <AuthFrame>
       <Section title="What should the crew call you?" hint="It appears on your messages and on day sheets.">

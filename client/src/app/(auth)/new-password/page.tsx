@@ -1,17 +1,25 @@
 import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { PasswordForm } from '@/components/PasswordForm';
 import { Section } from '@/components/Section';
+import { useSession } from '@/lib/session/store';
+import { endPasswordOffer } from '@/lib/sign-in-code';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';
 
+const CLEARED =
+  'The code proved that this address is yours. Anyone could have set the earlier password, so it was cleared, other devices were signed out and calendar feeds were turned off.';
+const OFFERED =
+  'Forgotten yours, or never had one? Set it now. That signs out your other devices and turns off your calendar feed.';
+
 export function NewPasswordPage(): ReactElement {
+  const cleared = useSession(({ me }) => me?.user.passwordCleared);
   return (
     <AuthFrame>
-      <Section
-        title="Choose a new password"
-        hint="The code proved that this address is yours. Anyone could have set the earlier password, so it was cleared and other devices were signed out."
-      >
-        <PasswordForm />
+      <Section title="Choose a new password" hint={cleared ? CLEARED : OFFERED}>
+        <PasswordForm onSaved={endPasswordOffer}>
+          {!cleared && <Button label="Not now" variant="secondary" onPress={endPasswordOffer} />}
+        </PasswordForm>
       </Section>
       <SignedInAs />
     </AuthFrame>

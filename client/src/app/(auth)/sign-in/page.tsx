@@ -1,19 +1,19 @@
 import { passwordSignInInput } from '@crew/core/accounts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
-import { api } from '@/lib/api';
 import { useSubmit } from '@/lib/forms';
 import { messageOf } from '@/lib/overlays';
 import { requestToken } from '@/lib/session/account';
 import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
 import { useSession } from '@/lib/session/store';
+import { endPasswordOffer, requestCode, restoreCodeRequest, useSignInCode } from '@/lib/sign-in-code';
 import { AuthFrame } from '../components/AuthFrame';
 import { CredentialFields } from '../components/CredentialFields';
 import { adoptServer, SERVER_INPUT, serverField } from '../components/fields';
@@ -26,7 +26,11 @@ const schema = passwordSignInInput.extend({ server: serverField });
 export function SignInPage(): ReactElement {
   const focused = useIsFocused();
   const expired = useSession((state) => state.expired);
-  const [codeSentTo, setCodeSentTo] = useState<string>();
+  const codeSentTo = useSignInCode((state) => state.sentTo);
+  useEffect(() => {
+    endPasswordOffer();
+    void restoreCodeRequest();
+  }, []);
   const [askingForCode, setAskingForCode] = useState(false);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -46,10 +50,7 @@ export function SignInPage(): ReactElement {
     const { server, email } = schema.omit({ password: true }).parse(form.getValues());
     adoptServer(server);
     setAskingForCode(true);
-    await api.post('/auth/code', { email }).then(
-      () => setCodeSentTo(email),
-      (error: unknown) => form.setError('root', { message: messageOf(error) }),
-    );
+    await requestCode(email).catch((error: unknown) => form.setError('root', { message: messageOf(error) }));
     setAskingForCode(false);
   }
 
@@ -58,7 +59,7 @@ export function SignInPage(): ReactElement {
   if (codeSentTo) {
     return (
       <AuthFrame>
-        <CodeForm email={codeSentTo} onCancel={() => setCodeSentTo(undefined)} />
+        <CodeForm email={codeSentTo} />
       </AuthFrame>
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
+import { DeleteAccount } from '@/components/DeleteAccount';
 import { OrganisationChoices } from '@/components/OrganisationChoices';
-import { AcceptInvite } from '@/components/OrganisationChoices/AcceptInvite';
 import { Memberships } from '@/components/OrganisationChoices/Memberships';
 import { useArrival } from '@/lib/links';
 import { useSession } from '@/lib/session/store';
@@ -9,6 +9,7 @@ import { useUnsentCount } from '@/lib/unsent';
 import { DeferredLeftBehind } from '../../deferred';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';
+import { OpenedInvite } from './components/OpenedInvite';
 
 export function WelcomePage(): ReactElement {
   const inviteCode = useArrival((arrival) => arrival.inviteCode);
@@ -20,13 +21,14 @@ export function WelcomePage(): ReactElement {
       {leftBehind > 0 && <DeferredLeftBehind />}
       {inviteCode ? (
         <>
-          <AcceptInvite linkedCode={inviteCode} />
+          <OpenedInvite key={inviteCode} code={inviteCode} />
           <Memberships />
         </>
       ) : (
         <OrganisationChoices />
       )}
       <SignedInAs />
+      {!inviteCode && <DeleteAccount />}
     </AuthFrame>
   );
 }

@@ -1,27 +1,39 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { DeleteAccount } from '@/components/DeleteAccount';
 import { PasswordForm } from '@/components/PasswordForm';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useMe } from '@/lib/session';
 import { askToSignOut } from '@/lib/session/sign-out';
+import { AddressProof } from './components/AddressProof';
 import { CalendarFeedSettings } from './components/CalendarFeedSettings';
+import { DeleteOrganisation } from './components/DeleteOrganisation';
 import { DisplaySettings } from './components/DisplaySettings';
 import { InstallSettings } from './components/InstallSettings';
 import { NotificationSettings } from './components/NotificationSettings';
 import { ProfileSettings } from './components/ProfileSettings';
 
 export function SettingsPage(): ReactElement {
+  const { member, mailHeld } = useMe();
+  const isOwner = member.role === 'owner';
   return (
     <Screen title="Settings" scroll narrow>
+      {isOwner && mailHeld && <AddressProof />}
       <ProfileSettings />
       <NotificationSettings />
       <InstallSettings />
       <DisplaySettings />
       <CalendarFeedSettings />
-      <Section title="Password" hint="Changing it signs out your other devices.">
+      <Section
+        title="Password"
+        hint="Changing it signs out your other devices and turns off your calendar feed."
+      >
         <PasswordForm />
       </Section>
       <Button label="Sign out" icon="log-out" variant="secondary" onPress={askToSignOut} />
+      {isOwner && <DeleteOrganisation />}
+      <DeleteAccount />
     </Screen>
   );
 }

@@ -4,40 +4,50 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { CodeField } from '@/components/CodeField';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
-import { TextField } from '@/components/TextField';
-import { api } from '@/lib/api';
 import { useSubmit } from '@/lib/forms';
 import { showFailure, showToast } from '@/lib/overlays';
-import { requestToken, useInstallation } from '@/lib/session/account';
+import { useInstallation } from '@/lib/session/account';
+import { forgetCodeRequest, requestCode, signInByCode } from '@/lib/sign-in-code';
 
-export function CodeForm({ email, onCancel }: { email: string; onCancel: () => void }): ReactElement {
-  const withoutMail = useInstallation()?.mailConfigured === false;
+export function CodeForm({ email }: { email: string }): ReactElement {
+  const installation = useInstallation();
+  const withoutMail = installation?.mailConfigured === false;
   const form = useForm({ resolver: zodResolver(codeSignInInput), defaultValues: { email, code: '' } });
-  const signIn = useSubmit(form, (credentials) => requestToken('/auth/sign-in', credentials));
+  const signIn = useSubmit(form, signInByCode);
 
   function askAgain(): void {
-    api.post('/auth/code', { email }).then(() => showToast('Use the newest code.'), showFailure);
+    requestCode(email).then(() => showToast('Use the newest code.'), showFailure);
   }
 
-  const delivery = withoutMail ? `A code was made for ${email}.` : `A code is on its way to ${email}.`;
+  const delivery = installation?.invitedOnly
+    ? 'was requested for'
+    : withoutMail
+      ? 'was made for'
+      : 'is on its way to';
   return (
-    <Section title="Enter your code" hint={`${delivery} It works once, for ${CODE_MINUTES} minutes.`}>
+    <Section
+      title="Enter your code"
+      hint={`A code ${delivery} ${email}. It works once, for ${CODE_MINUTES} minutes.`}
+    >
       {withoutMail && (
         <Banner tone="info" message="This server sends no mail. Ask whoever runs it to read you the code." />
       )}
-      <TextField
+      {installation?.invitedOnly && (
+        <Banner
+          tone="info"
+          message="Codes go only to members and invited addresses. Invited under another address, or starting the first organisation? Create an account with a password."
+        />
+      )}
+      <CodeField control={form.control} name="code" onSubmit={signIn} />
+      <FormButtons
         control={form.control}
-        name="code"
-        label="Code"
-        hint="6 digits"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={signIn}
-      />
-      <FormButtons control={form.control} onSubmit={signIn} submitLabel="Sign in" onCancel={onCancel}>
+        onSubmit={signIn}
+        submitLabel="Sign in"
+        onCancel={forgetCodeRequest}
+      >
         <Button label="New code" variant="plain" onPress={askAgain} />
       </FormButtons>
     </Section>

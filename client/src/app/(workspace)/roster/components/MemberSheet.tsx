@@ -1,7 +1,8 @@
+import { counted } from '@crew/core/counted';
 import { isManager } from '@crew/core/members/roles';
 import { memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
@@ -14,7 +15,15 @@ import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { askToConfirm, showFailure, type Question } from '@/lib/overlays';
-import { editMember, GRANTED_ROLES, handOverOwnership, inviteAgain, removeMember } from '@/lib/roster';
+import {
+  editMember,
+  GRANTED_ROLES,
+  handOverOwnership,
+  hasExpired,
+  inviteAgain,
+  removeMember,
+  rosterQuery,
+} from '@/lib/roster';
 import { useMe } from '@/lib/session';
 import { standingOf } from '../standing';
 
@@ -25,6 +34,14 @@ interface Props {
   onClose: () => void;
 }
 
+/** What taking away a production manager's rights does to the pending invites, if there are any. */
+function useInviteExpiry(member: Member): string | undefined {
+  const { data: roster = [] } = useQuery(rosterQuery);
+  const pending = roster.filter((each) => each.status === 'invited' && !hasExpired(each)).length;
+  if (pending === 0 || member.status !== 'active' || !isManager(member.role)) return undefined;
+  return `${counted(pending, 'pending invite')} will expire, since a production manager can read the codes. Resend what you still want from Roster.`;
+}
+
 export function MemberSheet({ member, mailed, onInvited, onClose }: Props): ReactElement {
   const form = useForm({
     resolver: zodResolver(memberPatch),
@@ -33,7 +50,14 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
   });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
+  const expiry = useInviteExpiry(member);
   const save = useSubmit(form, async ({ role, department }) => {
+    const demoting = {
+      title: `Make ${member.displayName} crew?`,
+      message: expiry,
+      confirmLabel: 'Make crew',
+    };
+    if (expiry && role === 'crew' && !(await askToConfirm(demoting))) return;
     await editMember(member, {
       ...(dirtyFields.role && { role }),
       ...(dirtyFields.department && { department }),
@@ -67,6 +91,7 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
 function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
   const iAmOwner = useMe().member.role === 'owner';
   const name = member.displayName;
+  const expiry = useInviteExpiry(member);
   const resend = useMutation({ mutationFn: inviteAgain, onSuccess: onInvited, onError: showFailure });
 
   async function afterAsking(question: Question, act: (member: Member) => Promise<void>): Promise<void> {
@@ -94,9 +119,8 @@ function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
 
   const removing = {
     title: `Remove ${name}?`,
-    message: `They lose access at once and leave every crew list. Their messages and hours remain.${
-      isManager(member.role) ? ' Pending invites expire, since they could read the codes.' : ''
-    }`,
+    message:
+      `They lose access at once and leave the crew of coming shows. Their messages, hours and past calls remain. ${expiry ?? ''}`.trim(),
     confirmLabel: 'Remove',
   };
   const handingOver = {

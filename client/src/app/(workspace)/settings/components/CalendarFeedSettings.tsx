@@ -18,7 +18,7 @@ export function CalendarFeedSettings(): ReactElement {
   const { data: feed, error, refetch } = useQuery(feedQuery);
   const making = useMutation({ mutationFn: replaceFeed, onError: showFailure });
   const ending = useMutation({ mutationFn: endFeed, onSuccess: making.reset, onError: showFailure });
-  const url = making.data;
+  const url = feed?.createdAt === null ? undefined : making.data;
 
   async function replace(): Promise<void> {
     const question = { title: 'Replace the address?', message: STOPS_UPDATING, confirmLabel: 'Replace' };

@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function CrewRow({ day, assignment, followed, arrival, warnings, mine, onEdit }: Props): ReactElement {
-  const { displayName, role, department, phone, callTime, follows, invited } = assignment;
+  const { displayName, role, department, phone, callTime, follows, invited, removed } = assignment;
   const cycle = useHourCycle();
   const arrivalStatus: Status | undefined = arrival && (arrival.body === 'Running late' ? 'red' : 'green');
   const stripe = arrivalStatus ?? (warnings.length > 0 ? 'amber' : mine ? 'blue' : 'grey');
@@ -46,6 +46,7 @@ export function CrewRow({ day, assignment, followed, arrival, warnings, mine, on
               </Label>
               {mine && <Badge label="You" status="blue" />}
               {invited && <Badge label="Invited" />}
+              {removed && <Badge label="Former member" />}
             </Row>
             <Label variant="meta" color="text" numberOfLines={3}>
               {department && department !== role ? `${role} · ${department}` : role}

@@ -47,16 +47,17 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
           arrival={arrivals.find(theirs)}
           warnings={warnings.filter(theirs)}
           mine={assignment.memberId === member.id}
-          onEdit={editable ? () => setSheet(assignment) : undefined}
+          onEdit={editable && !assignment.removed ? () => setSheet(assignment) : undefined}
         />
       </View>
     );
   }
 
   const warned = new Set(warnings.map(({ memberId }) => memberId)).size;
+  const assigned = crew.filter(({ removed }) => !removed).length;
   const heading = crew.length > 0 && (
     <Label variant="caps" color="strong" style={styles.cell}>
-      {`Calls · ${crew.length} assigned${warned > 0 ? ` · ${warned} with a warning` : ''}`}
+      {`Calls · ${assigned} assigned${warned > 0 ? ` · ${warned} with a warning` : ''}`}
     </Label>
   );
 

@@ -1,0 +1,77 @@
+import { accountDeletionInput, type AccountDeletionInput } from '@crew/core/accounts/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormButtons } from '@/components/FormButtons';
+import { PasswordField } from '@/components/PasswordField';
+import { Section } from '@/components/Section';
+import { api } from '@/lib/api';
+import { useSubmit } from '@/lib/forms';
+import { askToDelete, showToast } from '@/lib/overlays';
+import { setToken, useSession } from '@/lib/session/store';
+import { clearAccountData } from '@/lib/storage';
+import { readUnsent } from '@/lib/unsent/stored';
+
+async function askToDeleteAccount(userId: string, proof: AccountDeletionInput): Promise<void> {
+  const unsent = await readUnsent(userId).catch(() => []);
+  const losses = unsent.length > 0 ? ' What this device has not sent yet is lost.' : '';
+  if (!(await askToDelete('your account', `This cannot be undone.${losses}`))) return;
+  await api.delete('/me', proof);
+  setToken(undefined);
+  await clearAccountData(`${userId}/`);
+  showToast('Your account was deleted');
+}
+
+/** In Settings, and on Welcome for someone with no organisation and so no Settings. */
+export function DeleteAccount(): ReactElement {
+  const [opened, setOpened] = useState(false);
+  return opened ? (
+    <DeletionForm onCancel={() => setOpened(false)} />
+  ) : (
+    <Button label="Delete account" icon="trash-2" variant="secondary" onPress={() => setOpened(true)} />
+  );
+}
+
+function DeletionForm({ onCancel }: { onCancel: () => void }): ReactElement {
+  const me = useSession((state) => state.me);
+  const needsPassword = me?.user.needsCurrentPassword;
+  const owned = me?.memberships.filter(({ role }) => role === 'owner').map(({ name }) => name) ?? [];
+  const form = useForm({
+    resolver: zodResolver<AccountDeletionInput, unknown, AccountDeletionInput>(
+      needsPassword ? accountDeletionInput.required() : accountDeletionInput,
+    ),
+    defaultValues: needsPassword ? { currentPassword: '' } : {},
+  });
+  const remove = useSubmit(form, (proof) => me && askToDeleteAccount(me.user.id, proof));
+  return (
+    <Section
+      title="Delete account"
+      hint="Your address, phone number and password are erased, and you leave every organisation. Your messages, files, notes and hours stay with each, under your name."
+    >
+      {owned.length > 0 && (
+        <Banner
+          message={`You own ${owned.join(' and ')}. First hand over ownership in Roster, or delete the organisation in Settings.`}
+        />
+      )}
+      {needsPassword && owned.length === 0 && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Your password"
+          autoComplete="current-password"
+          onSubmit={remove}
+        />
+      )}
+      <FormButtons
+        control={form.control}
+        onSubmit={remove}
+        submitLabel="Delete my account"
+        danger
+        disabled={owned.length > 0}
+        onCancel={onCancel}
+      />
+    </Section>
+  );
+}

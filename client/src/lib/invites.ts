@@ -1,0 +1,43 @@
+import type { Me } from '@crew/core/accounts/schemas';
+import { ROLE_NAMES } from '@crew/core/members/roles';
+import { plainInviteCode, type InvitePreview } from '@crew/core/members/schemas';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import { setInviteCode } from '@/lib/links';
+import { refreshMe, requestToken } from '@/lib/session/account';
+import { useServerAddress } from '@/lib/session/server-address';
+
+export function previewInvite(code: string): Promise<InvitePreview> {
+  return api.post<InvitePreview>('/invites/preview', { code });
+}
+
+export function useInvitePreview(code: string): UseQueryResult<InvitePreview> {
+  const url = useServerAddress((state) => state.url);
+  return useQuery({
+    queryKey: ['invite', url, code],
+    queryFn: () => previewInvite(code),
+    enabled: url !== '',
+    meta: { persist: false },
+  });
+}
+
+export function describeInvite({ organisationName, role, email }: InvitePreview): string {
+  return `${organisationName} has invited ${email} as ${role === 'crew' ? '' : 'a '}${ROLE_NAMES[role].toLowerCase()}.`;
+}
+
+/** The organisation that I have already joined with this code. */
+export function joinedWith(me: Me | undefined, code: string): string | undefined {
+  return me?.memberships.find(
+    ({ usedInviteCode, inherited }) => !inherited && usedInviteCode === plainInviteCode(code),
+  )?.orgId;
+}
+
+export async function acceptInvite(code: string): Promise<void> {
+  try {
+    await requestToken('/invites/accept', { code });
+    setInviteCode(undefined);
+  } finally {
+    // The token tells nothing to someone invited back after removal, or whose first answer was lost.
+    await refreshMe();
+  }
+}
