@@ -153,6 +153,11 @@ export const SCREENS: Record<string, Screen> = {
     pm: { member: [/Ines Duarte/], invite: ['Invite'], code: ['Invited', /new\.hand/] },
   },
   unsent: { path: '/unsent', shows: 'Nothing is waiting' },
-  settings: { path: '/settings', shows: 'Profile' },
+  settings: {
+    path: '/settings',
+    shows: 'Profile',
+    pm: { 'delete-organisation': ['Delete organisation'] },
+    crew: { 'delete-account': ['Delete account'] },
+  },
   organisations: { path: '/organisations', shows: 'Northern Lights Touring' },
 };
