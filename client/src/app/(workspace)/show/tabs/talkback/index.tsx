@@ -138,6 +138,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
                 intent={intent}
                 onIntent={changeIntent}
                 repliesBegun={repliesBegun}
+                short={short}
                 onAttach={attach}
                 onSent={onSent}
                 onTyped={setTyped}

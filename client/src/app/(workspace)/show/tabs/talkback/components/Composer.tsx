@@ -26,6 +26,8 @@ interface Props {
   onIntent: (change: Intent) => void;
   /** Counts the times that Reply was chosen, each of which moves the focus here. */
   repliesBegun: number;
+  /** There is room for only one line about mentions. */
+  short: boolean;
   onAttach: () => void;
   onSent: () => void;
   /** Told whether there is text in the box. */
@@ -37,6 +39,7 @@ export const Composer = memo(function Composer({
   intent,
   onIntent,
   repliesBegun,
+  short,
   onAttach,
   onSent,
   onTyped,
@@ -118,7 +121,7 @@ export const Composer = memo(function Composer({
       {replyTo && (
         <ReplyBar live={live} replyTo={replyTo} onCancel={() => onIntent({ replyTo: undefined })} />
       )}
-      <WhoIsCalled text={text} />
+      {!(short && choices.length > 0) && <WhoIsCalled text={text} />}
       <Row style={styles.entry}>
         <IconButton icon="paperclip" label="Attach a file or photo" variant="secondary" onPress={onAttach} />
         <GrowingInput

@@ -58,44 +58,42 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
   return (
     <Card accessibilityLabel="Pinned messages" style={styles.card}>
       {rows.slice(0, unfolded ? undefined : 1).map((message, index) => (
-        <View key={message.id}>
-          <Row style={styles.row}>
-            <Touchable onPress={() => goTo(message)} style={styles.pin}>
-              <Icon name="bookmark" />
-              <View style={styles.text}>
-                <Label variant="caps">{captionOf(message)}</Label>
-                <Label numberOfLines={unfolded ? 2 : 1}>{excerpt(message)}</Label>
-              </View>
-            </Touchable>
-            {index === 0 ? (
-              <IconButton
-                icon={unfolded ? 'chevron-up' : 'chevron-down'}
-                label={unfolded ? 'Fold pins' : 'Show all pins'}
-                onPress={unfolded ? fold : () => setUnfolded(true)}
-              />
-            ) : (
-              <View style={styles.gap} />
-            )}
-          </Row>
-          {unfolded && (
-            <Row justify="flex-end" style={styles.actions}>
-              {manager && !readOnly && (
-                <Button
-                  variant="plain"
-                  label="Unpin"
-                  disabled={hasLeft(message)}
-                  onPress={() => unpin(message)}
-                />
-              )}
-              <Button
-                variant="plain"
-                label="Read all"
-                disabled={hasLeft(message)}
-                onPress={() => setReadingId(message.id)}
-              />
-            </Row>
+        <Row key={message.id} style={styles.row}>
+          <Touchable onPress={() => goTo(message)} style={styles.pin}>
+            {!unfolded && <Icon name="bookmark" />}
+            <View style={styles.text}>
+              <Label variant="caps" numberOfLines={1}>
+                {captionOf(message)}
+              </Label>
+              <Label numberOfLines={unfolded ? 2 : 1}>{excerpt(message)}</Label>
+            </View>
+          </Touchable>
+          {unfolded && manager && !readOnly && (
+            <Button
+              variant="plain"
+              label="Unpin"
+              disabled={hasLeft(message)}
+              onPress={() => unpin(message)}
+            />
           )}
-        </View>
+          {unfolded && (
+            <IconButton
+              icon="maximize-2"
+              label="Read all"
+              disabled={hasLeft(message)}
+              onPress={() => setReadingId(message.id)}
+            />
+          )}
+          {index === 0 ? (
+            <IconButton
+              icon={unfolded ? 'chevron-up' : 'chevron-down'}
+              label={unfolded ? 'Fold pins' : 'Show all pins'}
+              onPress={unfolded ? fold : () => setUnfolded(true)}
+            />
+          ) : (
+            <View style={styles.gap} />
+          )}
+        </Row>
       ))}
       {reading && <PinSheet message={reading} onClose={() => setReadingId(undefined)} />}
     </Card>
@@ -105,7 +103,6 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   row: { gap: 0 },
-  actions: { marginTop: -space.sm, paddingRight: space.xs },
   pin: {
     flex: 1,
     flexDirection: 'row',
