@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAIL_KEPT_HOURS } from '@crew/core/mail/problems';
 import { later } from '@crew/core/time/instants';
-import type { Selectable } from 'kysely';
+import type { Selectable, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import pLimit from 'p-limit';
 import { isVisibleTo } from '../../access/shows';
 import type { Context } from '../../context';
@@ -150,7 +150,7 @@ export class MailSender {
   /** Answers with nothing when the mail is no longer this process's to send. */
   private async attempt(mail: QueuedMail): Promise<Outcome | undefined> {
     const { store, now } = this.tools;
-    const putOff = (seconds: number) =>
+    const putOff = (seconds: number): UpdateQueryBuilder<Tables, 'queuedMail', 'queuedMail', UpdateResult> =>
       store.db
         .updateTable('queuedMail')
         .set({ dueAt: later(now(), { seconds }) })
