@@ -94,6 +94,7 @@ export async function submitEntry(
     status: 'pending',
     version: 1,
   } as const;
+  await requireRoom(tx, 'timeEntries', entry);
   await refuseOverlap(tx.db, entry);
   await tx.db.insertInto('timeEntries').values(entry).execute();
   announceEntries(tx, actor);
