@@ -1,4 +1,4 @@
-import type { ZoneCheck } from '@crew/core/shows/zone-checks';
+import type { CheckedTimes, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { queryOptions } from '@tanstack/react-query';
 import { api, fetchAll } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
@@ -10,8 +10,9 @@ export const zoneChecksQuery = queryOptions({
   queryFn: () => fetchAll<ZoneCheck>('/zone-checks'),
 });
 
-export async function answerZoneCheck(showId: string, move: string[]): Promise<void> {
-  await api.post(`/shows/${showId}/zone-check`, { move });
+export async function answerZoneCheck(showId: string, move: string[]): Promise<CheckedTimes> {
+  const checked = await api.post<CheckedTimes>(`/shows/${showId}/zone-check`, { move });
   void applyChange({ subject: 'schedule', showId });
   void applyChange({ subject: 'zone-checks' });
+  return checked;
 }

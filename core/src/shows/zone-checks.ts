@@ -23,3 +23,7 @@ export type ZoneCheck = z.infer<typeof zoneCheckSchema>;
 
 /** The times that take their alternative. The rest are right as they are. */
 export const zoneCheckAnswer = z.object({ move: z.array(id).max(MOVE_LIMIT) });
+
+/** Each time as it now stands, by id. Another production manager may have answered first. */
+export const checkedTimesSchema = z.object({ instants: z.record(z.string(), z.string()) });
+export type CheckedTimes = z.infer<typeof checkedTimesSchema>;

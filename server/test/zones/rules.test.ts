@@ -105,8 +105,9 @@ describe('data from version 0.1', () => {
     ]);
 
     const answer = () => day.pm.post(`${day.path}/zone-check`, { move: times.map(({ id }) => id) });
-    await answer();
-    await answer();
+    const first = await answer();
+    expect(first.instants[times[0].id]).toBe(day.at('8:00'));
+    expect(await answer()).toEqual(first);
     await server.restart();
     expect(await day.sheet()).toEqual(['08:00-10:00 Load In', '23:00-01:00 +1 Load Out']);
     expect(await day.calls()).toEqual(['07:15 Sam Lee', '07:30 Ana Ruiz']);

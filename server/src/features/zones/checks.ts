@@ -1,6 +1,6 @@
 import type { Assignment } from '@crew/core/crew/schemas';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
-import type { DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
+import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { addMinutes, minutesBetween } from '@crew/core/time/instants';
 import { announce } from '../../realtime/announce';
@@ -82,7 +82,7 @@ export async function listZoneChecks(db: Db, orgId: string, now: Date): Promise<
 }
 
 /** A move is an ordinary edit, with its post and notifications. Answering again moves nothing. */
-export async function answerZoneCheck(locked: LockedShow, move: string[]): Promise<void> {
+export async function answerZoneCheck(locked: LockedShow, move: string[]): Promise<CheckedTimes> {
   const { tx, show } = locked;
   const chosen = new Set(move);
   const times = (await doubtfulTimes(tx.db, show)).filter(({ id }) => chosen.has(id));
@@ -102,4 +102,6 @@ export async function answerZoneCheck(locked: LockedShow, move: string[]): Promi
 
   await tx.db.deleteFrom('zoneChecks').where('showId', '=', show.id).execute();
   announce(tx, [rooms.managers(show.orgId)], { subject: 'zone-checks' });
+  const after = openTimes(await readItems(tx.db, show.id), await listAssignments(tx.db, show.id));
+  return { instants: Object.fromEntries(after.map(({ id, instant }) => [id, instant])) };
 }

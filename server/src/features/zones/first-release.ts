@@ -1,12 +1,13 @@
 // Version 0.1 used the rules of whichever runtime a time was entered on, and kept no note of which.
 import { periodsOfPackage } from '@crew/core/time/built-in-rules';
+import type { ShowDay } from '@crew/core/time/clock';
 import { carriedTime } from '@crew/core/time/rule-change';
 import { zoneRulesFrom, type ZoneRules } from '@crew/core/time/zone-rules';
 import { isKnownZone, zoneAtOffset } from '@crew/core/time/zones';
 import moment from 'moment-timezone';
 import iana2025 from 'moment-timezone-2025/data/packed/latest.json' with { type: 'json' };
 import type { ShowRow } from '../../access/shows';
-import type { Tx } from '../../store/store';
+import type { Db, Tx } from '../../store/store';
 import { listAssignments } from '../crew/queries';
 import { readItems } from '../schedule/rows';
 import { saveShowEnd } from './carry';
@@ -45,23 +46,34 @@ function ianaNameOf(runtimeName: string, now: string): string {
   );
 }
 
+const ZONED_TABLES = ['venues', 'shows', 'timeEntries'] as const;
+
+async function storedZoneNames(db: Db): Promise<Set<string>> {
+  const moves = await db
+    .selectFrom('scheduleRevisions')
+    .select('details')
+    .where('cause', '=', 'move')
+    .execute();
+  const days: { timezone: string }[] = moves.map(
+    ({ details }) => (JSON.parse(details) as { movedFrom: ShowDay }).movedFrom,
+  );
+  for (const table of ZONED_TABLES)
+    days.push(...(await db.selectFrom(table).select('timezone').distinct().execute()));
+  return new Set(days.map(({ timezone }) => timezone));
+}
+
 /** Its API also took names that only the runtime has, such as "PST". */
 export async function renameUnknownZones({ db, now }: Tx): Promise<void> {
-  for (const table of ['venues', 'shows'] as const) {
-    const zones = await db.selectFrom(table).select('timezone').distinct().execute();
-    for (const { timezone: name } of zones.filter(({ timezone }) => !isKnownZone(timezone))) {
-      const timezone = ianaNameOf(name, now);
+  for (const name of await storedZoneNames(db)) {
+    if (isKnownZone(name)) continue;
+    const timezone = ianaNameOf(name, now);
+    for (const table of ZONED_TABLES) {
       await db.updateTable(table).set({ timezone }).where('timezone', '=', name).execute();
-      await db
-        .updateTable('scheduleRevisions')
-        .set((eb) => ({
-          details: eb.fn('replace', [
-            'details',
-            eb.val(`"timezone":"${name}"`),
-            eb.val(`"timezone":"${timezone}"`),
-          ]),
-        }))
-        .execute();
     }
+    const fields = [name, timezone].map((zone) => `"timezone":"${zone}"`);
+    await db
+      .updateTable('scheduleRevisions')
+      .set((eb) => ({ details: eb.fn('replace', ['details', ...fields.map((field) => eb.val(field))]) }))
+      .execute();
   }
 }

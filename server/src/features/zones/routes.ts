@@ -2,11 +2,11 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { idParams as params } from '@crew/core/fields';
 import { pageOf, wholePage } from '@crew/core/paging';
-import { zoneCheckAnswer, zoneCheckSchema } from '@crew/core/shows/zone-checks';
+import { checkedTimesSchema, zoneCheckAnswer, zoneCheckSchema } from '@crew/core/shows/zone-checks';
 import { ZONE_RULES_HEADER } from '@crew/core/time/zone-rules';
 import { zoneRules } from '@crew/core/time/zones';
 import type { Context } from '../../context';
-import { anyone, managersOnly as config, noContent, type Api } from '../../http/api';
+import { anyone, managersOnly as config, type Api } from '../../http/api';
 import { lockShow, writeAs } from '../shows/lock';
 import { answerZoneCheck, listZoneChecks } from './checks';
 
@@ -38,12 +38,8 @@ export function zoneRoutes(api: Api, context: Context): void {
 
   api.post(
     '/shows/:id/zone-check',
-    { config, schema: { params, body: zoneCheckAnswer, response: noContent } },
-    async ({ actor, params, body }, reply) => {
-      await writeAs(context, actor, async (work) =>
-        answerZoneCheck(await lockShow(work, params.id), body.move),
-      );
-      return reply.code(204).send();
-    },
+    { config, schema: { params, body: zoneCheckAnswer, response: { 200: checkedTimesSchema } } },
+    ({ actor, params, body }) =>
+      writeAs(context, actor, async (work) => answerZoneCheck(await lockShow(work, params.id), body.move)),
   );
 }

@@ -1,5 +1,6 @@
 import { groupedBy } from '@crew/core/grouped-by';
 import { clockTimeOf, type ShowDay } from '@crew/core/time/clock';
+import { isKnownZone } from '@crew/core/time/zones';
 import { sql } from 'kysely';
 import { required, type UntypedDb } from './columns';
 
@@ -47,6 +48,8 @@ function stayOf(start: string, stays: Stay[]): Stay | undefined {
   const startsWithin =
     (hours: number) =>
     (stay: Stay): boolean => {
+      // Names such as "PST" are replaced only after the migrations.
+      if (!isKnownZone(stay.timezone)) return false;
       const clock = clockTimeOf(start, stay);
       return clock >= 0 && clock < hours * HOUR;
     };

@@ -16,13 +16,12 @@ export function ZoneCheckPage(): ReactElement {
   const [leftOut, setLeftOut] = useState<string[]>([]);
 
   async function answer(check: ZoneCheck, move: string[]): Promise<void> {
-    const note = (state: Answer['state'], error?: string): void =>
-      setAnswers((all) => ({ ...all, [check.id]: { move, state, error } }));
+    const note = (outcome: Answer): void => setAnswers((all) => ({ ...all, [check.id]: outcome }));
     hold(check);
-    note('saving');
+    note({ state: 'saving' });
     await answerZoneCheck(check.id, move).then(
-      () => note('saved'),
-      (error: Error) => note('failed', error.message),
+      ({ instants }) => note({ state: 'saved', instants }),
+      (error: Error) => note({ state: 'failed', error: error.message }),
     );
   }
 
@@ -34,8 +33,8 @@ export function ZoneCheckPage(): ReactElement {
           checks.length > 0 ? (
             <Label>
               The clock rules for these places have changed, so a time entered earlier may now read
-              differently than you meant. Compare each show with its advance. The crew is told of any time
-              that you move.
+              differently than you meant. Compare each show with its advance. Moving an item posts in its
+              talkback, as any edit does.
             </Label>
           ) : undefined
         }

@@ -1,5 +1,5 @@
 import { counted } from '@crew/core/counted';
-import type { DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
+import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
 import { formatMinutes } from '@crew/core/time/format';
@@ -18,11 +18,8 @@ import { space } from '@/constants/layout';
 import { useOnline } from '@/lib/connection';
 import { useHourCycle } from '@/lib/preferences';
 
-export interface Answer {
-  move: string[];
-  state: 'saving' | 'saved' | 'failed';
-  error?: string;
-}
+export type Answer =
+  { state: 'saving' } | ({ state: 'saved' } & CheckedTimes) | { state: 'failed'; error: string };
 
 interface Props {
   check: ZoneCheck;
@@ -47,12 +44,14 @@ export function CheckCard({ check, answer, leftOut, onLeaveOut, onAnswer }: Prop
   const title = `${formatDay(check.date)} · ${check.venueName}`;
   const ticked = check.times.filter(({ id }) => !leftOut.includes(id));
   const saved = answer?.state === 'saved' ? answer : undefined;
+  const moved = check.times.filter(({ id, instant }) => (saved?.instants[id] ?? instant) !== instant);
   const decided = answer !== undefined && answer.state !== 'failed';
   const read = (instant: string): string => formatExactTime(instant, check, cycle);
 
   function hintOf({ id, instant, alternative }: DoubtfulTime): string {
     if (!saved) return `Reads ${read(instant)} · move to ${read(alternative)}`;
-    return saved.move.includes(id) ? `Moved to ${read(alternative)}` : `Stays at ${read(instant)}`;
+    const now = saved.instants[id] ?? instant;
+    return `${now === instant ? 'Stays at' : 'Moved to'} ${read(now)}`;
   }
 
   return (
@@ -64,7 +63,7 @@ export function CheckCard({ check, answer, leftOut, onLeaveOut, onAnswer }: Prop
           <View role="status">
             <Badge
               status={saved ? 'green' : 'amber'}
-              label={saved ? `${counted(saved.move.length, 'time')} moved` : 'To check'}
+              label={saved ? `${counted(moved.length, 'time')} moved` : 'To check'}
             />
           </View>
         </Row>
@@ -75,7 +74,7 @@ export function CheckCard({ check, answer, leftOut, onLeaveOut, onAnswer }: Prop
             key={time.id}
             label={time.name}
             hint={hintOf(time)}
-            value={saved ? saved.move.includes(time.id) : ticked.includes(time)}
+            value={(saved ? moved : ticked).includes(time)}
             disabled={decided}
             onChange={(on) => onLeaveOut(on ? leftOut.filter((id) => id !== time.id) : [...leftOut, time.id])}
           />
@@ -96,7 +95,7 @@ export function CheckCard({ check, answer, leftOut, onLeaveOut, onAnswer }: Prop
           onPress={() => onAnswer(ticked.map(({ id }) => id))}
         />
       </Row>
-      {answer?.error && <Banner tone="danger" message={answer.error} />}
+      {answer?.state === 'failed' && <Banner tone="danger" message={answer.error} />}
     </Card>
   );
 }
