@@ -8,6 +8,7 @@ import { io } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { freePort } from '../../../scripts/lib/free-port';
 import { SIGN_INS_BY_NETWORK } from '../../src/features/accounts/limits';
+import { networkOf } from '../../src/features/accounts/networks';
 import { PASSWORD } from '../support/person';
 import { TestServer } from '../support/server';
 import { say } from '../talkback/support';
@@ -100,7 +101,7 @@ describe.each(['caddy', 'nginx'] as const)("the manual's set-up for %s", (name) 
       return (await answer).resume().statusCode;
     }
     for (let taken = 0; taken < SIGN_INS_BY_NETWORK.count; taken++) {
-      await server.context.limiter.take(SIGN_INS_BY_NETWORK, '127.0.0.2');
+      await server.context.limiter.take(SIGN_INS_BY_NETWORK, networkOf(server.context, '127.0.0.2'));
     }
     expect([await signIn('127.0.0.2', '127.0.0.3'), await signIn('127.0.0.3', '127.0.0.2')]).toEqual([
       429, 200,
