@@ -76,3 +76,25 @@ test('the editors of a show, a tour and a day follow other changes and ask about
     .poll(() => pm.get(`/tours/${tour.id}`))
     .toMatchObject({ name: 'Spring, part one', endDate: '2027-04-30' });
 });
+
+test('a member and my profile are not overwritten from an open form', async ({ server, open }) => {
+  const pm = await server.owner();
+  const sam = await pm.invite('Sam Okafor');
+  const page = await open(pm, '/roster');
+  await page.getByRole('button', { name: /Sam Okafor/ }).click();
+  await field(page, 'Department').fill('Audio');
+  await pm.patch(`/members/${sam.memberId}`, { department: 'Lighting', role: 'pm' });
+  await button(page, 'Save').click();
+  await button(page, 'Keep mine').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await sam.get('/me')).member).toMatchObject({ department: 'Audio', role: 'pm' });
+
+  await page.goto('/settings');
+  await field(page, 'Name').fill('Patricia');
+  await field(page, 'Phone').fill('555 0101');
+  await pm.patch('/me', { displayName: 'Pat M' });
+  await button(page, 'Save profile').click();
+  await button(page, 'Keep theirs').click();
+  await expect(field(page, 'Name')).toHaveValue('Pat M');
+  expect((await pm.get('/me')).user).toMatchObject({ displayName: 'Pat M', phone: '555 0101' });
+});

@@ -28,6 +28,11 @@ test('Acceptance check 3: Pin limit', async ({ server, open }) => {
   await expect(page.getByText('Hard hats')).toHaveCount(0);
   await act(page, 'Bus at one', 'Pin');
   await expect(pins(page)).toHaveText(/Bus at one.*No haze.*North dock/);
+
+  await button(pins(page), 'Unpin').first().click();
+  await expect(pins(page)).toHaveText(/Unpinned.*Bus at one.*1 of 2.*No haze.*North dock/);
+  await button(page, 'Fold pins').click();
+  await expect(pins(page)).not.toContainText('Bus at one');
 });
 
 test('Acceptance check 4: Crew cannot pin', async ({ server, open }) => {

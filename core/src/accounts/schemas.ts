@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { basedOnSchema } from '../edits';
 import { email, id, line, optionalLine } from '../fields';
 import { roleSchema, type Role } from '../members/roles';
 import { memberSchema, organisationSchema } from '../members/schemas';
@@ -43,6 +44,20 @@ export interface TokenClaims {
   role?: Role;
 }
 
+const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  /** Empty after signing up by code, until the person gives one. */
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  mailWhenAway: z.boolean(),
+  needsCurrentPassword: z.boolean(),
+  /** The first code sign-in cleared a password that anyone could have set. */
+  passwordCleared: z.boolean(),
+});
+
+export const PROFILE_FIELDS = { displayName: 'name', phone: 'phone number' };
+
 export const profilePatch = z
   .object({
     displayName: line('Name'),
@@ -52,7 +67,8 @@ export const profilePatch = z
     ),
     mailWhenAway: z.boolean(),
   })
-  .partial();
+  .partial()
+  .extend({ basedOn: basedOnSchema(userSchema, PROFILE_FIELDS) });
 export type ProfilePatch = z.infer<typeof profilePatch>;
 
 /** `currentPassword` is not needed by an account without one, or just after signing in by code. */
@@ -79,17 +95,7 @@ export const installationSchema = z.object({
 export type Installation = z.infer<typeof installationSchema>;
 
 export const meSchema = z.object({
-  user: z.object({
-    id: z.string(),
-    email: z.string(),
-    /** Empty after signing up by code, until the person gives one. */
-    displayName: z.string(),
-    phone: z.string().nullable(),
-    mailWhenAway: z.boolean(),
-    needsCurrentPassword: z.boolean(),
-    /** The first code sign-in cleared a password that anyone could have set. */
-    passwordCleared: z.boolean(),
-  }),
+  user: userSchema,
   /** Null before joining an organisation, and after removal from the token's. */
   member: memberSchema.nullable(),
   organisation: organisationSchema.nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { basedOnSchema } from '../edits';
 import { clientId, email, line, optionalLine } from '../fields';
 import { roleSchema } from './roles';
 
@@ -43,7 +44,12 @@ export const inviteInput = z.object({
 });
 export type InviteInput = z.infer<typeof inviteInput>;
 
-export const memberPatch = inviteInput.pick({ role: true, department: true }).partial();
+export const MEMBER_FIELDS = { role: 'role', department: 'department' };
+
+export const memberPatch = inviteInput
+  .pick({ role: true, department: true })
+  .partial()
+  .extend({ basedOn: basedOnSchema(memberSchema, MEMBER_FIELDS) });
 export type MemberPatch = z.infer<typeof memberPatch>;
 
 export const acceptInviteInput = z.object({ code: line('Invite code', 64) });

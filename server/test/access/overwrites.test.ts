@@ -39,30 +39,53 @@ describe.each([
     values: ['Laundry', 'Press at noon'],
     other: { city: 'Oslo' },
   },
-])('two edits of a $kind', ({ make, field, values: [first, second], other }) => {
-  test('both apply to different fields, and the second to one field is refused with the record', async () => {
-    const { path, record: basedOn } = await make();
-    const edit = (fields) => pm.attempt('PATCH', path, { ...fields, basedOn });
-    expect((await edit({ [field]: first })).status).toBe(200);
-    expect((await edit({ [field]: first })).status).toBe(200);
-    const { body: current } = await edit(other);
-    expect(current).toMatchObject({ [field]: first, ...other });
-
-    expect(await edit({ [field]: second })).toEqual({
-      status: 409,
-      body: { message: expect.stringMatching(/^Someone else has just changed the /), current },
-    });
-    expect(await pm.patch(path, { [field]: second, basedOn: current })).toMatchObject({ [field]: second });
-    expect(await pm.patch(path, { [field]: first })).toMatchObject({ [field]: first });
-  });
-
-  test('sent at the same moment let only one through', async () => {
-    for (let round = 0; round < 4; round++) {
+  {
+    kind: 'member',
+    make: async () => {
+      const { memberId } = await pm.invite('Sam');
+      return located('members', await pm.patch(`/members/${memberId}`, {}));
+    },
+    field: 'department',
+    values: ['Audio', 'Lighting'],
+    other: { role: 'pm' },
+  },
+  {
+    kind: 'profile',
+    make: async () => ({ path: '/me', record: (await pm.patch('/me', { displayName: 'Pat' })).user }),
+    recordIn: ({ user }) => user,
+    field: 'displayName',
+    values: ['Pat Morgan', 'Patricia'],
+    other: { phone: '555 0101' },
+  },
+])(
+  'two edits of a $kind',
+  ({ make, recordIn = (answer) => answer, field, values: [first, second], other }) => {
+    test('both apply to different fields, and the second to one field is refused with the record', async () => {
       const { path, record: basedOn } = await make();
-      const answers = await Promise.all(
-        [first, second].map((value) => pm.attempt('PATCH', path, { [field]: value, basedOn })),
-      );
-      expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
-    }
-  });
-});
+      const edit = (fields) => pm.attempt('PATCH', path, { ...fields, basedOn });
+      expect((await edit({ [field]: first })).status).toBe(200);
+      expect((await edit({ [field]: first })).status).toBe(200);
+      const current = recordIn((await edit(other)).body);
+      expect(current).toMatchObject({ [field]: first, ...other });
+
+      expect(await edit({ [field]: second })).toEqual({
+        status: 409,
+        body: { message: expect.stringMatching(/^Someone else has just changed the /), current },
+      });
+      expect(recordIn(await pm.patch(path, { [field]: second, basedOn: current }))).toMatchObject({
+        [field]: second,
+      });
+      expect(recordIn(await pm.patch(path, { [field]: first }))).toMatchObject({ [field]: first });
+    });
+
+    test('sent at the same moment let only one through', async () => {
+      for (let round = 0; round < 4; round++) {
+        const { path, record: basedOn } = await make();
+        const answers = await Promise.all(
+          [first, second].map((value) => pm.attempt('PATCH', path, { [field]: value, basedOn })),
+        );
+        expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+      }
+    });
+  },
+);

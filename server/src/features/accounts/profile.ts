@@ -1,9 +1,11 @@
-import type { Me, ProfilePatch, TokenClaims } from '@crew/core/accounts/schemas';
+import { PROFILE_FIELDS, type Me, type ProfilePatch, type TokenClaims } from '@crew/core/accounts/schemas';
+import { refuseOverwriting } from '@crew/core/edits';
 import { findActor } from '../../access/actor';
 import { accountWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { announce } from '../../realtime/announce';
 import { rooms } from '../../realtime/signals';
+import type { Db } from '../../store/store';
 import { toFlag } from '../../store/tables/flag';
 import { mayOrganisationMail } from '../members/mail-rights';
 import { named } from '../members/names';
@@ -13,20 +15,24 @@ import { announceRoster } from '../members/roster';
 import { needsCurrentPassword } from './passwords';
 import { listMemberships, readUser } from './sessions';
 
+async function readProfile(db: Db, claims: TokenClaims, now: Date): Promise<Me['user']> {
+  const user = await readUser(db, claims);
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    phone: user.phone,
+    mailWhenAway: Boolean(user.mailWhenAway),
+    passwordCleared: Boolean(user.passwordCleared),
+    needsCurrentPassword: await needsCurrentPassword(db, claims, now),
+  };
+}
+
 export function readMe({ store, settings, now }: Context, claims: TokenClaims): Promise<Me> {
   return store.snapshot(async (db) => {
     const actor = await findActor(db, claims, now());
-    const user = await readUser(db, claims);
     return {
-      user: {
-        id: user.id,
-        email: user.email,
-        displayName: user.displayName,
-        phone: user.phone,
-        mailWhenAway: Boolean(user.mailWhenAway),
-        passwordCleared: Boolean(user.passwordCleared),
-        needsCurrentPassword: await needsCurrentPassword(db, claims, now()),
-      },
+      user: await readProfile(db, claims, now()),
       member: actor && (await readMember(db, actor.orgId, actor.memberId)),
       organisation: actor && (await readOrganisation(db, actor.orgId)),
       memberships: await listMemberships(db, claims.sub),
@@ -39,7 +45,11 @@ export function readMe({ store, settings, now }: Context, claims: TokenClaims): 
 export function changeProfile({ store }: Context, claims: TokenClaims, patch: ProfilePatch): Promise<void> {
   const userId = claims.sub;
   return accountWrite(store, claims, async (tx) => {
-    const { mailWhenAway, ...details } = patch;
+    const { mailWhenAway, basedOn, ...details } = patch;
+    refuseOverwriting(PROFILE_FIELDS, await readProfile(tx.db, claims, new Date(tx.now)), {
+      ...details,
+      basedOn,
+    });
     const user = await tx.db
       .updateTable('users')
       .set((eb) => ({

@@ -1,5 +1,6 @@
+import { refuseOverwriting } from '@crew/core/edits';
 import { isManager, type Role } from '@crew/core/members/roles';
-import type { Member, MemberPatch } from '@crew/core/members/schemas';
+import { MEMBER_FIELDS, memberSchema, type Member, type MemberPatch } from '@crew/core/members/schemas';
 import { forbidden, invalid } from '@crew/core/refusal';
 import { requireManager, type Actor } from '../../access/actor';
 import { announce } from '../../realtime/announce';
@@ -55,6 +56,7 @@ async function changeRole(tx: Tx, member: Member, role: Role): Promise<void> {
 
 export async function changeMember(tx: Tx, actor: Actor, id: string, patch: MemberPatch): Promise<Member> {
   const { member } = await openRoster(tx, actor, id);
+  refuseOverwriting(MEMBER_FIELDS, memberSchema.parse(member), patch);
   if (patch.department !== undefined) {
     await tx.db.updateTable('members').set({ department: patch.department }).where('id', '=', id).execute();
     announce(tx, [rooms.member(id)], { subject: 'me' });

@@ -1,12 +1,13 @@
 import { counted } from '@crew/core/counted';
-import { isManager } from '@crew/core/members/roles';
-import { memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
+import { isManager, ROLE_NAMES } from '@crew/core/members/roles';
+import { MEMBER_FIELDS, memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/ChoiceField';
+import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { InviteCode } from '@/components/InviteCode';
 import { Label } from '@/components/Label';
@@ -43,25 +44,29 @@ function useInviteExpiry(member: Member): string | undefined {
 }
 
 export function MemberSheet({ member, mailed, onInvited, onClose }: Props): ReactElement {
+  const editable = { ...member, role: member.role === 'owner' ? undefined : member.role };
   const form = useForm({
     resolver: zodResolver(memberPatch),
-    values: { role: member.role === 'owner' ? undefined : member.role, department: member.department ?? '' },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: { role: editable.role, department: member.department ?? '' },
   });
   const { control } = form;
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
+  const { saveEdit, conflicts } = useRecordEdit({
+    form,
+    live: editable,
+    subject: member.displayName,
+    names: MEMBER_FIELDS,
+    describe: { role: ({ role }) => ROLE_NAMES[role ?? 'owner'] },
+  });
   const expiry = useInviteExpiry(member);
-  const save = useSubmit(form, async ({ role, department }) => {
+  const save = useSubmit(form, async (values) => {
     const demoting = {
       title: `Make ${member.displayName} crew?`,
       message: expiry,
       confirmLabel: 'Make crew',
     };
-    if (expiry && role === 'crew' && !(await askToConfirm(demoting))) return;
-    await editMember(member, {
-      ...(dirtyFields.role && { role }),
-      ...(dirtyFields.department && { department }),
-    });
+    if (expiry && values.role === 'crew' && !(await askToConfirm(demoting))) return;
+    await saveEdit(values, (patch) => editMember(member, patch));
     onClose();
   });
 
@@ -83,6 +88,7 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
         <ChoiceField control={control} name="role" label="Role" options={GRANTED_ROLES} />
       )}
       <TextField control={control} name="department" label="Department" onSubmitEditing={save} />
+      {conflicts}
       {member.role !== 'owner' && <MemberActions member={member} onInvited={onInvited} onClose={onClose} />}
     </Sheet>
   );

@@ -1,8 +1,9 @@
-import { profilePatch } from '@crew/core/accounts/schemas';
+import { PROFILE_FIELDS, profilePatch } from '@crew/core/accounts/schemas';
 import { ROLE_NAMES } from '@crew/core/members/roles';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
@@ -16,13 +17,20 @@ export function ProfileSettings(): ReactElement {
   const { user, member, organisation } = useMe();
   const form = useForm({
     resolver: zodResolver(profilePatch),
-    values: { displayName: user.displayName, phone: user.phone ?? '' },
+    defaultValues: { displayName: user.displayName, phone: user.phone ?? '' },
   });
   useLeaveGuard(form.formState.isDirty);
 
+  const { saveEdit, conflicts } = useRecordEdit({
+    form,
+    live: user,
+    subject: 'your profile',
+    names: PROFILE_FIELDS,
+  });
+
   const save = useSubmit(form, async (profile) => {
-    await saveProfile(profile);
-    form.reset({ ...profile, phone: profile.phone ?? '' });
+    await saveEdit(profile, saveProfile);
+    form.reset(form.getValues());
     showToast('Profile saved');
   });
 
@@ -44,6 +52,7 @@ export function ProfileSettings(): ReactElement {
         autoComplete="tel"
         onSubmitEditing={save}
       />
+      {conflicts}
       <FormButtons control={form.control} onSubmit={save} submitLabel="Save profile" />
     </Section>
   );
