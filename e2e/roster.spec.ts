@@ -104,8 +104,6 @@ test('a removed member stays on the crew list of a show that is over', async ({ 
 });
 
 const openTest = test.extend<{ mail: Awaited<ReturnType<typeof startMailServer>> }>({
-  // Playwright reads a fixture's needs from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   mail: async ({}, use) => {
     const mail = await startMailServer();
     await use(mail);
