@@ -1,7 +1,7 @@
 import { MAIL_KEPT_HOURS, type MailProblem } from '@crew/core/mail/problems';
 import { later } from '@crew/core/time/instants';
 import { LRUCache } from 'lru-cache';
-import { announce } from '../realtime/announce';
+import { publish } from '../realtime/publish';
 import { rooms } from '../realtime/signals';
 import type { Db, Store, Tx } from '../store/store';
 import type { MailFailure } from './failure';
@@ -14,9 +14,9 @@ export interface Recipient {
 
 const LOG_AGAIN_MS = 60_000;
 
-function announceProblems(tx: Tx, changed: { orgId: string }[]): void {
+function publishProblems(tx: Tx, changed: { orgId: string }[]): void {
   const to = [...new Set(changed.map(({ orgId }) => rooms.managers(orgId)))];
-  if (to.length > 0) announce(tx, to, { subject: 'mail-problems' });
+  if (to.length > 0) publish(tx, to, { subject: 'mail-problems' });
 }
 
 /** Tells the operator, in the log, and production managers, in the app, that mail is failing. */
@@ -46,7 +46,7 @@ export class MailProblems {
         .values(members.map((member) => ({ ...member, ...problem })))
         .onConflict((known) => known.column('memberId').doUpdateSet(problem))
         .execute();
-      announceProblems(tx, members);
+      publishProblems(tx, members);
     });
   }
 
@@ -68,7 +68,7 @@ export class MailProblems {
     await this.store.write(async (tx) => {
       const memberIds = solved.map(({ memberId }) => memberId);
       await tx.db.deleteFrom('mailProblems').where('memberId', 'in', memberIds).execute();
-      announceProblems(tx, solved);
+      publishProblems(tx, solved);
     });
   }
 }

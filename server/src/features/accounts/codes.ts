@@ -4,7 +4,7 @@ import { invalid, Refusal } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import { accountWrite, lockAccount } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { isOpenToAnyone } from '../../settings';
 import type { Tx } from '../../store/store';
@@ -124,7 +124,7 @@ export async function proveAddress(
     if (!(await spendCode(tx, email, tokens.digest(email + code), network))) return false;
     await tx.db.updateTable('users').set({ emailProven: 1 }).where('id', '=', id).execute();
     const managers = (await listMemberships(tx.db, id)).map(({ orgId }) => rooms.managers(orgId));
-    announce(tx, [rooms.user(id), ...managers], { subject: 'me' });
+    publish(tx, [rooms.user(id), ...managers], { subject: 'me' });
     return true;
   });
   if (!proven) throw invalid(WRONG_CODE);

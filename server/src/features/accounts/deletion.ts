@@ -5,7 +5,7 @@ import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import { named } from '../members/names';
 import { readOrganisation } from '../members/queries';
-import { announceRoster, endMembership } from '../members/roster';
+import { publishRoster, endMembership } from '../members/roster';
 import { listMemberships, readUser } from './sessions';
 
 /** Messages and hours stay with each organisation under the person's name, as after a removal. */
@@ -25,7 +25,7 @@ export async function deleteAccount(tx: Tx, claims: TokenClaims): Promise<void> 
       throw invalid(`You own ${name}. Hand it over in Roster, or delete it in Settings, first`);
     }
     await endMembership(tx, member);
-    announceRoster(tx, member.orgId);
+    publishRoster(tx, member.orgId);
   }
   await tx.db
     .updateTable('members')

@@ -3,7 +3,7 @@ import { refuseOverwriting } from '@crew/core/edits';
 import { findActor } from '../../access/actor';
 import { accountWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db } from '../../store/store';
 import { toFlag } from '../../store/tables/flag';
@@ -11,7 +11,7 @@ import { mayOrganisationMail } from '../members/mail-rights';
 import { named } from '../members/names';
 import { mayCreateOrganisation } from '../members/organisations';
 import { readMember, readOrganisation } from '../members/queries';
-import { announceRoster } from '../members/roster';
+import { publishRoster } from '../members/roster';
 import { needsCurrentPassword } from './passwords';
 import { listMemberships, readUser } from './sessions';
 
@@ -66,7 +66,7 @@ export function changeProfile({ store }: Context, claims: TokenClaims, patch: Pr
       .where('status', '=', 'active')
       .returning('orgId')
       .execute();
-    for (const { orgId } of memberships) announceRoster(tx, orgId);
-    announce(tx, [rooms.user(userId)], { subject: 'me' });
+    for (const { orgId } of memberships) publishRoster(tx, orgId);
+    publish(tx, [rooms.user(userId)], { subject: 'me' });
   });
 }

@@ -14,7 +14,7 @@ import { invalid, notFound } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
 import { later } from '@crew/core/time/instants';
 import type { ShowRow } from '../../access/shows';
-import { announce, announceToShow } from '../../realtime/announce';
+import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
@@ -36,12 +36,12 @@ function followColumns({ follows }: CallInput): { followsItemId: string | null; 
 }
 
 /** After these members have come onto a show or left it. */
-async function announceCrewChange(tx: Tx, show: ShowRow, memberIds: string[]): Promise<void> {
+async function publishCrewChange(tx: Tx, show: ShowRow, memberIds: string[]): Promise<void> {
   await recountAnnouncements(tx, [await lockThread(tx, show.threadId)]);
-  await announceToShow(tx, show, ['crew', 'schedule-views']);
-  announce(tx, memberIds.map(rooms.member), { subject: 'shows', showId: show.id });
-  announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
-  if (show.tourId) announce(tx, memberIds.map(rooms.member), { subject: 'tours' });
+  await publishToShow(tx, show, ['crew', 'schedule-views']);
+  publish(tx, memberIds.map(rooms.member), { subject: 'shows', showId: show.id });
+  publish(tx, memberIds.map(rooms.member), { subject: 'inbox' });
+  if (show.tourId) publish(tx, memberIds.map(rooms.member), { subject: 'tours' });
 }
 
 async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[]): Promise<void> {
@@ -85,7 +85,7 @@ export async function assignCrew(open: OpenSchedule, inputs: AssignmentInput[]):
     ...followColumns(input),
   }));
   await insertAll(tx.db, 'assignments', rows).execute();
-  await announceCrewChange(tx, show, memberIds);
+  await publishCrewChange(tx, show, memberIds);
 
   const assigned = (await listAssignments(tx.db, show.id)).filter(({ memberId }) =>
     memberIds.includes(memberId),
@@ -118,7 +118,7 @@ export async function changeAssignment(
     }))
     .where('id', '=', id)
     .execute();
-  if (callTime === call.callTime) await announceToShow(tx, show, ['crew']);
+  if (callTime === call.callTime) await publishToShow(tx, show, ['crew']);
   else await retimeCalls(open, [{ call, callTime }]);
   return readAssignment(tx.db, show.id, id);
 }
@@ -137,7 +137,7 @@ export async function unassign(locked: LockedShow, id: string): Promise<void> {
   const { role } = await readMember(tx.db, show.orgId, memberId);
   if (!isManager(role))
     tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(show.threadId)] });
-  await announceCrewChange(tx, show, [memberId]);
+  await publishCrewChange(tx, show, [memberId]);
   if (callTime >= tx.now)
     await tellOfCalls(locked, [{ call, callTime }], () => 'You are no longer on this show');
 }

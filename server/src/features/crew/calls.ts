@@ -3,7 +3,7 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { zoneAbbreviation } from '@crew/core/time/zones';
-import { announce, announceToShow } from '../../realtime/announce';
+import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import { showTitle } from '../notifications/audience';
@@ -59,9 +59,9 @@ export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Pr
       })),
     )
     .execute();
-  await announceToShow(tx, show, ['crew']);
+  await publishToShow(tx, show, ['crew']);
   const owners = changes.map(({ call }) => rooms.member(call.memberId));
-  announce(tx, owners, { subject: 'shows', showId: show.id });
+  publish(tx, owners, { subject: 'shows', showId: show.id });
   await tellOfCalls(locked, changes, (time) => `Your call is now ${time}`);
 }
 

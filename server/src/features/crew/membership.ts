@@ -1,7 +1,7 @@
 import type { Member } from '@crew/core/members/schemas';
 import { sql } from 'kysely';
 import type { ShowRow } from '../../access/shows';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
@@ -30,7 +30,7 @@ async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
     tx,
     counted.flatMap(({ threadId }) => threads.get(threadId) ?? []),
   );
-  announce(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
+  publish(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
 }
 
 /** Whoever was assigned may still submit a show's hours. */

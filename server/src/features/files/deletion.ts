@@ -4,7 +4,7 @@ import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { announceToShow } from '../../realtime/announce';
+import { publishToShow } from '../../realtime/publish';
 import { detachFile } from '../talkback/attachments';
 import { readFile } from './queries';
 import { removeBytes } from './storage';
@@ -17,7 +17,7 @@ export async function deleteFile({ store, folder }: Context, actor: Actor, id: s
     }
     const show = await requireShow(tx.db, actor, { id: file.showId });
     await detachFile(tx, show.threadId, id);
-    await announceToShow(tx, show, ['files']);
+    await publishToShow(tx, show, ['files']);
     return tx.db.deleteFrom('files').where('id', '=', id).returning('storageKey').executeTakeFirst();
   });
   if (deleted) await removeBytes(folder, deleted.storageKey);

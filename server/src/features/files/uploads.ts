@@ -12,7 +12,7 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
-import { announceToShow } from '../../realtime/announce';
+import { publishToShow } from '../../realtime/publish';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { readFile } from './queries';
@@ -41,8 +41,8 @@ interface Attempt extends Holder {
 
 const leastBytes = ({ declaredBytes }: Upload): number => Math.max(0, declaredBytes - ENVELOPE_BYTES);
 
-const announceFiles = (tx: Tx, { showId, orgId }: Attempt): Promise<void> =>
-  announceToShow(tx, { id: showId, orgId }, ['files']);
+const publishFiles = (tx: Tx, { showId, orgId }: Attempt): Promise<void> =>
+  publishToShow(tx, { id: showId, orgId }, ['files']);
 
 /** Lists the file as uploading. A repeated `clientId` takes over its earlier record, unless that is ready. */
 async function begin(
@@ -84,7 +84,7 @@ async function begin(
   const file = await selectMine.executeTakeFirstOrThrow();
   if (file.status === 'ready') await releaseStorage(tx, fresh.storageKey);
   if (file.showId !== showId) throw invalid('That clientId was used for a file of another show');
-  await announceFiles(tx, file);
+  await publishFiles(tx, file);
   return file;
 }
 
@@ -105,7 +105,7 @@ async function finish(
     .where('id', '=', attempt.id)
     .where('status', '!=', 'ready')
     .executeTakeFirstOrThrow();
-  await announceFiles(tx, attempt);
+  await publishFiles(tx, attempt);
   return numUpdatedRows > 0;
 }
 
@@ -129,7 +129,7 @@ async function abandon(
         .where((eb) => eb.and(isThisAttempt))
         .execute();
     await releaseStorage(tx, attempt.storageKey);
-    await announceFiles(tx, attempt);
+    await publishFiles(tx, attempt);
   });
   const inUse = await store.db
     .selectFrom('files')

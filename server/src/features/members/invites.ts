@@ -25,7 +25,7 @@ import { mayOrganisationMail } from './mail-rights';
 import { named } from './names';
 import { join } from './organisations';
 import { readMember, readOrganisation } from './queries';
-import { announceRoster, lockRoster } from './roster';
+import { publishRoster, lockRoster } from './roster';
 
 // No 0, O, 1, I or L, since a code may be read out over a noisy stage.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -77,7 +77,7 @@ async function sendInvite(
   await limiter.take(INVITES_BY_ORGANISATION, actor.orgId);
   const member = await checkedWrite(store, actor, async (tx) => {
     const id = await save(tx);
-    announceRoster(tx, actor.orgId);
+    publishRoster(tx, actor.orgId);
     return readMember(tx.db, actor.orgId, id);
   });
   const mayMail = mailer.configured && (await mayOrganisationMail(store.db, settings, actor.orgId));
@@ -206,7 +206,7 @@ export async function acceptInvite(
       .where('id', '=', id)
       .execute();
     await joinAssignedShows(tx, id, invited.id);
-    announceRoster(tx, orgId);
+    publishRoster(tx, orgId);
     return { id, orgId };
   });
 }

@@ -3,7 +3,7 @@ import type { Actor } from '../../access/actor';
 import { rightsWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { inTurns } from '../../in-turns';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { removeBytes } from '../files/storage';
 import { readMember, readOrganisation } from './queries';
@@ -34,7 +34,7 @@ export async function deleteOrganisation(
       .set({ status: 'removed', inviteCode: null, inviteExpiresAt: null })
       .where('orgId', '=', orgId)
       .execute();
-    announce(tx, [rooms.user(actor.userId)], { subject: 'me' });
+    publish(tx, [rooms.user(actor.userId)], { subject: 'me' });
     tx.signal({ type: 'drop', who: rooms.member(actor.memberId) });
   });
   await erase(context, orgId);

@@ -3,7 +3,7 @@ import { isManager, type Role } from '@crew/core/members/roles';
 import { MEMBER_FIELDS, memberSchema, type Member, type MemberPatch } from '@crew/core/members/schemas';
 import { forbidden, invalid } from '@crew/core/refusal';
 import { requireManager, type Actor } from '../../access/actor';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
@@ -19,9 +19,9 @@ export async function lockRoster(tx: Tx, orgId: string): Promise<void> {
 }
 
 /** Names and departments also show on every show's crew list. */
-export function announceRoster(tx: Tx, orgId: string): void {
-  announce(tx, [rooms.managers(orgId)], { subject: 'members' });
-  announce(tx, [rooms.organisation(orgId)], { subject: 'crew' });
+export function publishRoster(tx: Tx, orgId: string): void {
+  publish(tx, [rooms.managers(orgId)], { subject: 'members' });
+  publish(tx, [rooms.organisation(orgId)], { subject: 'crew' });
 }
 
 /** Reads both people afresh under the lock, since either role may just have changed. */
@@ -29,7 +29,7 @@ async function openRoster(tx: Tx, actor: Actor, id: string): Promise<{ me: Membe
   await lockRoster(tx, actor.orgId);
   const me = await readMember(tx.db, actor.orgId, actor.memberId);
   requireManager({ ...actor, role: me.role });
-  announceRoster(tx, actor.orgId);
+  publishRoster(tx, actor.orgId);
   return { me, member: await readMember(tx.db, actor.orgId, id) };
 }
 
@@ -49,7 +49,7 @@ async function endManagerRights(tx: Tx, member: Standing): Promise<void> {
 async function changeRole(tx: Tx, member: Member, role: Role): Promise<void> {
   await tx.db.updateTable('members').set({ role }).where('id', '=', member.id).execute();
   if (!isManager(role)) await endManagerRights(tx, member);
-  announce(tx, [rooms.member(member.id)], { subject: 'me' });
+  publish(tx, [rooms.member(member.id)], { subject: 'me' });
   // Its sockets are in the rooms of the old role.
   if (isManager(role) !== isManager(member.role)) tx.signal({ type: 'drop', who: rooms.member(member.id) });
 }
@@ -59,7 +59,7 @@ export async function changeMember(tx: Tx, actor: Actor, id: string, patch: Memb
   refuseOverwriting(MEMBER_FIELDS, memberSchema.parse(member), patch);
   if (patch.department !== undefined) {
     await tx.db.updateTable('members').set({ department: patch.department }).where('id', '=', id).execute();
-    announce(tx, [rooms.member(id)], { subject: 'me' });
+    publish(tx, [rooms.member(id)], { subject: 'me' });
   }
   if (patch.role && patch.role !== member.role) {
     if (member.role === 'owner') throw forbidden("The owner's role changes only by handing over ownership");
@@ -76,7 +76,7 @@ export async function endMembership(tx: Tx, member: Standing): Promise<void> {
     .where('id', '=', member.id)
     .execute();
   // For their devices that have another organisation open.
-  if (member.userId) announce(tx, [rooms.user(member.userId)], { subject: 'me' });
+  if (member.userId) publish(tx, [rooms.user(member.userId)], { subject: 'me' });
   tx.signal({ type: 'drop', who: rooms.member(member.id) });
   await endFeed(tx, member.id);
   await endManagerRights(tx, member);

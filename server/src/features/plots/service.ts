@@ -3,14 +3,14 @@ import { plotSchema, type NewPlotInput, type PlotPatch, type StagePlot } from '@
 import { conflict } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
-import { announceToShow } from '../../realtime/announce';
+import { publishToShow } from '../../realtime/publish';
 import { repeatableId } from '../../repeatable-id';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { plotOf, readPlot } from './queries';
 
-function announcePlots(tx: Tx, { orgId }: Actor, showId: string): Promise<void> {
-  return announceToShow(tx, { id: showId, orgId }, ['plots']);
+function publishPlots(tx: Tx, { orgId }: Actor, showId: string): Promise<void> {
+  return publishToShow(tx, { id: showId, orgId }, ['plots']);
 }
 
 export async function createPlot(
@@ -29,7 +29,7 @@ export async function createPlot(
     // A repeat must not wipe out what someone has drawn since.
     .onConflict((repeat) => repeat.column('id').doUpdateSet(content).where('plots.version', '=', 1))
     .execute();
-  await announcePlots(tx, actor, showId);
+  await publishPlots(tx, actor, showId);
   return readPlot(tx.db, actor, id);
 }
 
@@ -54,12 +54,12 @@ export async function savePlot(tx: Tx, actor: Actor, id: string, patch: PlotPatc
       plotSchema.parse(await readPlot(tx.db, actor, id)),
     );
   }
-  await announcePlots(tx, actor, before.showId);
+  await publishPlots(tx, actor, before.showId);
   return plotOf(saved);
 }
 
 export async function deletePlot(tx: Tx, actor: Actor, id: string): Promise<void> {
   const { showId } = await readPlot(tx.db, actor, id);
   await tx.db.deleteFrom('plots').where('id', '=', id).execute();
-  await announcePlots(tx, actor, showId);
+  await publishPlots(tx, actor, showId);
 }

@@ -3,7 +3,7 @@ import { invalid } from '@crew/core/refusal';
 import { scheduleEnd } from '@crew/core/schedule/items';
 import { showOverAt } from '@crew/core/shows/over';
 import type { ShowRow } from '../../access/shows';
-import { announceToShow } from '../../realtime/announce';
+import { publishToShow } from '../../realtime/publish';
 import { retimeCalls } from '../crew/calls';
 import { listAssignments } from '../crew/queries';
 import type { LockedShow } from '../shows/lock';
@@ -67,7 +67,7 @@ export async function changeSchedule(
   }
   await (movedFrom ? endBurst(after) : postTimeChanges(after, items, changes));
 
-  await announceToShow(tx, after.show, [
+  await publishToShow(tx, after.show, [
     'schedule',
     'schedule-views',
     ...(remove.length > 0 || after.show.scheduleEndsAt !== open.show.scheduleEndsAt

@@ -3,7 +3,7 @@ import { netChanges, type RevisionSince } from '@crew/core/schedule/unseen';
 import type { Viewer } from '../../access/actor';
 import { requireShow, type ShowRow } from '../../access/shows';
 import { giveWay } from '../../in-turns';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db, Store } from '../../store/store';
 import { selectCrew } from '../crew/queries';
@@ -40,8 +40,8 @@ export async function markSeen(locked: LockedShow, claimed: number): Promise<voi
   const seen = await readSeenRevision(tx.db, show.id, actor.memberId);
   if (seen !== null && seen >= revision) return;
   await saveView(locked, revision);
-  announce(tx, [rooms.managers(show.orgId)], { subject: 'schedule-views', showId: show.id });
-  announce(tx, [rooms.member(actor.memberId)], { subject: 'schedule', showId: show.id });
+  publish(tx, [rooms.managers(show.orgId)], { subject: 'schedule-views', showId: show.id });
+  publish(tx, [rooms.member(actor.memberId)], { subject: 'schedule', showId: show.id });
 }
 
 /** Whoever made the latest revision has seen it, unless they have yet to see someone else's. */

@@ -13,7 +13,7 @@ import {
 } from '@crew/core/shows/schemas';
 import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
-import { announce, announceToOrganisation, announceToShow } from '../../realtime/announce';
+import { publish, publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
 import { requireRoom } from '../../store/record-limits';
@@ -34,9 +34,9 @@ async function fitTour(
 }
 
 /** Who may read a tour's travel days depends on how many shows it has. */
-function announceTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): void {
+function publishTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): void {
   const touring = states.find(({ tourId }) => tourId);
-  if (touring) announceToOrganisation(tx, touring, ['tours']);
+  if (touring) publishToOrganisation(tx, touring, ['tours']);
 }
 
 /** Its creator follows it, and is not assigned. A repeated `clientId` answers with the first show. */
@@ -67,8 +67,8 @@ export async function createShow(
     .executeTakeFirst();
   if (!show) return { ...(await lockShow(work, id)), isRepeat: true };
   await createThread(tx, show);
-  announceTourShows(tx, show);
-  announce(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
+  publishTourShows(tx, show);
+  publish(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
   await setFollowing({ ...work, show }, true);
   return { ...work, show, isRepeat: false };
 }
@@ -85,8 +85,8 @@ export async function setFollowing({ tx, actor, show }: LockedShow, following: b
         .deleteFrom('showFollows')
         .where((eb) => eb.and(follow))
         .execute());
-  announce(tx, [rooms.member(actor.memberId)], { subject: 'shows', showId: show.id });
-  announce(tx, [rooms.member(actor.memberId)], { subject: 'inbox' });
+  publish(tx, [rooms.member(actor.memberId)], { subject: 'shows', showId: show.id });
+  publish(tx, [rooms.member(actor.memberId)], { subject: 'inbox' });
 }
 
 async function postShowChange(
@@ -132,8 +132,8 @@ export async function reviseShow(
   if (moves) await carryScheduleAndCalls({ ...locked, show }, { from: locked.show, to: day, settler });
   const after = await readShow(tx.db, actor, show.id);
   await postShowChange(locked, before, after);
-  await announceToShow(tx, show, ['shows', 'crew', 'inbox']);
-  if (tourId !== before.tourId || status !== before.status) announceTourShows(tx, before, after);
+  await publishToShow(tx, show, ['shows', 'crew', 'inbox']);
+  if (tourId !== before.tourId || status !== before.status) publishTourShows(tx, before, after);
   return after;
 }
 
@@ -160,8 +160,8 @@ export async function deleteShow({ tx, show }: LockedShow): Promise<void> {
       `This show has ${new Intl.ListFormat('en-GB').format(kept)}, so it cannot be deleted. Cancel it instead`,
     );
   }
-  await announceToShow(tx, show, ['shows', 'inbox']);
-  announceTourShows(tx, show);
+  await publishToShow(tx, show, ['shows', 'inbox']);
+  publishTourShows(tx, show);
   const thread = rooms.thread(show.threadId);
   tx.signal({ type: 'leave', who: thread, rooms: [thread] });
   await tx.db.deleteFrom('shows').where('id', '=', show.id).execute();

@@ -1,7 +1,7 @@
 import { invalid } from '@crew/core/refusal';
 import type { Confirmation } from '@crew/core/talkback/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
@@ -50,19 +50,19 @@ export async function recountAnnouncements(tx: Tx, threads: LockedThread[]): Pro
     await thread.publish('confirmation');
   }
   const crewIds = new Set(changed.flatMap((audience) => audience.crewIds));
-  if (changed.length > 0) announceOwedOn(tx, changed, [...crewIds]);
+  if (changed.length > 0) publishOwedOn(tx, changed, [...crewIds]);
 }
 
-function announceOwedOn(tx: Tx, shows: Audience[], memberIds: string[]): void {
-  announce(tx, memberIds.map(rooms.member), { subject: 'inbox' });
+function publishOwedOn(tx: Tx, shows: Audience[], memberIds: string[]): void {
+  publish(tx, memberIds.map(rooms.member), { subject: 'inbox' });
   for (const { orgId, showId } of shows) {
-    announce(tx, [rooms.managers(orgId)], { subject: 'confirmations', showId });
+    publish(tx, [rooms.managers(orgId)], { subject: 'confirmations', showId });
   }
 }
 
 /** What these members owe has changed, and with it the production managers' lists. */
-export function announceOwed(tx: Tx, { audience }: LockedThread, memberIds: string[]): void {
-  announceOwedOn(tx, [audience], memberIds);
+export function publishOwed(tx: Tx, { audience }: LockedThread, memberIds: string[]): void {
+  publishOwedOn(tx, [audience], memberIds);
 }
 
 export function requireAnnouncement(message: Pick<MessageRow, 'kind'>): void {

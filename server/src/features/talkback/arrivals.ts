@@ -4,7 +4,7 @@ import { DAY_TURNS_AT, earliestInstant, startOfDay } from '@crew/core/time/clock
 import { DAY_MINUTES } from '@crew/core/time/dates';
 import { sql, type SqlBool } from 'kysely';
 import type { ShowRow } from '../../access/shows';
-import { announce, roomsOfShow } from '../../realtime/announce';
+import { publish, roomsOfShow } from '../../realtime/publish';
 import type { Db, Tx } from '../../store/store';
 import type { Audience } from '../notifications/audience';
 import type { MessageRow } from './rows';
@@ -32,11 +32,7 @@ export function listArrivals(db: Db, show: ShowRow): Promise<Arrival[]> {
 }
 
 /** Call when a message is sent or deleted. */
-export function announceArrival(
-  tx: Tx,
-  audience: Audience,
-  message: Pick<MessageRow, 'kind' | 'body'>,
-): void {
+export function publishArrival(tx: Tx, audience: Audience, message: Pick<MessageRow, 'kind' | 'body'>): void {
   if (message.kind !== 'quick' || !ARRIVAL_REPLIES.includes(message.body)) return;
-  announce(tx, roomsOfShow(audience), { subject: 'arrivals', showId: audience.showId });
+  publish(tx, roomsOfShow(audience), { subject: 'arrivals', showId: audience.showId });
 }

@@ -1,7 +1,7 @@
 import { quoteOf } from '@crew/core/talkback/rules';
-import { announce, roomsOfShow } from '../../realtime/announce';
+import { publish, roomsOfShow } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
-import { announceUnread } from './message-notifications';
+import { publishUnread } from './message-notifications';
 import { toMessage, wordsColumn, type MessageRow } from './rows';
 import { lockThread, type LockedThread } from './threads';
 
@@ -22,7 +22,7 @@ export async function detachFile(tx: Tx, threadId: string, fileId: string): Prom
   const thread = await lockThread(tx, threadId);
   if (!(await takeFromMessages(tx, thread, fileId))) return;
   await thread.publish('message');
-  announceUnread(tx, threadId, thread.audience.memberIds);
+  publishUnread(tx, threadId, thread.audience.memberIds);
 }
 
 /**
@@ -44,6 +44,6 @@ export async function deleteOwnFile(
   if (!file) return undefined;
   await takeFromMessages(tx, thread, fileId);
   await tx.db.deleteFrom('files').where('id', '=', fileId).execute();
-  announce(tx, roomsOfShow(thread.audience), { subject: 'files', showId: thread.audience.showId });
+  publish(tx, roomsOfShow(thread.audience), { subject: 'files', showId: thread.audience.showId });
   return file.storageKey;
 }

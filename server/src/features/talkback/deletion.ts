@@ -3,15 +3,15 @@ import { mayDelete } from '@crew/core/talkback/rules';
 import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { roomsOfShow } from '../../realtime/announce';
+import { roomsOfShow } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
 import { removeBytes } from '../files/storage';
-import { announceOwed } from './announcements';
-import { announceArrival } from './arrivals';
+import { publishOwed } from './announcements';
+import { publishArrival } from './arrivals';
 import { deleteOwnFile } from './attachments';
 import { eraseMessage } from './erase';
 import { lockMessage } from './lock-message';
-import { announceUnread } from './message-notifications';
+import { publishUnread } from './message-notifications';
 
 export async function deleteMessage({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
   const storageKey = await checkedWrite(store, actor, (tx) => withdraw(tx, actor, id));
@@ -37,8 +37,8 @@ async function withdraw(tx: Tx, actor: Actor, id: string): Promise<string | unde
   const { memberIds, crewIds } = thread.audience;
   const to = roomsOfShow(thread.audience);
   tx.signal({ type: 'emit', to, event: 'withdrawn', payload: { threadId: thread.id, ids: [id] } });
-  announceUnread(tx, thread.id, memberIds);
-  announceArrival(tx, thread.audience, message);
-  if (message.kind === 'announcement') announceOwed(tx, thread, crewIds);
+  publishUnread(tx, thread.id, memberIds);
+  publishArrival(tx, thread.audience, message);
+  if (message.kind === 'announcement') publishOwed(tx, thread, crewIds);
   return storageKey;
 }

@@ -6,7 +6,7 @@ import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import type { Audience } from '../notifications/audience';
 import { notify, type Reach } from '../notifications/notify';
-import { announceOwed } from './announcements';
+import { publishOwed } from './announcements';
 import type { LockedThread } from './threads';
 
 export function notificationOf(kind: NotificationKind, audience: Audience, message: Message): Notification {
@@ -57,7 +57,7 @@ export async function notifyOfMessages(
       const notification = notificationOf(isAnnouncement ? 'announcement' : 'mention', audience, message);
       await notify(tx, reach, others, notification, { mailText: mailTextOf(message) });
     }
-    if (isAnnouncement) announceOwed(tx, thread, audience.crewIds);
+    if (isAnnouncement) publishOwed(tx, thread, audience.crewIds);
     else plain.push({ message, told: others.concat(message.senderId ?? []).map(rooms.member) });
   }
 
@@ -73,6 +73,6 @@ export async function notifyOfMessages(
   tellOfPlain(true, 'unread', () => ({ threadId }));
 }
 
-export function announceUnread(tx: Tx, threadId: string, memberIds: string[]): void {
+export function publishUnread(tx: Tx, threadId: string, memberIds: string[]): void {
   tx.signal({ type: 'emit', to: memberIds.map(rooms.member), event: 'unread', payload: { threadId } });
 }

@@ -7,7 +7,7 @@ import { rooms } from '../../realtime/signals';
 import { orRefusal } from '../../store/shared-commit';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { announceOwed, recount, requireAnnouncement } from './announcements';
+import { publishOwed, recount, requireAnnouncement } from './announcements';
 import { toOwnMessage, type MessageRow } from './rows';
 import { lockThreads, type LockedThread } from './threads';
 
@@ -109,7 +109,7 @@ async function saveReceipts(
     const messageIds = [...new Set(confirmed.map(({ messageId }) => messageId))];
     if (messageIds.length > 0) recounted.push(...(await recount(tx, thread, messageIds)));
     await thread.publish('confirmation');
-    announceOwed(
+    publishOwed(
       tx,
       thread,
       confirmed.map(({ memberId }) => memberId),

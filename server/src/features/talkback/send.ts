@@ -17,7 +17,7 @@ import { orRefusal } from '../../store/shared-commit';
 import type { Db, Tx } from '../../store/store';
 import { listPeople } from '../notifications/audience';
 import { countCrew } from './announcements';
-import { announceArrival } from './arrivals';
+import { publishArrival } from './arrivals';
 import { notifyOfMessages, type Sent } from './message-notifications';
 import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from './rows';
 import { lockThreads, type LockedThread, type NewMessage } from './threads';
@@ -76,7 +76,7 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
   for (const [thread, sent] of groupedBy(added, ({ thread }) => thread)) {
     await thread.publish('message');
     await notifyOfMessages(tx, context, thread, sent);
-    for (const { message } of sent) announceArrival(tx, thread.audience, message);
+    for (const { message } of sent) publishArrival(tx, thread.audience, message);
   }
   return answers;
 }

@@ -4,7 +4,7 @@ import { quoteOf } from '@crew/core/talkback/rules';
 import type { Tx } from '../../store/store';
 import { notify, type Reach } from '../notifications/notify';
 import { eraseMessage } from './erase';
-import { announceUnread } from './message-notifications';
+import { publishUnread } from './message-notifications';
 import { toMessage, wordsColumn } from './rows';
 import { lockThread, type ThreadOwner } from './threads';
 
@@ -69,6 +69,6 @@ export async function writeSystemPost(
     // Those who were away for the whole run of changes missed nothing if it came to nothing.
     await notify(tx, reach, others, notification, { affects: post && affects });
   }
-  announceUnread(tx, thread.id, [byMemberId]);
+  publishUnread(tx, thread.id, [byMemberId]);
   return post?.id ?? null;
 }

@@ -6,7 +6,7 @@ import { isOneOf } from '../../store/plans';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { toFlag, type Flag } from '../../store/tables/flag';
-import { announceUnread } from './message-notifications';
+import { publishUnread } from './message-notifications';
 import { selectMyThreads } from './my-threads';
 import { requireThread } from './reads';
 
@@ -87,7 +87,7 @@ export async function markSeen(tx: Tx, actor: Actor, threadId: string, position:
         .where('threadMembers.readPosition', '<', seen),
     )
     .executeTakeFirst();
-  if (numInsertedOrUpdatedRows) announceUnread(tx, threadId, [actor.memberId]);
+  if (numInsertedOrUpdatedRows) publishUnread(tx, threadId, [actor.memberId]);
 }
 
 export async function setMuted(
@@ -103,6 +103,6 @@ export async function setMuted(
     .values({ threadId, memberId: actor.memberId, muted })
     .onConflict((conflict) => conflict.columns(['threadId', 'memberId']).doUpdateSet({ muted }))
     .execute();
-  announceUnread(tx, threadId, [actor.memberId]);
+  publishUnread(tx, threadId, [actor.memberId]);
   return { ...status, muted: isMuted };
 }

@@ -8,7 +8,7 @@ import { formatDay } from '@crew/core/time/dates';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { Actor } from '../../access/actor';
 import type { Context } from '../../context';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
@@ -42,7 +42,7 @@ export async function saveTemplate(work: Work, { name, showId, clientId }: Templ
   const { show } = await lockShow(work, showId);
   const rows = (await readItems(tx.db, show.id)).map((item) => rowOfItem(item, show));
   if (rows.length === 0) throw invalid('This show has no schedule to save yet');
-  announce(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
+  publish(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
   const id = repeatableId(actor, clientId);
   await requireRoom(tx, 'templates', { id, orgId: actor.orgId });
   await tx.db.deleteFrom('templates').where('id', '=', id).execute();
@@ -64,7 +64,7 @@ export async function saveTemplate(work: Work, { name, showId, clientId }: Templ
 }
 
 export async function deleteTemplate({ tx, actor: { orgId } }: Work, id: string): Promise<void> {
-  announce(tx, [rooms.managers(orgId)], { subject: 'templates' });
+  publish(tx, [rooms.managers(orgId)], { subject: 'templates' });
   await tx.db
     .deleteFrom('templates')
     .where((eb) => eb.and({ id, orgId }))

@@ -15,7 +15,7 @@ import {
 } from '@crew/core/timesheets/schemas';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
 import { requireRoom } from '../../store/record-limits';
@@ -29,8 +29,8 @@ import { dayWorked } from './worked-day';
 
 type StoredEntry = Tables['timeEntries'];
 
-function announceEntries(tx: Tx, { orgId, memberId }: { orgId: string; memberId: string }): void {
-  announce(tx, [rooms.managers(orgId), rooms.member(memberId)], { subject: 'time-entries' });
+function publishEntries(tx: Tx, { orgId, memberId }: { orgId: string; memberId: string }): void {
+  publish(tx, [rooms.managers(orgId), rooms.member(memberId)], { subject: 'time-entries' });
 }
 
 function checkedQuarters(span: WorkedSpan): number {
@@ -70,7 +70,7 @@ async function lockOwnEntry(tx: Tx, actor: Actor, id: string): Promise<StoredEnt
 
 async function updateEntry(tx: Tx, entry: StoredEntry, change: Partial<StoredEntry>): Promise<TimeEntry> {
   await tx.db.updateTable('timeEntries').set(change).where('id', '=', entry.id).execute();
-  announceEntries(tx, entry);
+  publishEntries(tx, entry);
   return readEntry(tx.db, entry.id);
 }
 
@@ -97,7 +97,7 @@ export async function submitEntry(
   await requireRoom(tx, 'timeEntries', entry);
   await refuseOverlap(tx.db, entry);
   await tx.db.insertInto('timeEntries').values(entry).execute();
-  announceEntries(tx, actor);
+  publishEntries(tx, actor);
   return readEntry(tx.db, entry.id);
 }
 
@@ -146,7 +146,7 @@ export async function deleteEntry(tx: Tx, actor: Actor, id: string): Promise<voi
   const entry = await lockOwnEntry(tx, actor, id);
   if (isLocked(entry)) throw invalid(LOCKED_MESSAGE);
   await tx.db.deleteFrom('timeEntries').where('id', '=', id).execute();
-  announceEntries(tx, entry);
+  publishEntries(tx, entry);
 }
 
 export async function reviewEntry(tx: Tx, actor: Actor, id: string, review: ReviewInput): Promise<TimeEntry> {

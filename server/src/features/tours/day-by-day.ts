@@ -5,7 +5,7 @@ import type { Actor } from '../../access/actor';
 import type { Context } from '../../context';
 import { asRefusal, logFault } from '../../faults';
 import { inTurns } from '../../in-turns';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
 import { writeAs, type Work } from '../shows/lock';
 
@@ -17,7 +17,7 @@ interface TourChange<Day, Result> {
   refuseTogether?: () => void;
 }
 
-interface Announcement extends Changed {
+interface HeldChange extends Changed {
   to: string[];
 }
 
@@ -39,7 +39,7 @@ async function rehearse(
 }
 
 /** Devices would otherwise fetch their lists again for every day. */
-function holdingAnnouncements(tx: Tx, held: Announcement[]): Tx {
+function holdingChanges(tx: Tx, held: HeldChange[]): Tx {
   return {
     ...tx,
     signal(signal) {
@@ -49,11 +49,11 @@ function holdingAnnouncements(tx: Tx, held: Announcement[]): Tx {
   };
 }
 
-function announceEachSubject(tx: Tx, held: Announcement[]): void {
+function publishEachSubject(tx: Tx, held: HeldChange[]): void {
   for (const [subject, group] of groupedBy(held, (each) => each.subject)) {
     const [showId, ...otherShows] = new Set(group.map((each) => each.showId));
     const to = [...new Set(group.flatMap((each) => each.to))];
-    announce(tx, to, otherShows.length > 0 ? { subject } : { subject, showId });
+    publish(tx, to, otherShows.length > 0 ? { subject } : { subject, showId });
   }
 }
 
@@ -71,10 +71,10 @@ export async function writeDayByDay<Day, Result>(
   refuseTogether?.();
 
   const results: Result[] = [];
-  const held: Announcement[] = [];
+  const held: HeldChange[] = [];
   const save = (day: Day): Promise<Result> =>
     writeAs(context, actor, async (work) => {
-      const result = await write({ ...work, tx: holdingAnnouncements(work.tx, held) }, day);
+      const result = await write({ ...work, tx: holdingChanges(work.tx, held) }, day);
       refuseTogether?.();
       return result;
     });
@@ -86,6 +86,6 @@ export async function writeDayByDay<Day, Result>(
     const { status, message, details } = asRefusal(error);
     throw new Refusal(status, `Stopped after ${results.length} of ${days.length} dates. ${message}`, details);
   } finally {
-    await context.store.write((tx) => Promise.resolve(announceEachSubject(tx, held))).catch(logFault);
+    await context.store.write((tx) => Promise.resolve(publishEachSubject(tx, held))).catch(logFault);
   }
 }

@@ -8,7 +8,7 @@ import {
   type TourDayPatch,
 } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
-import { announceToOrganisation } from '../../realtime/announce';
+import { publishToOrganisation } from '../../realtime/publish';
 import { repeatableId } from '../../repeatable-id';
 import { lockedIn } from '../../store/dialect';
 import { requireRoom } from '../../store/record-limits';
@@ -22,7 +22,7 @@ export async function addTourDay(
   { clientId, ...input }: NewTourDayInput,
 ): Promise<TourDay> {
   await fitTourAround(tx, actor, tourId, [input.date]);
-  announceToOrganisation(tx, actor, ['tours']);
+  publishToOrganisation(tx, actor, ['tours']);
   const id = repeatableId(actor, clientId);
   await requireRoom(tx, 'tourDays', { id, tourId });
   const day = { ...input, tourId };
@@ -54,12 +54,12 @@ export async function changeTourDay(
     .returningAll()
     .executeTakeFirstOrThrow();
   await fitTourAround(tx, actor, day.tourId, [day.date]);
-  announceToOrganisation(tx, actor, ['tours']);
+  publishToOrganisation(tx, actor, ['tours']);
   return day;
 }
 
 export async function deleteTourDay(tx: Tx, actor: Actor, id: string): Promise<void> {
-  announceToOrganisation(tx, actor, ['tours']);
+  publishToOrganisation(tx, actor, ['tours']);
   await tx.db
     .deleteFrom('tourDays')
     .where((eb) => eb.and({ id, orgId: actor.orgId }))

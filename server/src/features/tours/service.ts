@@ -9,7 +9,7 @@ import {
 } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import { parseInput } from '../../parse-input';
-import { announceToOrganisation } from '../../realtime/announce';
+import { publishToOrganisation } from '../../realtime/publish';
 import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
 import { requireRoom } from '../../store/record-limits';
@@ -27,7 +27,7 @@ export async function createTour(tx: Tx, actor: Actor, { clientId, ...input }: N
     .returningAll()
     .executeTakeFirst();
   if (!tour) return changeTour(tx, actor, id, input);
-  announceToOrganisation(tx, actor, ['tours', 'shows']);
+  publishToOrganisation(tx, actor, ['tours', 'shows']);
   return { ...tour, showCount: 0 };
 }
 
@@ -48,7 +48,7 @@ export async function changeTour(
   const tour = await readTour(tx.db, actor, id);
   parseInput(tourInput, tour);
   await refuseDatesLeftOut(tx.db, tour);
-  announceToOrganisation(tx, actor, ['tours', 'shows']);
+  publishToOrganisation(tx, actor, ['tours', 'shows']);
   return tour;
 }
 
@@ -56,5 +56,5 @@ export async function changeTour(
 export async function deleteTour(tx: Tx, actor: Actor, id: string): Promise<void> {
   await readTour(tx.db, actor, id);
   await tx.db.deleteFrom('tours').where('id', '=', id).execute();
-  announceToOrganisation(tx, actor, ['tours', 'shows']);
+  publishToOrganisation(tx, actor, ['tours', 'shows']);
 }

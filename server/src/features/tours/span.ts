@@ -3,7 +3,7 @@ import { formatDay } from '@crew/core/time/dates';
 import { TOUR_DAY_NAMES, type Tour } from '@crew/core/tours/schemas';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { announceToOrganisation } from '../../realtime/announce';
+import { publishToOrganisation } from '../../realtime/publish';
 import { lockedIn } from '../../store/dialect';
 import type { Db, Tx } from '../../store/store';
 
@@ -21,7 +21,7 @@ export async function fitTourAround(tx: Tx, actor: Actor, id: string, dates: str
   const [startDate, endDate] = [inOrder[0], inOrder.at(-1)];
   if (startDate === before.startDate && endDate === before.endDate) return;
   await tx.db.updateTable('tours').set({ startDate, endDate }).where('id', '=', id).execute();
-  announceToOrganisation(tx, actor, ['tours', 'shows']);
+  publishToOrganisation(tx, actor, ['tours', 'shows']);
 }
 
 export async function refuseDatesLeftOut(db: Db, { id, startDate, endDate }: Tour): Promise<void> {

@@ -3,7 +3,7 @@ import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
-import { announceToOrganisation } from '../../realtime/announce';
+import { publishToOrganisation } from '../../realtime/publish';
 import { repeatableId } from '../../repeatable-id';
 import { paginate } from '../../store/paginate';
 import { requireRoom } from '../../store/record-limits';
@@ -50,7 +50,7 @@ export async function addNote(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(written))
     .returningAll()
     .executeTakeFirstOrThrow();
-  announceToOrganisation(tx, actor, ['venue-notes']);
+  publishToOrganisation(tx, actor, ['venue-notes']);
   return { ...note, authorName: actor.displayName };
 }
 
@@ -65,5 +65,5 @@ export async function deleteNote(tx: Tx, actor: Actor, id: string): Promise<void
   if (!note) throw notFound('note');
   if (note.authorId !== actor.memberId) throw forbidden('Only its author can delete a note');
   await tx.db.deleteFrom('venueNotes').where('id', '=', id).execute();
-  announceToOrganisation(tx, actor, ['venue-notes']);
+  publishToOrganisation(tx, actor, ['venue-notes']);
 }

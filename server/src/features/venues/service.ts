@@ -6,7 +6,7 @@ import {
   type Venue,
   type VenuePatch,
 } from '@crew/core/venues/schemas';
-import { announceToOrganisation } from '../../realtime/announce';
+import { publishToOrganisation } from '../../realtime/publish';
 import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
 import { requireRoom } from '../../store/record-limits';
@@ -21,7 +21,7 @@ export async function createVenue(work: Work, { clientId, ...input }: NewVenueIn
   const { tx, actor } = work;
   const id = repeatableId(actor, clientId);
   await requireRoom(tx, 'venues', { id, orgId: actor.orgId });
-  announceToOrganisation(tx, actor, ['venues']);
+  publishToOrganisation(tx, actor, ['venues']);
   const venue = await tx.db
     .insertInto('venues')
     .values({
@@ -57,6 +57,6 @@ export async function changeVenue(
     .returningAll()
     .executeTakeFirstOrThrow();
   await followVenue(work, before, venue, settled);
-  announceToOrganisation(tx, actor, ['venues', 'shows']);
+  publishToOrganisation(tx, actor, ['venues', 'shows']);
   return venue;
 }

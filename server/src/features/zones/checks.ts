@@ -3,7 +3,7 @@ import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { addMinutes, minutesBetween } from '@crew/core/time/instants';
-import { announce } from '../../realtime/announce';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db } from '../../store/store';
 import { retimeCalls } from '../crew/calls';
@@ -101,7 +101,7 @@ export async function answerZoneCheck(locked: LockedShow, move: string[]): Promi
   await retimeCalls(locked, calls);
 
   await tx.db.deleteFrom('zoneChecks').where('showId', '=', show.id).execute();
-  announce(tx, [rooms.managers(show.orgId)], { subject: 'zone-checks' });
+  publish(tx, [rooms.managers(show.orgId)], { subject: 'zone-checks' });
   const after = openTimes(await readItems(tx.db, show.id), await listAssignments(tx.db, show.id));
   return { instants: Object.fromEntries(after.map(({ id, instant }) => [id, instant])) };
 }

@@ -3,12 +3,12 @@ import type { Tx } from '../store/store';
 import { rooms } from './signals';
 
 /** Tells the devices in these rooms to fetch something again. */
-export function announce(tx: Tx, to: string[], changed: Changed): void {
+export function publish(tx: Tx, to: string[], changed: Changed): void {
   tx.signal({ type: 'emit', to, event: 'changed', payload: changed });
 }
 
-export function announceToOrganisation(tx: Tx, { orgId }: { orgId: string }, subjects: Subject[]): void {
-  for (const subject of subjects) announce(tx, [rooms.organisation(orgId)], { subject });
+export function publishToOrganisation(tx: Tx, { orgId }: { orgId: string }, subjects: Subject[]): void {
+  for (const subject of subjects) publish(tx, [rooms.organisation(orgId)], { subject });
 }
 
 /** The rooms of everyone who can see a show. */
@@ -17,7 +17,7 @@ export function roomsOfShow({ orgId, crewIds }: { orgId: string; crewIds: string
 }
 
 /** Tells everyone who can see the show. */
-export async function announceToShow(
+export async function publishToShow(
   tx: Tx,
   show: { id: string; orgId: string },
   subjects: Subject[],
@@ -28,5 +28,5 @@ export async function announceToShow(
     .where('showId', '=', show.id)
     .execute();
   const to = roomsOfShow({ orgId: show.orgId, crewIds: crew.map(({ memberId }) => memberId) });
-  for (const subject of subjects) announce(tx, to, { subject, showId: show.id });
+  for (const subject of subjects) publish(tx, to, { subject, showId: show.id });
 }
