@@ -39,7 +39,7 @@ function likeliestEnd({ text, otherDay }: TypedTime, context: FieldContext): Clo
   const first = readField({ text }, context);
   const clock = 'clock' in first ? first.clock : null;
   if (clock === null || clock >= DAY_MINUTES || !otherDay) return clock;
-  const nextDay = readTypedEnd(text, DAY_MINUTES - 1, context.cycle);
+  const nextDay = readTypedEnd(text, DAY_MINUTES - 1, context.cycle, context.day);
   return nextDay.kind === 'read' ? nextDay.end - DAY_MINUTES : clock;
 }
 

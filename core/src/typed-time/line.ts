@@ -62,7 +62,9 @@ function numberOfName(words: string, found: string): string {
 function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
   // 312-555-0142 would run from 3:12 to 5:55, and "10.00 each" would start at ten.
   const masked = line.replace(NOT_A_TIME, (number) => '#'.repeat(number.length));
-  return [...masked.matchAll(TIME_IN_LINE)].slice(0, NUMBERS_TRIED).flatMap((match) => {
+  const matches: RegExpExecArray[] = [];
+  for (const match of masked.matchAll(TIME_IN_LINE)) if (matches.push(match) === NUMBERS_TRIED) break;
+  return matches.flatMap((match) => {
     const [, edge = '', found = ''] = match;
     const from = match.index + edge.length;
     const name = numberOfName(trimPunctuation(line.slice(0, from)), found);
@@ -73,8 +75,8 @@ function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
     const bracketed = /[([]/.test(edge) && /[)\]]/.test(line.charAt(from + found.length));
     const before = trimPunctuation(line.slice(0, bracketed ? from - 1 : from + name.length));
     const after = trimPunctuation(line.slice(from + found.length + Number(bracketed)));
-    const rest = singleSpaced(`${before} ${after}`);
-    const announced = /(?:\bat|@) ?$/i.test(line.slice(0, from));
+    const rest = `${before} ${after}`.trim();
+    const announced = /(?:\bat|@) ?$/i.test(line.slice(Math.max(0, from - 4), from));
     return { range, rest, after, onlyDigits: /^\d+$/.test(text) && !announced, atEdge: !before || !after };
   });
 }
