@@ -131,6 +131,7 @@ export const SCREENS: Record<string, Screen> = {
     pm: {
       dates: ['Add dates', ['Dates', 'Mar 22 Travel to Seattle\nMar 23 The Boathouse, Seattle\nSoon']],
       template: ['Template', /^Theatre day/, 'Choose shows'],
+      'template-preview': ['Template', /^Theatre day/, /^Remove other items/, 'Preview'],
       crew: ['Crew', 'Everyone'],
       menu: ['Tour menu'],
       day: ['Tour menu', 'Add a travel day or day off'],
