@@ -21,3 +21,6 @@ export interface Context {
   presence: Presence;
   jobs: Jobs;
 }
+
+/** The two ways to notify a member: a connected device, or mail. */
+export type NotifyChannels = Pick<Context, 'presence' | 'mailer'>;

@@ -1,5 +1,6 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { forbidden } from '@crew/core/refusal';
+import type { Context, NotifyChannels } from '../context';
 import { lockName } from '../store/named-locks';
 import type { Store, Tx } from '../store/store';
 import { findActor, requireActor, type Actor } from './actor';
@@ -10,7 +11,14 @@ import { findActor, requireActor, type Actor } from './actor';
 
 const ROLES_BY_RIGHTS = ['crew', 'pm', 'owner'] as const satisfies Actor['role'][];
 
-type Work<Result> = (tx: Tx) => Promise<Result>;
+type Transaction<Result> = (tx: Tx) => Promise<Result>;
+
+/** One member's checked write, under way. */
+export interface MemberWrite {
+  tx: Tx;
+  actor: Actor;
+  channels: NotifyChannels;
+}
 
 /** Waits for an account's writes and holds off new ones. Take it before any other lock. */
 export const lockAccount = (tx: Tx, userId: string): Promise<void> => lockName(tx, `account/${userId}`);
@@ -29,20 +37,33 @@ async function holdRights(tx: Tx, actor: Actor, organisation: 'alone' | 'shared'
 }
 
 /** A member's transaction. */
-export function checkedWrite<Result>(store: Store, actor: Actor, work: Work<Result>): Promise<Result> {
-  return store.write((tx) => holdRights(tx, actor, 'shared').then(() => work(tx)));
+export function checkedWrite<Result>(store: Store, actor: Actor, run: Transaction<Result>): Promise<Result> {
+  return store.write((tx) => holdRights(tx, actor, 'shared').then(() => run(tx)));
+}
+
+/** `checkedWrite`, for work that locks a show or notifies people. */
+export function writeAs<Result>(
+  context: Context,
+  actor: Actor,
+  run: (write: MemberWrite) => Promise<Result>,
+): Promise<Result> {
+  return checkedWrite(context.store, actor, (tx) => run({ tx, actor, channels: context }));
 }
 
 /** A member's transaction that may remove someone or lower their role. */
-export function rightsWrite<Result>(store: Store, actor: Actor, work: Work<Result>): Promise<Result> {
-  return store.write((tx) => holdRights(tx, actor, 'alone').then(() => work(tx)));
+export function rightsWrite<Result>(store: Store, actor: Actor, run: Transaction<Result>): Promise<Result> {
+  return store.write((tx) => holdRights(tx, actor, 'alone').then(() => run(tx)));
 }
 
 /** The transaction of someone signed in, on their own account. It may end their other sessions. */
-export function accountWrite<Result>(store: Store, claims: TokenClaims, work: Work<Result>): Promise<Result> {
+export function accountWrite<Result>(
+  store: Store,
+  claims: TokenClaims,
+  run: Transaction<Result>,
+): Promise<Result> {
   return store.write(async (tx) => {
     await lockAccount(tx, claims.sub);
     await findActor(tx.db, claims, new Date(tx.now));
-    return work(tx);
+    return run(tx);
   });
 }

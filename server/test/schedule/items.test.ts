@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { ITEM_LIMIT } from '@crew/core/schedule/schemas';
 import { describe, expect, test } from 'vitest';
 import { requireActor } from '../../src/access/actor';
+import { writeAs } from '../../src/access/checked-write';
+import { lockShow } from '../../src/access/show-locks';
 import { changeSchedule, openSchedule } from '../../src/features/schedule/change';
-import { lockShow, writeAs } from '../../src/features/shows/lock';
 import { serverForFile } from '../support/vitest-server';
 import { NOW, ShowDay } from './show-day';
 

@@ -3,12 +3,12 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { zoneAbbreviation } from '@crew/core/time/zones';
+import type { LockedShow } from '../../access/show-locks';
 import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import { showTitle } from '../notifications/audience';
 import { notify } from '../notifications/notify';
-import type { LockedShow } from '../shows/lock';
 
 interface CallChange {
   call: Assignment;
@@ -17,7 +17,7 @@ interface CallChange {
 
 /** One notification a show, which the next replaces. So each gives the call in full, and not the step to it. */
 export async function tellOfCalls(
-  { tx, reach, actor, show }: LockedShow,
+  { tx, channels, actor, show }: LockedShow,
   changes: CallChange[],
   wording: (time: string) => string,
 ): Promise<void> {
@@ -32,7 +32,7 @@ export async function tellOfCalls(
     const body = wording(`${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}`);
     await notify(
       tx,
-      reach,
+      channels,
       calls.map((call) => call.memberId),
       { id: `call:${show.id}`, kind: 'call-change', showId: show.id, title, body },
       { affects: [time, ...calls.map((call) => call.callTime)] },

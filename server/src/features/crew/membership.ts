@@ -1,11 +1,11 @@
 import type { Member } from '@crew/core/members/schemas';
 import { sql } from 'kysely';
+import { lockShows } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
-import { lockShows } from '../shows/lock';
 import { recountAnnouncements } from '../talkback/announcements';
 import { lockThreads } from '../talkback/threads';
 import { selectPastCalls } from './queries';

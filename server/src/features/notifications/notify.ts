@@ -1,7 +1,7 @@
 import { MERGE_WINDOW_MS } from '@crew/core/schedule/posts';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
 import { later } from '@crew/core/time/instants';
-import type { Context } from '../../context';
+import type { NotifyChannels } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import { dropQueuedMail, MAIL_RETRY_SECONDS, queueMail } from './mail-queue';
@@ -17,9 +17,6 @@ const MAIL_WAITS_SECONDS: Partial<Record<NotificationKind, number>> = {
   nudge: MAIL_RETRY_SECONDS,
 };
 
-/** What it takes to know how a member can be reached. */
-export type Reach = Pick<Context, 'presence' | 'mailer'>;
-
 interface NotifyOptions {
   /** For a time or call change, its old and new times. It is mailed only if one of them is near. */
   affects?: string[];
@@ -32,7 +29,7 @@ interface NotifyOptions {
 /** Tells the members' connected devices, after the commit, and queues mail for those who are away. */
 export async function notify(
   tx: Tx,
-  reach: Reach,
+  channels: NotifyChannels,
   memberIds: string[],
   notification: Notification,
   { affects = [], mailText = notification.body, except }: NotifyOptions = {},
@@ -45,14 +42,14 @@ export async function notify(
     event: 'notification',
     payload: notification,
   });
-  if (kind === 'message' || kind === 'mention' || !reach.mailer.configured) return;
+  if (kind === 'message' || kind === 'mention' || !channels.mailer.configured) return;
 
   await dropQueuedMail(tx, notification.id, memberIds);
   const mayChangeAgain = kind === 'time-change' || kind === 'call-change';
   const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
   if (mayChangeAgain && !affects.some((time) => time >= tx.now && time <= horizon)) return;
 
-  const away = memberIds.filter((memberId) => !reach.presence.isConnected(memberId));
+  const away = memberIds.filter((memberId) => !channels.presence.isConnected(memberId));
   const dueAt = later(tx.now, { seconds: MAIL_WAITS_SECONDS[kind] ?? 0 });
   await queueMail(tx, away, { ...notification, body: mailText }, dueAt);
 }

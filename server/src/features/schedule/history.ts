@@ -1,10 +1,10 @@
 import type { Page, PageQuery } from '@crew/core/paging';
 import type { ItemChange, Revision, RevisionCause } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
+import type { LockedShow } from '../../access/show-locks';
 import { numberOfCursor } from '../../store/paginate';
 import { requireRoom } from '../../store/record-limits';
 import type { Db } from '../../store/store';
-import type { LockedShow } from '../shows/lock';
 
 type Details = Pick<Revision, 'day' | 'movedFrom' | 'changes'>;
 

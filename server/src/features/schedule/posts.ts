@@ -6,7 +6,7 @@ import {
   type Origins,
 } from '@crew/core/schedule/posts';
 import type { ItemChange, ScheduleItem } from '@crew/core/schedule/schemas';
-import type { LockedShow } from '../shows/lock';
+import type { LockedShow } from '../../access/show-locks';
 import { writeSystemPost } from '../talkback/system-posts';
 
 async function burstUnderWay({ tx, show }: LockedShow): Promise<(Burst & { postId: string | null }) | null> {
@@ -25,7 +25,7 @@ export async function postTimeChanges(
   items: ScheduleItem[],
   changes: ItemChange[],
 ): Promise<void> {
-  const { tx, reach, actor, show } = locked;
+  const { tx, channels, actor, show } = locked;
   const starts = changes.flatMap(({ itemId, startsAt, before }) =>
     before.startsAt && !sameMinute(before.startsAt, startsAt) ? [[itemId, before.startsAt] as const] : [],
   );
@@ -33,7 +33,7 @@ export async function postTimeChanges(
 
   const earlier = await burstUnderWay(locked);
   const origins = { ...Object.fromEntries(starts), ...earlier?.origins };
-  const postId = await writeSystemPost(tx, reach, show, {
+  const postId = await writeSystemPost(tx, channels, show, {
     ...timeChangePost(origins, items, show.timezone),
     kind: 'time-change',
     replacesId: earlier?.postId,

@@ -1,13 +1,13 @@
 import type { ScheduleView, UnseenChanges } from '@crew/core/schedule/schemas';
 import { netChanges, type RevisionSince } from '@crew/core/schedule/unseen';
 import type { Viewer } from '../../access/actor';
+import type { LockedShow } from '../../access/show-locks';
 import { requireShow, type ShowRow } from '../../access/shows';
 import { giveWay } from '../../in-turns';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db, Store } from '../../store/store';
 import { selectCrew } from '../crew/queries';
-import type { LockedShow } from '../shows/lock';
 import { revisionsAfter, type AuthoredRevision } from './history';
 import { readItems } from './rows';
 

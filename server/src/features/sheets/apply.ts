@@ -5,6 +5,8 @@ import { planRows, type RowsPlan } from '@crew/core/sheets/plan';
 import type { ImportInput, ImportResult } from '@crew/core/sheets/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { Actor } from '../../access/actor';
+import { writeAs } from '../../access/checked-write';
+import { lockShow } from '../../access/show-locks';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { giveWay } from '../../in-turns';
@@ -13,7 +15,6 @@ import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { planChange, type ScheduleChange, type SchedulePlan } from '../schedule/plan';
 import { readItems, scheduleOf } from '../schedule/rows';
-import { lockShow, writeAs } from '../shows/lock';
 
 type SheetChange = Required<Pick<ScheduleChange, 'cause' | 'add' | 'edit' | 'remove'>>;
 

@@ -1,10 +1,10 @@
 import { movedCallTime, movedItemTimes } from '@crew/core/shows/move';
 import type { DuplicateInput, Show } from '@crew/core/shows/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
+import type { LockedShow } from '../../access/show-locks';
 import { assignCrew } from '../crew/assignments';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
-import type { LockedShow } from './lock';
 import { readShow } from './queries';
 import { createShow } from './service';
 

@@ -1,8 +1,8 @@
 import { movedCallTime, movedItemTimes, type DayMove } from '@crew/core/shows/move';
+import type { LockedShow } from '../../access/show-locks';
 import { retimeCalls } from '../crew/calls';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
-import type { LockedShow } from './lock';
 
 /** Keeps the clock times of a show that has just been given a new date or zone. */
 export async function carryScheduleAndCalls(locked: LockedShow, move: DayMove): Promise<void> {

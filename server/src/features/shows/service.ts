@@ -13,6 +13,8 @@ import {
 } from '@crew/core/shows/schemas';
 import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
+import type { MemberWrite } from '../../access/checked-write';
+import { lockShow, type LockedShow } from '../../access/show-locks';
 import { publish, publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { repeatableId } from '../../repeatable-id';
@@ -22,12 +24,11 @@ import { writeSystemPost } from '../talkback/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
 import { fitTourAround } from '../tours/span';
 import { readVenue } from '../venues/queries';
-import { lockShow, type LockedShow, type Work } from './lock';
 import { carryScheduleAndCalls } from './move';
 import { readShow } from './queries';
 
 async function fitTour(
-  { tx, actor }: Work,
+  { tx, actor }: MemberWrite,
   { tourId, date, status }: Omit<ShowInput, 'venueId'>,
 ): Promise<void> {
   if (tourId) await fitTourAround(tx, actor, tourId, status === 'cancelled' ? [] : [date]);
@@ -41,7 +42,7 @@ function publishTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): 
 
 /** Its creator follows it, and is not assigned. A repeated `clientId` answers with the first show. */
 export async function createShow(
-  work: Work,
+  work: MemberWrite,
   input: NewShowInput,
 ): Promise<LockedShow & { isRepeat: boolean }> {
   const { tx, actor } = work;
@@ -90,14 +91,14 @@ export async function setFollowing({ tx, actor, show }: LockedShow, following: b
 }
 
 async function postShowChange(
-  { tx, reach, actor, show }: LockedShow,
+  { tx, channels, actor, show }: LockedShow,
   before: Show,
   after: Show,
 ): Promise<void> {
   const lines = describeShowChange(before, after);
   if (lines.length === 0) return;
   const standingChanged = (before.status === 'cancelled') !== (after.status === 'cancelled');
-  await writeSystemPost(tx, reach, show, {
+  await writeSystemPost(tx, channels, show, {
     kind: standingChanged ? 'cancellation' : 'time-change',
     body: lines.join('\n'),
     byMemberId: actor.memberId,

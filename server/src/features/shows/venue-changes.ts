@@ -2,7 +2,8 @@ import { isUpcoming } from '@crew/core/shows/over';
 import { TimeSettler, type SettledTimes } from '@crew/core/time/settle';
 import type { Venue } from '@crew/core/venues/schemas';
 import { sql } from 'kysely';
-import { lockShows, type Work } from './lock';
+import type { MemberWrite } from '../../access/checked-write';
+import { lockShows } from '../../access/show-locks';
 import { reviseShow } from './service';
 
 const placeOf = ({ name, city, addressText, timezone }: Venue): string =>
@@ -13,7 +14,7 @@ const placeOf = ({ name, city, addressText, timezone }: Venue): string =>
  * and so does one that was given a zone of its own.
  */
 export async function followVenue(
-  work: Work,
+  work: MemberWrite,
   before: Venue,
   after: Venue,
   settled?: SettledTimes,

@@ -2,10 +2,11 @@ import { isMentioned } from '@crew/core/talkback/mentions';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Message, Person } from '@crew/core/talkback/schemas';
+import type { NotifyChannels } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import type { Audience } from '../notifications/audience';
-import { notify, type Reach } from '../notifications/notify';
+import { notify } from '../notifications/notify';
 import { publishOwed } from './announcements';
 import type { LockedThread } from './threads';
 
@@ -39,7 +40,7 @@ export interface Sent {
  */
 export async function notifyOfMessages(
   tx: Tx,
-  reach: Reach,
+  channels: NotifyChannels,
   thread: LockedThread,
   sent: Sent[],
 ): Promise<void> {
@@ -55,7 +56,7 @@ export async function notifyOfMessages(
     const others = called.filter((memberId) => memberId !== message.senderId);
     if (others.length > 0) {
       const notification = notificationOf(isAnnouncement ? 'announcement' : 'mention', audience, message);
-      await notify(tx, reach, others, notification, { mailText: mailTextOf(message) });
+      await notify(tx, channels, others, notification, { mailText: mailTextOf(message) });
     }
     if (isAnnouncement) publishOwed(tx, thread, audience.crewIds);
     else plain.push({ message, told: others.concat(message.senderId ?? []).map(rooms.member) });

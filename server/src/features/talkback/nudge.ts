@@ -3,9 +3,9 @@ import { NUDGE_SECONDS, type Contact, type Nudge } from '@crew/core/talkback/sch
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
-import type { Context } from '../../context';
+import type { Context, NotifyChannels } from '../../context';
 import type { Tx } from '../../store/store';
-import { notify, type Reach } from '../notifications/notify';
+import { notify } from '../notifications/notify';
 import { listConfirmations, requireAnnouncement } from './announcements';
 import { mailTextOf, notificationOf } from './message-notifications';
 import { lockMessage } from './lock-message';
@@ -13,7 +13,7 @@ import { toMessage } from './rows';
 
 async function notifyOwing(
   tx: Tx,
-  reach: Reach,
+  channels: NotifyChannels,
   actor: Actor,
   id: string,
 ): Promise<Record<'notified' | 'away', Contact[]>> {
@@ -29,11 +29,11 @@ async function notifyOwing(
   const owing = (await listConfirmations(tx.db, row.showId, id)).filter(
     ({ memberId, confirmedAt }) => !confirmedAt && memberId !== actor.memberId,
   );
-  const notified = owing.filter(({ memberId }) => reach.presence.isConnected(memberId));
+  const notified = owing.filter(({ memberId }) => channels.presence.isConnected(memberId));
   const message = toMessage(row);
   await notify(
     tx,
-    reach,
+    channels,
     owing.map(({ memberId }) => memberId),
     notificationOf('nudge', thread.audience, message),
     { mailText: mailTextOf(message) },

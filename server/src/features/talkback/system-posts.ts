@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { quoteOf } from '@crew/core/talkback/rules';
+import type { NotifyChannels } from '../../context';
 import type { Tx } from '../../store/store';
-import { notify, type Reach } from '../notifications/notify';
+import { notify } from '../notifications/notify';
 import { eraseMessage } from './erase';
 import { publishUnread } from './message-notifications';
 import { toMessage, wordsColumn } from './rows';
@@ -25,7 +26,7 @@ interface SystemPost {
 /** Answers with the new post's id. */
 export async function writeSystemPost(
   tx: Tx,
-  reach: Reach,
+  channels: NotifyChannels,
   show: ThreadOwner,
   { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
 ): Promise<string | null> {
@@ -67,7 +68,7 @@ export async function writeSystemPost(
     };
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
     // Those who were away for the whole run of changes missed nothing if it came to nothing.
-    await notify(tx, reach, others, notification, { affects: post && affects });
+    await notify(tx, channels, others, notification, { affects: post && affects });
   }
   publishUnread(tx, thread.id, [byMemberId]);
   return post?.id ?? null;

@@ -7,6 +7,8 @@ import type { FullTemplate, Template, TemplateInput, TemplateUseInput } from '@c
 import { formatDay } from '@crew/core/time/dates';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { Actor } from '../../access/actor';
+import type { MemberWrite } from '../../access/checked-write';
+import { lockShow } from '../../access/show-locks';
 import type { Context } from '../../context';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
@@ -18,7 +20,6 @@ import type { Db } from '../../store/store';
 import { openSchedule } from '../schedule/change';
 import { readItems } from '../schedule/rows';
 import { applyChange, changeOf } from '../sheets/apply';
-import { lockShow, type Work } from '../shows/lock';
 import { chosenShowIds } from '../tours/chosen-shows';
 import { writeDayByDay } from '../tours/day-by-day';
 
@@ -36,7 +37,10 @@ export async function readTemplate(db: Db, orgId: string, id: string): Promise<F
   return { ...template, rows: JSON.parse(template.rows) as DayRow[] };
 }
 
-export async function saveTemplate(work: Work, { name, showId, clientId }: TemplateInput): Promise<Template> {
+export async function saveTemplate(
+  work: MemberWrite,
+  { name, showId, clientId }: TemplateInput,
+): Promise<Template> {
   const { tx, actor } = work;
   // The lock also makes a repeat wait for the first try, whose row it then replaces.
   const { show } = await lockShow(work, showId);
@@ -63,7 +67,7 @@ export async function saveTemplate(work: Work, { name, showId, clientId }: Templ
     );
 }
 
-export async function deleteTemplate({ tx, actor: { orgId } }: Work, id: string): Promise<void> {
+export async function deleteTemplate({ tx, actor: { orgId } }: MemberWrite, id: string): Promise<void> {
   publish(tx, [rooms.managers(orgId)], { subject: 'templates' });
   await tx.db
     .deleteFrom('templates')

@@ -15,6 +15,7 @@ import {
 } from '@crew/core/timesheets/schemas';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { lockShows } from '../../access/show-locks';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
@@ -22,7 +23,6 @@ import { requireRoom } from '../../store/record-limits';
 import { lockRecord } from '../../store/lock-record';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { lockShows } from '../shows/lock';
 import { refuseOverlap } from './overlaps';
 import { findSentEntry, isEntryVisibleTo, readEntry, requireWorkedShow } from './queries';
 import { dayWorked } from './worked-day';

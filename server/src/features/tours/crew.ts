@@ -1,11 +1,11 @@
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { TourCrewInput, TourCrewResult } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
+import { lockShow, type LockedShow } from '../../access/show-locks';
 import type { Context } from '../../context';
 import { assignCrew } from '../crew/assignments';
 import { listAssignments } from '../crew/queries';
 import { openSchedule } from '../schedule/change';
-import { lockShow, type LockedShow } from '../shows/lock';
 import { chosenShowIds } from './chosen-shows';
 import { writeDayByDay } from './day-by-day';
 import { readTour } from './queries';

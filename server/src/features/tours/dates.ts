@@ -1,8 +1,8 @@
 import type { Show } from '@crew/core/shows/schemas';
 import type { TourDatesInput, TourDayInput } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
+import type { MemberWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import type { Work } from '../shows/lock';
 import { readShow } from '../shows/queries';
 import { createShow } from '../shows/service';
 import { writeDayByDay } from './day-by-day';
@@ -10,7 +10,7 @@ import { addTourDay } from './days';
 import { readTour } from './queries';
 import { fitTourAround } from './span';
 
-async function addDayOnce({ tx, actor }: Work, tourId: string, day: TourDayInput): Promise<void> {
+async function addDayOnce({ tx, actor }: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
   const entered = await tx.db
     .selectFrom('tourDays')
     .select('id')
@@ -20,7 +20,7 @@ async function addDayOnce({ tx, actor }: Work, tourId: string, day: TourDayInput
 }
 
 async function addShowOnce(
-  work: Work,
+  work: MemberWrite,
   tourId: string,
   input: TourDatesInput['shows'][number],
 ): Promise<Show | undefined> {

@@ -2,17 +2,17 @@ import type { Changed } from '@crew/core/changes';
 import { groupedBy } from '@crew/core/grouped-by';
 import { Refusal } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
+import { writeAs, type MemberWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { asRefusal, logFault } from '../../faults';
 import { inTurns } from '../../in-turns';
 import { publish } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
-import { writeAs, type Work } from '../shows/lock';
 
 interface TourChange<Day, Result> {
   days: Day[];
   /** Must be harmless to repeat. */
-  write: (work: Work, day: Day) => Promise<Result>;
+  write: (work: MemberWrite, day: Day) => Promise<Result>;
   /** For a refusal that names what `write` found on several days. */
   refuseTogether?: () => void;
 }
@@ -26,7 +26,7 @@ const REHEARSED = new Error('A rehearsal is rolled back');
 async function rehearse(
   context: Context,
   actor: Actor,
-  write: (work: Work) => Promise<unknown>,
+  write: (work: MemberWrite) => Promise<unknown>,
 ): Promise<void> {
   try {
     await writeAs(context, actor, async (work) => {

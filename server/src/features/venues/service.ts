@@ -6,18 +6,18 @@ import {
   type Venue,
   type VenuePatch,
 } from '@crew/core/venues/schemas';
+import type { MemberWrite } from '../../access/checked-write';
 import { publishToOrganisation } from '../../realtime/publish';
 import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
 import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
-import type { Work } from '../shows/lock';
 import { followVenue } from '../shows/venue-changes';
 import { readVenue } from './queries';
 
 const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => sortKeyOf(`${name} ${city}`);
 
-export async function createVenue(work: Work, { clientId, ...input }: NewVenueInput): Promise<Venue> {
+export async function createVenue(work: MemberWrite, { clientId, ...input }: NewVenueInput): Promise<Venue> {
   const { tx, actor } = work;
   const id = repeatableId(actor, clientId);
   await requireRoom(tx, 'venues', { id, orgId: actor.orgId });
@@ -38,7 +38,7 @@ export async function createVenue(work: Work, { clientId, ...input }: NewVenueIn
 }
 
 export async function changeVenue(
-  work: Work,
+  work: MemberWrite,
   id: string,
   { settled, basedOn, ...patch }: VenuePatch,
 ): Promise<Venue> {

@@ -2,10 +2,10 @@ import { packRules, unpackRules, type PackedRules } from '@crew/core/time/packed
 import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
 import { zoneRules } from '@crew/core/time/zones';
 import { sql } from 'kysely';
+import { lockShows } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { lockedIn } from '../../store/dialect';
 import type { Store, Tx } from '../../store/store';
-import { lockShows } from '../shows/lock';
 import { keepClockTimes } from './carry';
 import { doubtTimes, firstReleaseRules, renameUnknownZones } from './first-release';
 

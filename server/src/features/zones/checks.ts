@@ -3,6 +3,7 @@ import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { addMinutes, minutesBetween } from '@crew/core/time/instants';
+import type { LockedShow } from '../../access/show-locks';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db } from '../../store/store';
@@ -10,7 +11,6 @@ import { retimeCalls } from '../crew/calls';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
 import { readItems } from '../schedule/rows';
-import type { LockedShow } from '../shows/lock';
 
 type CheckedShow = ShowDay & { id: string };
 
