@@ -1,4 +1,5 @@
 import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
+import { describeDayThread } from '@crew/core/talkback/description';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
@@ -74,8 +75,8 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(scheduleQuery(show.id)),
     prefetch(unseenChangesQuery(show.id)),
     prefetch(crewQuery(show.id)),
-    prefetch(threadCopyQuery(show)),
-    prefetch(mentionChoicesQuery(show)),
+    prefetch(threadCopyQuery(describeDayThread(show))),
+    prefetch(mentionChoicesQuery(describeDayThread(show))),
     prefetch(venueQuery(show.venueId)),
     queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
@@ -107,7 +108,7 @@ async function fetchAhead(wanted: () => boolean): Promise<void> {
     queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
   ]);
   for (const show of showsWithKeptThreads()) {
-    if (wanted()) await prefetch(threadCopyQuery(show));
+    if (wanted()) await prefetch(threadCopyQuery(describeDayThread(show)));
   }
 }
 

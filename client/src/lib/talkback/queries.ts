@@ -1,11 +1,11 @@
 import type { Page } from '@crew/core/paging';
-import type { Show } from '@crew/core/shows/schemas';
 import type { InboxThread, MessageInShow, ThreadStatus } from '@crew/core/talkback/inbox';
 import { mentionChoices } from '@crew/core/talkback/mentions';
 import type { Confirmation, Mention, Message, Nudge, Person } from '@crew/core/talkback/schemas';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { api, fetchAll, type PagedQuery } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
+import type { ThreadRef } from './live-thread';
 import { acknowledge, refreshThread } from './threads';
 import { refreshInbox } from './unread';
 
@@ -54,22 +54,19 @@ export function searchQuery(q: string, threadId: string | undefined): PagedQuery
   };
 }
 
-export function threadStatusQuery({
-  id,
-  threadId,
-}: Pick<Show, 'id' | 'threadId'>): UseQueryOptions<ThreadStatus> {
-  return { queryKey: ['inbox', id], queryFn: () => api.get<ThreadStatus>(`/threads/${threadId}`) };
+export function threadStatusQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadStatus> {
+  return { queryKey: ['inbox', showId], queryFn: () => api.get<ThreadStatus>(`/threads/${threadId}`) };
 }
 
-export async function setMuted({ id, threadId }: Show, muted: boolean): Promise<void> {
+export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean): Promise<void> {
   const status = await api[muted ? 'put' : 'delete']<ThreadStatus>(`/threads/${threadId}/mute`);
-  queryClient.setQueryData(['inbox', id], status);
+  queryClient.setQueryData(['inbox', showId], status);
   refreshInbox();
 }
 
-export function mentionChoicesQuery({ id, threadId }: Show): UseQueryOptions<Mention[]> {
+export function mentionChoicesQuery({ showId, threadId }: ThreadRef): UseQueryOptions<Mention[]> {
   return {
-    queryKey: ['crew', id, 'mentions'],
+    queryKey: ['crew', showId, 'mentions'],
     queryFn: async () => mentionChoices(await fetchAll<Person>(`/threads/${threadId}/people`)),
   };
 }

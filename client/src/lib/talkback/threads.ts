@@ -1,4 +1,3 @@
-import type { Show } from '@crew/core/shows/schemas';
 import type { Message } from '@crew/core/talkback/schemas';
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useLayoutEffect, useState } from 'react';
@@ -50,7 +49,7 @@ export async function acknowledge(message: Message): Promise<void> {
 }
 
 /** For fetching ahead. It holds no data, and goes stale with every other query on reconnecting. */
-export function threadCopyQuery({ id: showId, threadId }: Show): FetchQueryOptions<null> {
+export function threadCopyQuery({ showId, threadId }: ThreadRef): FetchQueryOptions<null> {
   async function catchUp({ sync, state }: LiveThread): Promise<void> {
     await sync.catchUp();
     const { error } = state.getState();
@@ -64,7 +63,7 @@ export function threadCopyQuery({ id: showId, threadId }: Show): FetchQueryOptio
 }
 
 /** Undefined only in the first render, which is never painted. */
-export function useLiveThread({ id: showId, threadId }: Show): LiveThread | undefined {
+export function useLiveThread({ showId, threadId }: ThreadRef): LiveThread | undefined {
   const [thread, setThread] = useState<LiveThread>();
   useLayoutEffect(() => {
     const { live, release } = hold({ showId, threadId });

@@ -1,4 +1,5 @@
 import type { Show } from '@crew/core/shows/schemas';
+import { describeDayThread } from '@crew/core/talkback/description';
 import { startOfDay } from '@crew/core/time/clock';
 import { formatDay } from '@crew/core/time/dates';
 import { addMinutes } from '@crew/core/time/instants';
@@ -9,6 +10,7 @@ import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SubTabs, type SubTab } from '@/components/SubTabs';
+import { ThreadView } from '@/components/ThreadView';
 import { space, useBreakpoints } from '@/constants/layout';
 import { useShow } from '@/lib/shows';
 import { useUnreadCount } from '@/lib/talkback/unread';
@@ -17,7 +19,6 @@ import { CrewTab } from './tabs/crew';
 import { FilesTab } from './tabs/files';
 import { PlotsTab } from './tabs/plots';
 import { ScheduleTab } from './tabs/schedule';
-import { TalkbackTab } from './tabs/talkback';
 import { VenueNotesTab } from './tabs/venue-notes';
 import { useChosenTab } from './use-chosen-tab';
 
@@ -35,6 +36,11 @@ const TABS: Tab[] = [
   { value: 'venue-notes', label: 'Venue notes', shortLabel: 'Notes', icon: 'edit-3', Content: VenueNotesTab },
 ];
 const STATUS_NOTES: Partial<Record<Show['status'], string>> = { draft: 'Draft', cancelled: 'Cancelled' };
+
+function TalkbackTab({ show }: ShowTabProps): ReactElement {
+  const description = useMemo(() => describeDayThread(show), [show]);
+  return <ThreadView description={description} />;
+}
 
 function subtitleOf(show: Show): string {
   // Clocks change in the small hours, so midday names the zone that the show runs in.

@@ -1,12 +1,13 @@
+import { describeDayThread } from '@crew/core/talkback/description';
 import { formatDay } from '@crew/core/time/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
+import { useThreadMenu } from '@/components/ThreadView/use-thread-menu';
 import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { deleteShow, editShow, setFollowing } from '@/lib/shows';
-import { useThreadMenu } from '../tabs/talkback/use-thread-menu';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SaveTemplateSheet } from './SaveTemplateSheet';
 
@@ -15,7 +16,7 @@ const reporting = (action: () => Promise<void>) => (): void => void action().cat
 export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const isManager = useIsManager();
-  const talkback = useThreadMenu(show);
+  const talkback = useThreadMenu(describeDayThread(show));
   const [sheet, setSheet] = useState<'duplicate' | 'template' | null>(null);
   const { id: showId, tourId, venueId, following } = show;
   const name = `${show.venueName} on ${formatDay(show.date)}`;

@@ -9,13 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
+import { PhoneButton } from '@/components/PhoneButton';
 import { Row } from '@/components/Row';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import type { Status } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
 import { useHourCycle } from '@/lib/preferences';
 import { KeyTime } from '../../components/KeyTime';
-import { PhoneButton } from '../../components/PhoneButton';
 
 interface Props {
   day: ShowDay;

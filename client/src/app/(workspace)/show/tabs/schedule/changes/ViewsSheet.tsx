@@ -9,6 +9,7 @@ import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
+import { PhoneButton } from '@/components/PhoneButton';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
@@ -16,7 +17,6 @@ import { space, target } from '@/constants/layout';
 import { keptTogether } from '@/lib/kept-together';
 import { useHourCycle } from '@/lib/preferences';
 import { scheduleViewsQuery } from '@/lib/schedule/queries';
-import { PhoneButton } from '../../../components/PhoneButton';
 
 export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const query = useQuery(scheduleViewsQuery(show.id));

@@ -20,7 +20,7 @@ interface Props {
 }
 
 export const QuickReplies = memo(function QuickReplies({ replyTo, onSent }: Props): ReactElement {
-  const { threadId } = useThreadTools().show;
+  const { threadId } = useThreadTools().description;
   const { box } = buttonPaint('secondary', useColors());
   const last = useRef<{ body: QuickReply; at: number }>(undefined);
 

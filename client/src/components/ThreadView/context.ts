@@ -1,4 +1,4 @@
-import type { Show } from '@crew/core/shows/schemas';
+import type { ThreadDescription } from '@crew/core/talkback/description';
 import type { Message } from '@crew/core/talkback/schemas';
 import { formatTime } from '@crew/core/time/format';
 import { createContext, use } from 'react';
@@ -8,7 +8,7 @@ import type { ListedMessage } from '@/lib/talkback/outgoing';
 
 /** What every row needs. It stays the same while messages arrive, so that rows are not drawn again. */
 export interface ThreadTools {
-  show: Show;
+  description: ThreadDescription;
   readOnly: boolean;
   openActions(message: ListedMessage): void;
   openConfirmations(message: Message): void;
@@ -25,9 +25,9 @@ export function useThreadTools(): ThreadTools {
   return tools;
 }
 
-/** Writes a moment as the show's clocks read it. */
-export function useShowClock(): (moment: string) => string {
-  const { timezone } = useThreadTools().show;
+/** Writes a moment as the clocks of the thread's zone read it. */
+export function useThreadClock(): (moment: string) => string {
+  const { timezone } = useThreadTools().description;
   const cycle = useHourCycle();
   return (moment) => formatTime(moment, timezone, cycle);
 }

@@ -12,7 +12,7 @@ import { useNow } from '@/lib/now';
 import { useThreadTools } from '../context';
 
 export function DayDivider({ date }: { date: string }): ReactElement {
-  const today = dateIn(useNow(), useThreadTools().show.timezone);
+  const today = dateIn(useNow(), useThreadTools().description.timezone);
   const names = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' };
   return (
     <View style={[styles.day, { backgroundColor: useColors().chip }]}>

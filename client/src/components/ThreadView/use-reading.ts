@@ -20,8 +20,7 @@ interface Reading {
 
 /** Read receipts, and the read position that unread counts start from. */
 export function useReading(inFront: boolean, covered: boolean): Reading {
-  const { show } = useThreadTools();
-  const { id: showId, threadId } = show;
+  const { showId, threadId, asksMeToConfirm } = useThreadTools().description;
   const [start, setStart] = useState<{ status?: ThreadStatus }>();
   const reported = useRef({ position: 0, announcements: new Set<string>() });
 
@@ -29,8 +28,8 @@ export function useReading(inFront: boolean, covered: boolean): Reading {
     if (!inFront) return;
     let current = true;
     void queryClient
-      .fetchQuery({ ...threadStatusQuery({ id: showId, threadId }), staleTime: 0 })
-      .catch(() => queryClient.getQueryData(unreadQuery.queryKey)?.find((one) => one.showId === showId))
+      .fetchQuery({ ...threadStatusQuery({ showId, threadId }), staleTime: 0 })
+      .catch(() => queryClient.getQueryData(unreadQuery.queryKey)?.find((one) => one.threadId === threadId))
       .then((status) => current && setStart({ status }));
     return () => {
       current = false;
@@ -42,7 +41,7 @@ export function useReading(inFront: boolean, covered: boolean): Reading {
     const messageIds = messages
       .filter(({ id, kind, readAt }) => kind === 'announcement' && !readAt && !announcements.has(id))
       .map(({ id }) => id);
-    if (messageIds.length === 0 || show.myCallTime === null) return;
+    if (messageIds.length === 0 || !asksMeToConfirm) return;
     messageIds.forEach((id) => announcements.add(id));
     readQueue.add(newId(), { messageIds }).catch(() => announcements.clear());
   }

@@ -1,7 +1,6 @@
 import { findMessage } from '@crew/core/talkback/thread';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import type { ScreenProps } from '@/app/params';
 import { showFailure } from '@/lib/overlays';
 import type { LiveThread } from '@/lib/talkback/live-thread';
 import { fetchMessage } from '@/lib/talkback/queries';
@@ -14,6 +13,9 @@ export interface Place {
   position?: number;
 }
 
+/** Any screen that holds a thread may name a message in its address. */
+type AnyScreen = Record<string, { messageId?: string }>;
+
 interface Jumps {
   place: Place;
   jumpTo(position: number): void;
@@ -22,8 +24,8 @@ interface Jumps {
 
 /** Moves through a thread: to a pin, a quote, the message that the URL names, or the latest. */
 export function useJumps(live: LiveThread): Jumps {
-  const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
-  const { messageId } = useRoute<ScreenProps<'Show'>['route']>().params;
+  const navigation = useNavigation<NavigationProp<AnyScreen>>();
+  const { messageId } = useRoute<RouteProp<AnyScreen>>().params;
   const [place, setPlace] = useState<Place>({ visit: 0 });
 
   const jumpTo = useCallback(

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { UploadRow } from '@/components/UploadRow';
 import { space } from '@/constants/layout';
 import { useUploads } from '@/lib/uploads';
-import { UploadRow } from '../../../components/UploadRow';
 import { useThreadTools } from '../context';
 
 /** The files on their way to this thread. Each becomes a message once it is on the server. */
 export function Uploads(): ReactElement | null {
-  const { id: showId, threadId } = useThreadTools().show;
-  const uploads = useUploads({ showId, threadId });
+  const uploads = useUploads(useThreadTools().description);
   if (uploads.length === 0) return null;
   return (
     <ScrollView style={styles.tray} contentContainerStyle={styles.rows}>

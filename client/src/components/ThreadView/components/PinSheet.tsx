@@ -11,7 +11,7 @@ import { MessageBody } from './MessageBody';
 
 /** A pin in full, from the device's copy. Its place in the thread may be too far back to reach offline. */
 export function PinSheet({ message, onClose }: { message: Message; onClose: () => void }): ReactElement {
-  const written = formatDayAndTime(message.writtenAt, useThreadTools().show.timezone, useHourCycle());
+  const written = formatDayAndTime(message.writtenAt, useThreadTools().description.timezone, useHourCycle());
   return (
     <Sheet title="Pinned message" onClose={onClose}>
       <Label variant="meta">

@@ -12,7 +12,7 @@ import { keptTogether } from '@/lib/kept-together';
 import { showFailure } from '@/lib/overlays';
 import { useIsManager } from '@/lib/session';
 import { confirmAnnouncement, confirmationQueue, type ListedMessage } from '@/lib/talkback/outgoing';
-import { useShowClock, useThreadTools } from '../context';
+import { useThreadClock, useThreadTools } from '../context';
 import { Attachment } from './Attachment';
 import { Byline } from './Byline';
 import { MessageBody } from './MessageBody';
@@ -48,12 +48,12 @@ export function Announcement({
 }
 
 function Answers({ message }: { message: Message }): ReactElement {
-  const { show, readOnly, openConfirmations, nudge } = useThreadTools();
+  const { description, readOnly, openConfirmations, nudge } = useThreadTools();
   const { assignedCount = 0, confirmedCount = 0, confirmedAt } = message;
   const manager = useIsManager();
-  const clock = useShowClock();
+  const clock = useThreadClock();
   const [queued] = confirmationQueue.useEntries(({ messageId }) => messageId === message.id);
-  const owed = show.myCallTime !== null && !confirmedAt;
+  const owed = description.asksMeToConfirm && !confirmedAt;
   const othersOwing = assignedCount - confirmedCount - (owed ? 1 : 0);
   const count = confirmationCount(message);
   const tracks = manager && assignedCount > 0;

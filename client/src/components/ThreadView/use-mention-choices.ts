@@ -13,7 +13,7 @@ interface MentionChoices {
 }
 
 export function useMentionable(): Mention[] {
-  return useQuery(mentionChoicesQuery(useThreadTools().show)).data ?? [];
+  return useQuery(mentionChoicesQuery(useThreadTools().description)).data ?? [];
 }
 
 /** Who the "@" just before the caret could mean. */

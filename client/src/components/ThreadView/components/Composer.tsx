@@ -44,7 +44,7 @@ export const Composer = memo(function Composer({
   onSent,
   onTyped,
 }: Props): ReactElement {
-  const { threadId } = useThreadTools().show;
+  const { threadId } = useThreadTools().description;
   const manager = useIsManager();
   const invitation = useBreakpoints().cramped && manager ? 'Message' : 'Message the crew';
   const input = useRef<TextInput>(null);

@@ -11,9 +11,9 @@ export function useAttention(live: LiveThread, footInView: boolean): void {
   const refreshBadgesSoon = useThrottledCallback(refreshInbox, BADGES_EVERY_MS);
 
   useEffect(() => {
-    const { showId, threadId } = live.ref;
+    const { threadId } = live.ref;
     if (!footInView) return live.state.subscribe(() => refreshBadgesSoon());
-    dismissNotifications((_id, target) => target.showId === showId && target.messageId !== undefined);
+    dismissNotifications((_id, target) => target.threadId === threadId);
     return hush(threadId);
   }, [live, footInView, refreshBadgesSoon]);
 

@@ -1,4 +1,4 @@
-import type { Show } from '@crew/core/shows/schemas';
+import type { ThreadDescription } from '@crew/core/talkback/description';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { MenuAction } from '@/components/ActionMenu';
@@ -7,21 +7,21 @@ import { setMuted, threadStatusQuery } from '@/lib/talkback/queries';
 
 const MUTED = 'Muted. Mentions, announcements and time changes still get through.';
 
-/** Talkback's entries in a show's menu. */
-export function useThreadMenu(show: Show): MenuAction[] {
+/** A thread's entries in its screen's menu. */
+export function useThreadMenu(description: ThreadDescription): MenuAction[] {
   const navigation = useNavigation();
-  const muted = useQuery(threadStatusQuery(show)).data?.muted ?? false;
+  const muted = useQuery(threadStatusQuery(description)).data?.muted ?? false;
   return [
     {
       label: 'Search talkback',
       icon: 'search',
-      onPress: () => navigation.navigate('Search', { showId: show.id }),
+      onPress: () => navigation.navigate('Search', { showId: description.showId }),
     },
     {
       label: muted ? 'Unmute talkback' : 'Mute talkback',
       icon: muted ? 'bell' : 'bell-off',
       onPress: () =>
-        void setMuted(show, !muted).then(() => showToast(muted ? 'Unmuted' : MUTED), showFailure),
+        void setMuted(description, !muted).then(() => showToast(muted ? 'Unmuted' : MUTED), showFailure),
     },
   ];
 }

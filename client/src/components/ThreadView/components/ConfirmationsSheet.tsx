@@ -9,6 +9,7 @@ import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
+import { PhoneButton } from '@/components/PhoneButton';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
@@ -16,7 +17,6 @@ import { space, target } from '@/constants/layout';
 import { useHourCycle } from '@/lib/preferences';
 import { useMe } from '@/lib/session';
 import { confirmationsQuery, lastNudge, type NudgeOutcome } from '@/lib/talkback/queries';
-import { PhoneButton } from '../../../components/PhoneButton';
 import { useThreadTools } from '../context';
 
 interface Props {
@@ -35,10 +35,10 @@ function rowsOf(all: Confirmation[]): (string | Confirmation)[] {
 
 /** For a PM: who has confirmed an announcement, who has only read it, and who has not seen it. */
 export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactElement {
-  const { show, readOnly, nudge } = useThreadTools();
+  const { description, readOnly, nudge } = useThreadTools();
   const { member } = useMe();
-  const query = useQuery(confirmationsQuery(show.id, message.id));
-  const outcome = lastNudge(show.id, message);
+  const query = useQuery(confirmationsQuery(description.showId, message.id));
+  const outcome = lastNudge(description.showId, message);
   const owing = (query.data ?? []).filter((one) => !one.confirmedAt && one.memberId !== member.id).length;
   const nudgeButton = (
     <Button
@@ -80,7 +80,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
 }
 
 function Outcome({ notified, mailed, unreachable, at }: NudgeOutcome): ReactElement {
-  const { timezone } = useThreadTools().show;
+  const { timezone } = useThreadTools().description;
   const cycle = useHourCycle();
   const names = (people: Contact[]): string => people.map(({ displayName }) => displayName).join(', ');
   return (
@@ -98,7 +98,7 @@ function Outcome({ notified, mailed, unreachable, at }: NudgeOutcome): ReactElem
 }
 
 function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Confirmation): ReactElement {
-  const { timezone } = useThreadTools().show;
+  const { timezone } = useThreadTools().description;
   const cycle = useHourCycle();
   const at = confirmedAt ?? readAt;
   const when = at && `${confirmedAt ? 'Confirmed' : 'Read'} ${formatDayAndTime(at, timezone, cycle)}`;

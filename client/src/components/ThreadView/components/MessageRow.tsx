@@ -41,11 +41,11 @@ function continues(message: ListedMessage, previous: ListedMessage): boolean {
 export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
   const { message, previous, firstUnread, highlighted } = props;
   const { kind, queued } = message;
-  const { show, openActions } = useThreadTools();
+  const { description, openActions } = useThreadTools();
   const colors = useColors();
   const mine = useMe().member.id === message.senderId;
-  const day = dateIn(message.createdAt, show.timezone);
-  const sameDay = previous !== undefined && dateIn(previous.createdAt, show.timezone) === day;
+  const day = dateIn(message.createdAt, description.timezone);
+  const sameDay = previous !== undefined && dateIn(previous.createdAt, description.timezone) === day;
   const grouped = sameDay && !firstUnread && continues(message, previous);
 
   const more = (

@@ -6,10 +6,10 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useShowClock } from '../context';
+import { useThreadClock } from '../context';
 
 export function SystemPost({ message }: { message: Message }): ReactElement {
-  const clock = useShowClock();
+  const clock = useThreadClock();
   return (
     <View style={[styles.post, { backgroundColor: useColors().warningTint }]}>
       <Label variant="meta" color="warning" bold>

@@ -1,13 +1,13 @@
-import type { Show } from '@crew/core/shows/schemas';
-import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
+import type { ThreadDescription } from '@crew/core/talkback/description';
 import type { Message } from '@crew/core/talkback/schemas';
 import { wasDeleted, type Thread } from '@crew/core/talkback/thread';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { ShowTabProps } from '@/app/params';
+import { AttachMenu } from '@/components/AttachMenu';
 import { Banner } from '@/components/Banner';
+import { FileSheet } from '@/components/FileSheet';
 import { QueryState } from '@/components/QueryState';
 import { space } from '@/constants/layout';
 import type { FileSummary } from '@/lib/files';
@@ -23,8 +23,6 @@ import type { ListedMessage } from '@/lib/talkback/outgoing';
 import { nudge } from '@/lib/talkback/queries';
 import { useLiveThread } from '@/lib/talkback/threads';
 import { uploadFiles } from '@/lib/uploads';
-import { AttachMenu } from '../../components/AttachMenu';
-import { FileSheet } from '../../components/FileSheet';
 import { Composer } from './components/Composer';
 import { ConfirmationsSheet } from './components/ConfirmationsSheet';
 import { MessageActions } from './components/MessageActions';
@@ -37,24 +35,31 @@ import { useJumps } from './use-jumps';
 import { useListedMessages, useOpened } from './use-listed-messages';
 import { useRoom } from './use-room';
 
-export function TalkbackTab({ show }: ShowTabProps): ReactElement | null {
-  const live = useLiveThread(show);
-  return live ? <ThreadView show={show} live={live} /> : null;
+interface ThreadViewProps {
+  /** Keep it the same object until it changes, or every row is drawn again. */
+  description: ThreadDescription;
+}
+
+/** A whole thread: its pins, its messages and the means to write. */
+export function ThreadView({ description }: ThreadViewProps): ReactElement | null {
+  const live = useLiveThread(description);
+  return live ? <OpenThread description={description} live={live} /> : null;
 }
 
 const lostFile = ({ messages }: Thread, file: FileSummary): boolean =>
   !messages.some(({ fileId }) => fileId === file.id);
 
-function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElement {
+function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread }): ReactElement {
   const inFront = useInFront();
-  const readOnly = show.status === 'cancelled';
+  const { threadId, showId, readOnlyReason } = description;
+  const readOnly = readOnlyReason !== null;
   const { place, jumpTo, jumpToLatest } = useJumps(live);
   const [acting, setActing] = useOpened<ListedMessage>(
     live,
     (thread, one) => !one.queued && wasDeleted(thread, one),
   );
   const [tracking, setTracking] = useOpened<Message>(live, wasDeleted);
-  const [intent, changeIntent] = useIntent(show.threadId);
+  const [intent, changeIntent] = useIntent(threadId);
   const [repliesBegun, setRepliesBegun] = useState(0);
   const [attaching, setAttaching] = useState(false);
   const [file, setFile] = useOpened(live, lostFile);
@@ -65,14 +70,14 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
   const composerOnly = short && writing && !readOnly;
   const inOneRow = room === 'short-and-wide';
   const drop = useFileDrop(sendFiles);
-  const nudging = useMutation({ mutationFn: (message: Message) => nudge(show.id, message) });
+  const nudging = useMutation({ mutationFn: (message: Message) => nudge(showId, message) });
   const { mutate: startNudge, reset: forgetNudge } = nudging;
 
   useEffect(() => (inFront ? live.watch() : undefined), [live, inFront]);
 
   const tools = useMemo<ThreadTools>(
     () => ({
-      show,
+      description,
       readOnly,
       jumpTo,
       openActions: setActing,
@@ -86,7 +91,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
         setTracking(message);
       },
     }),
-    [show, readOnly, jumpTo, forgetNudge, startNudge, setActing, setFile, setTracking],
+    [description, readOnly, jumpTo, forgetNudge, startNudge, setActing, setFile, setTracking],
   );
 
   const onSent = useSteadyCallback(() => {
@@ -108,8 +113,8 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
   }
 
   function sendFiles(files: PickedFile[]): void {
-    if (readOnly) return showToast(READ_ONLY_REASON);
-    void uploadFiles(files, { showId: show.id, threadId: show.threadId, intent });
+    if (readOnly) return showToast(readOnlyReason);
+    void uploadFiles(files, { showId, threadId, intent });
     if (!typed) changeIntent({ announcing: false, replyTo: undefined });
     jumpToLatest();
   }
@@ -124,7 +129,7 @@ function ThreadView({ show, live }: { show: Show; live: LiveThread }): ReactElem
           <Banner tone="info" icon="upload" message="Drop to send it to the crew" />
         )}
         {readOnly ? (
-          <Banner icon="lock" message={READ_ONLY_REASON} />
+          <Banner icon="lock" message={readOnlyReason} />
         ) : (
           <View style={[styles.foot, inOneRow && styles.row]}>
             {!composerOnly && (

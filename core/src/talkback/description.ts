@@ -1,0 +1,38 @@
+import type { Show } from '../shows/schemas';
+import { formatDay } from '../time/dates';
+import { READ_ONLY_REASON } from './rules';
+
+/** What a thread's screen needs to know of whatever the thread is about. */
+export interface ThreadDescription {
+  threadId: string;
+  /** The subject of a day's thread. Its files and the device's copy of it belong to this show. */
+  showId: string;
+  title: string;
+  /** The zone in which its times are written. */
+  timezone: string;
+  /** Why nobody can write in it, or null if they can. */
+  readOnlyReason: string | null;
+  /** Whether this member is among those who confirm its announcements. */
+  asksMeToConfirm: boolean;
+}
+
+export function dayTitle({ venueName, date }: Pick<Show, 'venueName' | 'date'>): string {
+  return `${venueName}, ${formatDay(date)}`;
+}
+
+export function dayReadOnlyReason({ status }: Pick<Show, 'status'>): string | null {
+  return status === 'cancelled' ? READ_ONLY_REASON : null;
+}
+
+/** A device that holds a show can describe its thread, with or without a connection. */
+export function describeDayThread(show: Show): ThreadDescription {
+  return {
+    threadId: show.threadId,
+    showId: show.id,
+    title: dayTitle(show),
+    timezone: show.timezone,
+    readOnlyReason: dayReadOnlyReason(show),
+    // The assigned crew confirm, and every assignment has a call.
+    asksMeToConfirm: show.myCallTime !== null,
+  };
+}
