@@ -1,41 +1,41 @@
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { accountRoutes } from './accounts/routes';
-import { calendarFeedRoutes } from './calendar-feed/routes';
-import { crewRoutes } from './crew/routes';
-import { fileRoutes } from './files/routes';
-import { memberRoutes } from './members/routes';
-import { notificationRoutes } from './notifications/routes';
-import { plotRoutes } from './plots/routes';
-import { scheduleRoutes } from './schedule/routes';
-import { sheetRoutes } from './sheets/routes';
-import { showRoutes } from './shows/routes';
-import { talkbackRoutes } from './talkback/routes';
-import { templateRoutes } from './templates/routes';
-import { timesheetRoutes } from './timesheets/routes';
-import { tourRoutes } from './tours/routes';
-import { venueRoutes } from './venues/routes';
-import { zoneRoutes } from './zones/routes';
+import { serveAccounts } from './accounts/routes';
+import { serveCalendarFeed } from './calendar-feed/routes';
+import { serveCrew } from './crew/routes';
+import { serveFiles } from './files/routes';
+import { serveMembers } from './members/routes';
+import { serveNotifications } from './notifications/routes';
+import { servePlots } from './plots/routes';
+import { serveSchedule } from './schedule/routes';
+import { serveSheets } from './sheets/routes';
+import { serveShows } from './shows/routes';
+import { serveTalkback } from './talkback/routes';
+import { serveTemplates } from './templates/routes';
+import { serveTimesheets } from './timesheets/routes';
+import { serveTours } from './tours/routes';
+import { serveVenues } from './venues/routes';
+import { serveZones } from './zones/routes';
 
 const features = [
-  accountRoutes,
-  memberRoutes,
-  venueRoutes,
-  fileRoutes,
-  showRoutes,
-  scheduleRoutes,
-  crewRoutes,
-  calendarFeedRoutes,
-  tourRoutes,
-  templateRoutes,
-  sheetRoutes,
-  talkbackRoutes,
-  notificationRoutes,
-  timesheetRoutes,
-  plotRoutes,
-  zoneRoutes,
+  serveAccounts,
+  serveMembers,
+  serveVenues,
+  serveFiles,
+  serveShows,
+  serveSchedule,
+  serveCrew,
+  serveCalendarFeed,
+  serveTours,
+  serveTemplates,
+  serveSheets,
+  serveTalkback,
+  serveNotifications,
+  serveTimesheets,
+  servePlots,
+  serveZones,
 ];
 
 export function addFeatureRoutes(api: Api, context: Context): void {
-  for (const addRoutes of features) addRoutes(api, context);
+  for (const serveFeature of features) serveFeature(api, context);
 }

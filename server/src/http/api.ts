@@ -1,21 +1,21 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
-import type {
-  FastifyBaseLogger,
-  FastifyInstance,
-  RawReplyDefaultExpression,
-  RawRequestDefaultExpression,
-  RawServerDefault,
-} from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import {
+  PATH_PARTS,
+  splitRouteName,
+  type Access,
+  type Parsed,
+  type PathPart,
+  type Route,
+  type RouteTable,
+} from '@crew/core/contract';
+import { id } from '@crew/core/fields';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteHandler } from 'fastify';
 import { z } from 'zod';
 import type { Actor } from '../access/actor';
 
-/** Who may call a route at all: anyone, anyone signed in, an active member (the default), or a PM or owner. */
-type RouteAccess = 'public' | 'account' | 'member' | 'manager';
-
 declare module 'fastify' {
   interface FastifyContextConfig {
-    access?: RouteAccess;
+    access?: Access;
   }
   interface FastifyRequest {
     /** Set on every route but a public one. */
@@ -26,17 +26,57 @@ declare module 'fastify' {
 }
 
 /** What a feature adds its routes to. Paths are under `/api`. */
-export type Api = FastifyInstance<
-  RawServerDefault,
-  RawRequestDefaultExpression,
-  RawReplyDefaultExpression,
-  FastifyBaseLogger,
-  ZodTypeProvider
->;
+export type Api = FastifyInstance;
 
-export const anyone = { access: 'public' } as const;
-export const signedIn = { access: 'account' } as const;
-export const managersOnly = { access: 'manager' } as const;
+type Handler<Name, Declared> = (
+  request: FastifyRequest<{
+    Params: Record<PathPart<Name>, string>;
+    Querystring: Parsed<Declared, 'query'>;
+    Body: Parsed<Declared, 'body'>;
+  }>,
+  reply: FastifyReply,
+) => Promise<Declared extends { reply: string } ? FastifyReply : Parsed<Declared, 'reply'>>;
 
-/** The `response` of a route that answers with `reply.code(204).send()`. */
-export const noContent = { 204: z.void() };
+const CALENDAR = { content: { 'text/calendar': { schema: z.unknown().meta({ type: 'string' }) } } };
+
+function responseOf({ reply }: Route): object {
+  if (reply === undefined) return { 204: z.void() };
+  if (reply === 'bytes') return {};
+  return { 200: reply === 'calendar' ? CALENDAR : reply };
+}
+
+function schemaOf(path: string, route: Route): FastifySchema {
+  const { params, query, body, description } = route;
+  const ids = [...path.matchAll(PATH_PARTS)].map(([, part]) => [part, id]);
+  return {
+    ...(ids.length > 0 && { params: params ?? z.object(Object.fromEntries(ids)) }),
+    ...(query && { querystring: query }),
+    ...(body && body !== 'file' && { body }),
+    ...(description && { description }),
+    response: responseOf(route),
+  };
+}
+
+/** Serves a subject's routes. Each needs a handler, which gets checked input and returns the declared reply. */
+export function serve<Table extends RouteTable>(
+  api: Api,
+  routes: Table,
+  handlers: NoInfer<{ [Name in keyof Table]: Handler<Name, Table[Name]> }>,
+): void {
+  for (const [name, route] of Object.entries(routes)) {
+    const { method, path } = splitRouteName(name);
+    // Fastify gives it only what the route's schemas have parsed.
+    const handle = handlers[name as keyof Table] as RouteHandler;
+    const handleThenSendNothing: RouteHandler = async (request, reply) => {
+      await handle.call(api, request, reply);
+      return reply.code(204).send();
+    };
+    api.route({
+      method,
+      url: path,
+      config: { access: route.access },
+      schema: schemaOf(path, route),
+      handler: route.reply ? handle : handleThenSendNothing,
+    });
+  }
+}

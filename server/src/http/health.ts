@@ -1,24 +1,24 @@
+import { healthRoutes } from '@crew/core/health';
 import { Refusal } from '@crew/core/refusal';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../context';
 import { drawOnReserve, fillReserve, readDiskRoom } from '../disk';
 import { logFault } from '../faults';
-import { anyone, type Api } from './api';
+import { serve, type Api } from './api';
 
 const RESERVE_CHECK_SECONDS = 60;
 const SIGNING_IN = /^\/api\/auth\/(code|sign-in|renew|sign-out)$/;
 
-const healthSchema = z.object({ ready: z.literal(true), warning: z.string().optional() });
-
 export function healthRoute(api: Api, { store, folder }: Context): void {
-  api.get('/health', { config: anyone, schema: { response: { 200: healthSchema } } }, async () => {
-    await sql`select 1`.execute(store.db);
-    const [data, files] = await Promise.all([readDiskRoom(folder.root), readDiskRoom(folder.files)]);
-    if (data.full)
-      throw new Refusal(507, "The server's disk is full. Delete some files, or free space on it");
-    const warning = files.uploadBytes > 0 ? undefined : 'The disk is nearly full, so uploads are refused';
-    return { ready: true as const, warning };
+  serve(api, healthRoutes, {
+    'GET /health': async () => {
+      await sql`select 1`.execute(store.db);
+      const [data, files] = await Promise.all([readDiskRoom(folder.root), readDiskRoom(folder.files)]);
+      if (data.full)
+        throw new Refusal(507, "The server's disk is full. Delete some files, or free space on it");
+      const warning = files.uploadBytes > 0 ? undefined : 'The disk is nearly full, so uploads are refused';
+      return { ready: true, warning };
+    },
   });
 }
 

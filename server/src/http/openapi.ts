@@ -3,7 +3,6 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../package.json' with { type: 'json' };
-import { anyone } from './api';
 
 /** Describes every route added after this, from its zod schemas. */
 export async function describeApi(app: FastifyInstance): Promise<void> {
@@ -24,5 +23,5 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
         },
       }),
   });
-  app.get('/api/openapi.json', { config: anyone }, () => app.swagger());
+  app.get('/api/openapi.json', { config: { access: 'public' } }, () => app.swagger());
 }

@@ -1,18 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-import { idParams as params } from '@crew/core/fields';
 import { Refusal } from '@crew/core/refusal';
-import {
-  importInput,
-  importResultSchema,
-  previewQuery,
-  previewSchema,
-  SHEET_BYTE_LIMIT,
-  SHEET_TOO_LARGE,
-} from '@crew/core/sheets/schemas';
+import { sheetRoutes } from '@crew/core/sheets/routes';
+import { SHEET_BYTE_LIMIT, SHEET_TOO_LARGE } from '@crew/core/sheets/schemas';
 import type { FastifyRequest } from 'fastify';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
-import { managersOnly as config, type Api } from '../../http/api';
+import { serve, type Api } from '../../http/api';
 import { cutShort, openFilePart } from '../../http/multipart';
 import type { RateLimit } from '../../rate-limiter';
 import { importRows } from './apply';
@@ -33,20 +26,9 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   return bytes;
 }
 
-export function sheetRoutes(api: Api, context: Context): void {
-  api.post(
-    '/shows/:id/schedule-previews',
-    {
-      config,
-      schema: {
-        params,
-        querystring: previewQuery,
-        description:
-          'The body is multipart form data with one field, `file`: text, CSV or .xlsx. Saves nothing.',
-        response: { 200: previewSchema },
-      },
-    },
-    async (request) => {
+export function serveSheets(api: Api, context: Context): void {
+  serve(api, sheetRoutes, {
+    'POST /shows/:id/schedule-previews': async (request) => {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
       return previewInWorker(request.actor.orgId, {
@@ -55,11 +37,8 @@ export function sheetRoutes(api: Api, context: Context): void {
         ...request.query,
       });
     },
-  );
 
-  api.post(
-    '/shows/:id/schedule-imports',
-    { config, schema: { params, body: importInput, response: { 200: importResultSchema } } },
-    ({ actor, params, body }) => importRows(context, actor, params.id, body),
-  );
+    'POST /shows/:id/schedule-imports': ({ actor, params, body }) =>
+      importRows(context, actor, params.id, body),
+  });
 }

@@ -1,9 +1,9 @@
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { inboxRoutes } from './inbox-routes';
-import { messageRoutes } from './message-routes';
+import { serveInbox } from './inbox-routes';
+import { serveMessages } from './message-routes';
 
-export function talkbackRoutes(api: Api, context: Context): void {
-  messageRoutes(api, context);
-  inboxRoutes(api, context);
+export function serveTalkback(api: Api, context: Context): void {
+  serveMessages(api, context);
+  serveInbox(api, context);
 }

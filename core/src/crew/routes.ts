@@ -1,0 +1,22 @@
+import type { RouteTable } from '../contract';
+import { pageOf } from '../paging';
+import {
+  assignmentBatchInput,
+  assignmentInput,
+  assignmentPatch,
+  assignmentSchema,
+  crewWarningSchema,
+} from './schemas';
+
+export const crewRoutes = {
+  'GET /shows/:id/assignments': { reply: pageOf(assignmentSchema) },
+  'POST /shows/:id/assignments': { access: 'manager', body: assignmentInput, reply: assignmentSchema },
+  'POST /shows/:id/assignment-batches': {
+    access: 'manager',
+    body: assignmentBatchInput,
+    reply: pageOf(assignmentSchema),
+  },
+  'PATCH /assignments/:id': { access: 'manager', body: assignmentPatch, reply: assignmentSchema },
+  'DELETE /assignments/:id': { access: 'manager' },
+  'GET /shows/:id/crew-warnings': { access: 'manager', reply: pageOf(crewWarningSchema) },
+} satisfies RouteTable;

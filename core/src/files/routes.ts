@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import type { RouteTable } from '../contract';
+import { idParams } from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { fileAssetSchema, fileLinkQuery, fileLinkSchema, uploadQuery } from './schemas';
+
+export const fileRoutes = {
+  'GET /shows/:id/files': { query: pageQuery, reply: pageOf(fileAssetSchema) },
+  'POST /shows/:id/files': {
+    query: uploadQuery,
+    body: 'file',
+    reply: fileAssetSchema,
+    description: 'The body is multipart form data with one field, `file`.',
+  },
+  'GET /files/:id/content': { reply: 'bytes', description: 'The original bytes.' },
+  'POST /files/:id/links': { reply: fileLinkSchema },
+  'GET /files/:id/links/:ticket': {
+    access: 'public',
+    params: idParams.extend({ ticket: z.string() }),
+    query: fileLinkQuery,
+    reply: 'bytes',
+  },
+  'DELETE /files/:id': {},
+} satisfies RouteTable;

@@ -1,0 +1,11 @@
+import type { RouteTable } from '../contract';
+import { pageOf, pageQuery } from '../paging';
+import { plotInput, plotPatch, plotSchema } from './schemas';
+
+export const plotRoutes = {
+  'GET /shows/:id/plots': { query: pageQuery, reply: pageOf(plotSchema) },
+  'POST /shows/:id/plots': { access: 'manager', body: plotInput, reply: plotSchema },
+  'GET /plots/:id': { reply: plotSchema },
+  'PATCH /plots/:id': { access: 'manager', body: plotPatch, reply: plotSchema },
+  'DELETE /plots/:id': { access: 'manager' },
+} satisfies RouteTable;

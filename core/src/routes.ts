@@ -1,0 +1,39 @@
+// Only types, so that calling a route brings none of its schemas into the app.
+import type { accountRoutes } from './accounts/routes';
+import type { crewRoutes } from './crew/routes';
+import type { fileRoutes } from './files/routes';
+import type { healthRoutes } from './health';
+import type { mailRoutes } from './mail/routes';
+import type { memberRoutes } from './members/routes';
+import type { plotRoutes } from './plots/routes';
+import type { calendarFeedRoutes } from './schedule/calendar-routes';
+import type { scheduleRoutes } from './schedule/routes';
+import type { sheetRoutes } from './sheets/routes';
+import type { showRoutes } from './shows/routes';
+import type { inboxRoutes } from './talkback/inbox-routes';
+import type { messageRoutes } from './talkback/message-routes';
+import type { templateRoutes } from './templates/routes';
+import type { zoneRoutes } from './time/routes';
+import type { timesheetRoutes } from './timesheets/routes';
+import type { tourRoutes } from './tours/routes';
+import type { venueRoutes } from './venues/routes';
+
+/** Every route of the API, by its name. */
+export type Routes = typeof accountRoutes &
+  typeof calendarFeedRoutes &
+  typeof crewRoutes &
+  typeof fileRoutes &
+  typeof healthRoutes &
+  typeof inboxRoutes &
+  typeof mailRoutes &
+  typeof memberRoutes &
+  typeof messageRoutes &
+  typeof plotRoutes &
+  typeof scheduleRoutes &
+  typeof sheetRoutes &
+  typeof showRoutes &
+  typeof templateRoutes &
+  typeof timesheetRoutes &
+  typeof tourRoutes &
+  typeof venueRoutes &
+  typeof zoneRoutes;

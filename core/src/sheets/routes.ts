@@ -1,0 +1,13 @@
+import type { RouteTable } from '../contract';
+import { importInput, importResultSchema, previewQuery, previewSchema } from './schemas';
+
+export const sheetRoutes = {
+  'POST /shows/:id/schedule-previews': {
+    access: 'manager',
+    query: previewQuery,
+    body: 'file',
+    reply: previewSchema,
+    description: 'The body is multipart form data with one field, `file`: text, CSV or .xlsx. Saves nothing.',
+  },
+  'POST /shows/:id/schedule-imports': { access: 'manager', body: importInput, reply: importResultSchema },
+} satisfies RouteTable;

@@ -1,0 +1,29 @@
+import type { RouteTable } from '../contract';
+import { pageOf } from '../paging';
+import {
+  arrivalSchema,
+  changesQuery,
+  changesReplySchema,
+  confirmationSchema,
+  messageInput,
+  messageSchema,
+  nudgeSchema,
+  personSchema,
+  threadPageSchema,
+  threadQuery,
+} from './schemas';
+
+export const messageRoutes = {
+  'GET /threads/:id/messages': { query: threadQuery, reply: threadPageSchema },
+  'GET /threads/:id/changes': { query: changesQuery, reply: changesReplySchema },
+  'POST /threads/:id/messages': { body: messageInput, reply: messageSchema },
+  'GET /threads/:id/people': { reply: pageOf(personSchema) },
+  'GET /messages/:id': { reply: messageSchema },
+  'DELETE /messages/:id': {},
+  'PUT /messages/:id/pin': { access: 'manager', reply: messageSchema },
+  'DELETE /messages/:id/pin': { access: 'manager', reply: messageSchema },
+  'PUT /messages/:id/confirmation': { reply: messageSchema },
+  'GET /messages/:id/confirmations': { access: 'manager', reply: pageOf(confirmationSchema) },
+  'POST /messages/:id/nudges': { access: 'manager', reply: nudgeSchema },
+  'GET /shows/:id/arrivals': { reply: pageOf(arrivalSchema) },
+} satisfies RouteTable;
