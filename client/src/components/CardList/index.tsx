@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState, type Loadable } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { space } from '@/constants/layout';
 
 interface Props<Item> {
@@ -19,14 +19,13 @@ export function CardList<Item extends { id: string }>({
   header,
 }: Props<Item>): ReactElement {
   return (
-    <FlashList
+    <RecyclingList
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { Page } from '@crew/core/paging';
-import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { itemsOf } from '@/lib/api';
 import { loadMore, NextPage } from './NextPage';
@@ -32,7 +32,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <RecyclingList
         key={columns}
         data={items}
         numColumns={columns}
@@ -51,8 +51,6 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
         onEndReached={() => loadMore(query)}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        // Holding the scroll position would hide a new first row above the fold.
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </View>
   );

@@ -1,5 +1,4 @@
 import { fold, holdingWords } from '@crew/core/fold';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { QueryState, type Loadable } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
@@ -109,11 +109,10 @@ export function PickSheet(props: Props): ReactElement {
         onChange={search}
         onSubmit={() => pick(matches[0])}
       />
-      <FlashList
+      <RecyclingList
         data={matches}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
         ListEmptyComponent={source ? <QueryState query={source}>{() => nothing}</QueryState> : nothing}
         renderItem={({ item }) => (

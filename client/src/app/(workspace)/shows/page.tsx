@@ -1,6 +1,5 @@
 import type { Show } from '@crew/core/shows/schemas';
 import { groupByTour, type ShowGroup } from '@crew/core/tours/groups';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
@@ -9,6 +8,7 @@ import { ChipRow, type Choice } from '@/components/Chip';
 import { MailNotice } from '@/components/MailNotice';
 import { loadMore, NextPage } from '@/components/PagedList/NextPage';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ShowCard } from '@/components/ShowCard';
@@ -67,13 +67,12 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
 
   return (
     <Screen title="Shows">
-      <FlashList
+      <RecyclingList
         data={lines}
         keyExtractor={(line) => line.key}
         getItemType={(line) => ('group' in line ? 'heading' : 'cards')}
         renderItem={({ item }) => renderLine(item)}
         onEndReached={() => loadMore(query)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.head}>
             {isManager && <ZoneCheckNotice />}

@@ -1,7 +1,6 @@
 import { excerpt, groupConfirmations } from '@crew/core/talkback/rules';
 import type { Confirmation, Contact, Message } from '@crew/core/talkback/schemas';
 import { formatDayAndTime } from '@crew/core/time/format';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { PhoneButton } from '@/components/PhoneButton';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { space, target } from '@/constants/layout';
@@ -56,12 +56,11 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
       {nudging.error && <Banner message={nudging.error.message} />}
       <QueryState query={query}>
         {(all) => (
-          <FlashList
+          <RecyclingList
             tabIndex={0}
             data={rowsOf(all)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={outcome && <Outcome {...outcome} />}
             renderItem={({ item }) =>
               typeof item === 'string' ? (

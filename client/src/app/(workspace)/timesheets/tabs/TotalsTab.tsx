@@ -1,6 +1,5 @@
 import { addDays } from '@crew/core/time/dates';
 import type { TimeTotal } from '@crew/core/timesheets/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
 import { timeTotalsQuery } from '@/lib/timesheets/queries';
@@ -41,7 +41,7 @@ export function TotalsTab(): ReactElement {
         {(totals) => (
           <>
             {totals.length > 0 && <TableHeader columns={COLUMNS} />}
-            <FlashList
+            <RecyclingList
               data={totals}
               tabIndex={0}
               keyExtractor={(total) => total.memberId}

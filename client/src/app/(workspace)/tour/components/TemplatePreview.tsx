@@ -4,11 +4,11 @@ import type { Show } from '@crew/core/shows/schemas';
 import type { TemplatePreview as Preview } from '@crew/core/templates/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { formatShowTime } from '@crew/core/time/format';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
+import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
@@ -51,12 +51,11 @@ export function TemplatePreview({ previews, shows }: { previews: Preview[]; show
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={lines}
       tabIndex={0}
       getItemType={(line) => ('preview' in line ? 'show' : 'removal')}
       renderItem={({ item, index }) => renderLine(item, index)}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

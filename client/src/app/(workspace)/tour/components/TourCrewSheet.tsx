@@ -4,7 +4,6 @@ import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { tourCrewInput } from '@crew/core/tours/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,6 +15,7 @@ import { InviteNewcomer } from '@/components/InviteNewcomer';
 import { Label } from '@/components/Label';
 import { NumberField } from '@/components/NumberField';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
@@ -111,12 +111,11 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
         </FormButtons>
       }
     >
-      <FlashList
+      <RecyclingList
         data={listed}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderMember(item)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.head}>
             <NumberField

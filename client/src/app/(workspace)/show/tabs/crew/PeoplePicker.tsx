@@ -1,8 +1,8 @@
 import type { Member } from '@crew/core/members/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { SearchBox } from '@/components/SearchBox';
 import { memberHint, searchMembers } from '@/lib/roster';
 
@@ -37,11 +37,10 @@ export function PeoplePicker({ people, chosenIds, onChange }: Props): ReactEleme
           onChange={(chosen) => choose(found, chosen)}
         />
       )}
-      <FlashList
+      <RecyclingList
         data={found}
         keyExtractor={(member) => member.id}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState icon="search" title="Nobody matches" hint="Try another name or department." />
         }

@@ -1,6 +1,5 @@
 import type { Assignment } from '@crew/core/crew/schemas';
 import { sortedByTime } from '@crew/core/schedule/order';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { useOnline } from '@/lib/connection';
 import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/crew';
@@ -65,13 +65,12 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
     <View style={styles.tab}>
       {manager && !online && <Banner tone="info" message="Changing the crew needs a connection" />}
       <View style={styles.list}>
-        <FlashList
+        <RecyclingList
           data={crew}
           tabIndex={0}
           keyExtractor={(assignment) => assignment.id}
           renderItem={renderRow}
           overrideProps={SCREENFUL_AT_ONCE}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={heading || null}
           ListEmptyComponent={
             <EmptyState

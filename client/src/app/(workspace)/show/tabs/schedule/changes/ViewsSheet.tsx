@@ -1,7 +1,6 @@
 import type { ScheduleView } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDayAndTime } from '@crew/core/time/format';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { PhoneButton } from '@/components/PhoneButton';
 import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { space, target } from '@/constants/layout';
@@ -47,12 +47,11 @@ export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void 
     <Sheet title="Who has seen this schedule" fill onClose={onClose}>
       <QueryState query={query}>
         {(views) => (
-          <FlashList
+          <RecyclingList
             data={[...views.filter(({ current }) => !current), ...views.filter(({ current }) => current)]}
             tabIndex={0}
             keyExtractor={(view) => view.memberId}
             renderItem={renderView}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyState icon="users" title="No crew assigned" hint="Assign people on the Crew tab." />
             }

@@ -6,7 +6,6 @@ import { countsOf, describeImport } from '@crew/core/sheets/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatShowTime } from '@crew/core/time/format';
 import { TimeSettler } from '@crew/core/time/settle';
-import { FlashList } from '@shopify/flash-list';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Label } from '@/components/Label';
+import { RecyclingList } from '@/components/RecyclingList';
 import { useSettling } from '@/components/SettleSheet/use-settling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
@@ -165,11 +165,10 @@ export function RowsReview(props: Props): ReactElement {
           action={{ label: guess.otherwise, onPress: () => dropEditsFor(guess.onReadAgain) }}
         />
       )}
-      <FlashList
+      <RecyclingList
         data={lines}
         getItemType={(line) => line.type}
         renderItem={({ item }) => renderLine(item)}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {apply.error && <Banner tone="danger" message={apply.error.message} />}
       {editing && <RowSheet row={editing.row} day={show} onSave={saveRow} onClose={() => setEditing(null)} />}

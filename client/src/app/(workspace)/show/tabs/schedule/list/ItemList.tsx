@@ -1,7 +1,8 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, useState, useTransition, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { usePainted } from '@/lib/after-paint';
 import { useSteadyCallback } from '@/lib/steady-callback';
@@ -71,7 +72,7 @@ export function ItemList(props: Props): ReactElement {
       <StepContext value={onStep && step}>
         <DragContext value={draggable ? drag : undefined}>
           {long ? (
-            <FlashList
+            <RecyclingList
               {...scrolling}
               ref={recycler}
               data={rows}
@@ -81,7 +82,6 @@ export function ItemList(props: Props): ReactElement {
               )}
               overrideProps={SCREENFUL_AT_ONCE}
               ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           ) : (
             <ScrollView {...scrolling} ref={scroller} contentContainerStyle={styles.content}>
