@@ -1,8 +1,19 @@
+import { PATH_PARTS, splitRouteName } from '@crew/core/contract';
 import { PAGE_LIMIT, type Page } from '@crew/core/paging';
 import { Refusal } from '@crew/core/refusal';
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig } from 'axios';
 import { NoAnswer, readAnswer, type Reply } from '@/lib/answer';
+import type {
+  AddressOf,
+  Arguments,
+  FileRoute,
+  ItemOf,
+  JsonRoute,
+  ListRoute,
+  ReplyOf,
+  RouteName,
+} from '@/lib/api.types';
 import { noteServerSilent } from '@/lib/connection';
 import { showToast } from '@/lib/overlays';
 import { queryClient } from '@/lib/queries';
@@ -11,9 +22,24 @@ import { scopeOf, setToken, useSession } from '@/lib/session/store';
 
 const TIMEOUT_MS = 15_000;
 
-export function apiUrl(path: string): string {
-  return `${serverUrl()}/api${path}`;
+type Options = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'headers' | 'onUploadProgress'>;
+
+/** The input of any route, once the compiler has checked it against its own. */
+interface Input {
+  query?: object;
+  body?: unknown;
+  [pathPart: string]: unknown;
 }
+
+function urlOf(route: RouteName, input: Input): string {
+  const path = splitRouteName(route).path.replace(PATH_PARTS, (_, part: string) =>
+    encodeURIComponent(String(input[part])),
+  );
+  return axios.getUri({ url: `${serverUrl()}/api${path}`, params: input.query });
+}
+
+/** For the few requests that `call` cannot make. */
+export const addressOf: <Name extends RouteName>(route: Name, input: AddressOf<Name>) => string = urlOf;
 
 export function authHeaders(): Record<string, string> {
   const { token } = useSession.getState();
@@ -33,8 +59,7 @@ let renewing: Promise<void> | undefined;
 export async function ensureOwnToken(): Promise<void> {
   const { claims, token, needsToken } = useSession.getState();
   if (!needsToken) return;
-  renewing ??= api
-    .post<{ token: string }>('/auth/renew', { orgId: claims?.orgId })
+  renewing ??= call('POST /auth/renew', { body: { orgId: claims?.orgId } })
     .then(
       (renewed) => setToken(renewed.token),
       (error: unknown) => {
@@ -50,10 +75,9 @@ export async function ensureOwnToken(): Promise<void> {
   await renewing;
 }
 
-async function send(path: string, config: AxiosRequestConfig): Promise<Reply> {
+async function send(config: AxiosRequestConfig): Promise<Reply> {
   try {
     const { status, headers, data } = await axios.request<string>({
-      url: apiUrl(path),
       timeout: TIMEOUT_MS,
       validateStatus: null,
       ...config,
@@ -68,10 +92,16 @@ async function send(path: string, config: AxiosRequestConfig): Promise<Reply> {
   }
 }
 
-async function request<Result>(path: string, config: AxiosRequestConfig): Promise<Result> {
+async function request<Result>(
+  route: RouteName,
+  input: Input = {},
+  config: AxiosRequestConfig = {},
+): Promise<Result> {
   const { claims: asker, needsToken } = useSession.getState();
+  const { method, path } = splitRouteName(route);
   if (needsToken && !path.startsWith('/auth/')) await ensureOwnToken();
-  const answer = readAnswer(config.method ?? 'get', await send(path, config), config.responseType === 'text');
+  const reply = await send({ ...config, method, url: urlOf(route, input), data: input.body });
+  const answer = readAnswer(method, reply, config.responseType === 'text');
 
   const { claims } = useSession.getState();
   if (scopeOf(claims) !== scopeOf(asker) || claims?.sid !== asker?.sid) {
@@ -81,29 +111,39 @@ async function request<Result>(path: string, config: AxiosRequestConfig): Promis
   return answer as Result;
 }
 
-type Call = <Result = void>(path: string, input?: unknown, config?: AxiosRequestConfig) => Promise<Result>;
-
-function withBody(method: string): Call {
-  return (path, data, config) => request(path, { method, data, ...config });
+/** Resolves to the route's reply, and rejects with an error whose message is fit to show. */
+export function call<Name extends JsonRoute>(
+  route: Name,
+  ...[input, options]: Arguments<Name, Options>
+): Promise<ReplyOf<Name>> {
+  return request(route, input, options);
 }
 
-/** Each call resolves to the reply's body, and rejects with an error whose message is fit to show. */
-export const api: Record<'get' | 'post' | 'put' | 'patch' | 'delete', Call> = {
-  get: (path, params, config) => request(path, { params, ...config }),
-  post: withBody('post'),
-  put: withBody('put'),
-  patch: withBody('patch'),
-  delete: withBody('delete'),
-};
+export const api = { get: <Result>(path: string): Promise<Result> => request(`GET ${path}` as RouteName) };
+
+/** Reads the file that a route answers with. */
+export function fetchText<Name extends FileRoute>(
+  route: Name,
+  ...[input, options]: Arguments<Name, Options>
+): Promise<string> {
+  return request(route, input, { ...options, responseType: 'text' });
+}
+
+function fetchPage<Item>(route: ListRoute, input: Input = {}, paging: object): Promise<Page<Item>> {
+  return request(route, { ...input, query: { ...paging, ...input.query } });
+}
 
 /** Every page of a list that is known to be short. */
-export async function fetchAll<Item>(path: string, params?: object): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
+export async function fetchAll<Name extends ListRoute>(
+  route: Name,
+  ...[input]: Arguments<Name>
+): Promise<ItemOf<Name>[]> {
+  const items: ItemOf<Name>[] = [];
+  let cursor: string | null = null;
   do {
-    const page = await api.get<Page<Item>>(path, { limit: PAGE_LIMIT, ...params, cursor });
+    const page: Page<ItemOf<Name>> = await fetchPage(route, input, { limit: PAGE_LIMIT, cursor });
     items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
+    cursor = page.nextCursor;
   } while (cursor);
   return items;
 }
@@ -117,10 +157,14 @@ export type PagedQuery<Item> = UseInfiniteQueryOptions<
 >;
 
 /** Options for useInfiniteQuery over a list that grows. */
-export function pagedQuery<Item>(queryKey: QueryKey, path: string, params?: object): PagedQuery<Item> {
+export function pagedQuery<Name extends ListRoute>(
+  queryKey: QueryKey,
+  route: Name,
+  ...[input]: Arguments<Name>
+): PagedQuery<ItemOf<Name>> {
   return {
     queryKey,
-    queryFn: ({ pageParam }) => api.get<Page<Item>>(path, { ...params, cursor: pageParam }),
+    queryFn: ({ pageParam }) => fetchPage(route, input, { cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };

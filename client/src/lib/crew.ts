@@ -1,13 +1,13 @@
 import type { Assignment, AssignmentInput, AssignmentPatch, CrewWarning } from '@crew/core/crew/schemas';
 import type { Arrival } from '@crew/core/talkback/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { api, fetchAll } from '@/lib/api';
+import { call, fetchAll } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
 
 export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
   return {
     queryKey: ['crew', showId],
-    queryFn: () => fetchAll<Assignment>(`/shows/${showId}/assignments`),
+    queryFn: () => fetchAll('GET /shows/:id/assignments', { id: showId }),
   };
 }
 
@@ -15,7 +15,7 @@ export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
 export function crewWarningsQuery(showId: string): UseQueryOptions<CrewWarning[]> {
   return {
     queryKey: ['crew', showId, 'warnings'],
-    queryFn: () => fetchAll<CrewWarning>(`/shows/${showId}/crew-warnings`),
+    queryFn: () => fetchAll('GET /shows/:id/crew-warnings', { id: showId }),
     // They also depend on other shows, whose changes are not announced under this one.
     staleTime: 0,
   };
@@ -24,21 +24,21 @@ export function crewWarningsQuery(showId: string): UseQueryOptions<CrewWarning[]
 export function arrivalsQuery(showId: string): UseQueryOptions<Arrival[]> {
   return {
     queryKey: ['arrivals', showId],
-    queryFn: () => fetchAll<Arrival>(`/shows/${showId}/arrivals`),
+    queryFn: () => fetchAll('GET /shows/:id/arrivals', { id: showId }),
   };
 }
 
 export async function assignCrew(showId: string, assignments: AssignmentInput[]): Promise<void> {
-  await api.post(`/shows/${showId}/assignment-batches`, { assignments });
+  await call('POST /shows/:id/assignment-batches', { id: showId, body: { assignments } });
   await applyChange({ subject: 'crew', showId });
 }
 
 export async function editAssignment({ id, showId }: Assignment, patch: AssignmentPatch): Promise<void> {
-  await api.patch(`/assignments/${id}`, patch);
+  await call('PATCH /assignments/:id', { id, body: patch });
   await applyChange({ subject: 'crew', showId });
 }
 
 export async function unassign({ id, showId }: Assignment): Promise<void> {
-  await api.delete(`/assignments/${id}`);
+  await call('DELETE /assignments/:id', { id });
   await applyChange({ subject: 'crew', showId });
 }

@@ -47,7 +47,7 @@ async function forgetHiddenShows(): Promise<null> {
   const visible = new Set<string>();
   for (let start = 0; start < held.length; start += SHOW_IDS_LIMIT) {
     const among = held.slice(start, start + SHOW_IDS_LIMIT).join();
-    for (const id of await fetchAll<string>('/me/show-ids', { among })) visible.add(id);
+    for (const id of await fetchAll('GET /me/show-ids', { query: { among } })) visible.add(id);
   }
   for (const id of held.filter((each) => !visible.has(each))) {
     forgetShow(id);
@@ -61,10 +61,12 @@ async function forgetHiddenShows(): Promise<null> {
 async function listComingShows(): Promise<Show[]> {
   const today = dateIn(Date.now(), deviceZone());
   // A day more at each end, for a show in another zone and for last night's load out.
-  const shows = await fetchAll<Show>('/shows', {
-    mine: true,
-    from: addDays(today, -1),
-    to: addDays(today, DAYS_AHEAD + 1),
+  const shows = await fetchAll('GET /shows', {
+    query: {
+      mine: true,
+      from: addDays(today, -1),
+      to: addDays(today, DAYS_AHEAD + 1),
+    },
   });
   for (const show of shows) queryClient.setQueryData(showQuery(show.id).queryKey, show);
   return shows;

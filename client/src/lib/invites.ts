@@ -2,13 +2,13 @@ import type { Me } from '@crew/core/accounts/schemas';
 import { ROLE_NAMES } from '@crew/core/members/roles';
 import { plainInviteCode, type InvitePreview } from '@crew/core/members/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import { setInviteCode } from '@/lib/links';
-import { refreshMe, requestToken } from '@/lib/session/account';
+import { adoptToken, refreshMe } from '@/lib/session/account';
 import { useServerAddress } from '@/lib/session/server-address';
 
 export function previewInvite(code: string): Promise<InvitePreview> {
-  return api.post<InvitePreview>('/invites/preview', { code });
+  return call('POST /invites/preview', { body: { code } });
 }
 
 export function useInvitePreview(code: string): UseQueryResult<InvitePreview> {
@@ -34,7 +34,7 @@ export function joinedWith(me: Me | undefined, code: string): string | undefined
 
 export async function acceptInvite(code: string): Promise<void> {
   try {
-    await requestToken('/invites/accept', { code });
+    adoptToken(await call('POST /invites/accept', { body: { code } }));
     setInviteCode(undefined);
   } finally {
     // The token tells nothing to someone invited back after removal, or whose first answer was lost.

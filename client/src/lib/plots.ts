@@ -1,19 +1,19 @@
 import type { Page } from '@crew/core/paging';
 import type { NewPlotInput, PlotPatch, StagePlot } from '@crew/core/plots/schemas';
 import type { InfiniteData, UseQueryOptions } from '@tanstack/react-query';
-import { api, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
 import { queryClient, startingFrom } from '@/lib/queries';
 import { applyChange } from '@/lib/queries/changes';
 
 export function plotsQuery(showId: string): PagedQuery<StagePlot> {
-  return pagedQuery<StagePlot>(['plots', showId], `/shows/${showId}/plots`);
+  return pagedQuery(['plots', showId], 'GET /shows/:id/plots', { id: showId });
 }
 
 export function plotQuery(showId: string, plotId: string): UseQueryOptions<StagePlot> {
   const list = queryClient.getQueryData<InfiniteData<Page<StagePlot>>>(['plots', showId]);
   return {
     ...startingFrom(['plots', showId, plotId], () => itemsOf(list).find(({ id }) => id === plotId)),
-    queryFn: () => api.get<StagePlot>(`/plots/${plotId}`),
+    queryFn: () => call('GET /plots/:id', { id: plotId }),
   };
 }
 
@@ -24,14 +24,14 @@ function keepPlot(plot: StagePlot): StagePlot {
 }
 
 export async function createPlot(showId: string, input: NewPlotInput): Promise<StagePlot> {
-  return keepPlot(await api.post<StagePlot>(`/shows/${showId}/plots`, input));
+  return keepPlot(await call('POST /shows/:id/plots', { id: showId, body: input }));
 }
 
 export async function savePlot(plotId: string, patch: PlotPatch): Promise<StagePlot> {
-  return keepPlot(await api.patch<StagePlot>(`/plots/${plotId}`, patch));
+  return keepPlot(await call('PATCH /plots/:id', { id: plotId, body: patch }));
 }
 
 export async function deletePlot({ id, showId }: StagePlot): Promise<void> {
-  await api.delete(`/plots/${id}`);
+  await call('DELETE /plots/:id', { id });
   void applyChange({ subject: 'plots', showId });
 }

@@ -2,14 +2,14 @@ import { fold, holdingWords } from '@crew/core/fold';
 import { ROLE_NAMES } from '@crew/core/members/roles';
 import type { Invite, InviteInput, Member, MemberPatch } from '@crew/core/members/schemas';
 import { queryOptions } from '@tanstack/react-query';
-import { api, fetchAll } from '@/lib/api';
+import { call, fetchAll } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
 import { refreshMe } from '@/lib/session/account';
 
 /** Active members and pending invites, by name. For production managers. */
 export const rosterQuery = queryOptions({
   queryKey: ['members'],
-  queryFn: () => fetchAll<Member>('/members'),
+  queryFn: () => fetchAll('GET /members'),
 });
 
 /** What an assignment's role is when nobody gives one and the person has no department. */
@@ -41,21 +41,21 @@ async function changeRoster<Result>(call: Promise<Result>): Promise<Result> {
 }
 
 export function inviteMember(input: InviteInput): Promise<Invite> {
-  return changeRoster(api.post<Invite>('/members', input));
+  return changeRoster(call('POST /members', { body: input }));
 }
 
 export function inviteAgain({ id }: Member): Promise<Invite> {
-  return changeRoster(api.post<Invite>(`/members/${id}/invite`));
+  return changeRoster(call('POST /members/:id/invite', { id }));
 }
 
-export function editMember({ id }: Member, patch: MemberPatch): Promise<void> {
-  return changeRoster(api.patch(`/members/${id}`, patch));
+export function editMember({ id }: Member, patch: MemberPatch): Promise<Member> {
+  return changeRoster(call('PATCH /members/:id', { id, body: patch }));
 }
 
 export function removeMember({ id }: Member): Promise<void> {
-  return changeRoster(api.delete(`/members/${id}`));
+  return changeRoster(call('DELETE /members/:id', { id }));
 }
 
-export function handOverOwnership({ id }: Member): Promise<void> {
-  return changeRoster(api.post(`/members/${id}/ownership`));
+export async function handOverOwnership({ id }: Member): Promise<void> {
+  await changeRoster(call('POST /members/:id/ownership', { id }));
 }

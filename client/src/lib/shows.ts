@@ -14,7 +14,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Status } from '@/constants/colors';
-import { api, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
 import { queryClient, startingFrom } from '@/lib/queries';
 import { applyChange } from '@/lib/queries/changes';
 
@@ -26,15 +26,21 @@ export const SHOW_STATUSES: Record<ShowStatus, { label: string; status: Status }
 };
 
 export function showListQuery(when: 'upcoming' | 'past'): PagedQuery<Show> {
-  return pagedQuery<Show>(['shows', 'list', when], '/shows', { when });
+  return pagedQuery(['shows', 'list', when], 'GET /shows', { query: { when } });
 }
 
 export function tourShowsQuery(tourId: string): UseQueryOptions<Show[]> {
-  return { queryKey: ['shows', 'of-tour', tourId], queryFn: () => fetchAll<Show>('/shows', { tourId }) };
+  return {
+    queryKey: ['shows', 'of-tour', tourId],
+    queryFn: () => fetchAll('GET /shows', { query: { tourId } }),
+  };
 }
 
 export function showsBetweenQuery(from: string, to: string): UseQueryOptions<Show[]> {
-  return { queryKey: ['shows', 'between', from, to], queryFn: () => fetchAll<Show>('/shows', { from, to }) };
+  return {
+    queryKey: ['shows', 'between', from, to],
+    queryFn: () => fetchAll('GET /shows', { query: { from, to } }),
+  };
 }
 
 export function showQuery(showId: string): UseQueryOptions<Show> {
@@ -45,7 +51,7 @@ export function showQuery(showId: string): UseQueryOptions<Show> {
         .flatMap(([, pages]) => itemsOf(pages))
         .find(({ id }) => id === showId),
     ),
-    queryFn: () => api.get<Show>(`/shows/${encodeURIComponent(showId)}`),
+    queryFn: () => call('GET /shows/:id', { id: showId }),
   };
 }
 
@@ -68,24 +74,26 @@ async function keepAsTyped(show: Show, typed: ShowInput & ShowPatch): Promise<Sh
 }
 
 export async function createShow(input: NewShowInput): Promise<Show> {
-  return keepAsTyped(await api.post<Show>('/shows', input), input);
+  return keepAsTyped(await call('POST /shows', { body: input }), input);
 }
 
 export async function editShow(showId: string, patch: ShowPatch): Promise<Show> {
-  const show = await api.patch<Show>(`/shows/${showId}`, patch);
+  const show = await call('PATCH /shows/:id', { id: showId, body: patch });
   for (const subject of ['schedule', 'crew'] as const) void applyChange({ subject, showId });
   return keepShow(show);
 }
 
 export async function duplicateShow(showId: string, input: DuplicateInput): Promise<Show> {
-  return keepAsTyped(await api.post<Show>(`/shows/${showId}/duplicates`, input), input);
+  return keepAsTyped(await call('POST /shows/:id/duplicates', { id: showId, body: input }), input);
 }
 
 export async function setFollowing(showId: string, following: boolean): Promise<Show> {
-  return keepShow(await api[following ? 'put' : 'delete']<Show>(`/shows/${showId}/follow`));
+  return keepShow(
+    await call(following ? 'PUT /shows/:id/follow' : 'DELETE /shows/:id/follow', { id: showId }),
+  );
 }
 
 export async function deleteShow(showId: string): Promise<void> {
-  await api.delete(`/shows/${showId}`);
+  await call('DELETE /shows/:id', { id: showId });
   void applyChange({ subject: 'shows', showId });
 }

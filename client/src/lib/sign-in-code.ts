@@ -1,8 +1,7 @@
 import { CODE_MINUTES } from '@crew/core/accounts/schemas';
 import { later } from '@crew/core/time/instants';
 import { create } from 'zustand';
-import { api } from '@/lib/api';
-import { requestToken } from '@/lib/session/account';
+import { mailCode, signIn } from '@/lib/session/account';
 import { deviceStorage } from '@/lib/storage/device';
 
 /** Holds when the code expires, a space and the address. A phone often reloads the page while its mail is read. */
@@ -18,7 +17,7 @@ interface SignInCode {
 export const useSignInCode = create<SignInCode>(() => ({ offersPassword: false }));
 
 export async function requestCode(email: string): Promise<void> {
-  await api.post('/auth/code', { email });
+  await mailCode(email);
   useSignInCode.setState({ sentTo: email });
   const expiresAt = later(new Date(), { minutes: CODE_MINUTES });
   deviceStorage.set(REQUEST_KEY, `${expiresAt} ${email}`).catch(() => undefined);
@@ -37,7 +36,7 @@ export function forgetCodeRequest(): void {
 }
 
 export async function signInByCode(credentials: { email: string; code: string }): Promise<void> {
-  await requestToken('/auth/sign-in', credentials);
+  await signIn(credentials);
   useSignInCode.setState({ offersPassword: true });
   forgetCodeRequest();
 }

@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
-import { api, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
 import { useOnline } from '@/lib/connection';
 import { queryClient, startingFrom } from '@/lib/queries';
 import { applyChange } from '@/lib/queries/changes';
@@ -20,9 +20,15 @@ const SEARCH_DELAY_MS = 250;
 type VenuePages = InfiniteData<Page<Venue>>;
 
 export function venuesQuery(search = ''): PagedQuery<Venue> {
-  const query = pagedQuery<Venue>(['venues', 'list', search], '/venues', { search });
+  const query = pagedQuery(['venues', 'list', search], 'GET /venues', { query: { search } });
   return search ? { ...query, meta: { persist: false }, gcTime: 60_000 } : query;
 }
+
+export const allVenuesQuery: UseQueryOptions<Venue[]> = {
+  queryKey: ['venues', 'all'],
+  queryFn: () => fetchAll('GET /venues'),
+  meta: { persist: false },
+};
 
 /** Venues that match what is being typed. Without a connection it searches those on the device. */
 export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages> {
@@ -47,12 +53,12 @@ export function venueQuery(venueId: string): UseQueryOptions<Venue> {
   const list = queryClient.getQueryState<VenuePages>(venuesQuery().queryKey);
   return {
     ...startingFrom(['venues', venueId], () => itemsOf(list?.data).find(({ id }) => id === venueId)),
-    queryFn: () => api.get<Venue>(`/venues/${venueId}`),
+    queryFn: () => call('GET /venues/:id', { id: venueId }),
   };
 }
 
 export function venueNotesQuery(venueId: string): PagedQuery<VenueNote> {
-  return pagedQuery<VenueNote>(['venue-notes', venueId], `/venues/${venueId}/notes`);
+  return pagedQuery(['venue-notes', venueId], 'GET /venues/:id/notes', { id: venueId });
 }
 
 function keepVenue(venue: Venue): Venue {
@@ -62,19 +68,19 @@ function keepVenue(venue: Venue): Venue {
 }
 
 export async function createVenue(input: NewVenueInput): Promise<Venue> {
-  return keepVenue(await api.post<Venue>('/venues', input));
+  return keepVenue(await call('POST /venues', { body: input }));
 }
 
 export async function editVenue(venueId: string, patch: VenuePatch): Promise<Venue> {
-  return keepVenue(await api.patch<Venue>(`/venues/${venueId}`, patch));
+  return keepVenue(await call('PATCH /venues/:id', { id: venueId, body: patch }));
 }
 
 export async function addVenueNote(venueId: string, input: VenueNoteInput): Promise<void> {
-  await api.post(`/venues/${venueId}/notes`, input);
+  await call('POST /venues/:id/notes', { id: venueId, body: input });
   await applyChange({ subject: 'venue-notes' });
 }
 
 export async function deleteVenueNote(noteId: string): Promise<void> {
-  await api.delete(`/venue-notes/${noteId}`);
+  await call('DELETE /venue-notes/:id', { id: noteId });
   await applyChange({ subject: 'venue-notes' });
 }

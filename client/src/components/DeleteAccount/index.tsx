@@ -7,10 +7,10 @@ import { Button } from '@/components/Button';
 import { FormButtons } from '@/components/FormButtons';
 import { PasswordField } from '@/components/PasswordField';
 import { Section } from '@/components/Section';
-import { api } from '@/lib/api';
 import { useSubmit } from '@/lib/forms';
 import { askToDelete, showToast } from '@/lib/overlays';
-import { setToken, useSession } from '@/lib/session/store';
+import { deleteAccount } from '@/lib/session/account';
+import { useSession } from '@/lib/session/store';
 import { clearAccountData } from '@/lib/storage';
 import { readUnsent } from '@/lib/unsent/stored';
 
@@ -18,8 +18,7 @@ async function askToDeleteAccount(userId: string, proof: AccountDeletionInput): 
   const unsent = await readUnsent(userId).catch(() => []);
   const losses = unsent.length > 0 ? ' What this device has not sent yet is lost.' : '';
   if (!(await askToDelete('your account', `This cannot be undone.${losses}`))) return;
-  await api.delete('/me', proof);
-  setToken(undefined);
+  await deleteAccount(proof);
   await clearAccountData(`${userId}/`);
   showToast('Your account was deleted');
 }

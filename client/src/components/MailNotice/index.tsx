@@ -1,8 +1,8 @@
-import { describeMailProblems, stopsAllMail, type MailProblem } from '@crew/core/mail/problems';
+import { describeMailProblems, stopsAllMail } from '@crew/core/mail/problems';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { fetchAll } from '@/lib/api';
+import { mailProblemsQuery } from '@/lib/mail-problems';
 import { useIsManager } from '@/lib/session';
 import { useInstallation } from '@/lib/session/account';
 
@@ -13,8 +13,7 @@ export function MailNotice({ byPerson = false }: { byPerson?: boolean }): ReactE
 
 function Problems({ byPerson }: { byPerson: boolean }): ReactElement {
   const { data: problems = [] } = useQuery({
-    queryKey: ['mail-problems'],
-    queryFn: () => fetchAll<MailProblem>('/mail-problems'),
+    ...mailProblemsQuery,
     enabled: useInstallation()?.mailConfigured === true,
   });
   const shown = problems.filter(({ kind }) => byPerson || stopsAllMail(kind));

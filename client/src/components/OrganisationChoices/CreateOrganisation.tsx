@@ -6,11 +6,11 @@ import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { requestToken } from '@/lib/session/account';
+import { createOrganisation } from '@/lib/session/organisations';
 
 export function CreateOrganisation(): ReactElement {
   const form = useForm({ resolver: zodResolver(organisationInput), defaultValues: { name: '' } });
-  const create = useSubmit(form, ({ name }, clientId) => requestToken('/organisations', { name, clientId }));
+  const create = useSubmit(form, ({ name }, clientId) => createOrganisation(name, clientId));
   return (
     <Section title="Start your own" hint="You become its owner, and invite the rest.">
       <TextField control={form.control} name="name" label="Organisation name" onSubmitEditing={create} />

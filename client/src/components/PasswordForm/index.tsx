@@ -4,12 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormButtons } from '@/components/FormButtons';
 import { PasswordField } from '@/components/PasswordField';
-import { api } from '@/lib/api';
 import { feedQuery } from '@/lib/calendar/feed';
 import { useSubmit } from '@/lib/forms';
 import { showToast } from '@/lib/overlays';
 import { queryClient } from '@/lib/queries';
-import { refreshMe } from '@/lib/session/account';
+import { changePassword, refreshMe } from '@/lib/session/account';
 import { useSession } from '@/lib/session/store';
 
 interface Props {
@@ -30,7 +29,7 @@ export function PasswordForm({ onSaved, children }: Props): ReactElement {
   const { control } = form;
 
   const save = useSubmit(form, async (passwords) => {
-    await api.put('/me/password', passwords);
+    await changePassword(passwords);
     form.reset();
     showToast('Password saved');
     await Promise.all([refreshMe(), queryClient.invalidateQueries(feedQuery)]);

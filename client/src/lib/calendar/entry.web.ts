@@ -1,4 +1,4 @@
-import { api } from '@/lib/api';
+import { fetchText } from '@/lib/api';
 import { saveAs } from '@/lib/files/save-as';
 import type { UseCalendarEntry } from './types';
 
@@ -8,7 +8,7 @@ const LINK_LIFE_MS = 60_000;
 export const useCalendarEntry: UseCalendarEntry = (_show, item) => ({
   state: 'offered',
   async add() {
-    const text = await api.get<string>(`/schedule-items/${item.id}/calendar`);
+    const text = await fetchText('GET /schedule-items/:id/calendar', { id: item.id });
     const address = URL.createObjectURL(new Blob([text], { type: 'text/calendar' }));
     saveAs(address, `${item.label}.ics`);
     setTimeout(() => URL.revokeObjectURL(address), LINK_LIFE_MS);

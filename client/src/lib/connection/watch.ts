@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import { serverUrl } from '@/lib/session/server-address';
 import { isOnline, noteServerSilent, useConnection } from '.';
 import { onNetworkChange } from './network';
@@ -9,7 +9,7 @@ const PROBE_EVERY_MS = 5_000;
 
 /** The outcome of any call sets the connection's state, so there is nothing to do with this one's. */
 export function probeServer(): void {
-  if (serverUrl()) api.get('/health', undefined, { timeout: PROBE_EVERY_MS }).catch(() => undefined);
+  if (serverUrl()) call('GET /health', {}, { timeout: PROBE_EVERY_MS }).catch(() => undefined);
 }
 
 /** Looks for the server while it is out of reach, and tells react-query when it is back. */

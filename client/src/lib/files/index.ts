@@ -1,8 +1,8 @@
 import { TEXT_PREVIEW_BYTES } from '@crew/core/files/preview';
-import { FILE_LINK_MINUTES, type FileAsset, type FileLink } from '@crew/core/files/schemas';
+import { FILE_LINK_MINUTES, type FileAsset } from '@crew/core/files/schemas';
 import { MINUTE_MS } from '@crew/core/time/dates';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { api, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, fetchText, pagedQuery, type PagedQuery } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
 import { serverUrl } from '@/lib/session/server-address';
 
@@ -13,12 +13,12 @@ export type ShowFile = FileSummary & Pick<FileAsset, 'showId'>;
 const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
 
 export function filesQuery(showId: string): PagedQuery<FileAsset> {
-  return pagedQuery<FileAsset>(['files', showId], `/shows/${showId}/files`);
+  return pagedQuery(['files', showId], 'GET /shows/:id/files', { id: showId });
 }
 
 /** An address that gives the file without a header. */
 export async function linkTo(fileId: string): Promise<string> {
-  return serverUrl() + (await api.post<FileLink>(`/files/${fileId}/links`)).path;
+  return serverUrl() + (await call('POST /files/:id/links', { id: fileId })).path;
 }
 
 // Not under 'files', or every upload would load every picture again.
@@ -36,13 +36,13 @@ export function fileTextQuery({ id, sizeBytes }: FileSummary): UseQueryOptions<s
   const headers = sizeBytes > TEXT_PREVIEW_BYTES ? { Range: `bytes=0-${TEXT_PREVIEW_BYTES - 1}` } : {};
   return {
     queryKey: ['file-text', id],
-    queryFn: () => api.get<string>(`/files/${id}/content`, undefined, { headers, responseType: 'text' }),
+    queryFn: () => fetchText('GET /files/:id/content', { id }, { headers }),
     gcTime: 0,
     meta: { persist: false },
   };
 }
 
 export async function deleteFile({ id, showId }: FileAsset): Promise<void> {
-  await api.delete(`/files/${id}`);
+  await call('DELETE /files/:id', { id });
   await applyChange({ subject: 'files', showId });
 }

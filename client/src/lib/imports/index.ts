@@ -6,7 +6,7 @@ import {
   type ImportResult,
   type Preview,
 } from '@crew/core/sheets/schemas';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import { applyChange } from '@/lib/queries/changes';
 import { formOfFile, formOfText } from './form';
@@ -18,16 +18,19 @@ export type SheetSource = { text: string } | { file: PickedFile };
 export async function previewSheet(showId: string, source: SheetSource, assume?: HalfDay): Promise<Preview> {
   if ('file' in source && source.file.sizeBytes > SHEET_BYTE_LIMIT) throw new Error(SHEET_TOO_LARGE);
   const form = 'file' in source ? formOfFile(source.file) : formOfText(source.text);
-  return api.post<Preview>(`/shows/${showId}/schedule-previews`, form, {
-    params: { assume },
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: READ_TIMEOUT_MS,
-  });
+  return call(
+    'POST /shows/:id/schedule-previews',
+    { id: showId, query: { assume }, body: form },
+    {
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: READ_TIMEOUT_MS,
+    },
+  );
 }
 
 export async function importRows(showId: string, input: ImportInput): Promise<ImportResult> {
   try {
-    return await api.post<ImportResult>(`/shows/${showId}/schedule-imports`, input);
+    return await call('POST /shows/:id/schedule-imports', { id: showId, body: input });
   } finally {
     // Also after a conflict, so that the preview is redrawn against the schedule as it now stands.
     for (const subject of ['schedule', 'crew'] as const) void applyChange({ subject, showId });

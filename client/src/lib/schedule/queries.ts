@@ -1,11 +1,11 @@
 import type { Revision, Schedule, ScheduleView, UnseenChanges } from '@crew/core/schedule/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { api, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
 
 export function scheduleQuery(showId: string): UseQueryOptions<Schedule> {
   return {
     queryKey: ['schedule', showId],
-    queryFn: () => api.get<Schedule>(`/shows/${showId}/schedule-items`),
+    queryFn: () => call('GET /shows/:id/schedule-items', { id: showId }),
   };
 }
 
@@ -13,7 +13,7 @@ export function scheduleQuery(showId: string): UseQueryOptions<Schedule> {
 export function unseenChangesQuery(showId: string): UseQueryOptions<UnseenChanges> {
   return {
     queryKey: ['schedule', showId, 'unseen'],
-    queryFn: () => api.get<UnseenChanges>(`/shows/${showId}/schedule-changes`),
+    queryFn: () => call('GET /shows/:id/schedule-changes', { id: showId }),
   };
 }
 
@@ -21,14 +21,17 @@ export function unseenChangesQuery(showId: string): UseQueryOptions<UnseenChange
 export function scheduleViewsQuery(showId: string): UseQueryOptions<ScheduleView[]> {
   return {
     queryKey: ['schedule-views', showId],
-    queryFn: () => fetchAll<ScheduleView>(`/shows/${showId}/schedule-views`),
+    queryFn: () => fetchAll('GET /shows/:id/schedule-views', { id: showId }),
   };
 }
 
 export function scheduleHistoryQuery(showId: string): PagedQuery<Revision> {
   return {
-    ...pagedQuery<Revision>(['schedule', showId, 'history'], `/shows/${showId}/schedule-history`, {
-      limit: 30,
+    ...pagedQuery(['schedule', showId, 'history'], 'GET /shows/:id/schedule-history', {
+      id: showId,
+      query: {
+        limit: 30,
+      },
     }),
     meta: { persist: false },
   };

@@ -1,33 +1,71 @@
-import type { Installation, Me, ProfilePatch } from '@crew/core/accounts/schemas';
+import type {
+  AccountDeletionInput,
+  Installation,
+  PasswordChangeInput,
+  ProfilePatch,
+  SignUpInput,
+} from '@crew/core/accounts/schemas';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
+import type { InputOf } from '@/lib/api.types';
 import { queryClient } from '@/lib/queries';
 import { useServerAddress } from './server-address';
 import { setToken } from './store';
 
-export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => api.get<Me>('/me') });
+export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => call('GET /me') });
 
 /** Undefined until a server is known and has answered. */
 export function useInstallation(): Installation | undefined {
   const url = useServerAddress((state) => state.url);
   return useQuery({
     queryKey: ['installation', url],
-    queryFn: () => api.get<Installation>('/installation'),
+    queryFn: () => call('GET /installation'),
     enabled: url !== '',
   }).data;
 }
 
-/** Calls a route that answers with a token, and carries on with that token. */
-export async function requestToken(path: string, body: object): Promise<void> {
-  const { token } = await api.post<{ token: string }>(path, body);
+/** Carries on with the token that a route answered with. */
+export function adoptToken({ token }: { token: string }): void {
   setToken(token);
 }
+
+export async function signUp(account: SignUpInput): Promise<void> {
+  adoptToken(await call('POST /auth/sign-up', { body: account }));
+}
+
+export async function signIn(credentials: InputOf<'POST /auth/sign-in'>['body']): Promise<void> {
+  adoptToken(await call('POST /auth/sign-in', { body: credentials }));
+}
+
+/** For the organisation that is open, unless another is given. */
+export async function renewToken(orgId?: string): Promise<void> {
+  adoptToken(await call('POST /auth/renew', { body: { orgId } }));
+}
+
+export const requestToken = (_path: string, _body: object): Promise<void> => renewToken();
 
 export async function refreshMe(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: meQuery.queryKey });
 }
 
 export async function saveProfile(patch: ProfilePatch): Promise<void> {
-  await api.patch('/me', patch);
+  await call('PATCH /me', { body: patch });
   await refreshMe();
+}
+
+export function changePassword(passwords: PasswordChangeInput): Promise<void> {
+  return call('PUT /me/password', { body: passwords });
+}
+
+export function mailCode(email: string): Promise<void> {
+  return call('POST /auth/code', { body: { email } });
+}
+
+export function proveAddress(code: string): Promise<void> {
+  return call('POST /me/address-proof', { body: { code } });
+}
+
+export async function deleteAccount(proof: AccountDeletionInput): Promise<void> {
+  await call('DELETE /me', { body: proof });
+  setToken(undefined);
 }

@@ -1,11 +1,22 @@
 import type { Me } from '@crew/core/accounts/schemas';
 import { NoAnswer } from '@/lib/answer';
+import { call } from '@/lib/api';
 import { isOnline } from '@/lib/connection';
 import { mayLeave } from '@/lib/leave-guard';
 import { hasSavedCopy } from '@/lib/queries/device-copy';
 import { clearOrganisationData, storageOf, storedScopes } from '@/lib/storage';
-import { requestToken } from './account';
+import { adoptToken, refreshMe, renewToken } from './account';
 import { openWithoutToken, scopeOf, useSession } from './store';
+
+export async function createOrganisation(name: string, clientId: string): Promise<void> {
+  adoptToken(await call('POST /organisations', { body: { name, clientId } }));
+}
+
+/** `name` is what the owner typed to confirm it. */
+export async function deleteOrganisation(id: string, name: string): Promise<void> {
+  await call('DELETE /organisations/:id', { id, body: { name } });
+  await refreshMe();
+}
 
 /** Asks about unsaved changes first. With no connection, it opens what the device has saved. */
 export async function switchOrganisation(orgId: string): Promise<void> {
@@ -15,7 +26,7 @@ export async function switchOrganisation(orgId: string): Promise<void> {
   const saved = await hasSavedCopy(storageOf(scopeOf({ ...claims, orgId })));
   if (saved && !isOnline()) return openWithoutToken(orgId);
   try {
-    await requestToken('/auth/renew', { orgId });
+    await renewToken(orgId);
   } catch (error) {
     if (!(error instanceof NoAnswer)) throw error;
     if (saved) return openWithoutToken(orgId);

@@ -1,5 +1,5 @@
 import { counted } from '@crew/core/counted';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import { isOnline } from '@/lib/connection';
 import { mayLeave } from '@/lib/leave-guard';
 import { askToConfirm } from '@/lib/overlays';
@@ -14,7 +14,7 @@ async function agreesToLose(userId: string): Promise<boolean> {
     // A store that cannot be read must not keep anyone from signing out.
     readUnsent(userId).catch(() => []),
     // The signal may have gone since the last call.
-    isOnline() && api.get('/health', undefined, BRIEFLY).catch(() => undefined),
+    isOnline() && call('GET /health', {}, BRIEFLY).catch(() => undefined),
   ]);
   if (unsent === 0 && isOnline()) return true;
 
@@ -39,7 +39,7 @@ export async function askToSignOut(): Promise<void> {
   const { claims } = useSession.getState();
   if (!claims || !(await mayLeave()) || !(await agreesToLose(claims.sub))) return;
 
-  const telling = api.post('/auth/sign-out', undefined, BRIEFLY).catch(() => undefined);
+  const telling = call('POST /auth/sign-out', {}, BRIEFLY).catch(() => undefined);
   if (isOnline()) await telling;
   setToken(undefined);
   await clearAccountData(`${claims.sub}/`);

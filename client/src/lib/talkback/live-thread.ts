@@ -1,10 +1,10 @@
 import { isTemporary } from '@crew/core/refusal';
 import { THREAD_EVENTS } from '@crew/core/talkback/events';
-import type { ChangesReply, Message, Receipt, ThreadChanges, ThreadPage } from '@crew/core/talkback/schemas';
+import type { ChangesReply, Message, Receipt, ThreadChanges } from '@crew/core/talkback/schemas';
 import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
 import { createStore } from 'zustand';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
 import { askSocket, getSocket } from '@/lib/socket';
 import { schedule } from '@/lib/timers';
@@ -46,7 +46,7 @@ export class LiveThread {
     this.sync = new ThreadSync({
       transport: {
         join: async () => this.watchers > 0 && this.socket.connected && askSocket('join', { threadId }),
-        fetchPage: (query) => api.get<ThreadPage>(`/threads/${threadId}/messages`, query),
+        fetchPage: (query) => call('GET /threads/:id/messages', { id: threadId, query }),
         fetchChanges: (since) => this.fetchChanges(since),
       },
       schedule,
@@ -95,7 +95,7 @@ export class LiveThread {
   }
 
   private async fetchChanges(since: number): Promise<ChangesReply> {
-    const reply = await api.get<ChangesReply>(`/threads/${this.ref.threadId}/changes`, { since });
+    const reply = await call('GET /threads/:id/changes', { id: this.ref.threadId, query: { since } });
     // They may have been deleted while this device could not be told.
     if ('removedIds' in reply) forgetMessages(reply.removedIds);
     return reply;

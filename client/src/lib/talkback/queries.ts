@@ -1,9 +1,9 @@
 import type { Page } from '@crew/core/paging';
 import type { InboxThread, MessageInShow, ThreadStatus } from '@crew/core/talkback/inbox';
 import { mentionChoices } from '@crew/core/talkback/mentions';
-import type { Confirmation, Mention, Message, Nudge, Person } from '@crew/core/talkback/schemas';
+import type { Confirmation, Mention, Message, Nudge } from '@crew/core/talkback/schemas';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
-import { api, fetchAll, type PagedQuery } from '@/lib/api';
+import { call, fetchAll, type PagedQuery } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
 import type { ThreadRef } from './live-thread';
 import { acknowledge, refreshThread } from './threads';
@@ -14,14 +14,13 @@ type Listed<Item> = Item & { id: string };
 /** A paged list whose items have no id of their own. */
 function listQuery<Item>(
   queryKey: unknown[],
-  path: string,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
   idOf: (item: Item) => string,
-  params?: object,
 ): PagedQuery<Listed<Item>> {
   return {
     queryKey,
     async queryFn({ pageParam }) {
-      const page = await api.get<Page<Item>>(path, { ...params, cursor: pageParam });
+      const page = await fetchPage(pageParam ?? undefined);
       return { ...page, items: page.items.map((item) => ({ ...item, id: idOf(item) })) };
     },
     initialPageParam: null,
@@ -31,11 +30,15 @@ function listQuery<Item>(
   };
 }
 
-export const inboxQuery = listQuery<InboxThread>(['inbox', 'threads'], '/inbox', ({ threadId }) => threadId);
+export const inboxQuery = listQuery<InboxThread>(
+  ['inbox', 'threads'],
+  (cursor) => call('GET /inbox', { query: { cursor } }),
+  ({ threadId }) => threadId,
+);
 
 export const owedQuery = queryOptions({
   queryKey: ['inbox', 'owed'],
-  queryFn: () => fetchAll<MessageInShow>('/inbox/owed'),
+  queryFn: () => fetchAll('GET /inbox/owed'),
   staleTime: 0,
 });
 
@@ -48,18 +51,22 @@ export function keepInboxCopy(): void {
 export function searchQuery(q: string, threadId: string | undefined): PagedQuery<Listed<MessageInShow>> {
   const params = { q, threadId };
   return {
-    ...listQuery<MessageInShow>(['search', params], '/search', ({ message }) => message.id, params),
+    ...listQuery<MessageInShow>(
+      ['search', params],
+      (cursor) => call('GET /search', { query: { ...params, cursor } }),
+      ({ message }) => message.id,
+    ),
     meta: { persist: false },
     gcTime: 0,
   };
 }
 
 export function threadStatusQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadStatus> {
-  return { queryKey: ['inbox', showId], queryFn: () => api.get<ThreadStatus>(`/threads/${threadId}`) };
+  return { queryKey: ['inbox', showId], queryFn: () => call('GET /threads/:id', { id: threadId }) };
 }
 
 export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean): Promise<void> {
-  const status = await api[muted ? 'put' : 'delete']<ThreadStatus>(`/threads/${threadId}/mute`);
+  const status = await call(muted ? 'PUT /threads/:id/mute' : 'DELETE /threads/:id/mute', { id: threadId });
   queryClient.setQueryData(['inbox', showId], status);
   refreshInbox();
 }
@@ -67,20 +74,20 @@ export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean):
 export function mentionChoicesQuery({ showId, threadId }: ThreadRef): UseQueryOptions<Mention[]> {
   return {
     queryKey: ['crew', showId, 'mentions'],
-    queryFn: async () => mentionChoices(await fetchAll<Person>(`/threads/${threadId}/people`)),
+    queryFn: async () => mentionChoices(await fetchAll('GET /threads/:id/people', { id: threadId })),
   };
 }
 
 export function confirmationsQuery(showId: string, messageId: string): UseQueryOptions<Confirmation[]> {
   return {
     queryKey: ['confirmations', showId, messageId],
-    queryFn: () => fetchAll<Confirmation>(`/messages/${messageId}/confirmations`),
+    queryFn: () => fetchAll('GET /messages/:id/confirmations', { id: messageId }),
     staleTime: 0,
   };
 }
 
 export function fetchMessage(id: string): Promise<Message> {
-  return api.get<Message>(`/messages/${encodeURIComponent(id)}`);
+  return call('GET /messages/:id', { id });
 }
 
 export type NudgeOutcome = Nudge & { at: string };
@@ -91,15 +98,17 @@ export function lastNudge(showId: string, message: Message): NudgeOutcome | unde
 }
 
 export async function nudge(showId: string, message: Message): Promise<void> {
-  const outcome = await api.post<Nudge>(`/messages/${message.id}/nudges`);
+  const outcome = await call('POST /messages/:id/nudges', { id: message.id });
   queryClient.setQueryData(['nudge', showId, message.id], { ...outcome, at: new Date().toISOString() });
 }
 
 export async function setPinned(message: Message, pinned: boolean): Promise<void> {
-  await acknowledge(await api[pinned ? 'put' : 'delete']<Message>(`/messages/${message.id}/pin`));
+  await acknowledge(
+    await call(pinned ? 'PUT /messages/:id/pin' : 'DELETE /messages/:id/pin', { id: message.id }),
+  );
 }
 
 export async function deleteMessage(message: Message): Promise<void> {
-  await api.delete(`/messages/${message.id}`);
+  await call('DELETE /messages/:id', { id: message.id });
   await refreshThread(message.threadId);
 }

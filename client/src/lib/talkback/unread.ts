@@ -1,12 +1,11 @@
-import type { Page } from '@crew/core/paging';
 import type { ThreadStatus } from '@crew/core/talkback/inbox';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
 
 export const unreadQuery = queryOptions({
   queryKey: ['inbox', 'unread'],
-  queryFn: async () => (await api.get<Page<ThreadStatus>>('/inbox/unread')).items,
+  queryFn: async () => (await call('GET /inbox/unread')).items,
 });
 
 /** Unread messages in one show, or in all of my shows that I have not muted. */

@@ -41,7 +41,7 @@ export async function dismissLostShows(): Promise<Target[]> {
   const shown = await notifier.shown();
   const among = [...new Set(shown.map(({ showId }) => showId))].slice(0, SHOW_IDS_LIMIT);
   if (among.length === 0) return [];
-  const visible = await fetchAll<string>('/me/show-ids', { among: among.join() });
+  const visible = await fetchAll('GET /me/show-ids', { query: { among: among.join() } });
   dismissNotifications((_id, { showId }) => among.includes(showId) && !visible.includes(showId));
   return shown.filter(({ showId }) => visible.includes(showId));
 }

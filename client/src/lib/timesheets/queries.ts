@@ -7,23 +7,23 @@ import type {
   WorkedShow,
 } from '@crew/core/timesheets/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { api, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
 import { applyChange } from '@/lib/queries/changes';
 
 export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>): PagedQuery<TimeEntry> {
-  return pagedQuery<TimeEntry>(['time-entries', 'list', filter], '/time-entries', filter);
+  return pagedQuery(['time-entries', 'list', filter], 'GET /time-entries', { query: filter });
 }
 
 export function timeTotalsQuery(period: Pick<TotalsQuery, 'from' | 'to'>): UseQueryOptions<TimeTotal[]> {
   return {
     queryKey: ['time-entries', 'totals', period],
-    queryFn: () => fetchAll<TimeTotal>('/time-totals', period),
+    queryFn: () => fetchAll('GET /time-totals', { query: period }),
   };
 }
 
 /** All of them, latest first, so that hours for any can be logged offline. */
 export function workedShowsQuery(): UseQueryOptions<WorkedShow[]> {
-  return { queryKey: ['shows', 'worked'], queryFn: () => fetchAll<WorkedShow>('/worked-shows') };
+  return { queryKey: ['shows', 'worked'], queryFn: () => fetchAll('GET /worked-shows') };
 }
 
 export function refreshTimeEntries(): Promise<void> {
@@ -32,11 +32,12 @@ export function refreshTimeEntries(): Promise<void> {
 
 /** Applies only to the values in `entry`. Refused or not, the lists then show how it stands. */
 export function reviewEntry(entry: TimeEntry, review: Omit<ReviewInput, 'version'>): Promise<TimeEntry> {
-  return api
-    .post<TimeEntry>(`/time-entries/${entry.id}/review`, { ...review, version: entry.version })
-    .finally(refreshTimeEntries);
+  return call('POST /time-entries/:id/review', {
+    id: entry.id,
+    body: { ...review, version: entry.version },
+  }).finally(refreshTimeEntries);
 }
 
 export async function deleteEntry(entryId: string): Promise<void> {
-  await api.delete(`/time-entries/${entryId}`).finally(refreshTimeEntries);
+  await call('DELETE /time-entries/:id', { id: entryId }).finally(refreshTimeEntries);
 }

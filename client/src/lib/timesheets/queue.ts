@@ -1,6 +1,6 @@
 import { differingFields, pick } from '@crew/core/edits';
-import type { TimeEntry, TimeEntryInput, TimeEntryValues, WorkedDay } from '@crew/core/timesheets/schemas';
-import { api } from '@/lib/api';
+import type { TimeEntryInput, TimeEntryValues, WorkedDay } from '@crew/core/timesheets/schemas';
+import { call } from '@/lib/api';
 import { defineQueue } from '@/lib/outbox';
 import { refreshTimeEntries } from './queries';
 
@@ -20,11 +20,14 @@ export const editedFields = ({ basedOn = {} }: QueuedHours): (keyof TimeEntryVal
 async function sendEdit(entryId: string, hours: QueuedHours): Promise<void> {
   const { input, show: workedOn, basedOn } = hours;
   const values = basedOn ? pick(input, editedFields(hours)) : input;
-  await api.patch(`/time-entries/${entryId}`, { ...values, clientId: input.clientId, workedOn, basedOn });
+  await call('PATCH /time-entries/:id', {
+    id: entryId,
+    body: { ...values, clientId: input.clientId, workedOn, basedOn },
+  });
 }
 
 async function sendNew(hours: QueuedHours): Promise<void> {
-  const saved = await api.post<TimeEntry>('/time-entries', { ...hours.input, workedOn: hours.show });
+  const saved = await call('POST /time-entries', { body: { ...hours.input, workedOn: hours.show } });
   // A try whose answer was lost may have made the entry before it was corrected here.
   if (differingFields(editedFields(hours), saved, hours.input).length > 0) await sendEdit(saved.id, hours);
 }

@@ -2,7 +2,7 @@ import type { FileAsset } from '@crew/core/files/schemas';
 import { invalid, isTemporary, Refusal } from '@crew/core/refusal';
 import { create } from 'zustand';
 import { NoAnswer } from '@/lib/answer';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import type { Intent } from '@/lib/talkback/drafts';
 import { keptFiles } from './kept-files';
@@ -50,8 +50,8 @@ async function transferWatched(upload: Upload, source: PickedFile['source']): Pr
   running.set(upload, sending);
   onProgress(0);
   try {
-    const path = `/shows/${showId}/files?clientId=${encodeURIComponent(clientId)}&name=${encodeURIComponent(name)}`;
-    return await transfer(path, { source, mimeType }, { signal: sending.signal, onProgress });
+    const target = { id: showId, query: { clientId, name } };
+    return await transfer(target, { source, mimeType }, { signal: sending.signal, onProgress });
   } finally {
     clearTimeout(stalled);
     running.delete(upload);
@@ -76,7 +76,7 @@ export async function sendUpload(upload: Upload): Promise<FileAsset> {
   } catch (error) {
     if (!isTemporary(error)) throw error;
     // This throws when there is no connection, and such a try does not count.
-    await api.get(`/shows/${upload.showId}/files`, { limit: 1 });
+    await call('GET /shows/:id/files', { id: upload.showId, query: { limit: 1 } });
     const tries = (brokenTries.get(upload.clientId) ?? 0) + 1;
     brokenTries.set(upload.clientId, tries % TRIES_LIMIT);
     if (tries < TRIES_LIMIT) throw error;

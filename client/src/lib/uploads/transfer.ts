@@ -2,11 +2,11 @@ import { fileAssetSchema } from '@crew/core/files/schemas';
 import { Refusal } from '@crew/core/refusal';
 import { File, UploadType } from 'expo-file-system';
 import { readAnswer } from '@/lib/answer';
-import { apiUrl, authHeaders, heed } from '@/lib/api';
+import { addressOf, authHeaders, heed } from '@/lib/api';
 import type { Transfer } from './transfer.types';
 
-export const transfer: Transfer = async (path, { source, mimeType }, { signal, onProgress }) => {
-  const reply = await new File(source as string).upload(apiUrl(path), {
+export const transfer: Transfer = async (target, { source, mimeType }, { signal, onProgress }) => {
+  const reply = await new File(source as string).upload(addressOf('POST /shows/:id/files', target), {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     mimeType,

@@ -1,4 +1,4 @@
-import type { FileAsset } from '@crew/core/files/schemas';
+import type { FileAsset, UploadQuery } from '@crew/core/files/schemas';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 
 interface Watchers {
@@ -6,9 +6,9 @@ interface Watchers {
   onProgress: (bytesSent: number) => void;
 }
 
-/** Streams a file from storage as multipart. Throws a Refusal for an error reply. */
+/** Streams a file from storage to a show, as multipart. Throws a Refusal for an error reply. */
 export type Transfer = (
-  path: string,
+  target: { id: string; query: UploadQuery },
   file: Pick<PickedFile, 'source' | 'mimeType'>,
   watchers: Watchers,
 ) => Promise<FileAsset>;

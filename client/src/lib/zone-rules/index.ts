@@ -3,7 +3,7 @@ import { ZONE_RULES_HEADER, type ZoneRules } from '@crew/core/time/zone-rules';
 import { loadedZoneRules, setZoneRules } from '@crew/core/time/zones';
 import axios from 'axios';
 import { create } from 'zustand';
-import { serverUrl } from '@/lib/session/server-address';
+import { addressOf } from '@/lib/api';
 import { deviceStorage } from '@/lib/storage/device';
 import { dropOutdatedShows } from './outdated';
 
@@ -40,7 +40,7 @@ export async function loadAppRules(): Promise<void> {
 }
 
 async function takeServerRules(): Promise<void> {
-  const packed = await download(`${serverUrl()}/api/zone-rules`);
+  const packed = await download(addressOf('GET /zone-rules', {}));
   const before = useZoneRules.getState().rules;
   const rules = adopt(packed, true);
   if (before) await dropOutdatedShows(before, rules).catch(() => undefined);

@@ -10,7 +10,7 @@ import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { messageOf } from '@/lib/overlays';
-import { requestToken } from '@/lib/session/account';
+import { signIn } from '@/lib/session/account';
 import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
 import { useSession } from '@/lib/session/store';
 import { endPasswordOffer, requestCode, restoreCodeRequest, useSignInCode } from '@/lib/sign-in-code';
@@ -39,9 +39,9 @@ export function SignInPage(): ReactElement {
   });
   const { control } = form;
 
-  const signIn = useSubmit(form, async ({ server, ...credentials }) => {
+  const submit = useSubmit(form, async ({ server, ...credentials }) => {
     adoptServer(server);
-    await requestToken('/auth/sign-in', credentials);
+    await signIn(credentials);
   });
 
   async function askForCode(): Promise<void> {
@@ -72,7 +72,7 @@ export function SignInPage(): ReactElement {
       <Section title="Sign in">
         {ASKS_FOR_SERVER && <TextField control={control} name="server" {...SERVER_INPUT} />}
         <FormProvider {...form}>
-          <CredentialFields autoComplete="current-password" submitLabel="Sign in" onSubmit={signIn} />
+          <CredentialFields autoComplete="current-password" submitLabel="Sign in" onSubmit={submit} />
         </FormProvider>
         <Label variant="meta">No password, or forgotten it?</Label>
         <Button

@@ -6,7 +6,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
-import { requestToken } from '@/lib/session/account';
+import { signUp } from '@/lib/session/account';
 import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
 import { AuthFrame } from '../components/AuthFrame';
 import { CredentialFields } from '../components/CredentialFields';
@@ -24,9 +24,9 @@ export function SignUpPage(): ReactElement {
   });
   const { control } = form;
 
-  const signUp = useSubmit(form, async ({ server, ...account }) => {
+  const submit = useSubmit(form, async ({ server, ...account }) => {
     adoptServer(server);
-    await requestToken('/auth/sign-up', account);
+    await signUp(account);
   });
 
   if (!useIsFocused()) return <AuthFrame />;
@@ -44,7 +44,7 @@ export function SignUpPage(): ReactElement {
           onSubmitEditing={() => form.setFocus('email')}
         />
         <FormProvider {...form}>
-          <CredentialFields autoComplete="new-password" submitLabel="Sign up" onSubmit={signUp} />
+          <CredentialFields autoComplete="new-password" submitLabel="Sign up" onSubmit={submit} />
         </FormProvider>
       </Section>
       <OtherWayIn question="Have an account?" label="Sign in" screen="SignIn" />

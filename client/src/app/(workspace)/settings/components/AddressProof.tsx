@@ -7,24 +7,23 @@ import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
-import { api } from '@/lib/api';
 import { useSubmit } from '@/lib/forms';
 import { showFailure, showToast } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
-import { refreshMe } from '@/lib/session/account';
+import { mailCode, proveAddress, refreshMe } from '@/lib/session/account';
 
 /** For an owner whose organisation's mail is held. */
 export function AddressProof(): ReactElement {
   const { user, organisation } = useMe();
   const [sent, setSent] = useState(false);
   const asking = useMutation({
-    mutationFn: () => api.post('/auth/code', { email: user.email }),
+    mutationFn: () => mailCode(user.email),
     onSuccess: () => setSent(true),
     onError: showFailure,
   });
   const form = useForm({ resolver: zodResolver(addressProofInput), defaultValues: { code: '' } });
-  const prove = useSubmit(form, async (proof) => {
-    await api.post('/me/address-proof', proof);
+  const prove = useSubmit(form, async ({ code }) => {
+    await proveAddress(code);
     showToast('Address confirmed');
     await refreshMe();
   });

@@ -7,11 +7,10 @@ import { FormButtons } from '@/components/FormButtons';
 import { Label } from '@/components/Label';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { api } from '@/lib/api';
 import { useSubmit } from '@/lib/forms';
 import { showToast } from '@/lib/overlays';
 import { useMe } from '@/lib/session';
-import { refreshMe } from '@/lib/session/account';
+import { deleteOrganisation } from '@/lib/session/organisations';
 
 export function DeleteOrganisation(): ReactElement {
   const [opened, setOpened] = useState(false);
@@ -32,8 +31,7 @@ function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { id, name } = useMe().organisation;
   const form = useForm({ resolver: zodResolver(organisationDeletionInput), defaultValues: { name: '' } });
   const remove = useSubmit(form, async (typed) => {
-    await api.delete(`/organisations/${id}`, typed);
-    await refreshMe();
+    await deleteOrganisation(id, typed.name);
     showToast(`${name} was deleted`);
   });
   return (

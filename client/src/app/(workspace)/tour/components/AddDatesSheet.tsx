@@ -13,9 +13,9 @@ import { NewVenueSheet } from '@/components/NewVenueSheet';
 import { PasteField } from '@/components/PasteField';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
-import { fetchAll } from '@/lib/api';
 import { SHOW_STATUSES } from '@/lib/shows';
 import { addTourDates } from '@/lib/tours';
+import { allVenuesQuery } from '@/lib/venues';
 import { RoutingPreview } from './RoutingPreview';
 
 const EXAMPLE = 'Mar 12 Harbour Hall\nMar 13 The Foundry, Detroit\nMar 14 Travel to Toronto\nMar 15 Day off';
@@ -28,11 +28,7 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
   const [text, setText] = useState('');
   const [status, setStatus] = useState<ShowStatus>('confirmed');
   const [newVenue, setNewVenue] = useState<Pick<Venue, 'name' | 'city'> | null>(null);
-  const venues = useQuery({
-    queryKey: ['venues', 'all'],
-    queryFn: () => fetchAll<Venue>('/venues'),
-    meta: { persist: false },
-  });
+  const venues = useQuery(allVenuesQuery);
   const lines = useMemo(
     () => readRouting(text, venues.data ?? [], tour.startDate),
     [text, venues.data, tour.startDate],
