@@ -1,5 +1,6 @@
 import type { RouteTable } from '../contract';
 import { pageOf } from '../paging';
+import { arrivalSchema } from '../talkback/schemas';
 import {
   assignmentBatchInput,
   assignmentInput,
@@ -18,5 +19,6 @@ export const crewRoutes = {
   },
   'PATCH /assignments/:id': { access: 'manager', body: assignmentPatch, reply: assignmentSchema },
   'DELETE /assignments/:id': { access: 'manager' },
+  'GET /shows/:id/arrivals': { reply: pageOf(arrivalSchema) },
   'GET /shows/:id/crew-warnings': { access: 'manager', reply: pageOf(crewWarningSchema) },
 } satisfies RouteTable;

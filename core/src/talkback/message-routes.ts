@@ -1,7 +1,6 @@
 import type { RouteTable } from '../contract';
 import { pageOf } from '../paging';
 import {
-  arrivalSchema,
   changesQuery,
   changesReplySchema,
   confirmationSchema,
@@ -25,5 +24,4 @@ export const messageRoutes = {
   'PUT /messages/:id/confirmation': { reply: messageSchema },
   'GET /messages/:id/confirmations': { access: 'manager', reply: pageOf(confirmationSchema) },
   'POST /messages/:id/nudges': { access: 'manager', reply: nudgeSchema },
-  'GET /shows/:id/arrivals': { reply: pageOf(arrivalSchema) },
 } satisfies RouteTable;

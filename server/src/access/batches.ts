@@ -1,41 +1,64 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
-import { isManager } from '@crew/core/members/roles';
+import { groupedBy } from '@crew/core/grouped-by';
+import { roleSchema } from '@crew/core/members/roles';
+import { notFound } from '@crew/core/refusal';
+import { sql } from 'kysely';
 import { preparedForIds } from '../store/prepared';
 import type { Tx } from '../store/store';
+import type { Flag } from '../store/tables/flag';
 import { hasExpired, notAMember, type Actor } from './actor';
+import { mayOpenThread } from './threads';
 import { signedOut } from './tokens';
 
-// The checks of `requireActor` and `isVisibleTo`, for writes that share a commit: one query however many callers.
+// The checks of `requireActor` and `requireThread`, for writes that share a commit: one query however many callers.
 
-const membersOfSessions = preparedForIds((db, ids) =>
-  db
-    .selectFrom('sessions')
+interface ThreadCall {
+  claims: TokenClaims;
+  threadId: string;
+}
+
+const member = { orgId: sql.ref<string>('members.orgId'), memberId: sql.ref<string>('members.id') };
+const byRole = roleSchema.options.map(
+  (role) => sql`when ${sql.lit(role)} then ${mayOpenThread({ ...member, role })}`,
+);
+const mayOpen = sql<Flag | null>`cast(case members.role ${sql.join(byRole, sql` `)} end as integer)`;
+
+/** Takes a session's id and then a thread's, for each call. */
+const checkCalls = preparedForIds((db, ids) => {
+  const pairs = ids.flatMap((sid, index) => (index % 2 === 0 ? sql`(${sid}, ${ids[index + 1]})` : []));
+  return db
+    .selectFrom(sql<Record<'column1' | 'column2', string>>`(values ${sql.join(pairs)})`.as('calls'))
+    .innerJoin('sessions', 'sessions.id', 'calls.column1')
     .leftJoin('members', (join) =>
       join.onRef('members.userId', '=', 'sessions.userId').on('members.status', '=', 'active'),
     )
-    .select(['sessions.id as sid', 'members.id', 'members.orgId', 'members.role', 'members.displayName'])
-    .where('sessions.id', 'in', ids),
-);
+    .leftJoin('threads', 'threads.id', 'calls.column2')
+    .select(['sessions.id as sid', 'calls.column2 as threadId', mayOpen.as('mayOpen')])
+    .select(['members.id', 'members.orgId', 'members.role', 'members.displayName']);
+});
 
-/** Gives a function that answers with each caller's actor, or throws their refusal. */
+/**
+ * Gives a function that answers with each call's actor, or throws their refusal. The 404 for a thread that they
+ * cannot open names `thing`. Lock the threads first, so that the answers hold until the commit.
+ */
 export async function loadActors(
   tx: Tx,
-  callers: { claims: TokenClaims }[],
-): Promise<(claims: TokenClaims) => Actor> {
-  const rows = await membersOfSessions(
+  calls: ThreadCall[],
+  thing: 'thread' | 'message',
+): Promise<(call: ThreadCall) => Actor> {
+  const rows = await checkCalls(
     tx,
-    callers.map(({ claims }) => claims.sid),
+    calls.flatMap(({ claims, threadId }) => [claims.sid, threadId]),
   );
+  const bySession = groupedBy(rows, ({ sid }) => sid);
   const now = new Date(tx.now);
-  return (claims) => {
-    const memberships = rows.filter(({ sid }) => sid === claims.sid);
-    if (memberships.length === 0 || hasExpired(claims, now)) throw signedOut();
-    const { id, orgId, role, displayName } = memberships.find((row) => row.orgId === claims.orgId) ?? {};
+  return ({ claims, threadId }) => {
+    const memberships = bySession.get(claims.sid);
+    if (!memberships || hasExpired(claims, now)) throw signedOut();
+    const found = memberships.find((row) => row.orgId === claims.orgId && row.threadId === threadId);
+    const { id, orgId, role, displayName } = found ?? {};
     if (!id || !orgId || !role) throw notAMember(claims.orgId);
+    if (!found?.mayOpen) throw notFound(thing);
     return { userId: claims.sub, orgId, memberId: id, role, displayName: displayName ?? '', claims };
   };
-}
-
-export function maySee(actor: Actor, show: { orgId: string; crewIds: string[] }): boolean {
-  return show.orgId === actor.orgId && (isManager(actor.role) || show.crewIds.includes(actor.memberId));
 }

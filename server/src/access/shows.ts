@@ -8,20 +8,23 @@ import type { Viewer } from './actor';
 export type ShowRow = Selectable<Tables['shows']>;
 export type Link = 'assignments' | 'formerAssignments' | 'showFollows';
 
+/** A viewer, or the columns of one in a query that checks many. */
+export type Rights = Pick<Viewer, 'role'> & Record<'orgId' | 'memberId', string | Expression<string>>;
+
 const eb = expressionBuilder<Tables, 'shows'>();
 
-function linkedBy(table: Link, { memberId }: Viewer): Expression<SqlBool> {
+function linkedBy(table: Link, { memberId }: Rights): Expression<SqlBool> {
   return sql`exists (select 1 from ${sql.table(table)} where "showId" = shows.id and "memberId" = ${memberId})`;
 }
 
 // Each of these four is a condition for a query that reads `shows`.
 
-export function isAssignedTo(viewer: Viewer): Expression<SqlBool> {
+export function isAssignedTo(viewer: Rights): Expression<SqlBool> {
   return eb.and([linkedBy('assignments', viewer), eb('shows.orgId', '=', viewer.orgId)]);
 }
 
 /** A production manager sees all the organisation's shows, and crew those they are assigned to. */
-export function isVisibleTo(viewer: Viewer): Expression<SqlBool> {
+export function isVisibleTo(viewer: Rights): Expression<SqlBool> {
   return isManager(viewer.role) ? eb('shows.orgId', '=', viewer.orgId) : isAssignedTo(viewer);
 }
 
@@ -63,13 +66,13 @@ export async function notFoundIn(
 export async function requireShow(
   db: Db,
   viewer: Viewer,
-  where: { id: string } | { threadId: string },
+  { id }: { id: string },
   thing: string = 'show',
 ): Promise<ShowRow> {
   const show = await db
     .selectFrom('shows')
     .selectAll()
-    .where('id' in where ? eb('shows.id', '=', where.id) : eb('shows.threadId', '=', where.threadId))
+    .where('shows.id', '=', id)
     .where(isVisibleTo(viewer))
     .executeTakeFirst();
   if (!show) throw notFound(thing);

@@ -1,13 +1,13 @@
 import type { RetiedCall } from '@crew/core/crew/retied';
 import type { Assignment } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
+import { dayTitle } from '@crew/core/talkback/description';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { zoneAbbreviation } from '@crew/core/time/zones';
 import type { LockedShow } from '../../access/show-locks';
 import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
-import { showTitle } from '../notifications/audience';
 import { notify } from '../notifications/notify';
 
 interface CallChange {
@@ -26,7 +26,8 @@ export async function tellOfCalls(
     ({ callTime }) => callTime,
   );
   if (byTime.size === 0) return;
-  const title = await showTitle(tx.db, show);
+  const venue = tx.db.selectFrom('venues').select('name as venueName').where('id', '=', show.venueId);
+  const title = dayTitle({ ...show, ...(await venue.executeTakeFirstOrThrow()) });
   for (const [time, group] of byTime) {
     const calls = group.map(({ call }) => call);
     const body = wording(`${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}`);
@@ -34,8 +35,12 @@ export async function tellOfCalls(
       tx,
       channels,
       calls.map((call) => call.memberId),
-      { id: `call:${show.id}`, kind: 'call-change', showId: show.id, title, body },
-      { affects: [time, ...calls.map((call) => call.callTime)] },
+      [
+        {
+          notification: { id: `call:${show.id}`, kind: 'call-change', showId: show.id, title, body },
+          affects: [time, ...calls.map((call) => call.callTime)],
+        },
+      ],
     );
   }
 }

@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { openSchedule } from '../schedule/change';
 import { lockShow, lockShowOf, writeAs } from '../shows/lock';
+import { listArrivals } from './arrivals';
 import { assignCrew, changeAssignment, unassign } from './assignments';
 import { listCrew } from './queries';
 import { listCrewWarnings } from './warnings';
@@ -38,6 +39,9 @@ export function serveCrew(api: Api, context: Context): void {
       writeAs(context, actor, async (work) =>
         unassign(await lockShowOf(work, 'assignments', params.id, 'assignment'), params.id),
       ),
+
+    'GET /shows/:id/arrivals': async ({ actor, params }) =>
+      wholePage(await listArrivals(db, await requireShow(db, actor, params))),
 
     'GET /shows/:id/crew-warnings': async ({ actor, params }) =>
       wholePage(await listCrewWarnings(db, await requireShow(db, actor, params))),

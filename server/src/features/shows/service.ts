@@ -67,7 +67,7 @@ export async function createShow(
     .returningAll()
     .executeTakeFirst();
   if (!show) return { ...(await lockShow(work, id)), isRepeat: true };
-  await createThread(tx, show);
+  await createThread(tx, { id: show.threadId, orgId: show.orgId, kind: 'day', showId: show.id });
   publishTourShows(tx, show);
   publish(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
   await setFollowing({ ...work, show }, true);

@@ -1,23 +1,10 @@
 import type { Page } from '@crew/core/paging';
-import type { MessageInShow, ShowLabel } from '@crew/core/talkback/inbox';
+import type { MessageInShow } from '@crew/core/talkback/inbox';
 import type { Actor } from '../../access/actor';
+import { labelOf, subjects } from '../../access/threads';
 import { numberOfCursor } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import { selectMessages, toOwnMessage } from './rows';
-
-export const showColumns = [
-  'shows.id as showId',
-  'shows.date',
-  'shows.timezone',
-  'shows.status',
-  'venues.name as venueName',
-  'venues.city',
-] as const;
-
-export function toShowLabel(row: Omit<ShowLabel, 'id'> & { showId: string }): ShowLabel {
-  const { showId, venueName, city, date, timezone, status } = row;
-  return { id: showId, venueName, city, date, timezone, status };
-}
 
 // Search and the owed list go by the order in which messages arrived. The cursor is the last one's `sequence`.
 
@@ -35,15 +22,14 @@ export async function pageOfMessages(
   if (found.length === 0) return { items: [], nextCursor: null };
   const page = found.slice(0, limit);
   const rows = await selectMessages(db, actor.memberId)
-    .innerJoin('shows', 'shows.threadId', 'messages.threadId')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .select(showColumns)
+    .innerJoin(subjects, 'subjects.threadId', 'messages.threadId')
+    .selectAll('subjects')
     .where('sequence', 'in', page)
     .where('deleted', '=', 0)
     .orderBy('sequence', 'desc')
     .execute();
   return {
-    items: rows.map((row) => ({ message: toOwnMessage(row), show: toShowLabel(row) })),
+    items: rows.map((row) => ({ message: toOwnMessage(row), ...labelOf(row) })),
     nextCursor: found.length > limit ? String(page.at(-1)) : null,
   };
 }

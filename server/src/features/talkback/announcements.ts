@@ -1,33 +1,32 @@
 import { invalid } from '@crew/core/refusal';
 import type { Confirmation } from '@crew/core/talkback/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { selectThreadMembers, type Audience } from '../../access/threads';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { personColumns, type Audience } from '../notifications/audience';
+import { personColumns } from './people';
 import { isAnnouncement, type MessageRow } from './rows';
 import type { LockedThread } from './threads';
 
-/** Whom a count is over: the active members assigned now. */
-function activeCrew(db: Db, showId: string): SelectQueryBuilder<Tables, 'assignments' | 'members', object> {
+/** Whom a count is over: the active members who confirm now. */
+function activeConfirmers(db: Db, threadId: string): SelectQueryBuilder<Tables, 'members', object> {
   return db
-    .selectFrom('assignments')
-    .innerJoin('members', 'members.id', 'assignments.memberId')
-    .where('assignments.showId', '=', showId)
+    .selectFrom('members')
+    .where('members.id', 'in', selectThreadMembers(threadId, 'confirmers'))
     .where('members.status', '=', 'active');
 }
 
-export async function countCrew(db: Db, showId: string): Promise<number> {
-  const crew = activeCrew(db, showId).select((eb) => eb.fn.countAll<number>().as('count'));
-  return (await crew.executeTakeFirstOrThrow()).count;
+export async function countConfirmers(db: Db, threadId: string): Promise<number> {
+  const counted = activeConfirmers(db, threadId).select((eb) => eb.fn.countAll<number>().as('count'));
+  return (await counted.executeTakeFirstOrThrow()).count;
 }
 
 /** Brings the counts of these announcements, or of all in the thread, up to date. Answers with those that changed. */
 export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Promise<MessageRow[]> {
-  const { showId } = thread.audience;
-  const assignedCount = await countCrew(tx.db, showId);
-  const confirmedCount = activeCrew(tx.db, showId)
+  const assignedCount = await countConfirmers(tx.db, thread.id);
+  const confirmedCount = activeConfirmers(tx.db, thread.id)
     .innerJoin('confirmations', 'confirmations.memberId', 'members.id')
     .select((eb) => eb.fn.count<number>('confirmations.confirmedAt').as('count'))
     .where('confirmations.messageId', '=', sql.ref<string>('messages.id'));
@@ -42,21 +41,21 @@ export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Pro
   );
 }
 
-/** Call after any change to who is assigned to these threads' shows. Each device hears of it once. */
+/** Call after any change to who confirms in these threads. Each device hears of it once. */
 export async function recountAnnouncements(tx: Tx, threads: LockedThread[]): Promise<void> {
   const changed: Audience[] = [];
   for (const thread of threads) {
     if ((await recount(tx, thread)).length > 0) changed.push(thread.audience);
     await thread.publish('confirmation');
   }
-  const crewIds = new Set(changed.flatMap((audience) => audience.crewIds));
-  if (changed.length > 0) publishOwedOn(tx, changed, [...crewIds]);
+  const confirmerIds = new Set(changed.flatMap((audience) => audience.confirmerIds));
+  if (changed.length > 0) publishOwedOn(tx, changed, [...confirmerIds]);
 }
 
-function publishOwedOn(tx: Tx, shows: Audience[], memberIds: string[]): void {
+function publishOwedOn(tx: Tx, audiences: Audience[], memberIds: string[]): void {
   publish(tx, memberIds.map(rooms.member), { subject: 'inbox' });
-  for (const { orgId, showId } of shows) {
-    publish(tx, [rooms.managers(orgId)], { subject: 'confirmations', showId });
+  for (const { orgId, subject } of audiences) {
+    publish(tx, [rooms.managers(orgId)], { subject: 'confirmations', ...subject });
   }
 }
 
@@ -69,8 +68,12 @@ export function requireAnnouncement(message: Pick<MessageRow, 'kind'>): void {
   if (message.kind !== 'announcement') throw invalid('Only an announcement is confirmed');
 }
 
-export async function listConfirmations(db: Db, showId: string, messageId: string): Promise<Confirmation[]> {
-  const rows = await activeCrew(db, showId)
+export async function listConfirmations(
+  db: Db,
+  threadId: string,
+  messageId: string,
+): Promise<Confirmation[]> {
+  const rows = await activeConfirmers(db, threadId)
     .innerJoin('users', 'users.id', 'members.userId')
     .leftJoin('confirmations', (join) =>
       join.onRef('confirmations.memberId', '=', 'members.id').on('confirmations.messageId', '=', messageId),

@@ -1,5 +1,5 @@
 import { quoteOf } from '@crew/core/talkback/rules';
-import { publish, roomsOfShow } from '../../realtime/publish';
+import { publish } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
 import { publishUnread } from './message-notifications';
 import { toMessage, wordsColumn, type MessageRow } from './rows';
@@ -44,6 +44,6 @@ export async function deleteOwnFile(
   if (!file) return undefined;
   await takeFromMessages(tx, thread, fileId);
   await tx.db.deleteFrom('files').where('id', '=', fileId).execute();
-  publish(tx, roomsOfShow(thread.audience), { subject: 'files', showId: thread.audience.showId });
+  publish(tx, thread.audience.readerRooms, { subject: 'files', ...thread.audience.subject });
   return file.storageKey;
 }

@@ -3,15 +3,13 @@ import { mayDelete } from '@crew/core/talkback/rules';
 import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { roomsOfShow } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
 import { removeBytes } from '../files/storage';
 import { publishOwed } from './announcements';
-import { publishArrival } from './arrivals';
 import { deleteOwnFile } from './attachments';
 import { eraseMessage } from './erase';
 import { lockMessage } from './lock-message';
-import { publishUnread } from './message-notifications';
+import { publishArrival, publishUnread } from './message-notifications';
 
 export async function deleteMessage({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
   const storageKey = await checkedWrite(store, actor, (tx) => withdraw(tx, actor, id));
@@ -34,11 +32,10 @@ async function withdraw(tx: Tx, actor: Actor, id: string): Promise<string | unde
   const storageKey = await deleteOwnFile(tx, thread, message);
   await thread.publish('message');
 
-  const { memberIds, crewIds } = thread.audience;
-  const to = roomsOfShow(thread.audience);
+  const { memberIds, confirmerIds, readerRooms: to } = thread.audience;
   tx.signal({ type: 'emit', to, event: 'withdrawn', payload: { threadId: thread.id, ids: [id] } });
   publishUnread(tx, thread.id, memberIds);
   publishArrival(tx, thread.audience, message);
-  if (message.kind === 'announcement') publishOwed(tx, thread, crewIds);
+  if (message.kind === 'announcement') publishOwed(tx, thread, confirmerIds);
   return storageKey;
 }

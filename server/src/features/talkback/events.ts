@@ -1,12 +1,12 @@
 import { Refusal } from '@crew/core/refusal';
 import { confirmInput, messageInput, readInput, seenInput, threadRef } from '@crew/core/talkback/schemas';
 import { requireActor } from '../../access/actor';
+import { requireThread } from '../../access/threads';
 import type { Context } from '../../context';
 import { parseInput } from '../../parse-input';
 import { eventLimit } from '../../realtime/event-limits';
 import { socketEvent, type Caller, type SocketHandlers } from '../../realtime/events';
 import { rooms } from '../../realtime/signals';
-import { requireThread } from './reads';
 import { markSeen } from './unread';
 import { writersOf } from './writers';
 

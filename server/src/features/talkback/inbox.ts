@@ -1,15 +1,12 @@
 import type { Page, PageQuery } from '@crew/core/paging';
-import { OWED_DAYS, type InboxThread, type MessageInShow } from '@crew/core/talkback/inbox';
-import { addDays } from '@crew/core/time/dates';
-import { dateIn } from '@crew/core/time/zones';
+import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isListed } from '../../access/show-lists';
+import { labelOf, selectMyThreads, selectOwedThreads, subjects } from '../../access/threads';
 import { paginate } from '../../store/paginate';
 import { isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
-import { pageOfMessages, sequenceOfCursor, showColumns, toShowLabel } from './across-shows';
-import { selectMyThreads } from './my-threads';
+import { pageOfMessages, sequenceOfCursor } from './across-shows';
 import { isAnnouncement, selectMessages, toOwnMessage } from './rows';
 import { selectStatuses, toStatus } from './unread';
 
@@ -32,8 +29,9 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
     .orderBy('position', 'desc')
     .limit(1);
   const items = await selectStatuses(db, actor)
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .select([...showColumns.slice(1), lastMessageId.as('lastMessageId')])
+    .innerJoin(subjects, 'subjects.threadId', 'threads.id')
+    .selectAll('subjects')
+    .select(lastMessageId.as('lastMessageId'))
     .where('threads.id', 'in', order)
     .execute();
   items.sort((first, second) => order.indexOf(first.threadId) - order.indexOf(second.threadId));
@@ -45,7 +43,7 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
   return {
     items: items.map((row) => ({
       ...toStatus(row),
-      show: toShowLabel(row),
+      ...labelOf(row),
       lastMessage: byThread.get(row.threadId) ?? null,
     })),
     nextCursor: page.nextCursor,
@@ -60,16 +58,10 @@ export async function listOwed(
   now: Date,
 ): Promise<Page<MessageInShow>> {
   const before = sequenceOfCursor(query.cursor);
-  const current = db
-    .selectFrom('shows')
-    .select('shows.threadId')
-    .where(await isListed(db, actor, 'assigned'))
-    .where('shows.date', '>=', addDays(dateIn(now, 'UTC'), -OWED_DAYS))
-    .where('shows.status', '!=', 'cancelled');
   const announcements = db
     .selectFrom('messages')
     .select('sequence')
-    .where(isOneOf(db, 'messages.threadId', current))
+    .where(isOneOf(db, 'messages.threadId', await selectOwedThreads(db, actor, now)))
     .where(isAnnouncement);
   const confirmedAt = db
     .selectFrom('confirmations')

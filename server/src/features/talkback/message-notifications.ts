@@ -1,23 +1,24 @@
 import { isMentioned } from '@crew/core/talkback/mentions';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
+import { ARRIVAL_REPLIES } from '@crew/core/talkback/quick-replies';
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Message, Person } from '@crew/core/talkback/schemas';
+import type { Audience } from '../../access/threads';
 import type { NotifyChannels } from '../../context';
+import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
-import type { Audience } from '../notifications/audience';
-import { notify } from '../notifications/notify';
+import { notify, type Notice } from '../notifications/notify';
 import { publishOwed } from './announcements';
 import type { LockedThread } from './threads';
 
 export function notificationOf(kind: NotificationKind, audience: Audience, message: Message): Notification {
   const { id, threadId, position, senderName } = message;
-  const { showId, title } = audience;
   return {
     id,
     kind,
-    showId,
-    title,
+    ...audience.subject,
+    title: audience.title,
     body: `${senderName}: ${excerpt(message)}`,
     message: { id, threadId, position },
   };
@@ -35,7 +36,7 @@ export interface Sent {
 
 /**
  * A plain message reaches those in the room by its event, and the rest by a notification, or by `unread` where
- * the show is muted. Mentions and announcements get through a mute, and go to the room too: only a device
+ * the thread is muted. Mentions and announcements get through a mute, and go to the room too: only a device
  * knows whether the foot of its thread is in view.
  */
 export async function notifyOfMessages(
@@ -45,8 +46,7 @@ export async function notifyOfMessages(
   sent: Sent[],
 ): Promise<void> {
   const { id: threadId, audience } = thread;
-  const except = [rooms.thread(threadId)];
-  const plain: { message: Message; told: string[] }[] = [];
+  const plain: Required<Pick<Notice, 'notification' | 'exceptIds'>>[] = [];
 
   for (const { message, people } of sent) {
     const isAnnouncement = message.kind === 'announcement';
@@ -56,22 +56,36 @@ export async function notifyOfMessages(
     const others = called.filter((memberId) => memberId !== message.senderId);
     if (others.length > 0) {
       const notification = notificationOf(isAnnouncement ? 'announcement' : 'mention', audience, message);
-      await notify(tx, channels, others, notification, { mailText: mailTextOf(message) });
+      await notify(tx, channels, others, [{ notification, mailText: mailTextOf(message) }]);
     }
-    if (isAnnouncement) publishOwed(tx, thread, audience.crewIds);
-    else plain.push({ message, told: others.concat(message.senderId ?? []).map(rooms.member) });
+    if (isAnnouncement) publishOwed(tx, thread, audience.confirmerIds);
+    else
+      plain.push({
+        notification: notificationOf('message', audience, message),
+        exceptIds: others.concat(message.senderId ?? []),
+      });
   }
 
-  function tellOfPlain(isMuted: boolean, event: string, payloadOf: (message: Message) => object): void {
-    const to = audience.memberIds
-      .filter((id) => audience.mutedIds.includes(id) === isMuted)
-      .map(rooms.member);
-    if (to.length === 0) return;
-    const each = plain.map(({ message, told }) => ({ payload: payloadOf(message), except: told }));
-    tx.signal({ type: 'emit-each', to, except, event, each });
-  }
-  tellOfPlain(false, 'notification', (message) => notificationOf('message', audience, message));
-  tellOfPlain(true, 'unread', () => ({ threadId }));
+  const { memberIds, mutedIds } = audience;
+  const except = [rooms.thread(threadId)];
+  await notify(
+    tx,
+    channels,
+    memberIds.filter((id) => !mutedIds.includes(id)),
+    plain,
+    except,
+  );
+
+  const to = memberIds.filter((id) => mutedIds.includes(id)).map(rooms.member);
+  if (to.length === 0) return;
+  const each = plain.map(({ exceptIds }) => ({ payload: { threadId }, except: exceptIds.map(rooms.member) }));
+  tx.signal({ type: 'emit-each', to, except, event: 'unread', each });
+}
+
+/** Call when a message is sent or deleted. */
+export function publishArrival(tx: Tx, audience: Audience, message: Pick<Message, 'kind' | 'body'>): void {
+  if (message.kind !== 'quick' || !ARRIVAL_REPLIES.includes(message.body)) return;
+  publish(tx, audience.readerRooms, { subject: 'arrivals', ...audience.subject });
 }
 
 export function publishUnread(tx: Tx, threadId: string, memberIds: string[]): void {

@@ -1,16 +1,15 @@
 import { wholePage } from '@crew/core/paging';
 import { messageRoutes } from '@crew/core/talkback/message-routes';
-import { requireShow } from '../../access/shows';
 import { checkedWrite } from '../../access/checked-write';
+import { requireThread } from '../../access/threads';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { listPeople } from '../notifications/audience';
 import { listConfirmations, requireAnnouncement } from './announcements';
-import { listArrivals } from './arrivals';
 import { deleteMessage } from './deletion';
 import { nudge } from './nudge';
+import { listPeople } from './people';
 import { setPinned } from './pins';
-import { readChanges, readPage, requireMessage, requireThread } from './reads';
+import { readChanges, readPage, requireMessage } from './reads';
 import { toOwnMessage } from './rows';
 import { writersOf } from './writers';
 
@@ -28,8 +27,10 @@ export function serveMessages(api: Api, context: Context): void {
     'POST /threads/:id/messages': ({ claims, params, body }) =>
       send({ claims, input: { ...body, threadId: params.id } }),
 
-    'GET /threads/:id/people': async ({ actor, params }) =>
-      wholePage(await listPeople(store.db, (await requireThread(store.db, actor, params.id)).showId)),
+    'GET /threads/:id/people': async ({ actor, params }) => {
+      await requireThread(store.db, actor, params.id);
+      return wholePage(await listPeople(store.db, params.id));
+    },
 
     'GET /messages/:id': async ({ actor, params }) =>
       toOwnMessage(await requireMessage(store.db, actor, params.id)),
@@ -48,12 +49,9 @@ export function serveMessages(api: Api, context: Context): void {
     'GET /messages/:id/confirmations': async ({ actor, params }) => {
       const message = await requireMessage(store.db, actor, params.id);
       requireAnnouncement(message);
-      return wholePage(await listConfirmations(store.db, message.showId, message.id));
+      return wholePage(await listConfirmations(store.db, message.threadId, message.id));
     },
 
     'POST /messages/:id/nudges': ({ actor, params }) => nudge(context, actor, params.id),
-
-    'GET /shows/:id/arrivals': async ({ actor, params }) =>
-      wholePage(await listArrivals(store.db, await requireShow(store.db, actor, params))),
   });
 }

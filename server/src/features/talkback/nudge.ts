@@ -26,7 +26,7 @@ async function notifyOwing(
   }
   await tx.db.updateTable('messages').set({ nudgedAt: tx.now }).where('id', '=', id).execute();
 
-  const owing = (await listConfirmations(tx.db, row.showId, id)).filter(
+  const owing = (await listConfirmations(tx.db, thread.id, id)).filter(
     ({ memberId, confirmedAt }) => !confirmedAt && memberId !== actor.memberId,
   );
   const notified = owing.filter(({ memberId }) => channels.presence.isConnected(memberId));
@@ -35,8 +35,7 @@ async function notifyOwing(
     tx,
     channels,
     owing.map(({ memberId }) => memberId),
-    notificationOf('nudge', thread.audience, message),
-    { mailText: mailTextOf(message) },
+    [{ notification: notificationOf('nudge', thread.audience, message), mailText: mailTextOf(message) }],
   );
   return { notified, away: owing.filter((person) => !notified.includes(person)) };
 }

@@ -8,7 +8,7 @@ import {
   type ThreadQuery,
 } from '@crew/core/talkback/schemas';
 import type { Actor } from '../../access/actor';
-import { isVisibleTo } from '../../access/shows';
+import { mayOpenThread, requireThread } from '../../access/threads';
 import type { Db } from '../../store/store';
 import { isPinned, selectMessages, toOwnMessage, type MessageRow, type OwnReceipt } from './rows';
 import { splitDeleted } from './threads';
@@ -18,34 +18,14 @@ export const CHANGES_PAGE = 200;
 export const CATCH_UP_LIMIT = 5_000;
 const RECEIPTS_IN_CATCH_UP = 50;
 
-interface ThreadHead {
-  id: string;
-  showId: string;
-  revision: number;
-  lastPosition: number;
-}
-
-export async function requireThread(db: Db, actor: Actor, id: string): Promise<ThreadHead> {
-  const thread = await db
-    .selectFrom('threads')
-    .innerJoin('shows', 'shows.id', 'threads.showId')
-    .select(['threads.id', 'threads.showId', 'threads.revision', 'threads.lastPosition'])
-    .where('threads.id', '=', id)
-    .where(isVisibleTo(actor))
-    .executeTakeFirst();
-  if (!thread) throw notFound('thread');
-  return thread;
-}
-
-export type VisibleMessage = MessageRow & OwnReceipt & { showId: string };
+export type VisibleMessage = MessageRow & OwnReceipt;
 
 /** Deleted or not. */
 export async function findMessage(db: Db, actor: Actor, id: string): Promise<VisibleMessage | undefined> {
   return selectMessages(db, actor.memberId)
-    .innerJoin('shows', 'shows.threadId', 'messages.threadId')
-    .select('shows.id as showId')
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
     .where('messages.id', '=', id)
-    .where(isVisibleTo(actor))
+    .where(mayOpenThread(actor))
     .executeTakeFirst();
 }
 

@@ -2,7 +2,7 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { invalid, notFound, Refusal } from '@crew/core/refusal';
 import type { Message, Receipt } from '@crew/core/talkback/schemas';
 import type { Selectable } from 'kysely';
-import { loadActors, maySee } from '../../access/batches';
+import { loadActors } from '../../access/batches';
 import { rooms } from '../../realtime/signals';
 import { orRefusal } from '../../store/shared-commit';
 import type { Tx } from '../../store/store';
@@ -32,29 +32,30 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
   const messages = new Map<string, MessageRow>(
     (await named.selectAll().execute()).map((row) => [row.id, row]),
   );
-  const actorOf = await loadActors(tx, marks);
+  const calls = marks.map((each) => ({ ...each, threadId: messages.get(each.messageId)?.threadId ?? '' }));
+  const actorOf = await loadActors(tx, calls, 'message');
   const receipts = await loadReceipts(tx, ids, marks);
   const changed = new Map<string, ReceiptRow>();
 
-  function mark({ claims, messageId, confirm }: Mark): { message: MessageRow; key: string } {
-    const actor = actorOf(claims);
+  function mark(call: Mark & { threadId: string }): { message: MessageRow; key: string } {
+    const { messageId, threadId, confirm } = call;
+    const { memberId } = actorOf(call);
     const message = messages.get(messageId);
-    const thread = message && threads.get(message.threadId);
-    if (!message || !thread || !maySee(actor, thread.audience)) throw notFound('message');
+    const thread = threads.get(threadId);
+    if (!message || !thread) throw notFound('message');
     requireAnnouncement(message);
-    const { memberId } = actor;
     const key = keyOf({ messageId, memberId });
     const before = receipts.get(key);
     if (confirm ? before?.confirmedAt : before) return { message, key };
     if (confirm) requireMayConfirm(thread, memberId);
     const times = { readAt: before?.readAt ?? tx.now, confirmedAt: confirm ? tx.now : null };
-    const receipt = { messageId, memberId, threadId: thread.id, ...times };
+    const receipt = { messageId, memberId, threadId, ...times };
     receipts.set(key, receipt);
     changed.set(key, receipt);
     return { message, key };
   }
 
-  const marked = await Promise.all(marks.map((each) => orRefusal(() => mark(each))));
+  const marked = await Promise.all(calls.map((each) => orRefusal(() => mark(each))));
   for (const row of await saveReceipts(tx, threads, [...changed.values()])) messages.set(row.id, row);
   return marked.map((each) =>
     each instanceof Refusal
@@ -65,7 +66,7 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
 
 function requireMayConfirm(thread: LockedThread, memberId: string): void {
   thread.requireWritable();
-  if (!thread.audience.crewIds.includes(memberId)) {
+  if (!thread.audience.confirmerIds.includes(memberId)) {
     throw invalid('Only crew assigned to this show confirm its announcements');
   }
 }

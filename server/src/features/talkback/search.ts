@@ -3,11 +3,10 @@ import type { MessageInShow, SearchQuery } from '@crew/core/talkback/inbox';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isListed } from '../../access/show-lists';
+import { requireThread, selectOpenThreads } from '../../access/threads';
 import { checkedAfter } from '../../store/plans';
 import type { Db } from '../../store/store';
 import { pageOfMessages, sequenceOfCursor } from './across-shows';
-import { requireThread } from './reads';
 import { findSequences, type Search } from './word-index';
 
 /** Further words of a search are ignored. */
@@ -37,14 +36,11 @@ async function scopeOf(
 ): Promise<Pick<Search, 'scope' | 'threadIds'>> {
   const isIn = (threads: unknown): Search['scope'] => checkedAfter(sql`messages."threadId" in ${threads}`);
   if (threadId) return { scope: isIn(sql`(${threadId})`), threadIds: [threadId] };
-  const visible = db
-    .selectFrom('shows')
-    .select('shows.threadId')
-    .where(await isListed(db, actor, 'visible'));
+  const visible = await selectOpenThreads(db, actor);
   const some = await visible.limit(NAMED_THREADS + 1).execute();
   return {
     scope: isIn(visible),
-    threadIds: some.length > NAMED_THREADS ? undefined : some.map((show) => show.threadId),
+    threadIds: some.length > NAMED_THREADS ? undefined : some.map((thread) => thread.threadId),
   };
 }
 

@@ -7,18 +7,17 @@ import { quoteOf } from '@crew/core/talkback/rules';
 import type { Attachment, Message, Person } from '@crew/core/talkback/schemas';
 import { millisecondsOf, toInstant } from '@crew/core/time/instants';
 import { requireManager, type Actor } from '../../access/actor';
-import { loadActors, maySee } from '../../access/batches';
-import { requireShow } from '../../access/shows';
+import { loadActors } from '../../access/batches';
+import { requireThread, type Audience } from '../../access/threads';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
 import { repeatableId } from '../../repeatable-id';
 import { preparedForIds } from '../../store/prepared';
 import { orRefusal } from '../../store/shared-commit';
 import type { Db, Tx } from '../../store/store';
-import { listPeople } from '../notifications/audience';
-import { countCrew } from './announcements';
-import { publishArrival } from './arrivals';
-import { notifyOfMessages, type Sent } from './message-notifications';
+import { countConfirmers } from './announcements';
+import { notifyOfMessages, publishArrival, type Sent } from './message-notifications';
+import { listPeople } from './people';
 import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from './rows';
 import { lockThreads, type LockedThread, type NewMessage } from './threads';
 
@@ -41,26 +40,28 @@ const messagesById = preparedForIds((db, ids) =>
 /** Writes the sends that share a commit. For each: access, then replay, then rules. */
 export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<(Message | Refusal)[]> {
   const threads = await lockThreads(tx, [...new Set(sends.map(({ input }) => input.threadId))]);
-  const actorOf = await loadActors(tx, sends);
   const identified = sends.map((send) => ({
     id: repeatableId({ orgId: send.claims.orgId, userId: send.claims.sub }, send.input.clientId),
+    threadId: send.input.threadId,
     ...send,
   }));
+  const actorOf = await loadActors(tx, identified, 'thread');
   const ids = identified.flatMap(({ id, input }) => (input.replyToId ? [id, input.replyToId] : id));
   const known = new Map<string, MessageRow>((await messagesById(tx, ids)).map((row) => [row.id, row]));
   const added: (Sent & { thread: LockedThread })[] = [];
 
-  async function sendOne({ id, claims, input }: Send & { id: string }): Promise<Message> {
-    const actor = actorOf(claims);
+  async function sendOne(send: Send & { id: string; threadId: string }): Promise<Message> {
+    const { id, input } = send;
+    const actor = actorOf(send);
     const thread = threads.get(input.threadId);
-    if (!thread || !maySee(actor, thread.audience)) throw notFound('thread');
+    if (!thread) throw notFound('thread');
     const first = known.get(id);
     if (first) return replay(tx.db, actor, thread, first);
 
     if (input.kind === 'announcement') requireManager(actor);
     thread.requireWritable();
     await context.limiter.take(SEND_RATE, actor.memberId);
-    const people = input.body.includes('@') ? await listPeople(tx.db, thread.audience.showId) : [];
+    const people = input.body.includes('@') ? await listPeople(tx.db, thread.id) : [];
     const draft = await draftOf(tx, thread, input, people);
     const reply = input.replyToId ? replyTo(thread, known.get(input.replyToId)) : undefined;
     const sender = { senderId: actor.memberId, senderName: actor.displayName };
@@ -82,7 +83,7 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
 }
 
 async function replay(db: Db, actor: Actor, thread: LockedThread, first: MessageRow): Promise<Message> {
-  // The first may be in a show that the sender has since left, and must not be shown.
+  // The first may be in a thread that the sender has since left, and must not be shown.
   if (first.threadId !== thread.id && !(await canOpenThread(db, actor, first.threadId))) {
     throw invalid('That clientId was already used for another message');
   }
@@ -96,17 +97,17 @@ async function replay(db: Db, actor: Actor, thread: LockedThread, first: Message
 }
 
 async function canOpenThread(db: Db, actor: Actor, threadId: string): Promise<boolean> {
-  return !((await orRefusal(() => requireShow(db, actor, { threadId }))) instanceof Error);
+  return !((await orRefusal(() => requireThread(db, actor, threadId))) instanceof Error);
 }
 
 async function draftOf(
   tx: Tx,
-  { audience }: LockedThread,
+  thread: LockedThread,
   input: OutgoingMessage,
   people: Person[],
 ): Promise<Omit<NewMessage, 'id'>> {
   const { clientId, kind, body, fileId } = input;
-  const file = fileId ? await attachmentOf(tx.db, audience.showId, fileId) : undefined;
+  const file = fileId ? await attachmentOf(tx.db, thread.audience, fileId) : undefined;
   const mentions = people.length > 0 ? findMentions(body, mentionChoices(people)) : [];
   const isAnnouncement = kind === 'announcement';
   return {
@@ -119,7 +120,7 @@ async function draftOf(
     file: file ? JSON.stringify(file) : null,
     mentions: mentions.length > 0 ? JSON.stringify(mentions) : null,
     confirmedCount: isAnnouncement ? 0 : null,
-    assignedCount: isAnnouncement ? await countCrew(tx.db, audience.showId) : null,
+    assignedCount: isAnnouncement ? await countConfirmers(tx.db, thread.id) : null,
   };
 }
 
@@ -130,12 +131,12 @@ function whenWritten({ writtenAt, sentAt }: OutgoingMessage, now: string): strin
   return waitedMs > 0 ? toInstant(Math.max(0, millisecondsOf(now) - waitedMs)) : now;
 }
 
-async function attachmentOf(db: Db, showId: string, fileId: string): Promise<Attachment> {
+async function attachmentOf(db: Db, { subject }: Audience, fileId: string): Promise<Attachment> {
   const file = await db
     .selectFrom('files')
     .select(['name', 'mimeType', 'sizeBytes', 'status'])
     .where('id', '=', fileId)
-    .where('showId', '=', showId)
+    .where((eb) => eb.and(subject))
     .executeTakeFirst();
   if (!file) throw notFound('file');
   const { status, ...attachment } = file;

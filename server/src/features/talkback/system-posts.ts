@@ -7,7 +7,7 @@ import { notify } from '../notifications/notify';
 import { eraseMessage } from './erase';
 import { publishUnread } from './message-notifications';
 import { toMessage, wordsColumn } from './rows';
-import { lockThread, type ThreadOwner } from './threads';
+import { lockThread } from './threads';
 
 interface SystemPost {
   kind: 'time-change' | 'cancellation';
@@ -27,10 +27,10 @@ interface SystemPost {
 export async function writeSystemPost(
   tx: Tx,
   channels: NotifyChannels,
-  show: ThreadOwner,
+  { threadId }: { threadId: string },
   { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
 ): Promise<string | null> {
-  const thread = await lockThread(tx, show.threadId);
+  const thread = await lockThread(tx, threadId);
   const replaced = replacesId
     ? await tx.db
         .selectFrom('messages')
@@ -60,7 +60,7 @@ export async function writeSystemPost(
     const notification: Notification = {
       id: post?.id ?? postlessId,
       kind,
-      showId: show.id,
+      ...thread.audience.subject,
       title: thread.audience.title,
       body: text,
       message: post && { id: post.id, threadId: thread.id, position: post.position },
@@ -68,7 +68,7 @@ export async function writeSystemPost(
     };
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
     // Those who were away for the whole run of changes missed nothing if it came to nothing.
-    await notify(tx, channels, others, notification, { affects: post && affects });
+    await notify(tx, channels, others, [{ notification, affects: post && affects }]);
   }
   publishUnread(tx, thread.id, [byMemberId]);
   return post?.id ?? null;

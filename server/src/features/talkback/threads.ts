@@ -1,26 +1,20 @@
 import { invalid, notFound } from '@crew/core/refusal';
 import type { ThreadEvent } from '@crew/core/talkback/events';
-import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import type { ThreadChanges } from '@crew/core/talkback/schemas';
-import type { ExpressionOrFactory, SqlBool, UpdateObject } from 'kysely';
-import type { ShowRow } from '../../access/shows';
+import type { ExpressionOrFactory, Insertable, SqlBool, UpdateObject } from 'kysely';
+import { audienceOf, selectAudiences, type Audience } from '../../access/threads';
 import { rooms } from '../../realtime/signals';
 import { isPostgres } from '../../store/dialect';
 import { prepared, preparedForIds, type Slots } from '../../store/prepared';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { audienceColumns, audienceOf, type Audience } from '../notifications/audience';
 import { BLANK_ROW, toMessage, type MessageRow } from './rows';
 
-export type ThreadOwner = Pick<ShowRow, 'id' | 'orgId' | 'threadId'>;
 type Given = 'id' | 'kind' | 'body' | 'words' | 'writtenAt';
 export type NewMessage = Pick<MessageRow, Given> & Partial<MessageRow>;
 
-export async function createThread(tx: Tx, show: ThreadOwner): Promise<void> {
-  await tx.db
-    .insertInto('threads')
-    .values({ id: show.threadId, showId: show.id, orgId: show.orgId })
-    .execute();
+export async function createThread(tx: Tx, thread: Insertable<Tables['threads']>): Promise<void> {
+  await tx.db.insertInto('threads').values(thread).execute();
 }
 
 export async function hasMemberMessages(db: Db, threadId: string): Promise<boolean> {
@@ -40,12 +34,8 @@ const lockRows = preparedForIds((db, ids) =>
 );
 
 const readThreads = preparedForIds((db, ids) =>
-  db
-    .selectFrom('threads')
-    .innerJoin('shows', 'shows.id', 'threads.showId')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
+  selectAudiences(db)
     .select(['threads.id', 'threads.revision', 'threads.lastPosition', 'threads.activeAt'])
-    .select(audienceColumns)
     .where('threads.id', 'in', ids),
 );
 
@@ -96,7 +86,7 @@ export class LockedThread {
   }
 
   requireWritable(): void {
-    if (this.audience.status === 'cancelled') throw invalid(READ_ONLY_REASON);
+    if (this.audience.readOnlyReason) throw invalid(this.audience.readOnlyReason);
   }
 
   /** Puts a message at the foot of the thread. It is written by `publish`. */

@@ -2,19 +2,18 @@ import { UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inb
 import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { requireThread, selectMyThreads } from '../../access/threads';
 import { isOneOf } from '../../store/plans';
 import type { Db, Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { toFlag, type Flag } from '../../store/tables/flag';
 import { publishUnread } from './message-notifications';
-import { selectMyThreads } from './my-threads';
-import { requireThread } from './reads';
 
 /** Counting looks no further back, so a long run of one's own messages cannot slow it. */
 const UNREAD_WINDOW = 1_000;
 
 type StatusRow = Omit<ThreadStatus, 'muted'> & { muted: Flag };
-type StatusQuery = SelectQueryBuilder<Tables, 'threads' | 'shows', StatusRow>;
+type StatusQuery = SelectQueryBuilder<Tables, 'threads', StatusRow>;
 
 const readPosition = sql<number>`coalesce("threadMembers"."readPosition", 0)`;
 
@@ -33,7 +32,6 @@ export function selectStatuses(db: Db, actor: Actor): StatusQuery {
   const unreadCount = sql<number>`(select count(*) from ${unreadMessages(actor, UNREAD_LIMIT)} as unread)`;
   return db
     .selectFrom('threads')
-    .innerJoin('shows', 'shows.id', 'threads.showId')
     .leftJoin('threadMembers', (join) =>
       join.onRef('threadMembers.threadId', '=', 'threads.id').on('threadMembers.memberId', '=', memberId),
     )

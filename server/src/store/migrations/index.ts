@@ -14,6 +14,7 @@ import * as uploads from './012-uploads';
 import * as workedDays from './013-worked-days';
 import * as mailProblems from './014-mail-problems';
 import * as accountSafety from './015-accounts';
+import * as threadKinds from './016-thread-kinds';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '013-worked-days': workedDays,
   '014-mail-problems': mailProblems,
   '015-accounts': accountSafety,
+  '016-thread-kinds': threadKinds,
 };

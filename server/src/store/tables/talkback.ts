@@ -2,9 +2,13 @@ import type { MessageKind } from '@crew/core/talkback/schemas';
 import type { Generated } from 'kysely';
 import type { Flag } from './flag';
 
+export type ThreadKind = 'day';
+
 export interface TalkbackTables {
   threads: {
     id: string;
+    kind: ThreadKind;
+    /** The subject of a day's thread. The thread is deleted with it. */
     showId: string;
     orgId: string;
     revision: Generated<number>;

@@ -4,10 +4,7 @@ import { DAY_TURNS_AT, earliestInstant, startOfDay } from '@crew/core/time/clock
 import { DAY_MINUTES } from '@crew/core/time/dates';
 import { sql, type SqlBool } from 'kysely';
 import type { ShowRow } from '../../access/shows';
-import { publish, roomsOfShow } from '../../realtime/publish';
-import type { Db, Tx } from '../../store/store';
-import type { Audience } from '../notifications/audience';
-import type { MessageRow } from './rows';
+import type { Db } from '../../store/store';
 
 /** The show's day runs from its midnight into the small hours of the next. */
 export function listArrivals(db: Db, show: ShowRow): Promise<Arrival[]> {
@@ -29,10 +26,4 @@ export function listArrivals(db: Db, show: ShowRow): Promise<Arrival[]> {
     .select(['assignments.memberId', 'messages.id as messageId', 'messages.body', 'messages.writtenAt'])
     .where('assignments.showId', '=', show.id)
     .execute();
-}
-
-/** Call when a message is sent or deleted. */
-export function publishArrival(tx: Tx, audience: Audience, message: Pick<MessageRow, 'kind' | 'body'>): void {
-  if (message.kind !== 'quick' || !ARRIVAL_REPLIES.includes(message.body)) return;
-  publish(tx, roomsOfShow(audience), { subject: 'arrivals', showId: audience.showId });
 }
