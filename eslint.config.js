@@ -21,6 +21,18 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+const THROUGH_LIB = 'Screens make no calls of their own. Use a function or query from lib/.';
+const ownCalls = [
+  { regex: '^(axios|socket\\.io-client)$', message: THROUGH_LIB },
+  { regex: '/lib/api$', allowImportNames: ['itemsOf', 'PagedQuery'], message: THROUGH_LIB },
+  { regex: '/lib/socket$', importNames: ['askSocket'], message: THROUGH_LIB },
+];
+const routeDeclarations = {
+  regex: '^@crew/core/(events|health|.+[/-]routes)$',
+  allowTypeImports: true,
+  message: 'This would bring the schemas of every route in it into the app. Name the route to `call`.',
+};
+
 const runtimeZoneRules = [
   'MemberExpression[object.name="Intl"][property.name="DateTimeFormat"]',
   'MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
@@ -70,7 +82,23 @@ export default defineConfig(
   },
   forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
   forbid(['server/src/**'], workspaces('client')),
-  forbid(['client/src/**'], workspaces('server'), nodeModules),
+  forbid(['client/src/**'], workspaces('server'), nodeModules, routeDeclarations),
+  forbid(
+    ['client/src/{app,components}/**'],
+    workspaces('server'),
+    nodeModules,
+    routeDeclarations,
+    ...ownCalls,
+  ),
+  {
+    files: ['client/src/{app,components}/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: THROUGH_LIB })),
+      ],
+    },
+  },
   {
     files: tests,
     rules: {
