@@ -4,6 +4,7 @@ import type { Context, NotifyChannels } from '../context';
 import { lockName } from '../store/named-locks';
 import type { Store, Tx } from '../store/store';
 import { findActor, requireActor, type Actor } from './actor';
+import { writeFor } from './published';
 
 // The check before a request's body is as old as the caller cares to make it, so each transaction checks again.
 // It first takes the locks that keep the answer true until its commit: the account's, then the organisation's.
@@ -38,7 +39,7 @@ async function holdRights(tx: Tx, actor: Actor, organisation: 'alone' | 'shared'
 
 /** A member's transaction. */
 export function checkedWrite<Result>(store: Store, actor: Actor, run: Transaction<Result>): Promise<Result> {
-  return store.write((tx) => holdRights(tx, actor, 'shared').then(() => run(tx)));
+  return writeFor(store, actor, (tx) => holdRights(tx, actor, 'shared').then(() => run(tx)));
 }
 
 /** `checkedWrite`, for work that locks a show or notifies people. */
@@ -52,7 +53,7 @@ export function writeAs<Result>(
 
 /** A member's transaction that may remove someone or lower their role. */
 export function rightsWrite<Result>(store: Store, actor: Actor, run: Transaction<Result>): Promise<Result> {
-  return store.write((tx) => holdRights(tx, actor, 'alone').then(() => run(tx)));
+  return writeFor(store, actor, (tx) => holdRights(tx, actor, 'alone').then(() => run(tx)));
 }
 
 /** The transaction of someone signed in, on their own account. It may end their other sessions. */

@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import { addFeatureRoutes } from '../features';
 import { parseInput } from '../parse-input';
+import { answerWithChanges } from './changes-header';
 import { sendError } from './errors';
 import { guardRoutes } from './guard';
 import { healthRoute, keepDiskReserve } from './health';
@@ -51,6 +52,7 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
   await app.register(
     (scope, _options, done) => {
       guardRoutes(scope, context);
+      answerWithChanges(scope);
       const api = scope.withTypeProvider<ZodTypeProvider>();
       discardRefusedFiles(scope);
       keepDiskReserve(api, context);

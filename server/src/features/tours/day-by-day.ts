@@ -1,8 +1,8 @@
-import type { Changed } from '@crew/core/changes';
-import { groupedBy } from '@crew/core/grouped-by';
+import { mergeChanges, type Changed } from '@crew/core/changes';
 import { Refusal } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { writeAs, type MemberWrite } from '../../access/checked-write';
+import { writeFor } from '../../access/published';
 import type { Context } from '../../context';
 import { asRefusal, logFault } from '../../faults';
 import { inTurns } from '../../in-turns';
@@ -50,10 +50,9 @@ function holdingChanges(tx: Tx, held: HeldChange[]): Tx {
 }
 
 function publishEachSubject(tx: Tx, held: HeldChange[]): void {
-  for (const [subject, group] of groupedBy(held, (each) => each.subject)) {
-    const [showId, ...otherShows] = new Set(group.map((each) => each.showId));
-    const to = [...new Set(group.flatMap((each) => each.to))];
-    publish(tx, to, otherShows.length > 0 ? { subject } : { subject, showId });
+  for (const change of mergeChanges(held)) {
+    const to = held.flatMap((each) => (each.subject === change.subject ? each.to : []));
+    publish(tx, [...new Set(to)], change);
   }
 }
 
@@ -86,6 +85,8 @@ export async function writeDayByDay<Day, Result>(
     const { status, message, details } = asRefusal(error);
     throw new Refusal(status, `Stopped after ${results.length} of ${days.length} dates. ${message}`, details);
   } finally {
-    await context.store.write((tx) => Promise.resolve(publishEachSubject(tx, held))).catch(logFault);
+    await writeFor(context.store, actor, (tx) => Promise.resolve(publishEachSubject(tx, held))).catch(
+      logFault,
+    );
   }
 }
