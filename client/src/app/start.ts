@@ -3,13 +3,14 @@ import { watchConnection } from '@/lib/connection/watch';
 import { followLinks, pathOf } from '@/lib/links';
 import { restorePreferences } from '@/lib/preferences';
 import { startSession } from '@/lib/session/lifecycle';
+import { keepAccountConnected } from '@/lib/session/open-account';
 import { tokenStorage } from '@/lib/session/token-storage';
 import { listenForShares } from '@/lib/share-in/listen';
 import { onAccountCleared } from '@/lib/storage';
 import { watchUnsent } from '@/lib/unsent';
 import { clearKeptFiles } from '@/lib/uploads/clearing';
 import { useWebApp } from '@/lib/web-app/store';
-import { loadDeferred } from './deferred/store';
+import { loadDeferred, onDeferredLoaded } from './deferred/store';
 import { routeAt } from './navigation/linking';
 
 let starting: Promise<void> | undefined;
@@ -26,6 +27,11 @@ async function readDevice(): Promise<void> {
   watchConnection();
   watchUnsent();
   onAccountCleared((scopePrefix, unsentToo) => (unsentToo ? clearKeptFiles(scopePrefix) : undefined));
+  onDeferredLoaded(({ connectAccount, stopSending, clearDownloads }) => {
+    keepAccountConnected(connectAccount);
+    onAccountCleared(stopSending);
+    onAccountCleared(clearDownloads);
+  });
   await Promise.all([loadLinkedScreen(), restorePreferences().catch(() => undefined), startSession()]);
   await followLinks();
   listenForShares();

@@ -8,7 +8,6 @@ import { noteServerAnswered, useConnection } from '@/lib/connection';
 import { onNetworkChange } from '@/lib/connection/network';
 import { probeServer } from '@/lib/connection/watch';
 import { applyChangeSoon, refetchWhere } from '@/lib/queries/changes';
-import { isInOrganisation } from '@/lib/session';
 import { refreshMe } from '@/lib/session/account';
 import { serverUrl } from '@/lib/session/server-address';
 import { useSession } from '@/lib/session/store';
@@ -24,13 +23,14 @@ function restart(socket: Socket): void {
 
 /** Reconnects sooner than backoff would. Returns the functions that stop each watch. */
 function keepConnected(socket: Socket): (() => void)[] {
+  let closed = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
   const hurry = (): void => {
     if (!socket.connected) restart(socket);
   };
 
   function onLost(): void {
-    if (current !== socket) return;
+    if (closed) return;
     if (socket.active) return probeServer();
     // The server turned the socket away, and socket.io does not try again. /me says whether we should.
     void refreshMe();
@@ -43,6 +43,7 @@ function keepConnected(socket: Socket): (() => void)[] {
   });
 
   return [
+    () => (closed = true),
     () => clearTimeout(retry),
     // A socket on the old network looks connected until its heartbeat times out.
     onNetworkChange(() => restart(socket)),
@@ -51,7 +52,8 @@ function keepConnected(socket: Socket): (() => void)[] {
   ];
 }
 
-function open(): Socket {
+/** For `connectAccount` alone. Returns a function that closes it. */
+export function openSocket(): () => void {
   const socket = io(serverUrl(), {
     forceNew: true,
     transports: ['websocket', 'polling'],
@@ -70,27 +72,24 @@ function open(): Socket {
   socket.on('changed', applyChangeSoon);
   socket.on('connect', () => {
     noteServerAnswered();
-    // Whatever changed before this moment was announced to nobody here.
+    // Whatever changed before this moment was published to nobody here.
     void refetchWhere(() => true);
   });
 
   const stops = keepConnected(socket);
-  stops.push(
-    useSession.subscribe(({ me }) => {
-      if (isInOrganisation(me)) return;
-      current = undefined;
-      stops.forEach((stop) => stop());
-      // The transport goes first: the server may be closing it too, and a goodbye would then fail.
-      socket.io.engine.close();
-      socket.disconnect();
-    }),
-  );
-  return socket;
+  current = socket;
+  return () => {
+    stops.forEach((stop) => stop());
+    // The transport goes first: the server may be closing it too, and a goodbye would then fail.
+    socket.io.engine.close();
+    socket.disconnect();
+  };
 }
 
-/** The one connection of this account in this organisation. It closes itself when either changes. */
+/** The connection of the open organisation. A screen that is closing with it gets the closed one. */
 export function getSocket(): Socket {
-  return (current ??= open());
+  if (!current) throw new Error('Sign in to an organisation first.');
+  return current;
 }
 
 /** Sends an event and waits for its acknowledgement. Nothing is buffered while disconnected. */

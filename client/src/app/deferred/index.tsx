@@ -7,10 +7,10 @@ import { Loading } from '@/components/QueryState/Loading';
 import { Screen } from '@/components/Screen';
 import { useOnline } from '@/lib/connection';
 import { useDeferred } from './store';
-import type { DeferredEntry } from './types';
+import type { DeferredEntry, DeferredScreen } from './types';
 
 /** Stands in for a screen of the lazy entry, and takes the same props. */
-export function deferred<Name extends keyof DeferredEntry>(name: Name): DeferredEntry[Name] {
+export function deferred<Name extends DeferredScreen>(name: Name): DeferredEntry[Name] {
   function Deferred(props: object): ReactElement {
     const { entry, failed } = useDeferred(true);
     if (failed) return <NotFetched />;

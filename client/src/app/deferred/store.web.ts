@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useOnline } from '@/lib/connection';
-import type { DeferredState } from './types';
+import type { DeferredEntry, DeferredState } from './types';
 
 /** Long enough for the first screen to be drawn and to have asked for its data. */
 const HEAD_START_MS = 500;
@@ -17,6 +17,11 @@ export function loadDeferred(): Promise<void> {
     },
     () => useLoaded.setState({ failed: true }),
   );
+}
+
+/** Call it before the entry is loaded. The listener then runs once, before any of the entry's screens is drawn. */
+export function onDeferredLoaded(listener: (loaded: DeferredEntry) => void): void {
+  useLoaded.subscribe(({ entry }, previous) => entry && !previous.entry && listener(entry));
 }
 
 /** Fetches the rest of the app: at once when it is needed, and otherwise after the first screen. */

@@ -1,14 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { NoAnswer } from '@/lib/answer';
-import { accountScope, onAccountCleared } from '@/lib/storage';
+import { accountScope } from '@/lib/storage';
 import { linkTo, type ShowFile } from '.';
 
 const ROOT = 'downloads';
 
-onAccountCleared((scopePrefix) => {
+export function clearDownloads(scopePrefix: string): void {
   const directory = new Directory(Paths.cache, ROOT, scopePrefix);
   if (directory.exists) directory.delete();
-});
+}
 
 const accountFolder = (): Directory => new Directory(Paths.cache, ROOT, accountScope());
 

@@ -1,5 +1,7 @@
 // A browser saves a download where the person chooses, and the app keeps no copy.
 
+export function clearDownloads(_scopePrefix: string): void {}
+
 export function showsWithDownloads(): string[] {
   return [];
 }

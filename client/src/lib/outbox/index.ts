@@ -1,22 +1,19 @@
 import { entriesOf, type OutboxEntry, type OutboxKind } from '@crew/core/outbox/entry';
 import { Outbox } from '@crew/core/outbox/outbox';
-import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isInOrganisation } from '@/lib/session';
-import { useSession } from '@/lib/session/store';
 import { getSocket } from '@/lib/socket';
-import { accountScope, accountStorage, storageOf } from '@/lib/storage';
+import { accountScope, accountStorage } from '@/lib/storage';
 import { schedule } from '@/lib/timers';
 import { refreshUnsentSoon } from '@/lib/unsent';
 import { joinTabs } from './tabs';
 
-const kinds: OutboxKind<unknown>[] = [];
 const useListed = create<{ entries: readonly OutboxEntry[] }>(() => ({ entries: [] }));
-let current: Outbox | undefined;
+let current: { outbox: Outbox; kinds: OutboxKind<unknown>[] } | undefined;
 
-function open(): Outbox {
+/** For `connectAccount` alone. Returns a function that closes it, and leaves its entries stored. */
+export function openOutbox(kinds: OutboxKind<unknown>[]): () => void {
   // Storage that cannot be read now is read again before the next send.
   const refresh = (): void => void outbox.refresh().catch(() => undefined);
   const followSocket = (): void => outbox.setConnected(socket.connected);
@@ -40,34 +37,26 @@ function open(): Outbox {
     },
   });
 
-  const stops = [
-    focusManager.subscribe((focused) => focused && refresh()),
-    useSession.subscribe(({ me }) => {
-      if (isInOrganisation(me)) return;
-      current = undefined;
-      stops.forEach((stop) => stop());
-      outbox.stop();
-      tabs.stopListening();
-      useListed.setState({ entries: [] });
-    }),
-  ];
+  const stopRefreshing = focusManager.subscribe((focused) => focused && refresh());
+  current = { outbox, kinds };
   followSocket();
   refresh();
-  return outbox;
+  return () => {
+    stopRefreshing();
+    outbox.stop();
+    tabs.stopListening();
+    useListed.setState({ entries: [] });
+  };
 }
 
-/** The one outbox of this account in this organisation. It closes itself when either changes. */
+/** The outbox of the open organisation. A screen that is closing with it gets the stopped one. */
 export function getOutbox(): Outbox {
-  return (current ??= open());
-}
-
-/** For an entry of an organisation that the account was removed from, whose outbox no longer opens. */
-export async function discardStored(scope: string, { id, kind, payload }: OutboxEntry): Promise<void> {
-  await storageOf(scope).remove(OUTBOX_KEY_PREFIX + id);
-  await kinds.find(({ name }) => name === kind)?.release?.(payload);
+  if (!current) throw new Error('Sign in to an organisation first.');
+  return current.outbox;
 }
 
 export interface Queue<Payload> {
+  kind: OutboxKind<Payload>;
   /** Lists the entry at once, and resolves when it is stored. Rejects if it could not be. */
   add(id: string, payload: Payload): Promise<void>;
   /** Corrects a waiting or refused entry. The server may have its earlier payload, and is sent this one too. */
@@ -79,11 +68,14 @@ export interface Queue<Payload> {
   useEntries(where?: (payload: Payload) => boolean): OutboxEntry<Payload>[];
 }
 
-/** Adds a sort of write to the outbox. Call it once, at the top level of a module that `queues.ts` imports. */
+/** The way to one sort of write in the outbox. List it in `kinds.ts`, so that it is sent after a restart too. */
 export function defineQueue<Payload>(kind: OutboxKind<Payload>): Queue<Payload> {
-  kinds.push(kind);
   return {
-    add: (id, payload) => getOutbox().add(kind, id, payload),
+    kind,
+    add: (id, payload) =>
+      current?.kinds.includes(kind)
+        ? current.outbox.add(kind, id, payload)
+        : Promise.reject(new Error(`No open outbox sends a ${kind.name}.`)),
     replace: (id, payload) => getOutbox().replace(kind, id, payload),
     retry: (id) => getOutbox().retry(id),
     discard: (id) => getOutbox().discard(id),

@@ -10,7 +10,7 @@ import { defineQueue } from '@/lib/outbox';
 import { messageOf, showToast } from '@/lib/overlays';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import { applyChange } from '@/lib/queries/changes';
-import { accountScope, onAccountCleared } from '@/lib/storage';
+import { accountScope } from '@/lib/storage';
 import { postFile } from '@/lib/talkback/outgoing';
 import { keptFiles } from './kept-files';
 import { keyOf, sendUpload, stopSending, type Upload } from './sending';
@@ -33,7 +33,7 @@ async function postToThread(upload: Upload, threadId: string, file: FileAsset): 
   }
 }
 
-const queue = defineQueue<Upload>({
+export const uploadQueue = defineQueue<Upload>({
   name: 'upload',
   // A photo for the thread does not wait behind a long upload to Files.
   lane: ({ threadId }) => `uploads/${threadId ?? 'files'}`,
@@ -52,8 +52,6 @@ const queue = defineQueue<Upload>({
   },
 });
 
-onAccountCleared(stopSending);
-
 /** Keeps a copy of the file and queues it. With an earlier upload's `clientId`, it takes that one's place. */
 export async function queueUpload(
   { source, name, mimeType, sizeBytes }: PickedFile,
@@ -64,7 +62,7 @@ export async function queueUpload(
   const upload = { clientId, scope: accountScope(), ...destination, name, mimeType, sizeBytes };
   try {
     await keptFiles.keep(keyOf(upload), source);
-    await queue.add(`upload-${clientId}`, upload);
+    await uploadQueue.add(`upload-${clientId}`, upload);
   } catch (cause) {
     await keptFiles.drop(keyOf(upload));
     throw new Error(`Could not copy ${name}. It needs ${formatSize(sizeBytes)} free on this device.`, {
@@ -83,13 +81,13 @@ export async function uploadFiles(files: PickedFile[], destination: Destination)
 
 /** Oldest first: all of a show's, or with `threadId` only those bound for its thread. */
 export function useUploads({ showId, threadId }: Destination): WaitingUpload[] {
-  return queue.useEntries(
+  return uploadQueue.useEntries(
     (upload) => upload.showId === showId && (!threadId || upload.threadId === threadId),
   );
 }
 
 export function retryUpload({ id }: WaitingUpload): Promise<void> {
-  return queue.retry(id);
+  return uploadQueue.retry(id);
 }
 
 /** A file for a thread is unfinished until its message is posted. */
@@ -102,7 +100,7 @@ async function deleteUnfinished({ showId, threadId, clientId }: Upload): Promise
 }
 
 export async function discardUpload({ id, payload }: WaitingUpload): Promise<void> {
-  await queue.discard(id);
+  await uploadQueue.discard(id);
   // Without a connection the server's record stays listed as failed, where it can be deleted.
   await deleteUnfinished(payload).catch(() => undefined);
 }

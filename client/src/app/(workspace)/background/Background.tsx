@@ -1,6 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { keepFetchingAhead } from '@/lib/fetch-ahead';
-import { getSocket } from '@/lib/socket';
 import { useUnreadCount } from '@/lib/talkback/unread';
 import { webAppHost } from '@/lib/web-app/host';
 import { setIconBadge } from '@/lib/web-app/icon-badge';
@@ -13,12 +11,10 @@ export function Background(): ReactElement {
   const unread = useUnreadCount();
 
   useEffect(() => {
-    getSocket();
     webAppHost?.protectStorage();
     return () => setIconBadge(0);
   }, []);
 
-  useEffect(keepFetchingAhead, []);
   useEffect(() => setIconBadge(unread), [unread]);
 
   return (

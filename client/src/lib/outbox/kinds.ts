@@ -1,0 +1,22 @@
+import type { OutboxEntry, OutboxKind } from '@crew/core/outbox/entry';
+import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
+import { storageOf } from '@/lib/storage';
+import { confirmationQueue, messageQueue, readQueue, seenQueue } from '@/lib/talkback/outgoing';
+import { hoursQueue } from '@/lib/timesheets/queue';
+import { uploadQueue } from '@/lib/uploads';
+
+/** Every sort of write that waits for a connection. */
+export const OUTBOX_KINDS: OutboxKind<unknown>[] = [
+  messageQueue,
+  confirmationQueue,
+  readQueue,
+  seenQueue,
+  hoursQueue,
+  uploadQueue,
+].map(({ kind }) => kind);
+
+/** For an entry of an organisation that the account was removed from, whose outbox no longer opens. */
+export async function discardStored(scope: string, { id, kind, payload }: OutboxEntry): Promise<void> {
+  await storageOf(scope).remove(OUTBOX_KEY_PREFIX + id);
+  await OUTBOX_KINDS.find(({ name }) => name === kind)?.release?.(payload);
+}

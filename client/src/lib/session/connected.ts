@@ -1,0 +1,10 @@
+import { keepFetchingAhead } from '@/lib/fetch-ahead';
+import { openOutbox } from '@/lib/outbox';
+import { OUTBOX_KINDS } from '@/lib/outbox/kinds';
+import { openSocket } from '@/lib/socket';
+
+/** The part of the open account that the first screen does without. Only `open-account.ts` calls it. */
+export function connectAccount(): () => void {
+  const closers = [openSocket(), openOutbox(OUTBOX_KINDS), keepFetchingAhead()];
+  return () => closers.reverse().forEach((close) => close());
+}
