@@ -29,12 +29,16 @@ export const say = (person, show, body: string, fields = {}) =>
 export const announce = (person, show, body = 'Pyro test at five') =>
   say(person, show, body, { kind: 'announcement' });
 
-/** Sends them all down one socket without waiting, as a bulk way to fill a thread. */
+const AT_A_TIME = 500;
+
+/** Sends them down one socket, hundreds at a time, as a bulk way to fill a thread. */
 export async function sayAll(person, show, bodies: string[]) {
   const device = await person.connect();
-  const answers = await Promise.all(
-    bodies.map((body) => device.ask('message', { threadId: show.threadId, ...draft(body) })),
-  );
+  const send = (body) => device.ask('message', { threadId: show.threadId, ...draft(body) });
+  const answers = [];
+  for (let from = 0; from < bodies.length; from += AT_A_TIME) {
+    answers.push(...(await Promise.all(bodies.slice(from, from + AT_A_TIME).map(send))));
+  }
   device.socket.close();
   return answers.map((answer) => answer.message);
 }

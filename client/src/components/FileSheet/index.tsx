@@ -1,10 +1,8 @@
 import { previewKindOf } from '@crew/core/files/preview';
 import { formatSize } from '@crew/core/files/size';
-import { useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ScreenProps } from '@/app/params';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
@@ -22,6 +20,8 @@ const PREVIEWS = { image: ImagePreview, pdf: PdfPreview, text: TextPreview };
 
 interface Props {
   file: FileSummary;
+  /** The show that it belongs to. */
+  showId: string;
   onClose: () => void;
   /** Follows the size, such as who uploaded it. */
   detail?: string;
@@ -30,8 +30,8 @@ interface Props {
 }
 
 /** A file's preview, where its type has one, and the way to its original. Mount it only while open. */
-export function FileSheet({ file: summary, onClose, detail, children }: Props): ReactElement {
-  const file = { ...summary, showId: useRoute<ScreenProps<'Show'>['route']>().params.showId };
+export function FileSheet({ file: summary, showId, onClose, detail, children }: Props): ReactElement {
+  const file = { ...summary, showId };
   const colors = useColors();
   const handing = useMutation({ mutationFn: () => handOver.run(file), onError: showFailure });
   const kind = previewKindOf(file.mimeType);
