@@ -15,6 +15,7 @@ import {
 export const memberRoutes = {
   'POST /organisations': { access: 'account', body: organisationInput, reply: joinedSchema },
   'DELETE /organisations/:id': { access: 'manager', body: organisationDeletionInput },
+  'DELETE /me/inherited-organisations/:id': { access: 'account' },
   'POST /invites/preview': { access: 'public', body: acceptInviteInput, reply: invitePreviewSchema },
   'POST /invites/accept': { access: 'account', body: acceptInviteInput, reply: joinedSchema },
   'GET /members': { access: 'manager', query: pageQuery, reply: pageOf(memberSchema) },

@@ -117,6 +117,7 @@ export const CALLS: Call[] = [
   call('DELETE /organisations/{id}', [401, 401, 404, 403, 403, 403, 403, 422], 'organisation', () => ({
     name: 'Northern Lights Touring',
   })),
+  call('DELETE /me/inherited-organisations/{id}', [401, 401, 404, 404, 404, 404, 404, 404], 'organisation'),
   call('GET /members', manager),
   call('GET /mail-problems', manager),
   call('POST /members', manager, undefined, () => ({ email: newEmail(), role: 'crew' })),

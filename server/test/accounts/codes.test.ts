@@ -158,3 +158,18 @@ it('the holder of an address opens what was joined under it only by choice', asy
   expect((await (await byCode()).get('/me')).member.orgId).toBe(orgId);
   expect(await phones()).toContain('555 0142');
 });
+
+it('the holder of an address can leave what was joined under it, unless it would have no owner', async () => {
+  const accomplice = await server.owner();
+  const squatter = await accomplice.invite('Not Sam');
+  const { email, orgId: joined } = squatter;
+  const leave = async (person, orgId) =>
+    (await person.attempt('DELETE', `/me/inherited-organisations/${orgId}`)).status;
+  expect(await leave(squatter, joined)).toBe(404);
+  const { orgId: owned } = await squatter.createOrganisation('Not Sam Sound');
+  const holder = new Person(server, (await signIn(email, await askForCode(email))).body.token);
+
+  expect([await leave(holder, joined), await leave(holder, owned)]).toEqual([204, 422]);
+  expect((await holder.get('/me')).memberships).toMatchObject([{ orgId: owned, inherited: true }]);
+  expect((await holder.attempt('POST', '/auth/renew', { orgId: joined })).status).toBe(403);
+});

@@ -7,14 +7,24 @@ import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { call } from '@/lib/api';
 import { setInviteCode } from '@/lib/links';
-import { showFailure } from '@/lib/overlays';
+import { askToConfirm, showFailure } from '@/lib/overlays';
+import { refreshMe } from '@/lib/session/account';
 import { switchOrganisation } from '@/lib/session/organisations';
 import { useSession } from '@/lib/session/store';
 
 async function openOrganisation(orgId: string): Promise<void> {
   await switchOrganisation(orgId);
   setInviteCode(undefined);
+}
+
+async function leave(orgId: string, name: string): Promise<void> {
+  const message = 'You would need a new invite to come back.';
+  if (!(await askToConfirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave', danger: true })))
+    return;
+  await call('DELETE /me/inherited-organisations/:id', { id: orgId });
+  await refreshMe();
 }
 
 export function Memberships(): ReactElement | null {
@@ -25,12 +35,20 @@ export function Memberships(): ReactElement | null {
       {me.memberships.some(({ inherited }) => inherited) && (
         <Banner message="Joined before this address was proven to be yours, so perhaps by someone else. Open only an organisation that you know." />
       )}
-      {me.memberships.map(({ orgId, name, role }) => (
+      {me.memberships.map(({ orgId, name, role, inherited }) => (
         <Row key={orgId}>
           <View style={styles.name}>
             <Label variant="strong">{name}</Label>
             <Label variant="meta">{ROLE_NAMES[role]}</Label>
           </View>
+          {inherited && (
+            <Button
+              label="Leave"
+              accessibilityLabel={`Leave ${name}`}
+              variant="danger"
+              onPress={() => leave(orgId, name).catch(showFailure)}
+            />
+          )}
           {orgId === me.organisation?.id ? (
             <Badge label="Current" status="green" />
           ) : (

@@ -1,8 +1,9 @@
 import { refuseOverwriting } from '@crew/core/edits';
 import { isManager, type Role } from '@crew/core/members/roles';
 import { MEMBER_FIELDS, memberSchema, type Member, type MemberPatch } from '@crew/core/members/schemas';
-import { forbidden, invalid } from '@crew/core/refusal';
+import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import { requireManager, type Actor } from '../../access/actor';
+import { lockRights } from '../../access/checked-write';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
@@ -88,6 +89,20 @@ export async function removeMember(tx: Tx, actor: Actor, id: string): Promise<vo
   const { member } = await openRoster(tx, actor, id);
   if (member.role === 'owner') throw forbidden('The owner cannot be removed. Hand over ownership first');
   await endMembership(tx, member);
+}
+
+/** Ends a membership that someone else may have made with this address, without its holder opening it. */
+export async function leaveInherited(tx: Tx, userId: string, orgId: string): Promise<void> {
+  await lockRights(tx, orgId);
+  const member = await tx.db
+    .selectFrom('members')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, userId, status: 'active', inherited: 1 }))
+    .executeTakeFirstOrThrow(() => notFound('organisation'));
+  if (member.role === 'owner')
+    throw invalid('You own it. Open it, then hand it over in Roster or delete it in Settings');
+  await endMembership(tx, member);
+  publishRoster(tx, orgId);
 }
 
 export async function handOverOwnership(tx: Tx, actor: Actor, id: string): Promise<Member> {

@@ -1,5 +1,5 @@
 import { memberRoutes } from '@crew/core/members/routes';
-import { rightsWrite } from '../../access/checked-write';
+import { accountWrite, rightsWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { networkOf } from '../accounts/networks';
@@ -7,7 +7,7 @@ import { acceptInvite, invite, inviteAgain, previewInvite } from './invites';
 import { deleteOrganisation, eraseClosedOrganisations } from './organisation-deletion';
 import { createOrganisation } from './organisations';
 import { listMembers } from './queries';
-import { changeMember, handOverOwnership, removeMember } from './roster';
+import { changeMember, handOverOwnership, leaveInherited, removeMember } from './roster';
 
 export function serveMembers(api: Api, context: Context): void {
   const { store } = context;
@@ -18,6 +18,9 @@ export function serveMembers(api: Api, context: Context): void {
 
     'DELETE /organisations/:id': ({ actor, params, body }) =>
       deleteOrganisation(context, actor, params.id, body.name),
+
+    'DELETE /me/inherited-organisations/:id': ({ claims, params }) =>
+      accountWrite(store, claims, (tx) => leaveInherited(tx, claims.sub, params.id)),
 
     'POST /invites/preview': ({ body, ip }) => previewInvite(context, body.code, networkOf(context, ip)),
 
