@@ -10,6 +10,8 @@ export type ReplyTarget = MessagePlace & Pick<Message, 'senderName'>;
 /** `file` and `quote` only draw the message while it waits. */
 export type QueuedMessage = OutgoingMessage & {
   writtenAt: string;
+  /** One more client id for each time it was edited, since an earlier wording may have used those before. */
+  spareIds?: string[];
   file?: Attachment;
   quote?: Omit<ReplyTarget, 'id'>;
 };

@@ -9,21 +9,34 @@ import { findMessage, wasDeleted, type Thread } from '@crew/core/talkback/thread
 import { toInstant } from '@crew/core/time/instants';
 import { newId } from '@/lib/ids';
 import { defineQueue } from '@/lib/outbox';
+import { showToast } from '@/lib/overlays';
 import { getMe } from '@/lib/session';
 import { askSocket } from '@/lib/socket';
 import type { Intent } from './drafts';
+import { deleteMessage } from './queries';
 import { entryOf, HOLD_MS, waitForEarlierFiles, waitForEarlierMessages } from './send-order';
 import { acknowledge } from './threads';
 import { refreshInbox } from './unread';
 
 const kinds = talkbackKinds(askSocket as Ask, acknowledge, () => Date.now());
 
+/** A try whose answer was lost may have delivered an earlier wording. The edit then takes its place. */
+async function deliver({ spareIds = [], ...message }: QueuedMessage): Promise<Message> {
+  const saved = await kinds.message.send(message);
+  const [clientId, ...later] = spareIds;
+  if (!clientId || (saved.body === message.body && saved.kind === message.kind)) return saved;
+  const edited = await deliver({ ...message, clientId, spareIds: later });
+  await deleteMessage(saved);
+  showToast('Your first wording had already arrived. It was deleted, and your edit was sent.');
+  return edited;
+}
+
 export const messageQueue = defineQueue<QueuedMessage>({
   ...kinds.message,
   timeoutMs: HOLD_MS + ACKNOWLEDGEMENT_MS,
   async send(message) {
     await waitForEarlierFiles(message.clientId);
-    return kinds.message.send(message);
+    return deliver(message);
   },
 });
 export const confirmationQueue = defineQueue(kinds.confirmation);

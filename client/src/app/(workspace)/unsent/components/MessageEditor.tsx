@@ -32,11 +32,10 @@ export function MessageEditor({ entry: { id, payload }, onClose }: Props): React
 
   const submit = useSubmit(form, async ({ body, announce, reply }, newClientId) => {
     const unchanged = body === payload.body && announce === wasAnnouncement && reply === wasReply;
-    // The server may have the first wording, and would take the same client id for a repeat of it.
     const corrected: QueuedMessage = {
       ...payload,
       ...(!reply && { replyToId: null, quote: undefined }),
-      clientId: newClientId,
+      spareIds: [...(payload.spareIds ?? []), newClientId],
       kind: announce ? 'announcement' : 'text',
       fileId: null,
       body,
