@@ -1,15 +1,17 @@
 import { isLocked, type TimeEntry } from '@crew/core/timesheets/schemas';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { TableHeader, TableRow } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
+import { useHeldRows } from '@/lib/held-rows';
 import { askToDiscardUnsent, showFailure } from '@/lib/overlays';
 import { hoursQueue } from '@/lib/timesheets/queue';
 import { timeEntriesQuery } from '@/lib/timesheets/queries';
@@ -18,11 +20,12 @@ import { HoursSheet } from '../components/HoursSheet';
 import { LockedEntrySheet } from '../components/LockedEntrySheet';
 import { OverlapWarning } from '../components/OverlapWarning';
 import { useHoursColumns } from '../use-hours-columns';
-import { STATE_BADGES } from '../wording';
+import { describeShow, STATE_BADGES } from '../wording';
 
 export function MyHoursTab(): ReactElement {
   const query = useInfiniteQuery(timeEntriesQuery({ mine: true }));
   const waiting = hoursQueue.useEntries();
+  const { rows, hold, hasLeft, release } = useHeldRows(waiting);
   const columns = useHoursColumns();
   const [opened, setOpened] = useState<TimeEntry | null>(null);
   const [correcting, setCorrecting] = useState<WaitingHours | null>(null);
@@ -36,10 +39,17 @@ export function MyHoursTab(): ReactElement {
         query={query}
         hide={(entry) => isSuperseded(entry, waiting)}
         header={
-          waiting.length > 0 ? (
+          rows.length > 0 ? (
             <View style={styles.waiting}>
-              {waiting.map((hours) => (
-                <WaitingRow key={hours.id} hours={hours} onEdit={() => setCorrecting(hours)} />
+              {rows.map((hours) => (
+                <WaitingRow
+                  key={hours.id}
+                  hours={hours}
+                  sent={hasLeft(hours)}
+                  onRetry={() => hold(hours)}
+                  onDiscard={release}
+                  onEdit={() => setCorrecting(hours)}
+                />
               ))}
             </View>
           ) : undefined
@@ -75,40 +85,63 @@ export function MyHoursTab(): ReactElement {
   );
 }
 
-async function confirmDiscard({ id }: WaitingHours): Promise<void> {
-  if (await askToDiscardUnsent('these hours')) await hoursQueue.discard(id);
+interface WaitingRowProps {
+  hours: WaitingHours;
+  /** It was retried from here and has left, but keeps its place so that no other row slides under the finger. */
+  sent: boolean;
+  onRetry: () => void;
+  onDiscard: () => void;
+  onEdit: () => void;
 }
 
-function WaitingRow({ hours, onEdit }: { hours: WaitingHours; onEdit: () => void }): ReactElement {
+function WaitingRow({ hours, sent, onRetry, onDiscard, onEdit }: WaitingRowProps): ReactElement {
   const row = waitingRow(hours);
+  const columns = useHoursColumns();
+  const height = useRef(0);
+  const [minHeight, setMinHeight] = useState<number>();
+
+  function retry(): void {
+    setMinHeight(height.current);
+    onRetry();
+    hoursQueue.retry(hours.id).catch(showFailure);
+  }
+
+  async function discard(): Promise<void> {
+    if (!(await askToDiscardUnsent('these hours'))) return;
+    onDiscard();
+    await hoursQueue.discard(hours.id);
+  }
+
+  if (sent) {
+    return (
+      <Card stripe="green" accessibilityLabel="Sent hours" style={[styles.sent, { minHeight }]}>
+        <Label variant="strong">{describeShow(row)}</Label>
+        <Label variant="meta">These hours have reached the server, and are listed below.</Label>
+      </Card>
+    );
+  }
   return (
-    <TableRow
-      columns={useHoursColumns()}
-      item={row}
-      stripe={STATE_BADGES[row.state].status}
-      accessibilityLabel="Unsent hours"
-    >
-      {row.note && <Label variant="meta">{row.note}</Label>}
-      {hours.refusal && <Banner tone="danger" message={hours.refusal.message} />}
-      <Row wrap justify="flex-end">
-        {hours.refusal && (
-          <>
-            <Button
-              label="Discard"
-              variant="danger"
-              onPress={() => confirmDiscard(hours).catch(showFailure)}
-            />
-            <Button
-              label="Retry"
-              variant="secondary"
-              onPress={() => hoursQueue.retry(hours.id).catch(showFailure)}
-            />
-          </>
-        )}
-        <Button label="Edit" variant="secondary" onPress={onEdit} />
-      </Row>
-    </TableRow>
+    <View style={{ minHeight }} onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}>
+      <TableRow
+        columns={columns}
+        item={row}
+        stripe={STATE_BADGES[row.state].status}
+        accessibilityLabel="Unsent hours"
+      >
+        {row.note && <Label variant="meta">{row.note}</Label>}
+        {hours.refusal && <Banner tone="danger" message={hours.refusal.message} />}
+        <Row wrap justify="flex-end">
+          {hours.refusal && (
+            <>
+              <Button label="Discard" variant="danger" onPress={() => discard().catch(showFailure)} />
+              <Button label="Retry" variant="secondary" onPress={retry} />
+            </>
+          )}
+          <Button label="Edit" variant="secondary" onPress={onEdit} />
+        </Row>
+      </TableRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ waiting: { gap: space.md } });
+const styles = StyleSheet.create({ waiting: { gap: space.md }, sent: { justifyContent: 'center' } });
