@@ -26,6 +26,27 @@ interface Overlays {
 
 export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, layers: [] }));
 
+/** Closes a layer, or resolves to false if the person chose to keep it. */
+export type Dismiss = () => void | Promise<boolean>;
+
+const dismissals = new Map<string, Dismiss>();
+
+/** Lists a sheet or menu as open. Returns a function that stops. */
+export function addLayer(layer: string, dismiss: Dismiss): () => void {
+  dismissals.set(layer, dismiss);
+  useOverlays.setState({ layers: [...dismissals.keys()] });
+  return () => {
+    dismissals.delete(layer);
+    useOverlays.setState({ layers: [...dismissals.keys()] });
+  };
+}
+
+/** Closes every layer from the top, each asking as its Close would. Resolves to whether none was kept. */
+export async function dismissLayers(): Promise<boolean> {
+  for (const dismiss of [...dismissals.values()].reverse()) if ((await dismiss()) === false) return false;
+  return true;
+}
+
 /** Resolves to whether the person went ahead. */
 export function askToConfirm(question: Question): Promise<boolean> {
   useOverlays.getState().question?.answer(false);

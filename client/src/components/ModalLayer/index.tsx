@@ -1,9 +1,9 @@
-import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { OverlayHost } from '@/components/OverlayHost';
 import { WHOLE_WINDOW } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useOverlays } from '@/lib/overlays';
+import { addLayer, type Dismiss } from '@/lib/overlays';
 import { useBrowserBack } from './browser-back';
 import { useCoveredProps } from './covered';
 import { rememberFocus } from './return-focus';
@@ -11,7 +11,7 @@ import { rememberFocus } from './return-focus';
 interface Props {
   label: string;
   /** Called for Escape, Back and a tap outside. */
-  onDismiss: () => void;
+  onDismiss: Dismiss;
   children: ReactNode;
 }
 
@@ -23,10 +23,8 @@ export function ModalLayer({ label, onDismiss, children }: Props): ReactElement 
   useEffect(() => returnFocus, [returnFocus]);
   useBrowserBack(layer, onDismiss);
 
-  useEffect(() => {
-    useOverlays.setState(({ layers }) => ({ layers: [...layers, layer] }));
-    return () => useOverlays.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));
-  }, [layer]);
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(() => addLayer(layer, () => dismiss()), [layer]);
 
   return (
     <Modal {...WHOLE_WINDOW} {...useCoveredProps(layer)} aria-label={label} onRequestClose={onDismiss}>

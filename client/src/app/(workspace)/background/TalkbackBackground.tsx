@@ -8,7 +8,7 @@ import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/l
 import { notifier } from '@/lib/notifications/notifier';
 import type { Target } from '@/lib/notifications/types';
 import { getOutbox } from '@/lib/outbox';
-import { hideToast, showToast, useOverlays } from '@/lib/overlays';
+import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/overlays';
 import { getSocket } from '@/lib/socket';
 import { keepInboxCopy } from '@/lib/talkback/queries';
 import { refreshThread } from '@/lib/talkback/threads';
@@ -39,7 +39,8 @@ export function TalkbackBackground(): null {
   useEffect(() => {
     let nudged: { messageId?: string; toastId?: number } = {};
 
-    function open({ showId, messageId }: Target): void {
+    async function open({ showId, messageId }: Target): Promise<void> {
+      if (!(await dismissLayers())) return;
       navigation.navigate('Show', { showId, messageId, tab: messageId ? 'talkback' : 'schedule' });
     }
 

@@ -34,7 +34,7 @@ export function SharePage({ navigation }: ScreenProps<'Share'>): ReactElement {
         <ShareSheet
           files={files}
           onQueued={(showId) => navigation.replace('Show', { showId, tab: 'files' })}
-          onDiscarded={() => navigation.goBack()}
+          onDiscarded={() => navigation.isFocused() && navigation.goBack()}
         />
       )}
     </Screen>
