@@ -122,3 +122,17 @@ test('a show that is deleted while open says so, and offers a way on', async ({ 
   await button(page, 'Go to Venues').click();
   await expect(page).toHaveURL('/venues');
 });
+
+test('a tour that is deleted while open says so, and offers a way on', async ({ server, open }) => {
+  const pm = await server.owner();
+  const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-12', endDate: '2027-03-20' });
+  const page = await open(pm, `/tours/${tour.id}`);
+  await expect(heading(page, 'Spring')).toBeVisible();
+  await pm.delete(`/tours/${tour.id}`);
+  await expect(page.getByText('This tour was deleted')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/This tour was deleted|That tour was not found/)).toBeVisible();
+  await button(page, 'Go to Tours').click();
+  await expect(heading(page, 'Tours')).toBeVisible();
+  await expect(page.getByText('Spring')).toHaveCount(0);
+});

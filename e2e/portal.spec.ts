@@ -4,6 +4,8 @@ import { ANSWER_HEADER } from '@crew/core/answer-header';
 import { crewedShow } from '../server/test/timesheets/support';
 import { button } from './support/controls';
 import { expectStored, storedKeys } from './support/device-storage';
+import { fileCard, isUpload, pdfOf, photo, textFile, upload } from './support/files';
+import { closeSheets } from './support/steps';
 import { bodiesOnServer, composer, crewOn, row, write } from './support/talkback';
 import { expect, test } from './support/test';
 
@@ -88,6 +90,29 @@ test('a write that a portal takes, or that a redirect turns into a read, stays q
     .poll(async () => (await sam.get('/time-entries')).items, { timeout: 30_000 })
     .toMatchObject([{ hours: 4 }]);
   expect(detours).toEqual([]);
+});
+
+test('a portal’s page is not taken for an upload’s answer, or shown as a file', async ({ server, open }) => {
+  const { pm, show } = await crewOn(server);
+  const page = await open(pm, `/shows/${show.id}/files`, { serviceWorkers: 'block' });
+  const portal = { contentType: 'text/html', body: PAGE };
+  await page.route(isUpload, (route) => route.fulfill(portal), { times: 1 });
+  const files = [
+    textFile('Patch.txt', 'Kick'),
+    textFile('Rider.pdf', pdfOf(['Rider']), 'application/pdf'),
+    await photo(),
+  ];
+  await upload(page, files);
+  await expect.poll(async () => (await pm.get(`/shows/${show.id}/files`)).items).toHaveLength(3);
+  await expect(fileCard(page, 'Dock door.png')).toBeVisible();
+
+  await page.reload({ waitUntil: 'commit' });
+  await page.route(/\/api\/(files|file-links|health)/, (route) => route.fulfill(portal));
+  for (const { name } of files) {
+    await fileCard(page, name).click();
+    await expect(page.getByRole('dialog'), name).toContainText(/No connection|need a connection/);
+    await closeSheets(page);
+  }
 });
 
 for (const file of ['/index.html', '/icons/icon-512.png']) {

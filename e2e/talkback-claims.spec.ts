@@ -1,4 +1,5 @@
 import { button } from './support/controls';
+import { expectStored } from './support/device-storage';
 import { act, crewOn, notifications, row, say, sayMany, talkbackOf, write } from './support/talkback';
 import { expect, test } from './support/test';
 
@@ -123,4 +124,15 @@ test('a long pin from far back reads whole offline', async ({ server, open }) =>
   await expect(page.getByText(/Offline/)).toBeVisible();
   await button(page, /Parking is behind/).click();
   await expect(page.getByRole('dialog', { name: 'Pinned message' })).toContainText('The gate code is 4417.');
+});
+
+test('deleted text leaves the open inbox and the device', async ({ server, open }) => {
+  const { pm, show, crew } = await crewOn(server, 'Sam Lee');
+  const { id } = await say(pm, show, 'Gate code 4471', { kind: 'announcement' });
+  const page = await open(crew[0], '/talkback');
+  await expect(page.getByText('Gate code 4471').first()).toBeVisible();
+  await expectStored(page, 'Gate code 4471');
+  await pm.delete(`/messages/${id}`);
+  await expect(page.getByText('Gate code 4471')).toHaveCount(0);
+  await expectStored(page, 'Gate code 4471', false);
 });

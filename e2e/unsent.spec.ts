@@ -106,6 +106,26 @@ test('someone who was removed keeps what they had not sent, and nothing else', a
   await expect.poll(() => storedKeys(page, pm.orgId)).toEqual([]);
 });
 
+test('a waiting confirmation says what it confirms, and a schedule line being typed needs nobody', async ({
+  server,
+  open,
+}) => {
+  const { pm, show, crew, path } = await crewOn(server, 'Sam Okafor');
+  await say(pm, show, 'Doors at seven', { kind: 'announcement' });
+  const page = await open(crew[0], path);
+  await writeOffline(page);
+  await button(page, '2 unsent').click();
+  await expect(card(page, 'Confirmation')).toContainText('Doors at seven');
+
+  const desk = await open(pm, `/shows/${show.id}/schedule`, { size: 'desktop' });
+  await field(desk, 'Quick entry').fill('7p Doors');
+  await desk.getByRole('link', { name: /Unsent/ }).click();
+  await expect(button(card(desk, '7p Doors'), 'Open show')).toBeVisible();
+  await button(desk, 'Open show').click();
+  await expect(field(desk, 'Quick entry')).toHaveValue('7p Doors');
+  await expect(desk.getByText(/unsent item/)).toHaveCount(0);
+});
+
 test('hours that are waiting can be corrected before they are sent', async ({ server, open }) => {
   server.clock.advance({ days: 13 });
   const { sam } = await crewedShow(server);

@@ -55,3 +55,11 @@ export async function notifications(page: Page) {
   );
   return bodies.sort().join('\n');
 }
+
+/** Sends the page what the service worker sends when a notification is tapped. */
+export function openNotification(page: Page, show, message) {
+  return page.evaluate(
+    (opened) => navigator.serviceWorker.dispatchEvent(new MessageEvent('message', { data: { opened } })),
+    { showId: show.id, messageId: message.id },
+  );
+}

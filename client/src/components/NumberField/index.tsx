@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from '@/components/Field';
 import { Input, type InputProps } from '@/components/Input';
+import { useTypedText } from '@/lib/leave-guard/interrupted';
 
 type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & Omit<InputProps, 'style'>;
 
@@ -14,6 +15,7 @@ export function NumberField<Values extends FieldValues, Parsed>(props: Props<Val
     fieldState,
   } = useController({ control, name });
   const [typed, setTyped] = useState('');
+  useTypedText(label, typed);
 
   function change(text: string): void {
     setTyped(text);

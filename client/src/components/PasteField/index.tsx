@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Field } from '@/components/Field';
 import { Input } from '@/components/Input';
+import { useTypedText } from '@/lib/leave-guard/interrupted';
 
 interface Props {
   label: string;
@@ -14,6 +15,7 @@ interface Props {
 
 /** A tall box for lines that are pasted or typed, and then read. */
 export function PasteField({ example, value, onChange, ...field }: Props): ReactElement {
+  useTypedText(field.label, value);
   return (
     <Field {...field}>
       <Input

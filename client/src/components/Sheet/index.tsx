@@ -42,10 +42,12 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
   const [room, setRoom] = useState(window.height);
   const tallest = Math.min(room * TALLEST, room - insets.top) - HANDLE_HEIGHT;
 
-  useUnsavedChanges(dirty === true);
+  useUnsavedChanges(dirty === true, { title });
 
-  async function dismiss(): Promise<void> {
-    if (!dirty || (await (dirty === true ? askToDiscard() : askToConfirm(dirty)))) onClose();
+  async function dismiss(): Promise<boolean> {
+    const agreed = !dirty || (await (dirty === true ? askToDiscard() : askToConfirm(dirty)));
+    if (agreed) onClose();
+    return agreed;
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from '@/components/Field';
 import { Input, type InputProps } from '@/components/Input';
+import { useTypedText } from '@/lib/leave-guard/interrupted';
 
 type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & Omit<InputProps, 'style'>;
 
@@ -11,6 +12,7 @@ export function TextField<Values extends FieldValues, Parsed>(props: Props<Value
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  useTypedText(label, fieldState.isDirty ? (value ?? '') : '');
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
       <Input

@@ -15,6 +15,7 @@ import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
+import { useTypedText } from '@/lib/leave-guard/interrupted';
 import { DaySwitch } from './DaySwitch';
 import { TimeChoices } from './TimeChoices';
 import { TimePicker } from './TimePicker';
@@ -42,6 +43,7 @@ export function TimeField(props: Props): ReactElement {
   const { cycle = 12, day } = context;
   const [typing, setTyping] = useState(false);
   const [picking, setPicking] = useState(false);
+  useTypedText(label, value.text);
   const reading = readField(value, context);
   const clock = 'clock' in reading ? reading.clock : null;
 

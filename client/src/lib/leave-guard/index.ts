@@ -8,28 +8,37 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { askToDiscard } from '../overlays';
+import { keepIfInterrupted } from './interrupted';
 import { warnBeforeUnload } from './unload';
 
-/** Each form with unsaved changes. One that fills a screen names its route. */
-const unsaved = new Set<{ routeKey?: string }>();
+interface UnsavedForm {
+  title?: string;
+  /** For one that fills a screen. */
+  routeKey?: string;
+  discarded?: boolean;
+}
+
+const unsaved = new Set<UnsavedForm>();
 
 /** Has closing the tab, signing out and switching organisation ask first, while `dirty`. */
-export function useUnsavedChanges(dirty: boolean, routeKey?: string): void {
+export function useUnsavedChanges(dirty: boolean, { title, routeKey }: UnsavedForm): void {
   useEffect(() => {
     if (!dirty) return;
-    const form = { routeKey };
-    const stopWarning = warnBeforeUnload();
+    const form = { title, routeKey };
+    const stops = [warnBeforeUnload(), keepIfInterrupted(form)];
     unsaved.add(form);
     return () => {
       unsaved.delete(form);
-      stopWarning();
+      stops.forEach((stop) => stop());
     };
-  }, [dirty, routeKey]);
+  }, [dirty, title, routeKey]);
 }
 
 /** Call it before anything that closes every screen. It asks only if something is unsaved. */
 export async function mayLeave(): Promise<boolean> {
-  return unsaved.size === 0 || askToDiscard();
+  if (unsaved.size > 0 && !(await askToDiscard())) return false;
+  for (const form of unsaved) form.discarded = true;
+  return true;
 }
 
 /** How a menu opens a screen. One with unsaved changes is closed and so asks, where it would be left beneath. */
@@ -48,7 +57,7 @@ export function useLeaveGuard(dirty: boolean): () => void {
   usePreventRemove(dirty, async ({ data }) => {
     if (allowed.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
-  useUnsavedChanges(dirty, useRoute().key);
+  useUnsavedChanges(dirty, { routeKey: useRoute().key });
 
   return () => {
     allowed.current = true;

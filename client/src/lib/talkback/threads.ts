@@ -1,4 +1,5 @@
 import type { Message } from '@crew/core/talkback/schemas';
+import { findMessage, type Thread } from '@crew/core/talkback/thread';
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useLayoutEffect, useState } from 'react';
 import { queryClient } from '@/lib/queries';
@@ -34,6 +35,12 @@ function knownRef(threadId: string): ThreadRef | undefined {
   const copies = queryClient.getQueryCache().findAll({ queryKey: [COPY_SUBJECT] });
   const showId = copies.find(({ queryKey }) => queryKey[2] === threadId)?.queryKey[1];
   return typeof showId === 'string' ? { showId, threadId } : held.get(threadId)?.live.ref;
+}
+
+/** A message as the device's copy of its thread has it. */
+export function keptMessage(threadId: string, id: string): Message | undefined {
+  const thread = queryClient.getQueryData<Thread>([COPY_SUBJECT, knownRef(threadId)?.showId, threadId]);
+  return thread && findMessage(thread, id);
 }
 
 /** Brings the device's copy up to date. Given the show, it makes one if there is none. Never rejects. */

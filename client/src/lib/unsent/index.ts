@@ -12,8 +12,8 @@ import { readUnsent, type StoredUnsent } from './stored';
 const SETTLE_MS = 400;
 
 /**
- * `stranded` is a draft whose show can no longer be written to. `elsewhere` waits in another of the account's
- * organisations, and `removed` in one that it no longer belongs to.
+ * `stranded` is a draft whose show can no longer be written to, or whose form was closed. `elsewhere` waits in
+ * another of the account's organisations, and `removed` in one that it no longer belongs to.
  */
 export type Standing = 'waiting' | 'refused' | 'draft' | 'stranded' | 'elsewhere' | 'removed';
 
@@ -65,6 +65,7 @@ async function listItems(me: Me): Promise<UnsentItem[]> {
     const places: Places = {
       organisation: me.memberships.find(({ orgId }) => orgId === own[0]?.orgId)?.name ?? known.organisation,
       shows: {},
+      removed: scope === openScope && !me.member ? me : undefined,
     };
     for (const each of own) {
       const { placeId = '' } = each;

@@ -1,3 +1,4 @@
+import type { Me } from '@crew/core/accounts/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { queryClient } from '@/lib/queries';
@@ -9,6 +10,8 @@ export interface Places {
   organisation?: string;
   /** By the id of a show or its thread. */
   shows: Record<string, string | undefined>;
+  /** The account, once removed from this organisation. The app starts offline from it, as the copy is gone. */
+  removed?: Me;
 }
 
 /** The open organisation's shows that are on this device, by their ids and those of their threads. */

@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { OUTBOX_KEY_PREFIX, parseEntry } from '@crew/core/outbox/queue';
 import { storageOf, storedScopes } from '@/lib/storage';
-import { DRAFT_PREFIX, placeIdIn, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { placeIdIn, TYPED_PREFIXES } from '@/lib/storage/keys';
 
 /** Something that a person wrote and the server lacks, as the device holds it. */
 export interface StoredUnsent {
@@ -27,10 +27,9 @@ function placeIdOf({ payload }: OutboxEntry): string | undefined {
 
 async function readScope(owner: Pick<StoredUnsent, 'scope' | 'orgId'>): Promise<StoredUnsent[]> {
   const { entries } = storageOf(owner.scope);
-  const [queued, drafts, lines] = await Promise.all([
+  const [queued, typed] = await Promise.all([
     entries(OUTBOX_KEY_PREFIX),
-    entries(DRAFT_PREFIX),
-    entries(UNSAVED_LINE_PREFIX),
+    Promise.all(TYPED_PREFIXES.map((prefix) => entries(prefix))),
   ]);
   const written = queued.flatMap(([key, value]) => {
     const entry = parseEntry(value);
@@ -38,7 +37,7 @@ async function readScope(owner: Pick<StoredUnsent, 'scope' | 'orgId'>): Promise<
   });
   return [
     ...written.sort((first, second) => first.entry.order - second.entry.order),
-    ...[...drafts, ...lines].map(([key, value]) => ({ ...owner, key, value, placeId: placeIdIn(key) })),
+    ...typed.flat().map(([key, value]) => ({ ...owner, key, value, placeId: placeIdIn(key) })),
   ];
 }
 

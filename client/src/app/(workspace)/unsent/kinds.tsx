@@ -3,7 +3,9 @@ import type { OutboxEntry } from '@crew/core/outbox/entry';
 import type { QueuedMessage } from '@crew/core/talkback/outgoing';
 import type { HourCycle } from '@crew/core/time/format';
 import type { ReactElement } from 'react';
-import { isForSchedule, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import type { InterruptedForm } from '@/lib/leave-guard/interrupted';
+import { INTERRUPTED_FORM_PREFIX, isForSchedule, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
+import { keptMessage } from '@/lib/talkback/threads';
 import { waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
 import type { UnsentItem } from '@/lib/unsent';
 import { saveFile } from '@/lib/unsent/save-file';
@@ -21,6 +23,8 @@ export interface Description {
   text?: string;
   /** In place of the show's name. */
   place?: string;
+  /** Why a draft cannot be finished, where that is not because of its show. */
+  stranded?: string;
   editor?: (onClose: () => void) => ReactElement;
   save?: () => Promise<void>;
   /** For a kind that has more to tidy than its entry. */
@@ -41,6 +45,14 @@ function describeMessage(entry: OutboxEntry<QueuedMessage>): Description {
     text: [file?.name, body].filter(Boolean).join('\n'),
     editor: file ? undefined : (onClose) => <MessageEditor entry={entry} onClose={onClose} />,
   };
+}
+
+/** The text is looked up, so that none is shown once the announcement is deleted or its show is lost. */
+function describeConfirmation({
+  payload,
+}: OutboxEntry<{ threadId: string; messageId: string }>): Description {
+  const announcement = keptMessage(payload.threadId, payload.messageId);
+  return { title: 'Confirmation of an announcement', text: announcement?.body || announcement?.file?.name };
 }
 
 function describeUpload(entry: WaitingUpload): Description {
@@ -71,7 +83,7 @@ function describeQueuedHours(entry: WaitingHours, cycle: HourCycle): Description
 /** By the name of the outbox kind. */
 const KINDS: Record<string, (entry: OutboxEntry<never>, cycle: HourCycle) => Description> = {
   message: describeMessage,
-  confirmation: () => ({ title: 'Confirmation of an announcement' }),
+  confirmation: describeConfirmation,
   upload: describeUpload,
   'time-entry': describeQueuedHours,
 };
@@ -87,6 +99,11 @@ export function describe({ entry, key, value }: UnsentItem, cycle: HourCycle): D
   if (entry) {
     const described = KINDS[entry.kind]?.(entry as OutboxEntry<never>, cycle);
     return described ?? { title: 'Change', text: wordsIn(entry.payload).join('\n') };
+  }
+  if (key.startsWith(INTERRUPTED_FORM_PREFIX)) {
+    const { title, text } = JSON.parse(value) as InterruptedForm;
+    const stranded = 'It was open when your session ended or your organisation changed. Copy what you need.';
+    return { title: 'Unsaved form', place: title, text, stranded };
   }
   return {
     title: isForSchedule(key) ? 'Schedule line' : 'Message',

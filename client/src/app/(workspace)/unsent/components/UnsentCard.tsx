@@ -26,12 +26,13 @@ function badgeOf({ standing, entry }: UnsentItem): BadgeProps {
   return entry ? NOT_SENT : { label: 'Draft', status: standing === 'draft' ? 'grey' : 'red' };
 }
 
-function reasonOf({ standing, entry, showId, showName, organisationName }: UnsentItem): string | undefined {
+function reasonOf(item: UnsentItem, { stranded }: Description): string | undefined {
+  const { standing, entry, showId, showName, organisationName } = item;
   if (standing === 'waiting') return 'It goes as soon as the server can take it.';
   if (standing === 'removed')
     return `You are no longer a member of ${organisationName ?? 'its organisation'}.`;
   if (standing === 'stranded')
-    return showId ? 'Its show was cancelled.' : 'Its show is no longer on this device.';
+    return stranded ?? (showId ? 'Its show was cancelled.' : 'Its show is no longer on this device.');
   const showIsLost = entry?.refusal?.status === 404 && showName !== undefined && !showId;
   return showIsLost ? 'Its show was deleted, or you were taken off its crew.' : entry?.refusal?.message;
 }
@@ -60,7 +61,7 @@ export function UnsentCard({ item, sent, onRetry, onDiscard, onEdit, onOpenShow 
   const description = describe(item, cycle);
   const { title, text, place = item.showName, editor, save } = description;
   const badge = sent ? SENT : badgeOf(item);
-  const reason = sent ? 'It has reached the server.' : reasonOf(item);
+  const reason = sent ? 'It has reached the server.' : reasonOf(item, description);
   const written = entry && `Written ${formatDayAndTime(entry.order, deviceZone(), cycle)}`;
   const run = (action: Promise<void>): void => void action.then(refreshUnsent, showFailure);
 
