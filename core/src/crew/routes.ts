@@ -3,15 +3,15 @@ import { pageOf } from '../paging';
 import { arrivalSchema } from '../talkback/schemas';
 import {
   assignmentBatchInput,
-  assignmentInput,
   assignmentPatch,
   assignmentSchema,
   crewWarningSchema,
+  newAssignmentInput,
 } from './schemas';
 
 export const crewRoutes = {
   'GET /shows/:id/assignments': { reply: pageOf(assignmentSchema) },
-  'POST /shows/:id/assignments': { access: 'manager', body: assignmentInput, reply: assignmentSchema },
+  'POST /shows/:id/assignments': { access: 'manager', body: newAssignmentInput, reply: assignmentSchema },
   'POST /shows/:id/assignment-batches': {
     access: 'manager',
     body: assignmentBatchInput,

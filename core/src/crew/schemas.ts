@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, line } from '../fields';
+import { clientId, id, instant, line } from '../fields';
 
 export const CREW_LIMIT = 1_000;
 const FOLLOW_LIMIT_MINUTES = 24 * 60;
@@ -44,10 +44,15 @@ export const assignmentInput = callFields
   .refine((input) => Boolean(input.callTime) !== Boolean(input.follows), ONE_CALL);
 export type AssignmentInput = z.infer<typeof assignmentInput>;
 
+export const newAssignmentInput = assignmentInput.safeExtend({ clientId: clientId.optional() });
+export type NewAssignmentInput = z.infer<typeof newAssignmentInput>;
+
 /** All are assigned, or none. */
 export const assignmentBatchInput = z.object({
   assignments: z.array(assignmentInput).min(1, 'Choose someone to assign').max(CREW_LIMIT),
+  clientId: clientId.optional(),
 });
+export type AssignmentBatchInput = z.infer<typeof assignmentBatchInput>;
 
 /** A `callTime` unties the call from its item. So does `follows: null`, leaving it where it is. */
 export const assignmentPatch = callFields

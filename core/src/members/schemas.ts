@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
-import { clientId, email, line, optionalLine } from '../fields';
+import { email, line, optionalLine } from '../fields';
+import { repeatFields } from '../repeats';
 import { roleSchema } from './roles';
 
 export const INVITE_DAYS = 14;
@@ -8,7 +9,7 @@ export const INVITE_DAYS = 14;
 export const organisationSchema = z.object({ id: z.string(), name: z.string(), createdAt: z.string() });
 export type Organisation = z.infer<typeof organisationSchema>;
 
-export const organisationInput = z.object({ name: line('Organisation name'), clientId: clientId.optional() });
+export const organisationInput = z.object({ name: line('Organisation name'), ...repeatFields });
 export type OrganisationInput = z.infer<typeof organisationInput>;
 
 /** The name is typed again, since nothing brings the organisation back. */
@@ -40,7 +41,7 @@ export const inviteInput = z.object({
   email,
   role: grantedRole,
   department: optionalLine('Department'),
-  clientId: clientId.optional(),
+  ...repeatFields,
 });
 export type InviteInput = z.infer<typeof inviteInput>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { clientId, line, optionalLine } from '../fields';
+import { line, optionalLine } from '../fields';
+import { repeatFields } from '../repeats';
 
 export const PLOT_ITEM_LIMIT = 200;
 export const PLOT_LABEL_LIMIT = 40;
@@ -51,7 +52,7 @@ const itemsInput = z
 export const plotInput = z.object({
   title: line('Title'),
   items: itemsInput.default([]),
-  clientId: clientId.optional(),
+  ...repeatFields,
 });
 export type NewPlotInput = z.infer<typeof plotInput>;
 

@@ -1,7 +1,7 @@
 import { fold } from '../fold';
 import { invalid, notFound } from '../refusal';
 import { addMinutes, minutesBetween } from '../time/instants';
-import { ITEM_FIELDS, type ItemField, type ItemFields, type ItemInput } from './schemas';
+import { ITEM_FIELDS, type ItemField, type ItemFields, type ItemInput, type ItemPatch } from './schemas';
 
 export type Timed = Pick<ItemFields, 'startsAt' | 'endsAt'>;
 
@@ -85,12 +85,23 @@ export function editedItem<Item extends ItemFields>(item: Item, edit: Partial<It
 /** The version at which each field last changed. One that never has is absent. */
 export type FieldVersions = Partial<Record<ItemField, number>>;
 
-/** The fields that an edit based on `version` would overwrite unseen. Repeating a value is no conflict. */
+/** The fields that someone has changed in a way that a write based on `version` has not seen. */
+export function unseenFields(
+  item: ItemFields & { fieldVersions: FieldVersions },
+  { version, basedOn = {} }: Pick<ItemPatch, 'version' | 'basedOn'>,
+): ItemField[] {
+  return ITEM_FIELDS.filter(
+    (field) => (item.fieldVersions[field] ?? 0) > version && item[field] !== basedOn[field],
+  );
+}
+
+/** The fields that an edit would overwrite unseen. Repeating a value is no conflict. */
 export function conflictingFields(
   item: ItemFields & { fieldVersions: FieldVersions },
-  edit: Partial<ItemFields> & { version: number },
+  edit: ItemPatch,
 ): ItemField[] {
-  return changedFields(item, edit).filter((field) => (item.fieldVersions[field] ?? 0) > edit.version);
+  const edited = changedFields(item, edit);
+  return unseenFields(item, edit).filter((field) => edited.includes(field));
 }
 
 export const FIELD_NAMES: Record<ItemField, string> = {

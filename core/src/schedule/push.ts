@@ -60,6 +60,18 @@ function clashesOf(moves: PushedItem[], items: readonly ScheduleItem[]): Clash[]
   return withOverlaps(overruns, overlaps);
 }
 
+/** The `basedOn` of a push that was previewed with these moves. */
+export function startsBefore(moves: readonly PushedItem[]): Record<string, string> {
+  return Object.fromEntries(moves.map(({ before }) => [before.id, before.startsAt]));
+}
+
+/** Whether a push would move just what its sender saw, from where they saw it. */
+export function movesAsSeen(moves: readonly PushedItem[], { basedOn }: Push): boolean {
+  if (!basedOn) return true;
+  const asSeen = moves.every(({ before }) => basedOn[before.id] === before.startsAt);
+  return asSeen && moves.length === Object.keys(basedOn).length;
+}
+
 /** What a push does, in elapsed time. The preview and the server both ask here. */
 export function planPush(items: readonly ScheduleItem[], push: Push): PushPlan {
   const rows = reachedBy(push, items).map((before) => ({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clientId, id, instant, line, optionalLine, optionalParagraph } from '../fields';
 import { pageOf } from '../paging';
+import { repeatFields } from '../repeats';
 
 export const ITEM_LIMIT = 500;
 const ITEM_NOTE_LIMIT = 1_000;
@@ -51,19 +52,26 @@ export const itemInput = z.object({
 });
 export type ItemInput = z.infer<typeof itemInput>;
 
-export const newItemInput = itemInput.extend({ clientId: clientId.optional() });
+export const newItemInput = itemInput.extend(repeatFields);
 export type NewItemInput = z.infer<typeof newItemInput>;
 
 const version = z.int('Send the version that this edit is based on').min(0);
 
-export const itemPatch = itemInput.partial().extend({ version });
+/**
+ * The fields as their writer saw them, with their own unsent edits. One that has changed since `version` is no
+ * conflict while it has this value.
+ */
+const basedOn = itemFieldsSchema.partial().optional();
+
+export const itemPatch = itemInput.partial().extend({ version, basedOn, clientId: clientId.optional() });
 export type ItemPatch = z.infer<typeof itemPatch>;
 
 /** With a `version`, an item that has changed since is kept. */
-export const itemRemovalInput = z.object({ version: version.optional() }).nullish();
+export const itemRemovalInput = z.object({ version: version.optional(), basedOn }).nullish();
+export type ItemRemoval = NonNullable<z.infer<typeof itemRemovalInput>>;
 
 export const positionInput = z
-  .object({ beforeId: id.optional(), afterId: id.optional() })
+  .object({ beforeId: id.optional(), afterId: id.optional(), clientId: clientId.optional() })
   .refine((input) => (input.beforeId === undefined) !== (input.afterId === undefined), {
     error: 'Give either the item to go before or the item to go after',
   });
@@ -83,6 +91,8 @@ export const shiftInput = z.object({
   allStages: z.boolean().optional(),
   /** With the schedule's revision, a schedule that has changed since is left alone. */
   revision: z.int().min(0).optional(),
+  /** The start of each item that the sender saw it move, by id. A push that would move others is refused. */
+  basedOn: z.record(id, instant).optional(),
 });
 export type ShiftInput = z.infer<typeof shiftInput>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { clientId, id } from '../fields';
 import { ITEM_LIMIT, itemInput } from '../schedule/schemas';
 import { DAY_MINUTES } from '../time/dates';
 import { settledTimes } from '../time/settle';
@@ -61,6 +61,7 @@ export const importInput = z.object({
   revision: z.int().min(0).optional(),
   settled: settledTimes.optional(),
   source: z.enum(['import', 'template']).default('import'),
+  clientId: clientId.optional(),
 });
 export type ImportInput = z.infer<typeof importInput>;
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
-import { calendarDate, clientId, id, timeZone } from '../fields';
+import { calendarDate, id, timeZone } from '../fields';
 import { pageQuery } from '../paging';
+import { repeatFields } from '../repeats';
 import { settledTimes } from '../time/settle';
 
 export const showStatus = z.enum(['draft', 'confirmed', 'done', 'cancelled'], 'Choose a status');
@@ -38,7 +39,7 @@ export const showInput = z.object({
 });
 export type ShowInput = z.infer<typeof showInput>;
 
-export const newShowInput = showInput.extend({ clientId: clientId.optional() });
+export const newShowInput = showInput.extend(repeatFields);
 export type NewShowInput = z.infer<typeof newShowInput>;
 
 export const SHOW_FIELDS = {

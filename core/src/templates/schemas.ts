@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientId, id, line } from '../fields';
+import { repeatFields } from '../repeats';
 import { removalSchema } from '../sheets/removals';
 import { dayRows, importResultSchema } from '../sheets/schemas';
 import { settledTimes } from '../time/settle';
@@ -14,7 +15,7 @@ export type FullTemplate = z.infer<typeof fullTemplateSchema>;
 export const templateInput = z.object({
   name: line('Template name'),
   showId: id,
-  clientId: clientId.optional(),
+  ...repeatFields,
 });
 export type TemplateInput = z.infer<typeof templateInput>;
 
@@ -25,6 +26,7 @@ export const templateUseInput = z.object({
   /** Removes only these of them, so that an item added since a preview stays. */
   removeIds: z.array(id).max(WRITE_BATCH_LIMIT).optional(),
   settled: settledTimes.optional(),
+  clientId: clientId.optional(),
 });
 export type TemplateUseInput = z.infer<typeof templateUseInput>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { basedOnSchema } from '../edits';
 import { calendarDate, clientId, id, instant, line, optionalParagraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
+import { correction } from '../repeats';
 
 export const ENTRY_NOTE_LIMIT = 1_000;
 
@@ -64,6 +65,7 @@ export const ENTRY_FIELDS = {
 
 export const timeEntryInput = timeEntryValues.extend({
   clientId,
+  correction,
   /** The show as the sender saw it. It counts only if the show has since moved from that date and zone. */
   workedOn: z
     .object({ venueName: line('Venue name'), showDate: calendarDate, timezone: timeZone })
@@ -71,8 +73,8 @@ export const timeEntryInput = timeEntryValues.extend({
 });
 export type TimeEntryInput = z.infer<typeof timeEntryInput>;
 
-/** A `clientId` here makes the edit safe to repeat after the entry has been reviewed. */
 export const timeEntryPatch = timeEntryInput
+  .omit({ correction: true })
   .partial()
   .extend({ basedOn: basedOnSchema(timeEntrySchema, ENTRY_FIELDS) });
 export type TimeEntryPatch = z.infer<typeof timeEntryPatch>;

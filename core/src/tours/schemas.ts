@@ -3,6 +3,7 @@ import { crewRole, crewWarningSchema, minutesBefore } from '../crew/schemas';
 import { basedOnSchema } from '../edits';
 import { calendarDate, clientId, id, line, optionalLine, optionalParagraph } from '../fields';
 import { pageQuery } from '../paging';
+import { repeatFields } from '../repeats';
 import { showInput, showSchema } from '../shows/schemas';
 
 /** How many shows one request can create, fill from a template or crew. */
@@ -31,7 +32,7 @@ export const tourInput = tourFields.refine(({ startDate, endDate }) => startDate
 });
 export type TourInput = z.infer<typeof tourInput>;
 
-export const newTourInput = tourInput.safeExtend({ clientId: clientId.optional() });
+export const newTourInput = tourInput.safeExtend(repeatFields);
 export type NewTourInput = z.infer<typeof newTourInput>;
 
 export const TOUR_FIELDS = { name: 'name', startDate: 'first day', endDate: 'last day' };
@@ -62,7 +63,7 @@ export const tourDayInput = z.object({
 });
 export type TourDayInput = z.infer<typeof tourDayInput>;
 
-export const newTourDayInput = tourDayInput.extend({ clientId: clientId.optional() });
+export const newTourDayInput = tourDayInput.extend(repeatFields);
 export type NewTourDayInput = z.infer<typeof newTourDayInput>;
 
 export const TOUR_DAY_FIELDS = { kind: 'kind of day', date: 'date', city: 'city', note: 'note' };
@@ -88,6 +89,7 @@ const DATES_MESSAGE = `Add at most ${SHOW_BATCH_LIMIT} dates at a time`;
 export const tourDatesInput = z.object({
   shows: z.array(showInput.omit({ tourId: true })).max(SHOW_BATCH_LIMIT, DATES_MESSAGE),
   days: z.array(tourDayInput).max(SHOW_BATCH_LIMIT, DATES_MESSAGE).optional(),
+  clientId: clientId.optional(),
 });
 export type TourDatesInput = z.infer<typeof tourDatesInput>;
 
@@ -100,6 +102,7 @@ export const tourCrewInput = z.object({
   minutesBefore,
   /** Every show of the tour that is not cancelled, when left out. */
   showIds: showIds.optional(),
+  clientId: clientId.optional(),
 });
 export type TourCrewInput = z.infer<typeof tourCrewInput>;
 

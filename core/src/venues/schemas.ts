@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
-import { clientId, id, line, optionalLine, optionalParagraph, paragraph, timeZone } from '../fields';
+import { id, line, optionalLine, optionalParagraph, paragraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
+import { repeatFields } from '../repeats';
 import { settledTimes } from '../time/settle';
 
 export const venueSchema = z.object({
@@ -33,7 +34,7 @@ export const venueInput = z.object({
 });
 export type VenueInput = z.infer<typeof venueInput>;
 
-export const newVenueInput = venueInput.extend({ clientId: clientId.optional() });
+export const newVenueInput = venueInput.extend(repeatFields);
 export type NewVenueInput = z.infer<typeof newVenueInput>;
 
 export const VENUE_FIELDS = {
@@ -71,6 +72,6 @@ export type VenueNote = z.infer<typeof venueNoteSchema>;
 export const venueNoteInput = z.object({
   showId: id,
   body: paragraph('Note'),
-  clientId: clientId.optional(),
+  ...repeatFields,
 });
 export type VenueNoteInput = z.infer<typeof venueNoteInput>;

@@ -85,12 +85,12 @@ type Limits = typeof RECORD_LIMITS;
 
 /**
  * Call it before adding a record. It refuses one more than the limit, and makes others who add to the same
- * count wait for the commit. Give the record's `id` where this may be a repeat, which adds nothing and passes.
+ * count wait for the commit.
  */
 export async function requireRoom<Kind extends keyof Limits>(
   tx: Tx,
   kind: Kind,
-  record: Record<Limits[Kind]['per'][number], string> & { id?: string },
+  record: Record<Limits[Kind]['per'][number], string>,
 ): Promise<void> {
   const { table, per, most, message } = RECORD_LIMITS[kind];
   const values = per.map((column: Limits[Kind]['per'][number]) => record[column]);
@@ -100,6 +100,5 @@ export async function requireRoom<Kind extends keyof Limits>(
   // Reads an index, and never more of it than the limit.
   const last = await sql`${records} limit 1 offset ${sql.lit(most - 1)}`.execute(tx.db);
   if (last.rows.length === 0) return;
-  if (record.id && (await sql`${records} and id = ${record.id}`.execute(tx.db)).rows.length > 0) return;
   throw invalid(message.replace('#', most.toLocaleString('en-US')));
 }

@@ -1,4 +1,4 @@
-import { differingFields, pick } from '@crew/core/edits';
+import { pick } from '@crew/core/edits';
 import type { TimeEntryInput, TimeEntryValues, WorkedDay } from '@crew/core/timesheets/schemas';
 import { call } from '@/lib/api';
 import { defineQueue } from '@/lib/outbox';
@@ -26,17 +26,13 @@ async function sendEdit(entryId: string, hours: QueuedHours): Promise<void> {
   });
 }
 
-async function sendNew(hours: QueuedHours): Promise<void> {
-  const saved = await call('POST /time-entries', { body: { ...hours.input, workedOn: hours.show } });
-  // A try whose answer was lost may have made the entry before it was corrected here.
-  if (differingFields(editedFields(hours), saved, hours.input).length > 0) await sendEdit(saved.id, hours);
-}
-
 export const hoursQueue = defineQueue<QueuedHours>({
   name: 'time-entry',
   lane: () => 'time-entries',
   async send(hours) {
-    await (hours.entryId ? sendEdit(hours.entryId, hours) : sendNew(hours));
+    await (hours.entryId
+      ? sendEdit(hours.entryId, hours)
+      : call('POST /time-entries', { body: { ...hours.input, workedOn: hours.show } }));
     // The waiting row stays until the saved one is there to take its place.
     await refreshTimeEntries();
   },

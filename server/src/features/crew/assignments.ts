@@ -4,9 +4,11 @@ import {
   assignmentSchema,
   CREW_LIMIT,
   type Assignment,
+  type AssignmentBatchInput,
   type AssignmentInput,
   type AssignmentPatch,
   type CallInput,
+  type NewAssignmentInput,
 } from '@crew/core/crew/schemas';
 import { listNames, staleEdit } from '@crew/core/edits';
 import { isManager } from '@crew/core/members/roles';
@@ -18,6 +20,7 @@ import type { ShowRow } from '../../access/shows';
 import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
+import { createOnce, isRepeat } from '../../store/once';
 import type { Tx } from '../../store/store';
 import { readMember } from '../members/queries';
 import { MAIL_HORIZON_HOURS } from '../notifications/notify';
@@ -70,13 +73,16 @@ async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[])
 }
 
 /** Assigns all of them or none. Invited members can be assigned before they accept. */
-export async function assignCrew(open: OpenSchedule, inputs: AssignmentInput[]): Promise<Assignment[]> {
+export async function assignCrew(
+  open: OpenSchedule,
+  inputs: (AssignmentInput & { id?: string })[],
+): Promise<Assignment[]> {
   if (inputs.length === 0) return [];
   const { tx, show } = open;
   const memberIds = inputs.map((input) => input.memberId);
   await requireRoom(open, memberIds);
   const rows = inputs.map((input) => ({
-    id: randomUUID(),
+    id: input.id ?? randomUUID(),
     showId: show.id,
     memberId: input.memberId,
     role: input.role,
@@ -96,6 +102,20 @@ export async function assignCrew(open: OpenSchedule, inputs: AssignmentInput[]):
   const changes = soon.map((call) => ({ call, callTime: call.callTime }));
   await tellOfCalls(open, changes, (time) => `You are on this show. Your call is ${time}`);
   return assigned;
+}
+
+export function assignOne(open: OpenSchedule, input: NewAssignmentInput): Promise<Assignment> {
+  return createOnce(open.tx, open.actor, 'assignments', input, {
+    create: async (id, call) => (await assignCrew(open, [{ ...call, id }]))[0] as Assignment,
+    read: (id) => readAssignment(open.tx.db, open.show.id, id),
+  });
+}
+
+export async function assignBatch(open: OpenSchedule, batch: AssignmentBatchInput): Promise<Assignment[]> {
+  if (!(await isRepeat(open.tx, open.actor, 'assignmentBatch', batch)))
+    return assignCrew(open, batch.assignments);
+  const named = new Set(batch.assignments.map(({ memberId }) => memberId));
+  return (await listAssignments(open.tx.db, open.show.id)).filter(({ memberId }) => named.has(memberId));
 }
 
 export async function changeAssignment(

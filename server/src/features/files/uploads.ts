@@ -4,6 +4,7 @@ import { plainFileName } from '@crew/core/files/names';
 import { FILE_NAME_LIMIT, type FileAsset, type UploadQuery } from '@crew/core/files/schemas';
 import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/size';
 import { invalid, Refusal } from '@crew/core/refusal';
+import { gone } from '@crew/core/repeats';
 import { later } from '@crew/core/time/instants';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Actor } from '../../access/actor';
@@ -13,6 +14,7 @@ import type { Context } from '../../context';
 import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
 import { publishToShow } from '../../realtime/publish';
+import { createOnce, forgetWrite } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { readFile } from './queries';
@@ -52,18 +54,9 @@ async function begin(
   upload: Upload,
   part: MultipartFile,
 ): Promise<Attempt & Pick<FileAsset, 'status'>> {
-  const mine = { uploadedBy: actor.memberId, clientId: upload.clientId ?? randomUUID() };
   const { showId } = upload;
+  const owner = { orgId: actor.orgId, uploadedBy: actor.memberId };
   await requireShow(tx.db, actor, { id: showId });
-  const selectMine = tx.db
-    .selectFrom('files')
-    .selectAll()
-    .where((eb) => eb.and(mine));
-  const earlier = await selectMine.executeTakeFirst();
-  if (!earlier) {
-    await requireRoom(tx, 'organisationFiles', { orgId: actor.orgId });
-    await requireRoom(tx, 'showFiles', { showId });
-  }
   const fresh = {
     name: parseInput(fileName, plainFileName(upload.name ?? part.filename ?? '')),
     mimeType: MIME_TYPE.test(part.mimetype) ? part.mimetype : 'application/octet-stream',
@@ -71,19 +64,34 @@ async function begin(
     uploadedAt: tx.now,
     status: 'uploading' as const,
   };
-  if (earlier?.status !== 'ready') {
-    await holdStorage(tx, context, { ...mine, ...fresh, orgId: actor.orgId }, leastBytes(upload));
-  }
-  await tx.db
-    .insertInto('files')
-    .values({ ...mine, ...fresh, id: randomUUID(), orgId: actor.orgId, showId, sizeBytes: 0 })
-    .onConflict((conflict) =>
-      conflict.columns(['uploadedBy', 'clientId']).doUpdateSet(fresh).where('files.status', '!=', 'ready'),
-    )
-    .execute();
-  const file = await selectMine.executeTakeFirstOrThrow();
+  const hold = (): Promise<unknown> => holdStorage(tx, context, { ...owner, ...fresh }, leastBytes(upload));
+  const file = await createOnce(tx, actor, 'files', upload, {
+    async create(id) {
+      await requireRoom(tx, 'organisationFiles', actor);
+      await requireRoom(tx, 'showFiles', { showId });
+      await hold();
+      return tx.db
+        .insertInto('files')
+        .values({ ...owner, ...fresh, id, clientId: upload.clientId ?? id, showId, sizeBytes: 0 })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    },
+    async read(id) {
+      const stored = tx.db.selectFrom('files').selectAll().where('id', '=', id);
+      const earlier = await stored.executeTakeFirstOrThrow(() => gone('file'));
+      if (earlier.showId !== showId) throw invalid('That clientId was used for a file of another show');
+      if (earlier.status === 'ready') return earlier;
+      await hold();
+      await tx.db
+        .updateTable('files')
+        .set(fresh)
+        .where('id', '=', id)
+        .where('status', '!=', 'ready')
+        .execute();
+      return stored.executeTakeFirstOrThrow(() => gone('file'));
+    },
+  });
   if (file.status === 'ready') await releaseStorage(tx, fresh.storageKey);
-  if (file.showId !== showId) throw invalid('That clientId was used for a file of another show');
   await publishFiles(tx, file);
   return file;
 }
@@ -117,17 +125,19 @@ async function abandon(
 ): Promise<void> {
   const isThisAttempt = { id: attempt.id, storageKey: attempt.storageKey, status: 'uploading' as const };
   await store.write(async (tx) => {
-    if (outcome === 'refused')
-      await tx.db
+    if (outcome === 'refused') {
+      const { numDeletedRows } = await tx.db
         .deleteFrom('files')
         .where((eb) => eb.and(isThisAttempt))
-        .execute();
-    else
+        .executeTakeFirstOrThrow();
+      if (numDeletedRows > 0) await forgetWrite(tx, attempt.orgId, 'files', attempt.id);
+    } else {
       await tx.db
         .updateTable('files')
         .set({ status: 'failed' })
         .where((eb) => eb.and(isThisAttempt))
         .execute();
+    }
     await releaseStorage(tx, attempt.storageKey);
     await publishFiles(tx, attempt);
   });

@@ -11,13 +11,14 @@ import {
   type Member,
 } from '@crew/core/members/schemas';
 import { invalid, type Refusal } from '@crew/core/refusal';
+import { gone } from '@crew/core/repeats';
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
 import { checkedWrite, lockRights } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { RateLimit } from '../../rate-limiter';
-import { repeatableId } from '../../repeatable-id';
+import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
 import { joinAssignedShows } from '../crew/membership';
@@ -106,30 +107,41 @@ async function sendInvite(
   return { ...member, mailed };
 }
 
-/** A repeated `clientId` replaces its first invite, whose code stops working. */
-export function invite(context: Context, actor: Actor, { clientId, ...input }: InviteInput): Promise<Invite> {
+/** A repeat mails the same code again. A correction makes a new one, since the first may have gone to a stranger. */
+export function invite(context: Context, actor: Actor, input: InviteInput): Promise<Invite> {
   const { orgId } = actor;
-  const id = repeatableId(actor, clientId);
   return sendInvite(context, actor, async (tx) => {
     await lockRoster(tx, orgId);
-    if (await findOtherWithAddress(tx, { id, orgId }, input.email))
-      throw invalid('That address is already on the roster');
-    await requireRoom(tx, 'members', { id, orgId });
-    const details = { ...input, ...named(input), ...newCode(tx.now), status: 'invited' as const };
-    await tx.db
-      .insertInto('members')
-      .values({ ...details, id, orgId })
-      // A record without an address was accepted too: by someone returning, or who has since deleted their account.
-      .onConflict((repeat) =>
-        repeat
-          .column('id')
-          .doUpdateSet(details)
-          .where('members.userId', 'is', null)
-          .where('members.email', '!=', ''),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow(() => invalid('That invite has already been accepted'));
-    return id;
+    const statusOf = async (id: string): Promise<Member['status'] | 'removed'> =>
+      (await tx.db.selectFrom('members').select('status').where('id', '=', id).executeTakeFirstOrThrow())
+        .status;
+    async function refuseTakenAddress(id: string): Promise<void> {
+      if (await findOtherWithAddress(tx, { id, orgId }, input.email))
+        throw invalid('That address is already on the roster');
+    }
+    return createOnce(tx, actor, 'members', input, {
+      async create(id, values) {
+        await refuseTakenAddress(id);
+        await requireRoom(tx, 'members', actor);
+        const details = { ...values, ...named(values), ...newCode(tx.now) };
+        await tx.db
+          .insertInto('members')
+          .values({ ...details, id, orgId, status: 'invited' })
+          .execute();
+        return id;
+      },
+      async read(id) {
+        // The row of a revoked invite stays.
+        if ((await statusOf(id)) === 'removed') throw gone('invite');
+        return id;
+      },
+      async correct(id, patch) {
+        if ((await statusOf(id)) !== 'invited') throw invalid('That invite has already been accepted');
+        await refuseTakenAddress(id);
+        const details = { ...patch, ...named(input), ...newCode(tx.now) };
+        await tx.db.updateTable('members').set(details).where('id', '=', id).execute();
+      },
+    });
   });
 }
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import type { Joined, OrganisationInput } from '@crew/core/members/schemas';
-import { forbidden, invalid } from '@crew/core/refusal';
+import { forbidden, notFound } from '@crew/core/refusal';
 import { accountWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
-import { repeatableId } from '../../repeatable-id';
 import { isOpenToAnyone, type Settings } from '../../settings';
 import { lockName } from '../../store/named-locks';
+import { createOnce } from '../../store/once';
 import type { Db, Tx } from '../../store/store';
 import { listMemberships, readUser, renewSession } from '../accounts/sessions';
 import { named } from './names';
@@ -51,37 +51,39 @@ export async function join(
 export async function createOrganisation(
   context: Context,
   claims: TokenClaims,
-  { name, clientId }: OrganisationInput,
+  input: OrganisationInput,
 ): Promise<Joined> {
   await context.limiter.take(NEW_ORGANISATIONS_BY_ACCOUNT, claims.sub);
-  const orgId = repeatableId({ userId: claims.sub }, clientId);
-  return join(context, claims, async (tx, person) => {
-    const owner = { orgId, userId: claims.sub, role: 'owner', status: 'active' } as const;
-    const repeat = await tx.db
-      .selectFrom('members')
-      .select('id')
-      .where((eb) => eb.and(owner))
-      .executeTakeFirst();
-    if (repeat) {
-      await tx.db.updateTable('organisations').set({ name }).where('id', '=', orgId).execute();
-      return { id: repeat.id, orgId };
-    }
-    // Two strangers at once must not both be first.
-    await lockName(tx, 'new organisation');
-    if (!(await mayCreateOrganisation(tx.db, context.settings, claims.sub))) {
-      throw forbidden('This server takes no new organisations. Ask your production manager for an invite');
-    }
-    await tx.db
-      .insertInto('organisations')
-      .values({ id: orgId, name, createdAt: tx.now })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(() => invalid('That organisation has already been created'));
-    const id = randomUUID();
-    await tx.db
-      .insertInto('members')
-      .values({ ...owner, ...person, id })
-      .execute();
-    return { id, orgId };
+  const userId = claims.sub;
+  return join(context, claims, (tx, person) => {
+    const ownPlace = (orgId: string): Promise<{ id: string; orgId: string; role: string }> =>
+      tx.db
+        .selectFrom('members')
+        .select(['id', 'orgId', 'role'])
+        .where((eb) => eb.and({ orgId, userId, status: 'active' }))
+        .executeTakeFirstOrThrow(() => notFound('organisation'));
+    return createOnce(tx, { userId }, 'organisations', input, {
+      async create(orgId, { name }) {
+        // Two strangers at once must not both be first.
+        await lockName(tx, 'new organisation');
+        if (!(await mayCreateOrganisation(tx.db, context.settings, userId))) {
+          throw forbidden(
+            'This server takes no new organisations. Ask your production manager for an invite',
+          );
+        }
+        await tx.db.insertInto('organisations').values({ id: orgId, name, createdAt: tx.now }).execute();
+        await tx.db
+          .insertInto('members')
+          .values({ ...person, id: randomUUID(), orgId, userId, role: 'owner', status: 'active' })
+          .execute();
+        return ownPlace(orgId);
+      },
+      read: ownPlace,
+      async correct(orgId, { name }) {
+        if ((await ownPlace(orgId)).role !== 'owner')
+          throw forbidden('Only the owner can name the organisation');
+        await tx.db.updateTable('organisations').set({ name }).where('id', '=', orgId).execute();
+      },
+    });
   });
 }

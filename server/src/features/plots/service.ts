@@ -4,7 +4,7 @@ import { conflict } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { publishToShow } from '../../realtime/publish';
-import { repeatableId } from '../../repeatable-id';
+import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { plotOf, readPlot } from './queries';
@@ -17,20 +17,31 @@ export async function createPlot(
   tx: Tx,
   actor: Actor,
   showId: string,
-  { clientId, title, items }: NewPlotInput,
+  input: NewPlotInput,
 ): Promise<StagePlot> {
   await requireShow(tx.db, actor, { id: showId });
-  const id = repeatableId(actor, clientId);
-  await requireRoom(tx, 'plots', { id, showId });
-  const content = { title, items: JSON.stringify(items), updatedAt: tx.now };
-  await tx.db
-    .insertInto('plots')
-    .values({ ...content, id, showId, version: 1, createdAt: tx.now })
-    // A repeat must not wipe out what someone has drawn since.
-    .onConflict((repeat) => repeat.column('id').doUpdateSet(content).where('plots.version', '=', 1))
-    .execute();
-  await publishPlots(tx, actor, showId);
-  return readPlot(tx.db, actor, id);
+  const read = (id: string): Promise<StagePlot> => readPlot(tx.db, actor, id);
+  return createOnce(tx, actor, 'plots', input, {
+    async create(id, { title, items }) {
+      await requireRoom(tx, 'plots', { showId });
+      await tx.db
+        .insertInto('plots')
+        .values({
+          id,
+          showId,
+          title,
+          items: JSON.stringify(items),
+          version: 1,
+          createdAt: tx.now,
+          updatedAt: tx.now,
+        })
+        .execute();
+      await publishPlots(tx, actor, showId);
+      return read(id);
+    },
+    read,
+    correct: async (id, patch) => savePlot(tx, actor, id, { ...patch, version: (await read(id)).version }),
+  });
 }
 
 export async function savePlot(tx: Tx, actor: Actor, id: string, patch: PlotPatch): Promise<StagePlot> {

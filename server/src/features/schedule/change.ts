@@ -1,6 +1,7 @@
 import { callsMovedBy } from '@crew/core/crew/calls';
 import { invalid } from '@crew/core/refusal';
 import { scheduleEnd } from '@crew/core/schedule/items';
+import { planChange, type ScheduleChange, type SchedulePlan } from '@crew/core/schedule/plan';
 import { showOverAt } from '@crew/core/shows/over';
 import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
@@ -8,9 +9,8 @@ import { publishToShow } from '../../realtime/publish';
 import { retimeCalls } from '../crew/calls';
 import { listAssignments } from '../crew/queries';
 import { recordRevision } from './history';
-import { planChange, type ScheduleChange, type SchedulePlan } from './plan';
 import { endBurst, postTimeChanges } from './posts';
-import { readItems, saveItems, type StoredItem } from './rows';
+import { readItems, saveItems, withVersions, type StoredItem } from './rows';
 import { keepAuthorCurrent } from './views';
 
 export interface OpenSchedule extends LockedShow {
@@ -44,13 +44,15 @@ export async function changeSchedule(
   open: OpenSchedule,
   change: ScheduleChange,
   plan?: SchedulePlan,
-): Promise<OpenSchedule & { added: StoredItem[] }> {
+): Promise<OpenSchedule & Pick<SchedulePlan, 'added'>> {
   const { tx } = open;
   const { cause, remove = [], movedFrom } = change;
   if (open.show.status === 'cancelled' && !movedFrom) {
     throw invalid('This show is cancelled. Reinstate it to change its schedule');
   }
-  const { items, added, changes } = plan ?? planChange(open.show.id, open.items, change);
+  plan ??= planChange(open.show.id, open.items, change);
+  const { added, changes } = plan;
+  const items = withVersions(open.items, plan);
   const untouched = new Set(open.items);
   const touched = items.filter((item) => !untouched.has(item));
   if (touched.length === 0 && remove.length === 0 && !movedFrom) return { ...open, added };

@@ -33,7 +33,7 @@ export function serveSchedule(api: Api, context: Context): void {
 
     'DELETE /schedule-items/:id': ({ actor, params, body }) =>
       writeAs(context, actor, async (work) =>
-        removeItem(await ofItem(work, params.id), params.id, body?.version),
+        removeItem(await ofItem(work, params.id), params.id, body ?? {}),
       ),
 
     'PUT /schedule-items/:id/position': ({ actor, params, body }) =>

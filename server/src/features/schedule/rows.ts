@@ -1,5 +1,6 @@
 import { wholePage } from '@crew/core/paging';
 import type { FieldVersions } from '@crew/core/schedule/items';
+import type { SchedulePlan } from '@crew/core/schedule/plan';
 import { ITEM_FIELDS, type Schedule, type ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowRow } from '../../access/shows';
 import { insertAll } from '../../store/insert-all';
@@ -7,7 +8,7 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { toFlag } from '../../store/tables/flag';
 
-export type StoredItem = ScheduleItem & { fieldVersions: FieldVersions; clientId: string | null };
+export type StoredItem = ScheduleItem & { fieldVersions: FieldVersions };
 
 function toItem(row: Tables['scheduleItems']): StoredItem {
   const fieldVersions = JSON.parse(row.fieldVersions) as FieldVersions;
@@ -21,6 +22,22 @@ export async function readItems(db: Db, showId: string): Promise<StoredItem[]> {
 
 export function scheduleOf({ show, items }: { show: ShowRow; items: ScheduleItem[] }): Schedule {
   return { ...wholePage(items), revision: show.scheduleRevision, revisedAt: show.scheduleRevisedAt };
+}
+
+/** A plan's items as they are stored: an edit raises its item's version. An untouched item stays the same object. */
+export function withVersions(before: StoredItem[], { items, changes }: SchedulePlan): StoredItem[] {
+  const stored = new Map(before.map((item) => [item.id, item]));
+  const edits = new Map(
+    changes.filter(({ kind }) => kind === 'changed').map((each) => [each.itemId, each.after]),
+  );
+  return items.map((item) => {
+    const old = stored.get(item.id);
+    if (old === item) return old;
+    const fields = Object.keys(edits.get(item.id) ?? {});
+    const version = item.version + (fields.length > 0 ? 1 : 0);
+    const raised = Object.fromEntries(fields.map((name) => [name, version]));
+    return { ...item, version, fieldVersions: { ...old?.fieldVersions, ...raised } };
+  });
 }
 
 const CHANGING_COLUMNS = [...ITEM_FIELDS, 'sortIndex', 'version', 'fieldVersions'] as const;

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { wholePage } from '@crew/core/paging';
-import { conflict, invalid } from '@crew/core/refusal';
+import { conflict, invalid, notFound } from '@crew/core/refusal';
 import { itemWithId, shiftedTimes } from '@crew/core/schedule/items';
-import { planPush } from '@crew/core/schedule/push';
+import { movesAsSeen, planPush } from '@crew/core/schedule/push';
 import { scheduleItemSchema, type Shift, type ShiftInput } from '@crew/core/schedule/schemas';
+import { createOnce } from '../../store/once';
 import { changeSchedule, type OpenSchedule } from './change';
 import { scheduleOf, type StoredItem } from './rows';
 
@@ -18,26 +18,18 @@ function shiftOf(shiftId: string, { starts }: Details, items: StoredItem[]): Shi
   return { ...wholePage(items.filter(({ id }) => starts[id])), shiftId };
 }
 
-/** Repeating a `clientId` answers with the same items and moves nothing. */
-export async function pushItems(open: OpenSchedule, input: ShiftInput): Promise<Shift> {
+async function savePush(open: OpenSchedule, id: string, input: ShiftInput): Promise<Shift> {
   const { tx, actor, show } = open;
-  const key = { showId: show.id, memberId: actor.memberId, clientId: input.clientId };
-  const earlier = await tx.db
-    .selectFrom('scheduleShifts')
-    .select(['id', 'details'])
-    .where((eb) => eb.and(key))
-    .executeTakeFirst();
-  if (earlier) return shiftOf(earlier.id, JSON.parse(earlier.details) as Details, open.items);
-
-  if (input.revision !== undefined && input.revision !== show.scheduleRevision) {
-    throw conflict('Nothing was pushed, because the schedule has just changed', scheduleOf(open));
-  }
-  const moved = planPush(open.items, input).moves.map(({ after }) => after);
+  const stale = (): Error =>
+    conflict('Nothing was pushed, because the schedule has just changed', scheduleOf(open));
+  if (input.revision !== undefined && input.revision !== show.scheduleRevision) throw stale();
+  const { moves } = planPush(open.items, input);
+  if (!movesAsSeen(moves, input)) throw stale();
+  const moved = moves.map(({ after }) => after);
   if (moved.length === 0) {
     throw invalid(`${itemWithId(open.items, input.fromItemId).label} is locked. Unlock it, or edit its time`);
   }
   const after = await changeSchedule(open, { cause: 'push', edit: moved });
-  const id = randomUUID();
   const details: Details = {
     starts: Object.fromEntries(moved.map((item) => [item.id, item.startsAt])),
     order: open.items.map((item) => item.id),
@@ -45,14 +37,30 @@ export async function pushItems(open: OpenSchedule, input: ShiftInput): Promise<
   await tx.db
     .insertInto('scheduleShifts')
     .values({
-      ...key,
       id,
+      showId: show.id,
+      memberId: actor.memberId,
+      clientId: input.clientId,
       minutes: input.minutes,
       revision: after.show.scheduleRevision,
       details: JSON.stringify(details),
     })
     .execute();
   return shiftOf(id, details, after.items);
+}
+
+export function pushItems(open: OpenSchedule, input: ShiftInput): Promise<Shift> {
+  return createOnce(open.tx, open.actor, 'scheduleShifts', input, {
+    create: (id) => savePush(open, id, input),
+    async read(id) {
+      const { details } = await open.tx.db
+        .selectFrom('scheduleShifts')
+        .select('details')
+        .where((eb) => eb.and({ id, showId: open.show.id }))
+        .executeTakeFirstOrThrow(() => notFound('push'));
+      return shiftOf(id, JSON.parse(details) as Details, open.items);
+    },
+  });
 }
 
 /** Puts back exactly what the push moved, once. It refuses to overwrite a time that has been changed since. */

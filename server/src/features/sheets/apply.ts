@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { callsRetied } from '@crew/core/crew/retied';
 import { conflict, invalid } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
+import { planChange, type ScheduleChange, type SchedulePlan } from '@crew/core/schedule/plan';
 import { planRows, type RowsPlan } from '@crew/core/sheets/plan';
 import type { ImportInput, ImportResult } from '@crew/core/sheets/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
@@ -10,13 +12,15 @@ import { lockShow } from '../../access/show-locks';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { giveWay } from '../../in-turns';
+import { isRepeat, wasSaved } from '../../store/once';
 import { retieCalls } from '../crew/calls';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
-import { planChange, type ScheduleChange, type SchedulePlan } from '../schedule/plan';
 import { readItems, scheduleOf } from '../schedule/rows';
 
 type SheetChange = Required<Pick<ScheduleChange, 'cause' | 'add' | 'edit' | 'remove'>>;
+
+const NOTHING_CHANGED: ImportResult = { added: 0, changed: 0, removed: 0 };
 
 /** Moves, additions and removals as one change, so calls stay tied and one post goes out. */
 export function changeOf(
@@ -24,7 +28,9 @@ export function changeOf(
   remove: string[],
   cause: ImportInput['source'],
 ): SheetChange {
-  const add = outcomes.flatMap((outcome) => (outcome.kind === 'add' ? outcome.input : []));
+  const add = outcomes.flatMap((outcome) =>
+    outcome.kind === 'add' ? { ...outcome.input, id: randomUUID() } : [],
+  );
   const edit = outcomes.flatMap((outcome) =>
     outcome.kind === 'move' || outcome.kind === 'edit' ? { ...outcome.edit, id: outcome.item.id } : [],
   );
@@ -75,6 +81,7 @@ export async function importRows(
     show: await requireShow(db, actor, { id }),
     items: await readItems(db, id),
   }));
+  if (await wasSaved(context.store.db, actor, 'import', input)) return NOTHING_CHANGED;
   await giveWay();
   const change = checkedImport(seen, input);
   await giveWay();
@@ -82,6 +89,7 @@ export async function importRows(
   await giveWay();
   return writeAs(context, actor, async (work) => {
     const locked = await lockShow(work, id);
+    if (await isRepeat(work.tx, actor, 'import', input)) return NOTHING_CHANGED;
     if (locked.show.scheduleRevision === seen.show.scheduleRevision) {
       return applyChange({ ...locked, items: seen.items }, change, plan);
     }

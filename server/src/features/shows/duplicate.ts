@@ -1,23 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { invalid } from '@crew/core/refusal';
 import { movedCallTime, movedItemTimes } from '@crew/core/shows/move';
 import type { DuplicateInput, Show } from '@crew/core/shows/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
-import type { LockedShow } from '../../access/show-locks';
+import { lockShow, type LockedShow } from '../../access/show-locks';
+import { createOnce } from '../../store/once';
 import { assignCrew } from '../crew/assignments';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
 import { readShow } from './queries';
-import { createShow } from './service';
+import { changeShow, insertShow } from './service';
 
-/** A new show with this one's schedule, and its crew if asked, at the same clock times. */
-export async function duplicateShow(source: LockedShow, input: DuplicateInput): Promise<Show> {
+async function copyShow(source: LockedShow, id: string, input: DuplicateInput): Promise<Show> {
   const { tx, actor } = source;
   const { items } = await openSchedule(source);
   const crew = input.withCrew ? await listAssignments(tx.db, source.show.id) : [];
-  const blank = await createShow(source, input);
-  if (blank.isRepeat) return readShow(tx.db, actor, blank.show.id);
+  const blank = await insertShow(source, id, input);
 
   const move = { from: source.show, to: blank.show, settler: new TimeSettler(input.settled) };
-  const add = items.map((item) => ({ ...item, clientId: undefined, ...movedItemTimes(item, move) }));
+  const add = items.map((item) => ({ ...item, id: randomUUID(), ...movedItemTimes(item, move) }));
   const fixedCalls = new Map(
     crew.filter(({ follows }) => !follows).map((call) => [call, movedCallTime(call, move)]),
   );
@@ -35,4 +36,22 @@ export async function duplicateShow(source: LockedShow, input: DuplicateInput): 
   });
   await assignCrew(copy, calls);
   return readShow(tx.db, actor, copy.show.id);
+}
+
+/** A new show with this one's schedule, and its crew if asked, at the same clock times. */
+export function duplicateShow(source: LockedShow, input: DuplicateInput): Promise<Show> {
+  const { tx, actor } = source;
+  const hasCrew = async (id: string): Promise<boolean> => (await listAssignments(tx.db, id)).length > 0;
+  return createOnce(tx, actor, 'shows', input, {
+    create: (id) => copyShow(source, id, input),
+    read: (id) => readShow(tx.db, actor, id),
+    async correct(id, { withCrew, ...patch }) {
+      const copy = await lockShow(source, id);
+      if (withCrew !== undefined && (await hasCrew(source.show.id)) && withCrew !== (await hasCrew(id))) {
+        const saved = withCrew ? 'without' : 'with';
+        throw invalid(`The copy is already saved ${saved} the crew. Change that on its Crew tab`);
+      }
+      await changeShow(copy, { ...patch, settled: input.settled });
+    },
+  });
 }

@@ -22,11 +22,7 @@ export function serveShows(api: Api, context: Context): void {
 
     'GET /me/show-ids': async ({ actor, query }) => wholePage(await visibleAmong(db, actor, query.among)),
 
-    'POST /shows': ({ actor, body }) =>
-      writeAs(context, actor, async (work) => {
-        const { show } = await createShow(work, body);
-        return readShow(work.tx.db, actor, show.id);
-      }),
+    'POST /shows': ({ actor, body }) => writeAs(context, actor, (work) => createShow(work, body)),
 
     'POST /shows/:id/duplicates': ({ actor, params, body }) =>
       writeAs(context, actor, async (work) => duplicateShow(await lockShow(work, params.id), body)),

@@ -17,7 +17,7 @@ import type { MemberWrite } from '../../access/checked-write';
 import { lockShow, type LockedShow } from '../../access/show-locks';
 import { publish, publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
-import { repeatableId } from '../../repeatable-id';
+import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { writeSystemPost } from '../talkback/system-posts';
@@ -40,16 +40,12 @@ function publishTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): 
   if (touring) publishToOrganisation(tx, touring, ['tours']);
 }
 
-/** Its creator follows it, and is not assigned. A repeated `clientId` answers with the first show. */
-export async function createShow(
-  work: MemberWrite,
-  input: NewShowInput,
-): Promise<LockedShow & { isRepeat: boolean }> {
+/** Its creator follows it, and is not assigned. */
+export async function insertShow(work: MemberWrite, id: string, input: ShowInput): Promise<LockedShow> {
   const { tx, actor } = work;
-  const id = repeatableId(actor, input.clientId);
   const venue = await readVenue(tx.db, actor.orgId, input.venueId);
   await fitTour(work, input);
-  await requireRoom(tx, 'shows', { id, orgId: actor.orgId });
+  await requireRoom(tx, 'shows', actor);
   const day = { date: input.date, timezone: input.timezone ?? venue.timezone };
   const show = await tx.db
     .insertInto('shows')
@@ -63,15 +59,22 @@ export async function createShow(
       threadId: randomUUID(),
       overAt: showOverAt(day, null),
     })
-    .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
-    .executeTakeFirst();
-  if (!show) return { ...(await lockShow(work, id)), isRepeat: true };
+    .executeTakeFirstOrThrow();
   await createThread(tx, { id: show.threadId, orgId: show.orgId, kind: 'day', showId: show.id });
   publishTourShows(tx, show);
   publish(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
   await setFollowing({ ...work, show }, true);
-  return { ...work, show, isRepeat: false };
+  return { ...work, show };
+}
+
+export function createShow(work: MemberWrite, input: NewShowInput): Promise<Show> {
+  const read = (id: string): Promise<Show> => readShow(work.tx.db, work.actor, id);
+  return createOnce(work.tx, work.actor, 'shows', input, {
+    create: (id, values) => insertShow(work, id, values).then(() => read(id)),
+    read,
+    correct: async (id, patch) => changeShow(await lockShow(work, id), patch),
+  });
 }
 
 export async function setFollowing({ tx, actor, show }: LockedShow, following: boolean): Promise<void> {

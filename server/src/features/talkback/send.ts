@@ -1,6 +1,7 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { invalid, notFound, type Refusal } from '@crew/core/refusal';
+import { repeatableId } from '@crew/core/repeats';
 import type { OutgoingMessage } from '@crew/core/talkback/events';
 import { findMentions, mentionChoices } from '@crew/core/talkback/mentions';
 import { quoteOf } from '@crew/core/talkback/rules';
@@ -11,7 +12,6 @@ import { loadActors } from '../../access/batches';
 import { requireThread, type Audience } from '../../access/threads';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
-import { repeatableId } from '../../repeatable-id';
 import { preparedForIds } from '../../store/prepared';
 import { orRefusal } from '../../store/shared-commit';
 import type { Db, Tx } from '../../store/store';

@@ -12,7 +12,7 @@ import { lockShow } from '../../access/show-locks';
 import type { Context } from '../../context';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
-import { repeatableId } from '../../repeatable-id';
+import { createOnce, isRepeat } from '../../store/once';
 import { paginate } from '../../store/paginate';
 import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
@@ -37,19 +37,17 @@ export async function readTemplate(db: Db, orgId: string, id: string): Promise<F
   return { ...template, rows: JSON.parse(template.rows) as DayRow[] };
 }
 
-export async function saveTemplate(
+async function writeTemplate(
   work: MemberWrite,
-  { name, showId, clientId }: TemplateInput,
+  id: string,
+  { name, showId }: TemplateInput,
 ): Promise<Template> {
   const { tx, actor } = work;
-  // The lock also makes a repeat wait for the first try, whose row it then replaces.
   const { show } = await lockShow(work, showId);
   const rows = (await readItems(tx.db, show.id)).map((item) => rowOfItem(item, show));
   if (rows.length === 0) throw invalid('This show has no schedule to save yet');
   publish(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
-  const id = repeatableId(actor, clientId);
-  await requireRoom(tx, 'templates', { id, orgId: actor.orgId });
-  await tx.db.deleteFrom('templates').where('id', '=', id).execute();
+  await requireRoom(tx, 'templates', actor);
   return tx.db
     .insertInto('templates')
     .values({
@@ -67,6 +65,15 @@ export async function saveTemplate(
     );
 }
 
+export function saveTemplate(work: MemberWrite, input: TemplateInput): Promise<Template> {
+  const { tx, actor } = work;
+  return createOnce(tx, actor, 'templates', input, {
+    create: (id) => writeTemplate(work, id, input),
+    read: (id) => readTemplate(tx.db, actor.orgId, id),
+    correct: (id) => deleteTemplate(work, id).then(() => writeTemplate(work, id, input)),
+  });
+}
+
 export async function deleteTemplate({ tx, actor: { orgId } }: MemberWrite, id: string): Promise<void> {
   publish(tx, [rooms.managers(orgId)], { subject: 'templates' });
   await tx.db
@@ -81,7 +88,7 @@ export async function applyTemplate(
   context: Context,
   actor: Actor,
   id: string,
-  { showIds, removeOthers, removeIds, settled }: TemplateUseInput,
+  { showIds, removeOthers, removeIds, settled, clientId }: TemplateUseInput,
 ): Promise<ImportResult> {
   const { rows } = await readTemplate(context.store.db, actor.orgId, id);
   const listed = new Set(removeIds);
@@ -91,6 +98,7 @@ export async function applyTemplate(
     refuseTogether: () => settler.refuseUnsettled(),
     async write(work, showId) {
       const open = await openSchedule(await lockShow(work, showId));
+      if (await isRepeat(work.tx, actor, 'templateUse', { clientId }, showId)) return undefined;
       if (open.show.status === 'cancelled') {
         throw invalid(`The show on ${formatDay(open.show.date)} is cancelled. Leave it out`);
       }

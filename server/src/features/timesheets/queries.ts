@@ -46,14 +46,6 @@ export async function readEntry(db: Db, id: string): Promise<TimeEntry> {
   return (await entriesOf(db, [row]))[0] as TimeEntry;
 }
 
-export async function findSentEntry(db: Db, actor: Actor, clientId: string): Promise<TimeEntry | undefined> {
-  const rows = await selectEntries(db)
-    .where(isOwnedBy(actor))
-    .where('timeEntries.clientId', '=', clientId)
-    .execute();
-  return (await entriesOf(db, rows))[0];
-}
-
 export async function listEntries(db: Db, actor: Actor, query: TimeEntryQuery): Promise<Page<TimeEntry>> {
   let entries = selectEntries(db).where(query.mine ? isOwnedBy(actor) : isEntryVisibleTo(actor));
   if (query.status) entries = entries.where('timeEntries.status', '=', query.status);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { contestedFields, differingFields, fieldsOf, listNames, pick } from '@crew/core/edits';
 import { conflict, forbidden, invalid, notFound } from '@crew/core/refusal';
 import { startsOn } from '@crew/core/timesheets/day';
@@ -19,12 +18,13 @@ import { lockShows } from '../../access/show-locks';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
+import { createOnce, isRepeat } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import { lockRecord } from '../../store/lock-record';
 import type { Tx } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { refuseOverlap } from './overlaps';
-import { findSentEntry, isEntryVisibleTo, readEntry, requireWorkedShow } from './queries';
+import { isEntryVisibleTo, readEntry, requireWorkedShow } from './queries';
 import { dayWorked } from './worked-day';
 
 type StoredEntry = Tables['timeEntries'];
@@ -74,31 +74,32 @@ async function updateEntry(tx: Tx, entry: StoredEntry, change: Partial<StoredEnt
   return readEntry(tx.db, entry.id);
 }
 
-export async function submitEntry(
-  tx: Tx,
-  actor: Actor,
-  { workedOn, ...input }: TimeEntryInput,
-): Promise<TimeEntry> {
-  await takeTurn(tx, actor, input.showId);
-  const show = await requireWorkedShow(tx.db, actor, input.showId);
-  const earlier = await findSentEntry(tx.db, actor, input.clientId);
-  if (earlier) return earlier;
-
-  const entry = {
-    ...input,
-    ...(await dayWorked(tx.db, input.showId, show, workedOn)),
-    id: randomUUID(),
-    orgId: actor.orgId,
-    memberId: actor.memberId,
-    quarters: checkedQuarters(input),
-    status: 'pending',
-    version: 1,
-  } as const;
-  await requireRoom(tx, 'timeEntries', entry);
-  await refuseOverlap(tx.db, entry);
-  await tx.db.insertInto('timeEntries').values(entry).execute();
-  publishEntries(tx, actor);
-  return readEntry(tx.db, entry.id);
+export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): Promise<TimeEntry> {
+  const { showId, clientId, workedOn } = input;
+  await takeTurn(tx, actor, showId);
+  const show = await requireWorkedShow(tx.db, actor, showId);
+  return createOnce(tx, actor, 'timeEntries', input, {
+    async create(id) {
+      const entry = {
+        ...pick(input, fieldsOf(ENTRY_FIELDS)),
+        ...(await dayWorked(tx.db, showId, show, workedOn)),
+        id,
+        clientId,
+        orgId: actor.orgId,
+        memberId: actor.memberId,
+        quarters: checkedQuarters(input),
+        status: 'pending',
+        version: 1,
+      } as const;
+      await requireRoom(tx, 'timeEntries', entry);
+      await refuseOverlap(tx.db, entry);
+      await tx.db.insertInto('timeEntries').values(entry).execute();
+      publishEntries(tx, actor);
+      return readEntry(tx.db, id);
+    },
+    read: (id) => readEntry(tx.db, id),
+    correct: (id, patch) => editEntry(tx, actor, id, { ...patch, workedOn }),
+  });
 }
 
 /** Only its owner edits an entry, so a change that they have not seen came from another of their devices. */
@@ -114,9 +115,8 @@ export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEnt
   await takeTurn(tx, actor, patch.showId);
   const entry = await lockOwnEntry(tx, actor, id);
   const edited = differingFields(fieldsOf(ENTRY_FIELDS), entry, patch);
-  const { clientId = null, workedOn } = patch;
-  const repeated = clientId !== null && clientId === entry.lastEditId;
-  if (edited.length === 0 && (repeated || entry.status === 'pending')) return readEntry(tx.db, id);
+  const repeated = await isRepeat(tx, actor, 'timeEntryEdit', patch);
+  if (repeated || (edited.length === 0 && entry.status === 'pending')) return readEntry(tx.db, id);
 
   if (isLocked(entry)) throw invalid(LOCKED_MESSAGE);
   await refuseStaleEdit(tx, entry, patch);
@@ -125,7 +125,12 @@ export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEnt
   const leavesDay = edited.includes('showId') || (edited.includes('start') && !startsOn(after.start, entry));
   const day =
     leavesDay &&
-    (await dayWorked(tx.db, after.showId, await requireWorkedShow(tx.db, actor, after.showId), workedOn));
+    (await dayWorked(
+      tx.db,
+      after.showId,
+      await requireWorkedShow(tx.db, actor, after.showId),
+      patch.workedOn,
+    ));
   const quarters = checkedQuarters(after);
   // An overlap that is already stored does not stand in the way of correcting a note or a break.
   if (entry.status === 'rejected' || edited.includes('start') || edited.includes('end'))
@@ -138,7 +143,6 @@ export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEnt
     reviewerId: null,
     reason: null,
     version: entry.version + 1,
-    lastEditId: clientId,
   });
 }
 

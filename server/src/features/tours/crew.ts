@@ -3,6 +3,7 @@ import type { TourCrewInput, TourCrewResult } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import { lockShow, type LockedShow } from '../../access/show-locks';
 import type { Context } from '../../context';
+import { isRepeat } from '../../store/once';
 import { assignCrew } from '../crew/assignments';
 import { listAssignments } from '../crew/queries';
 import { openSchedule } from '../schedule/change';
@@ -13,13 +14,15 @@ import { readTour } from './queries';
 /** Each call follows the day's first item. Whoever is already on the show keeps their role and call. */
 async function assignDay(
   locked: LockedShow,
-  { crew, minutesBefore }: TourCrewInput,
+  { crew, minutesBefore, clientId }: TourCrewInput,
 ): Promise<TourCrewResult> {
   const open = await openSchedule(locked);
   const onShow = new Set((await listAssignments(open.tx.db, open.show.id)).map(({ memberId }) => memberId));
   const joining = crew.filter(({ memberId }) => !onShow.has(memberId));
   const [first] = sortedByTime(open.items);
   if (!first) return { assigned: 0, unscheduled: joining.length > 0 ? [open.show] : [] };
+  if (await isRepeat(open.tx, open.actor, 'tourCrew', { clientId }, open.show.id))
+    return { assigned: 0, unscheduled: [] };
   const calls = joining.map((person) => ({ ...person, follows: { itemId: first.id, minutesBefore } }));
   await assignCrew(open, calls);
   return { assigned: calls.length, unscheduled: [] };

@@ -3,7 +3,7 @@ import type { TourDatesInput, TourDayInput } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import type { MemberWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
-import { readShow } from '../shows/queries';
+import { isRepeat } from '../../store/once';
 import { createShow } from '../shows/service';
 import { writeDayByDay } from './day-by-day';
 import { addTourDay } from './days';
@@ -30,8 +30,7 @@ async function addShowOnce(
     .where((eb) => eb.and({ tourId, date: input.date, venueId: input.venueId }))
     .executeTakeFirst();
   if (booked) return undefined;
-  const { show } = await createShow(work, { ...input, tourId });
-  return readShow(work.tx.db, work.actor, show.id);
+  return createShow(work, { ...input, tourId });
 }
 
 /** Adds the dates that the tour does not have yet, so sending them twice is harmless. */
@@ -39,12 +38,14 @@ export async function addTourDates(
   context: Context,
   actor: Actor,
   tourId: string,
-  { shows, days = [] }: TourDatesInput,
+  { shows, days = [], clientId }: TourDatesInput,
 ): Promise<Show[]> {
   await readTour(context.store.db, actor, tourId);
   const added = await writeDayByDay(context, actor, {
     days: [...shows, ...days],
     async write(work, day) {
+      const part = `${day.date}/${'kind' in day ? day.kind : day.venueId}`;
+      if (await isRepeat(work.tx, actor, 'tourDate', { clientId }, part)) return undefined;
       // Its lock on the tour keeps two requests from adding the same date.
       await fitTourAround(work.tx, actor, tourId, [day.date]);
       return 'kind' in day ? addDayOnce(work, tourId, day) : addShowOnce(work, tourId, day);

@@ -9,29 +9,36 @@ import {
 } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import { publishToOrganisation } from '../../realtime/publish';
-import { repeatableId } from '../../repeatable-id';
 import { lockedIn } from '../../store/dialect';
+import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { fitTourAround } from './span';
 
-export async function addTourDay(
-  tx: Tx,
-  actor: Actor,
-  tourId: string,
-  { clientId, ...input }: NewTourDayInput,
-): Promise<TourDay> {
-  await fitTourAround(tx, actor, tourId, [input.date]);
-  publishToOrganisation(tx, actor, ['tours']);
-  const id = repeatableId(actor, clientId);
-  await requireRoom(tx, 'tourDays', { id, tourId });
-  const day = { ...input, tourId };
+function lockTourDay(tx: Tx, { orgId }: Actor, id: string): Promise<TourDay> {
   return tx.db
-    .insertInto('tourDays')
-    .values({ ...day, id, orgId: actor.orgId })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(day))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .selectFrom('tourDays')
+    .selectAll()
+    .where((eb) => eb.and({ id, orgId }))
+    .$call(lockedIn(tx))
+    .executeTakeFirstOrThrow(() => notFound('day'));
+}
+
+export function addTourDay(tx: Tx, actor: Actor, tourId: string, input: NewTourDayInput): Promise<TourDay> {
+  return createOnce(tx, actor, 'tourDays', input, {
+    async create(id, day) {
+      await fitTourAround(tx, actor, tourId, [day.date]);
+      await requireRoom(tx, 'tourDays', { tourId });
+      publishToOrganisation(tx, actor, ['tours']);
+      return tx.db
+        .insertInto('tourDays')
+        .values({ ...day, id, tourId, orgId: actor.orgId })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    },
+    read: (id) => lockTourDay(tx, actor, id),
+    correct: (id, patch) => changeTourDay(tx, actor, id, patch),
+  });
 }
 
 export async function changeTourDay(
@@ -40,12 +47,7 @@ export async function changeTourDay(
   id: string,
   { basedOn, ...patch }: TourDayPatch,
 ): Promise<TourDay> {
-  const before = await tx.db
-    .selectFrom('tourDays')
-    .selectAll()
-    .where((eb) => eb.and({ id, orgId: actor.orgId }))
-    .$call(lockedIn(tx))
-    .executeTakeFirstOrThrow(() => notFound('day'));
+  const before = await lockTourDay(tx, actor, id);
   refuseOverwriting(TOUR_DAY_FIELDS, tourDaySchema.parse(before), { ...patch, basedOn });
   const day = await tx.db
     .updateTable('tourDays')

@@ -10,25 +10,28 @@ import {
 import type { Actor } from '../../access/actor';
 import { parseInput } from '../../parse-input';
 import { publishToOrganisation } from '../../realtime/publish';
-import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
+import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { readTour } from './queries';
 import { refuseDatesLeftOut } from './span';
 
-export async function createTour(tx: Tx, actor: Actor, { clientId, ...input }: NewTourInput): Promise<Tour> {
-  const id = repeatableId(actor, clientId);
-  await requireRoom(tx, 'tours', { id, orgId: actor.orgId });
-  const tour = await tx.db
-    .insertInto('tours')
-    .values({ ...input, id, orgId: actor.orgId })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
-  if (!tour) return changeTour(tx, actor, id, input);
-  publishToOrganisation(tx, actor, ['tours', 'shows']);
-  return { ...tour, showCount: 0 };
+export function createTour(tx: Tx, actor: Actor, input: NewTourInput): Promise<Tour> {
+  return createOnce(tx, actor, 'tours', input, {
+    async create(id, values) {
+      await requireRoom(tx, 'tours', actor);
+      publishToOrganisation(tx, actor, ['tours', 'shows']);
+      const tour = await tx.db
+        .insertInto('tours')
+        .values({ ...values, id, orgId: actor.orgId })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      return { ...tour, showCount: 0 };
+    },
+    read: (id) => readTour(tx.db, actor, id),
+    correct: (id, patch) => changeTour(tx, actor, id, patch),
+  });
 }
 
 export async function changeTour(

@@ -4,7 +4,7 @@ import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { publishToOrganisation } from '../../realtime/publish';
-import { repeatableId } from '../../repeatable-id';
+import { createOnce } from '../../store/once';
 import { paginate } from '../../store/paginate';
 import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
@@ -36,21 +36,34 @@ export async function addNote(
   tx: Tx,
   actor: Actor,
   venueId: string,
-  { clientId, ...input }: VenueNoteInput,
+  input: VenueNoteInput,
 ): Promise<VenueNote> {
   await readVenue(tx.db, actor.orgId, venueId);
-  const show = await requireShow(tx.db, actor, { id: input.showId });
-  if (show.venueId !== venueId) throw invalid('That show is at another venue');
-  const id = repeatableId(actor, clientId);
-  await requireRoom(tx, 'venueNotes', { id, venueId, authorId: actor.memberId });
-  const written = { ...input, venueId, showDate: show.date };
-  const note = await tx.db
-    .insertInto('venueNotes')
-    .values({ ...written, id, authorId: actor.memberId, createdAt: tx.now })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(written))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  publishToOrganisation(tx, actor, ['venue-notes']);
+  const authorId = actor.memberId;
+  const note = await createOnce(tx, actor, 'venueNotes', input, {
+    async create(id, { showId, body }) {
+      const show = await requireShow(tx.db, actor, { id: showId });
+      if (show.venueId !== venueId) throw invalid('That show is at another venue');
+      await requireRoom(tx, 'venueNotes', { venueId, authorId });
+      publishToOrganisation(tx, actor, ['venue-notes']);
+      return tx.db
+        .insertInto('venueNotes')
+        .values({ id, venueId, showId, showDate: show.date, authorId, body, createdAt: tx.now })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    },
+    read: (id) =>
+      tx.db
+        .selectFrom('venueNotes')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound('note')),
+    correct(id, { body, showId }) {
+      if (showId) throw invalid('That note is already saved for another show');
+      publishToOrganisation(tx, actor, ['venue-notes']);
+      return tx.db.updateTable('venueNotes').set({ body }).where('id', '=', id).execute();
+    },
+  });
   return { ...note, authorName: actor.displayName };
 }
 

@@ -8,8 +8,8 @@ import {
 } from '@crew/core/venues/schemas';
 import type { MemberWrite } from '../../access/checked-write';
 import { publishToOrganisation } from '../../realtime/publish';
-import { repeatableId } from '../../repeatable-id';
 import { lockRecord } from '../../store/lock-record';
+import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
 import { followVenue } from '../shows/venue-changes';
@@ -17,24 +17,28 @@ import { readVenue } from './queries';
 
 const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => sortKeyOf(`${name} ${city}`);
 
-export async function createVenue(work: MemberWrite, { clientId, ...input }: NewVenueInput): Promise<Venue> {
+export function createVenue(work: MemberWrite, input: NewVenueInput): Promise<Venue> {
   const { tx, actor } = work;
-  const id = repeatableId(actor, clientId);
-  await requireRoom(tx, 'venues', { id, orgId: actor.orgId });
-  publishToOrganisation(tx, actor, ['venues']);
-  const venue = await tx.db
-    .insertInto('venues')
-    .values({
-      ...input,
-      id,
-      orgId: actor.orgId,
-      addressText: input.addressText ?? '',
-      searchText: searchTextOf(input),
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
-  return venue ?? changeVenue(work, id, input);
+  const { orgId } = actor;
+  return createOnce(tx, actor, 'venues', input, {
+    async create(id, venue) {
+      await requireRoom(tx, 'venues', { orgId });
+      publishToOrganisation(tx, actor, ['venues']);
+      return tx.db
+        .insertInto('venues')
+        .values({
+          ...venue,
+          id,
+          orgId,
+          addressText: venue.addressText ?? '',
+          searchText: searchTextOf(venue),
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    },
+    read: (id) => readVenue(tx.db, orgId, id),
+    correct: (id, patch) => changeVenue(work, id, patch),
+  });
 }
 
 export async function changeVenue(

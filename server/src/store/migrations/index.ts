@@ -15,6 +15,7 @@ import * as workedDays from './013-worked-days';
 import * as mailProblems from './014-mail-problems';
 import * as accountSafety from './015-accounts';
 import * as threadKinds from './016-thread-kinds';
+import * as writes from './017-writes';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '014-mail-problems': mailProblems,
   '015-accounts': accountSafety,
   '016-thread-kinds': threadKinds,
+  '017-writes': writes,
 };

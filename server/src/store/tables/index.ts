@@ -8,6 +8,7 @@ import type { TemplateTables } from './templates';
 import type { TimesheetTables } from './timesheets';
 import type { TourTables } from './tours';
 import type { VenueTables } from './venues';
+import type { WriteTables } from './writes';
 import type { ZoneTables } from './zones';
 
 export interface Tables
@@ -22,4 +23,5 @@ export interface Tables
     TimesheetTables,
     TourTables,
     VenueTables,
+    WriteTables,
     ZoneTables {}

@@ -25,7 +25,6 @@ export interface ShowTables {
     tbc: Flag;
     /** JSON: FieldVersions */
     fieldVersions: string;
-    clientId: string | null;
   };
   scheduleRevisions: {
     showId: string;

@@ -5,7 +5,5 @@ export interface TimesheetTables {
     orgId: string;
     /** The hours as a whole number, so that totals are exact. */
     quarters: number;
-    /** The client id of the latest edit. */
-    lastEditId: string | null;
   };
 }

@@ -60,16 +60,16 @@ export function useQueueHours({ entry, queued, opened }: Options): QueueHours {
     async function send(edit: Partial<Hours>, seen: Hours): Promise<void> {
       if (live) refuseOverwriting(ENTRY_FIELDS, live, { ...edit, basedOn: seen });
       const hours = { ...(live ?? seen), ...edit };
+      const fields = FIELDS.filter((field) => field in edit);
       // New hours keep their id, in case the server has them already.
-      const clientId = queued && !entryId ? queued.payload.input.clientId : newId();
+      const earlier = entryId ? undefined : queued?.payload.input;
+      const clientId = earlier?.clientId ?? newId();
+      const correction = earlier && { number: (earlier.correction?.number ?? 0) + 1, fields };
       const payload = {
         entryId,
-        input: { ...pick(hours, FIELDS), clientId },
+        input: { ...pick(hours, FIELDS), clientId, correction },
         show: hours.showId === show.id ? chosenDay : pick(hours, DAY_FIELDS),
-        basedOn: pick(
-          seen,
-          FIELDS.filter((field) => field in edit),
-        ),
+        basedOn: pick(seen, fields),
       };
       await (queued ? hoursQueue.replace(queued.id, payload) : hoursQueue.add(clientId, payload));
     }

@@ -1,26 +1,25 @@
-import { randomUUID } from 'node:crypto';
-import { invalid, notFound } from '@crew/core/refusal';
-import { itemChange } from '@crew/core/schedule/history';
-import { changedFields, editedItem, newItemFields } from '@crew/core/schedule/items';
-import { placedByTime } from '@crew/core/schedule/order';
+import { invalid, notFound } from '../refusal';
+import type { ShowDay } from '../time/clock';
+import { itemChange } from './history';
+import { changedFields, editedItem, newItemFields } from './items';
+import { placedByTime } from './order';
 import {
   ITEM_LIMIT,
   type ItemChange,
   type ItemFields,
-  type NewItemInput,
+  type ItemInput,
   type RevisionCause,
-} from '@crew/core/schedule/schemas';
-import type { ShowDay } from '@crew/core/time/clock';
-import type { StoredItem } from './rows';
+  type ScheduleItem,
+} from './schemas';
 
 export interface ScheduleChange {
   cause: RevisionCause;
-  add?: NewItemInput[];
+  add?: (ItemInput & { id: string })[];
   /** Fields left out stay as they are, but a new start without an end keeps the length. */
   edit?: (Partial<ItemFields> & { id: string })[];
   remove?: string[];
   /** The order afterwards. Without it, new and re-timed items take their place by time. */
-  arrange?: (items: StoredItem[]) => StoredItem[];
+  arrange?: (items: ScheduleItem[]) => ScheduleItem[];
   /** The item that was dragged, for the history. */
   draggedId?: string;
   /** Set when the show itself has moved, which has a post of its own. */
@@ -29,30 +28,22 @@ export interface ScheduleChange {
 
 export interface SchedulePlan {
   /** The whole schedule afterwards. An untouched item is the same object as before. */
-  items: StoredItem[];
-  added: StoredItem[];
+  items: ScheduleItem[];
+  added: ScheduleItem[];
   changes: ItemChange[];
 }
 
-function revised(item: StoredItem, edit: Partial<ItemFields>): StoredItem {
+function revised(item: ScheduleItem, edit: Partial<ItemFields>): ScheduleItem {
   const edited = editedItem(item, edit);
-  const fields = changedFields(item, edited);
-  if (fields.length === 0) return item;
-  const version = item.version + 1;
-  const fieldVersions = {
-    ...item.fieldVersions,
-    ...Object.fromEntries(fields.map((name) => [name, version])),
-  };
-  return { ...edited, version, fieldVersions };
+  return changedFields(item, edited).length === 0 ? item : edited;
 }
 
-function created(showId: string, input: NewItemInput): StoredItem {
-  const identity = { id: randomUUID(), showId, clientId: input.clientId ?? null };
-  return { ...newItemFields(input), ...identity, sortIndex: 0, version: 1, fieldVersions: {} };
+function created(showId: string, input: ItemInput & { id: string }): ScheduleItem {
+  return { ...newItemFields(input), id: input.id, showId, sortIndex: 0, version: 1 };
 }
 
 /** An import asks for every item, so they are not searched for one by one. */
-function finderOf(items: StoredItem[]): (id: string) => StoredItem {
+function finderOf(items: ScheduleItem[]): (id: string) => ScheduleItem {
   const byId = new Map(items.map((item) => [item.id, item]));
   return (id) => {
     const item = byId.get(id);
@@ -61,8 +52,8 @@ function finderOf(items: StoredItem[]): (id: string) => StoredItem {
   };
 }
 
-/** Works out a change without saving it, and refuses one that breaks a rule. */
-export function planChange(showId: string, before: StoredItem[], change: ScheduleChange): SchedulePlan {
+/** Works out a change without saving it or raising a version, and refuses one that breaks a rule. */
+export function planChange(showId: string, before: ScheduleItem[], change: ScheduleChange): SchedulePlan {
   const { add = [], edit = [], remove = [], draggedId } = change;
   const itemBefore = finderOf(before);
   const removed = new Set(remove.map(itemBefore));
@@ -72,7 +63,7 @@ export function planChange(showId: string, before: StoredItem[], change: Schedul
   }
 
   const changes = [...removed].map((item) => itemChange('removed', item));
-  const kept: StoredItem[] = [];
+  const kept: ScheduleItem[] = [];
   for (const item of before.filter((each) => !removed.has(each))) {
     const fields = edits.get(item);
     const after = fields ? revised(item, fields) : item;

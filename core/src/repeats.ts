@@ -1,0 +1,56 @@
+// A write may be sent any number of times under one client id. It is saved once, and a repeat changes nothing.
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { z } from 'zod';
+import { clientId } from './fields';
+import { Refusal } from './refusal';
+
+/** Whose client id it is. Someone who is creating an organisation is not yet in it. */
+export interface Author {
+  orgId?: string;
+  userId: string;
+}
+
+/** The id of the record that a write makes, which its sender can therefore name before it is saved. */
+export function repeatableId({ orgId, userId }: Author, clientId: string): string {
+  const digest = bytesToHex(sha256(`${orgId}/${userId}/${clientId.toLowerCase()}`));
+  return digest.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-a$4-$5');
+}
+
+/** For a form that was changed after a try whose answer was lost. */
+export const correction = z
+  .object({
+    /** Rises with each correction, so that a late one cannot undo the next. */
+    number: z.int().min(1).max(1_000_000),
+    /** Those that have changed since the first try. The record's other fields stay as they are. */
+    fields: z.array(z.string().max(40)).max(40),
+  })
+  .optional();
+
+/** Spread into the input of a create. */
+export const repeatFields = { clientId: clientId.optional(), correction };
+export type Repeatable = z.infer<z.ZodObject<typeof repeatFields>>;
+
+export const GONE = 410;
+export const gone = (thing: string): Refusal =>
+  new Refusal(GONE, `That ${thing} was saved earlier and has since been deleted`);
+
+export type MakeRepeatable = <Input extends object>(input: Input) => Input & Repeatable;
+
+/** Marks each input that it is given as another try at one write, corrected where it differs from the last. */
+export function triesOf(clientId: string): MakeRepeatable {
+  let last: Record<string, unknown> | undefined;
+  let correction: Repeatable['correction'];
+  return (input) => {
+    const [before, now] = [last ?? input, input] as Record<string, unknown>[];
+    const changed = Object.keys({ ...before, ...now }).filter(
+      (field) => JSON.stringify(before?.[field]) !== JSON.stringify(now?.[field]),
+    );
+    if (changed.length > 0) {
+      const fields = [...new Set([...(correction?.fields ?? []), ...changed])];
+      correction = { number: (correction?.number ?? 0) + 1, fields };
+    }
+    last = now;
+    return { ...input, clientId, correction };
+  };
+}
