@@ -1,5 +1,4 @@
 import { crewRoutes } from '@crew/core/crew/routes';
-import { type Assignment, type AssignmentInput } from '@crew/core/crew/schemas';
 import { wholePage } from '@crew/core/paging';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
