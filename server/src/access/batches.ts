@@ -1,6 +1,6 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
-import { roleSchema } from '@crew/core/members/roles';
+import { isManager, roleSchema } from '@crew/core/members/roles';
 import { notFound } from '@crew/core/refusal';
 import { sql } from 'kysely';
 import { preparedForIds } from '../store/prepared';
@@ -18,10 +18,10 @@ interface ThreadCall {
 }
 
 const member = { orgId: sql.ref<string>('members.orgId'), memberId: sql.ref<string>('members.id') };
-const byRole = roleSchema.options.map(
-  (role) => sql`when ${sql.lit(role)} then ${mayOpenThread({ ...member, role })}`,
-);
-const mayOpen = sql<Flag | null>`cast(case members.role ${sql.join(byRole, sql` `)} end as integer)`;
+const managerRoles = roleSchema.options.filter(isManager).map((role) => sql.lit(role));
+const mayOpen = sql<Flag>`cast(case when members.role in (${sql.join(managerRoles)})
+  then ${mayOpenThread({ ...member, role: 'pm' })}
+  else ${mayOpenThread({ ...member, role: 'crew' })} end as integer)`;
 
 /** Takes a session's id and then a thread's, for each call. */
 const checkCalls = preparedForIds((db, ids) => {

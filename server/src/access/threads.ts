@@ -37,10 +37,13 @@ export interface Audience {
   mutedIds: string[];
 }
 
-type AudienceRow = SubjectRow & { kind: ThreadKind; orgId: string } & Record<
-    'confirmers' | 'followers' | 'muted',
-    string | null
-  >;
+interface AudienceRow extends Pick<SubjectRow, 'showId' | 'venueName' | 'date' | 'status'> {
+  kind: ThreadKind;
+  orgId: string;
+  confirmers: string | null;
+  followers: string | null;
+  muted: string | null;
+}
 
 /** One kind of thread. Its conditions are for a query that reads `threads`. */
 export interface ThreadRules {
@@ -135,7 +138,7 @@ export function selectAudiences(db: Db): SelectQueryBuilder<Tables, 'threads', A
   return db
     .selectFrom('threads')
     .innerJoin(subjects, 'subjects.threadId', 'threads.id')
-    .selectAll('subjects')
+    .select(['subjects.showId', 'subjects.venueName', 'subjects.date', 'subjects.status'])
     .select(['threads.kind', 'threads.orgId'])
     .select([
       listOf('confirmers').as('confirmers'),
