@@ -2,7 +2,7 @@ import type { ShowDay } from '../time/clock';
 import { toInstant } from '../time/instants';
 import { wallMilliseconds } from '../time/zones';
 import { RANGE_JOINER, TIME_PATTERN } from '../typed-time/notation';
-import { ZONE_NAMES, zoneAdvice, zoneNamed } from '../typed-time/zones';
+import { withShortZoneNames, ZONE_NAMES, zoneAdvice, zoneNamed } from '../typed-time/zones';
 import { problemAt, type Entry, type Findings, type SheetRow } from './entries';
 
 const NAME = String.raw`(${[...ZONE_NAMES].join('|')})\b`;
@@ -27,7 +27,7 @@ export class NamedZones {
 
   /** Converts an export's `2027-03-12T20:00Z`, puts the show's time first of two, and drops its zone's name. */
   onShowClock(text: string): string {
-    return text
+    return withShortZoneNames(text)
       .replace(ISO_TIME, (written) =>
         Number.isNaN(Date.parse(written))
           ? written

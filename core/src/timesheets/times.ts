@@ -1,5 +1,5 @@
 // A shift's start and end are read together, since either may say what the other's AM or PM is.
-import { clockTimeOf, type ClockTime } from '../time/clock';
+import { clockTimeOf, DAY_TURNS_AT, type ClockTime } from '../time/clock';
 import { DAY_MINUTES } from '../time/dates';
 import type { HourCycle } from '../time/format';
 import { instantOf, readField, type FieldContext, type TypedTime } from '../typed-time/field';
@@ -11,6 +11,7 @@ import type { WorkedShow } from './schemas';
 /** A start this near the person's call is taken to be that call, unless the shift would be longer than any is. */
 const NEAR_CALL_MINUTES = 2 * 60;
 const LONGEST_LIKELY_MINUTES = 19 * 60;
+const ONE_PM = 13 * 60;
 
 type TypedTimes = Record<'start' | 'end', TypedTime>;
 
@@ -19,7 +20,7 @@ function cycleOfPair({ start, end }: TypedTimes, own: HourCycle): HourCycle {
   return [start, end].some(({ text }) => parseRange(text)?.start.clock === 24) ? 24 : own;
 }
 
-/** The start at the call, or else that of the shortest shift. Null where only the person can say. */
+/** The start at the call, or as it stands before `22:00`, or else that of the shortest shift. Null where only the person can say. */
 function likeliestStart(typed: TypedTimes, call: ClockTime | null, cycle: HourCycle): ClockTime | null {
   const [start, end] = [parseRange(typed.start.text)?.start, parseRange(typed.end.text)?.start];
   if (!start || !end) return call;
@@ -30,6 +31,13 @@ function likeliestStart(typed: TypedTimes, call: ClockTime | null, cycle: HourCy
     Math.abs(alone.start - call) <= NEAR_CALL_MINUTES &&
     endAfter(alone.start, end) - alone.start <= LONGEST_LIKELY_MINUTES;
   if (isAtCall) return alone.start;
+  const asItStands =
+    start.clock === 'bare' &&
+    start.minutes >= DAY_TURNS_AT &&
+    end.clock === 24 &&
+    end.minutes >= ONE_PM &&
+    end.minutes - start.minutes <= LONGEST_LIKELY_MINUTES;
+  if (asItStands) return start.minutes;
   const pair = readRange({ start, end }, { near: call, cycle });
   return pair.kind === 'read' ? pair.start : null;
 }

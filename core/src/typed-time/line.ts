@@ -1,7 +1,7 @@
 import { parseRange, RANGE_JOINER, singleSpaced, TIME_PATTERN, type WrittenRange } from './notation';
 import { readRange, TYPED_LIMIT, type TimeContext, type TimeReading, type Unreadable } from './read';
 import { endAfter } from './readings';
-import { ZONE_PATTERN } from './zones';
+import { withShortZoneNames, ZONE_PATTERN } from './zones';
 
 export interface TimedLine {
   range: WrittenRange;
@@ -124,7 +124,7 @@ export function readQuickEntry(text: string, context: TimeContext = {}): QuickEn
   if (text.length > TYPED_LIMIT) {
     return { kind: 'unreadable', message: `A line can be at most ${TYPED_LIMIT} characters` };
   }
-  const line = splitLine(text);
+  const line = splitLine(withShortZoneNames(singleSpaced(text)));
   if (!line) return { kind: 'unreadable', message: 'Add a time, as in “8p-8:45 Support”' };
   const { words, zoneName } = splitZone(line);
   if (!words) return { kind: 'unreadable', message: 'Add a name, as in “8p-8:45 Support”' };

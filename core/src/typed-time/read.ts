@@ -3,7 +3,7 @@ import { DAY_MINUTES } from '../time/dates';
 import type { HourCycle } from '../time/format';
 import { HALF_DAY, parseRange, singleSpaced, type WrittenRange, type WrittenTime } from './notation';
 import { endAfter, NIGHT_ENDS_AT, onShowDay, possibleStarts, spanFrom, type ClockSpan } from './readings';
-import { ZONE_PATTERN, zoneAdvice, zoneNamed } from './zones';
+import { withShortZoneNames, ZONE_PATTERN, zoneAdvice, zoneNamed } from './zones';
 
 /** Room for a range, a label and a stage. */
 export const TYPED_LIMIT = 300;
@@ -118,7 +118,7 @@ export function readRange(written: WrittenRange, context: TimeContext, zoneName?
 
 function parseTyped(text: string): { range: WrittenRange | null; zoneName?: string } {
   if (text.length > TYPED_LIMIT) return { range: null };
-  const typed = singleSpaced(text);
+  const typed = withShortZoneNames(singleSpaced(text));
   const named = ENDS_WITH_ZONE.exec(typed);
   return { range: parseRange(typed.slice(0, named?.index)), zoneName: named?.[1] };
 }

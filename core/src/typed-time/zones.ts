@@ -1,6 +1,6 @@
 import { earliestInstant, resolveClockTime, type ClockTime, type ShowDay } from '../time/clock';
 import { later } from '../time/instants';
-import { offsetMinutes, zoneLabel } from '../time/zones';
+import { offsetMinutes, zoneAbbreviation, zoneLabel, zonesDiffer } from '../time/zones';
 import { HALF_DAY } from './notation';
 
 // People write EST all year, so a name stands for its region's clocks and not for one offset.
@@ -16,8 +16,8 @@ const NAMES_BY_ZONE = {
 /** Where a show's standard time has one of these offsets, the name means its own clocks, as MST does in Phoenix. */
 const STANDARD_OFFSETS: Record<string, number[]> = { EST: [-300], CST: [-360, 480], MST: [-420], GMT: [0] };
 
-/** The zones that a time can name, whose rules are needed whatever the show's own zone. */
-export const NAMED_ZONES = Object.keys(NAMES_BY_ZONE);
+/** Vancouver, Edmonton and Winnipeg have since left their regions' clocks, and people there keep the old names. */
+const BEFORE_PARTING = '2025-07-01T12:00:00.000Z';
 
 const ZONE_BY_NAME = new Map(
   Object.entries(NAMES_BY_ZONE).flatMap(([zone, names]) => names.map((name) => [name, zone] as const)),
@@ -28,6 +28,22 @@ export const ZONE_NAMES = new Set(ZONE_BY_NAME.keys());
 const OTHER_NAMES = String.raw`(?:UTC|GMT) ?[+-]\d[\d:]*|A[CEW]?[SD]T|(?:AK|NZ|N)[SD]T|[HIJK]ST|EES?T|SGT|HKT`;
 /** A regular expression source whose one group is a zone's name, in brackets or not. */
 export const ZONE_PATTERN = String.raw`\(?(${OTHER_NAMES}|${[...ZONE_NAMES].join('|')})\b\)?`;
+
+const REGION = '(eastern|central|mountain|pacific)';
+const TIME_WORD = String.raw`(?: standard| daylight)? time\b`;
+// Without "time" after it, a region must end its line and not be all of a label: "9pm Mountain" is an act.
+const SPELLED_OUT = [
+  String.raw`(\d ?(?:[ap]\.?m?\.?)? \(?)${REGION}${TIME_WORD}`,
+  String.raw`([a-z]:? \d[\d:. -]{0,12}[ap]\.?m\.? \(?)${REGION}(?=\)|$)`,
+  String.raw`(\btimes (?:(?:are|in|shown|listed) ){0,3}\(?)${REGION}(?:${TIME_WORD}|(?=[).]|$))`,
+].map((source) => new RegExp(source, 'gi'));
+
+/** "Stream 7pm Eastern" as "Stream 7pm ET". Spaces must be single. */
+export function withShortZoneNames(text: string): string {
+  const shorten = (_: string, before: string, region: string): string =>
+    `${before}${region.charAt(0).toUpperCase()}T`;
+  return SPELLED_OUT.reduce((shortened, pattern) => shortened.replace(pattern, shorten), text);
+}
 
 const aheadOf = (zone: string, instant: string, day: ShowDay): number =>
   offsetMinutes(instant, day.timezone) - offsetMinutes(instant, zone);
@@ -40,12 +56,26 @@ export interface NamedZone {
   holdsAt: (clock: ClockTime) => boolean;
 }
 
+/** Whether people at the show would call its own clocks by this name. */
+function isOwnName(name: string, timezone: string, midday: string): boolean {
+  const seasons = [midday, later(midday, { months: 6 })];
+  const standard = Math.min(...seasons.map((instant) => offsetMinutes(instant, timezone)));
+  const region = ZONE_BY_NAME.get(name);
+  const wasInRegion =
+    region !== undefined &&
+    zoneAbbreviation(BEFORE_PARTING, timezone) === zoneAbbreviation(BEFORE_PARTING, region) &&
+    !zonesDiffer(BEFORE_PARTING, timezone, region);
+  return (
+    wasInRegion ||
+    Boolean(STANDARD_OFFSETS[name]?.includes(standard)) ||
+    seasons.some((instant) => zoneAbbreviation(instant, timezone) === name)
+  );
+}
+
 /** Undefined for a name that cannot be converted. */
 export function zoneNamed(name: string, day: ShowDay): NamedZone | undefined {
   const midday = earliestInstant(HALF_DAY, day);
-  const seasons = [midday, later(midday, { months: 6 })];
-  const standard = Math.min(...seasons.map((instant) => offsetMinutes(instant, day.timezone)));
-  const zone = STANDARD_OFFSETS[name]?.includes(standard) ? day.timezone : ZONE_BY_NAME.get(name);
+  const zone = isOwnName(name, day.timezone, midday) ? day.timezone : ZONE_BY_NAME.get(name);
   if (!zone) return undefined;
   const shift = aheadOf(zone, midday, day);
   const holdsAt = (clock: ClockTime): boolean =>

@@ -129,6 +129,7 @@ test.each([
   ['Stream 8-9pm CT/9-10pm ET', ['20:00-21:00 Stream / 9-10pm ET']],
   ['All times CT\nDoors 7pm (CST)\n8pm CT - Support', ['19:00 Doors', '20:00 Support']],
   ['Time|Item|Notes\n7pm CT|Doors|Stream from 9pm ET', ['19:00 Doors']],
+  ['All times are Central Time\nDoors 7pm Central\n9pm Mountain', ['19:00 Doors', '21:00 Mountain']],
   ['19h et plus Dîner', ['19:00 et plus Dîner']],
   ['Doors 19.00, tickets 10.00 EUR', ['19:00 Doors tickets 10.00 EUR']],
   ['Runner 2pm 312-555-0142', ['14:00 Runner 312-555-0142']],
@@ -153,6 +154,7 @@ test.each([
 
 test.each([
   ['7pm Doors\nAll times are in ET', 2, []],
+  ['7pm Doors\nAll times Eastern', 2, []],
   ['Start (UTC)|Item\n19:00|Doors', 1, []],
   ['Times CT\n7pm Doors\nTimes PT\n7pm Stream', 3, ['19:00 Doors']],
 ])('in %j, line %i names another zone for its items', (text, line, items) => {
@@ -161,6 +163,14 @@ test.each([
   expect(reading.problems).toContainEqual({
     line,
     message: expect.stringContaining('names another time zone'),
+  });
+});
+
+test('a Vancouver sheet that says Pacific time means its own clocks, in winter too', () => {
+  const day = { date: '2027-01-20', timezone: 'America/Vancouver' };
+  expect(read('All times PT\nLoad In 9:00 AM PST\nDoors 7pm Pacific', undefined, day)).toMatchObject({
+    items: ['09:00 Load In', '19:00 Doors'],
+    problems: [],
   });
 });
 
