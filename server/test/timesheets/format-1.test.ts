@@ -38,6 +38,11 @@ const SHOWS = {
     ],
     expected: asWorked,
   },
+  'moved from a zone that only the runtime knows': {
+    now: ['2027-05-22', LONDON],
+    moves: [[AFTER, '2027-03-12', 'PST', 'Show moved Harbour Hall to The Granary']],
+    expected: ['2027-03-12', 'PST', 'Harbour Hall'],
+  },
   'given only another venue after the work': {
     now: ['2027-03-12', CHICAGO],
     moves: [[AFTER, null, null, 'Show moved Harbour Hall to The Granary']],

@@ -1,7 +1,9 @@
 import { unpackRules } from '@crew/core/time/packed-rules';
 import { offsetMinutes, setZoneRules } from '@crew/core/time/zones';
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { serverForTest } from '../support/vitest-server';
+import { shift } from '../timesheets/support';
 import { NOW, OLDER, restartOn, SHIPPED, showIn, upgradeFromFirstRelease } from './support';
 
 function serverOn(rules) {
@@ -115,6 +117,25 @@ describe('data from version 0.1', () => {
       'Load In moved 9:00 AM to 8:00 AM\nLoad Out moved 12:00 AM to 11:00 PM',
     ]);
     expect(await checksOf(day)).toEqual([]);
+  });
+
+  test('names a zone as IANA does in its hours and history too', async () => {
+    const server = await serverOn(OLDER);
+    const day = await showIn(server, 'America/Los_Angeles');
+    await day.add('Doors', '19:00');
+    const sam = await day.join('Sam Lee');
+    await sam.post('/time-entries', shift(day.show, { start: day.at('10:00'), end: day.at('18:10') }));
+    await day.change({ timezone: 'America/Chicago' });
+    const stored = () =>
+      Promise.all([day.pm.get('/time-entries'), day.pm.get(`${day.path}/schedule-history`)]);
+    const before = await stored();
+    const { db } = server.context.store;
+    await db.updateTable('timeEntries').set({ timezone: 'PST' }).execute();
+    await sql`update "scheduleRevisions" set details = replace(details, 'America/Los_Angeles', 'PST')`.execute(
+      db,
+    );
+    await upgradeFromFirstRelease(server);
+    expect(await stored()).toEqual(before);
   });
 
   test('is not asked about where it was corrected by hand, nor again once called right', async () => {

@@ -3,10 +3,11 @@ import { periodsOfPackage } from '@crew/core/time/built-in-rules';
 import type { ShowDay } from '@crew/core/time/clock';
 import { carriedTime } from '@crew/core/time/rule-change';
 import { zoneRulesFrom, type ZoneRules } from '@crew/core/time/zone-rules';
-import { isKnownZone, zoneAtOffset } from '@crew/core/time/zones';
+import { isKnownZone } from '@crew/core/time/zones';
 import moment from 'moment-timezone';
 import iana2025 from 'moment-timezone-2025/data/packed/latest.json' with { type: 'json' };
 import type { ShowRow } from '../../access/shows';
+import { ianaNameOf } from '../../store/runtime-zones';
 import type { Db, Tx } from '../../store/store';
 import { listAssignments } from '../crew/queries';
 import { readItems } from '../schedule/rows';
@@ -33,19 +34,6 @@ export async function doubtTimes({ db }: Tx, show: ShowRow, former: ZoneRules): 
   await saveShowEnd(db, show, show.scheduleEndsAt);
 }
 
-function ianaNameOf(runtimeName: string, now: string): string {
-  // eslint-disable-next-line no-restricted-syntax -- Only the runtime knows what its own names mean.
-  const format = new Intl.DateTimeFormat('en-US', { timeZone: runtimeName, timeZoneName: 'longOffset' });
-  const resolved = format.resolvedOptions().timeZone.replace('SystemV/', '');
-  if (isKnownZone(resolved)) return resolved;
-  return zoneAtOffset(
-    now,
-    moment()
-      .utcOffset(format.format(new Date(now)))
-      .utcOffset(),
-  );
-}
-
 const ZONED_TABLES = ['venues', 'shows', 'timeEntries'] as const;
 
 async function storedZoneNames(db: Db): Promise<Set<string>> {
@@ -62,7 +50,6 @@ async function storedZoneNames(db: Db): Promise<Set<string>> {
   return new Set(days.map(({ timezone }) => timezone));
 }
 
-/** Its API also took names that only the runtime has, such as "PST". */
 export async function renameUnknownZones({ db, now }: Tx): Promise<void> {
   for (const name of await storedZoneNames(db)) {
     if (isKnownZone(name)) continue;

@@ -1,7 +1,7 @@
 import { groupedBy } from '@crew/core/grouped-by';
 import { clockTimeOf, type ShowDay } from '@crew/core/time/clock';
-import { isKnownZone } from '@crew/core/time/zones';
 import { sql } from 'kysely';
+import { ianaNameOf } from '../runtime-zones';
 import { required, type UntypedDb } from './columns';
 
 // An entry used to follow its show. Where a show has moved, its history says where the entry was worked.
@@ -49,8 +49,7 @@ function stayOf(start: string, stays: Stay[]): Stay | undefined {
     (hours: number) =>
     (stay: Stay): boolean => {
       // Names such as "PST" are replaced only after the migrations.
-      if (!isKnownZone(stay.timezone)) return false;
-      const clock = clockTimeOf(start, stay);
+      const clock = clockTimeOf(start, { ...stay, timezone: ianaNameOf(stay.timezone, start) });
       return clock >= 0 && clock < hours * HOUR;
     };
   const since = stays.filter(({ until }) => !until || until > start);
