@@ -3,7 +3,7 @@ import { expectAccessible } from './support/accessibility';
 import { failOnServer } from './support/broken-calls';
 import { button, field, openShowTab } from './support/controls';
 import { expectStored, holdStore, storedKeys } from './support/device-storage';
-import { expectRows, quickEnter } from './support/schedule';
+import { expectRows, quickEnter, retype } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -51,6 +51,12 @@ test('a line says which day and whose clock it was read by, and its day can be s
   await field(page, 'Quick entry').press('Enter');
 
   await expectRows(page, ['5:00 AM Rigging', '6:00 PM Stream', '2:00 AM +1 Load Out', '4:30 AM +1 Bus call']);
+
+  const editor = await retype(page, 'Stream', '8pm ET');
+  await expect(editor.getByText('7:00 PM · Fri Mar 12 (CST)')).toBeVisible();
+  await field(editor, 'End').fill('6:30pm PT');
+  await button(editor, 'Save').click();
+  await expect.poll(() => day.sheet()).toContain('19:00-20:30 Stream');
 });
 
 test('on a slow link, a line runs on from one that is saved and not listed yet', async ({ server, open }) => {
@@ -132,4 +138,15 @@ test('a line that fails while the device’s store is busy is shown, beside thos
   await expect(page.getByRole('alert')).toHaveText([/“7p Doors” was not added/]);
   await release();
   await expect(page.getByRole('alert')).toHaveText([/“5p Soundcheck” was not/, /“7p Doors” was not/]);
+
+  await button(page, 'Discard 5p Soundcheck').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Keep|Cancel)/ })
+    .click();
+  await button(page, 'Discard 7p Doors').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toHaveLength(1);
+  await page.reload();
+  await expect(page.getByRole('alert')).toHaveText([/“5p Soundcheck” was not/]);
 });

@@ -12,6 +12,7 @@ import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { expectStored } from './support/device-storage';
 import { expectRows, retype } from './support/schedule';
+import { follow } from './support/steps';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -91,6 +92,31 @@ test("a device follows its server's rules through an upgrade, offline too", asyn
   await restartOn(server, SHIPPED);
   await expect(page.getByText('Vancouver time (MST)')).toBeVisible({ timeout: 20_000 });
   await expectRows(page, ['8:00 AM Load In']);
+  await expectStored(page, EIGHT_AM);
+});
+
+test('new rules drop the outdated copy of an organisation that is not open', async ({ server, open }) => {
+  await restartOn(server, OLDER);
+  const day = await showIn(server, VANCOUVER);
+  await day.add('Load In', '8:00');
+  const sam = await day.join('Sam Lee');
+  const { token } = sam;
+  await sam.createOrganisation('Side Project');
+  const page = await open({ token }, day.path, { size: 'desktop' });
+  const outdated = '2027-01-20T16:00:00.000Z';
+  async function switchTo(name: RegExp) {
+    await button(page, /switch organisation$/).click();
+    await follow(page, [name]);
+  }
+  await untilKeptOffline(page, outdated);
+  await switchTo(/Side Project/);
+  await expect(button(page, /^Side Project, Owner/)).toBeVisible();
+  await expectStored(page, outdated);
+
+  await restartOn(server, SHIPPED);
+  await page.reload();
+  await expectStored(page, outdated, false);
+  await switchTo(/Northern Lights/);
   await expectStored(page, EIGHT_AM);
 });
 
