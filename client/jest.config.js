@@ -38,7 +38,7 @@ function project(platform) {
 const prebuild = {
   displayName: 'prebuild',
   rootDir: __dirname,
-  testMatch: ['<rootDir>/test/prebuild.check.js'],
+  testMatch: ['<rootDir>/test/*.check.js'],
   transform: {},
 };
 
