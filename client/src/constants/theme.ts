@@ -27,6 +27,12 @@ function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
       error: colors.danger,
       errorContainer: colors.dangerTint,
       backdrop: colors.scrim,
+      // A toast.
+      inverseSurface: colors.strong,
+      inverseOnSurface: colors.surface,
+      inversePrimary: colors.surface,
+      // A dialog.
+      elevation: { ...base.colors.elevation, level3: colors.surface },
     },
   };
 }

@@ -1,22 +1,33 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { maxWidth, radius, space, WHOLE_WINDOW } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
 import type { Question } from '@/lib/overlays';
+
+const MARGINS = 2 * space.xl;
 
 type Props = Question & { answer: (confirmed: boolean) => void };
 
+/** Paper's dialog neither holds the focus, hears Escape nor covers a sheet, so it stands in the platform's modal. */
 export function ConfirmDialog(props: Props): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = props;
-  const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const cancel = (): void => answer(false);
   return (
-    <Modal {...WHOLE_WINDOW} aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+    <Modal {...WHOLE_WINDOW} aria-label={title} onRequestClose={cancel}>
+      <Dialog
+        visible
+        dismissable={false}
+        onDismiss={cancel}
+        style={[styles.dialog, { width: Math.min(width - MARGINS, maxWidth.dialog) }]}
+      >
         <ScrollView
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={[styles.scroller, { maxHeight: height - insets.top - insets.bottom - MARGINS }]}
           contentContainerStyle={styles.content}
         >
           <Label variant="sheet" role="heading">
@@ -24,7 +35,7 @@ export function ConfirmDialog(props: Props): ReactElement {
           </Label>
           {message && <Label>{message}</Label>}
           <Row wrap justify="flex-end">
-            <Button label={cancelLabel} variant="secondary" onPress={() => answer(false)} />
+            <Button label={cancelLabel} variant="secondary" onPress={cancel} />
             <Button
               label={confirmLabel}
               variant={danger ? 'danger' : 'primary'}
@@ -32,13 +43,13 @@ export function ConfirmDialog(props: Props): ReactElement {
             />
           </Row>
         </ScrollView>
-      </View>
+      </Dialog>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: maxWidth.dialog, borderRadius: radius.sheet },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0, borderRadius: radius.sheet },
+  scroller: { flexGrow: 0, marginTop: 0 },
   content: { gap: space.gutter, padding: 20 },
 });

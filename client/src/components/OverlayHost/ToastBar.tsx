@@ -1,14 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
 import { maxWidth, radius, space, target } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
 import { hideToast, type Toast } from '@/lib/overlays';
 
 // Clears the two rows at the foot of a screen, so that a thumb aimed at a quick reply never lands on Undo.
 const LIFT = 136;
+
+// A toast is mounted again whenever a sheet opens or closes, so it has no entrance and keeps its own time.
+const AT_ONCE = { animation: { scale: 0 } };
 
 interface Props extends Toast {
   /** A sheet's fields and buttons are at the foot of the screen, so the toast goes to its head. */
@@ -16,11 +18,11 @@ interface Props extends Toast {
 }
 
 export function ToastBar({ message, action, until, overSheet }: Props): ReactElement {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    // Elsewhere the snackbar is a live region.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(hideToast, until - Date.now());
     return () => clearTimeout(timer);
   }, [message, until]);
@@ -31,54 +33,50 @@ export function ToastBar({ message, action, until, overSheet }: Props): ReactEle
   }
 
   return (
-    <View
-      style={[
+    <Snackbar
+      visible
+      role="status"
+      theme={AT_ONCE}
+      duration={Infinity}
+      // Paper calls this after the action, and would hide a toast that the action has just shown.
+      onDismiss={() => undefined}
+      action={
+        action && {
+          label: action.label,
+          onPress: act,
+          style: styles.action,
+          contentStyle: styles.actionTarget,
+          labelStyle: styles.actionLabel,
+        }
+      }
+      elevation={0}
+      pointerEvents={action ? 'auto' : 'none'}
+      wrapperStyle={[
         styles.place,
-        overSheet ? { top: insets.top + space.gutter } : { bottom: insets.bottom + LIFT },
+        overSheet ? { top: insets.top + space.gutter, bottom: 'auto' } : { bottom: LIFT },
       ]}
+      style={styles.toast}
     >
-      <View
-        role="status"
-        style={[styles.toast, { backgroundColor: colors.strong }, !action && styles.untouchable]}
-      >
-        <Label variant="meta" color="surface" bold style={styles.message}>
-          {message}
-        </Label>
-        {action && (
-          <Touchable onPress={act} style={styles.action}>
-            <Label variant="button" color="surface" style={styles.link}>
-              {action.label}
-            </Label>
-          </Touchable>
-        )}
-      </View>
-    </View>
+      <Label variant="meta" color="surface" bold>
+        {message}
+      </Label>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
   place: {
-    position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
+    alignSelf: 'center',
+    maxWidth: maxWidth.dialog + 2 * space.gutter,
+    paddingHorizontal: space.gutter,
   },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: target.normal,
-    width: '100%',
-    maxWidth: maxWidth.dialog,
-    borderRadius: radius.button,
+  toast: { margin: 0, borderRadius: radius.button },
+  action: { marginRight: 0, borderRadius: radius.button },
+  actionTarget: { minHeight: target.normal },
+  actionLabel: {
+    marginHorizontal: space.lg,
+    fontSize: 15,
+    fontWeight: '700',
+    textDecorationLine: 'underline',
   },
-  untouchable: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
-  action: {
-    minHeight: target.normal,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: radius.button,
-  },
-  link: { textDecorationLine: 'underline' },
 });

@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 import type { FieldProps } from '@/components/Field';
 import { ToggleRow, type ToggleProps } from '@/components/ToggleRow';
-import { radius } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
+// The row is the control, so the switch in it takes no touch, focus or screen reader of its own.
+const ONLY_DRAWN = Platform.select<object>({ web: { inert: true }, default: { 'aria-hidden': true } });
+
 export function SwitchRow(props: ToggleProps): ReactElement {
-  const { value } = props;
-  const colors = useColors();
-  const track = (
-    <View
-      style={[
-        styles.track,
-        value && styles.on,
-        { backgroundColor: value ? colors.action : colors.inputBorder },
-      ]}
-    >
-      <View style={[styles.thumb, { backgroundColor: colors.onAction }]} />
+  const { action, onAction, inputBorder } = useColors();
+  const mark = (
+    <View {...ONLY_DRAWN} style={styles.untouchable}>
+      <Switch
+        value={props.value}
+        focusable={false}
+        color={onAction}
+        thumbColor={onAction}
+        trackColor={{ true: action, false: inputBorder }}
+        ios_backgroundColor={inputBorder}
+        style={styles.switch}
+      />
     </View>
   );
-  return <ToggleRow role="switch" mark={track} {...props} />;
+  return <ToggleRow role="switch" mark={mark} {...props} />;
 }
 
 export function SwitchField<Values extends FieldValues, Parsed>(
@@ -32,7 +36,6 @@ export function SwitchField<Values extends FieldValues, Parsed>(
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: radius.pill },
-  on: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill },
+  untouchable: { pointerEvents: 'none' },
+  switch: Platform.select({ web: { height: 24 }, default: {} }),
 });

@@ -1,6 +1,7 @@
 import { formatSize } from '@crew/core/files/size';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -9,7 +10,6 @@ import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
 import { useOnline } from '@/lib/connection';
 import { askToConfirm, showFailure } from '@/lib/overlays';
 import { discardUpload, retryUpload, type WaitingUpload } from '@/lib/uploads';
@@ -18,7 +18,6 @@ import { useProgress } from '@/lib/uploads/sending';
 /** A file on its way from this device: waiting, uploading or failed. */
 export function UploadRow({ upload }: { upload: WaitingUpload }): ReactElement {
   const { payload: file, refusal } = upload;
-  const colors = useColors();
   const waiting = useOnline() ? 'Waiting to upload' : 'Waiting for a connection';
   const progress = useProgress((running) => running[file.clientId]);
   const percent = progress === undefined ? undefined : Math.floor(progress * 100);
@@ -61,15 +60,14 @@ export function UploadRow({ upload }: { upload: WaitingUpload }): ReactElement {
         <IconButton icon="x" label="Discard" onPress={discard} />
       </FileLine>
       {percent !== undefined && (
-        <View
-          role="progressbar"
-          aria-label="Uploaded"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={[styles.track, { backgroundColor: colors.line }]}
-        >
-          <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.action }]} />
+        // In a browser Paper's bar fills its parent's height, and gives a screen reader no value.
+        <View style={styles.track}>
+          <ProgressBar
+            progress={percent / 100}
+            aria-label="Uploaded"
+            aria-valuenow={percent}
+            style={styles.track}
+          />
         </View>
       )}
     </Card>
