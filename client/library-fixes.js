@@ -51,7 +51,7 @@ const OMISSIONS = [
 ];
 
 // `list.tryGetLayout(index)` as the condition for `list.getLayout(index)`, under whatever names the minifier chose.
-const GUARDED_LAYOUT = /([\w$]+)\.tryGetLayout\(([\w$]+)\)\)[^(]*[^\w$]\1\.getLayout\(\2\)/;
+const GUARDED_LAYOUT = /([\w$]+)\.tryGetLayout\(([\w$]+)\)\)[^(/]*[^\w$]\1\.getLayout\(\2\)/;
 
 /** Babel does not run for a file that Metro has cached, so its fixes are judged by the code they left. */
 const BABEL_FIXES = [
