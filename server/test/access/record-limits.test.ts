@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
-import { SESSION_LIMIT } from '../../src/features/accounts/sessions';
+import { SESSION_LIMIT } from '../../src/access/sessions';
 import { RECORD_LIMITS } from '../../src/store/record-limits';
 import { PASSWORD, Person } from '../support/person';
 import { serverForFile } from '../support/vitest-server';

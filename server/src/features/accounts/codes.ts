@@ -3,6 +3,7 @@ import { CODE_MINUTES, CODE_TRIES, type TokenClaims } from '@crew/core/accounts/
 import { invalid, Refusal } from '@crew/core/refusal';
 import { later } from '@crew/core/time/instants';
 import { accountWrite, lockAccount } from '../../access/checked-write';
+import { endSessions, listMemberships, readUser, startSession } from '../../access/sessions';
 import type { Context } from '../../context';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
@@ -11,7 +12,6 @@ import type { Tx } from '../../store/store';
 import { endFeedsOf } from '../calendar-feed/addresses';
 import { CODES_BY_ACCOUNT } from './limits';
 import { takeTry } from './networks';
-import { endSessions, listMemberships, readUser, startSession } from './sessions';
 
 /** A phone may change network while the mail travels. The rest of a code's tries are for the network that asked. */
 const TRIES_FROM_ANYWHERE = 2;

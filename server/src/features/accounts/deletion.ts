@@ -1,12 +1,12 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { invalid } from '@crew/core/refusal';
 import { lockRights } from '../../access/checked-write';
+import { readOrganisation } from '../../access/members';
+import { listMemberships, readUser } from '../../access/sessions';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
 import { named } from '../members/names';
-import { readOrganisation } from '../members/queries';
 import { publishRoster, endMembership } from '../members/roster';
-import { listMemberships, readUser } from './sessions';
 
 /** Messages and hours stay with each organisation under the person's name, as after a removal. */
 export async function deleteAccount(tx: Tx, claims: TokenClaims): Promise<void> {

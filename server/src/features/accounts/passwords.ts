@@ -11,13 +11,13 @@ import { later } from '@crew/core/time/instants';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { accountWrite } from '../../access/checked-write';
+import { endSessions, readUser, startSession } from '../../access/sessions';
 import { signedOut } from '../../access/tokens';
 import type { Context } from '../../context';
 import type { Db } from '../../store/store';
 import { endFeedsOf } from '../calendar-feed/addresses';
 import { WRONG_PASSWORDS } from './limits';
 import { takeTry } from './networks';
-import { endSessions, readUser, startSession } from './sessions';
 
 // A crew signing in at once must leave a core for talkback, and some of Node's four pool threads for files.
 const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);

@@ -2,6 +2,8 @@ import { PROFILE_FIELDS, type Me, type ProfilePatch, type TokenClaims } from '@c
 import { refuseOverwriting } from '@crew/core/edits';
 import { findActor } from '../../access/actor';
 import { accountWrite } from '../../access/checked-write';
+import { readMember, readOrganisation } from '../../access/members';
+import { listMemberships, readUser } from '../../access/sessions';
 import type { Context } from '../../context';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
@@ -10,10 +12,8 @@ import { toFlag } from '../../store/tables/flag';
 import { mayOrganisationMail } from '../members/mail-rights';
 import { named } from '../members/names';
 import { mayCreateOrganisation } from '../members/organisations';
-import { readMember, readOrganisation } from '../members/queries';
 import { publishRoster } from '../members/roster';
 import { needsCurrentPassword } from './passwords';
-import { listMemberships, readUser } from './sessions';
 
 async function readProfile(db: Db, claims: TokenClaims, now: Date): Promise<Me['user']> {
   const user = await readUser(db, claims);

@@ -1,6 +1,7 @@
 import { accountRoutes } from '@crew/core/accounts/routes';
 import { type TokenClaims } from '@crew/core/accounts/schemas';
 import { accountWrite } from '../../access/checked-write';
+import { endSessions, forgetExpired, renewSession } from '../../access/sessions';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { isLoopbackOnly, isOpenToAnyone } from '../../settings';
@@ -11,7 +12,6 @@ import { CODES_BY_NETWORK, SIGN_INS_BY_NETWORK, SIGN_UPS_BY_NETWORK } from './li
 import { networkOf, rememberNetwork } from './networks';
 import { changePassword, requireCurrentPassword, signInByPassword, signUp } from './passwords';
 import { changeProfile, readMe } from './profile';
-import { endSessions, forgetExpired, renewSession } from './sessions';
 
 export function serveAccounts(api: Api, context: Context): void {
   const { store, limiter, settings } = context;

@@ -6,12 +6,12 @@ import { later } from '@crew/core/time/instants';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Viewer } from '../../access/actor';
+import { readOrganisation } from '../../access/members';
 import { isListed } from '../../access/show-lists';
 import { isVisibleTo, type ShowRow } from '../../access/shows';
 import { inTurns } from '../../in-turns';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { readOrganisation } from '../members/queries';
 import { isOverAfter } from '../shows/queries';
 import type { CalendarContents } from './text';
 

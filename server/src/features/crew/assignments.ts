@@ -15,6 +15,7 @@ import { isManager } from '@crew/core/members/roles';
 import { invalid, notFound } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
 import { later } from '@crew/core/time/instants';
+import { readMember } from '../../access/members';
 import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publish, publishToShow } from '../../realtime/publish';
@@ -22,12 +23,11 @@ import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import { createOnce, isRepeat } from '../../store/once';
 import type { Tx } from '../../store/store';
-import { readMember } from '../members/queries';
+import { retimeCalls, tellOfCalls } from '../calls/retime';
 import { MAIL_HORIZON_HOURS } from '../notifications/notify';
 import type { OpenSchedule } from '../schedule/change';
 import { recountAnnouncements } from '../talkback/announcements';
 import { lockThread } from '../talkback/threads';
-import { retimeCalls, tellOfCalls } from './calls';
 import { listAssignments, readAssignment } from './queries';
 
 function callTimeOf({ items }: OpenSchedule, { callTime, follows }: CallInput): string | undefined {

@@ -2,9 +2,9 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import type { Member } from '@crew/core/members/schemas';
 import { notFound } from '@crew/core/refusal';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { phoneColumn } from '../../access/members';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { phoneColumn } from '../members/queries';
 
 type CrewRow = Selectable<Tables['assignments']> &
   Pick<Member, 'displayName' | 'department' | 'status' | 'phone'>;

@@ -1,10 +1,11 @@
 import { crewRoutes } from '@crew/core/crew/routes';
 import { wholePage } from '@crew/core/paging';
+import { writeAs } from '../../access/checked-write';
+import { lockShow, lockShowOf } from '../../access/show-locks';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { openSchedule } from '../schedule/change';
-import { lockShow, lockShowOf, writeAs } from '../shows/lock';
 import { listArrivals } from './arrivals';
 import { assignBatch, assignOne, changeAssignment, unassign } from './assignments';
 import { listCrew } from './queries';

@@ -1,13 +1,13 @@
 import { mayDeleteFile } from '@crew/core/files/rights';
 import { forbidden } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
-import { requireShow } from '../../access/shows';
 import { checkedWrite } from '../../access/checked-write';
+import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { publishToShow } from '../../realtime/publish';
+import { removeBytes } from '../../store/file-bytes';
 import { detachFile } from '../talkback/attachments';
 import { readFile } from './queries';
-import { removeBytes } from './storage';
 
 export async function deleteFile({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
   const deleted = await checkedWrite(store, actor, async (tx) => {

@@ -14,12 +14,12 @@ import type { Context } from '../../context';
 import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
 import { publishToShow } from '../../realtime/publish';
+import { isBeingWritten, pruneArriving, removeBytes, storeBytes, type Allow } from '../../store/file-bytes';
 import { createOnce, forgetWrite } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { readFile } from './queries';
 import { holdStorage, releaseStorage, requireDiskRoom, requireStorage, type Holder } from './room';
-import { isBeingWritten, pruneArriving, removeBytes, storeBytes, type Allow } from './storage';
 
 // More than the multipart headers around a file can take.
 const ENVELOPE_BYTES = 64 * 1024;

@@ -15,6 +15,7 @@ import { gone } from '@crew/core/repeats';
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../access/actor';
 import { checkedWrite, lockRights } from '../../access/checked-write';
+import { readMember, readOrganisation } from '../../access/members';
 import type { Context } from '../../context';
 import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { RateLimit } from '../../rate-limiter';
@@ -25,7 +26,6 @@ import { joinAssignedShows } from '../crew/membership';
 import { mayOrganisationMail } from './mail-rights';
 import { named } from './names';
 import { join } from './organisations';
-import { readMember, readOrganisation } from './queries';
 import { publishRoster, lockRoster } from './roster';
 
 // No 0, O, 1, I or L, since a code may be read out over a noisy stage.

@@ -1,12 +1,12 @@
 import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { rightsWrite } from '../../access/checked-write';
+import { readMember, readOrganisation } from '../../access/members';
 import type { Context } from '../../context';
 import { inTurns } from '../../in-turns';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
-import { removeBytes } from '../files/storage';
-import { readMember, readOrganisation } from './queries';
+import { removeBytes } from '../../store/file-bytes';
 
 /** Closes it in one short transaction, so that a crash while erasing leaves nothing half there to be used. */
 export async function deleteOrganisation(

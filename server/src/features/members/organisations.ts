@@ -3,15 +3,15 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import type { Joined, OrganisationInput } from '@crew/core/members/schemas';
 import { forbidden, notFound } from '@crew/core/refusal';
 import { accountWrite } from '../../access/checked-write';
+import { readMember, readOrganisation } from '../../access/members';
+import { listMemberships, readUser, renewSession } from '../../access/sessions';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
 import { isOpenToAnyone, type Settings } from '../../settings';
 import { lockName } from '../../store/named-locks';
 import { createOnce } from '../../store/once';
 import type { Db, Tx } from '../../store/store';
-import { listMemberships, readUser, renewSession } from '../accounts/sessions';
 import { named } from './names';
-import { readMember, readOrganisation } from './queries';
 
 const NEW_ORGANISATIONS_BY_ACCOUNT: RateLimit = {
   count: 10,

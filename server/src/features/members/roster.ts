@@ -4,13 +4,13 @@ import { MEMBER_FIELDS, memberSchema, type Member, type MemberPatch } from '@cre
 import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import { requireManager, type Actor } from '../../access/actor';
 import { lockRights } from '../../access/checked-write';
+import { readMember } from '../../access/members';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import { endFeed } from '../calendar-feed/addresses';
 import { unassignEverywhere } from '../crew/membership';
-import { readMember } from './queries';
 
 type Standing = Pick<Member, 'id' | 'orgId' | 'userId' | 'role' | 'status'>;
 

@@ -6,7 +6,7 @@ import { showOverAt } from '@crew/core/shows/over';
 import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publishToShow } from '../../realtime/publish';
-import { retimeCalls } from '../crew/calls';
+import { retimeCalls } from '../calls/retime';
 import { listAssignments } from '../crew/queries';
 import { recordRevision } from './history';
 import { endBurst, postTimeChanges } from './posts';

@@ -1,9 +1,10 @@
 import { wholePage } from '@crew/core/paging';
 import { scheduleRoutes } from '@crew/core/schedule/routes';
+import { writeAs, type MemberWrite } from '../../access/checked-write';
+import { lockShow, lockShowOf } from '../../access/show-locks';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { lockShow, lockShowOf, writeAs, type Work } from '../shows/lock';
 import { openSchedule, type OpenSchedule } from './change';
 import { listRevisions } from './history';
 import { addItem, dragItem, editItem, removeItem, sortItems } from './items';
@@ -11,8 +12,9 @@ import { readItems, scheduleOf } from './rows';
 import { pushItems, undoPush } from './shifts';
 import { listViews, markSeen, readUnseenChanges } from './views';
 
-const ofShow = (work: Work, id: string): Promise<OpenSchedule> => lockShow(work, id).then(openSchedule);
-const ofItem = (work: Work, id: string): Promise<OpenSchedule> =>
+const ofShow = (work: MemberWrite, id: string): Promise<OpenSchedule> =>
+  lockShow(work, id).then(openSchedule);
+const ofItem = (work: MemberWrite, id: string): Promise<OpenSchedule> =>
   lockShowOf(work, 'scheduleItems', id, 'schedule item').then(openSchedule);
 
 export function serveSchedule(api: Api, context: Context): void {

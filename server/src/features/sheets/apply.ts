@@ -13,7 +13,7 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { giveWay } from '../../in-turns';
 import { isRepeat, wasSaved } from '../../store/once';
-import { retieCalls } from '../crew/calls';
+import { retieCalls } from '../calls/retime';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { readItems, scheduleOf } from '../schedule/rows';

@@ -1,6 +1,6 @@
 import { movedCallTime, movedItemTimes, type DayMove } from '@crew/core/shows/move';
 import type { LockedShow } from '../../access/show-locks';
-import { retimeCalls } from '../crew/calls';
+import { retimeCalls } from '../calls/retime';
 import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
 

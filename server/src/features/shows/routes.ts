@@ -2,10 +2,11 @@ import { wholePage } from '@crew/core/paging';
 import { showRoutes } from '@crew/core/shows/routes';
 import type { Show } from '@crew/core/shows/schemas';
 import type { Actor } from '../../access/actor';
+import { writeAs } from '../../access/checked-write';
+import { lockShow } from '../../access/show-locks';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { duplicateShow } from './duplicate';
-import { lockShow, writeAs } from './lock';
 import { listShows, readShow, visibleAmong } from './queries';
 import { changeShow, createShow, deleteShow, setFollowing } from './service';
 

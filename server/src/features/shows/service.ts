@@ -15,6 +15,7 @@ import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { MemberWrite } from '../../access/checked-write';
 import { lockShow, type LockedShow } from '../../access/show-locks';
+import { readVenue } from '../../access/venues';
 import { publish, publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { createOnce } from '../../store/once';
@@ -22,10 +23,9 @@ import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { writeSystemPost } from '../talkback/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/threads';
-import { fitTourAround } from '../tours/span';
-import { readVenue } from '../venues/queries';
 import { carryScheduleAndCalls } from './move';
 import { readShow } from './queries';
+import { fitTourAround } from './tour-span';
 
 async function fitTour(
   { tx, actor }: MemberWrite,

@@ -1,8 +1,8 @@
 import { wholePage } from '@crew/core/paging';
 import { templateRoutes } from '@crew/core/templates/routes';
+import { writeAs } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { writeAs } from '../shows/lock';
 import { previewTemplate } from './preview';
 import { applyTemplate, deleteTemplate, listTemplates, readTemplate, saveTemplate } from './service';
 

@@ -5,10 +5,10 @@ import type { MemberWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { isRepeat } from '../../store/once';
 import { createShow } from '../shows/service';
+import { fitTourAround } from '../shows/tour-span';
 import { writeDayByDay } from './day-by-day';
 import { addTourDay } from './days';
 import { readTour } from './queries';
-import { fitTourAround } from './span';
 
 async function addDayOnce({ tx, actor }: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
   const entered = await tx.db

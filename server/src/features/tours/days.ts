@@ -13,7 +13,7 @@ import { lockedIn } from '../../store/dialect';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
-import { fitTourAround } from './span';
+import { fitTourAround } from '../shows/tour-span';
 
 function lockTourDay(tx: Tx, { orgId }: Actor, id: string): Promise<TourDay> {
   return tx.db

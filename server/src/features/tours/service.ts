@@ -14,8 +14,8 @@ import { lockRecord } from '../../store/lock-record';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
+import { refuseDatesLeftOut } from '../shows/tour-span';
 import { readTour } from './queries';
-import { refuseDatesLeftOut } from './span';
 
 export function createTour(tx: Tx, actor: Actor, input: NewTourInput): Promise<Tour> {
   return createOnce(tx, actor, 'tours', input, {

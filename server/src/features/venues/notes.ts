@@ -3,12 +3,12 @@ import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
+import { readVenue } from '../../access/venues';
 import { publishToOrganisation } from '../../realtime/publish';
 import { createOnce } from '../../store/once';
 import { paginate } from '../../store/paginate';
 import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
-import { readVenue } from './queries';
 
 export async function listNotes(
   db: Db,

@@ -1,10 +1,9 @@
 import { venueRoutes } from '@crew/core/venues/routes';
-import { checkedWrite } from '../../access/checked-write';
+import { checkedWrite, writeAs } from '../../access/checked-write';
+import { listVenues, readVenue } from '../../access/venues';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { writeAs } from '../shows/lock';
 import { addNote, deleteNote, listNotes } from './notes';
-import { listVenues, readVenue } from './queries';
 import { changeVenue, createVenue } from './service';
 
 export function serveVenues(api: Api, context: Context): void {

@@ -7,13 +7,13 @@ import {
   type VenuePatch,
 } from '@crew/core/venues/schemas';
 import type { MemberWrite } from '../../access/checked-write';
+import { readVenue } from '../../access/venues';
 import { publishToOrganisation } from '../../realtime/publish';
 import { lockRecord } from '../../store/lock-record';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
 import { followVenue } from '../shows/venue-changes';
-import { readVenue } from './queries';
 
 const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => sortKeyOf(`${name} ${city}`);
 

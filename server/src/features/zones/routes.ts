@@ -4,9 +4,10 @@ import { wholePage } from '@crew/core/paging';
 import { zoneRoutes } from '@crew/core/time/routes';
 import { ZONE_RULES_HEADER } from '@crew/core/time/zone-rules';
 import { zoneRules } from '@crew/core/time/zones';
+import { writeAs } from '../../access/checked-write';
+import { lockShow } from '../../access/show-locks';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { lockShow, writeAs } from '../shows/lock';
 import { answerZoneCheck, listZoneChecks } from './checks';
 
 export function serveZones(api: Api, context: Context): void {

@@ -3,7 +3,7 @@ import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Transform, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import type { DataFolder } from '../../data-folder';
+import type { DataFolder } from '../data-folder';
 
 const SYNC_EVERY_BYTES = 4 * 1024 * 1024;
 

@@ -1,9 +1,9 @@
 import type { Page } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
 import type { Venue, VenueQuery } from '@crew/core/venues/schemas';
-import { containsWords } from '../../store/contains';
-import { paginate } from '../../store/paginate';
-import type { Db } from '../../store/store';
+import { containsWords } from '../store/contains';
+import { paginate } from '../store/paginate';
+import type { Db } from '../store/store';
 
 /** One of the organisation's venues, or a 404. */
 export async function readVenue(db: Db, orgId: string, id: string): Promise<Venue> {

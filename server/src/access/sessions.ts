@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { SESSION_DAYS, type Me, type TokenClaims } from '@crew/core/accounts/schemas';
 import { later } from '@crew/core/time/instants';
 import type { Selectable } from 'kysely';
-import { notAMember } from '../../access/actor';
-import { signedOut } from '../../access/tokens';
-import type { Context } from '../../context';
-import { rooms } from '../../realtime/signals';
-import type { Db, Tx } from '../../store/store';
-import type { Tables } from '../../store/tables';
-import { rememberNetwork } from './networks';
+import type { Context } from '../context';
+import { rememberNetwork } from '../features/accounts/networks';
+import { rooms } from '../realtime/signals';
+import type { Db, Tx } from '../store/store';
+import type { Tables } from '../store/tables';
+import { notAMember } from './actor';
+import { signedOut } from './tokens';
 
 export const SESSION_LIMIT = 500;
 

@@ -2,9 +2,9 @@ import type { Member, Organisation } from '@crew/core/members/schemas';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { paginate } from '../../store/paginate';
-import type { Db } from '../../store/store';
-import type { Tables } from '../../store/tables';
+import { paginate } from '../store/paginate';
+import type { Db } from '../store/store';
+import type { Tables } from '../store/tables';
 
 /** For a query that reads `members`. An organisation that the account's holder never chose does not get it. */
 export const phoneColumn = sql<string | null>`(

@@ -1,2 +1,0 @@
-export { writeAs, type MemberWrite as Work } from '../../access/checked-write';
-export { lockShow, lockShowOf } from '../../access/show-locks';
