@@ -33,6 +33,11 @@ const routeDeclarations = {
   message: 'This would bring the schemas of every route in it into the app. Name the route to `call`.',
 };
 
+const undeclaredQuery = {
+  selector: 'ObjectExpression:has(> Property[key.name="queryFn"]) > Property[key.name="queryKey"]',
+  message: 'Spread declareQuery(key, declaration) into a query, in place of its queryKey.',
+};
+
 const runtimeZoneRules = [
   'MemberExpression[object.name="Intl"][property.name="DateTimeFormat"]',
   'MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
@@ -78,7 +83,7 @@ export default defineConfig(
     files: ['{core,server,client}/src/**/*.{ts,tsx}'],
     // These only learn the device's zone, or hand a clock reading to a picker.
     ignores: ['core/src/time/zones.ts', 'client/src/components/TimeField/picker.ts'],
-    rules: { 'no-restricted-syntax': ['error', ...runtimeZoneRules] },
+    rules: { 'no-restricted-syntax': ['error', ...runtimeZoneRules, undeclaredQuery] },
   },
   forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
   forbid(['server/src/**'], workspaces('client')),

@@ -20,6 +20,11 @@ export interface Reply {
   body: string;
 }
 
+/** A phone's uploader keeps the letter case that a proxy gave a header's name. */
+export function headerOf({ headers }: Reply, name: string): string | undefined {
+  return Object.entries(headers).find(([given]) => given.toLowerCase() === name)?.[1] as string | undefined;
+}
+
 /** Undefined for a body that was cut short, or is not JSON. */
 function parse(body: string): unknown {
   try {
@@ -40,7 +45,7 @@ function contentOf({ status, body }: Reply, asText: boolean): unknown {
 
 /** What our server said: a body, or a Refusal. Any other reply means that we are offline, and throws. */
 export function readAnswer(method: string, reply: Reply, asText: boolean = false): unknown {
-  const answered = Object.entries(reply.headers).find(([name]) => name.toLowerCase() === ANSWER_HEADER)?.[1];
+  const answered = headerOf(reply, ANSWER_HEADER);
   const content = answered === method.toUpperCase() ? contentOf(reply, asText) : undefined;
   // With a 503 the server is there, but can do nothing.
   if (content === undefined || reply.status === 503) noteServerSilent();

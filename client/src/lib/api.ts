@@ -17,12 +17,19 @@ import type {
 import { noteServerSilent } from '@/lib/connection';
 import { showToast } from '@/lib/overlays';
 import { queryClient } from '@/lib/queries';
+import { applyChangesOf, noteLostAnswer } from '@/lib/queries/changes';
+import type { DeclaredQuery } from '@/lib/queries/declaration';
 import { serverUrl } from '@/lib/session/server-address';
 import { scopeOf, setToken, useSession } from '@/lib/session/store';
 
 const TIMEOUT_MS = 15_000;
 
-type Options = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'headers' | 'onUploadProgress'>;
+interface Options extends Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'headers' | 'onUploadProgress'> {
+  waitsForScreen?: boolean;
+}
+
+/** A write ends once the screen has its changes. This is for one that shows its own answer or closes its screen. */
+export const WITHOUT_WAITING: Options = { waitsForScreen: false };
 
 /** The input of any route, once the compiler has checked it against its own. */
 interface Input {
@@ -95,18 +102,26 @@ async function send(config: AxiosRequestConfig): Promise<Reply> {
 async function request<Result>(
   route: RouteName,
   input: Input = {},
-  config: AxiosRequestConfig = {},
+  { waitsForScreen = true, ...config }: AxiosRequestConfig & Options = {},
 ): Promise<Result> {
   const { claims: asker, needsToken } = useSession.getState();
   const { method, path } = splitRouteName(route);
   if (needsToken && !path.startsWith('/auth/')) await ensureOwnToken();
-  const reply = await send({ ...config, method, url: urlOf(route, input), data: input.body });
-  const answer = readAnswer(method, reply, config.responseType === 'text');
+  let reply: Reply, answer: unknown;
+  try {
+    reply = await send({ ...config, method, url: urlOf(route, input), data: input.body });
+    answer = readAnswer(method, reply, config.responseType === 'text');
+  } catch (error) {
+    if (!route.startsWith('GET')) noteLostAnswer();
+    throw error;
+  }
 
   const { claims } = useSession.getState();
   if (scopeOf(claims) !== scopeOf(asker) || claims?.sid !== asker?.sid) {
     throw new Error('The account changed before the server answered.');
   }
+  const applied = applyChangesOf(reply);
+  if (waitsForScreen) await applied;
   if (answer instanceof Refusal) throw heed(answer);
   return answer as Result;
 }
@@ -118,8 +133,6 @@ export function call<Name extends JsonRoute>(
 ): Promise<ReplyOf<Name>> {
   return request(route, input, options);
 }
-
-export const api = { get: <Result>(path: string): Promise<Result> => request(`GET ${path}` as RouteName) };
 
 /** Reads the file that a route answers with. */
 export function fetchText<Name extends FileRoute>(
@@ -158,12 +171,12 @@ export type PagedQuery<Item> = UseInfiniteQueryOptions<
 
 /** Options for useInfiniteQuery over a list that grows. */
 export function pagedQuery<Name extends ListRoute>(
-  queryKey: QueryKey,
+  declared: DeclaredQuery,
   route: Name,
   ...[input]: Arguments<Name>
 ): PagedQuery<ItemOf<Name>> {
   return {
-    queryKey,
+    ...declared,
     queryFn: ({ pageParam }) => fetchPage(route, input, { cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,

@@ -2,11 +2,11 @@ import type { Assignment, AssignmentInput, AssignmentPatch, CrewWarning } from '
 import type { Arrival } from '@crew/core/talkback/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/api';
-import { applyChange } from '@/lib/queries/changes';
+import { declareQuery } from '@/lib/queries/declaration';
 
 export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
   return {
-    queryKey: ['crew', showId],
+    ...declareQuery(['crew', showId], { showId, subjects: ['crew'], version: 1 }),
     queryFn: () => fetchAll('GET /shows/:id/assignments', { id: showId }),
   };
 }
@@ -14,31 +14,31 @@ export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
 /** Double bookings and short rests. For production managers. */
 export function crewWarningsQuery(showId: string): UseQueryOptions<CrewWarning[]> {
   return {
-    queryKey: ['crew', showId, 'warnings'],
+    ...declareQuery(['crew', showId, 'warnings'], {
+      showId,
+      subjects: [],
+      ofAnyShow: ['crew', 'schedule', 'shows'],
+      version: 1,
+    }),
     queryFn: () => fetchAll('GET /shows/:id/crew-warnings', { id: showId }),
-    // They also depend on other shows, whose changes are not announced under this one.
-    staleTime: 0,
   };
 }
 
 export function arrivalsQuery(showId: string): UseQueryOptions<Arrival[]> {
   return {
-    queryKey: ['arrivals', showId],
+    ...declareQuery(['arrivals', showId], { showId, subjects: ['arrivals', 'crew'], version: 1 }),
     queryFn: () => fetchAll('GET /shows/:id/arrivals', { id: showId }),
   };
 }
 
 export async function assignCrew(showId: string, assignments: AssignmentInput[]): Promise<void> {
   await call('POST /shows/:id/assignment-batches', { id: showId, body: { assignments } });
-  await applyChange({ subject: 'crew', showId });
 }
 
-export async function editAssignment({ id, showId }: Assignment, patch: AssignmentPatch): Promise<void> {
+export async function editAssignment({ id }: Assignment, patch: AssignmentPatch): Promise<void> {
   await call('PATCH /assignments/:id', { id, body: patch });
-  await applyChange({ subject: 'crew', showId });
 }
 
-export async function unassign({ id, showId }: Assignment): Promise<void> {
+export async function unassign({ id }: Assignment): Promise<void> {
   await call('DELETE /assignments/:id', { id });
-  await applyChange({ subject: 'crew', showId });
 }

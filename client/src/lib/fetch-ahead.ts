@@ -9,10 +9,11 @@ import { crewQuery } from '@/lib/crew';
 import { filesQuery } from '@/lib/files';
 import { dropDownloads, showsWithDownloads } from '@/lib/files/downloads';
 import { plotsQuery } from '@/lib/plots';
-import { forgetShow, queryClient } from '@/lib/queries';
-import { onRefetch, showIdOf } from '@/lib/queries/changes';
+import { forgetShow, heldShowIds, queryClient } from '@/lib/queries';
+import { onRefetch } from '@/lib/queries/changes';
+import { declareQuery } from '@/lib/queries/declaration';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/schedule/queries';
-import { showListQuery, showQuery } from '@/lib/shows';
+import { heldShows, keepShow, showListQuery, showQuery } from '@/lib/shows';
 import { COPY_SUBJECT } from '@/lib/talkback/live-thread';
 import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/talkback/queries';
 import { threadCopyQuery } from '@/lib/talkback/threads';
@@ -34,16 +35,14 @@ function prefetch<Data, Key extends QueryKey>(
 /** A query only so that it is asked again exactly when the shows have changed. */
 function whenShowsChange<Data>(name: string, queryFn: () => Promise<Data>): Promise<Data> {
   return queryClient.fetchQuery({
-    queryKey: ['shows', { name }],
+    ...declareQuery(['shows', { name }], { subjects: ['shows', 'me'], version: null }),
     queryFn,
-    meta: { persist: false },
     ...RARELY,
   });
 }
 
 async function forgetHiddenShows(): Promise<null> {
-  const queries = queryClient.getQueryCache().findAll({ queryKey: ['shows'] });
-  const held = [...new Set([...queries.flatMap((query) => showIdOf(query) ?? []), ...showsWithDownloads()])];
+  const held = [...new Set([...heldShowIds(), ...showsWithDownloads()])];
   const visible = new Set<string>();
   for (let start = 0; start < held.length; start += SHOW_IDS_LIMIT) {
     const among = held.slice(start, start + SHOW_IDS_LIMIT).join();
@@ -53,7 +52,7 @@ async function forgetHiddenShows(): Promise<null> {
     forgetShow(id);
     dropDownloads(id);
     // A screen that has it open asks again, and is told why not.
-    void queryClient.invalidateQueries({ queryKey: ['shows', id], exact: true });
+    void queryClient.invalidateQueries({ queryKey: showQuery(id).queryKey, exact: true });
   }
   return null;
 }
@@ -68,8 +67,7 @@ async function listComingShows(): Promise<Show[]> {
       to: addDays(today, DAYS_AHEAD + 1),
     },
   });
-  for (const show of shows) queryClient.setQueryData(showQuery(show.id).queryKey, show);
-  return shows;
+  return shows.map(keepShow);
 }
 
 async function fetchShow(show: Show): Promise<void> {
@@ -89,9 +87,8 @@ async function fetchShow(show: Show): Promise<void> {
 /** A thread kept from outside the window may hold a message that has since been deleted. */
 function showsWithKeptThreads(): Show[] {
   const copies = queryClient.getQueryCache().findAll({ queryKey: [COPY_SUBJECT] });
-  return copies.flatMap(
-    ({ queryKey: [, showId] }) => queryClient.getQueryData<Show>(['shows', showId]) ?? [],
-  );
+  const showIds = new Set(copies.map(({ meta }) => meta?.showId));
+  return heldShows().filter(({ id }) => showIds.has(id));
 }
 
 async function fetchAhead(wanted: () => boolean): Promise<void> {

@@ -4,6 +4,7 @@ import { plainInviteCode, type InvitePreview } from '@crew/core/members/schemas'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import { setInviteCode } from '@/lib/links';
+import { declareQuery, TRANSIENT } from '@/lib/queries/declaration';
 import { adoptToken, refreshMe } from '@/lib/session/account';
 import { useServerAddress } from '@/lib/session/server-address';
 
@@ -14,10 +15,9 @@ export function previewInvite(code: string): Promise<InvitePreview> {
 export function useInvitePreview(code: string): UseQueryResult<InvitePreview> {
   const url = useServerAddress((state) => state.url);
   return useQuery({
-    queryKey: ['invite', url, code],
+    ...declareQuery(['invite', url, code], TRANSIENT),
     queryFn: () => previewInvite(code),
     enabled: url !== '',
-    meta: { persist: false },
   });
 }
 

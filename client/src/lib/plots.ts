@@ -1,37 +1,42 @@
 import type { Page } from '@crew/core/paging';
 import type { NewPlotInput, PlotPatch, StagePlot } from '@crew/core/plots/schemas';
 import type { InfiniteData, UseQueryOptions } from '@tanstack/react-query';
-import { call, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
-import { queryClient, startingFrom } from '@/lib/queries';
-import { applyChange } from '@/lib/queries/changes';
+import { call, itemsOf, pagedQuery, WITHOUT_WAITING, type PagedQuery } from '@/lib/api';
+import { keepData, queryClient, startingFrom } from '@/lib/queries';
+import { declareQuery } from '@/lib/queries/declaration';
 
 export function plotsQuery(showId: string): PagedQuery<StagePlot> {
-  return pagedQuery(['plots', showId], 'GET /shows/:id/plots', { id: showId });
+  return pagedQuery(
+    declareQuery(['plots', showId], { showId, subjects: ['plots'], version: 1 }),
+    'GET /shows/:id/plots',
+    { id: showId },
+  );
 }
 
 export function plotQuery(showId: string, plotId: string): UseQueryOptions<StagePlot> {
-  const list = queryClient.getQueryData<InfiniteData<Page<StagePlot>>>(['plots', showId]);
+  const list = queryClient.getQueryData<InfiniteData<Page<StagePlot>>>(plotsQuery(showId).queryKey);
   return {
-    ...startingFrom(['plots', showId, plotId], () => itemsOf(list).find(({ id }) => id === plotId)),
+    ...startingFrom(
+      declareQuery(['plots', showId, plotId], { showId, subjects: ['plots'], version: 1 }),
+      () => itemsOf(list).find(({ id }) => id === plotId),
+    ),
     queryFn: () => call('GET /plots/:id', { id: plotId }),
   };
 }
 
 function keepPlot(plot: StagePlot): StagePlot {
-  queryClient.setQueryData(['plots', plot.showId, plot.id], plot);
-  void applyChange({ subject: 'plots', showId: plot.showId });
+  keepData(plotQuery(plot.showId, plot.id), plot);
   return plot;
 }
 
 export async function createPlot(showId: string, input: NewPlotInput): Promise<StagePlot> {
-  return keepPlot(await call('POST /shows/:id/plots', { id: showId, body: input }));
+  return keepPlot(await call('POST /shows/:id/plots', { id: showId, body: input }, WITHOUT_WAITING));
 }
 
 export async function savePlot(plotId: string, patch: PlotPatch): Promise<StagePlot> {
-  return keepPlot(await call('PATCH /plots/:id', { id: plotId, body: patch }));
+  return keepPlot(await call('PATCH /plots/:id', { id: plotId, body: patch }, WITHOUT_WAITING));
 }
 
-export async function deletePlot({ id, showId }: StagePlot): Promise<void> {
-  await call('DELETE /plots/:id', { id });
-  void applyChange({ subject: 'plots', showId });
+export async function deletePlot({ id }: StagePlot): Promise<void> {
+  await call('DELETE /plots/:id', { id }, WITHOUT_WAITING);
 }

@@ -3,12 +3,11 @@ import { ROLE_NAMES } from '@crew/core/members/roles';
 import type { Invite, InviteInput, Member, MemberPatch } from '@crew/core/members/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/api';
-import { applyChange } from '@/lib/queries/changes';
-import { refreshMe } from '@/lib/session/account';
+import { declareQuery } from '@/lib/queries/declaration';
 
 /** Active members and pending invites, by name. For production managers. */
 export const rosterQuery = queryOptions({
-  queryKey: ['members'],
+  ...declareQuery(['members'], { subjects: ['members'], version: 1 }),
   queryFn: () => fetchAll('GET /members'),
 });
 
@@ -33,29 +32,22 @@ export function memberHint({ department, status }: Member): string | undefined {
   return [department, status === 'invited' && 'Invited'].filter(Boolean).join(' · ') || undefined;
 }
 
-async function changeRoster<Result>(call: Promise<Result>): Promise<Result> {
-  const result = await call;
-  // The change may have been to my own role.
-  await Promise.all([applyChange({ subject: 'members' }), refreshMe()]);
-  return result;
-}
-
 export function inviteMember(input: InviteInput): Promise<Invite> {
-  return changeRoster(call('POST /members', { body: input }));
+  return call('POST /members', { body: input });
 }
 
 export function inviteAgain({ id }: Member): Promise<Invite> {
-  return changeRoster(call('POST /members/:id/invite', { id }));
+  return call('POST /members/:id/invite', { id });
 }
 
 export function editMember({ id }: Member, patch: MemberPatch): Promise<Member> {
-  return changeRoster(call('PATCH /members/:id', { id, body: patch }));
+  return call('PATCH /members/:id', { id, body: patch });
 }
 
 export function removeMember({ id }: Member): Promise<void> {
-  return changeRoster(call('DELETE /members/:id', { id }));
+  return call('DELETE /members/:id', { id });
 }
 
 export async function handOverOwnership({ id }: Member): Promise<void> {
-  await changeRoster(call('POST /members/:id/ownership', { id }));
+  await call('POST /members/:id/ownership', { id });
 }

@@ -14,9 +14,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Status } from '@/constants/colors';
-import { call, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
-import { queryClient, startingFrom } from '@/lib/queries';
-import { applyChange } from '@/lib/queries/changes';
+import { call, fetchAll, itemsOf, pagedQuery, WITHOUT_WAITING, type PagedQuery } from '@/lib/api';
+import { forgetShow, heldShowIds, isHidden, keepData, queryClient, startingFrom } from '@/lib/queries';
+import { declareQuery, type Declaration } from '@/lib/queries/declaration';
 
 export const SHOW_STATUSES: Record<ShowStatus, { label: string; status: Status }> = {
   draft: { label: 'Draft', status: 'grey' },
@@ -25,43 +25,55 @@ export const SHOW_STATUSES: Record<ShowStatus, { label: string; status: Status }
   cancelled: { label: 'Cancelled', status: 'red' },
 };
 
+const SHOW_LIST: Declaration = { showField: 'id', subjects: ['shows'], version: 1 };
+
 export function showListQuery(when: 'upcoming' | 'past'): PagedQuery<Show> {
-  return pagedQuery(['shows', 'list', when], 'GET /shows', { query: { when } });
+  return pagedQuery(declareQuery(['shows', 'list', when], SHOW_LIST), 'GET /shows', { query: { when } });
 }
 
 export function tourShowsQuery(tourId: string): UseQueryOptions<Show[]> {
   return {
-    queryKey: ['shows', 'of-tour', tourId],
+    ...declareQuery(['shows', 'of-tour', tourId], SHOW_LIST),
     queryFn: () => fetchAll('GET /shows', { query: { tourId } }),
   };
 }
 
 export function showsBetweenQuery(from: string, to: string): UseQueryOptions<Show[]> {
   return {
-    queryKey: ['shows', 'between', from, to],
+    ...declareQuery(['shows', 'between', from, to], SHOW_LIST),
     queryFn: () => fetchAll('GET /shows', { query: { from, to } }),
   };
 }
 
 export function showQuery(showId: string): UseQueryOptions<Show> {
   return {
-    ...startingFrom(['shows', showId], () =>
-      queryClient
-        .getQueriesData<InfiniteData<Page<Show>>>({ queryKey: ['shows', 'list'] })
-        .flatMap(([, pages]) => itemsOf(pages))
-        .find(({ id }) => id === showId),
+    ...startingFrom(
+      declareQuery(['shows', showId], { showId, subjects: ['shows'], version: SHOW_LIST.version }),
+      () =>
+        (['upcoming', 'past'] as const)
+          .flatMap((when) =>
+            itemsOf(queryClient.getQueryData<InfiniteData<Page<Show>>>(showListQuery(when).queryKey)),
+          )
+          .find(({ id }) => id === showId),
     ),
-    queryFn: () => call('GET /shows/:id', { id: showId }),
+    queryFn: () =>
+      call('GET /shows/:id', { id: showId }).catch((error: unknown) => {
+        if (isHidden(error)) forgetShow(showId);
+        throw error;
+      }),
   };
+}
+
+export function heldShows(): Show[] {
+  return heldShowIds().flatMap((id) => queryClient.getQueryData<Show>(showQuery(id).queryKey) ?? []);
 }
 
 export function useShow(showId: string): UseQueryResult<Show> {
   return useQuery(showQuery(showId));
 }
 
-function keepShow(show: Show): Show {
-  queryClient.setQueryData(['shows', show.id], show);
-  void applyChange({ subject: 'shows', showId: show.id });
+export function keepShow(show: Show): Show {
+  keepData(showQuery(show.id), show);
   return show;
 }
 
@@ -74,26 +86,31 @@ async function keepAsTyped(show: Show, typed: ShowInput & ShowPatch): Promise<Sh
 }
 
 export async function createShow(input: NewShowInput): Promise<Show> {
-  return keepAsTyped(await call('POST /shows', { body: input }), input);
+  return keepAsTyped(await call('POST /shows', { body: input }, WITHOUT_WAITING), input);
 }
 
 export async function editShow(showId: string, patch: ShowPatch): Promise<Show> {
-  const show = await call('PATCH /shows/:id', { id: showId, body: patch });
-  for (const subject of ['schedule', 'crew'] as const) void applyChange({ subject, showId });
+  const show = await call('PATCH /shows/:id', { id: showId, body: patch }, WITHOUT_WAITING);
   return keepShow(show);
 }
 
 export async function duplicateShow(showId: string, input: DuplicateInput): Promise<Show> {
-  return keepAsTyped(await call('POST /shows/:id/duplicates', { id: showId, body: input }), input);
+  return keepAsTyped(
+    await call('POST /shows/:id/duplicates', { id: showId, body: input }, WITHOUT_WAITING),
+    input,
+  );
 }
 
 export async function setFollowing(showId: string, following: boolean): Promise<Show> {
   return keepShow(
-    await call(following ? 'PUT /shows/:id/follow' : 'DELETE /shows/:id/follow', { id: showId }),
+    await call(
+      following ? 'PUT /shows/:id/follow' : 'DELETE /shows/:id/follow',
+      { id: showId },
+      WITHOUT_WAITING,
+    ),
   );
 }
 
 export async function deleteShow(showId: string): Promise<void> {
-  await call('DELETE /shows/:id', { id: showId });
-  void applyChange({ subject: 'shows', showId });
+  await call('DELETE /shows/:id', { id: showId }, WITHOUT_WAITING);
 }

@@ -8,11 +8,11 @@ import type {
 } from '@crew/core/templates/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/api';
-import { applyChange } from '@/lib/queries/changes';
+import { declareQuery } from '@/lib/queries/declaration';
 import { WHOLE_TOUR } from '@/lib/tours';
 
 export const templatesQuery: UseQueryOptions<Template[]> = {
-  queryKey: ['templates'],
+  ...declareQuery(['templates'], { subjects: ['templates'], version: 1 }),
   queryFn: () => fetchAll('GET /templates'),
 };
 
@@ -22,12 +22,10 @@ export function fetchTemplate(templateId: string): Promise<FullTemplate> {
 
 export async function saveTemplate(input: TemplateInput): Promise<void> {
   await call('POST /templates', { body: input });
-  await applyChange({ subject: 'templates' });
 }
 
 export async function deleteTemplate(templateId: string): Promise<void> {
   await call('DELETE /templates/:id', { id: templateId });
-  void applyChange({ subject: 'templates' });
 }
 
 export async function previewTemplate(templateId: string, showIds: string[]): Promise<TemplatePreview[]> {
@@ -35,8 +33,6 @@ export async function previewTemplate(templateId: string, showIds: string[]): Pr
     .items;
 }
 
-export async function applyTemplate(templateId: string, input: TemplateUseInput): Promise<ImportResult> {
-  const result = await call('POST /templates/:id/uses', { id: templateId, body: input }, WHOLE_TOUR);
-  for (const subject of ['schedule', 'crew'] as const) void applyChange({ subject });
-  return result;
+export function applyTemplate(templateId: string, input: TemplateUseInput): Promise<ImportResult> {
+  return call('POST /templates/:id/uses', { id: templateId, body: input }, WHOLE_TOUR);
 }

@@ -10,24 +10,27 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
-import { call, fetchAll, itemsOf, pagedQuery, type PagedQuery } from '@/lib/api';
+import { call, fetchAll, itemsOf, pagedQuery, WITHOUT_WAITING, type PagedQuery } from '@/lib/api';
 import { useOnline } from '@/lib/connection';
-import { queryClient, startingFrom } from '@/lib/queries';
-import { applyChange } from '@/lib/queries/changes';
+import { keepData, queryClient, startingFrom } from '@/lib/queries';
+import { declareQuery } from '@/lib/queries/declaration';
 
 const SEARCH_DELAY_MS = 250;
 
 type VenuePages = InfiniteData<Page<Venue>>;
 
 export function venuesQuery(search = ''): PagedQuery<Venue> {
-  const query = pagedQuery(['venues', 'list', search], 'GET /venues', { query: { search } });
-  return search ? { ...query, meta: { persist: false }, gcTime: 60_000 } : query;
+  const query = pagedQuery(
+    declareQuery(['venues', 'list', search], { subjects: ['venues'], version: search ? null : 1 }),
+    'GET /venues',
+    { query: { search } },
+  );
+  return search ? { ...query, gcTime: 60_000 } : query;
 }
 
 export const allVenuesQuery: UseQueryOptions<Venue[]> = {
-  queryKey: ['venues', 'all'],
+  ...declareQuery(['venues', 'all'], { subjects: ['venues'], version: null }),
   queryFn: () => fetchAll('GET /venues'),
-  meta: { persist: false },
 };
 
 /** Venues that match what is being typed. Without a connection it searches those on the device. */
@@ -52,35 +55,38 @@ export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages
 export function venueQuery(venueId: string): UseQueryOptions<Venue> {
   const list = queryClient.getQueryState<VenuePages>(venuesQuery().queryKey);
   return {
-    ...startingFrom(['venues', venueId], () => itemsOf(list?.data).find(({ id }) => id === venueId)),
+    ...startingFrom(declareQuery(['venues', venueId], { subjects: ['venues'], version: 1 }), () =>
+      itemsOf(list?.data).find(({ id }) => id === venueId),
+    ),
     queryFn: () => call('GET /venues/:id', { id: venueId }),
   };
 }
 
 export function venueNotesQuery(venueId: string): PagedQuery<VenueNote> {
-  return pagedQuery(['venue-notes', venueId], 'GET /venues/:id/notes', { id: venueId });
+  return pagedQuery(
+    declareQuery(['venue-notes', venueId], { subjects: ['venue-notes', 'shows', 'crew'], version: 1 }),
+    'GET /venues/:id/notes',
+    { id: venueId },
+  );
 }
 
 function keepVenue(venue: Venue): Venue {
-  queryClient.setQueryData(['venues', venue.id], venue);
-  void applyChange({ subject: 'venues' });
+  keepData(venueQuery(venue.id), venue);
   return venue;
 }
 
 export async function createVenue(input: NewVenueInput): Promise<Venue> {
-  return keepVenue(await call('POST /venues', { body: input }));
+  return keepVenue(await call('POST /venues', { body: input }, WITHOUT_WAITING));
 }
 
 export async function editVenue(venueId: string, patch: VenuePatch): Promise<Venue> {
-  return keepVenue(await call('PATCH /venues/:id', { id: venueId, body: patch }));
+  return keepVenue(await call('PATCH /venues/:id', { id: venueId, body: patch }, WITHOUT_WAITING));
 }
 
 export async function addVenueNote(venueId: string, input: VenueNoteInput): Promise<void> {
   await call('POST /venues/:id/notes', { id: venueId, body: input });
-  await applyChange({ subject: 'venue-notes' });
 }
 
 export async function deleteVenueNote(noteId: string): Promise<void> {
   await call('DELETE /venue-notes/:id', { id: noteId });
-  await applyChange({ subject: 'venue-notes' });
 }

@@ -6,16 +6,16 @@ import { QueryState } from '@/components/QueryState';
 import { useColors } from '@/constants/theme';
 import type { ShowFile } from '@/lib/files';
 import { downloadFile } from '@/lib/files/downloads';
+import { declareQuery, TRANSIENT } from '@/lib/queries/declaration';
 import { Unreadable } from './Unreadable';
 
 export function PdfPreview({ file }: { file: ShowFile }): ReactElement {
   const colors = useColors();
   const [broken, setBroken] = useState(false);
   const copy = useQuery({
-    queryKey: ['file-copy', file.id],
+    ...declareQuery(['file-copy', file.id], TRANSIENT),
     queryFn: () => downloadFile(file),
     gcTime: 0,
-    meta: { persist: false },
   });
   if (broken) return <Unreadable />;
   return (

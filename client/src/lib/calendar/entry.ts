@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { getCalendarPermissions, requestCalendarPermissions } from 'expo-calendar';
+import { declareQuery, TRANSIENT } from '@/lib/queries/declaration';
 import { addEvent, linksQuery } from './events';
 import type { UseCalendarEntry } from './types';
 
@@ -7,10 +8,9 @@ export const useCalendarEntry: UseCalendarEntry = (show, item) => {
   const links = useQuery(linksQuery);
   // Read again on coming back to the front, which is how the device's settings are left.
   const permission = useQuery({
-    queryKey: ['calendar-permission'],
+    ...declareQuery(['calendar-permission'], TRANSIENT),
     queryFn: () => getCalendarPermissions(),
     staleTime: 0,
-    meta: { persist: false },
   });
   const added = links.data?.some((link) => link.itemId === item.id);
 

@@ -6,6 +6,7 @@ import type { Venue } from '@crew/core/venues/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { ExpoCalendarEvent, getCalendarPermissions } from 'expo-calendar';
 import { queryClient } from '@/lib/queries';
+import { declareQuery, TRANSIENT } from '@/lib/queries/declaration';
 import { accountStorage } from '@/lib/storage';
 import { venueQuery } from '@/lib/venues';
 import { chosenCalendar } from './chosen-calendar';
@@ -28,9 +29,8 @@ async function readLinks(): Promise<CalendarLink[]> {
 }
 
 export const linksQuery = queryOptions({
-  queryKey: ['calendar-links'],
+  ...declareQuery(['calendar-links'], TRANSIENT),
   queryFn: readLinks,
-  meta: { persist: false },
 });
 
 function detailsOf(show: Show, item: ScheduleItem): EventDetails {

@@ -1,20 +1,18 @@
 import { queryOptions } from '@tanstack/react-query';
 import { call } from '@/lib/api';
-import { queryClient } from '@/lib/queries';
+import { declareQuery } from '@/lib/queries/declaration';
 
 export const feedQuery = queryOptions({
-  queryKey: ['calendar-feed'],
+  ...declareQuery(['calendar-feed'], { subjects: ['calendar-feed'], version: 1 }),
   queryFn: () => call('GET /calendar-feed'),
 });
 
 /** Resolves to the new address. Any earlier one stops working. */
 export async function replaceFeed(): Promise<string> {
   const { url } = await call('POST /calendar-feed');
-  await queryClient.invalidateQueries({ queryKey: feedQuery.queryKey });
   return url;
 }
 
 export async function endFeed(): Promise<void> {
   await call('DELETE /calendar-feed');
-  await queryClient.invalidateQueries({ queryKey: feedQuery.queryKey });
 }

@@ -3,7 +3,7 @@ import { FILE_LINK_MINUTES, type FileAsset } from '@crew/core/files/schemas';
 import { MINUTE_MS } from '@crew/core/time/dates';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchText, pagedQuery, type PagedQuery } from '@/lib/api';
-import { applyChange } from '@/lib/queries/changes';
+import { declareQuery, TRANSIENT } from '@/lib/queries/declaration';
 import { serverUrl } from '@/lib/session/server-address';
 
 /** What it takes to show or fetch a file. A message carries this much. */
@@ -13,7 +13,11 @@ export type ShowFile = FileSummary & Pick<FileAsset, 'showId'>;
 const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
 
 export function filesQuery(showId: string): PagedQuery<FileAsset> {
-  return pagedQuery(['files', showId], 'GET /shows/:id/files', { id: showId });
+  return pagedQuery(
+    declareQuery(['files', showId], { showId, subjects: ['files'], version: 1 }),
+    'GET /shows/:id/files',
+    { id: showId },
+  );
 }
 
 /** An address that gives the file without a header. */
@@ -21,28 +25,25 @@ export async function linkTo(fileId: string): Promise<string> {
   return serverUrl() + (await call('POST /files/:id/links', { id: fileId })).path;
 }
 
-// Not under 'files', or every upload would load every picture again.
+// It does not depend on 'files', or every upload would load every picture again.
 export function fileLinkQuery(fileId: string): UseQueryOptions<string> {
   return {
-    queryKey: ['file-link', fileId],
+    ...declareQuery(['file-link', fileId], TRANSIENT),
     queryFn: () => linkTo(fileId),
     staleTime: LINK_REUSE_MS,
     gcTime: LINK_REUSE_MS,
-    meta: { persist: false },
   };
 }
 
 export function fileTextQuery({ id, sizeBytes }: FileSummary): UseQueryOptions<string> {
   const headers = sizeBytes > TEXT_PREVIEW_BYTES ? { Range: `bytes=0-${TEXT_PREVIEW_BYTES - 1}` } : {};
   return {
-    queryKey: ['file-text', id],
+    ...declareQuery(['file-text', id], TRANSIENT),
     queryFn: () => fetchText('GET /files/:id/content', { id }, { headers }),
     gcTime: 0,
-    meta: { persist: false },
   };
 }
 
-export async function deleteFile({ id, showId }: FileAsset): Promise<void> {
+export async function deleteFile({ id }: FileAsset): Promise<void> {
   await call('DELETE /files/:id', { id });
-  await applyChange({ subject: 'files', showId });
 }

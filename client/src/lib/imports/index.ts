@@ -6,9 +6,8 @@ import {
   type ImportResult,
   type Preview,
 } from '@crew/core/sheets/schemas';
-import { call } from '@/lib/api';
+import { call, WITHOUT_WAITING } from '@/lib/api';
 import type { PickedFile } from '@/lib/pickers/picked-file';
-import { applyChange } from '@/lib/queries/changes';
 import { formOfFile, formOfText } from './form';
 
 const READ_TIMEOUT_MS = 60_000;
@@ -28,11 +27,6 @@ export async function previewSheet(showId: string, source: SheetSource, assume?:
   );
 }
 
-export async function importRows(showId: string, input: ImportInput): Promise<ImportResult> {
-  try {
-    return await call('POST /shows/:id/schedule-imports', { id: showId, body: input });
-  } finally {
-    // Also after a conflict, so that the preview is redrawn against the schedule as it now stands.
-    for (const subject of ['schedule', 'crew'] as const) void applyChange({ subject, showId });
-  }
+export function importRows(showId: string, input: ImportInput): Promise<ImportResult> {
+  return call('POST /shows/:id/schedule-imports', { id: showId, body: input }, WITHOUT_WAITING);
 }

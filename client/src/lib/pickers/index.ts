@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { queryClient } from '@/lib/queries';
+import { keepData } from '@/lib/queries';
+import { declareQuery, TRANSIENT, type DeclaredQuery } from '@/lib/queries/declaration';
 import { pickerHost } from './host';
 import type { PickedFile } from './picked-file';
 import type { PhotoSource } from './types';
 
-const permissionKey = (source: PhotoSource): string[] => ['photo-permission', source];
+const refusalOf = (source: PhotoSource): DeclaredQuery =>
+  declareQuery(['photo-permission', source], TRANSIENT);
 
 /** Empty when the person cancels. */
 export async function pickDocuments({ multiple = true } = {}): Promise<PickedFile[]> {
@@ -17,7 +19,7 @@ export async function pickDocuments({ multiple = true } = {}): Promise<PickedFil
 
 export async function pickPhotos(source: PhotoSource): Promise<PickedFile[] | 'refused'> {
   if (!(await pickerHost.askPermission(source))) {
-    queryClient.setQueryData(permissionKey(source), true);
+    keepData(refusalOf(source), true);
     return 'refused';
   }
   await pickerHost.menuClosed();
@@ -34,10 +36,9 @@ export async function pickPhotos(source: PhotoSource): Promise<PickedFile[] | 'r
 /** Read again on coming back to the front, which is how the device's settings are left. */
 export function usePhotoSource(source: PhotoSource): 'offered' | 'refused' | 'absent' {
   const { data: refused } = useQuery({
-    queryKey: permissionKey(source),
+    ...refusalOf(source),
     queryFn: () => pickerHost.isRefused(source),
     staleTime: 0,
-    meta: { persist: false },
   });
   if (!pickerHost.photoSources.includes(source)) return 'absent';
   return refused ? 'refused' : 'offered';

@@ -1,15 +1,12 @@
-import type { Changed } from '@crew/core/changes';
-import type { Show } from '@crew/core/shows/schemas';
+import { CHANGES_HEADER, type Changed } from '@crew/core/changes';
 import { notifyManager, type Query } from '@tanstack/react-query';
+import { headerOf, type Reply } from '@/lib/answer';
 import { queryClient } from '.';
+import { dependsOn } from './declaration';
 
 const BURST_MS = 50;
-
-/** The show that a query belongs to: by convention, a known show's id in second place. */
-export function showIdOf({ queryKey: [, id] }: Pick<Query, 'queryKey'>): string | undefined {
-  const isShow = typeof id === 'string' && queryClient.getQueryData<Show>(['shows', id])?.id === id;
-  return isShow ? id : undefined;
-}
+/** A write that is refused with one of these was often made from a screen that was behind. */
+const BEHIND_STATUSES = [404, 409, 422];
 
 const refetchListeners = new Set<() => void>();
 
@@ -26,20 +23,16 @@ export async function refetchWhere(predicate: (query: Query) => boolean): Promis
   await queryClient.invalidateQueries({ predicate });
 }
 
-function isAbout(query: Query, { subject, showId }: Changed): boolean {
-  return query.queryKey[0] === subject && (!showId || (showIdOf(query) ?? showId) === showId);
-}
-
 function isBehind(query: Query): boolean {
   const { isInvalidated, status } = query.state;
   return isInvalidated && status !== 'error' && query.isActive() && !query.isStatic();
 }
 
-/** Resolves once what is on screen has the change, or has failed to load. */
-export async function applyChange(change: Changed): Promise<void> {
-  await refetchWhere((query) => isAbout(query, change));
+/** Resolves once those of the queries that are on screen have been fetched again, or have failed to load. */
+async function refetchAndWait(isStale: (query: Query) => boolean): Promise<void> {
+  await refetchWhere(isStale);
   // The server's own notice of the change cancels a fetch that is still under way, and starts another.
-  const predicate = (query: Query): boolean => isAbout(query, change) && isBehind(query);
+  const predicate = (query: Query): boolean => isStale(query) && isBehind(query);
   while (queryClient.getQueryCache().getAll().some(predicate)) {
     await queryClient.refetchQueries({ predicate }, { cancelRefetch: false });
   }
@@ -47,14 +40,36 @@ export async function applyChange(change: Changed): Promise<void> {
   await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }
 
+let lostAnswer = false;
+
+/** The write may have been made all the same, and its repeat would then publish nothing. */
+export function noteLostAnswer(): void {
+  lostAnswer = true;
+}
+
+/** Applies the changes that a write's answer carries. Resolves once the screen has them, socket or no socket. */
+export async function applyChangesOf(reply: Reply): Promise<void> {
+  const header = headerOf(reply, CHANGES_HEADER);
+  if (header === undefined) return;
+  const changes = JSON.parse(header) as Changed[];
+  const doubtsScreen = lostAnswer || BEHIND_STATUSES.includes(reply.status);
+  lostAnswer = false;
+  if (changes.length === 0 && !doubtsScreen) return;
+  await refetchAndWait(
+    (query) =>
+      changes.some((change) => dependsOn(query, change)) ||
+      (doubtsScreen && query.isActive() && Boolean(query.meta?.subjects.length)),
+  );
+}
+
 let burst: Changed[] = [];
 
-/** For the server's announcements: one write to a whole tour sends one for each of its shows. */
+/** For the socket's notices, of which one write sends several. */
 export function applyChangeSoon(change: Changed): void {
   if (burst.push(change) > 1) return;
   setTimeout(() => {
     const changes = burst;
     burst = [];
-    void refetchWhere((query) => changes.some((each) => isAbout(query, each)));
+    void refetchWhere((query) => changes.some((each) => dependsOn(query, each)));
   }, BURST_MS);
 }

@@ -1,19 +1,21 @@
 import { DAY_MS } from '@crew/core/time/dates';
-import type { Query, QueryKey } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
+import { meQuery } from '@/lib/session/account';
 import { CACHE_PREFIX, type KeyValueStore } from '@/lib/storage';
 import { queryClient } from '.';
 import { cappedStorage } from './capped-storage';
+import { keyAtVersion, type Declaration } from './declaration';
+import { declarationOfFormat1 } from './format-1';
 
-const KEEP_DAYS = 60;
+export const KEEP_DAYS = 60;
 /** Android gives async-storage 6 MB in all, and the outbox needs its share. */
-const COPY_CHARACTERS = 3_000_000;
+export const COPY_CHARACTERS = 3_000_000;
 const SAVE_EVERY_MS = 250;
-/** Raise it when a cached record changes shape. */
-const FORMAT = 1;
 
 interface SavedQuery {
-  format: number;
   queryKey: QueryKey;
+  /** Version 0.1 stored none. */
+  meta?: Declaration;
   data: unknown;
   updatedAt: number;
 }
@@ -25,11 +27,17 @@ export interface DeviceCopy {
 
 const keyOf = (queryHash: string): string => `${CACHE_PREFIX}-${queryHash}`;
 
-const ME_KEY = keyOf('["me"]');
+const ME_KEY = keyOf(hashKey(meQuery.queryKey));
 
 /** Whether there is enough in this storage to open its organisation offline. */
 export async function hasSavedCopy(accountStore: KeyValueStore): Promise<boolean> {
   return (await accountStore.get(ME_KEY).catch(() => undefined)) !== undefined;
+}
+
+function dropEarlierVersions({ queryKey, meta }: Query): void {
+  for (let earlier = 1; earlier < (meta?.version ?? 0); earlier += 1) {
+    queryClient.removeQueries({ queryKey: keyAtVersion(queryKey.slice(0, -1), earlier), exact: true });
+  }
 }
 
 /** Fills the query cache from one account's storage, then saves each query under its own key as it changes. */
@@ -43,16 +51,21 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
   async function restore(): Promise<void> {
     for (const [key, text] of await storage.entries(keyOf(''))) {
       if (!open) return;
-      const { format, queryKey, data, updatedAt } = JSON.parse(text) as SavedQuery;
-      if (format !== FORMAT || Date.now() - updatedAt > KEEP_DAYS * DAY_MS) await storage.remove(key);
-      else queryClient.setQueryData(queryKey, data, { updatedAt });
+      const {
+        queryKey,
+        meta = declarationOfFormat1(queryKey),
+        data,
+        updatedAt,
+      } = JSON.parse(text) as SavedQuery;
+      if (Date.now() - updatedAt > KEEP_DAYS * DAY_MS) await storage.remove(key);
+      else cache.build(queryClient, { queryKey, meta }).setData(data, { updatedAt, manual: true });
     }
   }
 
   function save(query: Query): Promise<void> {
-    const { queryHash, queryKey, state } = query;
+    const { queryHash, queryKey, meta, state } = query;
     if (cache.get(queryHash) !== query || state.data === undefined) return storage.remove(keyOf(queryHash));
-    const saved: SavedQuery = { format: FORMAT, queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+    const saved: SavedQuery = { queryKey, meta, data: state.data, updatedAt: state.dataUpdatedAt };
     return storage.set(keyOf(queryHash), JSON.stringify(saved));
   }
 
@@ -68,7 +81,8 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
     if (!open) return;
     unsubscribe = cache.subscribe((event) => {
       const action = event.type === 'updated' ? event.action.type : event.type;
-      if (event.query.meta?.persist === false || !['success', 'setState', 'removed'].includes(action)) return;
+      if (action === 'success') dropEarlierVersions(event.query as Query);
+      if (!event.query.meta?.version || !['success', 'setState', 'removed'].includes(action)) return;
       changed.set(event.query.queryHash, event.query as Query);
       timer ??= setTimeout(saveChanged, SAVE_EVERY_MS);
     });

@@ -1,12 +1,13 @@
+import type { Page } from '@crew/core/paging';
 import { Refusal } from '@crew/core/refusal';
-import { QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
-
-declare module '@tanstack/react-query' {
-  interface Register {
-    /** `persist: false` keeps a query out of the device's copy. */
-    queryMeta: { persist?: boolean };
-  }
-}
+import {
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+  type Query,
+  type QueryOptions,
+} from '@tanstack/react-query';
+import type { DeclaredQuery } from './declaration';
 
 const FRESH_MS = 30_000;
 
@@ -17,15 +18,16 @@ function empty(query: Pick<Query, 'setState'>): void {
   query.setState({ data: undefined });
 }
 
+/** Whether the server no longer has something, or no longer lets me see it. */
+export function isHidden(error: unknown): boolean {
+  return error instanceof Refusal && (error.status === 403 || error.status === 404);
+}
+
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error, query) {
       // What the server now hides must not linger on screen or on the device.
-      const hidden = error instanceof Refusal && (error.status === 403 || error.status === 404);
-      if (!hidden) return;
-      const [subject, id, ...rest] = query.queryKey;
-      empty(query);
-      if (subject === 'shows' && typeof id === 'string' && rest.length === 0) forgetShow(id);
+      if (isHidden(error)) empty(query);
     },
   }),
   defaultOptions: {
@@ -41,14 +43,44 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
+/** Puts data that came by another way than its own fetch into a query. */
+export function keepData<Data>(
+  declared: QueryOptions<Data> & { queryKey: DeclaredQuery['queryKey'] },
+  data: Data,
+): void {
+  const options = queryClient.defaultQueryOptions(declared);
+  // A query that was read from the device has the declaration that it was stored with.
+  queryClient.getQueryCache().build(queryClient, options).setOptions(options);
+  queryClient.setQueryData(declared.queryKey, data);
+}
+
+/** The shows that some query on this device belongs to. */
+export function heldShowIds(): string[] {
+  const queries = queryClient.getQueryCache().getAll();
+  return [...new Set(queries.flatMap(({ meta }) => meta?.showId ?? []))];
+}
+
+interface Row {
+  id?: string;
+  showId?: string;
+  show?: { id: string };
+}
+
+function listsShow({ meta, state }: Query, showId: string): boolean {
+  const [field, data] = [meta?.showField, state.data as Row[] | InfiniteData<Page<Row>> | undefined];
+  if (!field || !data) return false;
+  const rows = Array.isArray(data) ? data : data.pages.flatMap((page) => page.items);
+  return rows.some((row) => (field === 'show.id' ? row.show?.id : row[field]) === showId);
+}
+
 /** Drops what is held about a show: its own queries, and the lists out of view that name it. */
 export function forgetShow(showId: string): void {
   const cache = queryClient.getQueryCache();
   for (const query of cache.getAll()) {
-    const own = query.queryKey[1] === showId;
+    const own = query.meta?.showId === showId;
     if (query.getObserversCount() > 0) {
       if (own) empty(query);
-    } else if (own || JSON.stringify(query.state.data ?? null).includes(`"${showId}"`)) {
+    } else if (own || listsShow(query, showId)) {
       cache.remove(query);
     }
   }
@@ -56,13 +88,13 @@ export function forgetShow(showId: string): void {
 
 /** Options for a record that starts from a list's copy, so that it opens at once and offline. */
 export function startingFrom<Data>(
-  queryKey: QueryKey,
+  declared: DeclaredQuery,
   listed: () => Data | undefined,
-): { queryKey: QueryKey; initialData: () => Data | undefined; initialDataUpdatedAt: number } {
+): DeclaredQuery & { initialData: () => Data | undefined; initialDataUpdatedAt: number } {
   function initialData(): Data | undefined {
     // It is asked for again whenever the data is gone, and the list may still hold what the server hides.
-    const query = queryClient.getQueryCache().find({ queryKey });
+    const query = queryClient.getQueryCache().find({ queryKey: declared.queryKey });
     return query && emptied.has(query) ? undefined : listed();
   }
-  return { queryKey, initialData, initialDataUpdatedAt: 0 };
+  return { ...declared, initialData, initialDataUpdatedAt: 0 };
 }

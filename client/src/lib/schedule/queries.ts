@@ -1,10 +1,11 @@
 import type { Revision, Schedule, ScheduleView, UnseenChanges } from '@crew/core/schedule/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
+import { declareQuery } from '@/lib/queries/declaration';
 
 export function scheduleQuery(showId: string): UseQueryOptions<Schedule> {
   return {
-    queryKey: ['schedule', showId],
+    ...declareQuery(['schedule', showId], { showId, subjects: ['schedule'], version: 1 }),
     queryFn: () => call('GET /shows/:id/schedule-items', { id: showId }),
   };
 }
@@ -12,7 +13,7 @@ export function scheduleQuery(showId: string): UseQueryOptions<Schedule> {
 /** What has changed since I last looked. */
 export function unseenChangesQuery(showId: string): UseQueryOptions<UnseenChanges> {
   return {
-    queryKey: ['schedule', showId, 'unseen'],
+    ...declareQuery(['schedule', showId, 'unseen'], { showId, subjects: ['schedule'], version: 1 }),
     queryFn: () => call('GET /shows/:id/schedule-changes', { id: showId }),
   };
 }
@@ -20,19 +21,18 @@ export function unseenChangesQuery(showId: string): UseQueryOptions<UnseenChange
 /** Who has seen the schedule as it stands. For production managers. */
 export function scheduleViewsQuery(showId: string): UseQueryOptions<ScheduleView[]> {
   return {
-    queryKey: ['schedule-views', showId],
+    ...declareQuery(['schedule-views', showId], { showId, subjects: ['schedule-views'], version: 1 }),
     queryFn: () => fetchAll('GET /shows/:id/schedule-views', { id: showId }),
   };
 }
 
 export function scheduleHistoryQuery(showId: string): PagedQuery<Revision> {
-  return {
-    ...pagedQuery(['schedule', showId, 'history'], 'GET /shows/:id/schedule-history', {
+  return pagedQuery(
+    declareQuery(['schedule', showId, 'history'], { showId, subjects: ['schedule'], version: null }),
+    'GET /shows/:id/schedule-history',
+    {
       id: showId,
-      query: {
-        limit: 30,
-      },
-    }),
-    meta: { persist: false },
-  };
+      query: { limit: 30 },
+    },
+  );
 }

@@ -9,16 +9,20 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import type { InputOf } from '@/lib/api.types';
 import { queryClient } from '@/lib/queries';
+import { declareQuery } from '@/lib/queries/declaration';
 import { useServerAddress } from './server-address';
 import { setToken } from './store';
 
-export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => call('GET /me') });
+export const meQuery = queryOptions({
+  ...declareQuery(['me'], { subjects: ['me'], version: 1 }),
+  queryFn: () => call('GET /me'),
+});
 
 /** Undefined until a server is known and has answered. */
 export function useInstallation(): Installation | undefined {
   const url = useServerAddress((state) => state.url);
   return useQuery({
-    queryKey: ['installation', url],
+    ...declareQuery(['installation', url], { subjects: [], version: 1 }),
     queryFn: () => call('GET /installation'),
     enabled: url !== '',
   }).data;
@@ -41,8 +45,6 @@ export async function signIn(credentials: InputOf<'POST /auth/sign-in'>['body'])
 export async function renewToken(orgId?: string): Promise<void> {
   adoptToken(await call('POST /auth/renew', { body: { orgId } }));
 }
-
-export const requestToken = (_path: string, _body: object): Promise<void> => renewToken();
 
 export async function refreshMe(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: meQuery.queryKey });

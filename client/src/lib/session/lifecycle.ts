@@ -2,7 +2,7 @@ import { SESSION_DAYS, type Me } from '@crew/core/accounts/schemas';
 import { DAY_MS } from '@crew/core/time/dates';
 import { queryClient } from '@/lib/queries';
 import { deviceStorage } from '@/lib/storage/device';
-import { meQuery, requestToken } from './account';
+import { meQuery, renewToken } from './account';
 import { dropOrganisation, openAccount, resumeOrganisation } from './open-account';
 import { forgetLostOrganisations } from './organisations';
 import { restoreServerUrl } from './server-address';
@@ -22,7 +22,7 @@ function followServer(me: Me): void {
   const overADayOld = claims.exp * 1000 - Date.now() < (SESSION_DAYS - 1) * DAY_MS;
   if (overADayOld || claims.role !== me.member?.role) {
     // The current token still works, and the next answer from /me tries again.
-    requestToken('/auth/renew', {}).catch(() => undefined);
+    renewToken().catch(() => undefined);
   }
 }
 

@@ -5,7 +5,8 @@ import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
 import { createStore } from 'zustand';
 import { call } from '@/lib/api';
-import { queryClient } from '@/lib/queries';
+import { keepData, queryClient } from '@/lib/queries';
+import { declareQuery, type DeclaredQuery } from '@/lib/queries/declaration';
 import { askSocket, getSocket } from '@/lib/socket';
 import { schedule } from '@/lib/timers';
 import { forgetMessages } from './withdrawal';
@@ -33,7 +34,7 @@ interface ThreadState {
 export class LiveThread {
   readonly state = createStore<ThreadState>(() => ({ thread: undefined, error: null }));
   readonly sync: ThreadSync;
-  private readonly copyKey: string[];
+  private readonly copyQuery: DeclaredQuery;
   private readonly socket = getSocket();
   private watchers = 0;
   private readonly arrived: (ThreadChanges | Receipt)[] = [];
@@ -41,7 +42,8 @@ export class LiveThread {
 
   constructor(readonly ref: ThreadRef) {
     const { showId, threadId } = ref;
-    this.copyKey = [COPY_SUBJECT, showId, threadId];
+    // Its own events keep it current.
+    this.copyQuery = declareQuery([COPY_SUBJECT, showId, threadId], { showId, subjects: [], version: 1 });
     this.state.setState({ thread: this.copy });
     this.sync = new ThreadSync({
       transport: {
@@ -102,7 +104,7 @@ export class LiveThread {
   }
 
   private get copy(): Thread | undefined {
-    return queryClient.getQueryData<Thread>(this.copyKey);
+    return queryClient.getQueryData<Thread>(this.copyQuery.queryKey);
   }
 
   private readonly receive = (event: ThreadChanges | Receipt): void => {
@@ -124,7 +126,7 @@ export class LiveThread {
 
   private show(thread: Thread): void {
     this.state.setState({ thread });
-    if (thread.newerThan === null) queryClient.setQueryData(this.copyKey, trimmed(thread, KEPT_MESSAGES));
+    if (thread.newerThan === null) keepData(this.copyQuery, trimmed(thread, KEPT_MESSAGES));
   }
 
   private noteOutcome(error: unknown): void {
@@ -132,6 +134,6 @@ export class LiveThread {
     if (!error || isTemporary(error)) return;
     this.sync.thread = undefined;
     this.state.setState({ thread: undefined });
-    queryClient.removeQueries({ queryKey: this.copyKey });
+    queryClient.removeQueries({ queryKey: this.copyQuery.queryKey });
   }
 }

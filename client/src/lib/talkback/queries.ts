@@ -4,7 +4,8 @@ import { mentionChoices } from '@crew/core/talkback/mentions';
 import type { Confirmation, Mention, Message, Nudge } from '@crew/core/talkback/schemas';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, type PagedQuery } from '@/lib/api';
-import { queryClient } from '@/lib/queries';
+import { keepData, queryClient } from '@/lib/queries';
+import { declareQuery, type DeclaredQuery } from '@/lib/queries/declaration';
 import type { ThreadRef } from './live-thread';
 import { acknowledge, refreshThread } from './threads';
 import { refreshInbox } from './unread';
@@ -13,12 +14,12 @@ type Listed<Item> = Item & { id: string };
 
 /** A paged list whose items have no id of their own. */
 function listQuery<Item>(
-  queryKey: unknown[],
+  declared: DeclaredQuery,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
   idOf: (item: Item) => string,
 ): PagedQuery<Listed<Item>> {
   return {
-    queryKey,
+    ...declared,
     async queryFn({ pageParam }) {
       const page = await fetchPage(pageParam ?? undefined);
       return { ...page, items: page.items.map((item) => ({ ...item, id: idOf(item) })) };
@@ -31,13 +32,13 @@ function listQuery<Item>(
 }
 
 export const inboxQuery = listQuery<InboxThread>(
-  ['inbox', 'threads'],
+  declareQuery(['inbox', 'threads'], { showField: 'showId', subjects: ['inbox', 'shows'], version: 1 }),
   (cursor) => call('GET /inbox', { query: { cursor } }),
   ({ threadId }) => threadId,
 );
 
 export const owedQuery = queryOptions({
-  queryKey: ['inbox', 'owed'],
+  ...declareQuery(['inbox', 'owed'], { showField: 'show.id', subjects: ['inbox', 'shows'], version: 1 }),
   queryFn: () => fetchAll('GET /inbox/owed'),
   staleTime: 0,
 });
@@ -52,35 +53,41 @@ export function searchQuery(q: string, threadId: string | undefined): PagedQuery
   const params = { q, threadId };
   return {
     ...listQuery<MessageInShow>(
-      ['search', params],
+      declareQuery(['search', params], { showField: 'show.id', subjects: ['shows', 'me'], version: null }),
       (cursor) => call('GET /search', { query: { ...params, cursor } }),
       ({ message }) => message.id,
     ),
-    meta: { persist: false },
     gcTime: 0,
   };
 }
 
 export function threadStatusQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadStatus> {
-  return { queryKey: ['inbox', showId], queryFn: () => call('GET /threads/:id', { id: threadId }) };
+  return {
+    ...declareQuery(['inbox', showId], { showId, subjects: ['inbox'], version: 1 }),
+    queryFn: () => call('GET /threads/:id', { id: threadId }),
+  };
 }
 
 export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean): Promise<void> {
   const status = await call(muted ? 'PUT /threads/:id/mute' : 'DELETE /threads/:id/mute', { id: threadId });
-  queryClient.setQueryData(['inbox', showId], status);
+  keepData(threadStatusQuery({ showId, threadId }), status);
   refreshInbox();
 }
 
 export function mentionChoicesQuery({ showId, threadId }: ThreadRef): UseQueryOptions<Mention[]> {
   return {
-    queryKey: ['crew', showId, 'mentions'],
+    ...declareQuery(['crew', showId, 'mentions'], { showId, subjects: ['crew'], version: 1 }),
     queryFn: async () => mentionChoices(await fetchAll('GET /threads/:id/people', { id: threadId })),
   };
 }
 
 export function confirmationsQuery(showId: string, messageId: string): UseQueryOptions<Confirmation[]> {
   return {
-    queryKey: ['confirmations', showId, messageId],
+    ...declareQuery(['confirmations', showId, messageId], {
+      showId,
+      subjects: ['confirmations', 'crew'],
+      version: 1,
+    }),
     queryFn: () => fetchAll('GET /messages/:id/confirmations', { id: messageId }),
     staleTime: 0,
   };
@@ -92,14 +99,18 @@ export function fetchMessage(id: string): Promise<Message> {
 
 export type NudgeOutcome = Nudge & { at: string };
 
+function nudgeOf(showId: string, { id }: Message): DeclaredQuery {
+  return declareQuery(['nudge', showId, id], { showId, subjects: [], version: 1 });
+}
+
 /** The latest nudge that this device made. It is kept, since the server refuses another within a minute. */
 export function lastNudge(showId: string, message: Message): NudgeOutcome | undefined {
-  return queryClient.getQueryData<NudgeOutcome>(['nudge', showId, message.id]);
+  return queryClient.getQueryData<NudgeOutcome>(nudgeOf(showId, message).queryKey);
 }
 
 export async function nudge(showId: string, message: Message): Promise<void> {
   const outcome = await call('POST /messages/:id/nudges', { id: message.id });
-  queryClient.setQueryData(['nudge', showId, message.id], { ...outcome, at: new Date().toISOString() });
+  keepData(nudgeOf(showId, message), { ...outcome, at: new Date().toISOString() });
 }
 
 export async function setPinned(message: Message, pinned: boolean): Promise<void> {

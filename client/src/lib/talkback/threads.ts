@@ -3,6 +3,7 @@ import { findMessage, type Thread } from '@crew/core/talkback/thread';
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useLayoutEffect, useState } from 'react';
 import { queryClient } from '@/lib/queries';
+import { declareQuery } from '@/lib/queries/declaration';
 import { COPY_SUBJECT, LiveThread, type ThreadRef } from './live-thread';
 
 const held = new Map<string, { live: LiveThread; holders: number }>();
@@ -63,9 +64,8 @@ export function threadCopyQuery({ showId, threadId }: ThreadRef): FetchQueryOpti
     if (error) throw error;
   }
   return {
-    queryKey: ['thread-fetched', showId],
+    ...declareQuery(['thread-fetched', showId], { showId, subjects: [], version: null }),
     queryFn: () => whileHeld({ showId, threadId }, catchUp).then(() => null),
-    meta: { persist: false },
   };
 }
 

@@ -2,9 +2,10 @@ import type { ThreadStatus } from '@crew/core/talkback/inbox';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import { queryClient } from '@/lib/queries';
+import { declareQuery, dependsOn } from '@/lib/queries/declaration';
 
 export const unreadQuery = queryOptions({
-  queryKey: ['inbox', 'unread'],
+  ...declareQuery(['inbox', 'unread'], { showField: 'showId', subjects: ['inbox'], version: 1 }),
   queryFn: async () => (await call('GET /inbox/unread')).items,
 });
 
@@ -20,7 +21,7 @@ export function useUnreadCount(showId?: string): number {
 
 /** Asks again for the badges, and for the inbox if it is open. */
 export function refreshInbox(): void {
-  void queryClient.invalidateQueries({ queryKey: ['inbox'] });
+  void queryClient.invalidateQueries({ predicate: (query) => dependsOn(query, { subject: 'inbox' }) });
 }
 
 /** Clears a thread's badge without waiting for the server, which may be out of reach. */

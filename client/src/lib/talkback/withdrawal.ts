@@ -2,23 +2,21 @@ import type { Page } from '@crew/core/paging';
 import { SHOW_IDS_LIMIT } from '@crew/core/shows/schemas';
 import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
 import type { Message } from '@crew/core/talkback/schemas';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { fetchAll } from '@/lib/api';
 import { dismissNotifications } from '@/lib/notifications';
 import { notifier } from '@/lib/notifications/notifier';
 import type { Target } from '@/lib/notifications/types';
 import { queryClient } from '@/lib/queries';
 import { refetchWhere } from '@/lib/queries/changes';
+import { dependsOn } from '@/lib/queries/declaration';
+import { inboxQuery, owedQuery } from './queries';
 
-function changeItems<Item>(queryKey: string[], change: (items: Item[]) => Item[]): void {
+function changeItems<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]): void {
   queryClient.setQueriesData<InfiniteData<Page<Item>>>(
     { queryKey },
     (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) },
   );
-}
-
-export function refreshSearch(): void {
-  void refetchWhere(({ queryKey }) => queryKey[0] === 'search');
 }
 
 /** Takes deleted messages out of everything outside their thread, without waiting for the server. */
@@ -29,11 +27,11 @@ export function forgetMessages(ids: string[]): void {
     items.filter(({ message }) => !isDeleted(message));
   dismissNotifications((id, { messageId = id }) => ids.includes(messageId));
   changeItems(['search'], remaining);
-  changeItems<InboxThread>(['inbox', 'threads'], (threads) =>
+  changeItems<InboxThread>(inboxQuery.queryKey, (threads) =>
     threads.map((thread) => (isDeleted(thread.lastMessage) ? { ...thread, lastMessage: null } : thread)),
   );
-  queryClient.setQueryData<MessageInShow[]>(['inbox', 'owed'], (owed) => owed && remaining(owed));
-  void refetchWhere(({ queryKey: [subject] }) => subject === 'search' || subject === 'inbox');
+  queryClient.setQueryData(owedQuery.queryKey, (owed) => owed && remaining(owed));
+  void refetchWhere((query) => query.queryKey[0] === 'search' || dependsOn(query, { subject: 'inbox' }));
 }
 
 /** Takes down the notifications of shows that can no longer be opened. Answers with the rest. */

@@ -8,26 +8,29 @@ import type {
 } from '@crew/core/timesheets/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, pagedQuery, type PagedQuery } from '@/lib/api';
-import { applyChange } from '@/lib/queries/changes';
+import { declareQuery } from '@/lib/queries/declaration';
 
 export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>): PagedQuery<TimeEntry> {
-  return pagedQuery(['time-entries', 'list', filter], 'GET /time-entries', { query: filter });
+  return pagedQuery(
+    declareQuery(['time-entries', 'list', filter], { subjects: ['time-entries', 'shows'], version: 1 }),
+    'GET /time-entries',
+    { query: filter },
+  );
 }
 
 export function timeTotalsQuery(period: Pick<TotalsQuery, 'from' | 'to'>): UseQueryOptions<TimeTotal[]> {
   return {
-    queryKey: ['time-entries', 'totals', period],
+    ...declareQuery(['time-entries', 'totals', period], { subjects: ['time-entries', 'shows'], version: 1 }),
     queryFn: () => fetchAll('GET /time-totals', { query: period }),
   };
 }
 
 /** All of them, latest first, so that hours for any can be logged offline. */
 export function workedShowsQuery(): UseQueryOptions<WorkedShow[]> {
-  return { queryKey: ['shows', 'worked'], queryFn: () => fetchAll('GET /worked-shows') };
-}
-
-export function refreshTimeEntries(): Promise<void> {
-  return applyChange({ subject: 'time-entries' });
+  return {
+    ...declareQuery(['shows', 'worked'], { showField: 'id', subjects: ['shows'], version: 1 }),
+    queryFn: () => fetchAll('GET /worked-shows'),
+  };
 }
 
 /** Applies only to the values in `entry`. Refused or not, the lists then show how it stands. */
@@ -35,9 +38,9 @@ export function reviewEntry(entry: TimeEntry, review: Omit<ReviewInput, 'version
   return call('POST /time-entries/:id/review', {
     id: entry.id,
     body: { ...review, version: entry.version },
-  }).finally(refreshTimeEntries);
+  });
 }
 
 export async function deleteEntry(entryId: string): Promise<void> {
-  await call('DELETE /time-entries/:id', { id: entryId }).finally(refreshTimeEntries);
+  await call('DELETE /time-entries/:id', { id: entryId });
 }

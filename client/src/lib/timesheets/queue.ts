@@ -2,7 +2,6 @@ import { pick } from '@crew/core/edits';
 import type { TimeEntryInput, TimeEntryValues, WorkedDay } from '@crew/core/timesheets/schemas';
 import { call } from '@/lib/api';
 import { defineQueue } from '@/lib/outbox';
-import { refreshTimeEntries } from './queries';
 
 export interface QueuedHours {
   /** The saved entry that this edits, or null for a new one. */
@@ -33,7 +32,5 @@ export const hoursQueue = defineQueue<QueuedHours>({
     await (hours.entryId
       ? sendEdit(hours.entryId, hours)
       : call('POST /time-entries', { body: { ...hours.input, workedOn: hours.show } }));
-    // The waiting row stays until the saved one is there to take its place.
-    await refreshTimeEntries();
   },
 });

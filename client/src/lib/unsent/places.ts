@@ -1,7 +1,7 @@
 import type { Me } from '@crew/core/accounts/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
-import { queryClient } from '@/lib/queries';
+import { heldShows } from '@/lib/shows';
 import { storageOf } from '@/lib/storage';
 import { UNSENT_PLACES_KEY } from '@/lib/storage/keys';
 
@@ -17,9 +17,7 @@ export interface Places {
 /** The open organisation's shows that are on this device, by their ids and those of their threads. */
 export function showsOnDevice(): Map<string, Show> {
   const shows = new Map<string, Show>();
-  for (const [[, id], show] of queryClient.getQueriesData<Show>({ queryKey: ['shows'] })) {
-    if (id && show && show.id === id) shows.set(show.id, show).set(show.threadId, show);
-  }
+  for (const show of heldShows()) shows.set(show.id, show).set(show.threadId, show);
   return shows;
 }
 

@@ -1,15 +1,13 @@
 import type { FileAsset } from '@crew/core/files/schemas';
 import { FILE_LIMIT_BYTES, FILE_TOO_LARGE, formatSize } from '@crew/core/files/size';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
-import type { Page } from '@crew/core/paging';
 import { isTemporary } from '@crew/core/refusal';
-import { api } from '@/lib/api';
+import { call } from '@/lib/api';
 import { deleteFile } from '@/lib/files';
 import { newId } from '@/lib/ids';
 import { defineQueue } from '@/lib/outbox';
 import { messageOf, showToast } from '@/lib/overlays';
 import type { PickedFile } from '@/lib/pickers/picked-file';
-import { applyChange } from '@/lib/queries/changes';
 import { accountScope } from '@/lib/storage';
 import { postFile } from '@/lib/talkback/outgoing';
 import { keptFiles } from './kept-files';
@@ -42,8 +40,6 @@ export const uploadQueue = defineQueue<Upload>({
     const file = uploaded.get(keyOf(upload)) ?? (await sendUpload(upload));
     if (accountScope() !== upload.scope) throw new Error('The account changed during the upload.');
     if (upload.threadId) await postToThread(upload, upload.threadId, file);
-    // Awaited, so that the list has the file before its waiting row goes.
-    await applyChange({ subject: 'files', showId: upload.showId });
   },
   release(upload) {
     stopSending(keyOf(upload));
@@ -92,7 +88,7 @@ export function retryUpload({ id }: WaitingUpload): Promise<void> {
 
 /** A file for a thread is unfinished until its message is posted. */
 async function deleteUnfinished({ showId, threadId, clientId }: Upload): Promise<void> {
-  const { items } = await api.get<Page<FileAsset>>(`/shows/${showId}/files`);
+  const { items } = await call('GET /shows/:id/files', { id: showId });
   const unfinished = items.find(
     (file) => file.clientId === clientId && (threadId || file.status !== 'ready'),
   );

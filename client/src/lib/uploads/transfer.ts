@@ -3,6 +3,7 @@ import { Refusal } from '@crew/core/refusal';
 import { File, UploadType } from 'expo-file-system';
 import { readAnswer } from '@/lib/answer';
 import { addressOf, authHeaders, heed } from '@/lib/api';
+import { applyChangesOf } from '@/lib/queries/changes';
 import type { Transfer } from './transfer.types';
 
 export const transfer: Transfer = async (target, { source, mimeType }, { signal, onProgress }) => {
@@ -15,6 +16,7 @@ export const transfer: Transfer = async (target, { source, mimeType }, { signal,
     onProgress: ({ bytesSent }) => onProgress(bytesSent),
   });
   const answer = readAnswer('post', reply);
+  await applyChangesOf(reply);
   if (answer instanceof Refusal) throw heed(answer);
   return fileAssetSchema.parse(answer);
 };

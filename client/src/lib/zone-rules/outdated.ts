@@ -1,6 +1,5 @@
 import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
 import { queryClient } from '@/lib/queries';
-import { showIdOf } from '@/lib/queries/changes';
 import { accountScope, CACHE_PREFIX } from '@/lib/storage';
 import { deviceStorage } from '@/lib/storage/device';
 
@@ -10,9 +9,9 @@ type IsOutdated = (json: string) => boolean;
 function resetOpenCopy(isOutdated: IsOutdated): void {
   const queries = queryClient.getQueryCache().getAll();
   const outdated = new Set(queries.filter(({ state }) => isOutdated(JSON.stringify(state.data ?? null))));
-  const showIds = new Set<unknown>([...outdated].flatMap((query) => showIdOf(query) ?? []));
+  const showIds = new Set<unknown>([...outdated].flatMap(({ meta }) => meta?.showId ?? []));
   void queryClient.resetQueries({
-    predicate: (query) => outdated.has(query) || showIds.has(query.queryKey[1]),
+    predicate: (query) => outdated.has(query) || showIds.has(query.meta?.showId),
   });
 }
 

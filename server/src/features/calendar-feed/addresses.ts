@@ -2,10 +2,16 @@ import { createHash, randomBytes } from 'node:crypto';
 import { notFound } from '@crew/core/refusal';
 import type { CalendarFeedStatus } from '@crew/core/schedule/schemas';
 import type { Viewer } from '../../access/actor';
+import { publish } from '../../realtime/publish';
+import { rooms } from '../../realtime/signals';
 import type { Db, Tx } from '../../store/store';
 
 // Only the digest is stored, so a copy of the database opens nobody's feed.
 const digestOf = (secret: string): string => createHash('sha256').update(secret).digest('hex');
+
+function publishFeed(tx: Tx, room: string): void {
+  publish(tx, [room], { subject: 'calendar-feed' });
+}
 
 /** Answers with the new secret. The earlier one stops working. */
 export async function replaceSecret(tx: Tx, memberId: string): Promise<string> {
@@ -16,17 +22,20 @@ export async function replaceSecret(tx: Tx, memberId: string): Promise<string> {
     .values({ memberId, ...feed })
     .onConflict((conflict) => conflict.column('memberId').doUpdateSet(feed))
     .execute();
+  publishFeed(tx, rooms.member(memberId));
   return secret;
 }
 
 export async function endFeed(tx: Tx, memberId: string): Promise<void> {
   await tx.db.deleteFrom('calendarFeeds').where('memberId', '=', memberId).execute();
+  publishFeed(tx, rooms.member(memberId));
 }
 
 /** Ends an account's feeds, in all its organisations. */
 export async function endFeedsOf(tx: Tx, userId: string): Promise<void> {
   const memberIds = tx.db.selectFrom('members').select('id').where('userId', '=', userId);
   await tx.db.deleteFrom('calendarFeeds').where('memberId', 'in', memberIds).execute();
+  publishFeed(tx, rooms.user(userId));
 }
 
 export async function readFeedStatus(db: Db, memberId: string): Promise<CalendarFeedStatus> {

@@ -7,17 +7,16 @@ import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
 import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/lib/notifications';
 import { notifier } from '@/lib/notifications/notifier';
 import type { Target } from '@/lib/notifications/types';
-import { getOutbox } from '@/lib/outbox';
 import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/overlays';
 import { getSocket } from '@/lib/socket';
 import { keepInboxCopy } from '@/lib/talkback/queries';
 import { refreshThread } from '@/lib/talkback/threads';
 import { refreshInbox } from '@/lib/talkback/unread';
-import { dismissLostShows, forgetMessages, refreshSearch } from '@/lib/talkback/withdrawal';
+import { dismissLostShows, forgetMessages } from '@/lib/talkback/withdrawal';
 
 const REFRESH_EVERY_MS = 2_000;
 
-/** Sends what is queued, raises notifications, and keeps badges and the threads not on screen current. */
+/** Raises notifications, and keeps badges and the threads not on screen current. */
 export function TalkbackBackground(): null {
   const navigation = useNavigation();
   const showsByThread = useRef(new Map<string, string | undefined>());
@@ -31,7 +30,6 @@ export function TalkbackBackground(): null {
   const keepInboxCopySoon = useDebouncedCallback(keepInboxCopy, REFRESH_EVERY_MS);
 
   const forgetLostShowsSoon = useThrottledCallback(() => {
-    refreshSearch();
     // Reconnecting tries again.
     dismissLostShows().catch(() => undefined);
   }, REFRESH_EVERY_MS);
@@ -81,7 +79,6 @@ export function TalkbackBackground(): null {
       );
     }
 
-    getOutbox();
     const socket = getSocket();
     socket.on('notification', onNotification).on('unread', onChanged).on('withdrawn', onWithdrawn);
     socket.on('connect', onConnect).on('changed', onShowsChanged);

@@ -13,7 +13,6 @@ import { useBreakpoints } from '@/constants/layout';
 import { useLeaveGuard } from '@/lib/leave-guard';
 import { askToDelete, showFailure } from '@/lib/overlays';
 import { createPlot, deletePlot, savePlot } from '@/lib/plots';
-import { applyChange } from '@/lib/queries/changes';
 import { Board } from './Board';
 import { DragSurface } from './DragSurface';
 import { Inspector } from './Inspector';
@@ -39,8 +38,6 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
     mutationFn: (sent: { content: PlotContent; version: number }) =>
       savePlot(plot.id, { ...sent.content, version: sent.version }),
     onSuccess: ({ version }, sent) => dispatch({ type: 'saved', content: sent.content, version }),
-    // A conflict may be the first news of the other save.
-    onError: () => applyChange({ subject: 'plots', showId: plot.showId }),
   });
   const overtaken = plot.version > draft.version && !save.isPending;
   if (overtaken && !unsaved) dispatch({ type: 'load', plot });

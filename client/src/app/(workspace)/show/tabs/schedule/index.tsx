@@ -39,7 +39,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const editable = useOnline() && managing;
   const [sheet, setSheet] = useState<OpenSheet>();
   const [addedId, setAddedId] = useState<string>();
-  const { offer, undoLast } = useUndo(show.id);
+  const { offer, undoLast } = useUndo();
 
   const openItem = useCallback((item: ScheduleItem) => setSheet({ name: 'item', item }), []);
   const retime = useCallback((item: ScheduleItem) => setSheet({ name: 'retime', item }), []);

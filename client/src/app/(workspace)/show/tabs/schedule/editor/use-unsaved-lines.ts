@@ -3,6 +3,7 @@ import type { ClockTime } from '@crew/core/time/clock';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { queryClient } from '@/lib/queries';
+import { declareQuery, TRANSIENT } from '@/lib/queries/declaration';
 import { addItem } from '@/lib/schedule/edits';
 import { accountStorage } from '@/lib/storage';
 
@@ -25,7 +26,8 @@ export function useUnsavedLines(showId: string, onAdded: (item: ScheduleItem) =>
   const [storage] = useState(accountStorage);
   const prefix = `unsaved-lines/${showId}/`;
   const keyOf = (line: Line): string => prefix + line.input.clientId;
-  const queryKey = ['unsaved-lines', showId];
+  const declared = declareQuery(['unsaved-lines', showId], { ...TRANSIENT, showId });
+  const { queryKey } = declared;
   const held = (): Line[] => queryClient.getQueryData(queryKey) ?? [];
 
   async function readStored(): Promise<Line[]> {
@@ -50,10 +52,9 @@ export function useUnsavedLines(showId: string, onAdded: (item: ScheduleItem) =>
   }
 
   const { data = [] } = useQuery({
-    queryKey,
+    ...declared,
     queryFn: readStored,
     staleTime: 'static',
-    meta: { persist: false },
   });
   const saving = useMutation({
     scope: { id: `quick entry ${showId}` },

@@ -28,7 +28,7 @@ export function useOrder(showId: string, saved: ScheduleItem[]): Order {
   const items = useMemo(() => unsent.reduce(afterMove, saved), [unsent, saved]);
   const { mutate: send } = useMutation({
     scope: { id: `order ${showId}` },
-    mutationFn: ({ itemId, position }: Move) => placeItem(showId, itemId, position),
+    mutationFn: ({ itemId, position }: Move) => placeItem(itemId, position),
     onError: showFailure,
     onSettled: (_result, _error, move) => setUnsent((moves) => moves.filter((other) => other !== move)),
   });

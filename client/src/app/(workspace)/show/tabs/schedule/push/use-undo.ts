@@ -11,12 +11,12 @@ interface Undo {
   undoLast: (() => void) | undefined;
 }
 
-export function useUndo(showId: string): Undo {
+export function useUndo(): Undo {
   const [lastId, setLastId] = useState<string>();
 
   async function undo(shiftId: string): Promise<void> {
     try {
-      await undoPush(showId, shiftId);
+      await undoPush(shiftId);
       setLastId(undefined);
       showToast('Push undone');
     } catch (error) {
