@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { logFault } from '../faults';
@@ -30,7 +31,13 @@ export class PostgresSignals {
   ) {}
 
   async connect(): Promise<void> {
-    const client = new pg.Client({ ...this.config, application_name: CHANNEL, query_timeout: CHECK_MS });
+    const client = new pg.Client({
+      ...this.config,
+      application_name: CHANNEL,
+      query_timeout: CHECK_MS,
+      // A silent database would never return the goodbye, which must not keep the process alive.
+      stream: (): Socket => new Socket().unref(),
+    });
     this.client = client;
     let received = '';
     client.on('notification', ({ payload = '' }) => {
@@ -50,10 +57,10 @@ export class PostgresSignals {
     }, CHECK_MS).unref();
   }
 
-  async close(): Promise<void> {
+  close(): void {
     this.closed = true;
     clearTimeout(this.timer);
-    await this.client?.end();
+    void this.client?.end();
   }
 
   private replace(lost: pg.Client | undefined, error?: unknown): void {

@@ -43,7 +43,7 @@ export function openPostgres(connectionString: string, { now, onQuery }: StoreOp
       return subscription.connect();
     },
     async close() {
-      await subscription?.close();
+      subscription?.close();
       await db.destroy();
     },
   };

@@ -4,16 +4,17 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createPostgresDatabase, onPostgres } from '../support/database';
+import { Command, installationForTest } from '../support/process';
 import { serverForTest } from '../support/vitest-server';
 
-/** A server whose database can stop answering, while its connections stay open and new ones are accepted. */
-async function serverBehindRelay() {
+/** A database that can stop answering, while its connections stay open and new ones are accepted. */
+async function databaseBehindRelay() {
   const database = await createPostgresDatabase();
   const url = new URL(database.url);
   const target = { host: url.hostname, port: Number(url.port) };
   const sockets = new Set<Socket>();
   let frozen = false;
-  const relay = createServer({ noDelay: true }, (near) => {
+  const relay = createServer({ noDelay: true, allowHalfOpen: true }, (near) => {
     const far = connect({ ...target, noDelay: true });
     for (const [from, to] of [
       [near, far],
@@ -23,6 +24,7 @@ async function serverBehindRelay() {
       from
         .on('data', (bytes) => to.write(bytes))
         .on('error', () => undefined)
+        .on('end', () => frozen || to.end())
         .on('close', () => to.destroy());
       if (frozen) from.pause();
     }
@@ -33,18 +35,18 @@ async function serverBehindRelay() {
     await database.drop();
   });
   url.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
-  const server = await serverForTest({ env: { DATABASE_URL: url.href } });
   function setFrozen(now: boolean) {
     frozen = now;
     for (const socket of sockets) socket[now ? 'pause' : 'resume']();
   }
-  onTestFinished(() => setFrozen(false));
-  return { server, setFrozen };
+  return { env: { DATABASE_URL: url.href }, setFrozen };
 }
 
 describe.runIf(onPostgres)('PostgreSQL', () => {
   it('that freezes gives 503 to calls, events, handshakes and health, and then the server recovers', async () => {
-    const { server, setFrozen } = await serverBehindRelay();
+    const { env, setFrozen } = await databaseBehindRelay();
+    const server = await serverForTest({ env });
+    onTestFinished(() => setFrozen(false));
     const pm = await server.owner();
     const { threadId } = await pm.createShow();
     const device = await pm.connect();
@@ -70,6 +72,20 @@ describe.runIf(onPostgres)('PostgreSQL', () => {
       expect((await again.ask('message', message)).message).toMatchObject({ position: 1 });
     }, 20_000);
   });
+
+  it.each(['has only just frozen', 'is known to be frozen'])(
+    'that %s holds up no shutdown',
+    async (state) => {
+      const { env, setFrozen } = await databaseBehindRelay();
+      const server = await Command.serve({ ...(await installationForTest()).env, ...env });
+      const pm = await server.owner();
+      await pm.connect();
+
+      setFrozen(true);
+      if (state === 'is known to be frozen') expect((await pm.attempt('GET', '/health')).status).toBe(503);
+      expect(await server.end('SIGTERM')).toBe(0);
+    },
+  );
 
   it('that is busy with a long query is left to finish it', async () => {
     const { context } = await serverForTest();
