@@ -7,6 +7,8 @@ import { checksumOf, CHECKSUMS, listStoredFiles, partNameOf, PARTS, type StoredF
 
 /** Version 0.1.0 had this many migrations, and its archives have no checksums. */
 const MIGRATIONS_BEFORE_CHECKSUMS = 10;
+/** Half a disk sector. */
+const ZEROED_RUN_BYTES = 256;
 
 function notWhole(why: string): Error {
   return new Error(`That file is not a whole Crew Manager backup: ${why}. Nothing was restored`);
@@ -22,12 +24,27 @@ function unpack(archive: string, copy: DataFolder): void {
   if (![copy.database, copy.signingKey, copy.files].every(existsSync)) throw notWhole('a part is missing');
 }
 
+/** The last page of a long text holds nothing that `integrity_check` reads, and no text is saved with zeros in it. */
+function hasZeroedText(database: Database.Database): boolean {
+  const columns = database.prepare<[], { table: string; column: string }>(
+    `select tables.name as "table", columns.name as "column"
+      from pragma_table_list as tables, pragma_table_info(tables.name) as columns
+      where tables.type = 'table' and lower(columns.type) = 'text'`,
+  );
+  const quoted = (name: string): string => `"${name.replaceAll('"', '""')}"`;
+  return columns.all().some(({ table, column }) => {
+    const zeroed = `instr(cast(${quoted(column)} as blob), zeroblob(${ZEROED_RUN_BYTES}))`;
+    return database.prepare(`select 1 from ${quoted(table)} where ${zeroed}`).get();
+  });
+}
+
 function inspectDatabase(path: string): { files: StoredFile[]; migrationCount: number } {
   const database = new Database(path);
   try {
     const isSound =
       database.pragma('integrity_check(1)', { simple: true }) === 'ok' &&
-      !database.prepare('pragma foreign_key_check').get();
+      !database.prepare('pragma foreign_key_check').get() &&
+      !hasZeroedText(database);
     if (isSound) {
       const migrationCount = database.prepare('select name from kysely_migration').all().length;
       return { files: listStoredFiles(database), migrationCount };

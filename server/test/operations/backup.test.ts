@@ -1,6 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { openStore } from '../../src/store/open';
@@ -125,6 +127,23 @@ describe('backup and restore', () => {
     ]);
     const [file] = (await pm.get(`${show}/files`)).items;
     expect(await pm.get(`/files/${file.id}/content`)).toBe('1 Kick\n2 Snare\n');
+  });
+
+  it('refuse an archive of version 0.1.0 in which the last page of a long message is zeroed', async () => {
+    const { dataDir: unpacked } = await installationForTest();
+    execFileSync('tar', ['-x'], { cwd: unpacked, input: firstRelease() });
+    const database = new Database(join(unpacked, 'crew.sqlite'));
+    database.prepare('update messages set body = ?').run(`${'Rider '.repeat(1_600)}The end`);
+    database.close();
+    const whole = execFileSync('tar', ['-c', 'crew.sqlite', 'signing.key', 'files'], { cwd: unpacked });
+    const end = whole.indexOf('The end');
+    const page = end - ((end - whole.indexOf('SQLite format 3')) % 4_096);
+
+    const archive = join(unpacked, 'crew.tar');
+    const { env } = await installationForTest();
+    await expectRefused(archive, zeroed(whole, page, 4_096), env, 'its database is damaged');
+    writeFileSync(archive, whole);
+    expect(await Command.run(env, 'restore', archive)).toMatchObject({ code: 0 });
   });
 });
 

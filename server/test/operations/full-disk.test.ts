@@ -69,6 +69,28 @@ describe.runIf(canMount)('on a disk of 80 MB', () => {
     };
   }
 
+  it.each(['SIGTERM', 'SIGKILL'] as const)(
+    'that is full, the server starts again after %s',
+    async (signal) => {
+      const { env, dataDir } = await installationForTest();
+      const first = await Command.serve(env);
+      const owner = await first.owner();
+      const show = await owner.createShow();
+      const { body: file } = await owner.upload(`/shows/${show.id}/files`, 'mix.wav', Buffer.alloc(5 * MB));
+      await first.end(signal);
+
+      const copyThenFill = `mount -t tmpfs -o size=80m disk "$DATA_DIR" && cp -R "$SOURCE/." "$DATA_DIR" &&
+      ! cat /dev/zero > "$DATA_DIR/filler" && exec "$@"`;
+      const onFullDisk = { ...env, SOURCE: dataDir, DATA_DIR: (await installationForTest()).dataDir };
+      const server = await Command.serve(onFullDisk, [], [...PRIVATE_MOUNTS, 'sh', '-c', copyThenFill, 'sh']);
+      const pm = server.as(owner);
+      expect((await pm.attempt('GET', '/health')).status).toBe(507);
+      await pm.post('/auth/sign-in', { email: pm.email, password: PASSWORD });
+      await pm.delete(`/files/${file.id}`);
+      expect(await pm.get('/health')).toMatchObject({ ready: true });
+    },
+  );
+
   it('uploads stop while there is still room for talkback', async () => {
     const { pm, path, send } = await onSmallDisk();
     const unstated = openUpload(pm, path);
