@@ -1,5 +1,3 @@
-import type { Server as HttpServer } from 'node:http';
-import type { Duplex } from 'node:stream';
 import type { Server, Socket } from 'socket.io';
 
 export type Connection = Socket['conn'];
@@ -19,14 +17,9 @@ interface Unread {
  */
 export class Readers {
   private readonly unread = new Map<Connection, Unread>();
-  private readonly webSockets = new Set<Duplex>();
 
-  constructor(http: HttpServer, engine: Server['engine']) {
+  constructor(engine: Server['engine']) {
     engine.on('connection', (connection: Connection) => this.watch(connection));
-    http.on('upgrade', (_request, stream: Duplex) => {
-      this.webSockets.add(stream);
-      stream.once('close', () => this.webSockets.delete(stream));
-    });
   }
 
   dropStalled(now: Date): void {
@@ -35,9 +28,6 @@ export class Readers {
       unread.since ??= now.getTime();
       if (now.getTime() - unread.since >= UNREAD_LIMIT_SECONDS * 1000) connection.close(true);
     }
-    // The answers to WebSocket's own pings pile up below socket.io.
-    for (const stream of this.webSockets)
-      if (stream.writableLength > 4 * UNREAD_LIMIT_BYTES) stream.destroy();
   }
 
   private watch(connection: Connection): void {

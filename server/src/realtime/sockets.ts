@@ -53,7 +53,7 @@ export class Sockets {
       pingTimeout: 10_000,
     });
     this.limiter = new EventLimiter(context.limiter);
-    const readers = new Readers(http, this.io.engine);
+    const readers = new Readers(this.io.engine);
     this.io.use((socket, next) => {
       // A connection carries one socket at a time, or it could start handshakes without end.
       if (this.greeted.has(socket.conn)) return socket.conn.close(true);

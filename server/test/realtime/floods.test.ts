@@ -3,13 +3,15 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import type { Socket } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { memoryStorage, schedule } from '../../../core/test/outbox/support';
 import { READS, talkbackEvents } from '../../src/features/talkback/events';
 import { USUAL_EVENT_LIMIT } from '../../src/realtime/event-limits';
 import { MEMBER_SOCKET_LIMIT } from '../../src/realtime/member-sockets';
 import { UNREAD_LIMIT_SECONDS } from '../../src/realtime/readers';
 import { PASSWORD, Person } from '../support/person';
 import { serverForFile } from '../support/vitest-server';
-import { draft, say, showWithCrew } from '../talkback/support';
+import { Phone } from '../talkback/phone';
+import { announce, draft, say, showWithCrew } from '../talkback/support';
 
 const server = await serverForFile();
 const limited = await serverForFile({ env: { RATE_LIMITS: 'on' } });
@@ -65,17 +67,24 @@ describe('events', () => {
     expect((await say(sam, show, 'Sorry')).position).toBe(2);
   });
 
-  it('from a long queue all get through when each 429 is retried', async () => {
-    const { sam } = await showWithCrew(limited);
-    const device = await sam.connect();
-    for (let sent = 0; sent < READS.rate.count + 10; sent += 1) {
-      await vi.waitFor(
-        async () => expect(await device.ask('read', { messageIds: [randomUUID()] })).toEqual({}),
-        {
-          timeout: 15_000,
-          interval: 250,
-        },
-      );
+  it("from a long queue all get through the app's outbox, which retries each 429", async () => {
+    const { pm, sam, show } = await showWithCrew(limited);
+    const phone = await new Phone(sam, show, memoryStorage(), schedule).open();
+    const announcements = await Promise.all(times(READS.backlog + 10, () => announce(pm, show)));
+    for (const announcement of announcements) await phone.read(announcement);
+    const refusals = vi.spyOn(limited.context.limiter, 'take');
+    onTestFinished(() => refusals.mockRestore());
+    // Uses up the rate first, however slow the machine.
+    const other = await sam.connect();
+    while (statusOf(await other.ask('read', {})) !== 429);
+    refusals.mockClear();
+
+    await phone.goOnline();
+    await phone.drained();
+    expect(refusals.mock.settledResults.map(({ type }) => type)).toContain('rejected');
+    for (const { id } of announcements) {
+      const { items } = await pm.get(`/messages/${id}/confirmations`);
+      expect(items).toMatchObject([{ memberId: sam.memberId, readAt: expect.any(String) }]);
     }
   });
 });
@@ -93,6 +102,30 @@ it("a member's sockets are limited without shutting out a new one or their other
   }
 });
 
+async function openDeafWebSocket(): Promise<Socket> {
+  const headers = {
+    connection: 'Upgrade',
+    upgrade: 'websocket',
+    'sec-websocket-version': 13,
+    'sec-websocket-key': Buffer.alloc(16).toString('base64'),
+  };
+  const upgrading = request(`${server.url}/socket.io/?EIO=4&transport=websocket`, { headers }).end();
+  const stream: Socket = (await once(upgrading, 'upgrade'))[1];
+  onTestFinished(() => void stream.destroy());
+  return stream.pause().on('error', () => undefined);
+}
+
+// The ws package answers these below socket.io, and its own limit keeps the answers from piling up.
+it.each([0, 125])('a stranger who sends pings of %i bytes and reads no answer is dropped', async (size) => {
+  const stream = await openDeafWebSocket();
+  const ping = Buffer.from([0x89, 0x80 + size, 0, 0, 0, 0, ...Buffer.alloc(size)]);
+  const pings = Buffer.alloc(ping.length * 1_000, ping);
+  for (let sent = 0; !stream.destroyed && sent < 40_000_000; sent += pings.length) {
+    await new Promise((resolve) => stream.write(pings, resolve));
+  }
+  expect(stream.destroyed).toBe(true);
+});
+
 describe.each(['websocket', 'polling'])('a %s client that reads nothing', (transport) => {
   const address = `${server.url}/socket.io/?EIO=4&transport=${transport}`;
 
@@ -103,15 +136,7 @@ describe.each(['websocket', 'polling'])('a %s client that reads nothing', (trans
       return (body) =>
         fetch(`${address}&sid=${sid}`, { method: 'POST', body }).then((answer) => answer.text());
     }
-    const headers = {
-      connection: 'Upgrade',
-      upgrade: 'websocket',
-      'sec-websocket-version': 13,
-      'sec-websocket-key': Buffer.alloc(16).toString('base64'),
-    };
-    const stream: Socket = (await once(request(address, { headers }).end(), 'upgrade'))[1];
-    stream.pause().on('error', () => undefined);
-    onTestFinished(() => void stream.destroy());
+    const stream = await openDeafWebSocket();
     // A text frame with a two-byte length and a mask of zeros.
     return (text) =>
       stream.write(

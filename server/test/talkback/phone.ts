@@ -12,7 +12,7 @@ import { fetchThread } from './support';
 export type Fault = 'lose-request' | 'lose-acknowledgement' | 'lose-event' | 'lose-fetch';
 
 /** Retries come a hundred times sooner than in the app. */
-function schedule(task: () => void, delayMs: number) {
+function hurried(task: () => void, delayMs: number) {
   const timer = setTimeout(task, delayMs < 10_000 ? delayMs / 100 : delayMs);
   return () => clearTimeout(timer);
 }
@@ -35,6 +35,7 @@ export class Phone {
     readonly person,
     readonly show,
     readonly storage = memoryStorage(),
+    private readonly schedule = hurried,
   ) {
     onTestFinished(() => this.close());
   }
@@ -43,7 +44,7 @@ export class Phone {
   async open() {
     const path = `/threads/${this.show.threadId}`;
     this.sync = new ThreadSync({
-      schedule,
+      schedule: this.schedule,
       cached: JSON.parse(this.saved) ?? undefined,
       onChange: (thread) => (this.saved = JSON.stringify(thread)),
       transport: {
@@ -58,7 +59,7 @@ export class Phone {
       kinds: Object.values(kinds),
       storage,
       now: Date.now,
-      schedule,
+      schedule: this.schedule,
       onChange() {},
     });
     await this.outbox.refresh();
