@@ -12,6 +12,7 @@ import { id } from '@crew/core/fields';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteHandler } from 'fastify';
 import { z } from 'zod';
 import type { Actor } from '../access/actor';
+import { JSON_LIMIT_BYTES, SMALL_BODY_BYTES } from './large-bodies';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -75,6 +76,8 @@ export function serve<Table extends RouteTable>(
       method,
       url: path,
       config: { access: route.access },
+      bodyLimit:
+        route.access === 'public' || route.access === 'account' ? SMALL_BODY_BYTES : JSON_LIMIT_BYTES,
       schema: schemaOf(path, route),
       handler: route.reply ? handle : handleThenSendNothing,
     });

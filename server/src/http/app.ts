@@ -10,11 +10,10 @@ import { answerWithChanges } from './changes-header';
 import { sendError } from './errors';
 import { guardRoutes } from './guard';
 import { healthRoute, keepDiskReserve } from './health';
+import { limitLargeBodies, SMALL_BODY_BYTES } from './large-bodies';
 import { discardRefusedFiles } from './multipart';
 import { describeApi } from './openapi';
 import { addSecurityHeaders, serveWebApp } from './web-app';
-
-export const JSON_LIMIT_BYTES = 1024 * 1024;
 
 function readJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -34,7 +33,8 @@ function readJsonBodies(app: FastifyInstance): void {
 export async function buildApp(context: Context, webRoot: string): Promise<FastifyInstance> {
   // No request log: addresses hold invite codes, feed secrets and search words.
   const app = Fastify({
-    bodyLimit: JSON_LIMIT_BYTES,
+    // Members' routes raise it.
+    bodyLimit: SMALL_BODY_BYTES,
     trustProxy: context.settings.trustedProxies ?? false,
     frameworkErrors: sendError,
     connectionTimeout: 90_000,
@@ -52,6 +52,7 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
   await app.register(
     (scope, _options, done) => {
       guardRoutes(scope, context);
+      limitLargeBodies(scope, context);
       answerWithChanges(scope);
       const api = scope.withTypeProvider<ZodTypeProvider>();
       discardRefusedFiles(scope);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { JSON_LIMIT_BYTES } from '../../src/http/app';
+import { JSON_LIMIT_BYTES } from '../../src/http/large-bodies';
 import { SOCKET_PAYLOAD_LIMIT_BYTES } from '../../src/realtime/sockets';
 import { Person } from '../support/person';
 import { serverForFile } from '../support/vitest-server';
