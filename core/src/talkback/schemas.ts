@@ -185,6 +185,8 @@ export const nudgeSchema = z.object({
   notified: z.array(contactSchema),
   /** The mail server took their mail, which does not mean that it has arrived. */
   mailed: z.array(contactSchema),
+  /** The mail server had not answered when the wait ran out. Their mail may yet go, or fail. */
+  stillMailing: z.array(contactSchema),
   unreachable: z.array(contactSchema),
 });
 export type Nudge = z.infer<typeof nudgeSchema>;

@@ -155,6 +155,20 @@ test('a nudge reports as mailed only those whose mail the mail server took', asy
   expect(await problemsOf(pm)).toMatchObject([{ kind: 'limit' }, { kind: 'limit' }]);
 });
 
+test('a nudge whose mail is slow calls that person neither mailed nor unreachable', async () => {
+  const { mail, sendAfter, pm, crew, show } = await withMail(['Quick', 'Slow']);
+  const { id } = await announce(pm, show);
+  await sendAfter();
+  const answer = gate();
+  mail.rules.message = (address) => (address === crew[1].email ? answer.opened : undefined);
+  const { mailed, stillMailing, unreachable } = await pm.post(`/messages/${id}/nudges`);
+  expect([mailed, stillMailing, unreachable].map(names)).toEqual([['Quick'], ['Slow'], []]);
+
+  answer.open();
+  await sendAfter(MAIL_RETRY_SECONDS);
+  expect(mail.to(crew[1].email).filter(({ text }) => text.includes('Please confirm'))).toHaveLength(1);
+});
+
 test('mail that hangs holds up no shutdown, and is sent afterwards with the time it was written', async () => {
   const { mail, server, sendAfter, pm, show } = await withMail(['Sam']);
   const answer = gate();

@@ -70,21 +70,24 @@ export class MailSender {
     await Promise.all(this.running);
   }
 
-  /** Sends a notification's mail, and answers with the members whose mail was taken within a few seconds. */
-  async sendAtOnce(notificationId: string, memberIds: string[]): Promise<string[]> {
-    if (memberIds.length === 0) return [];
+  /** Sends a notification's mail, and answers within a few seconds with how far each member's has got. */
+  async sendAtOnce(notificationId: string, memberIds: string[]): Promise<Map<string, 'taken' | 'sending'>> {
+    if (memberIds.length === 0) return new Map();
     const queued = await this.tools.store.db
       .selectFrom('queuedMail')
       .selectAll()
       .where('notificationId', '=', notificationId)
       .where('memberId', 'in', memberIds)
       .execute();
-    const taken: string[] = [];
+    const progress = new Map<string, 'taken' | 'sending'>(
+      queued.map(({ memberId }) => [memberId, 'sending']),
+    );
     const sending = pLimit(LANES_PER_ORGANISATION).map(queued, async (mail) => {
-      if ((await this.attempt(mail).catch(logFault)) === 'taken') taken.push(mail.memberId);
+      if ((await this.attempt(mail).catch(logFault)) === 'taken') progress.set(mail.memberId, 'taken');
+      else progress.delete(mail.memberId);
     });
     await Promise.race([this.track(sending), sleep(AT_ONCE_WAIT_MS, null, { ref: false })]);
-    return [...taken];
+    return progress;
   }
 
   private track(work: Promise<unknown>): Promise<unknown> {

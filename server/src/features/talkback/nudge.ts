@@ -45,13 +45,14 @@ export async function nudge(context: Context, actor: Actor, id: string): Promise
   const { notified, away } = await checkedWrite(context.store, actor, (tx) =>
     notifyOwing(tx, context, actor, id),
   );
-  const mailedIds = await context.mailSender.sendAtOnce(
+  const progress = await context.mailSender.sendAtOnce(
     id,
     away.map(({ memberId }) => memberId),
   );
   return {
     notified,
-    mailed: away.filter(({ memberId }) => mailedIds.includes(memberId)),
-    unreachable: away.filter(({ memberId }) => !mailedIds.includes(memberId)),
+    mailed: away.filter(({ memberId }) => progress.get(memberId) === 'taken'),
+    stillMailing: away.filter(({ memberId }) => progress.get(memberId) === 'sending'),
+    unreachable: away.filter(({ memberId }) => !progress.has(memberId)),
   };
 }

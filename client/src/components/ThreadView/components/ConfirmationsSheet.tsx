@@ -78,7 +78,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   );
 }
 
-function Outcome({ notified, mailed, unreachable, at }: NudgeOutcome): ReactElement {
+function Outcome({ notified, mailed, stillMailing, unreachable, at }: NudgeOutcome): ReactElement {
   const { timezone } = useThreadTools().description;
   const cycle = useHourCycle();
   const names = (people: Contact[]): string => people.map(({ displayName }) => displayName).join(', ');
@@ -87,6 +87,9 @@ function Outcome({ notified, mailed, unreachable, at }: NudgeOutcome): ReactElem
       <Label variant="meta">Your nudge of {formatDayAndTime(at, timezone, cycle)}</Label>
       {unreachable.length > 0 && (
         <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />
+      )}
+      {stillMailing.length > 0 && (
+        <Banner icon="mail" message={`Mail was still on its way to: ${names(stillMailing)}`} />
       )}
       {mailed.length > 0 && <Banner tone="info" icon="mail" message={`Mailed: ${names(mailed)}`} />}
       {notified.length > 0 && (
