@@ -169,6 +169,8 @@ test('an owner deletes their organisation, and then their account', async ({ ser
   await button(page, 'Delete account').click();
   await expect(page.getByText('You own Northern Lights Touring')).toBeVisible();
   await expect(button(page, 'Delete my account')).toBeDisabled();
+  await expect(button(page, 'Delete my account')).toBeInViewport();
+  await button(page, 'Cancel').click();
 
   await button(page, 'Delete organisation').click();
   await page.getByLabel('Organisation name').fill('northern lights touring');

@@ -1,12 +1,12 @@
 import { accountDeletionInput, type AccountDeletionInput } from '@crew/core/accounts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormButtons } from '@/components/FormButtons';
+import { Label } from '@/components/Label';
 import { PasswordField } from '@/components/PasswordField';
-import { Section } from '@/components/Section';
 import { useSubmit } from '@/lib/forms';
 import { askToDelete, showToast } from '@/lib/overlays';
 import { deleteAccount } from '@/lib/session/account';
@@ -23,17 +23,22 @@ async function askToDeleteAccount(userId: string, proof: AccountDeletionInput): 
   showToast('Your account was deleted');
 }
 
+interface Props {
+  /** What the form opens in. Welcome gives `Section`, since `Sheet` is not in the first screen's JavaScript. */
+  Frame: ComponentType<{ title: string; onClose: () => void; children: ReactNode }>;
+}
+
 /** In Settings, and on Welcome for someone with no organisation and so no Settings. */
-export function DeleteAccount(): ReactElement {
+export function DeleteAccount({ Frame }: Props): ReactElement {
   const [opened, setOpened] = useState(false);
   return opened ? (
-    <DeletionForm onCancel={() => setOpened(false)} />
+    <DeletionForm Frame={Frame} onCancel={() => setOpened(false)} />
   ) : (
     <Button label="Delete account" icon="trash-2" variant="secondary" onPress={() => setOpened(true)} />
   );
 }
 
-function DeletionForm({ onCancel }: { onCancel: () => void }): ReactElement {
+function DeletionForm({ Frame, onCancel }: Props & { onCancel: () => void }): ReactElement {
   const me = useSession((state) => state.me);
   const needsPassword = me?.user.needsCurrentPassword;
   const owned = me?.memberships.filter(({ role }) => role === 'owner').map(({ name }) => name) ?? [];
@@ -43,12 +48,15 @@ function DeletionForm({ onCancel }: { onCancel: () => void }): ReactElement {
     ),
     defaultValues: needsPassword ? { currentPassword: '' } : {},
   });
+  // Also brings the form into view, where it opens at the foot of the page.
+  useEffect(() => form.setFocus('currentPassword'), [form]);
   const remove = useSubmit(form, (proof) => me && askToDeleteAccount(me.user.id, proof));
   return (
-    <Section
-      title="Delete account"
-      hint="Your address, phone number and password are erased, and you leave every organisation. Your messages, files, notes and hours stay with each, under your name."
-    >
+    <Frame title="Delete account" onClose={onCancel}>
+      <Label>
+        Your address, phone number and password are erased, and you leave every organisation. Your messages,
+        files, notes and hours stay with each, under your name.
+      </Label>
       {owned.length > 0 && (
         <Banner
           message={`You own ${owned.join(' and ')}. First hand over ownership in Roster, or delete the organisation in Settings.`}
@@ -71,6 +79,6 @@ function DeletionForm({ onCancel }: { onCancel: () => void }): ReactElement {
         disabled={owned.length > 0}
         onCancel={onCancel}
       />
-    </Section>
+    </Frame>
   );
 }

@@ -3,6 +3,7 @@ import { Banner } from '@/components/Banner';
 import { DeleteAccount } from '@/components/DeleteAccount';
 import { OrganisationChoices } from '@/components/OrganisationChoices';
 import { Memberships } from '@/components/OrganisationChoices/Memberships';
+import { Section } from '@/components/Section';
 import { useArrival } from '@/lib/links';
 import { useSession } from '@/lib/session/store';
 import { useUnsentCount } from '@/lib/unsent';
@@ -28,7 +29,7 @@ export function WelcomePage(): ReactElement {
         <OrganisationChoices />
       )}
       <SignedInAs />
-      {!inviteCode && <DeleteAccount />}
+      {!inviteCode && <DeleteAccount Frame={Section} />}
     </AuthFrame>
   );
 }

@@ -4,6 +4,7 @@ import { DeleteAccount } from '@/components/DeleteAccount';
 import { PasswordForm } from '@/components/PasswordForm';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
 import { useMe } from '@/lib/session';
 import { askToSignOut } from '@/lib/session/sign-out';
 import { AddressProof } from './components/AddressProof';
@@ -33,7 +34,7 @@ export function SettingsPage(): ReactElement {
       </Section>
       <Button label="Sign out" icon="log-out" variant="secondary" onPress={askToSignOut} />
       {isOwner && <DeleteOrganisation />}
-      <DeleteAccount />
+      <DeleteAccount Frame={Sheet} />
     </Screen>
   );
 }
