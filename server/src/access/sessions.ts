@@ -3,7 +3,7 @@ import { SESSION_DAYS, type Me, type TokenClaims } from '@crew/core/accounts/sch
 import { later } from '@crew/core/time/instants';
 import type { Selectable } from 'kysely';
 import type { Context } from '../context';
-import { rememberNetwork } from '../features/accounts/networks';
+import { rememberNetwork } from './networks';
 import { rooms } from '../realtime/signals';
 import type { Db, Tx } from '../store/store';
 import type { Tables } from '../store/tables';

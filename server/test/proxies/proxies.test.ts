@@ -8,7 +8,7 @@ import { io } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { freePort } from '../../../scripts/lib/free-port';
 import { SIGN_INS_BY_NETWORK } from '../../src/features/accounts/limits';
-import { networkOf } from '../../src/features/accounts/networks';
+import { networkOf } from '../../src/access/networks';
 import { PASSWORD } from '../support/person';
 import { TestServer } from '../support/server';
 import { say } from '../talkback/support';

@@ -10,8 +10,7 @@ import { rooms } from '../../realtime/signals';
 import { isOpenToAnyone } from '../../settings';
 import type { Tx } from '../../store/store';
 import { endFeedsOf } from '../calendar-feed/addresses';
-import { CODES_BY_ACCOUNT } from './limits';
-import { takeTry } from './networks';
+import { CODES_BY_ACCOUNT, takeTry } from './limits';
 
 /** A phone may change network while the mail travels. The rest of a code's tries are for the network that asked. */
 const TRIES_FROM_ANYWHERE = 2;

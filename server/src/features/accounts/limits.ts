@@ -1,3 +1,4 @@
+import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
 
 const MINUTES = 60;
@@ -38,3 +39,27 @@ export const CODES_BY_ACCOUNT: AccountLimits = {
   ],
   together: { count: 20, ...aDay },
 };
+
+/** Counts one try at an account, or refuses with 429. Answers with a function that gives the try back. */
+export async function takeTry(
+  { limiter, store }: Context,
+  limits: AccountLimits,
+  email: string,
+  network: string,
+): Promise<() => Promise<void>> {
+  const familiar = await store.db
+    .selectFrom('familiarNetworks')
+    .innerJoin('users', 'users.id', 'familiarNetworks.userId')
+    .select('userId')
+    .where((eb) => eb.and({ email, network }))
+    .executeTakeFirst();
+  // In this order, so that a try refused to its own network costs the others nothing.
+  const counts: [RateLimit, string][] = [
+    ...limits.eachNetwork.map((limit): [RateLimit, string] => [limit, `${network} ${email}`]),
+    [limits.together, `${familiar ? 'familiar' : 'other'} ${email}`],
+  ];
+  for (const [limit, key] of counts) await limiter.take(limit, key);
+  return async () => {
+    for (const [limit, key] of counts) await limiter.refund(limit, key);
+  };
+}

@@ -16,8 +16,7 @@ import { signedOut } from '../../access/tokens';
 import type { Context } from '../../context';
 import type { Db } from '../../store/store';
 import { endFeedsOf } from '../calendar-feed/addresses';
-import { WRONG_PASSWORDS } from './limits';
-import { takeTry } from './networks';
+import { WRONG_PASSWORDS, takeTry } from './limits';
 
 // A crew signing in at once must leave a core for talkback, and some of Node's four pool threads for files.
 const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);

@@ -1,6 +1,7 @@
 import { accountRoutes } from '@crew/core/accounts/routes';
 import { type TokenClaims } from '@crew/core/accounts/schemas';
 import { accountWrite } from '../../access/checked-write';
+import { networkOf, rememberNetwork } from '../../access/networks';
 import { endSessions, forgetExpired, renewSession } from '../../access/sessions';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
@@ -9,7 +10,6 @@ import { mayCreateOrganisation } from '../members/organisations';
 import { proveAddress, sendCode, signInByCode } from './codes';
 import { deleteAccount } from './deletion';
 import { CODES_BY_NETWORK, SIGN_INS_BY_NETWORK, SIGN_UPS_BY_NETWORK } from './limits';
-import { networkOf, rememberNetwork } from './networks';
 import { changePassword, requireCurrentPassword, signInByPassword, signUp } from './passwords';
 import { changeProfile, readMe } from './profile';
 

@@ -23,12 +23,12 @@ import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import { createOnce, isRepeat } from '../../store/once';
 import type { Tx } from '../../store/store';
+import { listAssignments, readAssignment } from '../calls/queries';
 import { retimeCalls, tellOfCalls } from '../calls/retime';
 import { MAIL_HORIZON_HOURS } from '../notifications/notify';
 import type { OpenSchedule } from '../schedule/change';
 import { recountAnnouncements } from '../talkback/announcements';
 import { lockThread } from '../talkback/threads';
-import { listAssignments, readAssignment } from './queries';
 
 function callTimeOf({ items }: OpenSchedule, { callTime, follows }: CallInput): string | undefined {
   return follows ? followingCallTime(itemWithId(items, follows.itemId), follows.minutesBefore) : callTime;

@@ -6,9 +6,9 @@ import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
+import { selectPastCalls } from '../calls/queries';
 import { recountAnnouncements } from '../talkback/announcements';
 import { lockThreads } from '../talkback/threads';
-import { selectPastCalls } from './queries';
 
 function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
   return lockShows(tx, sql`id in (select "showId" from assignments where "memberId" = ${memberId})`);

@@ -5,10 +5,10 @@ import { lockShow, lockShowOf } from '../../access/show-locks';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
+import { listCrew } from '../calls/queries';
 import { openSchedule } from '../schedule/change';
 import { listArrivals } from './arrivals';
 import { assignBatch, assignOne, changeAssignment, unassign } from './assignments';
-import { listCrew } from './queries';
 import { listCrewWarnings } from './warnings';
 
 export function serveCrew(api: Api, context: Context): void {

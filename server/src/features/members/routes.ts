@@ -1,9 +1,9 @@
 import { memberRoutes } from '@crew/core/members/routes';
 import { accountWrite, rightsWrite } from '../../access/checked-write';
 import { listMembers } from '../../access/members';
+import { networkOf } from '../../access/networks';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { networkOf } from '../accounts/networks';
 import { acceptInvite, invite, inviteAgain, previewInvite } from './invites';
 import { deleteOrganisation, eraseClosedOrganisations } from './organisation-deletion';
 import { createOrganisation } from './organisations';

@@ -7,7 +7,7 @@ import { giveWay } from '../../in-turns';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db, Store } from '../../store/store';
-import { selectCrew } from '../crew/queries';
+import { selectCrew } from '../calls/queries';
 import { revisionsAfter, type AuthoredRevision } from './history';
 import { readItems } from './rows';
 

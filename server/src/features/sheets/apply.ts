@@ -13,8 +13,8 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { giveWay } from '../../in-turns';
 import { isRepeat, wasSaved } from '../../store/once';
+import { listAssignments } from '../calls/queries';
 import { retieCalls } from '../calls/retime';
-import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { readItems, scheduleOf } from '../schedule/rows';
 

@@ -1,7 +1,7 @@
 import { movedCallTime, movedItemTimes, type DayMove } from '@crew/core/shows/move';
 import type { LockedShow } from '../../access/show-locks';
+import { listAssignments } from '../calls/queries';
 import { retimeCalls } from '../calls/retime';
-import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
 
 /** Keeps the clock times of a show that has just been given a new date or zone. */

@@ -9,7 +9,7 @@ import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
 import { inTurns } from '../../in-turns';
 import type { Store } from '../../store/store';
-import { listAssignments } from '../crew/queries';
+import { listAssignments } from '../calls/queries';
 import { readItems } from '../schedule/rows';
 import { chosenShowIds } from '../tours/chosen-shows';
 import { readTemplate } from './service';

@@ -7,7 +7,7 @@ import { carriedTime } from '@crew/core/time/rule-change';
 import type { ZoneRules } from '@crew/core/time/zone-rules';
 import type { ShowRow } from '../../access/shows';
 import type { Db, Tx } from '../../store/store';
-import { listAssignments } from '../crew/queries';
+import { listAssignments } from '../calls/queries';
 import { readItems, saveItems } from '../schedule/rows';
 import { addDoubts, openTimes } from './checks';
 

@@ -7,8 +7,8 @@ import type { LockedShow } from '../../access/show-locks';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db } from '../../store/store';
+import { listAssignments } from '../calls/queries';
 import { retimeCalls } from '../calls/retime';
-import { listAssignments } from '../crew/queries';
 import { changeSchedule, openSchedule } from '../schedule/change';
 import { readItems } from '../schedule/rows';
 

@@ -9,7 +9,7 @@ import iana2025 from 'moment-timezone-2025/data/packed/latest.json' with { type:
 import type { ShowRow } from '../../access/shows';
 import { ianaNameOf } from '../../store/runtime-zones';
 import type { Db, Tx } from '../../store/store';
-import { listAssignments } from '../crew/queries';
+import { listAssignments } from '../calls/queries';
 import { readItems } from '../schedule/rows';
 import { saveShowEnd } from './carry';
 import { addDoubts, openTimes } from './checks';
