@@ -143,6 +143,12 @@ test('a double tap on Approve decides one row, which stays where it was', async 
   expect(await rows.nth(1).boundingBox()).toEqual(next);
   await expectInEveryView(page, 'hours-decided');
   expect((await pm.get('/time-entries?status=approved')).items).toHaveLength(1);
+
+  await page.getByRole('tab', { name: 'Totals' }).click();
+  await expect(page.getByRole('group', { name: 'Totals of Sam Okafor' })).toContainText(
+    'Overlapping entries: 2',
+  );
+  await expectInEveryView(page, 'totals-overlap');
 });
 
 test('hours that overlap or have not ended are questioned, and refused ones can be corrected', async ({

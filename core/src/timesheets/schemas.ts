@@ -104,6 +104,8 @@ export const timeTotalSchema = z.object({
   memberName: z.string(),
   approvedHours: z.number(),
   pendingHours: z.number(),
+  /** How many of the entries counted have an `overlap`. */
+  overlappingEntries: z.number(),
 });
 export type TimeTotal = z.infer<typeof timeTotalSchema>;
 

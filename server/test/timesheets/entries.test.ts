@@ -185,7 +185,13 @@ describe('reading', () => {
     expect([...first.items, ...second.items].map(({ id }) => id)).toEqual([later.id, entry.id, rejected.id]);
     expect((await pm.get('/time-entries?status=pending')).items).toEqual([later]);
     expect((await pm.get('/time-totals?from=2027-03-12&to=2027-03-12')).items).toEqual([
-      { memberId: sam.memberId, memberName: 'Sam Okafor', approvedHours: 7.75, pendingHours: 1.5 },
+      {
+        memberId: sam.memberId,
+        memberName: 'Sam Okafor',
+        approvedHours: 7.75,
+        pendingHours: 1.5,
+        overlappingEntries: 0,
+      },
     ]);
     expect((await pm.get('/time-totals?from=2027-03-13')).items).toEqual([]);
   });

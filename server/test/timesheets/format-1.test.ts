@@ -155,4 +155,7 @@ it('hours stored in format 1 get back the date, zone and venue that they were wo
     Object.fromEntries(entries.map((each) => [each.id, [each.showDate, each.timezone, each.venueName]])),
   ).toEqual(Object.fromEntries(Object.entries(SHOWS).map(([id, { expected }]) => [id, expected])));
   for (const entry of entries) expect(entry).toMatchObject({ ...hours, status: 'approved' });
+  // All are the same shift of one person.
+  const pairs = await db.selectFrom('storedOverlaps').selectAll().execute();
+  expect(pairs).toHaveLength(entries.length * (entries.length - 1));
 });

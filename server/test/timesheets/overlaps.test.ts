@@ -58,3 +58,27 @@ it('keeps and marks an overlap that is already stored, until one of the two is r
   await pm.post(`/time-entries/${copyId}/review`, { status: 'rejected' });
   expect(await marks()).toStrictEqual({ [first.id]: undefined, [copyId]: undefined });
 });
+
+it.each([
+  ['rejected', ({ pm }, id) => pm.post(`/time-entries/${id}/review`, { status: 'rejected' })],
+  ['deleted', ({ sam }, id) => sam.delete(`/time-entries/${id}`)],
+  [
+    'corrected',
+    ({ sam }, id) =>
+      sam.patch(`/time-entries/${id}`, { start: '2027-03-13T00:10:00Z', end: '2027-03-13T02:00:00Z' }),
+  ],
+])('marks the totals that count a stored overlap, until one entry is %s', async (_, settle) => {
+  const crew = await crewedShow(server);
+  const { pm, sam, show } = crew;
+  const later = await pm.createShow({ date: '2027-03-13' });
+  await pm.assign(later, sam);
+  await sam.post(
+    '/time-entries',
+    shift(later, { start: '2027-03-13T16:00:00Z', end: '2027-03-13T20:00:00Z' }),
+  );
+  const copyId = await storeCopyOf(server, await sam.post('/time-entries', shift(show)));
+  const marked = async (query = '') => (await pm.get(`/time-totals${query}`)).items[0].overlappingEntries;
+  expect([await marked(), await marked('?from=2027-03-13')]).toEqual([2, 0]);
+  await settle(crew, copyId);
+  expect(await marked()).toBe(0);
+});

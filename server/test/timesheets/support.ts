@@ -30,6 +30,14 @@ export async function storeCopyOf(server, entry) {
       .insertInto('timeEntries')
       .values({ ...row, id, clientId: id })
       .execute();
+    const pairs = [
+      [id, entry.id],
+      [entry.id, id],
+    ];
+    await db
+      .insertInto('storedOverlaps')
+      .values(pairs.map(([entryId, otherId]) => ({ memberId: row.memberId, entryId, otherId })))
+      .execute();
   });
   return id;
 }

@@ -20,10 +20,24 @@ export function listTotals(db: Db, actor: Actor, query: TotalsQuery): Promise<Pa
     return sql`cast(coalesce(${quarters}, 0) as double precision) / ${QUARTERS_PER_HOUR}`;
   }
 
+  let overlapping = db
+    .selectFrom('storedOverlaps')
+    .innerJoin('timeEntries as one', 'one.id', 'entryId')
+    .innerJoin('timeEntries as other', 'other.id', 'otherId')
+    .select((eb) => eb.fn.count('entryId').distinct().as('count'))
+    .where('storedOverlaps.memberId', '=', sql.ref<string>('members.id'))
+    .where('one.status', '!=', 'rejected')
+    .where('other.status', '!=', 'rejected')
+    .whereRef('one.start', '<', 'other.end')
+    .whereRef('one.end', '>', 'other.start');
+  if (query.from) overlapping = overlapping.where('one.showDate', '>=', query.from);
+  if (query.to) overlapping = overlapping.where('one.showDate', '<=', query.to);
+
   const totals = db
     .selectFrom('members')
     .select(['id as memberId', 'displayName as memberName'])
     .select([hoursThatAre('approved').as('approvedHours'), hoursThatAre('pending').as('pendingHours')])
+    .select(sql<number>`cast(${overlapping} as integer)`.as('overlappingEntries'))
     .where((eb) => (isManager(actor.role) ? eb('orgId', '=', actor.orgId) : eb('id', '=', actor.memberId)))
     .where(entries.select('status').where('status', '!=', 'rejected').limit(1), 'is not', null);
   return paginate(totals, query, ['sortName', 'id']);

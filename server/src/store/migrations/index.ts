@@ -16,6 +16,7 @@ import * as mailProblems from './014-mail-problems';
 import * as accountSafety from './015-accounts';
 import * as threadKinds from './016-thread-kinds';
 import * as writes from './017-writes';
+import * as storedOverlaps from './018-stored-overlaps';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '015-accounts': accountSafety,
   '016-thread-kinds': threadKinds,
   '017-writes': writes,
+  '018-stored-overlaps': storedOverlaps,
 };

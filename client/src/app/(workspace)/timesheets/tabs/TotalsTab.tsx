@@ -3,6 +3,7 @@ import type { TimeTotal } from '@crew/core/timesheets/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
@@ -59,7 +60,13 @@ export function TotalsTab(): ReactElement {
                     item={item}
                     stripe="blue"
                     accessibilityLabel={`Totals of ${item.memberName}`}
-                  />
+                  >
+                    {item.overlappingEntries > 0 && (
+                      <Banner
+                        message={`Overlapping entries: ${item.overlappingEntries}. Each is counted in full.`}
+                      />
+                    )}
+                  </TableRow>
                 </View>
               )}
             />
