@@ -136,6 +136,8 @@ test('bad items are refused in words, and a retried one is added once', async ()
 });
 
 test('a full schedule refuses one more, and is pushed in as many queries as a short one', async () => {
+  // A background job's queries would be counted too.
+  await server.context.jobs.stop();
   async function queriesToPush(day) {
     const [first] = await day.items();
     await day.join('Sam', { follows: { itemId: first.id, minutesBefore: 30 } });
@@ -146,6 +148,7 @@ test('a full schedule refuses one more, and is pushed in as many queries as a sh
   const [short, full] = [await ShowDay.create(server), await ShowDay.create(server)];
   await short.add('Only', '9:00');
   const add = Array.from({ length: ITEM_LIMIT }, (_, n) => ({
+    id: randomUUID(),
     label: `Act ${n}`,
     startsAt: full.at(`9:${n}`),
   }));
