@@ -1,6 +1,7 @@
 // Compiled by `npm run lint` and never run. It fails if a call marked as wrong compiles.
 import type { StagePlot } from '@crew/core/plots/schemas';
 import { call, fetchAll, fetchText } from '@/lib/api';
+import { askSocket, getSocket, listenTo } from '@/lib/socket';
 
 const id = 'an-id';
 
@@ -36,3 +37,19 @@ export const { name } = await call('GET /plots/:id', { id });
 await fetchAll('GET /plots/:id', { id });
 // @ts-expect-error The reply is a file, not JSON.
 await call('GET /schedule-items/:id/calendar', { id });
+
+export const revision: number = (await askSocket('join', { threadId: id })).revision;
+listenTo<'unread'>({ unread: ({ threadId }) => threadId });
+
+// @ts-expect-error A device sends no such event.
+await askSocket('enter', { threadId: id });
+// @ts-expect-error The payload lacks a field.
+await askSocket('seen', { threadId: id });
+// @ts-expect-error The acknowledgement has no such field.
+export const { message } = await askSocket('join', { threadId: id });
+// @ts-expect-error The server sends no such event.
+getSocket().on('deleted', () => undefined);
+// @ts-expect-error The event has no such field.
+listenTo<'unread'>({ unread: ({ count }) => count });
+// @ts-expect-error An event has no listener.
+listenTo<'unread' | 'withdrawn'>({ unread: () => undefined });

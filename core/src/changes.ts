@@ -38,6 +38,3 @@ export function mergeChanges(changes: readonly Changed[]): Changed[] {
     return otherShows.length > 0 ? { subject } : { subject, showId };
   });
 }
-
-/** What a socket event is acknowledged with. */
-export type Acknowledgement<Result> = Result | { error: { status: number; message: string } };

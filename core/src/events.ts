@@ -39,6 +39,8 @@ export type DeviceEvent = keyof typeof deviceEvents;
 export type PayloadOf<Name extends DeviceEvent> = z.output<(typeof deviceEvents)[Name]['payload']>;
 export type ResultOf<Name extends DeviceEvent> = z.output<(typeof deviceEvents)[Name]['result']>;
 
+export type Acknowledgement<Result> = Result | { error: { status: number; message: string } };
+
 /** Sends one event. Rejects with a `Refusal` for an error acknowledgement, or any other error for none. */
 export type Ask = <Name extends DeviceEvent>(name: Name, payload: PayloadOf<Name>) => Promise<ResultOf<Name>>;
 

@@ -2,6 +2,8 @@
 import type { RouteTable } from '@crew/core/contract';
 import { z } from 'zod';
 import { serve, type Api } from '../src/http/api';
+import type { SocketHandlers } from '../src/realtime/events';
+import type { Tx } from '../src/store/store';
 
 declare const api: Api;
 
@@ -27,3 +29,18 @@ serve(api, routes, { 'PUT /things/:id': async ({ query }) => ({ name: query.name
 serve(api, routes, { 'PUT /things/:id': async ({ body }) => ({ name: body.title }) });
 // @ts-expect-error The reply lacks a field.
 serve(api, routes, { 'PUT /things/:id': async () => ({ title: 'Thing' }) });
+
+declare const tx: Tx;
+declare const handlers: SocketHandlers;
+const { seen, ...allButSeen } = handlers;
+
+tx.signal({ type: 'emit', to: [], event: 'unread', payload: { threadId: 'an-id' } });
+
+// @ts-expect-error The server sends no such event.
+tx.signal({ type: 'emit', to: [], event: 'deleted', payload: { threadId: 'an-id' } });
+// @ts-expect-error The payload is another event's.
+tx.signal({ type: 'emit', to: [], event: 'withdrawn', payload: { threadId: 'an-id' } });
+// @ts-expect-error An event has no handler.
+export const incomplete: SocketHandlers = allButSeen;
+// @ts-expect-error The handler is another event's.
+export const mixedUp: SocketHandlers = { ...handlers, join: seen };

@@ -1,4 +1,11 @@
-import type { Acknowledgement } from '@crew/core/changes';
+import type {
+  Acknowledgement,
+  DeviceEvent,
+  PayloadOf,
+  ResultOf,
+  ServerEvent,
+  ServerEvents,
+} from '@crew/core/events';
 import { Refusal } from '@crew/core/refusal';
 import { focusManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
@@ -14,6 +21,10 @@ import { useSession } from '@/lib/session/store';
 
 const ACK_TIMEOUT_MS = 10_000;
 const LONGEST_BACKOFF_MS = 10_000;
+
+type Listeners<Event extends ServerEvent> = { [Name in Event]: (payload: ServerEvents[Name]) => void };
+/** Events are sent with `askSocket` alone. */
+type ListeningSocket = Socket<Listeners<ServerEvent>, Record<never, never>>;
 
 let current: Socket | undefined;
 
@@ -54,7 +65,7 @@ function keepConnected(socket: Socket): (() => void)[] {
 
 /** For `connectAccount` alone. Returns a function that closes it. */
 export function openSocket(): () => void {
-  const socket = io(serverUrl(), {
+  const socket: ListeningSocket = io(serverUrl(), {
     forceNew: true,
     transports: ['websocket', 'polling'],
     tryAllTransports: true,
@@ -87,16 +98,27 @@ export function openSocket(): () => void {
 }
 
 /** The connection of the open organisation. A screen that is closing with it gets the closed one. */
-export function getSocket(): Socket {
+export function getSocket(): ListeningSocket {
   if (!current) throw new Error('Sign in to an organisation first.');
   return current;
 }
 
+/** Listens to the named events, each of which needs a listener. Returns a function that stops. */
+export function listenTo<Event extends ServerEvent>(listeners: Listeners<Event>): () => void {
+  const socket: Socket = getSocket();
+  const entries = Object.entries(listeners) as [string, (payload: unknown) => void][];
+  for (const [name, listener] of entries) socket.on(name, listener);
+  return () => entries.forEach(([name, listener]) => socket.off(name, listener));
+}
+
 /** Sends an event and waits for its acknowledgement. Nothing is buffered while disconnected. */
-export async function askSocket<Result extends object>(event: string, payload: object): Promise<Result> {
+export async function askSocket<Name extends DeviceEvent>(
+  event: Name,
+  payload: PayloadOf<Name>,
+): Promise<ResultOf<Name>> {
   const socket = current;
   if (!socket?.connected) throw new NoAnswer();
-  let reply: Acknowledgement<Result>;
+  let reply: Acknowledgement<ResultOf<Name>>;
   try {
     reply = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload);
   } catch (error) {

@@ -1,6 +1,7 @@
+import type { Ask } from '../events';
 import type { OutboxKind } from '../outbox/entry';
 import { toInstant } from '../time/instants';
-import type { Ask, OutgoingMessage } from './events';
+import type { OutgoingMessage } from './events';
 import type { Attachment, Message } from './schemas';
 import type { MessagePlace } from './thread';
 

@@ -23,7 +23,7 @@ export async function writeFor<Result>(
     run({
       ...tx,
       signal(signal) {
-        if (signal.type === 'emit' && signal.event === 'changed') changes.push(signal.payload as Changed);
+        if (signal.type === 'emit' && signal.event === 'changed') changes.push(signal.payload);
         tx.signal(signal);
       },
     }),

@@ -1,7 +1,7 @@
 import { ANSWER_HEADER } from '@crew/core/answer-header';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { addFeatureRoutes } from '../features';
@@ -50,12 +50,11 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
   await serveWebApp(app, webRoot);
 
   await app.register(
-    (scope, _options, done) => {
-      guardRoutes(scope, context);
-      limitLargeBodies(scope, context);
-      answerWithChanges(scope);
-      const api = scope.withTypeProvider<ZodTypeProvider>();
-      discardRefusedFiles(scope);
+    (api, _options, done) => {
+      guardRoutes(api, context);
+      limitLargeBodies(api, context);
+      answerWithChanges(api);
+      discardRefusedFiles(api);
       keepDiskReserve(api, context);
       healthRoute(api, context);
       addFeatureRoutes(api, context);

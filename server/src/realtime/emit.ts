@@ -14,7 +14,7 @@ function socketIdsIn({ adapter }: Namespace, rooms: string[], except: string[]):
 
 export function emit(sockets: Namespace, signal: Extract<Signal, { event: string }>): void {
   // socket.io would do a broadcast's work even when everyone is left out, as they are in a busy thread.
-  const to = signal.except ? socketIdsIn(sockets, signal.to, signal.except) : signal.to;
+  const to = signal.type === 'emit-each' ? socketIdsIn(sockets, signal.to, signal.except) : signal.to;
   // To socket.io, no rooms means everyone.
   if (to.length === 0) return;
   if (signal.type === 'emit') sockets.to(to).emit(signal.event, signal.payload);

@@ -1,7 +1,8 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
-import type { z } from 'zod';
-import { USUAL_EVENT_LIMIT, type EventLimit } from './event-limits';
+import { deviceEvents, type DeviceEvent, type PayloadOf, type ResultOf } from '@crew/core/events';
+import { notFound } from '@crew/core/refusal';
 import { parseInput } from '../parse-input';
+import type { EventLimit } from './event-limits';
 
 export interface Caller {
   /** Only who is asking. Each handler gets their rights from the database, with `requireActor`. */
@@ -11,17 +12,24 @@ export interface Caller {
   leave: (room: string) => void;
 }
 
-export interface SocketHandler {
-  /** Called in the order a socket's events arrive. Its result is the acknowledgement. */
-  handle: (payload: unknown, caller: Caller) => Promise<object>;
-  limit: EventLimit;
-}
-export type SocketHandlers = Record<string, SocketHandler>;
+/** One for every event that a device may send. */
+export type SocketHandlers = {
+  [Name in DeviceEvent]: {
+    limit: EventLimit;
+    /** Called in the order a socket's events arrive. Its result is the acknowledgement. */
+    handle: (payload: PayloadOf<Name>, caller: Caller) => Promise<ResultOf<Name>>;
+  };
+};
 
-export function socketEvent<Schema extends z.ZodType>(
-  schema: Schema,
-  handle: (payload: z.output<Schema>, caller: Caller) => Promise<object>,
-  limit: EventLimit = USUAL_EVENT_LIMIT,
-): SocketHandler {
-  return { handle: (payload, caller) => handle(parseInput(schema, payload), caller), limit };
+export const isDeviceEvent = (name: string): name is DeviceEvent => Object.hasOwn(deviceEvents, name);
+
+/** Not `async`, which would keep the whole unchecked payload in memory until the commit. */
+export function handleEvent<Name extends DeviceEvent>(
+  handlers: SocketHandlers,
+  name: Name | undefined,
+  payload: unknown,
+  caller: Caller,
+): Promise<object> {
+  if (!name) throw notFound('event');
+  return handlers[name].handle(parseInput(deviceEvents[name].payload, payload) as PayloadOf<Name>, caller);
 }

@@ -1,14 +1,21 @@
+import type { ServerEvent, ServerEvents } from '@crew/core/events';
+
+/** Sends an event, with the payload that is declared for it. */
+type Emit<Name> = Name extends ServerEvent
+  ? | { type: 'emit'; to: string[]; event: Name; payload: ServerEvents[Name] }
+    /** Several of one event, for sockets that are found once. Each may leave out more rooms. */
+    | {
+        type: 'emit-each';
+        to: string[];
+        except: string[];
+        event: Name;
+        each: { payload: ServerEvents[Name]; except: string[] }[];
+      }
+  : never;
+
 /** Something to do to sockets, on whichever process holds them, once a transaction has committed. */
 export type Signal =
-  | { type: 'emit'; to: string[]; except?: string[]; event: string; payload: unknown }
-  /** Several of one event, for sockets that are found once. Each may leave out more rooms. */
-  | {
-      type: 'emit-each';
-      to: string[];
-      except: string[];
-      event: string;
-      each: { payload: unknown; except: string[] }[];
-    }
+  | Emit<ServerEvent>
   /** The sockets in the room `who` leave `rooms`. */
   | { type: 'leave'; who: string; rooms: string[] }
   /** The sockets in the room `who` are closed. They reconnect, and the handshake decides afresh. */

@@ -1,14 +1,13 @@
 import type { Server as HttpServer } from 'node:http';
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { isManager } from '@crew/core/members/roles';
-import { notFound } from '@crew/core/refusal';
 import { Server, type DefaultEventsMap as Events, type Socket } from 'socket.io';
 import { hasExpired, requireActor, type Actor } from '../access/actor';
 import type { Context } from '../context';
 import { asRefusal } from '../faults';
 import { emit } from './emit';
 import { EventLimiter, USUAL_EVENT_LIMIT } from './event-limits';
-import type { Caller, SocketHandler, SocketHandlers } from './events';
+import { handleEvent, isDeviceEvent, type Caller, type SocketHandlers } from './events';
 import { surplusSocket } from './member-sockets';
 import { Readers, type Connection } from './readers';
 import { rooms, type Signal } from './signals';
@@ -16,11 +15,6 @@ import { rooms, type Signal } from './signals';
 export const SOCKET_PAYLOAD_LIMIT_BYTES = 256 * 1024;
 /** A socket that is told this many times running to slow down is closed. */
 export const IGNORED_REFUSALS_LIMIT = 1_000;
-
-const UNKNOWN_EVENT: SocketHandler = {
-  handle: () => Promise.reject(notFound('event')),
-  limit: USUAL_EVENT_LIMIT,
-};
 
 interface Identity {
   claims: TokenClaims;
@@ -175,11 +169,13 @@ export class Sockets {
     };
 
     socket.onAny((event: string, ...args: unknown[]) => {
-      const handler = Object.hasOwn(this.handlers, event) ? this.handlers[event] : undefined;
-      const { handle, limit } = handler ?? UNKNOWN_EVENT;
-      const key = handler ? `${actor.memberId} ${event}` : actor.memberId;
+      const name = isDeviceEvent(event) ? event : undefined;
+      const limit = name ? this.handlers[name].limit : USUAL_EVENT_LIMIT;
+      const key = name ? `${actor.memberId} ${name}` : actor.memberId;
       const last = args.at(-1);
-      const result = this.limiter.take(limit, key).then(() => handle(args[0], caller));
+      const result = this.limiter
+        .take(limit, key)
+        .then(() => handleEvent(this.handlers, name, args[0], caller));
       this.track(answer(result, key, typeof last === 'function' ? (last as Acknowledge) : undefined));
     });
   }

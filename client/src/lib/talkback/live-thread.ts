@@ -1,5 +1,5 @@
 import { isTemporary } from '@crew/core/refusal';
-import { THREAD_EVENTS } from '@crew/core/talkback/events';
+import { THREAD_COPY_EVENTS } from '@crew/core/talkback/events';
 import type { ChangesReply, Message, Receipt, ThreadChanges } from '@crew/core/talkback/schemas';
 import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
@@ -15,7 +15,6 @@ import { forgetMessages } from './withdrawal';
 const KEPT_MESSAGES = 60;
 /** After an event is drawn, those that follow within this time are drawn together. */
 const BATCH_MS = 150;
-const EVENTS = [...THREAD_EVENTS, 'receipt'];
 
 export const COPY_SUBJECT = 'thread';
 
@@ -56,7 +55,7 @@ export class LiveThread {
       onChange: (thread) => this.show(thread),
       onSynced: (error) => this.noteOutcome(error),
     });
-    for (const event of EVENTS) this.socket.on(event, this.receive);
+    for (const event of THREAD_COPY_EVENTS) this.socket.on(event, this.receive);
   }
 
   /** Follows the thread as it happens, in place of notifications of plain messages. Returns a function that stops. */
@@ -93,7 +92,7 @@ export class LiveThread {
   close(): void {
     this.applyArrived();
     this.sync.stop();
-    for (const event of EVENTS) this.socket.off(event, this.receive);
+    for (const event of THREAD_COPY_EVENTS) this.socket.off(event, this.receive);
   }
 
   private async fetchChanges(since: number): Promise<ChangesReply> {

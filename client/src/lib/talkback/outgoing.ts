@@ -1,7 +1,6 @@
 import type { FileAsset } from '@crew/core/files/schemas';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { ACKNOWLEDGEMENT_MS } from '@crew/core/outbox/outbox';
-import type { Ask } from '@crew/core/talkback/events';
 import { talkbackKinds, type QueuedMessage, type ReplyTarget } from '@crew/core/talkback/outgoing';
 import { quoteOf } from '@crew/core/talkback/rules';
 import { messageInput, type Message, type Quote } from '@crew/core/talkback/schemas';
@@ -18,7 +17,7 @@ import { entryOf, HOLD_MS, waitForEarlierFiles, waitForEarlierMessages } from '.
 import { acknowledge } from './threads';
 import { refreshInbox } from './unread';
 
-const kinds = talkbackKinds(askSocket as Ask, acknowledge, () => Date.now());
+const kinds = talkbackKinds(askSocket, acknowledge, () => Date.now());
 
 /** A try whose answer was lost may have delivered an earlier wording. The edit then takes its place. */
 async function deliver({ spareIds = [], ...message }: QueuedMessage): Promise<Message> {

@@ -1,11 +1,9 @@
 import { Refusal } from '@crew/core/refusal';
-import { confirmInput, messageInput, readInput, seenInput, threadRef } from '@crew/core/talkback/schemas';
 import { requireActor } from '../../access/actor';
 import { requireThread } from '../../access/threads';
 import type { Context } from '../../context';
-import { parseInput } from '../../parse-input';
-import { eventLimit } from '../../realtime/event-limits';
-import { socketEvent, type Caller, type SocketHandlers } from '../../realtime/events';
+import { eventLimit, USUAL_EVENT_LIMIT } from '../../realtime/event-limits';
+import type { SocketHandlers } from '../../realtime/events';
 import { rooms } from '../../realtime/signals';
 import { markSeen } from './unread';
 import { writersOf } from './writers';
@@ -19,58 +17,63 @@ export function talkbackEvents(context: Context): SocketHandlers {
   const { store, now } = context;
   const { send, mark } = writersOf(context);
 
-  // Not `async`, which would keep the whole payload in memory until the commit.
-  function sendMessage(payload: unknown, { claims }: Caller): Promise<object> {
-    const input = Object.assign(parseInput(threadRef, payload), parseInput(messageInput, payload));
-    return send({ claims, input }).then((message) => ({ message }));
-  }
-
   return {
-    join: socketEvent(threadRef, ({ threadId }, { claims, join }) =>
-      join(rooms.thread(threadId), async () => {
-        const { revision } = await requireThread(
-          store.db,
-          await requireActor(store.db, claims, now()),
-          threadId,
-        );
-        return { revision };
+    join: {
+      limit: USUAL_EVENT_LIMIT,
+      handle: ({ threadId }, { claims, join }) =>
+        join(rooms.thread(threadId), async () => {
+          const actor = await requireActor(store.db, claims, now());
+          const { revision } = await requireThread(store.db, actor, threadId);
+          return { revision };
+        }),
+    },
+
+    leave: {
+      limit: USUAL_EVENT_LIMIT,
+      handle({ threadId }, { leave }) {
+        leave(rooms.thread(threadId));
+        return Promise.resolve({});
+      },
+    },
+
+    message: {
+      limit: SENDS,
+      handle: async (input, { claims }) => ({ message: await send({ claims, input }) }),
+    },
+
+    'quick-reply': {
+      limit: SENDS,
+      handle: async (reply, { claims }) => ({
+        message: await send({ claims, input: { ...reply, kind: 'quick' } }),
       }),
-    ),
+    },
 
-    leave: socketEvent(threadRef, ({ threadId }, { leave }) => {
-      leave(rooms.thread(threadId));
-      return Promise.resolve({});
-    }),
+    confirm: {
+      limit: USUAL_EVENT_LIMIT,
+      handle: async ({ messageId }, { claims }) => ({
+        message: await mark({ claims, messageId, confirm: true }),
+      }),
+    },
 
-    message: { handle: sendMessage, limit: SENDS },
-
-    'quick-reply': socketEvent(
-      threadRef.loose(),
-      (payload, caller) => sendMessage(Object.assign(payload, { kind: 'quick' }), caller),
-      SENDS,
-    ),
-
-    confirm: socketEvent(confirmInput, async ({ messageId }, { claims }) => ({
-      message: await mark({ claims, messageId, confirm: true }),
-    })),
-
-    read: socketEvent(
-      readInput,
-      async ({ messageIds }, { claims }) => {
+    read: {
+      limit: READS,
+      async handle({ messageIds }, { claims }) {
         await Promise.all(
           messageIds.map((messageId) => mark({ claims, messageId, confirm: false }).catch(skipOthers)),
         );
         return {};
       },
-      READS,
-    ),
+    },
 
-    seen: socketEvent(seenInput, async ({ threadId, position }, { claims }) => {
-      await store.write(async (tx) =>
-        markSeen(tx, await requireActor(tx.db, claims, now()), threadId, position),
-      );
-      return {};
-    }),
+    seen: {
+      limit: USUAL_EVENT_LIMIT,
+      async handle({ threadId, position }, { claims }) {
+        await store.write(async (tx) =>
+          markSeen(tx, await requireActor(tx.db, claims, now()), threadId, position),
+        );
+        return {};
+      },
+    },
   };
 }
 

@@ -44,7 +44,7 @@ function holdingChanges(tx: Tx, held: HeldChange[]): Tx {
     ...tx,
     signal(signal) {
       if (signal.type !== 'emit' || signal.event !== 'changed') return tx.signal(signal);
-      held.push({ ...(signal.payload as Changed), to: signal.to });
+      held.push({ ...signal.payload, to: signal.to });
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Changed } from '@crew/core/changes';
-import type { TalkbackEvents } from '@crew/core/talkback/events';
+import type { ServerEvent, ServerEvents } from '@crew/core/events';
+import type { ThreadCopyEvent } from '@crew/core/talkback/events';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -8,7 +9,7 @@ import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/l
 import { notifier } from '@/lib/notifications/notifier';
 import type { Target } from '@/lib/notifications/types';
 import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/overlays';
-import { getSocket } from '@/lib/socket';
+import { getSocket, listenTo } from '@/lib/socket';
 import { keepInboxCopy } from '@/lib/talkback/queries';
 import { refreshThread } from '@/lib/talkback/threads';
 import { refreshInbox } from '@/lib/talkback/unread';
@@ -58,7 +59,7 @@ export function TalkbackBackground(): null {
       raiseNotification(notification);
     }
 
-    function onWithdrawn({ threadId, ids }: TalkbackEvents['withdrawn']): void {
+    function onWithdrawn({ threadId, ids }: ServerEvents['withdrawn']): void {
       if (ids.includes(nudged.messageId ?? '') && useOverlays.getState().toast?.id === nudged.toastId)
         hideToast();
       forgetMessages(ids);
@@ -79,14 +80,19 @@ export function TalkbackBackground(): null {
       );
     }
 
-    const socket = getSocket();
-    socket.on('notification', onNotification).on('unread', onChanged).on('withdrawn', onWithdrawn);
-    socket.on('connect', onConnect).on('changed', onShowsChanged);
+    const socket = getSocket().on('connect', onConnect);
+    // Every event that the open threads do not take, so a new one must be handled here.
+    const stopListening = listenTo<Exclude<ServerEvent, ThreadCopyEvent>>({
+      notification: onNotification,
+      unread: onChanged,
+      withdrawn: onWithdrawn,
+      changed: onShowsChanged,
+    });
     onConnect();
     const stopOpening = notifier.onOpen(open);
     return () => {
-      socket.off('notification', onNotification).off('unread', onChanged).off('withdrawn', onWithdrawn);
-      socket.off('connect', onConnect).off('changed', onShowsChanged);
+      socket.off('connect', onConnect);
+      stopListening();
       stopOpening();
       refreshSoon.cancel();
       forgetLostShowsSoon.cancel();
