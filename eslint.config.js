@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 import { builtinModules } from 'node:module';
 import tseslint from 'typescript-eslint';
 
@@ -37,6 +38,40 @@ const undeclaredQuery = {
   selector: 'ObjectExpression:has(> Property[key.name="queryFn"]) > Property[key.name="queryKey"]',
   message: 'Spread declareQuery(key, declaration) into a query, in place of its queryKey.',
 };
+
+/** A feature of the server may import those before it, and no others. */
+const FEATURE_ORDER = [
+  'notifications',
+  'talkback',
+  'files',
+  'calls',
+  'schedule',
+  'crew',
+  'sheets',
+  'shows',
+  'venues',
+  'tours',
+  'templates',
+  'zones',
+  'plots',
+  'timesheets',
+  'calendar-feed',
+  'members',
+  'accounts',
+];
+const features = readdirSync(new URL('server/src/features', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
+function oneWayImports(feature) {
+  // A feature that is not listed may import no other, and no other may import it.
+  const allowed = [feature, ...FEATURE_ORDER.slice(0, Math.max(FEATURE_ORDER.indexOf(feature), 0))];
+  const others = features.filter((other) => !allowed.includes(other));
+  return forbid([`server/src/features/${feature}/**`], workspaces('client'), {
+    regex: `^(\\.\\./)+(features/)?(${['index', ...others].join('|')})(/|$)`,
+    message: 'A feature imports only those before it in FEATURE_ORDER, in eslint.config.js.',
+  });
+}
 
 const runtimeZoneRules = [
   'MemberExpression[object.name="Intl"][property.name="DateTimeFormat"]',
@@ -87,6 +122,11 @@ export default defineConfig(
   },
   forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
   forbid(['server/src/**'], workspaces('client')),
+  forbid(['server/src/{access,mail,realtime,store}/**'], workspaces('client'), {
+    regex: '/features(/|$)',
+    message: 'The features stand on this folder, so it imports none of them.',
+  }),
+  features.map(oneWayImports),
   forbid(['client/src/**'], workspaces('server'), nodeModules, routeDeclarations),
   forbid(
     ['client/src/{app,components}/**'],

@@ -7,7 +7,7 @@ import { ToggleRow, type ToggleProps } from '@/components/ToggleRow';
 import { useColors } from '@/constants/theme';
 
 // The row is the control, so the switch in it takes no touch, focus or screen reader of its own.
-const ONLY_DRAWN = Platform.select<object>({ web: { inert: true }, default: { 'aria-hidden': true } });
+const ONLY_DRAWN = { 'aria-hidden': true, ...Platform.select({ web: { inert: true } }) };
 
 export function SwitchRow(props: ToggleProps): ReactElement {
   const { action, onAction, inputBorder } = useColors();

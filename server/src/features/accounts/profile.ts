@@ -9,10 +9,10 @@ import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import type { Db } from '../../store/store';
 import { toFlag } from '../../store/tables/flag';
-import { mayOrganisationMail } from '../members/mail-rights';
 import { named } from '../members/names';
 import { mayCreateOrganisation } from '../members/organisations';
 import { publishRoster } from '../members/roster';
+import { mayOrganisationMail } from '../notifications/mail-rights';
 import { needsCurrentPassword } from './passwords';
 
 async function readProfile(db: Db, claims: TokenClaims, now: Date): Promise<Me['user']> {

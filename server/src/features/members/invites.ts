@@ -23,7 +23,7 @@ import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
 import { joinAssignedShows } from '../crew/membership';
-import { mayOrganisationMail } from './mail-rights';
+import { mayOrganisationMail } from '../notifications/mail-rights';
 import { named } from './names';
 import { join } from './organisations';
 import { publishRoster, lockRoster } from './roster';

@@ -10,8 +10,8 @@ import { MailFailure } from '../../mail/failure';
 import { ORGANISATION_MAIL, type Mail } from '../../mail/mailer';
 import type { MailProblems } from '../../mail/problems';
 import type { Tables } from '../../store/tables';
-import { mayOrganisationMail } from '../members/mail-rights';
 import { MAIL_RETRY_SECONDS } from './mail-queue';
+import { mayOrganisationMail } from './mail-rights';
 
 const CHECK_SECONDS = 2;
 /** Lanes end when nothing is due, so they add up only while the mail server keeps them waiting. */
