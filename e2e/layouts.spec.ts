@@ -115,7 +115,7 @@ test('at 200% no control is cut off, on a phone or a laptop', async ({ server, o
       await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
       expect.soft(await cutOffControls(page), `${path} at ${viewport.width} px`).toEqual([]);
     }
-    await page.getByRole('button', { name: 'Account' }).click();
+    await page.getByRole('button', { name: 'Account', exact: true }).click();
     await expect(page.getByRole('menuitem', { name: 'Sign out' })).toBeVisible();
   }
 });

@@ -25,6 +25,8 @@ const SCREENS = {
   Venue: 'Bring the long snake',
   Timesheets: /7\.75/,
   Roster: 'Sam Okafor',
+  ZoneCheck: 'Nothing to check',
+  Unsent: 'Nothing is waiting',
   Settings: 'Notifications',
   Organisations: /Northern Lights Touring/,
 };

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import pLimit from 'p-limit';
 import { buildIfStale } from '../build/freshness';
 import { server } from '../build/server';
@@ -30,6 +31,9 @@ async function onPostgres(name: string): Promise<Outcome> {
 async function inBrowser(name: string): Promise<Outcome> {
   if (!findChromium()) await inTurn(() => tryToInstall('chromium'));
   if (!findChromium()) return { leftOutBecause: 'Chromium is missing. Install it, or set CHROMIUM_PATH.' };
+  // The layout tests measure text, and Debian's only default font is far wider than any phone's.
+  if (!existsSync('/usr/share/fonts/truetype/liberation'))
+    await inTurn(() => tryToInstall('fonts-liberation'));
   for (const target of [server, web]) await inTurn(() => buildIfStale(target));
   return playwright(name);
 }
