@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { failOnServer } from './support/broken-calls';
 import { button, field, openShowTab } from './support/controls';
 import { expectStored, holdStore, storedKeys } from './support/device-storage';
-import { expectRows, quickEnter, retype } from './support/schedule';
+import { expectInEveryView } from './support/every-view';
+import { expectRows, openItem, quickEnter, retype } from './support/schedule';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -88,7 +89,7 @@ test('on a slow link, a line runs on from one that is saved and not listed yet',
   ]);
 });
 
-test('a line that was not added, and one half typed, outlast the tab and a reload', async ({
+test('a line that is not saved yet, and one half typed, outlast the tab and a reload', async ({
   server,
   open,
 }) => {
@@ -108,45 +109,99 @@ test('a line that was not added, and one half typed, outlast the tab and a reloa
 
   for (const comeBack of [() => openShowTab(page, 'Schedule'), () => page.reload()]) {
     await comeBack();
-    await expect(page.getByRole('alert')).toContainText('“7p Doors” was not added');
+    await expect(page.getByText('1 change waiting to be saved')).toBeVisible();
+    await expectRows(page, ['7:00 PM Doors']);
     await expect(field(page, 'Quick entry')).toHaveValue('9p Head');
   }
+  // Steps and a move name the item although the server has yet to hear of it.
+  await quickEnter(page, '9p Headliner');
+  for (const tap of ['15 minutes later', '5 minutes later', 'Move down']) {
+    const details = await openItem(page, 'Doors');
+    await button(details, tap).click();
+    await button(details, 'Close').click();
+  }
+  await expect(page.getByText('5 changes waiting to be saved')).toBeVisible();
+  await expectInEveryView(page, 'schedule-waiting');
   await page.unrouteAll();
-  await button(page, 'Retry').click();
-  await expectRows(page, ['7:00 PM Doors']);
-  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toEqual([]);
+  await page.reload();
+  await expect.poll(() => storedKeys(page, 'outbox/')).toEqual([]);
+  expect(await day.items()).toMatchObject([{ label: 'Headliner' }, { startsAt: day.at('19:20') }]);
+  await expectRows(page, ['9:00 PM Headliner', '7:20 PM Doors']);
 });
 
-test('a line that fails while the device’s store is busy is shown, beside those kept from earlier', async ({
+test('lines that version 0.1 kept wait for Retry, and one that it saved is not added twice', async ({
   server,
   open,
 }) => {
   const day = await ShowDay.create(server);
   const page = await open(day.pm, day.path);
-  await page.route('**/schedule-items', (route) =>
-    route.request().method() === 'POST' ? failOnServer(route) : route.fallback(),
-  );
-  await quickEnter(page, '5p Soundcheck');
-  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toHaveLength(1);
-  await openShowTab(page, 'Crew');
+  await expect(page.getByText('No schedule yet')).toBeVisible();
+  const lines = [
+    ['5p', 17, 'Soundcheck'],
+    ['7p', 19, 'Doors'],
+    ['8p', 20, 'Support'],
+  ].map(([time, hour, label]: any) => ({
+    text: `${time} ${label}`,
+    start: hour * 60,
+    input: { label, startsAt: day.at(`${hour}:00`), stage: null, tbc: false, clientId: randomUUID() },
+  }));
+  await day.pm.post(`${day.path}/schedule-items`, lines[0].input);
+  const root = `crew-manager.reserve/account/${(await day.pm.get('/me')).user.id}/${day.pm.orgId}`;
+  for (const line of lines) {
+    const stored = [`${root}/unsaved-lines/${day.show.id}/${line.input.clientId}`, JSON.stringify(line)];
+    await page.evaluate(([key, value]) => localStorage.setItem(key, value), stored);
+  }
   await page.reload();
-  await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();
 
-  const release = await holdStore(page);
-  await openShowTab(page, 'Schedule');
-  await quickEnter(page, '7p Doors');
-  await expect(page.getByRole('alert')).toHaveText([/“7p Doors” was not added/]);
-  await release();
-  await expect(page.getByRole('alert')).toHaveText([/“5p Soundcheck” was not/, /“7p Doors” was not/]);
-
-  await button(page, 'Discard 5p Soundcheck').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^(Keep|Cancel)/ })
-    .click();
-  await button(page, 'Discard 7p Doors').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    /“5p Soundcheck” was not/,
+    /“7p Doors” was not/,
+    /“8p Support”/,
+  ]);
+  await expectRows(page, ['5:00 PM Soundcheck']);
+  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toEqual([]);
+  await button(page, 'Discard 8p Support').click();
   await button(page, 'Discard').click();
-  await expect.poll(() => storedKeys(page, 'unsaved-lines')).toHaveLength(1);
-  await page.reload();
-  await expect(page.getByRole('alert')).toHaveText([/“5p Soundcheck” was not/]);
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  for (const left of [1, 0]) {
+    await button(page, 'Retry').first().click();
+    await expect(page.getByRole('alert')).toHaveCount(left);
+  }
+  await expect.poll(() => storedKeys(page, 'outbox/')).toEqual([]);
+  await expectRows(page, ['5:00 PM Soundcheck', '7:00 PM Doors']);
+});
+
+test('a line typed while the device’s store is busy is listed at once, and sent afterwards', async ({
+  server,
+  open,
+}) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, day.path);
+  await expect(page.getByText('No schedule yet')).toBeVisible();
+  const release = await holdStore(page);
+  await quickEnter(page, '7p Doors');
+  await expectRows(page, ['7:00 PM Doors']);
+  await release();
+  await expect.poll(() => day.items()).toMatchObject([{ label: 'Doors' }]);
+});
+
+test('a step that meets someone else’s change springs back and asks', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const doors = await day.add('Doors', '19:00');
+  const other = await day.pm.invite('Robin Hale', { role: 'pm' });
+  const page = await open(day.pm, day.path);
+  await page.route(
+    '**/schedule-items/*',
+    (route) => day.retime(doors, '20:00', other).then(() => route.continue()),
+    { times: 1 },
+  );
+  const details = await openItem(page, 'Doors');
+  await button(details, '15 minutes later').click();
+  await button(details, 'Close').click();
+
+  await expect(page.getByRole('alert')).toContainText('“Move Doors to 7:15 PM” was not saved. Someone else');
+  await expectRows(page, ['8:00 PM Doors']);
+  await expectInEveryView(page, 'schedule-refused');
+  await button(page, 'Keep mine').click();
+  await expect.poll(() => day.items()).toMatchObject([{ startsAt: day.at('19:15') }]);
 });

@@ -1,3 +1,5 @@
+import { Refusal } from '@crew/core/refusal';
+import { GONE, triesOf, type MakeRepeatable } from '@crew/core/repeats';
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { newId } from './ids';
@@ -5,23 +7,25 @@ import { messageOf } from './overlays';
 
 /**
  * Validates, then saves once at a time. What `save` throws is shown by `FormButtons`, and the fields keep their text.
- * The client id stays the same until a save succeeds, so that a create whose answer was lost is not made twice.
+ * Pass a create's input through `repeatable`: until a save succeeds, each is a try at the same record.
  */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
-  save: (values: Parsed, clientId: string) => unknown,
+  save: (values: Parsed, repeatable: MakeRepeatable) => unknown,
 ): () => Promise<void> {
   const saving = useRef(false);
-  const clientId = useRef<string>(undefined);
+  const repeatable = useRef<MakeRepeatable>(undefined);
   return async () => {
     if (saving.current) return;
     saving.current = true;
     try {
       await form.handleSubmit(async (values) => {
-        await save(values, (clientId.current ??= newId()));
-        clientId.current = undefined;
+        await save(values, (repeatable.current ??= triesOf(newId())));
+        repeatable.current = undefined;
       })();
     } catch (error) {
+      // The person has been told that it was deleted, so saving again means a new one.
+      if (error instanceof Refusal && error.status === GONE) repeatable.current = undefined;
       form.setError('root', { message: messageOf(error) });
     } finally {
       saving.current = false;

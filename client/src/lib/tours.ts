@@ -1,11 +1,11 @@
 import type {
+  NewTourDayInput,
+  NewTourInput,
   Tour,
   TourCrewInput,
   TourCrewResult,
   TourDay,
-  TourDayInput,
   TourDayPatch,
-  TourInput,
   TourPatch,
   TourDatesInput,
   TourWarning,
@@ -43,8 +43,8 @@ export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]
   };
 }
 
-export function createTour(input: TourInput, clientId: string): Promise<Tour> {
-  return call('POST /tours', { body: { ...input, clientId } });
+export function createTour(body: NewTourInput): Promise<Tour> {
+  return call('POST /tours', { body });
 }
 
 export function editTour(tourId: string, patch: TourPatch): Promise<Tour> {
@@ -63,8 +63,8 @@ export function assignTourCrew(tourId: string, input: TourCrewInput): Promise<To
   return call('POST /tours/:id/assignments', { id: tourId, body: input }, WHOLE_TOUR);
 }
 
-export async function addTourDay(tourId: string, input: TourDayInput, clientId: string): Promise<void> {
-  await call('POST /tours/:id/days', { id: tourId, body: { ...input, clientId } });
+export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {
+  await call('POST /tours/:id/days', { id: tourId, body });
 }
 
 export async function editTourDay(dayId: string, patch: TourDayPatch): Promise<void> {

@@ -13,6 +13,8 @@ export interface OutboxKind<Payload> {
   send(payload: Payload): Promise<unknown>;
   /** How long to wait for `send` before trying again. Null for a transfer that watches itself. */
   timeoutMs?: number | null;
+  /** For a write that may be wrong by now: one that has waited over an hour is held until its writer retries it. */
+  goesStale?: boolean;
   /** The user never wrote it, so a refusal drops it. */
   quiet?: boolean;
   /** Frees what the entry held, once it is delivered or discarded: a staged file, a running transfer. */
@@ -26,11 +28,13 @@ export interface OutboxEntry<Payload = unknown> {
   lane: string;
   /** Its place in the queue: the time it was added, pushed past that of every earlier entry. */
   order: number;
+  /** When its writer last retried or corrected it. */
+  retriedAt?: number;
   /** As its kind is, so that counting what the user has not yet sent needs no kinds. */
   quiet?: boolean;
   /** Plain JSON. */
   payload: Payload;
-  /** Why the server refused it. It then waits for Retry or Discard and holds up nothing. */
+  /** Why the server refused it or, with status 0, why it is held. It then waits for Retry or Discard and holds up nothing. */
   refusal: { status: number; message: string; details?: Refusal['details'] } | null;
 }
 

@@ -4,6 +4,9 @@ import { StoredQueue, type OutboxStorage } from './queue';
 import { retryDelay, type Schedule } from './retry';
 
 export const ACKNOWLEDGEMENT_MS = 10_000;
+export const STALE_AFTER_MS = 60 * 60 * 1000;
+
+const heldBecause = (message: string): OutboxEntry['refusal'] => ({ status: 0, message });
 
 export interface OutboxOptions {
   kinds: OutboxKind<unknown>[];
@@ -43,8 +46,11 @@ export class Outbox {
     this.startLanes();
   }
 
-  /** Lists the entry at once and resolves when it is stored. Rejects if it could not be. One id is queued once. */
-  async add<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload): Promise<void> {
+  /**
+   * Lists the entry at once and resolves when it is stored. Rejects if it could not be. One id is queued once.
+   * Given a reason to hold it, it waits for Retry or Discard.
+   */
+  async add<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload, hold?: string): Promise<void> {
     const order = Math.max(this.options.now(), (this.entries.at(-1)?.order ?? 0) + 1);
     const lane = kind.lane(payload);
     await this.queue.add({
@@ -55,13 +61,13 @@ export class Outbox {
       lane,
       order,
       payload,
-      refusal: null,
+      refusal: hold ? heldBecause(hold) : null,
     });
     this.startLanes();
   }
 
   async retry(id: string): Promise<void> {
-    await this.queue.amend(id, { refusal: null });
+    await this.queue.amend(id, { refusal: null, retriedAt: this.options.now() });
     this.endPauses();
     this.startLanes();
   }
@@ -71,7 +77,12 @@ export class Outbox {
    * already, even if the entry is still here. The correction is sent in either case.
    */
   async replace<Payload>(kind: OutboxKind<Payload>, id: string, payload: Payload): Promise<void> {
-    const found = await this.queue.amend(id, { payload, lane: kind.lane(payload), refusal: null });
+    const found = await this.queue.amend(id, {
+      payload,
+      lane: kind.lane(payload),
+      refusal: null,
+      retriedAt: this.options.now(),
+    });
     if (!found) await this.add(kind, id, payload);
     this.endPauses();
     this.startLanes();
@@ -139,6 +150,10 @@ export class Outbox {
     const entry = this.nextIn(lane, await this.queue.load());
     const kind = entry && this.kindOf(entry);
     if (!entry || !kind || !this.sending) return;
+    if (kind.goesStale && this.options.now() - (entry.retriedAt ?? entry.order) > STALE_AFTER_MS) {
+      await this.queue.settle(entry, heldBecause('It has waited over an hour. Retry if it is still right.'));
+      return;
+    }
     let refusal: OutboxEntry['refusal'] = null;
     try {
       await this.withTimeout(kind.send(entry.payload), kind.timeoutMs);

@@ -47,7 +47,10 @@ export class StoredQueue {
   }
 
   /** Resolves to false if the entry has gone meanwhile. */
-  amend(id: string, changes: Partial<Pick<OutboxEntry, 'lane' | 'payload' | 'refusal'>>): Promise<boolean> {
+  amend(
+    id: string,
+    changes: Partial<Pick<OutboxEntry, 'lane' | 'payload' | 'refusal' | 'retriedAt'>>,
+  ): Promise<boolean> {
     return this.inTurn(async () => {
       await this.read();
       const entry = this.stored.get(id);

@@ -54,8 +54,14 @@ export function pendingRemoval(item: ScheduleItem): PendingEdit {
 }
 
 /** Puts an item in the place of another, which gives way. */
-export function pendingPlace(item: ScheduleItem, other: ScheduleItem, clientId: string): PendingEdit {
-  const position = other.sortIndex < item.sortIndex ? { beforeId: other.id } : { afterId: other.id };
+export function pendingPlace(
+  items: ScheduleItem[],
+  item: ScheduleItem,
+  other: ScheduleItem,
+  clientId: string,
+): PendingEdit {
+  const placeOf = ({ id }: ScheduleItem): number => items.findIndex((each) => each.id === id);
+  const position = placeOf(other) < placeOf(item) ? { beforeId: other.id } : { afterId: other.id };
   return { kind: 'place', ...about(item), body: { ...position, clientId } };
 }
 

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { ACKNOWLEDGEMENT_MS, Outbox } from '../../src/outbox/outbox';
+import { ACKNOWLEDGEMENT_MS, Outbox, STALE_AFTER_MS } from '../../src/outbox/outbox';
 import { LONGEST_RETRY_MS } from '../../src/outbox/retry';
 import { Refusal } from '../../src/refusal';
 import { memoryStorage, schedule } from './support';
@@ -38,6 +38,18 @@ test('an entry is listed at once, and sent only once it is stored and there is a
   tab.send.mockImplementation(async () => expect(tab.storage.values.size).toBe(1));
   await tab.connect();
   expect([tab.sent(), tab.queued(), tab.storage.values.size]).toEqual([['a1'], [], 0]);
+});
+
+test('an entry that goes stale is held after an hour, holds up nothing, and is sent on Retry', async () => {
+  const tab = openTab(memoryStorage(), { goesStale: true });
+  await tab.add('a1');
+  await vi.advanceTimersByTimeAsync(STALE_AFTER_MS + 1);
+  await tab.add('a2');
+  await tab.connect();
+  expect([tab.sent(), tab.queued()]).toEqual([['a2'], ['a1']]);
+  await tab.outbox.retry('a1');
+  await vi.advanceTimersByTimeAsync(0);
+  expect([tab.sent(), tab.queued()]).toEqual([['a2', 'a1'], []]);
 });
 
 test('an entry that cannot be stored is refused and never sent', async () => {

@@ -54,7 +54,7 @@ test("one person's queued edits, sent twice each and then again, give the schedu
         retime: () => pendingEdit(item, { startsAt }, id),
         rename: () => pendingEdit(item, { label: `Cue ${other}` }, id),
         remove: () => pendingRemoval(item),
-        place: () => pendingPlace(item, shown[other % shown.length], id),
+        place: () => pendingPlace(shown, item, shown[other % shown.length], id),
         push: () => pendingPush(show.id, shown, { fromItemId: item.id, minutes }, id),
       }[item ? kind : 'add']();
       queue.push(JSON.parse(JSON.stringify(edit)));

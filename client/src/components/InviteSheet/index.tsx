@@ -19,8 +19,8 @@ export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
     defaultValues: { email: '', role: 'crew', department: '' },
   });
   const { control } = form;
-  const invite = useSubmit(form, async (input, clientId) => {
-    onInvited(await inviteMember({ ...input, clientId }));
+  const invite = useSubmit(form, async (input, repeatable) => {
+    onInvited(await inviteMember(repeatable(input)));
     onClose();
   });
   return (

@@ -16,8 +16,8 @@ interface Props {
 /** Creates a venue without leaving the form that needs it. */
 export function NewVenueSheet({ name, city = '', onCreated, onClose }: Props): ReactElement {
   const form = useVenueForm({ name, city });
-  const submit = useSubmit(form, async (input, clientId) => {
-    onCreated(await createVenue({ ...input, clientId }));
+  const submit = useSubmit(form, async (input, repeatable) => {
+    onCreated(await createVenue(repeatable(input)));
     onClose();
   });
   return (

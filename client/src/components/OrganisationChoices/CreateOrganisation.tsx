@@ -10,7 +10,7 @@ import { createOrganisation } from '@/lib/session/organisations';
 
 export function CreateOrganisation(): ReactElement {
   const form = useForm({ resolver: zodResolver(organisationInput), defaultValues: { name: '' } });
-  const create = useSubmit(form, ({ name }, clientId) => createOrganisation(name, clientId));
+  const create = useSubmit(form, (input, repeatable) => createOrganisation(repeatable(input)));
   return (
     <Section title="Start your own" hint="You become its owner, and invite the rest.">
       <TextField control={form.control} name="name" label="Organisation name" onSubmitEditing={create} />

@@ -1,4 +1,5 @@
 import { plotInput } from '@crew/core/plots/schemas';
+import type { MakeRepeatable } from '@crew/core/repeats';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,15 +11,15 @@ interface Props {
   heading: string;
   submitLabel: string;
   title?: string;
-  onSubmit: (title: string, clientId: string) => unknown;
+  onSubmit: (title: string, repeatable: MakeRepeatable) => unknown;
   onClose: () => void;
 }
 
 /** Asks for a title: for a new plot, a copy or a rename. */
 export function PlotTitleSheet({ heading, submitLabel, title = '', onSubmit, onClose }: Props): ReactElement {
   const form = useForm({ resolver: zodResolver(plotInput), defaultValues: { title } });
-  const submit = useSubmit(form, async (values, clientId) => {
-    await onSubmit(values.title, clientId);
+  const submit = useSubmit(form, async (values, repeatable) => {
+    await onSubmit(values.title, repeatable);
     onClose();
   });
   return (

@@ -46,8 +46,8 @@ export function TourDaySheet({ day, onClose }: { day: TourDayDraft; onClose: () 
     describe: { kind: (record) => TOUR_DAY_NAMES[record.kind], date: (record) => formatDay(record.date) },
     paragraphs: ['note'],
   });
-  const submit = useSubmit(form, async (input, clientId) => {
-    await (id ? saveEdit(input, (patch) => editTourDay(id, patch)) : addTourDay(tourId, input, clientId));
+  const submit = useSubmit(form, async (input, repeatable) => {
+    await (id ? saveEdit(input, (patch) => editTourDay(id, patch)) : addTourDay(tourId, repeatable(input)));
     onClose();
   });
 

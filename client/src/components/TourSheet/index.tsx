@@ -48,9 +48,11 @@ export function TourSheet({ tour, onSaved, onClose }: Props): ReactElement {
     },
   });
 
-  const submit = useSubmit(form, async (input, clientId) => {
+  const submit = useSubmit(form, async (input, repeatable) => {
     const { id } = tour;
-    const saved = await (id ? saveEdit(input, (patch) => editTour(id, patch)) : createTour(input, clientId));
+    const saved = await (id
+      ? saveEdit(input, (patch) => editTour(id, patch))
+      : createTour(repeatable(input)));
     onClose();
     onSaved?.(saved);
   });

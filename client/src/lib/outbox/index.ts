@@ -57,8 +57,8 @@ export function getOutbox(): Outbox {
 
 export interface Queue<Payload> {
   kind: OutboxKind<Payload>;
-  /** Lists the entry at once, and resolves when it is stored. Rejects if it could not be. */
-  add(id: string, payload: Payload): Promise<void>;
+  /** Lists the entry at once, and resolves when it is stored. With a reason to `hold` it, it waits for Retry. */
+  add(id: string, payload: Payload, hold?: string): Promise<void>;
   /** Corrects a waiting or refused entry. The server may have its earlier payload, and is sent this one too. */
   replace(id: string, payload: Payload): Promise<void>;
   retry(id: string): Promise<void>;
@@ -72,9 +72,9 @@ export interface Queue<Payload> {
 export function defineQueue<Payload>(kind: OutboxKind<Payload>): Queue<Payload> {
   return {
     kind,
-    add: (id, payload) =>
+    add: (id, payload, hold) =>
       current?.kinds.includes(kind)
-        ? current.outbox.add(kind, id, payload)
+        ? current.outbox.add(kind, id, payload, hold)
         : Promise.reject(new Error(`No open outbox sends a ${kind.name}.`)),
     replace: (id, payload) => getOutbox().replace(kind, id, payload),
     retry: (id) => getOutbox().retry(id),

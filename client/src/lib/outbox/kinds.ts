@@ -1,5 +1,6 @@
 import type { OutboxEntry, OutboxKind } from '@crew/core/outbox/entry';
 import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
+import { scheduleQueue } from '@/lib/schedule/queue';
 import { storageOf } from '@/lib/storage';
 import { confirmationQueue, messageQueue, readQueue, seenQueue } from '@/lib/talkback/outgoing';
 import { hoursQueue } from '@/lib/timesheets/queue';
@@ -12,6 +13,7 @@ export const OUTBOX_KINDS: OutboxKind<unknown>[] = [
   readQueue,
   seenQueue,
   hoursQueue,
+  scheduleQueue,
   uploadQueue,
 ].map(({ kind }) => kind);
 

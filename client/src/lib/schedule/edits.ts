@@ -1,7 +1,6 @@
 import type {
   ItemPatch,
   NewItemInput,
-  PositionInput,
   Schedule,
   ScheduleItem,
   Shift,
@@ -22,10 +21,6 @@ export function editItem({ id }: ScheduleItem, patch: ItemPatch): Promise<Schedu
 
 export function removeItem({ id, version }: ScheduleItem): Promise<void> {
   return call('DELETE /schedule-items/:id', { id, body: { version } });
-}
-
-export function placeItem(itemId: string, position: PositionInput): Promise<Schedule> {
-  return call('PUT /schedule-items/:id/position', { id: itemId, body: position });
 }
 
 export function sortByTime(showId: string): Promise<Schedule> {

@@ -4,7 +4,7 @@ import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 export const DRAFT_PREFIX = 'draft/';
 /** Followed by a show's id. */
 const QUICK_ENTRY_DRAFT_PREFIX = `${DRAFT_PREFIX}quick-entry/`;
-/** Followed by a show's id, a slash and the line's own. */
+/** Format 1's quick-entry lines. Followed by a show's id, a slash and the line's own. */
 export const UNSAVED_LINE_PREFIX = 'unsaved-lines/';
 /** Followed by an id of its own. */
 export const INTERRUPTED_FORM_PREFIX = 'interrupted-forms/';

@@ -76,10 +76,10 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
     tied: { venueId: ['timezone'] },
   });
 
-  const submit = useSubmit(form, async (input, clientId) => {
+  const submit = useSubmit(form, async (input, repeatable) => {
     const saved = await (show
       ? saveEdit(input, (patch) => withSettling((settled) => editShow(show.id, { ...patch, settled })))
-      : createShow({ ...input, clientId }));
+      : createShow(repeatable(input)));
     allowLeaving();
     if (show) navigation.popTo('Show', { showId: saved.id }, { merge: true });
     else navigation.replace('Show', { showId: saved.id });

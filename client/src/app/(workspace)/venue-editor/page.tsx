@@ -49,10 +49,10 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   });
   const { withSettling, settleSheet } = useSettling();
 
-  const submit = useSubmit(form, async (input, clientId) => {
+  const submit = useSubmit(form, async (input, repeatable) => {
     const { id } = await (venue
       ? saveEdit(input, (patch) => withSettling((settled) => editVenue(venue.id, { ...patch, settled })))
-      : createVenue({ ...input, clientId }));
+      : createVenue(repeatable(input)));
     allowLeaving();
     navigation.dispatch(StackActions.popTo('Venue', { venueId: id }));
   });

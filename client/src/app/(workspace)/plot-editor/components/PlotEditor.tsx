@@ -1,5 +1,6 @@
 import { draftOf, isUnsaved, reduceDraft } from '@crew/core/plots/draft';
 import { PLOT_ITEM_LIMIT, type PlotContent, type StagePlot } from '@crew/core/plots/schemas';
+import type { MakeRepeatable } from '@crew/core/repeats';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useReducer, useState, type ReactElement } from 'react';
@@ -47,8 +48,8 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
     dispatch({ type: 'load', plot });
   }
 
-  async function saveCopy(title: string): Promise<void> {
-    const { id, showId } = await createPlot(plot.showId, { ...content, title });
+  async function saveCopy(title: string, repeatable: MakeRepeatable): Promise<void> {
+    const { id, showId } = await createPlot(plot.showId, repeatable({ ...content, title }));
     allowLeaving();
     navigation.dispatch(StackActions.replace('Plot', { showId, plotId: id }));
   }

@@ -17,9 +17,9 @@ export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => v
   const [withCrew, setWithCrew] = useState(true);
   const { withSettling, settleSheet } = useSettling();
 
-  const submit = useSubmit(form, async (input, clientId) => {
+  const submit = useSubmit(form, async (input, repeatable) => {
     const copy = await withSettling((settled) =>
-      duplicateShow(show.id, { ...input, clientId, withCrew, settled }),
+      duplicateShow(show.id, { ...repeatable({ ...input, withCrew }), settled }),
     );
     onClose();
     navigation.replace('Show', { showId: copy.id });

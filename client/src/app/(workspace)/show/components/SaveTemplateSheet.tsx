@@ -14,8 +14,8 @@ export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () =
     resolver: zodResolver(templateInput),
     defaultValues: { name: '', showId: show.id },
   });
-  const submit = useSubmit(form, async (input, clientId) => {
-    await saveTemplate({ ...input, clientId });
+  const submit = useSubmit(form, async (input, repeatable) => {
+    await saveTemplate(repeatable(input));
     onClose();
     showToast(`Saved the template ${input.name}`);
   });

@@ -9,6 +9,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { SwitchField } from '@/components/SwitchField';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
+import { newId } from '@/lib/ids';
 import { messageQueue } from '@/lib/talkback/outgoing';
 
 const correction = z.object({
@@ -30,12 +31,12 @@ export function MessageEditor({ entry: { id, payload }, onClose }: Props): React
     defaultValues: { body: payload.body, announce: wasAnnouncement, reply: wasReply },
   });
 
-  const submit = useSubmit(form, async ({ body, announce, reply }, newClientId) => {
+  const submit = useSubmit(form, async ({ body, announce, reply }) => {
     const unchanged = body === payload.body && announce === wasAnnouncement && reply === wasReply;
     const corrected: QueuedMessage = {
       ...payload,
       ...(!reply && { replyToId: null, quote: undefined }),
-      spareIds: [...(payload.spareIds ?? []), newClientId],
+      spareIds: [...(payload.spareIds ?? []), newId()],
       kind: announce ? 'announcement' : 'text',
       fileId: null,
       body,

@@ -1,6 +1,7 @@
 import { counted } from '@crew/core/counted';
 import { newShape } from '@crew/core/plots/geometry';
 import type { StagePlot } from '@crew/core/plots/schemas';
+import type { MakeRepeatable } from '@crew/core/repeats';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -28,8 +29,8 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
   const cycle = useHourCycle();
   const [creating, setCreating] = useState(false);
   const open = (plot: StagePlot): void => navigation.navigate('Plot', { showId: show.id, plotId: plot.id });
-  const create = (title: string, clientId: string): Promise<void> =>
-    createPlot(show.id, { title, clientId, items: [newShape('stage', [])] }).then(open);
+  const create = (title: string, repeatable: MakeRepeatable): Promise<void> =>
+    createPlot(show.id, repeatable({ title, items: [newShape('stage', [])] })).then(open);
 
   const hint = manager
     ? 'Draw where the risers, monitors, mics and power go.'

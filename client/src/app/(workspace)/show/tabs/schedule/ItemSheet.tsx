@@ -1,5 +1,4 @@
 import type { Assignment } from '@crew/core/crew/schemas';
-import { editedItem } from '@crew/core/schedule/items';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
@@ -7,7 +6,7 @@ import { formatMinutes } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn, zoneLabel } from '@crew/core/time/zones';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -19,14 +18,19 @@ import { askToDelete, showFailure } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
 import { removeItem } from '@/lib/schedule/edits';
 import { CalendarButton } from './CalendarButton';
-import { useNudge } from './editor/use-nudge';
 import { MARK_STATUS, type ScheduleRow } from './list/rows';
 import { MinuteButtons } from './MinuteButtons';
 
-const NUDGES = [-15, -5, 5, 15];
+const STEPS = [-15, -5, 5, 15];
 const NAMES_SHOWN = 8;
 
 export interface ItemTools {
+  /** An edit of mine to the item is still on its way. */
+  saving: boolean;
+  /** Undefined until the item itself is saved. */
+  savedStart: string | undefined;
+  onStep: (minutes: number) => void;
+  onStepsEnd: () => void;
   onEdit: () => void;
   onPush: () => void;
   /** Undefined at that end of the list. */
@@ -46,9 +50,10 @@ interface Props {
 export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElement {
   const { item, mark, warning } = row;
   const cycle = useHourCycle();
-  const { unsavedStart, nudge } = useNudge(item);
+  const { saving, savedStart, onStepsEnd } = tools ?? {};
+  useEffect(() => onStepsEnd, [onStepsEnd]);
   const removal = useMutation({ mutationFn: removeItem, onSuccess: onClose, onError: showFailure });
-  const { startsAt, endsAt } = editedItem(item, { startsAt: unsavedStart });
+  const { startsAt, endsAt } = item;
   const timeOf = (instant: string): string => formatExactTime(instant, show, cycle);
   const followers = crew.filter((call) => call.follows?.itemId === item.id).map((call) => call.displayName);
   const others = followers.length - NAMES_SHOWN;
@@ -66,7 +71,6 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
     if (await askToDelete(item.label, message)) removal.mutate(item);
   }
 
-  const saving = unsavedStart !== undefined;
   const footer = tools && (
     <>
       <Button
@@ -106,10 +110,12 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
         <Field
           label="Nudge this item"
           hint={
-            saving ? `Moving from ${timeOf(item.startsAt)}…` : 'Saves as you tap, and posts once to talkback'
+            saving && savedStart
+              ? `Moving from ${timeOf(savedStart)}…`
+              : 'Saves as you tap, and posts once to talkback'
           }
         >
-          <MinuteButtons steps={NUDGES} onPress={nudge} />
+          <MinuteButtons steps={STEPS} onPress={tools.onStep} />
         </Field>
       )}
       {warning && <Banner icon="alert-triangle" message={warning} />}

@@ -25,7 +25,7 @@ interface Props extends Pick<ScheduleList, 'stage' | 'after'> {
   pushFrom: ScheduleItem | undefined;
   undoLast: (() => void) | undefined;
   onOpen: (sheet: OpenSheet) => void;
-  onAdded: (item: ScheduleItem) => void;
+  onAdded: (item: Pick<ScheduleItem, 'id'>) => void;
 }
 
 /** Quick entry, the buttons and the menu under the list. */

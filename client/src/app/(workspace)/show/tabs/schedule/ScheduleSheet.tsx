@@ -37,12 +37,16 @@ export function ScheduleSheet({
   onAdded,
   onPushed,
 }: Props): ReactElement | null {
-  const { items, revision, rows, stages, stage, after, crew } = list;
+  const { items, saved, rows, stages, stage, after, crew } = list;
   const common = { show, onClose: () => onOpen(undefined) };
 
   function toolsFor(item: ScheduleItem): ItemTools {
     const [above, below] = [list.neighbourOf(item, -1), list.neighbourOf(item, 1)];
     return {
+      saving: list.isSaving(item),
+      savedStart: saved.items.find(({ id }) => id === item.id)?.startsAt,
+      onStep: (minutes) => list.step(item, minutes),
+      onStepsEnd: list.endSteps,
       onEdit: () => onOpen({ name: 'edit', item }),
       onPush: () => onOpen({ name: 'push', item }),
       onUp: above && (() => list.moveTo(item, above)),
@@ -79,8 +83,8 @@ export function ScheduleSheet({
       return (
         <PushSheet
           {...common}
-          items={items}
-          revision={revision}
+          items={saved.items}
+          revision={saved.revision}
           crew={crew}
           fromId={sheet.item.id}
           onPushed={onPushed}

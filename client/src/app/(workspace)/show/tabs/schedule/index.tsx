@@ -16,6 +16,7 @@ import { useUndo } from './push/use-undo';
 import { ScheduleActions } from './ScheduleActions';
 import { ScheduleHeader } from './ScheduleHeader';
 import { ScheduleSheet, type OpenSheet } from './ScheduleSheet';
+import { UnsentEdits } from './UnsentEdits';
 import { useScheduleList } from './use-schedule-list';
 
 /** A list of up to this many rows shows Now and Next without scrolling. */
@@ -43,9 +44,9 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
 
   const openItem = useCallback((item: ScheduleItem) => setSheet({ name: 'item', item }), []);
   const retime = useCallback((item: ScheduleItem) => setSheet({ name: 'retime', item }), []);
-  const onAdded = useCallback(({ id }: ScheduleItem) => setAddedId(id), []);
+  const onAdded = useCallback(({ id }: Pick<ScheduleItem, 'id'>) => setAddedId(id), []);
 
-  function step(item: ScheduleItem, places: -1 | 1): void {
+  function reorder(item: ScheduleItem, places: -1 | 1): void {
     const neighbour = list.neighbourOf(item, places);
     if (neighbour) list.moveTo(item, neighbour);
   }
@@ -71,10 +72,11 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         handles={managing}
         onOpen={openItem}
         onRetime={editable ? retime : undefined}
-        onStep={editable ? step : undefined}
+        onStep={editable ? reorder : undefined}
         onDrop={list.moveTo}
         addedId={addedId}
       />
+      <UnsentEdits showId={show.id} items={items} />
       <ScheduleActions
         {...shared}
         stage={stage}

@@ -13,12 +13,11 @@ import { useHourCycle } from '@/lib/preferences';
 import { useMe } from '@/lib/session';
 import { useUnseen, type Unseen } from './changes/use-unseen';
 import { rowsOf, type ScheduleRow } from './list/rows';
-import { useOrder } from './list/use-order';
+import { usePendingEdits, type PendingEdits } from './use-pending-edits';
 
-export interface ScheduleList {
-  /** Every item, whatever the stage shown. */
-  items: ScheduleItem[];
-  revision: number;
+export interface ScheduleList extends PendingEdits {
+  /** As the server has it. */
+  saved: Schedule;
   /** The rows of the stage shown. */
   rows: ScheduleRow[];
   stages: string[];
@@ -29,14 +28,14 @@ export interface ScheduleList {
   crew: Assignment[];
   unseen: Unseen;
   now: number;
-  moveTo: (item: ScheduleItem, other: ScheduleItem) => void;
   /** The item in the row above or below. */
   neighbourOf: (item: ScheduleItem, places: -1 | 1) => ScheduleItem | undefined;
 }
 
-/** The schedule as the tab shows it: in my order, on the chosen stage, with what I have not seen marked. */
+/** The schedule as the tab shows it: with my pending edits, on the chosen stage, with what I have not seen marked. */
 export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
-  const { items, moveTo } = useOrder(show.id, schedule.items);
+  const pending = usePendingEdits(show, schedule.items);
+  const { items } = pending;
   const { data: crew = [] } = useQuery(crewQuery(show.id));
   const unseen = useUnseen(show, schedule.revision);
   const [chosenStage, showStage] = useState<string | null>(null);
@@ -58,8 +57,8 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
 
   const last = rows.filter(({ item }) => !stage || item.stage).at(-1)?.item;
   return {
-    items,
-    revision: schedule.revision,
+    ...pending,
+    saved: schedule,
     rows,
     stages,
     stage,
@@ -68,7 +67,6 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
     crew,
     unseen,
     now,
-    moveTo,
     neighbourOf: ({ id }, places) => rows[rows.findIndex(({ item }) => item.id === id) + places]?.item,
   };
 }

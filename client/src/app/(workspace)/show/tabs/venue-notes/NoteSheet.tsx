@@ -13,8 +13,8 @@ export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => voi
     resolver: zodResolver(venueNoteInput),
     defaultValues: { showId: show.id, body: '' },
   });
-  const submit = useSubmit(form, async (input, clientId) => {
-    await addVenueNote(show.venueId, { ...input, clientId });
+  const submit = useSubmit(form, async (input, repeatable) => {
+    await addVenueNote(show.venueId, repeatable(input));
     onClose();
   });
   return (

@@ -53,11 +53,11 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
     if (Object.keys(edit).length > 0) await editItem(saved, { ...edit, version });
   }
 
-  const submit = useSubmit(form, async (typed, clientId) => {
+  const submit = useSubmit(form, async (typed, repeatable) => {
     const edit = editOf(saved, typed);
     await (live
       ? withChoice({ edit, base: saved, send, compare: (...versions) => itemDisputes(setting, ...versions) })
-      : addItem(show.id, { ...editedItem(saved, edit), clientId }));
+      : addItem(show.id, repeatable(editedItem(saved, edit))));
     onClose();
   });
 

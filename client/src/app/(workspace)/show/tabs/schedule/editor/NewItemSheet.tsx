@@ -7,8 +7,8 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
 import { useSubmit } from '@/lib/forms';
 import { useHourCycle } from '@/lib/preferences';
-import { addItem, editItem } from '@/lib/schedule/edits';
-import { editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
+import { addItem } from '@/lib/schedule/edits';
+import { itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 
 interface Props {
@@ -29,12 +29,8 @@ export function NewItemSheet({ show, stages, stage, after, draft, onAdded, onClo
     resolver: zodResolver(itemForm(setting)),
     defaultValues: { ...valuesOf({ stage }), ...draft },
   });
-  const submit = useSubmit(form, async (typed, clientId) => {
-    const item = await addItem(show.id, { ...typed, clientId });
-    // An earlier try whose answer was lost may have added it before the form was corrected.
-    const correction = editOf(item, typed);
-    if (Object.keys(correction).length > 0) await editItem(item, { ...correction, version: item.version });
-    onAdded(item);
+  const submit = useSubmit(form, async (typed, repeatable) => {
+    onAdded(await addItem(show.id, repeatable(typed)));
     onClose();
   });
 

@@ -1,4 +1,5 @@
-import { newItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
+import { pendingAdd } from '@crew/core/schedule/pending';
+import { itemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { resolveClockTime, type ClockTime } from '@crew/core/time/clock';
 import { DAY_MINUTES } from '@crew/core/time/dates';
@@ -11,7 +12,6 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
@@ -20,11 +20,11 @@ import { TimeChoices } from '@/components/TimeField/TimeChoices';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { newId } from '@/lib/ids';
-import { askToDiscardUnsent } from '@/lib/overlays';
+import { messageOf } from '@/lib/overlays';
 import { useHourCycle } from '@/lib/preferences';
+import { myself, queueEdit } from '@/lib/schedule/queue';
 import { useDraft } from '@/lib/talkback/drafts';
 import type { ItemValues } from './item-form';
-import { useUnsavedLines } from './use-unsaved-lines';
 
 interface Props {
   show: Show;
@@ -33,7 +33,7 @@ interface Props {
   /** The start of the list's last item. */
   after: ClockTime | null;
   disabled: boolean;
-  onAdded: (item: ScheduleItem) => void;
+  onAdded: (item: Pick<ScheduleItem, 'id'>) => void;
   /** For a time that a clock change skips or repeats. */
   onUnsettled: (draft: Partial<ItemValues>) => void;
   /** Sits at the end of the input's row. */
@@ -42,15 +42,13 @@ interface Props {
 
 /** "8p-8:45 Support", Enter, and straight on to the next line while that one saves. */
 export function QuickEntry(props: Props): ReactElement {
-  const { show, disabled, onAdded, onUnsettled, children } = props;
+  const { show, after, disabled, onAdded, onUnsettled, children } = props;
   const colors = useColors();
   const cycle = useHourCycle();
   const box = useRef<TextInput>(null);
   const [text, setText] = useDraft(`quick-entry/${show.id}`);
   const [problem, setProblem] = useState<string>();
   const [otherDay, setOtherDay] = useState(false);
-  const unsaved = useUnsavedLines(show.id, onAdded);
-  const after = unsaved.lines.at(-1)?.start ?? props.after;
   const asTyped = text.trim() ? readQuickEntry(text, { after, cycle, day: show }) : undefined;
   const reading = asTyped?.kind === 'read' && otherDay ? { ...asTyped, ...switchDay(asTyped) } : asTyped;
 
@@ -71,17 +69,18 @@ export function QuickEntry(props: Props): ReactElement {
     const start = resolveClockTime(span.start, show);
     const end = span.end === null ? null : resolveClockTime(span.end, show);
     if (start.kind !== 'exact' || (end && end.kind !== 'exact')) {
-      onUnsettled({ ...details, start: typedSpan(span, { after: props.after, cycle }) });
+      onUnsettled({ ...details, start: typedSpan(span, { after, cycle }) });
       return type('');
     }
-    const { data, error } = newItemInput.safeParse({
+    const { data, error } = itemInput.safeParse({
       ...details,
       startsAt: start.instant,
       endsAt: end?.instant,
-      clientId: newId(),
     });
     if (!data) return setProblem(error.issues[0]?.message);
-    unsaved.save({ text, start: span.start, input: data });
+    const edit = pendingAdd(myself(), show.id, data, newId());
+    queueEdit(edit, text).catch((failure) => setProblem(`“${text}” was not added. ${messageOf(failure)}`));
+    onAdded({ id: edit.itemId });
     type('');
     box.current?.focus();
   }
@@ -96,26 +95,6 @@ export function QuickEntry(props: Props): ReactElement {
 
   return (
     <View style={styles.entry}>
-      {unsaved.lines.map(
-        (line) =>
-          line.failure && (
-            <Row key={line.input.clientId}>
-              <View style={styles.grow}>
-                <Banner
-                  tone="danger"
-                  message={`“${line.text}” was not added. ${line.failure}`}
-                  action={{ label: 'Retry', onPress: () => unsaved.save(line) }}
-                />
-              </View>
-              <IconButton
-                icon="x"
-                label={`Discard ${line.text}`}
-                variant="secondary"
-                onPress={async () => (await askToDiscardUnsent()) && unsaved.discard(line)}
-              />
-            </Row>
-          ),
-      )}
       <Row>
         <View style={styles.grow}>
           <Input
