@@ -2,6 +2,7 @@ import type { Assignment, AssignmentInput, AssignmentPatch, CrewWarning } from '
 import type { Arrival } from '@crew/core/talkback/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/api';
+import { newId } from '@/lib/ids';
 import { declareQuery } from '@/lib/queries/declaration';
 
 export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
@@ -32,7 +33,7 @@ export function arrivalsQuery(showId: string): UseQueryOptions<Arrival[]> {
 }
 
 export async function assignCrew(showId: string, assignments: AssignmentInput[]): Promise<void> {
-  await call('POST /shows/:id/assignment-batches', { id: showId, body: { assignments } });
+  await call('POST /shows/:id/assignment-batches', { id: showId, body: { assignments, clientId: newId() } });
 }
 
 export async function editAssignment({ id }: Assignment, patch: AssignmentPatch): Promise<void> {

@@ -8,6 +8,7 @@ import type {
 } from '@crew/core/templates/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/api';
+import { newId } from '@/lib/ids';
 import { declareQuery } from '@/lib/queries/declaration';
 import { WHOLE_TOUR } from '@/lib/tours';
 
@@ -34,5 +35,9 @@ export async function previewTemplate(templateId: string, showIds: string[]): Pr
 }
 
 export function applyTemplate(templateId: string, input: TemplateUseInput): Promise<ImportResult> {
-  return call('POST /templates/:id/uses', { id: templateId, body: input }, WHOLE_TOUR);
+  return call(
+    'POST /templates/:id/uses',
+    { id: templateId, body: { ...input, clientId: newId() } },
+    WHOLE_TOUR,
+  );
 }

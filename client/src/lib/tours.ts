@@ -12,6 +12,7 @@ import type {
 } from '@crew/core/tours/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, WITHOUT_WAITING } from '@/lib/api';
+import { newId } from '@/lib/ids';
 import { declareQuery } from '@/lib/queries/declaration';
 
 /** For a request that writes to every show of a tour. */
@@ -56,11 +57,15 @@ export async function deleteTour(tourId: string): Promise<void> {
 }
 
 export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
-  await call('POST /tours/:id/shows', { id: tourId, body: input }, WHOLE_TOUR);
+  await call('POST /tours/:id/shows', { id: tourId, body: { ...input, clientId: newId() } }, WHOLE_TOUR);
 }
 
 export function assignTourCrew(tourId: string, input: TourCrewInput): Promise<TourCrewResult> {
-  return call('POST /tours/:id/assignments', { id: tourId, body: input }, WHOLE_TOUR);
+  return call(
+    'POST /tours/:id/assignments',
+    { id: tourId, body: { ...input, clientId: newId() } },
+    WHOLE_TOUR,
+  );
 }
 
 export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {

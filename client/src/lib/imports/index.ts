@@ -7,6 +7,7 @@ import {
   type Preview,
 } from '@crew/core/sheets/schemas';
 import { call, WITHOUT_WAITING } from '@/lib/api';
+import { newId } from '@/lib/ids';
 import type { PickedFile } from '@/lib/pickers/picked-file';
 import { formOfFile, formOfText } from './form';
 
@@ -28,5 +29,9 @@ export async function previewSheet(showId: string, source: SheetSource, assume?:
 }
 
 export function importRows(showId: string, input: ImportInput): Promise<ImportResult> {
-  return call('POST /shows/:id/schedule-imports', { id: showId, body: input }, WITHOUT_WAITING);
+  return call(
+    'POST /shows/:id/schedule-imports',
+    { id: showId, body: { ...input, clientId: newId() } },
+    WITHOUT_WAITING,
+  );
 }

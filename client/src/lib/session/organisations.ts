@@ -1,3 +1,4 @@
+import type { OrganisationInput } from '@crew/core/members/schemas';
 import type { Me } from '@crew/core/accounts/schemas';
 import { NoAnswer } from '@/lib/answer';
 import { call } from '@/lib/api';
@@ -8,8 +9,8 @@ import { clearOrganisationData, storageOf, storedScopes } from '@/lib/storage';
 import { adoptToken, refreshMe, renewToken } from './account';
 import { openWithoutToken, scopeOf, useSession } from './store';
 
-export async function createOrganisation(name: string, clientId: string): Promise<void> {
-  adoptToken(await call('POST /organisations', { body: { name, clientId } }));
+export async function createOrganisation(body: OrganisationInput): Promise<void> {
+  adoptToken(await call('POST /organisations', { body }));
 }
 
 /** `name` is what the owner typed to confirm it. */
