@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 import { isOpenToAnyone, readSettings } from '../../src/settings';
 import { startMailServer } from '../support/mail-server';
-import { Person } from '../support/person';
+import { PASSWORD, Person } from '../support/person';
 import { serverForTest } from '../support/vitest-server';
 
 const PUBLIC_URL = 'https://crew.example.com';
@@ -54,6 +54,21 @@ it('only one of several strangers is first', async () => {
     people.map((each) => each.attempt('POST', '/organisations', { name: 'Mine' })),
   );
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 403, 403, 403]);
+});
+
+it('deleting the last organisation lets its owner start afresh, and opens the server to nobody else', async () => {
+  const server = await serverForTest({ env: { PUBLIC_URL } });
+  const owner = await server.owner();
+  const stranger = await Person.signUp(server, 'Stranger');
+  const create = async (person) => (await person.attempt('POST', '/organisations', { name: 'Mine' })).status;
+
+  await owner.delete(`/organisations/${owner.orgId}`, { name: 'Northern Lights Touring' });
+  expect(await create(stranger)).toBe(403);
+  await owner.createOrganisation('Afresh');
+
+  await owner.delete(`/organisations/${owner.orgId}`, { name: 'Afresh' });
+  await owner.delete('/me', { currentPassword: PASSWORD });
+  expect(await create(stranger)).toBe(403);
 });
 
 it('a closed server mails codes to members and invited addresses, and answers everyone alike', async () => {

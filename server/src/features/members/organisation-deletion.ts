@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { rightsWrite } from '../../access/checked-write';
@@ -33,6 +34,10 @@ export async function deleteOrganisation(
       .updateTable('members')
       .set({ status: 'removed', inviteCode: null, inviteExpiresAt: null })
       .where('orgId', '=', orgId)
+      .execute();
+    await tx.db
+      .insertInto('organisationDeletions')
+      .values({ id: randomUUID(), userId: actor.userId })
       .execute();
     publish(tx, [rooms.user(actor.userId)], { subject: 'me' });
     tx.signal({ type: 'drop', who: rooms.member(actor.memberId) });

@@ -19,15 +19,18 @@ const NEW_ORGANISATIONS_BY_ACCOUNT: RateLimit = {
   message: 'You have created as many organisations as you may today',
 };
 
-/** Anyone may create the first. On a server that is not open, only an owner creates more. */
+/** Anyone may create the first. On a server that is not open, only an owner creates more, or starts afresh. */
 export async function mayCreateOrganisation(
   db: Db,
   settings: Settings,
   userId: string = '',
 ): Promise<boolean> {
   if (isOpenToAnyone(settings)) return true;
-  if (!(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst())) return true;
-  return (await listMemberships(db, userId)).some(({ role }) => role === 'owner');
+  if (await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst()) {
+    return (await listMemberships(db, userId)).some(({ role }) => role === 'owner');
+  }
+  const deletions = await db.selectFrom('organisationDeletions').select('userId').execute();
+  return deletions.length === 0 || deletions.some((deletion) => deletion.userId === userId);
 }
 
 /** Runs `place`, which gives the user a place in an organisation, and moves their session into it. */

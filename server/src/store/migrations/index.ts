@@ -17,6 +17,7 @@ import * as accountSafety from './015-accounts';
 import * as threadKinds from './016-thread-kinds';
 import * as writes from './017-writes';
 import * as storedOverlaps from './018-stored-overlaps';
+import * as deletedOrganisations from './019-deleted-organisations';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const migrations: Record<string, Migration> = {
   '016-thread-kinds': threadKinds,
   '017-writes': writes,
   '018-stored-overlaps': storedOverlaps,
+  '019-deleted-organisations': deletedOrganisations,
 };

@@ -4,6 +4,8 @@ import type { Flag } from './flag';
 
 export interface AccountTables {
   organisations: Organisation;
+  /** Who deleted one, while their account lasts. A server that has had an organisation is not new again. */
+  organisationDeletions: { id: string; userId: string | null };
   users: {
     id: string;
     email: string;
