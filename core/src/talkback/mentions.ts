@@ -20,6 +20,9 @@ const GAP_LIMIT = 3;
 const TYPED_LIMIT = 40;
 
 const AT_SIGN = /[@＠]/g;
+
+/** A quick look that spares loading the people for a text that calls nobody. */
+export const mayMention = (text: string): boolean => text.search(AT_SIGN) >= 0;
 const LETTER_WITH_MARKS = /[^]\p{M}{0,12}/uy;
 // These scripts put no space around a name, and Korean joins its endings to one.
 const SPACED_LETTER = new RegExp(`(?![${UNSPACED}\\uac00-\\ud7af\\uff66-\\uff9f])[\\p{L}\\p{N}]`, 'uy');

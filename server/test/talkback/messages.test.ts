@@ -325,3 +325,8 @@ test("a removed member's messages stay, with their name", async () => {
   await pm.delete(`/members/${sam.memberId}`);
   expect((await fetchThread(pm, show)).messages).toEqual([{ ...message, senderName: 'Sam' }]);
 });
+
+test('the wide at sign of a Japanese keyboard calls someone', async () => {
+  const { pm, sam, show } = await showWithCrew(server, ['田中']);
+  expect((await say(pm, show, '＠田中さん、搬入です')).mentions).toMatchObject([{ memberId: sam.memberId }]);
+});

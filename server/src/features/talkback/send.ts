@@ -3,7 +3,7 @@ import { groupedBy } from '@crew/core/grouped-by';
 import { invalid, notFound, type Refusal } from '@crew/core/refusal';
 import { repeatableId } from '@crew/core/repeats';
 import type { OutgoingMessage } from '@crew/core/talkback/events';
-import { findMentions, mentionChoices } from '@crew/core/talkback/mentions';
+import { findMentions, mayMention, mentionChoices } from '@crew/core/talkback/mentions';
 import { quoteOf } from '@crew/core/talkback/rules';
 import type { Attachment, Message, Person } from '@crew/core/talkback/schemas';
 import { millisecondsOf, toInstant } from '@crew/core/time/instants';
@@ -61,7 +61,7 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
     if (input.kind === 'announcement') requireManager(actor);
     thread.requireWritable();
     await context.limiter.take(SEND_RATE, actor.memberId);
-    const people = input.body.includes('@') ? await listPeople(tx.db, thread.id) : [];
+    const people = mayMention(input.body) ? await listPeople(tx.db, thread.id) : [];
     const draft = await draftOf(tx, thread, input, people);
     const reply = input.replyToId ? replyTo(thread, known.get(input.replyToId)) : undefined;
     const sender = { senderId: actor.memberId, senderName: actor.displayName };

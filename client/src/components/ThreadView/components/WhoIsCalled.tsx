@@ -1,4 +1,4 @@
-import { splitMentions } from '@crew/core/talkback/mentions';
+import { mayMention, splitMentions } from '@crew/core/talkback/mentions';
 import type { Mention } from '@crew/core/talkback/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ const labelOf = ({ kind, name }: Mention): string => (kind === 'department' ? `a
 /** Whom the text in the composer will call, by the rule that the server applies. */
 export function WhoIsCalled({ text }: { text: string }): ReactElement | null {
   const mentionable = useMentionable();
-  const parts = /[@＠]/.test(text) ? splitMentions(text, mentionable) : [];
+  const parts = mayMention(text) ? splitMentions(text, mentionable) : [];
   const called = [...new Set(parts.flatMap(({ mentions }) => mentions))];
   const unclear = parts.find((part) => part.unclear);
   if (called.length === 0 && !unclear) return null;
