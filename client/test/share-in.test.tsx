@@ -108,6 +108,21 @@ test('a file handed on leaves the device once its show is out of reach', async (
   await waitFor(() => expect(new File(device.handedOver[0]).exists).toBe(false));
 });
 
+test('a file handed on leaves the device once it is erased', async () => {
+  const { pm, sam, show } = await showDay();
+  const file = (await pm.upload(`/shows/${show.id}/files`, 'Main hang.dbpr', 'rigging')).body;
+  await renderApp(sam, `/shows/${show.id}/files`);
+  await tap('Main hang.dbpr');
+  await tap('Share or save');
+  await waitFor(() => expect(device.handedOver).toHaveLength(1));
+  await connected();
+  expect(new File(device.handedOver[0]).exists).toBe(true);
+
+  await pm.delete(`/files/${file.id}`);
+
+  await waitFor(() => expect(new File(device.handedOver[0]).exists).toBe(false));
+});
+
 test('several files reach a running app, two with one name and one with no name or type', async () => {
   const lent = [attachment('Main.dbpr', null), attachment('Main.dbpr', null), attachment(null, null)];
   await renderApp(day.sam, '/settings');

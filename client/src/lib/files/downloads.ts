@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { NoAnswer } from '@/lib/answer';
+import { fetchAll } from '@/lib/api';
 import { accountScope } from '@/lib/storage';
 import { linkTo, type ShowFile } from '.';
 
@@ -20,6 +21,15 @@ export function showsWithDownloads(): string[] {
 export function dropDownloads(showId: string): void {
   const directory = new Directory(accountFolder(), showId);
   if (directory.exists) directory.delete();
+}
+
+/** Removes the copies of a show's files that the server no longer has. */
+export async function dropErasedDownloads(showId: string): Promise<void> {
+  const directory = new Directory(accountFolder(), showId);
+  if (!directory.exists) return;
+  const copies = directory.list();
+  const files = await fetchAll('GET /shows/:id/files', { id: showId });
+  for (const copy of copies) if (copy.exists && !files.some(({ id }) => id === copy.name)) copy.delete();
 }
 
 export function placeForDownload({ id, showId, name }: Pick<ShowFile, 'id' | 'showId' | 'name'>): File {

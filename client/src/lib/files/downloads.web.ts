@@ -7,3 +7,5 @@ export function showsWithDownloads(): string[] {
 }
 
 export function dropDownloads(_showId: string): void {}
+
+export async function dropErasedDownloads(_showId: string): Promise<void> {}
