@@ -3,6 +3,7 @@ import { followLastSync } from '@/lib/connection/last-sync';
 import { queryClient } from '@/lib/queries';
 import { openDeviceCopy, type DeviceCopy } from '@/lib/queries/device-copy';
 import { accountScope, accountStorage, clearOrganisationData } from '@/lib/storage';
+import { readPlaces } from '@/lib/unsent/places';
 import { isInOrganisation } from '.';
 import { meQuery } from './account';
 import { useSession } from './store';
@@ -30,7 +31,10 @@ export async function openAccount(earlier?: Me): Promise<void> {
   queryClient.clear();
   const scope = accountScope();
   if (useSession.getState().token) await keepCopy();
+  const places = await readPlaces(scope).catch(() => undefined);
   if (scope !== accountScope()) return;
+  if (places?.removed && !earlier)
+    queryClient.setQueryData(meQuery.queryKey, (saved) => saved ?? places.removed);
   // The copy may be from before the account joined the organisation that it has just come from.
   queryClient.setQueryData(meQuery.queryKey, (saved) =>
     saved && saved.user.id === earlier?.user.id ? { ...saved, memberships: earlier.memberships } : undefined,
