@@ -34,7 +34,10 @@ test.describe('on the day after a show', () => {
     await expect(card(page, 'Unsaved form')).toContainText(/Start: 10:00am\sEnd: 2:00pm\s.*for the truck/);
   });
 
-  test('a form that is open at a removal is kept, and shows after a restart', async ({ server, open }) => {
+  test('a form that is open at a removal is kept, and shows after a restart offline', async ({
+    server,
+    open,
+  }) => {
     const { pm, sam } = await crewedShow(server);
     const page = await open(sam, '/timesheets');
     await untilWorkerControls(page);
@@ -42,7 +45,9 @@ test.describe('on the day after a show', () => {
     await pm.delete(`/members/${sam.memberId}`);
     await expect(card(page, 'Unsaved form')).toContainText('Stayed for the truck');
     await expect.poll(() => storedKeys(page, `${pm.orgId}/cache`)).toEqual([]);
+    await expectStored(page, '"removed":{');
 
+    await page.context().setOffline(true);
     await page.reload();
     await expect(card(page, 'Unsaved form')).toContainText('Stayed for the truck');
   });
@@ -65,6 +70,24 @@ test.describe('on the day after a show', () => {
     expect((await sent.boundingBox()).height).toBeCloseTo(height, -1);
     expect((await sam.get('/time-entries')).items).toMatchObject([{ hours: 4 }]);
   });
+});
+
+test('a form that closes with its show, or with its writer’s rights, is kept', async ({ server, open }) => {
+  const { pm, show } = await crewOn(server);
+  const kim = await pm.invite('Kim Lee', { role: 'pm' });
+  const page = await open(kim, `/shows/${show.id}/venue-notes`, { size: 'desktop' });
+  await button(page, 'Add note').click();
+  await field(page, 'Note').fill('The dock is on the north side');
+  await pm.delete(`/shows/${show.id}`);
+  await expect(page.getByText('1 unsent item needs you')).toBeVisible();
+
+  await page.goto('/venues/new');
+  await field(page, 'Name').fill('The Foundry');
+  await pm.patch(`/members/${kim.memberId}`, { role: 'crew' });
+  await expect(page.getByText('2 unsent items need you')).toBeVisible();
+  await button(page, 'See why').click();
+  await expect(card(page, 'The dock is on the north side')).toBeVisible();
+  await expect(card(page, 'Name: The Foundry')).toBeVisible();
 });
 
 test('opening a notification asks about an unsaved sheet, and then closes it', async ({ server, open }) => {

@@ -1,9 +1,11 @@
+import { isManager } from '@crew/core/members/roles';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { Backdrop } from '@/components/Backdrop';
 import { Button } from '@/components/Button';
 import { QueryState } from '@/components/QueryState';
 import { startCrashReports } from '@/lib/crash-reports';
+import { useInterruption } from '@/lib/leave-guard/interrupted';
 import { useArrival } from '@/lib/links';
 import { meQuery, useInstallation } from '@/lib/session/account';
 import { askToSignOut } from '@/lib/session/sign-out';
@@ -16,6 +18,9 @@ import { Workspace } from './Workspace';
 /** Chooses between signing in and the workspace. Nothing mounted outlives its account and organisation. */
 export function Gate(): ReactElement {
   const scope = useSession(({ restored, claims }) => (restored ? scopeOf(claims) : undefined));
+  const role = useSession(({ me }) => me?.member?.role);
+  const inviteCode = useArrival((arrival) => arrival.inviteCode);
+  useInterruption(role && [scope, isManager(role), inviteCode].join());
   return scope === undefined ? <Backdrop /> : <Scope key={scope} />;
 }
 

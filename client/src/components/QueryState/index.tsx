@@ -3,6 +3,7 @@ import { useQueryClient, type FetchStatus } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { useOnline } from '@/lib/connection';
+import { useInterruption } from '@/lib/leave-guard/interrupted';
 import { useSession } from '@/lib/session/store';
 import { Gone, type Thing } from './Gone';
 import { Loading } from './Loading';
@@ -29,6 +30,7 @@ export function QueryState<Data>({ query, of: thing, children }: Props<Data>): R
   const role = useSession((state) => state.me?.member?.role);
   const [seenAs, setSeenAs] = useState<typeof role>();
   if (data !== undefined && role && !seenAs) setSeenAs(role);
+  useInterruption(data !== undefined);
   const retry = { label: 'Retry', icon: 'refresh-cw', onPress: query.refetch } as const;
 
   // A refetch joins a first load that is still under way, so the hung one has to be dropped.

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { newId } from '@/lib/ids';
-import { isInOrganisation } from '@/lib/session';
 import { scopeOf, useSession } from '@/lib/session/store';
 import { storageOf } from '@/lib/storage';
 import { INTERRUPTED_FORM_PREFIX } from '@/lib/storage/keys';
@@ -13,6 +12,8 @@ export interface InterruptedForm {
 
 /** The open fields that have been typed into. */
 const typed = new Set<{ label: string; text: string }>();
+/** Their text, during a render that closes screens unasked. */
+let atRisk = '';
 
 /** Offers a field's unsaved text for keeping. Never call it for a password. */
 export function useTypedText(label: string, text: string): void {
@@ -25,20 +26,33 @@ export function useTypedText(label: string, text: string): void {
 }
 
 /**
- * Stores the typed text for Unsent if every screen closes with no chance to ask: the session or membership
- * ends, or another tab changes organisation. Returns a function that stops.
+ * For a component whose children close, with no chance to ask, when `footing` changes or is lost. React runs
+ * the closing forms' cleanups between these two effects, so only those forms are kept.
  */
+export function useInterruption(footing: string | boolean | undefined): void {
+  const previous = useRef(footing);
+  useLayoutEffect(() => {
+    if (previous.current && previous.current !== footing)
+      atRisk = [...typed].map(({ label, text }) => `${label}: ${text}`).join('\n');
+    previous.current = footing;
+  }, [footing]);
+  useEffect(() => {
+    atRisk = '';
+  }, [footing]);
+}
+
+/** Returns what to call as an unsaved form closes, which stores its text for Unsent if it was interrupted. */
 export function keepIfInterrupted(form: { title?: string; discarded?: boolean }): () => void {
-  return useSession.subscribe(({ me, claims, expired }, before) => {
-    const closing = isInOrganisation(before.me) && !isInOrganisation(me);
-    const signedOut = !expired && claims?.sub !== before.claims?.sub;
-    if (!closing || signedOut || form.discarded || typed.size === 0) return;
-    const text = [...typed].map((field) => `${field.label}: ${field.text}`).join('\n');
+  const writer = useSession.getState().claims;
+  return () => {
+    const { claims, expired } = useSession.getState();
+    const signedOut = !expired && claims?.sub !== writer?.sub;
+    if (!atRisk || !writer || signedOut || form.discarded) return;
+    const kept: InterruptedForm = { title: form.title, text: atRisk };
     // A form beneath this one would store the same text again.
-    typed.clear();
-    const kept: InterruptedForm = { title: form.title, text };
-    storageOf(scopeOf(before.claims))
+    atRisk = '';
+    storageOf(scopeOf(writer))
       .set(INTERRUPTED_FORM_PREFIX + newId(), JSON.stringify(kept))
       .catch(() => undefined);
-  });
+  };
 }

@@ -102,7 +102,7 @@ export function describe({ entry, key, value }: UnsentItem, cycle: HourCycle): D
   }
   if (key.startsWith(INTERRUPTED_FORM_PREFIX)) {
     const { title, text } = JSON.parse(value) as InterruptedForm;
-    const stranded = 'It was open when your session ended or your organisation changed. Copy what you need.';
+    const stranded = 'The app had to close it before it was saved. Copy what you need.';
     return { title: 'Unsaved form', place: title, text, stranded };
   }
   return {
