@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@crew/core/time/dates';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { NAMED_THREADS } from '../../src/features/talkback/search';
+import { NAMED_THREADS } from '../../src/features/talkback/inbox/search';
 import { onPostgres } from '../support/database';
 import { serverForFile } from '../support/vitest-server';
 

@@ -1,7 +1,7 @@
 import { THREAD_EVENTS } from '@crew/core/talkback/events';
 import { applyChanges, applyReceipt, threadFrom } from '@crew/core/talkback/thread';
 import { expect, test } from 'vitest';
-import { CATCH_UP_LIMIT, CHANGES_PAGE } from '../../src/features/talkback/reads';
+import { CATCH_UP_LIMIT, CHANGES_PAGE } from '../../src/features/talkback/thread/reads';
 import { serverForFile } from '../support/vitest-server';
 import {
   addItem,

@@ -3,7 +3,7 @@ import { addMinutes, minutesBetween } from '@crew/core/time/instants';
 import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import { BODY_LIMIT } from '@crew/core/talkback/schemas';
 import { describe, expect, test } from 'vitest';
-import { SEND_RATE } from '../../src/features/talkback/send';
+import { SEND_RATE } from '../../src/features/talkback/sending/send';
 import { writersOf } from '../../src/features/talkback/writers';
 import { serverForFile, serverForTest } from '../support/vitest-server';
 import {

@@ -27,8 +27,8 @@ import { listAssignments, readAssignment } from '../calls/queries';
 import { retimeCalls, tellOfCalls } from '../calls/retime';
 import { MAIL_HORIZON_HOURS } from '../notifications/notify';
 import type { OpenSchedule } from '../schedule/change';
-import { recountAnnouncements } from '../talkback/announcements';
-import { lockThread } from '../talkback/threads';
+import { recountAnnouncements } from '../talkback/announcements/counts';
+import { lockThread } from '../talkback/thread/locked-thread';
 
 function callTimeOf({ items }: OpenSchedule, { callTime, follows }: CallInput): string | undefined {
   return follows ? followingCallTime(itemWithId(items, follows.itemId), follows.minutesBefore) : callTime;

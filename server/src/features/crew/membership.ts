@@ -7,8 +7,8 @@ import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
 import { selectPastCalls } from '../calls/queries';
-import { recountAnnouncements } from '../talkback/announcements';
-import { lockThreads } from '../talkback/threads';
+import { recountAnnouncements } from '../talkback/announcements/counts';
+import { lockThreads } from '../talkback/thread/locked-thread';
 
 function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
   return lockShows(tx, sql`id in (select "showId" from assignments where "memberId" = ${memberId})`);

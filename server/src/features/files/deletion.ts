@@ -6,7 +6,7 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { publishToShow } from '../../realtime/publish';
 import { removeBytes } from '../../store/file-bytes';
-import { detachFile } from '../talkback/attachments';
+import { detachFile } from '../talkback/changing/attachments';
 import { readFile } from './queries';
 
 export async function deleteFile({ store, folder }: Context, actor: Actor, id: string): Promise<void> {

@@ -7,7 +7,7 @@ import {
 } from '@crew/core/schedule/posts';
 import type { ItemChange, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { LockedShow } from '../../access/show-locks';
-import { writeSystemPost } from '../talkback/system-posts';
+import { writeSystemPost } from '../talkback/sending/system-posts';
 
 async function burstUnderWay({ tx, show }: LockedShow): Promise<(Burst & { postId: string | null }) | null> {
   const row = await tx.db

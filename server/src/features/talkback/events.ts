@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { eventLimit, USUAL_EVENT_LIMIT } from '../../realtime/event-limits';
 import type { SocketHandlers } from '../../realtime/events';
 import { rooms } from '../../realtime/signals';
-import { markSeen } from './unread';
+import { markSeen } from './inbox/unread';
 import { writersOf } from './writers';
 
 // Above `SEND_RATE`, which counts only new messages.

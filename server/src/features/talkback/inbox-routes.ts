@@ -3,9 +3,9 @@ import { inboxRoutes } from '@crew/core/talkback/inbox-routes';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { listInbox, listOwed } from './inbox';
-import { searchMessages } from './search';
-import { listUnread, readStatus, setMuted } from './unread';
+import { listInbox, listOwed } from './inbox/lists';
+import { searchMessages } from './inbox/search';
+import { listUnread, readStatus, setMuted } from './inbox/unread';
 
 export function serveInbox(api: Api, { store, now }: Context): void {
   serve(api, inboxRoutes, {

@@ -4,13 +4,13 @@ import { checkedWrite } from '../../access/checked-write';
 import { requireThread } from '../../access/threads';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { listConfirmations, requireAnnouncement } from './announcements';
-import { deleteMessage } from './deletion';
-import { nudge } from './nudge';
-import { listPeople } from './people';
-import { setPinned } from './pins';
-import { readChanges, readPage, requireMessage } from './reads';
-import { toOwnMessage } from './rows';
+import { listConfirmations, requireAnnouncement } from './announcements/counts';
+import { nudge } from './announcements/nudge';
+import { deleteMessage } from './changing/deletion';
+import { setPinned } from './changing/pins';
+import { listPeople } from './thread/people';
+import { readChanges, readPage, requireMessage } from './thread/reads';
+import { toOwnMessage } from './thread/rows';
 import { writersOf } from './writers';
 
 export function serveMessages(api: Api, context: Context): void {

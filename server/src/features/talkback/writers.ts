@@ -1,8 +1,8 @@
 import type { Message } from '@crew/core/talkback/schemas';
 import type { Context } from '../../context';
 import { sharedCommit } from '../../store/shared-commit';
-import { markAll, type Mark } from './receipts';
-import { sendAll, type Send } from './send';
+import { markAll, type Mark } from './announcements/receipts';
+import { sendAll, type Send } from './sending/send';
 
 interface Writers {
   send: (send: Send) => Promise<Message>;

@@ -1,10 +1,10 @@
 import type { Page } from '@crew/core/paging';
 import type { MessageInShow } from '@crew/core/talkback/inbox';
-import type { Actor } from '../../access/actor';
-import { labelOf, subjects } from '../../access/threads';
-import { numberOfCursor } from '../../store/paginate';
-import type { Db } from '../../store/store';
-import { selectMessages, toOwnMessage } from './rows';
+import type { Actor } from '../../../access/actor';
+import { labelOf, subjects } from '../../../access/threads';
+import { numberOfCursor } from '../../../store/paginate';
+import type { Db } from '../../../store/store';
+import { selectMessages, toOwnMessage } from '../thread/rows';
 
 // Search and the owed list go by the order in which messages arrived. The cursor is the last one's `sequence`.
 

@@ -3,14 +3,14 @@ import type { Notification, NotificationKind } from '@crew/core/talkback/notific
 import { ARRIVAL_REPLIES } from '@crew/core/talkback/quick-replies';
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Message, Person } from '@crew/core/talkback/schemas';
-import type { Audience } from '../../access/threads';
-import type { NotifyChannels } from '../../context';
-import { publish } from '../../realtime/publish';
-import { rooms } from '../../realtime/signals';
-import type { Tx } from '../../store/store';
-import { notify, type Notice } from '../notifications/notify';
-import { publishOwed } from './announcements';
-import type { LockedThread } from './threads';
+import type { Audience } from '../../../access/threads';
+import type { NotifyChannels } from '../../../context';
+import { publish } from '../../../realtime/publish';
+import { rooms } from '../../../realtime/signals';
+import type { Tx } from '../../../store/store';
+import { notify, type Notice } from '../../notifications/notify';
+import { publishOwed } from '../announcements/counts';
+import type { LockedThread } from '../thread/locked-thread';
 
 export function notificationOf(kind: NotificationKind, audience: Audience, message: Message): Notification {
   const { id, threadId, position, senderName } = message;

@@ -1,15 +1,15 @@
 import { forbidden } from '@crew/core/refusal';
 import { mayDelete } from '@crew/core/talkback/rules';
-import type { Actor } from '../../access/actor';
-import { checkedWrite } from '../../access/checked-write';
-import type { Context } from '../../context';
-import { removeBytes } from '../../store/file-bytes';
-import type { Tx } from '../../store/store';
-import { publishOwed } from './announcements';
+import type { Actor } from '../../../access/actor';
+import { checkedWrite } from '../../../access/checked-write';
+import type { Context } from '../../../context';
+import { removeBytes } from '../../../store/file-bytes';
+import type { Tx } from '../../../store/store';
+import { publishOwed } from '../announcements/counts';
+import { publishArrival, publishUnread } from '../sending/message-notifications';
+import { lockMessage } from '../thread/lock-message';
 import { deleteOwnFile } from './attachments';
 import { eraseMessage } from './erase';
-import { lockMessage } from './lock-message';
-import { publishArrival, publishUnread } from './message-notifications';
 
 export async function deleteMessage({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
   const storageKey = await checkedWrite(store, actor, (tx) => withdraw(tx, actor, id));

@@ -1,6 +1,6 @@
 import type { Person } from '@crew/core/talkback/schemas';
-import { selectThreadMembers } from '../../access/threads';
-import type { Db } from '../../store/store';
+import { selectThreadMembers } from '../../../access/threads';
+import type { Db } from '../../../store/store';
 
 export const personColumns = ['members.id as memberId', 'members.displayName', 'members.department'] as const;
 

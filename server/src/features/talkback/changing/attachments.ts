@@ -1,9 +1,9 @@
 import { quoteOf } from '@crew/core/talkback/rules';
-import { publish } from '../../realtime/publish';
-import type { Tx } from '../../store/store';
-import { publishUnread } from './message-notifications';
-import { toMessage, wordsColumn, type MessageRow } from './rows';
-import { lockThread, type LockedThread } from './threads';
+import { publish } from '../../../realtime/publish';
+import type { Tx } from '../../../store/store';
+import { publishUnread } from '../sending/message-notifications';
+import { lockThread, type LockedThread } from '../thread/locked-thread';
+import { toMessage, wordsColumn, type MessageRow } from '../thread/rows';
 
 /** The messages that carried a deleted file stay, with their captions. Answers whether there were any. */
 async function takeFromMessages(tx: Tx, thread: LockedThread, fileId: string): Promise<boolean> {

@@ -7,19 +7,19 @@ import { findMentions, mayMention, mentionChoices } from '@crew/core/talkback/me
 import { quoteOf } from '@crew/core/talkback/rules';
 import type { Attachment, Message, Person } from '@crew/core/talkback/schemas';
 import { millisecondsOf, toInstant } from '@crew/core/time/instants';
-import { requireManager, type Actor } from '../../access/actor';
-import { loadActors } from '../../access/batches';
-import { requireThread, type Audience } from '../../access/threads';
-import type { Context } from '../../context';
-import type { RateLimit } from '../../rate-limiter';
-import { preparedForIds } from '../../store/prepared';
-import { orRefusal } from '../../store/shared-commit';
-import type { Db, Tx } from '../../store/store';
-import { countConfirmers } from './announcements';
+import { requireManager, type Actor } from '../../../access/actor';
+import { loadActors } from '../../../access/batches';
+import { requireThread, type Audience } from '../../../access/threads';
+import type { Context } from '../../../context';
+import type { RateLimit } from '../../../rate-limiter';
+import { preparedForIds } from '../../../store/prepared';
+import { orRefusal } from '../../../store/shared-commit';
+import type { Db, Tx } from '../../../store/store';
+import { countConfirmers } from '../announcements/counts';
+import { lockThreads, type LockedThread, type NewMessage } from '../thread/locked-thread';
+import { listPeople } from '../thread/people';
+import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from '../thread/rows';
 import { notifyOfMessages, publishArrival, type Sent } from './message-notifications';
-import { listPeople } from './people';
-import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from './rows';
-import { lockThreads, type LockedThread, type NewMessage } from './threads';
 
 /** A queue longer than this still drains, since the outbox retries a 429 and repeats are not counted. */
 export const SEND_RATE: RateLimit = {

@@ -2,8 +2,8 @@ import { plainFileName } from '@crew/core/files/names';
 import type { Attachment, Mention, Message, Quote } from '@crew/core/talkback/schemas';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Db } from '../../store/store';
-import type { Tables } from '../../store/tables';
+import type { Db } from '../../../store/store';
+import type { Tables } from '../../../store/tables';
 
 export type MessageRow = Omit<Selectable<Tables['messages']>, 'sequence'>;
 export type OwnReceipt = Record<'readAt' | 'confirmedAt', string | null>;

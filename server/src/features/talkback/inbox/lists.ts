@@ -1,13 +1,13 @@
 import type { Page, PageQuery } from '@crew/core/paging';
 import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
 import { sql } from 'kysely';
-import type { Actor } from '../../access/actor';
-import { labelOf, selectMyThreads, selectOwedThreads, subjects } from '../../access/threads';
-import { paginate } from '../../store/paginate';
-import { isOneOf } from '../../store/plans';
-import type { Db } from '../../store/store';
-import { pageOfMessages, sequenceOfCursor } from './across-shows';
-import { isAnnouncement, selectMessages, toOwnMessage } from './rows';
+import type { Actor } from '../../../access/actor';
+import { labelOf, selectMyThreads, selectOwedThreads, subjects } from '../../../access/threads';
+import { paginate } from '../../../store/paginate';
+import { isOneOf } from '../../../store/plans';
+import type { Db } from '../../../store/store';
+import { isAnnouncement, selectMessages, toOwnMessage } from '../thread/rows';
+import { pageOfMessages, sequenceOfCursor } from './pages';
 import { selectStatuses, toStatus } from './unread';
 
 /** My threads, the latest activity first. */

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { quoteOf } from '@crew/core/talkback/rules';
-import type { NotifyChannels } from '../../context';
-import type { Tx } from '../../store/store';
-import { notify } from '../notifications/notify';
-import { eraseMessage } from './erase';
+import type { NotifyChannels } from '../../../context';
+import type { Tx } from '../../../store/store';
+import { notify } from '../../notifications/notify';
+import { eraseMessage } from '../changing/erase';
+import { lockThread } from '../thread/locked-thread';
+import { toMessage, wordsColumn } from '../thread/rows';
 import { publishUnread } from './message-notifications';
-import { toMessage, wordsColumn } from './rows';
-import { lockThread } from './threads';
 
 interface SystemPost {
   kind: 'time-change' | 'cancellation';

@@ -1,7 +1,7 @@
 import type { Quote } from '@crew/core/talkback/schemas';
-import type { Tx } from '../../store/store';
-import { dropQueuedMail } from '../notifications/mail-queue';
-import type { LockedThread } from './threads';
+import type { Tx } from '../../../store/store';
+import { dropQueuedMail } from '../../notifications/mail-queue';
+import type { LockedThread } from '../thread/locked-thread';
 
 const ERASED = {
   deleted: 1,

@@ -1,11 +1,11 @@
 import { invalid, notFound } from '@crew/core/refusal';
 import { PIN_LIMIT_REASON } from '@crew/core/talkback/rules';
 import { PIN_LIMIT, type Message } from '@crew/core/talkback/schemas';
-import type { Actor } from '../../access/actor';
-import type { Tx } from '../../store/store';
-import { lockMessage } from './lock-message';
-import { isPinned, toOwnMessage } from './rows';
-import type { LockedThread } from './threads';
+import type { Actor } from '../../../access/actor';
+import type { Tx } from '../../../store/store';
+import { lockMessage } from '../thread/lock-message';
+import type { LockedThread } from '../thread/locked-thread';
+import { isPinned, toOwnMessage } from '../thread/rows';
 
 export async function setPinned(tx: Tx, actor: Actor, id: string, pinned: boolean): Promise<Message> {
   const { thread, message } = await lockMessage(tx, actor, id);

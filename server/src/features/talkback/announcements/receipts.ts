@@ -2,14 +2,14 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { invalid, notFound, Refusal } from '@crew/core/refusal';
 import type { Message, Receipt } from '@crew/core/talkback/schemas';
 import type { Selectable } from 'kysely';
-import { loadActors } from '../../access/batches';
-import { rooms } from '../../realtime/signals';
-import { orRefusal } from '../../store/shared-commit';
-import type { Tx } from '../../store/store';
-import type { Tables } from '../../store/tables';
-import { publishOwed, recount, requireAnnouncement } from './announcements';
-import { toOwnMessage, type MessageRow } from './rows';
-import { lockThreads, type LockedThread } from './threads';
+import { loadActors } from '../../../access/batches';
+import { rooms } from '../../../realtime/signals';
+import { orRefusal } from '../../../store/shared-commit';
+import type { Tx } from '../../../store/store';
+import type { Tables } from '../../../store/tables';
+import { lockThreads, type LockedThread } from '../thread/locked-thread';
+import { toOwnMessage, type MessageRow } from '../thread/rows';
+import { publishOwed, recount, requireAnnouncement } from './counts';
 
 type ReceiptRow = Selectable<Tables['confirmations']>;
 

@@ -1,13 +1,13 @@
 import { UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
 import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Actor } from '../../access/actor';
-import { requireThread, selectMyThreads } from '../../access/threads';
-import { isOneOf } from '../../store/plans';
-import type { Db, Tx } from '../../store/store';
-import type { Tables } from '../../store/tables';
-import { toFlag, type Flag } from '../../store/tables/flag';
-import { publishUnread } from './message-notifications';
+import type { Actor } from '../../../access/actor';
+import { requireThread, selectMyThreads } from '../../../access/threads';
+import { isOneOf } from '../../../store/plans';
+import type { Db, Tx } from '../../../store/store';
+import type { Tables } from '../../../store/tables';
+import { toFlag, type Flag } from '../../../store/tables/flag';
+import { publishUnread } from '../sending/message-notifications';
 
 /** Counting looks no further back, so a long run of one's own messages cannot slow it. */
 const UNREAD_WINDOW = 1_000;

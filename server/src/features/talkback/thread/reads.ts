@@ -7,11 +7,11 @@ import {
   type ThreadPage,
   type ThreadQuery,
 } from '@crew/core/talkback/schemas';
-import type { Actor } from '../../access/actor';
-import { mayOpenThread, requireThread } from '../../access/threads';
-import type { Db } from '../../store/store';
+import type { Actor } from '../../../access/actor';
+import { mayOpenThread, requireThread } from '../../../access/threads';
+import type { Db } from '../../../store/store';
+import { splitDeleted } from './locked-thread';
 import { isPinned, selectMessages, toOwnMessage, type MessageRow, type OwnReceipt } from './rows';
-import { splitDeleted } from './threads';
 
 export const CHANGES_PAGE = 200;
 /** A device further behind than this many revisions reloads the thread. */

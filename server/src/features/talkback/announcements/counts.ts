@@ -1,14 +1,14 @@
 import { invalid } from '@crew/core/refusal';
 import type { Confirmation } from '@crew/core/talkback/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { selectThreadMembers, type Audience } from '../../access/threads';
-import { publish } from '../../realtime/publish';
-import { rooms } from '../../realtime/signals';
-import type { Db, Tx } from '../../store/store';
-import type { Tables } from '../../store/tables';
-import { personColumns } from './people';
-import { isAnnouncement, type MessageRow } from './rows';
-import type { LockedThread } from './threads';
+import { selectThreadMembers, type Audience } from '../../../access/threads';
+import { publish } from '../../../realtime/publish';
+import { rooms } from '../../../realtime/signals';
+import type { Db, Tx } from '../../../store/store';
+import type { Tables } from '../../../store/tables';
+import type { LockedThread } from '../thread/locked-thread';
+import { personColumns } from '../thread/people';
+import { isAnnouncement, type MessageRow } from '../thread/rows';
 
 /** Whom a count is over: the active members who confirm now. */
 function activeConfirmers(db: Db, threadId: string): SelectQueryBuilder<Tables, 'members', object> {

@@ -1,6 +1,6 @@
 import { sql, type QueryResult, type RawBuilder } from 'kysely';
-import { isPostgres } from '../../store/dialect';
-import type { Db } from '../../store/store';
+import { isPostgres } from '../../../store/dialect';
+import type { Db } from '../../../store/store';
 
 // A word holds letters, digits and symbols beyond ASCII only, so none can act as syntax here.
 

@@ -2,12 +2,12 @@ import { invalid, notFound } from '@crew/core/refusal';
 import type { ThreadEvent } from '@crew/core/talkback/events';
 import type { ThreadChanges } from '@crew/core/talkback/schemas';
 import type { ExpressionOrFactory, Insertable, SqlBool, UpdateObject } from 'kysely';
-import { audienceOf, selectAudiences, type Audience } from '../../access/threads';
-import { rooms } from '../../realtime/signals';
-import { isPostgres } from '../../store/dialect';
-import { prepared, preparedForIds, type Slots } from '../../store/prepared';
-import type { Db, Tx } from '../../store/store';
-import type { Tables } from '../../store/tables';
+import { audienceOf, selectAudiences, type Audience } from '../../../access/threads';
+import { rooms } from '../../../realtime/signals';
+import { isPostgres } from '../../../store/dialect';
+import { prepared, preparedForIds, type Slots } from '../../../store/prepared';
+import type { Db, Tx } from '../../../store/store';
+import type { Tables } from '../../../store/tables';
 import { BLANK_ROW, toMessage, type MessageRow } from './rows';
 
 type Given = 'id' | 'kind' | 'body' | 'words' | 'writtenAt';

@@ -2,11 +2,11 @@ import type { Page } from '@crew/core/paging';
 import type { MessageInShow, SearchQuery } from '@crew/core/talkback/inbox';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql } from 'kysely';
-import type { Actor } from '../../access/actor';
-import { requireThread, selectOpenThreads } from '../../access/threads';
-import { checkedAfter } from '../../store/plans';
-import type { Db } from '../../store/store';
-import { pageOfMessages, sequenceOfCursor } from './across-shows';
+import type { Actor } from '../../../access/actor';
+import { requireThread, selectOpenThreads } from '../../../access/threads';
+import { checkedAfter } from '../../../store/plans';
+import type { Db } from '../../../store/store';
+import { pageOfMessages, sequenceOfCursor } from './pages';
 import { findSequences, type Search } from './word-index';
 
 /** Further words of a search are ignored. */

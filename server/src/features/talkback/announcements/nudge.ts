@@ -1,15 +1,15 @@
 import { notFound, Refusal } from '@crew/core/refusal';
 import { NUDGE_SECONDS, type Contact, type Nudge } from '@crew/core/talkback/schemas';
 import { later } from '@crew/core/time/instants';
-import type { Actor } from '../../access/actor';
-import { checkedWrite } from '../../access/checked-write';
-import type { Context, NotifyChannels } from '../../context';
-import type { Tx } from '../../store/store';
-import { notify } from '../notifications/notify';
-import { listConfirmations, requireAnnouncement } from './announcements';
-import { mailTextOf, notificationOf } from './message-notifications';
-import { lockMessage } from './lock-message';
-import { toMessage } from './rows';
+import type { Actor } from '../../../access/actor';
+import { checkedWrite } from '../../../access/checked-write';
+import type { Context, NotifyChannels } from '../../../context';
+import type { Tx } from '../../../store/store';
+import { notify } from '../../notifications/notify';
+import { mailTextOf, notificationOf } from '../sending/message-notifications';
+import { lockMessage } from '../thread/lock-message';
+import { toMessage } from '../thread/rows';
+import { listConfirmations, requireAnnouncement } from './counts';
 
 async function notifyOwing(
   tx: Tx,

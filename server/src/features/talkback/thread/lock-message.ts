@@ -1,8 +1,8 @@
 import { notFound } from '@crew/core/refusal';
-import type { Actor } from '../../access/actor';
-import type { Tx } from '../../store/store';
+import type { Actor } from '../../../access/actor';
+import type { Tx } from '../../../store/store';
+import { lockThread, type LockedThread } from './locked-thread';
 import { findMessage, type VisibleMessage } from './reads';
-import { lockThread, type LockedThread } from './threads';
 
 /** The message, deleted or not, as it stands once its thread is locked. */
 export async function lockMessage(
