@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
+import { loseNextAnswer } from './support/broken-calls';
 import { button } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -27,6 +28,24 @@ async function save(page: Page) {
   await button(page, 'Save').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 }
+
+test('a copy that is renamed after a lost answer is one plot, with the new name', async ({
+  server,
+  open,
+}) => {
+  const { pm, show, url } = await drawn(server);
+  const page = await open(pm, url);
+  await loseNextAnswer(page, '**/plots');
+  await button(page, 'Plot menu').click();
+  await page.getByRole('menuitem', { name: 'Save as a copy' }).click();
+  await button(page, 'Save copy').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await page.getByLabel('Title').fill('Festival');
+  await button(page, 'Save copy').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const { items } = await pm.get(`/shows/${show.id}/plots`);
+  expect(items.map(({ title }) => title).sort()).toEqual(['Festival', 'Main stage']);
+});
 
 test('a manager draws with a mouse, and crew see the same plot on a phone', async ({ server, open }) => {
   const { pm, sam, show } = await crewedShow(server);
