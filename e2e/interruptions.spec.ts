@@ -82,12 +82,12 @@ test('a form that closes with its show, or with its writer’s rights, is kept',
   await expect(page.getByText('1 unsent item needs you')).toBeVisible();
 
   await page.goto('/venues/new');
-  await field(page, 'Name').fill('The Foundry');
+  await field(page, 'Venue name').fill('The Foundry');
   await pm.patch(`/members/${kim.memberId}`, { role: 'crew' });
   await expect(page.getByText('2 unsent items need you')).toBeVisible();
   await button(page, 'See why').click();
   await expect(card(page, 'The dock is on the north side')).toBeVisible();
-  await expect(card(page, 'Name: The Foundry')).toBeVisible();
+  await expect(card(page, 'Venue name: The Foundry')).toBeVisible();
 });
 
 test('opening a notification asks about an unsaved sheet, and then closes it', async ({ server, open }) => {
