@@ -7,11 +7,9 @@ import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { call } from '@/lib/api';
 import { setInviteCode } from '@/lib/links';
 import { askToConfirm, showFailure } from '@/lib/overlays';
-import { refreshMe } from '@/lib/session/account';
-import { switchOrganisation } from '@/lib/session/organisations';
+import { leaveInherited, switchOrganisation } from '@/lib/session/organisations';
 import { useSession } from '@/lib/session/store';
 
 async function openOrganisation(orgId: string): Promise<void> {
@@ -23,8 +21,7 @@ async function leave(orgId: string, name: string): Promise<void> {
   const message = 'You would need a new invite to come back.';
   if (!(await askToConfirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave', danger: true })))
     return;
-  await call('DELETE /me/inherited-organisations/:id', { id: orgId });
-  await refreshMe();
+  await leaveInherited(orgId);
 }
 
 export function Memberships(): ReactElement | null {

@@ -37,6 +37,11 @@ export async function switchOrganisation(orgId: string): Promise<void> {
   }
 }
 
+export async function leaveInherited(orgId: string): Promise<void> {
+  await call('DELETE /me/inherited-organisations/:id', { id: orgId });
+  await refreshMe();
+}
+
 /** Clears what the device holds of every organisation that the account no longer belongs to. */
 export async function forgetLostOrganisations({ user, memberships }: Me): Promise<void> {
   for (const { scope, orgId } of await storedScopes(user.id)) {
