@@ -4,6 +4,7 @@ import type { QueuedMessage } from '@crew/core/talkback/outgoing';
 import type { HourCycle } from '@crew/core/time/format';
 import type { ReactElement } from 'react';
 import type { InterruptedForm } from '@/lib/leave-guard/interrupted';
+import type { QueuedEdit } from '@/lib/schedule/queue';
 import { INTERRUPTED_FORM_PREFIX, isForSchedule, UNSAVED_LINE_PREFIX } from '@/lib/storage/keys';
 import { keptMessage } from '@/lib/talkback/threads';
 import { waitingRow, type WaitingHours } from '@/lib/timesheets/waiting';
@@ -86,6 +87,10 @@ const KINDS: Record<string, (entry: OutboxEntry<never>, cycle: HourCycle) => Des
   confirmation: describeConfirmation,
   upload: describeUpload,
   'time-entry': describeQueuedHours,
+  'schedule-edit': ({ payload }: OutboxEntry<QueuedEdit>) => ({
+    title: 'Schedule change',
+    text: payload.text,
+  }),
 };
 
 /** Every text in a payload but its ids, so that a kind with no description above can still be read and copied. */
