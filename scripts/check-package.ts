@@ -4,19 +4,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import manifest from '../package.json';
-import { announce, npm, root } from './lib/run';
+import { printStep, npm, root } from './lib/run';
 import { checkInstall } from './package/check-install';
 
 const folder = mkdtempSync(join(tmpdir(), 'crew-package-'));
 try {
-  announce('Installing from npm pack');
+  printStep('Installing from npm pack');
   await npm(['pack', '--loglevel=error', '--pack-destination', folder]);
   await checkInstall(join(folder, `${manifest.name}-${manifest.version}.tgz`), join(folder, 'from-tarball'));
 
-  announce('Installing the last commit from a git URL (npm builds it, which takes several minutes)');
+  printStep('Installing the last commit from a git URL (npm builds it, which takes several minutes)');
   await checkInstall(`git+${pathToFileURL(root).href}`, join(folder, 'from-git'));
 
-  announce('Both installs serve the app and do the main job');
+  printStep('Both installs serve the app and do the main job');
 } finally {
   rmSync(folder, { recursive: true, force: true });
 }

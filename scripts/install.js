@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { announce, npm, root } from './lib/run.js';
+import { printStep, npm, root } from './lib/run.js';
 
 /**
  * @param {string} lockfile
@@ -34,6 +34,6 @@ function sqliteLoads() {
 }
 
 if (!matchesLockfile() || !sqliteLoads()) {
-  announce('Installing dependencies (a few minutes the first time)');
+  printStep('Installing dependencies (a few minutes the first time)');
   await npm(['ci', '--global=false', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']);
 }

@@ -1,7 +1,7 @@
 // Runs every check even after one fails, so that one run shows all there is to fix.
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import { announce, succeeds } from './lib/run';
+import { printStep, succeeds } from './lib/run';
 import { tool } from './lib/tool';
 
 const projects = ['client', 'server', 'bench', 'scripts', 'core', 'client/service-worker'];
@@ -15,10 +15,10 @@ const checks: [label: string, args: string[]][] = [
   ]),
 ];
 
-announce('Running ESLint, Prettier and tsc');
+printStep('Running ESLint, Prettier and tsc');
 const failed: string[] = [];
 await pLimit(availableParallelism()).map(checks, async ([label, args]) => {
   if (!(await succeeds(process.execPath, args, { label }))) failed.push(label);
 });
-announce(failed.length > 0 ? `Lint failed: ${failed.join(', ')}` : 'Lint is clean');
+printStep(failed.length > 0 ? `Lint failed: ${failed.join(', ')}` : 'Lint is clean');
 process.exitCode = failed.length > 0 ? 1 : 0;

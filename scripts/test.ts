@@ -1,7 +1,7 @@
 // Runs the named suites, or all of them, and adds up their results.
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import { announce } from './lib/run';
+import { printStep } from './lib/run';
 import { CORES_PER_SUITE } from './test/runners';
 import { type Outcome, suites } from './test/suites';
 
@@ -20,7 +20,7 @@ const summary: string[] = [];
 const chosen = Object.entries(suites).filter(([name]) => named.length === 0 || named.includes(name));
 const lanes = Math.max(Math.floor(availableParallelism() / CORES_PER_SUITE), 1);
 await pLimit(lanes).map(chosen, async ([name, runSuite]) => {
-  announce(`Testing: ${name}`);
+  printStep(`Testing: ${name}`);
   const started = Date.now();
   const outcome = await runSuite(name).catch((error: unknown): Outcome => {
     console.error(error);
@@ -39,6 +39,6 @@ await pLimit(lanes).map(chosen, async ([name, runSuite]) => {
   }
 });
 
-announce('Results');
+printStep('Results');
 console.log(`${summary.sort().join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 ? 1 : 0;

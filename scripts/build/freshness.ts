@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { filesUnder } from '../lib/files';
-import { announce, root } from '../lib/run';
+import { printStep, root } from '../lib/run';
 
 export interface Target {
   title: string;
@@ -35,7 +35,7 @@ export async function buildIfStale(target: Target): Promise<void> {
   const current = fingerprint(target);
   if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
 
-  announce(`Building ${target.title}`);
+  printStep(`Building ${target.title}`);
   rmSync(stamp, { force: true });
   rmSync(output, { recursive: true, force: true });
   await target.build(output);

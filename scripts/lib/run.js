@@ -17,7 +17,7 @@ export const root = resolve(import.meta.dirname, '../..');
  * @param {string} step
  * @returns {void}
  */
-export function announce(step) {
+export function printStep(step) {
   console.log(`\n==> ${step}`);
 }
 

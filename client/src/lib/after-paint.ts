@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 /** Runs the work once the frame in hand is on screen. Returns a function that cancels it. */
-export function afterPaint(work: () => void): () => void {
+export function afterPaint(task: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   // A frame's callbacks run before it is painted, and their timers after.
-  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  const frame = requestAnimationFrame(() => (timer = setTimeout(task)));
   return () => {
     cancelAnimationFrame(frame);
     clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { isTemporary, Refusal } from '../refusal';
 import { ENTRY_VERSION, type OutboxEntry, type OutboxKind } from './entry';
 import { StoredQueue, type OutboxStorage } from './queue';
-import { retryDelay, type Schedule } from './retry';
+import { retryDelay, type StartTimer } from './retry';
 
 export const ACKNOWLEDGEMENT_MS = 10_000;
 export const STALE_AFTER_MS = 60 * 60 * 1000;
@@ -12,14 +12,14 @@ export interface OutboxOptions {
   kinds: OutboxKind<unknown>[];
   storage: OutboxStorage;
   now(): number;
-  schedule: Schedule;
+  startTimer: StartTimer;
   /** The entries changed, in this tab or (as seen by `refresh`) in another. */
   onChange(entries: readonly OutboxEntry[]): void;
   /**
    * Keeps two tabs from sending a lane at once, as Web Locks can. It only saves traffic: without it both
    * tabs send the oldest entry until it is acknowledged, and the server takes each once.
    */
-  exclusively?<Result>(lane: string, work: () => Promise<Result>): Promise<Result>;
+  exclusively?<Result>(lane: string, task: () => Promise<Result>): Promise<Result>;
 }
 
 /** Writes that wait for a connection: stored before they are sent, then delivered once and in order. */
@@ -123,7 +123,7 @@ export class Outbox {
   }
 
   private async runLane(lane: string): Promise<void> {
-    const { exclusively = (_lane, work) => work() } = this.options;
+    const { exclusively = (_lane, task) => task() } = this.options;
     this.runningLanes.add(lane);
     let failures = 0;
     while (this.sending && this.nextIn(lane, this.entries)) {
@@ -173,7 +173,7 @@ export class Outbox {
   private withTimeout(sent: Promise<unknown>, limit: number | null = ACKNOWLEDGEMENT_MS): Promise<unknown> {
     if (limit === null) return sent;
     return new Promise((resolve, reject) => {
-      const cancel = this.options.schedule(() => reject(new Error('No acknowledgement')), limit);
+      const cancel = this.options.startTimer(() => reject(new Error('No acknowledgement')), limit);
       sent.finally(cancel).then(resolve, reject);
     });
   }
@@ -185,7 +185,7 @@ export class Outbox {
         this.pauses.delete(end);
         resolve();
       };
-      const cancel = this.options.schedule(end, delayMs);
+      const cancel = this.options.startTimer(end, delayMs);
       this.pauses.add(end);
     });
   }

@@ -1,5 +1,5 @@
 /** Runs `task` after a delay, and returns what cancels it. */
-export type Schedule = (task: () => void, delayMs: number) => () => void;
+export type StartTimer = (task: () => void, delayMs: number) => () => void;
 
 const FIRST_RETRY_MS = 500;
 export const LONGEST_RETRY_MS = 15_000;

@@ -11,7 +11,7 @@ interface Draft {
   content: PlotContent;
   selected: number | null;
   past: PlotContent[];
-  /** What is being typed or nudged, so that a run of it is undone in one step. */
+  /** What is being typed or moved by key, so that a run of it is undone in one step. */
   run: string | null;
 }
 
@@ -20,7 +20,7 @@ export type DraftAction =
   | { type: 'select'; index: number | null }
   | { type: 'select-next'; step: 1 | -1 }
   | { type: 'place'; position: Position }
-  | { type: 'nudge'; right: number; down: number }
+  | { type: 'moveBy'; right: number; down: number }
   | { type: 'turn'; degrees: number }
   | { type: 'label'; label: string }
   | { type: 'remove' }
@@ -69,8 +69,8 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
     }
     case 'place':
       return withSelected(draft, () => action.position);
-    case 'nudge':
-      return withSelected(draft, (item) => movedBy(item, action.right, action.down), 'nudge');
+    case 'moveBy':
+      return withSelected(draft, (item) => movedBy(item, action.right, action.down), 'moveBy');
     case 'turn':
       return withSelected(draft, (item) => ({ rotation: turnedBy(item.rotation, action.degrees) }), 'turn');
     case 'label':

@@ -48,13 +48,13 @@ function covers(item: PlotItem, point: Position): boolean {
 }
 
 /**
- * The index of the shape meant by a touch: the nearest piece of gear within `reach` canvas units, since gear
+ * The index of the shape meant by a touch: the nearest piece of gear within `tolerance` canvas units, since gear
  * is smaller than a finger, or else the topmost platform under it.
  */
-export function shapeAt(items: readonly PlotItem[], point: Position, reach: number): number | null {
+export function shapeAt(items: readonly PlotItem[], point: Position, tolerance: number): number | null {
   const touched = items
     .map((item, index) => ({ item, index, distance: Math.hypot(...offset(item, point)) }))
-    .filter(({ item, distance }) => covers(item, point) || (!isPlatform(item.type) && distance <= reach))
+    .filter(({ item, distance }) => covers(item, point) || (!isPlatform(item.type) && distance <= tolerance))
     .reverse();
   const gear = touched.filter(({ item }) => !isPlatform(item.type)).sort((a, b) => a.distance - b.distance);
   const topmost = touched.sort((a, b) => layerOf(b.item.type) - layerOf(a.item.type));

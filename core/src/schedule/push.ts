@@ -21,7 +21,7 @@ export interface PushPlan {
   clashes: Clash[];
 }
 
-function reachedBy(push: Push, items: readonly ScheduleItem[]): ScheduleItem[] {
+function itemsPushedBy(push: Push, items: readonly ScheduleItem[]): ScheduleItem[] {
   const from = itemWithId(items, push.fromItemId);
   if (push.onlyThisItem) return [from];
   const stage = push.allStages ? '' : stageKey(from);
@@ -74,7 +74,7 @@ export function movesAsSeen(moves: readonly PushedItem[], { basedOn }: Push): bo
 
 /** What a push does, in elapsed time. The preview and the server both ask here. */
 export function planPush(items: readonly ScheduleItem[], push: Push): PushPlan {
-  const rows = reachedBy(push, items).map((before) => ({
+  const rows = itemsPushedBy(push, items).map((before) => ({
     before,
     after: before.locked ? before : { ...before, ...shiftedTimes(before, push.minutes) },
   }));

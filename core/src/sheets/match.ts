@@ -6,7 +6,7 @@ import { clockTimeOf, type ShowDay } from '../time/clock';
 import type { DayRow } from './schemas';
 
 // How far out of order two lists of one label are compared, which keeps 500 rows called Cue quick.
-const PAIRING_REACH = 20;
+const PAIRING_DISTANCE = 20;
 
 export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
   const { label, stage, note, tbc, locked, startsAt, endsAt } = item;
@@ -45,8 +45,8 @@ function groupedInOrder(
 function likeliestPairs(rows: Candidate[], items: Candidate[]): [Candidate, Candidate][] {
   const surplus = items.length - rows.length;
   const pairs = rows.flatMap((row, rowIndex) => {
-    const first = Math.max(0, rowIndex + Math.min(0, surplus) - PAIRING_REACH);
-    return items.slice(first, rowIndex + Math.max(0, surplus) + PAIRING_REACH).map((item, offset) => ({
+    const first = Math.max(0, rowIndex + Math.min(0, surplus) - PAIRING_DISTANCE);
+    return items.slice(first, rowIndex + Math.max(0, surplus) + PAIRING_DISTANCE).map((item, offset) => ({
       pair: [row, item] as [Candidate, Candidate],
       distance: Math.abs(surplus === 0 ? first + offset - rowIndex : row.start - item.start),
     }));

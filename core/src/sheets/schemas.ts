@@ -12,8 +12,8 @@ export const SHEET_COLUMN_LIMIT = 100;
 export const PROBLEM_LIMIT = 500;
 export const SHEET_TOO_LARGE = `A schedule file can be at most ${SHEET_BYTE_LIMIT / MEGABYTE} MB`;
 
-const CLOCK_REACH = 366 * DAY_MINUTES;
-const clockTime = z.int().min(-CLOCK_REACH).max(CLOCK_REACH);
+const CLOCK_LIMIT = 366 * DAY_MINUTES;
+const clockTime = z.int().min(-CLOCK_LIMIT).max(CLOCK_LIMIT);
 
 /** A schedule item that belongs to no date or zone yet: its times are minutes from midnight. */
 export const dayRow = itemInput

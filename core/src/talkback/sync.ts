@@ -1,5 +1,5 @@
 import { isTemporary } from '../refusal';
-import { retryDelay, type Schedule } from '../outbox/retry';
+import { retryDelay, type StartTimer } from '../outbox/retry';
 import type { ChangesReply, Message, Receipt, ThreadChanges, ThreadPage, ThreadQuery } from './schemas';
 import {
   applyChanges,
@@ -21,7 +21,7 @@ interface ThreadTransport {
 
 interface ThreadSyncOptions {
   transport: ThreadTransport;
-  schedule: Schedule;
+  startTimer: StartTimer;
   /** What the device stored last time. */
   cached?: Thread;
   onChange(thread: Thread): void;
@@ -166,7 +166,7 @@ export class ThreadSync {
     this.failures += 1;
     this.cancelRetry?.();
     if (isTemporary(error)) {
-      this.cancelRetry = this.options.schedule(() => void this.catchUp(), retryDelay(this.failures));
+      this.cancelRetry = this.options.startTimer(() => void this.catchUp(), retryDelay(this.failures));
     }
     this.options.onSynced?.(error);
   }

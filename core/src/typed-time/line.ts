@@ -76,8 +76,8 @@ function timedLinesIn(line: string): (TimedLine & { atEdge: boolean })[] {
     const before = trimPunctuation(line.slice(0, bracketed ? from - 1 : from + name.length));
     const after = trimPunctuation(line.slice(from + found.length + Number(bracketed)));
     const rest = `${before} ${after}`.trim();
-    const announced = /(?:\bat|@) ?$/i.test(line.slice(Math.max(0, from - 4), from));
-    return { range, rest, after, onlyDigits: /^\d+$/.test(text) && !announced, atEdge: !before || !after };
+    const followsAt = /(?:\bat|@) ?$/i.test(line.slice(Math.max(0, from - 4), from));
+    return { range, rest, after, onlyDigits: /^\d+$/.test(text) && !followsAt, atEdge: !before || !after };
   });
 }
 

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ACKNOWLEDGEMENT_MS, Outbox, STALE_AFTER_MS } from '../../src/outbox/outbox';
 import { LONGEST_RETRY_MS } from '../../src/outbox/retry';
 import { Refusal } from '../../src/refusal';
-import { memoryStorage, schedule } from './support';
+import { memoryStorage, startTimer } from './support';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -11,7 +11,7 @@ afterEach(() => void vi.useRealTimers());
 function openTab(storage = memoryStorage(), kindOptions = {}) {
   const send = vi.fn(async (_text: string) => {});
   const kind = { name: 'note', lane: (text: string) => text[0]!, send, ...kindOptions };
-  const outbox = new Outbox({ kinds: [kind], storage, now: Date.now, schedule, onChange: () => {} });
+  const outbox = new Outbox({ kinds: [kind], storage, now: Date.now, startTimer, onChange: () => {} });
   return {
     outbox,
     send,

@@ -8,7 +8,7 @@ export function memoryStorage() {
   };
 }
 
-export function schedule(task: () => void, delayMs: number) {
+export function startTimer(task: () => void, delayMs: number) {
   const timer = setTimeout(task, delayMs);
   return () => clearTimeout(timer);
 }

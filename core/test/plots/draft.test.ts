@@ -71,7 +71,7 @@ test('any edits leave a plot that the server takes, and all can be undone', () =
   const distance = fc.integer({ min: -900, max: 900 });
   const action = fc.oneof(
     fc.constantFrom(...SHAPE_TYPES).map((type) => ({ type: 'add', shape: type })),
-    fc.tuple(distance, distance).map(([right, down]) => ({ type: 'nudge', right, down })),
+    fc.tuple(distance, distance).map(([right, down]) => ({ type: 'moveBy', right, down })),
     distance.map((degrees) => ({ type: 'turn', degrees })),
     fc.constantFrom({ type: 'remove' }, { type: 'undo' }, { type: 'select-next', step: -1 }),
   ) as fc.Arbitrary<DraftAction>;

@@ -25,20 +25,20 @@ export function lockShows(tx: Tx, ...conditions: Expression<SqlBool>[]): Promise
 }
 
 /** A show the actor can see, or a 404 that names `thing`. */
-export async function lockShow(work: MemberWrite, id: string, thing: string = 'show'): Promise<LockedShow> {
-  const [show] = await lockShows(work.tx, isVisibleTo(work.actor), sql`shows.id = ${id}`);
+export async function lockShow(write: MemberWrite, id: string, thing: string = 'show'): Promise<LockedShow> {
+  const [show] = await lockShows(write.tx, isVisibleTo(write.actor), sql`shows.id = ${id}`);
   if (!show) throw notFound(thing);
-  return { ...work, show };
+  return { ...write, show };
 }
 
 /** Locks the show that a record belongs to. Read the record itself afterwards: it may just have changed. */
 export async function lockShowOf(
-  work: MemberWrite,
+  write: MemberWrite,
   table: 'scheduleItems' | 'scheduleShifts' | 'assignments',
   id: string,
   thing: string,
 ): Promise<LockedShow> {
-  const record = await work.tx.db.selectFrom(table).select('showId').where('id', '=', id).executeTakeFirst();
+  const record = await write.tx.db.selectFrom(table).select('showId').where('id', '=', id).executeTakeFirst();
   if (!record) throw notFound(thing);
-  return lockShow(work, record.showId, thing);
+  return lockShow(write, record.showId, thing);
 }

@@ -38,10 +38,10 @@ export function removeAbandonedCopies({ files }: DataFolder): void {
   }
 }
 
-/** Lends `work` a private folder in `parent`. It holds secrets, so it goes even if this process is killed. */
+/** Lends `task` a private folder in `parent`. It holds secrets, so it goes even if this process is killed. */
 export async function inScratchFolder(
   parent: string,
-  work: (scratch: string) => Promise<void>,
+  task: (scratch: string) => Promise<void>,
 ): Promise<void> {
   removeAbandonedScratch(parent);
   const scratch = mkdtempSync(join(parent, PREFIX));
@@ -53,7 +53,7 @@ export async function inScratchFolder(
   try {
     await once(sweeper, 'spawn');
     unlock = lock(scratch);
-    await work(scratch);
+    await task(scratch);
   } finally {
     unlock?.();
     remove(scratch);

@@ -22,7 +22,7 @@ interface Table {
 async function inTransaction(
   url: string,
   mode: string,
-  work: (client: pg.Client) => Promise<void>,
+  task: (client: pg.Client) => Promise<void>,
 ): Promise<void> {
   const client = new pg.Client({ connectionString: url, keepAlive: true, connectionTimeoutMillis: 10_000 });
   client.on('error', () => undefined);
@@ -31,7 +31,7 @@ async function inTransaction(
   });
   try {
     await client.query(`begin ${mode}`);
-    await work(client);
+    await task(client);
     await client.query('commit');
   } finally {
     await client.end();
@@ -139,7 +139,7 @@ async function writeTable(client: pg.Client, sqlite: Database.Database, { name }
 async function withoutForeignKeys(
   client: pg.Client,
   tables: Table[],
-  work: () => Promise<void>,
+  task: () => Promise<void>,
 ): Promise<void> {
   const { rows } = await client.query<Record<'owner' | 'name' | 'definition', string>>(
     `select conrelid::regclass::text as owner, quote_ident(conname) as name, pg_get_constraintdef(oid) as definition
@@ -147,7 +147,7 @@ async function withoutForeignKeys(
     [tables.map(({ name }) => name)],
   );
   for (const { owner, name } of rows) await client.query(`alter table ${owner} drop constraint ${name}`);
-  await work();
+  await task();
   for (const { owner, name, definition } of rows) {
     await client.query(`alter table ${owner} add constraint ${name} ${definition}`);
   }

@@ -91,9 +91,9 @@ export class Sockets {
     await Promise.all(this.underWay);
   }
 
-  private track(work: Promise<void>): void {
-    this.underWay.add(work);
-    void work.then(() => this.underWay.delete(work));
+  private track(task: Promise<void>): void {
+    this.underWay.add(task);
+    void task.then(() => this.underWay.delete(task));
   }
 
   private drop(socketIds: Iterable<string>): void {

@@ -22,10 +22,10 @@ export function openPostgres(connectionString: string, { now, onQuery }: StoreOp
   return {
     kind: 'postgres',
     db,
-    write: (work) =>
+    write: (task) =>
       db.transaction().execute(async (trx) => {
         const signals: Signal[] = [];
-        const result = await work({
+        const result = await task({
           db: trx,
           run: async <Row>(sql: string, values: unknown[]) =>
             (await trx.executeQuery<Row>(CompiledQuery.raw(sql, values))).rows,
@@ -35,7 +35,7 @@ export function openPostgres(connectionString: string, { now, onQuery }: StoreOp
         await sendSignals(trx, signals);
         return result;
       }),
-    snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
+    snapshot: (task) => db.transaction().setIsolationLevel('repeatable read').execute(task),
     listen(listener) {
       // Only a running server has callers to answer. Migrations and commands wait as long as it takes.
       pool.watch();

@@ -60,17 +60,17 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
   return {
     kind: 'sqlite',
     db,
-    async write(work) {
+    async write(task) {
       const signals: Signal[] = [];
       const result = await db
         .transaction()
         .execute((trx) =>
-          work({ db: trx, run, now: now().toISOString(), signal: (signal) => signals.push(signal) }),
+          task({ db: trx, run, now: now().toISOString(), signal: (signal) => signals.push(signal) }),
         );
       listener?.onSignals(signals);
       return result;
     },
-    snapshot: (work) => db.transaction().execute(work),
+    snapshot: (task) => db.transaction().execute(task),
     listen(newListener) {
       listener = newListener;
       return Promise.resolve();

@@ -24,10 +24,10 @@ export interface SignalListener {
 export interface Store {
   kind: 'sqlite' | 'postgres';
   db: Db;
-  /** Resolves once the commit is on disk. `work` must wait on nothing but its own queries. */
-  write: <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+  /** Resolves once the commit is on disk. `task` must wait on nothing but its own queries. */
+  write: <Result>(task: (tx: Tx) => Promise<Result>) => Promise<Result>;
   /** Several reads that all see the same moment. */
-  snapshot: <Result>(work: (db: Db) => Promise<Result>) => Promise<Result>;
+  snapshot: <Result>(task: (db: Db) => Promise<Result>) => Promise<Result>;
   listen: (listener: SignalListener) => Promise<void>;
   close: () => Promise<void>;
 }

@@ -35,7 +35,7 @@ export class Phone {
     readonly person,
     readonly show,
     readonly storage = memoryStorage(),
-    private readonly schedule = hurried,
+    private readonly startTimer = hurried,
   ) {
     onTestFinished(() => this.close());
   }
@@ -44,7 +44,7 @@ export class Phone {
   async open() {
     const path = `/threads/${this.show.threadId}`;
     this.sync = new ThreadSync({
-      schedule: this.schedule,
+      startTimer: this.startTimer,
       cached: JSON.parse(this.saved) ?? undefined,
       onChange: (thread) => (this.saved = JSON.stringify(thread)),
       transport: {
@@ -59,7 +59,7 @@ export class Phone {
       kinds: Object.values(kinds),
       storage,
       now: Date.now,
-      schedule: this.schedule,
+      startTimer: this.startTimer,
       onChange() {},
     });
     await this.outbox.refresh();

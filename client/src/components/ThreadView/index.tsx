@@ -33,7 +33,7 @@ import { Uploads } from './components/Uploads';
 import { ThreadContext, type ThreadTools } from './context';
 import { useJumps } from './use-jumps';
 import { useListedMessages, useOpened } from './use-listed-messages';
-import { useRoom } from './use-room';
+import { useSpace } from './use-space';
 
 interface ThreadViewProps {
   /** Keep it the same object until it changes, or every row is drawn again. */
@@ -63,12 +63,12 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
   const [repliesBegun, setRepliesBegun] = useState(0);
   const [attaching, setAttaching] = useState(false);
   const [file, setFile] = useOpened(live, lostFile);
-  const [room, measureRoom] = useRoom();
+  const [space, measureSpace] = useSpace();
   const [typed, setTyped] = useState(false);
   const writing = typed || Boolean(intent.announcing || intent.replyTo);
-  const short = room !== 'ample';
+  const short = space !== 'ample';
   const composerOnly = short && writing && !readOnly;
-  const inOneRow = room === 'short-and-wide';
+  const inOneRow = space === 'short-and-wide';
   const drop = useFileDrop(sendFiles);
   const nudging = useMutation({ mutationFn: (message: Message) => nudge(showId, message) });
   const { mutate: startNudge, reset: forgetNudge } = nudging;
@@ -121,7 +121,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
 
   return (
     <ThreadContext value={tools}>
-      <View ref={drop.ref} onLayout={measureRoom} style={[styles.tab, short && styles.short]}>
+      <View ref={drop.ref} onLayout={measureSpace} style={[styles.tab, short && styles.short]}>
         {!composerOnly && <PinnedBar live={live} />}
         <History live={live} place={place} inFront={inFront} onLatest={jumpToLatest} />
         <Uploads />

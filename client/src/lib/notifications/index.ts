@@ -92,7 +92,7 @@ export function dismissNotifications(chosen: (id: string, target: Target) => boo
   inTurn(() => notifier.dismiss(chosen));
 }
 
-function inTurn(work: () => Promise<unknown>): void {
+function inTurn(task: () => Promise<unknown>): void {
   // The badges still tell of one that is not shown, and one that is not taken down is left for the user.
-  tray = tray.then(work).catch(() => undefined);
+  tray = tray.then(task).catch(() => undefined);
 }

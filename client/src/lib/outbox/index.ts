@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { getSocket } from '@/lib/socket';
 import { accountScope, accountStorage } from '@/lib/storage';
-import { schedule } from '@/lib/timers';
+import { startTimer } from '@/lib/timers';
 import { refreshUnsentSoon } from '@/lib/unsent';
 import { joinTabs } from './tabs';
 
@@ -28,7 +28,7 @@ export function openOutbox(kinds: OutboxKind<unknown>[]): () => void {
       remove: (key) => storage.remove(key).then(tabs.tell),
     },
     now: Date.now,
-    schedule,
+    startTimer,
     exclusively: tabs.exclusively,
     onChange(entries) {
       useListed.setState({ entries });

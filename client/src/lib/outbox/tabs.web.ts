@@ -9,6 +9,6 @@ export const joinTabs: JoinTabs = (scope, onTold) => {
     // Left open, since a write that is under way will still tell.
     stopListening: () => (channel.onmessage = null),
     // Browsers withhold Web Locks on plain HTTP.
-    exclusively: (lane, work) => (isSecureContext ? navigator.locks.request(name + lane, work) : work()),
+    exclusively: (lane, task) => (isSecureContext ? navigator.locks.request(name + lane, task) : task()),
   };
 };

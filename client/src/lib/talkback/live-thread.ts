@@ -8,7 +8,7 @@ import { call } from '@/lib/api';
 import { keepData, queryClient } from '@/lib/queries';
 import { declareQuery, type DeclaredQuery } from '@/lib/queries/declaration';
 import { askSocket, getSocket } from '@/lib/socket';
-import { schedule } from '@/lib/timers';
+import { startTimer } from '@/lib/timers';
 import { forgetMessages } from './withdrawal';
 
 /** How many of a thread's latest messages stay on the device. */
@@ -50,7 +50,7 @@ export class LiveThread {
         fetchPage: (query) => call('GET /threads/:id/messages', { id: threadId, query }),
         fetchChanges: (since) => this.fetchChanges(since),
       },
-      schedule,
+      startTimer,
       cached: this.copy,
       onChange: (thread) => this.show(thread),
       onSynced: (error) => this.noteOutcome(error),
@@ -116,7 +116,7 @@ export class LiveThread {
     this.batching = this.arrived.length > 0;
     this.applyArrived();
     // Timed from after React has drawn them, so that a slow device gets its rest too.
-    if (this.batching) schedule(() => schedule(() => this.drawBatch(), BATCH_MS), 0);
+    if (this.batching) startTimer(() => startTimer(() => this.drawBatch(), BATCH_MS), 0);
   }
 
   private applyArrived(): void {

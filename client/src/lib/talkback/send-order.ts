@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { getOutbox } from '@/lib/outbox';
 import { accountScope } from '@/lib/storage';
-import { schedule } from '@/lib/timers';
+import { startTimer } from '@/lib/timers';
 
 // A thread's messages and uploads are in separate lanes, so that a long upload cannot stall talkback.
 // They keep their order by waiting for each other.
@@ -40,7 +40,7 @@ async function waitBehind(
     if (!outbox.entries.some(({ id }) => id === own.id)) throw new Error('It is no longer queued.');
     const ahead = (outbox.entries as Entry[]).filter(isAhead);
     if (ahead.length === 0 || performance.now() >= until) return ahead;
-    await new Promise<void>((resolve) => schedule(resolve, LOOK_AGAIN_MS));
+    await new Promise<void>((resolve) => startTimer(resolve, LOOK_AGAIN_MS));
     if (accountScope() !== scope) throw new Error('The account changed.');
   }
 }

@@ -26,9 +26,9 @@ function hold(ref: ThreadRef): { live: LiveThread; release: () => void } {
   return { live, release };
 }
 
-async function whileHeld(ref: ThreadRef, work: (live: LiveThread) => Promise<void>): Promise<void> {
+async function whileHeld(ref: ThreadRef, task: (live: LiveThread) => Promise<void>): Promise<void> {
   const { live, release } = hold(ref);
-  await work(live).finally(release);
+  await task(live).finally(release);
 }
 
 /** Undefined for a thread that is neither open nor on this device. */

@@ -19,26 +19,26 @@ export function serveCrew(api: Api, context: Context): void {
       wholePage(await listCrew(db, (await requireShow(db, actor, params)).id)),
 
     'POST /shows/:id/assignments': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) =>
-        assignOne(await lockShow(work, params.id).then(openSchedule), body),
+      writeAs(context, actor, async (write) =>
+        assignOne(await lockShow(write, params.id).then(openSchedule), body),
       ),
 
     'POST /shows/:id/assignment-batches': async ({ actor, params, body }) =>
       wholePage(
-        await writeAs(context, actor, async (work) =>
-          assignBatch(await lockShow(work, params.id).then(openSchedule), body),
+        await writeAs(context, actor, async (write) =>
+          assignBatch(await lockShow(write, params.id).then(openSchedule), body),
         ),
       ),
 
     'PATCH /assignments/:id': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => {
-        const locked = await lockShowOf(work, 'assignments', params.id, 'assignment');
+      writeAs(context, actor, async (write) => {
+        const locked = await lockShowOf(write, 'assignments', params.id, 'assignment');
         return changeAssignment(await openSchedule(locked), params.id, body);
       }),
 
     'DELETE /assignments/:id': ({ actor, params }) =>
-      writeAs(context, actor, async (work) =>
-        unassign(await lockShowOf(work, 'assignments', params.id, 'assignment'), params.id),
+      writeAs(context, actor, async (write) =>
+        unassign(await lockShowOf(write, 'assignments', params.id, 'assignment'), params.id),
       ),
 
     'GET /shows/:id/arrivals': async ({ actor, params }) =>

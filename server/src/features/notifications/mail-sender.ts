@@ -90,8 +90,8 @@ export class MailSender {
     return progress;
   }
 
-  private track(work: Promise<unknown>): Promise<unknown> {
-    const tracked = work.catch(logFault).finally(() => this.running.delete(tracked));
+  private track(task: Promise<unknown>): Promise<unknown> {
+    const tracked = task.catch(logFault).finally(() => this.running.delete(tracked));
     this.running.add(tracked);
     return tracked;
   }

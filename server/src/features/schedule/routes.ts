@@ -12,10 +12,10 @@ import { readItems, scheduleOf } from './rows';
 import { pushItems, undoPush } from './shifts';
 import { listViews, markSeen, readUnseenChanges } from './views';
 
-const ofShow = (work: MemberWrite, id: string): Promise<OpenSchedule> =>
-  lockShow(work, id).then(openSchedule);
-const ofItem = (work: MemberWrite, id: string): Promise<OpenSchedule> =>
-  lockShowOf(work, 'scheduleItems', id, 'schedule item').then(openSchedule);
+const ofShow = (write: MemberWrite, id: string): Promise<OpenSchedule> =>
+  lockShow(write, id).then(openSchedule);
+const ofItem = (write: MemberWrite, id: string): Promise<OpenSchedule> =>
+  lockShowOf(write, 'scheduleItems', id, 'schedule item').then(openSchedule);
 
 export function serveSchedule(api: Api, context: Context): void {
   const { store } = context;
@@ -28,28 +28,28 @@ export function serveSchedule(api: Api, context: Context): void {
       }),
 
     'POST /shows/:id/schedule-items': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => addItem(await ofShow(work, params.id), body)),
+      writeAs(context, actor, async (write) => addItem(await ofShow(write, params.id), body)),
 
     'PATCH /schedule-items/:id': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => editItem(await ofItem(work, params.id), params.id, body)),
+      writeAs(context, actor, async (write) => editItem(await ofItem(write, params.id), params.id, body)),
 
     'DELETE /schedule-items/:id': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) =>
-        removeItem(await ofItem(work, params.id), params.id, body ?? {}),
+      writeAs(context, actor, async (write) =>
+        removeItem(await ofItem(write, params.id), params.id, body ?? {}),
       ),
 
     'PUT /schedule-items/:id/position': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => dragItem(await ofItem(work, params.id), params.id, body)),
+      writeAs(context, actor, async (write) => dragItem(await ofItem(write, params.id), params.id, body)),
 
     'POST /shows/:id/schedule-sort': ({ actor, params }) =>
-      writeAs(context, actor, async (work) => sortItems(await ofShow(work, params.id))),
+      writeAs(context, actor, async (write) => sortItems(await ofShow(write, params.id))),
 
     'POST /shows/:id/schedule-shifts': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => pushItems(await ofShow(work, params.id), body)),
+      writeAs(context, actor, async (write) => pushItems(await ofShow(write, params.id), body)),
 
     'POST /schedule-shifts/:id/undo': ({ actor, params }) =>
-      writeAs(context, actor, async (work) => {
-        const locked = await lockShowOf(work, 'scheduleShifts', params.id, 'push');
+      writeAs(context, actor, async (write) => {
+        const locked = await lockShowOf(write, 'scheduleShifts', params.id, 'push');
         return undoPush(await openSchedule(locked), params.id);
       }),
 
@@ -62,10 +62,10 @@ export function serveSchedule(api: Api, context: Context): void {
       ),
 
     'PUT /shows/:id/schedule-view': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => {
-        const locked = await lockShow(work, params.id);
+      writeAs(context, actor, async (write) => {
+        const locked = await lockShow(write, params.id);
         await markSeen(locked, body.revision);
-        return readUnseenChanges(work.tx.db, locked.show, actor.memberId);
+        return readUnseenChanges(write.tx.db, locked.show, actor.memberId);
       }),
 
     'GET /shows/:id/schedule-views': async ({ actor, params }) =>

@@ -87,9 +87,9 @@ export async function importRows(
   await giveWay();
   const plan = planChange(id, seen.items, change);
   await giveWay();
-  return writeAs(context, actor, async (work) => {
-    const locked = await lockShow(work, id);
-    if (await isRepeat(work.tx, actor, 'import', input)) return NOTHING_CHANGED;
+  return writeAs(context, actor, async (write) => {
+    const locked = await lockShow(write, id);
+    if (await isRepeat(write.tx, actor, 'import', input)) return NOTHING_CHANGED;
     if (locked.show.scheduleRevision === seen.show.scheduleRevision) {
       return applyChange({ ...locked, items: seen.items }, change, plan);
     }

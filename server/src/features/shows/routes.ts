@@ -13,9 +13,9 @@ import { changeShow, createShow, deleteShow, setFollowing } from './service';
 export function serveShows(api: Api, context: Context): void {
   const { db } = context.store;
   const follow = (actor: Actor, showId: string, following: boolean): Promise<Show> =>
-    writeAs(context, actor, async (work) => {
-      await setFollowing(await lockShow(work, showId), following);
-      return readShow(work.tx.db, actor, showId);
+    writeAs(context, actor, async (write) => {
+      await setFollowing(await lockShow(write, showId), following);
+      return readShow(write.tx.db, actor, showId);
     });
 
   serve(api, showRoutes, {
@@ -23,18 +23,18 @@ export function serveShows(api: Api, context: Context): void {
 
     'GET /me/show-ids': async ({ actor, query }) => wholePage(await visibleAmong(db, actor, query.among)),
 
-    'POST /shows': ({ actor, body }) => writeAs(context, actor, (work) => createShow(work, body)),
+    'POST /shows': ({ actor, body }) => writeAs(context, actor, (write) => createShow(write, body)),
 
     'POST /shows/:id/duplicates': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => duplicateShow(await lockShow(work, params.id), body)),
+      writeAs(context, actor, async (write) => duplicateShow(await lockShow(write, params.id), body)),
 
     'GET /shows/:id': ({ actor, params }) => readShow(db, actor, params.id),
 
     'PATCH /shows/:id': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => changeShow(await lockShow(work, params.id), body)),
+      writeAs(context, actor, async (write) => changeShow(await lockShow(write, params.id), body)),
 
     'DELETE /shows/:id': ({ actor, params }) =>
-      writeAs(context, actor, async (work) => deleteShow(await lockShow(work, params.id))),
+      writeAs(context, actor, async (write) => deleteShow(await lockShow(write, params.id))),
 
     'PUT /shows/:id/follow': ({ actor, params }) => follow(actor, params.id, true),
 

@@ -14,24 +14,24 @@ const placeOf = ({ name, city, addressText, timezone }: Venue): string =>
  * and so does one that was given a zone of its own.
  */
 export async function followVenue(
-  work: MemberWrite,
+  write: MemberWrite,
   before: Venue,
   after: Venue,
   settled?: SettledTimes,
 ): Promise<void> {
   if (placeOf(before) === placeOf(after)) return;
   const settler = new TimeSettler(settled);
-  for (const show of await lockShows(work.tx, sql`"venueId" = ${after.id}`)) {
+  for (const show of await lockShows(write.tx, sql`"venueId" = ${after.id}`)) {
     if (
       show.timezone === before.timezone &&
       show.timezone !== after.timezone &&
-      isUpcoming(show, work.tx.now)
+      isUpcoming(show, write.tx.now)
     ) {
-      await reviseShow({ ...work, show }, { timezone: after.timezone }, settler);
+      await reviseShow({ ...write, show }, { timezone: after.timezone }, settler);
     }
   }
   settler.refuseUnsettled();
-  await work.tx.db
+  await write.tx.db
     .updateTable('shows')
     .set((eb) => ({ version: eb('version', '+', 1) }))
     .where('venueId', '=', after.id)

@@ -12,12 +12,12 @@ export function serveTemplates(api: Api, context: Context): void {
   serve(api, templateRoutes, {
     'GET /templates': ({ actor, query }) => listTemplates(store.db, actor.orgId, query),
 
-    'POST /templates': ({ actor, body }) => writeAs(context, actor, (work) => saveTemplate(work, body)),
+    'POST /templates': ({ actor, body }) => writeAs(context, actor, (write) => saveTemplate(write, body)),
 
     'GET /templates/:id': ({ actor, params }) => readTemplate(store.db, actor.orgId, params.id),
 
     'DELETE /templates/:id': ({ actor, params }) =>
-      writeAs(context, actor, (work) => deleteTemplate(work, params.id)),
+      writeAs(context, actor, (write) => deleteTemplate(write, params.id)),
 
     'POST /templates/:id/previews': async ({ actor, params, body }) =>
       wholePage(await previewTemplate(store, actor, params.id, body.showIds)),

@@ -38,7 +38,7 @@ export async function assignTourCrew(
   await readTour(db, actor, tourId);
   const results = await writeDayByDay(context, actor, {
     days: await chosenShowIds(db, actor, { tourId, showIds: input.showIds }, input.crew.length),
-    write: async (work, showId) => assignDay(await lockShow(work, showId), input),
+    write: async (memberWrite, showId) => assignDay(await lockShow(memberWrite, showId), input),
   });
   return {
     assigned: results.reduce((sum, { assigned }) => sum + assigned, 0),

@@ -12,7 +12,7 @@ import type { Tx } from '../../store/store';
 interface TourChange<Day, Result> {
   days: Day[];
   /** Must be harmless to repeat. */
-  write: (work: MemberWrite, day: Day) => Promise<Result>;
+  write: (memberWrite: MemberWrite, day: Day) => Promise<Result>;
   /** For a refusal that names what `write` found on several days. */
   refuseTogether?: () => void;
 }
@@ -26,11 +26,11 @@ const REHEARSED = new Error('A rehearsal is rolled back');
 async function rehearse(
   context: Context,
   actor: Actor,
-  write: (work: MemberWrite) => Promise<unknown>,
+  write: (memberWrite: MemberWrite) => Promise<unknown>,
 ): Promise<void> {
   try {
-    await writeAs(context, actor, async (work) => {
-      await write(work);
+    await writeAs(context, actor, async (memberWrite) => {
+      await write(memberWrite);
       throw REHEARSED;
     });
   } catch (error) {
@@ -66,14 +66,15 @@ export async function writeDayByDay<Day, Result>(
   actor: Actor,
   { days, write, refuseTogether }: TourChange<Day, Result>,
 ): Promise<Result[]> {
-  for await (const [day] of inTurns(days, 1)) await rehearse(context, actor, (work) => write(work, day));
+  for await (const [day] of inTurns(days, 1))
+    await rehearse(context, actor, (memberWrite) => write(memberWrite, day));
   refuseTogether?.();
 
   const results: Result[] = [];
   const held: HeldChange[] = [];
   const save = (day: Day): Promise<Result> =>
-    writeAs(context, actor, async (work) => {
-      const result = await write({ ...work, tx: holdingChanges(work.tx, held) }, day);
+    writeAs(context, actor, async (memberWrite) => {
+      const result = await write({ ...memberWrite, tx: holdingChanges(memberWrite.tx, held) }, day);
       refuseTogether?.();
       return result;
     });

@@ -12,12 +12,12 @@ export function serveVenues(api: Api, context: Context): void {
   serve(api, venueRoutes, {
     'GET /venues': ({ actor, query }) => listVenues(store.db, actor.orgId, query),
 
-    'POST /venues': ({ actor, body }) => writeAs(context, actor, (work) => createVenue(work, body)),
+    'POST /venues': ({ actor, body }) => writeAs(context, actor, (write) => createVenue(write, body)),
 
     'GET /venues/:id': ({ actor, params }) => readVenue(store.db, actor.orgId, params.id),
 
     'PATCH /venues/:id': ({ actor, params, body }) =>
-      writeAs(context, actor, (work) => changeVenue(work, params.id, body)),
+      writeAs(context, actor, (write) => changeVenue(write, params.id, body)),
 
     'GET /venues/:id/notes': ({ actor, params, query }) => listNotes(store.db, actor, params.id, query),
 

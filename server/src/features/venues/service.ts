@@ -17,8 +17,8 @@ import { followVenue } from '../shows/venue-changes';
 
 const searchTextOf = ({ name, city }: Pick<Venue, 'name' | 'city'>): string => sortKeyOf(`${name} ${city}`);
 
-export function createVenue(work: MemberWrite, input: NewVenueInput): Promise<Venue> {
-  const { tx, actor } = work;
+export function createVenue(write: MemberWrite, input: NewVenueInput): Promise<Venue> {
+  const { tx, actor } = write;
   const { orgId } = actor;
   return createOnce(tx, actor, 'venues', input, {
     async create(id, venue) {
@@ -37,16 +37,16 @@ export function createVenue(work: MemberWrite, input: NewVenueInput): Promise<Ve
         .executeTakeFirstOrThrow();
     },
     read: (id) => readVenue(tx.db, orgId, id),
-    correct: (id, patch) => changeVenue(work, id, patch),
+    correct: (id, patch) => changeVenue(write, id, patch),
   });
 }
 
 export async function changeVenue(
-  work: MemberWrite,
+  write: MemberWrite,
   id: string,
   { settled, basedOn, ...patch }: VenuePatch,
 ): Promise<Venue> {
-  const { tx, actor } = work;
+  const { tx, actor } = write;
   await lockRecord(tx, 'venues', actor.orgId, id);
   const before = await readVenue(tx.db, actor.orgId, id);
   refuseOverwriting(VENUE_FIELDS, venueSchema.parse(before), { ...patch, basedOn });
@@ -60,7 +60,7 @@ export async function changeVenue(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await followVenue(work, before, venue, settled);
+  await followVenue(write, before, venue, settled);
   publishToOrganisation(tx, actor, ['venues', 'shows']);
   return venue;
 }

@@ -35,6 +35,6 @@ export function serveZones(api: Api, context: Context): void {
     'GET /zone-checks': async ({ actor }) => wholePage(await listZoneChecks(db, actor.orgId, context.now())),
 
     'POST /shows/:id/zone-check': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => answerZoneCheck(await lockShow(work, params.id), body.move)),
+      writeAs(context, actor, async (write) => answerZoneCheck(await lockShow(write, params.id), body.move)),
   });
 }

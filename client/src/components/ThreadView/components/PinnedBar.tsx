@@ -49,8 +49,8 @@ export function PinnedBar({ live }: { live: LiveThread }): ReactElement | null {
   }
 
   function goTo({ id, position }: Message): void {
-    const inReach = isOnline() || live.sync.thread?.messages.some((message) => message.id === id);
-    if (!inReach) return setReadingId(id);
+    const canJump = isOnline() || live.sync.thread?.messages.some((message) => message.id === id);
+    if (!canJump) return setReadingId(id);
     fold();
     jumpTo(position);
   }

@@ -10,15 +10,15 @@ import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { STEPS } from '../steps';
+import { ADJUSTMENTS } from '../adjustments';
 
 const MOVES = [
-  { icon: 'arrow-left', label: 'Move left', step: STEPS.left },
-  { icon: 'arrow-up', label: 'Move up', step: STEPS.up },
-  { icon: 'arrow-down', label: 'Move down', step: STEPS.down },
-  { icon: 'arrow-right', label: 'Move right', step: STEPS.right },
-  { icon: 'rotate-ccw', label: 'Rotate anticlockwise', step: STEPS.anticlockwise },
-  { icon: 'rotate-cw', label: 'Rotate clockwise', step: STEPS.clockwise },
+  { icon: 'arrow-left', label: 'Move left', action: ADJUSTMENTS.left },
+  { icon: 'arrow-up', label: 'Move up', action: ADJUSTMENTS.up },
+  { icon: 'arrow-down', label: 'Move down', action: ADJUSTMENTS.down },
+  { icon: 'arrow-right', label: 'Move right', action: ADJUSTMENTS.right },
+  { icon: 'rotate-ccw', label: 'Rotate anticlockwise', action: ADJUSTMENTS.anticlockwise },
+  { icon: 'rotate-cw', label: 'Rotate clockwise', action: ADJUSTMENTS.clockwise },
 ] as const;
 
 interface Props {
@@ -33,7 +33,11 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <Row>
-        <IconButton icon="chevron-left" label="Previous shape" onPress={() => dispatch(STEPS.previous)} />
+        <IconButton
+          icon="chevron-left"
+          label="Previous shape"
+          onPress={() => dispatch(ADJUSTMENTS.previous)}
+        />
         <View role="status" style={styles.fill}>
           <Label variant="strong" style={styles.centred}>
             {item ? SHAPES[item.type].name : 'Nothing selected'}
@@ -42,7 +46,7 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
             {item ? `${placeOf(item)} · ${item.rotation}°` : 'Tap a shape, or drag it.'}
           </Label>
         </View>
-        <IconButton icon="chevron-right" label="Next shape" onPress={() => dispatch(STEPS.next)} />
+        <IconButton icon="chevron-right" label="Next shape" onPress={() => dispatch(ADJUSTMENTS.next)} />
       </Row>
       {item && controlled && (
         <>
@@ -60,7 +64,7 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
                 icon="trash-2"
                 label="Delete shape"
                 variant="danger"
-                onPress={() => dispatch(STEPS.remove)}
+                onPress={() => dispatch(ADJUSTMENTS.remove)}
               />
             </Row>
           </Field>
@@ -73,13 +77,13 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
 const Moves = memo(function Moves({ dispatch }: Pick<Props, 'dispatch'>): ReactElement {
   return (
     <Row wrap justify="space-between" style={styles.moves}>
-      {MOVES.map(({ icon, label, step }) => (
+      {MOVES.map(({ icon, label, action }) => (
         <IconButton
           key={label}
           icon={icon}
           label={label}
           variant="secondary"
-          onPress={() => dispatch(step)}
+          onPress={() => dispatch(action)}
         />
       ))}
     </Row>

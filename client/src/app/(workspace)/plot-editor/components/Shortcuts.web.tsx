@@ -1,19 +1,19 @@
 import type { DraftAction } from '@crew/core/plots/draft';
 import type { KeyboardEvent, ReactElement } from 'react';
-import { STEPS } from '../steps';
+import { ADJUSTMENTS } from '../adjustments';
 import type { ShortcutsProps } from './Shortcuts.types';
 
 const KEYS: Record<string, DraftAction> = {
-  ArrowLeft: STEPS.left,
-  ArrowRight: STEPS.right,
-  ArrowUp: STEPS.up,
-  ArrowDown: STEPS.down,
-  r: STEPS.clockwise,
-  R: STEPS.anticlockwise,
-  n: STEPS.next,
-  N: STEPS.previous,
-  Delete: STEPS.remove,
-  Backspace: STEPS.remove,
+  ArrowLeft: ADJUSTMENTS.left,
+  ArrowRight: ADJUSTMENTS.right,
+  ArrowUp: ADJUSTMENTS.up,
+  ArrowDown: ADJUSTMENTS.down,
+  r: ADJUSTMENTS.clockwise,
+  R: ADJUSTMENTS.anticlockwise,
+  n: ADJUSTMENTS.next,
+  N: ADJUSTMENTS.previous,
+  Delete: ADJUSTMENTS.remove,
+  Backspace: ADJUSTMENTS.remove,
 };
 const COMMAND_KEYS: Record<string, DraftAction> = { z: { type: 'undo' } };
 

@@ -27,7 +27,7 @@ import { PushPreview } from './PushPreview';
 const CLASHES_SHOWN = 2;
 const UNANSWERED = 'This push may have gone through. Send it again: nothing moves twice.';
 
-type Reach = 'later' | 'everywhere' | 'alone';
+type Extent = 'later' | 'everywhere' | 'alone';
 
 interface Props {
   show: Show;
@@ -39,7 +39,7 @@ interface Props {
   onClose: () => void;
 }
 
-function reachesFrom({ stage }: ScheduleItem): Choice<Reach>[] {
+function extentsFrom({ stage }: ScheduleItem): Choice<Extent>[] {
   return [
     { value: 'later', label: stage ? `Rest of ${stage}` : 'This and later' },
     ...(stage ? [{ value: 'everywhere' as const, label: 'All stages' }] : []),
@@ -54,17 +54,17 @@ export function PushSheet(props: Props): ReactElement {
   const [choice, setChoice] = useState(() => ({
     fromId,
     minutes: 0,
-    reach: 'later' as Reach,
+    extent: 'later' as Extent,
     clientId: newId(),
   }));
   const [picking, setPicking] = useState(false);
   const [seen, setSeen] = useState({ items: liveItems, revision });
-  const { minutes, reach, clientId } = choice;
+  const { minutes, extent, clientId } = choice;
   const push: Push = {
     fromItemId: choice.fromId,
     minutes,
-    onlyThisItem: reach === 'alone',
-    allStages: reach === 'everywhere',
+    onlyThisItem: extent === 'alone',
+    allStages: extent === 'everywhere',
   };
   const amount = `${formatMinutes(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
 
@@ -153,9 +153,9 @@ export function PushSheet(props: Props): ReactElement {
       {from && (
         <ChipRow
           label="What moves"
-          options={reachesFrom(from)}
-          value={reach}
-          onChange={(chosen) => choose({ reach: chosen })}
+          options={extentsFrom(from)}
+          value={extent}
+          onChange={(chosen) => choose({ extent: chosen })}
         />
       )}
       {from && <PushPreview rows={rows} day={show} />}
@@ -164,7 +164,7 @@ export function PushSheet(props: Props): ReactElement {
           title="Push from"
           options={items.map((item) => itemOption(item, show, cycle))}
           value={choice.fromId}
-          onPick={(id) => id && choose({ fromId: id, reach: 'later' })}
+          onPick={(id) => id && choose({ fromId: id, extent: 'later' })}
           onClose={() => setPicking(false)}
         />
       )}

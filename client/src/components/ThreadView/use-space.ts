@@ -7,17 +7,17 @@ const SHORT_PIXELS = 330;
 const WIDE_PIXELS = 640;
 
 /** `short` is a phone with its keyboard up, and `short-and-wide` one on its side. */
-type Room = 'ample' | 'short' | 'short-and-wide';
+type Space = 'ample' | 'short' | 'short-and-wide';
 
 /** Measures the tab itself, since an open keyboard does not change the window's size everywhere. */
-export function useRoom(): [room: Room, onLayout: (event: LayoutChangeEvent) => void] {
-  const [room, setRoom] = useState<Room>('ample');
+export function useSpace(): [space: Space, onLayout: (event: LayoutChangeEvent) => void] {
+  const [space, setSpace] = useState<Space>('ample');
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another covers measures nothing.
     if (layout.width === 0) return;
-    if (layout.height >= SHORT_PIXELS) setRoom('ample');
-    else setRoom(layout.width >= WIDE_PIXELS ? 'short-and-wide' : 'short');
+    if (layout.height >= SHORT_PIXELS) setSpace('ample');
+    else setSpace(layout.width >= WIDE_PIXELS ? 'short-and-wide' : 'short');
   }
-  return [room, onLayout];
+  return [space, onLayout];
 }

@@ -1,15 +1,15 @@
 import type { DraftAction } from '@crew/core/plots/draft';
 import { CANVAS } from '@crew/core/plots/geometry';
 
-const NUDGE = CANVAS.grid / 4;
+const MOVE_UNITS = CANVAS.grid / 4;
 const TURN_DEGREES = 15;
 
 /** What one press of a button or key does to the selected shape. */
-export const STEPS = {
-  left: { type: 'nudge', right: -NUDGE, down: 0 },
-  right: { type: 'nudge', right: NUDGE, down: 0 },
-  up: { type: 'nudge', right: 0, down: -NUDGE },
-  down: { type: 'nudge', right: 0, down: NUDGE },
+export const ADJUSTMENTS = {
+  left: { type: 'moveBy', right: -MOVE_UNITS, down: 0 },
+  right: { type: 'moveBy', right: MOVE_UNITS, down: 0 },
+  up: { type: 'moveBy', right: 0, down: -MOVE_UNITS },
+  down: { type: 'moveBy', right: 0, down: MOVE_UNITS },
   clockwise: { type: 'turn', degrees: TURN_DEGREES },
   anticlockwise: { type: 'turn', degrees: -TURN_DEGREES },
   previous: { type: 'select-next', step: -1 },
