@@ -4,6 +4,7 @@ import { groupedBy } from './grouped-by';
 export type Subject =
   | 'me'
   | 'members'
+  | 'names'
   | 'calendar-feed'
   | 'mail-problems'
   | 'venues'

@@ -64,7 +64,7 @@ export function venueQuery(venueId: string): UseQueryOptions<Venue> {
 
 export function venueNotesQuery(venueId: string): PagedQuery<VenueNote> {
   return pagedQuery(
-    declareQuery(['venue-notes', venueId], { subjects: ['venue-notes', 'shows', 'crew'], version: 1 }),
+    declareQuery(['venue-notes', venueId], { subjects: ['venue-notes', 'shows', 'names'], version: 1 }),
     'GET /venues/:id/notes',
     { id: venueId },
   );

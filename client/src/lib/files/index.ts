@@ -14,7 +14,7 @@ const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
 
 export function filesQuery(showId: string): PagedQuery<FileAsset> {
   return pagedQuery(
-    declareQuery(['files', showId], { showId, subjects: ['files'], version: 1 }),
+    declareQuery(['files', showId], { showId, subjects: ['files', 'names'], version: 1 }),
     'GET /shows/:id/files',
     { id: showId },
   );

@@ -21,14 +21,14 @@ export function unseenChangesQuery(showId: string): UseQueryOptions<UnseenChange
 /** Who has seen the schedule as it stands. For production managers. */
 export function scheduleViewsQuery(showId: string): UseQueryOptions<ScheduleView[]> {
   return {
-    ...declareQuery(['schedule-views', showId], { showId, subjects: ['schedule-views'], version: 1 }),
+    ...declareQuery(['schedule-views', showId], { showId, subjects: ['schedule-views', 'crew'], version: 1 }),
     queryFn: () => fetchAll('GET /shows/:id/schedule-views', { id: showId }),
   };
 }
 
 export function scheduleHistoryQuery(showId: string): PagedQuery<Revision> {
   return pagedQuery(
-    declareQuery(['schedule', showId, 'history'], { showId, subjects: ['schedule'], version: null }),
+    declareQuery(['schedule', showId, 'history'], { showId, subjects: ['schedule', 'names'], version: null }),
     'GET /shows/:id/schedule-history',
     {
       id: showId,

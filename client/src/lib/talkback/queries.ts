@@ -32,7 +32,11 @@ function listQuery<Item>(
 }
 
 export const inboxQuery = listQuery<InboxThread>(
-  declareQuery(['inbox', 'threads'], { showField: 'showId', subjects: ['inbox', 'shows'], version: 1 }),
+  declareQuery(['inbox', 'threads'], {
+    showField: 'showId',
+    subjects: ['inbox', 'shows', 'confirmations'],
+    version: 1,
+  }),
   (cursor) => call('GET /inbox', { query: { cursor } }),
   ({ threadId }) => threadId,
 );

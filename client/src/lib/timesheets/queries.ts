@@ -12,7 +12,10 @@ import { declareQuery } from '@/lib/queries/declaration';
 
 export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>): PagedQuery<TimeEntry> {
   return pagedQuery(
-    declareQuery(['time-entries', 'list', filter], { subjects: ['time-entries', 'shows'], version: 1 }),
+    declareQuery(['time-entries', 'list', filter], {
+      subjects: ['time-entries', 'shows', 'names'],
+      version: 1,
+    }),
     'GET /time-entries',
     { query: filter },
   );
@@ -20,7 +23,10 @@ export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>
 
 export function timeTotalsQuery(period: Pick<TotalsQuery, 'from' | 'to'>): UseQueryOptions<TimeTotal[]> {
   return {
-    ...declareQuery(['time-entries', 'totals', period], { subjects: ['time-entries', 'shows'], version: 1 }),
+    ...declareQuery(['time-entries', 'totals', period], {
+      subjects: ['time-entries', 'shows', 'names'],
+      version: 1,
+    }),
     queryFn: () => fetchAll('GET /time-totals', { query: period }),
   };
 }

@@ -7,6 +7,8 @@ import { readMember, readOrganisation } from '../../access/members';
 import { listMemberships, readUser, renewSession } from '../../access/sessions';
 import type { Context } from '../../context';
 import type { RateLimit } from '../../rate-limiter';
+import { publish } from '../../realtime/publish';
+import { rooms } from '../../realtime/signals';
 import { isOpenToAnyone, type Settings } from '../../settings';
 import { lockName } from '../../store/named-locks';
 import { createOnce } from '../../store/once';
@@ -42,6 +44,7 @@ export async function join(
   const { renewed, ...joined } = await accountWrite(store, claims, async (tx) => {
     const user = await readUser(tx.db, claims);
     const { id, orgId } = await place(tx, named(user));
+    publish(tx, [rooms.user(claims.sub)], { subject: 'me' });
     return {
       renewed: await renewSession(tx, claims, orgId),
       organisation: await readOrganisation(tx.db, orgId),

@@ -23,6 +23,7 @@ export async function lockRoster(tx: Tx, orgId: string): Promise<void> {
 export function publishRoster(tx: Tx, orgId: string): void {
   publish(tx, [rooms.managers(orgId)], { subject: 'members' });
   publish(tx, [rooms.organisation(orgId)], { subject: 'crew' });
+  publish(tx, [rooms.organisation(orgId)], { subject: 'names' });
 }
 
 /** Reads both people afresh under the lock, since either role may just have changed. */

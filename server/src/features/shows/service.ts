@@ -91,6 +91,8 @@ export async function setFollowing({ tx, actor, show }: LockedShow, following: b
         .execute());
   publish(tx, [rooms.member(actor.memberId)], { subject: 'shows', showId: show.id });
   publish(tx, [rooms.member(actor.memberId)], { subject: 'inbox' });
+  // Followers are among those who can be mentioned.
+  await publishToShow(tx, show, ['crew']);
 }
 
 async function postShowChange(

@@ -70,6 +70,7 @@ export async function writeSystemPost(
     // Those who were away for the whole run of changes missed nothing if it came to nothing.
     await notify(tx, channels, others, [{ notification, affects: post && affects }]);
   }
-  publishUnread(tx, thread.id, [byMemberId]);
+  // The others learn of a new post from its notification.
+  publishUnread(tx, thread.id, post ? [byMemberId] : thread.audience.memberIds);
   return post?.id ?? null;
 }
