@@ -1,4 +1,5 @@
 import type { Page } from '@crew/core/paging';
+import { Refusal } from '@crew/core/refusal';
 import { SHOW_IDS_LIMIT } from '@crew/core/shows/schemas';
 import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
 import type { Message } from '@crew/core/talkback/schemas';
@@ -10,7 +11,7 @@ import type { Target } from '@/lib/notifications/types';
 import { queryClient } from '@/lib/queries';
 import { refetchWhere } from '@/lib/queries/changes';
 import { dependsOn } from '@/lib/queries/declaration';
-import { inboxQuery, owedQuery } from './queries';
+import { fetchMessage, inboxQuery, owedQuery } from './queries';
 
 function changeItems<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]): void {
   queryClient.setQueriesData<InfiniteData<Page<Item>>>(
@@ -32,6 +33,13 @@ export function forgetMessages(ids: string[]): void {
   );
   queryClient.setQueryData(owedQuery.queryKey, (owed) => owed && remaining(owed));
   void refetchWhere((query) => query.queryKey[0] === 'search' || dependsOn(query, { subject: 'inbox' }));
+}
+
+/** For a notified message that the device's copy never had, and whose deletion catching up cannot tell of. */
+export async function forgetIfDeleted(messageId: string): Promise<void> {
+  await fetchMessage(messageId).catch((error: unknown) => {
+    if (error instanceof Refusal && error.status === 404) forgetMessages([messageId]);
+  });
 }
 
 /** Takes down the notifications of shows that can no longer be opened. Answers with the rest. */

@@ -11,11 +11,20 @@ import type { Target } from '@/lib/notifications/types';
 import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/overlays';
 import { getSocket, listenTo } from '@/lib/socket';
 import { keepInboxCopy } from '@/lib/talkback/queries';
-import { refreshThread } from '@/lib/talkback/threads';
+import { keptMessage, refreshThread } from '@/lib/talkback/threads';
 import { refreshInbox } from '@/lib/talkback/unread';
-import { dismissLostShows, forgetMessages } from '@/lib/talkback/withdrawal';
+import { dismissLostShows, forgetIfDeleted, forgetMessages } from '@/lib/talkback/withdrawal';
 
 const REFRESH_EVERY_MS = 2_000;
+
+/** Catching up takes down the notifications of what was deleted while the device could not be told. */
+async function checkTray(): Promise<void> {
+  const shown = await dismissLostShows();
+  for (const [threadId, showId] of new Map(shown.map((target) => [target.threadId, target.showId])))
+    if (threadId) await refreshThread(threadId, showId);
+  for (const { threadId, messageId } of shown)
+    if (threadId && messageId && !keptMessage(threadId, messageId)) await forgetIfDeleted(messageId);
+}
 
 /** Raises notifications, and keeps badges and the threads not on screen current. */
 export function TalkbackBackground(): null {
@@ -73,11 +82,7 @@ export function TalkbackBackground(): null {
 
     function onConnect(): void {
       keepInboxCopySoon();
-      // Catching up takes down the notifications of what was deleted meanwhile.
-      dismissLostShows().then(
-        (shown) => shown.forEach(({ threadId, showId }) => threadId && onChanged({ threadId, showId })),
-        () => undefined,
-      );
+      checkTray().catch(() => undefined);
     }
 
     const socket = getSocket().on('connect', onConnect);
