@@ -11,6 +11,7 @@ import { handleEvent, isDeviceEvent, type Caller, type SocketHandlers } from './
 import { surplusSocket } from './member-sockets';
 import { Readers, type Connection } from './readers';
 import { rooms, type Signal } from './signals';
+import { Strangers } from './strangers';
 
 export const SOCKET_PAYLOAD_LIMIT_BYTES = 256 * 1024;
 /** A socket that is told this many times running to slow down is closed. */
@@ -48,14 +49,17 @@ export class Sockets {
     });
     this.limiter = new EventLimiter(context.limiter);
     const readers = new Readers(this.io.engine);
+    const strangers = new Strangers(this.io.engine);
     this.io.use((socket, next) => {
       // A connection carries one socket at a time, or it could start handshakes without end.
       if (this.greeted.has(socket.conn)) return socket.conn.close(true);
       this.greeted.add(socket.conn);
+      strangers.remove(socket.conn);
       const handshake = this.identify(socket).then(
         () => next(),
         (error: unknown) => {
           this.greeted.delete(socket.conn);
+          strangers.add(socket.conn);
           const { status, message, details } = asRefusal(error);
           next(Object.assign(new Error(message), { data: { status, message, ...details } }));
         },

@@ -8,6 +8,7 @@ import { READS, talkbackEvents } from '../../src/features/talkback/events';
 import { USUAL_EVENT_LIMIT } from '../../src/realtime/event-limits';
 import { MEMBER_SOCKET_LIMIT } from '../../src/realtime/member-sockets';
 import { UNREAD_LIMIT_SECONDS } from '../../src/realtime/readers';
+import { STRANGER_LIMIT } from '../../src/realtime/strangers';
 import { PASSWORD, Person } from '../support/person';
 import { serverForFile } from '../support/vitest-server';
 import { Phone } from '../talkback/phone';
@@ -180,5 +181,22 @@ describe.each(['websocket', 'polling'])('a %s client that reads nothing', (trans
       await server.context.jobs.runAll();
       expect(isConnected()).toBe(false);
     });
+  }
+});
+
+it('connections with no good token make way for new ones, and never displace a member', async () => {
+  const { pm, sam, show } = await showWithCrew(server);
+  const member = await pm.connect();
+  const address = `${server.url}/socket.io/?EIO=4&transport=polling`;
+  const open = async () => JSON.parse((await (await fetch(address)).text()).slice(1)).sid;
+  const [silent, refused] = [await open(), await open()];
+  await fetch(`${address}&sid=${refused}`, { method: 'POST', body: '40{"token":"wrong"}' });
+  expect(await (await fetch(`${address}&sid=${refused}`)).text()).toContain('Sign in again');
+
+  for (let opened = 0; opened < STRANGER_LIMIT; opened += 50) await Promise.all(times(50, open));
+
+  for (const sid of [silent, refused]) expect((await fetch(`${address}&sid=${sid}`)).status).toBe(400);
+  for (const device of [member, await sam.connect()]) {
+    expect(statusOf(await device.ask('join', { threadId: show.threadId }))).toBe(200);
   }
 });
