@@ -23,6 +23,11 @@ const SUBSTITUTIONS = [
     why: "Paper asks for Material's icon font, 591 kB gzipped. Every icon here is Feather.",
   })),
   {
+    name: 'axios',
+    use: 'axios/dist/browser/axios.cjs',
+    why: 'The bundle that its README names is smaller than its seventy separate modules.',
+  },
+  {
     name: '@shopify/flash-list',
     use: '@shopify/flash-list/src',
     why: 'Its compiled form requires all of react-native-web.',
