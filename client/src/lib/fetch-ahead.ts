@@ -77,10 +77,10 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(crewQuery(show.id)),
     prefetch(threadCopyQuery(describeDayThread(show))),
     prefetch(mentionChoicesQuery(describeDayThread(show))),
-    prefetch(venueQuery(show.venueId)),
+    show.venueId && prefetch(venueQuery(show.venueId)),
     queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
-    queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
+    show.venueId && queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
   ]);
 }
 

@@ -1,9 +1,9 @@
 import type { Page } from '@crew/core/paging';
 import type {
+  DayInput,
   DuplicateInput,
   NewShowInput,
   Show,
-  ShowInput,
   ShowPatch,
   ShowStatus,
 } from '@crew/core/shows/schemas';
@@ -78,7 +78,7 @@ export function keepShow(show: Show): Show {
 }
 
 /** An earlier try whose answer was lost may have made the show before its form was corrected. */
-async function keepAsTyped(show: Show, typed: ShowInput & ShowPatch): Promise<Show> {
+async function keepAsTyped(show: Show, typed: DayInput & ShowPatch): Promise<Show> {
   const { venueId, date, status, tourId = null, timezone = show.timezone, settled } = typed;
   const wanted = { venueId, date, status, tourId, timezone };
   const differs = Object.entries(wanted).some(([field, value]) => show[field as keyof Show] !== value);

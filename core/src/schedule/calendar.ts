@@ -1,4 +1,4 @@
-import type { ShowStatus } from '../shows/schemas';
+import type { DayLabel, ShowStatus } from '../shows/schemas';
 
 /** Several calendars ignore an event's status, so its title says it too. */
 export function eventTitle(label: string, tbc: boolean, status: ShowStatus): string {
@@ -7,7 +7,7 @@ export function eventTitle(label: string, tbc: boolean, status: ShowStatus): str
 
 export function eventPlace(
   stage: string | null | undefined,
-  place: { venueName: string; addressText?: string; city: string },
+  place: Pick<DayLabel, 'venueName' | 'city'> & { addressText?: string | null },
 ): string {
   return [stage, place.venueName, place.addressText, place.city].filter(Boolean).join(', ');
 }

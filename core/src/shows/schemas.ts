@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
-import { calendarDate, id, timeZone } from '../fields';
+import { calendarDate, id, optionalLine, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { repeatFields } from '../repeats';
 import { settledTimes } from '../time/settle';
@@ -8,17 +8,30 @@ import { settledTimes } from '../time/settle';
 export const showStatus = z.enum(['draft', 'confirmed', 'done', 'cancelled'], 'Choose a status');
 export type ShowStatus = z.infer<typeof showStatus>;
 
+export const dayKind = z.enum(['show', 'travel', 'off', 'work'], 'Choose a kind of day');
+export type DayKind = z.infer<typeof dayKind>;
+
+/** What a day is named from. Only a show must have a venue. */
+export const dayLabelSchema = z.object({
+  kind: dayKind,
+  title: z.string().nullable(),
+  venueName: z.string().nullable(),
+  /** Its venue's, unless it has one of its own. */
+  city: z.string().nullable(),
+});
+export type DayLabel = z.infer<typeof dayLabelSchema>;
+
+/** A day of any kind. Travel days, days off and work days share every record and route of a show. */
 export const showSchema = z.object({
+  ...dayLabelSchema.shape,
   id: z.string(),
   orgId: z.string(),
   tourId: z.string().nullable(),
-  venueId: z.string(),
+  venueId: z.string().nullable(),
   date: z.string(),
   timezone: z.string(),
   status: showStatus,
   threadId: z.string(),
-  venueName: z.string(),
-  city: z.string(),
   tourName: z.string().nullable(),
   /** When the show leaves Upcoming: its date is over in its own zone and its last item has ended. */
   overAt: z.string(),
@@ -36,13 +49,26 @@ export const showInput = z.object({
   tourId: id.nullish(),
   /** The venue's when left out. */
   timezone: timeZone.optional(),
+  title: optionalLine('Title'),
 });
 export type ShowInput = z.infer<typeof showInput>;
 
 export const newShowInput = showInput.extend(repeatFields);
 export type NewShowInput = z.infer<typeof newShowInput>;
 
+/** The same for a day of any kind. */
+export const dayInput = showInput.extend({
+  kind: dayKind.optional(),
+  venueId: id.nullish(),
+  /** A show is always in its venue's. */
+  city: optionalLine('City'),
+});
+export type DayInput = z.infer<typeof dayInput>;
+
 export const SHOW_FIELDS = {
+  kind: 'kind of day',
+  title: 'title',
+  city: 'city',
   venueId: 'venue',
   date: 'date',
   tourId: 'tour',
@@ -50,8 +76,8 @@ export const SHOW_FIELDS = {
   status: 'status',
 };
 
-/** A new venue brings its own zone unless one is given. */
-export const showPatch = showInput
+/** A new venue brings its own zone and city unless they are given. */
+export const showPatch = dayInput
   .partial()
   .extend({ settled: settledTimes.optional(), basedOn: basedOnSchema(showSchema, SHOW_FIELDS) });
 export type ShowPatch = z.infer<typeof showPatch>;
@@ -61,6 +87,8 @@ export const showQuery = pageQuery.extend({
   when: z.enum(['upcoming', 'past']).optional(),
   /** Only shows the caller is assigned to or follows. */
   mine: z.stringbool().optional(),
+  /** Also travel days, days off and work days. */
+  allDays: z.stringbool().optional(),
   tourId: id.optional(),
   from: calendarDate.optional(),
   to: calendarDate.optional(),
@@ -78,7 +106,9 @@ export const showIdsQuery = z.object({
     .pipe(z.array(id).max(SHOW_IDS_LIMIT, `Check at most ${SHOW_IDS_LIMIT} shows at a time`)),
 });
 
-export const duplicateInput = newShowInput.extend({
+/** The copy is the same kind of day unless `kind` is given. */
+export const duplicateInput = dayInput.extend({
+  ...repeatFields,
   withCrew: z.boolean().optional(),
   settled: settledTimes.optional(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id } from '../fields';
-import { showSchema } from './schemas';
+import { dayLabelSchema, showSchema } from './schemas';
 
 const MOVE_LIMIT = 5_000;
 
@@ -17,8 +17,8 @@ export type DoubtfulTime = z.infer<typeof doubtfulTimeSchema>;
 
 /** A coming show whose times a change of time zone rules has left in doubt. */
 export const zoneCheckSchema = showSchema
-  .pick({ id: true, date: true, timezone: true, venueName: true, city: true })
-  .extend({ times: z.array(doubtfulTimeSchema) });
+  .pick({ id: true, date: true, timezone: true })
+  .extend({ ...dayLabelSchema.shape, times: z.array(doubtfulTimeSchema) });
 export type ZoneCheck = z.infer<typeof zoneCheckSchema>;
 
 /** The times that take their alternative. The rest are right as they are. */

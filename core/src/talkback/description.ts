@@ -1,6 +1,6 @@
+import { nameOfDay, nounOfDay } from '../shows/names';
 import type { Show } from '../shows/schemas';
 import { formatDay } from '../time/dates';
-import { READ_ONLY_REASON } from './rules';
 
 /** What a thread's screen needs to know of whatever the thread is about. */
 export interface ThreadDescription {
@@ -16,12 +16,13 @@ export interface ThreadDescription {
   asksMeToConfirm: boolean;
 }
 
-export function dayTitle({ venueName, date }: Pick<Show, 'venueName' | 'date'>): string {
-  return `${venueName}, ${formatDay(date)}`;
+export function dayTitle(day: Pick<Show, 'kind' | 'title' | 'venueName' | 'date'>): string {
+  return `${nameOfDay(day)}, ${formatDay(day.date)}`;
 }
 
-export function dayReadOnlyReason({ status }: Pick<Show, 'status'>): string | null {
-  return status === 'cancelled' ? READ_ONLY_REASON : null;
+export function dayReadOnlyReason(day: Pick<Show, 'kind' | 'status'>): string | null {
+  if (day.status !== 'cancelled') return null;
+  return `This ${nounOfDay(day)} is cancelled, so its talkback is read-only`;
 }
 
 /** A device that holds a show can describe its thread, with or without a connection. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, line } from '../fields';
 import { pageQuery } from '../paging';
-import { showStatus } from '../shows/schemas';
+import { dayLabelSchema, showStatus } from '../shows/schemas';
 import { messageSchema } from './schemas';
 
 /** Badges cover this many threads with something unread, the most recently active first. */
@@ -21,10 +21,8 @@ export const threadStatusSchema = z.object({
 });
 export type ThreadStatus = z.infer<typeof threadStatusSchema>;
 
-const showLabelSchema = z.object({
+const showLabelSchema = dayLabelSchema.extend({
   id: z.string(),
-  venueName: z.string(),
-  city: z.string(),
   date: z.string(),
   timezone: z.string(),
   status: showStatus,

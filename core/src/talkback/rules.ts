@@ -2,7 +2,6 @@ import { isManager, type Role } from '../members/roles';
 import { minutesBetween } from '../time/instants';
 import type { Confirmation, Message, Quote } from './schemas';
 
-export const READ_ONLY_REASON = 'This show is cancelled, so its talkback is read-only';
 export const PIN_LIMIT_REASON = 'Unpin one first';
 export const FILE_DELETED = 'This file was deleted';
 const LATE_MINUTES = 2;

@@ -114,8 +114,9 @@ export const workedShowSchema = z.object({
   id: z.string(),
   date: z.string(),
   timezone: z.string(),
+  /** For a day without a venue, the day's own name. */
   venueName: z.string(),
-  city: z.string(),
+  city: z.string().nullable(),
   myCallTime: z.string().nullable(),
 });
 export type WorkedShow = z.infer<typeof workedShowSchema>;

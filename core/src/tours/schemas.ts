@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { crewRole, crewWarningSchema, minutesBefore } from '../crew/schemas';
 import { basedOnSchema } from '../edits';
-import { calendarDate, clientId, id, line, optionalLine, optionalParagraph } from '../fields';
+import { calendarDate, clientId, id, line, optionalParagraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { repeatFields } from '../repeats';
-import { showInput, showSchema } from '../shows/schemas';
+import { dayInput, showInput, showSchema } from '../shows/schemas';
+import { settledTimes } from '../time/settle';
 
 /** How many shows one request can create, fill from a template or crew. */
 export const SHOW_BATCH_LIMIT = 200;
@@ -40,25 +41,38 @@ export const TOUR_FIELDS = { name: 'name', startDate: 'first day', endDate: 'las
 export const tourPatch = tourFields.partial().extend({ basedOn: basedOnSchema(tourSchema, TOUR_FIELDS) });
 export type TourPatch = z.infer<typeof tourPatch>;
 
-export const tourDayKind = z.enum(['travel', 'off'], 'Choose a travel day or a day off');
+export const tourDayKind = z.enum(['travel', 'off', 'work'], 'Choose a travel day, a day off or a work day');
 export type TourDayKind = z.infer<typeof tourDayKind>;
-export const TOUR_DAY_NAMES: Record<TourDayKind, string> = { travel: 'Travel day', off: 'Day off' };
+export const TOUR_DAY_NAMES: Record<TourDayKind, string> = {
+  travel: 'Travel day',
+  off: 'Day off',
+  work: 'Work day',
+};
 
-/** A day of a tour that is not a show. */
-export const tourDaySchema = z.object({
-  id: z.string(),
-  tourId: z.string(),
-  kind: tourDayKind,
-  date: z.string(),
-  city: z.string().nullable(),
-  note: z.string().nullable(),
-});
+/** A day of a tour that is not a show. Its id works wherever a show's does. */
+export const tourDaySchema = showSchema
+  .pick({
+    id: true,
+    date: true,
+    timezone: true,
+    status: true,
+    title: true,
+    venueId: true,
+    city: true,
+    threadId: true,
+  })
+  .extend({
+    tourId: z.string(),
+    kind: tourDayKind,
+    /** The text of its detail labelled Note. */
+    note: z.string().nullable(),
+  });
 export type TourDay = z.infer<typeof tourDaySchema>;
 
-export const tourDayInput = z.object({
+export const tourDayInput = dayInput.pick({ date: true, title: true, venueId: true, city: true }).extend({
   kind: tourDayKind,
-  date: calendarDate,
-  city: optionalLine('City'),
+  /** When left out, its venue's, or else that of the day before. */
+  timezone: timeZone.optional(),
   note: optionalParagraph('Note', TOUR_DAY_NOTE_LIMIT),
 });
 export type TourDayInput = z.infer<typeof tourDayInput>;
@@ -66,11 +80,19 @@ export type TourDayInput = z.infer<typeof tourDayInput>;
 export const newTourDayInput = tourDayInput.extend(repeatFields);
 export type NewTourDayInput = z.infer<typeof newTourDayInput>;
 
-export const TOUR_DAY_FIELDS = { kind: 'kind of day', date: 'date', city: 'city', note: 'note' };
+export const TOUR_DAY_FIELDS = {
+  kind: 'kind of day',
+  date: 'date',
+  timezone: 'time zone',
+  title: 'title',
+  venueId: 'venue',
+  city: 'city',
+  note: 'note',
+};
 
 export const tourDayPatch = tourDayInput
   .partial()
-  .extend({ basedOn: basedOnSchema(tourDaySchema, TOUR_DAY_FIELDS) });
+  .extend({ settled: settledTimes.optional(), basedOn: basedOnSchema(tourDaySchema, TOUR_DAY_FIELDS) });
 export type TourDayPatch = z.infer<typeof tourDayPatch>;
 
 export const tourDayQuery = pageQuery.extend({

@@ -6,6 +6,7 @@ import { expressionBuilder, type AliasedSelectQueryBuilder } from 'kysely';
 import { roomsOfShow } from '../realtime/publish';
 import { isOneOf } from '../store/plans';
 import type { Tables } from '../store/tables';
+import { titleAndPlace } from './day-labels';
 import { fewShowIds, isListed } from './show-lists';
 import { isMine, isVisibleTo } from './shows';
 import type { ThreadRules } from './threads';
@@ -47,25 +48,29 @@ export const dayThreads: ThreadRules = {
 
   describe: (row, crewIds) => ({
     subject: { showId: row.showId },
-    title: dayTitle(row),
-    readOnlyReason: dayReadOnlyReason(row),
+    title: dayTitle({ ...row, kind: row.dayKind }),
+    readOnlyReason: dayReadOnlyReason({ kind: row.dayKind, status: row.status }),
     readerRooms: roomsOfShow({ orgId: row.orgId, crewIds }),
   }),
 };
 
-export type SubjectRow = Omit<ShowLabel, 'id'> & { threadId: string; showId: string };
+/** It is read beside threads and messages, which have a `kind` of their own. */
+export type SubjectRow = Omit<ShowLabel, 'id' | 'kind'> & {
+  threadId: string;
+  showId: string;
+  dayKind: ShowLabel['kind'];
+};
 
 /** What each thread is about, as a table to join on `subjects.threadId`. */
 export const subjects: AliasedSelectQueryBuilder<SubjectRow, 'subjects'> = expressionBuilder<Tables>()
   .selectFrom('shows')
-  .innerJoin('venues', 'venues.id', 'shows.venueId')
   .select(['shows.threadId', 'shows.id as showId', 'shows.date', 'shows.timezone', 'shows.status'])
-  .select(['venues.name as venueName', 'venues.city'])
+  .select(['shows.kind as dayKind', ...titleAndPlace])
   .as('subjects');
 
 /** How a list that spans threads says where a row belongs. */
-export function labelOf({ showId, venueName, city, date, timezone, status }: SubjectRow): {
+export function labelOf({ showId, dayKind, title, venueName, city, date, timezone, status }: SubjectRow): {
   show: ShowLabel;
 } {
-  return { show: { id: showId, venueName, city, date, timezone, status } };
+  return { show: { id: showId, kind: dayKind, title, venueName, city, date, timezone, status } };
 }

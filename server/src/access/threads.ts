@@ -37,7 +37,10 @@ export interface Audience {
   mutedIds: string[];
 }
 
-interface AudienceRow extends Pick<SubjectRow, 'showId' | 'venueName' | 'date' | 'status'> {
+interface AudienceRow extends Pick<
+  SubjectRow,
+  'showId' | 'dayKind' | 'title' | 'venueName' | 'date' | 'status'
+> {
   kind: ThreadKind;
   orgId: string;
   confirmers: string | null;
@@ -139,6 +142,7 @@ export function selectAudiences(db: Db): SelectQueryBuilder<Tables, 'threads', A
     .selectFrom('threads')
     .innerJoin(subjects, 'subjects.threadId', 'threads.id')
     .select(['subjects.showId', 'subjects.venueName', 'subjects.date', 'subjects.status'])
+    .select(['subjects.dayKind', 'subjects.title'])
     .select(['threads.kind', 'threads.orgId'])
     .select([
       listOf('confirmers').as('confirmers'),

@@ -10,7 +10,6 @@ const RECORD_NAMES = {
   venues: 'venue',
   venueNotes: 'note',
   tours: 'tour',
-  tourDays: 'day',
   shows: 'show',
   scheduleItems: 'schedule item',
   scheduleShifts: 'push',

@@ -37,10 +37,10 @@ export const RECORD_LIMITS = {
     message: 'You can have at most # tours. Delete an old one first',
   },
   tourDays: {
-    table: 'tourDays',
+    table: 'shows',
     per: ['tourId'],
     most: 2_000,
-    message: 'A tour can have at most # travel days and days off',
+    message: 'A tour can have at most # days',
   },
   shows: { table: 'shows', per: ['orgId'], most: 50_000, message: 'You can have at most # shows' },
   scheduleChanges: {

@@ -33,7 +33,7 @@ const CREATES = {
     corrected: { body: 'Warm' },
   },
   'POST /tours': { table: 'tours', remove: remove('/tours'), corrected: { name: 'Fall' } },
-  'POST /tours/{id}/days': { table: 'tourDays', remove: remove('/tour-days'), corrected: { city: 'Flint' } },
+  'POST /tours/{id}/days': { table: 'shows', remove: remove('/tour-days'), corrected: { city: 'Flint' } },
   'POST /templates': { table: 'templates', remove: remove('/templates'), corrected: { name: 'Club' } },
   'POST /shows': { table: 'shows', remove: remove('/shows'), corrected: { date: '2027-03-21' } },
   'POST /shows/{id}/duplicates': {

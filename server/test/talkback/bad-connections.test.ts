@@ -1,4 +1,3 @@
-import { READ_ONLY_REASON } from '@crew/core/talkback/rules';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { serverForFile, serverForTest } from '../support/vitest-server';
@@ -97,7 +96,10 @@ test('the show is cancelled while a message is queued', async () => {
   await phone.drained();
 
   expect(phone.outbox.entries).toMatchObject([
-    { payload: { body: 'Which dock?' }, refusal: { message: READ_ONLY_REASON } },
+    {
+      payload: { body: 'Which dock?' },
+      refusal: { message: 'This show is cancelled, so its talkback is read-only' },
+    },
   ]);
   expect(bodiesOf((await fetchThread(sam, next)).messages)).toEqual(['See you tomorrow']);
 });

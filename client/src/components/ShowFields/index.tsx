@@ -1,4 +1,4 @@
-import { showInput, showStatus, type Show, type ShowInput } from '@crew/core/shows/schemas';
+import { showInput, showStatus, type DayInput, type Show, type ShowInput } from '@crew/core/shows/schemas';
 import { formatTourDates } from '@crew/core/tours/groups';
 import type { TourInput } from '@crew/core/tours/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -18,13 +18,13 @@ import { VenueField } from './VenueField';
 const STATUS_OPTIONS = showStatus.options.map((value) => ({ value, label: SHOW_STATUSES[value].label }));
 const FIRST_STATUSES = STATUS_OPTIONS.filter(({ value }) => value !== 'cancelled');
 
-export function useShowForm(values: Partial<ShowInput>): UseFormReturn<ShowInput> {
+export function useShowForm(values: Partial<DayInput>): UseFormReturn<ShowInput> {
   const { tourId = null, venueId, date, timezone, status = 'confirmed' } = values;
   return useForm<ShowInput>({
     resolver: zodResolver(showInput, {
       error: ({ path }) => (path?.[0] === 'venueId' ? 'Choose a venue' : undefined),
     }),
-    defaultValues: { tourId, venueId, date, timezone, status },
+    defaultValues: { tourId, venueId: venueId ?? undefined, date, timezone, status },
   });
 }
 
@@ -53,7 +53,7 @@ export function ShowFields({ form: { control, setValue }, show, editing }: Props
         control={control}
         name="venueId"
         label="Venue"
-        initialName={show?.venueName}
+        initialName={show?.venueName ?? undefined}
         onChosen={({ timezone }) => setValue('timezone', timezone, { shouldDirty: true })}
       />
       <DateField control={control} name="date" label="Date" />

@@ -34,7 +34,7 @@ export const linksQuery = queryOptions({
 });
 
 function detailsOf(show: Show, item: ScheduleItem): EventDetails {
-  const venue = queryClient.getQueryData<Venue>(venueQuery(show.venueId).queryKey);
+  const venue = show.venueId ? queryClient.getQueryData<Venue>(venueQuery(show.venueId).queryKey) : undefined;
   return {
     title: eventTitle(item.label, item.tbc, show.status),
     location: eventPlace(item.stage, { ...show, addressText: venue?.addressText }),
@@ -56,7 +56,7 @@ async function saveLink(itemId: string, link: CalendarLink | null): Promise<void
 }
 
 export async function addEvent(show: Show, item: ScheduleItem): Promise<void> {
-  await queryClient.prefetchQuery(venueQuery(show.venueId));
+  if (show.venueId) await queryClient.prefetchQuery(venueQuery(show.venueId));
   const written = detailsOf(show, item);
   const event = await (await chosenCalendar()).createEvent(withDates(written));
   await saveLink(item.id, { showId: show.id, itemId: item.id, eventId: event.id, written });

@@ -19,7 +19,7 @@ async function latest<Data>(query: UseQueryOptions<Data>): Promise<Data | undefi
 export async function printDaySheet(show: Show, cycle: HourCycle): Promise<void> {
   const [schedule, venue, crew] = await Promise.all([
     latest(scheduleQuery(show.id)),
-    latest(venueQuery(show.venueId)),
+    show.venueId ? latest(venueQuery(show.venueId)) : undefined,
     latest(crewQuery(show.id)),
   ]);
   if (!schedule) throw new NoAnswer();

@@ -2,10 +2,12 @@ import { groupedBy } from '@crew/core/grouped-by';
 import { notFound } from '@crew/core/refusal';
 import { eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
+import type { DayLabel } from '@crew/core/shows/schemas';
 import { later } from '@crew/core/time/instants';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Viewer } from '../../access/actor';
+import { dayLabel } from '../../access/day-labels';
 import { readOrganisation } from '../../access/members';
 import { isListed } from '../../access/show-lists';
 import { isVisibleTo, type ShowRow } from '../../access/shows';
@@ -18,7 +20,8 @@ import type { CalendarContents } from './text';
 const REFRESH_SECONDS = 15 * 60;
 const SHOWS_A_TURN = 10;
 
-type PlacedShow = ShowRow & { venueName: string; addressText: string; city: string };
+type PlacedShow = Pick<ShowRow, 'id' | 'date' | 'status' | 'version'> &
+  DayLabel & { addressText: string | null };
 
 interface Entry {
   id: string;
@@ -31,12 +34,17 @@ interface Entry {
   tbc?: number;
 }
 
-function selectPlacedShows(db: Db): SelectQueryBuilder<Tables, 'shows' | 'venues', PlacedShow> {
+function selectPlacedShows(db: Db): SelectQueryBuilder<Tables, 'shows', PlacedShow> {
   return db
     .selectFrom('shows')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .selectAll('shows')
-    .select(['venues.name as venueName', 'venues.addressText', 'venues.city']);
+    .select(['shows.id', 'shows.date', 'shows.status', 'shows.version', ...dayLabel])
+    .select((eb) =>
+      eb
+        .selectFrom('venues')
+        .select('addressText')
+        .whereRef('venues.id', '=', 'shows.venueId')
+        .as('addressText'),
+    );
 }
 
 function statusOf(show: PlacedShow, entry: Entry): ICalEventStatus {

@@ -4,6 +4,7 @@ import { groupedBy } from '@crew/core/grouped-by';
 import { dayTitle } from '@crew/core/talkback/description';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { zoneAbbreviation } from '@crew/core/time/zones';
+import { readDayLabel } from '../../access/day-labels';
 import type { LockedShow } from '../../access/show-locks';
 import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
@@ -26,8 +27,7 @@ export async function tellOfCalls(
     ({ callTime }) => callTime,
   );
   if (byTime.size === 0) return;
-  const venue = tx.db.selectFrom('venues').select('name as venueName').where('id', '=', show.venueId);
-  const title = dayTitle({ ...show, ...(await venue.executeTakeFirstOrThrow()) });
+  const title = dayTitle({ ...show, ...(await readDayLabel(tx.db, show.id)) });
   for (const [time, group] of byTime) {
     const calls = group.map(({ call }) => call);
     const body = wording(`${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}`);

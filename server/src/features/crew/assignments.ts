@@ -13,6 +13,7 @@ import {
 import { listNames, staleEdit } from '@crew/core/edits';
 import { isManager } from '@crew/core/members/roles';
 import { invalid, notFound } from '@crew/core/refusal';
+import { nounOfDay } from '@crew/core/shows/names';
 import { itemWithId } from '@crew/core/schedule/items';
 import { later } from '@crew/core/time/instants';
 import { readMember } from '../../access/members';
@@ -100,7 +101,7 @@ export async function assignCrew(
   const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
   const soon = assigned.filter(({ callTime }) => callTime >= tx.now && callTime <= horizon);
   const changes = soon.map((call) => ({ call, callTime: call.callTime }));
-  await tellOfCalls(open, changes, (time) => `You are on this show. Your call is ${time}`);
+  await tellOfCalls(open, changes, (time) => `You are on this ${nounOfDay(open.show)}. Your call is ${time}`);
   return assigned;
 }
 
@@ -159,5 +160,9 @@ export async function unassign(locked: LockedShow, id: string): Promise<void> {
     tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(show.threadId)] });
   await publishCrewChange(tx, show, [memberId]);
   if (callTime >= tx.now)
-    await tellOfCalls(locked, [{ call, callTime }], () => 'You are no longer on this show');
+    await tellOfCalls(
+      locked,
+      [{ call, callTime }],
+      () => `You are no longer on this ${nounOfDay(locked.show)}`,
+    );
 }

@@ -1,8 +1,10 @@
 import type { CrewWarning } from '@crew/core/crew/schemas';
 import { NEARBY_DAYS, warningsOf, type Duty } from '@crew/core/crew/warnings';
 import { groupedBy } from '@crew/core/grouped-by';
+import { workplaceOf } from '@crew/core/shows/names';
 import { addDays } from '@crew/core/time/dates';
 import type { TourWarning } from '@crew/core/tours/schemas';
+import { dayLabel } from '../../access/day-labels';
 import type { ShowRow } from '../../access/shows';
 import { inTurns } from '../../in-turns';
 import { isOneOf } from '../../store/plans';
@@ -13,7 +15,13 @@ const PEOPLE_A_TURN = 5;
 type Day = Pick<ShowRow, 'id' | 'date'>;
 
 /** What these people work on and around those dates, by name and then call. */
-function listDuties(db: Db, orgId: string, memberIds: string[], from: string, to: string): Promise<Duty[]> {
+async function listDuties(
+  db: Db,
+  orgId: string,
+  memberIds: string[],
+  from: string,
+  to: string,
+): Promise<Duty[]> {
   const nearby = db
     .selectFrom('shows')
     .select('shows.id')
@@ -21,18 +29,18 @@ function listDuties(db: Db, orgId: string, memberIds: string[], from: string, to
     .where('date', '>=', addDays(from, -NEARBY_DAYS))
     .where('date', '<=', addDays(to, NEARBY_DAYS))
     .where('shows.status', '!=', 'cancelled');
-  return db
+  const duties = await db
     .selectFrom('assignments')
     .innerJoin('shows', 'shows.id', 'assignments.showId')
     .innerJoin('members', 'members.id', 'assignments.memberId')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
     .select(['memberId', 'displayName', 'showId', 'date', 'callTime', 'scheduleEndsAt'])
-    .select('venues.name as venueName')
+    .select(dayLabel)
     .where(isOneOf(db, 'showId', nearby))
     .where('memberId', 'in', memberIds)
     .orderBy('sortName')
     .orderBy('callTime')
     .execute();
+  return duties.map((duty) => ({ ...duty, venueName: workplaceOf(duty) }));
 }
 
 /** The first `limit` warnings of each of these shows, which come by date. It holds a few people's days at a time. */

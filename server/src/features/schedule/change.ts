@@ -1,5 +1,6 @@
 import { callsMovedBy } from '@crew/core/crew/calls';
 import { invalid } from '@crew/core/refusal';
+import { nounOfDay } from '@crew/core/shows/names';
 import { scheduleEnd } from '@crew/core/schedule/items';
 import { planChange, type ScheduleChange, type SchedulePlan } from '@crew/core/schedule/plan';
 import { showOverAt } from '@crew/core/shows/over';
@@ -48,7 +49,7 @@ export async function changeSchedule(
   const { tx } = open;
   const { cause, remove = [], movedFrom } = change;
   if (open.show.status === 'cancelled' && !movedFrom) {
-    throw invalid('This show is cancelled. Reinstate it to change its schedule');
+    throw invalid(`This ${nounOfDay(open.show)} is cancelled. Reinstate it to change its schedule`);
   }
   plan ??= planChange(open.show.id, open.items, change);
   const { added, changes } = plan;

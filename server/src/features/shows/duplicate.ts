@@ -15,7 +15,7 @@ async function copyShow(source: LockedShow, id: string, input: DuplicateInput): 
   const { tx, actor } = source;
   const { items } = await openSchedule(source);
   const crew = input.withCrew ? await listAssignments(tx.db, source.show.id) : [];
-  const blank = await insertShow(source, id, input);
+  const blank = await insertShow(source, id, { ...input, kind: input.kind ?? source.show.kind });
 
   const move = { from: source.show, to: blank.show, settler: new TimeSettler(input.settled) };
   const add = items.map((item) => ({ ...item, id: randomUUID(), ...movedItemTimes(item, move) }));

@@ -2,6 +2,7 @@ import type { Page } from '@crew/core/paging';
 import type { Show, ShowQuery } from '@crew/core/shows/schemas';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { dayLabel } from '../../access/day-labels';
 import { isListed } from '../../access/show-lists';
 import { isVisibleTo, notFoundIn } from '../../access/shows';
 import { paginate } from '../../store/paginate';
@@ -11,14 +12,12 @@ import type { Tables } from '../../store/tables';
 
 type ListedShow = Omit<Show, 'following'> & { followerId: string | null };
 
-function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows' | 'venues', ListedShow> {
+function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', ListedShow> {
   return db
     .selectFrom('shows')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .selectAll('shows')
+    .select(['shows.id', 'shows.orgId', 'shows.tourId', 'shows.venueId', 'shows.threadId'])
+    .select(['shows.date', 'shows.timezone', 'shows.status', 'shows.overAt', ...dayLabel])
     .select((eb) => [
-      'venues.name as venueName',
-      'venues.city',
       eb.selectFrom('tours').select('tours.name').whereRef('tours.id', '=', 'shows.tourId').as('tourName'),
       eb
         .selectFrom('assignments')
@@ -56,8 +55,9 @@ export function isOverAfter(orgId: string, instant: string): RawBuilder<SqlBool>
 }
 
 export async function listShows(db: Db, actor: Actor, query: ShowQuery, now: Date): Promise<Page<Show>> {
-  const { when, mine, tourId, from, to } = query;
+  const { when, mine, allDays, tourId, from, to } = query;
   let shows = selectShows(db, actor).where(await isListed(db, actor, mine ? 'mine' : 'visible'));
+  if (!allDays) shows = shows.where('shows.kind', '=', 'show');
   if (when === 'upcoming') shows = shows.where(isOverAfter(actor.orgId, now.toISOString()));
   if (when === 'past') shows = shows.where(checkedAfter(sql`shows."overAt" <= ${now.toISOString()}`));
   if (tourId) shows = shows.where('shows.tourId', '=', tourId);

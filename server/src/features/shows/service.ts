@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { refuseOverwriting } from '@crew/core/edits';
+import { differingFields, fieldsOf, refuseOverwriting } from '@crew/core/edits';
 import { invalid } from '@crew/core/refusal';
+import { nounOfDay } from '@crew/core/shows/names';
 import { showOverAt } from '@crew/core/shows/over';
 import { describeShowChange } from '@crew/core/shows/posts';
 import {
   SHOW_FIELDS,
   showSchema,
+  type DayInput,
   type NewShowInput,
   type Show,
-  type ShowInput,
   type ShowPatch,
 } from '@crew/core/shows/schemas';
 import { sameDay, startOfDay } from '@crew/core/time/clock';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { MemberWrite } from '../../access/checked-write';
 import { lockShow, type LockedShow } from '../../access/show-locks';
-import { readVenue } from '../../access/venues';
 import { publish, publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { createOnce } from '../../store/once';
@@ -24,12 +24,13 @@ import type { Tx } from '../../store/store';
 import { writeSystemPost } from '../talkback/sending/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/thread/locked-thread';
 import { carryScheduleAndCalls } from './move';
+import { placeOfDay } from './place';
 import { readShow } from './queries';
 import { fitTourAround } from './tour-span';
 
 async function fitTour(
   { tx, actor }: MemberWrite,
-  { tourId, date, status }: Omit<ShowInput, 'venueId'>,
+  { tourId, date, status }: Pick<DayInput, 'tourId' | 'date' | 'status'>,
 ): Promise<void> {
   if (tourId) await fitTourAround(tx, actor, tourId, status === 'cancelled' ? [] : [date]);
 }
@@ -41,12 +42,13 @@ function publishTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): 
 }
 
 /** Its creator follows it, and is not assigned. */
-export async function insertShow(work: MemberWrite, id: string, input: ShowInput): Promise<LockedShow> {
+export async function insertShow(work: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
   const { tx, actor } = work;
-  const venue = await readVenue(tx.db, actor.orgId, input.venueId);
+  const { kind = 'show', title } = input;
+  const place = await placeOfDay(work, kind, input);
   await fitTour(work, input);
   await requireRoom(tx, 'shows', actor);
-  const day = { date: input.date, timezone: input.timezone ?? venue.timezone };
+  const day = { ...place, date: input.date };
   const show = await tx.db
     .insertInto('shows')
     .values({
@@ -54,7 +56,8 @@ export async function insertShow(work: MemberWrite, id: string, input: ShowInput
       id,
       orgId: actor.orgId,
       tourId: input.tourId,
-      venueId: venue.id,
+      kind,
+      title,
       status: input.status,
       threadId: randomUUID(),
       overAt: showOverAt(day, null),
@@ -114,23 +117,23 @@ async function postShowChange(
 /** Times that land in a clock change are left with `settler`, so refuse them before the commit. */
 export async function reviseShow(
   locked: LockedShow,
-  patch: Partial<ShowInput>,
+  patch: Partial<DayInput>,
   settler: TimeSettler,
 ): Promise<Show> {
   const { tx, actor } = locked;
   const before = await readShow(tx.db, actor, locked.show.id);
-  const { venueId = before.venueId, date = before.date, status = before.status } = patch;
+  const { kind = before.kind, title = before.title, date = before.date, status = before.status } = patch;
   const { tourId = before.tourId } = patch;
   if (tourId !== before.tourId || date !== before.date || status !== before.status)
     await fitTour(locked, { tourId, date, status });
-  const newVenue = venueId === before.venueId ? undefined : await readVenue(tx.db, actor.orgId, venueId);
-  const day = { date, timezone: patch.timezone ?? newVenue?.timezone ?? before.timezone };
+  const day = { ...(await placeOfDay(locked, kind, { ...patch, date }, locked.show)), date };
+  const revised = { ...day, kind, title, status, tourId };
+  if (differingFields(fieldsOf(SHOW_FIELDS), locked.show, revised).length === 0) return before;
   const moves = !sameDay(before, day);
-  if (!moves && !newVenue && status === before.status && tourId === before.tourId) return before;
 
   const show = await tx.db
     .updateTable('shows')
-    .set({ ...day, venueId, status, tourId, version: locked.show.version + 1 })
+    .set({ ...revised, version: locked.show.version + 1 })
     .set({ overAt: showOverAt(day, locked.show.scheduleEndsAt) })
     .where('id', '=', before.id)
     .returningAll()
@@ -139,7 +142,8 @@ export async function reviseShow(
   const after = await readShow(tx.db, actor, show.id);
   await postShowChange(locked, before, after);
   await publishToShow(tx, show, ['shows', 'crew', 'inbox']);
-  if (tourId !== before.tourId || status !== before.status) publishTourShows(tx, before, after);
+  if (tourId !== before.tourId || status !== before.status || kind !== before.kind)
+    publishTourShows(tx, before, after);
   return after;
 }
 
@@ -152,19 +156,24 @@ export async function changeShow(locked: LockedShow, patch: ShowPatch): Promise<
   return show;
 }
 
-export async function deleteShow({ tx, show }: LockedShow): Promise<void> {
+/** The kinds of record that keep a day from being deleted. No message can be added before the commit. */
+export async function recordsKeeping({ tx, show }: LockedShow): Promise<string[]> {
   await lockThread(tx, show.threadId);
   const has = async (table: 'timeEntries' | 'files'): Promise<boolean> =>
     (await tx.db.selectFrom(table).select('id').where('showId', '=', show.id).limit(1).execute()).length > 0;
-  const kept = [
+  return [
     (await has('timeEntries')) && 'hours',
     (await has('files')) && 'files',
     (await hasMemberMessages(tx.db, show.threadId)) && 'messages',
   ].filter((records) => records !== false);
+}
+
+export async function deleteShow(locked: LockedShow): Promise<void> {
+  const { tx, show } = locked;
+  const kept = await recordsKeeping(locked);
   if (kept.length > 0) {
-    throw invalid(
-      `This show has ${new Intl.ListFormat('en-GB').format(kept)}, so it cannot be deleted. Cancel it instead`,
-    );
+    const records = new Intl.ListFormat('en-GB').format(kept);
+    throw invalid(`This ${nounOfDay(show)} has ${records}, so it cannot be deleted. Cancel it instead`);
   }
   await publishToShow(tx, show, ['shows', 'inbox']);
   publishTourShows(tx, show);

@@ -1,13 +1,14 @@
 import { invalid, notFound } from '@crew/core/refusal';
+import { nounOfDay } from '@crew/core/shows/names';
 import { formatDay } from '@crew/core/time/dates';
-import { TOUR_DAY_NAMES, type Tour } from '@crew/core/tours/schemas';
+import type { Tour } from '@crew/core/tours/schemas';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { publishToOrganisation } from '../../realtime/publish';
 import { lockedIn } from '../../store/dialect';
 import type { Db, Tx } from '../../store/store';
 
-// A tour's dates cover its travel days, its days off and its shows, unless they are cancelled.
+// A tour's dates cover all its days, unless they are cancelled.
 
 /** Locks one of the organisation's tours and widens it to cover these dates, or refuses with 404. */
 export async function fitTourAround(tx: Tx, actor: Actor, id: string, dates: string[]): Promise<void> {
@@ -26,15 +27,16 @@ export async function fitTourAround(tx: Tx, actor: Actor, id: string, dates: str
 
 export async function refuseDatesLeftOut(db: Db, { id, startDate, endDate }: Tour): Promise<void> {
   const isLeftOut = sql<SqlBool>`"tourId" = ${id} and date not between ${startDate} and ${endDate}`;
-  const shows = db.selectFrom('shows').select('date').where(isLeftOut).where('status', '!=', 'cancelled');
-  const days = db.selectFrom('tourDays').select(['date', 'kind']).where(isLeftOut);
-  const leavesOut = (what: string, date: string): Error =>
-    invalid(
-      `Those dates leave out the ${what} on ${formatDay(date)}. Include it, or take it off the tour first`,
-    );
-
-  const show = await shows.orderBy('date').limit(1).executeTakeFirst();
-  if (show) throw leavesOut('show', show.date);
-  const day = await days.orderBy('date').limit(1).executeTakeFirst();
-  if (day) throw leavesOut(TOUR_DAY_NAMES[day.kind].toLowerCase(), day.date);
+  const day = await db
+    .selectFrom('shows')
+    .select(['date', 'kind'])
+    .where(isLeftOut)
+    .where('status', '!=', 'cancelled')
+    .orderBy('date')
+    .limit(1)
+    .executeTakeFirst();
+  if (!day) return;
+  throw invalid(
+    `Those dates leave out the ${nounOfDay(day)} on ${formatDay(day.date)}. Include it, or take it off the tour first`,
+  );
 }

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
+import { nounOfDay } from '@crew/core/shows/names';
 import { rowOfItem } from '@crew/core/sheets/match';
 import { planRows } from '@crew/core/sheets/plan';
 import type { DayRow, ImportResult } from '@crew/core/sheets/schemas';
@@ -100,7 +101,9 @@ export async function applyTemplate(
       const open = await openSchedule(await lockShow(work, showId));
       if (await isRepeat(work.tx, actor, 'templateUse', { clientId }, showId)) return undefined;
       if (open.show.status === 'cancelled') {
-        throw invalid(`The show on ${formatDay(open.show.date)} is cancelled. Leave it out`);
+        throw invalid(
+          `The ${nounOfDay(open.show)} on ${formatDay(open.show.date)} is cancelled. Leave it out`,
+        );
       }
       const plan = planRows(rows, open.items, open.show, settler);
       if (settler.unsettled.length > 0) return undefined;

@@ -1,10 +1,12 @@
 import { isManager } from '@crew/core/members/roles';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
+import { nounOfDay, workplaceOf } from '@crew/core/shows/names';
 import { QUARTERS_PER_HOUR } from '@crew/core/timesheets/hours';
 import type { TimeEntry, TimeEntryQuery, WorkedDay, WorkedShow } from '@crew/core/timesheets/schemas';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { dayLabel } from '../../access/day-labels';
 import { isListed } from '../../access/show-lists';
 import { isWorkedBy } from '../../access/shows';
 import { paginate } from '../../store/paginate';
@@ -58,28 +60,27 @@ export async function listEntries(db: Db, actor: Actor, query: TimeEntryQuery): 
 export async function listWorkedShows(db: Db, actor: Actor, query: PageQuery): Promise<Page<WorkedShow>> {
   const shows = db
     .selectFrom('shows')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
     .leftJoin('assignments', (join) =>
       join.onRef('assignments.showId', '=', 'shows.id').on('assignments.memberId', '=', actor.memberId),
     )
-    .select(['shows.id', 'shows.date', 'shows.timezone', 'venues.name as venueName', 'venues.city'])
+    .select(['shows.id', 'shows.date', 'shows.timezone', ...dayLabel])
     .select('assignments.callTime as myCallTime')
     .where(await isListed(db, actor, 'worked'));
-  return paginate(shows, query, ['shows.date', 'shows.id'], 'desc');
+  const page = await paginate(shows, query, ['shows.date', 'shows.id'], 'desc');
+  return { ...page, items: page.items.map((day) => ({ ...day, venueName: workplaceOf(day) })) };
 }
 
 export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<WorkedDay> {
   const show = await db
     .selectFrom('shows')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .select(['shows.date as showDate', 'shows.timezone', 'venues.name as venueName'])
+    .select(['shows.date as showDate', 'shows.timezone', ...dayLabel])
     .select(sql<SqlBool>`${isWorkedBy(actor)}`.as('worked'))
     .where('shows.id', '=', showId)
     .where('shows.orgId', '=', actor.orgId)
     .executeTakeFirst();
-  if (show?.worked) return { showDate: show.showDate, timezone: show.timezone, venueName: show.venueName };
+  if (show?.worked) return { showDate: show.showDate, timezone: show.timezone, venueName: workplaceOf(show) };
   // A production manager can see the show, so "not found" would only puzzle them.
   throw show && isManager(actor.role)
-    ? invalid('Assign yourself to this show before logging hours for it')
+    ? invalid(`Assign yourself to this ${nounOfDay(show)} before logging hours for it`)
     : notFound('show');
 }

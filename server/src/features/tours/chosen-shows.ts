@@ -5,7 +5,7 @@ import { isVisibleTo } from '../../access/shows';
 import { checkedAfter } from '../../store/plans';
 import type { Db } from '../../store/store';
 
-/** Without `showIds`, every show of the tour that is not cancelled. */
+/** `showIds` may name days of any kind. Without it, every show of the tour that is not cancelled. */
 type Choice = { showIds: string[]; tourId?: string } | { showIds?: string[]; tourId: string };
 
 /** The shows that one request works on, by date. It refuses if any is missing, or if they are too many. */
@@ -19,7 +19,9 @@ export async function chosenShowIds(
     .selectFrom('shows')
     .select('id')
     .where(checkedAfter(isVisibleTo(actor)));
-  chosen = showIds ? chosen.where('id', 'in', showIds) : chosen.where('status', '!=', 'cancelled');
+  chosen = showIds
+    ? chosen.where('id', 'in', showIds)
+    : chosen.where('kind', '=', 'show').where('status', '!=', 'cancelled');
   if (tourId) chosen = chosen.where('tourId', '=', tourId);
   const shows = await chosen.orderBy('date').execute();
   if (shows.length < new Set(showIds).size) throw notFound('show');

@@ -10,13 +10,13 @@ import { writeDayByDay } from './day-by-day';
 import { addTourDay } from './days';
 import { readTour } from './queries';
 
-async function addDayOnce({ tx, actor }: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
-  const entered = await tx.db
-    .selectFrom('tourDays')
+async function addDayOnce(work: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
+  const entered = await work.tx.db
+    .selectFrom('shows')
     .select('id')
     .where((eb) => eb.and({ tourId, date: day.date, kind: day.kind }))
     .executeTakeFirst();
-  if (!entered) await addTourDay(tx, actor, tourId, day);
+  if (!entered) await addTourDay(work, tourId, day);
 }
 
 async function addShowOnce(
@@ -27,7 +27,7 @@ async function addShowOnce(
   const booked = await work.tx.db
     .selectFrom('shows')
     .select('id')
-    .where((eb) => eb.and({ tourId, date: input.date, venueId: input.venueId }))
+    .where((eb) => eb.and({ tourId, date: input.date, venueId: input.venueId, kind: 'show' }))
     .executeTakeFirst();
   if (booked) return undefined;
   return createShow(work, { ...input, tourId });
@@ -42,7 +42,8 @@ export async function addTourDates(
 ): Promise<Show[]> {
   await readTour(context.store.db, actor, tourId);
   const added = await writeDayByDay(context, actor, {
-    days: [...shows, ...days],
+    // A day may take its zone from the one before it.
+    days: [...shows, ...days.sort((a, b) => a.date.localeCompare(b.date))],
     async write(work, day) {
       const part = `${day.date}/${'kind' in day ? day.kind : day.venueId}`;
       if (await isRepeat(work.tx, actor, 'tourDate', { clientId }, part)) return undefined;

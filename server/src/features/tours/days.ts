@@ -1,5 +1,6 @@
 import { refuseOverwriting } from '@crew/core/edits';
 import { notFound } from '@crew/core/refusal';
+import { TimeSettler } from '@crew/core/time/settle';
 import {
   TOUR_DAY_FIELDS,
   tourDaySchema,
@@ -7,64 +8,56 @@ import {
   type TourDay,
   type TourDayPatch,
 } from '@crew/core/tours/schemas';
-import type { Actor } from '../../access/actor';
+import { sql } from 'kysely';
+import type { MemberWrite } from '../../access/checked-write';
+import { lockShow, lockShows, type LockedShow } from '../../access/show-locks';
 import { publishToOrganisation } from '../../realtime/publish';
-import { lockedIn } from '../../store/dialect';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
-import type { Tx } from '../../store/store';
+import { deleteShow, insertShow, recordsKeeping, reviseShow } from '../shows/service';
 import { fitTourAround } from '../shows/tour-span';
+import { saveNote } from './day-note';
+import { readTourDay } from './queries';
 
-function lockTourDay(tx: Tx, { orgId }: Actor, id: string): Promise<TourDay> {
-  return tx.db
-    .selectFrom('tourDays')
-    .selectAll()
-    .where((eb) => eb.and({ id, orgId }))
-    .$call(lockedIn(tx))
-    .executeTakeFirstOrThrow(() => notFound('day'));
+// A tour's days that are not shows, as `/tour-days` presents them. They are rows of `shows` like any other.
+
+export async function lockTourDay(work: MemberWrite, id: string): Promise<LockedShow> {
+  const locked = await lockShow(work, id, 'day');
+  if (locked.show.kind === 'show' || !locked.show.tourId) throw notFound('day');
+  return locked;
 }
 
-export function addTourDay(tx: Tx, actor: Actor, tourId: string, input: NewTourDayInput): Promise<TourDay> {
-  return createOnce(tx, actor, 'tourDays', input, {
-    async create(id, day) {
+export function addTourDay(work: MemberWrite, tourId: string, input: NewTourDayInput): Promise<TourDay> {
+  const { tx, actor } = work;
+  const read = (id: string): Promise<TourDay> => readTourDay(tx.db, actor, id);
+  return createOnce(tx, actor, 'shows', input, {
+    async create(id, { note, ...day }) {
       await fitTourAround(tx, actor, tourId, [day.date]);
       await requireRoom(tx, 'tourDays', { tourId });
-      publishToOrganisation(tx, actor, ['tours']);
-      return tx.db
-        .insertInto('tourDays')
-        .values({ ...day, id, tourId, orgId: actor.orgId })
-        .returningAll()
-        .executeTakeFirstOrThrow();
+      const locked = await insertShow(work, id, { ...day, tourId, status: 'confirmed' });
+      if (note) await saveNote(locked, note);
+      return read(id);
     },
-    read: (id) => lockTourDay(tx, actor, id),
-    correct: (id, patch) => changeTourDay(tx, actor, id, patch),
+    read,
+    correct: async (id, patch) => changeTourDay(await lockTourDay(work, id), patch),
   });
 }
 
-export async function changeTourDay(
-  tx: Tx,
-  actor: Actor,
-  id: string,
-  { basedOn, ...patch }: TourDayPatch,
-): Promise<TourDay> {
-  const before = await lockTourDay(tx, actor, id);
-  refuseOverwriting(TOUR_DAY_FIELDS, tourDaySchema.parse(before), { ...patch, basedOn });
-  const day = await tx.db
-    .updateTable('tourDays')
-    .set({ ...patch, id })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await fitTourAround(tx, actor, day.tourId, [day.date]);
+export async function changeTourDay(locked: LockedShow, patch: TourDayPatch): Promise<TourDay> {
+  const { tx, actor, show } = locked;
+  refuseOverwriting(TOUR_DAY_FIELDS, tourDaySchema.parse(await readTourDay(tx.db, actor, show.id)), patch);
+  const settler = new TimeSettler(patch.settled);
+  await reviseShow(locked, patch, settler);
+  settler.refuseUnsettled();
+  if (patch.note !== undefined) await saveNote(locked, patch.note);
   publishToOrganisation(tx, actor, ['tours']);
-  return day;
+  return readTourDay(tx.db, actor, show.id);
 }
 
-export async function deleteTourDay(tx: Tx, actor: Actor, id: string): Promise<void> {
-  publishToOrganisation(tx, actor, ['tours']);
-  await tx.db
-    .deleteFrom('tourDays')
-    .where((eb) => eb.and({ id, orgId: actor.orgId }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => notFound('day'));
+/** A day with hours, files or messages stays, as a show does. */
+export async function deleteUnusedDays(work: MemberWrite, tourId: string): Promise<void> {
+  for (const show of await lockShows(work.tx, sql`"tourId" = ${tourId} and kind != 'show'`)) {
+    const locked = { ...work, show };
+    if ((await recordsKeeping(locked)).length === 0) await deleteShow(locked);
+  }
 }

@@ -1,15 +1,17 @@
 import { isManager } from '@crew/core/members/roles';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
-import type { Tour, TourDay, TourDayQuery } from '@crew/core/tours/schemas';
+import type { Tour, TourDay, TourDayKind, TourDayQuery } from '@crew/core/tours/schemas';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
+import { dayLabel } from '../../access/day-labels';
 import { fewShowIds } from '../../access/show-lists';
 import { isAssignedTo, isVisibleTo } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
+import { noteColumn } from './day-note';
 
 function visibleShowsOfTour(actor: Actor): RawBuilder<unknown> {
   return sql`shows where shows."tourId" = tours.id and ${checkedAfter(isVisibleTo(actor))}`;
@@ -36,11 +38,11 @@ async function isTourListed(db: Db, actor: Actor): Promise<Expression<SqlBool>> 
 /** Whether the actor is on more than half of the tour's shows that are not cancelled. */
 function travelsWithTour(actor: Actor): Expression<SqlBool> {
   return sql`(select sum(case when ${isAssignedTo(actor)} then 1 else -1 end) from shows
-    where shows."tourId" = tours.id and shows.status != 'cancelled') > 0`;
+    where shows."tourId" = tours.id and shows.kind = 'show' and shows.status != 'cancelled') > 0`;
 }
 
 function selectTours(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'tours', Tour> {
-  const showCount = sql<number>`(select count(*) from ${visibleShowsOfTour(actor)})`;
+  const showCount = sql<number>`(select count(*) from ${visibleShowsOfTour(actor)} and shows.kind = 'show')`;
   return db.selectFrom('tours').selectAll().select(showCount.as('showCount'));
 }
 
@@ -70,12 +72,29 @@ async function isOfTourTravelled(
   if (tourId) tours = tours.where('tours.id', '=', tourId);
   if (from) tours = tours.where('endDate', '>=', from);
   if (to) tours = tours.where('startDate', '<=', to);
-  return isOneOf(db, 'tourDays.tourId', tours.where(travelsWithTour(actor)));
+  return isOneOf(db, 'shows.tourId', tours.where(travelsWithTour(actor)));
+}
+
+function selectTourDays(db: Db, { orgId }: Actor): SelectQueryBuilder<Tables, 'shows', TourDay> {
+  return db
+    .selectFrom('shows')
+    .select(['id', 'tourId', 'date', 'timezone', 'status', 'venueId', 'threadId', ...dayLabel, noteColumn])
+    .where('orgId', '=', orgId)
+    .where('kind', '!=', 'show')
+    .where('tourId', 'is not', null)
+    .$narrowType<{ kind: TourDayKind; tourId: string }>();
+}
+
+/** For a production manager. */
+export function readTourDay(db: Db, actor: Actor, id: string): Promise<TourDay> {
+  return selectTourDays(db, actor)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('day'));
 }
 
 /** Travel days and days off hold booking references, so crew who only work a show or two do not get them. */
 export async function listTourDays(db: Db, actor: Actor, query: TourDayQuery): Promise<Page<TourDay>> {
-  let days = db.selectFrom('tourDays').selectAll().where('orgId', '=', actor.orgId);
+  let days = selectTourDays(db, actor);
   if (!isManager(actor.role)) days = days.where(await isOfTourTravelled(db, actor, query));
   if (query.tourId) days = days.where('tourId', '=', query.tourId);
   if (query.from) days = days.where('date', '>=', query.from);

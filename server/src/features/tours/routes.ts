@@ -1,11 +1,12 @@
 import { wholePage } from '@crew/core/paging';
 import { tourRoutes } from '@crew/core/tours/routes';
-import { checkedWrite } from '../../access/checked-write';
+import { checkedWrite, writeAs } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
+import { deleteShow } from '../shows/service';
 import { assignTourCrew } from './crew';
 import { addTourDates } from './dates';
-import { addTourDay, changeTourDay, deleteTourDay } from './days';
+import { addTourDay, changeTourDay, lockTourDay } from './days';
 import { listTourDays, listTours, readTour } from './queries';
 import { changeTour, createTour, deleteTour } from './service';
 import { listTourWarnings } from './warnings';
@@ -24,18 +25,18 @@ export function serveTours(api: Api, context: Context): void {
       checkedWrite(store, actor, (tx) => changeTour(tx, actor, params.id, body)),
 
     'DELETE /tours/:id': ({ actor, params }) =>
-      checkedWrite(store, actor, (tx) => deleteTour(tx, actor, params.id)),
+      writeAs(context, actor, (work) => deleteTour(work, params.id)),
 
     'GET /tour-days': ({ actor, query }) => listTourDays(store.db, actor, query),
 
     'POST /tours/:id/days': ({ actor, params, body }) =>
-      checkedWrite(store, actor, (tx) => addTourDay(tx, actor, params.id, body)),
+      writeAs(context, actor, (work) => addTourDay(work, params.id, body)),
 
     'PATCH /tour-days/:id': ({ actor, params, body }) =>
-      checkedWrite(store, actor, (tx) => changeTourDay(tx, actor, params.id, body)),
+      writeAs(context, actor, async (work) => changeTourDay(await lockTourDay(work, params.id), body)),
 
     'DELETE /tour-days/:id': ({ actor, params }) =>
-      checkedWrite(store, actor, (tx) => deleteTourDay(tx, actor, params.id)),
+      writeAs(context, actor, async (work) => deleteShow(await lockTourDay(work, params.id))),
 
     'POST /tours/:id/shows': async ({ actor, params, body }) =>
       wholePage(await addTourDates(context, actor, params.id, body)),

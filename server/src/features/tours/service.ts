@@ -8,6 +8,7 @@ import {
   type TourPatch,
 } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
+import type { MemberWrite } from '../../access/checked-write';
 import { parseInput } from '../../parse-input';
 import { publishToOrganisation } from '../../realtime/publish';
 import { lockRecord } from '../../store/lock-record';
@@ -15,6 +16,7 @@ import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { refuseDatesLeftOut } from '../shows/tour-span';
+import { deleteUnusedDays } from './days';
 import { readTour } from './queries';
 
 export function createTour(tx: Tx, actor: Actor, input: NewTourInput): Promise<Tour> {
@@ -56,8 +58,10 @@ export async function changeTour(
 }
 
 /** Its shows stay, as one-offs. */
-export async function deleteTour(tx: Tx, actor: Actor, id: string): Promise<void> {
+export async function deleteTour(work: MemberWrite, id: string): Promise<void> {
+  const { tx, actor } = work;
   await readTour(tx.db, actor, id);
+  await deleteUnusedDays(work, id);
   await tx.db.deleteFrom('tours').where('id', '=', id).execute();
   publishToOrganisation(tx, actor, ['tours', 'shows']);
 }

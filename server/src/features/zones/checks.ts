@@ -3,6 +3,7 @@ import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { addMinutes, minutesBetween } from '@crew/core/time/instants';
+import { dayLabel } from '../../access/day-labels';
 import type { LockedShow } from '../../access/show-locks';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
@@ -68,8 +69,7 @@ export async function listZoneChecks(db: Db, orgId: string, now: Date): Promise<
   const shows = await db
     .selectFrom('zoneChecks')
     .innerJoin('shows', 'shows.id', 'zoneChecks.showId')
-    .innerJoin('venues', 'venues.id', 'shows.venueId')
-    .select(['shows.id', 'shows.date', 'shows.timezone', 'venues.name as venueName', 'venues.city'])
+    .select(['shows.id', 'shows.date', 'shows.timezone', ...dayLabel])
     .where('shows.orgId', '=', orgId)
     .where('shows.overAt', '>', now.toISOString())
     .where('shows.status', '!=', 'cancelled')

@@ -18,6 +18,7 @@ import * as threadKinds from './016-thread-kinds';
 import * as writes from './017-writes';
 import * as storedOverlaps from './018-stored-overlaps';
 import * as deletedOrganisations from './019-deleted-organisations';
+import * as days from './020-days';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const migrations: Record<string, Migration> = {
   '017-writes': writes,
   '018-stored-overlaps': storedOverlaps,
   '019-deleted-organisations': deletedOrganisations,
+  '020-days': days,
 };

@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { DetailTables } from './details';
 import type { FileTables } from './files';
 import type { MailTables } from './mail';
 import type { PlotTables } from './plots';
@@ -14,6 +15,7 @@ import type { ZoneTables } from './zones';
 export interface Tables
   extends
     AccountTables,
+    DetailTables,
     FileTables,
     MailTables,
     PlotTables,

@@ -1,14 +1,20 @@
 import type { RevisionCause, ScheduleItem } from '@crew/core/schedule/schemas';
-import type { ShowStatus } from '@crew/core/shows/schemas';
+import type { DayKind, ShowStatus } from '@crew/core/shows/schemas';
 import type { Generated } from 'kysely';
 import type { Flag } from './flag';
 
 export interface ShowTables {
+  /** Every day, of whatever kind. */
   shows: {
     id: string;
     orgId: string;
     tourId: string | null;
-    venueId: string;
+    kind: Generated<DayKind>;
+    title: string | null;
+    /** Never null for a show. */
+    venueId: string | null;
+    /** Null where it is the venue's. */
+    city: string | null;
     date: string;
     timezone: string;
     status: ShowStatus;

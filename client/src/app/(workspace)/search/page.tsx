@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
@@ -64,7 +65,7 @@ export function SearchPage({ route, navigation }: ScreenProps<'Search'>): ReactE
         <ChipRow
           label="Where to search"
           options={[
-            { value: 'show', label: show.venueName },
+            { value: 'show', label: nameOfDay(show) },
             { value: 'all', label: 'All shows' },
           ]}
           value={scope}

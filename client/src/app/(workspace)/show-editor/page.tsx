@@ -1,4 +1,4 @@
-import { SHOW_FIELDS, type Show, type ShowInput } from '@crew/core/shows/schemas';
+import { SHOW_FIELDS, type Show, type DayInput } from '@crew/core/shows/schemas';
 import { formatDayWithYear } from '@crew/core/time/dates';
 import { zoneLabel } from '@crew/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
@@ -46,7 +46,7 @@ function SavedShow({ showId }: { showId: string }): ReactElement {
   );
 }
 
-function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show }): ReactElement {
+function ShowForm({ initial, show }: { initial: Partial<DayInput>; show?: Show }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const form = useShowForm(initial);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
@@ -66,7 +66,7 @@ function ShowForm({ initial, show }: { initial: Partial<ShowInput>; show?: Show 
     names: SHOW_FIELDS,
     describe: {
       venueId: ({ venueName }, side) =>
-        side === 'mine' ? (myVenue?.name ?? 'The one you chose') : venueName,
+        side === 'mine' ? (myVenue?.name ?? 'The one you chose') : (venueName ?? 'No venue'),
       date: (record) => formatDayWithYear(record.date),
       tourId: ({ tourId }) =>
         tourId ? (tours?.find(({ id }) => id === tourId)?.name ?? 'A new tour') : 'No tour',

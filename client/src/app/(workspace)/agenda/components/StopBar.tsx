@@ -11,7 +11,7 @@ import { SHOW_STATUSES } from '@/lib/shows';
 
 function lookOf(stop: Stop): { title: string; detail: string | null; status: Status; label?: string } {
   if ('day' in stop) return { title: TOUR_DAY_NAMES[stop.day.kind], detail: stop.day.city, status: 'amber' };
-  return { title: stop.show.city, detail: stop.show.venueName, ...SHOW_STATUSES[stop.show.status] };
+  return { title: stop.show.city ?? '', detail: stop.show.venueName, ...SHOW_STATUSES[stop.show.status] };
 }
 
 export function StopBar({ stop, onPress }: { stop: Stop; onPress: () => void }): ReactElement {

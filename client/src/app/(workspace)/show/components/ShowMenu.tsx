@@ -52,7 +52,11 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
 
   const forEveryone: (MenuAction | false)[] = [
     ...talkback,
-    { label: 'Venue details', icon: 'map-pin', onPress: () => navigation.navigate('Venue', { venueId }) },
+    venueId !== null && {
+      label: 'Venue details',
+      icon: 'map-pin',
+      onPress: () => navigation.navigate('Venue', { venueId }),
+    },
     tourId !== null && {
       label: 'Whole tour',
       icon: 'truck',

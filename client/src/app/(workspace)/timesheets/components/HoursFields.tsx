@@ -32,7 +32,7 @@ export function HoursFields({ form, shows, onSubmit }: Props): ReactElement {
       shows.map(({ id, date, venueName, city }) => ({
         value: id,
         label: `${formatDayWithYear(date)} · ${venueName}`,
-        detail: city,
+        detail: city ?? undefined,
       })),
     [shows],
   );

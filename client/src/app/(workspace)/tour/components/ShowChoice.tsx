@@ -47,7 +47,7 @@ export function ShowChoice({ shows, value, onChange }: Props): ReactElement {
           <CheckRow
             key={id}
             label={`${formatDay(date)} · ${venueName}`}
-            hint={city}
+            hint={city ?? undefined}
             value={value.includes(id)}
             onChange={(ticked) => onChange(ticked ? [...value, id] : value.filter((other) => other !== id))}
           />

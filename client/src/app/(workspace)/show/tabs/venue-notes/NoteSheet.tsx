@@ -2,24 +2,30 @@ import { venueNoteInput } from '@crew/core/venues/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import type { ShowTabProps } from '@/app/params';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/forms';
 import { addVenueNote } from '@/lib/venues';
 
-export function NoteSheet({ show, onClose }: ShowTabProps & { onClose: () => void }): ReactElement {
+interface Props {
+  showId: string;
+  venueId: string;
+  venueName: string;
+  onClose: () => void;
+}
+
+export function NoteSheet({ showId, venueId, venueName, onClose }: Props): ReactElement {
   const form = useForm({
     resolver: zodResolver(venueNoteInput),
-    defaultValues: { showId: show.id, body: '' },
+    defaultValues: { showId, body: '' },
   });
   const submit = useSubmit(form, async (input, repeatable) => {
-    await addVenueNote(show.venueId, repeatable(input));
+    await addVenueNote(venueId, repeatable(input));
     onClose();
   });
   return (
     <FormSheet
-      title={show.venueName}
+      title={venueName}
       control={form.control}
       submitLabel="Save note"
       onSubmit={submit}

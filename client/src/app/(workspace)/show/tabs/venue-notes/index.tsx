@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { LastTimeHere } from '@/components/LastTimeHere';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
@@ -11,13 +12,17 @@ import { NoteSheet } from './NoteSheet';
 export function VenueNotesTab({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation();
   const [writing, setWriting] = useState(false);
-  const { venueId } = show;
+  const { venueId, venueName } = show;
+  if (!venueId || !venueName) {
+    const hint = 'Notes stay with a venue, so they appear here once this day has one.';
+    return <EmptyState icon="map-pin" title="This day has no venue" hint={hint} />;
+  }
   return (
     <View style={styles.tab}>
       <LastTimeHere
         venueId={venueId}
         showId={show.id}
-        emptyHint={`What should the next crew at ${show.venueName} know?`}
+        emptyHint={`What should the next crew at ${venueName} know?`}
       />
       <Row>
         <Button
@@ -29,7 +34,14 @@ export function VenueNotesTab({ show }: ShowTabProps): ReactElement {
         />
         <Button label="Add note" icon="plus" grow onPress={() => setWriting(true)} />
       </Row>
-      {writing && <NoteSheet show={show} onClose={() => setWriting(false)} />}
+      {writing && (
+        <NoteSheet
+          showId={show.id}
+          venueId={venueId}
+          venueName={venueName}
+          onClose={() => setWriting(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,0 +1,10 @@
+export interface DetailTables {
+  details: {
+    id: string;
+    showId: string;
+    label: string;
+    text: string;
+    audience: 'party' | 'crew' | 'guests';
+    sortIndex: number;
+  };
+}
