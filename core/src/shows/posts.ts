@@ -9,7 +9,8 @@ type ShowFacts = Pick<Show, 'kind' | 'date' | 'timezone' | 'status' | 'venueId' 
 const moved = (kind: DayKind, from: string, to: string): string =>
   `${DAY_KIND_NAMES[kind]} moved ${from} to ${to}`;
 
-export function describeDayChange(from: ShowDay, to: ShowDay, kind: DayKind = 'show'): string[] {
+export function describeDayChange(from: ShowDay, to: ShowDay & { kind?: DayKind }): string[] {
+  const { kind = 'show' } = to;
   const lines: string[] = [];
   if (from.date !== to.date) lines.push(moved(kind, formatDay(from.date), formatDay(to.date)));
   if (from.timezone !== to.timezone)
@@ -36,5 +37,5 @@ export function describeShowChange(before: ShowFacts, after: ShowFacts): string[
   if (before.kind !== after.kind) lines.push(`${DAY_KIND_NAMES[before.kind]} is now a ${nounOfDay(after)}`);
   if (before.status !== 'cancelled' && after.status === 'cancelled') lines.push(`${name} cancelled`);
   if (before.status === 'cancelled' && after.status !== 'cancelled') lines.push(`${name} reinstated`);
-  return [...lines, ...describePlaceChange(before, after), ...describeDayChange(before, after, after.kind)];
+  return [...lines, ...describePlaceChange(before, after), ...describeDayChange(before, after)];
 }

@@ -3,7 +3,7 @@ import { groupedBy } from '../grouped-by';
 import { dateContextFor, findDate, type DateContext, type FoundDate } from '../sheets/dates';
 import { tidy } from '../sheets/entries';
 import type { Venue } from '../venues/schemas';
-import type { TourDayInput } from './schemas';
+import type { TourDayInput, TourDayKind } from './schemas';
 
 type KnownVenue = Pick<Venue, 'id' | 'name' | 'city'>;
 
@@ -18,7 +18,11 @@ export type RoutingLine = { line: number; text: string } & (
 export const ROUTING_LINE_LIMIT = 300;
 
 const SEPARATORS = /[\t,;|]| [-–] /;
-const NO_SHOW = /^(?:(travel)(?: day)?(?: to)?|day off(?: in)?|off(?=$|,| in )(?: in)?)(?:$|[ ,]+(.*))/i;
+const OTHER_DAYS: [TourDayKind, RegExp][] = [
+  ['travel', /^travel(?: day)?(?: to)?(?:$|[ ,]+(.*))/i],
+  ['off', /^(?:day off|off(?=$|,| in ))(?: in)?(?:$|[ ,]+(.*))/i],
+  ['work', /^work day(?: in)?(?:$|[ ,]+(.*))/i],
+];
 
 const cellsOf = (text: string): string[] => text.split(SEPARATORS).map(tidy).filter(Boolean);
 const wordsOf = (text: string): string => fold(cellsOf(text).join(' '));
@@ -39,7 +43,7 @@ function dateOfLine(written: string, context: DateContext): FoundDate | null {
   return found ? { ...found, rest } : findDate(text, context);
 }
 
-/** Reads a routing list: a line for each date, with a venue, "Travel" or "Day off". */
+/** Reads a routing list: a line for each date, with a venue, "Travel", "Day off" or "Work day". */
 export function readRouting(text: string, venues: readonly KnownVenue[], tourStart: string): RoutingLine[] {
   const byWords = groupedBy(venues.flatMap(waysToName), ({ words }) => words);
 
@@ -67,11 +71,11 @@ export function readRouting(text: string, venues: readonly KnownVenue[], tourSta
     const [named, namesake] = byWords.get(wordsOf(place)) ?? [];
     if (namesake) return problem('More than one venue has that name. Add the city');
     if (named) return [{ ...source, kind: 'show', date, venue: named.venue }];
-    const noShow = NO_SHOW.exec(place);
+    for (const [kind, wording] of OTHER_DAYS) {
+      const match = wording.exec(place);
+      if (match) return [{ ...source, kind: 'day', day: { kind, date, city: match[1] || null } }];
+    }
     const [name = place, city = ''] = cellsOf(place);
-    if (!noShow) return [{ ...source, kind: 'unknown-venue', date, name, city }];
-    return [
-      { ...source, kind: 'day', day: { kind: noShow[1] ? 'travel' : 'off', date, city: noShow[2] || null } },
-    ];
+    return [{ ...source, kind: 'unknown-venue', date, name, city }];
   });
 }

@@ -21,6 +21,13 @@ test.each([
   expect(read(text)).toMatchObject([{ kind: 'show', date: '2027-03-12', venue: { id: 'hall' } }]);
 });
 
+test('a work day is read with or without its city', () => {
+  expect(read('Mar 13 Work day in Leeds\nMar 14 work day')).toMatchObject([
+    { day: { kind: 'work', city: 'Leeds' } },
+    { day: { kind: 'work', city: null } },
+  ]);
+});
+
 test('travel days and days off keep their city, and a venue may start with Off', () => {
   expect(
     read('Mar 13 Travel to Toronto\n\nMar 14 off\nMar 15 Day off, Austin\nMar 16 Off Broadway'),

@@ -93,6 +93,17 @@ test('a new day takes the zone that is given, or its venue’s, or that of the d
   expect(await zoneOf('2027-03-17', { timezone: 'Europe/Oslo' })).toBe('Europe/Oslo');
 });
 
+test('a routing puts a day off in the zone that the party has travelled to', async () => {
+  const { pm, path } = await tourOfTwoShows();
+  const days = [
+    { kind: 'off', date: '2027-03-14' },
+    { kind: 'travel', date: '2027-03-13', city: 'Denver' },
+  ];
+  await pm.post(`${path}/shows`, { shows: [], days });
+  const zones = (await pm.get('/tour-days')).items.map(({ timezone }) => timezone);
+  expect(zones).toEqual(['America/Chicago', 'America/Denver']);
+});
+
 test('lists and counts of shows leave other days out unless they are asked for', async () => {
   const { pm, path, first, add } = await tourOfTwoShows();
   const { show: day } = await add('work', '2027-03-13', { title: 'Press', note: 'Ref QX7K2P' });

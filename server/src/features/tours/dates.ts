@@ -1,7 +1,10 @@
 import type { Show } from '@crew/core/shows/schemas';
+import { addDays } from '@crew/core/time/dates';
+import { likelyZone } from '@crew/core/tours/likely-zone';
 import type { TourDatesInput, TourDayInput } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import type { MemberWrite } from '../../access/checked-write';
+import { dayLabel } from '../../access/day-labels';
 import type { Context } from '../../context';
 import { isRepeat } from '../../store/once';
 import { createShow } from '../shows/service';
@@ -10,13 +13,22 @@ import { writeDayByDay } from './day-by-day';
 import { addTourDay } from './days';
 import { readTour } from './queries';
 
+/** How far from a new day its tour's other days still say where it is. */
+const NEARBY_DAYS = 14;
+
+/** A routing names cities and no zones, so a day off in the next show's city takes that show's. */
 async function addDayOnce(work: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
-  const entered = await work.tx.db
+  const nearby = await work.tx.db
     .selectFrom('shows')
-    .select('id')
-    .where((eb) => eb.and({ tourId, date: day.date, kind: day.kind }))
-    .executeTakeFirst();
-  if (!entered) await addTourDay(work, tourId, day);
+    .select(['date', 'timezone', 'status', ...dayLabel])
+    .where('tourId', '=', tourId)
+    .where('date', '>=', addDays(day.date, -NEARBY_DAYS))
+    .where('date', '<=', addDays(day.date, NEARBY_DAYS))
+    .execute();
+  if (nearby.some(({ date, kind }) => date === day.date && kind === day.kind)) return;
+  const standing = nearby.filter(({ status }) => status !== 'cancelled');
+  const guess = day.venueId ? undefined : likelyZone({ ...day, city: day.city ?? null }, standing);
+  await addTourDay(work, tourId, { ...day, timezone: day.timezone ?? guess });
 }
 
 async function addShowOnce(

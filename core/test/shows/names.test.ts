@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+import { captionOfDay, nameOfDay } from '../../src/shows/names';
+
+test.each([
+  ['show', null, 'Harbour Hall', 'Chicago', 'Harbour Hall', 'Chicago'],
+  ['show', 'Album launch', 'Harbour Hall', 'Chicago', 'Album launch', 'Harbour Hall, Chicago'],
+  ['travel', null, null, 'Denver', 'Travel day', 'Denver'],
+  ['off', null, null, null, 'Day off', ''],
+  ['work', 'Press', null, null, 'Press', 'Work day'],
+  ['work', 'Rehearsal', 'The Shed', 'Leeds', 'Rehearsal', 'Work day · The Shed, Leeds'],
+] as const)('a %s day titled %s at %s in %s', (kind, title, venueName, city, name, caption) => {
+  const day = { kind, title, venueName, city };
+  expect([nameOfDay(day), captionOfDay(day)]).toEqual([name, caption]);
+});
