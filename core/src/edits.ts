@@ -26,8 +26,11 @@ export function basedOnSchema<Shape extends z.ZodRawShape, Field extends keyof S
   return z.object(fields).partial().optional();
 }
 
-/** Blank text and no text are one value. */
-export const sameValue = (one: unknown, other: unknown): boolean => (one ?? '') === (other ?? '');
+const comparable = (value: unknown): unknown =>
+  Array.isArray(value) ? [...(value as string[])].sort().join('\n') : (value ?? '');
+
+/** Blank text, an empty list and nothing are one value. A list is of names or ids, in any order. */
+export const sameValue = (one: unknown, other: unknown): boolean => comparable(one) === comparable(other);
 
 /** Those of `fields` to which `edit` gives a value that `record` does not have. */
 export function differingFields<Field extends string>(

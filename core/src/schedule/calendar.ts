@@ -1,4 +1,8 @@
 import type { DayLabel, ShowStatus } from '../shows/schemas';
+import type { ShowDay } from '../time/clock';
+import type { HourCycle } from '../time/format';
+import { crossesZones, formatItemTimes, formatRoute } from './journeys';
+import type { ItemFields } from './schemas';
 
 /** Several calendars ignore an event's status, so its title says it too. */
 export function eventTitle(label: string, tbc: boolean, status: ShowStatus): string {
@@ -10,4 +14,13 @@ export function eventPlace(
   place: Pick<DayLabel, 'venueName' | 'city'> & { addressText?: string | null },
 ): string {
   return [stage, place.venueName, place.addressText, place.city].filter(Boolean).join(', ');
+}
+
+export type EventItem = Pick<ItemFields, 'startsAt'> &
+  Partial<Pick<ItemFields, 'endsAt' | 'endTimezone' | 'stage' | 'note' | 'from' | 'to'>>;
+
+/** A calendar shows both ends on one clock, so a journey between zones says how each reads where it is. */
+export function eventNotes(item: EventItem, day: ShowDay, cycle: HourCycle): string {
+  const times = crossesZones(item, day) && formatItemTimes(item, day, cycle);
+  return [formatRoute(item), times, item.note].filter(Boolean).join('\n');
 }

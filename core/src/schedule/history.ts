@@ -1,8 +1,11 @@
+import { listNames } from '../edits';
 import { describeDayChange } from '../shows/posts';
 import type { ShowDay } from '../time/clock';
 import { formatShowTime, type HourCycle } from '../time/format';
 import { minutesBetween } from '../time/instants';
+import { zoneLabel } from '../time/zones';
 import { changedFields, pickFields } from './items';
+import { formatItemEnd } from './journeys';
 import { describeTimeChange } from './posts';
 import type { ItemChange, Revision, RevisionCause, ScheduleItem } from './schemas';
 
@@ -25,9 +28,32 @@ export function itemChange(kind: ItemChange['kind'], item: ScheduleItem, previou
     itemId: item.id,
     label: item.label,
     startsAt: item.startsAt,
+    ...(item.endTimezone && { endTimezone: item.endTimezone }),
     before: pickFields(previous, fields),
     after: pickFields(item, fields),
   };
+}
+
+/** The zone in which the end was read before a change, unless that was the day's own. */
+export function endTimezoneBefore({ before, endTimezone }: ItemChange): string | null | undefined {
+  return before.endTimezone === undefined ? endTimezone : before.endTimezone;
+}
+
+function describeJourneyEdits({ after: { from, to, endTimezone } }: ItemChange, day: ShowDay): string[] {
+  const edits: string[] = [];
+  if (from !== undefined) edits.push(from ? `now leaves from ${from}` : 'has no place of departure');
+  if (to !== undefined) edits.push(to ? `now goes to ${to}` : 'has no destination');
+  if (endTimezone !== undefined) edits.push(`now ends in ${zoneLabel(endTimezone ?? day.timezone)}`);
+  return edits;
+}
+
+function describeAudienceEdits({ after: { departments, memberIds } }: ItemChange): string[] {
+  const edits: string[] = [];
+  if (departments) {
+    edits.push(departments.length > 0 ? `is now for ${listNames(departments)}` : 'names no department');
+  }
+  if (memberIds) edits.push(`names ${memberIds.length} ${memberIds.length === 1 ? 'person' : 'people'}`);
+  return edits;
 }
 
 function keptLength({ before, after }: ItemChange): boolean {
@@ -36,13 +62,15 @@ function keptLength({ before, after }: ItemChange): boolean {
 }
 
 function describeEdits(change: ItemChange, day: ShowDay, cycle: HourCycle): string[] {
-  const { label, startsAt, before, after } = change;
+  const { label, startsAt, endTimezone, before, after } = change;
   const edits: string[] = [];
   if (before.startsAt)
     edits.push(`moved ${describeTimeChange(before.startsAt, startsAt, day.timezone, cycle)}`);
   if (after.endsAt !== undefined && !keptLength(change)) {
-    edits.push(after.endsAt ? `now ends at ${formatShowTime(after.endsAt, day, cycle)}` : 'has no end time');
+    const end = formatItemEnd({ startsAt, endsAt: after.endsAt, endTimezone }, day, cycle);
+    edits.push(end ? `now ends at ${end}` : 'has no end time');
   }
+  edits.push(...describeJourneyEdits(change, day), ...describeAudienceEdits(change));
   if (after.stage !== undefined) edits.push(after.stage ? `is now at ${after.stage}` : 'has no stage');
   if (after.note !== undefined) edits.push(after.note ? `has a new note: ${after.note}` : 'has no note');
   if (after.locked !== undefined) edits.push(after.locked ? 'locked' : 'unlocked');

@@ -1,3 +1,4 @@
+import { differingFields, sameValue } from '../edits';
 import { fold } from '../fold';
 import { invalid, notFound } from '../refusal';
 import { addMinutes, minutesBetween } from '../time/instants';
@@ -62,6 +63,11 @@ export function newItemFields(input: ItemInput): ItemFields {
     tbc: input.tbc ?? false,
     stage: input.stage ?? null,
     note: input.note ?? null,
+    from: input.from ?? null,
+    to: input.to ?? null,
+    endTimezone: input.endTimezone ?? null,
+    departments: input.departments ?? [],
+    memberIds: input.memberIds ?? [],
   });
 }
 
@@ -71,7 +77,7 @@ export function pickFields(item: Partial<ItemFields>, fields: readonly ItemField
 
 /** The fields to which `edit` gives a value that `item` does not have. */
 export function changedFields(item: ItemFields, edit: Partial<ItemFields>): ItemField[] {
-  return ITEM_FIELDS.filter((field) => edit[field] !== undefined && edit[field] !== item[field]);
+  return differingFields(ITEM_FIELDS, item, edit);
 }
 
 /** Moving a start keeps the item's length unless the end is given too. */
@@ -91,7 +97,9 @@ export function unseenFields(
   { version, basedOn = {} }: Pick<ItemPatch, 'version' | 'basedOn'>,
 ): ItemField[] {
   return ITEM_FIELDS.filter(
-    (field) => (item.fieldVersions[field] ?? 0) > version && item[field] !== basedOn[field],
+    (field) =>
+      (item.fieldVersions[field] ?? 0) > version &&
+      (basedOn[field] === undefined || !sameValue(item[field], basedOn[field])),
   );
 }
 
@@ -112,4 +120,9 @@ export const FIELD_NAMES: Record<ItemField, string> = {
   tbc: 'TBC mark',
   stage: 'stage',
   note: 'note',
+  from: 'place of departure',
+  to: 'destination',
+  endTimezone: 'time zone of arrival',
+  departments: 'departments',
+  memberIds: 'people',
 };

@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { clientId, id, instant, line, optionalLine, optionalParagraph } from '../fields';
+import { clientId, id, instant, line, optionalLine, optionalParagraph, timeZone } from '../fields';
 import { pageOf } from '../paging';
 import { repeatFields } from '../repeats';
 
 export const ITEM_LIMIT = 500;
 const ITEM_NOTE_LIMIT = 1_000;
+const DEPARTMENT_LIMIT = 20;
+const PEOPLE_LIMIT = 100;
 const SHIFT_LIMIT_MINUTES = 24 * 60;
 export const FEED_PAST_DAYS = 30;
 export const FEED_SHOW_LIMIT = 500;
@@ -19,6 +21,15 @@ const itemFieldsSchema = z.object({
   tbc: z.boolean(),
   stage: z.string().nullable(),
   note: z.string().nullable(),
+  // The server always sends the rest. A copy that a device saved with version 0.1 lacks them.
+  /** With a `from` or a `to`, the item is a journey. */
+  from: z.string().nullish(),
+  to: z.string().nullish(),
+  /** The zone in which its end is read. Null for the day's own. */
+  endTimezone: z.string().nullish(),
+  /** Whom it is for. With neither, it is for everyone. Everyone on the day sees it either way. */
+  departments: z.array(z.string()).optional(),
+  memberIds: z.array(z.string()).optional(),
 });
 /** What a production manager can edit. */
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
@@ -41,6 +52,8 @@ export const scheduleSchema = pageOf(scheduleItemSchema).extend({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
+const distinct = (names: string[]): string[] => [...new Set(names)];
+
 export const itemInput = z.object({
   label: line('Label'),
   startsAt: instant,
@@ -49,6 +62,19 @@ export const itemInput = z.object({
   tbc: z.boolean().optional(),
   stage: optionalLine('Stage'),
   note: optionalParagraph('Note', ITEM_NOTE_LIMIT),
+  from: optionalLine('From'),
+  to: optionalLine('To'),
+  endTimezone: timeZone.nullish(),
+  departments: z
+    .array(line('Department'))
+    .max(DEPARTMENT_LIMIT, `An item can be for at most ${DEPARTMENT_LIMIT} departments`)
+    .overwrite(distinct)
+    .optional(),
+  memberIds: z
+    .array(id)
+    .max(PEOPLE_LIMIT, `An item can be for at most ${PEOPLE_LIMIT} people`)
+    .overwrite(distinct)
+    .optional(),
 });
 export type ItemInput = z.infer<typeof itemInput>;
 
@@ -105,9 +131,10 @@ const showDaySchema = z.object({ date: z.string(), timezone: z.string() });
 const itemChangeSchema = z.object({
   kind: z.enum(['added', 'removed', 'changed', 'reordered']),
   itemId: z.string(),
-  /** The label and start once the change was made. */
+  /** The label, the start and any zone of the end once the change was made. */
   label: z.string(),
   startsAt: z.string(),
+  endTimezone: z.string().optional(),
   /** Only the fields that changed. */
   before: itemFieldsSchema.partial(),
   after: itemFieldsSchema.partial(),
@@ -129,7 +156,7 @@ export type Revision = z.infer<typeof revisionSchema>;
 export type RevisionCause = Revision['cause'];
 
 const netChangeSchema = z.object({
-  /** `edited` kept its start but has a new label, end, stage, note or TBC mark. */
+  /** `edited` kept its start but has another change, such as a new label or end. */
   kind: z.enum(['moved', 'added', 'removed', 'edited']),
   itemId: z.string(),
   label: z.string(),

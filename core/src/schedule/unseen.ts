@@ -2,7 +2,9 @@ import { describeDayChange } from '../shows/posts';
 import { clockTimeOf, earliestInstant, sameDay, type ShowDay } from '../time/clock';
 import { formatMinutes, formatShowTime, type HourCycle } from '../time/format';
 import { minutesBetween } from '../time/instants';
+import { endTimezoneBefore } from './history';
 import { changedFields } from './items';
+import { endDayOf } from './journeys';
 import { sortedByTime } from './order';
 import { sameMinute } from './posts';
 import type {
@@ -34,7 +36,8 @@ function trailsOf(revisions: readonly RevisionSince[], present: ShowDay): Trail[
   const trails = new Map<string, Trail>();
   for (const { day, movedFrom, changes, own } of revisions) {
     if (own && movedFrom) continue;
-    for (const { kind, itemId, label, startsAt, before } of changes) {
+    for (const change of changes) {
+      const { kind, itemId, label, startsAt, before } = change;
       const trail = trails.get(itemId);
       if (own) {
         // I know what I set a field to, whatever it was before.
@@ -44,7 +47,10 @@ function trailsOf(revisions: readonly RevisionSince[], present: ShowDay): Trail[
       }
       const seen = { ...before };
       if (seen.startsAt) seen.startsAt = carried(seen.startsAt, movedFrom ?? day, present);
-      if (seen.endsAt) seen.endsAt = carried(seen.endsAt, movedFrom ?? day, present);
+      if (seen.endsAt) {
+        const end = { endTimezone: endTimezoneBefore(change) };
+        seen.endsAt = carried(seen.endsAt, endDayOf(end, movedFrom ?? day), endDayOf(end, present));
+      }
       trails.set(itemId, {
         added: trail?.added ?? kind === 'added',
         last: { itemId, label, startsAt: carried(startsAt, day, present) },

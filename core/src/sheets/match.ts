@@ -1,6 +1,7 @@
 import { fold } from '../fold';
 import { groupedBy } from '../grouped-by';
 import { labelKey, stageKey } from '../schedule/items';
+import { endDayOf } from '../schedule/journeys';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import type { DayRow } from './schemas';
@@ -10,8 +11,22 @@ const PAIRING_DISTANCE = 20;
 
 export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
   const { label, stage, note, tbc, locked, startsAt, endsAt } = item;
-  const end = endsAt === null ? null : clockTimeOf(endsAt, day);
-  return { label, stage, note, tbc, locked, start: clockTimeOf(startsAt, day), end };
+  const { from, to, endTimezone, departments, memberIds } = item;
+  const end = endsAt === null ? null : clockTimeOf(endsAt, endDayOf(item, day));
+  return {
+    label,
+    stage,
+    note,
+    tbc,
+    locked,
+    from,
+    to,
+    endTimezone,
+    departments,
+    memberIds,
+    start: clockTimeOf(startsAt, day),
+    end,
+  };
 }
 
 interface Candidate {

@@ -1,8 +1,10 @@
 import { changedFields, type Timed } from '../schedule/items';
+import { endDayOf } from '../schedule/journeys';
 import type { ItemFields, ItemInput, ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ClockTime, type ShowDay } from '../time/clock';
 import { addMinutes } from '../time/instants';
 import type { TimeSettler } from '../time/settle';
+import { offsetMinutes } from '../time/zones';
 import { matchRows } from './match';
 import type { DayRow } from './schemas';
 
@@ -12,24 +14,30 @@ export function timesOfRow(
   key: string,
   day: ShowDay,
   settler: TimeSettler,
-  current?: Timed,
+  current?: Timed & Pick<ItemFields, 'endTimezone'>,
 ): Timed {
-  const instantOf = (
-    clock: ClockTime,
-    part: string,
-    name: string,
-    known?: string | null,
-    after?: string,
-  ): string =>
-    known && clockTimeOf(known, day) === clock
-      ? known
-      : settler.instantOf({ key: `${key}:${part}`, name, clock, day, startsAt: after });
   const { label, start, end } = row;
-  const startsAt = instantOf(start, 'start', label, current?.startsAt);
-  if (typeof end !== 'number' || end <= start) return { startsAt, endsAt: null };
-  const endsAt = instantOf(end, 'end', `End of ${label}`, current?.endsAt, startsAt);
+  const startsAt =
+    current && clockTimeOf(current.startsAt, day) === start
+      ? current.startsAt
+      : settler.instantOf({ key: `${key}:start`, name: label, clock: start, day });
+  if (typeof end !== 'number') return { startsAt, endsAt: null };
+
+  const endDay = endDayOf(row, day);
+  // A sheet names no zone for its ends, so it may well give a journey's arrival as the ticket does.
+  const endDays = current && row.endTimezone === undefined ? [endDay, endDayOf(current, day)] : [endDay];
+  const known = current?.endsAt;
+  const isKnown = known && endDays.some((each) => clockTimeOf(known, each) === end);
+  if (isKnown && known > startsAt) return { startsAt, endsAt: known };
+
+  const ahead = offsetMinutes(startsAt, endDay.timezone) - offsetMinutes(startsAt, day.timezone);
+  const length = end - ahead - start;
+  if (length <= 0) return { startsAt, endsAt: null };
+  const endsAt = isKnown
+    ? known
+    : settler.instantOf({ key: `${key}:end`, name: `End of ${label}`, clock: end, day: endDay, startsAt });
   // A start that was settled past a clock change can overtake its end; the length is then what is kept.
-  return { startsAt, endsAt: endsAt > startsAt ? endsAt : addMinutes(startsAt, end - start) };
+  return { startsAt, endsAt: endsAt > startsAt ? endsAt : addMinutes(startsAt, length) };
 }
 
 export type RowOutcome =
@@ -52,10 +60,13 @@ export function planRows(
 ): RowsPlan {
   const matches = matchRows(rows, items, show);
   const outcomes = rows.map((row, index): RowOutcome => {
-    const { label, stage, note, tbc, locked } = row;
+    const { label, stage, note, tbc, locked, from, to, endTimezone, departments, memberIds } = row;
     const item = matches[index];
     const { startsAt, endsAt } = timesOfRow(row, `${show.id}:${index}`, show, settler, item);
-    if (!item) return { kind: 'add', input: { label, startsAt, endsAt, stage, note, tbc, locked } };
+    if (!item) {
+      const details = { stage, note, tbc, locked, from, to, endTimezone, departments, memberIds };
+      return { kind: 'add', input: { label, startsAt, endsAt, ...details } };
+    }
 
     const edit = {
       startsAt,
@@ -64,6 +75,11 @@ export function planRows(
       note: note ?? undefined,
       tbc,
       locked: locked || undefined,
+      from: from ?? undefined,
+      to: to ?? undefined,
+      endTimezone: endsAt ? endTimezone : undefined,
+      departments: departments?.length ? departments : undefined,
+      memberIds: memberIds?.length ? memberIds : undefined,
     };
     const changed = changedFields(item, edit);
     if (changed.length === 0) return { kind: 'keep', item, edit };

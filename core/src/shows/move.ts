@@ -1,5 +1,6 @@
 import type { Assignment } from '../crew/schemas';
 import { shiftedTimes, type Timed } from '../schedule/items';
+import { endDayOf } from '../schedule/journeys';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import { minutesBetween } from '../time/instants';
@@ -22,10 +23,14 @@ function carried(
 }
 
 /** An item's times on another date or in another zone, reading the same on the clock. */
-export function movedItemTimes(item: Timed & Pick<ScheduleItem, 'id' | 'label'>, move: DayMove): Timed {
+export function movedItemTimes(
+  item: Timed & Pick<ScheduleItem, 'id' | 'label' | 'endTimezone'>,
+  move: DayMove,
+): Timed {
+  const endMove = { ...move, from: endDayOf(item, move.from), to: endDayOf(item, move.to) };
   const startsAt = carried(item.startsAt, `${item.id}:start`, item.label, move);
   const endsAt =
-    item.endsAt && carried(item.endsAt, `${item.id}:end`, `End of ${item.label}`, move, startsAt);
+    item.endsAt && carried(item.endsAt, `${item.id}:end`, `End of ${item.label}`, endMove, startsAt);
   // Around a clock change the end can read earlier than the start; the length is then what is kept.
   if (endsAt && endsAt <= startsAt) return shiftedTimes(item, minutesBetween(item.startsAt, startsAt));
   return { startsAt, endsAt };

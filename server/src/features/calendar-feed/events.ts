@@ -1,6 +1,6 @@
 import { groupedBy } from '@crew/core/grouped-by';
 import { notFound } from '@crew/core/refusal';
-import { eventPlace, eventTitle } from '@crew/core/schedule/calendar';
+import { eventNotes, eventPlace, eventTitle, type EventItem } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
 import type { DayLabel } from '@crew/core/shows/schemas';
 import { later } from '@crew/core/time/instants';
@@ -20,24 +20,20 @@ import type { CalendarContents } from './text';
 const REFRESH_SECONDS = 15 * 60;
 const SHOWS_A_TURN = 10;
 
-type PlacedShow = Pick<ShowRow, 'id' | 'date' | 'status' | 'version'> &
+type PlacedShow = Pick<ShowRow, 'id' | 'date' | 'timezone' | 'status' | 'version'> &
   DayLabel & { addressText: string | null };
 
-interface Entry {
+interface Entry extends EventItem {
   id: string;
   version: number;
   label: string;
-  startsAt: string;
-  endsAt?: string | null;
-  stage?: string | null;
-  note?: string | null;
   tbc?: number;
 }
 
 function selectPlacedShows(db: Db): SelectQueryBuilder<Tables, 'shows', PlacedShow> {
   return db
     .selectFrom('shows')
-    .select(['shows.id', 'shows.date', 'shows.status', 'shows.version', ...dayLabel])
+    .select(['shows.id', 'shows.date', 'shows.timezone', 'shows.status', 'shows.version', ...dayLabel])
     .select((eb) =>
       eb
         .selectFrom('venues')
@@ -61,8 +57,8 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
     start: new Date(entry.startsAt),
     end: entry.endsAt ? new Date(entry.endsAt) : null,
     summary: eventTitle(entry.label, entry.tbc === 1, show.status),
-    location: eventPlace(entry.stage, show),
-    description: entry.note,
+    location: entry.from ?? eventPlace(entry.stage, show),
+    description: eventNotes(entry, show, 12) || null,
     status: statusOf(show, entry),
   };
 }

@@ -9,6 +9,7 @@ import type { ShowRow } from '../../access/shows';
 import { publishToShow } from '../../realtime/publish';
 import { listAssignments } from '../calls/queries';
 import { retimeCalls } from '../calls/retime';
+import { requireNamedMembers } from './audience';
 import { recordRevision } from './history';
 import { endBurst, postTimeChanges } from './posts';
 import { readItems, saveItems, withVersions, type StoredItem } from './rows';
@@ -51,6 +52,7 @@ export async function changeSchedule(
   if (open.show.status === 'cancelled' && !movedFrom) {
     throw invalid(`This ${nounOfDay(open.show)} is cancelled. Reinstate it to change its schedule`);
   }
+  await requireNamedMembers(open, change);
   plan ??= planChange(open.show.id, open.items, change);
   const { added, changes } = plan;
   const items = withVersions(open.items, plan);

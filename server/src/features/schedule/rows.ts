@@ -12,7 +12,14 @@ export type StoredItem = ScheduleItem & { fieldVersions: FieldVersions };
 
 function toItem(row: Tables['scheduleItems']): StoredItem {
   const fieldVersions = JSON.parse(row.fieldVersions) as FieldVersions;
-  return { ...row, locked: row.locked === 1, tbc: row.tbc === 1, fieldVersions };
+  return {
+    ...row,
+    locked: row.locked === 1,
+    tbc: row.tbc === 1,
+    departments: JSON.parse(row.departments) as string[],
+    memberIds: JSON.parse(row.memberIds) as string[],
+    fieldVersions,
+  };
 }
 
 export async function readItems(db: Db, showId: string): Promise<StoredItem[]> {
@@ -49,6 +56,8 @@ export async function saveItems(db: Db, items: StoredItem[]): Promise<void> {
     ...item,
     locked: toFlag(item.locked),
     tbc: toFlag(item.tbc),
+    departments: JSON.stringify(item.departments ?? []),
+    memberIds: JSON.stringify(item.memberIds ?? []),
     fieldVersions: JSON.stringify(item.fieldVersions),
   }));
   await insertAll(db, 'scheduleItems', rows)

@@ -19,10 +19,20 @@ function packedText(rules: ZoneRules): string {
 
 async function comingShowsAffected(tx: Tx, former: ZoneRules): Promise<ShowRow[]> {
   const shows = await lockShows(tx, sql`"overAt" > ${tx.now}`);
-  const affected = [...new Set(shows.map(({ timezone }) => timezone))].filter((zone) =>
+  const arrivals = await tx.db
+    .selectFrom('scheduleItems')
+    .innerJoin('shows', 'shows.id', 'scheduleItems.showId')
+    .select(['shows.id', 'endTimezone as timezone'])
+    .where('overAt', '>', tx.now)
+    .where('endTimezone', 'is not', null)
+    .$narrowType<{ timezone: string }>()
+    .execute();
+  const uses = [...shows, ...arrivals];
+  const changed = [...new Set(uses.map(({ timezone }) => timezone))].filter((zone) =>
     rulesDiffer(former, zoneRules(), zone, Date.parse(tx.now)),
   );
-  return shows.filter(({ timezone }) => affected.includes(timezone));
+  const affected = new Set(uses.filter(({ timezone }) => changed.includes(timezone)).map(({ id }) => id));
+  return shows.filter(({ id }) => affected.has(id));
 }
 
 /** At start-up, brings stored times into line with this release's rules. Of two processes, the first does it. */

@@ -1,6 +1,7 @@
 import { callsMovedBy } from '@crew/core/crew/calls';
+import { endTimezoneBefore } from '@crew/core/schedule/history';
 import { scheduleEnd, shiftedTimes, type Timed } from '@crew/core/schedule/items';
-import type { Revision } from '@crew/core/schedule/schemas';
+import type { Revision, ScheduleItem } from '@crew/core/schedule/schemas';
 import { showOverAt } from '@crew/core/shows/over';
 import { minutesBetween } from '@crew/core/time/instants';
 import { carriedTime } from '@crew/core/time/rule-change';
@@ -13,9 +14,9 @@ import { addDoubts, openTimes } from './checks';
 
 type Carry = (instant: string, zone: string) => string;
 
-function carriedItem<Item extends Timed>(item: Item, zone: string, carry: Carry): Item {
+function carriedItem<Item extends ScheduleItem>(item: Item, zone: string, carry: Carry): Item {
   const startsAt = carry(item.startsAt, zone);
-  const endsAt = item.endsAt && carry(item.endsAt, zone);
+  const endsAt = item.endsAt && carry(item.endsAt, item.endTimezone ?? zone);
   // Around a clock change the end can read earlier than the start; the length is then what is kept.
   const crossed = endsAt !== null && endsAt <= startsAt;
   return {
@@ -26,10 +27,14 @@ function carriedItem<Item extends Timed>(item: Item, zone: string, carry: Carry)
 
 /** The history and "Since you looked" must go on reading as they did. */
 async function carryHistory(db: Db, showId: string, carry: Carry): Promise<void> {
-  const times = <Fields extends Partial<Timed>>(fields: Fields, zone: string): Fields => ({
+  const times = <Fields extends Partial<Timed>>(
+    fields: Fields,
+    zone: string,
+    endZone?: string | null,
+  ): Fields => ({
     ...fields,
     startsAt: fields.startsAt && carry(fields.startsAt, zone),
-    endsAt: fields.endsAt && carry(fields.endsAt, zone),
+    endsAt: fields.endsAt && carry(fields.endsAt, endZone ?? zone),
   });
   const rows = await db.selectFrom('scheduleRevisions').selectAll().where('showId', '=', showId).execute();
   for (const { revision, details } of rows) {
@@ -37,8 +42,8 @@ async function carryHistory(db: Db, showId: string, carry: Carry): Promise<void>
     const { day, movedFrom } = stored;
     const changes = stored.changes.map((change) => ({
       ...times(change, day.timezone),
-      before: times(change.before, (movedFrom ?? day).timezone),
-      after: times(change.after, day.timezone),
+      before: times(change.before, (movedFrom ?? day).timezone, endTimezoneBefore(change)),
+      after: times(change.after, day.timezone, change.endTimezone),
     }));
     await db
       .updateTable('scheduleRevisions')

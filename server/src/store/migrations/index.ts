@@ -19,6 +19,7 @@ import * as writes from './017-writes';
 import * as storedOverlaps from './018-stored-overlaps';
 import * as deletedOrganisations from './019-deleted-organisations';
 import * as days from './020-days';
+import * as journeys from './021-journeys';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -42,4 +43,5 @@ export const migrations: Record<string, Migration> = {
   '018-stored-overlaps': storedOverlaps,
   '019-deleted-organisations': deletedOrganisations,
   '020-days': days,
+  '021-journeys': journeys,
 };

@@ -26,9 +26,12 @@ export interface ShowTables {
     scheduleRevisedAt: string | null;
     scheduleEndsAt: string | null;
   };
-  scheduleItems: Omit<ScheduleItem, 'locked' | 'tbc'> & {
+  scheduleItems: Omit<ScheduleItem, 'locked' | 'tbc' | 'departments' | 'memberIds'> & {
     locked: Flag;
     tbc: Flag;
+    /** JSON: two lists of strings */
+    departments: string;
+    memberIds: string;
     /** JSON: FieldVersions */
     fieldVersions: string;
   };

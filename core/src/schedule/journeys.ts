@@ -1,0 +1,71 @@
+// An item starts in its day's zone. A journey may end in another, so an end is always read through `endDayOf`.
+import { clockTimeOf, resolveClockTime, type ShowDay } from '../time/clock';
+import { formatMinutes, formatShowTime, type HourCycle } from '../time/format';
+import { minutesBetween } from '../time/instants';
+import { zoneAbbreviation, zonesDiffer } from '../time/zones';
+import type { ItemFields } from './schemas';
+
+type Places = Pick<ItemFields, 'from' | 'to'>;
+type ZonedTimes = Pick<ItemFields, 'startsAt' | 'endTimezone'> & { endsAt?: string | null };
+
+const REGIONS = {
+  ET: 'America/New_York',
+  CT: 'America/Chicago',
+  MT: 'America/Denver',
+  PT: 'America/Los_Angeles',
+};
+
+export function isJourney({ from, to }: Places): boolean {
+  return Boolean(from || to);
+}
+
+/** "JFK to ORD", or "" for an item that is no journey. */
+export function formatRoute({ from, to }: Places): string {
+  if (from && to) return `${from} to ${to}`;
+  if (from) return `From ${from}`;
+  return to ? `To ${to}` : '';
+}
+
+/** The day's date, on the clocks at the item's end. */
+export function endDayOf({ endTimezone }: Pick<ItemFields, 'endTimezone'>, day: ShowDay): ShowDay {
+  return { date: day.date, timezone: endTimezone ?? day.timezone };
+}
+
+/** "ET" as a ticket has it, but "MST" for Phoenix in summer and "CDT" for an hour that happens twice. */
+function zoneName(instant: string, day: ShowDay): string {
+  const exact = zoneAbbreviation(instant, day.timezone);
+  if (resolveClockTime(clockTimeOf(instant, day), day).kind === 'repeated') return exact;
+  const region = Object.entries(REGIONS).find(
+    ([, zone]) => zoneAbbreviation(instant, zone) === exact && !zonesDiffer(instant, zone, day.timezone),
+  );
+  return region?.[0] ?? exact;
+}
+
+function formatWithZone(instant: string, day: ShowDay, cycle: HourCycle): string {
+  return `${formatShowTime(instant, day, cycle)} ${zoneName(instant, day)}`;
+}
+
+/** Whether the clocks at its end read otherwise than the day's. */
+export function crossesZones({ endsAt, endTimezone }: ZonedTimes, day: ShowDay): boolean {
+  return Boolean(endsAt && endTimezone && zonesDiffer(endsAt, endTimezone, day.timezone));
+}
+
+/** "10:15 AM", with "ET" after it where the item ends in another zone. */
+export function formatItemStart(item: ZonedTimes, day: ShowDay, cycle: HourCycle): string {
+  return (crossesZones(item, day) ? formatWithZone : formatShowTime)(item.startsAt, day, cycle);
+}
+
+/** "12:32 PM", with "CT" after it in another zone, or "" without an end. */
+export function formatItemEnd(item: ZonedTimes, day: ShowDay, cycle: HourCycle): string {
+  if (!item.endsAt) return '';
+  return (crossesZones(item, day) ? formatWithZone : formatShowTime)(item.endsAt, endDayOf(item, day), cycle);
+}
+
+/** "8:00 AM to 9:00 AM", or for a journey "10:15 AM ET to 12:32 PM CT, 3 h 17 min". */
+export function formatItemTimes(item: ZonedTimes & Places, day: ShowDay, cycle: HourCycle): string {
+  const start = formatItemStart(item, day, cycle);
+  if (!item.endsAt) return start;
+  const range = `${start} to ${formatItemEnd(item, day, cycle)}`;
+  const saysLength = isJourney(item) || crossesZones(item, day);
+  return saysLength ? `${range}, ${formatMinutes(minutesBetween(item.startsAt, item.endsAt))}` : range;
+}
