@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { startApp } from '@/app/start';
-import { startCrashReports } from '@/lib/crash-reports';
-import { webAppHost } from '@/lib/web-app/host';
+import { startCrashReports } from '@/lib/device/crash-reports';
+import { webAppHost } from '@/lib/device/web-app/host';
 
 startCrashReports();
 webAppHost?.start();

@@ -2,7 +2,7 @@
 // so `checkFixes` fails a release bundle in which one found nothing to change.
 const { dirname, join } = require('node:path');
 
-const CONFIGURED_ZOD = require.resolve('./src/lib/zod.ts');
+const CONFIGURED_ZOD = require.resolve('./src/lib/helpers/zod.ts');
 const DATEPICKER_STYLES = 'react-datepicker.css';
 
 /** Each import of `name` gets `use` instead. */

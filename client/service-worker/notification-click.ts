@@ -1,4 +1,4 @@
-import type { Target } from '../src/lib/notifications/types';
+import type { Target } from '../src/lib/device/notifications/types';
 
 declare const self: ServiceWorkerGlobalScope;
 

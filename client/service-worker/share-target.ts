@@ -1,8 +1,8 @@
 import { registerRoute } from 'workbox-routing';
-import { describeBlob } from '@/lib/pickers/picked-file';
-import { ShareInbox } from '@/lib/share-in/inbox';
-import { indexedStorage } from '@/lib/storage/indexed-db';
-import { keptFiles } from '@/lib/uploads/kept-files.web';
+import { describeBlob } from '@/lib/device/pickers/picked-file';
+import { ShareInbox } from '@/lib/device/share-in/inbox';
+import { indexedStorage } from '@/lib/device/storage/indexed-db';
+import { keptFiles } from '@/lib/subjects/uploads/kept-files.web';
 
 const inbox = new ShareInbox(indexedStorage, keptFiles, () => crypto.randomUUID());
 

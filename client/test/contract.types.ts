@@ -1,7 +1,7 @@
 // Compiled by `npm run lint` and never run. It fails if a call marked as wrong compiles.
 import type { StagePlot } from '@crew/core/plots/schemas';
-import { call, fetchAll, fetchText } from '@/lib/api';
-import { askSocket, getSocket, listenTo } from '@/lib/socket';
+import { call, fetchAll, fetchText } from '@/lib/sync/api';
+import { askSocket, getSocket, listenTo } from '@/lib/sync/socket';
 
 const id = 'an-id';
 

@@ -2,8 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
 import { Backdrop } from '@/components/Backdrop';
 import { EmptyState } from '@/components/EmptyState';
-import { reportCrash } from '@/lib/crash-reports';
-import { useWebApp } from '@/lib/web-app/store';
+import { reportCrash } from '@/lib/device/crash-reports';
+import { useWebApp } from '@/lib/device/web-app/store';
 
 function reload(): void {
   // A version that is waiting may hold the fix.

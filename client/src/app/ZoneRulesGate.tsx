@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Backdrop } from '@/components/Backdrop';
 import { EmptyState } from '@/components/EmptyState';
 import { useSession } from '@/lib/session/store';
-import { loadAppRules, useZoneRules } from '@/lib/zone-rules';
+import { loadAppRules, useZoneRules } from '@/lib/sync/zone-rules';
 import { AuthFrame } from './(auth)/components/AuthFrame';
 
 /** Holds back a signed-in person's screens in a browser that has no time zone rules yet. */

@@ -28,7 +28,7 @@ export type WorkspaceParams = {
   Organisations: undefined;
 };
 
-/** The screens on the way in. */
+/** The screens before the workspace. */
 export type AuthParams = {
   SignIn: undefined;
   SignUp: undefined;

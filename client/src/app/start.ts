@@ -1,15 +1,15 @@
 import { getInitialURL } from 'expo-linking';
-import { watchConnection } from '@/lib/connection/watch';
-import { followLinks, pathOf } from '@/lib/links';
-import { restorePreferences } from '@/lib/preferences';
+import { followLinks, pathOf } from '@/lib/device/links';
+import { restorePreferences } from '@/lib/device/preferences';
+import { listenForShares } from '@/lib/device/share-in/listen';
+import { onAccountCleared } from '@/lib/device/storage';
+import { useWebApp } from '@/lib/device/web-app/store';
 import { startSession } from '@/lib/session/lifecycle';
 import { keepAccountConnected } from '@/lib/session/open-account';
 import { tokenStorage } from '@/lib/session/token-storage';
-import { listenForShares } from '@/lib/share-in/listen';
-import { onAccountCleared } from '@/lib/storage';
-import { watchUnsent } from '@/lib/unsent';
-import { clearKeptFiles } from '@/lib/uploads/clearing';
-import { useWebApp } from '@/lib/web-app/store';
+import { clearKeptFiles } from '@/lib/subjects/uploads/clearing';
+import { watchConnection } from '@/lib/sync/connection/watch';
+import { watchUnsent } from '@/lib/sync/unsent';
 import { loadDeferred, onDeferredLoaded } from './deferred/store';
 import { routeAt } from './navigation/linking';
 

@@ -3,11 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { startApp } from '@/app/start';
-import { useArrival } from '@/lib/links';
-import { hideToast } from '@/lib/overlays';
+import { useArrival } from '@/lib/device/links';
+import { hideToast } from '@/lib/helpers/overlays';
 import { setServerUrl } from '@/lib/session/server-address';
 import { setToken } from '@/lib/session/store';
-import { getSocket } from '@/lib/socket';
+import { getSocket } from '@/lib/sync/socket';
 import { Person } from '../../../server/test/support/person';
 import { device } from './device';
 

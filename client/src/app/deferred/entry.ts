@@ -1,7 +1,7 @@
 // Metro loads up front whatever two lazy chunks share, so all that can wait sits behind this one entry.
-export { clearDownloads } from '@/lib/files/downloads';
+export { clearDownloads } from '@/lib/subjects/files/downloads';
 export { connectAccount } from '@/lib/session/connected';
-export { stopSending } from '@/lib/uploads/sending';
+export { stopSending } from '@/lib/subjects/uploads/sending';
 export { AgendaPage } from '../(workspace)/agenda/page';
 export { Background } from '../(workspace)/background/Background';
 export { InboxPage } from '../(workspace)/inbox/page';

@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/QueryState/Loading';
 import { Screen } from '@/components/Screen';
-import { useOnline } from '@/lib/connection';
+import { useOnline } from '@/lib/sync/connection';
 import { useDeferred } from './store';
 import type { DeferredEntry, DeferredScreen } from './types';
 

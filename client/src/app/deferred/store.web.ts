@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { useOnline } from '@/lib/connection';
+import { useOnline } from '@/lib/sync/connection';
 import type { DeferredEntry, DeferredState } from './types';
 
 /** Long enough for the first screen to be drawn and to have asked for its data. */

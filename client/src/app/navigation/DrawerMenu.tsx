@@ -13,11 +13,11 @@ import { Logo } from '@/components/Logo';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { menuAction } from '@/lib/leave-guard';
+import { menuAction } from '@/lib/helpers/leave-guard';
+import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import { useIsManager } from '@/lib/session';
-import { useSteadyCallback } from '@/lib/steady-callback';
-import { useUnreadCount } from '@/lib/talkback/unread';
-import { isOutstanding, useUnsentCount } from '@/lib/unsent';
+import { useUnreadCount } from '@/lib/subjects/talkback/unread';
+import { isOutstanding, useUnsentCount } from '@/lib/sync/unsent';
 import { ROUTES, routeNamesFor, type RouteName } from '../routes';
 import { OrganisationSwitcher } from './OrganisationSwitcher';
 

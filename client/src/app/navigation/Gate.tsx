@@ -4,15 +4,15 @@ import { useEffect, type ReactElement } from 'react';
 import { Backdrop } from '@/components/Backdrop';
 import { Button } from '@/components/Button';
 import { QueryState } from '@/components/QueryState';
-import { startCrashReports } from '@/lib/crash-reports';
-import { useInterruption } from '@/lib/leave-guard/interrupted';
-import { useArrival } from '@/lib/links';
+import { startCrashReports } from '@/lib/device/crash-reports';
+import { useArrival } from '@/lib/device/links';
+import { useInterruption } from '@/lib/helpers/leave-guard/interrupted';
 import { meQuery, useInstallation } from '@/lib/session/account';
+import { useSignInCode } from '@/lib/session/sign-in-code';
 import { askToSignOut } from '@/lib/session/sign-out';
 import { scopeOf, useSession } from '@/lib/session/store';
-import { useSignInCode } from '@/lib/sign-in-code';
 import { AuthFrame } from '../(auth)/components/AuthFrame';
-import { stepFor, WayIn } from './WayIn';
+import { stepFor, AuthScreens } from './AuthScreens';
 import { Workspace } from './Workspace';
 
 /** Chooses between signing in and the workspace. Nothing mounted outlives its account and organisation. */
@@ -45,5 +45,5 @@ function Scope(): ReactElement {
     );
   }
   const step = me ? stepFor(me, invited, offersPassword) : 'sign-in';
-  return step ? <WayIn step={step} /> : <Workspace />;
+  return step ? <AuthScreens step={step} /> : <Workspace />;
 }

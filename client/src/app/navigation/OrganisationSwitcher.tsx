@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
 import { useColors } from '@/constants/theme';
-import { showFailure } from '@/lib/overlays';
+import { showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
 import { switchOrganisation } from '@/lib/session/organisations';
 

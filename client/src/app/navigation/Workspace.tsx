@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AfterPaint } from '@/components/AfterPaint';
 import { useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useArrival } from '@/lib/links';
+import { useArrival } from '@/lib/device/links';
 import { useIsManager } from '@/lib/session';
 import { DeferredBackground } from '../deferred';
 import type { WorkspaceParams } from '../params';

@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
-import { APP_LINK_PREFIX } from '@/lib/links';
+import { APP_LINK_PREFIX } from '@/lib/device/links';
 import type { WorkspaceParams } from '../params';
 import { ROUTES, type RouteName } from '../routes';
 

@@ -3,7 +3,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 import { PickerBox } from '@/components/Field/PickerBox';
-import { useSteadyCallback } from '@/lib/steady-callback';
+import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import { fromPickerDate, toPickerDate } from './device-date';
 import type { DateInputProps } from './types';
 

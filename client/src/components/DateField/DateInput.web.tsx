@@ -11,7 +11,7 @@ import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import './calendar.css';
-import { useToday } from '@/lib/today';
+import { useToday } from '@/lib/helpers/now';
 import { fromPickerDate, toPickerDate } from './device-date';
 import { readTypedDate } from './typed-date';
 import type { DateInputProps } from './types';

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { useOverlays } from '@/lib/overlays';
+import { useOverlays } from '@/lib/helpers/overlays';
 
 /** The browser's Back, which is also Android's in the installed app, closes what is on top instead of its screen. */
 export function useBrowserBack(layer: string, onDismiss: () => void): void {

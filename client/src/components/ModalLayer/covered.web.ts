@@ -1,4 +1,4 @@
-import { useOverlays } from '@/lib/overlays';
+import { useOverlays } from '@/lib/helpers/overlays';
 
 /** react-native-web leaves a modal that another covers open to screen readers, and without its role. */
 export function useCoveredProps(layer: string): object {

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { OverlayHost } from '@/components/OverlayHost';
 import { WHOLE_WINDOW } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { addLayer, type Dismiss } from '@/lib/overlays';
+import { addLayer, type Dismiss } from '@/lib/helpers/overlays';
 import { useBrowserBack } from './browser-back';
 import { useCoveredProps } from './covered';
 import { rememberFocus } from './return-focus';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from '@/components/Field';
 import { Input, type InputProps } from '@/components/Input';
-import { useTypedText } from '@/lib/leave-guard/interrupted';
+import { useTypedText } from '@/lib/helpers/leave-guard/interrupted';
 
 type Props<Values extends FieldValues, Parsed> = FieldProps<Values, Parsed> & Omit<InputProps, 'style'>;
 

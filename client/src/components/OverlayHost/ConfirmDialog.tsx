@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { maxWidth, radius, space, WHOLE_WINDOW } from '@/constants/layout';
-import type { Question } from '@/lib/overlays';
+import type { Question } from '@/lib/helpers/overlays';
 
 const MARGINS = 2 * space.xl;
 

@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Label } from '@/components/Label';
 import { maxWidth, radius, space, target } from '@/constants/layout';
-import { hideToast, type Toast } from '@/lib/overlays';
+import { hideToast, type Toast } from '@/lib/helpers/overlays';
 
 // Clears the two rows at the foot of a screen, so that a thumb aimed at a quick reply never lands on Undo.
 const LIFT = 136;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOverlays } from '@/lib/overlays';
+import { useOverlays } from '@/lib/helpers/overlays';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ToastBar } from './ToastBar';
 

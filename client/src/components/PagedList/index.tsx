@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
-import { itemsOf } from '@/lib/api';
+import { itemsOf } from '@/lib/sync/api';
 import { loadMore, NextPage } from './NextPage';
 
 interface Props<Item> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Field } from '@/components/Field';
 import { Input } from '@/components/Input';
-import { useTypedText } from '@/lib/leave-guard/interrupted';
+import { useTypedText } from '@/lib/helpers/leave-guard/interrupted';
 
 interface Props {
   label: string;

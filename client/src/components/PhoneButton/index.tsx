@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
-import { showFailure } from '@/lib/overlays';
+import { showFailure } from '@/lib/helpers/overlays';
 
 export function PhoneButton({ name, phone }: { name: string; phone: string }): ReactElement {
   const call = (): Promise<unknown> => openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(showFailure);

@@ -2,9 +2,9 @@ import { isTemporary, Refusal } from '@crew/core/refusal';
 import { useQueryClient, type FetchStatus } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { useOnline } from '@/lib/connection';
-import { useInterruption } from '@/lib/leave-guard/interrupted';
+import { useInterruption } from '@/lib/helpers/leave-guard/interrupted';
 import { useSession } from '@/lib/session/store';
+import { useOnline } from '@/lib/sync/connection';
 import { Gone, type Thing } from './Gone';
 import { Loading } from './Loading';
 

@@ -5,10 +5,10 @@ import { ActionMenu } from '@/components/ActionMenu';
 import { Avatar } from '@/components/Avatar';
 import { Touchable } from '@/components/Touchable';
 import { radius, target } from '@/constants/layout';
-import { menuAction } from '@/lib/leave-guard';
+import { useWebApp } from '@/lib/device/web-app/store';
+import { menuAction } from '@/lib/helpers/leave-guard';
 import { useMe } from '@/lib/session';
 import { askToSignOut } from '@/lib/session/sign-out';
-import { useWebApp } from '@/lib/web-app/store';
 
 export function AccountMenu(): ReactElement {
   const { user } = useMe();

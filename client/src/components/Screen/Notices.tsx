@@ -4,11 +4,11 @@ import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { useConnection, useOnline } from '@/lib/connection';
-import { useNow } from '@/lib/now';
-import { useHourCycle } from '@/lib/preferences';
-import { isOutstanding, needsAttention, useUnsentCount } from '@/lib/unsent';
-import { useWebApp } from '@/lib/web-app/store';
+import { useHourCycle } from '@/lib/device/preferences';
+import { useWebApp } from '@/lib/device/web-app/store';
+import { useNow } from '@/lib/helpers/now';
+import { useConnection, useOnline } from '@/lib/sync/connection';
+import { isOutstanding, needsAttention, useUnsentCount } from '@/lib/sync/unsent';
 
 /** What is true of the whole app: that it is offline, that something is unsent, or that a new version is waiting. */
 export function Notices(): ReactElement | null {

@@ -8,7 +8,7 @@ import { Logo } from '@/components/Logo';
 import { radius, space, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
-import { useUnreadCount } from '@/lib/talkback/unread';
+import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 import { AccountMenu } from './AccountMenu';
 
 export interface TopBarProps {

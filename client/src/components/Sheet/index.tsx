@@ -10,8 +10,8 @@ import { ModalLayer } from '@/components/ModalLayer';
 import { Row } from '@/components/Row';
 import { maxWidth, radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useUnsavedChanges } from '@/lib/leave-guard';
-import { askToConfirm, askToDiscard, type Question } from '@/lib/overlays';
+import { useUnsavedChanges } from '@/lib/helpers/leave-guard';
+import { askToConfirm, askToDiscard, type Question } from '@/lib/helpers/overlays';
 import { revealFocusedField } from './reveal-field';
 
 const TALLEST = 0.92;

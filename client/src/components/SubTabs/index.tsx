@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { filled, outlined } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
-import { useSteadyCallback } from '@/lib/steady-callback';
+import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 
 const SMALL_PHONE = 375;
 const MOST_WITHIN_GUTTERS = 5;

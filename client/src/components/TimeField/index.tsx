@@ -15,7 +15,7 @@ import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { useTypedText } from '@/lib/leave-guard/interrupted';
+import { useTypedText } from '@/lib/helpers/leave-guard/interrupted';
 import { DaySwitch } from './DaySwitch';
 import { TimeChoices } from './TimeChoices';
 import { TimePicker } from './TimePicker';

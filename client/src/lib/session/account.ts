@@ -6,10 +6,10 @@ import type {
   SignUpInput,
 } from '@crew/core/accounts/schemas';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { call } from '@/lib/api';
-import type { InputOf } from '@/lib/api.types';
-import { queryClient } from '@/lib/queries';
-import { declareQuery } from '@/lib/queries/declaration';
+import { call } from '@/lib/sync/api';
+import type { InputOf } from '@/lib/sync/api.types';
+import { queryClient } from '@/lib/sync/queries';
+import { declareQuery } from '@/lib/sync/queries/declaration';
 import { useServerAddress } from './server-address';
 import { setToken } from './store';
 

@@ -1,7 +1,7 @@
-import { keepFetchingAhead } from '@/lib/fetch-ahead';
-import { openOutbox } from '@/lib/outbox';
-import { OUTBOX_KINDS } from '@/lib/outbox/kinds';
-import { openSocket } from '@/lib/socket';
+import { keepFetchingAhead } from '@/lib/sync/fetch-ahead';
+import { openOutbox } from '@/lib/sync/outbox';
+import { OUTBOX_KINDS } from '@/lib/sync/outbox/kinds';
+import { openSocket } from '@/lib/sync/socket';
 
 /** The part of the open account that the first screen does without. Only `open-account.ts` calls it. */
 export function connectAccount(): () => void {

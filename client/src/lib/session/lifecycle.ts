@@ -1,7 +1,7 @@
 import { SESSION_DAYS, type Me } from '@crew/core/accounts/schemas';
 import { DAY_MS } from '@crew/core/time/dates';
-import { queryClient } from '@/lib/queries';
-import { deviceStorage } from '@/lib/storage/device';
+import { deviceStorage } from '@/lib/device/storage/device';
+import { queryClient } from '@/lib/sync/queries';
 import { meQuery, renewToken } from './account';
 import { dropOrganisation, openAccount, resumeOrganisation } from './open-account';
 import { forgetLostOrganisations } from './organisations';

@@ -1,9 +1,9 @@
 import type { Me } from '@crew/core/accounts/schemas';
-import { followLastSync } from '@/lib/connection/last-sync';
-import { queryClient } from '@/lib/queries';
-import { openDeviceCopy, type DeviceCopy } from '@/lib/queries/device-copy';
-import { accountScope, accountStorage, clearOrganisationData } from '@/lib/storage';
-import { readPlaces } from '@/lib/unsent/places';
+import { accountScope, accountStorage, clearOrganisationData } from '@/lib/device/storage';
+import { followLastSync } from '@/lib/sync/connection';
+import { queryClient } from '@/lib/sync/queries';
+import { openDeviceCopy, type DeviceCopy } from '@/lib/sync/queries/device-copy';
+import { readPlaces } from '@/lib/sync/unsent/places';
 import { isInOrganisation } from '.';
 import { meQuery } from './account';
 import { useSession } from './store';

@@ -1,11 +1,11 @@
 import type { OrganisationInput } from '@crew/core/members/schemas';
 import type { Me } from '@crew/core/accounts/schemas';
-import { NoAnswer } from '@/lib/answer';
-import { call } from '@/lib/api';
-import { isOnline } from '@/lib/connection';
-import { mayLeave } from '@/lib/leave-guard';
-import { hasSavedCopy } from '@/lib/queries/device-copy';
-import { clearOrganisationData, storageOf, storedScopes } from '@/lib/storage';
+import { clearOrganisationData, storageOf, storedScopes } from '@/lib/device/storage';
+import { mayLeave } from '@/lib/helpers/leave-guard';
+import { NoAnswer } from '@/lib/sync/answer';
+import { call } from '@/lib/sync/api';
+import { isOnline } from '@/lib/sync/connection';
+import { hasSavedCopy } from '@/lib/sync/queries/device-copy';
 import { adoptToken, refreshMe, renewToken } from './account';
 import { openWithoutToken, scopeOf, useSession } from './store';
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { deviceStorage } from '@/lib/storage/device';
+import { deviceStorage } from '@/lib/device/storage/device';
 import { HOME_SERVER } from './home-server';
 
 const KEY = 'server-address';

@@ -1,10 +1,10 @@
 import { counted } from '@crew/core/counted';
-import { call } from '@/lib/api';
-import { isOnline } from '@/lib/connection';
-import { mayLeave } from '@/lib/leave-guard';
-import { askToConfirm } from '@/lib/overlays';
-import { clearAccountData } from '@/lib/storage';
-import { readUnsent } from '@/lib/unsent/stored';
+import { clearAccountData } from '@/lib/device/storage';
+import { mayLeave } from '@/lib/helpers/leave-guard';
+import { askToConfirm } from '@/lib/helpers/overlays';
+import { call } from '@/lib/sync/api';
+import { isOnline } from '@/lib/sync/connection';
+import { readUnsent } from '@/lib/sync/unsent/stored';
 import { setToken, useSession } from './store';
 
 const BRIEFLY = { timeout: 3_000 };

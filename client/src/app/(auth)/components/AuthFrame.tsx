@@ -5,7 +5,7 @@ import { Label } from '@/components/Label';
 import { Logo } from '@/components/Logo';
 import { maxWidth, space } from '@/constants/layout';
 
-/** The frame of the screens on the way in: the logo over one narrow column. */
+/** The frame of the screens before the workspace: the logo over one narrow column. */
 export function AuthFrame({ children }: { children?: ReactNode }): ReactElement {
   return (
     <Backdrop>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { PasswordField } from '@/components/accounts/PasswordField';
 import { FormButtons } from '@/components/FormButtons';
-import { PasswordField } from '@/components/PasswordField';
 import { TextField } from '@/components/TextField';
 
 interface Props {

@@ -2,9 +2,9 @@ import { isTemporary } from '@crew/core/refusal';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { describeInvite, useInvitePreview } from '@/lib/invites';
-import { appInviteLink, useArrival } from '@/lib/links';
+import { appInviteLink, useArrival } from '@/lib/device/links';
 import { ASKS_FOR_SERVER, serverUrl } from '@/lib/session/server-address';
+import { describeInvite, useInvitePreview } from '@/lib/subjects/invites';
 
 /** Tells someone who came by an invite link whose it is, and that it is being kept for them. */
 export function InviteNotice(): ReactElement | null {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readInviteLink, setInviteCode } from '@/lib/links';
+import { readInviteLink, setInviteCode } from '@/lib/device/links';
 import { setServerUrl } from '@/lib/session/server-address';
 
 const ADDRESS = /^(https?:\/\/)?([\w.-]+|\[[\da-f:]+\])(:\d+)?(?=\/|$)/i;

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
+import { useSubmit } from '@/lib/helpers/forms';
 import { saveProfile } from '@/lib/session/account';
-import { endPasswordOffer } from '@/lib/sign-in-code';
+import { endPasswordOffer } from '@/lib/session/sign-in-code';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';
 

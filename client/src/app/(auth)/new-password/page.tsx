@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { PasswordForm } from '@/components/accounts/PasswordForm';
 import { Button } from '@/components/Button';
-import { PasswordForm } from '@/components/PasswordForm';
 import { Section } from '@/components/Section';
+import { endPasswordOffer } from '@/lib/session/sign-in-code';
 import { useSession } from '@/lib/session/store';
-import { endPasswordOffer } from '@/lib/sign-in-code';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';
 

@@ -8,17 +8,17 @@ import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { messageOf } from '@/lib/overlays';
+import { useSubmit } from '@/lib/helpers/forms';
+import { messageOf } from '@/lib/helpers/overlays';
 import { signIn } from '@/lib/session/account';
 import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
+import { endPasswordOffer, requestCode, restoreCodeRequest, useSignInCode } from '@/lib/session/sign-in-code';
 import { useSession } from '@/lib/session/store';
-import { endPasswordOffer, requestCode, restoreCodeRequest, useSignInCode } from '@/lib/sign-in-code';
 import { AuthFrame } from '../components/AuthFrame';
 import { CredentialFields } from '../components/CredentialFields';
 import { adoptServer, SERVER_INPUT, serverField } from '../components/fields';
 import { InviteNotice } from '../components/InviteNotice';
-import { OtherWayIn } from '../components/OtherWayIn';
+import { AuthLink } from '../components/AuthLink';
 import { CodeForm } from './components/CodeForm';
 
 const schema = passwordSignInInput.extend({ server: serverField });
@@ -83,7 +83,7 @@ export function SignInPage(): ReactElement {
           onPress={askForCode}
         />
       </Section>
-      <OtherWayIn question="New here?" label="Create an account" screen="SignUp" />
+      <AuthLink question="New here?" label="Create an account" screen="SignUp" />
     </AuthFrame>
   );
 }

@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
+import { useSubmit } from '@/lib/helpers/forms';
 import { signUp } from '@/lib/session/account';
 import { ASKS_FOR_SERVER, useServerAddress } from '@/lib/session/server-address';
 import { AuthFrame } from '../components/AuthFrame';
 import { CredentialFields } from '../components/CredentialFields';
 import { adoptServer, SERVER_INPUT, serverField } from '../components/fields';
 import { InviteNotice } from '../components/InviteNotice';
-import { OtherWayIn } from '../components/OtherWayIn';
+import { AuthLink } from '../components/AuthLink';
 
 const schema = signUpInput.extend({ server: serverField });
 
@@ -47,7 +47,7 @@ export function SignUpPage(): ReactElement {
           <CredentialFields autoComplete="new-password" submitLabel="Sign up" onSubmit={submit} />
         </FormProvider>
       </Section>
-      <OtherWayIn question="Have an account?" label="Sign in" screen="SignIn" />
+      <AuthLink question="Have an account?" label="Sign in" screen="SignIn" />
     </AuthFrame>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { DeleteAccount } from '@/components/accounts/DeleteAccount';
+import { OrganisationChoices } from '@/components/accounts/OrganisationChoices';
+import { Memberships } from '@/components/accounts/OrganisationChoices/Memberships';
 import { Banner } from '@/components/Banner';
-import { DeleteAccount } from '@/components/DeleteAccount';
-import { OrganisationChoices } from '@/components/OrganisationChoices';
-import { Memberships } from '@/components/OrganisationChoices/Memberships';
 import { Section } from '@/components/Section';
-import { useArrival } from '@/lib/links';
+import { useArrival } from '@/lib/device/links';
 import { useSession } from '@/lib/session/store';
-import { useUnsentCount } from '@/lib/unsent';
+import { useUnsentCount } from '@/lib/sync/unsent';
 import { DeferredLeftBehind } from '../../deferred';
 import { AuthFrame } from '../components/AuthFrame';
 import { SignedInAs } from '../components/SignedInAs';

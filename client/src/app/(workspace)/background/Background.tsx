@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { useUnreadCount } from '@/lib/talkback/unread';
-import { webAppHost } from '@/lib/web-app/host';
-import { setIconBadge } from '@/lib/web-app/icon-badge';
+import { webAppHost } from '@/lib/device/web-app/host';
+import { setIconBadge } from '@/lib/device/web-app/icon-badge';
+import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 import { CalendarBackground } from './CalendarBackground';
 import { FilesBackground } from './FilesBackground';
 import { TalkbackBackground } from './TalkbackBackground';

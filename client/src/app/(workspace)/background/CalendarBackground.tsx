@@ -1,10 +1,10 @@
 import { Refusal } from '@crew/core/refusal';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { linksQuery, updateEvents } from '@/lib/calendar/events';
-import { showToast } from '@/lib/overlays';
-import { scheduleQuery } from '@/lib/schedule/queries';
-import { useShow } from '@/lib/shows';
+import { linksQuery, updateEvents } from '@/lib/device/calendar/events';
+import { showToast } from '@/lib/helpers/overlays';
+import { scheduleQuery } from '@/lib/subjects/schedule/queries';
+import { useShow } from '@/lib/subjects/shows';
 
 /** Watches each show that has an item in the device's calendar, and moves the event when the item moves. */
 export function CalendarBackground(): ReactElement {

@@ -1,10 +1,10 @@
 import type { Changed } from '@crew/core/changes';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { dropErasedDownloads, showsWithDownloads } from '@/lib/files/downloads';
-import { showFailure } from '@/lib/overlays';
-import { readShared, useShareIn } from '@/lib/share-in';
-import { getSocket } from '@/lib/socket';
+import { readShared, useShareIn } from '@/lib/device/share-in';
+import { showFailure } from '@/lib/helpers/overlays';
+import { dropErasedDownloads, showsWithDownloads } from '@/lib/subjects/files/downloads';
+import { getSocket } from '@/lib/sync/socket';
 
 function dropErasedFrom(showIds: string[]): void {
   // Reconnecting tries again.

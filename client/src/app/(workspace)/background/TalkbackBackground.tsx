@@ -5,15 +5,15 @@ import type { Notification } from '@crew/core/talkback/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
-import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/lib/notifications';
-import { notifier } from '@/lib/notifications/notifier';
-import type { Target } from '@/lib/notifications/types';
-import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/overlays';
-import { getSocket, listenTo } from '@/lib/socket';
-import { keepInboxCopy } from '@/lib/talkback/queries';
-import { keptMessage, refreshThread } from '@/lib/talkback/threads';
-import { refreshInbox } from '@/lib/talkback/unread';
-import { dismissLostShows, forgetIfDeleted, forgetMessages } from '@/lib/talkback/withdrawal';
+import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/lib/device/notifications';
+import { notifier } from '@/lib/device/notifications/notifier';
+import type { Target } from '@/lib/device/notifications/types';
+import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/helpers/overlays';
+import { keepInboxCopy } from '@/lib/subjects/talkback/queries';
+import { keptMessage, refreshThread } from '@/lib/subjects/talkback/threads';
+import { refreshInbox } from '@/lib/subjects/talkback/unread';
+import { dismissLostShows, forgetIfDeleted, forgetMessages } from '@/lib/subjects/talkback/withdrawal';
+import { getSocket, listenTo } from '@/lib/sync/socket';
 
 const REFRESH_EVERY_MS = 2_000;
 

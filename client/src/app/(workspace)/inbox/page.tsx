@@ -8,16 +8,16 @@ import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { inputBox } from '@/components/Input';
 import { Label } from '@/components/Label';
-import { MessageCard } from '@/components/MessageCard';
-import { NotificationPrompt } from '@/components/NotificationPrompt';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { MessageCard } from '@/components/talkback/MessageCard';
+import { NotificationPrompt } from '@/components/talkback/NotificationPrompt';
 import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { messageQueue } from '@/lib/talkback/outgoing';
-import { inboxQuery } from '@/lib/talkback/queries';
-import { refreshInbox } from '@/lib/talkback/unread';
+import { messageQueue } from '@/lib/subjects/talkback/outgoing';
+import { inboxQuery } from '@/lib/subjects/talkback/queries';
+import { refreshInbox } from '@/lib/subjects/talkback/unread';
 import { Owed } from './components/Owed';
 
 export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { OrganisationChoices } from '@/components/OrganisationChoices';
+import { OrganisationChoices } from '@/components/accounts/OrganisationChoices';
 import { Screen } from '@/components/Screen';
 
 export function OrganisationsPage(): ReactElement {

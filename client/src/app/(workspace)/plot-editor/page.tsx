@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { plotQuery } from '@/lib/plots';
 import { useIsManager } from '@/lib/session';
+import { plotQuery } from '@/lib/subjects/plots';
 import { PlotEditor } from './components/PlotEditor';
 import { PlotViewer } from './components/PlotViewer';
 

@@ -1,6 +1,6 @@
 import type { Member } from '@crew/core/members/schemas';
 import type { BadgeProps } from '@/components/Badge';
-import { hasExpired } from '@/lib/roster';
+import { hasExpired } from '@/lib/subjects/roster';
 
 export function standingOf(member: Member): BadgeProps {
   if (member.status === 'active') return { label: 'Active', status: 'green' };

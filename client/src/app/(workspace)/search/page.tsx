@@ -5,13 +5,13 @@ import { useDebounce } from 'use-debounce';
 import type { ScreenProps } from '@/app/params';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { MessageCard } from '@/components/MessageCard';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
-import { useOnline } from '@/lib/connection';
-import { showQuery } from '@/lib/shows';
-import { searchQuery } from '@/lib/talkback/queries';
+import { MessageCard } from '@/components/talkback/MessageCard';
+import { showQuery } from '@/lib/subjects/shows';
+import { searchQuery } from '@/lib/subjects/talkback/queries';
+import { useOnline } from '@/lib/sync/connection';
 import { Matches } from './components/Matches';
 
 const TYPING_MS = 250;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { DeleteAccount } from '@/components/accounts/DeleteAccount';
+import { PasswordForm } from '@/components/accounts/PasswordForm';
 import { Button } from '@/components/Button';
-import { DeleteAccount } from '@/components/DeleteAccount';
-import { PasswordForm } from '@/components/PasswordForm';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { showFailure } from '@/lib/overlays';
-import { pickDocuments } from '@/lib/pickers';
-import { receiveShare, useShareIn } from '@/lib/share-in';
+import { pickDocuments } from '@/lib/device/pickers';
+import { receiveShare, useShareIn } from '@/lib/device/share-in';
+import { showFailure } from '@/lib/helpers/overlays';
 import { ShareSheet } from './components/ShareSheet';
 
 async function chooseFiles(): Promise<void> {

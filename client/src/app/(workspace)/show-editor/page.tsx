@@ -12,16 +12,16 @@ import { Card } from '@/components/Card';
 import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
+import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
 import { Screen } from '@/components/Screen';
-import { useSettling } from '@/components/SettleSheet/use-settling';
-import { ShowFields, useShowForm } from '@/components/ShowFields';
+import { ShowFields, useShowForm } from '@/components/shows/ShowFields';
 import { space } from '@/constants/layout';
-import { useSubmit } from '@/lib/forms';
-import { useLeaveGuard } from '@/lib/leave-guard';
-import { createShow, editShow, SHOW_STATUSES, showQuery } from '@/lib/shows';
-import { useToday } from '@/lib/today';
-import { toursQuery } from '@/lib/tours';
-import { venueQuery } from '@/lib/venues';
+import { useSubmit } from '@/lib/helpers/forms';
+import { useLeaveGuard } from '@/lib/helpers/leave-guard';
+import { useToday } from '@/lib/helpers/now';
+import { createShow, editShow, SHOW_STATUSES, showQuery } from '@/lib/subjects/shows';
+import { toursQuery } from '@/lib/subjects/tours';
+import { venueQuery } from '@/lib/subjects/venues';
 
 type Navigation = ScreenProps<'NewShow' | 'EditShow'>['navigation'];
 

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ScreenProps, ShowTab } from '@/app/params';
-import { afterPaint } from '@/lib/after-paint';
+import { afterPaint } from '@/lib/helpers/after-paint';
 
 type Props = ScreenProps<'Show'>;
 

@@ -4,8 +4,8 @@ import { startOfDay } from '@crew/core/time/clock';
 import { minutesBetween } from '@crew/core/time/instants';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { itemsOf } from '@/lib/api';
-import { showListQuery } from '@/lib/shows';
+import { showListQuery } from '@/lib/subjects/shows';
+import { itemsOf } from '@/lib/sync/api';
 
 const SOON_MINUTES = 12 * 60;
 

@@ -1,8 +1,8 @@
 import { Badge } from '@/components/Badge';
 import { Label } from '@/components/Label';
 import type { Column } from '@/components/StackingTable';
-import { useHourCycle } from '@/lib/preferences';
-import type { HoursRow } from '@/lib/timesheets/waiting';
+import { useHourCycle } from '@/lib/device/preferences';
+import type { HoursRow } from '@/lib/subjects/timesheets/waiting';
 import { describeBreak, describeHours, describeShow, describeSpan, STATE_BADGES } from './wording';
 
 export function useHoursColumns(): Column<HoursRow>[] {

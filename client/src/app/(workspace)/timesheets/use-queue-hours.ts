@@ -10,12 +10,12 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { disputesOf, type Comparison } from '@/components/ConflictSheet/disputes';
 import { useConflictChoice } from '@/components/ConflictSheet/use-conflict-choice';
-import { itemsOf } from '@/lib/api';
-import { newId } from '@/lib/ids';
-import { useHourCycle } from '@/lib/preferences';
-import { timeEntriesQuery } from '@/lib/timesheets/queries';
-import { editedFields, hoursQueue } from '@/lib/timesheets/queue';
-import { isAbout, type HoursRow, type WaitingHours } from '@/lib/timesheets/waiting';
+import { useHourCycle } from '@/lib/device/preferences';
+import { newId } from '@/lib/helpers/ids';
+import { timeEntriesQuery } from '@/lib/subjects/timesheets/queries';
+import { editedFields, hoursQueue } from '@/lib/subjects/timesheets/queue';
+import { isAbout, type HoursRow, type WaitingHours } from '@/lib/subjects/timesheets/waiting';
+import { itemsOf } from '@/lib/sync/api';
 import { describeShow } from './wording';
 
 const FIELDS = fieldsOf(ENTRY_FIELDS);

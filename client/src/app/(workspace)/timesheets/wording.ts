@@ -2,7 +2,7 @@ import { formatDay } from '@crew/core/time/dates';
 import { formatShowTime, formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import type { WorkedDay } from '@crew/core/timesheets/schemas';
 import type { Status } from '@/constants/colors';
-import type { HoursRow } from '@/lib/timesheets/waiting';
+import type { HoursRow } from '@/lib/subjects/timesheets/waiting';
 
 export const STATE_BADGES: Record<HoursRow['state'], { label: string; status: Status }> = {
   sending: { label: 'sending', status: 'grey' },

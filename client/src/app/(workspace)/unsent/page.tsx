@@ -5,12 +5,12 @@ import { Banner } from '@/components/Banner';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { useHeldRows } from '@/lib/held-rows';
-import { showFailure } from '@/lib/overlays';
+import { isForSchedule } from '@/lib/device/storage/keys';
+import { useHeldRows } from '@/lib/helpers/held-rows';
+import { showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
 import { switchOrganisation } from '@/lib/session/organisations';
-import { isForSchedule } from '@/lib/storage/keys';
-import { refreshUnsent, useUnsent } from '@/lib/unsent';
+import { refreshUnsent, useUnsent } from '@/lib/sync/unsent';
 import { UnsentCard } from './components/UnsentCard';
 import type { Description } from './kinds';
 

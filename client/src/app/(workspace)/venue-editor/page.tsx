@@ -9,13 +9,13 @@ import { Card } from '@/components/Card';
 import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { QueryState } from '@/components/QueryState';
+import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
 import { Screen } from '@/components/Screen';
-import { useSettling } from '@/components/SettleSheet/use-settling';
-import { useVenueForm, VenueFields } from '@/components/VenueFields';
+import { useVenueForm, VenueFields } from '@/components/venues/VenueFields';
 import { space } from '@/constants/layout';
-import { useSubmit } from '@/lib/forms';
-import { useLeaveGuard } from '@/lib/leave-guard';
-import { createVenue, editVenue, venueQuery } from '@/lib/venues';
+import { useSubmit } from '@/lib/helpers/forms';
+import { useLeaveGuard } from '@/lib/helpers/leave-guard';
+import { createVenue, editVenue, venueQuery } from '@/lib/subjects/venues';
 
 export function VenueEditorPage({ route }: ScreenProps<'NewVenue'> | ScreenProps<'EditVenue'>): ReactElement {
   const venueId = route.params?.venueId;

@@ -7,12 +7,12 @@ import type { ScreenProps } from '@/app/params';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { IconButton } from '@/components/IconButton';
-import { LastTimeHere } from '@/components/LastTimeHere';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { LastTimeHere } from '@/components/venues/LastTimeHere';
 import { space } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
-import { venueQuery } from '@/lib/venues';
+import { venueQuery } from '@/lib/subjects/venues';
 
 export function VenuePage({ route, navigation }: ScreenProps<'Venue'>): ReactElement {
   const { venueId } = route.params;

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
 import { space, useBreakpoints } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
-import { useVenueSearch } from '@/lib/venues';
+import { useVenueSearch } from '@/lib/subjects/venues';
 
 export function VenuesPage({ navigation }: ScreenProps<'Venues'>): ReactElement {
   const [typed, setTyped] = useState('');

@@ -5,8 +5,8 @@ import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { Screen } from '@/components/Screen';
-import { useHeldRows } from '@/lib/held-rows';
-import { answerZoneCheck, zoneChecksQuery } from '@/lib/zone-checks';
+import { useHeldRows } from '@/lib/helpers/held-rows';
+import { answerZoneCheck, zoneChecksQuery } from '@/lib/subjects/zone-checks';
 import { CheckCard, type Answer } from './components/CheckCard';
 
 export function ZoneCheckPage(): ReactElement {

@@ -2,15 +2,15 @@ import { CODE_MINUTES, codeSignInInput } from '@crew/core/accounts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { CodeField } from '@/components/accounts/CodeField';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { CodeField } from '@/components/CodeField';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
-import { useSubmit } from '@/lib/forms';
-import { showFailure, showToast } from '@/lib/overlays';
+import { useSubmit } from '@/lib/helpers/forms';
+import { showFailure, showToast } from '@/lib/helpers/overlays';
 import { useInstallation } from '@/lib/session/account';
-import { forgetCodeRequest, requestCode, signInByCode } from '@/lib/sign-in-code';
+import { forgetCodeRequest, requestCode, signInByCode } from '@/lib/session/sign-in-code';
 
 export function CodeForm({ email }: { email: string }): ReactElement {
   const installation = useInstallation();

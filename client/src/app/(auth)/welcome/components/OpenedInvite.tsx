@@ -8,11 +8,11 @@ import { Fact } from '@/components/Fact';
 import { QueryState } from '@/components/QueryState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { acceptInvite, joinedWith, useInvitePreview } from '@/lib/invites';
-import { setInviteCode } from '@/lib/links';
-import { showFailure } from '@/lib/overlays';
+import { setInviteCode } from '@/lib/device/links';
+import { showFailure } from '@/lib/helpers/overlays';
 import { switchOrganisation } from '@/lib/session/organisations';
 import { useSession } from '@/lib/session/store';
+import { acceptInvite, joinedWith, useInvitePreview } from '@/lib/subjects/invites';
 
 const putAside = (): void => setInviteCode(undefined);
 

@@ -4,7 +4,7 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { statusColors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { SHOW_STATUSES } from '@/lib/shows';
+import { SHOW_STATUSES } from '@/lib/subjects/shows';
 
 const LEGEND = [...Object.values(SHOW_STATUSES), { label: 'Travel or day off', status: 'amber' as const }];
 

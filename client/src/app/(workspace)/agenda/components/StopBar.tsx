@@ -7,7 +7,7 @@ import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
 import { statusColors, type Status } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
-import { SHOW_STATUSES } from '@/lib/shows';
+import { SHOW_STATUSES } from '@/lib/subjects/shows';
 
 function lookOf(stop: Stop): { title: string; detail: string | null; status: Status; label?: string } {
   if ('day' in stop) return { title: TOUR_DAY_NAMES[stop.day.kind], detail: stop.day.city, status: 'amber' };

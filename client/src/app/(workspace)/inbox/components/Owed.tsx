@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
-import { MessageCard } from '@/components/MessageCard';
-import { confirmationQueue } from '@/lib/talkback/outgoing';
-import { owedQuery } from '@/lib/talkback/queries';
+import { MessageCard } from '@/components/talkback/MessageCard';
+import { confirmationQueue } from '@/lib/subjects/talkback/outgoing';
+import { owedQuery } from '@/lib/subjects/talkback/queries';
 
 const SHOWN_AT_FIRST = 3;
 

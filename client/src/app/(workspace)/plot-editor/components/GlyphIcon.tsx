@@ -2,7 +2,7 @@ import { SHAPES } from '@crew/core/plots/geometry';
 import type { ShapeType } from '@crew/core/plots/schemas';
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
-import { Glyph } from '@/components/PlotDrawing/Glyph';
+import { Glyph } from '@/components/plots/PlotDrawing/Glyph';
 
 const SIZE = 32;
 

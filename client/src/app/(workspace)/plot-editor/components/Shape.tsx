@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Label } from '@/components/Label';
-import { Glyph } from '@/components/PlotDrawing/Glyph';
+import { Glyph } from '@/components/plots/PlotDrawing/Glyph';
 import { useColors } from '@/constants/theme';
 
 // In canvas units.

@@ -9,13 +9,14 @@ import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/ChoiceField';
 import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
-import { InviteCode } from '@/components/InviteCode';
 import { Label } from '@/components/Label';
+import { InviteCode } from '@/components/roster/InviteCode';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { askToConfirm, showFailure, type Question } from '@/lib/overlays';
+import { useSubmit } from '@/lib/helpers/forms';
+import { askToConfirm, showFailure, type Question } from '@/lib/helpers/overlays';
+import { useMe } from '@/lib/session';
 import {
   editMember,
   GRANTED_ROLES,
@@ -24,8 +25,7 @@ import {
   inviteAgain,
   removeMember,
   rosterQuery,
-} from '@/lib/roster';
-import { useMe } from '@/lib/session';
+} from '@/lib/subjects/roster';
 import { standingOf } from '../standing';
 
 interface Props {

@@ -3,12 +3,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { CodeField } from '@/components/accounts/CodeField';
 import { Button } from '@/components/Button';
-import { CodeField } from '@/components/CodeField';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
-import { useSubmit } from '@/lib/forms';
-import { showFailure, showToast } from '@/lib/overlays';
+import { useSubmit } from '@/lib/helpers/forms';
+import { showFailure, showToast } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
 import { mailCode, proveAddress, refreshMe } from '@/lib/session/account';
 

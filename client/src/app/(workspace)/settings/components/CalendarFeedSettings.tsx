@@ -8,9 +8,9 @@ import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { endFeed, feedQuery, replaceFeed } from '@/lib/calendar/feed';
-import { copyText } from '@/lib/clipboard';
-import { askToConfirm, showFailure } from '@/lib/overlays';
+import { copyText } from '@/lib/device/clipboard';
+import { askToConfirm, showFailure } from '@/lib/helpers/overlays';
+import { endFeed, feedQuery, replaceFeed } from '@/lib/subjects/calendar-feed';
 
 const STOPS_UPDATING = 'Calendars that use the present address will stop updating.';
 

@@ -7,8 +7,8 @@ import { FormButtons } from '@/components/FormButtons';
 import { Label } from '@/components/Label';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { showToast } from '@/lib/overlays';
+import { useSubmit } from '@/lib/helpers/forms';
+import { showToast } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
 import { deleteOrganisation } from '@/lib/session/organisations';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ChipRow, type Choice } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Section } from '@/components/Section';
-import { setPreferences, usePreferences, type Preferences } from '@/lib/preferences';
+import { setPreferences, usePreferences, type Preferences } from '@/lib/device/preferences';
 
 const CLOCKS: Choice<Preferences['clock']>[] = [
   { value: '12h', label: '12 hour · 7:30 PM' },

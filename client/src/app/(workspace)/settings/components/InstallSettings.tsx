@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { useWebApp, type Installability } from '@/lib/web-app/store';
+import { useWebApp, type Installability } from '@/lib/device/web-app/store';
 
 export function InstallSettings(): ReactElement | null {
   const { installability, startsOffline, storageProtected } = useWebApp();

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { NotificationPrompt } from '@/components/NotificationPrompt';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchField';
-import { NOTIFICATION_TOGGLES, usePermission } from '@/lib/notifications';
-import { showFailure } from '@/lib/overlays';
-import { setPreferences, usePreferences } from '@/lib/preferences';
+import { NotificationPrompt } from '@/components/talkback/NotificationPrompt';
+import { NOTIFICATION_TOGGLES, usePermission } from '@/lib/device/notifications';
+import { setPreferences, usePreferences } from '@/lib/device/preferences';
+import { showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
 import { saveProfile, useInstallation } from '@/lib/session/account';
 

@@ -7,9 +7,9 @@ import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { useLeaveGuard } from '@/lib/leave-guard';
-import { showToast } from '@/lib/overlays';
+import { useSubmit } from '@/lib/helpers/forms';
+import { useLeaveGuard } from '@/lib/helpers/leave-guard';
+import { showToast } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
 import { saveProfile } from '@/lib/session/account';
 

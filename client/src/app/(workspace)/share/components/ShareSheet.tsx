@@ -6,17 +6,17 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { FileLine } from '@/components/FileLine';
+import { FileLine } from '@/components/files/FileLine';
 import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
-import { itemsOf } from '@/lib/api';
-import { showFailure, type Question } from '@/lib/overlays';
-import { dropShared, readShared, shareInbox } from '@/lib/share-in';
-import type { SharedFile } from '@/lib/share-in/inbox';
-import { showListQuery } from '@/lib/shows';
-import { queueUpload } from '@/lib/uploads';
+import { dropShared, readShared, shareInbox } from '@/lib/device/share-in';
+import type { SharedFile } from '@/lib/device/share-in/inbox';
+import { showFailure, type Question } from '@/lib/helpers/overlays';
+import { showListQuery } from '@/lib/subjects/shows';
+import { queueUpload } from '@/lib/subjects/uploads';
+import { itemsOf } from '@/lib/sync/api';
 import { ShowOption } from './ShowOption';
 
 const LISTS = [

@@ -8,7 +8,7 @@ import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { SHOW_STATUSES } from '@/lib/shows';
+import { SHOW_STATUSES } from '@/lib/subjects/shows';
 
 interface Props {
   show: Show;

@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { CheckRow } from '@/components/CheckRow';
 import { FormSheet } from '@/components/FormSheet';
-import { useSettling } from '@/components/SettleSheet/use-settling';
-import { ShowFields, useShowForm } from '@/components/ShowFields';
-import { useSubmit } from '@/lib/forms';
-import { duplicateShow } from '@/lib/shows';
+import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
+import { ShowFields, useShowForm } from '@/components/shows/ShowFields';
+import { useSubmit } from '@/lib/helpers/forms';
+import { duplicateShow } from '@/lib/subjects/shows';
 
 export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();

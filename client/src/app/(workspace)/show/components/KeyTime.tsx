@@ -3,7 +3,7 @@ import { formatExactTime } from '@crew/core/time/exact-time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Label } from '@/components/Label';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 
 /** The time that leads a row: large figures, then a small "AM +1". A column of them lines up. */
 export function KeyTime({ instant, day }: { instant: string; day: ShowDay }): ReactElement {

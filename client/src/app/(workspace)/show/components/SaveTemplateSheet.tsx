@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { showToast } from '@/lib/overlays';
-import { saveTemplate } from '@/lib/templates';
+import { useSubmit } from '@/lib/helpers/forms';
+import { showToast } from '@/lib/helpers/overlays';
+import { saveTemplate } from '@/lib/subjects/templates';
 
 export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const form = useForm<TemplateInput>({

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
-import { useThreadMenu } from '@/components/ThreadView/use-thread-menu';
-import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/overlays';
+import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
+import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/helpers/overlays';
 import { useIsManager } from '@/lib/session';
-import { deleteShow, editShow, setFollowing } from '@/lib/shows';
+import { deleteShow, editShow, setFollowing } from '@/lib/subjects/shows';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SaveTemplateSheet } from './SaveTemplateSheet';
 

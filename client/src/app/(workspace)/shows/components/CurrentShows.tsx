@@ -3,7 +3,7 @@ import { daysBetween } from '@crew/core/time/dates';
 import { dateIn } from '@crew/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { NowNextCard } from '@/components/NowNextCard';
+import { NowNextCard } from '@/components/schedule/NowNextCard';
 
 /** Tonight's show and tomorrow's call, without pushing the list off a phone. */
 const CARD_LIMIT = 2;

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
-import { toursQuery } from '@/lib/tours';
+import { toursQuery } from '@/lib/subjects/tours';
 
 export function TourHeading({ group, today }: { group: ShowGroup; today: string }): ReactElement {
   const navigation = useNavigation();

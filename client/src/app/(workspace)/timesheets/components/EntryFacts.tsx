@@ -1,8 +1,8 @@
 import type { TimeEntry } from '@crew/core/timesheets/schemas';
 import type { ReactElement } from 'react';
 import { Fact } from '@/components/Fact';
-import { useHourCycle } from '@/lib/preferences';
-import { savedRow } from '@/lib/timesheets/waiting';
+import { useHourCycle } from '@/lib/device/preferences';
+import { savedRow } from '@/lib/subjects/timesheets/waiting';
 import { describeBreak, describeHours, describeShow, describeSpan } from '../wording';
 
 export function EntryFacts({ entry }: { entry: TimeEntry }): ReactElement {

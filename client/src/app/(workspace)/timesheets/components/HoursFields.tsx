@@ -9,7 +9,7 @@ import { NumberField } from '@/components/NumberField';
 import { PickField } from '@/components/PickField';
 import { TextField } from '@/components/TextField';
 import { TimeField } from '@/components/TimeField';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 
 const TIMES = [
   { name: 'start', label: 'Start', hint: 'Such as 8a or 10:00' },

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
+import { useSubmit } from '@/lib/helpers/forms';
 import { EntryFacts } from './EntryFacts';
 
 // The API takes a rejection without one, but a person cannot act on that.

@@ -11,8 +11,8 @@ import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
 import { TableHeader, TableRow, type Column } from '@/components/StackingTable';
 import { space } from '@/constants/layout';
-import { timeTotalsQuery } from '@/lib/timesheets/queries';
-import { useToday } from '@/lib/today';
+import { useToday } from '@/lib/helpers/now';
+import { timeTotalsQuery } from '@/lib/subjects/timesheets/queries';
 import { describeHours } from '../wording';
 
 const PERIODS = [

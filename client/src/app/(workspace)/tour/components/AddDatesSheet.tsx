@@ -9,13 +9,13 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
-import { NewVenueSheet } from '@/components/NewVenueSheet';
 import { PasteField } from '@/components/PasteField';
 import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
-import { SHOW_STATUSES } from '@/lib/shows';
-import { addTourDates } from '@/lib/tours';
-import { allVenuesQuery } from '@/lib/venues';
+import { NewVenueSheet } from '@/components/venues/NewVenueSheet';
+import { SHOW_STATUSES } from '@/lib/subjects/shows';
+import { addTourDates } from '@/lib/subjects/tours';
+import { allVenuesQuery } from '@/lib/subjects/venues';
 import { RoutingPreview } from './RoutingPreview';
 
 const EXAMPLE = 'Mar 12 Harbour Hall\nMar 13 The Foundry, Detroit\nMar 14 Travel to Toronto\nMar 15 Day off';

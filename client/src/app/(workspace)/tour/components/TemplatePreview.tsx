@@ -12,7 +12,7 @@ import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 
 type Line = { show: Show } & ({ preview: Preview } | { removal: Removal });
 

@@ -2,10 +2,10 @@ import type { Tour } from '@crew/core/tours/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { MenuButton } from '@/components/ActionMenu';
-import { TourDaySheet } from '@/components/TourDaySheet';
-import { TourSheet } from '@/components/TourSheet';
-import { askToDelete, showFailure } from '@/lib/overlays';
-import { deleteTour } from '@/lib/tours';
+import { TourDaySheet } from '@/components/tours/TourDaySheet';
+import { TourSheet } from '@/components/tours/TourSheet';
+import { askToDelete, showFailure } from '@/lib/helpers/overlays';
+import { deleteTour } from '@/lib/subjects/tours';
 
 interface Props {
   tour: Tour;

@@ -6,11 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
-import { useSettling } from '@/components/SettleSheet/use-settling';
+import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
+import { TemplateChoice } from '@/components/schedule/TemplateChoice';
 import { Sheet } from '@/components/Sheet';
-import { TemplateChoice } from '@/components/TemplateChoice';
-import { showToast } from '@/lib/overlays';
-import { applyTemplate, previewTemplate } from '@/lib/templates';
+import { showToast } from '@/lib/helpers/overlays';
+import { applyTemplate, previewTemplate } from '@/lib/subjects/templates';
 import { ShowChoice, upcomingIds } from './ShowChoice';
 import { TemplatePreview } from './TemplatePreview';
 

@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { space } from '@/constants/layout';
-import { askToDelete, showFailure } from '@/lib/overlays';
-import { deleteTemplate } from '@/lib/templates';
+import { askToDelete, showFailure } from '@/lib/helpers/overlays';
+import { deleteTemplate } from '@/lib/subjects/templates';
 
 export function TemplateCard({ template: { id, name, itemCount } }: { template: Template }): ReactElement {
   async function remove(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Label } from '@/components/Label';
-import { useUnsent } from '@/lib/unsent';
+import { useUnsent } from '@/lib/sync/unsent';
 import { UnsentCard } from './UnsentCard';
 
 /** For someone with no organisation open: what they had not sent to one that they were removed from. */

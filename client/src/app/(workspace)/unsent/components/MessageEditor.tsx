@@ -8,9 +8,9 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/FormSheet';
 import { SwitchField } from '@/components/SwitchField';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { newId } from '@/lib/ids';
-import { messageQueue } from '@/lib/talkback/outgoing';
+import { useSubmit } from '@/lib/helpers/forms';
+import { newId } from '@/lib/helpers/ids';
+import { messageQueue } from '@/lib/subjects/talkback/outgoing';
 
 const correction = z.object({
   body: messageInput.options[0].shape.body,

@@ -15,8 +15,8 @@ import { CheckRow } from '@/components/CheckRow';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { useOnline } from '@/lib/connection';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
+import { useOnline } from '@/lib/sync/connection';
 
 export type Answer =
   { state: 'saving' } | ({ state: 'saved' } & CheckedTimes) | { state: 'failed'; error: string };

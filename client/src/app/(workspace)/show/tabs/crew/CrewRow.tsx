@@ -14,7 +14,7 @@ import { Row } from '@/components/Row';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import type { Status } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 import { KeyTime } from '../../components/KeyTime';
 
 interface Props {

@@ -4,7 +4,7 @@ import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
 import { RecyclingList } from '@/components/RecyclingList';
 import { SearchBox } from '@/components/SearchBox';
-import { memberHint, searchMembers } from '@/lib/roster';
+import { memberHint, searchMembers } from '@/lib/subjects/roster';
 
 interface Props {
   people: Member[];

@@ -11,12 +11,12 @@ import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
-import { useOnline } from '@/lib/connection';
-import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/crew';
-import { scheduleQuery } from '@/lib/schedule/queries';
 import { useIsManager, useMe } from '@/lib/session';
+import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/subjects/crew';
+import { scheduleQuery } from '@/lib/subjects/schedule/queries';
+import { useOnline } from '@/lib/sync/connection';
 import { AssignSheet } from './AssignSheet';
-import { CallSheet } from './CallSheet';
+import { EditCallSheet } from './EditCallSheet';
 import { CrewRow } from './CrewRow';
 
 export function CrewTab({ show }: ShowTabProps): ReactElement {
@@ -88,7 +88,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
         <AssignSheet show={show} items={items} crew={crew} onClose={close} />
       )}
       {!scheduleLoading && typeof sheet === 'object' && (
-        <CallSheet show={show} items={items} assignment={sheet} onClose={close} />
+        <EditCallSheet show={show} items={items} assignment={sheet} onClose={close} />
       )}
     </View>
   );

@@ -2,9 +2,9 @@ import { mayDeleteFile } from '@crew/core/files/rights';
 import type { FileAsset } from '@crew/core/files/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { deleteFile } from '@/lib/files';
-import { askToDelete, showFailure } from '@/lib/overlays';
+import { askToDelete, showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
+import { deleteFile } from '@/lib/subjects/files';
 
 /** Nothing for someone who may not delete the file. */
 export function DeleteButton({ file }: { file: FileAsset }): ReactElement | null {

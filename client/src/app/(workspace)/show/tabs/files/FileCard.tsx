@@ -6,15 +6,15 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FileLine } from '@/components/FileLine';
+import { FileLine } from '@/components/files/FileLine';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { showFailure } from '@/lib/overlays';
-import { pickDocuments } from '@/lib/pickers';
+import { pickDocuments } from '@/lib/device/pickers';
+import { showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
-import { queueUpload } from '@/lib/uploads';
+import { queueUpload } from '@/lib/subjects/uploads';
 import { DeleteButton } from './DeleteButton';
 
 /** For an upload whose bytes this device does not hold. The new one takes the failed one's place. */

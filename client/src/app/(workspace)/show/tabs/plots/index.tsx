@@ -14,13 +14,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
-import { PlotThumbnail } from '@/components/PlotDrawing/PlotThumbnail';
-import { PlotTitleSheet } from '@/components/PlotTitleSheet';
+import { PlotThumbnail } from '@/components/plots/PlotDrawing/PlotThumbnail';
+import { PlotTitleSheet } from '@/components/plots/PlotTitleSheet';
 import { space } from '@/constants/layout';
-import { keptTogether } from '@/lib/kept-together';
-import { createPlot, plotsQuery } from '@/lib/plots';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
+import { nonBreaking } from '@/lib/helpers/non-breaking';
 import { useIsManager } from '@/lib/session';
+import { createPlot, plotsQuery } from '@/lib/subjects/plots';
 
 export function PlotsTab({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation();
@@ -49,7 +49,7 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
               </Label>
               <Label variant="meta">{counted(plot.items.length, 'shape')}</Label>
               <Label variant="meta">
-                Saved {keptTogether(formatDayAndTime(plot.updatedAt, show.timezone, cycle))}
+                Saved {nonBreaking(formatDayAndTime(plot.updatedAt, show.timezone, cycle))}
               </Label>
             </View>
             <Icon name="chevron-right" color="muted" />

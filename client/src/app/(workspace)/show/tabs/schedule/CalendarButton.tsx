@@ -5,8 +5,8 @@ import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useCalendarEntry } from '@/lib/calendar/entry';
-import { showFailure, showToast } from '@/lib/overlays';
+import { useCalendarEntry } from '@/lib/device/calendar/entry';
+import { showFailure, showToast } from '@/lib/helpers/overlays';
 
 export function CalendarButton({ show, item }: { show: Show; item: ScheduleItem }): ReactElement {
   const { state, add } = useCalendarEntry(show, item);

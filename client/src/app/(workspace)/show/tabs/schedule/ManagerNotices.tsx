@@ -6,12 +6,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
-import { ZoneCheckNotice } from '@/components/ZoneCheckNotice';
-import { useOnline } from '@/lib/connection';
-import { crewQuery } from '@/lib/crew';
-import { showFailure } from '@/lib/overlays';
-import { sortByTime } from '@/lib/schedule/edits';
-import { scheduleViewsQuery } from '@/lib/schedule/queries';
+import { ZoneCheckNotice } from '@/components/shows/ZoneCheckNotice';
+import { showFailure } from '@/lib/helpers/overlays';
+import { crewQuery } from '@/lib/subjects/crew';
+import { sortByTime } from '@/lib/subjects/schedule/edits';
+import { scheduleViewsQuery } from '@/lib/subjects/schedule/queries';
+import { useOnline } from '@/lib/sync/connection';
 
 interface Props {
   show: Show;

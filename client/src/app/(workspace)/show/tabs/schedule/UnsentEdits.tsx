@@ -8,9 +8,9 @@ import { useDebounce } from 'use-debounce';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
-import { newId } from '@/lib/ids';
-import { askToDiscardUnsent, showFailure } from '@/lib/overlays';
-import { scheduleQueue, type QueuedEdit } from '@/lib/schedule/queue';
+import { newId } from '@/lib/helpers/ids';
+import { askToDiscardUnsent, showFailure } from '@/lib/helpers/overlays';
+import { scheduleQueue, type QueuedEdit } from '@/lib/subjects/schedule/queue';
 
 /** Most edits are saved sooner, and are never mentioned. */
 const SLOW_MS = 2_000;

@@ -5,11 +5,11 @@ import { formatShowTime } from '@crew/core/time/format';
 import { addMinutes } from '@crew/core/time/instants';
 import { useEffect, useMemo, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { newId } from '@/lib/ids';
-import { showFailure } from '@/lib/overlays';
-import { useHourCycle } from '@/lib/preferences';
-import { adoptUnsavedLines, queueEdit, scheduleQueue, type QueuedEdit } from '@/lib/schedule/queue';
-import { useSteadyCallback } from '@/lib/steady-callback';
+import { useHourCycle } from '@/lib/device/preferences';
+import { newId } from '@/lib/helpers/ids';
+import { showFailure } from '@/lib/helpers/overlays';
+import { useSteadyCallback } from '@/lib/helpers/steady-callback';
+import { adoptUnsavedLines, queueEdit, scheduleQueue, type QueuedEdit } from '@/lib/subjects/schedule/queue';
 
 const BURST_ENDS_MS = 900;
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
-import { useSubmit } from '@/lib/forms';
-import { addVenueNote } from '@/lib/venues';
+import { useSubmit } from '@/lib/helpers/forms';
+import { addVenueNote } from '@/lib/subjects/venues';
 
 interface Props {
   showId: string;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { LastTimeHere } from '@/components/LastTimeHere';
 import { Row } from '@/components/Row';
+import { LastTimeHere } from '@/components/venues/LastTimeHere';
 import { space } from '@/constants/layout';
 import { NoteSheet } from './NoteSheet';
 

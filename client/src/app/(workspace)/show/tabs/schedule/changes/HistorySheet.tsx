@@ -12,8 +12,8 @@ import { PagedList } from '@/components/PagedList';
 import { Sheet } from '@/components/Sheet';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useHourCycle } from '@/lib/preferences';
-import { scheduleHistoryQuery } from '@/lib/schedule/queries';
+import { useHourCycle } from '@/lib/device/preferences';
+import { scheduleHistoryQuery } from '@/lib/subjects/schedule/queries';
 
 function withIds(data: InfiniteData<Page<Revision>>): InfiniteData<Page<Revision & { id: string }>> {
   const pages = data.pages.map((page) => ({

@@ -14,9 +14,9 @@ import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { space, target } from '@/constants/layout';
-import { keptTogether } from '@/lib/kept-together';
-import { useHourCycle } from '@/lib/preferences';
-import { scheduleViewsQuery } from '@/lib/schedule/queries';
+import { useHourCycle } from '@/lib/device/preferences';
+import { nonBreaking } from '@/lib/helpers/non-breaking';
+import { scheduleViewsQuery } from '@/lib/subjects/schedule/queries';
 
 export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const query = useQuery(scheduleViewsQuery(show.id));
@@ -34,7 +34,7 @@ export function ViewsSheet({ show, onClose }: { show: Show; onClose: () => void 
           </Row>
           <Label variant="meta">
             {seenAt
-              ? `Last looked ${keptTogether(formatDayAndTime(seenAt, show.timezone, cycle))}`
+              ? `Last looked ${nonBreaking(formatDayAndTime(seenAt, show.timezone, cycle))}`
               : 'Has never looked'}
           </Label>
         </View>

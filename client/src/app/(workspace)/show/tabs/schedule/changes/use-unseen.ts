@@ -3,11 +3,11 @@ import { describeUnseen } from '@crew/core/schedule/unseen';
 import type { Show } from '@crew/core/shows/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useOnline } from '@/lib/connection';
-import { useInFront } from '@/lib/in-front';
-import { useHourCycle } from '@/lib/preferences';
-import { markSeen } from '@/lib/schedule/edits';
-import { unseenChangesQuery } from '@/lib/schedule/queries';
+import { useHourCycle } from '@/lib/device/preferences';
+import { useInFront } from '@/lib/helpers/in-front';
+import { markSeen } from '@/lib/subjects/schedule/edits';
+import { unseenChangesQuery } from '@/lib/subjects/schedule/queries';
+import { useOnline } from '@/lib/sync/connection';
 
 const NO_CHANGES: NetChange[] = [];
 

@@ -5,9 +5,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
-import { useSubmit } from '@/lib/forms';
-import { useHourCycle } from '@/lib/preferences';
-import { addItem } from '@/lib/schedule/edits';
+import { useHourCycle } from '@/lib/device/preferences';
+import { useSubmit } from '@/lib/helpers/forms';
+import { addItem } from '@/lib/subjects/schedule/edits';
 import { itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 

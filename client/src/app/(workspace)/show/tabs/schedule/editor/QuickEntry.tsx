@@ -19,11 +19,11 @@ import { DaySwitch } from '@/components/TimeField/DaySwitch';
 import { TimeChoices } from '@/components/TimeField/TimeChoices';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { newId } from '@/lib/ids';
-import { messageOf } from '@/lib/overlays';
-import { useHourCycle } from '@/lib/preferences';
-import { myself, queueEdit } from '@/lib/schedule/queue';
-import { useDraft } from '@/lib/talkback/drafts';
+import { useHourCycle } from '@/lib/device/preferences';
+import { newId } from '@/lib/helpers/ids';
+import { messageOf } from '@/lib/helpers/overlays';
+import { myself, queueEdit } from '@/lib/subjects/schedule/queue';
+import { useDraft } from '@/lib/subjects/talkback/drafts';
 import type { ItemValues } from './item-form';
 
 interface Props {

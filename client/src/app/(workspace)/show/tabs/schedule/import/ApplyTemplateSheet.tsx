@@ -3,10 +3,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Loading } from '@/components/QueryState/Loading';
+import { TemplateChoice } from '@/components/schedule/TemplateChoice';
 import { Sheet } from '@/components/Sheet';
-import { TemplateChoice } from '@/components/TemplateChoice';
-import { scheduleQuery } from '@/lib/schedule/queries';
-import { fetchTemplate } from '@/lib/templates';
+import { scheduleQuery } from '@/lib/subjects/schedule/queries';
+import { fetchTemplate } from '@/lib/subjects/templates';
 import { RowsReview } from './RowsReview';
 
 /** Applies a template to one show, through the same preview as an import. */

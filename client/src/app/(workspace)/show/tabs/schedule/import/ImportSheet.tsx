@@ -6,10 +6,10 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PasteField } from '@/components/PasteField';
 import { Sheet } from '@/components/Sheet';
-import { previewSheet, type SheetSource } from '@/lib/imports';
-import { showFailure } from '@/lib/overlays';
-import { pickDocuments } from '@/lib/pickers';
-import { scheduleQuery } from '@/lib/schedule/queries';
+import { pickDocuments } from '@/lib/device/pickers';
+import { showFailure } from '@/lib/helpers/overlays';
+import { scheduleQuery } from '@/lib/subjects/schedule/queries';
+import { previewSheet, type SheetSource } from '@/lib/subjects/schedule-files';
 import { RowsReview } from './RowsReview';
 
 const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';

@@ -10,7 +10,7 @@ import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
 import { space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 
 const BADGES: Record<RowOutcome['kind'], BadgeProps> = {
   add: { label: 'New', status: 'green' },

@@ -8,8 +8,8 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { TimeField } from '@/components/TimeField';
-import { useSubmit } from '@/lib/forms';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
+import { useSubmit } from '@/lib/helpers/forms';
 
 const wording = dayRow.pick({ label: true, stage: true, note: true });
 

@@ -14,13 +14,13 @@ import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { Label } from '@/components/Label';
 import { RecyclingList } from '@/components/RecyclingList';
-import { useSettling } from '@/components/SettleSheet/use-settling';
+import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
-import { crewQuery } from '@/lib/crew';
-import { importRows } from '@/lib/imports';
-import { askToDiscard, showToast } from '@/lib/overlays';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
+import { askToDiscard, showToast } from '@/lib/helpers/overlays';
+import { crewQuery } from '@/lib/subjects/crew';
+import { importRows } from '@/lib/subjects/schedule-files';
 import { ReviewRow } from './ReviewRow';
 import { RowSheet } from './RowSheet';
 

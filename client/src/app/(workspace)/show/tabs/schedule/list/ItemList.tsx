@@ -4,8 +4,8 @@ import { useEffect, useLayoutEffect, useRef, useState, useTransition, type React
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
-import { usePainted } from '@/lib/after-paint';
-import { useSteadyCallback } from '@/lib/steady-callback';
+import { usePainted } from '@/lib/helpers/after-paint';
+import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import { DragContext, StepContext, type StepItem } from './drag/DragHandle';
 import { HeldRow } from './drag/HeldRow';
 import { RowDrag } from './drag/row-drag';

@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { radius, space, target } from '@/constants/layout';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 import { KeyTime } from '../../../components/KeyTime';
 import { DragHandle } from './drag/DragHandle';
 import { MARK_STATUS, type ScheduleRow } from './rows';

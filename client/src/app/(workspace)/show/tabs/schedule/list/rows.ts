@@ -9,7 +9,7 @@ import { formatCountdown, type HourCycle } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn } from '@crew/core/time/zones';
 import type { Status } from '@/constants/colors';
-import { keptTogether } from '@/lib/kept-together';
+import { nonBreaking } from '@/lib/helpers/non-breaking';
 
 type Mark = 'Now' | 'Moved' | 'New' | 'Changed';
 
@@ -49,7 +49,7 @@ interface Circumstances {
 
 export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstances): ScheduleRow[] {
   const { show, myCall, now, cycle } = circumstances;
-  const timeOf = (instant: string): string => keptTogether(formatExactTime(instant, show, cycle));
+  const timeOf = (instant: string): string => nonBreaking(formatExactTime(instant, show, cycle));
   const running = nowAndNext(show.status === 'cancelled' ? [] : items, now);
   const [underWay, next] = [new Set(running.now), new Set(running.next)];
   const changes = new Map(circumstances.changes.map((change) => [change.itemId, change]));

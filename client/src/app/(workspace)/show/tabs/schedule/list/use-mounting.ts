@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { space, target } from '@/constants/layout';
-import { afterPaint } from '@/lib/after-paint';
+import { afterPaint } from '@/lib/helpers/after-paint';
 
 const SHORTEST_ROW = target.glove + space.md;
 /** The least that the bar, the tabs and the buttons take of the window's height. */

@@ -8,7 +8,7 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { useHourCycle } from '@/lib/preferences';
+import { useHourCycle } from '@/lib/device/preferences';
 
 const ROWS_SHOWN = 60;
 

@@ -1,8 +1,8 @@
 import { isTemporary } from '@crew/core/refusal';
 import type { Shift } from '@crew/core/schedule/schemas';
 import { useState } from 'react';
-import { messageOf, showToast } from '@/lib/overlays';
-import { undoPush } from '@/lib/schedule/edits';
+import { messageOf, showToast } from '@/lib/helpers/overlays';
+import { undoPush } from '@/lib/subjects/schedule/edits';
 
 interface Undo {
   /** Says what was pushed, with an Undo beside it. */

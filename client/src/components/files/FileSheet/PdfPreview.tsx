@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import PdfRendererView from 'react-native-pdf-renderer';
+import { QueryState } from '@/components/QueryState';
+import { useColors } from '@/constants/theme';
+import type { ShowFile } from '@/lib/subjects/files';
+import { downloadFile } from '@/lib/subjects/files/downloads';
+import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
+import { Unreadable } from './Unreadable';
+
+export function PdfPreview({ file }: { file: ShowFile }): ReactElement {
+  const colors = useColors();
+  const [broken, setBroken] = useState(false);
+  const copy = useQuery({
+    ...declareQuery(['file-copy', file.id], TRANSIENT),
+    queryFn: () => downloadFile(file),
+    gcTime: 0,
+  });
+  if (broken) return <Unreadable />;
+  return (
+    <QueryState query={copy}>
+      {(uri) => (
+        <PdfRendererView
+          source={uri}
+          onError={() => setBroken(true)}
+          style={[styles.pages, { backgroundColor: colors.inset }]}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ pages: { flex: 1 } });

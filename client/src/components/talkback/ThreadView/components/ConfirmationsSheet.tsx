@@ -1,0 +1,127 @@
+import { excerpt, groupConfirmations } from '@crew/core/talkback/rules';
+import type { Confirmation, Contact, Message } from '@crew/core/talkback/schemas';
+import { formatDayAndTime } from '@crew/core/time/format';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Label } from '@/components/Label';
+import { PhoneButton } from '@/components/PhoneButton';
+import { QueryState } from '@/components/QueryState';
+import { RecyclingList } from '@/components/RecyclingList';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { space, target } from '@/constants/layout';
+import { useHourCycle } from '@/lib/device/preferences';
+import { useMe } from '@/lib/session';
+import { confirmationsQuery, lastNudge, type NudgeOutcome } from '@/lib/subjects/talkback/queries';
+import { useThreadTools } from '../context';
+
+interface Props {
+  message: Message;
+  nudging: UseMutationResult<void, Error, Message>;
+  onClose: () => void;
+}
+
+/** Those who have not heard come first, under their headings. */
+function rowsOf(all: Confirmation[]): (string | Confirmation)[] {
+  const { notSeen, read, confirmed } = groupConfirmations(all);
+  return Object.entries({ 'Not seen': notSeen, Read: read, Confirmed: confirmed }).flatMap(
+    ([name, people]) => [`${name} · ${people.length}`, ...people],
+  );
+}
+
+/** For a PM: who has confirmed an announcement, who has only read it, and who has not seen it. */
+export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactElement {
+  const { description, readOnly, nudge } = useThreadTools();
+  const { member } = useMe();
+  const query = useQuery(confirmationsQuery(description.showId, message.id));
+  const outcome = lastNudge(description.showId, message);
+  const owing = (query.data ?? []).filter((one) => !one.confirmedAt && one.memberId !== member.id).length;
+  const nudgeButton = (
+    <Button
+      grow
+      icon="bell"
+      label={`Nudge ${owing}`}
+      loading={nudging.isPending}
+      onPress={() => nudge(message)}
+    />
+  );
+
+  return (
+    <Sheet fill title="Confirmations" onClose={onClose} footer={owing > 0 && !readOnly && nudgeButton}>
+      <Label numberOfLines={2}>{excerpt(message)}</Label>
+      {nudging.error && <Banner message={nudging.error.message} />}
+      <QueryState query={query}>
+        {(all) => (
+          <RecyclingList
+            tabIndex={0}
+            data={rowsOf(all)}
+            keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
+            getItemType={(row) => typeof row}
+            ListHeaderComponent={outcome && <Outcome {...outcome} />}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <Label variant="caps" role="heading" aria-level={3} style={styles.heading}>
+                  {item}
+                </Label>
+              ) : (
+                <PersonRow {...item} />
+              )
+            }
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+function Outcome({ notified, mailed, stillMailing, unreachable, at }: NudgeOutcome): ReactElement {
+  const { timezone } = useThreadTools().description;
+  const cycle = useHourCycle();
+  const names = (people: Contact[]): string => people.map(({ displayName }) => displayName).join(', ');
+  return (
+    <View style={styles.outcome}>
+      <Label variant="meta">Your nudge of {formatDayAndTime(at, timezone, cycle)}</Label>
+      {unreachable.length > 0 && (
+        <Banner tone="danger" icon="phone-call" message={`Could not reach: ${names(unreachable)}`} />
+      )}
+      {stillMailing.length > 0 && (
+        <Banner icon="mail" message={`Mail was still on its way to: ${names(stillMailing)}`} />
+      )}
+      {mailed.length > 0 && <Banner tone="info" icon="mail" message={`Mailed: ${names(mailed)}`} />}
+      {notified.length > 0 && (
+        <Banner tone="success" icon="bell" message={`Nudged in the app: ${names(notified)}`} />
+      )}
+    </View>
+  );
+}
+
+function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Confirmation): ReactElement {
+  const { timezone } = useThreadTools().description;
+  const cycle = useHourCycle();
+  const at = confirmedAt ?? readAt;
+  const when = at && `${confirmedAt ? 'Confirmed' : 'Read'} ${formatDayAndTime(at, timezone, cycle)}`;
+  const detail = [department, when].filter(Boolean).join(' · ');
+  return (
+    <Row testID="confirmation" style={styles.person}>
+      <Avatar name={displayName} />
+      <View style={styles.name}>
+        <Label variant="strong" numberOfLines={2}>
+          {displayName}
+        </Label>
+        {detail !== '' && <Label variant="meta">{detail}</Label>}
+      </View>
+      {phone && !confirmedAt && <PhoneButton name={displayName} phone={phone} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.gutter, paddingBottom: space.xs },
+  outcome: { gap: space.sm },
+  person: { minHeight: target.glove, gap: space.gutter, paddingVertical: space.xs },
+  name: { flex: 1 },
+});

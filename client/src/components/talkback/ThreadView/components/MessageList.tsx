@@ -1,0 +1,185 @@
+import type { Thread } from '@crew/core/talkback/thread';
+import { formatUnread } from '@crew/core/talkback/unread';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { radius, SCREENFUL_AT_ONCE, space } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { useCovered } from '@/lib/helpers/in-front';
+import { useMe } from '@/lib/session';
+import type { LiveThread } from '@/lib/subjects/talkback/live-thread';
+import type { ListedMessage } from '@/lib/subjects/talkback/outgoing';
+import { useThreadTools } from '../context';
+import { useAttention } from '../use-attention';
+import type { Place } from '../use-jumps';
+import { rowKey } from '../use-listed-messages';
+import { useReading } from '../use-reading';
+import { useThreadRows, type ThreadRow } from '../use-thread-rows';
+import { visibleRows } from '../visible-rows';
+import { MessageRow } from './MessageRow';
+
+/** A message that only flew past has not been read. */
+const SETTLE_MS = 300;
+const AT_FOOT_PIXELS = 80;
+const DRAWN_AHEAD_PIXELS = 200;
+const HOLD_PLACE = { startRenderingFromBottom: true };
+
+interface Props {
+  live: LiveThread;
+  thread: Thread | undefined;
+  messages: ListedMessage[];
+  place: Place;
+  inFront: boolean;
+  onLatest: () => void;
+}
+
+export function MessageList({ live, thread, messages, place, inFront, onLatest }: Props): ReactElement {
+  const { jumpTo, readOnly } = useThreadTools();
+  const { member } = useMe();
+  const colors = useColors();
+  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const rows = useThreadRows(messages);
+  const following = useRef(true);
+  const lastOffset = useRef(0);
+  const [awayFromFoot, setAwayFromFoot] = useState(false);
+  const [earliestSeen, setEarliestSeen] = useState<number>();
+  const [failed, setFailed] = useState<'loadOlder' | 'loadNewer'>();
+  const [footShown, setFootShown] = useState(place.position === undefined);
+  const covered = useCovered();
+  const { backlog, started, noteVisible } = useReading(inFront, covered);
+  const inThePast = Boolean(thread?.newerThan);
+  useAttention(live, inFront && !covered && footShown);
+
+  const look = useDebouncedCallback(
+    () => {
+      if (!list.current) return;
+      const visible = visibleRows(list.current, messages.length);
+      const seen = visible.flatMap((index) => messages[index] ?? []).filter(({ queued }) => !queued);
+      const toTheEnd = !inThePast && visible.at(-1) === messages.length - 1;
+      noteVisible(seen, toTheEnd);
+      setFootShown(following.current);
+      setAwayFromFoot(!toTheEnd && !following.current);
+      const [first] = seen;
+      if (first) setEarliestSeen((earliest = first.position) => Math.min(earliest, first.position));
+    },
+    SETTLE_MS,
+    { maxWait: SETTLE_MS * 3 },
+  );
+  useEffect(() => void look(), [look, messages, inFront, covered, started, place]);
+
+  function keepAtFoot(): void {
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    look();
+  }
+
+  useEffect(() => {
+    following.current = place.position === undefined;
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, [place]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const atFoot = contentSize.height - contentOffset.y - layoutMeasurement.height < AT_FOOT_PIXELS;
+    // Rows that arrive also move the foot away, so only scrolling back stops the following.
+    if (atFoot) following.current = !inThePast;
+    else if (contentOffset.y < lastOffset.current) following.current = false;
+    lastOffset.current = contentOffset.y;
+    setFootShown(following.current);
+    look();
+  }
+
+  function load(direction: 'loadOlder' | 'loadNewer'): void {
+    setFailed(undefined);
+    live.sync[direction]().catch(() => setFailed(direction));
+  }
+
+  function retryBanner(direction: 'loadOlder' | 'loadNewer', message: string): ReactElement | null {
+    if (failed !== direction) return null;
+    return <Banner message={message} action={{ label: 'Retry', onPress: () => load(direction) }} />;
+  }
+
+  const firstUnread =
+    backlog &&
+    messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
+  const backlogLoaded = backlog && (thread?.olderThan ?? 0) <= backlog.readPosition + 1;
+  const backlogStart = backlogLoaded ? firstUnread?.position : backlog && backlog.readPosition + 1;
+  const backlogAbove =
+    backlogStart !== undefined && earliestSeen !== undefined && earliestSeen > backlogStart;
+  const floating = { backgroundColor: colors.surface, borderColor: colors.actionText };
+  const { position: sought } = place;
+  const soughtIndex = sought === undefined ? -1 : messages.findIndex(({ position }) => position >= sought);
+
+  const belowTheLine = backlogLoaded ? firstUnread : undefined;
+  const renderRow = useCallback(
+    ({ item }: { item: ThreadRow }) => (
+      <MessageRow
+        {...item}
+        firstUnread={item.message === belowTheLine}
+        highlighted={item.message.position === sought}
+      />
+    ),
+    [belowTheLine, sought],
+  );
+
+  if (messages.length === 0 && !thread?.olderThan) {
+    const hint = readOnly ? undefined : 'Say something to the crew. Time changes are posted here too.';
+    return <EmptyState icon="message-square" title="No messages yet" hint={hint} />;
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        key={place.visit}
+        ref={list}
+        testID="thread"
+        data={rows}
+        keyExtractor={({ message }) => rowKey(message)}
+        getItemType={({ message }) => message.kind}
+        renderItem={renderRow}
+        initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        drawDistance={DRAWN_AHEAD_PIXELS}
+        overrideProps={SCREENFUL_AT_ONCE}
+        onStartReached={() => load('loadOlder')}
+        onStartReachedThreshold={1}
+        onEndReached={() => load('loadNewer')}
+        onScroll={onScroll}
+        onLayout={keepAtFoot}
+        onContentSizeChange={keepAtFoot}
+        ListHeaderComponent={retryBanner('loadOlder', 'Could not load earlier messages')}
+        ListFooterComponent={retryBanner('loadNewer', 'Could not load later messages')}
+        keyboardShouldPersistTaps="handled"
+      />
+      {backlog && backlogAbove && (
+        <Button
+          icon="arrow-up"
+          label={`${formatUnread(backlog.unreadCount)} new`}
+          accessibilityLabel={`${formatUnread(backlog.unreadCount)} new: go to the first`}
+          onPress={() => jumpTo(backlogStart)}
+          variant="secondary"
+          style={[styles.backlog, floating]}
+        />
+      )}
+      {(awayFromFoot || inThePast) && (
+        <IconButton
+          icon="chevrons-down"
+          label="Jump to latest"
+          variant="secondary"
+          onPress={onLatest}
+          style={[styles.latest, floating]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backlog: { position: 'absolute', top: space.xs, alignSelf: 'center', borderRadius: radius.pill },
+  latest: { position: 'absolute', right: space.xs, bottom: space.sm, borderRadius: radius.pill },
+});

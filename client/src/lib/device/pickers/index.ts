@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { keepData } from '@/lib/sync/queries';
+import { declareQuery, TRANSIENT, type DeclaredQuery } from '@/lib/sync/queries/declaration';
+import { pickerHost } from './host';
+import type { PickedFile } from './picked-file';
+import type { PhotoSource } from './types';
+
+const refusalOf = (source: PhotoSource): DeclaredQuery =>
+  declareQuery(['photo-permission', source], TRANSIENT);
+
+/** Empty when the person cancels. */
+export async function pickDocuments({ multiple = true } = {}): Promise<PickedFile[]> {
+  await pickerHost.menuClosed();
+  const { assets } = await getDocumentAsync({ multiple, base64: false });
+  return (assets ?? []).map(pickerHost.describe);
+}
+
+export async function pickPhotos(source: PhotoSource): Promise<PickedFile[] | 'refused'> {
+  if (!(await pickerHost.askPermission(source))) {
+    keepData(refusalOf(source), true);
+    return 'refused';
+  }
+  await pickerHost.menuClosed();
+  const { assets } = await (source === 'camera'
+    ? launchCameraAsync({ mediaTypes: 'images', quality: 1 })
+    : launchImageLibraryAsync({
+        mediaTypes: ['images', 'videos'],
+        allowsMultipleSelection: true,
+        quality: 1,
+      }));
+  return (assets ?? []).map((asset) => pickerHost.describe({ ...asset, name: asset.fileName }));
+}
+
+/** Read again on coming back to the front, which is how the device's settings are left. */
+export function usePhotoSource(source: PhotoSource): 'offered' | 'refused' | 'absent' {
+  const { data: refused } = useQuery({
+    ...refusalOf(source),
+    queryFn: () => pickerHost.isRefused(source),
+    staleTime: 0,
+  });
+  if (!pickerHost.photoSources.includes(source)) return 'absent';
+  return refused ? 'refused' : 'offered';
+}

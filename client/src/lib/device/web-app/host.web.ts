@@ -1,0 +1,39 @@
+import { watchInstallability } from './install';
+import { useWebApp, type WebAppHost } from './store';
+import { keepUpToDate } from './updates';
+
+/** Safari lays its keyboard over the page instead of resizing it, so the app shrinks to what is left. */
+function followKeyboard(): void {
+  const viewport = window.visualViewport;
+  const { style } = document.documentElement;
+  viewport?.addEventListener('resize', () => {
+    // Multiplying by the scale leaves a pinch zoom out of it.
+    const visible = Math.round(viewport.height * viewport.scale);
+    if (visible >= document.documentElement.clientHeight - 1) {
+      style.removeProperty('--visible-height');
+      return;
+    }
+    style.setProperty('--visible-height', `${visible}px`);
+    window.scrollTo(0, 0);
+    document.activeElement?.scrollIntoView({ block: 'nearest' });
+  });
+}
+
+export const webAppHost: WebAppHost | undefined = {
+  start() {
+    watchInstallability();
+    followKeyboard();
+    if ('serviceWorker' in navigator && !__DEV__) keepUpToDate();
+  },
+
+  protectStorage() {
+    if (!window.isSecureContext) return;
+    void navigator.storage.persist().then((storageProtected) => useWebApp.setState({ storageProtected }));
+  },
+
+  setBarColor(color, dark) {
+    for (const tag of document.querySelectorAll('meta[name="theme-color"]'))
+      tag.setAttribute('content', color);
+    document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
+  },
+};

@@ -1,4 +1,0 @@
-/** For a time in text that wraps, so that "AM" never starts a line of its own. */
-export function keptTogether(words: string): string {
-  return words.replaceAll(' ', '\u00a0');
-}

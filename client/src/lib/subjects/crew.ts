@@ -1,0 +1,45 @@
+import type { Assignment, AssignmentInput, AssignmentPatch, CrewWarning } from '@crew/core/crew/schemas';
+import type { Arrival } from '@crew/core/talkback/schemas';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { newId } from '@/lib/helpers/ids';
+import { call, fetchAll } from '@/lib/sync/api';
+import { declareQuery } from '@/lib/sync/queries/declaration';
+
+export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
+  return {
+    ...declareQuery(['crew', showId], { showId, subjects: ['crew'], version: 1 }),
+    queryFn: () => fetchAll('GET /shows/:id/assignments', { id: showId }),
+  };
+}
+
+/** Double bookings and short rests. For production managers. */
+export function crewWarningsQuery(showId: string): UseQueryOptions<CrewWarning[]> {
+  return {
+    ...declareQuery(['crew', showId, 'warnings'], {
+      showId,
+      subjects: [],
+      ofAnyShow: ['crew', 'schedule', 'shows'],
+      version: 1,
+    }),
+    queryFn: () => fetchAll('GET /shows/:id/crew-warnings', { id: showId }),
+  };
+}
+
+export function arrivalsQuery(showId: string): UseQueryOptions<Arrival[]> {
+  return {
+    ...declareQuery(['arrivals', showId], { showId, subjects: ['arrivals', 'crew'], version: 1 }),
+    queryFn: () => fetchAll('GET /shows/:id/arrivals', { id: showId }),
+  };
+}
+
+export async function assignCrew(showId: string, assignments: AssignmentInput[]): Promise<void> {
+  await call('POST /shows/:id/assignment-batches', { id: showId, body: { assignments, clientId: newId() } });
+}
+
+export async function editAssignment({ id }: Assignment, patch: AssignmentPatch): Promise<void> {
+  await call('PATCH /assignments/:id', { id, body: patch });
+}
+
+export async function unassign({ id }: Assignment): Promise<void> {
+  await call('DELETE /assignments/:id', { id });
+}

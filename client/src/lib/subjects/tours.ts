@@ -1,0 +1,81 @@
+import type {
+  NewTourDayInput,
+  NewTourInput,
+  Tour,
+  TourCrewInput,
+  TourCrewResult,
+  TourDay,
+  TourDayPatch,
+  TourPatch,
+  TourDatesInput,
+  TourWarning,
+} from '@crew/core/tours/schemas';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { newId } from '@/lib/helpers/ids';
+import { call, fetchAll, WITHOUT_WAITING } from '@/lib/sync/api';
+import { declareQuery } from '@/lib/sync/queries/declaration';
+
+/** For a request that writes to every show of a tour. */
+export const WHOLE_TOUR = { timeout: 120_000 };
+
+/** Which tours someone sees, and their counts, change with the shows. */
+export const toursQuery: UseQueryOptions<Tour[]> = {
+  ...declareQuery(['shows', 'tours'], { subjects: ['tours', 'shows'], version: 1 }),
+  queryFn: () => fetchAll('GET /tours'),
+};
+
+export function tourDaysQuery(
+  filter: { tourId: string } | { from: string; to: string },
+): UseQueryOptions<TourDay[]> {
+  return {
+    ...declareQuery(['tours', 'days', filter], { subjects: ['tours'], version: 1 }),
+    queryFn: () => fetchAll('GET /tour-days', { query: filter }),
+  };
+}
+
+/** Double bookings and short rests. For production managers. */
+export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]> {
+  return {
+    ...declareQuery(['crew', 'tour-warnings', tourId], {
+      subjects: ['crew', 'schedule', 'shows'],
+      version: null,
+    }),
+    queryFn: () => fetchAll('GET /tours/:id/crew-warnings', { id: tourId }),
+  };
+}
+
+export function createTour(body: NewTourInput): Promise<Tour> {
+  return call('POST /tours', { body });
+}
+
+export function editTour(tourId: string, patch: TourPatch): Promise<Tour> {
+  return call('PATCH /tours/:id', { id: tourId, body: patch });
+}
+
+export async function deleteTour(tourId: string): Promise<void> {
+  await call('DELETE /tours/:id', { id: tourId }, WITHOUT_WAITING);
+}
+
+export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
+  await call('POST /tours/:id/shows', { id: tourId, body: { ...input, clientId: newId() } }, WHOLE_TOUR);
+}
+
+export function assignTourCrew(tourId: string, input: TourCrewInput): Promise<TourCrewResult> {
+  return call(
+    'POST /tours/:id/assignments',
+    { id: tourId, body: { ...input, clientId: newId() } },
+    WHOLE_TOUR,
+  );
+}
+
+export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {
+  await call('POST /tours/:id/days', { id: tourId, body });
+}
+
+export async function editTourDay(dayId: string, patch: TourDayPatch): Promise<void> {
+  await call('PATCH /tour-days/:id', { id: dayId, body: patch });
+}
+
+export async function deleteTourDay(dayId: string): Promise<void> {
+  await call('DELETE /tour-days/:id', { id: dayId });
+}

@@ -1,0 +1,16 @@
+import { call } from '@/lib/sync/api';
+import type { Transfer } from './transfer.types';
+
+export const transfer: Transfer = (target, { source, mimeType }, { signal, onProgress }) => {
+  const form = new FormData();
+  form.append('file', new Blob([source], { type: mimeType }));
+  return call(
+    'POST /shows/:id/files',
+    { ...target, body: form },
+    {
+      timeout: 0,
+      signal,
+      onUploadProgress: ({ loaded }) => onProgress(loaded),
+    },
+  );
+};

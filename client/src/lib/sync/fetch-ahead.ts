@@ -1,0 +1,140 @@
+import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
+import { describeDayThread } from '@crew/core/talkback/description';
+import { addDays, HOUR_MS } from '@crew/core/time/dates';
+import { dateIn, deviceZone } from '@crew/core/time/zones';
+import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
+import { crewQuery } from '@/lib/subjects/crew';
+import { filesQuery } from '@/lib/subjects/files';
+import { dropDownloads, showsWithDownloads } from '@/lib/subjects/files/downloads';
+import { plotsQuery } from '@/lib/subjects/plots';
+import { scheduleQuery, unseenChangesQuery } from '@/lib/subjects/schedule/queries';
+import { heldShows, keepShow, showListQuery, showQuery } from '@/lib/subjects/shows';
+import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
+import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/subjects/talkback/queries';
+import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
+import { timeEntriesQuery, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
+import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/subjects/venues';
+import { fetchAll } from '@/lib/sync/api';
+import { isOnline } from '@/lib/sync/connection';
+import { forgetShow, heldShowIds, queryClient } from '@/lib/sync/queries';
+import { onRefetch } from '@/lib/sync/queries/changes';
+import { declareQuery } from '@/lib/sync/queries/declaration';
+
+const DAYS_AHEAD = 14;
+/** Lets the screen that is open ask first, and a burst of changes end. */
+const SETTLE_MS = 1_000;
+/** A change marks its query stale whatever its age, so little else needs asking for again. */
+const RARELY = { staleTime: HOUR_MS };
+
+function prefetch<Data, Key extends QueryKey>(
+  options: FetchQueryOptions<Data, Error, Data, Key>,
+): Promise<void> {
+  return queryClient.prefetchQuery({ ...options, ...RARELY });
+}
+
+/** A query only so that it is asked again exactly when the shows have changed. */
+function whenShowsChange<Data>(name: string, queryFn: () => Promise<Data>): Promise<Data> {
+  return queryClient.fetchQuery({
+    ...declareQuery(['shows', { name }], { subjects: ['shows', 'me'], version: null }),
+    queryFn,
+    ...RARELY,
+  });
+}
+
+async function forgetHiddenShows(): Promise<null> {
+  const held = [...new Set([...heldShowIds(), ...showsWithDownloads()])];
+  const visible = new Set<string>();
+  for (let start = 0; start < held.length; start += SHOW_IDS_LIMIT) {
+    const among = held.slice(start, start + SHOW_IDS_LIMIT).join();
+    for (const id of await fetchAll('GET /me/show-ids', { query: { among } })) visible.add(id);
+  }
+  for (const id of held.filter((each) => !visible.has(each))) {
+    forgetShow(id);
+    dropDownloads(id);
+    // A screen that has it open asks again, and is told why not.
+    void queryClient.invalidateQueries({ queryKey: showQuery(id).queryKey, exact: true });
+  }
+  return null;
+}
+
+async function listComingShows(): Promise<Show[]> {
+  const today = dateIn(Date.now(), deviceZone());
+  // A day more at each end, for a show in another zone and for last night's load out.
+  const shows = await fetchAll('GET /shows', {
+    query: {
+      mine: true,
+      from: addDays(today, -1),
+      to: addDays(today, DAYS_AHEAD + 1),
+    },
+  });
+  return shows.map(keepShow);
+}
+
+async function fetchShow(show: Show): Promise<void> {
+  await Promise.all([
+    prefetch(scheduleQuery(show.id)),
+    prefetch(unseenChangesQuery(show.id)),
+    prefetch(crewQuery(show.id)),
+    prefetch(threadCopyQuery(describeDayThread(show))),
+    prefetch(mentionChoicesQuery(describeDayThread(show))),
+    show.venueId && prefetch(venueQuery(show.venueId)),
+    queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
+    queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
+    show.venueId && queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
+  ]);
+}
+
+/** A thread kept from outside the window may hold a message that has since been deleted. */
+function showsWithKeptThreads(): Show[] {
+  const copies = queryClient.getQueryCache().findAll({ queryKey: [COPY_SUBJECT] });
+  const showIds = new Set(copies.map(({ meta }) => meta?.showId));
+  return heldShows().filter(({ id }) => showIds.has(id));
+}
+
+async function fetchAhead(wanted: () => boolean): Promise<void> {
+  await whenShowsChange('hidden', forgetHiddenShows);
+  await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
+  // One show at a time and the nearest first, in case the signal does not last.
+  for (const show of await whenShowsChange('coming', listComingShows)) {
+    if (wanted()) await fetchShow(show);
+  }
+  if (!wanted()) return;
+  await Promise.all([
+    prefetch(workedShowsQuery()),
+    prefetch(owedQuery),
+    queryClient.prefetchInfiniteQuery({ ...inboxQuery, ...RARELY }),
+    queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),
+    queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
+  ]);
+  for (const show of showsWithKeptThreads()) {
+    if (wanted()) await prefetch(threadCopyQuery(describeDayThread(show)));
+  }
+}
+
+/** Keeps the device's copy of my coming shows current, opened or not. Returns a function that stops. */
+export function keepFetchingAhead(): () => void {
+  let stopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = Promise.resolve();
+  const wanted = (): boolean => !stopped && isOnline();
+
+  async function run(): Promise<void> {
+    timer = undefined;
+    // Whatever failed is still stale, so the next change or reconnection asks for it again.
+    if (wanted()) await fetchAhead(wanted).catch(() => undefined);
+  }
+
+  function runSoon(): void {
+    timer ??= setTimeout(() => (running = running.then(run)), SETTLE_MS);
+  }
+
+  runSoon();
+  const hourly = setInterval(runSoon, HOUR_MS);
+  const stops = [focusManager.subscribe(runSoon), onRefetch(runSoon)];
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    clearInterval(hourly);
+    stops.forEach((stop) => stop());
+  };
+}

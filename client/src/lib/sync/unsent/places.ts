@@ -1,0 +1,36 @@
+import type { Me } from '@crew/core/accounts/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatDay } from '@crew/core/time/dates';
+import { storageOf } from '@/lib/device/storage';
+import { UNSENT_PLACES_KEY } from '@/lib/device/storage/keys';
+import { heldShows } from '@/lib/subjects/shows';
+
+/** The names of what unsent work is for, kept because it can outlast the show and the membership. */
+export interface Places {
+  organisation?: string;
+  /** By the id of a show or its thread. */
+  shows: Record<string, string | undefined>;
+  /** The account, once removed from this organisation. The app starts offline from it, as the copy is gone. */
+  removed?: Me;
+}
+
+/** The open organisation's shows that are on this device, by their ids and those of their threads. */
+export function showsOnDevice(): Map<string, Show> {
+  const shows = new Map<string, Show>();
+  for (const show of heldShows()) shows.set(show.id, show).set(show.threadId, show);
+  return shows;
+}
+
+export function nameOfShow({ date, venueName }: Show): string {
+  return `${formatDay(date)} · ${venueName}`;
+}
+
+export async function readPlaces(scope: string): Promise<Places> {
+  const stored = await storageOf(scope).get(UNSENT_PLACES_KEY);
+  return stored ? (JSON.parse(stored) as Places) : { shows: {} };
+}
+
+export function keepPlaces(scope: string, places: Places | undefined): Promise<void> {
+  const storage = storageOf(scope);
+  return places ? storage.set(UNSENT_PLACES_KEY, JSON.stringify(places)) : storage.remove(UNSENT_PLACES_KEY);
+}

@@ -1,0 +1,39 @@
+import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
+import { accountScope, CACHE_PREFIX } from '@/lib/device/storage';
+import { deviceStorage } from '@/lib/device/storage/device';
+import { queryClient } from '@/lib/sync/queries';
+
+/** Whether some JSON holds a record in a zone whose rules changed. */
+type IsOutdated = (json: string) => boolean;
+
+function resetOpenCopy(isOutdated: IsOutdated): void {
+  const queries = queryClient.getQueryCache().getAll();
+  const outdated = new Set(queries.filter(({ state }) => isOutdated(JSON.stringify(state.data ?? null))));
+  const showIds = new Set<unknown>([...outdated].flatMap(({ meta }) => meta?.showId ?? []));
+  void queryClient.resetQueries({
+    predicate: (query) => outdated.has(query) || showIds.has(query.meta?.showId),
+  });
+}
+
+/** Those of organisations that are not open. Only what can be fetched again is dropped. */
+async function dropOtherCopies(isOutdated: IsOutdated): Promise<void> {
+  const copies = (await deviceStorage.entries('')).flatMap(([key, json]) => {
+    const [scope = '', rest] = key.split(`/${CACHE_PREFIX}-`);
+    return rest === undefined || `${scope}/`.endsWith(accountScope()) ? [] : { key, scope, json };
+  });
+  const scopes = new Set(copies.filter(({ json }) => isOutdated(json)).map(({ scope }) => scope));
+  await Promise.all(
+    copies.filter(({ scope }) => scopes.has(scope)).map(({ key }) => deviceStorage.remove(key)),
+  );
+}
+
+/** The server has moved the times in a zone whose rules changed, and the device's copies would now read wrongly. */
+export async function dropOutdatedShows(before: ZoneRules, after: ZoneRules): Promise<void> {
+  if (before.version === after.version) return;
+  const isOutdated: IsOutdated = (json) =>
+    [...new Set(json.match(/"timezone":"[^"]+/g))].some((field) =>
+      rulesDiffer(before, after, field.slice(field.lastIndexOf('"') + 1), Date.now()),
+    );
+  resetOpenCopy(isOutdated);
+  await dropOtherCopies(isOutdated);
+}
