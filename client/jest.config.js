@@ -1,5 +1,5 @@
 // Expo's presets leave these untransformed, and they ship only ES modules or source.
-const UNCOMPILED = ['@gorhom', '@shopify/flash-list'];
+const UNCOMPILED = ['@gorhom', '@noble', '@shopify/flash-list'];
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -1,6 +1,6 @@
 // A write may be sent any number of times under one client id. It is saved once, and a repeat changes nothing.
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { clientId } from './fields';
 import { Refusal } from './refusal';
@@ -13,7 +13,7 @@ export interface Author {
 
 /** The id of the record that a write makes, which its sender can therefore name before it is saved. */
 export function repeatableId({ orgId, userId }: Author, clientId: string): string {
-  const digest = bytesToHex(sha256(`${orgId}/${userId}/${clientId.toLowerCase()}`));
+  const digest = bytesToHex(sha256(utf8ToBytes(`${orgId}/${userId}/${clientId.toLowerCase()}`)));
   return digest.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-a$4-$5');
 }
 
@@ -52,5 +52,17 @@ export function triesOf(clientId: string): MakeRepeatable {
     }
     last = now;
     return { ...input, clientId, correction };
+  };
+}
+
+export type NameChange = <Input extends object>(input: Input) => Input & { clientId: string };
+
+/** For a write that takes no correction: the same input again is another try, and other input is a new write. */
+export function changesNamedBy(newId: () => string): NameChange {
+  let last: { json: string; clientId: string } | undefined;
+  return (input) => {
+    const json = JSON.stringify(input);
+    if (last?.json !== json) last = { json, clientId: newId() };
+    return { ...input, clientId: last.clientId };
   };
 }
