@@ -24,7 +24,7 @@ test('a form sent again after its answer was lost makes one record', async ({ se
   const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-01', endDate: '2027-03-30' });
   const forms: [screen: string, steps: Step[], submit: string, list: string][] = [
     ['/tours', ['New tour', ['Tour name', 'Autumn']], 'Add tour', '/tours'],
-    [`/tours/${tour.id}`, ['Tour menu', 'Add a travel day or day off'], 'Save', '/tour-days'],
+    [`/tours/${tour.id}`, ['Tour menu', 'New travel, off or work day'], 'Save', '/tour-days'],
     [show, ['Show menu', 'Save as template', ['Template name', 'Club day']], 'Save', '/templates'],
     [`${show}/plots`, ['New plot', ['Title', 'Main stage']], 'Create', `${show}/plots`],
     [`${show}/crew`, ['Assign crew', 'Pat Morgan', /^Next/], 'Assign', `${show}/assignments`],

@@ -102,7 +102,7 @@ test('a tour has travel days and warnings, shows on the agenda, and is deleted w
   await expect(page.getByText('Sam has only 6 h of rest before their call at The Foundry')).toBeVisible();
 
   await button(page, 'Tour menu').click();
-  await page.getByRole('menuitem', { name: 'Add a travel day or day off' }).click();
+  await page.getByRole('menuitem', { name: 'New travel, off or work day' }).click();
   await field(page, 'City').fill('Toronto');
   await button(page, 'Save').click();
   await expect(button(page, 'Thu 4 Mar Travel day Toronto')).toBeVisible();

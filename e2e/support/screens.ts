@@ -130,11 +130,11 @@ export const SCREENS: Record<string, Screen> = {
     shows: 'The Granary',
     pm: {
       dates: ['Add dates', ['Dates', 'Mar 22 Travel to Seattle\nMar 23 The Boathouse, Seattle\nSoon']],
-      template: ['Template', /^Theatre day/, 'Choose shows'],
+      template: ['Template', /^Theatre day/, 'Choose days'],
       'template-preview': ['Template', /^Theatre day/, /^Remove other items/, 'Preview'],
       crew: ['Crew', 'Everyone'],
       menu: ['Tour menu'],
-      day: ['Tour menu', 'Add a travel day or day off'],
+      day: ['Tour menu', 'New travel, off or work day'],
     },
   },
   venues: { path: '/venues', shows: 'Lakeside Arena' },

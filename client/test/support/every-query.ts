@@ -37,7 +37,6 @@ async function argumentsIn(scene: Scene) {
     plotQuery: [[showId, await scene.id('plot')]],
     venueQuery: [[venueId]],
     venueNotesQuery: [[venueId]],
-    tourDaysQuery: [[{ tourId }], [march]],
     tourWarningsQuery: [[tourId]],
     timeEntriesQuery: [[{ mine: true }], [{ status: 'pending' }]],
     timeTotalsQuery: [[{ from: SHOW_DATE }]],

@@ -1,3 +1,4 @@
+import { formatDay } from '../time/dates';
 import type { DayKind, DayLabel } from './schemas';
 
 export const DAY_KIND_NAMES: Record<DayKind, string> = {
@@ -22,6 +23,11 @@ export function captionOfDay(day: DayLabel): string {
     parts.filter((part) => part && part !== name);
   const kind = day.kind === 'show' ? null : DAY_KIND_NAMES[day.kind];
   return unsaid([kind, unsaid([day.venueName, day.city]).join(', ')]).join(' · ');
+}
+
+/** The same line where nothing else gives the date: "Fri Mar 12 · Chicago". */
+export function datedCaption(day: DayLabel & { date: string }): string {
+  return [formatDay(day.date), captionOfDay(day)].filter(Boolean).join(' · ');
 }
 
 /** Where hours and duties are said to be. A day without a venue goes by its name. */

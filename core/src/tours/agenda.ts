@@ -1,17 +1,16 @@
+import type { Show } from '../shows/schemas';
 import { utcDate } from '../time/dates';
-import type { Stop } from './itinerary';
 import type { Tour } from './schemas';
 
 export interface Lane {
   /** Null for the lane of one-offs. */
   tour: Tour | null;
-  stops: Stop[];
+  stops: Show[];
 }
 
 /** A lane for each tour that is out or has a date in these days, earliest first, then one for one-offs. */
-export function lanesOf(tours: readonly Tour[], stops: readonly Stop[], from: string, to: string): Lane[] {
-  const stopsOf = (tourId: string | null): Stop[] =>
-    stops.filter((stop) => ('show' in stop ? stop.show : stop.day).tourId === tourId);
+export function lanesOf(tours: readonly Tour[], stops: readonly Show[], from: string, to: string): Lane[] {
+  const stopsOf = (tourId: string | null): Show[] => stops.filter((stop) => stop.tourId === tourId);
   const touring = [...tours]
     .sort((a, b) => a.startDate.localeCompare(b.startDate))
     .map((tour) => ({ tour, stops: stopsOf(tour.id) }))

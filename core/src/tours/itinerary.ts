@@ -1,13 +1,21 @@
 import type { Show } from '../shows/schemas';
-import type { TourDay } from './schemas';
 
-export type Stop = { id: string; date: string } & ({ show: Show } | { day: TourDay });
+type Day = Pick<Show, 'id' | 'date' | 'kind'>;
 
-/** Shows, travel days and days off in one list by date. On a shared date the travel comes first. */
-export function itineraryOf(shows: readonly Show[], days: readonly TourDay[]): Stop[] {
-  const stops: Stop[] = [
-    ...days.map((day) => ({ id: day.id, date: day.date, day })),
-    ...shows.map((show) => ({ id: show.id, date: show.date, show })),
-  ];
-  return stops.sort((a, b) => a.date.localeCompare(b.date) || Number('show' in a) - Number('show' in b));
+/** By date. On a shared date the show comes last, after the travel or the press that leads to it. */
+export function inDayOrder<Each extends Day>(days: readonly Each[]): Each[] {
+  const isShow = ({ kind }: Day): number => Number(kind === 'show');
+  return [...days].sort(
+    (a, b) => a.date.localeCompare(b.date) || isShow(a) - isShow(b) || a.id.localeCompare(b.id),
+  );
+}
+
+/** The days on either side of this one. `days` may hold an older copy of it, or none. */
+export function daysAround<Each extends Day>(
+  day: Each,
+  days: readonly Each[],
+): { before?: Each; after?: Each } {
+  const inOrder = inDayOrder([day, ...days.filter(({ id }) => id !== day.id)]);
+  const place = inOrder.indexOf(day);
+  return { before: inOrder[place - 1], after: inOrder[place + 1] };
 }

@@ -43,11 +43,6 @@ export type TourPatch = z.infer<typeof tourPatch>;
 
 export const tourDayKind = z.enum(['travel', 'off', 'work'], 'Choose a travel day, a day off or a work day');
 export type TourDayKind = z.infer<typeof tourDayKind>;
-export const TOUR_DAY_NAMES: Record<TourDayKind, string> = {
-  travel: 'Travel day',
-  off: 'Day off',
-  work: 'Work day',
-};
 
 /** A day of a tour that is not a show. Its id works wherever a show's does. */
 export const tourDaySchema = showSchema

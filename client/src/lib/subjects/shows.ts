@@ -1,13 +1,15 @@
 import type { Page } from '@crew/core/paging';
+import type { Repeatable } from '@crew/core/repeats';
 import { isUpcoming } from '@crew/core/shows/over';
 import type {
   DayInput,
   DuplicateInput,
-  NewShowInput,
   Show,
   ShowPatch,
+  ShowQuery,
   ShowStatus,
 } from '@crew/core/shows/schemas';
+import { inDayOrder } from '@crew/core/tours/itinerary';
 import {
   useInfiniteQuery,
   useQuery,
@@ -28,36 +30,53 @@ export const SHOW_STATUSES: Record<ShowStatus, { label: string; status: Status }
   cancelled: { label: 'Cancelled', status: 'red' },
 };
 
+/** Amber marks a day that is not a show, unless it is a draft or cancelled. */
+export function colorOfDay({ kind, status }: Pick<Show, 'kind' | 'status'>): Status {
+  return kind === 'show' || status === 'draft' || status === 'cancelled'
+    ? SHOW_STATUSES[status].status
+    : 'amber';
+}
+
 const SHOW_LIST: Declaration = { showField: 'id', subjects: ['shows'], version: 1 };
 
 export function showListQuery(when: 'upcoming' | 'past'): PagedQuery<Show> {
-  return pagedQuery(declareQuery(['shows', 'list', when], SHOW_LIST), 'GET /shows', { query: { when } });
+  return pagedQuery(declareQuery(['shows', 'list', when], SHOW_LIST), 'GET /shows', {
+    query: { when, allDays: true },
+  });
+}
+
+async function fetchDays(filter: Pick<ShowQuery, 'tourId' | 'from' | 'to'>): Promise<Show[]> {
+  return inDayOrder(await fetchAll('GET /shows', { query: { ...filter, allDays: true } }));
 }
 
 export function tourShowsQuery(tourId: string): UseQueryOptions<Show[]> {
   return {
     ...declareQuery(['shows', 'of-tour', tourId], SHOW_LIST),
-    queryFn: () => fetchAll('GET /shows', { query: { tourId } }),
+    queryFn: () => fetchDays({ tourId }),
   };
 }
 
 export function showsBetweenQuery(from: string, to: string): UseQueryOptions<Show[]> {
   return {
     ...declareQuery(['shows', 'between', from, to], SHOW_LIST),
-    queryFn: () => fetchAll('GET /shows', { query: { from, to } }),
+    queryFn: () => fetchDays({ from, to }),
   };
+}
+
+/** Those in the lists that the device holds, so that one opens at once. */
+function listedShows(): Show[] {
+  const paged = (['upcoming', 'past'] as const).flatMap((when) =>
+    itemsOf(queryClient.getQueryData<InfiniteData<Page<Show>>>(showListQuery(when).queryKey)),
+  );
+  const tours = queryClient.getQueriesData<Show[]>({ queryKey: ['shows', 'of-tour'] });
+  return [...paged, ...tours.flatMap(([, days = []]) => days)];
 }
 
 export function showQuery(showId: string): UseQueryOptions<Show> {
   return {
     ...startingFrom(
       declareQuery(['shows', showId], { showId, subjects: ['shows'], version: SHOW_LIST.version }),
-      () =>
-        (['upcoming', 'past'] as const)
-          .flatMap((when) =>
-            itemsOf(queryClient.getQueryData<InfiniteData<Page<Show>>>(showListQuery(when).queryKey)),
-          )
-          .find(({ id }) => id === showId),
+      () => listedShows().find(({ id }) => id === showId),
     ),
     queryFn: () =>
       call('GET /shows/:id', { id: showId }).catch((error: unknown) => {
@@ -88,8 +107,9 @@ async function keepAsTyped(show: Show, typed: DayInput & ShowPatch): Promise<Sho
   return differs ? editShow(show.id, { ...wanted, timezone: typed.timezone, settled }) : keepShow(show);
 }
 
-export async function createShow(input: NewShowInput): Promise<Show> {
-  return keepAsTyped(await call('POST /shows', { body: input }, WITHOUT_WAITING), input);
+export async function createShow(input: DayInput & Repeatable): Promise<Show> {
+  const body = { ...input, venueId: input.venueId ?? '' };
+  return keepAsTyped(await call('POST /shows', { body }, WITHOUT_WAITING), input);
 }
 
 export async function editShow(showId: string, patch: ShowPatch): Promise<Show> {

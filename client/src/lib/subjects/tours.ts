@@ -4,8 +4,6 @@ import type {
   Tour,
   TourCrewInput,
   TourCrewResult,
-  TourDay,
-  TourDayPatch,
   TourPatch,
   TourDatesInput,
   TourWarning,
@@ -23,15 +21,6 @@ export const toursQuery: UseQueryOptions<Tour[]> = {
   ...declareQuery(['shows', 'tours'], { subjects: ['tours', 'shows'], version: 1 }),
   queryFn: () => fetchAll('GET /tours'),
 };
-
-export function tourDaysQuery(
-  filter: { tourId: string } | { from: string; to: string },
-): UseQueryOptions<TourDay[]> {
-  return {
-    ...declareQuery(['tours', 'days', filter], { subjects: ['tours'], version: 1 }),
-    queryFn: () => fetchAll('GET /tour-days', { query: filter }),
-  };
-}
 
 /** Double bookings and short rests. For production managers. */
 export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]> {
@@ -70,12 +59,4 @@ export function assignTourCrew(tourId: string, input: TourCrewInput): Promise<To
 
 export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {
   await call('POST /tours/:id/days', { id: tourId, body });
-}
-
-export async function editTourDay(dayId: string, patch: TourDayPatch): Promise<void> {
-  await call('PATCH /tour-days/:id', { id: dayId, body: patch });
-}
-
-export async function deleteTourDay(dayId: string): Promise<void> {
-  await call('DELETE /tour-days/:id', { id: dayId });
 }

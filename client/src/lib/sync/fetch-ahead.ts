@@ -63,6 +63,7 @@ async function listComingShows(): Promise<Show[]> {
   const shows = await fetchAll('GET /shows', {
     query: {
       mine: true,
+      allDays: true,
       from: addDays(today, -1),
       to: addDays(today, DAYS_AHEAD + 1),
     },

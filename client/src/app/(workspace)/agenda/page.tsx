@@ -1,20 +1,16 @@
 import { addDays } from '@crew/core/time/dates';
 import { lanesOf } from '@crew/core/tours/agenda';
-import type { Stop } from '@crew/core/tours/itinerary';
-import type { TourDay } from '@crew/core/tours/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { StopCard } from '@/components/tours/StopCard';
-import { TourDaySheet } from '@/components/tours/TourDaySheet';
+import { ShowCard } from '@/components/shows/ShowCard';
 import { useToday } from '@/lib/helpers/now';
 import { useIsManager } from '@/lib/session';
-import { useItinerary } from '@/lib/subjects/itinerary';
 import { showsBetweenQuery, useRunningShows } from '@/lib/subjects/shows';
-import { tourDaysQuery, toursQuery } from '@/lib/subjects/tours';
+import { toursQuery } from '@/lib/subjects/tours';
 import { AgendaControls, type Span } from './components/AgendaControls';
 import { AgendaGrid } from './components/AgendaGrid';
 import { AgendaLegend } from './components/AgendaLegend';
@@ -25,19 +21,12 @@ export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement 
   const start = useRunningShows()[0]?.date ?? today;
   // Until another date is chosen it starts at the present, which a show still running is part of.
   const [{ from = start, length }, setSpan] = useState<Partial<Span> & { length: number }>({ length: 15 });
-  const [day, setDay] = useState<TourDay | null>(null);
   const to = addDays(from, length - 1);
   const dates = Array.from({ length }, (_, index) => addDays(from, index));
 
   const tours = useQuery(toursQuery).data ?? [];
-  const itinerary = useItinerary(showsBetweenQuery(from, to), tourDaysQuery({ from, to }));
+  const itinerary = useQuery(showsBetweenQuery(from, to));
   const lanes = lanesOf(tours, itinerary.data ?? [], from, to);
-
-  function open(stop: Stop): void {
-    if ('show' in stop) navigation.navigate('Show', { showId: stop.id });
-    else if (isManager) setDay(stop.day);
-    else navigation.navigate('Tour', { tourId: stop.day.tourId });
-  }
 
   return (
     <Screen title="Agenda">
@@ -53,12 +42,17 @@ export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement 
             {lanes.length > 0 && (
               <>
                 <AgendaLegend />
-                <AgendaGrid lanes={lanes} dates={dates} today={today} onOpen={open} />
+                <AgendaGrid
+                  lanes={lanes}
+                  dates={dates}
+                  today={today}
+                  onOpen={({ id }) => navigation.navigate('Show', { showId: id })}
+                />
               </>
             )}
           </>
         }
-        renderItem={(stop) => <StopCard stop={stop} today={today} onEditDay={setDay} />}
+        renderItem={(show) => <ShowCard show={show} today={today} />}
         empty={
           <EmptyState
             icon="calendar"
@@ -76,7 +70,6 @@ export function AgendaPage({ navigation }: ScreenProps<'Agenda'>): ReactElement 
           />
         }
       />
-      {day && <TourDaySheet day={day} onClose={() => setDay(null)} />}
     </Screen>
   );
 }

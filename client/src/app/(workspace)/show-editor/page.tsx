@@ -1,3 +1,4 @@
+import { DAY_KIND_NAMES, nounOfDay } from '@crew/core/shows/names';
 import { SHOW_FIELDS, type Show, type DayInput } from '@crew/core/shows/schemas';
 import { formatDayWithYear } from '@crew/core/time/dates';
 import { zoneLabel } from '@crew/core/time/zones';
@@ -27,22 +28,22 @@ type Navigation = ScreenProps<'NewShow' | 'EditShow'>['navigation'];
 
 export function ShowEditorPage({ route }: ScreenProps<'NewShow'> | ScreenProps<'EditShow'>): ReactElement {
   const today = useToday();
+  if (route.name === 'EditShow') return <SavedShow showId={route.params.showId} />;
   return (
-    <Screen title={route.name === 'EditShow' ? 'Edit show' : 'New show'} back scroll narrow>
-      {route.name === 'EditShow' ? (
-        <SavedShow showId={route.params.showId} />
-      ) : (
-        <ShowForm initial={{ tourId: route.params?.tourId, date: route.params?.date ?? today }} />
-      )}
+    <Screen title="New show" back scroll narrow>
+      <ShowForm initial={{ tourId: route.params?.tourId, date: route.params?.date ?? today }} />
     </Screen>
   );
 }
 
 function SavedShow({ showId }: { showId: string }): ReactElement {
+  const query = useQuery({ ...showQuery(showId), refetchOnMount: 'always' });
   return (
-    <QueryState of="show" query={useQuery({ ...showQuery(showId), refetchOnMount: 'always' })}>
-      {(show) => <ShowForm key={show.id} initial={show} show={show} />}
-    </QueryState>
+    <Screen title={`Edit ${nounOfDay(query.data ?? { kind: 'show' })}`} back scroll narrow>
+      <QueryState of="show" query={query}>
+        {(show) => <ShowForm key={show.id} initial={show} show={show} />}
+      </QueryState>
+    </Screen>
   );
 }
 
@@ -58,22 +59,25 @@ function ShowForm({ initial, show }: { initial: Partial<DayInput>; show?: Show }
   const isMoving = show && (date !== show.date || timezone !== show.timezone);
 
   const { data: tours } = useQuery(toursQuery);
-  const { data: myVenue } = useQuery({ ...venueQuery(venueId), enabled: show !== undefined });
+  const { data: myVenue } = useQuery({ ...venueQuery(venueId ?? ''), enabled: Boolean(show && venueId) });
   const { saveEdit, conflicts } = useRecordEdit({
     form,
     live: show,
-    subject: 'this show',
+    subject: `this ${nounOfDay(show ?? { kind: 'show' })}`,
     names: SHOW_FIELDS,
     describe: {
+      kind: ({ kind }) => DAY_KIND_NAMES[kind],
       venueId: ({ venueName }, side) =>
-        side === 'mine' ? (myVenue?.name ?? 'The one you chose') : (venueName ?? 'No venue'),
+        side === 'mine' && venueId
+          ? (myVenue?.name ?? 'The one you chose')
+          : (side !== 'mine' && venueName) || 'No venue',
       date: (record) => formatDayWithYear(record.date),
       tourId: ({ tourId }) =>
         tourId ? (tours?.find(({ id }) => id === tourId)?.name ?? 'A new tour') : 'No tour',
       timezone: (record) => zoneLabel(record.timezone),
       status: ({ status }) => SHOW_STATUSES[status].label,
     },
-    tied: { venueId: ['timezone'] },
+    tied: { venueId: ['timezone', 'city'] },
   });
 
   const submit = useSubmit(form, async (input, repeatable) => {

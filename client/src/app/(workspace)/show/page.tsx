@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import type { Show } from '@crew/core/shows/schemas';
 import { describeDayThread } from '@crew/core/talkback/description';
 import { startOfDay } from '@crew/core/time/clock';
@@ -60,7 +61,7 @@ const ShowFrame = memo(function ShowFrame({ showId }: { showId: string }): React
   return (
     <Screen
       back
-      title={data ? `${data.venueName}, ${data.city}` : 'Show'}
+      title={data ? [nameOfDay(data), data.city].filter(Boolean).join(', ') : 'Show'}
       subtitle={data && subtitleOf(data)}
       menu={data && <ShowMenu show={data} />}
     >

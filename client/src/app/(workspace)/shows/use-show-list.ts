@@ -2,6 +2,7 @@ import { isUpcoming } from '@crew/core/shows/over';
 import type { Show } from '@crew/core/shows/schemas';
 import { startOfDay } from '@crew/core/time/clock';
 import { minutesBetween } from '@crew/core/time/instants';
+import { inDayOrder } from '@crew/core/tours/itinerary';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { showListQuery } from '@/lib/subjects/shows';
@@ -28,9 +29,7 @@ export function useShowList(when: When, now: number): ShowList {
 
   const lists = useMemo(() => {
     const known = new Map([...itemsOf(past.data), ...itemsOf(upcoming.data)].map((show) => [show.id, show]));
-    const byDate = [...known.values()].sort(
-      (a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id),
-    );
+    const byDate = inDayOrder([...known.values()]);
     const ahead = byDate.filter((show) => isUpcoming(show, now));
     const soon = ahead.filter(
       (show) => show.status !== 'cancelled' && minutesBetween(now, startOfDay(show)) <= SOON_MINUTES,

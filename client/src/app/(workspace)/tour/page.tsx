@@ -2,7 +2,7 @@ import { counted } from '@crew/core/counted';
 import { TOUR_WARNINGS_A_SHOW } from '@crew/core/crew/warnings';
 import { addDays } from '@crew/core/time/dates';
 import { formatTourDates } from '@crew/core/tours/groups';
-import type { TourDay, TourWarning } from '@crew/core/tours/schemas';
+import type { TourWarning } from '@crew/core/tours/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/params';
@@ -13,13 +13,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { Gone } from '@/components/QueryState/Gone';
 import { Screen } from '@/components/Screen';
-import { StopCard } from '@/components/tours/StopCard';
-import { TourDaySheet } from '@/components/tours/TourDaySheet';
+import { ShowCard } from '@/components/shows/ShowCard';
 import { useToday } from '@/lib/helpers/now';
 import { useIsManager } from '@/lib/session';
-import { useItinerary } from '@/lib/subjects/itinerary';
 import { tourShowsQuery } from '@/lib/subjects/shows';
-import { tourDaysQuery, toursQuery, tourWarningsQuery } from '@/lib/subjects/tours';
+import { toursQuery, tourWarningsQuery } from '@/lib/subjects/tours';
 import { AddDatesSheet } from './components/AddDatesSheet';
 import { TourCrewSheet } from './components/TourCrewSheet';
 import { TourMenu } from './components/TourMenu';
@@ -36,10 +34,9 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
   const today = useToday();
   const isManager = useIsManager();
   const [sheet, setSheet] = useState<'dates' | 'template' | 'crew' | null>(null);
-  const [day, setDay] = useState<TourDay | null>(null);
   const tours = useQuery(toursQuery);
   const tour = tours.data?.find(({ id }) => id === tourId);
-  const itinerary = useItinerary(tourShowsQuery(tourId), tourDaysQuery({ tourId }));
+  const itinerary = useQuery(tourShowsQuery(tourId));
   const warnings = useQuery({ ...tourWarningsQuery(tourId), enabled: isManager && Boolean(tour) }).data ?? [];
 
   const [seen, setSeen] = useState(false);
@@ -56,9 +53,7 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
   }
 
   const stops = itinerary.data ?? [];
-  const shows = stops.flatMap((stop) =>
-    'show' in stop && stop.show.status !== 'cancelled' ? stop.show : [],
-  );
+  const shows = stops.filter(({ status }) => status !== 'cancelled');
   const lastDate = stops[stops.length - 1]?.date;
   const warnedShows = new Set(warnings.map(({ showId }) => showId)).size;
   const close = (): void => setSheet(null);
@@ -103,9 +98,7 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
       )}
       <CardList
         query={itinerary}
-        renderItem={(stop) => (
-          <StopCard stop={stop} today={today} warning={warningFor(stop.id, warnings)} onEditDay={setDay} />
-        )}
+        renderItem={(stop) => <ShowCard show={stop} today={today} warning={warningFor(stop.id, warnings)} />}
         empty={
           <EmptyState
             icon="calendar"
@@ -117,7 +110,6 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
       {sheet === 'dates' && <AddDatesSheet tour={tour} onClose={close} />}
       {sheet === 'template' && <TourTemplateSheet shows={shows} onClose={close} />}
       {sheet === 'crew' && <TourCrewSheet tourId={tourId} shows={shows} onClose={close} />}
-      {day && <TourDaySheet day={day} onClose={() => setDay(null)} />}
     </Screen>
   );
 }

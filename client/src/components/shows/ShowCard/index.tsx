@@ -1,13 +1,15 @@
-import type { Show } from '@crew/core/shows/schemas';
+import { captionOfDay, nameOfDay } from '@crew/core/shows/names';
+import type { DayKind, Show } from '@crew/core/shows/schemas';
 import { formatUnread } from '@crew/core/talkback/unread';
 import { formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { DatedCard } from '@/components/DatedCard';
+import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { useHourCycle } from '@/lib/device/preferences';
-import { SHOW_STATUSES } from '@/lib/subjects/shows';
+import { colorOfDay, SHOW_STATUSES } from '@/lib/subjects/shows';
 import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 
 interface Props {
@@ -16,37 +18,50 @@ interface Props {
   warning?: string;
 }
 
+const KIND_ICONS: Record<Exclude<DayKind, 'show'>, IconName> = {
+  travel: 'truck',
+  off: 'coffee',
+  work: 'tool',
+};
+
 function callOf(show: Show, cycle: HourCycle): string | null {
   return show.myCallTime && show.status !== 'cancelled' ? formatTimeAway(show.myCallTime, show, cycle) : null;
 }
 
+/** A day of any kind, in a list by date. */
 export function ShowCard({ show, today, warning }: Props): ReactElement {
   const navigation = useNavigation();
   const unread = useUnreadCount(show.id);
   const call = callOf(show, useHourCycle());
-  const badge = SHOW_STATUSES[show.status];
+  const caption = captionOfDay(show);
   const news = unread > 0 && `${formatUnread(unread)} new`;
 
   return (
     <DatedCard
       date={show.date}
       today={today}
-      stripe={badge.status}
+      stripe={colorOfDay(show)}
       warning={warning}
       onPress={() => navigation.navigate('Show', { showId: show.id })}
       aside={
         <>
-          <Badge {...badge} />
+          {show.kind !== 'show' && show.status === 'confirmed' ? (
+            <Icon name={KIND_ICONS[show.kind]} color="muted" />
+          ) : (
+            <Badge {...SHOW_STATUSES[show.status]} />
+          )}
           {news && <Badge label={news} status="red" />}
         </>
       }
     >
       <Label variant="card" numberOfLines={2}>
-        {show.venueName}
+        {nameOfDay(show)}
       </Label>
-      <Label variant="meta" numberOfLines={1}>
-        {show.city}
-      </Label>
+      {caption !== '' && (
+        <Label variant="meta" numberOfLines={1}>
+          {caption}
+        </Label>
+      )}
       {call && (
         <Label variant="meta">
           Your call{' '}

@@ -12,12 +12,14 @@ import { itemsOf } from '@/lib/sync/api';
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   /** The name of the venue that the form starts with. */
   initialName?: string;
+  /** Offers "No venue". */
+  optional?: boolean;
   onChosen?: (venue: Venue) => void;
 }
 
 /** Holds a venue's id: one found by searching, or made on the spot. */
 export function VenueField<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>): ReactElement {
-  const { initialName, onChosen, ...fieldProps } = props;
+  const { initialName, optional, onChosen, ...fieldProps } = props;
   const { field } = useController({ control: props.control, name: props.name });
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<Venue>();
@@ -39,9 +41,14 @@ export function VenueField<Values extends FieldValues, Parsed>(props: Props<Valu
       <PickField
         {...fieldProps}
         placeholder="Choose or add a venue"
-        options={venues.map(({ id, name, city }) => ({ value: id, label: name, detail: city }))}
+        options={[
+          ...(optional && !typed ? [{ value: null, label: 'No venue' }] : []),
+          ...venues.map(({ id, name, city }) => ({ value: id, label: name, detail: city })),
+        ]}
         source={search}
-        chosenLabel={chosen && chosen.id === field.value ? chosen.name : initialName}
+        chosenLabel={
+          field.value ? (chosen && chosen.id === field.value ? chosen.name : initialName) : undefined
+        }
         onSearch={setTyped}
         onEndReached={() => loadMore(search)}
         onPicked={(venueId) => choose(venues.find(({ id }) => id === venueId))}

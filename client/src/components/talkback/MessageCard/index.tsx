@@ -1,7 +1,7 @@
+import { datedCaption, nameOfDay } from '@crew/core/shows/names';
 import type { ShowLabel } from '@crew/core/talkback/inbox';
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
-import { formatDay } from '@crew/core/time/dates';
 import { formatDayAndTime } from '@crew/core/time/format';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,10 +31,10 @@ export function MessageCard({ show, message, stripe, onPress, text, children }: 
       <Row>
         <View style={styles.show}>
           <Label variant="strong" numberOfLines={1}>
-            {show.venueName}
+            {nameOfDay(show)}
           </Label>
           <Label variant="meta" numberOfLines={1}>
-            {formatDay(show.date)} · {show.city}
+            {datedCaption(show)}
             {show.status === 'cancelled' && ' · Cancelled'}
           </Label>
         </View>

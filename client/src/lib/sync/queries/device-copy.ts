@@ -5,7 +5,7 @@ import { meQuery } from '@/lib/session/account';
 import { queryClient } from '.';
 import { cappedStorage } from './capped-storage';
 import { keyAtVersion, type Declaration } from './declaration';
-import { declarationOfFormat1 } from './format-1';
+import { declarationOfFormat1, withKindOfDay } from './format-1';
 
 export const KEEP_DAYS = 60;
 /** Android gives async-storage 6 MB in all, and the outbox needs its share. */
@@ -51,12 +51,9 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
   async function restore(): Promise<void> {
     for (const [key, text] of await storage.entries(keyOf(''))) {
       if (!open) return;
-      const {
-        queryKey,
-        meta = declarationOfFormat1(queryKey),
-        data,
-        updatedAt,
-      } = JSON.parse(text) as SavedQuery;
+      const saved = JSON.parse(text) as SavedQuery;
+      const { queryKey, meta = declarationOfFormat1(queryKey), updatedAt } = saved;
+      const { data } = saved.meta ? saved : (JSON.parse(text, withKindOfDay) as SavedQuery);
       if (Date.now() - updatedAt > KEEP_DAYS * DAY_MS) await storage.remove(key);
       else cache.build(queryClient, { queryKey, meta }).setData(data, { updatedAt, manual: true });
     }

@@ -34,3 +34,12 @@ export function declarationOfFormat1(queryKey: QueryKey): Declaration {
   const shows = ACROSS_SHOWS[`${name} ${second}`] ?? (OF_ONE_SHOW.includes(name) && { showId: second });
   return { subjects: [name], ...shows, version: 1 };
 }
+
+/** A `JSON.parse` reviver. A day that was stored without a kind is a show, since version 0.1 kept no other so. */
+export function withKindOfDay(_key: string, value: unknown): unknown {
+  const isDay =
+    typeof value === 'object' &&
+    value !== null &&
+    ['venueName', 'date', 'status'].every((field) => field in value);
+  return isDay ? { kind: 'show', title: null, ...value } : value;
+}

@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import type { Me } from '@crew/core/accounts/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
@@ -21,8 +22,8 @@ export function showsOnDevice(): Map<string, Show> {
   return shows;
 }
 
-export function nameOfShow({ date, venueName }: Show): string {
-  return `${formatDay(date)} · ${venueName}`;
+export function nameOfShow(show: Show): string {
+  return `${formatDay(show.date)} · ${nameOfDay(show)}`;
 }
 
 export async function readPlaces(scope: string): Promise<Places> {

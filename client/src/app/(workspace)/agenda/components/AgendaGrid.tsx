@@ -1,6 +1,6 @@
+import type { Show } from '@crew/core/shows/schemas';
 import { dayParts } from '@crew/core/time/dates';
 import type { Lane } from '@crew/core/tours/agenda';
-import type { Stop } from '@crew/core/tours/itinerary';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,13 +14,13 @@ import { StopBar } from './StopBar';
 const DAY_WIDTH = 84;
 const HEAD_HEIGHT = 48;
 
-const stopsOn = (date: string, { stops }: Lane): Stop[] => stops.filter((stop) => stop.date === date);
+const stopsOn = (date: string, { stops }: Lane): Show[] => stops.filter((stop) => stop.date === date);
 
 interface Props {
   lanes: Lane[];
   dates: string[];
   today: string;
-  onOpen: (stop: Stop) => void;
+  onOpen: (stop: Show) => void;
 }
 
 /** Tours down the side and days across: a tinted band for each tour, with a bar for each of its days. */

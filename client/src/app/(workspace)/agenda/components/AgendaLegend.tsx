@@ -6,7 +6,7 @@ import { statusColors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { SHOW_STATUSES } from '@/lib/subjects/shows';
 
-const LEGEND = [...Object.values(SHOW_STATUSES), { label: 'Travel or day off', status: 'amber' as const }];
+const LEGEND = [...Object.values(SHOW_STATUSES), { label: 'Travel, off or work', status: 'amber' as const }];
 
 export function AgendaLegend(): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import type { Show } from '@crew/core/shows/schemas';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -88,7 +89,7 @@ export function ShareSheet({ files, onQueued, onDiscarded }: Props): ReactElemen
   );
   const footer = (
     <Button
-      label={chosen ? `Upload to ${chosen.venueName}` : 'Upload'}
+      label={chosen ? `Upload to ${nameOfDay(chosen)}` : 'Upload'}
       icon="upload"
       grow
       disabled={!chosen}

@@ -1,5 +1,5 @@
+import { datedCaption, nameOfDay } from '@crew/core/shows/names';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatDay } from '@crew/core/time/dates';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
@@ -26,11 +26,9 @@ export function ShowOption({ show, chosen, onPress }: Props): ReactElement {
       <Icon name={chosen ? 'check-circle' : 'circle'} size={24} color={chosen ? 'actionText' : 'muted'} />
       <View style={styles.text}>
         <Label variant="strong" numberOfLines={2}>
-          {show.venueName}
+          {nameOfDay(show)}
         </Label>
-        <Label variant="meta">
-          {formatDay(show.date)} · {show.city}
-        </Label>
+        <Label variant="meta">{datedCaption(show)}</Label>
       </View>
       {show.status !== 'confirmed' && <Badge {...SHOW_STATUSES[show.status]} />}
     </Touchable>

@@ -1,3 +1,4 @@
+import { nounOfDay } from '@crew/core/shows/names';
 import { addDays } from '@crew/core/time/dates';
 import type { Show } from '@crew/core/shows/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -27,7 +28,7 @@ export function DuplicateSheet({ show, onClose }: { show: Show; onClose: () => v
 
   return (
     <FormSheet
-      title="Duplicate show"
+      title={`Duplicate ${nounOfDay(show)}`}
       control={form.control}
       submitLabel="Duplicate"
       onSubmit={submit}

@@ -1,38 +1,45 @@
+import { DAY_KIND_NAMES, nameOfDay, nounOfDay } from '@crew/core/shows/names';
 import { describeDayThread } from '@crew/core/talkback/description';
 import { formatDay } from '@crew/core/time/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
+import { IconButton } from '@/components/IconButton';
 import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
+import { useBreakpoints } from '@/constants/layout';
 import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/helpers/overlays';
 import { useIsManager } from '@/lib/session';
 import { deleteShow, editShow, setFollowing } from '@/lib/subjects/shows';
+import { useDaySteps } from '../use-day-steps';
 import { DuplicateSheet } from './DuplicateSheet';
 import { SaveTemplateSheet } from './SaveTemplateSheet';
 
 const reporting = (action: () => Promise<void>) => (): void => void action().catch(showFailure);
 
+/** The end of a day's top bar. A narrow phone has no room there for the steps, so they join the menu. */
 export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const isManager = useIsManager();
   const talkback = useThreadMenu(describeDayThread(show));
+  const steps = useDaySteps(show);
+  const { cramped } = useBreakpoints();
   const [sheet, setSheet] = useState<'duplicate' | 'template' | null>(null);
   const { id: showId, tourId, venueId, following } = show;
-  const name = `${show.venueName} on ${formatDay(show.date)}`;
+  const noun = nounOfDay(show);
+  const name = `${nameOfDay(show)} on ${formatDay(show.date)}`;
 
   async function toggleFollowing(): Promise<void> {
     await setFollowing(showId, !following);
-    showToast(following ? 'You no longer follow this show' : 'You follow this show');
+    showToast(following ? `You no longer follow this ${noun}` : `You follow this ${noun}`);
   }
 
   async function cancel(): Promise<void> {
     const confirmed = await askToConfirm({
       title: `Cancel ${name}?`,
-      message:
-        'Talkback posts that it is cancelled, then it and the schedule become read-only. You can reinstate the show later.',
-      confirmLabel: 'Cancel show',
-      cancelLabel: 'Keep show',
+      message: `Talkback posts that it is cancelled, then it and the schedule become read-only. You can reinstate the ${noun} later.`,
+      confirmLabel: `Cancel ${noun}`,
+      cancelLabel: `Keep ${noun}`,
       danger: true,
     });
     if (confirmed) await editShow(showId, { status: 'cancelled' });
@@ -40,7 +47,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
 
   async function reinstate(): Promise<void> {
     await editShow(showId, { status: 'confirmed' });
-    showToast('Show reinstated');
+    showToast(`${DAY_KIND_NAMES[show.kind]} reinstated`);
   }
 
   async function remove(): Promise<void> {
@@ -51,6 +58,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   }
 
   const forEveryone: (MenuAction | false)[] = [
+    ...(cramped ? steps.filter(({ disabled }) => !disabled) : []),
     ...talkback,
     venueId !== null && {
       label: 'Venue details',
@@ -64,7 +72,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
     },
   ];
   const forManagers: (MenuAction | false)[] = [
-    { label: 'Edit show', icon: 'edit-2', onPress: () => navigation.navigate('EditShow', { showId }) },
+    { label: `Edit ${noun}`, icon: 'edit-2', onPress: () => navigation.navigate('EditShow', { showId }) },
     {
       label: following ? 'Unfollow' : 'Follow',
       icon: following ? 'eye-off' : 'eye',
@@ -74,14 +82,19 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
     { label: 'Save as template', icon: 'bookmark', onPress: () => setSheet('template') },
     ...forEveryone,
     show.status === 'cancelled'
-      ? { label: 'Reinstate show', icon: 'rotate-ccw', onPress: reporting(reinstate) }
-      : { label: 'Cancel show', icon: 'slash', danger: true, onPress: reporting(cancel) },
-    { label: 'Delete show', icon: 'trash-2', danger: true, onPress: reporting(remove) },
+      ? { label: `Reinstate ${noun}`, icon: 'rotate-ccw', onPress: reporting(reinstate) }
+      : { label: `Cancel ${noun}`, icon: 'slash', danger: true, onPress: reporting(cancel) },
+    { label: `Delete ${noun}`, icon: 'trash-2', danger: true, onPress: reporting(remove) },
   ];
 
   return (
     <>
-      <MenuButton label="Show menu" title={name} actions={isManager ? forManagers : forEveryone} />
+      {!cramped && steps.map(({ icon, ...step }) => <IconButton key={icon} icon={icon} {...step} />)}
+      <MenuButton
+        label={show.kind === 'show' ? 'Show menu' : 'Day menu'}
+        title={name}
+        actions={isManager ? forManagers : forEveryone}
+      />
       {sheet === 'duplicate' && <DuplicateSheet show={show} onClose={() => setSheet(null)} />}
       {sheet === 'template' && <SaveTemplateSheet show={show} onClose={() => setSheet(null)} />}
     </>

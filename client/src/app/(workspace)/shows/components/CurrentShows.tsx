@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import type { Show } from '@crew/core/shows/schemas';
 import { daysBetween } from '@crew/core/time/dates';
 import { dateIn } from '@crew/core/time/zones';
@@ -22,7 +23,7 @@ export function CurrentShows({ shows, now }: { shows: Show[]; now: number }): Re
       <NowNextCard
         key={show.id}
         show={show}
-        title={`${dayName(show, now)} · ${show.venueName}`}
+        title={`${dayName(show, now)} · ${nameOfDay(show)}`}
         onPress={() => navigation.navigate('Show', { showId: show.id })}
       />
     ));

@@ -62,7 +62,7 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
       {add.error && <Banner tone="danger" message={add.error.message} />}
       <PasteField
         label="Dates"
-        hint="Type or paste a line for each day: the date, then a venue, Travel or Day off."
+        hint="Type or paste a line for each day: the date, then a venue, Travel, Day off or Work day."
         error={tooMany ? `Add at most ${SHOW_BATCH_LIMIT} dates at a time` : undefined}
         example={EXAMPLE}
         value={text}

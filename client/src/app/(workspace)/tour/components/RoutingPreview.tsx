@@ -1,6 +1,6 @@
+import { DAY_KIND_NAMES } from '@crew/core/shows/names';
 import { formatDayWithYear } from '@crew/core/time/dates';
 import type { RoutingLine } from '@crew/core/tours/routing';
-import { TOUR_DAY_NAMES } from '@crew/core/tours/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -27,7 +27,7 @@ export function RoutingPreview({ line, onAddVenue }: Props): ReactElement {
   const [date, what, city] =
     line.kind === 'show'
       ? [line.date, line.venue.name, line.venue.city]
-      : [line.day.date, TOUR_DAY_NAMES[line.day.kind], line.day.city];
+      : [line.day.date, DAY_KIND_NAMES[line.day.kind], line.day.city];
   return (
     <Row style={styles.row}>
       <Label variant="meta" color="strong" bold style={styles.date}>

@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import { describeRetiedCalls, type Removal } from '@crew/core/sheets/removals';
 import { describeImport } from '@crew/core/sheets/summary';
 import type { Show } from '@crew/core/shows/schemas';
@@ -29,7 +30,7 @@ export function TemplatePreview({ previews, shows }: { previews: Preview[]; show
     if ('preview' in line) {
       return (
         <View style={[styles.show, index > 0 && [styles.ruled, { borderColor: colors.line }]]}>
-          <Label variant="strong">{`${formatDay(show.date)} · ${show.venueName}`}</Label>
+          <Label variant="strong">{`${formatDay(show.date)} · ${nameOfDay(show)}`}</Label>
           <Label variant="meta">{describeImport(line.preview, 'planned')}</Label>
         </View>
       );

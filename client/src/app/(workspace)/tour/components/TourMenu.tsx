@@ -19,7 +19,8 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
   const next = { tourId: tour.id, date: nextDate };
 
   async function remove(): Promise<void> {
-    const message = 'Its shows stay, as one-offs. Its travel days and days off are deleted.';
+    const message =
+      'Its shows stay, as one-offs. Its other days are deleted, unless they have hours, files or messages.';
     if (!(await askToDelete(tour.name, message))) return;
     await deleteTour(tour.id);
     navigation.goBack();
@@ -32,7 +33,7 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
         title={tour.name}
         actions={[
           { label: 'New show', icon: 'plus', onPress: () => navigation.navigate('NewShow', next) },
-          { label: 'Add a travel day or day off', icon: 'truck', onPress: () => setSheet('day') },
+          { label: 'New travel, off or work day', icon: 'truck', onPress: () => setSheet('day') },
           { label: 'Edit tour', icon: 'edit-2', onPress: () => setSheet('tour') },
           {
             label: 'Delete tour',
@@ -43,7 +44,7 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
         ]}
       />
       {sheet === 'tour' && <TourSheet tour={tour} onClose={() => setSheet(null)} />}
-      {sheet === 'day' && <TourDaySheet day={next} onClose={() => setSheet(null)} />}
+      {sheet === 'day' && <TourDaySheet {...next} onClose={() => setSheet(null)} />}
     </>
   );
 }

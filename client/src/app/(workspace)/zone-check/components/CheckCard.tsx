@@ -1,3 +1,4 @@
+import { nameOfDay } from '@crew/core/shows/names';
 import { counted } from '@crew/core/counted';
 import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
 import { formatDay } from '@crew/core/time/dates';
@@ -41,7 +42,7 @@ function moveLabel(times: DoubtfulTime[]): string {
 export function CheckCard({ check, answer, leftOut, onLeaveOut, onAnswer }: Props): ReactElement {
   const cycle = useHourCycle();
   const online = useOnline();
-  const title = `${formatDay(check.date)} · ${check.venueName}`;
+  const title = `${formatDay(check.date)} · ${nameOfDay(check)}`;
   const ticked = check.times.filter(({ id }) => !leftOut.includes(id));
   const saved = answer?.state === 'saved' ? answer : undefined;
   const moved = check.times.filter(({ id, instant }) => (saved?.instants[id] ?? instant) !== instant);
