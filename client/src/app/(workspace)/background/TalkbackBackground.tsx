@@ -5,7 +5,7 @@ import type { Notification } from '@crew/core/talkback/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
-import { dismissNotifications, isInView, raiseNotification, targetOf } from '@/lib/device/notifications';
+import { isInView, targetOf } from '@/lib/device/notifications';
 import { notifier } from '@/lib/device/notifications/notifier';
 import type { Target } from '@/lib/device/notifications/types';
 import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/helpers/overlays';
@@ -26,7 +26,7 @@ async function checkTray(): Promise<void> {
     if (threadId && messageId && !keptMessage(threadId, messageId)) await forgetIfDeleted(messageId);
 }
 
-/** Raises notifications, and keeps badges and the threads not on screen current. */
+/** Opens tapped notifications, and keeps badges and the threads not on screen current. */
 export function TalkbackBackground(): null {
   const navigation = useNavigation();
   const showsByThread = useRef(new Map<string, string | undefined>());
@@ -65,7 +65,6 @@ export function TalkbackBackground(): null {
         showToast(body, { label: 'Open', onPress: () => open(targetOf(notification)) });
         nudged = { messageId: message?.id, toastId: useOverlays.getState().toast?.id };
       }
-      raiseNotification(notification);
     }
 
     function onWithdrawn({ threadId, ids }: ServerEvents['withdrawn']): void {
@@ -104,9 +103,6 @@ export function TalkbackBackground(): null {
       keepInboxCopySoon.cancel();
     };
   }, [navigation, refreshSoon, keepInboxCopySoon, forgetLostShowsSoon]);
-
-  // They would lead into an account or organisation that has been left.
-  useEffect(() => () => dismissNotifications(() => true), []);
 
   return null;
 }
