@@ -1,9 +1,14 @@
 import { Refusal } from '@crew/core/refusal';
-import { GONE, triesOf, type MakeRepeatable } from '@crew/core/repeats';
-import { useRef } from 'react';
+import { changesNamedBy, GONE, triesOf, type MakeRepeatable, type NameChange } from '@crew/core/repeats';
+import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { newId } from './ids';
 import { messageOf } from './overlays';
+
+/** For a form that changes many records. Pressing again repeats the write, so a first try that arrives late does nothing. */
+export function useChangeIds(): NameChange {
+  return useState(() => changesNamedBy(newId))[0];
+}
 
 /**
  * Validates, then saves once at a time. What `save` throws is shown by `FormButtons`, and the fields keep their text.

@@ -1,7 +1,6 @@
-import type { Assignment, AssignmentInput, AssignmentPatch, CrewWarning } from '@crew/core/crew/schemas';
+import type { Assignment, AssignmentBatchInput, AssignmentPatch, CrewWarning } from '@crew/core/crew/schemas';
 import type { Arrival } from '@crew/core/talkback/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { newId } from '@/lib/helpers/ids';
 import { call, fetchAll } from '@/lib/sync/api';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 
@@ -32,8 +31,8 @@ export function arrivalsQuery(showId: string): UseQueryOptions<Arrival[]> {
   };
 }
 
-export async function assignCrew(showId: string, assignments: AssignmentInput[]): Promise<void> {
-  await call('POST /shows/:id/assignment-batches', { id: showId, body: { assignments, clientId: newId() } });
+export async function assignCrew(showId: string, body: AssignmentBatchInput): Promise<void> {
+  await call('POST /shows/:id/assignment-batches', { id: showId, body });
 }
 
 export async function editAssignment({ id }: Assignment, patch: AssignmentPatch): Promise<void> {

@@ -7,7 +7,6 @@ import type {
   TemplateUseInput,
 } from '@crew/core/templates/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { newId } from '@/lib/helpers/ids';
 import { WHOLE_TOUR } from '@/lib/subjects/tours';
 import { call, fetchAll } from '@/lib/sync/api';
 import { declareQuery } from '@/lib/sync/queries/declaration';
@@ -35,9 +34,5 @@ export async function previewTemplate(templateId: string, showIds: string[]): Pr
 }
 
 export function applyTemplate(templateId: string, input: TemplateUseInput): Promise<ImportResult> {
-  return call(
-    'POST /templates/:id/uses',
-    { id: templateId, body: { ...input, clientId: newId() } },
-    WHOLE_TOUR,
-  );
+  return call('POST /templates/:id/uses', { id: templateId, body: input }, WHOLE_TOUR);
 }

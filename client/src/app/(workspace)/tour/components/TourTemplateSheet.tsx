@@ -9,6 +9,7 @@ import { CheckRow } from '@/components/CheckRow';
 import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
 import { TemplateChoice } from '@/components/schedule/TemplateChoice';
 import { Sheet } from '@/components/Sheet';
+import { useChangeIds } from '@/lib/helpers/forms';
 import { showToast } from '@/lib/helpers/overlays';
 import { applyTemplate, previewTemplate } from '@/lib/subjects/templates';
 import { ShowChoice, upcomingIds } from './ShowChoice';
@@ -21,8 +22,10 @@ export function TourTemplateSheet({ shows, onClose }: { shows: Show[]; onClose: 
   const { withSettling, settleSheet } = useSettling();
   const preview = useMutation({ mutationFn: (id: string) => previewTemplate(id, showIds) });
   const removeIds = preview.data?.flatMap(({ removals }) => removals.map(({ id }) => id));
+  const withClientId = useChangeIds();
   const apply = useMutation({
-    mutationFn: (id: string) => withSettling((settled) => applyTemplate(id, { showIds, removeIds, settled })),
+    mutationFn: (id: string) =>
+      withSettling((settled) => applyTemplate(id, withClientId({ showIds, removeIds, settled }))),
     onSuccess(result) {
       onClose();
       showToast(`Template applied: ${describeImport(result)}`);

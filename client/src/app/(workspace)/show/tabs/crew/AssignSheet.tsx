@@ -11,7 +11,7 @@ import { QueryState } from '@/components/QueryState';
 import { InviteNewcomer } from '@/components/roster/InviteNewcomer';
 import { Sheet } from '@/components/Sheet';
 import { useHourCycle } from '@/lib/device/preferences';
-import { useSubmit } from '@/lib/helpers/forms';
+import { useChangeIds, useSubmit } from '@/lib/helpers/forms';
 import { assignCrew } from '@/lib/subjects/crew';
 import { PLAIN_ROLE, rosterQuery } from '@/lib/subjects/roster';
 import { callForm, callValuesOf, type CallValues, type ParsedCall } from './call-form';
@@ -39,17 +39,16 @@ export function AssignSheet({ show, items, crew, onClose }: Props): ReactElement
   const assigned = new Set(crew.map(({ memberId }) => memberId));
   const free = (roster.data ?? []).filter(({ id }) => !assigned.has(id));
   const chosen = free.filter(({ id }) => chosenIds.has(id));
+  const withClientId = useChangeIds();
   const submit = useSubmit(form, async ({ role, call }) => {
     // A try whose answer was lost has assigned them already.
     if (chosen.length === 0) return onClose();
-    await assignCrew(
-      show.id,
-      chosen.map(({ id, department }) => ({
-        memberId: id,
-        role: role || (department ?? PLAIN_ROLE),
-        ...call,
-      })),
-    );
+    const assignments = chosen.map(({ id, department }) => ({
+      memberId: id,
+      role: role || (department ?? PLAIN_ROLE),
+      ...call,
+    }));
+    await assignCrew(show.id, withClientId({ assignments }));
     onClose();
   });
 
