@@ -39,12 +39,12 @@ export async function readTemplate(db: Db, orgId: string, id: string): Promise<F
 }
 
 async function writeTemplate(
-  work: MemberWrite,
+  memberWrite: MemberWrite,
   id: string,
   { name, showId }: TemplateInput,
 ): Promise<Template> {
-  const { tx, actor } = work;
-  const { show } = await lockShow(work, showId);
+  const { tx, actor } = memberWrite;
+  const { show } = await lockShow(memberWrite, showId);
   const rows = (await readItems(tx.db, show.id)).map((item) => rowOfItem(item, show));
   if (rows.length === 0) throw invalid('This show has no schedule to save yet');
   publish(tx, [rooms.managers(actor.orgId)], { subject: 'templates' });
@@ -66,12 +66,12 @@ async function writeTemplate(
     );
 }
 
-export function saveTemplate(work: MemberWrite, input: TemplateInput): Promise<Template> {
-  const { tx, actor } = work;
+export function saveTemplate(memberWrite: MemberWrite, input: TemplateInput): Promise<Template> {
+  const { tx, actor } = memberWrite;
   return createOnce(tx, actor, 'templates', input, {
-    create: (id) => writeTemplate(work, id, input),
+    create: (id) => writeTemplate(memberWrite, id, input),
     read: (id) => readTemplate(tx.db, actor.orgId, id),
-    correct: (id) => deleteTemplate(work, id).then(() => writeTemplate(work, id, input)),
+    correct: (id) => deleteTemplate(memberWrite, id).then(() => writeTemplate(memberWrite, id, input)),
   });
 }
 
@@ -97,9 +97,9 @@ export async function applyTemplate(
   const results = await writeDayByDay(context, actor, {
     days: await chosenShowIds(context.store.db, actor, { showIds }, rows.length),
     refuseTogether: () => settler.refuseUnsettled(),
-    async write(work, showId) {
-      const open = await openSchedule(await lockShow(work, showId));
-      if (await isRepeat(work.tx, actor, 'templateUse', { clientId }, showId)) return undefined;
+    async write(memberWrite, showId) {
+      const open = await openSchedule(await lockShow(memberWrite, showId));
+      if (await isRepeat(memberWrite.tx, actor, 'templateUse', { clientId }, showId)) return undefined;
       if (open.show.status === 'cancelled') {
         throw invalid(
           `The ${nounOfDay(open.show)} on ${formatDay(open.show.date)} is cancelled. Leave it out`,

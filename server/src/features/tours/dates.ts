@@ -17,8 +17,8 @@ import { readTour } from './queries';
 const NEARBY_DAYS = 14;
 
 /** A routing names cities and no zones, so a day off in the next show's city takes that show's. */
-async function addDayOnce(work: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
-  const nearby = await work.tx.db
+async function addDayOnce(memberWrite: MemberWrite, tourId: string, day: TourDayInput): Promise<void> {
+  const nearby = await memberWrite.tx.db
     .selectFrom('shows')
     .select(['date', 'timezone', 'status', ...dayLabel])
     .where('tourId', '=', tourId)
@@ -28,21 +28,21 @@ async function addDayOnce(work: MemberWrite, tourId: string, day: TourDayInput):
   if (nearby.some(({ date, kind }) => date === day.date && kind === day.kind)) return;
   const standing = nearby.filter(({ status }) => status !== 'cancelled');
   const guess = day.venueId ? undefined : likelyZone({ ...day, city: day.city ?? null }, standing);
-  await addTourDay(work, tourId, { ...day, timezone: day.timezone ?? guess });
+  await addTourDay(memberWrite, tourId, { ...day, timezone: day.timezone ?? guess });
 }
 
 async function addShowOnce(
-  work: MemberWrite,
+  memberWrite: MemberWrite,
   tourId: string,
   input: TourDatesInput['shows'][number],
 ): Promise<Show | undefined> {
-  const booked = await work.tx.db
+  const booked = await memberWrite.tx.db
     .selectFrom('shows')
     .select('id')
     .where((eb) => eb.and({ tourId, date: input.date, venueId: input.venueId, kind: 'show' }))
     .executeTakeFirst();
   if (booked) return undefined;
-  return createShow(work, { ...input, tourId });
+  return createShow(memberWrite, { ...input, tourId });
 }
 
 /** Adds the dates that the tour does not have yet, so sending them twice is harmless. */
@@ -56,12 +56,12 @@ export async function addTourDates(
   const added = await writeDayByDay(context, actor, {
     // A day may take its zone from the one before it.
     days: [...shows, ...days.sort((a, b) => a.date.localeCompare(b.date))],
-    async write(work, day) {
+    async write(memberWrite, day) {
       const part = `${day.date}/${'kind' in day ? day.kind : day.venueId}`;
-      if (await isRepeat(work.tx, actor, 'tourDate', { clientId }, part)) return undefined;
+      if (await isRepeat(memberWrite.tx, actor, 'tourDate', { clientId }, part)) return undefined;
       // Its lock on the tour keeps two requests from adding the same date.
-      await fitTourAround(work.tx, actor, tourId, [day.date]);
-      return 'kind' in day ? addDayOnce(work, tourId, day) : addShowOnce(work, tourId, day);
+      await fitTourAround(memberWrite.tx, actor, tourId, [day.date]);
+      return 'kind' in day ? addDayOnce(memberWrite, tourId, day) : addShowOnce(memberWrite, tourId, day);
     },
   });
   return added.filter((show) => show !== undefined);

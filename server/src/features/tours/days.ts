@@ -21,25 +21,25 @@ import { readTourDay } from './queries';
 
 // A tour's days that are not shows, as `/tour-days` presents them. They are rows of `shows` like any other.
 
-export async function lockTourDay(work: MemberWrite, id: string): Promise<LockedShow> {
-  const locked = await lockShow(work, id, 'day');
+export async function lockTourDay(write: MemberWrite, id: string): Promise<LockedShow> {
+  const locked = await lockShow(write, id, 'day');
   if (locked.show.kind === 'show' || !locked.show.tourId) throw notFound('day');
   return locked;
 }
 
-export function addTourDay(work: MemberWrite, tourId: string, input: NewTourDayInput): Promise<TourDay> {
-  const { tx, actor } = work;
+export function addTourDay(write: MemberWrite, tourId: string, input: NewTourDayInput): Promise<TourDay> {
+  const { tx, actor } = write;
   const read = (id: string): Promise<TourDay> => readTourDay(tx.db, actor, id);
   return createOnce(tx, actor, 'shows', input, {
     async create(id, { note, ...day }) {
       await fitTourAround(tx, actor, tourId, [day.date]);
       await requireRoom(tx, 'tourDays', { tourId });
-      const locked = await insertShow(work, id, { ...day, tourId, status: 'confirmed' });
+      const locked = await insertShow(write, id, { ...day, tourId, status: 'confirmed' });
       if (note) await saveNote(locked, note);
       return read(id);
     },
     read,
-    correct: async (id, patch) => changeTourDay(await lockTourDay(work, id), patch),
+    correct: async (id, patch) => changeTourDay(await lockTourDay(write, id), patch),
   });
 }
 
@@ -55,9 +55,9 @@ export async function changeTourDay(locked: LockedShow, patch: TourDayPatch): Pr
 }
 
 /** A day with hours, files or messages stays, as a show does. */
-export async function deleteUnusedDays(work: MemberWrite, tourId: string): Promise<void> {
-  for (const show of await lockShows(work.tx, sql`"tourId" = ${tourId} and kind != 'show'`)) {
-    const locked = { ...work, show };
+export async function deleteUnusedDays(write: MemberWrite, tourId: string): Promise<void> {
+  for (const show of await lockShows(write.tx, sql`"tourId" = ${tourId} and kind != 'show'`)) {
+    const locked = { ...write, show };
     if ((await recordsKeeping(locked)).length === 0) await deleteShow(locked);
   }
 }

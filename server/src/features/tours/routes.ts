@@ -25,18 +25,18 @@ export function serveTours(api: Api, context: Context): void {
       checkedWrite(store, actor, (tx) => changeTour(tx, actor, params.id, body)),
 
     'DELETE /tours/:id': ({ actor, params }) =>
-      writeAs(context, actor, (work) => deleteTour(work, params.id)),
+      writeAs(context, actor, (write) => deleteTour(write, params.id)),
 
     'GET /tour-days': ({ actor, query }) => listTourDays(store.db, actor, query),
 
     'POST /tours/:id/days': ({ actor, params, body }) =>
-      writeAs(context, actor, (work) => addTourDay(work, params.id, body)),
+      writeAs(context, actor, (write) => addTourDay(write, params.id, body)),
 
     'PATCH /tour-days/:id': ({ actor, params, body }) =>
-      writeAs(context, actor, async (work) => changeTourDay(await lockTourDay(work, params.id), body)),
+      writeAs(context, actor, async (write) => changeTourDay(await lockTourDay(write, params.id), body)),
 
     'DELETE /tour-days/:id': ({ actor, params }) =>
-      writeAs(context, actor, async (work) => deleteShow(await lockTourDay(work, params.id))),
+      writeAs(context, actor, async (write) => deleteShow(await lockTourDay(write, params.id))),
 
     'POST /tours/:id/shows': async ({ actor, params, body }) =>
       wholePage(await addTourDates(context, actor, params.id, body)),

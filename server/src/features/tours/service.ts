@@ -58,10 +58,10 @@ export async function changeTour(
 }
 
 /** Its shows stay, as one-offs. */
-export async function deleteTour(work: MemberWrite, id: string): Promise<void> {
-  const { tx, actor } = work;
+export async function deleteTour(write: MemberWrite, id: string): Promise<void> {
+  const { tx, actor } = write;
   await readTour(tx.db, actor, id);
-  await deleteUnusedDays(work, id);
+  await deleteUnusedDays(write, id);
   await tx.db.deleteFrom('tours').where('id', '=', id).execute();
   publishToOrganisation(tx, actor, ['tours', 'shows']);
 }
