@@ -49,6 +49,15 @@ function storeAsFormat1(queryKey, data, updatedAt = Date.now()) {
   );
 }
 
+test('a day that version 0.1 stored opens as a show without a title', async () => {
+  const show = { id: 'leeds', venueName: 'The Shed', date: '2027-03-12', status: 'confirmed' };
+  await storeAsFormat1(['shows', 'leeds'], show);
+  await storeAsFormat1(['inbox', 'owed'], [{ show }]);
+  await restart();
+  const day = { ...show, kind: 'show', title: null };
+  expect([dataOf(showQuery('leeds')), dataOf(owedQuery)]).toEqual([day, [{ show: day }]]);
+});
+
 test('a copy from version 0.1 opens, and each of its queries goes with its show', async () => {
   const stored = [
     [['me'], meQuery, { user: { id: 'pat' } }],
