@@ -14,6 +14,8 @@ export const lightColors = {
   /** Opaque: sheets, menus, the drawer and inputs. */
   surface: '#FFFFFF',
   card: 'rgba(255, 255, 255, 0.95)',
+  /** A card for what is over. Muted text keeps its contrast on it. */
+  pastCard: '#F0F0F2',
   /** A panel inside a card or sheet. */
   inset: '#F6F7F9',
   track: 'rgba(255, 255, 255, 0.45)',
@@ -51,6 +53,7 @@ export const darkColors: Colors = {
   gradientBottom: '#0C0C1B',
   surface: '#1B1B2F',
   card: '#1B1B2F',
+  pastCard: '#12121F',
   inset: '#24243C',
   track: '#151527',
   chip: '#1B1B2F',

@@ -1,5 +1,6 @@
 // An item starts in its day's zone. A journey may end in another, so an end is always read through `endDayOf`.
 import { clockTimeOf, resolveClockTime, type ShowDay } from '../time/clock';
+import { formatExactTime } from '../time/exact-time';
 import { formatMinutes, formatShowTime, type HourCycle } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import { zoneAbbreviation, zonesDiffer } from '../time/zones';
@@ -52,13 +53,17 @@ export function crossesZones({ endsAt, endTimezone }: ZonedTimes, day: ShowDay):
 
 /** "10:15 AM", with "ET" after it where the item ends in another zone. */
 export function formatItemStart(item: ZonedTimes, day: ShowDay, cycle: HourCycle): string {
-  return (crossesZones(item, day) ? formatWithZone : formatShowTime)(item.startsAt, day, cycle);
+  return (crossesZones(item, day) ? formatWithZone : formatExactTime)(item.startsAt, day, cycle);
 }
 
 /** "12:32 PM", with "CT" after it in another zone, or "" without an end. */
 export function formatItemEnd(item: ZonedTimes, day: ShowDay, cycle: HourCycle): string {
   if (!item.endsAt) return '';
-  return (crossesZones(item, day) ? formatWithZone : formatShowTime)(item.endsAt, endDayOf(item, day), cycle);
+  return (crossesZones(item, day) ? formatWithZone : formatExactTime)(
+    item.endsAt,
+    endDayOf(item, day),
+    cycle,
+  );
 }
 
 /** "8:00 AM to 9:00 AM", or for a journey "10:15 AM ET to 12:32 PM CT, 3 h 17 min". */

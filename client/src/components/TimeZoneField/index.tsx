@@ -44,6 +44,7 @@ function zonesOfCity(city: string): Zone[] {
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   /** Its zones are offered and never assumed, since cities share names. */
   city?: string;
+  placeholder?: string;
 }
 
 export function TimeZoneField<Values extends FieldValues, Parsed>({

@@ -1,4 +1,4 @@
-import { eventPlace, eventTitle } from '@crew/core/schedule/calendar';
+import { eventNotes, eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import { lastMoment } from '@crew/core/schedule/items';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -13,7 +13,9 @@ import { chosenCalendar } from './chosen-calendar';
 
 const PREFIX = 'calendar/';
 
-type EventDetails = Record<'title' | 'location' | 'notes' | 'timeZone' | 'startDate' | 'endDate', string>;
+type EventDetails = Record<'title' | 'location' | 'notes' | 'timeZone' | 'startDate' | 'endDate', string> & {
+  endTimeZone?: string;
+};
 
 /** Ties an item to the event that was made for it on this device. */
 interface CalendarLink {
@@ -37,9 +39,11 @@ function detailsOf(show: Show, item: ScheduleItem): EventDetails {
   const venue = show.venueId ? queryClient.getQueryData<Venue>(venueQuery(show.venueId).queryKey) : undefined;
   return {
     title: eventTitle(item.label, item.tbc, show.status),
-    location: eventPlace(item.stage, { ...show, addressText: venue?.addressText }),
-    notes: item.note ?? '',
+    location: item.from ?? eventPlace(item.stage, { ...show, addressText: venue?.addressText }),
+    notes: eventNotes(item, show, 12),
     timeZone: show.timezone,
+    // Android keeps a zone for each end. Elsewhere the notes give the arrival.
+    ...(item.endTimezone && { endTimeZone: item.endTimezone }),
     startDate: item.startsAt,
     endDate: lastMoment(item),
   };

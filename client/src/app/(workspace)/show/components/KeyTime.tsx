@@ -5,15 +5,21 @@ import { StyleSheet } from 'react-native';
 import { Label } from '@/components/Label';
 import { useHourCycle } from '@/lib/device/preferences';
 
+interface Props {
+  instant: string;
+  day: ShowDay;
+  color?: 'strong' | 'muted';
+}
+
 /** The time that leads a row: large figures, then a small "AM +1". A column of them lines up. */
-export function KeyTime({ instant, day }: { instant: string; day: ShowDay }): ReactElement {
+export function KeyTime({ instant, day, color = 'strong' }: Props): ReactElement {
   const cycle = useHourCycle();
   const [figures, ...marks] = formatExactTime(instant, day, cycle).split(' ');
   return (
-    <Label variant="time" style={cycle === 12 ? styles.wide : styles.narrow}>
+    <Label variant="time" color={color} style={cycle === 12 ? styles.wide : styles.narrow}>
       {figures}
       {marks.length > 0 && (
-        <Label variant="small" color="strong" bold>
+        <Label variant="small" color={color} bold>
           {` ${marks.join(' ')}`}
         </Label>
       )}

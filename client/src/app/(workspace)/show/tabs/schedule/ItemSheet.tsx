@@ -1,4 +1,12 @@
 import type { Assignment } from '@crew/core/crew/schemas';
+import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
+import {
+  crossesZones,
+  formatItemEnd,
+  formatItemStart,
+  formatRoute,
+  isJourney,
+} from '@crew/core/schedule/journeys';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
@@ -59,7 +67,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   const others = followers.length - NAMES_SHOWN;
   const facts = [
     formatDay(dateIn(startsAt, show.timezone)),
-    zoneLabel(show.timezone),
+    !crossesZones(item, show) && zoneLabel(show.timezone),
     endsAt && formatMinutes(minutesBetween(startsAt, endsAt)),
     item.stage,
     item.locked && 'Locked',
@@ -101,10 +109,17 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
     >
       <View>
         <Label variant="page" color={saving ? 'actionText' : 'strong'} aria-live="polite">
-          {endsAt ? `${timeOf(startsAt)} to ${timeOf(endsAt)}` : timeOf(startsAt)}
+          {formatItemStart(item, show, cycle)}
+          {endsAt && ` to ${formatItemEnd(item, show, cycle)}`}
         </Label>
         <Label variant="meta">{facts.filter(Boolean).join(' · ')}</Label>
       </View>
+      {isJourney(item) && (
+        <Label variant="card" selectable>
+          {formatRoute(item)}
+        </Label>
+      )}
+      {!isForEveryone(item) && <Label>For {describeAudience(item, crew)}</Label>}
       {item.note && <Label selectable>{item.note}</Label>}
       {tools && (
         <Field

@@ -5,13 +5,17 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
 import { QueryState } from '@/components/QueryState';
+import { NowNextCard } from '@/components/schedule/NowNextCard';
 import { space, target } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { useOnline } from '@/lib/sync/connection';
 import { SinceYouLooked } from './changes/SinceYouLooked';
 import { ItemList } from './list/ItemList';
-import { StageFilter } from './list/StageFilter';
+import { ListFilters } from './list/ListFilters';
+import { indexOfNow } from './list/rows';
+import { StageColumns } from './list/StageColumns';
+import { StageStrip } from './list/StageNowNext';
 import { useUndo } from './push/use-undo';
 import { ScheduleActions } from './ScheduleActions';
 import { ScheduleHeader } from './ScheduleHeader';
@@ -19,8 +23,6 @@ import { ScheduleSheet, type OpenSheet } from './ScheduleSheet';
 import { UnsentEdits } from './UnsentEdits';
 import { useScheduleList } from './use-schedule-list';
 
-/** A list of up to this many rows shows Now and Next without scrolling. */
-const ROWS_AT_A_GLANCE = 8;
 /** The least that each takes, with its gap. */
 const QUICK_ENTRY_HEIGHT = target.normal + space.md;
 const NOW_NEXT_HEIGHT = 95;
@@ -34,7 +36,7 @@ export function ScheduleTab({ show }: ShowTabProps): ReactElement {
 
 function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }): ReactElement {
   const list = useScheduleList(show, schedule);
-  const { items, rows, stages, stage, unseen, now } = list;
+  const { items, rows, columns, running, stages, stage, mine, unseen, now } = list;
   const cancelled = show.status === 'cancelled';
   const managing = useIsManager() && !cancelled;
   const editable = useOnline() && managing;
@@ -55,27 +57,40 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const pushable = rows.map(({ item }) => item).filter((item) => !item.locked && (!stage || item.stage));
   const pushFrom = pushable.find((item) => millisecondsOf(item.startsAt) > now) ?? pushable.at(-1);
   const callAhead = show.myCallTime !== null && millisecondsOf(show.myCallTime) > now;
-  const longAndUnderWay = rows.length > ROWS_AT_A_GLANCE && rows.some(({ mark }) => mark === 'Now');
-  const nowAndNext = !cancelled && (callAhead || longAndUnderWay);
+  // A list that opens further down would take my call out of sight with its header.
+  const callAbove = !cancelled && callAhead && indexOfNow(rows) > 0;
+  const nowAndNext = !cancelled && callAhead && !callAbove;
 
   const shared = { show, managing, editable, onOpen: setSheet };
+  const filter = `${stage} ${mine === true}`;
+  const listing = {
+    day: show,
+    header: <ScheduleHeader {...shared} items={items} nowAndNext={nowAndNext} />,
+    heightTaken: (managing ? QUICK_ENTRY_HEIGHT : 0) + (nowAndNext ? NOW_NEXT_HEIGHT : 0),
+    handles: managing,
+    onOpen: openItem,
+    onRetime: editable ? retime : undefined,
+    onStep: editable ? reorder : undefined,
+    onDrop: list.moveTo,
+    addedId,
+  };
   return (
     <View style={styles.tab}>
       {unseen.lines.length > 0 && <SinceYouLooked {...unseen} />}
-      {stages.length > 1 && <StageFilter stages={stages} value={stage} onChange={list.showStage} />}
-      <ItemList
-        key={stage}
-        rows={rows}
-        day={show}
-        header={<ScheduleHeader {...shared} items={items} nowAndNext={nowAndNext} />}
-        heightTaken={(managing ? QUICK_ENTRY_HEIGHT : 0) + (nowAndNext ? NOW_NEXT_HEIGHT : 0)}
-        handles={managing}
-        onOpen={openItem}
-        onRetime={editable ? retime : undefined}
-        onStep={editable ? reorder : undefined}
-        onDrop={list.moveTo}
-        addedId={addedId}
+      <ListFilters
+        stages={stages}
+        stage={stage}
+        onStage={list.showStage}
+        mine={mine}
+        onMine={list.showMine}
       />
+      {callAbove && <NowNextCard show={show} />}
+      {columns.length === 0 && running.length > 0 && <StageStrip stages={running} day={show} />}
+      {columns.length > 0 ? (
+        <StageColumns key={filter} {...listing} columns={columns} running={running} />
+      ) : (
+        <ItemList key={filter} {...listing} rows={rows} />
+      )}
       <UnsentEdits showId={show.id} items={items} />
       <ScheduleActions
         {...shared}

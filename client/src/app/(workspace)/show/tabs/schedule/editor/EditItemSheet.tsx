@@ -1,3 +1,4 @@
+import { sameValue } from '@crew/core/edits';
 import { changedFields, editedItem, FIELD_NAMES } from '@crew/core/schedule/items';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -44,7 +45,7 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
   useEffect(() => {
     if (!adopted) return;
     for (const field of DETAIL_FIELDS) {
-      if (adopted[field] !== saved[field]) form.setValue(field, adopted[field]);
+      if (!sameValue(adopted[field], saved[field])) form.setValue(field, adopted[field]);
     }
     setSaved(adopted);
   }, [adopted, saved, form]);

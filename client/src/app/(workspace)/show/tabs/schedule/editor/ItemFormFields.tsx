@@ -1,13 +1,18 @@
+import { formatItemTimes, isJourney } from '@crew/core/schedule/journeys';
 import type { ItemInput } from '@crew/core/schedule/schemas';
-import type { TypedTime } from '@crew/core/typed-time/field';
-import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { zoneLabel } from '@crew/core/time/zones';
+import { instantOf, type TypedTime } from '@crew/core/typed-time/field';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Chip } from '@/components/Chip';
+import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { SwitchField } from '@/components/SwitchField';
+import { SwitchField, SwitchRow } from '@/components/SwitchField';
 import { TextField } from '@/components/TextField';
 import { TimeField } from '@/components/TimeField';
+import { AudienceField } from './AudienceField';
 import { shownTimes, type FormSetting, type ItemValues } from './item-form';
+import { JourneyFields } from './JourneyFields';
 
 const STAGES_OFFERED = 6;
 
@@ -24,7 +29,17 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
   const start = useController({ control, name: 'start' });
   const end = useController({ control, name: 'end' });
   const { field: stage } = useController({ control, name: 'stage' });
-  const times = shownTimes({ start: start.field.value, end: end.field.value }, setting);
+  const [from, to, endTimezone] = useWatch({ control, name: ['from', 'to', 'endTimezone'] });
+  const filledIn = isJourney({ from, to }) || Boolean(endTimezone);
+  const [switchedOn, setSwitchedOn] = useState(filledIn);
+  const journey = switchedOn || filledIn;
+  const times = shownTimes({ start: start.field.value, end: end.field.value, endTimezone }, setting);
+  const [startsAt, endsAt] = [instantOf(times.start.reading), instantOf(times.end.reading)];
+
+  function switchJourney(on: boolean): void {
+    setSwitchedOn(on);
+    if (!on) for (const field of ['from', 'to', 'endTimezone'] as const) form.setValue(field, null);
+  }
 
   function changeStart(value: TypedTime): void {
     const { reading } = shownTimes({ start: value, end: null }, setting).start;
@@ -46,7 +61,11 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
       />
       <TimeField
         label="Start"
-        hint="A time or a range, such as 8a or 7:30-9pm"
+        hint={
+          journey
+            ? `Departure, in ${zoneLabel(setting.day.timezone)}`
+            : 'A time or a range, such as 8a or 7:30-9pm'
+        }
         value={times.start.value}
         context={times.start.context}
         onChange={changeStart}
@@ -56,13 +75,25 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
       />
       <TimeField
         label="End"
-        hint="Optional"
+        hint={journey ? `Arrival, in ${zoneLabel(times.end.context.day.timezone)}` : 'Optional'}
         value={times.end.value}
         context={times.end.context}
         onChange={end.field.onChange}
         error={end.fieldState.error?.message}
         onSubmit={onSubmit}
       />
+      <SwitchRow
+        label="Journey"
+        hint="A flight, drive or transfer"
+        value={journey}
+        onChange={switchJourney}
+      />
+      {journey && <JourneyFields control={control} day={setting.day} onSubmit={onSubmit} />}
+      {journey && startsAt && endsAt && (
+        <Label variant="strong" aria-live="polite">
+          {formatItemTimes({ startsAt, endsAt, endTimezone, from, to }, setting.day, setting.cycle)}
+        </Label>
+      )}
       <TextField control={control} name="stage" label="Stage or place" onSubmitEditing={onSubmit} />
       {!stage.value && stages.length > 0 && (
         <Row wrap>
@@ -71,6 +102,7 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
           ))}
         </Row>
       )}
+      <AudienceField control={control} showId={setting.day.id} />
       <TextField control={control} name="note" label="Note" multiline />
       <SwitchField control={control} name="tbc" label="To be confirmed" />
       <SwitchField control={control} name="locked" label="Locked" hint="A push leaves it where it is" />

@@ -1,7 +1,10 @@
+import { sameValue } from '@crew/core/edits';
 import { changedFields, pickFields } from '@crew/core/schedule/items';
+import { endDayOf } from '@crew/core/schedule/journeys';
 import { itemInput, type ItemFields, type ItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
 import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
-import { formatClock, type HourCycle } from '@crew/core/time/format';
+import { DAY_MINUTES } from '@crew/core/time/dates';
+import { formatClock, formatMarkedClock, type HourCycle } from '@crew/core/time/format';
 import { addMinutes, minutesBetween } from '@crew/core/time/instants';
 import {
   instantOf,
@@ -14,7 +17,18 @@ import {
 } from '@crew/core/typed-time/field';
 import { z } from 'zod';
 
-export const DETAIL_FIELDS = ['label', 'stage', 'note', 'tbc', 'locked'] as const;
+export const DETAIL_FIELDS = [
+  'label',
+  'stage',
+  'note',
+  'tbc',
+  'locked',
+  'from',
+  'to',
+  'endTimezone',
+  'departments',
+  'memberIds',
+] as const;
 
 /** A time is null until it is touched, and meanwhile shows what is saved. */
 const touchedTime = z.custom<TypedTime | null>();
@@ -24,7 +38,7 @@ const itemValues = itemInput
 export type ItemValues = z.infer<typeof itemValues>;
 
 export interface FormSetting {
-  day: ShowDay;
+  day: ShowDay & { id: string };
   cycle: HourCycle;
   /** The item being edited. */
   saved: ScheduleItem | undefined;
@@ -47,15 +61,40 @@ interface ShownTimes {
 
 export function valuesOf(item: Partial<ItemFields>): ItemValues {
   const { label = '', stage = null, note = null, tbc = false, locked = false } = item;
-  return { label, stage, note, tbc, locked, start: null, end: null };
+  const { from = null, to = null, endTimezone = null, departments = [], memberIds = [] } = item;
+  return {
+    label,
+    stage,
+    note,
+    tbc,
+    locked,
+    from,
+    to,
+    endTimezone,
+    departments,
+    memberIds,
+    start: null,
+    end: null,
+  };
 }
 
 function shown(value: TypedTime, context: FieldContext): ShownTime {
   return { value, context, reading: readField(value, context) };
 }
 
-/** An untouched end comes from a range typed as the start, or else keeps the item's length. */
-export function shownTimes(values: Pick<ItemValues, 'start' | 'end'>, setting: FormSetting): ShownTimes {
+/** Choosing another zone for a saved end says where that clock time is, so the time stays as it reads. */
+function savedEndText(endsAt: string, saved: ScheduleItem, { day, cycle }: FormSetting): TypedTime {
+  const lastsDays = minutesBetween(saved.startsAt, endsAt) >= DAY_MINUTES;
+  return {
+    text: (lastsDays ? formatMarkedClock : formatClock)(clockTimeOf(endsAt, endDayOf(saved, day)), cycle),
+  };
+}
+
+/** An untouched end comes from a range typed as the start, or else keeps the item's length. It is in its own zone. */
+export function shownTimes(
+  values: Pick<ItemValues, 'start' | 'end' | 'endTimezone'>,
+  setting: FormSetting,
+): ShownTimes {
   const { day, cycle, saved, after } = setting;
   const near = saved && clockTimeOf(saved.startsAt, day);
   const startValue = values.start ?? typedTimeOf(saved?.startsAt ?? null, day, cycle);
@@ -63,11 +102,16 @@ export function shownTimes(values: Pick<ItemValues, 'start' | 'end'>, setting: F
   const startsAt = instantOf(start.reading) ?? saved?.startsAt;
   const rangeEnd = start.reading.kind === 'set' ? start.reading.rangeEnd : null;
 
-  const given = values.end ?? (rangeEnd === null ? null : { text: formatClock(rangeEnd, cycle) });
+  const endDay = endDayOf(values, day);
   const kept =
     startsAt && saved?.endsAt && addMinutes(startsAt, minutesBetween(saved.startsAt, saved.endsAt));
-  const endValue = given ?? (kept ? typedTimeOf(kept, day, cycle) : NO_TIME);
-  return { start, end: shown(endValue, { day, cycle, endOf: startsAt }), endGiven: given !== null };
+  const rezoned =
+    saved && kept && endDayOf(saved, day).timezone !== endDay.timezone
+      ? savedEndText(kept, saved, setting)
+      : null;
+  const given = values.end ?? (rangeEnd === null ? rezoned : { text: formatClock(rangeEnd, cycle) });
+  const endValue = given ?? (kept ? typedTimeOf(kept, endDay, cycle) : NO_TIME);
+  return { start, end: shown(endValue, { day: endDay, cycle, endOf: startsAt }), endGiven: given !== null };
 }
 
 /** Parses to the item as typed. `endsAt` is left out where the end only follows the start. */
@@ -82,7 +126,7 @@ export function itemForm(setting: FormSetting): z.ZodType<ItemInput, ItemValues>
       }
     })
     .transform(({ start, end, ...details }) => {
-      const times = shownTimes({ start, end }, setting);
+      const times = shownTimes({ start, end, ...details }, setting);
       const endsAt = times.endGiven ? instantOf(times.end.reading) : undefined;
       return { ...details, startsAt: instantOf(times.start.reading) ?? z.NEVER, endsAt };
     });
@@ -100,7 +144,7 @@ export function editOf(saved: ScheduleItem, typed: ItemInput): Partial<ItemField
 export function touchedFields(values: ItemValues, original: Partial<ItemFields>): (keyof ItemFields)[] {
   const before = valuesOf(original);
   return [
-    ...DETAIL_FIELDS.filter((field) => (values[field] || null) !== (before[field] || null)),
+    ...DETAIL_FIELDS.filter((field) => !sameValue(values[field] || null, before[field] || null)),
     ...(values.start ? (['startsAt'] as const) : []),
     ...(values.end ? (['endsAt'] as const) : []),
   ];

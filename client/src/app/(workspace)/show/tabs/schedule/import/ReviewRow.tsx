@@ -1,7 +1,9 @@
+import { formatRoute } from '@crew/core/schedule/journeys';
 import type { RowOutcome } from '@crew/core/sheets/plan';
 import type { DayRow } from '@crew/core/sheets/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
 import { formatMarkedClock, formatShowTime } from '@crew/core/time/format';
+import { zoneLabel } from '@crew/core/time/zones';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/Badge';
@@ -35,9 +37,11 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, onPutBack }: 
   const cycle = useHourCycle();
   const start = formatMarkedClock(row.start, cycle);
   const badge = outcome ? BADGES[outcome.kind] : LEFT_OUT;
+  const endZone = row.endTimezone ? ` ${zoneLabel(row.endTimezone)}` : '';
   const details = [
     outcome?.kind === 'move' && `was ${formatShowTime(outcome.item.startsAt, day, cycle)}`,
-    typeof row.end === 'number' && `until ${formatMarkedClock(row.end, cycle)}`,
+    formatRoute(row),
+    typeof row.end === 'number' && `until ${formatMarkedClock(row.end, cycle)}${endZone}`,
     row.tbc && 'TBC',
     row.stage,
     row.note,

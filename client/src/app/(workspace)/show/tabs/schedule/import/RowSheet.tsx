@@ -1,3 +1,4 @@
+import { endDayOf } from '@crew/core/schedule/journeys';
 import { dayRow, type DayRow } from '@crew/core/sheets/schemas';
 import { earliestInstant, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { formatMarkedClock } from '@crew/core/time/format';
@@ -38,7 +39,11 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
   // Until an end is typed, moving the start keeps the length.
   const keptEnd = row && typeof row.end === 'number' ? row.end + (start ?? row.start) - row.start : null;
   const endValue = typedEnd ?? typed(keptEnd);
-  const endContext = { day, cycle, endOf: earliestInstant(start ?? row?.start ?? 0, day) };
+  const endContext = {
+    day: endDayOf(row ?? {}, day),
+    cycle,
+    endOf: earliestInstant(start ?? row?.start ?? 0, day),
+  };
   const endReading = readField(endValue, endContext);
 
   const submit = useSubmit(form, (words) => {

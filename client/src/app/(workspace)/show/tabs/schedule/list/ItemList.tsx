@@ -1,6 +1,14 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, useState, useTransition, type ReactElement } from 'react';
+import {
+  Fragment,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useTransition,
+  type ReactElement,
+} from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { RecyclingList } from '@/components/RecyclingList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
@@ -11,16 +19,17 @@ import { HeldRow } from './drag/HeldRow';
 import { RowDrag } from './drag/row-drag';
 import { RowSlot } from './drag/RowSlot';
 import type { RowSetting } from './ItemRow';
-import type { ScheduleRow } from './rows';
+import { indexOfNow, type ScheduleRow } from './rows';
 import { useMounting } from './use-mounting';
+import { useOpeningRow } from './use-opening-row';
 
 /** Up to this many rows are all mounted, in order, for the keyboard and screen readers. A longer list recycles them. */
 const MOUNTED_LIMIT = 100;
 const LAYOUT_SETTLES_MS = 250;
 
-interface Props extends RowSetting {
+export interface ItemListProps extends RowSetting {
   rows: ScheduleRow[];
-  header: ReactElement;
+  header?: ReactElement;
   /** The least height that the header and the tab's other parts take from the rows. */
   heightTaken: number;
   /** The handles work while this is given. */
@@ -33,19 +42,21 @@ interface Props extends RowSetting {
 const NO_ROWS: ScheduleRow[] = [];
 const keyOf = (row: ScheduleRow): string => row.item.id;
 
-export function ItemList(props: Props): ReactElement {
+export function ItemList(props: ItemListProps): ReactElement {
   const { rows, header, heightTaken, onStep, onDrop, addedId, ...setting } = props;
   const frame = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
   const recycler = useRef<FlashListRef<ScheduleRow>>(null);
   const long = rows.length > MOUNTED_LIMIT;
-  const mounted = useMounting(long ? NO_ROWS : rows, heightTaken);
+  const [opensAt] = useState(() => indexOfNow(rows));
+  const { top, marker, realign, release } = useOpeningRow(scroller);
+  const mounted = useMounting(long ? NO_ROWS : rows, heightTaken, opensAt);
   const step = useSteadyCallback(onStep);
   const draggable = usePainted() && onStep !== undefined;
 
   const [drag] = useState(() => new RowDrag());
   const [dropping, startDrop] = useTransition();
-  const drop: Props['onDrop'] = (item, onto) => startDrop(() => onDrop(item, onto));
+  const drop: ItemListProps['onDrop'] = (item, onto) => startDrop(() => onDrop(item, onto));
   useLayoutEffect(() => {
     if (!dropping) drag.letGo();
   }, [drag, dropping]);
@@ -80,14 +91,26 @@ export function ItemList(props: Props): ReactElement {
               renderItem={({ item, index }) => (
                 <RowSlot {...item} {...setting} drag={drag} index={index} style={styles.cell} />
               )}
+              initialScrollIndex={opensAt > 0 ? opensAt : undefined}
               overrideProps={SCREENFUL_AT_ONCE}
               ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
             />
           ) : (
-            <ScrollView {...scrolling} ref={scroller} contentContainerStyle={styles.content}>
+            <ScrollView
+              {...scrolling}
+              ref={scroller}
+              contentContainerStyle={styles.content}
+              onLayout={realign}
+              onContentSizeChange={realign}
+              onTouchStart={release}
+            >
+              {opensAt > 0 && <View ref={top} style={styles.marker} />}
               {header}
               {mounted.map((row, index) => (
-                <RowSlot key={keyOf(row)} {...row} {...setting} drag={drag} index={index} />
+                <Fragment key={keyOf(row)}>
+                  {opensAt > 0 && index === opensAt && <View ref={marker} style={styles.marker} />}
+                  <RowSlot {...row} {...setting} drag={drag} index={index} />
+                </Fragment>
               ))}
             </ScrollView>
           )}
@@ -109,6 +132,7 @@ const styles = StyleSheet.create({
   list: { flexShrink: 1, marginHorizontal: -BLEED },
   long: { flexGrow: 1000, flexBasis: 0 },
   content: { gap: space.md, paddingHorizontal: BLEED, paddingBottom: 2 },
+  marker: { marginBottom: -space.md },
   cell: { paddingHorizontal: BLEED, paddingBottom: space.md },
   over: {
     position: 'absolute',

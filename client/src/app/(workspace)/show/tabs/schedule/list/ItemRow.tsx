@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { radius, space, target } from '@/constants/layout';
+import { themedStyles } from '@/constants/theme';
 import { useHourCycle } from '@/lib/device/preferences';
 import { KeyTime } from '../../../components/KeyTime';
 import { DragHandle } from './drag/DragHandle';
@@ -18,21 +19,34 @@ import { MARK_STATUS, type ScheduleRow } from './rows';
 export interface RowSetting {
   day: ShowDay;
   handles: boolean;
+  /** In a stage's column: the time stands above the words. */
+  narrow?: boolean;
   onOpen: (item: ScheduleItem) => void;
   /** Given to those who can edit: a tap on the time goes straight to retyping it. */
   onRetime?: (item: ScheduleItem) => void;
 }
 
 export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): ReactElement {
-  const { item, mark, was, detail, warning, day, handles, onOpen, onRetime } = props;
+  const { item, mark, was, detail, warning, day, handles, narrow, onOpen } = props;
+  const { journey, changeover, past, forMe } = props;
+  const onRetime = narrow ? undefined : props.onRetime;
+  const gripped = handles && !narrow;
+  const tints = useTints();
+  const [ink, plainInk] = past ? (['muted', 'muted'] as const) : (['strong', 'text'] as const);
   const cycle = useHourCycle();
-  const time = <KeyTime instant={item.startsAt} day={day} />;
-  const badged = mark !== undefined || item.tbc;
+  const time = <KeyTime instant={item.startsAt} day={day} color={ink} />;
+  const badged = mark !== undefined || item.tbc || forMe;
   const words = (
     <View style={badged ? styles.words : styles.content}>
-      <Label variant="strong" numberOfLines={3}>
+      {narrow && time}
+      <Label variant={past ? 'body' : 'strong'} color={ink} numberOfLines={3}>
         {item.label}
       </Label>
+      {journey !== '' && (
+        <Label variant="meta" color={plainInk}>
+          {journey}
+        </Label>
+      )}
       {Boolean(was || detail) && (
         <Label variant="meta">
           {was && (
@@ -43,8 +57,9 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
           {was && detail ? ` · ${detail}` : detail}
         </Label>
       )}
+      {changeover && <Label variant="meta">{changeover}</Label>}
       {item.note && (
-        <Label variant="meta" color="text" numberOfLines={2}>
+        <Label variant="meta" color={plainInk} numberOfLines={2}>
           {item.note}
         </Label>
       )}
@@ -57,7 +72,11 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
   );
 
   return (
-    <Card stripe={mark ? MARK_STATUS[mark] : 'grey'} testID="schedule-item" style={styles.card}>
+    <Card
+      stripe={mark ? MARK_STATUS[mark] : 'grey'}
+      testID="schedule-item"
+      style={[styles.card, past ? tints.past : forMe && tints.forMe]}
+    >
       {onRetime && (
         <PlainTouchable
           aria-label={`${formatShowTime(item.startsAt, day, cycle)}: change the time of ${item.label}`}
@@ -67,13 +86,14 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
           {time}
         </PlainTouchable>
       )}
-      <PlainTouchable onPress={() => onOpen(item)} style={[styles.body, !handles && styles.last]}>
-        {!onRetime && <View style={styles.time}>{time}</View>}
+      <PlainTouchable onPress={() => onOpen(item)} style={[styles.body, !gripped && styles.last]}>
+        {!onRetime && !narrow && <View style={styles.time}>{time}</View>}
         {badged ? (
           <View style={[styles.content, styles.wrapping]}>
             {words}
             <View style={styles.badges}>
               {mark && <Badge label={mark} status={MARK_STATUS[mark]} />}
+              {forMe && <Badge label="You" status={past ? 'grey' : 'green'} />}
               {item.tbc && <Badge label="TBC" />}
             </View>
           </View>
@@ -82,10 +102,15 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
         )}
         {item.locked && <Icon name="lock" size={18} color="muted" />}
       </PlainTouchable>
-      {handles && <DragHandle item={item} />}
+      {gripped && <DragHandle item={item} />}
     </Card>
   );
 });
+
+const useTints = themedStyles(({ pastCard, actionTint, controlLine }) => ({
+  past: { backgroundColor: pastCard, borderLeftColor: controlLine, boxShadow: 'none' },
+  forMe: { backgroundColor: actionTint },
+}));
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },

@@ -1,11 +1,15 @@
 import type { Assignment } from '@crew/core/crew/schemas';
+import { describeAudience, isForEveryone, singlesOut, type CrewPerson } from '@crew/core/schedule/audience';
 import { findClashes } from '@crew/core/schedule/clashes';
-import { nowAndNext } from '@crew/core/schedule/now-next';
+import { stageKey } from '@crew/core/schedule/items';
+import { formatItemTimes, formatRoute, crossesZones, isJourney } from '@crew/core/schedule/journeys';
+import { pastItems } from '@crew/core/schedule/now-next';
 import type { NetChange, ScheduleItem } from '@crew/core/schedule/schemas';
+import { changeovers, nowAndNextByStage, type Changeover } from '@crew/core/schedule/stages';
 import type { Show } from '@crew/core/shows/schemas';
 import { DAY_MINUTES, formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
-import { formatCountdown, type HourCycle } from '@crew/core/time/format';
+import { formatCountdown, formatMinutes, type HourCycle } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn } from '@crew/core/time/zones';
 import type { Status } from '@/constants/colors';
@@ -35,23 +39,58 @@ export interface ScheduleRow {
   mark: Mark | undefined;
   /** The time that I last saw, if it has moved since. */
   was: string | undefined;
+  /** Its route and both ends, each in its own zone. */
+  journey: string;
   detail: string;
+  /** The gap on its stage just before it. */
+  changeover: string | undefined;
   warning: string | undefined;
+  past: boolean;
+  /** It has yet to start. */
+  coming: boolean;
+  /** It names me or my department. */
+  forMe: boolean;
 }
+
+export interface StageColumn {
+  stage: string | null;
+  rows: ScheduleRow[];
+}
+
+/** A long item, such as catering, must not hold the list at a time that has long gone. */
+const ROWS_BEFORE_NEXT = 3;
+
+/** Where a list opens: at what is on now, or at the top once all is over. */
+export function indexOfNow(rows: readonly ScheduleRow[]): number {
+  const firstLive = rows.findIndex(({ past }) => !past);
+  return Math.max(0, firstLive, rows.findIndex(({ coming }) => coming) - ROWS_BEFORE_NEXT);
+}
+
+const lengthOf = (changeover: Changeover | undefined, kind: Changeover['kind']): string | undefined =>
+  changeover?.kind === kind ? nonBreaking(formatMinutes(changeover.minutes)) : undefined;
 
 interface Circumstances {
   show: Show;
   changes: readonly NetChange[];
   myCall: Assignment | undefined;
+  me: CrewPerson;
+  crew: readonly Assignment[];
+  /** The stages that head a column, which their rows need not name. */
+  headings: readonly (string | null)[];
   now: number;
   cycle: HourCycle;
 }
 
 export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstances): ScheduleRow[] {
-  const { show, myCall, now, cycle } = circumstances;
+  const { show, myCall, me, crew, now, cycle } = circumstances;
   const timeOf = (instant: string): string => nonBreaking(formatExactTime(instant, show, cycle));
-  const running = nowAndNext(show.status === 'cancelled' ? [] : items, now);
-  const [underWay, next] = [new Set(running.now), new Set(running.next)];
+  const held = show.status === 'cancelled' ? [] : items;
+  const running = nowAndNextByStage(held, now);
+  const underWay = new Set(running.flatMap((stage) => stage.now));
+  const next = new Set(running.flatMap((stage) => stage.next));
+  const past = new Set(pastItems(held, now));
+  const headed = new Set(circumstances.headings.map((stage) => stageKey({ stage })));
+  const gaps = changeovers(items);
   const changes = new Map(circumstances.changes.map((change) => [change.itemId, change]));
   const warnings = new Map<string, string>();
   for (const { item, message } of findClashes(items)) {
@@ -62,18 +101,29 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
     const change = changes.get(item.id);
     const date = dateIn(item.startsAt, show.timezone);
     const soon = next.has(item) && minutesBetween(now, item.startsAt) < DAY_MINUTES;
+    const travels = isJourney(item) || crossesZones(item, show);
+    const gap = lengthOf(gaps.get(item.id), 'gap');
     const details = [
-      item.stage?.replace(LONG_STAGE, '$1…'),
+      !headed.has(stageKey(item)) && item.stage?.replace(LONG_STAGE, '$1…'),
       date !== show.date && formatDay(date),
       soon && formatCountdown(item.startsAt, now),
-      item.endsAt && `until ${timeOf(item.endsAt)}`,
-      myCall?.follows?.itemId === item.id && `your call ${timeOf(myCall.callTime)}`,
+      lengthOf(gaps.get(item.id), 'item'),
+      !travels && item.endsAt && `until ${timeOf(item.endsAt)}`,
+      !isForEveryone(item) && `For ${describeAudience(item, crew)}`,
+      myCall?.callTime && myCall.follows?.itemId === item.id && `your call ${timeOf(myCall.callTime)}`,
       item.locked && 'Locked',
     ];
     return {
       item,
       mark: underWay.has(item) ? 'Now' : change && CHANGE_MARKS[change.kind],
       was: change?.previousStartsAt ? timeOf(change.previousStartsAt) : undefined,
+      journey: [formatRoute(item), travels && item.endsAt && formatItemTimes(item, show, cycle)]
+        .filter(Boolean)
+        .join('\n'),
+      changeover: gap && `After a ${gap} changeover`,
+      past: past.has(item),
+      coming: !past.has(item) && !underWay.has(item) && held.length > 0,
+      forMe: singlesOut(item, me),
       detail: details.filter(Boolean).join(' · '),
       warning: warnings.get(item.id),
     };

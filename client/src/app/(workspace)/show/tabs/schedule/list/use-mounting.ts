@@ -8,11 +8,11 @@ const SHORTEST_ROW = target.glove + space.md;
 const FRAME_HEIGHT = 206;
 const ROWS_AT_A_TIME = 6;
 
-/** A screenful of the rows at first, then a few more each frame, so that a long day opens as fast as a short one. */
-export function useMounting<Row>(rows: Row[], heightTaken: number): Row[] {
+/** The rows up to a screenful past `opensAt` at first, then a few more each frame, so that a long day opens as fast as a short one. */
+export function useMounting<Row>(rows: Row[], heightTaken: number, opensAt: number): Row[] {
   const { height } = useWindowDimensions();
   const [count, setCount] = useState(
-    Math.max(1, Math.ceil((height - FRAME_HEIGHT - heightTaken) / SHORTEST_ROW)),
+    opensAt + Math.max(1, Math.ceil((height - FRAME_HEIGHT - heightTaken) / SHORTEST_ROW)),
   );
   if (count >= rows.length && count !== Infinity) setCount(Infinity);
 

@@ -1,0 +1,43 @@
+import type { ItemInput } from '@crew/core/schedule/schemas';
+import type { ShowDay } from '@crew/core/time/clock';
+import { zoneLabel } from '@crew/core/time/zones';
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { TextField } from '@/components/TextField';
+import { TimeZoneField } from '@/components/TimeZoneField';
+import type { ItemValues } from './item-form';
+
+interface Props {
+  control: Control<ItemValues, unknown, ItemInput>;
+  day: ShowDay;
+  onSubmit: () => void;
+}
+
+export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
+  const to = useWatch({ control, name: 'to' });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="from"
+        label="From"
+        placeholder="Hotel, or JFK"
+        onSubmitEditing={onSubmit}
+      />
+      <TextField
+        control={control}
+        name="to"
+        label="To"
+        placeholder="Chicago, or ORD"
+        onSubmitEditing={onSubmit}
+      />
+      <TimeZoneField
+        control={control}
+        name="endTimezone"
+        label="Time zone of arrival"
+        placeholder={`The day’s own, ${zoneLabel(day.timezone)}`}
+        city={to ?? undefined}
+      />
+    </>
+  );
+}
