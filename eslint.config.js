@@ -51,6 +51,7 @@ const FEATURE_ORDER = [
   'shows',
   'venues',
   'tours',
+  'party',
   'templates',
   'zones',
   'plots',

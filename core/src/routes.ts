@@ -5,6 +5,7 @@ import type { fileRoutes } from './files/routes';
 import type { healthRoutes } from './health';
 import type { mailRoutes } from './mail/routes';
 import type { memberRoutes } from './members/routes';
+import type { partyRoutes } from './party/routes';
 import type { plotRoutes } from './plots/routes';
 import type { calendarFeedRoutes } from './schedule/calendar-routes';
 import type { scheduleRoutes } from './schedule/routes';
@@ -28,6 +29,7 @@ export type Routes = typeof accountRoutes &
   typeof mailRoutes &
   typeof memberRoutes &
   typeof messageRoutes &
+  typeof partyRoutes &
   typeof plotRoutes &
   typeof scheduleRoutes &
   typeof sheetRoutes &

@@ -1,7 +1,8 @@
+import { labelKey } from '../schedule/items';
 import { sortedByTime } from '../schedule/order';
 import { minutesBetween } from '../time/instants';
 import { followingCallTime } from './calls';
-import { minutesBefore, type Follows } from './schemas';
+import { minutesBefore, type Assignment, type Follows, type TourCall } from './schemas';
 
 export interface Anchor {
   id: string;
@@ -9,16 +10,44 @@ export interface Anchor {
   startsAt: string;
 }
 
-export interface TiedCall {
-  callTime: string;
-  follows: Follows | null;
-}
+export type TiedCall = Pick<Assignment, 'callTime' | 'follows' | 'tourCall'>;
 
 export interface RetiedCall<Call> {
   call: Call;
-  callTime: string;
+  callTime: string | null;
   /** Null where no item is left within a call's reach. */
   follows: (Follows & { label: string }) | null;
+}
+
+type Tie = Omit<RetiedCall<never>, 'call'>;
+
+/** Places a tour's calls on one day: on the earliest item of that name, or else the day's first. */
+export function tourCallPlacer(items: readonly Anchor[]): (call: TourCall) => Tie {
+  const day = sortedByTime(items);
+  let named: Map<string, Anchor> | undefined;
+  return ({ label, minutesBefore: lead }) => {
+    if (label) named ??= new Map([...day].reverse().map((item) => [labelKey(item.label), item]));
+    const item = (label ? named?.get(labelKey(label)) : undefined) ?? day[0];
+    if (!item) return { callTime: null, follows: null };
+    return {
+      callTime: followingCallTime(item, lead),
+      follows: { itemId: item.id, minutesBefore: lead, label: item.label },
+    };
+  };
+}
+
+/** Those of the tour's calls that are not yet where these items put them. */
+export function tourCallsTied<Call extends TiedCall>(
+  calls: readonly Call[],
+  items: readonly Anchor[],
+): RetiedCall<Call>[] {
+  if (!calls.some(({ tourCall }) => tourCall)) return [];
+  const place = tourCallPlacer(items);
+  return calls.flatMap((call) => {
+    const tie = call.tourCall && place(call.tourCall);
+    const stays = !tie || (tie.callTime === call.callTime && tie.follows?.itemId === call.follows?.itemId);
+    return stays ? [] : { call, ...tie };
+  });
 }
 
 /**
@@ -34,10 +63,12 @@ export function callsRetied<Call extends TiedCall>(
   const removed = new Map(before.filter(({ id }) => !keptIds.has(id)).map((item) => [item.id, item]));
   const opening = sortedByTime(before)[0]?.startsAt;
   const day = sortedByTime(after);
+  const place = tourCallPlacer(after);
 
   return calls.flatMap((call): RetiedCall<Call> | [] => {
     const gone = call.follows && removed.get(call.follows.itemId);
-    if (!call.follows || !gone) return [];
+    if (!call.follows || !call.callTime || !gone) return [];
+    if (call.tourCall) return { call, ...place(call.tourCall) };
     const opened = gone.startsAt === opening;
     const item = opened ? day[0] : (day.find(({ startsAt }) => startsAt >= gone.startsAt) ?? day.at(-1));
     const lead = item && (opened ? call.follows.minutesBefore : minutesBetween(call.callTime, item.startsAt));

@@ -15,13 +15,22 @@ export const minutesBefore = z
 const followsSchema = z.object({ itemId: id, minutesBefore });
 export type Follows = z.infer<typeof followsSchema>;
 
+/** A call that follows whichever item has this name, or else the day's first. */
+const tourCallSchema = z.object({ label: z.string().nullable(), minutesBefore: z.number() });
+export type TourCall = z.infer<typeof tourCallSchema>;
+
 export const assignmentSchema = z.object({
   id: z.string(),
   showId: z.string(),
   memberId: z.string(),
   role: z.string(),
-  callTime: z.string(),
+  /** Null while a call for the whole tour has no item to follow. */
+  callTime: z.string().nullable(),
   follows: followsSchema.nullable(),
+  /** The tour's rule that chooses `follows`. A call that was set on the day has none. */
+  tourCall: tourCallSchema.optional(),
+  /** On this day with the tour's party. Anyone else on a tour's day is local. */
+  party: z.literal(true).optional(),
   displayName: z.string(),
   department: z.string().nullable(),
   phone: z.string().nullable(),
@@ -58,10 +67,18 @@ export type AssignmentBatchInput = z.infer<typeof assignmentBatchInput>;
 export const assignmentPatch = callFields
   .extend({
     role: crewRole.optional(),
+    /** Gives someone in the party the tour's call again. */
+    useTourCall: z.literal(true).optional(),
     /** The assignment as the editor saw it. With it, a role or call that has changed since is kept. */
-    basedOn: assignmentSchema.pick({ role: true, follows: true }).extend({ callTime: instant }).optional(),
+    basedOn: assignmentSchema
+      .pick({ role: true, follows: true })
+      .extend({ callTime: instant.nullable() })
+      .optional(),
   })
-  .refine((input) => !(input.callTime && input.follows), ONE_CALL);
+  .refine(
+    (input) => [input.callTime, input.follows, input.useTourCall].filter(Boolean).length <= 1,
+    ONE_CALL,
+  );
 export type AssignmentPatch = z.infer<typeof assignmentPatch>;
 
 export const crewWarningSchema = z.object({

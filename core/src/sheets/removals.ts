@@ -16,7 +16,7 @@ export const removalSchema = z.object({
     z.object({
       count: z.number(),
       from: z.string(),
-      to: z.string(),
+      to: z.string().nullable(),
       follows: z.object({ label: z.string(), minutesBefore: z.number() }).nullable(),
     }),
   ),
@@ -42,7 +42,7 @@ export function previewRemovals(
   const callsOf = (itemId: string): Removal['calls'] =>
     [...groupedBy(byItem.get(itemId) ?? [], ({ call }) => call.callTime)].flatMap(
       ([from, [one, ...others]]) =>
-        one ? { count: others.length + 1, from, to: one.callTime, follows: one.follows } : [],
+        one && from ? { count: others.length + 1, from, to: one.callTime, follows: one.follows } : [],
     );
   return unmatched
     .filter(({ id }) => removeIds.has(id))
@@ -53,6 +53,7 @@ export function previewRemovals(
 export function describeRetiedCalls({ calls }: Removal, day: ShowDay, cycle: HourCycle): string[] {
   const time = (instant: string): string => formatShowTime(instant, day, cycle);
   return calls.map(({ count, from, to, follows }) => {
+    if (!to) return `${counted(count, 'call')} will be empty until the day has an item`;
     const outcome = from === to ? `stay at ${time(from)}` : `move from ${time(from)} to ${time(to)}`;
     const tie = follows ? describeFollows(follows.label, follows.minutesBefore) : 'a fixed time';
     return `${counted(count, 'call')} will ${outcome} (${tie})`;

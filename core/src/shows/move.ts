@@ -38,7 +38,7 @@ export function movedItemTimes(
 
 /** For a call that follows no item. One that does moves with it. */
 export function movedCallTime(
-  call: Pick<Assignment, 'id' | 'displayName' | 'callTime'>,
+  call: Pick<Assignment, 'id' | 'displayName'> & { callTime: string },
   move: DayMove,
 ): string {
   return carried(call.callTime, `${call.id}:call`, `${call.displayName}'s call`, move);

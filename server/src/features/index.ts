@@ -6,6 +6,7 @@ import { serveCrew } from './crew/routes';
 import { serveFiles } from './files/routes';
 import { serveMembers } from './members/routes';
 import { serveNotifications } from './notifications/routes';
+import { serveParty } from './party/routes';
 import { servePlots } from './plots/routes';
 import { serveSchedule } from './schedule/routes';
 import { serveSheets } from './sheets/routes';
@@ -27,6 +28,7 @@ const features = [
   serveCrew,
   serveCalendarFeed,
   serveTours,
+  serveParty,
   serveTemplates,
   serveSheets,
   serveTalkback,

@@ -102,6 +102,8 @@ async function readEntries(
     .selectAll()
     .where('memberId', '=', viewer.memberId)
     .where('showId', 'in', showIds)
+    .where('callTime', 'is not', null)
+    .$narrowType<{ callTime: string }>()
     .execute();
   const items = await db
     .selectFrom('scheduleItems')

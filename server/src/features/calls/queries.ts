@@ -9,7 +9,7 @@ import type { Tables } from '../../store/tables';
 type CrewRow = Selectable<Tables['assignments']> &
   Pick<Member, 'displayName' | 'department' | 'status' | 'phone'>;
 
-/** A show's crew by call time, then name. */
+/** A show's crew by call time, then name. Empty calls come last. */
 export function selectCrew(
   db: Db,
   showId: string,
@@ -21,12 +21,19 @@ export function selectCrew(
     .select(['members.displayName', 'members.department', 'members.status', phoneColumn])
     .where('assignments.showId', '=', showId)
     .where('members.status', '!=', 'removed')
-    .orderBy('assignments.callTime')
+    .orderBy('assignments.callTime', (order) => order.asc().nullsLast())
     .orderBy('members.sortName');
 }
 
-function toAssignment({ followsItemId: itemId, minutesBefore, status, ...row }: CrewRow): Assignment {
-  return { ...row, follows: itemId ? { itemId, minutesBefore } : null, invited: status === 'invited' };
+function toAssignment(row: CrewRow): Assignment {
+  const { followsItemId: itemId, minutesBefore, tourCallLabel, partyRole, status, ...call } = row;
+  return {
+    ...call,
+    follows: itemId ? { itemId, minutesBefore } : null,
+    invited: status === 'invited',
+    ...(tourCallLabel !== null && { tourCall: { label: tourCallLabel || null, minutesBefore } }),
+    ...(partyRole !== null && { party: true }),
+  };
 }
 
 export async function listAssignments(db: Db, showId: string): Promise<Assignment[]> {
@@ -59,8 +66,10 @@ export async function listCrew(db: Db, showId: string): Promise<Assignment[]> {
     invited: false,
     removed: true,
   }));
+  const timeOf = ({ callTime }: Assignment): number =>
+    callTime ? Date.parse(callTime) : Number.MAX_SAFE_INTEGER;
   return [...(await listAssignments(db, showId)), ...removed].sort(
-    (one, other) => Date.parse(one.callTime) - Date.parse(other.callTime),
+    (one, other) => timeOf(one) - timeOf(other),
   );
 }
 

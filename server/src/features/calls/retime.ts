@@ -3,17 +3,24 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { dayTitle } from '@crew/core/talkback/description';
 import { formatDayAndTime } from '@crew/core/time/format';
+import { later } from '@crew/core/time/instants';
 import { zoneAbbreviation } from '@crew/core/time/zones';
 import { readDayLabel } from '../../access/day-labels';
 import type { LockedShow } from '../../access/show-locks';
 import { publish, publishToShow } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
-import { notify } from '../notifications/notify';
+import type { Tx } from '../../store/store';
+import { MAIL_HORIZON_HOURS, notify } from '../notifications/notify';
 
 interface CallChange {
   call: Assignment;
-  callTime: string;
+  callTime: string | null;
+}
+
+/** Crewing or scheduling a whole tour would otherwise raise a notification for every date. */
+export function isSoon({ now }: Tx, callTime: string | null): boolean {
+  return callTime !== null && callTime >= now && callTime <= later(now, { hours: MAIL_HORIZON_HOURS });
 }
 
 /** One notification a show, which the next replaces. So each gives the call in full, and not the step to it. */
@@ -30,7 +37,9 @@ export async function tellOfCalls(
   const title = dayTitle({ ...show, ...(await readDayLabel(tx.db, show.id)) });
   for (const [time, group] of byTime) {
     const calls = group.map(({ call }) => call);
-    const body = wording(`${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}`);
+    const body = wording(
+      time ? `${formatDayAndTime(time, show.timezone)} ${zoneAbbreviation(time, show.timezone)}` : 'not set',
+    );
     await notify(
       tx,
       channels,
@@ -38,14 +47,14 @@ export async function tellOfCalls(
       [
         {
           notification: { id: `call:${show.id}`, kind: 'call-change', showId: show.id, title, body },
-          affects: [time, ...calls.map((call) => call.callTime)],
+          affects: [time, ...calls.map((call) => call.callTime)].filter((each) => each !== null),
         },
       ],
     );
   }
 }
 
-/** Every change to a call time comes through here, so that its owner is always told. */
+/** Every change to a call time comes through here, so that its owner is told. */
 export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Promise<void> {
   if (changes.length === 0) return;
   const { tx, show } = locked;
@@ -67,7 +76,8 @@ export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Pr
   await publishToShow(tx, show, ['crew']);
   const owners = changes.map(({ call }) => rooms.member(call.memberId));
   publish(tx, owners, { subject: 'shows', showId: show.id });
-  await tellOfCalls(locked, changes, (time) => `Your call is now ${time}`);
+  const news = changes.filter(({ call, callTime }) => call.callTime !== null || isSoon(tx, callTime));
+  await tellOfCalls(locked, news, (time) => `Your call is now ${time}`);
 }
 
 /** Ties calls to other items, and moves those whose time changes with that. */
@@ -83,6 +93,7 @@ export async function retieCalls(locked: LockedShow, changes: RetiedCall<Assignm
       .where('id', 'in', ids)
       .execute();
   }
+  if (changes.length > 0) await publishToShow(locked.tx, locked.show, ['crew']);
   await retimeCalls(
     locked,
     changes.filter(({ call, callTime }) => callTime !== call.callTime),

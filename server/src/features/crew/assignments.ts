@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { changesCall, conflictingParts, followingCallTime } from '@crew/core/crew/calls';
+import { tourCallPlacer } from '@crew/core/crew/retied';
 import {
   assignmentSchema,
   CREW_LIMIT,
   type Assignment,
   type AssignmentBatchInput,
-  type AssignmentInput,
   type AssignmentPatch,
   type CallInput,
   type NewAssignmentInput,
+  type TourCall,
 } from '@crew/core/crew/schemas';
 import { listNames, staleEdit } from '@crew/core/edits';
 import { isManager } from '@crew/core/members/roles';
+import { callFinder } from '@crew/core/party/rules';
 import { invalid, notFound } from '@crew/core/refusal';
 import { nounOfDay } from '@crew/core/shows/names';
 import { itemWithId } from '@crew/core/schedule/items';
-import { later } from '@crew/core/time/instants';
 import { readMember } from '../../access/members';
 import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
@@ -25,18 +26,49 @@ import { insertAll } from '../../store/insert-all';
 import { createOnce, isRepeat } from '../../store/once';
 import type { Tx } from '../../store/store';
 import { listAssignments, readAssignment } from '../calls/queries';
-import { retimeCalls, tellOfCalls } from '../calls/retime';
-import { MAIL_HORIZON_HOURS } from '../notifications/notify';
+import { isSoon, retimeCalls, tellOfCalls } from '../calls/retime';
 import type { OpenSchedule } from '../schedule/change';
 import { recountAnnouncements } from '../talkback/announcements/counts';
 import { lockThread } from '../talkback/thread/locked-thread';
+import { listCallRules, listParty } from './party-queries';
 
-function callTimeOf({ items }: OpenSchedule, { callTime, follows }: CallInput): string | undefined {
-  return follows ? followingCallTime(itemWithId(items, follows.itemId), follows.minutesBefore) : callTime;
+type WantedCall = CallInput & { tourCall?: TourCall };
+type NewCall = WantedCall & { id?: string; memberId: string; role: string };
+
+interface CallColumns {
+  callTime: string | null;
+  followsItemId: string | null;
+  minutesBefore: number;
+  tourCallLabel: string | null;
 }
 
-function followColumns({ follows }: CallInput): { followsItemId: string | null; minutesBefore: number } {
-  return { followsItemId: follows?.itemId ?? null, minutesBefore: follows?.minutesBefore ?? 0 };
+export function tourCallColumns({
+  label,
+  minutesBefore,
+}: TourCall): Pick<CallColumns, 'minutesBefore' | 'tourCallLabel'> {
+  return { tourCallLabel: label ?? '', minutesBefore };
+}
+
+function columnsOn({ items }: OpenSchedule): (call: WantedCall) => CallColumns {
+  const place = tourCallPlacer(items);
+  return ({ callTime, follows, tourCall }) => {
+    if (tourCall) {
+      const tie = place(tourCall);
+      return {
+        callTime: tie.callTime,
+        followsItemId: tie.follows?.itemId ?? null,
+        ...tourCallColumns(tourCall),
+      };
+    }
+    return {
+      callTime: follows
+        ? followingCallTime(itemWithId(items, follows.itemId), follows.minutesBefore)
+        : (callTime ?? null),
+      followsItemId: follows?.itemId ?? null,
+      minutesBefore: follows?.minutesBefore ?? 0,
+      tourCallLabel: null,
+    };
+  };
 }
 
 /** After these members have come onto a show or left it. */
@@ -74,22 +106,22 @@ async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[])
 }
 
 /** Assigns all of them or none. Invited members can be assigned before they accept. */
-export async function assignCrew(
-  open: OpenSchedule,
-  inputs: (AssignmentInput & { id?: string })[],
-): Promise<Assignment[]> {
+export async function assignCrew(open: OpenSchedule, inputs: NewCall[]): Promise<Assignment[]> {
   if (inputs.length === 0) return [];
   const { tx, show } = open;
   const memberIds = inputs.map((input) => input.memberId);
   await requireRoom(open, memberIds);
+  const partyRoles = new Map(
+    (await listParty(tx.db, show.tourId)).map(({ memberId, role }) => [memberId, role]),
+  );
+  const columnsOf = columnsOn(open);
   const rows = inputs.map((input) => ({
     id: input.id ?? randomUUID(),
     showId: show.id,
     memberId: input.memberId,
     role: input.role,
-    // The schema lets no input through without one or the other.
-    callTime: callTimeOf(open, input) as string,
-    ...followColumns(input),
+    partyRole: partyRoles.get(input.memberId) ?? null,
+    ...columnsOf(input),
   }));
   await insertAll(tx.db, 'assignments', rows).execute();
   await publishCrewChange(tx, show, memberIds);
@@ -97,9 +129,7 @@ export async function assignCrew(
   const assigned = (await listAssignments(tx.db, show.id)).filter(({ memberId }) =>
     memberIds.includes(memberId),
   );
-  // Joining a whole tour would otherwise raise a notification for every date.
-  const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
-  const soon = assigned.filter(({ callTime }) => callTime >= tx.now && callTime <= horizon);
+  const soon = assigned.filter(({ callTime }) => isSoon(tx, callTime));
   const changes = soon.map((call) => ({ call, callTime: call.callTime }));
   await tellOfCalls(open, changes, (time) => `You are on this ${nounOfDay(open.show)}. Your call is ${time}`);
   return assigned;
@@ -119,6 +149,20 @@ export async function assignBatch(open: OpenSchedule, batch: AssignmentBatchInpu
   return (await listAssignments(open.tx.db, open.show.id)).filter(({ memberId }) => named.has(memberId));
 }
 
+/** The call that a patch asks for, if it asks for one. An empty call has no time to be left at. */
+async function wantedCall(
+  { tx, show }: LockedShow,
+  call: Assignment,
+  patch: AssignmentPatch,
+): Promise<WantedCall | undefined> {
+  if (patch.useTourCall) {
+    if (!call.party || !show.tourId) throw invalid(`${call.displayName} is not in the tour's party`);
+    return { tourCall: callFinder(await listCallRules(tx.db, show.tourId))(call) };
+  }
+  const { follows, callTime = call.callTime ?? undefined } = patch;
+  return changesCall(patch) && (follows || callTime) ? { follows, callTime } : undefined;
+}
+
 export async function changeAssignment(
   open: OpenSchedule,
   id: string,
@@ -129,12 +173,13 @@ export async function changeAssignment(
   const parts = conflictingParts(call, patch);
   if (parts.length > 0)
     throw staleEdit(`${call.displayName}'s ${listNames(parts)}`, assignmentSchema.parse(call));
-  const callTime = callTimeOf(open, patch) ?? call.callTime;
+  const wanted = await wantedCall(open, call, patch);
+  const { callTime, ...tie } = wanted ? columnsOn(open)(wanted) : { callTime: call.callTime };
   await tx.db
     .updateTable('assignments')
     .set((eb) => ({
       role: patch.role,
-      ...(changesCall(patch) && followColumns(patch)),
+      ...tie,
       version: eb('version', '+', 1),
     }))
     .where('id', '=', id)
@@ -159,10 +204,23 @@ export async function unassign(locked: LockedShow, id: string): Promise<void> {
   if (!isManager(role))
     tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(show.threadId)] });
   await publishCrewChange(tx, show, [memberId]);
-  if (callTime >= tx.now)
+  if (callTime ? callTime >= tx.now : isSoon(tx, show.overAt))
     await tellOfCalls(
       locked,
       [{ call, callTime }],
       () => `You are no longer on this ${nounOfDay(locked.show)}`,
     );
+}
+
+/** A production manager's own choice, which the party does not undo. */
+export async function takeOffDay(locked: LockedShow, id: string): Promise<void> {
+  const { tx, show } = locked;
+  const { memberId } = await readAssignment(tx.db, show.id, id);
+  await unassign(locked, id);
+  if (!(await listParty(tx.db, show.tourId)).some((person) => person.memberId === memberId)) return;
+  await tx.db
+    .insertInto('partyAbsences')
+    .values({ showId: show.id, memberId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

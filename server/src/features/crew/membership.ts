@@ -10,6 +10,8 @@ import { selectPastCalls } from '../calls/queries';
 import { recountAnnouncements } from '../talkback/announcements/counts';
 import { lockThreads } from '../talkback/thread/locked-thread';
 
+const PARTY_TABLES = ['partyMembers', 'partyAbsences', 'callRules'] as const;
+
 function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
   return lockShows(tx, sql`id in (select "showId" from assignments where "memberId" = ${memberId})`);
 }
@@ -42,7 +44,7 @@ async function noteFormerShows(tx: Tx, memberId: string, showIds: string[]): Pro
     .execute();
 }
 
-/** Takes a member who is being removed off every show. Those they have worked keep a record of their call. */
+/** Takes a member who is being removed off every show and out of every party. Those they have worked keep a record of their call. */
 export async function unassignEverywhere(
   tx: Tx,
   { id, status }: Pick<Member, 'id' | 'status'>,
@@ -66,7 +68,9 @@ export async function unassignEverywhere(
       shows.map((show) => show.id),
     );
   }
-  await tx.db.deleteFrom('assignments').where('memberId', '=', id).execute();
+  for (const table of ['assignments', ...PARTY_TABLES] as const) {
+    await tx.db.deleteFrom(table).where('memberId', '=', id).execute();
+  }
   await recount(tx, shows);
 }
 
@@ -81,7 +85,9 @@ export async function joinAssignedShows(tx: Tx, memberId: string, inviteId: stri
       union select "showId" from "pastCalls" where "memberId" = ${memberId})`,
   );
   if (memberId !== inviteId) {
-    await tx.db.updateTable('assignments').set({ memberId }).where('memberId', '=', inviteId).execute();
+    for (const table of ['assignments', ...PARTY_TABLES] as const) {
+      await tx.db.updateTable(table).set({ memberId }).where('memberId', '=', inviteId).execute();
+    }
     await tx.db
       .insertInto('assignments')
       .columns(['id', 'showId', 'memberId', 'role', 'callTime'])

@@ -8,7 +8,7 @@ import { serve, type Api } from '../../http/api';
 import { listCrew } from '../calls/queries';
 import { openSchedule } from '../schedule/change';
 import { listArrivals } from './arrivals';
-import { assignBatch, assignOne, changeAssignment, unassign } from './assignments';
+import { assignBatch, assignOne, changeAssignment, takeOffDay } from './assignments';
 import { listCrewWarnings } from './warnings';
 
 export function serveCrew(api: Api, context: Context): void {
@@ -38,7 +38,7 @@ export function serveCrew(api: Api, context: Context): void {
 
     'DELETE /assignments/:id': ({ actor, params }) =>
       writeAs(context, actor, async (write) =>
-        unassign(await lockShowOf(write, 'assignments', params.id, 'assignment'), params.id),
+        takeOffDay(await lockShowOf(write, 'assignments', params.id, 'assignment'), params.id),
       ),
 
     'GET /shows/:id/arrivals': async ({ actor, params }) =>

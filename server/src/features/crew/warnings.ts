@@ -37,6 +37,8 @@ async function listDuties(
     .select(dayLabel)
     .where(isOneOf(db, 'showId', nearby))
     .where('memberId', 'in', memberIds)
+    .where('callTime', 'is not', null)
+    .$narrowType<{ callTime: string }>()
     .orderBy('sortName')
     .orderBy('callTime')
     .execute();

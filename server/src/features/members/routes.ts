@@ -4,6 +4,7 @@ import { listMembers } from '../../access/members';
 import { networkOf } from '../../access/networks';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
+import { followDepartment } from '../party/service';
 import { acceptInvite, invite, inviteAgain, previewInvite } from './invites';
 import { deleteOrganisation, eraseClosedOrganisations } from './organisation-deletion';
 import { createOrganisation } from './organisations';
@@ -32,8 +33,11 @@ export function serveMembers(api: Api, context: Context): void {
 
     'POST /members/:id/invite': ({ actor, params }) => inviteAgain(context, actor, params.id),
 
-    'PATCH /members/:id': ({ actor, params, body }) =>
-      rightsWrite(store, actor, (tx) => changeMember(tx, actor, params.id, body)),
+    'PATCH /members/:id': async ({ actor, params, body }) => {
+      const member = await rightsWrite(store, actor, (tx) => changeMember(tx, actor, params.id, body));
+      if (body.department !== undefined) await followDepartment(context, actor, member.id);
+      return member;
+    },
 
     'POST /members/:id/ownership': ({ actor, params }) =>
       rightsWrite(store, actor, (tx) => handOverOwnership(tx, actor, params.id)),

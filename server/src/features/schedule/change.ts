@@ -1,4 +1,5 @@
 import { callsMovedBy } from '@crew/core/crew/calls';
+import { tourCallsTied } from '@crew/core/crew/retied';
 import { invalid } from '@crew/core/refusal';
 import { nounOfDay } from '@crew/core/shows/names';
 import { scheduleEnd } from '@crew/core/schedule/items';
@@ -8,7 +9,7 @@ import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publishToShow } from '../../realtime/publish';
 import { listAssignments } from '../calls/queries';
-import { retimeCalls } from '../calls/retime';
+import { retieCalls, retimeCalls } from '../calls/retime';
 import { requireNamedMembers } from './audience';
 import { recordRevision } from './history';
 import { endBurst, postTimeChanges } from './posts';
@@ -36,6 +37,14 @@ function raiseRevision({ tx, show }: LockedShow, items: StoredItem[]): Promise<S
     .where('id', '=', show.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** A call set on the day keeps to its item. One for the whole tour looks for its item anew. */
+async function carryCalls(open: OpenSchedule): Promise<void> {
+  const calls = await listAssignments(open.tx.db, open.show.id);
+  const setOnDay = calls.filter(({ tourCall }) => !tourCall);
+  await retimeCalls(open, callsMovedBy(setOnDay, open.items));
+  await retieCalls(open, tourCallsTied(calls, open.items));
 }
 
 /**
@@ -67,9 +76,7 @@ export async function changeSchedule(
   await recordRevision(after, cause, changes, movedFrom);
   await keepAuthorCurrent(after);
 
-  if (changes.some((each) => each.after.startsAt)) {
-    await retimeCalls(after, callsMovedBy(await listAssignments(tx.db, after.show.id), items));
-  }
+  if (changes.length > 0) await carryCalls(after);
   await (movedFrom ? endBurst(after) : postTimeChanges(after, items, changes));
 
   await publishToShow(tx, after.show, [

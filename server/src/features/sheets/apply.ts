@@ -45,7 +45,8 @@ export async function applyChange(
   // Read first, since removing an item unties its calls.
   const calls = change.remove.length > 0 ? await listAssignments(open.tx.db, open.show.id) : [];
   const after = await changeSchedule(open, change, plan);
-  await retieCalls(after, callsRetied(calls, open.items, after.items));
+  const setOnDay = calls.filter(({ tourCall }) => !tourCall);
+  await retieCalls(after, callsRetied(setOnDay, open.items, after.items));
   return { added: change.add.length, changed: change.edit.length, removed: change.remove.length };
 }
 

@@ -1,3 +1,4 @@
+import { isFixed } from '@crew/core/crew/calls';
 import { movedCallTime, movedItemTimes, type DayMove } from '@crew/core/shows/move';
 import type { LockedShow } from '../../access/show-locks';
 import { listAssignments } from '../calls/queries';
@@ -14,7 +15,7 @@ export async function carryScheduleAndCalls(locked: LockedShow, move: DayMove): 
   await retimeCalls(
     locked,
     calls
-      .filter((call) => !call.follows)
+      .filter(isFixed)
       .map((call) => ({ call, callTime: movedCallTime(call, move) }))
       .filter(({ call, callTime }) => callTime !== call.callTime),
   );

@@ -21,6 +21,7 @@ import { rooms } from '../../realtime/signals';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
+import { reseatParty, seatParty } from '../crew/party-days';
 import { writeSystemPost } from '../talkback/sending/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/thread/locked-thread';
 import { carryScheduleAndCalls } from './move';
@@ -35,14 +36,14 @@ async function fitTour(
   if (tourId) await fitTourAround(tx, actor, tourId, status === 'cancelled' ? [] : [date]);
 }
 
-/** Who may read a tour's travel days depends on how many shows it has. */
+/** A tour gives its number of shows, and its other days are listed with it. */
 function publishTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): void {
   const touring = states.find(({ tourId }) => tourId);
   if (touring) publishToOrganisation(tx, touring, ['tours']);
 }
 
 /** Its creator follows it, and is not assigned. */
-export async function insertShow(work: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
+export async function insertBlankShow(work: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
   const { tx, actor } = work;
   const { kind = 'show', title } = input;
   const place = await placeOfDay(work, kind, input);
@@ -69,6 +70,13 @@ export async function insertShow(work: MemberWrite, id: string, input: DayInput)
   publish(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
   await setFollowing({ ...work, show }, true);
   return { ...work, show };
+}
+
+/** A day of a tour starts with its party. */
+export async function insertShow(work: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
+  const locked = await insertBlankShow(work, id, input);
+  await seatParty(locked);
+  return locked;
 }
 
 export function createShow(work: MemberWrite, input: NewShowInput): Promise<Show> {
@@ -139,6 +147,7 @@ export async function reviseShow(
     .returningAll()
     .executeTakeFirstOrThrow();
   if (moves) await carryScheduleAndCalls({ ...locked, show }, { from: locked.show, to: day, settler });
+  await reseatParty(await lockShow(locked, show.id), before.tourId);
   const after = await readShow(tx.db, actor, show.id);
   await postShowChange(locked, before, after);
   await publishToShow(tx, show, ['shows', 'crew', 'inbox']);

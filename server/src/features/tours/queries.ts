@@ -5,8 +5,9 @@ import type { Tour, TourDay, TourDayKind, TourDayQuery } from '@crew/core/tours/
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { dayLabel } from '../../access/day-labels';
-import { fewShowIds } from '../../access/show-lists';
-import { isAssignedTo, isVisibleTo } from '../../access/shows';
+import { isInParty } from '../../access/party';
+import { fewShowIds, isListed } from '../../access/show-lists';
+import { isVisibleTo } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
@@ -17,11 +18,12 @@ function visibleShowsOfTour(actor: Actor): RawBuilder<unknown> {
   return sql`shows where shows."tourId" = tours.id and ${checkedAfter(isVisibleTo(actor))}`;
 }
 
-/** Crew see a tour once they are on one of its shows. */
+/** Crew see a tour once they are in its party or on one of its days. */
 function isTourVisibleTo(actor: Actor): Expression<SqlBool> {
   const ours = sql<SqlBool>`tours."orgId" = ${actor.orgId}`;
   if (isManager(actor.role)) return ours;
-  return sql`${ours} and (select 1 from ${visibleShowsOfTour(actor)} limit 1) is not null`;
+  return sql`${ours} and (${isInParty(actor, sql.ref('tours.id'))}
+    or (select 1 from ${visibleShowsOfTour(actor)} limit 1) is not null)`;
 }
 
 /** The same for a list. Where the actor's shows are few, it starts from those. */
@@ -32,13 +34,8 @@ async function isTourListed(db: Db, actor: Actor): Promise<Expression<SqlBool>> 
     .selectFrom('shows')
     .where(isOneOf(db, 'shows.id', few))
     .where(checkedAfter(isVisibleTo(actor)));
-  return isOneOf(db, 'tours.id', shows.select('shows.tourId').distinct());
-}
-
-/** Whether the actor is on more than half of the tour's shows that are not cancelled. */
-function travelsWithTour(actor: Actor): Expression<SqlBool> {
-  return sql`(select sum(case when ${isAssignedTo(actor)} then 1 else -1 end) from shows
-    where shows."tourId" = tours.id and shows.kind = 'show' and shows.status != 'cancelled') > 0`;
+  const parties = db.selectFrom('partyMembers').select('tourId').where('memberId', '=', actor.memberId);
+  return isOneOf(db, 'tours.id', shows.select('shows.tourId').union(parties));
 }
 
 function selectTours(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'tours', Tour> {
@@ -60,21 +57,6 @@ export async function listTours(db: Db, actor: Actor, query: PageQuery): Promise
   return paginate(tours, query, ['startDate', 'id'], 'desc');
 }
 
-async function isOfTourTravelled(
-  db: Db,
-  actor: Actor,
-  { tourId, from, to }: TourDayQuery,
-): Promise<Expression<SqlBool>> {
-  let tours = db
-    .selectFrom('tours')
-    .select('tours.id')
-    .where(await isTourListed(db, actor));
-  if (tourId) tours = tours.where('tours.id', '=', tourId);
-  if (from) tours = tours.where('endDate', '>=', from);
-  if (to) tours = tours.where('startDate', '<=', to);
-  return isOneOf(db, 'shows.tourId', tours.where(travelsWithTour(actor)));
-}
-
 function selectTourDays(db: Db, { orgId }: Actor): SelectQueryBuilder<Tables, 'shows', TourDay> {
   return db
     .selectFrom('shows')
@@ -92,10 +74,10 @@ export function readTourDay(db: Db, actor: Actor, id: string): Promise<TourDay> 
     .executeTakeFirstOrThrow(() => notFound('day'));
 }
 
-/** Travel days and days off hold booking references, so crew who only work a show or two do not get them. */
+/** Crew get the days that they are on. */
 export async function listTourDays(db: Db, actor: Actor, query: TourDayQuery): Promise<Page<TourDay>> {
   let days = selectTourDays(db, actor);
-  if (!isManager(actor.role)) days = days.where(await isOfTourTravelled(db, actor, query));
+  if (!isManager(actor.role)) days = days.where(await isListed(db, actor, 'visible'));
   if (query.tourId) days = days.where('tourId', '=', query.tourId);
   if (query.from) days = days.where('date', '>=', query.from);
   if (query.to) days = days.where('date', '<=', query.to);

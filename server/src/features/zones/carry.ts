@@ -1,4 +1,4 @@
-import { callsMovedBy } from '@crew/core/crew/calls';
+import { callsMovedBy, isFixed } from '@crew/core/crew/calls';
 import { endTimezoneBefore } from '@crew/core/schedule/history';
 import { scheduleEnd, shiftedTimes, type Timed } from '@crew/core/schedule/items';
 import type { Revision, ScheduleItem } from '@crew/core/schedule/schemas';
@@ -87,7 +87,7 @@ export async function keepClockTimes({ db }: Tx, show: ShowRow, former: ZoneRule
   const items = itemsBefore.map((item) => carriedItem(item, timezone, carry));
   await saveItems(db, items);
   const fixedCalls = calls
-    .filter((call) => !call.follows)
+    .filter(isFixed)
     .map((call) => ({ call, callTime: carry(call.callTime, timezone) }));
   for (const { call, callTime } of [...fixedCalls, ...callsMovedBy(calls, items)]) {
     await db.updateTable('assignments').set({ callTime }).where('id', '=', call.id).execute();

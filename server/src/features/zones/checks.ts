@@ -1,3 +1,4 @@
+import { isFixed } from '@crew/core/crew/calls';
 import type { Assignment } from '@crew/core/crew/schemas';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { CheckedTimes, DoubtfulTime, ZoneCheck } from '@crew/core/shows/zone-checks';
@@ -23,7 +24,7 @@ export function openTimes(items: ScheduleItem[], calls: Assignment[]): Omit<Doub
   return [
     ...items.map(({ id, label, startsAt }) => ({ id, name: label, instant: startsAt })),
     ...calls
-      .filter((call) => !call.follows)
+      .filter(isFixed)
       .map(({ id, displayName, callTime }) => ({ id, name: `${displayName}'s call`, instant: callTime })),
   ];
 }

@@ -20,6 +20,7 @@ import * as storedOverlaps from './018-stored-overlaps';
 import * as deletedOrganisations from './019-deleted-organisations';
 import * as days from './020-days';
 import * as journeys from './021-journeys';
+import * as party from './022-party';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -44,4 +45,5 @@ export const migrations: Record<string, Migration> = {
   '019-deleted-organisations': deletedOrganisations,
   '020-days': days,
   '021-journeys': journeys,
+  '022-party': party,
 };

@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { DetailTables } from './details';
 import type { FileTables } from './files';
 import type { MailTables } from './mail';
+import type { PartyTables } from './party';
 import type { PlotTables } from './plots';
 import type { ShowTables } from './shows';
 import type { TalkbackTables } from './talkback';
@@ -18,6 +19,7 @@ export interface Tables
     DetailTables,
     FileTables,
     MailTables,
+    PartyTables,
     PlotTables,
     ShowTables,
     TalkbackTables,

@@ -71,15 +71,19 @@ export interface ShowTables {
     showId: string;
     memberId: string;
     role: string;
-    callTime: string;
+    callTime: string | null;
     followsItemId: string | null;
+    /** Set for a call that the tour's rules gave: the name of the item that it follows, or '' for the first. */
+    tourCallLabel: string | null;
+    /** Set for someone who is here with the tour's party: the role that it last gave them. */
+    partyRole: string | null;
     minutesBefore: Generated<number>;
     version: Generated<number>;
   };
   /** Who was once assigned, and so may still submit hours. */
   formerAssignments: { showId: string; memberId: string };
   /** What removed members worked. It stays on the crew list while the show keeps that date, and grants nothing. */
-  pastCalls: Record<'id' | 'showId' | 'showDate' | 'memberId' | 'role' | 'callTime', string>;
+  pastCalls: Record<'id' | 'showId' | 'showDate' | 'memberId' | 'role', string> & { callTime: string | null };
   /** Only production managers follow: a demotion or removal deletes the rows. */
   showFollows: { showId: string; memberId: string };
   calendarFeeds: { memberId: string; digest: string; createdAt: string };

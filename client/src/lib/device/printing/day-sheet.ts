@@ -39,7 +39,7 @@ function itemRow(item: ScheduleItem, { show, cycle }: DaySheet): Html {
 
 function callRow(call: Assignment, { show, cycle }: DaySheet): Html {
   return html`<div class="row">
-    <span class="time">${formatExactTime(call.callTime, show, cycle)}</span>
+    <span class="time">${call.callTime ? formatExactTime(call.callTime, show, cycle) : 'No call yet'}</span>
     <span class="main"><b>${call.displayName}</b> <span class="quiet">${call.role}</span></span>
     <span class="quiet aside">${call.phone}</span>
   </div>`;

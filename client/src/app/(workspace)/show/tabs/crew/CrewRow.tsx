@@ -38,7 +38,7 @@ export function CrewRow({ day, assignment, followed, arrival, warnings, mine, on
     <Card stripe={stripe} testID="crew-member" style={styles.card}>
       <View style={styles.main}>
         <Body {...(onEdit && { onPress: onEdit })} style={styles.body}>
-          <KeyTime instant={callTime} day={day} />
+          {callTime && <KeyTime instant={callTime} day={day} />}
           <View style={styles.words}>
             <Row wrap style={styles.line}>
               <Label variant="strong" numberOfLines={3} style={styles.name}>

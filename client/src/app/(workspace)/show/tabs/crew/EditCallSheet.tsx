@@ -1,4 +1,4 @@
-import { conflictingParts, describeFollows } from '@crew/core/crew/calls';
+import { conflictingParts, describeFollows, type Call } from '@crew/core/crew/calls';
 import type { Assignment, AssignmentPatch } from '@crew/core/crew/schemas';
 import { listNames } from '@crew/core/edits';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
@@ -39,9 +39,15 @@ export function EditCallSheet({ show, items, assignment, onClose }: Props): Reac
   const { withChoice, conflictSheet } = useConflictChoice(`Someone else changed ${assignment.displayName}`);
   const { data: crew } = useQuery({ ...crewQuery(show.id), refetchOnMount: 'always' });
   const live = crew?.find(({ id }) => id === assignment.id) ?? assignment;
-  const changed = isSubmitting ? [] : conflictingParts(live, { ...assignment, basedOn: assignment });
+  const changed = isSubmitting
+    ? []
+    : conflictingParts(live, {
+        ...assignment,
+        callTime: assignment.callTime ?? undefined,
+        basedOn: assignment,
+      });
 
-  function describeCall({ callTime, follows }: AssignmentPatch): string {
+  function describeCall({ callTime, follows }: Partial<Call>): string {
     const followed = items.find(({ id }) => id === follows?.itemId);
     if (follows && followed) return describeFollows(followed.label, follows.minutesBefore);
     return callTime ? formatExactTime(callTime, show, setting.cycle) : 'None';

@@ -44,12 +44,12 @@ export function callValuesOf({ day, cycle, items, saved }: CallSetting): CallVal
     itemId: saved?.follows?.itemId ?? first?.id ?? null,
     minutes: Math.abs(lead),
     side: lead < 0 ? 'after' : 'before',
-    time: saved ? typedTimeOf(saved.callTime, day, cycle) : NO_TIME,
+    time: saved?.callTime ? typedTimeOf(saved.callTime, day, cycle) : NO_TIME,
   };
 }
 
 export function callContext({ day, cycle, saved }: CallSetting): FieldContext {
-  return { day, cycle, near: saved && clockTimeOf(saved.callTime, day) };
+  return { day, cycle, near: saved?.callTime ? clockTimeOf(saved.callTime, day) : undefined };
 }
 
 /** A blank role passes when assigning, where each person's department stands in for it. */
