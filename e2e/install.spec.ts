@@ -99,15 +99,17 @@ test('the first screen needs at most 450 kB of gzipped JavaScript, cached for go
   const pm = await server.owner();
   await pm.createShow({ date: '2099-03-12' });
   const page = await open(pm, '/api/health', { serviceWorkers: 'block' });
+  let isReloaded = false;
   await page.route(
     ({ pathname }) => pathname.endsWith('.js') && !scripts.includes(pathname),
-    (route) => route.abort(),
+    (route) => (isReloaded ? route.fallback() : route.abort()),
   );
   await page.goto('/');
   await page.getByText('Harbour Hall').click();
   await expect(page.getByText('This screen could not be loaded')).toBeVisible();
 
-  await page.unrouteAll();
+  // The app also tries again by itself, which would take the button away.
+  page.on('request', (request) => (isReloaded ||= request.isNavigationRequest()));
   await page.getByRole('button', { name: 'Reload' }).click();
   await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();
 });

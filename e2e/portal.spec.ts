@@ -86,6 +86,7 @@ test('a write that a portal takes, or that a redirect turns into a read, stays q
   await page.getByLabel('Start', { exact: true }).fill('10:00am');
   await page.getByLabel('End', { exact: true }).fill('2:00pm');
   await button(page, 'Submit').click();
+  await button(page, 'Submit anyway').click();
   await expect
     .poll(async () => (await sam.get('/time-entries')).items, { timeout: 30_000 })
     .toMatchObject([{ hours: 4 }]);
