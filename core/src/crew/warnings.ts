@@ -1,6 +1,8 @@
+import type { DayKind } from '../shows/schemas';
 import { daysBetween, formatDay } from '../time/dates';
 import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
+import type { DutyTimes } from './duty';
 import type { CrewWarning } from './schemas';
 
 const REST_MINUTES = 8 * 60;
@@ -13,15 +15,15 @@ export const TOUR_WARNINGS_A_SHOW = 50;
 /** Places in a person's order of calls, nearest first. */
 const NEIGHBOURS = [-1, 1, -2, 2, -3, 3, -4, 4];
 
-/** One person's day on one show: from their call to the end of its schedule. */
-export interface Duty {
+/** One person's work and travel on one day. */
+export interface Duty extends DutyTimes {
   memberId: string;
   displayName: string;
   showId: string;
   date: string;
   venueName: string;
-  callTime: string;
-  scheduleEndsAt: string | null;
+  /** A show, unless given. */
+  kind?: DayKind;
 }
 
 function knownEnd({ callTime, scheduleEndsAt }: Duty): string | null {
@@ -47,7 +49,8 @@ export function crewWarning(duty: Duty, other: Duty): CrewWarning | null {
     };
   }
   if (sameDate || rest >= REST_MINUTES) return null;
-  const side = first === duty ? 'before their call at' : 'after';
+  const before = (other.kind ?? 'show') === 'show' ? 'before their call at' : 'before';
+  const side = first === duty ? before : 'after';
   const message = `${displayName} has only ${formatMinutes(rest)} of rest ${side} ${place()}`;
   return { ...warning, kind: 'short-rest', message };
 }
