@@ -4,13 +4,26 @@ import type { Refusal } from '../refusal';
 export const ENTRY_VERSION = 1;
 
 /** One sort of write that can wait for a connection. */
-export interface OutboxKind<Payload> {
+export type OutboxKind<Payload> = KindOfWrite<Payload> & (SentAlone<Payload> | SentTogether<Payload>);
+
+interface SentAlone<Payload> {
+  /** Must be safe to repeat. A `Refusal` other than 401, 429 and 5xx stops the entry; all else is retried. */
+  send(payload: Payload): Promise<unknown>;
+}
+
+interface SentTogether<Payload> {
+  /**
+   * As `send`, for all that wait in a lane. It answers for as many of the first as it sent, with null for one that
+   * was taken. A refusal of the whole is the first one's.
+   */
+  sendTogether(payloads: Payload[]): Promise<(Refusal | null)[]>;
+}
+
+interface KindOfWrite<Payload> {
   /** Stored with each entry. */
   name: string;
   /** Entries of one lane go one at a time, in order. Lanes do not wait for each other. */
   lane(payload: Payload): string;
-  /** Must be safe to repeat. A `Refusal` other than 401, 429 and 5xx stops the entry; all else is retried. */
-  send(payload: Payload): Promise<unknown>;
   /** How long to wait for `send` before trying again. Null for a transfer that watches itself. */
   timeoutMs?: number | null;
   /** For a write that may be wrong by now: one that has waited over an hour is held until its writer retries it. */
@@ -44,3 +57,6 @@ export function entriesOf<Payload>(
 ): OutboxEntry<Payload>[] {
   return entries.filter((entry) => entry.kind === kind.name) as OutboxEntry<Payload>[];
 }
+
+/** Whether the device itself is holding it until its writer retries it. The server has not refused it. */
+export const isHeld = ({ refusal }: OutboxEntry): boolean => refusal?.status === 0;

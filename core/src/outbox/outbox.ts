@@ -147,22 +147,52 @@ export class Outbox {
   }
 
   private async sendNext(lane: string): Promise<void> {
-    const entry = this.nextIn(lane, await this.queue.load());
-    const kind = entry && this.kindOf(entry);
-    if (!entry || !kind || !this.sending) return;
-    if (kind.goesStale && this.options.now() - (entry.retriedAt ?? entry.order) > STALE_AFTER_MS) {
-      await this.queue.settle(entry, heldBecause('It has waited over an hour. Retry if it is still right.'));
+    const stored = await this.queue.load();
+    const first = this.nextIn(lane, stored);
+    const kind = first && this.kindOf(first);
+    if (!first || !kind || !this.sending) return;
+    const waiting = stored.filter(
+      (entry) => entry.lane === lane && entry.kind === kind.name && !entry.refusal,
+    );
+    const stale = kind.goesStale ? waiting.filter((entry) => this.isStale(entry)) : [];
+    if (stale.length > 0) {
+      const reason = heldBecause('It has waited over an hour. Retry if it is still right.');
+      await Promise.all(stale.map((entry) => this.queue.settle(entry, reason)));
       return;
     }
-    let refusal: OutboxEntry['refusal'] = null;
+    const refusals = await this.send(kind, first, waiting);
+    await Promise.all(
+      waiting.slice(0, refusals.length).map(async (entry, at) => {
+        const error = kind.quiet ? null : refusals[at];
+        const refusal = error
+          ? { status: error.status, message: error.message, details: error.details }
+          : null;
+        if (await this.queue.settle(entry, refusal)) await kind.release?.(entry.payload);
+      }),
+    );
+  }
+
+  private isStale({ retriedAt, order }: OutboxEntry): boolean {
+    return this.options.now() - (retriedAt ?? order) > STALE_AFTER_MS;
+  }
+
+  /** What became of the first of the waiting entries, or of several. Rejects if they should be sent again. */
+  private async send(
+    kind: OutboxKind<unknown>,
+    first: OutboxEntry,
+    waiting: OutboxEntry[],
+  ): Promise<(Refusal | null)[]> {
     try {
-      await this.withTimeout(kind.send(entry.payload), kind.timeoutMs);
+      const sent =
+        'send' in kind
+          ? kind.send(first.payload).then(() => [null])
+          : kind.sendTogether(waiting.map(({ payload }) => payload));
+      return await this.withTimeout(sent, kind.timeoutMs);
     } catch (error) {
       // After a 401 the entry waits for its account to sign in again.
       if (!(error instanceof Refusal) || isTemporary(error) || error.status === 401) throw error;
-      if (!kind.quiet) refusal = { status: error.status, message: error.message, details: error.details };
+      return [error];
     }
-    if (await this.queue.settle(entry, refusal)) await kind.release?.(entry.payload);
   }
 
   private async remove(entry: OutboxEntry): Promise<void> {
@@ -170,7 +200,10 @@ export class Outbox {
     await this.kindOf(entry)?.release?.(entry.payload);
   }
 
-  private withTimeout(sent: Promise<unknown>, limit: number | null = ACKNOWLEDGEMENT_MS): Promise<unknown> {
+  private withTimeout<Result>(
+    sent: Promise<Result>,
+    limit: number | null = ACKNOWLEDGEMENT_MS,
+  ): Promise<Result> {
     if (limit === null) return sent;
     return new Promise((resolve, reject) => {
       const cancel = this.options.startTimer(() => reject(new Error('No acknowledgement')), limit);

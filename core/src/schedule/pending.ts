@@ -2,7 +2,7 @@
 // it, with their earlier pending edits applied. So it can name a pending item, and conflicts only with other people.
 import { Refusal } from '../refusal';
 import { repeatableId, type Author } from '../repeats';
-import { changedFields, pickFields } from './items';
+import { changedFields, itemWithId, pickFields, shiftedTimes } from './items';
 import { repositioned } from './order';
 import { planChange, type ScheduleChange } from './plan';
 import { movesAsSeen, planPush, startsBefore, type Push } from './push';
@@ -32,7 +32,11 @@ export type PendingEdit =
   | Pending<'edit', ItemPatch>
   | Pending<'remove', ItemRemoval>
   | Pending<'place', PositionInput>
-  | Pending<'push', ShiftInput>;
+  | Pending<'push', ShiftInput>
+  /** Its body is the push that it takes back. */
+  | (Pending<'undo', ShiftInput> & { shiftId: string });
+
+export type PendingPush = Extract<PendingEdit, { kind: 'push' }>;
 
 const about = ({ id, showId }: ScheduleItem): { itemId: string; showId: string } => ({ itemId: id, showId });
 
@@ -70,12 +74,32 @@ export function pendingPush(
   items: ScheduleItem[],
   push: Push,
   clientId: string,
-): PendingEdit {
+): PendingPush {
   const basedOn = startsBefore(planPush(items, push).moves);
   return { kind: 'push', showId, itemId: push.fromItemId, body: { ...push, basedOn, clientId } };
 }
 
-/** Undefined for an add or a push that the schedule has already, since its answer may come after the news of it. */
+export function pendingUndo(author: Author, push: PendingPush): PendingEdit {
+  return { ...push, kind: 'undo', shiftId: repeatableId(author, push.body.clientId) };
+}
+
+/** Whether the item has since been given another value in a field that the edit sets. */
+function isOvertaken(item: ScheduleItem, patch: ItemPatch): boolean {
+  const moved = changedFields(item, patch.basedOn ?? {});
+  return item.version > patch.version && changedFields(item, patch).some((field) => moved.includes(field));
+}
+
+function undoing(items: ScheduleItem[], { basedOn = {}, minutes }: ShiftInput): ScheduleChange | undefined {
+  const edit = items.flatMap((item) =>
+    basedOn[item.id] ? { id: item.id, ...shiftedTimes(item, -minutes) } : [],
+  );
+  return edit.every(({ id, startsAt }) => startsAt === basedOn[id]) ? { cause: 'undo', edit } : undefined;
+}
+
+/**
+ * Undefined for an edit that the schedule has already, since its answer may come after the news of it, and for one
+ * that will meet a conflict.
+ */
 function changeOf(
   items: ScheduleItem[],
   { kind, itemId: id, body }: PendingEdit,
@@ -84,11 +108,15 @@ function changeOf(
     case 'add':
       return items.some((item) => item.id === id) ? undefined : { cause: 'edit', add: [{ ...body, id }] };
     case 'edit':
-      return { cause: 'edit', edit: [{ ...body, id }] };
+      return isOvertaken(itemWithId(items, id), body)
+        ? undefined
+        : { cause: 'edit', edit: [{ ...body, id }] };
     case 'remove':
       return { cause: 'edit', remove: [id] };
     case 'place':
       return { cause: 'reorder', arrange: (all) => repositioned(all, id, body) };
+    case 'undo':
+      return undoing(items, body);
     case 'push': {
       const { moves } = planPush(items, body);
       return movesAsSeen(moves, body) ? { cause: 'push', edit: moves.map(({ after }) => after) } : undefined;

@@ -1,5 +1,6 @@
 import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
+import { editRunInput, editRunSchema } from './edit-runs';
 import {
   itemPatch,
   itemRemovalInput,
@@ -24,6 +25,7 @@ export const scheduleRoutes = {
   'POST /shows/:id/schedule-sort': { access: 'manager', reply: scheduleSchema },
   'POST /shows/:id/schedule-shifts': { access: 'manager', body: shiftInput, reply: shiftSchema },
   'POST /schedule-shifts/:id/undo': { access: 'manager', reply: shiftSchema },
+  'POST /shows/:id/schedule-edits': { access: 'manager', body: editRunInput, reply: editRunSchema },
   'GET /shows/:id/schedule-history': { access: 'manager', query: pageQuery, reply: pageOf(revisionSchema) },
   'GET /shows/:id/schedule-changes': { reply: unseenChangesSchema },
   'PUT /shows/:id/schedule-view': { body: scheduleViewInput, reply: unseenChangesSchema },

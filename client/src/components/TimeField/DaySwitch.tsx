@@ -7,7 +7,7 @@ import { useColors } from '@/constants/theme';
 
 interface Props {
   on: boolean;
-  disabled: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 

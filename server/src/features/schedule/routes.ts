@@ -6,6 +6,7 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { openSchedule, type OpenSchedule } from './change';
+import { saveEditRun } from './edit-runs';
 import { listRevisions } from './history';
 import { addItem, dragItem, editItem, removeItem, sortItems } from './items';
 import { readItems, scheduleOf } from './rows';
@@ -52,6 +53,9 @@ export function serveSchedule(api: Api, context: Context): void {
         const locked = await lockShowOf(write, 'scheduleShifts', params.id, 'push');
         return undoPush(await openSchedule(locked), params.id);
       }),
+
+    'POST /shows/:id/schedule-edits': ({ actor, params, body }) =>
+      writeAs(context, actor, (write) => saveEditRun(write, params.id, body.edits)),
 
     'GET /shows/:id/schedule-history': async ({ actor, params, query }) =>
       listRevisions(store.db, (await requireShow(store.db, actor, params)).id, query),

@@ -1,7 +1,7 @@
-import { Refusal } from '@crew/core/refusal';
 import type { Author } from '@crew/core/repeats';
 import { pendingAdd, type PendingEdit } from '@crew/core/schedule/pending';
 import type { ItemInput } from '@crew/core/schedule/schemas';
+import { sendEditRun } from '@crew/core/schedule/sending';
 import { accountStorage } from '@/lib/device/storage';
 import { UNSAVED_LINE_PREFIX } from '@/lib/device/storage/keys';
 import { newId } from '@/lib/helpers/ids';
@@ -12,34 +12,26 @@ import { defineQueue } from '@/lib/sync/outbox';
 /** With the words that its writer knows it by: "7p Doors", "Move Doors to 7:25 PM". */
 export type QueuedEdit = PendingEdit & { text: string };
 
-/** Resolves once the saved schedule has the edit, which stays queued, and so on screen, until then. */
-function send({ kind, showId, itemId, body }: PendingEdit): Promise<unknown> {
-  switch (kind) {
-    case 'add':
-      return call('POST /shows/:id/schedule-items', { id: showId, body });
-    case 'edit':
-      return call('PATCH /schedule-items/:id', { id: itemId, body });
-    case 'place':
-      return call('PUT /schedule-items/:id/position', { id: itemId, body });
-    case 'push':
-      return call('POST /shows/:id/schedule-shifts', { id: showId, body });
-    case 'remove':
-      return call('DELETE /schedule-items/:id', { id: itemId, body }).catch((error: unknown) => {
-        // It has gone already, perhaps by a try whose answer was lost.
-        if (!(error instanceof Refusal && error.status === 404)) throw error;
-      });
-  }
-}
-
 export const scheduleQueue = defineQueue<QueuedEdit>({
   name: 'schedule-edit',
   lane: ({ showId }) => `schedule/${showId}`,
   goesStale: true,
-  send,
+  // It resolves once the saved schedule has the edits, which stay queued, and so on screen, until then.
+  sendTogether: (waiting) =>
+    sendEditRun(waiting, (edits) =>
+      call('POST /shows/:id/schedule-edits', { id: waiting[0]?.showId ?? '', body: { edits } }),
+    ),
 });
 
 export const queueEdit = (edit: PendingEdit, text: string): Promise<void> =>
   scheduleQueue.add(newId(), { ...edit, text });
+
+/** Resolves to the id that the item will have. */
+export async function queueNewItem(showId: string, input: ItemInput, text: string): Promise<{ id: string }> {
+  const edit = pendingAdd(myself(), showId, input, newId());
+  await queueEdit(edit, text);
+  return { id: edit.itemId };
+}
 
 export function myself(): Author {
   const { user, organisation } = getMe();

@@ -7,13 +7,13 @@ import {
   formatRoute,
   isJourney,
 } from '@crew/core/schedule/journeys';
+import { pendingRemoval } from '@crew/core/schedule/pending';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
 import { formatMinutes } from '@crew/core/time/format';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn, zoneLabel } from '@crew/core/time/zones';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -24,7 +24,7 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useHourCycle } from '@/lib/device/preferences';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
-import { removeItem } from '@/lib/subjects/schedule/edits';
+import { queueEdit } from '@/lib/subjects/schedule/queue';
 import { CalendarButton } from './CalendarButton';
 import { MARK_STATUS, type ScheduleRow } from './list/rows';
 import { MinuteButtons } from './MinuteButtons';
@@ -60,7 +60,6 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   const cycle = useHourCycle();
   const { saving, savedStart, onStepsEnd } = tools ?? {};
   useEffect(() => onStepsEnd, [onStepsEnd]);
-  const removal = useMutation({ mutationFn: removeItem, onSuccess: onClose, onError: showFailure });
   const { startsAt, endsAt } = item;
   const timeOf = (instant: string): string => formatExactTime(instant, show, cycle);
   const followers = crew.filter((call) => call.follows?.itemId === item.id).map((call) => call.displayName);
@@ -76,27 +75,17 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
 
   async function remove(): Promise<void> {
     const message = followers.length > 0 ? 'Calls that follow it stay where they are.' : undefined;
-    if (await askToDelete(item.label, message)) removal.mutate(item);
+    if (!(await askToDelete(item.label, message))) return;
+    onStepsEnd?.();
+    onClose();
+    await queueEdit(pendingRemoval(item), `Delete ${item.label}`).catch(showFailure);
   }
 
   const footer = tools && (
     <>
-      <Button
-        label="Delete"
-        variant="danger"
-        disabled={saving}
-        loading={removal.isPending}
-        onPress={remove}
-      />
-      <Button
-        label="Push"
-        icon="fast-forward"
-        variant="secondary"
-        grow
-        disabled={saving}
-        onPress={tools.onPush}
-      />
-      <Button label="Edit" icon="edit-2" grow disabled={saving} onPress={tools.onEdit} />
+      <Button label="Delete" variant="danger" onPress={remove} />
+      <Button label="Push" icon="fast-forward" variant="secondary" grow onPress={tools.onPush} />
+      <Button label="Edit" icon="edit-2" grow onPress={tools.onEdit} />
     </>
   );
 
@@ -125,7 +114,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
         <Field
           label="Nudge this item"
           hint={
-            saving && savedStart
+            saving && savedStart && savedStart !== startsAt
               ? `Moving from ${timeOf(savedStart)}…`
               : 'Saves as you tap, and posts once to talkback'
           }

@@ -20,12 +20,13 @@ interface Props {
 }
 
 /** What a production manager should know about a schedule that can still be changed. */
-export function ManagerNotices({ show, items, onWho }: Props): ReactElement {
+export function ManagerNotices({ show, items, onWho }: Props): ReactElement | null {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const { data: crew } = useQuery(crewQuery(show.id));
   const { data: views = [] } = useQuery(scheduleViewsQuery(show.id));
   const behind = views.filter(({ current }) => !current);
-  if (!useOnline()) return <Banner tone="info" message="Changing the schedule needs a connection" />;
+  // Each of these may be out of date, and acting on it needs the server.
+  if (!useOnline()) return null;
 
   const who =
     behind.length === 1 ? `${behind[0]?.displayName} has` : `${behind.length} of ${views.length} have`;

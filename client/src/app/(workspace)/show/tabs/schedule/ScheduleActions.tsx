@@ -11,6 +11,7 @@ import { useHourCycle } from '@/lib/device/preferences';
 import { printDaySheet } from '@/lib/device/printing';
 import { showFailure } from '@/lib/helpers/overlays';
 import { useIsManager } from '@/lib/session';
+import { useOnline } from '@/lib/sync/connection';
 import { QuickEntry } from './editor/QuickEntry';
 import type { OpenSheet } from './ScheduleSheet';
 import type { ScheduleList } from './use-schedule-list';
@@ -21,7 +22,6 @@ const ROOM_FOR_ICONS = 360;
 interface Props extends Pick<ScheduleList, 'stage' | 'after'> {
   show: Show;
   managing: boolean;
-  editable: boolean;
   pushFrom: ScheduleItem | undefined;
   undoLast: (() => void) | undefined;
   onOpen: (sheet: OpenSheet) => void;
@@ -30,9 +30,10 @@ interface Props extends Pick<ScheduleList, 'stage' | 'after'> {
 
 /** Quick entry, the buttons and the menu under the list. */
 export const ScheduleActions = memo(function ScheduleActions(props: Props): ReactElement {
-  const { show, stage, after, managing, editable, pushFrom, undoLast, onOpen, onAdded } = props;
+  const { show, stage, after, managing, pushFrom, undoLast, onOpen, onAdded } = props;
   const cycle = useHourCycle();
   const manager = useIsManager();
+  const online = useOnline();
   const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
   const [menuOpen, setMenuOpen] = useState(false);
   const printing = useMutation({ mutationFn: () => printDaySheet(show, cycle), onError: showFailure });
@@ -53,7 +54,6 @@ export const ScheduleActions = memo(function ScheduleActions(props: Props): Reac
           show={show}
           stage={stage}
           after={after}
-          disabled={!editable}
           onAdded={onAdded}
           onUnsettled={(draft) => onOpen({ name: 'new', draft })}
         >
@@ -67,7 +67,7 @@ export const ScheduleActions = memo(function ScheduleActions(props: Props): Reac
             icon={roomy ? 'fast-forward' : undefined}
             variant="secondary"
             grow
-            disabled={!editable || !pushFrom}
+            disabled={!pushFrom}
             onPress={() => pushFrom && onOpen({ name: 'push', item: pushFrom })}
           />
         )}
@@ -84,7 +84,6 @@ export const ScheduleActions = memo(function ScheduleActions(props: Props): Reac
             label="Add item"
             icon={roomy ? 'plus' : undefined}
             grow
-            disabled={!editable}
             onPress={() => onOpen({ name: 'new' })}
           />
         )}
@@ -98,19 +97,19 @@ export const ScheduleActions = memo(function ScheduleActions(props: Props): Reac
             undoLast !== undefined && {
               label: 'Undo the last push',
               icon: 'rotate-ccw',
-              disabled: !editable,
+              disabled: !managing,
               onPress: undoLast,
             },
             {
               label: 'Paste or import',
               icon: 'upload',
-              disabled: !editable,
+              disabled: !managing || !online,
               onPress: () => onOpen({ name: 'import' }),
             },
             {
               label: 'Apply a template',
               icon: 'copy',
-              disabled: !editable,
+              disabled: !managing || !online,
               onPress: () => onOpen({ name: 'template' }),
             },
             { label: 'Who has seen it', icon: 'eye', onPress: () => onOpen({ name: 'views' }) },

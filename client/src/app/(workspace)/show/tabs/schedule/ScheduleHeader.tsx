@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { NowNextCard } from '@/components/schedule/NowNextCard';
 import { space } from '@/constants/layout';
+import { useOnline } from '@/lib/sync/connection';
 import { ManagerNotices } from './ManagerNotices';
 import type { OpenSheet } from './ScheduleSheet';
 
@@ -15,14 +16,14 @@ interface Props {
   show: Show;
   items: ScheduleItem[];
   managing: boolean;
-  editable: boolean;
   nowAndNext: boolean;
   onOpen: (sheet: OpenSheet) => void;
 }
 
 /** What scrolls above the rows, or stands in for them on an empty day. */
 export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactElement {
-  const { show, items, managing, editable, nowAndNext, onOpen } = props;
+  const { show, items, managing, nowAndNext, onOpen } = props;
+  const online = useOnline();
   return (
     <>
       {show.status === 'cancelled' && (
@@ -41,7 +42,7 @@ export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactE
           }
         />
       )}
-      {items.length === 0 && editable && (
+      {items.length === 0 && managing && online && (
         <Row wrap justify="center" style={styles.starters}>
           <Button
             label="Paste or import"

@@ -1,4 +1,5 @@
-import type { ScheduleItem, Shift } from '@crew/core/schedule/schemas';
+import type { PendingPush } from '@crew/core/schedule/pending';
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { ReactElement } from 'react';
 import { HistorySheet } from './changes/HistorySheet';
@@ -23,8 +24,8 @@ interface Props {
   sheet: OpenSheet;
   editable: boolean;
   onOpen: (sheet: OpenSheet | undefined) => void;
-  onAdded: (item: ScheduleItem) => void;
-  onPushed: (shift: Shift, summary: string) => void;
+  onAdded: (item: Pick<ScheduleItem, 'id'>) => void;
+  onPushed: (push: PendingPush, summary: string) => void;
 }
 
 /** Whichever of the tab's sheets is open. Each is given the live schedule, not a copy. */
@@ -80,16 +81,7 @@ export function ScheduleSheet({
         />
       );
     case 'push':
-      return (
-        <PushSheet
-          {...common}
-          items={saved.items}
-          revision={saved.revision}
-          crew={crew}
-          fromId={sheet.item.id}
-          onPushed={onPushed}
-        />
-      );
+      return <PushSheet {...common} items={items} crew={crew} fromId={sheet.item.id} onPushed={onPushed} />;
     case 'import':
       return <ImportSheet {...common} />;
     case 'template':

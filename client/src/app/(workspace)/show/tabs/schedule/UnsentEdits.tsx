@@ -1,79 +1,41 @@
 import { counted } from '@crew/core/counted';
-import type { OutboxEntry } from '@crew/core/outbox/entry';
-import { pendingEdit } from '@crew/core/schedule/pending';
+import { isHeld } from '@crew/core/outbox/entry';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Banner } from '@/components/Banner';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
-import { newId } from '@/lib/helpers/ids';
-import { askToDiscardUnsent, showFailure } from '@/lib/helpers/overlays';
-import { scheduleQueue, type QueuedEdit } from '@/lib/subjects/schedule/queue';
-
-/** Most edits are saved sooner, and are never mentioned. */
-const SLOW_MS = 2_000;
+import { scheduleQueue } from '@/lib/subjects/schedule/queue';
+import { HeldEdits, RefusedEdit } from './StoppedEdits';
+import { useWaitingCount } from './use-unsent';
 
 interface Props {
-  showId: string;
+  show: Show;
   items: ScheduleItem[];
 }
 
-/** Says which of my edits were refused, and when others are slow to be saved. */
-export function UnsentEdits({ showId, items }: Props): ReactElement {
-  const entries = scheduleQueue.useEntries((edit) => edit.showId === showId);
-  const waiting = entries.filter(({ refusal }) => !refusal);
-  const [slowId] = useDebounce(waiting[0]?.id, SLOW_MS);
+/** Says which of my edits the crew do not have yet, and asks about those that have stopped, one at a time. */
+export function UnsentEdits({ show, items }: Props): ReactElement {
+  const stopped = scheduleQueue
+    .useEntries(({ showId }) => showId === show.id)
+    .filter(({ refusal }) => refusal);
+  const held = stopped.filter(isHeld);
+  const [first] = stopped;
+  const unsent = useWaitingCount(show.id);
   return (
     <>
-      {entries.map((entry) => entry.refusal && <RefusedEdit key={entry.id} entry={entry} items={items} />)}
-      {waiting.some(({ id }) => id === slowId) && (
+      {held.length > 1 ? (
+        <HeldEdits entries={held} />
+      ) : (
+        first && (
+          <RefusedEdit key={first.id} entry={first} others={stopped.length - 1} show={show} items={items} />
+        )
+      )}
+      {unsent > 0 && (
         <Banner
           icon="clock"
-          message={`${counted(waiting.length, 'change')} waiting to be saved. The crew may still see the old schedule.`}
+          message={`${counted(unsent, 'change')} waiting to be saved. Until then the crew still see the old times.`}
         />
       )}
     </>
   );
 }
-
-function RefusedEdit({
-  entry,
-  items,
-}: { entry: OutboxEntry<QueuedEdit> } & Pick<Props, 'items'>): ReactElement {
-  const { id, payload, refusal } = entry;
-  const { text } = payload;
-  const theirs = refusal?.status === 409 && items.find((item) => item.id === payload.itemId);
-  const keepMine =
-    theirs &&
-    payload.kind === 'edit' &&
-    (() => scheduleQueue.replace(id, { ...pendingEdit(theirs, payload.body, newId()), text }));
-
-  async function discard(): Promise<void> {
-    if (await askToDiscardUnsent()) await scheduleQueue.discard(id);
-  }
-
-  return (
-    <Row>
-      <View style={styles.reason}>
-        <Banner
-          tone="danger"
-          message={`“${text}” was not ${payload.kind === 'add' ? 'added' : 'saved'}. ${refusal?.message}`}
-          action={{
-            label: keepMine ? 'Keep mine' : 'Retry',
-            onPress: () => (keepMine ? keepMine() : scheduleQueue.retry(id)).catch(showFailure),
-          }}
-        />
-      </View>
-      <IconButton
-        icon="x"
-        label={`Discard ${text}`}
-        variant="secondary"
-        onPress={() => discard().catch(showFailure)}
-      />
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ reason: { flex: 1 } });

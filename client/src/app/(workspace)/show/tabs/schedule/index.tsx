@@ -9,7 +9,6 @@ import { NowNextCard } from '@/components/schedule/NowNextCard';
 import { space, target } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
-import { useOnline } from '@/lib/sync/connection';
 import { SinceYouLooked } from './changes/SinceYouLooked';
 import { ItemList } from './list/ItemList';
 import { ListFilters } from './list/ListFilters';
@@ -39,7 +38,6 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const { items, rows, columns, running, stages, stage, mine, unseen, now } = list;
   const cancelled = show.status === 'cancelled';
   const managing = useIsManager() && !cancelled;
-  const editable = useOnline() && managing;
   const [sheet, setSheet] = useState<OpenSheet>();
   const [addedId, setAddedId] = useState<string>();
   const { offer, undoLast } = useUndo();
@@ -61,7 +59,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const callAbove = !cancelled && callAhead && indexOfNow(rows) > 0;
   const nowAndNext = !cancelled && callAhead && !callAbove;
 
-  const shared = { show, managing, editable, onOpen: setSheet };
+  const shared = { show, managing, onOpen: setSheet };
   const filter = `${stage} ${mine === true}`;
   const listing = {
     day: show,
@@ -69,8 +67,8 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
     heightTaken: (managing ? QUICK_ENTRY_HEIGHT : 0) + (nowAndNext ? NOW_NEXT_HEIGHT : 0),
     handles: managing,
     onOpen: openItem,
-    onRetime: editable ? retime : undefined,
-    onStep: editable ? reorder : undefined,
+    onRetime: managing ? retime : undefined,
+    onStep: managing ? reorder : undefined,
     onDrop: list.moveTo,
     addedId,
   };
@@ -91,7 +89,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
       ) : (
         <ItemList key={filter} {...listing} rows={rows} />
       )}
-      <UnsentEdits showId={show.id} items={items} />
+      <UnsentEdits show={show} items={items} />
       <ScheduleActions
         {...shared}
         stage={stage}
@@ -105,7 +103,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
           show={show}
           list={list}
           sheet={sheet}
-          editable={editable}
+          editable={managing}
           onOpen={setSheet}
           onAdded={onAdded}
           onPushed={offer}

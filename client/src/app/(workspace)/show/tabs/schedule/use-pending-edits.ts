@@ -1,7 +1,6 @@
 import { pendingEdit, pendingPlace, withPendingEdits } from '@crew/core/schedule/pending';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatShowTime } from '@crew/core/time/format';
 import { addMinutes } from '@crew/core/time/instants';
 import { useEffect, useMemo, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
@@ -10,6 +9,7 @@ import { newId } from '@/lib/helpers/ids';
 import { showFailure } from '@/lib/helpers/overlays';
 import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import { adoptUnsavedLines, queueEdit, scheduleQueue, type QueuedEdit } from '@/lib/subjects/schedule/queue';
+import { describeEdit } from './editor/edit-wording';
 
 const BURST_ENDS_MS = 900;
 
@@ -52,7 +52,7 @@ export function usePendingEdits(show: Show, saved: ScheduleItem[]): PendingEdits
     // Based on the item at the first tap, so that a change made by someone else meanwhile is not overwritten.
     const from = burst?.from.id === item.id ? burst.from : item;
     const startsAt = addMinutes(item.startsAt, minutes);
-    const text = `Move ${item.label} to ${formatShowTime(startsAt, show, cycle)}`;
+    const text = describeEdit(item, { startsAt }, { day: show, cycle });
     const edit = { ...pendingEdit(from, { startsAt }, newId()), text };
     setBurst({ from, edit });
     queueSoon(edit);

@@ -19,6 +19,7 @@ import { crewQuery } from '@/lib/subjects/crew';
 import { useUnseen, type Unseen } from './changes/use-unseen';
 import { rowsOf, type ScheduleRow, type StageColumn } from './list/rows';
 import { usePendingEdits, type PendingEdits } from './use-pending-edits';
+import { useUnsentNotes } from './use-unsent';
 
 /** More than these would be a wall of columns, so they stay one list. */
 const COLUMN_LIMIT = 8;
@@ -49,6 +50,9 @@ export interface ScheduleList extends PendingEdits {
   neighbourOf: (item: ScheduleItem, places: -1 | 1) => ScheduleItem | undefined;
 }
 
+const withWarning = (row: ScheduleRow, note: string | undefined): ScheduleRow =>
+  note ? { ...row, warning: row.warning ? `${note}. ${row.warning}` : note } : row;
+
 /** The schedule as the tab shows it: with my pending edits, on the chosen stage, with what I have not seen marked. */
 export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
   const pending = usePendingEdits(show, schedule.items);
@@ -67,6 +71,7 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
   const myCall =
     show.status === 'cancelled' ? undefined : crew.find(({ memberId }) => memberId === member.id);
   const { changes } = unseen;
+  const unsent = useUnsentNotes(show, schedule.items, items);
   const me = useMemo(() => ({ memberId: member.id, department: member.department }), [member]);
   const mine = items.every(isForEveryone) ? undefined : mineChosen;
   const orders = useMemo(() => runningOrders(items), [items]);
@@ -76,8 +81,10 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
     const shown = ({ item }: ScheduleRow): boolean =>
       (!stage || !item.stage || stageKey(item) === stageKey({ stage })) && (!mine || isMeantFor(item, me));
     const headings = inColumns ? orders.map((order) => order.stage) : [];
-    return rowsOf(items, { show, changes, myCall, me, crew, headings, now, cycle }).filter(shown);
-  }, [items, stage, show, changes, myCall, me, mine, crew, inColumns, orders, now, cycle]);
+    return rowsOf(items, { show, changes, myCall, me, crew, headings, now, cycle })
+      .filter(shown)
+      .map((row) => withWarning(row, unsent.get(row.item.id)));
+  }, [items, unsent, stage, show, changes, myCall, me, mine, crew, inColumns, orders, now, cycle]);
   const columns = useMemo(
     () =>
       (inColumns ? orders : []).map((order) => {

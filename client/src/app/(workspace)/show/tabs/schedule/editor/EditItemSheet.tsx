@@ -1,5 +1,6 @@
-import { sameValue } from '@crew/core/edits';
+import { sameValue, staleEdit } from '@crew/core/edits';
 import { changedFields, editedItem, FIELD_NAMES } from '@crew/core/schedule/items';
+import { pendingEdit } from '@crew/core/schedule/pending';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -10,7 +11,9 @@ import { useConflictChoice } from '@/components/ConflictSheet/use-conflict-choic
 import { FormSheet } from '@/components/FormSheet';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
-import { addItem, editItem } from '@/lib/subjects/schedule/edits';
+import { newId } from '@/lib/helpers/ids';
+import { queueEdit, queueNewItem } from '@/lib/subjects/schedule/queue';
+import { describeEdit, describeNewItem } from './edit-wording';
 import { itemDisputes } from './item-disputes';
 import { DETAIL_FIELDS, editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
@@ -50,15 +53,20 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
     setSaved(adopted);
   }, [adopted, saved, form]);
 
-  async function send(edit: Partial<ItemFields>, { version }: ScheduleItem): Promise<void> {
-    if (Object.keys(edit).length > 0) await editItem(saved, { ...edit, version });
+  /** What is already known to be contested is asked about now, and not once the edit has been sent. */
+  async function send(edit: Partial<ItemFields>, base: ScheduleItem): Promise<void> {
+    const now = live ?? base;
+    const changing = changedFields(now, edit);
+    if (changedFields(base, now).some((field) => changing.includes(field))) throw staleEdit(now.label, now);
+    if (changing.length > 0)
+      await queueEdit(pendingEdit(now, edit, newId()), describeEdit(now, edit, setting));
   }
 
-  const submit = useSubmit(form, async (typed, repeatable) => {
+  const submit = useSubmit(form, async (typed) => {
     const edit = editOf(saved, typed);
     await (live
       ? withChoice({ edit, base: saved, send, compare: (...versions) => itemDisputes(setting, ...versions) })
-      : addItem(show.id, repeatable(editedItem(saved, edit))));
+      : queueNewItem(show.id, editedItem(saved, edit), describeNewItem(typed, setting)));
     onClose();
   });
 

@@ -7,7 +7,8 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
-import { addItem } from '@/lib/subjects/schedule/edits';
+import { queueNewItem } from '@/lib/subjects/schedule/queue';
+import { describeNewItem } from './edit-wording';
 import { itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 
@@ -19,7 +20,7 @@ interface Props {
   after: ClockTime | null;
   /** What quick entry read, when its time needs a closer look. */
   draft?: Partial<ItemValues>;
-  onAdded: (item: ScheduleItem) => void;
+  onAdded: (item: Pick<ScheduleItem, 'id'>) => void;
   onClose: () => void;
 }
 
@@ -29,8 +30,8 @@ export function NewItemSheet({ show, stages, stage, after, draft, onAdded, onClo
     resolver: zodResolver(itemForm(setting)),
     defaultValues: { ...valuesOf({ stage }), ...draft },
   });
-  const submit = useSubmit(form, async (typed, repeatable) => {
-    onAdded(await addItem(show.id, repeatable(typed)));
+  const submit = useSubmit(form, async (typed) => {
+    onAdded(await queueNewItem(show.id, typed, describeNewItem(typed, setting)));
     onClose();
   });
 

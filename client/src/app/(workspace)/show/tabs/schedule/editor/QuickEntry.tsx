@@ -32,7 +32,6 @@ interface Props {
   stage: string | null;
   /** The start of the list's last item. */
   after: ClockTime | null;
-  disabled: boolean;
   onAdded: (item: Pick<ScheduleItem, 'id'>) => void;
   /** For a time that a clock change skips or repeats. */
   onUnsettled: (draft: Partial<ItemValues>) => void;
@@ -42,7 +41,7 @@ interface Props {
 
 /** "8p-8:45 Support", Enter, and straight on to the next line while that one saves. */
 export function QuickEntry(props: Props): ReactElement {
-  const { show, after, disabled, onAdded, onUnsettled, children } = props;
+  const { show, after, onAdded, onUnsettled, children } = props;
   const colors = useColors();
   const cycle = useHourCycle();
   const box = useRef<TextInput>(null);
@@ -106,7 +105,6 @@ export function QuickEntry(props: Props): ReactElement {
             onSubmitEditing={submit}
             submitBehavior="submit"
             blurOnSubmit={false}
-            readOnly={disabled}
             autoCorrect={false}
             enterKeyHint="done"
             style={styles.input}
@@ -129,9 +127,7 @@ export function QuickEntry(props: Props): ReactElement {
               .flat()
               .join(' · ')}
           </Label>
-          {reading.kind === 'read' && (
-            <DaySwitch on={reading.start >= DAY_MINUTES} disabled={disabled} onPress={toggleDay} />
-          )}
+          {reading.kind === 'read' && <DaySwitch on={reading.start >= DAY_MINUTES} onPress={toggleDay} />}
           {reading.kind === 'ask' && (
             <TimeChoices
               choices={reading.choices.map((span) => ({ ...span, label: wording(span) }))}

@@ -1,13 +1,14 @@
 import { counted } from '@crew/core/counted';
 import { callsMovedBy } from '@crew/core/crew/calls';
 import type { Assignment } from '@crew/core/crew/schemas';
-import { isTemporary } from '@crew/core/refusal';
+import { itemWithId } from '@crew/core/schedule/items';
+import { pendingPush, type PendingPush } from '@crew/core/schedule/pending';
 import { planPush, type Push } from '@crew/core/schedule/push';
-import type { ScheduleItem, Shift } from '@crew/core/schedule/schemas';
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatMinutes } from '@crew/core/time/format';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -19,23 +20,21 @@ import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
 import { newId } from '@/lib/helpers/ids';
-import { pushItems } from '@/lib/subjects/schedule/edits';
+import { queueEdit } from '@/lib/subjects/schedule/queue';
 import { itemOption } from '../../../components/item-option';
 import { PushAmount } from './PushAmount';
 import { PushPreview } from './PushPreview';
 
 const CLASHES_SHOWN = 2;
-const UNANSWERED = 'This push may have gone through. Send it again: nothing moves twice.';
 
 type Extent = 'later' | 'everywhere' | 'alone';
 
 interface Props {
   show: Show;
   items: ScheduleItem[];
-  revision: number;
   crew: Assignment[];
   fromId: string;
-  onPushed: (shift: Shift, summary: string) => void;
+  onPushed: (push: PendingPush, summary: string) => void;
   onClose: () => void;
 }
 
@@ -47,19 +46,16 @@ function extentsFrom({ stage }: ScheduleItem): Choice<Extent>[] {
   ];
 }
 
+const timesOf = (items: ScheduleItem[]): string =>
+  items.map(({ id, startsAt, endsAt, locked }) => [id, startsAt, endsAt, locked]).join();
+
 export function PushSheet(props: Props): ReactElement {
-  const { show, items: liveItems, revision, crew, fromId, onPushed, onClose } = props;
+  const { show, items: liveItems, crew, fromId, onPushed, onClose } = props;
   const cycle = useHourCycle();
-  // One id for one choice, so that sending it again after a lost answer moves nothing twice.
-  const [choice, setChoice] = useState(() => ({
-    fromId,
-    minutes: 0,
-    extent: 'later' as Extent,
-    clientId: newId(),
-  }));
+  const [choice, setChoice] = useState({ fromId, minutes: 0, extent: 'later' as Extent });
   const [picking, setPicking] = useState(false);
-  const [seen, setSeen] = useState({ items: liveItems, revision });
-  const { minutes, extent, clientId } = choice;
+  const [opened] = useState(liveItems);
+  const { minutes, extent } = choice;
   const push: Push = {
     fromItemId: choice.fromId,
     minutes,
@@ -69,37 +65,19 @@ export function PushSheet(props: Props): ReactElement {
   const amount = `${formatMinutes(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
 
   const pushing = useMutation({
-    mutationFn: (previewed: number) => pushItems(show.id, { ...push, clientId, revision: previewed }),
-    onSuccess(shift) {
-      onPushed(shift, `Pushed ${counted(shift.items.length, 'item')} ${amount}`);
-      onClose();
+    async mutationFn(previewed: ScheduleItem[]) {
+      const edit = pendingPush(show.id, previewed, push, newId());
+      await queueEdit(edit, `Push ${itemWithId(previewed, choice.fromId).label} ${amount}`);
+      onPushed(edit, `${counted(planPush(previewed, push).moves.length, 'item')} ${amount}`);
     },
+    onSuccess: onClose,
   });
-  const { mutate } = pushing;
   const sent = pushing.isPending || pushing.isSuccess;
-  const unanswered = pushing.isError && isTemporary(pushing.error);
-  // My own push arrives as a change too, and must not be previewed on top of itself.
-  const previewed = sent || unanswered ? seen : { items: liveItems, revision };
-  const { items } = previewed;
-
-  // A change after a lost answer may be that push. Sending it again finds out, and on a past revision moves nothing.
-  const askedAt = useRef<number>(undefined);
-  useEffect(() => {
-    if (!unanswered || revision === seen.revision || askedAt.current === revision) return;
-    askedAt.current = revision;
-    mutate(seen.revision);
-  }, [unanswered, revision, seen.revision, mutate]);
-
-  function send(): void {
-    setSeen(previewed);
-    mutate(previewed.revision);
-  }
+  // The list shows my push as soon as it is queued, and it must not be previewed on top of itself.
+  const items = sent ? pushing.variables : liveItems;
 
   function choose(change: Partial<typeof choice>): void {
-    if (sent || Object.entries(change).every(([key, value]) => choice[key as keyof typeof choice] === value))
-      return;
-    setChoice({ ...choice, ...change, clientId: newId() });
-    pushing.reset();
+    if (!sent) setChoice({ ...choice, ...change });
   }
 
   const from = items.find(({ id }) => id === choice.fromId);
@@ -119,21 +97,21 @@ export function PushSheet(props: Props): ReactElement {
       <View style={styles.outcome}>
         {warnings.length > 0 && <Banner icon="alert-triangle" message={warnings.join('\n')} />}
         {pushing.error && <Banner tone="danger" message={pushing.error.message} />}
-        {from && <Label variant="meta">{unanswered ? UNANSWERED : outcome}</Label>}
+        {from && <Label variant="meta">{outcome}</Label>}
       </View>
       <Button label="Cancel" variant="secondary" onPress={onClose} />
       <Button
         label={minutes === 0 ? 'Push' : `Push ${amount}`}
         disabled={moves.length === 0}
         loading={sent}
-        onPress={send}
+        onPress={() => pushing.mutate(items)}
       />
     </>
   );
 
   return (
     <Sheet title={from ? `Push from ${from.label}` : 'Push'} footer={footer} onClose={onClose}>
-      {items !== seen.items && (
+      {timesOf(items) !== timesOf(opened) && (
         <Banner
           message={
             from

@@ -1,37 +1,30 @@
-import { isTemporary } from '@crew/core/refusal';
-import type { Shift } from '@crew/core/schedule/schemas';
+import { pendingUndo, type PendingPush } from '@crew/core/schedule/pending';
 import { useState } from 'react';
-import { messageOf, showToast } from '@/lib/helpers/overlays';
-import { undoPush } from '@/lib/subjects/schedule/edits';
+import { showFailure, showToast } from '@/lib/helpers/overlays';
+import { myself, queueEdit } from '@/lib/subjects/schedule/queue';
+import { isOnline } from '@/lib/sync/connection';
 
 interface Undo {
-  /** Says what was pushed, with an Undo beside it. */
-  offer: (shift: Shift, summary: string) => void;
+  /** Says what is being pushed, such as "3 items 20 min", with an Undo beside it. */
+  offer: (push: PendingPush, summary: string) => void;
   /** For once the toast has gone. Undefined when there is nothing to undo. */
   undoLast: (() => void) | undefined;
 }
 
 export function useUndo(): Undo {
-  const [lastId, setLastId] = useState<string>();
+  const [last, setLast] = useState<{ undo: () => void }>();
 
-  async function undo(shiftId: string): Promise<void> {
-    try {
-      await undoPush(shiftId);
-      setLastId(undefined);
-      showToast('Push undone');
-    } catch (error) {
-      showToast(
-        messageOf(error),
-        isTemporary(error) ? { label: 'Retry', onPress: () => undo(shiftId) } : undefined,
-      );
+  function offer(push: PendingPush, summary: string): void {
+    function undo(): void {
+      queueEdit(pendingUndo(myself(), push), `Undo the push of ${summary}`).then(() => {
+        setLast(undefined);
+        showToast('Undoing the push');
+      }, showFailure);
     }
+    setLast({ undo });
+    const message = isOnline() ? `Pushing ${summary}` : `Will push ${summary} when you have a signal`;
+    showToast(message, { label: 'Undo', onPress: undo });
   }
 
-  return {
-    offer({ shiftId }, summary) {
-      setLastId(shiftId);
-      showToast(summary, { label: 'Undo', onPress: () => undo(shiftId) });
-    },
-    undoLast: lastId ? () => undo(lastId) : undefined,
-  };
+  return { offer, undoLast: last?.undo };
 }

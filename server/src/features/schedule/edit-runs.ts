@@ -1,0 +1,83 @@
+import { notFound, Refusal } from '@crew/core/refusal';
+import { GONE } from '@crew/core/repeats';
+import type { EditRun, RunEdit } from '@crew/core/schedule/edit-runs';
+import { sql } from 'kysely';
+import type { MemberWrite } from '../../access/checked-write';
+import { lockShow } from '../../access/show-locks';
+import type { Signal } from '../../realtime/signals';
+import { wasSaved } from '../../store/once';
+import { openSchedule, type OpenSchedule } from './change';
+import { addItem, dragItem, editItem, removeItem } from './items';
+import { pushItems, undoPush } from './shifts';
+
+/** Each edit may rewrite the whole schedule while talkback waits, so a run ends once it has read this many items. */
+const ITEMS_PER_RUN = 2_000;
+
+/** A repeat counts as saved even when the item has gone since, as it has if a later edit of the run deleted it. */
+async function saveEdit(open: OpenSchedule, edit: RunEdit): Promise<unknown> {
+  const { tx, actor, show, items } = open;
+  switch (edit.kind) {
+    case 'add':
+      return addItem(open, edit.body).catch((error: unknown) => {
+        if (!(error instanceof Refusal && error.status === GONE)) throw error;
+      });
+    case 'edit':
+      return (await wasSaved(tx.db, actor, 'itemEdit', edit.body)) || editItem(open, edit.itemId, edit.body);
+    case 'remove':
+      return items.some(({ id }) => id === edit.itemId) && removeItem(open, edit.itemId, edit.body ?? {});
+    case 'place':
+      return dragItem(open, edit.itemId, edit.body);
+    case 'push':
+      return pushItems(open, edit.body);
+    case 'undo':
+      await tx.db
+        .selectFrom('scheduleShifts')
+        .select('id')
+        .where((eb) => eb.and({ id: edit.shiftId, showId: show.id }))
+        .executeTakeFirstOrThrow(() => notFound('push'));
+      return undoPush(open, edit.shiftId);
+  }
+}
+
+function notificationIn(signal: Signal): string | undefined {
+  if (signal.type !== 'emit-each' || signal.event !== 'notification') return undefined;
+  return JSON.stringify([signal.to, signal.each.map(({ payload }) => payload.id)]);
+}
+
+/** A notification that the same run replaces would only make a phone buzz again. */
+function withoutReplaced(signals: Signal[]): Signal[] {
+  const last = new Map(signals.map((signal) => [notificationIn(signal), signal]));
+  return signals.filter((signal) => !notificationIn(signal) || last.get(notificationIn(signal)) === signal);
+}
+
+/**
+ * Saves edits in order, in one transaction. They all happen at one moment, so their posts merge however slow the
+ * sender's link is. One that is refused leaves no trace and holds up no other.
+ */
+export async function saveEditRun(write: MemberWrite, showId: string, edits: RunEdit[]): Promise<EditRun> {
+  const { db } = write.tx;
+  const signals: Signal[] = [];
+  const held: MemberWrite = { ...write, tx: { ...write.tx, signal: (signal) => void signals.push(signal) } };
+  const refusals: EditRun['refusals'] = [];
+  let itemsRead = 0;
+
+  for (const edit of edits) {
+    if (itemsRead >= ITEMS_PER_RUN) break;
+    const open = await openSchedule(await lockShow(held, showId));
+    itemsRead += open.items.length;
+    const signalsBefore = signals.length;
+    await sql`savepoint one_edit`.execute(db);
+    try {
+      await saveEdit(open, edit);
+      refusals.push(null);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await sql`rollback to savepoint one_edit`.execute(db);
+      signals.length = signalsBefore;
+      refusals.push({ ...error.details, status: error.status, message: error.message });
+    }
+    await sql`release savepoint one_edit`.execute(db);
+  }
+  withoutReplaced(signals).forEach((signal) => write.tx.signal(signal));
+  return { refusals };
+}
