@@ -44,6 +44,7 @@ const FEATURE_ORDER = [
   'notifications',
   'talkback',
   'files',
+  'details',
   'calls',
   'schedule',
   'crew',

@@ -16,6 +16,7 @@ export type Subject =
   | 'schedule-views'
   | 'zone-checks'
   | 'crew'
+  | 'details'
   | 'files'
   | 'plots'
   | 'time-entries'

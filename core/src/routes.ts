@@ -1,6 +1,7 @@
 // Only types, so that calling a route brings none of its schemas into the app.
 import type { accountRoutes } from './accounts/routes';
 import type { crewRoutes } from './crew/routes';
+import type { detailRoutes } from './details/routes';
 import type { fileRoutes } from './files/routes';
 import type { healthRoutes } from './health';
 import type { mailRoutes } from './mail/routes';
@@ -23,6 +24,7 @@ import type { venueRoutes } from './venues/routes';
 export type Routes = typeof accountRoutes &
   typeof calendarFeedRoutes &
   typeof crewRoutes &
+  typeof detailRoutes &
   typeof fileRoutes &
   typeof healthRoutes &
   typeof inboxRoutes &

@@ -1,4 +1,4 @@
-// What a detail's text offers beside being read: numbers to call and an address to find.
+// What a detail's text offers beside being read: numbers to call, a password to copy and an address to find.
 import { kindOfLabel, type DetailKind } from './kinds';
 import type { Detail } from './schemas';
 
@@ -38,6 +38,11 @@ export function phonesIn({ label, text }: Written): string[] {
 /** What a phone dials. The (0) of "+44 (0)20" is for calls inside the country. */
 export function dialled(phone: string): string {
   return (phone.startsWith('+') ? phone.replace('(0)', '') : phone).replace(/[^\d+]/g, '');
+}
+
+/** The rest of the line after "Password:". */
+export function passwordIn({ text }: Pick<Written, 'text'>): string | undefined {
+  return /\b(?:password|pass|pw) ?[:=] *(\S.*)/i.exec(text)?.[1]?.trim();
 }
 
 const PLACES: DetailKind[] = ['hotel', 'hospital'];

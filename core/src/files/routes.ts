@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { RouteTable } from '../contract';
 import { idParams } from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import { homeInput } from '../tours/homes';
 import { fileAssetSchema, fileLinkQuery, fileLinkSchema, uploadQuery } from './schemas';
 
 export const fileRoutes = {
@@ -20,5 +21,6 @@ export const fileRoutes = {
     query: fileLinkQuery,
     reply: 'bytes',
   },
+  'PUT /files/:id/home': { access: 'manager', body: homeInput, reply: fileAssetSchema },
   'DELETE /files/:id': {},
 } satisfies RouteTable;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientId } from '../fields';
+import { homeSchema } from '../tours/homes';
 import { plainFileName } from './names';
 
 export const FILE_NAME_LIMIT = 255;
@@ -9,7 +10,7 @@ const shownFileName = z.string().overwrite(plainFileName);
 
 export const fileAssetSchema = z.object({
   id: z.string(),
-  showId: z.string(),
+  ...homeSchema.shape,
   clientId: z.string(),
   name: shownFileName,
   mimeType: z.string(),
@@ -28,6 +29,8 @@ export const uploadQuery = z.object({
   clientId: clientId.optional(),
   /** The file's exact name, since multipart headers alter quotes and a device may send a temporary name. */
   name: z.string().optional(),
+  /** Puts it on every day of the show's tour. For production managers. */
+  wholeTour: z.stringbool().optional(),
 });
 export type UploadQuery = z.infer<typeof uploadQuery>;
 

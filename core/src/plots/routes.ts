@@ -1,5 +1,6 @@
 import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
+import { homeInput } from '../tours/homes';
 import { plotInput, plotPatch, plotSchema } from './schemas';
 
 export const plotRoutes = {
@@ -7,5 +8,6 @@ export const plotRoutes = {
   'POST /shows/:id/plots': { access: 'manager', body: plotInput, reply: plotSchema },
   'GET /plots/:id': { reply: plotSchema },
   'PATCH /plots/:id': { access: 'manager', body: plotPatch, reply: plotSchema },
+  'PUT /plots/:id/home': { access: 'manager', body: homeInput, reply: plotSchema },
   'DELETE /plots/:id': { access: 'manager' },
 } satisfies RouteTable;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { line, optionalLine } from '../fields';
 import { repeatFields } from '../repeats';
+import { homeSchema } from '../tours/homes';
 
 export const PLOT_ITEM_LIMIT = 200;
 export const PLOT_LABEL_LIMIT = 40;
@@ -24,7 +25,7 @@ export type PlotItem = z.infer<typeof plotItemSchema>;
 
 export const plotSchema = z.object({
   id: z.string(),
-  showId: z.string(),
+  ...homeSchema.shape,
   title: z.string(),
   items: z.array(plotItemSchema),
   updatedAt: z.string(),
@@ -52,6 +53,8 @@ const itemsInput = z
 export const plotInput = z.object({
   title: line('Title'),
   items: itemsInput.default([]),
+  /** Puts it on every day of the show's tour. */
+  wholeTour: z.boolean().optional(),
   ...repeatFields,
 });
 export type NewPlotInput = z.infer<typeof plotInput>;

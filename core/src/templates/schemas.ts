@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { detailLabelSchema } from '../details/schemas';
 import { clientId, id, line } from '../fields';
 import { repeatFields } from '../repeats';
 import { removalSchema } from '../sheets/removals';
@@ -9,7 +10,11 @@ import { showIds, WRITE_BATCH_LIMIT } from '../tours/schemas';
 export const templateSchema = z.object({ id: z.string(), name: z.string(), itemCount: z.number() });
 export type Template = z.infer<typeof templateSchema>;
 
-export const fullTemplateSchema = templateSchema.extend({ rows: dayRows });
+export const fullTemplateSchema = templateSchema.extend({
+  rows: dayRows,
+  /** Each becomes a blank detail on a day that lacks it. */
+  detailLabels: z.array(detailLabelSchema),
+});
 export type FullTemplate = z.infer<typeof fullTemplateSchema>;
 
 export const templateInput = z.object({

@@ -1,5 +1,5 @@
 import { blankDetails, detailsOn, tonightsHotel } from '@crew/core/details/day';
-import { addressIn, dialled, phonesIn } from '@crew/core/details/text';
+import { addressIn, dialled, passwordIn, phonesIn } from '@crew/core/details/text';
 import { expect, test } from 'vitest';
 
 const detail = (label, text, more = {}) => ({
@@ -42,7 +42,9 @@ test.each([
   expect(phonesIn({ label: 'Promoter', text }).map(dialled)).toEqual(numbers);
 });
 
-test('a Wi-Fi password is not called', () => {
+test('a Wi-Fi password is copied, and not called', () => {
+  expect(passwordIn({ text: 'Backstage\nPassword: two words \nSlow in the pit' })).toBe('two words');
+  expect(passwordIn({ text: 'No password needed' })).toBeUndefined();
   expect(phonesIn({ label: 'WiFi', text: 'Backstage / 312 555 0142' })).toEqual([]);
 });
 

@@ -3,6 +3,7 @@ import type { Api } from '../http/api';
 import { serveAccounts } from './accounts/routes';
 import { serveCalendarFeed } from './calendar-feed/routes';
 import { serveCrew } from './crew/routes';
+import { serveDetails } from './details/routes';
 import { serveFiles } from './files/routes';
 import { serveMembers } from './members/routes';
 import { serveNotifications } from './notifications/routes';
@@ -26,6 +27,7 @@ const features = [
   serveShows,
   serveSchedule,
   serveCrew,
+  serveDetails,
   serveCalendarFeed,
   serveTours,
   serveParty,

@@ -15,6 +15,7 @@ const RECORD_NAMES = {
   scheduleShifts: 'push',
   assignments: 'assignment',
   templates: 'template',
+  details: 'detail',
   plots: 'plot',
   files: 'file',
   timeEntries: 'time entry',

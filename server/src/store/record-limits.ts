@@ -1,3 +1,4 @@
+import { DETAIL_LIMIT } from '@crew/core/details/schemas';
 import { invalid } from '@crew/core/refusal';
 import { sql } from 'kysely';
 import { lockName } from './named-locks';
@@ -60,6 +61,24 @@ export const RECORD_LIMITS = {
     per: ['showId'],
     most: 100,
     message: 'A show can have at most # plots. Delete one first',
+  },
+  tourPlots: {
+    table: 'plots',
+    per: ['tourId'],
+    most: 100,
+    message: 'A tour can have at most # plots of its own. Delete one first',
+  },
+  details: {
+    table: 'details',
+    per: ['showId'],
+    most: DETAIL_LIMIT,
+    message: 'A day can have at most # details. Delete one first',
+  },
+  tourFiles: {
+    table: 'files',
+    per: ['tourId'],
+    most: 1_000,
+    message: 'A tour can have at most # files of its own. Delete some first',
   },
   showFiles: {
     table: 'files',

@@ -59,6 +59,7 @@ const newShow = async (s) => ({
 });
 const follows = async (s) => ({ follows: { itemId: await s.id('item'), minutesBefore: 30 } });
 const newCall = async (s) => ({ memberId: await s.id('invite'), role: 'Rigger', ...(await follows(s)) });
+const forWholeTour = async (s) => ({ showId: await s.id('show'), wholeTour: true });
 const inThread = async (s) => ({ threadId: await s.id('thread') });
 const fileReply = async (s) => ({
   ...clientId(),
@@ -289,6 +290,7 @@ export const CALLS: Call[] = [
   call('POST /shows/{id}/files', onShow, 'show', fileForm),
   call('GET /files/{id}/content', onShow, 'file'),
   call('POST /files/{id}/links', onShow, 'file'),
+  call('PUT /files/{id}/home', ourManager, 'file', forWholeTour),
   call('DELETE /files/{id}', onShow, 'file'),
 
   call('GET /shows/{id}/plots', onShow, 'show'),
@@ -301,7 +303,19 @@ export const CALLS: Call[] = [
     title: 'Renamed',
     version: (await s.get('plot')).version,
   })),
+  call('PUT /plots/{id}/home', ourManager, 'plot', forWholeTour),
   call('DELETE /plots/{id}', ourManager, 'plot'),
+
+  call('GET /shows/{id}/details', onShow, 'show'),
+  call('GET /day-details', member, undefined, undefined, async (s) => `tourId=${await s.id('tour')}`),
+  call('GET /shows/{id}/last-visit-details', ourManager, 'show'),
+  call('POST /shows/{id}/details', ourManager, 'show', () => ({
+    label: 'Hotel',
+    text: 'The Alder',
+    nights: 2,
+  })),
+  call('PATCH /details/{id}', ourManager, 'detail', () => ({ text: 'Stage door' })),
+  call('DELETE /details/{id}', ourManager, 'detail'),
 
   call('GET /time-entries', member, undefined, undefined, 'status=pending'),
   call('POST /time-entries', worked, undefined, (s) => s.hours()),

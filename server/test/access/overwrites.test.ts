@@ -40,6 +40,17 @@ describe.each([
     other: { city: 'Oslo' },
   },
   {
+    kind: 'detail',
+    make: async () =>
+      located(
+        'details',
+        await pm.post(`/shows/${(await pm.createShow()).id}/details`, { label: 'Hotel', text: '' }),
+      ),
+    field: 'text',
+    values: ['The Alder', 'The Birch'],
+    other: { audience: 'crew' },
+  },
+  {
     kind: 'member',
     make: async () => {
       const { memberId } = await pm.invite('Sam');

@@ -21,6 +21,9 @@ const ADDED_BY: Record<keyof typeof RECORD_LIMITS, [string, ((index: number) => 
   scheduleChanges: ['POST /shows/{id}/schedule-items'],
   templates: ['POST /templates'],
   plots: ['POST /shows/{id}/plots'],
+  tourPlots: ['POST /shows/{id}/plots', () => ({ wholeTour: true })],
+  details: ['POST /shows/{id}/details'],
+  tourFiles: ['POST /shows/{id}/files', () => ({ wholeTour: true })],
   showFiles: ['POST /shows/{id}/files'],
   organisationFiles: ['POST /shows/{id}/files'],
   timeEntries: [
@@ -39,8 +42,9 @@ it.each(Object.keys(RECORD_LIMITS))(
     const calls = [];
     for (let index = 0; index < 9; index += 1) {
       const prepared = await prepare(call, scene);
-      if (prepared.body instanceof FormData) prepared.path += `?clientId=${randomUUID()}`;
-      else Object.assign(prepared.body, { clientId: randomUUID() }, differences?.(index));
+      const fields = { clientId: randomUUID(), ...differences?.(index) };
+      if (prepared.body instanceof FormData) prepared.path += `?${new URLSearchParams(fields)}`;
+      else Object.assign(prepared.body, fields);
       calls.push(prepared);
     }
     const [first, ...more] = calls;

@@ -52,6 +52,11 @@ const CREATES = {
     remove: remove('/assignments'),
     other: { role: 'Cook' },
   },
+  'POST /shows/{id}/details': {
+    table: 'details',
+    remove: remove('/details'),
+    corrected: { text: 'The Birch' },
+  },
   'POST /shows/{id}/plots': { table: 'plots', remove: remove('/plots'), corrected: { title: 'Opener' } },
   'POST /shows/{id}/files': { table: 'files', remove: remove('/files') },
   'POST /time-entries': {

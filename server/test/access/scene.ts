@@ -49,6 +49,12 @@ const makers = {
       body: 'Pyro test',
     }),
   file: async (s) => (await s.crew.upload(`/shows/${await s.id('show')}/files`, 'patch.txt', 'kick')).body,
+  detail: async (s) =>
+    s.owner.post(`/shows/${await s.id('show')}/details`, {
+      label: 'Wi-Fi',
+      text: 'Backstage',
+      audience: 'crew',
+    }),
   plot: async (s) => s.owner.post(`/shows/${await s.id('show')}/plots`, { title: 'Band' }),
   note: async (s) =>
     s.crew.post(`/venues/${await s.id('venue')}/notes`, { showId: await s.id('show'), body: 'Steep ramp' }),

@@ -4,6 +4,7 @@ import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
 import { crewQuery } from '@/lib/subjects/crew';
+import { detailsQuery } from '@/lib/subjects/details';
 import { filesQuery } from '@/lib/subjects/files';
 import { dropDownloads, showsWithDownloads } from '@/lib/subjects/files/downloads';
 import { plotsQuery } from '@/lib/subjects/plots';
@@ -95,10 +96,14 @@ function showsWithKeptThreads(): Show[] {
 async function fetchAhead(wanted: () => boolean): Promise<void> {
   await whenShowsChange('hidden', forgetHiddenShows);
   await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
+  const coming = await whenShowsChange('coming', listComingShows);
+  // Asked for together, so that they take one call.
+  const details = Promise.all(coming.map(({ id }) => prefetch(detailsQuery(id))));
   // One show at a time and the nearest first, in case the signal does not last.
-  for (const show of await whenShowsChange('coming', listComingShows)) {
+  for (const show of coming) {
     if (wanted()) await fetchShow(show);
   }
+  await details;
   if (!wanted()) return;
   await Promise.all([
     prefetch(workedShowsQuery()),

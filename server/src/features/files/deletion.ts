@@ -2,9 +2,8 @@ import { mayDeleteFile } from '@crew/core/files/rights';
 import { forbidden } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
-import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
-import { publishToShow } from '../../realtime/publish';
+import { publishToHome } from '../../realtime/publish';
 import { removeBytes } from '../../store/file-bytes';
 import { detachFile } from '../talkback/changing/attachments';
 import { readFile } from './queries';
@@ -13,11 +12,14 @@ export async function deleteFile({ store, folder }: Context, actor: Actor, id: s
   const deleted = await checkedWrite(store, actor, async (tx) => {
     const file = await readFile(tx.db, actor, id);
     if (!mayDeleteFile(actor, file)) {
-      throw forbidden('Only whoever uploaded a file, or a production manager, can delete it');
+      throw forbidden(
+        file.tourId
+          ? "Only a production manager can delete one of the tour's files"
+          : 'Only whoever uploaded a file, or a production manager, can delete it',
+      );
     }
-    const show = await requireShow(tx.db, actor, { id: file.showId });
-    await detachFile(tx, show.threadId, id);
-    await publishToShow(tx, show, ['files']);
+    await detachFile(tx, id);
+    await publishToHome(tx, actor.orgId, file, 'files');
     return tx.db.deleteFrom('files').where('id', '=', id).returning('storageKey').executeTakeFirst();
   });
   if (deleted) await removeBytes(folder, deleted.storageKey);

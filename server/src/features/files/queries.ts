@@ -3,7 +3,8 @@ import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../access/actor';
-import { isVisibleTo, requireShow } from '../../access/shows';
+import { isHomeVisibleTo, isOnDay } from '../../access/homes';
+import { requireShow } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
@@ -16,12 +17,11 @@ function selectFiles(db: Db): SelectQueryBuilder<Tables, 'files' | 'members', Fi
     .select('members.displayName as uploaderName');
 }
 
-/** A file of a show the actor can see, or a 404. */
+/** A file on a day that the actor can see, or a 404. */
 export async function readFile(db: Db, actor: Actor, id: string): Promise<FileAsset> {
   const file = await selectFiles(db)
-    .innerJoin('shows', 'shows.id', 'files.showId')
     .where('files.id', '=', id)
-    .where(isVisibleTo(actor))
+    .where(isHomeVisibleTo(actor, 'files'))
     .executeTakeFirst();
   if (!file) throw notFound('file');
   return file;
@@ -33,9 +33,9 @@ export async function listFiles(
   showId: string,
   page: PageQuery,
 ): Promise<Page<FileAsset>> {
-  await requireShow(db, actor, { id: showId });
+  const day = await requireShow(db, actor, { id: showId });
   return paginate(
-    selectFiles(db).where('files.showId', '=', showId),
+    selectFiles(db).where(isOnDay(day, 'files')),
     page,
     ['files.uploadedAt', 'files.id'],
     'desc',

@@ -1,10 +1,12 @@
 import { fileRoutes } from '@crew/core/files/routes';
 import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
+import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { openFilePart } from '../../http/multipart';
 import { deleteFile } from './deletion';
 import { createLink, readLinkedFile, sendContent } from './downloads';
+import { moveFile } from './moving';
 import { listFiles, readFile } from './queries';
 import { failStalledUploads, uploadFileToShow } from './uploads';
 
@@ -41,6 +43,9 @@ export function serveFiles(api: Api, context: Context): void {
         await readLinkedFile(context, params.id, params.ticket),
         query.download ? 'attachment' : 'inline',
       ),
+
+    'PUT /files/:id/home': ({ actor, params, body }) =>
+      checkedWrite(store, actor, (tx) => moveFile(tx, actor, params.id, body)),
 
     'DELETE /files/:id': ({ actor, params }) => deleteFile(context, actor, params.id),
   });

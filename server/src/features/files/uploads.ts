@@ -6,18 +6,21 @@ import { FILE_LIMIT_BYTES, FILE_TOO_LARGE } from '@crew/core/files/size';
 import { invalid, Refusal } from '@crew/core/refusal';
 import { gone } from '@crew/core/repeats';
 import { later } from '@crew/core/time/instants';
+import type { Home } from '@crew/core/tours/homes';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
+import { belongsOn, requireHome } from '../../access/homes';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
-import { publishToShow } from '../../realtime/publish';
+import { publishToHome } from '../../realtime/publish';
 import { isBeingWritten, pruneArriving, removeBytes, storeBytes, type Allow } from '../../store/file-bytes';
 import { createOnce, forgetWrite } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
+import { requireRoomForFile } from './moving';
 import { readFile } from './queries';
 import { holdStorage, releaseStorage, requireDiskRoom, requireStorage, type Holder } from './room';
 
@@ -36,15 +39,14 @@ interface Upload extends UploadQuery {
   openPart: () => Promise<MultipartFile>;
 }
 
-interface Attempt extends Holder {
+interface Attempt extends Holder, Home {
   id: string;
-  showId: string;
 }
 
 const leastBytes = ({ declaredBytes }: Upload): number => Math.max(0, declaredBytes - ENVELOPE_BYTES);
 
-const publishFiles = (tx: Tx, { showId, orgId }: Attempt): Promise<void> =>
-  publishToShow(tx, { id: showId, orgId }, ['files']);
+const publishFiles = (tx: Tx, attempt: Attempt): Promise<void> =>
+  publishToHome(tx, attempt.orgId, attempt, 'files');
 
 /** Lists the file as uploading. A repeated `clientId` takes over its earlier record, unless that is ready. */
 async function begin(
@@ -54,9 +56,8 @@ async function begin(
   upload: Upload,
   part: MultipartFile,
 ): Promise<Attempt & Pick<FileAsset, 'status'>> {
-  const { showId } = upload;
   const owner = { orgId: actor.orgId, uploadedBy: actor.memberId };
-  await requireShow(tx.db, actor, { id: showId });
+  const day = await requireShow(tx.db, actor, { id: upload.showId });
   const fresh = {
     name: parseInput(fileName, plainFileName(upload.name ?? part.filename ?? '')),
     mimeType: MIME_TYPE.test(part.mimetype) ? part.mimetype : 'application/octet-stream',
@@ -65,46 +66,48 @@ async function begin(
     status: 'uploading' as const,
   };
   const hold = (): Promise<unknown> => holdStorage(tx, context, { ...owner, ...fresh }, leastBytes(upload));
-  const file = await createOnce(tx, actor, 'files', upload, {
-    async create(id) {
-      await requireRoom(tx, 'organisationFiles', actor);
-      await requireRoom(tx, 'showFiles', { showId });
-      await hold();
-      return tx.db
-        .insertInto('files')
-        .values({ ...owner, ...fresh, id, clientId: upload.clientId ?? id, showId, sizeBytes: 0 })
-        .returningAll()
-        .executeTakeFirstOrThrow();
+  // An upload without one can still be retried, by the one that its record is given.
+  const clientId = upload.clientId ?? randomUUID();
+  const file = await createOnce(
+    tx,
+    actor,
+    'files',
+    { clientId },
+    {
+      async create(id) {
+        const home = await requireHome(tx, actor, upload);
+        await requireRoom(tx, 'organisationFiles', actor);
+        await requireRoomForFile(tx, home);
+        await hold();
+        return tx.db
+          .insertInto('files')
+          .values({ ...owner, ...fresh, ...home, id, clientId, sizeBytes: 0 })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+      },
+      async read(id) {
+        const stored = tx.db.selectFrom('files').selectAll().where('id', '=', id);
+        const earlier = await stored.executeTakeFirstOrThrow(() => gone('file'));
+        if (!belongsOn(earlier, day)) throw invalid('That clientId was used for a file of another show');
+        if (earlier.status === 'ready') return earlier;
+        await hold();
+        await tx.db
+          .updateTable('files')
+          .set(fresh)
+          .where('id', '=', id)
+          .where('status', '!=', 'ready')
+          .execute();
+        return stored.executeTakeFirstOrThrow(() => gone('file'));
+      },
     },
-    async read(id) {
-      const stored = tx.db.selectFrom('files').selectAll().where('id', '=', id);
-      const earlier = await stored.executeTakeFirstOrThrow(() => gone('file'));
-      if (earlier.showId !== showId) throw invalid('That clientId was used for a file of another show');
-      if (earlier.status === 'ready') return earlier;
-      await hold();
-      await tx.db
-        .updateTable('files')
-        .set(fresh)
-        .where('id', '=', id)
-        .where('status', '!=', 'ready')
-        .execute();
-      return stored.executeTakeFirstOrThrow(() => gone('file'));
-    },
-  });
+  );
   if (file.status === 'ready') await releaseStorage(tx, fresh.storageKey);
   await publishFiles(tx, file);
   return file;
 }
 
 /** False when another attempt at the same file finished first, or the file was deleted meanwhile. */
-async function finish(
-  tx: Tx,
-  context: Context,
-  actor: Actor,
-  attempt: Attempt,
-  sizeBytes: number,
-): Promise<boolean> {
-  await requireShow(tx.db, actor, { id: attempt.showId });
+async function finish(tx: Tx, context: Context, attempt: Attempt, sizeBytes: number): Promise<boolean> {
   await requireStorage(tx, context, attempt, sizeBytes);
   await releaseStorage(tx, attempt.storageKey);
   const { numUpdatedRows } = await tx.db
@@ -207,8 +210,11 @@ export async function uploadFileToShow(context: Context, actor: Actor, upload: U
       allowance(context, actor, attempt, leastBytes(upload)),
     );
     isWhole = true;
-    if (!(await checkedWrite(store, actor, (tx) => finish(tx, context, actor, attempt, sizeBytes))))
-      await removeBytes(folder, attempt.storageKey);
+    const isKept = await checkedWrite(store, actor, async (tx) => {
+      await requireShow(tx.db, actor, { id: upload.showId });
+      return finish(tx, context, attempt, sizeBytes);
+    });
+    if (!isKept) await removeBytes(folder, attempt.storageKey);
   } catch (error) {
     // First, since a full disk needs the room back before the database can record anything. A whole file is left
     // to `abandon`, because its commit may have succeeded unheard.

@@ -66,10 +66,16 @@ async function erase({ store, folder }: Context, orgId: string): Promise<void> {
       await db.deleteFrom('shows').where('id', '=', id).execute();
     });
   }
+  const tourFiles = await store.db
+    .selectFrom('files')
+    .select('storageKey')
+    .where('orgId', '=', orgId)
+    .execute();
+  for (const { storageKey } of tourFiles) await removeBytes(folder, storageKey);
   await store.write(async ({ db }) => {
     const memberIds = db.selectFrom('members').select('id').where('orgId', '=', orgId);
     await db.deleteFrom('calendarFeeds').where('memberId', 'in', memberIds).execute();
-    for (const table of ['tours', 'venues', 'templates', 'members'] as const) {
+    for (const table of ['files', 'tours', 'venues', 'templates', 'members'] as const) {
       await db.deleteFrom(table).where('orgId', '=', orgId).execute();
     }
     await db.updateTable('users').set({ lastOrgId: null }).where('lastOrgId', '=', orgId).execute();

@@ -3,7 +3,7 @@ import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { listPlots, readPlot } from './queries';
-import { createPlot, deletePlot, savePlot } from './service';
+import { createPlot, deletePlot, movePlot, savePlot } from './service';
 
 export function servePlots(api: Api, { store }: Context): void {
   serve(api, plotRoutes, {
@@ -16,6 +16,9 @@ export function servePlots(api: Api, { store }: Context): void {
 
     'PATCH /plots/:id': ({ actor, params, body }) =>
       checkedWrite(store, actor, (tx) => savePlot(tx, actor, params.id, body)),
+
+    'PUT /plots/:id/home': ({ actor, params, body }) =>
+      checkedWrite(store, actor, (tx) => movePlot(tx, actor, params.id, body)),
 
     'DELETE /plots/:id': ({ actor, params }) =>
       checkedWrite(store, actor, (tx) => deletePlot(tx, actor, params.id)),

@@ -9,6 +9,7 @@ import { createOnce } from '../../store/once';
 import { listAssignments } from '../calls/queries';
 import { assignCrew } from '../crew/assignments';
 import { seatParty } from '../crew/party-days';
+import { addBlankDetails, readDetailLabels } from '../details/service';
 import { changeSchedule, openSchedule } from '../schedule/change';
 import { readShow } from './queries';
 import { changeShow, insertBlankShow } from './service';
@@ -28,6 +29,7 @@ async function copyShow(source: LockedShow, id: string, input: DuplicateInput): 
     { ...blank, items: [] },
     { cause: 'duplicate', add, arrange: (all) => all },
   );
+  await addBlankDetails(copy, await readDetailLabels(source));
   const copyOf = new Map(items.map((item, index) => [item.id, copy.added[index]]));
   const calls = crew.map((call) => {
     const followed = call.follows && copyOf.get(call.follows.itemId);

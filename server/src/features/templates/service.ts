@@ -1,3 +1,4 @@
+import type { DetailLabel } from '@crew/core/details/schemas';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
 import { nounOfDay } from '@crew/core/shows/names';
@@ -18,6 +19,7 @@ import { paginate } from '../../store/paginate';
 import { requireRoom } from '../../store/record-limits';
 import { sortKeyOf } from '../../store/sort-key';
 import type { Db } from '../../store/store';
+import { addBlankDetails, readDetailLabels } from '../details/service';
 import { openSchedule } from '../schedule/change';
 import { readItems } from '../schedule/rows';
 import { applyChange, changeOf } from '../sheets/apply';
@@ -35,7 +37,11 @@ export async function readTemplate(db: Db, orgId: string, id: string): Promise<F
     .selectAll()
     .where((eb) => eb.and({ id, orgId }))
     .executeTakeFirstOrThrow(() => notFound('template'));
-  return { ...template, rows: JSON.parse(template.rows) as DayRow[] };
+  return {
+    ...template,
+    rows: JSON.parse(template.rows) as DayRow[],
+    detailLabels: JSON.parse(template.detailLabels) as DetailLabel[],
+  };
 }
 
 async function writeTemplate(
@@ -58,6 +64,7 @@ async function writeTemplate(
       sortName: sortKeyOf(name),
       itemCount: rows.length,
       rows: JSON.stringify(rows),
+      detailLabels: JSON.stringify(await readDetailLabels({ ...memberWrite, show })),
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning(['id', 'name', 'itemCount'])
@@ -91,7 +98,7 @@ export async function applyTemplate(
   id: string,
   { showIds, removeOthers, removeIds, settled, clientId }: TemplateUseInput,
 ): Promise<ImportResult> {
-  const { rows } = await readTemplate(context.store.db, actor.orgId, id);
+  const { rows, detailLabels } = await readTemplate(context.store.db, actor.orgId, id);
   const listed = new Set(removeIds);
   const settler = new TimeSettler(settled);
   const results = await writeDayByDay(context, actor, {
@@ -107,6 +114,7 @@ export async function applyTemplate(
       }
       const plan = planRows(rows, open.items, open.show, settler);
       if (settler.unsettled.length > 0) return undefined;
+      await addBlankDetails(open, detailLabels);
       const remove = plan.unmatched
         .map((item) => item.id)
         .filter((itemId) => removeOthers || listed.has(itemId));

@@ -35,5 +35,5 @@ export async function saveNote({ tx, show }: LockedShow, text: string | null): P
       .values({ ...note, audience: 'party' })
       .execute();
   }
-  await publishToShow(tx, show, ['shows']);
+  await publishToShow(tx, show, ['shows', 'details']);
 }

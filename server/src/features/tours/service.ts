@@ -1,4 +1,5 @@
 import { refuseOverwriting } from '@crew/core/edits';
+import { invalid } from '@crew/core/refusal';
 import {
   TOUR_FIELDS,
   tourSchema,
@@ -10,7 +11,7 @@ import {
 import type { Actor } from '../../access/actor';
 import type { MemberWrite } from '../../access/checked-write';
 import { parseInput } from '../../parse-input';
-import { publishToOrganisation } from '../../realtime/publish';
+import { publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { lockRecord } from '../../store/lock-record';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
@@ -57,11 +58,35 @@ export async function changeTour(
   return tour;
 }
 
+/** A deleted tour's own files and plots go to the first of its days that stays. */
+async function leaveFilesAndPlots({ tx, actor }: MemberWrite, tourId: string): Promise<void> {
+  await lockRecord(tx, 'tours', actor.orgId, tourId);
+  const days = tx.db.selectFrom('shows').select(['id', 'orgId']).where('tourId', '=', tourId);
+  const first = await days.orderBy('date').orderBy('id').limit(1).executeTakeFirst();
+  for (const table of ['files', 'plots'] as const) {
+    if (
+      !(await tx.db.selectFrom(table).select('id').where('tourId', '=', tourId).limit(1).executeTakeFirst())
+    )
+      continue;
+    if (!first)
+      throw invalid(
+        `This tour has ${table} and no show to keep them. Delete them from any of its days first`,
+      );
+    await tx.db
+      .updateTable(table)
+      .set({ showId: first.id, tourId: null })
+      .where('tourId', '=', tourId)
+      .execute();
+    await publishToShow(tx, first, [table]);
+  }
+}
+
 /** Its shows stay, as one-offs. */
 export async function deleteTour(write: MemberWrite, id: string): Promise<void> {
   const { tx, actor } = write;
   await readTour(tx.db, actor, id);
   await deleteUnusedDays(write, id);
+  await leaveFilesAndPlots(write, id);
   await tx.db.deleteFrom('tours').where('id', '=', id).execute();
   publishToOrganisation(tx, actor, ['tours', 'shows']);
 }

@@ -21,6 +21,7 @@ import * as deletedOrganisations from './019-deleted-organisations';
 import * as days from './020-days';
 import * as journeys from './021-journeys';
 import * as party from './022-party';
+import * as staysAndTourFiles from './023-stays-and-tour-files';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -46,4 +47,5 @@ export const migrations: Record<string, Migration> = {
   '020-days': days,
   '021-journeys': journeys,
   '022-party': party,
+  '023-stays-and-tour-files': staysAndTourFiles,
 };

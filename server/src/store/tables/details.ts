@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 export interface DetailTables {
   details: {
     id: string;
@@ -6,5 +8,6 @@ export interface DetailTables {
     text: string;
     audience: 'party' | 'crew' | 'guests';
     sortIndex: number;
+    nights: Generated<number>;
   };
 }

@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 export interface TemplateTables {
   templates: {
     id: string;
@@ -8,5 +10,7 @@ export interface TemplateTables {
     itemCount: number;
     /** JSON: the items with clock times. */
     rows: string;
+    /** JSON: DetailLabel[] */
+    detailLabels: Generated<string>;
   };
 }

@@ -17,7 +17,7 @@ export function PlotEditorPage({ route }: ScreenProps<'Plot'>): ReactElement {
   if (query.data && query.data !== latest) setLatest(query.data);
 
   if (manager && latest?.id === plotId)
-    return <PlotEditor key={plotId} plot={latest} deleted={!query.data} />;
+    return <PlotEditor key={plotId} showId={showId} plot={latest} deleted={!query.data} />;
   return (
     <Screen back scroll title={query.data?.title ?? 'Stage plot'}>
       <QueryState key={plotId} query={query} of="plot">

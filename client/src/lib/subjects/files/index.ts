@@ -1,6 +1,7 @@
 import { TEXT_PREVIEW_BYTES } from '@crew/core/files/preview';
 import { FILE_LINK_MINUTES, type FileAsset } from '@crew/core/files/schemas';
 import { MINUTE_MS } from '@crew/core/time/dates';
+import type { HomeInput } from '@crew/core/tours/homes';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { serverUrl } from '@/lib/session/server-address';
 import { call, fetchText, pagedQuery, type PagedQuery } from '@/lib/sync/api';
@@ -8,7 +9,8 @@ import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
 
 /** What it takes to show or fetch a file. A message carries this much. */
 export type FileSummary = Pick<FileAsset, 'id' | 'name' | 'mimeType' | 'sizeBytes'>;
-export type ShowFile = FileSummary & Pick<FileAsset, 'showId'>;
+/** With the day that it was opened from. */
+export type ShowFile = FileSummary & { showId: string };
 
 const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
 
@@ -42,6 +44,10 @@ export function fileTextQuery({ id, sizeBytes }: FileSummary): UseQueryOptions<s
     queryFn: () => fetchText('GET /files/:id/content', { id }, { headers }),
     gcTime: 0,
   };
+}
+
+export async function moveFile({ id }: FileAsset, to: HomeInput): Promise<void> {
+  await call('PUT /files/:id/home', { id, body: to });
 }
 
 export async function deleteFile({ id }: FileAsset): Promise<void> {

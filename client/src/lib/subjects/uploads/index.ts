@@ -14,7 +14,7 @@ import { keptFiles } from './kept-files';
 import { keyOf, sendUpload, stopSending, type Upload } from './sending';
 
 export type WaitingUpload = OutboxEntry<Upload>;
-type Destination = Pick<Upload, 'showId' | 'threadId' | 'intent'>;
+type Destination = Pick<Upload, 'showId' | 'wholeTour' | 'threadId' | 'intent'>;
 
 /** Files that are on the server while their message is not, so that trying again does not send the bytes again. */
 const uploaded = new Map<string, FileAsset>();

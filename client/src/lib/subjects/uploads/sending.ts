@@ -18,6 +18,8 @@ export interface Upload extends Omit<PickedFile, 'source'> {
   /** The account and organisation that queued it. */
   scope: string;
   showId: string;
+  /** It is for every day of that show's tour. */
+  wholeTour?: boolean;
   /** The thread that gets a message once the file is ready. */
   threadId?: string;
   intent?: Intent;
@@ -36,7 +38,7 @@ export function stopSending(keyPrefix: string): void {
 }
 
 async function transferWatched(upload: Upload, source: PickedFile['source']): Promise<FileAsset> {
-  const { clientId, showId, name, mimeType, sizeBytes } = upload;
+  const { clientId, showId, wholeTour, name, mimeType, sizeBytes } = upload;
   const sending = new AbortController();
   let stalled: ReturnType<typeof setTimeout> | undefined;
 
@@ -50,7 +52,7 @@ async function transferWatched(upload: Upload, source: PickedFile['source']): Pr
   running.set(upload, sending);
   onProgress(0);
   try {
-    const target = { id: showId, query: { clientId, name } };
+    const target = { id: showId, query: { clientId, name, wholeTour } };
     return await transfer(target, { source, mimeType }, { signal: sending.signal, onProgress });
   } finally {
     clearTimeout(stalled);

@@ -18,16 +18,26 @@ async function takeFromMessages(tx: Tx, thread: LockedThread, fileId: string): P
   return carriers.length > 0;
 }
 
-export async function detachFile(tx: Tx, threadId: string, fileId: string): Promise<void> {
-  const thread = await lockThread(tx, threadId);
-  if (!(await takeFromMessages(tx, thread, fileId))) return;
-  await thread.publish('message');
-  publishUnread(tx, threadId, thread.audience.memberIds);
+/** Takes a file out of every thread that has it, or could be getting it, except that of the day which keeps it. */
+export async function detachFile(tx: Tx, fileId: string, keptOnShowId?: string): Promise<void> {
+  const carrying = tx.db.selectFrom('messages').select('threadId').where('fileId', '=', fileId);
+  const ofItsDay = tx.db
+    .selectFrom('files')
+    .innerJoin('shows', 'shows.id', 'files.showId')
+    .select('shows.threadId')
+    .where('files.id', '=', fileId);
+  for (const { threadId } of await carrying.union(ofItsDay).orderBy('threadId').execute()) {
+    const thread = await lockThread(tx, threadId);
+    if (thread.audience.subject.showId === keptOnShowId) continue;
+    if (!(await takeFromMessages(tx, thread, fileId))) continue;
+    await thread.publish('message');
+    publishUnread(tx, threadId, thread.audience.memberIds);
+  }
 }
 
 /**
  * Deletes the file that was uploaded with a message: its sender's, under the same client id. One that was
- * shared from Files stays. Answers with the key of the bytes, to be removed after the commit.
+ * shared from Files, or has been given to the tour, stays. Answers with the key of the bytes, to be removed after the commit.
  */
 export async function deleteOwnFile(
   tx: Tx,
@@ -39,7 +49,7 @@ export async function deleteOwnFile(
   const file = await tx.db
     .selectFrom('files')
     .select('storageKey')
-    .where((eb) => eb.and(own))
+    .where((eb) => eb.and({ ...own, ...thread.audience.subject }))
     .executeTakeFirst();
   if (!file) return undefined;
   await takeFromMessages(tx, thread, fileId);

@@ -2,7 +2,7 @@ import { draftOf, isUnsaved, reduceDraft } from '@crew/core/plots/draft';
 import { PLOT_ITEM_LIMIT, type PlotContent, type StagePlot } from '@crew/core/plots/schemas';
 import type { MakeRepeatable } from '@crew/core/repeats';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useReducer, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionMenu, MenuButton } from '@/components/ActionMenu';
@@ -13,7 +13,8 @@ import { Screen } from '@/components/Screen';
 import { useBreakpoints } from '@/constants/layout';
 import { useLeaveGuard } from '@/lib/helpers/leave-guard';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
-import { createPlot, deletePlot, savePlot } from '@/lib/subjects/plots';
+import { createPlot, deletePlot, movePlot, savePlot } from '@/lib/subjects/plots';
+import { showQuery } from '@/lib/subjects/shows';
 import { Board } from './Board';
 import { DragSurface } from './DragSurface';
 import { Inspector } from './Inspector';
@@ -21,23 +22,26 @@ import { Palette } from './Palette';
 import { Shortcuts } from './Shortcuts';
 
 interface Props {
+  /** The day that it was opened from. */
+  showId: string;
   /** The latest that the server has told of. */
   plot: StagePlot;
   deleted: boolean;
 }
 
-export function PlotEditor({ plot, deleted }: Props): ReactElement {
+export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
   const navigation = useNavigation();
   const { twoColumns } = useBreakpoints();
   const [draft, dispatch] = useReducer(reduceDraft, plot, draftOf);
   const [asking, setAsking] = useState<'rename' | 'copy' | 'conflict' | null>(null);
+  const onTour = Boolean(useQuery(showQuery(showId)).data?.tourId);
   const { content, selected } = draft;
   const unsaved = isUnsaved(draft);
   const allowLeaving = useLeaveGuard(unsaved);
 
   const save = useMutation({
     mutationFn: (sent: { content: PlotContent; version: number }) =>
-      savePlot(plot.id, { ...sent.content, version: sent.version }),
+      savePlot(showId, plot.id, { ...sent.content, version: sent.version }),
     onSuccess: ({ version }, sent) => dispatch({ type: 'saved', content: sent.content, version }),
   });
   const overtaken = plot.version > draft.version && !save.isPending;
@@ -49,13 +53,14 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
   }
 
   async function saveCopy(title: string, repeatable: MakeRepeatable): Promise<void> {
-    const { id, showId } = await createPlot(plot.showId, repeatable({ ...content, title }));
+    const { id } = await createPlot(showId, repeatable({ ...content, title }));
     allowLeaving();
     navigation.dispatch(StackActions.replace('Plot', { showId, plotId: id }));
   }
 
   async function confirmDeletion(): Promise<void> {
-    if (!(await askToDelete(plot.title, 'It will be gone for everyone on the show.'))) return;
+    const message = `It will be gone for everyone on the ${plot.tourId ? 'tour' : 'show'}.`;
+    if (!(await askToDelete(plot.title, message))) return;
     await deletePlot(plot);
     allowLeaving();
     navigation.goBack();
@@ -84,7 +89,7 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
       back
       scroll
       title={content.title}
-      subtitle={unsaved ? 'Unsaved changes' : 'Saved'}
+      subtitle={(unsaved ? 'Unsaved changes' : 'Saved') + (plot.tourId ? ' · Whole tour' : '')}
       menu={
         <MenuButton
           label="Plot menu"
@@ -92,6 +97,12 @@ export function PlotEditor({ plot, deleted }: Props): ReactElement {
           actions={[
             { label: 'Rename', icon: 'edit-2', onPress: () => setAsking('rename') },
             { label: 'Save as a copy', icon: 'copy', onPress: () => setAsking('copy') },
+            !deleted &&
+              onTour && {
+                label: plot.tourId ? 'Keep on this day only' : 'Put on every day of the tour',
+                icon: plot.tourId ? 'calendar' : 'truck',
+                onPress: () => movePlot(plot, { showId, wholeTour: !plot.tourId }).catch(showFailure),
+              },
             !deleted && {
               label: 'Delete plot',
               icon: 'trash-2',

@@ -12,7 +12,7 @@ export function DeleteButton({ file }: { file: FileAsset }): ReactElement | null
   if (!mayDeleteFile({ memberId: member.id, role: member.role }, file)) return null;
 
   async function remove(): Promise<void> {
-    const message = 'It goes for everyone on the show, and cannot be brought back.';
+    const message = `It goes for everyone on the ${file.tourId ? 'tour' : 'show'}, and cannot be brought back.`;
     if (await askToDelete(file.name, message)) await deleteFile(file).catch(showFailure);
   }
 

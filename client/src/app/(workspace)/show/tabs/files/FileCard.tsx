@@ -18,17 +18,26 @@ import { queueUpload } from '@/lib/subjects/uploads';
 import { DeleteButton } from './DeleteButton';
 
 /** For an upload whose bytes this device does not hold. The new one takes the failed one's place. */
-async function chooseAgain({ showId, clientId }: FileAsset): Promise<void> {
+async function chooseAgain({ clientId }: FileAsset, showId: string): Promise<void> {
   const [picked] = await pickDocuments({ multiple: false });
   if (picked) await queueUpload(picked, { showId }, clientId);
 }
 
-export function FileCard({ file, onOpen }: { file: FileAsset; onOpen: () => void }): ReactElement {
+interface Props {
+  file: FileAsset;
+  showId: string;
+  onOpen: () => void;
+}
+
+export function FileCard({ file, showId, onOpen }: Props): ReactElement {
   const { member } = useMe();
   if (file.status === 'ready') {
     return (
       <Card onPress={onOpen} style={styles.card}>
-        <FileLine file={file} detail={`${formatSize(file.sizeBytes)} · ${file.uploaderName}`}>
+        <FileLine
+          file={file}
+          detail={`${formatSize(file.sizeBytes)} · ${file.tourId ? 'Whole tour' : file.uploaderName}`}
+        >
           <Icon name="chevron-right" color="muted" />
         </FileLine>
       </Card>
@@ -53,7 +62,11 @@ export function FileCard({ file, onOpen }: { file: FileAsset; onOpen: () => void
         <Row wrap justify="flex-end">
           <DeleteButton file={file} />
           {mine && (
-            <Button label="Retry" icon="refresh-cw" onPress={() => chooseAgain(file).catch(showFailure)} />
+            <Button
+              label="Retry"
+              icon="refresh-cw"
+              onPress={() => chooseAgain(file, showId).catch(showFailure)}
+            />
           )}
         </Row>
       )}

@@ -11,21 +11,25 @@ import { AttachMenu } from '@/components/files/AttachMenu';
 import { FileSheet } from '@/components/files/FileSheet';
 import { UploadRow } from '@/components/files/UploadRow';
 import { PagedList } from '@/components/PagedList';
+import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
 import { useFileDrop } from '@/lib/device/pickers/drop';
 import type { PickedFile } from '@/lib/device/pickers/picked-file';
 import { useHourCycle } from '@/lib/device/preferences';
+import { useIsManager } from '@/lib/session';
 import { filesQuery } from '@/lib/subjects/files';
 import { uploadFiles, useUploads } from '@/lib/subjects/uploads';
 import { itemsOf } from '@/lib/sync/api';
 import { DeleteButton } from './DeleteButton';
 import { FileCard } from './FileCard';
+import { MoveButton } from './MoveButton';
 
 export function FilesTab({ show }: ShowTabProps): ReactElement {
   const query = useInfiniteQuery(filesQuery(show.id));
   const uploads = useUploads({ showId: show.id });
   const cycle = useHourCycle();
-  const [choosing, setChoosing] = useState(false);
+  const managesTour = useIsManager() && show.tourId !== null;
+  const [choosing, setChoosing] = useState<'day' | 'tour'>();
   const [openId, setOpenId] = useState<string>();
   const upload = (files: PickedFile[]): void => void uploadFiles(files, { showId: show.id });
   const { ref: dropZone, hovering } = useFileDrop(upload);
@@ -57,12 +61,27 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
         hide={hasOwnRow}
         header={uploads.length > 0 ? waiting : undefined}
         empty={uploads.length > 0 ? null : empty}
-        renderItem={(file) => <FileCard file={file} onOpen={() => setOpenId(file.id)} />}
+        renderItem={(file) => <FileCard file={file} showId={show.id} onOpen={() => setOpenId(file.id)} />}
       />
       {hovering && <Banner tone="info" icon="upload" message="Drop to upload to this show" />}
-      <Button label="Upload" icon="upload" onPress={() => setChoosing(true)} />
+      <Row>
+        {managesTour && (
+          <Button
+            label="Add to whole tour"
+            icon="truck"
+            variant="secondary"
+            grow
+            onPress={() => setChoosing('tour')}
+          />
+        )}
+        <Button label="Upload" icon="upload" grow onPress={() => setChoosing('day')} />
+      </Row>
       {choosing && (
-        <AttachMenu title="Upload to this show" onPicked={upload} onClose={() => setChoosing(false)} />
+        <AttachMenu
+          title={choosing === 'tour' ? 'Upload to every day of the tour' : 'Upload to this show'}
+          onPicked={(files) => uploadFiles(files, { showId: show.id, wholeTour: choosing === 'tour' })}
+          onClose={() => setChoosing(undefined)}
+        />
       )}
       {open && (
         <FileSheet
@@ -72,6 +91,7 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
           onClose={() => setOpenId(undefined)}
         >
           <DeleteButton file={open} />
+          {managesTour && <MoveButton file={open} showId={show.id} />}
         </FileSheet>
       )}
     </View>

@@ -47,7 +47,10 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
               <Label variant="card" numberOfLines={2}>
                 {plot.title}
               </Label>
-              <Label variant="meta">{counted(plot.items.length, 'shape')}</Label>
+              <Label variant="meta">
+                {counted(plot.items.length, 'shape')}
+                {plot.tourId && ' · Whole tour'}
+              </Label>
               <Label variant="meta">
                 Saved {nonBreaking(formatDayAndTime(plot.updatedAt, show.timezone, cycle))}
               </Label>
