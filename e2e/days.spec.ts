@@ -1,8 +1,10 @@
-import { ShowDay } from '../server/test/schedule/show-day';
+import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field } from './support/controls';
 import { follow } from './support/steps';
 import { expect, test } from './support/test';
+
+test.use({ serverOptions: { now: NOW } });
 
 async function tourOf(server) {
   const pm = await server.owner();
@@ -40,6 +42,14 @@ test('a work day is added in its likely zone, opened as a show is, and moved to 
   await expect(page.getByText('Thu Mar 4 · Chicago time (CST)')).toBeVisible();
   await expect(page.getByRole('button', { name: /9:00 AM.*Radio interview/ }).first()).toBeVisible();
   expect(await day.posts()).toEqual(['Work day moved Denver time to Chicago time']);
+
+  await button(page, 'Day sheet').click();
+  const printed = page.frameLocator('#printed-page');
+  await expect(printed.locator('h1')).toHaveText('Press');
+  await expect(printed.locator('body')).toContainText(
+    /Work day · Denver.*Chicago time.*9:00 AM\s+Radio interview/s,
+  );
+  await expect(printed.locator('body')).not.toContainText('not available');
 });
 
 test('crew step from a show to a travel day on the same tab, and with no signal too', async ({

@@ -47,7 +47,7 @@ export async function sampleWithLongNames(server) {
   await lengthen('/members', '/members', 'department');
   await lengthen('/venues', '/venues', 'name', 'city', 'addressText');
   await lengthen('/tours', '/tours', 'name');
-  await lengthen('/tour-days', '/tour-days', 'city', 'note');
+  await lengthen('/tour-days', '/tour-days', 'city', 'title', 'note');
   await lengthen(`${show}/schedule-items`, '/schedule-items', 'label', 'stage', 'note');
   await lengthen(`${show}/assignments`, '/assignments', 'role');
   const [plot] = (await pm.get(`${show}/plots`)).items;
@@ -71,5 +71,10 @@ export async function sampleWithLongNames(server) {
   await pm.put(`/messages/${reply.id}/pin`);
   await say(pm, today, long('Buses leave from the car park'), { kind: 'announcement' });
 
-  return { pm, crew, ids: { show: today.id, venue: today.venueId, tour: today.tourId, plot: plot.id } };
+  const day = (await pm.get('/tour-days')).items.find(({ kind }) => kind === 'work');
+  return {
+    pm,
+    crew,
+    ids: { show: today.id, day: day.id, venue: today.venueId, tour: today.tourId, plot: plot.id },
+  };
 }

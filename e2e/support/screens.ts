@@ -110,6 +110,13 @@ export const SCREENS: Record<string, Screen> = {
     shows: 'No signal below the stage',
     crew: { new: ['Add note'] },
   },
+  'work-day': {
+    path: '/shows/:day/schedule',
+    shows: 'Lobby call',
+    managersOnly: true,
+    pm: { menu: ['Day menu'] },
+  },
+  'edit-day': { path: '/shows/:day/edit', shows: 'Kind of day', managersOnly: true },
   inbox: { path: '/talkback', shows: 'Harbour Hall' },
   search: {
     path: '/talkback/search?showId=:show',

@@ -40,6 +40,25 @@ test('Madrid at 16:00 in August is 140000Z, beside my own call and nobody elseâ€
   expect(await feed.text()).toContain('DTEND:20270814T150000Z');
 });
 
+test('days without a venue are right across a clock change, and one with no times takes its date', async () => {
+  const pm = await server.owner();
+  const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-13', endDate: '2027-03-16' });
+  const add = async (day) => new ShowDay(pm, await pm.post(`/tours/${tour.id}/days`, day));
+  const travel = await add({ kind: 'travel', date: '2027-03-13', timezone: 'America/Chicago' });
+  await travel.add('Lobby call', '9:00');
+  await add({ kind: 'off', date: '2027-03-16', city: 'Auckland', timezone: 'Pacific/Auckland' });
+
+  const feed = await subscribe(pm);
+  expect(await feed.events()).toMatchObject([
+    { summary: 'Lobby call', start: '20270313T150000Z', location: null },
+    { summary: 'Day off', start: '20270316', location: 'Auckland' },
+  ]);
+  await travel.change({ date: '2027-03-14' });
+  expect((await feed.events())[0]).toMatchObject({ start: '20270314T140000Z' });
+  await pm.patch(`/tour-days/${travel.show.id}`, { timezone: 'America/Phoenix' });
+  expect((await feed.events())[0]).toMatchObject({ start: '20270314T160000Z' });
+});
+
 test('UIDs stay and SEQUENCE rises through a push, a move, a new address and a cancellation', async () => {
   const day = await ShowDay.create(server);
   const item = await day.add('Load In', '9:00');

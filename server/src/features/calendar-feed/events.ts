@@ -2,6 +2,7 @@ import { groupedBy } from '@crew/core/grouped-by';
 import { notFound } from '@crew/core/refusal';
 import { eventNotes, eventPlace, eventTitle, type EventItem } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
+import { nameOfDay } from '@crew/core/shows/names';
 import type { DayLabel } from '@crew/core/shows/schemas';
 import { later } from '@crew/core/time/instants';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
@@ -63,6 +64,13 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
   };
 }
 
+/** A travel day, day off or work day that has no times yet still takes its date. */
+function wholeDayEvents(day: PlacedShow, now: Date): ICalEventData[] {
+  if (day.kind === 'show') return [];
+  const entry = { id: day.id, version: 0, label: nameOfDay(day), startsAt: day.date };
+  return [{ ...eventOf(day, entry, now), allDay: true }];
+}
+
 /** The member's calls and the schedules of their shows. */
 export async function readFeed(db: Db, viewer: Viewer, now: Date): Promise<CalendarContents> {
   const shows = await selectPlacedShows(db)
@@ -88,7 +96,9 @@ async function* readEvents(
       some.map(({ id }) => id),
     );
     const byShow = groupedBy(entries, ({ showId }) => showId);
-    yield some.flatMap((show) => byShow.get(show.id)?.map((entry) => eventOf(show, entry, now)) ?? []);
+    yield some.flatMap(
+      (show) => byShow.get(show.id)?.map((entry) => eventOf(show, entry, now)) ?? wholeDayEvents(show, now),
+    );
   }
 }
 

@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { SubTabs, type SubTab } from '@/components/SubTabs';
 import { ThreadView } from '@/components/talkback/ThreadView';
 import { space, useBreakpoints } from '@/constants/layout';
+import { nonBreaking } from '@/lib/helpers/non-breaking';
 import { useShow } from '@/lib/subjects/shows';
 import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 import { ShowMenu } from './components/ShowMenu';
@@ -47,7 +48,7 @@ function subtitleOf(show: Show): string {
   // Clocks change in the small hours, so midday names the zone that the show runs in.
   const midday = addMinutes(startOfDay(show), 12 * 60);
   const zone = `${zoneLabel(show.timezone)} (${zoneAbbreviation(midday, show.timezone)})`;
-  return [STATUS_NOTES[show.status], formatDay(show.date), zone].filter(Boolean).join(' · ');
+  return [STATUS_NOTES[show.status], formatDay(show.date), nonBreaking(zone)].filter(Boolean).join(' · ');
 }
 
 export function ShowPage({ route }: ScreenProps<'Show'>): ReactElement {

@@ -1,6 +1,7 @@
 import type { Assignment } from '@crew/core/crew/schemas';
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
+import { captionOfDay, nameOfDay } from '@crew/core/shows/names';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDayWithYear } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
@@ -61,7 +62,7 @@ function stampOf({ show, schedule, venue, crew, cycle, printedAt }: DaySheet): s
     `Revision ${schedule.revision}${schedule.revisedAt ? ` of ${at(schedule.revisedAt)}` : ''}`,
     `Printed ${at(printedAt)}`,
     `All times are ${zoneLabel(show.timezone)}`,
-    !venue && 'Venue details were not available',
+    show.venueId && !venue && 'Venue details were not available',
     !crew && 'Calls were not available',
   );
 }
@@ -77,7 +78,7 @@ export function daySheetHtml(sheet: DaySheet): string {
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <title>Day sheet ${show.date} ${show.venueName}</title>
+        <title>Day sheet ${show.date} ${nameOfDay(show)}</title>
         <style>
           ${DAY_SHEET_STYLE}
         </style>
@@ -86,8 +87,8 @@ export function daySheetHtml(sheet: DaySheet): string {
         <header>
           <div>
             <p class="quiet">${joined('Day sheet', show.tourName)}</p>
-            <h1>${show.venueName}</h1>
-            <p>${joined(venue?.addressText, show.city)}</p>
+            <h1>${nameOfDay(show)}</h1>
+            <p>${joined(captionOfDay({ ...show, city: null }), venue?.addressText, show.city)}</p>
           </div>
           <div>
             ${flagged && html`<span class="status">${show.status}</span>`}

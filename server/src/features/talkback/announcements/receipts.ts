@@ -67,7 +67,7 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
 function requireMayConfirm(thread: LockedThread, memberId: string): void {
   thread.requireWritable();
   if (!thread.audience.confirmerIds.includes(memberId)) {
-    throw invalid('Only crew assigned to this show confirm its announcements');
+    throw invalid('Only crew assigned to this day confirm its announcements');
   }
 }
 

@@ -3,6 +3,7 @@ import { describeDayThread } from '@crew/core/talkback/description';
 import { formatDay } from '@crew/core/time/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
@@ -88,7 +89,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   ];
 
   return (
-    <>
+    <View style={styles.buttons}>
       {!cramped && steps.map(({ icon, ...step }) => <IconButton key={icon} icon={icon} {...step} />)}
       <MenuButton
         label={show.kind === 'show' ? 'Show menu' : 'Day menu'}
@@ -97,6 +98,8 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
       />
       {sheet === 'duplicate' && <DuplicateSheet show={show} onClose={() => setSheet(null)} />}
       {sheet === 'template' && <SaveTemplateSheet show={show} onClose={() => setSheet(null)} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row' } });

@@ -1,3 +1,4 @@
+import { nounOfDay } from '@crew/core/shows/names';
 import { conflictingParts, describeFollows, type Call } from '@crew/core/crew/calls';
 import type { Assignment, AssignmentPatch } from '@crew/core/crew/schemas';
 import { listNames } from '@crew/core/edits';
@@ -78,7 +79,7 @@ export function EditCallSheet({ show, items, assignment, onClose }: Props): Reac
   });
 
   async function remove(): Promise<void> {
-    const title = `Take ${assignment.displayName} off this show?`;
+    const title = `Take ${assignment.displayName} off this ${nounOfDay(show)}?`;
     const message = 'Their messages and hours stay.';
     if (await askToConfirm({ title, message, confirmLabel: 'Unassign', danger: true }))
       removal.mutate(assignment);

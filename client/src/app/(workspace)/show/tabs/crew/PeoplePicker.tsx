@@ -23,9 +23,7 @@ export function PeoplePicker({ people, chosenIds, onChange }: Props): ReactEleme
   }
 
   if (people.length === 0) {
-    return (
-      <EmptyState icon="users" title="Everyone is on this show" hint="Invite someone new to add them." />
-    );
+    return <EmptyState icon="users" title="Everyone is assigned" hint="Invite someone new to add them." />;
   }
   return (
     <>
