@@ -25,8 +25,8 @@ const forbid = (files, ...patterns) => ({
 const THROUGH_LIB = 'Screens make no calls of their own. Use a function or query from lib/.';
 const ownCalls = [
   { regex: '^(axios|socket\\.io-client)$', message: THROUGH_LIB },
-  { regex: '/lib/api$', allowImportNames: ['itemsOf', 'PagedQuery'], message: THROUGH_LIB },
-  { regex: '/lib/socket$', importNames: ['askSocket'], message: THROUGH_LIB },
+  { regex: '/lib/sync/api$', allowImportNames: ['itemsOf', 'PagedQuery'], message: THROUGH_LIB },
+  { regex: '/lib/sync/socket$', importNames: ['askSocket'], message: THROUGH_LIB },
 ];
 const routeDeclarations = {
   regex: '^@crew/core/(events|health|.+[/-]routes)$',
