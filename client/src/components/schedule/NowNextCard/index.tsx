@@ -1,3 +1,4 @@
+import { crossesZones, formatItemEnd } from '@crew/core/schedule/journeys';
 import { nowAndNext } from '@crew/core/schedule/now-next';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -49,7 +50,10 @@ export function NowNextCard({ show, title, onPress }: Props): ReactElement | nul
     facts.push({ name: 'Your call', headline: timeOf(show.myCallTime), detail });
   }
   if (current) {
-    const detail = current.endsAt ? `until ${timeOf(current.endsAt)}` : `since ${timeOf(current.startsAt)}`;
+    const end = crossesZones(current, show)
+      ? formatItemEnd(current, show, cycle)
+      : current.endsAt && timeOf(current.endsAt);
+    const detail = end ? `until ${end}` : `since ${timeOf(current.startsAt)}`;
     facts.push({ name: 'Now', headline: labelOf(current, now.length), detail });
   }
   if (coming) {

@@ -36,5 +36,5 @@ export function StageColumns({ columns, running, header, ...list }: Props): Reac
 const styles = StyleSheet.create({
   frame: { flexGrow: 1000, flexBasis: 0, marginHorizontal: -space.sm },
   columns: { flexGrow: 1, gap: space.gutter, paddingHorizontal: space.sm },
-  column: { flexGrow: 1, width: 216, gap: space.md },
+  column: { flexGrow: 1, width: 200, gap: space.md },
 });

@@ -66,6 +66,13 @@ export function indexOfNow(rows: readonly ScheduleRow[]): number {
   return Math.max(0, firstLive, rows.findIndex(({ coming }) => coming) - ROWS_BEFORE_NEXT);
 }
 
+/** A line may break between a journey's times, and never inside one. */
+const unbroken = (times: string): string =>
+  times
+    .split(/( to |, )/)
+    .map((part, index) => (index % 2 ? part : nonBreaking(part)))
+    .join('');
+
 const lengthOf = (changeover: Changeover | undefined, kind: Changeover['kind']): string | undefined =>
   changeover?.kind === kind ? nonBreaking(formatMinutes(changeover.minutes)) : undefined;
 
@@ -117,7 +124,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
       item,
       mark: underWay.has(item) ? 'Now' : change && CHANGE_MARKS[change.kind],
       was: change?.previousStartsAt ? timeOf(change.previousStartsAt) : undefined,
-      journey: [formatRoute(item), travels && item.endsAt && formatItemTimes(item, show, cycle)]
+      journey: [formatRoute(item), travels && item.endsAt && unbroken(formatItemTimes(item, show, cycle))]
         .filter(Boolean)
         .join('\n'),
       changeover: gap && `After a ${gap} changeover`,
