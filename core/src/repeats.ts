@@ -1,6 +1,4 @@
 // A write may be sent any number of times under one client id. It is saved once, and a repeat changes nothing.
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { clientId } from './fields';
 import { Refusal } from './refusal';
@@ -9,12 +7,6 @@ import { Refusal } from './refusal';
 export interface Author {
   orgId?: string;
   userId: string;
-}
-
-/** The id of the record that a write makes, which its sender can therefore name before it is saved. */
-export function repeatableId({ orgId, userId }: Author, clientId: string): string {
-  const digest = bytesToHex(sha256(utf8ToBytes(`${orgId}/${userId}/${clientId.toLowerCase()}`)));
-  return digest.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-a$4-$5');
 }
 
 /** For a form that was changed after a try whose answer was lost. */

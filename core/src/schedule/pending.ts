@@ -1,7 +1,8 @@
 // Edits that the server does not have yet. Each is plain data, and is made from the schedule as its writer sees
 // it, with their earlier pending edits applied. So it can name a pending item, and conflicts only with other people.
 import { Refusal } from '../refusal';
-import { repeatableId, type Author } from '../repeats';
+import { repeatableId } from '../repeatable-id';
+import type { Author } from '../repeats';
 import { changedFields, itemWithId, pickFields, shiftedTimes } from './items';
 import { repositioned } from './order';
 import { planChange, type ScheduleChange } from './plan';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pick } from '@crew/core/edits';
-import { gone, repeatableId, type Author, type Repeatable } from '@crew/core/repeats';
+import { repeatableId } from '@crew/core/repeatable-id';
+import { gone, type Author, type Repeatable } from '@crew/core/repeats';
 import type { Db, Tx } from './store';
 
 /** The tables whose records are made by `createOnce`, and what a refusal calls each. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { repeatableId, triesOf } from '@crew/core/repeats';
+import { repeatableId } from '@crew/core/repeatable-id';
+import { triesOf } from '@crew/core/repeats';
 import { describe, expect, test } from 'vitest';
 import { NOW } from '../schedule/show-day';
 import { Person } from '../support/person';

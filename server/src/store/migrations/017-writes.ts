@@ -1,4 +1,4 @@
-import { repeatableId } from '@crew/core/repeats';
+import { repeatableId } from '@crew/core/repeatable-id';
 import { sql, type RawBuilder } from 'kysely';
 import { addIndex, required, zeroAtFirst, type UntypedDb } from './columns';
 

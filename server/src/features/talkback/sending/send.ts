@@ -1,7 +1,7 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { invalid, notFound, type Refusal } from '@crew/core/refusal';
-import { repeatableId } from '@crew/core/repeats';
+import { repeatableId } from '@crew/core/repeatable-id';
 import type { OutgoingMessage } from '@crew/core/talkback/events';
 import { findMentions, mayMention, mentionChoices } from '@crew/core/talkback/mentions';
 import { quoteOf } from '@crew/core/talkback/rules';
