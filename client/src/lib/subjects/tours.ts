@@ -9,7 +9,6 @@ import type {
   TourWarning,
 } from '@crew/core/tours/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { newId } from '@/lib/helpers/ids';
 import { call, fetchAll, WITHOUT_WAITING } from '@/lib/sync/api';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 
@@ -46,15 +45,11 @@ export async function deleteTour(tourId: string): Promise<void> {
 }
 
 export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
-  await call('POST /tours/:id/shows', { id: tourId, body: { ...input, clientId: newId() } }, WHOLE_TOUR);
+  await call('POST /tours/:id/shows', { id: tourId, body: input }, WHOLE_TOUR);
 }
 
 export function assignTourCrew(tourId: string, input: TourCrewInput): Promise<TourCrewResult> {
-  return call(
-    'POST /tours/:id/assignments',
-    { id: tourId, body: { ...input, clientId: newId() } },
-    WHOLE_TOUR,
-  );
+  return call('POST /tours/:id/assignments', { id: tourId, body: input }, WHOLE_TOUR);
 }
 
 export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {

@@ -14,6 +14,7 @@ import { QueryState } from '@/components/QueryState';
 import { Sheet } from '@/components/Sheet';
 import { NewVenueSheet } from '@/components/venues/NewVenueSheet';
 import { SHOW_STATUSES } from '@/lib/subjects/shows';
+import { useChangeIds } from '@/lib/helpers/forms';
 import { addTourDates } from '@/lib/subjects/tours';
 import { allVenuesQuery } from '@/lib/subjects/venues';
 import { RoutingPreview } from './RoutingPreview';
@@ -40,7 +41,11 @@ export function AddDatesSheet({ tour, onClose }: { tour: Tour; onClose: () => vo
   const days = lines.flatMap((line) => (line.kind === 'day' ? line.day : []));
   const tooMany = lines.length > SHOW_BATCH_LIMIT;
   const unread = lines.filter(({ kind }) => kind !== 'show' && kind !== 'day');
-  const add = useMutation({ mutationFn: () => addTourDates(tour.id, { shows, days }), onSuccess: onClose });
+  const withClientId = useChangeIds();
+  const add = useMutation({
+    mutationFn: () => addTourDates(tour.id, withClientId({ shows, days })),
+    onSuccess: onClose,
+  });
 
   return (
     <Sheet

@@ -20,7 +20,7 @@ import { Row } from '@/components/Row';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
-import { useSubmit } from '@/lib/helpers/forms';
+import { useChangeIds, useSubmit } from '@/lib/helpers/forms';
 import { showToast } from '@/lib/helpers/overlays';
 import { memberHint, PLAIN_ROLE, rosterQuery, searchMembers } from '@/lib/subjects/roster';
 import { assignTourCrew } from '@/lib/subjects/tours';
@@ -59,9 +59,13 @@ export function TourCrewSheet({ tourId, shows, onClose }: Props): ReactElement {
     setRoles(next);
   }
 
+  const withClientId = useChangeIds();
   const submit = useSubmit(form, async ({ minutesBefore }) => {
     const crew = [...roles].map(([memberId, role]) => ({ memberId, role: role.trim() || PLAIN_ROLE }));
-    const { assigned, unscheduled } = await assignTourCrew(tourId, { crew, minutesBefore, showIds });
+    const { assigned, unscheduled } = await assignTourCrew(
+      tourId,
+      withClientId({ crew, minutesBefore, showIds }),
+    );
     const done = `${counted(assigned, 'call')} added`;
     if (unscheduled.length > 0) throw new Error(`${done}. ${whyLeftOut(unscheduled)}`);
     onClose();
