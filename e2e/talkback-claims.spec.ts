@@ -136,3 +136,20 @@ test('deleted text leaves the open inbox and the device', async ({ server, open 
   await expect(page.getByText('Gate code 4471')).toHaveCount(0);
   await expectStored(page, 'Gate code 4471', false);
 });
+
+test('a notification is raised behind an invite, and goes on signing out', async ({ server, open }) => {
+  const { pm, show, crew } = await crewOn(server, 'Sam Lee');
+  const { inviteCode } = await (
+    await server.owner()
+  ).post('/members', { email: crew[0].email, role: 'crew' });
+  const page = await open(crew[0], `/invite/${inviteCode}`, { permissions: ['notifications'] });
+  await expect(button(page, 'Accept invite')).toBeVisible();
+  // Nothing on this screen shows when the socket has connected.
+  await expect(async () => {
+    await say(pm, show, 'Pyro test at 5:00', { kind: 'announcement' });
+    await expect.poll(() => notifications(page), { timeout: 2_000 }).toContain('Pyro test');
+  }).toPass();
+
+  await button(page, 'Sign out').click();
+  await expect.poll(() => notifications(page)).toBe('');
+});

@@ -192,3 +192,29 @@ test('a time that the clocks skip can be settled by typing another', async ({ se
   await button(settle, 'Use these times').click();
   await expect.poll(async () => (await day.items())[0].startsAt).toBe('2027-03-14T07:45:00.000Z');
 });
+
+test('a flight keeps its arrival when only the rules of where it lands change', async ({ server, open }) => {
+  await restartOn(server, OLDER);
+  const day = await showIn(server, 'America/Chicago');
+  const outdated = '2027-01-20T21:00:00.000Z';
+  await day.add('Flight', '10:00', {
+    from: 'ORD',
+    to: 'YVR',
+    endsAt: outdated,
+    endTimezone: 'America/Vancouver',
+  });
+  const sam = await day.join('Sam Lee');
+  const { token } = sam;
+  await sam.createOrganisation('Side Project');
+  const page = await open({ token }, day.path, { size: 'desktop' });
+  await untilKeptOffline(page, outdated);
+  await button(page, /switch organisation$/).click();
+  await follow(page, [/Side Project/]);
+  await expect(button(page, /^Side Project, Owner/)).toBeVisible();
+  await expectStored(page, outdated);
+
+  await restartOn(server, SHIPPED);
+  await page.reload();
+  await expectStored(page, outdated, false);
+  expect((await day.items())[0].endsAt).toBe('2027-01-20T20:00:00.000Z');
+});
