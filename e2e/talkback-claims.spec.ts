@@ -148,7 +148,7 @@ test('a notification is raised behind an invite, and goes on signing out', async
   await expect(async () => {
     await say(pm, show, 'Pyro test at 5:00', { kind: 'announcement' });
     await expect.poll(() => notifications(page), { timeout: 2_000 }).toContain('Pyro test');
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 
   await button(page, 'Sign out').click();
   await expect.poll(() => notifications(page)).toBe('');

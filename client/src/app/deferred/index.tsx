@@ -51,3 +51,9 @@ export function DeferredBackground(): ReactElement | null {
   const { entry } = useDeferred(false);
   return entry ? <entry.Background /> : null;
 }
+
+/** The socket and the outbox open once their code is here, and a member needs them behind a prompt too. */
+export function DeferredConnection(): null {
+  useDeferred(false);
+  return null;
+}

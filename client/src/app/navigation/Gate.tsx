@@ -12,6 +12,7 @@ import { useSignInCode } from '@/lib/session/sign-in-code';
 import { askToSignOut } from '@/lib/session/sign-out';
 import { scopeOf, useSession } from '@/lib/session/store';
 import { AuthFrame } from '../(auth)/components/AuthFrame';
+import { DeferredConnection } from '../deferred';
 import { stepFor, AuthScreens } from './AuthScreens';
 import { Workspace } from './Workspace';
 
@@ -45,5 +46,11 @@ function Scope(): ReactElement {
     );
   }
   const step = me ? stepFor(me, invited, offersPassword) : 'sign-in';
-  return step ? <AuthScreens step={step} /> : <Workspace />;
+  if (!step) return <Workspace />;
+  return (
+    <>
+      <AuthScreens step={step} />
+      {me?.member && <DeferredConnection />}
+    </>
+  );
 }
