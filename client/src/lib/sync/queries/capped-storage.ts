@@ -4,6 +4,9 @@ type CappedStorage = Pick<KeyValueStore, 'set' | 'remove' | 'entries'>;
 
 const STAMP_LENGTH = 13;
 
+/** A stored value as it was given to `set`. */
+export const withoutStamp = (stored: string): string => stored.slice(STAMP_LENGTH);
+
 /** Holds at most `limit` characters, dropping what was written longest ago but never `keep`. */
 export function cappedStorage(
   store: KeyValueStore,
@@ -43,7 +46,7 @@ export function cappedStorage(
       const stored = (await store.entries(prefix)).sort(([, a], [, b]) => (a < b ? -1 : 1));
       return stored.map(([key, value]) => {
         sizes.set(key, value.length - STAMP_LENGTH);
-        return [key, value.slice(STAMP_LENGTH)];
+        return [key, withoutStamp(value)];
       });
     },
   };

@@ -2,6 +2,7 @@ import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
 import { accountScope, CACHE_PREFIX } from '@/lib/device/storage';
 import { deviceStorage } from '@/lib/device/storage/device';
 import { queryClient } from '@/lib/sync/queries';
+import { withoutStamp } from '@/lib/sync/queries/capped-storage';
 
 /** Whether some data holds a record in a zone whose rules changed. */
 type IsOutdated = (data: unknown) => boolean;
@@ -27,9 +28,11 @@ function resetOpenCopy(isOutdated: IsOutdated): void {
 
 /** Those of organisations that are not open. Only what can be fetched again is dropped. */
 async function dropOtherCopies(isOutdated: IsOutdated): Promise<void> {
-  const copies = (await deviceStorage.entries('')).flatMap(([key, json]) => {
+  const copies = (await deviceStorage.entries('')).flatMap(([key, stored]) => {
     const [scope = '', rest] = key.split(`/${CACHE_PREFIX}-`);
-    return rest === undefined || `${scope}/`.endsWith(accountScope()) ? [] : { key, scope, json };
+    return rest === undefined || `${scope}/`.endsWith(accountScope())
+      ? []
+      : { key, scope, json: withoutStamp(stored) };
   });
   const scopes = new Set(copies.filter(({ json }) => isOutdated(JSON.parse(json))).map(({ scope }) => scope));
   await Promise.all(
