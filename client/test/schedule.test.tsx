@@ -61,5 +61,6 @@ test('a manager retypes a time and prints the day sheet', async () => {
   await screen.findByLabelText('7:30 PM: change the time of Doors');
 
   fireEvent.press(screen.getByText('Day sheet'));
+  fireEvent.press(await screen.findByText('Print'));
   await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('7:30 PM') }));
 });

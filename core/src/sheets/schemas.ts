@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DETAIL_LIMIT, detailValues } from '../details/schemas';
 import { clientId, id } from '../fields';
 import { ITEM_LIMIT, itemInput } from '../schedule/schemas';
 import { DAY_MINUTES } from '../time/dates';
@@ -61,6 +62,11 @@ export const importInput = z.object({
   revision: z.int().min(0).optional(),
   settled: settledTimes.optional(),
   source: z.enum(['import', 'template']).default('import'),
+  /** A template's. Each becomes a blank detail, unless the day has that label. */
+  detailLabels: z
+    .array(detailValues.pick({ label: true, audience: true }))
+    .max(DETAIL_LIMIT)
+    .optional(),
   clientId: clientId.optional(),
 });
 export type ImportInput = z.infer<typeof importInput>;

@@ -1,3 +1,5 @@
+import type { Audience } from '@crew/core/details/audience';
+import type { Section } from '@crew/core/details/day-sheet';
 import { create } from 'zustand';
 import { deviceStorage } from '@/lib/device/storage/device';
 
@@ -9,6 +11,8 @@ export interface Preferences {
   clock: '12h' | '24h';
   /** By kind of notification. A kind that is not listed has its default. */
   notifications: Record<string, boolean>;
+  /** As last chosen for each audience. */
+  daySheetSections?: Partial<Record<Audience, Section[]>>;
 }
 
 export const usePreferences = create<Preferences>(() => ({

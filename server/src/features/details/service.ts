@@ -82,7 +82,10 @@ export async function readDetailLabels({ tx, show }: LockedShow): Promise<Detail
 }
 
 /** Adds a blank detail for each of these labels that the day lacks. */
-export async function addBlankDetails(locked: LockedShow, labels: DetailLabel[]): Promise<void> {
+export async function addBlankDetails(
+  locked: LockedShow,
+  labels: Pick<DetailValues, 'label' | 'audience'>[],
+): Promise<void> {
   if (labels.length === 0) return;
   for (const label of withNewLabels(labels, await readOwnDetails(locked.tx.db, locked.show.id))) {
     await insertDetail(locked, randomUUID(), { ...label, text: '' });

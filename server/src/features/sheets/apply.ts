@@ -15,6 +15,7 @@ import { giveWay } from '../../in-turns';
 import { isRepeat, wasSaved } from '../../store/once';
 import { listAssignments } from '../calls/queries';
 import { retieCalls } from '../calls/retime';
+import { addBlankDetails } from '../details/service';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { readItems, scheduleOf } from '../schedule/rows';
 
@@ -91,6 +92,7 @@ export async function importRows(
   return writeAs(context, actor, async (write) => {
     const locked = await lockShow(write, id);
     if (await isRepeat(write.tx, actor, 'import', input)) return NOTHING_CHANGED;
+    await addBlankDetails(locked, input.detailLabels ?? []);
     if (locked.show.scheduleRevision === seen.show.scheduleRevision) {
       return applyChange({ ...locked, items: seen.items }, change, plan);
     }

@@ -23,6 +23,8 @@ p { margin: 0; white-space: pre-line; }
 .dense .rows, .busy .calls { columns: 2; column-gap: 2em; }
 .facts { display: flex; gap: 2em; break-inside: avoid; }
 .facts section { flex: 1; }
+.details { display: grid; grid-template-columns: repeat(3, 1fr); column-gap: 2em; }
+.details section { break-inside: avoid; }
 footer { margin-top: 1.5em; padding-top: 0.4em; border-top: 1pt solid; font-size: 8pt; }
 `,
 };

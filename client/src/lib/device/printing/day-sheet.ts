@@ -1,4 +1,8 @@
 import type { Assignment } from '@crew/core/crew/schemas';
+import { isFor } from '@crew/core/details/audience';
+import { isBlank } from '@crew/core/details/day';
+import type { Section, SheetChoice } from '@crew/core/details/day-sheet';
+import type { Detail } from '@crew/core/details/schemas';
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { captionOfDay, nameOfDay } from '@crew/core/shows/names';
@@ -15,12 +19,19 @@ import { html, type Html } from './html';
 const BUSY_LINES = 22;
 const DENSE_LINES = 34;
 
-interface DaySheet {
+const SHEET_NAMES = {
+  party: 'Day sheet · Party only, do not post',
+  crew: 'Day sheet',
+  guests: 'Day sheet for guests',
+};
+
+interface DaySheet extends SheetChoice {
   show: Show;
   schedule: Schedule;
   /** Missing when the device is offline and has no copy. */
   venue: Venue | undefined;
   crew: Assignment[] | undefined;
+  details: Detail[] | undefined;
   cycle: HourCycle;
   printedAt: number;
 }
@@ -56,20 +67,27 @@ function fact(title: string, text: string | null | undefined): Html | false {
   );
 }
 
-function stampOf({ show, schedule, venue, crew, cycle, printedAt }: DaySheet): string {
+function stampOf({ show, schedule, venue, crew, details, sections, cycle, printedAt }: DaySheet): string {
   const at = (moment: string | number): string => formatDayAndTime(moment, show.timezone, cycle);
   return joined(
     `Revision ${schedule.revision}${schedule.revisedAt ? ` of ${at(schedule.revisedAt)}` : ''}`,
     `Printed ${at(printedAt)}`,
     `All times are ${zoneLabel(show.timezone)}`,
     show.venueId && !venue && 'Venue details were not available',
-    !crew && 'Calls were not available',
+    sections.includes('calls') && !crew && 'Calls were not available',
+    sections.includes('details') && !details && 'Details were not available',
   );
 }
 
 export function daySheetHtml(sheet: DaySheet): string {
-  const { show, schedule, venue, crew = [] } = sheet;
-  const lines = schedule.items.length + schedule.items.filter(({ note }) => note).length + crew.length;
+  const { show, schedule, venue, audience } = sheet;
+  const has = (section: Section): boolean => sheet.sections.includes(section);
+  const items = has('schedule') ? schedule.items : [];
+  const crew = (has('calls') && sheet.crew) || [];
+  const details = ((has('details') && sheet.details) || []).filter(
+    (detail) => !isBlank(detail) && isFor(audience, detail),
+  );
+  const lines = items.length + items.filter(({ note }) => note).length + crew.length + details.length;
   const density = lines > DENSE_LINES ? 'dense' : lines > BUSY_LINES ? 'busy' : '';
   const flagged = show.status === 'draft' || show.status === 'cancelled';
   const calls = crew.map((call) => callRow(call, sheet));
@@ -86,7 +104,7 @@ export function daySheetHtml(sheet: DaySheet): string {
       <body class="${density}">
         <header>
           <div>
-            <p class="quiet">${joined('Day sheet', show.tourName)}</p>
+            <p class="quiet">${joined(SHEET_NAMES[audience], show.tourName)}</p>
             <h1>${nameOfDay(show)}</h1>
             <p>${joined(captionOfDay({ ...show, city: null }), venue?.addressText, show.city)}</p>
           </div>
@@ -96,17 +114,24 @@ export function daySheetHtml(sheet: DaySheet): string {
             <p>${zoneLabel(show.timezone)}</p>
           </div>
         </header>
-        <h2>Schedule</h2>
-        <div class="rows">${sortedByTime(schedule.items).map((item) => itemRow(item, sheet))}</div>
+        ${
+          has('schedule') &&
+          html`<h2>Schedule</h2>
+            <div class="rows">${sortedByTime(items).map((item) => itemRow(item, sheet))}</div>`
+        }
         ${
           calls.length > 0 &&
           html`<h2>Calls</h2>
             <div class="rows calls">${calls}</div>`
         }
-        <div class="facts">
-          ${fact('Contacts', venue?.contacts)} ${fact('Dock and loading', venue?.loadingInfo)}
-          ${fact('Power', venue?.powerInfo)}
-        </div>
+        <div class="details">${details.map(({ label, text }) => fact(label, text))}</div>
+        ${
+          has('venue') &&
+          html`<div class="facts">
+            ${fact('Venue contacts', venue?.contacts)} ${fact('Dock and loading', venue?.loadingInfo)}
+            ${fact('Power', venue?.powerInfo)}
+          </div>`
+        }
         <footer>${stampOf(sheet)}</footer>
       </body>
     </html>`.markup;

@@ -1,7 +1,9 @@
+import type { SheetChoice } from '@crew/core/details/day-sheet';
 import type { Show } from '@crew/core/shows/schemas';
 import type { HourCycle } from '@crew/core/time/format';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { crewQuery } from '@/lib/subjects/crew';
+import { detailsQuery } from '@/lib/subjects/details';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { venueQuery } from '@/lib/subjects/venues';
 import { NoAnswer } from '@/lib/sync/answer';
@@ -16,12 +18,15 @@ async function latest<Data>(query: UseQueryOptions<Data>): Promise<Data | undefi
   return queryClient.getQueryCache().build(queryClient, query).state.data;
 }
 
-export async function printDaySheet(show: Show, cycle: HourCycle): Promise<void> {
-  const [schedule, venue, crew] = await Promise.all([
+export async function printDaySheet(show: Show, cycle: HourCycle, choice: SheetChoice): Promise<void> {
+  const [schedule, venue, crew, details] = await Promise.all([
     latest(scheduleQuery(show.id)),
     show.venueId ? latest(venueQuery(show.venueId)) : undefined,
     latest(crewQuery(show.id)),
+    latest(detailsQuery(show.id)),
   ]);
   if (!schedule) throw new NoAnswer();
-  await printPage(daySheetHtml({ show, schedule, venue, crew, cycle, printedAt: Date.now() }));
+  await printPage(
+    daySheetHtml({ ...choice, show, schedule, venue, crew, details, cycle, printedAt: Date.now() }),
+  );
 }

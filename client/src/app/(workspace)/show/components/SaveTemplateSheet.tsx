@@ -27,7 +27,7 @@ export function SaveTemplateSheet({ show, onClose }: { show: Show; onClose: () =
         label="Template name"
         placeholder="Club day"
         autoFocus
-        hint="Keeps this schedule's clock times, to apply to one show or a whole tour."
+        hint="Keeps this schedule's clock times and the labels of its details, to apply to one show or a whole tour."
         onSubmitEditing={submit}
       />
     </FormSheet>

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
+import { DetailsSheet } from '@/components/details/DetailsSheet';
 import { IconButton } from '@/components/IconButton';
 import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
 import { useBreakpoints } from '@/constants/layout';
@@ -25,7 +26,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const talkback = useThreadMenu(describeDayThread(show));
   const steps = useDaySteps(show);
   const { cramped } = useBreakpoints();
-  const [sheet, setSheet] = useState<'duplicate' | 'template' | null>(null);
+  const [sheet, setSheet] = useState<'details' | 'duplicate' | 'template' | null>(null);
   const { id: showId, tourId, venueId, following } = show;
   const noun = nounOfDay(show);
   const name = `${nameOfDay(show)} on ${formatDay(show.date)}`;
@@ -61,6 +62,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const forEveryone: (MenuAction | false)[] = [
     ...(cramped ? steps.filter(({ disabled }) => !disabled) : []),
     ...talkback,
+    { label: 'Hotel and details', icon: 'info', onPress: () => setSheet('details') },
     venueId !== null && {
       label: 'Venue details',
       icon: 'map-pin',
@@ -96,6 +98,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
         title={name}
         actions={isManager ? forManagers : forEveryone}
       />
+      {sheet === 'details' && <DetailsSheet show={show} onClose={() => setSheet(null)} />}
       {sheet === 'duplicate' && <DuplicateSheet show={show} onClose={() => setSheet(null)} />}
       {sheet === 'template' && <SaveTemplateSheet show={show} onClose={() => setSheet(null)} />}
     </View>

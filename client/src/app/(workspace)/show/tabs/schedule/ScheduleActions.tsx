@@ -1,17 +1,14 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
-import { useMutation } from '@tanstack/react-query';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
-import { useHourCycle } from '@/lib/device/preferences';
-import { printDaySheet } from '@/lib/device/printing';
-import { showFailure } from '@/lib/helpers/overlays';
 import { useIsManager } from '@/lib/session';
 import { useOnline } from '@/lib/sync/connection';
+import { DaySheetButton } from './DaySheetButton';
 import { QuickEntry } from './editor/QuickEntry';
 import type { OpenSheet } from './ScheduleSheet';
 import type { ScheduleList } from './use-schedule-list';
@@ -31,12 +28,10 @@ interface Props extends Pick<ScheduleList, 'stage' | 'after'> {
 /** Quick entry, the buttons and the menu under the list. */
 export const ScheduleActions = memo(function ScheduleActions(props: Props): ReactElement {
   const { show, stage, after, managing, pushFrom, undoLast, onOpen, onAdded } = props;
-  const cycle = useHourCycle();
   const manager = useIsManager();
   const online = useOnline();
   const roomy = useWindowDimensions().width >= ROOM_FOR_ICONS;
   const [menuOpen, setMenuOpen] = useState(false);
-  const printing = useMutation({ mutationFn: () => printDaySheet(show, cycle), onError: showFailure });
 
   const more = (
     <IconButton
@@ -71,14 +66,7 @@ export const ScheduleActions = memo(function ScheduleActions(props: Props): Reac
             onPress={() => pushFrom && onOpen({ name: 'push', item: pushFrom })}
           />
         )}
-        <Button
-          label="Day sheet"
-          icon={roomy ? 'printer' : undefined}
-          variant="secondary"
-          grow
-          loading={printing.isPending}
-          onPress={printing.mutate}
-        />
+        <DaySheetButton show={show} withIcon={roomy} />
         {managing && (
           <Button
             label="Add item"

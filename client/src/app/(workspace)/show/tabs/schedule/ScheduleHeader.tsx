@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { NowNextCard } from '@/components/schedule/NowNextCard';
 import { space } from '@/constants/layout';
 import { useOnline } from '@/lib/sync/connection';
+import { DetailsRow } from './DetailsRow';
 import { ManagerNotices } from './ManagerNotices';
 import type { OpenSheet } from './ScheduleSheet';
 
@@ -29,6 +30,7 @@ export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactE
       {show.status === 'cancelled' && (
         <Banner tone="danger" icon="slash" message="This show is cancelled, so its schedule is closed" />
       )}
+      <DetailsRow show={show} />
       {managing && <ManagerNotices show={show} items={items} onWho={() => onOpen({ name: 'views' })} />}
       {nowAndNext && <NowNextCard show={show} />}
       {items.length === 0 && (

@@ -1,3 +1,4 @@
+import { withNewLabels } from '@crew/core/details/day';
 import type { Show } from '@crew/core/shows/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Loading } from '@/components/QueryState/Loading';
 import { TemplateChoice } from '@/components/schedule/TemplateChoice';
 import { Sheet } from '@/components/Sheet';
+import { detailsQuery } from '@/lib/subjects/details';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { fetchTemplate } from '@/lib/subjects/templates';
 import { RowsReview } from './RowsReview';
@@ -12,6 +14,7 @@ import { RowsReview } from './RowsReview';
 /** Applies a template to one show, through the same preview as an import. */
 export function ApplyTemplateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const schedule = useQuery(scheduleQuery(show.id));
+  const { data: details = [] } = useQuery(detailsQuery(show.id));
   const template = useMutation({ mutationFn: fetchTemplate });
 
   if (template.data && schedule.data) {
@@ -21,6 +24,7 @@ export function ApplyTemplateSheet({ show, onClose }: { show: Show; onClose: () 
         schedule={schedule.data}
         source="template"
         initialRows={template.data.rows}
+        detailLabels={withNewLabels(template.data.detailLabels, details)}
         onBack={template.reset}
         onClose={onClose}
       />

@@ -1,3 +1,4 @@
+import type { DetailLabel } from '@crew/core/details/schemas';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { planRows, type RowOutcome } from '@crew/core/sheets/plan';
 import { describeRetiedCalls, previewRemovals } from '@crew/core/sheets/removals';
@@ -35,6 +36,8 @@ interface Props {
   schedule: Schedule;
   source: ImportInput['source'];
   initialRows: DayRow[];
+  /** Those of a template that the day lacks. */
+  detailLabels?: DetailLabel[];
   problems?: Problem[];
   /** A guess that was made in reading the rows, and the way to read them again without it. */
   guess?: { message: string; otherwise: string; onReadAgain: () => void };
@@ -44,7 +47,17 @@ interface Props {
 
 /** What a sheet or template would do to a show's schedule, editable until it is applied. */
 export function RowsReview(props: Props): ReactElement {
-  const { show, schedule, source, initialRows, problems = [], guess, onBack, onClose } = props;
+  const {
+    show,
+    schedule,
+    source,
+    initialRows,
+    detailLabels = [],
+    problems = [],
+    guess,
+    onBack,
+    onClose,
+  } = props;
   const cycle = useHourCycle();
   // A row that is left out stays listed, so that a second tap cannot land on the next.
   const [listed, setListed] = useState(initialRows);
@@ -67,7 +80,7 @@ export function RowsReview(props: Props): ReactElement {
   const apply = useMutation({
     mutationFn: () =>
       withSettling((settled) =>
-        importRows(show.id, { rows, removeIds, settled, source, revision: schedule.revision }),
+        importRows(show.id, { rows, removeIds, settled, source, detailLabels, revision: schedule.revision }),
       ),
     onSuccess(result) {
       onClose();
@@ -152,7 +165,7 @@ export function RowsReview(props: Props): ReactElement {
           <Button
             label="Apply"
             loading={apply.isPending}
-            disabled={!Object.values(expected).some(Boolean)}
+            disabled={!Object.values(expected).some(Boolean) && detailLabels.length === 0}
             onPress={apply.mutate}
           />
         </>
@@ -164,6 +177,11 @@ export function RowsReview(props: Props): ReactElement {
           message={guess.message}
           action={{ label: guess.otherwise, onPress: () => dropEditsFor(guess.onReadAgain) }}
         />
+      )}
+      {detailLabels.length > 0 && (
+        <Label variant="meta">
+          Also adds blank details: {detailLabels.map(({ label }) => label).join(', ')}
+        </Label>
       )}
       <RecyclingList
         data={lines}
