@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expressionBuilder, type AliasedExpression } from 'kysely';
+import { isManager } from '@crew/core/members/roles';
+import { expressionBuilder, sql, type AliasedExpression, type SqlBool } from 'kysely';
+import type { Actor } from '../../access/actor';
+import { isInParty } from '../../access/party';
 import type { LockedShow } from '../../access/show-locks';
 import { publishToShow } from '../../realtime/publish';
 import type { Tables } from '../../store/tables';
@@ -14,11 +17,12 @@ const itsNote = expressionBuilder<Tables, 'shows'>()
   .orderBy('details.sortIndex')
   .limit(1);
 
-/** For a query that reads `shows`. */
-export const noteColumn: AliasedExpression<string | null, 'note'> = itsNote
-  .select('details.text')
-  .$asScalar()
-  .as('note');
+/** For a query that reads `shows`. A note holds booking references, so a day's local crew get only a widened one. */
+export function noteFor(actor: Actor): AliasedExpression<string | null, 'note'> {
+  const forCrew = sql<SqlBool>`(details.audience != 'party' or ${isInParty(actor, sql.ref('shows.tourId'))})`;
+  const note = (isManager(actor.role) ? itsNote : itsNote.where(forCrew)).select('details.text');
+  return sql<string | null>`nullif(${note}, '')`.as('note');
+}
 
 export async function saveNote({ tx, show }: LockedShow, text: string | null): Promise<void> {
   const { id } = await tx.db

@@ -12,7 +12,7 @@ import { paginate } from '../../store/paginate';
 import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { noteColumn } from './day-note';
+import { noteFor } from './day-note';
 
 function visibleShowsOfTour(actor: Actor): RawBuilder<unknown> {
   return sql`shows where shows."tourId" = tours.id and ${checkedAfter(isVisibleTo(actor))}`;
@@ -57,11 +57,21 @@ export async function listTours(db: Db, actor: Actor, query: PageQuery): Promise
   return paginate(tours, query, ['startDate', 'id'], 'desc');
 }
 
-function selectTourDays(db: Db, { orgId }: Actor): SelectQueryBuilder<Tables, 'shows', TourDay> {
+function selectTourDays(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', TourDay> {
   return db
     .selectFrom('shows')
-    .select(['id', 'tourId', 'date', 'timezone', 'status', 'venueId', 'threadId', ...dayLabel, noteColumn])
-    .where('orgId', '=', orgId)
+    .select([
+      'id',
+      'tourId',
+      'date',
+      'timezone',
+      'status',
+      'venueId',
+      'threadId',
+      ...dayLabel,
+      noteFor(actor),
+    ])
+    .where('orgId', '=', actor.orgId)
     .where('kind', '!=', 'show')
     .where('tourId', 'is not', null)
     .$narrowType<{ kind: TourDayKind; tourId: string }>();

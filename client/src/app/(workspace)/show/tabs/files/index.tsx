@@ -1,3 +1,4 @@
+import { nounOfDay } from '@crew/core/shows/names';
 import type { FileAsset } from '@crew/core/files/schemas';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -63,7 +64,7 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
         empty={uploads.length > 0 ? null : empty}
         renderItem={(file) => <FileCard file={file} showId={show.id} onOpen={() => setOpenId(file.id)} />}
       />
-      {hovering && <Banner tone="info" icon="upload" message="Drop to upload to this show" />}
+      {hovering && <Banner tone="info" icon="upload" message={`Drop to upload to this ${nounOfDay(show)}`} />}
       <Row>
         {managesTour && (
           <Button
@@ -78,7 +79,9 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
       </Row>
       {choosing && (
         <AttachMenu
-          title={choosing === 'tour' ? 'Upload to every day of the tour' : 'Upload to this show'}
+          title={
+            choosing === 'tour' ? 'Upload to every day of the tour' : `Upload to this ${nounOfDay(show)}`
+          }
           onPicked={(files) => uploadFiles(files, { showId: show.id, wholeTour: choosing === 'tour' })}
           onClose={() => setChoosing(undefined)}
         />

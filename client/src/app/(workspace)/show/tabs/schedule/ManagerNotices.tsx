@@ -1,3 +1,4 @@
+import { nounOfDay } from '@crew/core/shows/names';
 import { isInTimeOrder } from '@crew/core/schedule/order';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -37,7 +38,7 @@ export function ManagerNotices({ show, items, onWho }: Props): ReactElement | nu
         <Banner
           tone="info"
           icon="users"
-          message="Nobody is on this show yet"
+          message={`Nobody is on this ${nounOfDay(show)} yet`}
           action={{ label: 'Add crew', onPress: () => navigation.setParams({ tab: 'crew' }) }}
         />
       )}
