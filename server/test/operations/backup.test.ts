@@ -123,7 +123,7 @@ describe('backup and restore', () => {
     const [found] = (await pm.get('/search?q=gaffer')).items;
     const show = `/shows/${found.show.id}`;
     expect((await pm.get(`${show}/schedule-items`)).items).toMatchObject([
-      { label: 'Load In', startsAt: '2027-03-12T15:00:00.000Z' },
+      { label: 'Load In', startsAt: '2027-03-12T15:00:00.000Z', from: null, departments: [], memberIds: [] },
     ]);
     const [file] = (await pm.get(`${show}/files`)).items;
     expect(await pm.get(`/files/${file.id}/content`)).toBe('1 Kick\n2 Snare\n');
