@@ -32,6 +32,11 @@ export function memberHint({ department, status }: Member): string | undefined {
   return [department, status === 'invited' && 'Invited'].filter(Boolean).join(' · ') || undefined;
 }
 
+/** "Monitors · Audio" */
+export function describeJob({ role, department }: { role: string; department: string | null }): string {
+  return department && department !== role ? `${role} · ${department}` : role;
+}
+
 export function inviteMember(input: InviteInput): Promise<Invite> {
   return call('POST /members', { body: input });
 }

@@ -14,7 +14,7 @@ interface Props {
 /** The time that leads a row: large figures, then a small "AM +1". A column of them lines up. */
 export function KeyTime({ instant, day, color = 'strong' }: Props): ReactElement {
   const cycle = useHourCycle();
-  const [figures, ...marks] = formatExactTime(instant, day, cycle).split(' ');
+  const [figures, ...marks] = instant ? formatExactTime(instant, day, cycle).split(' ') : ['–'];
   return (
     <Label variant="time" color={color} style={cycle === 12 ? styles.wide : styles.narrow}>
       {figures}

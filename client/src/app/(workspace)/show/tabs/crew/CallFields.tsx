@@ -1,26 +1,27 @@
 import { followingCallTime } from '@crew/core/crew/calls';
+import { describeTourCall } from '@crew/core/party/rules';
 import { describeInstant } from '@crew/core/typed-time/field';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { ChoiceField } from '@/components/ChoiceField';
-import { NumberField } from '@/components/NumberField';
 import { PickField } from '@/components/PickField';
+import { LeadFields } from '@/components/schedule/LeadFields';
 import { TextField } from '@/components/TextField';
 import { TimeField } from '@/components/TimeField';
-import { space } from '@/constants/layout';
 import { itemOption } from '../../components/item-option';
 import { callContext, callForm, type CallSetting, type CallValues, type ParsedCall } from './call-form';
 
-const KINDS = [
-  { value: 'follows', label: 'Follows an item' },
-  { value: 'fixed', label: 'Fixed time' },
-];
-const SIDES = [
-  { value: 'before', label: 'Before' },
-  { value: 'after', label: 'After' },
-];
+function kindsOf(
+  { items, saved }: CallSetting,
+  chosen: CallValues['kind'],
+): { value: string; label: string }[] {
+  return [
+    ...(saved?.party || saved?.tourCall ? [{ value: 'tour', label: 'Tour’s call' }] : []),
+    ...(items.length > 0 || chosen === 'follows' ? [{ value: 'follows', label: 'Follows an item' }] : []),
+    { value: 'fixed', label: 'Fixed time' },
+  ];
+}
 
 interface Props {
   form: UseFormReturn<CallValues, unknown, ParsedCall>;
@@ -31,9 +32,11 @@ interface Props {
 
 export function CallFields({ form, setting, roleHint, onSubmit }: Props): ReactElement {
   const { control } = form;
-  const { day, cycle, items } = setting;
+  const { day, cycle, items, saved } = setting;
   const time = useController({ control, name: 'time' });
   const values = form.watch();
+  const kinds = kindsOf(setting, values.kind);
+  const rule = saved?.tourCall ? `${describeTourCall(saved.tourCall)}. ` : '';
   const follows = callForm(setting).safeParse(values).data?.call.follows;
   const item = items.find(({ id }) => id === follows?.itemId);
   const callTime = item && follows && followingCallTime(item, follows.minutesBefore);
@@ -41,10 +44,11 @@ export function CallFields({ form, setting, roleHint, onSubmit }: Props): ReactE
   return (
     <>
       <TextField control={control} name="role" label="Role" hint={roleHint} onSubmitEditing={onSubmit} />
-      {(items.length > 0 || values.kind === 'follows') && (
-        <ChoiceField control={control} name="kind" label="Call" options={KINDS} />
+      {kinds.length > 1 && <ChoiceField control={control} name="kind" label="Call" options={kinds} />}
+      {values.kind === 'tour' && (
+        <Banner tone="info" icon="link" message={`${rule}It is set for the whole tour, under Party.`} />
       )}
-      {values.kind === 'fixed' ? (
+      {values.kind === 'fixed' && (
         <TimeField
           label="Call time"
           value={time.field.value}
@@ -53,7 +57,8 @@ export function CallFields({ form, setting, roleHint, onSubmit }: Props): ReactE
           error={time.fieldState.error?.message}
           onSubmit={onSubmit}
         />
-      ) : (
+      )}
+      {values.kind === 'follows' && (
         <>
           <PickField
             control={control}
@@ -61,16 +66,7 @@ export function CallFields({ form, setting, roleHint, onSubmit }: Props): ReactE
             label="Item"
             options={items.map((each) => itemOption(each, day, cycle))}
           />
-          <View style={styles.lead}>
-            <NumberField
-              control={control}
-              name="minutes"
-              label="Minutes"
-              onSubmitEditing={onSubmit}
-              style={styles.minutes}
-            />
-            <ChoiceField control={control} name="side" label="Before or after" options={SIDES} />
-          </View>
+          <LeadFields control={control} onSubmit={onSubmit} />
           {callTime && (
             <Banner
               tone="info"
@@ -83,8 +79,3 @@ export function CallFields({ form, setting, roleHint, onSubmit }: Props): ReactE
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  lead: { flexDirection: 'row', gap: space.gutter },
-  minutes: { flex: 1 },
-});

@@ -15,6 +15,7 @@ import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import type { Status } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
+import { describeJob } from '@/lib/subjects/roster';
 import { KeyTime } from '../../components/KeyTime';
 
 interface Props {
@@ -24,11 +25,22 @@ interface Props {
   arrival: Arrival | undefined;
   warnings: CrewWarning[];
   mine: boolean;
+  /** The day has a party, and this person is not in it. */
+  local: boolean;
   onEdit: (() => void) | undefined;
 }
 
-export function CrewRow({ day, assignment, followed, arrival, warnings, mine, onEdit }: Props): ReactElement {
-  const { displayName, role, department, phone, callTime, follows, invited, removed } = assignment;
+export function CrewRow({
+  day,
+  assignment,
+  followed,
+  arrival,
+  warnings,
+  mine,
+  local,
+  onEdit,
+}: Props): ReactElement {
+  const { displayName, phone, callTime, follows, invited, removed } = assignment;
   const cycle = useHourCycle();
   const arrivalStatus: Status | undefined = arrival && (arrival.body === 'Running late' ? 'red' : 'green');
   const stripe = arrivalStatus ?? (warnings.length > 0 ? 'amber' : mine ? 'blue' : 'grey');
@@ -38,24 +50,26 @@ export function CrewRow({ day, assignment, followed, arrival, warnings, mine, on
     <Card stripe={stripe} testID="crew-member" style={styles.card}>
       <View style={styles.main}>
         <Body {...(onEdit && { onPress: onEdit })} style={styles.body}>
-          {callTime && <KeyTime instant={callTime} day={day} />}
+          <KeyTime instant={callTime} day={day} />
           <View style={styles.words}>
             <Row wrap style={styles.line}>
               <Label variant="strong" numberOfLines={3} style={styles.name}>
                 {displayName}
               </Label>
               {mine && <Badge label="You" status="blue" />}
+              {local && <Badge label="Local" />}
               {invited && <Badge label="Invited" />}
               {removed && <Badge label="Former member" />}
             </Row>
             <Label variant="meta" color="text" numberOfLines={3}>
-              {department && department !== role ? `${role} · ${department}` : role}
+              {describeJob(assignment)}
             </Label>
             {followed && follows && (
               <Label variant="meta" numberOfLines={2}>
                 {describeFollows(followed.label, follows.minutesBefore)}
               </Label>
             )}
+            {!callTime && <Label variant="meta">No call until the schedule has an item</Label>}
             {arrival && (
               <Row wrap style={[styles.line, styles.arrival]}>
                 <Badge label={arrival.body} status={arrivalStatus} />

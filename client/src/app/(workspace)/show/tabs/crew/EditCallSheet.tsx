@@ -48,7 +48,8 @@ export function EditCallSheet({ show, items, assignment, onClose }: Props): Reac
         basedOn: assignment,
       });
 
-  function describeCall({ callTime, follows }: Partial<Call>): string {
+  function describeCall({ callTime, follows, useTourCall }: Partial<Call> & { useTourCall?: true }): string {
+    if (useTourCall) return 'The tour’s call';
     const followed = items.find(({ id }) => id === follows?.itemId);
     if (follows && followed) return describeFollows(followed.label, follows.minutesBefore);
     return callTime ? formatExactTime(callTime, show, setting.cycle) : 'None';
@@ -62,7 +63,12 @@ export function EditCallSheet({ show, items, assignment, onClose }: Props): Reac
     return conflictingParts(theirs, { ...edit, basedOn }).map((name) =>
       name === 'role'
         ? { name, theirs: theirs.role, mine: edit.role ?? '', fields: ['role'] }
-        : { name, theirs: describeCall(theirs), mine: describeCall(edit), fields: ['callTime', 'follows'] },
+        : {
+            name,
+            theirs: describeCall(theirs),
+            mine: describeCall(edit),
+            fields: ['callTime', 'follows', 'useTourCall'],
+          },
     );
   }
 
@@ -80,7 +86,7 @@ export function EditCallSheet({ show, items, assignment, onClose }: Props): Reac
 
   async function remove(): Promise<void> {
     const title = `Take ${assignment.displayName} off this ${nounOfDay(show)}?`;
-    const message = 'Their messages and hours stay.';
+    const message = `${assignment.party ? 'They stay in the party, on its other days. ' : ''}Their messages and hours stay.`;
     if (await askToConfirm({ title, message, confirmLabel: 'Unassign', danger: true }))
       removal.mutate(assignment);
   }

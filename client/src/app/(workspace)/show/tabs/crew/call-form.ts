@@ -1,4 +1,4 @@
-import { crewRole, minutesBefore, type Assignment, type CallInput } from '@crew/core/crew/schemas';
+import { crewRole, minutesBefore, type Assignment, type AssignmentPatch } from '@crew/core/crew/schemas';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import { clockTimeOf, type ShowDay } from '@crew/core/time/clock';
 import type { HourCycle } from '@crew/core/time/format';
@@ -10,21 +10,18 @@ import {
   type TypedTime,
 } from '@crew/core/typed-time/field';
 import { z } from 'zod';
+import { leadValuesOf, minutesBeforeOf, type LeadValues } from '@/components/schedule/LeadFields';
 
-const USUAL_LEAD_MINUTES = 30;
-
-export interface CallValues {
+export interface CallValues extends LeadValues {
   role: string;
-  kind: 'follows' | 'fixed';
+  kind: 'tour' | 'follows' | 'fixed';
   itemId: string | null;
-  minutes: number | null;
-  side: 'before' | 'after';
   time: TypedTime;
 }
 
 export interface ParsedCall {
   role: string;
-  call: CallInput;
+  call: Pick<AssignmentPatch, 'callTime' | 'follows' | 'useTourCall'>;
 }
 
 export interface CallSetting {
@@ -37,13 +34,12 @@ export interface CallSetting {
 
 export function callValuesOf({ day, cycle, items, saved }: CallSetting): CallValues {
   const [first] = items;
-  const lead = saved?.follows?.minutesBefore ?? USUAL_LEAD_MINUTES;
+  const ownKind = (saved ? saved.follows : first) ? 'follows' : 'fixed';
   return {
     role: saved?.role ?? '',
-    kind: (saved ? saved.follows : first) ? 'follows' : 'fixed',
+    kind: saved?.tourCall ? 'tour' : ownKind,
     itemId: saved?.follows?.itemId ?? first?.id ?? null,
-    minutes: Math.abs(lead),
-    side: lead < 0 ? 'after' : 'before',
+    ...leadValuesOf(saved?.follows),
     time: saved?.callTime ? typedTimeOf(saved.callTime, day, cycle) : NO_TIME,
   };
 }
@@ -65,6 +61,7 @@ export function callForm(setting: CallSetting): z.ZodType<ParsedCall, CallValues
     }
 
     const role = setting.saved || values.role.trim() ? parse('role', crewRole, values.role) : '';
+    if (values.kind === 'tour') return { role, call: setting.saved?.tourCall ? {} : { useTourCall: true } };
     if (values.kind === 'fixed') {
       const reading = readField(values.time, callContext(setting));
       return {
@@ -74,7 +71,9 @@ export function callForm(setting: CallSetting): z.ZodType<ParsedCall, CallValues
     }
     const itemId =
       setting.items.find(({ id }) => id === values.itemId)?.id ?? refuse('itemId', 'Choose an item');
-    const lead = (values.minutes ?? 0) * (values.side === 'before' ? 1 : -1);
-    return { role, call: { follows: { itemId, minutesBefore: parse('minutes', minutesBefore, lead) } } };
+    return {
+      role,
+      call: { follows: { itemId, minutesBefore: parse('minutes', minutesBefore, minutesBeforeOf(values)) } },
+    };
   });
 }

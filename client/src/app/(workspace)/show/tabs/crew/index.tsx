@@ -34,6 +34,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
   const items = useMemo(() => sortedByTime(schedule?.items ?? []), [schedule]);
   const [sheet, setSheet] = useState<Assignment | 'assign'>();
   const editable = manager && online;
+  const inParty = show.tourId ? crew.filter(({ party }) => party).length : 0;
   const close = (): void => setSheet(undefined);
 
   function renderRow({ item: assignment }: { item: Assignment }): ReactElement {
@@ -47,6 +48,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
           arrival={arrivals.find(theirs)}
           warnings={warnings.filter(theirs)}
           mine={assignment.memberId === member.id}
+          local={inParty > 0 && !assignment.party && !assignment.removed}
           onEdit={editable && !assignment.removed ? () => setSheet(assignment) : undefined}
         />
       </View>
@@ -55,9 +57,10 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
 
   const warned = new Set(warnings.map(({ memberId }) => memberId)).size;
   const assigned = crew.filter(({ removed }) => !removed).length;
+  const who = inParty > 0 ? `${inParty} party · ${assigned - inParty} local` : `${assigned} assigned`;
   const heading = crew.length > 0 && (
     <Label variant="caps" color="strong" style={styles.cell}>
-      {`Calls · ${assigned} assigned${warned > 0 ? ` · ${warned} with a warning` : ''}`}
+      {`Calls · ${who}${warned > 0 ? ` · ${warned} with a warning` : ''}`}
     </Label>
   );
 
