@@ -51,7 +51,8 @@ test('a 30-date tour is built from a template, 12 people and a newcomer are assi
   await button(page, 'Apply to 30 shows').click();
   await expect(page.getByText('Template applied: 120 added')).toBeVisible();
 
-  await button(page, 'Crew').click();
+  await button(page, 'Party').click();
+  await button(page, 'Add people').click();
   await page.getByLabel('Search by name or department').fill('Stage');
   await page.getByRole('checkbox', { name: 'Everyone found' }).click();
   await expectAccessible(page);
@@ -59,9 +60,16 @@ test('a 30-date tour is built from a template, 12 people and a newcomer are assi
   await field(page, 'Email').fill('driver@example.com');
   await button(page, 'Create invite').click();
   await button(page, 'Done').click();
-  await button(page, 'Assign 13 people').click();
-  await expect(page.getByText('390 calls added')).toBeVisible();
+  await button(page, 'Add 13 people').click();
+  await expect(page.getByText('13 people travel with the tour')).toBeVisible();
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await button(page, /^Everyone/).click();
+  await field(page, 'Minutes').fill('30');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Everyone 30 min before the first item')).toBeVisible();
+  await expect(sheet(page, 'Call for Everyone')).toBeHidden();
   await expectAccessible(page);
+  await button(sheet(page, 'Party'), 'Close').click();
 
   await button(page, /^Fri 12 Mar Millrace Theatre/).click();
   await button(await openItem(page, 'Doors'), 'Push').click();

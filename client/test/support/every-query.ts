@@ -40,6 +40,8 @@ async function argumentsIn(scene: Scene) {
     plotQuery: [[showId, await scene.id('plot')]],
     venueQuery: [[venueId]],
     venueNotesQuery: [[venueId]],
+    partyQuery: [[tourId]],
+    tourCallsQuery: [[tourId]],
     tourWarningsQuery: [[tourId]],
     timeEntriesQuery: [[{ mine: true }], [{ status: 'pending' }]],
     timeTotalsQuery: [[{ from: SHOW_DATE }]],

@@ -30,3 +30,10 @@ export function callFinder(rules: readonly CallRule[]): (person: Audience) => To
 export function describeTourCall({ label, minutesBefore }: TourCall): string {
   return describeFollows(label ?? 'the first item', minutesBefore);
 }
+
+/** What deleting an item does to the calls that follow it. */
+export function describeOrphanedCalls(calls: readonly { tourCall?: TourCall }[]): string | undefined {
+  if (calls.length === 0) return undefined;
+  if (!calls.some(({ tourCall }) => tourCall)) return 'Calls that follow it stay where they are.';
+  return 'The tour’s calls move to another item of this name, or else the day’s first. Other calls stay where they are.';
+}

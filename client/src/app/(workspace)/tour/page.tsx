@@ -15,11 +15,11 @@ import { Gone } from '@/components/QueryState/Gone';
 import { Screen } from '@/components/Screen';
 import { ShowCard } from '@/components/shows/ShowCard';
 import { useToday } from '@/lib/helpers/now';
+import { PartySheet } from '@/components/tours/PartySheet';
 import { useIsManager } from '@/lib/session';
 import { tourShowsQuery } from '@/lib/subjects/shows';
 import { toursQuery, tourWarningsQuery } from '@/lib/subjects/tours';
 import { AddDatesSheet } from './components/AddDatesSheet';
-import { TourCrewSheet } from './components/TourCrewSheet';
 import { TourMenu } from './components/TourMenu';
 import { TourTemplateSheet } from './components/TourTemplateSheet';
 
@@ -33,7 +33,7 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
   const { tourId } = params;
   const today = useToday();
   const isManager = useIsManager();
-  const [sheet, setSheet] = useState<'dates' | 'template' | 'crew' | null>(null);
+  const [sheet, setSheet] = useState<'dates' | 'template' | 'party' | null>(null);
   const tours = useQuery(toursQuery);
   const tour = tours.data?.find(({ id }) => id === tourId);
   const itinerary = useQuery(tourShowsQuery(tourId));
@@ -80,14 +80,7 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
               disabled={shows.length === 0}
               onPress={() => setSheet('template')}
             />
-            <Button
-              grow
-              label="Crew"
-              icon="users"
-              variant="secondary"
-              disabled={shows.length === 0}
-              onPress={() => setSheet('crew')}
-            />
+            <Button grow label="Party" icon="users" variant="secondary" onPress={() => setSheet('party')} />
             <Button grow label="Add dates" icon="plus" onPress={() => setSheet('dates')} />
           </>
         )
@@ -103,13 +96,13 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
           <EmptyState
             icon="calendar"
             title="No dates yet"
-            hint="Add the dates, apply a template to give them a schedule, then assign the crew."
+            hint="Add the dates, apply a template to give them a schedule, then set the party."
           />
         }
       />
       {sheet === 'dates' && <AddDatesSheet tour={tour} onClose={close} />}
       {sheet === 'template' && <TourTemplateSheet shows={shows} onClose={close} />}
-      {sheet === 'crew' && <TourCrewSheet tourId={tourId} shows={shows} onClose={close} />}
+      {sheet === 'party' && <PartySheet tourId={tourId} onClose={close} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Label } from '@/components/Label';
 import { useHourCycle } from '@/lib/device/preferences';
 
 interface Props {
-  instant: string;
+  instant: string | null;
   day: ShowDay;
   color?: 'strong' | 'muted';
 }

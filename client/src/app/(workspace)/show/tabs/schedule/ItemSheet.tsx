@@ -1,3 +1,4 @@
+import { describeOrphanedCalls } from '@crew/core/party/rules';
 import type { Assignment } from '@crew/core/crew/schemas';
 import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
 import {
@@ -74,7 +75,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   ];
 
   async function remove(): Promise<void> {
-    const message = followers.length > 0 ? 'Calls that follow it stay where they are.' : undefined;
+    const message = describeOrphanedCalls(crew.filter((call) => call.follows?.itemId === item.id));
     if (!(await askToDelete(item.label, message))) return;
     onStepsEnd?.();
     onClose();
