@@ -9,6 +9,7 @@ export type Subject =
   | 'mail-problems'
   | 'venues'
   | 'venue-notes'
+  | 'venue-timings'
   | 'tours'
   | 'templates'
   | 'shows'

@@ -6,6 +6,7 @@ import {
   assignmentPatch,
   assignmentSchema,
   crewWarningSchema,
+  dutyInContextSchema,
   newAssignmentInput,
 } from './schemas';
 
@@ -21,4 +22,5 @@ export const crewRoutes = {
   'DELETE /assignments/:id': { access: 'manager' },
   'GET /shows/:id/arrivals': { reply: pageOf(arrivalSchema) },
   'GET /shows/:id/crew-warnings': { access: 'manager', reply: pageOf(crewWarningSchema) },
+  'GET /shows/:id/duties': { access: 'manager', reply: pageOf(dutyInContextSchema) },
 } satisfies RouteTable;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientId, id, instant, line } from '../fields';
+import { showSchema } from '../shows/schemas';
 
 export const CREW_LIMIT = 1_000;
 const FOLLOW_LIMIT_MINUTES = 24 * 60;
@@ -89,3 +90,28 @@ export const crewWarningSchema = z.object({
   message: z.string(),
 });
 export type CrewWarning = z.infer<typeof crewWarningSchema>;
+
+const dutySchema = z.object({
+  memberId: z.string(),
+  displayName: z.string(),
+  showId: z.string(),
+  date: z.string(),
+  venueName: z.string(),
+  callTime: z.string(),
+  scheduleEndsAt: z.string().nullable(),
+});
+
+/** One person's work and travel on a day, what decides it, and their nearest on other days. */
+export const dutyInContextSchema = z.object({
+  duty: dutySchema,
+  seat: z.object({
+    memberId: z.string(),
+    department: z.string().nullable(),
+    kind: showSchema.shape.kind,
+    callTime: z.string().nullable(),
+    hasTourCall: z.boolean(),
+    isLocal: z.boolean(),
+  }),
+  others: z.array(dutySchema),
+});
+export type DutyInContext = z.infer<typeof dutyInContextSchema>;

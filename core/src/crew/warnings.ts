@@ -30,11 +30,20 @@ function knownEnd({ callTime, scheduleEndsAt }: Duty): string | null {
   return scheduleEndsAt && scheduleEndsAt > callTime ? scheduleEndsAt : null;
 }
 
+const inOrder = (duty: Duty, other: Duty): [Duty, Duty] =>
+  duty.callTime <= other.callTime ? [duty, other] : [other, duty];
+
+/** The minutes from the end of the earlier to the start of the later. Negative where they overlap. */
+export function restBetween(duty: Duty, other: Duty): number {
+  const [first, second] = inOrder(duty, other);
+  return minutesBetween(knownEnd(first) ?? first.callTime, second.callTime);
+}
+
 /** What is wrong, if anything, with one person working both. It is worded for the screen of `duty`'s show. */
 export function crewWarning(duty: Duty, other: Duty): CrewWarning | null {
-  const [first, second] = duty.callTime <= other.callTime ? [duty, other] : [other, duty];
+  const [first, second] = inOrder(duty, other);
   const firstEnd = knownEnd(first);
-  const rest = minutesBetween(firstEnd ?? first.callTime, second.callTime);
+  const rest = restBetween(duty, other);
   const sameDate = first.date === second.date;
   const { memberId, displayName } = duty;
   const warning = { memberId, displayName, otherShowId: other.showId };

@@ -24,6 +24,8 @@ export interface ScheduleChange {
   draggedId?: string;
   /** Set when the show itself has moved, which has a post of its own. */
   movedFrom?: ShowDay;
+  /** Follows the automatic post. */
+  announcement?: { id: string; body: string };
 }
 
 export interface SchedulePlan {
@@ -39,7 +41,15 @@ function revised(item: ScheduleItem, edit: Partial<ItemFields>): ScheduleItem {
 }
 
 function created(showId: string, input: ItemInput & { id: string }): ScheduleItem {
-  return { ...newItemFields(input), id: input.id, showId, sortIndex: 0, version: 1 };
+  return {
+    ...newItemFields(input),
+    id: input.id,
+    showId,
+    sortIndex: 0,
+    version: 1,
+    happenedAt: null,
+    endedAt: null,
+  };
 }
 
 /** An import asks for every item, so they are not searched for one by one. */

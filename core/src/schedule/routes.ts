@@ -13,6 +13,7 @@ import {
   scheduleViewSchema,
   shiftInput,
   shiftSchema,
+  stampPatch,
   unseenChangesSchema,
 } from './schemas';
 
@@ -21,6 +22,7 @@ export const scheduleRoutes = {
   'POST /shows/:id/schedule-items': { access: 'manager', body: newItemInput, reply: scheduleItemSchema },
   'PATCH /schedule-items/:id': { access: 'manager', body: itemPatch, reply: scheduleItemSchema },
   'DELETE /schedule-items/:id': { access: 'manager', body: itemRemovalInput },
+  'PATCH /schedule-items/:id/stamps': { access: 'manager', body: stampPatch, reply: scheduleItemSchema },
   'PUT /schedule-items/:id/position': { access: 'manager', body: positionInput, reply: scheduleSchema },
   'POST /shows/:id/schedule-sort': { access: 'manager', reply: scheduleSchema },
   'POST /shows/:id/schedule-shifts': { access: 'manager', body: shiftInput, reply: shiftSchema },

@@ -8,6 +8,7 @@ const ITEM_NOTE_LIMIT = 1_000;
 const DEPARTMENT_LIMIT = 20;
 const PEOPLE_LIMIT = 100;
 const SHIFT_LIMIT_MINUTES = 24 * 60;
+export const PUSH_REASON_LIMIT = 200;
 export const FEED_PAST_DAYS = 30;
 export const FEED_SHOW_LIMIT = 500;
 
@@ -36,7 +37,12 @@ export type ItemFields = z.infer<typeof itemFieldsSchema>;
 export type ItemField = keyof ItemFields;
 export const ITEM_FIELDS = itemFieldsSchema.keyof().options;
 
+/** When an item really started and ended. They are facts, so neither a move of the day nor new zone rules shift them. */
+const stampsSchema = z.object({ happenedAt: z.string().nullish(), endedAt: z.string().nullish() });
+export type Stamps = z.infer<typeof stampsSchema>;
+
 export const scheduleItemSchema = itemFieldsSchema.extend({
+  ...stampsSchema.shape,
   id: z.string(),
   showId: z.string(),
   sortIndex: z.number(),
@@ -103,6 +109,16 @@ export const positionInput = z
   });
 export type PositionInput = z.infer<typeof positionInput>;
 
+/** A stamp that is left out stays, and null takes it back. */
+export const stampPatch = z.object({
+  happenedAt: instant.nullish(),
+  endedAt: instant.nullish(),
+  /** The stamps as their writer saw them. With it, one that has changed since is kept. */
+  basedOn: stampsSchema.optional(),
+  clientId: clientId.optional(),
+});
+export type StampPatch = z.infer<typeof stampPatch>;
+
 const SHIFT_MESSAGE = 'Push by a whole number of minutes, up to 24 hours either way';
 
 export const shiftInput = z.object({
@@ -115,6 +131,8 @@ export const shiftInput = z.object({
   onlyThisItem: z.boolean().optional(),
   /** Widens a push from an item with a stage to the whole show. */
   allStages: z.boolean().optional(),
+  /** Sent to talkback after the automatic post, as an announcement that the crew confirm. */
+  reason: optionalLine('Reason', PUSH_REASON_LIMIT),
   /** With the schedule's revision, a schedule that has changed since is left alone. */
   revision: z.int().min(0).optional(),
   /** The start of each item that the sender saw it move, by id. A push that would move others is refused. */

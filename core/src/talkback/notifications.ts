@@ -12,6 +12,8 @@ export interface Notification {
   /** One with the same id takes this one's place. For a message it is the message's id. */
   id: string;
   kind: NotificationKind;
+  /** For one that stands for two, as a push with a reason does. Whoever wants either kind is shown it. */
+  alsoKind?: NotificationKind;
   showId: string;
   title: string;
   body: string;

@@ -2,6 +2,7 @@ import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
 import {
   newVenueInput,
+  timedVisitSchema,
   venueNoteInput,
   venueNoteSchema,
   venuePatch,
@@ -17,4 +18,5 @@ export const venueRoutes = {
   'GET /venues/:id/notes': { query: pageQuery, reply: pageOf(venueNoteSchema) },
   'POST /venues/:id/notes': { body: venueNoteInput, reply: venueNoteSchema },
   'DELETE /venue-notes/:id': {},
+  'GET /venues/:id/timings': { reply: pageOf(timedVisitSchema) },
 } satisfies RouteTable;

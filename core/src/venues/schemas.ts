@@ -75,3 +75,13 @@ export const venueNoteInput = z.object({
   ...repeatFields,
 });
 export type VenueNoteInput = z.infer<typeof venueNoteInput>;
+
+/** How long load in and load out really took on one visit. */
+export const timedVisitSchema = z.object({
+  showId: z.string(),
+  date: z.string(),
+  timings: z.array(
+    z.object({ label: z.string(), minutes: z.number(), plannedMinutes: z.number().nullable() }),
+  ),
+});
+export type TimedVisit = z.infer<typeof timedVisitSchema>;

@@ -27,6 +27,7 @@ type RecordTable = keyof typeof RECORD_NAMES;
 type ChangeKind =
   | 'itemEdit'
   | 'itemPosition'
+  | 'itemStamp'
   | 'timeEntryEdit'
   | 'import'
   | 'templateUse'

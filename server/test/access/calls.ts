@@ -137,6 +137,7 @@ export const CALLS: Call[] = [
   })),
   call('GET /venues/{id}', ours, 'venue'),
   call('PATCH /venues/{id}', ourManager, 'venue', () => ({ timezone: 'America/Denver', powerInfo: '400 A' })),
+  call('GET /venues/{id}/timings', ours, 'venue'),
   call('GET /venues/{id}/notes', ours, 'venue'),
   call('POST /venues/{id}/notes', onShow, 'venue', async (s) => ({
     showId: await s.id('show'),
@@ -209,6 +210,10 @@ export const CALLS: Call[] = [
     startsAt: at('14:00'),
     version: (await s.get('item')).version,
   })),
+  call('PATCH /schedule-items/{id}/stamps', ourManager, 'item', () => ({
+    happenedAt: '2020-03-12T15:00:00Z',
+    endedAt: '2020-03-12T17:00:00Z',
+  })),
   call('DELETE /schedule-items/{id}', ourManager, 'item'),
   call('PUT /schedule-items/{id}/position', ourManager, 'item', async (s) => ({
     afterId: await s.id('laterItem'),
@@ -238,6 +243,7 @@ export const CALLS: Call[] = [
   })),
   call('PATCH /assignments/{id}', ourManager, 'assignment', follows),
   call('DELETE /assignments/{id}', ourManager, 'assignment'),
+  call('GET /shows/{id}/duties', ourManager, 'show'),
   call('GET /shows/{id}/crew-warnings', ourManager, 'show'),
   call('GET /shows/{id}/arrivals', onShow, 'show'),
 

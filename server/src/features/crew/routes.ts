@@ -9,6 +9,7 @@ import { listCrew } from '../calls/queries';
 import { openSchedule } from '../schedule/change';
 import { listArrivals } from './arrivals';
 import { assignBatch, assignOne, changeAssignment, takeOffDay } from './assignments';
+import { listDutiesInContext } from './duties';
 import { listCrewWarnings } from './warnings';
 
 export function serveCrew(api: Api, context: Context): void {
@@ -43,6 +44,9 @@ export function serveCrew(api: Api, context: Context): void {
 
     'GET /shows/:id/arrivals': async ({ actor, params }) =>
       wholePage(await listArrivals(db, await requireShow(db, actor, params))),
+
+    'GET /shows/:id/duties': async ({ actor, params }) =>
+      wholePage(await listDutiesInContext(db, await requireShow(db, actor, params))),
 
     'GET /shows/:id/crew-warnings': async ({ actor, params }) =>
       wholePage(await listCrewWarnings(db, await requireShow(db, actor, params))),

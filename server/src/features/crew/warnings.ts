@@ -15,7 +15,7 @@ import type { Db } from '../../store/store';
 import type { Flag } from '../../store/tables/flag';
 import { readItems } from '../schedule/rows';
 
-const PEOPLE_A_TURN = 5;
+export const PEOPLE_A_TURN = 5;
 
 type Day = Pick<ShowRow, 'id' | 'date'>;
 

@@ -7,7 +7,7 @@ import { planChange, type ScheduleChange, type SchedulePlan } from '@crew/core/s
 import { showOverAt } from '@crew/core/shows/over';
 import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
-import { publishToShow } from '../../realtime/publish';
+import { publishToOrganisation, publishToShow } from '../../realtime/publish';
 import { listAssignments } from '../calls/queries';
 import { retieCalls, retimeCalls } from '../calls/retime';
 import { requireNamedMembers } from './audience';
@@ -77,8 +77,12 @@ export async function changeSchedule(
   await keepAuthorCurrent(after);
 
   if (changes.length > 0) await carryCalls(after);
-  await (movedFrom ? endBurst(after) : postTimeChanges(after, items, changes));
+  await (movedFrom ? endBurst(after) : postTimeChanges(after, items, changes, change.announcement));
 
+  const changedIds = new Set(changes.map(({ itemId }) => itemId));
+  if (open.items.some(({ id, endedAt }) => endedAt && changedIds.has(id))) {
+    publishToOrganisation(tx, after.show, ['venue-timings']);
+  }
   await publishToShow(tx, after.show, [
     'schedule',
     'schedule-views',

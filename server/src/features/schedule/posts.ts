@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   continuesBurst,
   sameMinute,
@@ -5,9 +6,11 @@ import {
   type Burst,
   type Origins,
 } from '@crew/core/schedule/posts';
+import type { ScheduleChange } from '@crew/core/schedule/plan';
 import type { ItemChange, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { LockedShow } from '../../access/show-locks';
 import { writeSystemPost } from '../talkback/sending/system-posts';
+import { withdrawReasons } from './push-reasons';
 
 async function burstUnderWay({ tx, show }: LockedShow): Promise<(Burst & { postId: string | null }) | null> {
   const row = await tx.db
@@ -24,6 +27,7 @@ export async function postTimeChanges(
   locked: LockedShow,
   items: ScheduleItem[],
   changes: ItemChange[],
+  reason: ScheduleChange['announcement'],
 ): Promise<void> {
   const { tx, channels, actor, show } = locked;
   const starts = changes.flatMap(({ itemId, startsAt, before }) =>
@@ -33,11 +37,14 @@ export async function postTimeChanges(
 
   const earlier = await burstUnderWay(locked);
   const origins = { ...Object.fromEntries(starts), ...earlier?.origins };
+  const correction = await withdrawReasons(locked, items);
+  const announcement = reason ?? (correction ? { id: randomUUID(), body: correction } : undefined);
   const postId = await writeSystemPost(tx, channels, show, {
     ...timeChangePost(origins, items, show.timezone),
     kind: 'time-change',
     replacesId: earlier?.postId,
     byMemberId: actor.memberId,
+    announcement: announcement && { ...announcement, sender: actor },
     affects: [
       ...Object.values(origins),
       ...items.filter(({ id }) => origins[id]).map((item) => item.startsAt),

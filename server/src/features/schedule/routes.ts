@@ -11,6 +11,7 @@ import { listRevisions } from './history';
 import { addItem, dragItem, editItem, removeItem, sortItems } from './items';
 import { readItems, scheduleOf } from './rows';
 import { pushItems, undoPush } from './shifts';
+import { stampItem } from './stamps';
 import { listViews, markSeen, readUnseenChanges } from './views';
 
 const ofShow = (write: MemberWrite, id: string): Promise<OpenSchedule> =>
@@ -38,6 +39,9 @@ export function serveSchedule(api: Api, context: Context): void {
       writeAs(context, actor, async (write) =>
         removeItem(await ofItem(write, params.id), params.id, body ?? {}),
       ),
+
+    'PATCH /schedule-items/:id/stamps': ({ actor, params, body }) =>
+      writeAs(context, actor, async (write) => stampItem(await ofItem(write, params.id), params.id, body)),
 
     'PUT /schedule-items/:id/position': ({ actor, params, body }) =>
       writeAs(context, actor, async (write) => dragItem(await ofItem(write, params.id), params.id, body)),

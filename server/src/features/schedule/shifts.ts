@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { wholePage } from '@crew/core/paging';
 import { conflict, invalid, notFound } from '@crew/core/refusal';
 import { itemWithId, shiftedTimes } from '@crew/core/schedule/items';
 import { movesAsSeen, planPush } from '@crew/core/schedule/push';
+import { reasonAnnouncement } from '@crew/core/schedule/push-reason';
 import { scheduleItemSchema, type Shift, type ShiftInput } from '@crew/core/schedule/schemas';
 import { createOnce } from '../../store/once';
 import { changeSchedule, type OpenSchedule } from './change';
@@ -26,10 +28,14 @@ async function savePush(open: OpenSchedule, id: string, input: ShiftInput): Prom
   const { moves } = planPush(open.items, input);
   if (!movesAsSeen(moves, input)) throw stale();
   const moved = moves.map(({ after }) => after);
-  if (moved.length === 0) {
+  const first = moved.find((item) => item.id === input.fromItemId) ?? moved[0];
+  if (!first) {
     throw invalid(`${itemWithId(open.items, input.fromItemId).label} is locked. Unlock it, or edit its time`);
   }
-  const after = await changeSchedule(open, { cause: 'push', edit: moved });
+  const announcement = input.reason
+    ? { id: randomUUID(), body: reasonAnnouncement(first.label, input.minutes, input.reason) }
+    : undefined;
+  const after = await changeSchedule(open, { cause: 'push', edit: moved, announcement });
   const details: Details = {
     starts: Object.fromEntries(moved.map((item) => [item.id, item.startsAt])),
     order: open.items.map((item) => item.id),
@@ -42,6 +48,7 @@ async function savePush(open: OpenSchedule, id: string, input: ShiftInput): Prom
       memberId: actor.memberId,
       clientId: input.clientId,
       minutes: input.minutes,
+      announcementId: announcement?.id,
       revision: after.show.scheduleRevision,
       details: JSON.stringify(details),
     })

@@ -1,3 +1,4 @@
+import { wholePage } from '@crew/core/paging';
 import { venueRoutes } from '@crew/core/venues/routes';
 import { checkedWrite, writeAs } from '../../access/checked-write';
 import { listVenues, readVenue } from '../../access/venues';
@@ -5,6 +6,7 @@ import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { addNote, deleteNote, listNotes } from './notes';
 import { changeVenue, createVenue } from './service';
+import { listTimings } from './timings';
 
 export function serveVenues(api: Api, context: Context): void {
   const { store } = context;
@@ -26,5 +28,8 @@ export function serveVenues(api: Api, context: Context): void {
 
     'DELETE /venue-notes/:id': ({ actor, params }) =>
       checkedWrite(store, actor, (tx) => deleteNote(tx, actor, params.id)),
+
+    'GET /venues/:id/timings': async ({ actor, params }) =>
+      wholePage(await listTimings(store.db, actor, params.id)),
   });
 }

@@ -22,6 +22,7 @@ import * as days from './020-days';
 import * as journeys from './021-journeys';
 import * as party from './022-party';
 import * as staysAndTourFiles from './023-stays-and-tour-files';
+import * as realTimes from './024-real-times';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +49,5 @@ export const migrations: Record<string, Migration> = {
   '021-journeys': journeys,
   '022-party': party,
   '023-stays-and-tour-files': staysAndTourFiles,
+  '024-real-times': realTimes,
 };

@@ -34,6 +34,8 @@ export interface ShowTables {
     memberIds: string;
     /** JSON: FieldVersions */
     fieldVersions: string;
+    /** Where it was stamped. Its timing stays there, as a note does, if the show changes venue. */
+    stampedVenueId?: string | null;
   };
   scheduleRevisions: {
     showId: string;
@@ -62,6 +64,8 @@ export interface ShowTables {
     revision: number;
     /** JSON: what undoing it takes */
     details: string;
+    /** The announcement of its reason, until the push is undone. */
+    announcementId: string | null;
     undone: Generated<Flag>;
   };
   scheduleViews: { showId: string; memberId: string; revision: number; seenAt: string };

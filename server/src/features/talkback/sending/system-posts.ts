@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { quoteOf } from '@crew/core/talkback/rules';
+import type { Message } from '@crew/core/talkback/schemas';
+import type { Audience } from '../../../access/threads';
 import type { NotifyChannels } from '../../../context';
 import type { Tx } from '../../../store/store';
-import { notify } from '../../notifications/notify';
+import { notify, type Notice } from '../../notifications/notify';
 import { eraseMessage } from '../changing/erase';
 import { lockThread } from '../thread/locked-thread';
 import { toMessage, wordsColumn } from '../thread/rows';
-import { publishUnread } from './message-notifications';
+import { mailTextOf, notificationOf, publishUnread } from './message-notifications';
+import { writePostAnnouncement, type PostAnnouncement } from './post-announcement';
 
 interface SystemPost {
   kind: 'time-change' | 'cancellation';
@@ -21,6 +24,17 @@ interface SystemPost {
   byMemberId: string;
   /** The old and new times, which decide whether a time change is near enough to mail. */
   affects?: string[];
+  /** Follows the post, and shares its notification. */
+  announcement?: PostAnnouncement;
+}
+
+/** The announcement's notification, followed by what the post's would have said. */
+function sharedAlert(audience: Audience, announcement: Message, ofPost: Notification): Notice {
+  const body = `${mailTextOf(announcement)}\n${ofPost.body}`;
+  const { kind: alsoKind, replacesId } = ofPost;
+  return {
+    notification: { ...notificationOf('announcement', audience, announcement), body, alsoKind, replacesId },
+  };
 }
 
 /** Answers with the new post's id. */
@@ -28,7 +42,7 @@ export async function writeSystemPost(
   tx: Tx,
   channels: NotifyChannels,
   { threadId }: { threadId: string },
-  { kind, body, notice, replacesId, byMemberId, affects }: SystemPost,
+  { kind, body, notice, replacesId, byMemberId, affects, announcement }: SystemPost,
 ): Promise<string | null> {
   const thread = await lockThread(tx, threadId);
   const replaced = replacesId
@@ -54,6 +68,8 @@ export async function writeSystemPost(
   }
   await thread.publish('system-post');
 
+  const announced = announcement && (await writePostAnnouncement(tx, threadId, announcement));
+
   const text = notice ?? body;
   if (text) {
     const postlessId = `unchanged:${thread.id}`;
@@ -67,8 +83,11 @@ export async function writeSystemPost(
       replacesId: replacesId ?? (replacesId === null && post ? postlessId : undefined),
     };
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
-    // Those who were away for the whole run of changes missed nothing if it came to nothing.
-    await notify(tx, channels, others, [{ notification, affects: post && affects }]);
+    const alert = announced
+      ? sharedAlert(thread.audience, announced, notification)
+      : // Those who were away for the whole run of changes missed nothing if it came to nothing.
+        { notification, affects: post && affects };
+    await notify(tx, channels, others, [alert]);
   }
   // The others learn of a new post from its notification.
   publishUnread(tx, thread.id, post ? [byMemberId] : thread.audience.memberIds);

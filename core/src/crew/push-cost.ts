@@ -1,0 +1,64 @@
+import { listNames } from '../edits';
+import { groupedBy } from '../grouped-by';
+import type { ScheduleItem } from '../schedule/schemas';
+import { formatDay } from '../time/dates';
+import { formatMinutes } from '../time/format';
+import { callsMovedBy } from './calls';
+import { dutyTimes } from './duty';
+import type { Assignment, DutyInContext } from './schemas';
+import { crewWarning, restBetween, type Duty } from './warnings';
+
+/** The people whom a push leaves with the same short rest. */
+export interface RestCost {
+  names: string[];
+  /** Zero where the two days would overlap. */
+  minutes: number;
+  /** "before The Foundry on Sat Mar 13" */
+  when: string;
+}
+
+function dutiesWith(
+  items: readonly ScheduleItem[],
+  crew: readonly Assignment[],
+): (own: DutyInContext) => Duty {
+  const calls = new Map(callsMovedBy(crew, items).map(({ call, callTime }) => [call.memberId, callTime]));
+  return ({ duty, seat }) => ({
+    ...duty,
+    ...dutyTimes({ ...seat, callTime: calls.get(seat.memberId) ?? seat.callTime }, items),
+  });
+}
+
+/** Whose rest a change to a schedule makes short, or shorter still. The least rest comes first. */
+export function restCosts(
+  duties: readonly DutyInContext[],
+  crew: readonly Assignment[],
+  before: readonly ScheduleItem[],
+  after: readonly ScheduleItem[],
+): RestCost[] {
+  const [dutyBefore, dutyAfter] = [dutiesWith(before, crew), dutiesWith(after, crew)];
+  const losses = duties.flatMap((own) => {
+    const [was, duty] = [dutyBefore(own), dutyAfter(own)];
+    return own.others.flatMap((other) => {
+      const minutes = restBetween(duty, other);
+      const isShort = minutes < 0 || crewWarning(duty, other)?.kind === 'short-rest';
+      if (!isShort || minutes >= restBetween(was, other)) return [];
+      const side = duty.callTime <= other.callTime ? 'before' : 'after';
+      const when = `${side} ${other.venueName} on ${formatDay(other.date)}`;
+      return { name: duty.displayName, minutes: Math.max(0, minutes), when };
+    });
+  });
+  return [...groupedBy(losses, ({ minutes, when }) => `${minutes} ${when}`).values()]
+    .flatMap(([first, ...others]) =>
+      first
+        ? { names: [first, ...others].map(({ name }) => name), minutes: first.minutes, when: first.when }
+        : [],
+    )
+    .sort((one, other) => one.minutes - other.minutes);
+}
+
+/** "Sam Reyes and 4 more would have only 7 h 40 min of rest before The Foundry on Sat Mar 13" */
+export function describeRestCost({ names, minutes, when }: RestCost, namesShown: number = Infinity): string {
+  const more = names.length > namesShown ? [`${names.length - namesShown} more`] : [];
+  const rest = minutes > 0 ? `only ${formatMinutes(minutes)} of rest` : 'no rest';
+  return `${listNames([...names.slice(0, namesShown), ...more])} would have ${rest} ${when}`;
+}
