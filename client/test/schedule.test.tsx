@@ -38,6 +38,24 @@ test('an item in the calendar moves with the schedule, and goes when it is delet
   await waitFor(() => expect(events()).toEqual([]));
 });
 
+test('a journey goes into the calendar with a zone for each end', async () => {
+  const { day, doors } = await showWithDoors();
+  await day.edit(doors, { label: 'Flight', from: 'ORD', to: 'DTW', endTimezone: 'America/Detroit' });
+  await renderApp(await day.join('Sam Reyes'), day.path);
+  fireEvent.press(await screen.findByText(/^ORD to DTW/));
+  fireEvent.press(await screen.findByText('Add to calendar'));
+  await screen.findByText(/^In your calendar/);
+  expect(events()).toMatchObject([
+    {
+      location: 'ORD',
+      notes: 'ORD to DTW\n7:00 PM CT to 9:00 PM ET, 1 h',
+      timeZone: 'America/Chicago',
+      endTimeZone: 'America/Detroit',
+      endDate: new Date(day.at('20:00')),
+    },
+  ]);
+});
+
 test('refusing the calendar replaces the button with a hint', async () => {
   device.refusing = ['calendar'];
   const { day } = await showWithDoors();

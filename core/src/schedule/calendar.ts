@@ -9,11 +9,12 @@ export function eventTitle(label: string, tbc: boolean, status: ShowStatus): str
   return `${status === 'cancelled' ? 'Cancelled: ' : ''}${label}${tbc ? ' (TBC)' : ''}`;
 }
 
+/** A journey is where it leaves from. */
 export function eventPlace(
-  stage: string | null | undefined,
+  { stage, from }: EventItem,
   place: Pick<DayLabel, 'venueName' | 'city'> & { addressText?: string | null },
 ): string {
-  return [stage, place.venueName, place.addressText, place.city].filter(Boolean).join(', ');
+  return from ?? [stage, place.venueName, place.addressText, place.city].filter(Boolean).join(', ');
 }
 
 export type EventItem = Pick<ItemFields, 'startsAt'> &

@@ -66,11 +66,17 @@ export function formatItemEnd(item: ZonedTimes, day: ShowDay, cycle: HourCycle):
   );
 }
 
+/** Whether its times are given whole, by `formatItemTimes`, and not as a start and an "until". */
+export function readsAsJourney(item: ZonedTimes & Places, day: ShowDay): boolean {
+  return isJourney(item) || crossesZones(item, day);
+}
+
 /** "8:00 AM to 9:00 AM", or for a journey "10:15 AM ET to 12:32 PM CT, 3 h 17 min". */
 export function formatItemTimes(item: ZonedTimes & Places, day: ShowDay, cycle: HourCycle): string {
   const start = formatItemStart(item, day, cycle);
   if (!item.endsAt) return start;
   const range = `${start} to ${formatItemEnd(item, day, cycle)}`;
-  const saysLength = isJourney(item) || crossesZones(item, day);
-  return saysLength ? `${range}, ${formatMinutes(minutesBetween(item.startsAt, item.endsAt))}` : range;
+  return readsAsJourney(item, day)
+    ? `${range}, ${formatMinutes(minutesBetween(item.startsAt, item.endsAt))}`
+    : range;
 }

@@ -1,7 +1,7 @@
 import { changedFields, type Timed } from '../schedule/items';
 import { endDayOf } from '../schedule/journeys';
 import type { ItemFields, ItemInput, ScheduleItem } from '../schedule/schemas';
-import { clockTimeOf, type ClockTime, type ShowDay } from '../time/clock';
+import { clockTimeOf, type ShowDay } from '../time/clock';
 import { addMinutes } from '../time/instants';
 import type { TimeSettler } from '../time/settle';
 import { offsetMinutes } from '../time/zones';

@@ -58,7 +58,7 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
     start: new Date(entry.startsAt),
     end: entry.endsAt ? new Date(entry.endsAt) : null,
     summary: eventTitle(entry.label, entry.tbc === 1, show.status),
-    location: entry.from ?? eventPlace(entry.stage, show),
+    location: eventPlace(entry, show),
     description: eventNotes(entry, show, 12) || null,
     status: statusOf(show, entry),
   };

@@ -39,7 +39,7 @@ function detailsOf(show: Show, item: ScheduleItem): EventDetails {
   const venue = show.venueId ? queryClient.getQueryData<Venue>(venueQuery(show.venueId).queryKey) : undefined;
   return {
     title: eventTitle(item.label, item.tbc, show.status),
-    location: item.from ?? eventPlace(item.stage, { ...show, addressText: venue?.addressText }),
+    location: eventPlace(item, { ...show, addressText: venue?.addressText }),
     notes: eventNotes(item, show, 12),
     timeZone: show.timezone,
     // Android keeps a zone for each end. Elsewhere the notes give the arrival.

@@ -3,6 +3,8 @@ import { isFor } from '@crew/core/details/audience';
 import { isBlank } from '@crew/core/details/day';
 import type { Section, SheetChoice } from '@crew/core/details/day-sheet';
 import type { Detail } from '@crew/core/details/schemas';
+import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
+import { crossesZones, formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedule/journeys';
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { captionOfDay, nameOfDay } from '@crew/core/shows/names';
@@ -38,14 +40,18 @@ interface DaySheet extends SheetChoice {
 
 const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
-function itemRow(item: ScheduleItem, { show, cycle }: DaySheet): Html {
-  const until = item.endsAt && `until ${formatExactTime(item.endsAt, show, cycle)}`;
+function itemRow(item: ScheduleItem, { show, cycle, crew = [], audience }: DaySheet): Html {
+  const travels = readsAsJourney(item, show);
+  const journey = travels && joined(formatRoute(item), item.endsAt && formatItemTimes(item, show, cycle));
+  const whom = !isForEveryone(item) && `For ${describeAudience(item, audience === 'guests' ? [] : crew)}`;
+  const until = !travels && item.endsAt && `until ${formatExactTime(item.endsAt, show, cycle)}`;
   return html`<div class="row">
     <span class="time">${formatExactTime(item.startsAt, show, cycle)}</span>
     <div class="main">
-      <b>${item.label}</b>${item.tbc && ' (TBC)'} ${item.note && html`<p class="quiet">${item.note}</p>`}
+      <b>${item.label}</b>${item.tbc && ' (TBC)'} ${journey && html`<p>${journey}</p>`}
+      ${item.note && html`<p class="quiet">${item.note}</p>`}
     </div>
-    <span class="quiet aside">${joined(item.stage, until, item.locked && 'Locked')}</span>
+    <span class="quiet aside">${joined(item.stage, until, whom, item.locked && 'Locked')}</span>
   </div>`;
 }
 
@@ -69,10 +75,11 @@ function fact(title: string, text: string | null | undefined): Html | false {
 
 function stampOf({ show, schedule, venue, crew, details, sections, cycle, printedAt }: DaySheet): string {
   const at = (moment: string | number): string => formatDayAndTime(moment, show.timezone, cycle);
+  const changesZone = schedule.items.some((item) => crossesZones(item, show));
   return joined(
     `Revision ${schedule.revision}${schedule.revisedAt ? ` of ${at(schedule.revisedAt)}` : ''}`,
     `Printed ${at(printedAt)}`,
-    `All times are ${zoneLabel(show.timezone)}`,
+    `All times are ${zoneLabel(show.timezone)}${changesZone ? ' unless marked' : ''}`,
     show.venueId && !venue && 'Venue details were not available',
     sections.includes('calls') && !crew && 'Calls were not available',
     sections.includes('details') && !details && 'Details were not available',
@@ -87,7 +94,9 @@ export function daySheetHtml(sheet: DaySheet): string {
   const details = ((has('details') && sheet.details) || []).filter(
     (detail) => !isBlank(detail) && isFor(audience, detail),
   );
-  const lines = items.length + items.filter(({ note }) => note).length + crew.length + details.length;
+  const secondLines =
+    items.filter(({ note }) => note).length + items.filter((item) => readsAsJourney(item, show)).length;
+  const lines = items.length + secondLines + crew.length + details.length;
   const density = lines > DENSE_LINES ? 'dense' : lines > BUSY_LINES ? 'busy' : '';
   const flagged = show.status === 'draft' || show.status === 'cancelled';
   const calls = crew.map((call) => callRow(call, sheet));

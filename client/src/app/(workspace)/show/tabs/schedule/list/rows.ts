@@ -2,7 +2,7 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { describeAudience, isForEveryone, singlesOut, type CrewPerson } from '@crew/core/schedule/audience';
 import { findClashes } from '@crew/core/schedule/clashes';
 import { stageKey } from '@crew/core/schedule/items';
-import { formatItemTimes, formatRoute, crossesZones, isJourney } from '@crew/core/schedule/journeys';
+import { formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedule/journeys';
 import { pastItems } from '@crew/core/schedule/now-next';
 import type { NetChange, ScheduleItem } from '@crew/core/schedule/schemas';
 import { changeovers, nowAndNextByStage, type Changeover } from '@crew/core/schedule/stages';
@@ -108,7 +108,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
     const change = changes.get(item.id);
     const date = dateIn(item.startsAt, show.timezone);
     const soon = next.has(item) && minutesBetween(now, item.startsAt) < DAY_MINUTES;
-    const travels = isJourney(item) || crossesZones(item, show);
+    const travels = readsAsJourney(item, show);
     const gap = lengthOf(gaps.get(item.id), 'gap');
     const details = [
       !headed.has(stageKey(item)) && item.stage?.replace(LONG_STAGE, '$1…'),
