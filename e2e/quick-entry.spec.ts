@@ -98,9 +98,7 @@ test('a line that is not saved yet, and one half typed, outlast the tab and a re
   let breakOff;
   const broken = new Promise((resolve) => (breakOff = resolve));
   await expect(page.getByText('No schedule yet')).toBeVisible();
-  await page.route('**/schedule-items', (route) =>
-    route.request().method() === 'POST' ? broken.then(() => route.abort()) : route.fallback(),
-  );
+  await page.route('**/schedule-edits', (route) => broken.then(() => route.abort()));
   await quickEnter(page, '7p Doors');
   await field(page, 'Quick entry').fill('9p Head');
   await expectStored(page, '9p Head');
@@ -191,7 +189,7 @@ test('a step that meets someone else’s change springs back and asks', async ({
   const other = await day.pm.invite('Robin Hale', { role: 'pm' });
   const page = await open(day.pm, day.path);
   await page.route(
-    '**/schedule-items/*',
+    '**/schedule-edits',
     (route) => day.retime(doors, '20:00', other).then(() => route.continue()),
     { times: 1 },
   );
@@ -202,6 +200,7 @@ test('a step that meets someone else’s change springs back and asks', async ({
   await expect(page.getByRole('alert')).toContainText('“Move Doors to 7:15 PM” was not saved. Someone else');
   await expectRows(page, ['8:00 PM Doors']);
   await expectInEveryView(page, 'schedule-refused');
+  await button(page, 'Compare').click();
   await button(page, 'Keep mine').click();
   await expect.poll(() => day.items()).toMatchObject([{ startsAt: day.at('19:15') }]);
 });

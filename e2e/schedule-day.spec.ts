@@ -47,19 +47,18 @@ test('a push holds a locked item, shows the overrun, posts once and is undone', 
   await expectAccessible(page);
 
   server.clock.advance({ minutes: 1 });
-  await loseNextAnswer(page, '**/schedule-shifts');
+  await loseNextAnswer(page, '**/schedule-edits');
   await button(push, 'Push 20 min').click();
-  // The change itself still reaches the device, which then finds out that it was this push.
   await expect(push).toBeHidden();
   await expectRows(page, ['4:00 PM Soundcheck', '7:20 PM Doors', '9:35 PM Headliner', '11:00 PM Curfew']);
   await expect(row(page, 'Headliner')).toContainText('Headliner ends 5 min past Curfew');
-  expect((await day.posts()).slice(1)).toEqual([
-    'Doors moved 7:00 PM to 7:20 PM\nHeadliner moved 9:15 PM to 9:35 PM',
-  ]);
+  await expect
+    .poll(async () => (await day.posts()).slice(1))
+    .toEqual(['Doors moved 7:00 PM to 7:20 PM\nHeadliner moved 9:15 PM to 9:35 PM']);
 
   await button(page, 'Undo').click();
   await expectRows(page, ['4:00 PM Soundcheck', '7:00 PM Doors', '9:15 PM Headliner', '11:00 PM Curfew']);
-  expect(await day.calls()).toEqual(['18:00 Sam Reyes']);
+  await expect.poll(() => day.calls()).toEqual(['18:00 Sam Reyes']);
 
   await chooseFromMenu(page, 'History');
   await expect(page.getByTestId('revision').first()).toContainText(
@@ -67,24 +66,25 @@ test('a push holds a locked item, shows the overrun, posts once and is undone', 
   );
 });
 
-test('a push that got no answer keeps its preview, and is not made on top of someone else’s', async ({
-  server,
-  open,
-}) => {
+test('a push is not made on top of someone else’s without asking', async ({ server, open }) => {
   const day = await ShowDay.create(server);
   const doors = await day.add('Doors', '19:00');
   const page = await open(day.pm, day.path);
   await button(page, 'Push').click();
   const push = page.getByRole('dialog');
   await button(push, '20 minutes later').click();
-  await page.route('**/schedule-shifts', (route) => route.abort(), { times: 1 });
+  await page.route('**/schedule-edits', (route) => day.push(doors, 20).then(() => route.continue()), {
+    times: 1,
+  });
   await button(push, 'Push 20 min').click();
-  await expect(push).toContainText('This push may have gone through');
+  await expect(page.getByRole('alert').filter({ hasText: 'Nothing was pushed' })).toBeVisible();
+  await expect.poll(() => day.sheet()).toEqual(['19:20 Doors']);
 
-  await day.push(doors, 20);
-  await expect(push).toContainText('Nothing was pushed');
-  await expect(push.getByLabel('Doors from 7:20 PM to 7:40 PM')).toBeVisible();
-  expect(await day.sheet()).toEqual(['19:20 Doors']);
+  await button(page, 'Review').click();
+  const question = sheet(page, 'Push the schedule as it is now?');
+  await expect(question).toContainText('Doors 7:20 PM to 7:40 PM');
+  await button(question, 'Push').click();
+  await expect.poll(() => day.sheet()).toEqual(['19:40 Doors']);
 });
 
 test('pushing the main stage leaves the tent, which overlaps nothing on another stage', async ({

@@ -69,7 +69,7 @@ test('an item is added with every field, picked, switched a day and deleted', as
   await expectAccessible(page);
   await button(editor, 'Add').click();
   await expectRows(page, ['3:00 AM Bus call Hotel · until 3:45 AM · Locked Bags by the door TBC']);
-  expect(await day.sheet()).toEqual(['03:00-03:45 Bus call']);
+  await expect.poll(() => day.sheet()).toEqual(['03:00-03:45 Bus call']);
 
   await button(await openItem(page, 'Bus call'), 'Delete').click();
   await button(sheet(page, 'Delete Bus call?'), 'Delete').click();
@@ -114,7 +114,7 @@ test('15:00, 00:00 and 12:00 reopen unchanged on both clocks', async ({ server, 
   await page.goto(day.path);
   await expectRows(page, saved);
   await resave({ Lunch: '12:00', Soundcheck: '15:00', Curfew: '00:00' });
-  expect(await day.sheet()).toEqual(saved);
+  await expect.poll(() => day.sheet()).toEqual(saved);
   expect(await day.posts()).toEqual([]);
 });
 
@@ -141,7 +141,7 @@ test('a skipped time is refused with the reason, and a repeated one asks which',
   await button(editor, '1:30 AM CST').click();
   await button(editor, 'Add').click();
   await expectRows(page, ['1:30 AM +1 CST Load Out']);
-  expect(await autumn.items()).toMatchObject([{ startsAt: '2027-11-07T07:30:00.000Z' }]);
+  await expect.poll(() => autumn.items()).toMatchObject([{ startsAt: '2027-11-07T07:30:00.000Z' }]);
 });
 
 test('a burst of nudges is one request, also when the sheet closes at once', async ({ server, open }) => {
@@ -149,7 +149,10 @@ test('a burst of nudges is one request, also when the sheet closes at once', asy
   await day.add('Doors', '19:00');
   const page = await open(day.pm, day.path);
   const edits = [];
-  page.on('request', (request) => request.method() === 'PATCH' && edits.push(request.postDataJSON()));
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/schedule-edits') && edits.push(...request.postDataJSON().edits),
+  );
   const details = await openItem(page, 'Doors');
   await button(details, '5 minutes later').click({ trial: true });
 
@@ -184,7 +187,7 @@ test('two managers editing one item never overwrite each other silently', async 
   await expectInEveryView(page, 'conflict');
   await button(choice, 'Keep mine').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  expect(await day.items()).toMatchObject([{ startsAt: day.at('19:30'), note: 'Two queues' }]);
+  await expect.poll(() => day.items()).toMatchObject([{ startsAt: day.at('19:30'), note: 'Two queues' }]);
 
   await field(await retype(page, 'Doors', '8'), 'Stage or place').fill('Foyer');
   await day.retime(doors, '19:45', other);
@@ -209,7 +212,7 @@ test('one tap keeps a line in the small hours on the show’s own date', async (
   await expectRows(page, ['3:00 AM Rigging call', '1:00 AM +1 Bus call']);
 });
 
-test('without a connection or once cancelled, the schedule says why it cannot change', async ({
+test('a lost answer adds nothing twice, and once cancelled the schedule says why it cannot change', async ({
   server,
   open,
 }) => {
@@ -218,28 +221,12 @@ test('without a connection or once cancelled, the schedule says why it cannot ch
   const page = await open(day.pm, day.path);
   await expectRows(page, ['7:00 PM Doors']);
 
-  await loseNextAnswer(page, '**/schedule-items');
+  await loseNextAnswer(page, '**/schedule-edits');
   await quickEnter(page, '9 Headliner');
   await expect.poll(() => day.items()).toHaveLength(2);
   await expect.poll(() => storedKeys(page, 'outbox/')).toEqual([]);
   await expectRows(page, ['7:00 PM Doors', '9:00 PM Headliner']);
 
-  await loseNextAnswer(page, '**/schedule-items');
-  await button(page, 'Add item').click();
-  await field(page, 'Label').fill('Curfew');
-  await field(page, 'Start').fill('10');
-  await button(page, 'Add').click();
-  await expect(page.getByRole('alert')).toContainText('No connection');
-  await field(page, 'Start').fill('11pm');
-  await button(page, 'Add').click();
-  await expectRows(page, ['7:00 PM Doors', '9:00 PM Headliner', '11:00 PM Curfew']);
-
-  await server.pause();
-  await expect(page.getByText('Changing the schedule needs a connection')).toBeVisible();
-  await expect(button(page, 'Add item')).toBeDisabled();
-  await expect(page.getByTestId('schedule-item')).toHaveCount(3);
-
-  await server.resume();
   await day.change({ status: 'cancelled' });
   await expect(page.getByText('This show is cancelled, so its schedule is closed')).toBeVisible({
     timeout: 30_000,

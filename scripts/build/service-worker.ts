@@ -28,7 +28,7 @@ export async function buildServiceWorker(webApp: string): Promise<void> {
     swSrc: worker,
     swDest: worker,
     globDirectory: webApp,
-    globPatterns: ['**/*.{html,js,css,ttf,png,svg,webmanifest}', 'zone-rules.json'],
+    globPatterns: ['**/*.{html,js,mjs,css,ttf,png,svg,webmanifest}', 'zone-rules.json'],
     globIgnores: ['**/sentry-*.js', 'screenshots/**'],
     // These have a hash in their name, so the browser's own copy will do.
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,

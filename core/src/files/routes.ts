@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { RouteTable } from '../contract';
 import { idParams } from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import { idsQuery } from '../shows/schemas';
 import { homeInput } from '../tours/homes';
 import { fileAssetSchema, fileLinkQuery, fileLinkSchema, uploadQuery } from './schemas';
 
@@ -13,6 +14,7 @@ export const fileRoutes = {
     reply: fileAssetSchema,
     description: 'The body is multipart form data with one field, `file`.',
   },
+  'GET /me/file-ids': { query: idsQuery('files'), reply: pageOf(z.string()) },
   'GET /files/:id/content': { reply: 'bytes', description: 'The original bytes.' },
   'POST /files/:id/links': { reply: fileLinkSchema },
   'GET /files/:id/links/:ticket': {

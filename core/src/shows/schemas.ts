@@ -98,13 +98,16 @@ export type ShowQuery = z.infer<typeof showQuery>;
 /** As many as fit in an address. */
 export const SHOW_IDS_LIMIT = 100;
 
-/** The shows that a device holds, to learn which it may keep. */
-export const showIdsQuery = z.object({
-  among: z
-    .string('Give the ids of the shows to check, with commas between them')
-    .transform((ids) => ids.split(','))
-    .pipe(z.array(id).max(SHOW_IDS_LIMIT, `Check at most ${SHOW_IDS_LIMIT} shows at a time`)),
-});
+/** The shows or files that a device holds, to learn which it may keep. */
+export function idsQuery(things: string): z.ZodObject<{ among: z.ZodType<string[], string> }> {
+  return z.object({
+    among: z
+      .string(`Give the ids of the ${things} to check, with commas between them`)
+      .transform((ids) => ids.split(','))
+      .pipe(z.array(id).max(SHOW_IDS_LIMIT, `Check at most ${SHOW_IDS_LIMIT} ${things} at a time`)),
+  });
+}
+export const showIdsQuery = idsQuery('shows');
 
 /** The copy is the same kind of day unless `kind` is given. */
 export const duplicateInput = dayInput.extend({

@@ -1,5 +1,5 @@
 // Metro loads up front whatever two lazy chunks share, so all that can wait sits behind this one entry.
-export { clearDownloads } from '@/lib/subjects/files/downloads';
+export { clearDownloads } from '@/lib/subjects/files/copies';
 export { connectAccount } from '@/lib/session/connected';
 export { stopSending } from '@/lib/subjects/uploads/sending';
 export { AgendaPage } from '../(workspace)/agenda/page';

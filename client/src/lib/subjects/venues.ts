@@ -1,6 +1,6 @@
 import { fold, holdingWords } from '@crew/core/fold';
 import type { Page } from '@crew/core/paging';
-import type { NewVenueInput, Venue, VenueNote, VenueNoteInput, VenuePatch } from '@crew/core/venues/schemas';
+import type { NewVenueInput, Venue, VenueNote, VenuePatch } from '@crew/core/venues/schemas';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -19,6 +19,8 @@ const SEARCH_DELAY_MS = 250;
 
 type VenuePages = InfiniteData<Page<Venue>>;
 
+const NO_VENUES: InfiniteData<Page<Venue>, string | null> = { pages: [], pageParams: [] };
+
 export function venuesQuery(search = ''): PagedQuery<Venue> {
   const query = pagedQuery(
     declareQuery(['venues', 'list', search], { subjects: ['venues'], version: search ? null : 1 }),
@@ -33,6 +35,15 @@ export const allVenuesQuery: UseQueryOptions<Venue[]> = {
   queryFn: () => fetchAll('GET /venues'),
 };
 
+/** The listed ones, and those of my coming days and any others that were fetched one by one. */
+function venuesOnDevice(list: VenuePages): Venue[] {
+  const fetched = queryClient
+    .getQueriesData<Venue>({ queryKey: ['venues'] })
+    .flatMap(([key, venue]) => (venue && venue.id === key[1] ? venue : []));
+  const byId = new Map([...itemsOf(list), ...fetched].map((venue) => [venue.id, venue]));
+  return [...byId.values()].sort((a, b) => (fold(a.name) < fold(b.name) ? -1 : 1));
+}
+
 /** Venues that match what is being typed. Without a connection it searches those on the device. */
 export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages> {
   const [search] = useDebounce(fold(typed), SEARCH_DELAY_MS);
@@ -41,14 +52,15 @@ export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages
     (data: VenuePages): VenuePages => {
       const isMatch = holdingWords(search);
       const matches = ({ name, city }: Venue): boolean => isMatch(fold(`${name} ${city}`));
-      return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.filter(matches) })) };
+      const items = venuesOnDevice(data).filter(matches);
+      return { pages: [{ items, nextCursor: null }], pageParams: [null] };
     },
     [search],
   );
   return useInfiniteQuery({
     ...venuesQuery(online ? search : ''),
     select: online ? undefined : keepMatches,
-    placeholderData: keepPreviousData,
+    placeholderData: online ? keepPreviousData : NO_VENUES,
   });
 }
 
@@ -81,10 +93,6 @@ export async function createVenue(input: NewVenueInput): Promise<Venue> {
 
 export async function editVenue(venueId: string, patch: VenuePatch): Promise<Venue> {
   return keepVenue(await call('PATCH /venues/:id', { id: venueId, body: patch }, WITHOUT_WAITING));
-}
-
-export async function addVenueNote(venueId: string, input: VenueNoteInput): Promise<void> {
-  await call('POST /venues/:id/notes', { id: venueId, body: input });
 }
 
 export async function deleteVenueNote(noteId: string): Promise<void> {

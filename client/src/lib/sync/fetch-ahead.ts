@@ -1,3 +1,5 @@
+import type { Subject } from '@crew/core/changes';
+import type { FileAsset } from '@crew/core/files/schemas';
 import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
 import { describeDayThread } from '@crew/core/talkback/description';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
@@ -6,7 +8,8 @@ import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/r
 import { crewQuery } from '@/lib/subjects/crew';
 import { detailsQuery } from '@/lib/subjects/details';
 import { filesQuery } from '@/lib/subjects/files';
-import { dropDownloads, showsWithDownloads } from '@/lib/subjects/files/downloads';
+import { fetchFilesAhead, type FilesAhead } from '@/lib/subjects/files/ahead';
+import { dropLostCopies } from '@/lib/subjects/files/copies';
 import { plotsQuery } from '@/lib/subjects/plots';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/subjects/schedule/queries';
 import { heldShows, keepShow, showListQuery, showQuery } from '@/lib/subjects/shows';
@@ -15,7 +18,7 @@ import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/subjects/talkb
 import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
 import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/subjects/venues';
-import { fetchAll } from '@/lib/sync/api';
+import { fetchAll, itemsOf } from '@/lib/sync/api';
 import { isOnline } from '@/lib/sync/connection';
 import { forgetShow, heldShowIds, queryClient } from '@/lib/sync/queries';
 import { onRefetch } from '@/lib/sync/queries/changes';
@@ -33,25 +36,34 @@ function prefetch<Data, Key extends QueryKey>(
   return queryClient.prefetchQuery({ ...options, ...RARELY });
 }
 
-/** A query only so that it is asked again exactly when the shows have changed. */
-function whenShowsChange<Data>(name: string, queryFn: () => Promise<Data>): Promise<Data> {
+/** A query only so that it is asked again exactly when the shows, or those other subjects, have changed. */
+function whenShowsChange<Data>(
+  name: string,
+  queryFn: () => Promise<Data>,
+  others: Subject[] = [],
+): Promise<Data> {
   return queryClient.fetchQuery({
-    ...declareQuery(['shows', { name }], { subjects: ['shows', 'me'], version: null }),
+    ...declareQuery(['shows', { name }], { subjects: ['shows', 'me', ...others], version: null }),
     queryFn,
     ...RARELY,
   });
 }
 
-async function forgetHiddenShows(): Promise<null> {
-  const held = [...new Set([...heldShowIds(), ...showsWithDownloads()])];
+/** Those that the server no longer has, or no longer lets me see. */
+async function lostAmong(route: 'GET /me/show-ids' | 'GET /me/file-ids', held: string[]): Promise<string[]> {
   const visible = new Set<string>();
   for (let start = 0; start < held.length; start += SHOW_IDS_LIMIT) {
     const among = held.slice(start, start + SHOW_IDS_LIMIT).join();
-    for (const id of await fetchAll('GET /me/show-ids', { query: { among } })) visible.add(id);
+    for (const id of await fetchAll(route, { query: { among } })) visible.add(id);
   }
-  for (const id of held.filter((each) => !visible.has(each))) {
+  return held.filter((id) => !visible.has(id));
+}
+
+const forgetLostFiles = (): Promise<null> => dropLostCopies((ids) => lostAmong('GET /me/file-ids', ids));
+
+async function forgetHiddenShows(): Promise<null> {
+  for (const id of await lostAmong('GET /me/show-ids', heldShowIds())) {
     forgetShow(id);
-    dropDownloads(id);
     // A screen that has it open asks again, and is told why not.
     void queryClient.invalidateQueries({ queryKey: showQuery(id).queryKey, exact: true });
   }
@@ -93,7 +105,11 @@ function showsWithKeptThreads(): Show[] {
   return heldShows().filter(({ id }) => showIds.has(id));
 }
 
-async function fetchAhead(wanted: () => boolean): Promise<void> {
+const listedFiles = ({ id }: Show): FileAsset[] => itemsOf(queryClient.getQueryData(filesQuery(id).queryKey));
+
+async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<void> {
+  // The schedules do not wait for it. If it fails it stays stale, and is asked again.
+  whenShowsChange('lost-files', forgetLostFiles, ['files']).catch(() => undefined);
   await whenShowsChange('hidden', forgetHiddenShows);
   await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
   const coming = await whenShowsChange('coming', listComingShows);
@@ -115,6 +131,7 @@ async function fetchAhead(wanted: () => boolean): Promise<void> {
   for (const show of showsWithKeptThreads()) {
     if (wanted()) await prefetch(threadCopyQuery(describeDayThread(show)));
   }
+  if (wanted()) files.want(coming.flatMap(listedFiles));
 }
 
 /** Keeps the device's copy of my coming shows current, opened or not. Returns a function that stops. */
@@ -122,12 +139,13 @@ export function keepFetchingAhead(): () => void {
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = Promise.resolve();
+  const files = fetchFilesAhead();
   const wanted = (): boolean => !stopped && isOnline();
 
   async function run(): Promise<void> {
     timer = undefined;
     // Whatever failed is still stale, so the next change or reconnection asks for it again.
-    if (wanted()) await fetchAhead(wanted).catch(() => undefined);
+    if (wanted()) await fetchAhead(wanted, files).catch(() => undefined);
   }
 
   function runSoon(): void {
@@ -136,7 +154,7 @@ export function keepFetchingAhead(): () => void {
 
   runSoon();
   const hourly = setInterval(runSoon, HOUR_MS);
-  const stops = [focusManager.subscribe(runSoon), onRefetch(runSoon)];
+  const stops = [focusManager.subscribe(runSoon), onRefetch(runSoon), files.stop];
   return () => {
     stopped = true;
     clearTimeout(timer);

@@ -27,6 +27,11 @@ export async function readFile(db: Db, actor: Actor, id: string): Promise<FileAs
   return file;
 }
 
+export async function visibleFilesAmong(db: Db, actor: Actor, ids: string[]): Promise<string[]> {
+  const files = db.selectFrom('files').select('files.id').where('files.id', 'in', ids);
+  return (await files.where(isHomeVisibleTo(actor, 'files')).execute()).map(({ id }) => id);
+}
+
 export async function listFiles(
   db: Db,
   actor: Actor,

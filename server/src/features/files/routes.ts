@@ -1,5 +1,6 @@
 import { fileRoutes } from '@crew/core/files/routes';
 import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
+import { wholePage } from '@crew/core/paging';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
@@ -7,7 +8,7 @@ import { openFilePart } from '../../http/multipart';
 import { deleteFile } from './deletion';
 import { createLink, readLinkedFile, sendContent } from './downloads';
 import { moveFile } from './moving';
-import { listFiles, readFile } from './queries';
+import { listFiles, readFile, visibleFilesAmong } from './queries';
 import { failStalledUploads, uploadFileToShow } from './uploads';
 
 // Longer than the server keeps a silent connection open.
@@ -29,6 +30,9 @@ export function serveFiles(api: Api, context: Context): void {
         declaredBytes: Number(request.headers['content-length'] ?? 0),
         openPart: () => openFilePart(request, FILE_LIMIT_BYTES),
       }),
+
+    'GET /me/file-ids': async ({ actor, query }) =>
+      wholePage(await visibleFilesAmong(store.db, actor, query.among)),
 
     'GET /files/:id/content': async ({ actor, params }, reply) =>
       sendContent(context, reply, await readFile(store.db, actor, params.id), 'attachment'),

@@ -1,5 +1,6 @@
 import { formatSize } from '@crew/core/files/size';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
+import type { ItemInput } from '@crew/core/schedule/schemas';
 import type { QueuedMessage } from '@crew/core/talkback/outgoing';
 import type { HourCycle } from '@crew/core/time/format';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { waitingRow, type WaitingHours } from '@/lib/subjects/timesheets/waiting
 import { discardUpload, type WaitingUpload } from '@/lib/subjects/uploads';
 import { keptFiles } from '@/lib/subjects/uploads/kept-files';
 import { keyOf } from '@/lib/subjects/uploads/sending';
+import type { QueuedNote } from '@/lib/subjects/venue-notes';
 import type { UnsentItem } from '@/lib/sync/unsent';
 import { saveFile } from '@/lib/sync/unsent/save-file';
 import { HoursSheet } from '../timesheets/components/HoursSheet';
@@ -26,6 +28,8 @@ export interface Description {
   place?: string;
   /** Why a draft cannot be finished, where that is not because of its show. */
   stranded?: string;
+  /** Its show has more to offer than Retry, such as comparing it with someone else's change. */
+  settledInShow?: boolean;
   editor?: (onClose: () => void) => ReactElement;
   save?: () => Promise<void>;
   /** For a kind that has more to tidy than its entry. */
@@ -81,16 +85,21 @@ function describeQueuedHours(entry: WaitingHours, cycle: HourCycle): Description
   };
 }
 
+function describeScheduleEdit({ payload: { kind, text, body } }: OutboxEntry<QueuedEdit>): Description {
+  const { label, stage, from, to, note, reason } = body as Partial<ItemInput & { reason: string }>;
+  const typed = kind === 'undo' ? [] : [label, stage, from, to, note, reason];
+  const unsaid = typed.filter((words) => words && !text.includes(words));
+  return { title: 'Schedule change', text: [text, ...unsaid].join('\n'), settledInShow: true };
+}
+
 /** By the name of the outbox kind. */
 const KINDS: Record<string, (entry: OutboxEntry<never>, cycle: HourCycle) => Description> = {
   message: describeMessage,
   confirmation: describeConfirmation,
   upload: describeUpload,
   'time-entry': describeQueuedHours,
-  'schedule-edit': ({ payload }: OutboxEntry<QueuedEdit>) => ({
-    title: 'Schedule change',
-    text: payload.text,
-  }),
+  'schedule-edit': describeScheduleEdit,
+  'venue-note': ({ payload }: OutboxEntry<QueuedNote>) => ({ title: 'Venue note', text: payload.input.body }),
 };
 
 /** Every text in a payload but its ids, so that a kind with no description above can still be read and copied. */

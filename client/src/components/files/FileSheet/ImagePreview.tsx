@@ -3,11 +3,12 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryState } from '@/components/QueryState';
-import { fileLinkQuery, type FileSummary } from '@/lib/subjects/files';
+import type { FileSummary } from '@/lib/subjects/files';
+import { openedFileQuery } from '@/lib/subjects/files/copies';
 import { Unreadable } from './Unreadable';
 
 export function ImagePreview({ file }: { file: FileSummary }): ReactElement {
-  const link = useQuery(fileLinkQuery(file.id));
+  const link = useQuery(openedFileQuery(file));
   const [brokenUri, setBrokenUri] = useState<string>();
   return (
     <QueryState query={link}>

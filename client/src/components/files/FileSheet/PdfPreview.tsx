@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 import { QueryState } from '@/components/QueryState';
 import { useColors } from '@/constants/theme';
-import type { ShowFile } from '@/lib/subjects/files';
-import { downloadFile } from '@/lib/subjects/files/downloads';
+import type { FileSummary } from '@/lib/subjects/files';
+import { requireCopy } from '@/lib/subjects/files/copies';
 import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
 import { Unreadable } from './Unreadable';
 
-export function PdfPreview({ file }: { file: ShowFile }): ReactElement {
+export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
   const colors = useColors();
   const [broken, setBroken] = useState(false);
   const copy = useQuery({
     ...declareQuery(['file-copy', file.id], TRANSIENT),
-    queryFn: () => downloadFile(file),
+    queryFn: ({ signal }) => requireCopy(file, signal),
     gcTime: 0,
   });
   if (broken) return <Unreadable />;

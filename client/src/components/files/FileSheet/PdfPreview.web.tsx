@@ -1,13 +1,16 @@
 import { counted } from '@crew/core/counted';
+import { useQuery } from '@tanstack/react-query';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
+import { QueryState } from '@/components/QueryState';
 import { Loading } from '@/components/QueryState/Loading';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { linkTo, type FileSummary } from '@/lib/subjects/files';
+import type { FileSummary } from '@/lib/subjects/files';
+import { openedFileQuery } from '@/lib/subjects/files/copies';
 import { openPdf } from './pdf-js.web';
 import { PdfPage } from './PdfPage.web';
 import { Unreadable } from './Unreadable';
@@ -15,17 +18,20 @@ import { Unreadable } from './Unreadable';
 const CLOSEST_ZOOM = 3;
 
 /** Drawn with PDF.js, since a phone's browser shows no PDF inside a page, or only its first sheet. */
-export function PdfPreview({ file: { id, name } }: { file: FileSummary }): ReactElement {
+export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
+  const address = useQuery(openedFileQuery(file));
+  return <QueryState query={address}>{(url) => <PdfPages url={url} name={file.name} />}</QueryState>;
+}
+
+function PdfPages({ url, name }: { url: string; name: string }): ReactElement {
   const [pdf, setPdf] = useState<PDFDocumentProxy | 'unreadable'>();
   const [zoom, setZoom] = useState(1);
 
   useEffect(() => {
     const open = new AbortController();
-    linkTo(id)
-      .then((url) => openPdf(url, open.signal))
-      .then(setPdf, () => open.signal.aborted || setPdf('unreadable'));
+    openPdf(url, open.signal).then(setPdf, () => open.signal.aborted || setPdf('unreadable'));
     return () => open.abort();
-  }, [id]);
+  }, [url]);
 
   if (!pdf) return <Loading />;
   if (pdf === 'unreadable') return <Unreadable />;

@@ -7,7 +7,8 @@ import { Banner } from '@/components/Banner';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { space } from '@/constants/layout';
-import { fileTextQuery, type FileSummary } from '@/lib/subjects/files';
+import type { FileSummary } from '@/lib/subjects/files';
+import { fileTextQuery } from '@/lib/subjects/files/copies';
 
 export function TextPreview({ file }: { file: FileSummary }): ReactElement {
   return (

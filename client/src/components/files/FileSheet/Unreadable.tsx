@@ -8,6 +8,6 @@ export function Unreadable(): ReactElement {
   useEffect(probeServer, []);
   const hint = useOnline()
     ? 'It may be damaged or locked. The original may still open in another app.'
-    : 'Files need a connection. Open it again when you have a signal.';
+    : 'Open it again when you have a signal.';
   return <EmptyState icon="eye-off" title="Could not show this file" hint={hint} />;
 }

@@ -11,6 +11,7 @@ import { radius } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { showFailure } from '@/lib/helpers/overlays';
 import type { FileSummary } from '@/lib/subjects/files';
+import { useHasCopy } from '@/lib/subjects/files/copies';
 import { handOver } from '@/lib/subjects/files/hand-over';
 import { ImagePreview } from './ImagePreview';
 import { PdfPreview } from './PdfPreview';
@@ -20,8 +21,6 @@ const PREVIEWS = { image: ImagePreview, pdf: PdfPreview, text: TextPreview };
 
 interface Props {
   file: FileSummary;
-  /** The show that it belongs to. */
-  showId: string;
   onClose: () => void;
   /** Follows the size, such as who uploaded it. */
   detail?: string;
@@ -30,9 +29,9 @@ interface Props {
 }
 
 /** A file's preview, where its type has one, and the way to its original. Mount it only while open. */
-export function FileSheet({ file: summary, showId, onClose, detail, children }: Props): ReactElement {
-  const file = { ...summary, showId };
+export function FileSheet({ file, onClose, detail, children }: Props): ReactElement {
   const colors = useColors();
+  const kept = useHasCopy(file);
   const handing = useMutation({ mutationFn: () => handOver.run(file), onError: showFailure });
   const kind = previewKindOf(file.mimeType);
   const Preview = kind && PREVIEWS[kind];
@@ -50,7 +49,9 @@ export function FileSheet({ file: summary, showId, onClose, detail, children }: 
   );
   return (
     <Sheet title={file.name} onClose={onClose} footer={footer} fill={Boolean(kind)} wide={Boolean(kind)}>
-      <Label variant="meta">{[formatSize(file.sizeBytes), detail].filter(Boolean).join(' · ')}</Label>
+      <Label variant="meta">
+        {[formatSize(file.sizeBytes), detail, kept && 'On this device'].filter(Boolean).join(' · ')}
+      </Label>
       <View style={[styles.panel, kind && styles.fill, { backgroundColor: colors.inset }]}>
         {Preview ? (
           <Preview file={file} />

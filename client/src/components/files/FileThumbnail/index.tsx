@@ -6,7 +6,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { radius, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { fileLinkQuery, type FileSummary } from '@/lib/subjects/files';
+import type { FileSummary } from '@/lib/subjects/files';
+import { thumbnailQuery } from '@/lib/subjects/files/copies';
 
 const ICONS: [RegExp, IconName][] = [
   [/^image\//, 'image'],
@@ -18,7 +19,7 @@ const ICONS: [RegExp, IconName][] = [
 
 interface Props {
   /** Without an id, as before it is uploaded, it gets its type's icon. */
-  file: Pick<FileSummary, 'mimeType' | 'sizeBytes'> & { id?: string };
+  file: Omit<FileSummary, 'id'> & { id?: string };
   /** 48 px square unless sized here. */
   style?: StyleProp<ViewStyle>;
 }
@@ -33,16 +34,18 @@ export function FileThumbnail({ file, style }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: useColors().actionTint }, style]}>
       <Icon name={icon} size={22} color="actionText" />
-      {file.id !== undefined && hasThumbnail(file) && <Picture key={file.id} fileId={file.id} />}
+      {file.id !== undefined && hasThumbnail(file) && (
+        <Picture key={file.id} file={{ ...file, id: file.id }} />
+      )}
     </View>
   );
 }
 
-function Picture({ fileId }: { fileId: string }): ReactElement | null {
-  const { data: uri } = useQuery(fileLinkQuery(fileId));
+function Picture({ file }: { file: FileSummary }): ReactElement | null {
+  const { data: uri } = useQuery(thumbnailQuery(file));
   if (!uri) return null;
   return (
-    <Image source={{ uri, cacheKey: fileId }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+    <Image source={{ uri, cacheKey: file.id }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
   );
 }
 

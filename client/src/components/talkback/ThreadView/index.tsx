@@ -159,7 +159,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
           onClose={() => setAttaching(false)}
         />
       )}
-      {file && <FileSheet file={file} showId={showId} onClose={() => setFile(undefined)} />}
+      {file && <FileSheet file={file} onClose={() => setFile(undefined)} />}
       {acting && (
         <MessageActions
           live={live}

@@ -1,3 +1,4 @@
+import { repeatableId } from '@crew/core/repeats';
 import { formatDayWithYear } from '@crew/core/time/dates';
 import type { VenueNote } from '@crew/core/venues/schemas';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -14,7 +15,11 @@ import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
+import { myself } from '@/lib/subjects/schedule/queue';
+import { venueNoteQueue } from '@/lib/subjects/venue-notes';
 import { deleteVenueNote, venueNotesQuery } from '@/lib/subjects/venues';
+import { itemsOf } from '@/lib/sync/api';
+import { WaitingNote } from './WaitingNote';
 
 interface Props {
   venueId: string;
@@ -28,6 +33,10 @@ interface Props {
 /** The notes that crew left about a venue, newest first. */
 export function LastTimeHere({ venueId, showId, emptyHint, children }: Props): ReactElement {
   const query = useInfiniteQuery(venueNotesQuery(venueId));
+  const queued = venueNoteQueue.useEntries((note) => note.venueId === venueId);
+  // The saved note can arrive before the answer that ends its wait.
+  const listed = new Set(itemsOf(query.data).map(({ id }) => id));
+  const waiting = queued.filter(({ id }) => !listed.has(repeatableId(myself(), id))).reverse();
   return (
     <PagedList
       query={query}
@@ -37,9 +46,12 @@ export function LastTimeHere({ venueId, showId, emptyHint, children }: Props): R
           <Label variant="card" role="heading" aria-level={2}>
             Last time here
           </Label>
+          {waiting.map((entry) => (
+            <WaitingNote key={entry.id} entry={entry} />
+          ))}
         </View>
       }
-      empty={<EmptyState icon="edit-3" title="No notes yet" hint={emptyHint} />}
+      empty={waiting.length > 0 ? null : <EmptyState icon="edit-3" title="No notes yet" hint={emptyHint} />}
       renderItem={(note) => <NoteCard note={note} fromThisShow={note.showId === showId} />}
     />
   );

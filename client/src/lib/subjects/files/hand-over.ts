@@ -1,10 +1,10 @@
 import { shareAsync } from 'expo-sharing';
-import { downloadFile } from './downloads';
+import { requireCopy } from './copies';
 import type { HandOver } from './hand-over.types';
 
 export const handOver: HandOver = {
   label: 'Share or save',
   icon: 'share',
   run: async (file) =>
-    shareAsync(await downloadFile(file), { mimeType: file.mimeType, dialogTitle: file.name }),
+    shareAsync(await requireCopy(file), { mimeType: file.mimeType, dialogTitle: file.name }),
 };

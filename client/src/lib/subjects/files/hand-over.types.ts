@@ -1,9 +1,9 @@
 import type { IconName } from '@/components/Icon';
-import type { ShowFile } from '.';
+import type { FileSummary } from '.';
 
 /** How the original file leaves the app. */
 export interface HandOver {
   label: string;
   icon: IconName;
-  run(file: ShowFile): Promise<void>;
+  run(file: FileSummary): Promise<void>;
 }

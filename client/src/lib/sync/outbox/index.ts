@@ -55,6 +55,9 @@ export function getOutbox(): Outbox {
   return current.outbox;
 }
 
+/** Whether anything is being sent, or waiting to be. */
+export const isOutboxBusy = (): boolean => useListed.getState().entries.some(({ refusal }) => !refusal);
+
 export interface Queue<Payload> {
   kind: OutboxKind<Payload>;
   /** Lists the entry at once, and resolves when it is stored. With a reason to `hold` it, it waits for Retry. */

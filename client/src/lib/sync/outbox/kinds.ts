@@ -5,6 +5,7 @@ import { scheduleQueue } from '@/lib/subjects/schedule/queue';
 import { confirmationQueue, messageQueue, readQueue, seenQueue } from '@/lib/subjects/talkback/outgoing';
 import { hoursQueue } from '@/lib/subjects/timesheets/queue';
 import { uploadQueue } from '@/lib/subjects/uploads';
+import { venueNoteQueue } from '@/lib/subjects/venue-notes';
 
 /** Every sort of write that waits for a connection. */
 export const OUTBOX_KINDS: OutboxKind<unknown>[] = [
@@ -15,6 +16,7 @@ export const OUTBOX_KINDS: OutboxKind<unknown>[] = [
   hoursQueue,
   scheduleQueue,
   uploadQueue,
+  venueNoteQueue,
 ].map(({ kind }) => kind);
 
 /** For an entry of an organisation that the account was removed from, whose outbox no longer opens. */

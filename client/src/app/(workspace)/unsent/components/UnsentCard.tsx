@@ -115,8 +115,12 @@ export function UnsentCard({ item, sent, onRetry, onDiscard, onEdit, onOpenShow 
             }}
           />
         )}
-        {showId && onOpenShow && standing === 'draft' && (
-          <Button label="Open show" onPress={() => onOpenShow(showId)} />
+        {showId && onOpenShow && (standing === 'draft' || description.settledInShow) && (
+          <Button
+            label="Open show"
+            variant={entry ? 'secondary' : 'primary'}
+            onPress={() => onOpenShow(showId)}
+          />
         )}
       </Row>
     </Card>

@@ -14,6 +14,7 @@ import { space } from '@/constants/layout';
 import { pickDocuments } from '@/lib/device/pickers';
 import { showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
+import { useHasCopy } from '@/lib/subjects/files/copies';
 import { queueUpload } from '@/lib/subjects/uploads';
 import { DeleteButton } from './DeleteButton';
 
@@ -31,12 +32,13 @@ interface Props {
 
 export function FileCard({ file, showId, onOpen }: Props): ReactElement {
   const { member } = useMe();
+  const kept = useHasCopy(file);
   if (file.status === 'ready') {
     return (
       <Card onPress={onOpen} style={styles.card}>
         <FileLine
           file={file}
-          detail={`${formatSize(file.sizeBytes)} · ${file.tourId ? 'Whole tour' : file.uploaderName}`}
+          detail={`${formatSize(file.sizeBytes)} · ${file.tourId ? 'Whole tour' : file.uploaderName}${kept ? ' · On this device' : ''}`}
         >
           <Icon name="chevron-right" color="muted" />
         </FileLine>

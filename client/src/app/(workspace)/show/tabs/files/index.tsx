@@ -89,7 +89,6 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
       {open && (
         <FileSheet
           file={open}
-          showId={show.id}
           detail={`${open.uploaderName} · ${formatDayAndTime(open.uploadedAt, show.timezone, cycle)}`}
           onClose={() => setOpenId(undefined)}
         >

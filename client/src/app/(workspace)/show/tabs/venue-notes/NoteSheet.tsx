@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useSubmit } from '@/lib/helpers/forms';
-import { addVenueNote } from '@/lib/subjects/venues';
+import { queueVenueNote } from '@/lib/subjects/venue-notes';
 
 interface Props {
   showId: string;
@@ -19,8 +19,8 @@ export function NoteSheet({ showId, venueId, venueName, onClose }: Props): React
     resolver: zodResolver(venueNoteInput),
     defaultValues: { showId, body: '' },
   });
-  const submit = useSubmit(form, async (input, repeatable) => {
-    await addVenueNote(venueId, repeatable(input));
+  const submit = useSubmit(form, async (input) => {
+    await queueVenueNote(venueId, input);
     onClose();
   });
   return (

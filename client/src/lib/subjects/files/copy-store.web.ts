@@ -1,0 +1,58 @@
+import { ANSWER_HEADER } from '@crew/core/answer-header';
+import { previewKindOf } from '@crew/core/files/preview';
+import { createStore, del, entries, get, set } from 'idb-keyval';
+import { NoAnswer } from '@/lib/sync/answer';
+import type { FileSummary } from '.';
+import type { CopyStore } from './copy-store.types';
+
+interface Stored {
+  blob: Blob;
+  keptAt: number;
+}
+
+const database = createStore('crew-manager-copies', 'files');
+/** By key. An address keeps its bytes alive, so it is revoked with its copy. */
+const addresses = new Map<string, string>();
+
+async function storedUnder(prefix: string): Promise<[string, Stored][]> {
+  return (await entries<string, Stored>(database)).filter(([key]) => key.startsWith(prefix));
+}
+
+function store(scope: string, { id, mimeType }: FileSummary, parts: BlobPart[]): Promise<void> {
+  // A blob's address has the app's origin, so a web page or SVG must never keep its own type.
+  const type = previewKindOf(mimeType) ? mimeType : 'application/octet-stream';
+  return set(scope + id, { blob: new Blob(parts, { type }), keptAt: Date.now() } satisfies Stored, database);
+}
+
+async function dropAll(prefix: string): Promise<void> {
+  for (const [key, address] of addresses) {
+    if (key.startsWith(prefix) && addresses.delete(key)) URL.revokeObjectURL(address);
+  }
+  await Promise.all((await storedUnder(prefix)).map(([key]) => del(key, database)));
+}
+
+export const copyStore: CopyStore = {
+  list: async (scope) =>
+    (await storedUnder(scope)).map(([key, { blob, keptAt }]) => ({
+      id: key.slice(scope.length),
+      sizeBytes: blob.size,
+      keptAt,
+    })),
+  async find(scope, { id }) {
+    const stored = await get<Stored>(scope + id, database);
+    if (stored && !addresses.has(scope + id)) addresses.set(scope + id, URL.createObjectURL(stored.blob));
+    return stored && addresses.get(scope + id);
+  },
+  readText: async (scope, { id }, bytes) =>
+    (await get<Stored>(scope + id, database))?.blob.slice(0, bytes).text() ?? '',
+  async download(scope, file, link, signal) {
+    const response = await fetch(link, { signal, cache: 'no-store' });
+    const blob = await response.blob();
+    if (!response.ok || !response.headers.has(ANSWER_HEADER) || blob.size !== file.sizeBytes)
+      throw new NoAnswer();
+    await store(scope, file, [blob]);
+  },
+  keep: store,
+  drop: (scope, id) => dropAll(scope + id),
+  dropAll,
+};
