@@ -138,7 +138,7 @@ test('coming and opened files open without a signal, and go with the file or wit
   const patch = 'Kick\n'.repeat(4_000);
   await upload(day, 'Rider.pdf', pdfOf(['Stage', 'Power']), 'application/pdf');
   const list = await upload(day, 'Patch.txt', patch, 'text/plain');
-  await upload(later, 'Dock.png', (await photo())[0]?.buffer ?? (await photo()).buffer, 'image/png');
+  await upload(later, 'Dock.png', (await photo()).buffer, 'image/png');
   await upload(later, 'Unopened.txt', 'Snare', 'text/plain');
 
   const page = await open(sam, `${later.path}/files`);

@@ -107,6 +107,7 @@ export const CALLS: Call[] = [
   call('DELETE /me', [401, 401, 422, 422, 422, 422, 422, 422], undefined, () => ({
     currentPassword: 'not theirs',
   })),
+  call('GET /me/file-ids', member, undefined, undefined, async (s) => `among=${await s.id('file')}`),
   call('GET /me/show-ids', member, undefined, undefined, async (s) => `among=${await s.id('show')}`),
 
   call('POST /organisations', account, undefined, () => ({ name: 'Side project' })),
@@ -226,6 +227,9 @@ export const CALLS: Call[] = [
     minutes: 20,
   })),
   call('POST /schedule-shifts/{id}/undo', ourManager, 'shift'),
+  call('POST /shows/{id}/schedule-edits', ourManager, 'show', () => ({
+    edits: [{ kind: 'add', body: { ...clientId(), label: 'Doors', startsAt: at('19:00') } }],
+  })),
   call('GET /shows/{id}/schedule-history', ourManager, 'show'),
   call('GET /shows/{id}/schedule-changes', onShow, 'show'),
   call('PUT /shows/{id}/schedule-view', onShow, 'show', () => ({ revision: 0 })),

@@ -83,6 +83,8 @@ const MAKES_NO_RECORD = [
   /\/(schedule-)?previews$/,
   /\/(zone-check|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/calendar-feed$/,
+  // Each of its edits is repeated as on its own route, which schedule/offline.test.ts checks.
+  /\/schedule-edits$/,
 ];
 
 const idsIn = async (table): Promise<string[]> =>

@@ -1,4 +1,4 @@
-import { repeatableId } from '@crew/core/repeats';
+import { repeatableId } from '@crew/core/repeatable-id';
 import { formatDayWithYear } from '@crew/core/time/dates';
 import type { VenueNote } from '@crew/core/venues/schemas';
 import { useInfiniteQuery } from '@tanstack/react-query';
