@@ -45,7 +45,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const rows = useThreadRows(messages);
   const following = useRef(true);
-  const lastOffset = useRef(0);
+  const lastScroll = useRef({ offset: 0, foot: 0 });
   const [awayFromFoot, setAwayFromFoot] = useState(false);
   const [earliestSeen, setEarliestSeen] = useState<number>();
   const [failed, setFailed] = useState<'loadOlder' | 'loadNewer'>();
@@ -84,11 +84,14 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const atFoot = contentSize.height - contentOffset.y - layoutMeasurement.height < AT_FOOT_PIXELS;
-    // Rows that arrive also move the foot away, so only scrolling back stops the following.
-    if (atFoot) following.current = !inThePast;
-    else if (contentOffset.y < lastOffset.current) following.current = false;
-    lastOffset.current = contentOffset.y;
+    const offset = contentOffset.y;
+    const foot = contentSize.height - layoutMeasurement.height;
+    const last = lastScroll.current;
+    // Rows that arrive move the foot away, and can pull the offset back as they are measured. Only going back
+    // further than that explains stops the following.
+    if (foot - offset < AT_FOOT_PIXELS) following.current = !inThePast;
+    else if (last.offset - offset > Math.abs(foot - last.foot)) following.current = false;
+    lastScroll.current = { offset, foot };
     setFootShown(following.current);
     look();
   }
