@@ -53,7 +53,7 @@ test("a department's call finds its item, a day can differ, and leaving the part
   await page.getByRole('tab', { name: 'People' }).click();
   await button(page, /^Sam/).click();
   await button(page, 'Take out').click();
-  await button(page.getByRole('alertdialog'), 'Take out').click();
+  await button(sheet(page, 'Take Sam out of the party?'), 'Take out').click();
   await expect(page.getByText('No party yet')).toBeVisible();
   await expect(row('Sam')).toHaveCount(0);
 });

@@ -20,6 +20,7 @@ const account = [401, 401, OK, OK, OK, OK, OK, OK];
 const member = [401, 401, OK, OK, OK, 403, OK, OK];
 const ours = [401, 401, 404, OK, OK, 403, OK, OK];
 const onShow = [401, 401, 404, 404, OK, 403, OK, OK];
+const inParty = [401, 401, 404, 404, 404, 403, OK, OK];
 const manager = [401, 401, OK, 403, 403, 403, OK, OK];
 const ourManager = [401, 401, 404, 403, 403, 403, OK, OK];
 const worked = [401, 401, 404, 404, OK, 403, 422, 422];
@@ -174,6 +175,15 @@ export const CALLS: Call[] = [
       showIds: [await s.id('show')],
     };
   }),
+  call('GET /tours/{id}/party', inParty, 'tour', (s) => s.get('show').then(() => undefined)),
+  call('PUT /tours/{id}/party', ourManager, 'tour', async (s) => {
+    await s.get('item');
+    return { people: [{ memberId: await s.id('invite'), role: 'Rigger' }] };
+  }),
+  call('GET /tours/{id}/calls', ourManager, 'tour'),
+  call('PUT /tours/{id}/calls', ourManager, 'tour', () => ({
+    rules: [{ department: 'Audio', label: 'Load In', minutesBefore: 30 }],
+  })),
   call('GET /tours/{id}/crew-warnings', ourManager, 'tour'),
 
   call('GET /templates', manager),
