@@ -100,7 +100,7 @@ test('crew find a coming venue that is past the first page, and leave a note, wi
   open,
 }) => {
   const day = await ShowDay.create(server, {}, { name: 'Zénith' });
-  for (let count = 0; count < 60; count++) await day.pm.createVenue({ name: `Arena ${count}` });
+  for (let count = 0; count < 101; count++) await day.pm.createVenue({ name: `Arena ${count}` });
   const page = await open(await day.join('Sam'), '/venues');
   await expect.poll(() => storedKeys(page, 'time-entries')).not.toEqual([]);
   await expectStored(page, 'Arena 0');

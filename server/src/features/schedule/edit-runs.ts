@@ -39,15 +39,24 @@ async function saveEdit(open: OpenSchedule, edit: RunEdit): Promise<unknown> {
   }
 }
 
-function notificationIn(signal: Signal): string | undefined {
-  if (signal.type !== 'emit-each' || signal.event !== 'notification') return undefined;
-  return JSON.stringify([signal.to, signal.each.map(({ payload }) => payload.id)]);
-}
-
 /** A notification that the same run replaces would only make a phone buzz again. */
 function withoutReplaced(signals: Signal[]): Signal[] {
-  const last = new Map(signals.map((signal) => [notificationIn(signal), signal]));
-  return signals.filter((signal) => !notificationIn(signal) || last.get(notificationIn(signal)) === signal);
+  const kept = new Set(signals);
+  const latest = new Map<string, { signal: Signal; replacesId: string | undefined }>();
+  for (const signal of signals) {
+    if (signal.type !== 'emit-each' || signal.event !== 'notification') continue;
+    const [only, ...others] = signal.each;
+    if (!only || others.length > 0) continue;
+    const keyOf = (id: string): string => [id, ...signal.to].join();
+    const earlier = latest.get(keyOf(only.payload.replacesId ?? only.payload.id));
+    if (earlier) {
+      kept.delete(earlier.signal);
+      // It takes down whatever that one would have.
+      only.payload = { ...only.payload, replacesId: earlier.replacesId };
+    }
+    latest.set(keyOf(only.payload.id), { signal, replacesId: only.payload.replacesId });
+  }
+  return [...kept];
 }
 
 /**
