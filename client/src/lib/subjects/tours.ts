@@ -2,8 +2,6 @@ import type {
   NewTourDayInput,
   NewTourInput,
   Tour,
-  TourCrewInput,
-  TourCrewResult,
   TourPatch,
   TourDatesInput,
   TourWarning,
@@ -46,10 +44,6 @@ export async function deleteTour(tourId: string): Promise<void> {
 
 export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
   await call('POST /tours/:id/shows', { id: tourId, body: input }, WHOLE_TOUR);
-}
-
-export function assignTourCrew(tourId: string, input: TourCrewInput): Promise<TourCrewResult> {
-  return call('POST /tours/:id/assignments', { id: tourId, body: input }, WHOLE_TOUR);
 }
 
 export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {
