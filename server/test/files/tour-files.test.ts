@@ -55,10 +55,21 @@ describe.each([
     expect((await add(pm, await pm.createShow(), true)).status).toBe(422);
   });
 
+  test('leave a day that leaves the tour', async () => {
+    const { pm, local, days } = await createTour(server);
+    const { body: shared } = await add(pm, days[1], true);
+    const phone = await local.connect();
+    await pm.patch(`/shows/${days[1].id}`, { tourId: null });
+    await phone.next('changed', ({ subject }) => subject === kind);
+    expect([await idsOn(local, days[1]), await statusOf(local, shared)]).toEqual([[], 404]);
+  });
+
   test('go to its first show when the tour is deleted', async () => {
-    const { pm, tour, days } = await createTour(server);
+    const { pm, local, tour, days } = await createTour(server);
     const { body: shared } = await add(pm, days[2], true);
+    const phone = await local.connect();
     await pm.delete(`/tours/${tour.id}`);
+    await phone.next('changed', ({ subject }) => subject === kind);
     expect([await idsOn(pm, days[0]), await idsOn(pm, days[2])]).toEqual([[shared.id], []]);
   });
 });

@@ -151,6 +151,7 @@ export async function reviseShow(
   const after = await readShow(tx.db, actor, show.id);
   await postShowChange(locked, before, after);
   await publishToShow(tx, show, ['shows', 'crew', 'inbox']);
+  if (tourId !== before.tourId) await publishToShow(tx, show, ['files', 'plots']);
   if (tourId !== before.tourId || status !== before.status || kind !== before.kind)
     publishTourShows(tx, before, after);
   return after;

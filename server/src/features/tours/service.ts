@@ -11,7 +11,7 @@ import {
 import type { Actor } from '../../access/actor';
 import type { MemberWrite } from '../../access/checked-write';
 import { parseInput } from '../../parse-input';
-import { publishToOrganisation, publishToShow } from '../../realtime/publish';
+import { publishToOrganisation, publishToTour } from '../../realtime/publish';
 import { lockRecord } from '../../store/lock-record';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
@@ -77,7 +77,7 @@ async function leaveFilesAndPlots({ tx, actor }: MemberWrite, tourId: string): P
       .set({ showId: first.id, tourId: null })
       .where('tourId', '=', tourId)
       .execute();
-    await publishToShow(tx, first, [table]);
+    await publishToTour(tx, { orgId: actor.orgId, tourId }, [table]);
   }
 }
 

@@ -53,7 +53,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const message = 'Its schedule, calls and stage plots go with it. This cannot be undone.';
+    const message = 'Its schedule, calls, details and stage plots go with it. This cannot be undone.';
     if (!(await askToDelete(name, message))) return;
     await deleteShow(showId);
     navigation.goBack();
