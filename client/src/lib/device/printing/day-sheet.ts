@@ -21,12 +21,6 @@ import { html, type Html } from './html';
 const BUSY_LINES = 22;
 const DENSE_LINES = 34;
 
-const SHEET_NAMES = {
-  party: 'Day sheet · Party only, do not post',
-  crew: 'Day sheet',
-  guests: 'Day sheet for guests',
-};
-
 interface DaySheet extends SheetChoice {
   show: Show;
   schedule: Schedule;
@@ -113,11 +107,14 @@ export function daySheetHtml(sheet: DaySheet): string {
       <body class="${density}">
         <header>
           <div>
-            <p class="quiet">${joined(SHEET_NAMES[audience], show.tourName)}</p>
+            <p class="quiet">
+              ${joined(audience === 'guests' ? 'Day sheet for guests' : 'Day sheet', show.tourName)}
+            </p>
             <h1>${nameOfDay(show)}</h1>
             <p>${joined(captionOfDay({ ...show, city: null }), venue?.addressText, show.city)}</p>
           </div>
           <div>
+            ${audience === 'party' && html`<span class="status">Party only, do not post</span>`}
             ${flagged && html`<span class="status">${show.status}</span>`}
             <p class="date">${formatDayWithYear(show.date)}</p>
             <p>${zoneLabel(show.timezone)}</p>

@@ -22,7 +22,7 @@ import { useIsManager } from '@/lib/session';
 import { detailsQuery } from '@/lib/subjects/details';
 
 const READERS: { value: Audience; label: string; hint: string }[] = [
-  { value: 'crew', label: 'All crew', hint: 'Safe to post backstage: it leaves out party details.' },
+  { value: 'crew', label: 'All crew', hint: 'For posting backstage. It leaves out party details.' },
   { value: 'party', label: 'Party', hint: 'It has every detail, so it is marked as not for posting.' },
   { value: 'guests', label: 'Guests', hint: 'It has only the details that are for guests too.' },
 ];
