@@ -43,7 +43,7 @@ test('a work day is added in its likely zone, opened as a show is, and moved to 
   await expect(page.getByRole('button', { name: /9:00 AM.*Radio interview/ }).first()).toBeVisible();
   expect(await day.posts()).toEqual(['Work day moved Denver time to Chicago time']);
 
-  await button(page, 'Day sheet').click();
+  await follow(page, ['Day sheet', 'Print']);
   const printed = page.frameLocator('#printed-page');
   await expect(printed.locator('h1')).toHaveText('Press');
   await expect(printed.locator('body')).toContainText(

@@ -1,3 +1,4 @@
+import { nounOfDay } from '@crew/core/shows/names';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { memo, type ReactElement } from 'react';
@@ -28,7 +29,11 @@ export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactE
   return (
     <>
       {show.status === 'cancelled' && (
-        <Banner tone="danger" icon="slash" message="This show is cancelled, so its schedule is closed" />
+        <Banner
+          tone="danger"
+          icon="slash"
+          message={`This ${nounOfDay(show)} is cancelled, so its schedule is closed`}
+        />
       )}
       <DetailsRow show={show} />
       {managing && <ManagerNotices show={show} items={items} onWho={() => onOpen({ name: 'views' })} />}
