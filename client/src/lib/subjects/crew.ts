@@ -1,8 +1,14 @@
-import type { Assignment, AssignmentBatchInput, AssignmentPatch, CrewWarning } from '@crew/core/crew/schemas';
+import type {
+  Assignment,
+  AssignmentBatchInput,
+  AssignmentPatch,
+  CrewWarning,
+  DutyInContext,
+} from '@crew/core/crew/schemas';
 import type { Arrival } from '@crew/core/talkback/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/sync/api';
-import { declareQuery } from '@/lib/sync/queries/declaration';
+import { declareQuery, type Declaration } from '@/lib/sync/queries/declaration';
 
 export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
   return {
@@ -11,16 +17,25 @@ export function crewQuery(showId: string): UseQueryOptions<Assignment[]> {
   };
 }
 
+/** Someone's rest on one day depends on their other days. */
+const OF_EVERY_DUTY: Pick<Declaration, 'subjects' | 'ofAnyShow'> = {
+  subjects: [],
+  ofAnyShow: ['crew', 'schedule', 'shows'],
+};
+
 /** Double bookings and short rests. For production managers. */
 export function crewWarningsQuery(showId: string): UseQueryOptions<CrewWarning[]> {
   return {
-    ...declareQuery(['crew', showId, 'warnings'], {
-      showId,
-      subjects: [],
-      ofAnyShow: ['crew', 'schedule', 'shows'],
-      version: 1,
-    }),
+    ...declareQuery(['crew', showId, 'warnings'], { showId, ...OF_EVERY_DUTY, version: 1 }),
     queryFn: () => fetchAll('GET /shows/:id/crew-warnings', { id: showId }),
+  };
+}
+
+/** What the preview of a push needs to say whose rest it cuts. For production managers. */
+export function dutiesQuery(showId: string): UseQueryOptions<DutyInContext[]> {
+  return {
+    ...declareQuery(['crew', showId, 'duties'], { showId, ...OF_EVERY_DUTY, version: 1 }),
+    queryFn: () => fetchAll('GET /shows/:id/duties', { id: showId }),
   };
 }
 

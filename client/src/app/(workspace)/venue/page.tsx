@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { LastTimeHere } from '@/components/venues/LastTimeHere';
+import { VenueTimings } from '@/components/venues/VenueTimings';
 import { space } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
 import { venueQuery } from '@/lib/subjects/venues';
@@ -40,6 +41,7 @@ export function VenuePage({ route, navigation }: ScreenProps<'Venue'>): ReactEle
             emptyHint="After a job here, leave one on the show’s Venue notes tab."
           >
             <VenueFacts venue={venue} />
+            <VenueTimings venueId={venueId} />
           </LastTimeHere>
         )}
       </QueryState>

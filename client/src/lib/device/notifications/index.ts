@@ -79,8 +79,8 @@ let tray: Promise<unknown> = Promise.resolve();
 
 /** The device's end of the server's `notify`. */
 export function raiseNotification(notification: Notification): void {
-  const { kind, replacesId } = notification;
-  const wanted = isWanted(kind) && !isInView(notification);
+  const { kind, alsoKind = kind, replacesId } = notification;
+  const wanted = (isWanted(kind) || isWanted(alsoKind)) && !isInView(notification);
   if (replacesId) dismissNotifications((id) => id === replacesId);
   if (!wanted) return;
   inTurn(async () => {

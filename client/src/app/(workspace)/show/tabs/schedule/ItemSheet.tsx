@@ -29,6 +29,8 @@ import { queueEdit } from '@/lib/subjects/schedule/queue';
 import { CalendarButton } from './CalendarButton';
 import { MARK_STATUS, type ScheduleRow } from './list/rows';
 import { MinuteButtons } from './MinuteButtons';
+import { RealTimes } from './stamps/RealTimes';
+import type { Stamping } from './stamps/use-stamping';
 
 const STEPS = [-15, -5, 5, 15];
 const NAMES_SHOWN = 8;
@@ -38,6 +40,7 @@ export interface ItemTools {
   saving: boolean;
   /** Undefined until the item itself is saved. */
   savedStart: string | undefined;
+  stamping: Stamping;
   onStep: (minutes: number) => void;
   onStepsEnd: () => void;
   onEdit: () => void;
@@ -111,6 +114,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
       )}
       {!isForEveryone(item) && <Label>For {describeAudience(item, crew)}</Label>}
       {item.note && <Label selectable>{item.note}</Label>}
+      <RealTimes show={show} item={item} stamping={tools?.stamping} />
       {tools && (
         <Field
           label="Nudge this item"

@@ -11,10 +11,12 @@ import { ApplyTemplateSheet } from './import/ApplyTemplateSheet';
 import { ImportSheet } from './import/ImportSheet';
 import { ItemSheet, type ItemTools } from './ItemSheet';
 import { PushSheet } from './push/PushSheet';
+import type { Stamping } from './stamps/use-stamping';
 import type { ScheduleList } from './use-schedule-list';
 
 export type OpenSheet =
-  | { name: 'item' | 'edit' | 'retime' | 'push'; item: ScheduleItem }
+  | { name: 'item' | 'edit' | 'retime'; item: ScheduleItem }
+  | { name: 'push'; item: ScheduleItem; minutes?: number }
   | { name: 'new'; draft?: Partial<ItemValues> }
   | { name: 'import' | 'template' | 'history' | 'views' };
 
@@ -23,6 +25,7 @@ interface Props {
   list: ScheduleList;
   sheet: OpenSheet;
   editable: boolean;
+  stamping: Stamping;
   onOpen: (sheet: OpenSheet | undefined) => void;
   onAdded: (item: Pick<ScheduleItem, 'id'>) => void;
   onPushed: (push: PendingPush, summary: string) => void;
@@ -34,6 +37,7 @@ export function ScheduleSheet({
   list,
   sheet,
   editable,
+  stamping,
   onOpen,
   onAdded,
   onPushed,
@@ -46,6 +50,7 @@ export function ScheduleSheet({
     return {
       saving: list.isSaving(item),
       savedStart: saved.items.find(({ id }) => id === item.id)?.startsAt,
+      stamping,
       onStep: (minutes) => list.step(item, minutes),
       onStepsEnd: list.endSteps,
       onEdit: () => onOpen({ name: 'edit', item }),
@@ -81,7 +86,16 @@ export function ScheduleSheet({
         />
       );
     case 'push':
-      return <PushSheet {...common} items={items} crew={crew} fromId={sheet.item.id} onPushed={onPushed} />;
+      return (
+        <PushSheet
+          {...common}
+          items={items}
+          crew={crew}
+          fromId={sheet.item.id}
+          offered={sheet.minutes}
+          onPushed={onPushed}
+        />
+      );
     case 'import':
       return <ImportSheet {...common} />;
     case 'template':

@@ -19,6 +19,8 @@ import { useUndo } from './push/use-undo';
 import { ScheduleActions } from './ScheduleActions';
 import { ScheduleHeader } from './ScheduleHeader';
 import { ScheduleSheet, type OpenSheet } from './ScheduleSheet';
+import { StampBar } from './stamps/StampBar';
+import { useStamping } from './stamps/use-stamping';
 import { UnsentEdits } from './UnsentEdits';
 import { useScheduleList } from './use-schedule-list';
 
@@ -41,6 +43,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const [sheet, setSheet] = useState<OpenSheet>();
   const [addedId, setAddedId] = useState<string>();
   const { offer, undoLast } = useUndo();
+  const stamping = useStamping(show, list, setSheet);
 
   const openItem = useCallback((item: ScheduleItem) => setSheet({ name: 'item', item }), []);
   const retime = useCallback((item: ScheduleItem) => setSheet({ name: 'retime', item }), []);
@@ -90,6 +93,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
         <ItemList key={filter} {...listing} rows={rows} />
       )}
       <UnsentEdits show={show} items={items} />
+      {managing && <StampBar showId={show.id} list={list} stamping={stamping} />}
       <ScheduleActions
         {...shared}
         stage={stage}
@@ -104,6 +108,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
           list={list}
           sheet={sheet}
           editable={managing}
+          stamping={stamping}
           onOpen={setSheet}
           onAdded={onAdded}
           onPushed={offer}

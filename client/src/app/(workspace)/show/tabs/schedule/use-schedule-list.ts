@@ -16,6 +16,7 @@ import { useHourCycle } from '@/lib/device/preferences';
 import { useNow } from '@/lib/helpers/now';
 import { useMe } from '@/lib/session';
 import { crewQuery } from '@/lib/subjects/crew';
+import { useStamped } from '@/lib/subjects/schedule/stamps';
 import { useUnseen, type Unseen } from './changes/use-unseen';
 import { rowsOf, type ScheduleRow, type StageColumn } from './list/rows';
 import { usePendingEdits, type PendingEdits } from './use-pending-edits';
@@ -56,7 +57,7 @@ const withWarning = (row: ScheduleRow, note: string | undefined): ScheduleRow =>
 /** The schedule as the tab shows it: with my pending edits, on the chosen stage, with what I have not seen marked. */
 export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
   const pending = usePendingEdits(show, schedule.items);
-  const { items } = pending;
+  const items = useStamped(show.id, pending.items);
   const { data: crew = NO_CREW } = useQuery(crewQuery(show.id));
   const unseen = useUnseen(show, schedule.revision);
   const [chosenStage, showStage] = useState<string | null>(null);
@@ -108,6 +109,7 @@ export function useScheduleList(show: Show, schedule: Schedule): ScheduleList {
   const last = rows.filter(({ item }) => !stage || item.stage).at(-1)?.item;
   return {
     ...pending,
+    items,
     saved: schedule,
     rows,
     columns,

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { LastTimeHere } from '@/components/venues/LastTimeHere';
+import { VenueTimings } from '@/components/venues/VenueTimings';
 import { space } from '@/constants/layout';
 import { NoteSheet } from './NoteSheet';
 
@@ -23,7 +24,9 @@ export function VenueNotesTab({ show }: ShowTabProps): ReactElement {
         venueId={venueId}
         showId={show.id}
         emptyHint={`What should the next crew at ${venueName} know?`}
-      />
+      >
+        <VenueTimings venueId={venueId} before={show} />
+      </LastTimeHere>
       <Row>
         <Button
           label="Venue details"

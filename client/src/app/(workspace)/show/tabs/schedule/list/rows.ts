@@ -6,6 +6,7 @@ import { formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedul
 import { pastItems } from '@crew/core/schedule/now-next';
 import type { NetChange, ScheduleItem } from '@crew/core/schedule/schemas';
 import { changeovers, nowAndNextByStage, type Changeover } from '@crew/core/schedule/stages';
+import { describeStamp } from '@crew/core/schedule/stamps';
 import type { Show } from '@crew/core/shows/schemas';
 import { DAY_MINUTES, formatDay } from '@crew/core/time/dates';
 import { formatExactTime } from '@crew/core/time/exact-time';
@@ -113,12 +114,13 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
     const details = [
       !headed.has(stageKey(item)) && item.stage?.replace(LONG_STAGE, '$1…'),
       date !== show.date && formatDay(date),
-      soon && formatCountdown(item.startsAt, now),
+      soon && !item.happenedAt && formatCountdown(item.startsAt, now),
       lengthOf(gaps.get(item.id), 'item'),
       !travels && item.endsAt && `until ${timeOf(item.endsAt)}`,
       !isForEveryone(item) && `For ${describeAudience(item, crew)}`,
       myCall?.callTime && myCall.follows?.itemId === item.id && `your call ${timeOf(myCall.callTime)}`,
       item.locked && 'Locked',
+      describeStamp(item, item.endedAt ? 'endedAt' : 'happenedAt', show, cycle),
     ];
     return {
       item,

@@ -23,7 +23,11 @@ interface Props {
 }
 
 export function PushAmount({ minutes, onChange }: Props): ReactElement {
-  const [other, setOther] = useState<{ text: string; sign: number; error?: string }>();
+  const [other, setOther] = useState<{ text: string; sign: number; error?: string } | undefined>(
+    minutes === 0 || USUAL_PUSHES.includes(minutes)
+      ? undefined
+      : { text: String(Math.abs(minutes)), sign: Math.sign(minutes) },
+  );
 
   function type(text: string, sign: number): void {
     const { data = 0, error } = shiftInput.shape.minutes.safeParse(sign * (readWholeNumber(text) ?? 0));
@@ -52,7 +56,7 @@ export function PushAmount({ minutes, onChange }: Props): ReactElement {
             <Input
               aria-label="Minutes"
               inputMode="numeric"
-              autoFocus
+              autoFocus={other.text === ''}
               value={other.text}
               onChangeText={(text) => type(text, other.sign)}
               invalid={Boolean(other.error)}

@@ -4,26 +4,30 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { itemWithId } from '@crew/core/schedule/items';
 import { pendingPush, type PendingPush } from '@crew/core/schedule/pending';
 import { planPush, type Push } from '@crew/core/schedule/push';
-import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import { formatPushAmount } from '@crew/core/schedule/push-reason';
+import { PUSH_REASON_LIMIT, type ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatMinutes } from '@crew/core/time/format';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
+import { Field } from '@/components/Field';
 import { PickerBox } from '@/components/Field/PickerBox';
+import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { PickSheet } from '@/components/PickSheet';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
 import { newId } from '@/lib/helpers/ids';
+import { useTypedText } from '@/lib/helpers/leave-guard/interrupted';
 import { queueEdit } from '@/lib/subjects/schedule/queue';
 import { itemOption } from '../../../components/item-option';
 import { PushAmount } from './PushAmount';
 import { PushPreview } from './PushPreview';
+import { RestCost } from './RestCost';
 
 const CLASHES_SHOWN = 2;
 
@@ -34,6 +38,8 @@ interface Props {
   items: ScheduleItem[];
   crew: Assignment[];
   fromId: string;
+  /** The amount to start from, such as how late an item ran. */
+  offered?: number;
   onPushed: (push: PendingPush, summary: string) => void;
   onClose: () => void;
 }
@@ -50,9 +56,12 @@ const timesOf = (items: ScheduleItem[]): string =>
   items.map(({ id, startsAt, endsAt, locked }) => [id, startsAt, endsAt, locked]).join();
 
 export function PushSheet(props: Props): ReactElement {
-  const { show, items: liveItems, crew, fromId, onPushed, onClose } = props;
+  const { show, items: liveItems, crew, fromId, offered = 0, onPushed, onClose } = props;
   const cycle = useHourCycle();
-  const [choice, setChoice] = useState({ fromId, minutes: 0, extent: 'later' as Extent });
+  const [choice, setChoice] = useState({ fromId, minutes: offered, extent: 'later' as Extent });
+  const [typed, setTyped] = useState('');
+  useTypedText('Reason', typed);
+  const reason = typed.trim() || undefined;
   const [picking, setPicking] = useState(false);
   const [opened] = useState(liveItems);
   const { minutes, extent } = choice;
@@ -61,13 +70,15 @@ export function PushSheet(props: Props): ReactElement {
     minutes,
     onlyThisItem: extent === 'alone',
     allStages: extent === 'everywhere',
+    reason,
   };
-  const amount = `${formatMinutes(Math.abs(minutes))}${minutes < 0 ? ' earlier' : ''}`;
+  const amount = formatPushAmount(minutes);
 
   const pushing = useMutation({
     async mutationFn(previewed: ScheduleItem[]) {
       const edit = pendingPush(show.id, previewed, push, newId());
-      await queueEdit(edit, `Push ${itemWithId(previewed, choice.fromId).label} ${amount}`);
+      const text = `Push ${itemWithId(previewed, choice.fromId).label} ${amount}`;
+      await queueEdit(edit, reason ? `${text}: ${reason}` : text);
       onPushed(edit, `${counted(planPush(previewed, push).moves.length, 'item')} ${amount}`);
     },
     onSuccess: onClose,
@@ -88,18 +99,20 @@ export function PushSheet(props: Props): ReactElement {
   ).length;
   const moved = counted(moves.length, 'item') + (calls > 0 ? ` and ${counted(calls, 'call time')}` : '');
   const stuck = minutes === 0 ? 'Choose how far to push.' : 'Locked items hold, so nothing would move.';
-  const outcome = moves.length > 0 ? `Moves ${moved}. One post goes to talkback.` : stuck;
+  const told = reason ? 'The crew are asked to confirm it.' : 'One post goes to talkback.';
+  const outcome = moves.length > 0 ? `Moves ${moved}. ${told}` : stuck;
   const warnings = clashes.slice(0, CLASHES_SHOWN).map(({ message }) => message);
   if (clashes.length > CLASHES_SHOWN) warnings.push(`And ${clashes.length - CLASHES_SHOWN} more`);
 
-  const footer = (
+  const footer = (dismiss: () => void): ReactElement => (
     <>
       <View style={styles.outcome}>
         {warnings.length > 0 && <Banner icon="alert-triangle" message={warnings.join('\n')} />}
+        {!sent && <RestCost showId={show.id} crew={crew} items={items} moves={moves} />}
         {pushing.error && <Banner tone="danger" message={pushing.error.message} />}
         {from && <Label variant="meta">{outcome}</Label>}
       </View>
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
+      <Button label="Cancel" variant="secondary" onPress={dismiss} />
       <Button
         label={minutes === 0 ? 'Push' : `Push ${amount}`}
         disabled={moves.length === 0}
@@ -110,7 +123,12 @@ export function PushSheet(props: Props): ReactElement {
   );
 
   return (
-    <Sheet title={from ? `Push from ${from.label}` : 'Push'} footer={footer} onClose={onClose}>
+    <Sheet
+      title={from ? `Push from ${from.label}` : 'Push'}
+      footer={footer}
+      dirty={reason !== undefined && !sent}
+      onClose={onClose}
+    >
       {timesOf(items) !== timesOf(opened) && (
         <Banner
           message={
@@ -136,6 +154,16 @@ export function PushSheet(props: Props): ReactElement {
           onChange={(chosen) => choose({ extent: chosen })}
         />
       )}
+      <Field label="Reason" hint="Optional. It goes out as an announcement with a Confirm button">
+        <Input
+          aria-label="Reason"
+          placeholder="Weather hold"
+          maxLength={PUSH_REASON_LIMIT}
+          value={typed}
+          readOnly={sent}
+          onChangeText={(text) => setTyped(text.replace(/[\r\n]+/g, ' '))}
+        />
+      </Field>
       {from && <PushPreview rows={rows} day={show} />}
       {picking && (
         <PickSheet
