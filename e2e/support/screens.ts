@@ -52,6 +52,7 @@ export const SCREENS: Record<string, Screen> = {
     shows: 'Load In',
     pm: {
       item: [/^Load In/],
+      'real-times': [/^Load In/, 'Type the times'],
       edit: [/change the time of Load In/],
       new: ['Add item', 'Pick a time'],
       push: ['Push', '20 minutes later'],
