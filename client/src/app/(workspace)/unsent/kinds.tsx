@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { INTERRUPTED_FORM_PREFIX, isForSchedule, UNSAVED_LINE_PREFIX } from '@/lib/device/storage/keys';
 import type { InterruptedForm } from '@/lib/helpers/leave-guard/interrupted';
 import type { QueuedEdit } from '@/lib/subjects/schedule/queue';
+import type { QueuedStamp } from '@/lib/subjects/schedule/stamp-queue';
 import { keptMessage } from '@/lib/subjects/talkback/threads';
 import { waitingRow, type WaitingHours } from '@/lib/subjects/timesheets/waiting';
 import { discardUpload, type WaitingUpload } from '@/lib/subjects/uploads';
@@ -98,6 +99,7 @@ const KINDS: Record<string, (entry: OutboxEntry<never>, cycle: HourCycle) => Des
   confirmation: describeConfirmation,
   upload: describeUpload,
   'time-entry': describeQueuedHours,
+  'item-stamp': ({ payload }: OutboxEntry<QueuedStamp>) => ({ title: 'Real time', text: payload.text }),
   'schedule-edit': describeScheduleEdit,
   'venue-note': ({ payload }: OutboxEntry<QueuedNote>) => ({ title: 'Venue note', text: payload.input.body }),
 };

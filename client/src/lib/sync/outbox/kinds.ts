@@ -2,6 +2,7 @@ import type { OutboxEntry, OutboxKind } from '@crew/core/outbox/entry';
 import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 import { storageOf } from '@/lib/device/storage';
 import { scheduleQueue } from '@/lib/subjects/schedule/queue';
+import { stampQueue } from '@/lib/subjects/schedule/stamp-queue';
 import { confirmationQueue, messageQueue, readQueue, seenQueue } from '@/lib/subjects/talkback/outgoing';
 import { hoursQueue } from '@/lib/subjects/timesheets/queue';
 import { uploadQueue } from '@/lib/subjects/uploads';
@@ -15,6 +16,7 @@ export const OUTBOX_KINDS: OutboxKind<unknown>[] = [
   seenQueue,
   hoursQueue,
   scheduleQueue,
+  stampQueue,
   uploadQueue,
   venueNoteQueue,
 ].map(({ kind }) => kind);
