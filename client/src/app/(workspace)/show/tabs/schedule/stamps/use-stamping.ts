@@ -10,7 +10,7 @@ import {
 import type { Show } from '@crew/core/shows/schemas';
 import { toInstant } from '@crew/core/time/instants';
 import { useHourCycle } from '@/lib/device/preferences';
-import { showFailure, showToast } from '@/lib/helpers/overlays';
+import { hideToast, showFailure, showToast } from '@/lib/helpers/overlays';
 import { queueStamps } from '@/lib/subjects/schedule/stamps';
 import type { OpenSheet } from '../ScheduleSheet';
 import type { ScheduleList } from '../use-schedule-list';
@@ -35,7 +35,11 @@ export function useStamping(show: Show, list: ScheduleList, onOpen: (sheet: Open
   const actionFor = (offer: PushOffer | undefined): ReturnType<Stamping['pushOffer']> =>
     offer && {
       label: `Push ${formatPushAmount(offer.minutes)}`,
-      onPress: () => onOpen({ name: 'push', item: offer.from, minutes: offer.minutes }),
+      onPress() {
+        // The toast may be offering the same push.
+        hideToast();
+        onOpen({ name: 'push', item: offer.from, minutes: offer.minutes });
+      },
     };
 
   const correct: Stamping['correct'] = (item, stamps) =>
