@@ -25,7 +25,7 @@ test('a queue survives a restart and a lost answer, and makes one post and one n
   const phone = await Phone.of(server, day.pm, day);
   await phone.edit(phone.item('Doors'), { startsAt: day.at('19:30') });
   await phone.push(phone.item('Doors'), 20);
-  await phone.queue(pendingUndo(phone.author, await phone.push(phone.item('Headliner'), 45)));
+  await phone.queue(pendingUndo(phone.author, await phone.push(phone.item('Headliner'), 45, 'Rain')));
   await phone.add('Bus', day.at('23:30'));
   await phone.queue(pendingRemoval(phone.item('Soundcheck')));
   const shown = phone.shown.map(({ startsAt }) => startsAt);
@@ -38,6 +38,7 @@ test('a queue survives a restart and a lost answer, and makes one post and one n
   expect(await day.sheet()).toEqual(['19:50 Doors', '21:20-22:50 Headliner', '23:30 Bus']);
   expect(phone.saved.map(({ startsAt }) => startsAt)).toEqual(shown);
   expect(await day.posts()).toEqual([post]);
+  expect((await day.thread()).messages.filter(({ kind }) => kind === 'announcement')).toEqual([]);
   await expect.poll(() => heard).toEqual([post]);
 });
 

@@ -85,9 +85,9 @@ export class Phone {
     return this.queue(pendingEdit(item, fields, randomUUID()));
   }
 
-  push(item, minutes: number) {
+  push(item, minutes: number, reason?: string) {
     return this.queue(
-      pendingPush(this.day.show.id, this.shown, { fromItemId: item.id, minutes }, randomUUID()),
+      pendingPush(this.day.show.id, this.shown, { fromItemId: item.id, minutes, reason }, randomUUID()),
     );
   }
 

@@ -1,4 +1,5 @@
 import { notFound, Refusal } from '@crew/core/refusal';
+import { repeatableId } from '@crew/core/repeatable-id';
 import { GONE } from '@crew/core/repeats';
 import type { EditRun, RunEdit } from '@crew/core/schedule/edit-runs';
 import { sql } from 'kysely';
@@ -39,6 +40,16 @@ async function saveEdit(open: OpenSchedule, edit: RunEdit): Promise<unknown> {
   }
 }
 
+/** A push that its own run undoes never reaches the crew, so they are not asked to confirm its reason. */
+function withoutUndoneReasons({ actor }: MemberWrite, edits: RunEdit[]): RunEdit[] {
+  const undone = new Set(edits.flatMap((edit) => (edit.kind === 'undo' ? edit.shiftId : [])));
+  return edits.map((edit) =>
+    edit.kind === 'push' && undone.has(repeatableId(actor, edit.body.clientId))
+      ? { ...edit, body: { ...edit.body, reason: undefined } }
+      : edit,
+  );
+}
+
 /** A notification that the same run replaces would only make a phone buzz again. */
 function withoutReplaced(signals: Signal[]): Signal[] {
   const kept = new Set(signals);
@@ -70,7 +81,7 @@ export async function saveEditRun(write: MemberWrite, showId: string, edits: Run
   const refusals: EditRun['refusals'] = [];
   let itemsRead = 0;
 
-  for (const edit of edits) {
+  for (const edit of withoutUndoneReasons(write, edits)) {
     if (itemsRead >= ITEMS_PER_RUN) break;
     const open = await openSchedule(await lockShow(held, showId));
     itemsRead += open.items.length;
