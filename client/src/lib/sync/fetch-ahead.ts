@@ -1,3 +1,4 @@
+import { isManager } from '@crew/core/members/roles';
 import type { Subject } from '@crew/core/changes';
 import type { FileAsset } from '@crew/core/files/schemas';
 import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
@@ -5,7 +6,8 @@ import { describeDayThread } from '@crew/core/talkback/description';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
-import { crewQuery } from '@/lib/subjects/crew';
+import { getMe } from '@/lib/session';
+import { crewQuery, dutiesQuery } from '@/lib/subjects/crew';
 import { detailsQuery } from '@/lib/subjects/details';
 import { filesQuery } from '@/lib/subjects/files';
 import { fetchFilesAhead, type FilesAhead } from '@/lib/subjects/files/ahead';
@@ -85,10 +87,12 @@ async function listComingShows(): Promise<Show[]> {
 }
 
 async function fetchShow(show: Show): Promise<void> {
+  const mayPushToday = isManager(getMe().member.role) && show.date <= dateIn(Date.now(), show.timezone);
   await Promise.all([
     prefetch(scheduleQuery(show.id)),
     prefetch(unseenChangesQuery(show.id)),
     prefetch(crewQuery(show.id)),
+    mayPushToday && prefetch(dutiesQuery(show.id)),
     prefetch(threadCopyQuery(describeDayThread(show))),
     prefetch(mentionChoicesQuery(describeDayThread(show))),
     show.venueId && prefetch(venueQuery(show.venueId)),

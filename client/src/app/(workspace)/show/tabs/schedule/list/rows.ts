@@ -120,7 +120,10 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
       !isForEveryone(item) && `For ${describeAudience(item, crew)}`,
       myCall?.callTime && myCall.follows?.itemId === item.id && `your call ${timeOf(myCall.callTime)}`,
       item.locked && 'Locked',
-      describeStamp(item, item.endedAt ? 'endedAt' : 'happenedAt', show, cycle),
+      describeStamp(item, item.endedAt ? 'endedAt' : 'happenedAt', show, cycle).replace(
+        / (?=[AP]M)/,
+        nonBreaking,
+      ),
     ];
     return {
       item,

@@ -154,7 +154,7 @@ export function PushSheet(props: Props): ReactElement {
           onChange={(chosen) => choose({ extent: chosen })}
         />
       )}
-      <Field label="Reason" hint="Optional. It goes out as an announcement with a Confirm button">
+      <Field label="Reason" hint="Optional. Announced with a Confirm button">
         <Input
           aria-label="Reason"
           placeholder="Weather hold"
