@@ -55,6 +55,7 @@ export const SCREENS: Record<string, Screen> = {
       'real-times': [/^Load In/, 'Type the times'],
       edit: [/change the time of Load In/],
       new: ['Add item', 'Pick a time'],
+      audience: ['Add item', 'Department or person'],
       push: ['Push', '20 minutes later'],
       menu: [SCHEDULE_MENU],
       paste: [SCHEDULE_MENU, 'Paste or import'],
