@@ -56,7 +56,7 @@ it('a late repeat of an invite does not hand out the record of a deleted account
   const invite = { clientId: randomUUID(), email: sam.email, role: 'crew' };
   await sam.accept((await owner.post('/members', invite)).inviteCode);
   await deleteAccount(sam);
-  expect((await owner.attempt('POST', '/members', invite)).status).toBe(422);
+  expect((await owner.attempt('POST', '/members', invite)).status).toBe(410);
 });
 
 it('an owner hands over first, and a refusal leaves their other memberships alone', async () => {
