@@ -98,6 +98,8 @@ test('a portal’s page is not taken for an upload’s answer, or shown as a fil
   const page = await open(pm, `/shows/${show.id}/files`, { serviceWorkers: 'block' });
   const portal = { contentType: 'text/html', body: PAGE };
   await page.route(isUpload, (route) => route.fulfill(portal), { times: 1 });
+  // Nor is it kept as a piece of a file that is fetched ahead.
+  await page.route('**/content', (route) => route.fulfill(portal));
   const files = [
     textFile('Patch.txt', 'Kick'),
     textFile('Rider.pdf', pdfOf(['Rider']), 'application/pdf'),
