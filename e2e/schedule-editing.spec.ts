@@ -191,6 +191,7 @@ test('two managers editing one item never overwrite each other silently', async 
 
   await field(await retype(page, 'Doors', '8'), 'Stage or place').fill('Foyer');
   await day.retime(doors, '19:45', other);
+  await expect(editor).toContainText('Someone else has just changed the start');
   await button(editor, 'Save').click();
   await button(choice, 'Keep theirs').click();
   await expectRows(page, ['7:45 PM Doors']);
