@@ -14,7 +14,18 @@ const LOOK_AGAIN_MS = 500;
 /** A piece that takes longer has met a weak link, and is given up so that it frees it. */
 const PIECE_TIMEOUT_MS = 3_000;
 
-const wait = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs));
+/** Ends early when `signal` aborts, so that no timer outlives the account. */
+function wait(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const end = (): void => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', end);
+      resolve();
+    };
+    const timer = setTimeout(end, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', end);
+  });
+}
 
 const isLinkFree = (): boolean =>
   isOnline() && !isOutboxBusy() && queryClient.isFetching() + queryClient.isMutating() === 0;
@@ -55,8 +66,8 @@ export function fetchFilesAhead(): FilesAhead {
   async function fetchFile(file: FileAsset, scope: string, signal: AbortSignal): Promise<void> {
     const pieces: Uint8Array<ArrayBuffer>[] = [];
     for (let start = 0; start < file.sizeBytes;) {
-      await wait(pace.restMs);
-      while (!signal.aborted && !isLinkFree()) await wait(LOOK_AGAIN_MS);
+      await wait(pace.restMs, signal);
+      while (!signal.aborted && !isLinkFree()) await wait(LOOK_AGAIN_MS, signal);
       // It may have been opened meanwhile, or a nearer day's files may have taken its room.
       if (signal.aborted || !waiting.some(({ id }) => id === file.id) || (await findCopy(file))) return;
       const [end, askedAt] = [Math.min(start + pace.pieceBytes, file.sizeBytes), Date.now()];
