@@ -16,8 +16,8 @@ import { ZoneCheckNotice } from '@/components/shows/ZoneCheckNotice';
 import { space, useBreakpoints } from '@/constants/layout';
 import { useNow, useToday } from '@/lib/helpers/now';
 import { useIsManager } from '@/lib/session';
-import { CurrentShows } from './components/CurrentShows';
 import { NoShows } from './components/NoShows';
+import { TodayCard } from './components/TodayCard';
 import { TourHeading } from './components/TourHeading';
 import { useShowList, type When } from './use-show-list';
 
@@ -45,7 +45,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
   const isManager = useIsManager();
   const now = useNow();
   const today = useToday();
-  const { query, shows, current, hasOthers } = useShowList(when, now);
+  const { query, shows, ahead, hasOthers } = useShowList(when, now);
   const { twoColumns, desktop, wide } = useBreakpoints();
   // The open drawer takes the room of a column.
   const columns = wide || (twoColumns && !desktop) ? 2 : 1;
@@ -76,7 +76,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
           <View style={styles.head}>
             {isManager && <ZoneCheckNotice />}
             <MailNotice />
-            <CurrentShows shows={current} now={now} />
+            <TodayCard days={ahead} />
             <Row wrap justify="space-between">
               <ChipRow label="Which shows" options={WHEN} value={when} onChange={setWhen} />
               {isManager && (

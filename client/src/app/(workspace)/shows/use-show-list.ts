@@ -1,22 +1,18 @@
 import { isUpcoming } from '@crew/core/shows/over';
 import type { Show } from '@crew/core/shows/schemas';
-import { startOfDay } from '@crew/core/time/clock';
-import { minutesBetween } from '@crew/core/time/instants';
 import { inDayOrder } from '@crew/core/tours/itinerary';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { showListQuery } from '@/lib/subjects/shows';
 import { itemsOf } from '@/lib/sync/api';
 
-const SOON_MINUTES = 12 * 60;
-
 export type When = 'upcoming' | 'past';
 
 interface ShowList {
   query: UseInfiniteQueryResult<unknown>;
   shows: Show[];
-  /** The shows of today, or of tomorrow from midday on: mine, or failing that anyone's. */
-  current: Show[];
+  /** The days that are not over, whichever list is shown. */
+  ahead: Show[];
   /** Whether the other list is known to have something in it. */
   hasOthers: boolean;
 }
@@ -30,22 +26,16 @@ export function useShowList(when: When, now: number): ShowList {
   const lists = useMemo(() => {
     const known = new Map([...itemsOf(past.data), ...itemsOf(upcoming.data)].map((show) => [show.id, show]));
     const byDate = inDayOrder([...known.values()]);
-    const ahead = byDate.filter((show) => isUpcoming(show, now));
-    const soon = ahead.filter(
-      (show) => show.status !== 'cancelled' && minutesBetween(now, startOfDay(show)) <= SOON_MINUTES,
-    );
-    const mine = soon.filter((show) => show.myCallTime !== null || show.following);
     return {
-      upcoming: ahead,
+      upcoming: byDate.filter((show) => isUpcoming(show, now)),
       past: byDate.filter((show) => !isUpcoming(show, now)).reverse(),
-      current: mine.length > 0 ? mine : soon,
     };
   }, [upcoming.data, past.data, now]);
 
   return {
     query: when === 'past' ? past : upcoming,
     shows: lists[when],
-    current: lists.current,
+    ahead: lists.upcoming,
     hasOthers: lists[when === 'past' ? 'upcoming' : 'past'].length > 0,
   };
 }

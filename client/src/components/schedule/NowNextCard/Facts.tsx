@@ -1,0 +1,71 @@
+import { crossesZones, formatItemEnd } from '@crew/core/schedule/journeys';
+import { nowAndNext } from '@crew/core/schedule/now-next';
+import type { ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Show } from '@crew/core/shows/schemas';
+import { formatCountdown, formatTimeAway, type HourCycle } from '@crew/core/time/format';
+import { millisecondsOf } from '@crew/core/time/instants';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/Label';
+import { space } from '@/constants/layout';
+
+interface Fact {
+  name: string;
+  headline: string;
+  detail: string;
+}
+
+export function labelOf(first: ScheduleItem, count: number): string {
+  return count > 1 ? `${first.label} and ${count - 1} more` : first.label;
+}
+
+/** My call while it is ahead, what is on and what is next. */
+export function factsOf(
+  show: Show,
+  items: readonly ScheduleItem[],
+  moment: number,
+  cycle: HourCycle,
+): Fact[] {
+  const timeOf = (instant: string): string => formatTimeAway(instant, show, cycle);
+  const { now, next } = nowAndNext(items, moment);
+  const [current] = now;
+  const [coming] = next;
+  const facts: Fact[] = [];
+  if (show.myCallTime && millisecondsOf(show.myCallTime) > moment) {
+    const detail = formatCountdown(show.myCallTime, moment);
+    facts.push({ name: 'Your call', headline: timeOf(show.myCallTime), detail });
+  }
+  if (current) {
+    const end = crossesZones(current, show)
+      ? formatItemEnd(current, show, cycle)
+      : current.endsAt && timeOf(current.endsAt);
+    const detail = end ? `until ${end}` : `since ${timeOf(current.startsAt)}`;
+    facts.push({ name: 'Now', headline: labelOf(current, now.length), detail });
+  }
+  if (coming) {
+    const name = `Next, ${formatCountdown(coming.startsAt, moment)}`;
+    facts.push({ name, headline: labelOf(coming, next.length), detail: timeOf(coming.startsAt) });
+  }
+  return facts;
+}
+
+export function Facts({ facts }: { facts: Fact[] }): ReactElement {
+  return (
+    <View testID="now-next" style={styles.facts}>
+      {facts.map(({ name, headline, detail }) => (
+        <View key={name} style={styles.fact}>
+          <Label variant="meta">{name}</Label>
+          <Label variant="card" numberOfLines={2}>
+            {headline}
+          </Label>
+          <Label variant="meta">{detail}</Label>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  fact: { flexGrow: 1, flexBasis: 120 },
+});
