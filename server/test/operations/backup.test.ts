@@ -25,7 +25,8 @@ async function everyRow({ DATA_DIR, DATABASE_URL }) {
     if (/^(messageWords|indexedWords|processes)/.test(name)) continue;
     const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
     const kept = name === 'threads' ? rows.map((row) => ({ ...row, revision: 0 })) : rows;
-    tables[name] = kept.map((row) => JSON.stringify(row)).sort();
+    // The two stores order a table's columns differently.
+    tables[name] = kept.map((row) => JSON.stringify(Object.entries(row).sort())).sort();
   }
   await close();
   return tables;
