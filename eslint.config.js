@@ -48,7 +48,7 @@ const FEATURE_ORDER = [
   'calls',
   'schedule',
   'crew',
-  'sheets',
+  'schedule-files',
   'shows',
   'venues',
   'tours',

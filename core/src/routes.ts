@@ -10,7 +10,7 @@ import type { partyRoutes } from './party/routes';
 import type { plotRoutes } from './plots/routes';
 import type { calendarFeedRoutes } from './schedule/calendar-routes';
 import type { scheduleRoutes } from './schedule/routes';
-import type { sheetRoutes } from './sheets/routes';
+import type { scheduleFileRoutes } from './schedule-files/routes';
 import type { showRoutes } from './shows/routes';
 import type { inboxRoutes } from './talkback/inbox-routes';
 import type { messageRoutes } from './talkback/message-routes';
@@ -34,7 +34,7 @@ export type Routes = typeof accountRoutes &
   typeof partyRoutes &
   typeof plotRoutes &
   typeof scheduleRoutes &
-  typeof sheetRoutes &
+  typeof scheduleFileRoutes &
   typeof showRoutes &
   typeof templateRoutes &
   typeof timesheetRoutes &

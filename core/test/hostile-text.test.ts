@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { labelKey } from '../src/schedule/items';
-import { previewOf } from '../src/sheets/preview';
-import { readSheet } from '../src/sheets/read';
-import { previewSchema } from '../src/sheets/schemas';
+import { previewOf } from '../src/schedule-files/preview';
+import { readScheduleFile } from '../src/schedule-files/read';
+import { previewSchema } from '../src/schedule-files/schemas';
 import { readRouting } from '../src/tours/routing';
 import { readField } from '../src/typed-time/field';
 import { readQuickEntry } from '../src/typed-time/line';
@@ -53,9 +53,9 @@ test('a hostile row costs a sheet no other row, and work in proportion to its le
       ['9pm', 'Show'],
     ];
     const rows = cells.map((each, index) => ({ line: index + 1, cells: each }));
-    const sheet = { rows, lines: cells.map((each) => each.join(',')) };
+    const contents = { rows, lines: cells.map((each) => each.join(',')) };
     const work = charactersNormalised(() => {
-      const { items, problems } = previewSchema.parse(previewOf(readSheet(sheet, day), day));
+      const { items, problems } = previewSchema.parse(previewOf(readScheduleFile(contents, day), day));
       // "Times PT" rightly holds for the whole sheet.
       fc.pre(!problems.some(({ message }) => message.includes('names another time zone')));
       expect([items[0].label, items.at(-1).label]).toEqual(['Dinner', 'Show']);
@@ -68,8 +68,10 @@ test('a hostile row costs a sheet no other row, and work in proportion to its le
 
 test('a list of hostile lines gives a valid preview, with work in proportion to its length', () => {
   const property = fc.property(fc.array(hostile, { maxLength: 4 }), (lines) => {
-    const sheet = { lines, rows: lines.map((text, index) => ({ line: index + 1, cells: [text] })) };
-    const work = charactersNormalised(() => previewSchema.parse(previewOf(readSheet(sheet, day), day)));
+    const contents = { lines, rows: lines.map((text, index) => ({ line: index + 1, cells: [text] })) };
+    const work = charactersNormalised(() =>
+      previewSchema.parse(previewOf(readScheduleFile(contents, day), day)),
+    );
     expect(work).toBeLessThan(6 * lines.join('').length + 1_000);
   });
   fc.assert(property, seeded);

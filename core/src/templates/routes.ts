@@ -1,6 +1,6 @@
 import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
-import { importResultSchema } from '../sheets/schemas';
+import { importResultSchema } from '../schedule-files/schemas';
 import {
   fullTemplateSchema,
   templateInput,

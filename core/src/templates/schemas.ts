@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { detailLabelSchema } from '../details/schemas';
 import { clientId, id, line } from '../fields';
 import { repeatFields } from '../repeats';
-import { removalSchema } from '../sheets/removals';
-import { dayRows, importResultSchema } from '../sheets/schemas';
+import { removalSchema } from '../schedule-files/removals';
+import { dayRows, importResultSchema } from '../schedule-files/schemas';
 import { settledTimes } from '../time/settle';
 import { showIds, WRITE_BATCH_LIMIT } from '../tours/schemas';
 

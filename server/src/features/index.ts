@@ -10,7 +10,7 @@ import { serveNotifications } from './notifications/routes';
 import { serveParty } from './party/routes';
 import { servePlots } from './plots/routes';
 import { serveSchedule } from './schedule/routes';
-import { serveSheets } from './sheets/routes';
+import { serveScheduleFiles } from './schedule-files/routes';
 import { serveShows } from './shows/routes';
 import { serveTalkback } from './talkback/routes';
 import { serveTemplates } from './templates/routes';
@@ -32,7 +32,7 @@ const features = [
   serveTours,
   serveParty,
   serveTemplates,
-  serveSheets,
+  serveScheduleFiles,
   serveTalkback,
   serveNotifications,
   serveTimesheets,

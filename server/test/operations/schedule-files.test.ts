@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { ShowDay } from '../schedule/show-day';
-import { expectBombsRefused } from '../sheets/bombs';
+import { expectBombsRefused } from '../schedule-files/bombs';
 import { Command, installationForTest } from '../support/process';
 
 test('the built server outlives a workbook that takes all memory', { timeout: 90_000 }, async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describeRetiedCalls } from '@crew/core/sheets/removals';
+import { describeRetiedCalls } from '@crew/core/schedule-files/removals';
 import { expect, test } from 'vitest';
 import { NOW, ShowDay } from '../schedule/show-day';
 import { serverForFile } from '../support/vitest-server';

@@ -1,4 +1,4 @@
-import { findDate } from '@crew/core/sheets/dates';
+import { findDate } from '@crew/core/schedule-files/dates';
 import { addDays } from '@crew/core/time/dates';
 
 /** Plans are mostly ahead: a date without a year falls between a month ago and eleven months on. */

@@ -1,4 +1,4 @@
-import type { ImportResult } from '@crew/core/sheets/schemas';
+import type { ImportResult } from '@crew/core/schedule-files/schemas';
 import type {
   FullTemplate,
   Template,

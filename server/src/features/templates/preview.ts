@@ -1,7 +1,7 @@
 import { invalid } from '@crew/core/refusal';
-import { planRows } from '@crew/core/sheets/plan';
-import { previewRemovals } from '@crew/core/sheets/removals';
-import { countsOf } from '@crew/core/sheets/summary';
+import { planRows } from '@crew/core/schedule-files/plan';
+import { previewRemovals } from '@crew/core/schedule-files/removals';
+import { countsOf } from '@crew/core/schedule-files/summary';
 import type { TemplatePreview } from '@crew/core/templates/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
 import { WRITE_BATCH_LIMIT } from '@crew/core/tours/schemas';

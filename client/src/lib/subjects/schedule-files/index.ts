@@ -1,11 +1,11 @@
 import {
-  SHEET_BYTE_LIMIT,
-  SHEET_TOO_LARGE,
+  SCHEDULE_FILE_BYTE_LIMIT,
+  SCHEDULE_FILE_TOO_LARGE,
   type HalfDay,
   type ImportInput,
   type ImportResult,
   type Preview,
-} from '@crew/core/sheets/schemas';
+} from '@crew/core/schedule-files/schemas';
 import type { PickedFile } from '@/lib/device/pickers/picked-file';
 import { newId } from '@/lib/helpers/ids';
 import { call, WITHOUT_WAITING } from '@/lib/sync/api';
@@ -13,10 +13,15 @@ import { formOfFile, formOfText } from './form';
 
 const READ_TIMEOUT_MS = 60_000;
 
-export type SheetSource = { text: string } | { file: PickedFile };
+export type ImportSource = { text: string } | { file: PickedFile };
 
-export async function previewSheet(showId: string, source: SheetSource, assume?: HalfDay): Promise<Preview> {
-  if ('file' in source && source.file.sizeBytes > SHEET_BYTE_LIMIT) throw new Error(SHEET_TOO_LARGE);
+export async function previewImport(
+  showId: string,
+  source: ImportSource,
+  assume?: HalfDay,
+): Promise<Preview> {
+  if ('file' in source && source.file.sizeBytes > SCHEDULE_FILE_BYTE_LIMIT)
+    throw new Error(SCHEDULE_FILE_TOO_LARGE);
   const form = 'file' in source ? formOfFile(source.file) : formOfText(source.text);
   return call(
     'POST /shows/:id/schedule-previews',

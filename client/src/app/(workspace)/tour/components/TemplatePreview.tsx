@@ -1,6 +1,6 @@
 import { nameOfDay } from '@crew/core/shows/names';
-import { describeRetiedCalls, type Removal } from '@crew/core/sheets/removals';
-import { describeImport } from '@crew/core/sheets/summary';
+import { describeRetiedCalls, type Removal } from '@crew/core/schedule-files/removals';
+import { describeImport } from '@crew/core/schedule-files/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import type { TemplatePreview as Preview } from '@crew/core/templates/schemas';
 import { formatDay } from '@crew/core/time/dates';

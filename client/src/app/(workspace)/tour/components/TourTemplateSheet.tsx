@@ -1,5 +1,5 @@
 import { counted } from '@crew/core/counted';
-import { describeImport } from '@crew/core/sheets/summary';
+import { describeImport } from '@crew/core/schedule-files/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';

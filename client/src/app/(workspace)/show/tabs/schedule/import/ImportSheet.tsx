@@ -1,4 +1,4 @@
-import type { HalfDay, Preview } from '@crew/core/sheets/schemas';
+import type { HalfDay, Preview } from '@crew/core/schedule-files/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { pickDocuments } from '@/lib/device/pickers';
 import { showFailure } from '@/lib/helpers/overlays';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
-import { previewSheet, type SheetSource } from '@/lib/subjects/schedule-files';
+import { previewImport, type ImportSource } from '@/lib/subjects/schedule-files';
 import { RowsReview } from './RowsReview';
 
 const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';
@@ -18,11 +18,11 @@ const EXAMPLE = '8am Load In\n4-5:30pm Soundcheck\nDoors @ 7p';
 export function ImportSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const [text, setText] = useState('');
   // Kept apart from the call, so that the preview stays open while the sheet is read again.
-  const [reading, setReading] = useState<{ source: SheetSource; preview: Preview }>();
+  const [reading, setReading] = useState<{ source: ImportSource; preview: Preview }>();
   const schedule = useQuery(scheduleQuery(show.id));
   const read = useMutation({
-    async mutationFn({ source, assume }: { source: SheetSource; assume?: HalfDay }) {
-      const preview = await previewSheet(show.id, source, assume);
+    async mutationFn({ source, assume }: { source: ImportSource; assume?: HalfDay }) {
+      const preview = await previewImport(show.id, source, assume);
       if (preview.rows.length + preview.problems.length > 0) return preview;
       throw new Error('No times were found. Each line needs a time and a name, such as “7pm Doors”.');
     },

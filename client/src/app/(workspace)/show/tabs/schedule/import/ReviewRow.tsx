@@ -1,6 +1,6 @@
 import { formatRoute } from '@crew/core/schedule/journeys';
-import type { RowOutcome } from '@crew/core/sheets/plan';
-import type { DayRow } from '@crew/core/sheets/schemas';
+import type { RowOutcome } from '@crew/core/schedule-files/plan';
+import type { DayRow } from '@crew/core/schedule-files/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
 import { formatMarkedClock, formatShowTime } from '@crew/core/time/format';
 import { zoneLabel } from '@crew/core/time/zones';

@@ -1,5 +1,5 @@
 import { endDayOf } from '@crew/core/schedule/journeys';
-import { dayRow, type DayRow } from '@crew/core/sheets/schemas';
+import { dayRow, type DayRow } from '@crew/core/schedule-files/schemas';
 import { earliestInstant, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { formatMarkedClock } from '@crew/core/time/format';
 import { NO_TIME, readField, type FieldReading, type TypedTime } from '@crew/core/typed-time/field';

@@ -1,9 +1,9 @@
 import type { DetailLabel } from '@crew/core/details/schemas';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
-import { planRows, type RowOutcome } from '@crew/core/sheets/plan';
-import { describeRetiedCalls, previewRemovals } from '@crew/core/sheets/removals';
-import type { DayRow, ImportInput, Problem } from '@crew/core/sheets/schemas';
-import { countsOf, describeImport } from '@crew/core/sheets/summary';
+import { planRows, type RowOutcome } from '@crew/core/schedule-files/plan';
+import { describeRetiedCalls, previewRemovals } from '@crew/core/schedule-files/removals';
+import type { DayRow, ImportInput, Problem } from '@crew/core/schedule-files/schemas';
+import { countsOf, describeImport } from '@crew/core/schedule-files/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatShowTime } from '@crew/core/time/format';
 import { TimeSettler } from '@crew/core/time/settle';

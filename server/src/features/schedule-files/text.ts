@@ -1,5 +1,5 @@
 import { invalid } from '@crew/core/refusal';
-import type { Sheet, SheetRow } from '@crew/core/sheets/entries';
+import type { FileContents, FileRow } from '@crew/core/schedule-files/entries';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { refuseTooManyRows } from './limits';
@@ -26,7 +26,7 @@ function refuseIfGarbled(lines: string[]): void {
   );
 }
 
-function rowsOf(lines: string[]): SheetRow[] {
+function rowsOf(lines: string[]): FileRow[] {
   // Titles and comments above a table have no separators, and would mislead the guess.
   const timed = lines.filter((line) => HAS_A_TIME.test(line) && !line.startsWith('#'));
   const { delimiter } = Papa.parse(timed.join('\n'), { preview: 10, newline: '\n' }).meta;
@@ -42,7 +42,7 @@ function rowsOf(lines: string[]): SheetRow[] {
   });
 }
 
-export function sheetOfText(bytes: Uint8Array): Sheet {
+export function contentsOfText(bytes: Uint8Array): FileContents {
   const text = legacyHookDecode(bytes);
   refuseIfNotText(text);
   const lines = text.trimEnd().split(/\r\n|[\r\n\u2028]/);

@@ -12,7 +12,7 @@ const QUOTE_MARKS = /^(?:> ?)+|^\[(?=[^\]]*\d[/.]\d+[/.]\d)[^\]]{10,30}\] [^:]{1
 const BETWEEN_ITEMS = / \/\/? | [|•·] |[,;] /;
 const GREETING =
   /^(?:(?:hi|hello|hey|dear)\b[^,\d]{0,20}(?:[,!]|$)|(?:many )?thanks\b|thank you|cheers|(?:best |kind )?regards|best,?$|see you)/i;
-const ABOUT_THE_SHEET =
+const ABOUT_THE_FILE =
   /^#|^date:|\b(?:exported|generated|printed|updated|revised|created|sent|as of|wrote)\b/i;
 export const STAGE_HEADING = /^(?:\S+ ){0,2}(?:stage|tent|room|hall)(?: \w{1,2})?:?$/i;
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
@@ -51,7 +51,7 @@ export class LineReader {
     if (text.length > LINE_LIMIT) return false;
     const found = findDate(text.replace(/^[#*= ]+/, '').replace(/([^*= ])[*= ]+$/, '$1'), this.dates);
     if (!found?.prominent || splitLine(found.rest)?.onlyDigits === false) return false;
-    if (!ABOUT_THE_SHEET.test(found.rest.replace(/^date:/i, ''))) this.date = found.date;
+    if (!ABOUT_THE_FILE.test(found.rest.replace(/^date:/i, ''))) this.date = found.date;
     return true;
   }
 
@@ -66,7 +66,7 @@ export class LineReader {
     if (!hasWords(text) || text.startsWith('```') || GREETING.test(text) || this.takeHeading(text)) return;
 
     const dated = findDate(text, this.dates);
-    if (dated && ABOUT_THE_SHEET.test(text)) return;
+    if (dated && ABOUT_THE_FILE.test(text)) return;
     const timed = this.readTimes(dated?.rest ?? text, line);
     if (timed && !timed.label) return report('has no name on the same line');
     if (timed) {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { SHEET_BYTE_LIMIT, SHEET_UNPACKED_LIMIT } from '@crew/core/sheets/schemas';
+import { SCHEDULE_FILE_BYTE_LIMIT, SCHEDULE_FILE_UNPACKED_LIMIT } from '@crew/core/schedule-files/schemas';
 import { describe, expect, test } from 'vitest';
-import { previewFile } from '../../src/features/sheets/preview';
+import { previewFile } from '../../src/features/schedule-files/preview';
 import { NOW, ShowDay } from '../schedule/show-day';
 import { serverForFile } from '../support/vitest-server';
 import { workbookOf } from './workbook';
@@ -33,7 +33,7 @@ describe('a preview', () => {
 
   test('refuses a file that is too large, too long or missing, and anyone but a manager', async () => {
     const day = await ShowDay.create(server);
-    expect(await preview(day, 'x'.repeat(SHEET_BYTE_LIMIT + 1))).toEqual({
+    expect(await preview(day, 'x'.repeat(SCHEDULE_FILE_BYTE_LIMIT + 1))).toEqual({
       status: 413,
       body: { message: 'A schedule file can be at most 5 MB' },
     });
@@ -51,7 +51,7 @@ describe('a preview', () => {
     ['a workbook of 5,001 rows', () => workbookOf({ Day: Array(5_001).fill(['Doors']) }), '5,000 rows'],
     [
       'a workbook that unpacks too far',
-      () => workbookOf({ Day: [] }, { 'big.xml': ' '.repeat(SHEET_UNPACKED_LIMIT) }),
+      () => workbookOf({ Day: [] }, { 'big.xml': ' '.repeat(SCHEDULE_FILE_UNPACKED_LIMIT) }),
       '50 MB',
     ],
     ['half a workbook', () => workbookOf({ Day: [['7pm', 'Doors']] }).subarray(0, 300), 'cannot be read'],

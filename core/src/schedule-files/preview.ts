@@ -2,10 +2,10 @@ import type { ShowDay } from '../time/clock';
 import { TimeSettler } from '../time/settle';
 import { problemAt } from './entries';
 import { timesOfRow } from './plan';
-import type { SheetReading } from './read';
+import type { FileReading } from './read';
 import { PROBLEM_LIMIT, type Preview } from './schemas';
 
-export function previewOf({ rows, problems, assumed }: SheetReading, day: ShowDay): Preview {
+export function previewOf({ rows, problems, assumed }: FileReading, day: ShowDay): Preview {
   const preview: Preview = { items: [], problems: [...problems], rows: rows.map(({ row }) => row), assumed };
   for (const { row, entry } of rows) {
     const settler = new TimeSettler();

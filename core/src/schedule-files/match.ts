@@ -71,7 +71,7 @@ function likeliestPairs(rows: Candidate[], items: Candidate[]): [Candidate, Cand
 
 /**
  * The existing item that each row revises, by label and stage. What is left then matches by label alone
- * where one side names no stage, so a sheet without a stage column doubles nothing.
+ * where one side names no stage, so a file without a stage column doubles nothing.
  */
 export function matchRows(
   rows: readonly DayRow[],

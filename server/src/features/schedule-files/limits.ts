@@ -1,9 +1,9 @@
 import { Refusal } from '@crew/core/refusal';
-import { SHEET_ROW_LIMIT } from '@crew/core/sheets/schemas';
+import { SCHEDULE_FILE_ROW_LIMIT } from '@crew/core/schedule-files/schemas';
 
 export function refuseTooManyRows(count: number): void {
-  if (count <= SHEET_ROW_LIMIT) return;
-  const limit = SHEET_ROW_LIMIT.toLocaleString('en-US');
+  if (count <= SCHEDULE_FILE_ROW_LIMIT) return;
+  const limit = SCHEDULE_FILE_ROW_LIMIT.toLocaleString('en-US');
   throw new Refusal(413, `A schedule file can have at most ${limit} rows. Keep only this show's day`);
 }
 

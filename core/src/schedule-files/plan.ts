@@ -24,7 +24,7 @@ export function timesOfRow(
   if (typeof end !== 'number') return { startsAt, endsAt: null };
 
   const endDay = endDayOf(row, day);
-  // A sheet names no zone for its ends, so it may well give a journey's arrival as the ticket does.
+  // A file names no zone for its ends, so it may well give a journey's arrival as the ticket does.
   const endDays = current && row.endTimezone === undefined ? [endDay, endDayOf(current, day)] : [endDay];
   const known = current?.endsAt;
   const isKnown = known && endDays.some((each) => clockTimeOf(known, each) === end);
@@ -51,7 +51,7 @@ export interface RowsPlan {
   unmatched: ScheduleItem[];
 }
 
-/** What applying a sheet or template would do. What a row leaves blank, the item keeps. */
+/** What applying a file or template would do. What a row leaves blank, the item keeps. */
 export function planRows(
   rows: readonly DayRow[],
   items: readonly ScheduleItem[],

@@ -3,38 +3,38 @@ import { addDays, DAY_MINUTES, formatDay } from '../time/dates';
 import { splitTbc } from '../typed-time/line';
 import { dateContextFor, findDate } from './dates';
 import { onShowClock, placeEntries } from './day';
-import { problemAt, tidy, type Entry, type Sheet } from './entries';
+import { problemAt, tidy, type Entry, type FileContents } from './entries';
 import { withGridsUnfolded } from './grid';
 import { readLines } from './lines';
 import { NamedZones } from './named-zones';
-import { dayRow, SHEET_COLUMN_LIMIT, type DayRow, type HalfDay, type Problem } from './schemas';
+import { dayRow, SCHEDULE_FILE_COLUMN_LIMIT, type DayRow, type HalfDay, type Problem } from './schemas';
 import { readTable } from './table';
 
-export interface SheetReading {
+export interface FileReading {
   rows: { row: DayRow; entry: Entry }[];
   problems: Problem[];
   assumed: HalfDay | null;
 }
 
-/** Reads a day sheet into rows on the show's clock. What it cannot read becomes a problem: it never throws. */
-export function readSheet(sheet: Sheet, day: ShowDay, assume?: HalfDay): SheetReading {
+/** Reads a file into rows on the show's clock. What it cannot read becomes a problem: it never throws. */
+export function readScheduleFile(contents: FileContents, day: ShowDay, assume?: HalfDay): FileReading {
   const zones = new NamedZones(day);
   const plain = (text: string): string => zones.onShowClock(tidy(text));
-  const table = sheet.rows.map(({ line, cells }) => ({
+  const table = contents.rows.map(({ line, cells }) => ({
     line,
-    cells: cells.slice(0, SHEET_COLUMN_LIMIT).map(plain),
+    cells: cells.slice(0, SCHEDULE_FILE_COLUMN_LIMIT).map(plain),
   }));
   const dates = dateContextFor(
     table.flatMap(({ cells }) => cells),
     day.date,
   );
-  const findings = readTable(withGridsUnfolded(table), dates) ?? readLines(sheet.lines.map(plain), dates);
+  const findings = readTable(withGridsUnfolded(table), dates) ?? readLines(contents.lines.map(plain), dates);
   const { entries, problems } = zones.check(findings, table);
-  const tabDate = findDate(tidy(sheet.name ?? ''), dates)?.date;
+  const tabDate = findDate(tidy(contents.name ?? ''), dates)?.date;
   if (tabDate) for (const entry of entries) entry.dated ??= { date: tabDate, by: 'heading' };
   const { placed, assumed } = placeEntries(entries, day, assume);
 
-  const rows: SheetReading['rows'] = [];
+  const rows: FileReading['rows'] = [];
   let previous: ClockTime | null = null;
   for (const { entry, start, end } of placed) {
     if (start === null) {

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@crew/core/refusal';
-import { sheetRoutes } from '@crew/core/sheets/routes';
-import { SHEET_BYTE_LIMIT, SHEET_TOO_LARGE } from '@crew/core/sheets/schemas';
+import { scheduleFileRoutes } from '@crew/core/schedule-files/routes';
+import { SCHEDULE_FILE_BYTE_LIMIT, SCHEDULE_FILE_TOO_LARGE } from '@crew/core/schedule-files/schemas';
 import type { FastifyRequest } from 'fastify';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
@@ -18,16 +18,16 @@ const PREVIEWS: RateLimit = {
 };
 
 async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  const { file } = await openFilePart(request, SHEET_BYTE_LIMIT);
+  const { file } = await openFilePart(request, SCHEDULE_FILE_BYTE_LIMIT);
   file.once('limit', () => file.destroy());
   const bytes = await buffer(file).catch(() => undefined);
-  if (file.truncated) throw new Refusal(413, SHEET_TOO_LARGE);
+  if (file.truncated) throw new Refusal(413, SCHEDULE_FILE_TOO_LARGE);
   if (!bytes) throw cutShort();
   return bytes;
 }
 
-export function serveSheets(api: Api, context: Context): void {
-  serve(api, sheetRoutes, {
+export function serveScheduleFiles(api: Api, context: Context): void {
+  serve(api, scheduleFileRoutes, {
     'POST /shows/:id/schedule-previews': async (request) => {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);

@@ -1,6 +1,6 @@
 import { invalid, Refusal } from '@crew/core/refusal';
-import type { Sheet } from '@crew/core/sheets/entries';
-import { MEGABYTE, SHEET_UNPACKED_LIMIT } from '@crew/core/sheets/schemas';
+import type { FileContents } from '@crew/core/schedule-files/entries';
+import { MEGABYTE, SCHEDULE_FILE_UNPACKED_LIMIT } from '@crew/core/schedule-files/schemas';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, utcDate } from '@crew/core/time/dates';
 import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
@@ -22,8 +22,8 @@ function refuseIfTooLarge(bytes: Uint8Array): void {
       return false;
     },
   });
-  if (unpacked > SHEET_UNPACKED_LIMIT) {
-    const limit = SHEET_UNPACKED_LIMIT / MEGABYTE;
+  if (unpacked > SCHEDULE_FILE_UNPACKED_LIMIT) {
+    const limit = SCHEDULE_FILE_UNPACKED_LIMIT / MEGABYTE;
     throw new Refusal(413, `That workbook unpacks to more than ${limit} MB. Save just the schedule as CSV`);
   }
 }
@@ -33,7 +33,7 @@ function refuseIfTooFull(rows: unknown[][]): void {
   let size = 0;
   for (const row of rows) {
     for (const cell of row) size += 1 + (typeof cell === 'string' ? cell.length : 0);
-    if (size > SHEET_UNPACKED_LIMIT) throw tooBigToRead();
+    if (size > SCHEDULE_FILE_UNPACKED_LIMIT) throw tooBigToRead();
   }
 }
 
@@ -57,7 +57,7 @@ function textOf(cell: unknown, columnHasTimes: boolean): string {
   return cell > 0 && cell < 1 ? clockText(toMinute(cell * DAY_MS)) : cell.toFixed(2);
 }
 
-function sheetOf(data: unknown[][]): Sheet {
+function contentsOf(data: unknown[][]): FileContents {
   const isTimed = (cell: unknown): boolean => cell instanceof Date && toMinute(cell.getTime()) % DAY_MS !== 0;
   const timedColumns = new Set(
     data.flatMap((row) => row.flatMap((cell, column) => (isTimed(cell) ? column : []))),
@@ -69,14 +69,14 @@ function sheetOf(data: unknown[][]): Sheet {
   return { rows, lines: rows.map(({ cells }) => cells.join(' ')) };
 }
 
-export async function sheetsOfWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+export async function worksheetsOf(bytes: Uint8Array): Promise<FileContents[]> {
   try {
     refuseIfTooLarge(bytes);
-    const sheets = await readWorkbook(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-    const rows = sheets.flatMap(({ data }) => data);
+    const worksheets = await readWorkbook(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    const rows = worksheets.flatMap(({ data }) => data);
     refuseTooManyRows(rows.length);
     refuseIfTooFull(rows);
-    return sheets.map(({ sheet, data }) => ({ ...sheetOf(data), name: sheet }));
+    return worksheets.map(({ sheet, data }) => ({ ...contentsOf(data), name: sheet }));
   } catch (error) {
     // Whatever the libraries throw here is about the file.
     throw error instanceof Refusal

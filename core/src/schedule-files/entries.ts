@@ -4,22 +4,22 @@ import type { Problem } from './schemas';
 
 const QUOTE_LIMIT = 80;
 
-export interface SheetRow {
+export interface FileRow {
   /** Counted from 1, as an editor or a spreadsheet shows it. */
   line: number;
   cells: string[];
 }
 
-/** A sheet both ways, since only its contents tell a table from a list that has commas in it. */
-export interface Sheet {
-  rows: SheetRow[];
+/** A file or worksheet both ways, since only its contents tell a table from a list that has commas in it. */
+export interface FileContents {
+  rows: FileRow[];
   /** Blank lines included. */
   lines: string[];
   /** A workbook's tab. One called "Saturday" dates its rows. */
   name?: string;
 }
 
-/** An item as the sheet gives it, before its times are placed in the day. */
+/** An item as the file gives it, before its times are placed in the day. */
 export interface Entry {
   line: number;
   /** The line or row, for quoting. */
@@ -29,7 +29,7 @@ export interface Entry {
   note: string | null;
   /** Null when there is only a duration. */
   range: WrittenRange | null;
-  /** Written as in `11 Curfew`, which follows the day's order even on a 24-hour sheet. */
+  /** Written as in `11 Curfew`, which follows the day's order even on a 24-hour clock. */
   loneHour?: true;
   duration: number | null;
   dated: { date: string; by: 'time' | 'column' | 'heading' } | null;

@@ -31,7 +31,7 @@ function asWritten({ start, end }: WrittenRange): WrittenRange {
   return { start: settled(start), end: end && settled(end) };
 }
 
-/** Stretches that each run forward: a day, or one stage of a sheet that lists its stages in turn. */
+/** Stretches that each run forward: a day, or one stage of a file that lists its stages in turn. */
 function runsOf(entries: Entry[]): Entry[][] {
   const split = (keyOf: (entry: Entry) => string): Entry[][] => {
     const runs: Entry[][] = [];

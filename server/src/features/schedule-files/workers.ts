@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { Refusal } from '@crew/core/refusal';
-import type { Preview } from '@crew/core/sheets/schemas';
+import type { Preview } from '@crew/core/schedule-files/schemas';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { tooBigToRead } from './limits';
 import type { PreviewJob } from './preview';

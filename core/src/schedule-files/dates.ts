@@ -112,7 +112,7 @@ export function findDate(written: string, context: DateContext): FoundDate | nul
   return { date, rest, prominent: match.index === 0 || Boolean(match[1]) };
 }
 
-/** A sheet writes all its dates one way, so the order that keeps them closest to the show is the one meant. */
+/** A file writes all its dates one way, so the order that keeps them closest to the show is the one meant. */
 export function dateContextFor(texts: string[], showDate: string): DateContext {
   const dated = texts.filter((text) => ALL_DIGITS.test(text));
   const spread = (dayFirst: boolean): number =>

@@ -1,11 +1,11 @@
 import { invalid } from '@crew/core/refusal';
 import { ITEM_LIMIT } from '@crew/core/schedule/schemas';
-import { previewOf } from '@crew/core/sheets/preview';
-import { readSheet } from '@crew/core/sheets/read';
-import type { HalfDay, Preview } from '@crew/core/sheets/schemas';
+import { previewOf } from '@crew/core/schedule-files/preview';
+import { readScheduleFile } from '@crew/core/schedule-files/read';
+import type { HalfDay, Preview } from '@crew/core/schedule-files/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { sheetOfText } from './text';
-import { isWorkbook, sheetsOfWorkbook } from './workbook';
+import { contentsOfText } from './text';
+import { isWorkbook, worksheetsOf } from './workbook';
 
 export interface PreviewJob {
   bytes: Uint8Array;
@@ -13,11 +13,11 @@ export interface PreviewJob {
   assume?: HalfDay;
 }
 
-/** Of a workbook's sheets, the one with the most items for this show is read. */
+/** Of a workbook's worksheets, the one with the most items for this show is read. */
 export async function previewFile({ bytes, day, assume }: PreviewJob): Promise<Preview> {
-  const sheets = isWorkbook(bytes) ? await sheetsOfWorkbook(bytes) : [sheetOfText(bytes)];
-  const [best, ...others] = sheets
-    .map((sheet) => ({ name: sheet.name, ...readSheet(sheet, day, assume) }))
+  const worksheets = isWorkbook(bytes) ? await worksheetsOf(bytes) : [contentsOfText(bytes)];
+  const [best, ...others] = worksheets
+    .map((contents) => ({ name: contents.name, ...readScheduleFile(contents, day, assume) }))
     .sort((a, b) => b.rows.length - a.rows.length || b.problems.length - a.problems.length);
   if (!best) throw invalid('That workbook has no sheets');
   if (best.rows.length > ITEM_LIMIT) {

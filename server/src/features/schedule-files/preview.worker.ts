@@ -1,5 +1,5 @@
 import { Refusal } from '@crew/core/refusal';
-import type { Preview } from '@crew/core/sheets/schemas';
+import type { Preview } from '@crew/core/schedule-files/schemas';
 import { previewFile, type PreviewJob } from './preview';
 
 export type PreviewReply = { preview: Preview } | { status: number; message: string } | { fault: Error };

@@ -6,12 +6,12 @@ import { DAY_MINUTES } from '../time/dates';
 import { settledTimes } from '../time/settle';
 
 export const MEGABYTE = 1024 * 1024;
-export const SHEET_BYTE_LIMIT = 5 * MEGABYTE;
-export const SHEET_UNPACKED_LIMIT = 50 * MEGABYTE;
-export const SHEET_ROW_LIMIT = 5_000;
-export const SHEET_COLUMN_LIMIT = 100;
+export const SCHEDULE_FILE_BYTE_LIMIT = 5 * MEGABYTE;
+export const SCHEDULE_FILE_UNPACKED_LIMIT = 50 * MEGABYTE;
+export const SCHEDULE_FILE_ROW_LIMIT = 5_000;
+export const SCHEDULE_FILE_COLUMN_LIMIT = 100;
 export const PROBLEM_LIMIT = 500;
-export const SHEET_TOO_LARGE = `A schedule file can be at most ${SHEET_BYTE_LIMIT / MEGABYTE} MB`;
+export const SCHEDULE_FILE_TOO_LARGE = `A schedule file can be at most ${SCHEDULE_FILE_BYTE_LIMIT / MEGABYTE} MB`;
 
 const CLOCK_LIMIT = 366 * DAY_MINUTES;
 const clockTime = z.int().min(-CLOCK_LIMIT).max(CLOCK_LIMIT);
@@ -31,7 +31,7 @@ const halfDay = z.enum(['am', 'pm']);
 export type HalfDay = z.infer<typeof halfDay>;
 
 export const previewQuery = z.object({
-  /** How to read the first time of a sheet that makes sense either way. */
+  /** How to read the first time of a file that makes sense either way. */
   assume: halfDay.optional(),
 });
 
@@ -49,7 +49,7 @@ export const previewSchema = z.object({
   problems: z.array(problemSchema),
   /** Every row that was read, as an import takes them. */
   rows: dayRows,
-  /** Set when nothing in the sheet says whether it starts in the morning or the afternoon. */
+  /** Set when nothing in the file says whether it starts in the morning or the afternoon. */
   assumed: halfDay.nullable(),
 });
 export type Preview = z.infer<typeof previewSchema>;

@@ -3,8 +3,8 @@ import { callsRetied } from '@crew/core/crew/retied';
 import { conflict, invalid } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
 import { planChange, type ScheduleChange, type SchedulePlan } from '@crew/core/schedule/plan';
-import { planRows, type RowsPlan } from '@crew/core/sheets/plan';
-import type { ImportInput, ImportResult } from '@crew/core/sheets/schemas';
+import { planRows, type RowsPlan } from '@crew/core/schedule-files/plan';
+import type { ImportInput, ImportResult } from '@crew/core/schedule-files/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
 import type { Actor } from '../../access/actor';
 import { writeAs } from '../../access/checked-write';
@@ -19,7 +19,7 @@ import { addBlankDetails } from '../details/service';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { readItems, scheduleOf } from '../schedule/rows';
 
-type SheetChange = Required<Pick<ScheduleChange, 'cause' | 'add' | 'edit' | 'remove'>>;
+type ImportChange = Required<Pick<ScheduleChange, 'cause' | 'add' | 'edit' | 'remove'>>;
 
 const NOTHING_CHANGED: ImportResult = { added: 0, changed: 0, removed: 0 };
 
@@ -28,7 +28,7 @@ export function changeOf(
   { outcomes }: RowsPlan,
   remove: string[],
   cause: ImportInput['source'],
-): SheetChange {
+): ImportChange {
   const add = outcomes.flatMap((outcome) =>
     outcome.kind === 'add' ? { ...outcome.input, id: randomUUID() } : [],
   );
@@ -40,7 +40,7 @@ export function changeOf(
 
 export async function applyChange(
   open: OpenSchedule,
-  change: SheetChange,
+  change: ImportChange,
   plan?: SchedulePlan,
 ): Promise<ImportResult> {
   // Read first, since removing an item unties its calls.
@@ -51,7 +51,7 @@ export async function applyChange(
   return { added: change.add.length, changed: change.edit.length, removed: change.remove.length };
 }
 
-function checkedImport(schedule: Pick<OpenSchedule, 'show' | 'items'>, input: ImportInput): SheetChange {
+function checkedImport(schedule: Pick<OpenSchedule, 'show' | 'items'>, input: ImportInput): ImportChange {
   const { show, items } = schedule;
   if (input.revision !== undefined && input.revision !== show.scheduleRevision) {
     throw conflict(
@@ -70,7 +70,7 @@ function checkedImport(schedule: Pick<OpenSchedule, 'show' | 'items'>, input: Im
 }
 
 /**
- * Saves a sheet in one transaction. Most of the work is done before that, giving way to talkback, and is done
+ * Saves an import in one transaction. Most of the work is done before that, giving way to talkback, and is done
  * again inside it only if someone has changed the schedule meanwhile.
  */
 export async function importRows(

@@ -1,7 +1,7 @@
 import type { RouteTable } from '../contract';
 import { importInput, importResultSchema, previewQuery, previewSchema } from './schemas';
 
-export const sheetRoutes = {
+export const scheduleFileRoutes = {
   'POST /shows/:id/schedule-previews': {
     access: 'manager',
     query: previewQuery,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { formatShowTime } from '@crew/core/time/format';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
-import { previewFile } from '../../src/features/sheets/preview';
+import { previewFile } from '../../src/features/schedule-files/preview';
 import expected from '../samples/expected.json' with { type: 'json' };
 import { workbookOf } from './workbook';
 
