@@ -36,9 +36,9 @@ async function seatOnComingDays(
     days: await selectComingDays(context.store.db, tourId, context.now().toISOString())
       .orderBy('date')
       .execute(),
-    async write(work, { id }) {
-      for (const show of await lockShows(work.tx, sql`shows.id = ${id}`))
-        await seatParty({ ...work, show }, replaceDayCalls);
+    async write(memberWrite, { id }) {
+      for (const show of await lockShows(memberWrite.tx, sql`shows.id = ${id}`))
+        await seatParty({ ...memberWrite, show }, replaceDayCalls);
     },
   });
 }

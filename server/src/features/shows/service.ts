@@ -43,11 +43,11 @@ function publishTourShows(tx: Tx, ...states: Pick<Show, 'orgId' | 'tourId'>[]): 
 }
 
 /** Its creator follows it, and is not assigned. */
-export async function insertBlankShow(work: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
-  const { tx, actor } = work;
+export async function insertBlankShow(write: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
+  const { tx, actor } = write;
   const { kind = 'show', title } = input;
-  const place = await placeOfDay(work, kind, input);
-  await fitTour(work, input);
+  const place = await placeOfDay(write, kind, input);
+  await fitTour(write, input);
   await requireRoom(tx, 'shows', actor);
   const day = { ...place, date: input.date };
   const show = await tx.db
@@ -68,23 +68,23 @@ export async function insertBlankShow(work: MemberWrite, id: string, input: DayI
   await createThread(tx, { id: show.threadId, orgId: show.orgId, kind: 'day', showId: show.id });
   publishTourShows(tx, show);
   publish(tx, [rooms.managers(actor.orgId)], { subject: 'shows', showId: show.id });
-  await setFollowing({ ...work, show }, true);
-  return { ...work, show };
+  await setFollowing({ ...write, show }, true);
+  return { ...write, show };
 }
 
 /** A day of a tour starts with its party. */
-export async function insertShow(work: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
-  const locked = await insertBlankShow(work, id, input);
+export async function insertShow(write: MemberWrite, id: string, input: DayInput): Promise<LockedShow> {
+  const locked = await insertBlankShow(write, id, input);
   await seatParty(locked);
   return locked;
 }
 
-export function createShow(work: MemberWrite, input: NewShowInput): Promise<Show> {
-  const read = (id: string): Promise<Show> => readShow(work.tx.db, work.actor, id);
-  return createOnce(work.tx, work.actor, 'shows', input, {
-    create: (id, values) => insertShow(work, id, values).then(() => read(id)),
+export function createShow(write: MemberWrite, input: NewShowInput): Promise<Show> {
+  const read = (id: string): Promise<Show> => readShow(write.tx.db, write.actor, id);
+  return createOnce(write.tx, write.actor, 'shows', input, {
+    create: (id, values) => insertShow(write, id, values).then(() => read(id)),
     read,
-    correct: async (id, patch) => changeShow(await lockShow(work, id), patch),
+    correct: async (id, patch) => changeShow(await lockShow(write, id), patch),
   });
 }
 
