@@ -71,7 +71,7 @@ test('a 30-date tour is built from a template, 12 people and a newcomer are assi
   await expectAccessible(page);
   await button(sheet(page, 'Party'), 'Close').click();
 
-  await button(page, /^Fri 12 Mar Millrace Theatre/).click();
+  await button(page, 'Millrace Theatre, Fri Mar 12').click();
   await button(await openItem(page, 'Doors'), 'Push').click();
   await button(sheet(page, 'Push from Doors'), '20 minutes later').click();
   await button(page, 'Push 20 min').click();

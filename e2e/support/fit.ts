@@ -40,7 +40,8 @@ function findMisfits() {
     // Text for screen readers is shrunk or moved away, and a link in a sentence has the size of its words.
     if (height <= 1 || parseFloat(textIndent) < 0 || display === 'inline') return [];
     const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
-    if (isControl && Math.min(width, height) < 47.5)
+    const isDense = element.closest('[role=grid]') && matchMedia('(pointer: fine)').matches;
+    if (isControl && Math.min(width, height) < (isDense ? 24 : 47.5))
       return `${name}: ${Math.round(width)} by ${Math.round(height)}`;
     if (sticksOut(element)) return `${name}: sticks out sideways`;
     return isOutOfReach(element) ? `${name}: below the window` : [];

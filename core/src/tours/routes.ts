@@ -2,6 +2,7 @@ import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
 import { showSchema } from '../shows/schemas';
 import {
+  dayOverviewSchema,
   newTourDayInput,
   newTourInput,
   tourCrewInput,
@@ -28,4 +29,5 @@ export const tourRoutes = {
   'POST /tours/:id/shows': { access: 'manager', body: tourDatesInput, reply: pageOf(showSchema) },
   'POST /tours/:id/assignments': { access: 'manager', body: tourCrewInput, reply: tourCrewResultSchema },
   'GET /tours/:id/crew-warnings': { access: 'manager', reply: pageOf(tourWarningSchema) },
+  'GET /tours/:id/overview': { access: 'manager', query: pageQuery, reply: pageOf(dayOverviewSchema) },
 } satisfies RouteTable;

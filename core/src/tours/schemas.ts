@@ -4,6 +4,7 @@ import { basedOnSchema } from '../edits';
 import { calendarDate, clientId, id, line, optionalParagraph, timeZone } from '../fields';
 import { pageQuery } from '../paging';
 import { repeatFields } from '../repeats';
+import { scheduleItemSchema } from '../schedule/schemas';
 import { dayInput, showInput, showSchema } from '../shows/schemas';
 import { settledTimes } from '../time/settle';
 
@@ -130,6 +131,13 @@ export const tourCrewResultSchema = z.object({
   unscheduled: z.array(showSchema.pick({ id: true, date: true })),
 });
 export type TourCrewResult = z.infer<typeof tourCrewResultSchema>;
+
+export const dayOverviewSchema = z.object({
+  showId: z.string(),
+  items: z.array(scheduleItemSchema),
+  crewCount: z.number(),
+});
+export type DayOverview = z.infer<typeof dayOverviewSchema>;
 
 export const tourWarningSchema = crewWarningSchema.extend({ showId: z.string() });
 export type TourWarning = z.infer<typeof tourWarningSchema>;

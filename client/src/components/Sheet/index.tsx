@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, type BadgeProps } from '@/components/Badge';
@@ -8,8 +8,9 @@ import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { ModalLayer } from '@/components/ModalLayer';
 import { Row } from '@/components/Row';
-import { maxWidth, radius, space } from '@/constants/layout';
+import { maxWidth, radius, space, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { hasMouse } from '@/lib/device/pointer';
 import { useUnsavedChanges } from '@/lib/helpers/leave-guard';
 import { askToConfirm, askToDiscard, type Question } from '@/lib/helpers/overlays';
 import { revealFocusedField } from './reveal-field';
@@ -33,7 +34,10 @@ interface Props {
   wide?: boolean;
 }
 
-/** Mount it only while open. To stack two, render the second among the first's children. */
+/**
+ * It rises from the foot of the screen, or is a dialog on a desktop with a mouse. Mount it only while open. To stack
+ * two, render the second among the first's children.
+ */
 export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wide }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -41,6 +45,9 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
   // Less than the window while the keyboard is up.
   const [room, setRoom] = useState(window.height);
   const tallest = Math.min(room * TALLEST, room - insets.top) - HANDLE_HEIGHT;
+  const measure = ({ nativeEvent }: LayoutChangeEvent): void => setRoom(nativeEvent.layout.height);
+  // Decided once: changing frames as the window is resized would lose what is typed.
+  const [isDialog] = useState(useBreakpoints().desktop && hasMouse());
 
   useUnsavedChanges(dirty === true, { title });
 
@@ -50,12 +57,53 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
     return agreed;
   }
 
+  const content = (
+    <View style={[fill ? { height: tallest } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}>
+      <Row style={styles.heading}>
+        <Row wrap justify="space-between" style={styles.named}>
+          <Label variant="sheet" role="heading" numberOfLines={3} style={styles.title}>
+            {title}
+          </Label>
+          {badge && <Badge {...badge} />}
+        </Row>
+        <IconButton icon="x" label="Close" onPress={dismiss} />
+      </Row>
+      {fill ? (
+        <View style={[styles.body, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView
+          contentContainerStyle={styles.body}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <Row wrap justify="flex-end" style={[styles.footer, { borderColor: colors.line }]}>
+          {typeof footer === 'function' ? footer(dismiss) : footer}
+        </Row>
+      )}
+    </View>
+  );
+
+  if (isDialog) {
+    return (
+      <ModalLayer label={title} onDismiss={dismiss}>
+        <GestureHandlerRootView
+          style={[styles.column, wide && styles.wide, styles.centred]}
+          onLayout={measure}
+        >
+          <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+            {content}
+          </View>
+        </GestureHandlerRootView>
+      </ModalLayer>
+    );
+  }
   return (
     <ModalLayer label={title} onDismiss={dismiss}>
-      <GestureHandlerRootView
-        style={[styles.column, wide && styles.wide]}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-      >
+      <GestureHandlerRootView style={[styles.column, wide && styles.wide]} onLayout={measure}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -71,37 +119,7 @@ export function Sheet({ title, onClose, children, badge, footer, dirty, fill, wi
           handleComponent={Handle}
           style={[styles.sheet, { backgroundColor: colors.surface }]}
         >
-          <BottomSheetView>
-            <View
-              style={[fill ? { height: tallest } : { maxHeight: tallest }, { paddingBottom: insets.bottom }]}
-            >
-              <Row style={styles.heading}>
-                <Row wrap justify="space-between" style={styles.named}>
-                  <Label variant="sheet" role="heading" numberOfLines={3} style={styles.title}>
-                    {title}
-                  </Label>
-                  {badge && <Badge {...badge} />}
-                </Row>
-                <IconButton icon="x" label="Close" onPress={dismiss} />
-              </Row>
-              {fill ? (
-                <View style={[styles.body, styles.fill]}>{children}</View>
-              ) : (
-                <ScrollView
-                  contentContainerStyle={styles.body}
-                  keyboardShouldPersistTaps="handled"
-                  onLayout={revealFocusedField}
-                >
-                  {children}
-                </ScrollView>
-              )}
-              {footer && (
-                <Row wrap justify="flex-end" style={[styles.footer, { borderColor: colors.line }]}>
-                  {typeof footer === 'function' ? footer(dismiss) : footer}
-                </Row>
-              )}
-            </View>
-          </BottomSheetView>
+          <BottomSheetView>{content}</BottomSheetView>
         </BottomSheet>
       </GestureHandlerRootView>
     </ModalLayer>
@@ -127,6 +145,8 @@ const styles = StyleSheet.create({
   },
   wide: { maxWidth: maxWidth.sheet * 2 },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  centred: { justifyContent: 'center' },
+  dialog: { paddingTop: space.sm, borderRadius: radius.card, borderWidth: 1 },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   grip: { width: 40, height: 4, borderRadius: 2, marginBottom: 2, opacity: 0.5 },
   heading: { paddingLeft: space.lg, paddingRight: space.xs },

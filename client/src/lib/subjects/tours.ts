@@ -1,4 +1,5 @@
 import type {
+  DayOverview,
   NewTourDayInput,
   NewTourInput,
   Tour,
@@ -27,6 +28,18 @@ export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]
       version: null,
     }),
     queryFn: () => fetchAll('GET /tours/:id/crew-warnings', { id: tourId }),
+  };
+}
+
+/** Every day's schedule and head count. For production managers. */
+export function tourOverviewQuery(tourId: string): UseQueryOptions<DayOverview[]> {
+  return {
+    ...declareQuery(['tour-overview', tourId], {
+      subjects: ['crew', 'schedule', 'shows'],
+      showField: 'showId',
+      version: 1,
+    }),
+    queryFn: () => fetchAll('GET /tours/:id/overview', { id: tourId }),
   };
 }
 

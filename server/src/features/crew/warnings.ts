@@ -13,7 +13,7 @@ import { inTurns } from '../../in-turns';
 import { isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Flag } from '../../store/tables/flag';
-import { readItems } from '../schedule/rows';
+import { readItemsByDay } from '../schedule/rows';
 
 export const PEOPLE_A_TURN = 5;
 
@@ -66,9 +66,10 @@ export async function listDuties(
     .where('memberId', 'in', memberIds)
     .orderBy('sortName')
     .execute();
-  for (const { showId, hasJourney } of rows) {
-    if (hasJourney && !schedules.has(showId)) schedules.set(showId, await readItems(db, showId));
-  }
+  const unread = rows.flatMap(({ showId, hasJourney }) =>
+    hasJourney && !schedules.has(showId) ? showId : [],
+  );
+  for (const [showId, items] of await readItemsByDay(db, [...new Set(unread)])) schedules.set(showId, items);
 
   const duties = rows.flatMap((row) => {
     const { memberId, displayName, department, showId, date, kind, callTime, scheduleEndsAt } = row;

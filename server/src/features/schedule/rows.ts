@@ -1,3 +1,4 @@
+import { groupedBy } from '@crew/core/grouped-by';
 import { wholePage } from '@crew/core/paging';
 import type { FieldVersions } from '@crew/core/schedule/items';
 import type { SchedulePlan } from '@crew/core/schedule/plan';
@@ -25,6 +26,16 @@ function toItem(row: Tables['scheduleItems']): StoredItem {
 export async function readItems(db: Db, showId: string): Promise<StoredItem[]> {
   const items = db.selectFrom('scheduleItems').selectAll().where('showId', '=', showId).orderBy('sortIndex');
   return (await items.execute()).map(toItem);
+}
+
+export async function readItemsByDay(db: Db, showIds: string[]): Promise<Map<string, StoredItem[]>> {
+  if (showIds.length === 0) return new Map();
+  const items = db
+    .selectFrom('scheduleItems')
+    .selectAll()
+    .where('showId', 'in', showIds)
+    .orderBy('sortIndex');
+  return groupedBy((await items.execute()).map(toItem), ({ showId }) => showId);
 }
 
 export function scheduleOf({ show, items }: { show: ShowRow; items: ScheduleItem[] }): Schedule {

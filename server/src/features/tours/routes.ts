@@ -7,6 +7,7 @@ import { deleteShow } from '../shows/service';
 import { assignTourCrew } from './crew';
 import { addTourDates } from './dates';
 import { addTourDay, changeTourDay, lockTourDay } from './days';
+import { listTourOverview } from './overview';
 import { listTourDays, listTours, readTour } from './queries';
 import { changeTour, createTour, deleteTour } from './service';
 import { listTourWarnings } from './warnings';
@@ -43,6 +44,9 @@ export function serveTours(api: Api, context: Context): void {
 
     'POST /tours/:id/assignments': ({ actor, params, body }) =>
       assignTourCrew(context, actor, params.id, body),
+
+    'GET /tours/:id/overview': ({ actor, params, query }) =>
+      listTourOverview(store.db, actor, params.id, query),
 
     'GET /tours/:id/crew-warnings': async ({ actor, params }) =>
       wholePage(await listTourWarnings(context.store.db, actor, params.id, context.now())),

@@ -33,11 +33,13 @@ interface Props {
   details: Detail[];
   /** Left out for a new one. */
   detail?: Detail;
+  /** The label that a new one starts with. */
+  newLabel?: string;
   onClose: () => void;
 }
 
-export function DetailForm({ show, details, detail, onClose }: Props): ReactElement {
-  const { label = '', text = '', audience = 'party', nights = 1, date = show.date } = detail ?? {};
+export function DetailForm({ show, details, detail, newLabel = '', onClose }: Props): ReactElement {
+  const { label = newLabel, text = '', audience = 'party', nights = 1, date = show.date } = detail ?? {};
   const form = useForm<DetailValues>({
     resolver: zodResolver(detailValues),
     defaultValues: { label, text, audience, nights },
@@ -67,12 +69,13 @@ export function DetailForm({ show, details, detail, onClose }: Props): ReactElem
     onClose();
   }
 
-  const suggested = detail
-    ? []
-    : withNewLabels(
-        USUAL_LABELS.map((usual) => ({ label: usual })),
-        details,
-      );
+  const suggested =
+    detail || newLabel
+      ? []
+      : withNewLabels(
+          USUAL_LABELS.map((usual) => ({ label: usual })),
+          details,
+        );
   return (
     <FormSheet
       title={detail ? label : 'Add a detail'}
@@ -107,7 +110,7 @@ export function DetailForm({ show, details, detail, onClose }: Props): ReactElem
         label="Text"
         placeholder={PLACEHOLDERS[kind]}
         multiline
-        autoFocus={Boolean(detail)}
+        autoFocus={Boolean(detail ?? newLabel)}
       />
       {(typed.nights !== 1 || nights > 1 || (kind === 'hotel' && show.tourId !== null)) && (
         <NumberField

@@ -3,7 +3,7 @@ import type { DayKind, Show } from '@crew/core/shows/schemas';
 import { formatUnread } from '@crew/core/talkback/unread';
 import { formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { DatedCard } from '@/components/DatedCard';
 import { Icon, type IconName } from '@/components/Icon';
@@ -16,6 +16,8 @@ interface Props {
   show: Show;
   today: string;
   warning?: string;
+  /** More lines, under the rest. */
+  children?: ReactNode;
 }
 
 const KIND_ICONS: Record<Exclude<DayKind, 'show'>, IconName> = {
@@ -29,7 +31,7 @@ function callOf(show: Show, cycle: HourCycle): string | null {
 }
 
 /** A day of any kind, in a list by date. */
-export function ShowCard({ show, today, warning }: Props): ReactElement {
+export function ShowCard({ show, today, warning, children }: Props): ReactElement {
   const navigation = useNavigation();
   const unread = useUnreadCount(show.id);
   const call = callOf(show, useHourCycle());
@@ -45,8 +47,8 @@ export function ShowCard({ show, today, warning }: Props): ReactElement {
       onPress={() => navigation.navigate('Show', { showId: show.id })}
       aside={
         <>
-          {show.kind !== 'show' && show.status === 'confirmed' ? (
-            <Icon name={KIND_ICONS[show.kind]} color="muted" />
+          {show.status === 'confirmed' ? (
+            show.kind !== 'show' && <Icon name={KIND_ICONS[show.kind]} color="muted" />
           ) : (
             <Badge {...SHOW_STATUSES[show.status]} />
           )}
@@ -70,6 +72,7 @@ export function ShowCard({ show, today, warning }: Props): ReactElement {
           </Label>
         </Label>
       )}
+      {children}
     </DatedCard>
   );
 }

@@ -13,7 +13,7 @@ export function StopBar({ stop, onPress }: { stop: Show; onPress: () => void }):
   const isShow = stop.kind === 'show';
   // A routing is read by its cities.
   const [title, detail] = isShow ? [stop.city, nameOfDay(stop)] : [nameOfDay(stop), stop.city];
-  const label = (isShow || stop.status !== 'confirmed') && SHOW_STATUSES[stop.status].label;
+  const label = stop.status !== 'confirmed' && SHOW_STATUSES[stop.status].label;
   return (
     <Touchable
       onPress={onPress}

@@ -1,0 +1,154 @@
+import { nameOfDay } from '@crew/core/shows/names';
+import { formatUnread } from '@crew/core/talkback/unread';
+import { formatDay } from '@crew/core/time/dates';
+import { formatShowTime } from '@crew/core/time/format';
+import type { KeyTime } from '@crew/core/tours/key-times';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { themedStyles } from '@/constants/theme';
+import { useHourCycle } from '@/lib/device/preferences';
+import { SHOW_STATUSES } from '@/lib/subjects/shows';
+import { useUnreadCount } from '@/lib/subjects/talkback/unread';
+import { timesOf, type DayTime } from '../day-times';
+import type { PlannedDay } from '../use-tour-days';
+import { Cell, CellText, columns, TIME_WIDTH } from './Cell';
+
+export type DayPart = 'schedule' | 'place' | 'hotel' | 'crew' | 'details';
+
+interface Props {
+  day: PlannedDay;
+  keyTimes: KeyTime[];
+  isToday: boolean;
+  isFirst: boolean;
+  /** The time that is being edited, by its place among the day's. */
+  editing?: { place: number; editor: ReactNode };
+  onOpen: (day: PlannedDay, part: DayPart) => void;
+  onEdit: (day: PlannedDay, time: DayTime, place: number, typed?: string) => void;
+}
+
+const BLANK = '–';
+
+export const DayRow = memo(function DayRow(props: Props): ReactElement {
+  const { day, keyTimes, isToday, isFirst, editing, onOpen, onEdit } = props;
+  const { show, hotel, crewCount, blanks, warning } = day;
+  const styles = useStyles();
+  const cycle = useHourCycle();
+  const unread = useUnreadCount(show.id);
+  const isShow = show.kind === 'show';
+  const date = formatDay(show.date);
+  const times = timesOf(day, keyTimes);
+  const timeWidth = { width: (keyTimes.length * TIME_WIDTH) / Math.max(1, times.length) };
+  const status = show.status === 'confirmed' ? undefined : SHOW_STATUSES[show.status];
+  const news = unread > 0 ? `${formatUnread(unread)} new` : undefined;
+  const isUncrewed = isShow && crewCount === 0 && show.status !== 'cancelled';
+  const opens = (part: DayPart) => (): void => onOpen(day, part);
+
+  function timeCell(time: DayTime, place: number): ReactElement {
+    const { label, item } = time;
+    const clock = item && formatShowTime(item.startsAt, show, cycle);
+    const isUnsent = item && day.unsentIds.includes(item.id);
+    const said = [clock ?? 'blank', item?.tbc && 'TBC', isUnsent && 'not saved yet']
+      .filter(Boolean)
+      .join(', ');
+    return (
+      <Cell
+        key={place}
+        name={`${label}, ${date}: ${said}`}
+        width={timeWidth}
+        onPress={() => onEdit(day, time, place)}
+        onType={(typed) => onEdit(day, time, place, typed)}
+        editor={editing?.place === place && editing.editor}
+      >
+        <CellText color={isUnsent || item?.tbc ? 'warning' : item ? 'strong' : 'muted'}>
+          {clock ?? BLANK}
+          {item?.tbc && '?'}
+          {!isShow && <CellText color="muted"> {label}</CellText>}
+        </CellText>
+        {isUnsent && <Icon name="clock" size={12} color="warning" />}
+      </Cell>
+    );
+  }
+
+  return (
+    <View
+      role="row"
+      style={[styles.row, !isShow && styles.otherDay, isToday && styles.today, editing && styles.raised]}
+    >
+      <Cell
+        name={isToday ? `${date}, today` : date}
+        width={columns.date}
+        isEntry={isFirst}
+        onPress={opens('schedule')}
+      >
+        <CellText color={isToday ? 'actionText' : 'text'} bold={isToday}>
+          {date}
+        </CellText>
+      </Cell>
+      <Cell name={`Edit ${date}: ${show.city ?? 'no city'}`} width={columns.city} onPress={opens('place')}>
+        <CellText color={show.city ? 'text' : 'muted'}>{show.city ?? BLANK}</CellText>
+      </Cell>
+      <Cell
+        name={[nameOfDay(show), date, status?.label, news].filter(Boolean).join(', ')}
+        width={columns.venue}
+        onPress={opens('schedule')}
+      >
+        <CellText color={isShow ? 'strong' : 'muted'} bold={isShow}>
+          {nameOfDay(show)}
+        </CellText>
+        {status && (
+          <View>
+            <Badge {...status} />
+          </View>
+        )}
+        {news && (
+          <View>
+            <Badge label={formatUnread(unread)} status="red" />
+          </View>
+        )}
+      </Cell>
+      {times.map(timeCell)}
+      {times.length === 0 && (
+        <Cell name={`Schedule, ${date}: blank`} width={timeWidth} onPress={opens('schedule')} />
+      )}
+      <Cell
+        name={`Hotel, ${date}: ${hotel ?? (day.details ? 'blank' : 'not loaded')}`}
+        width={columns.hotel}
+        onPress={opens(day.details ? 'hotel' : 'details')}
+      >
+        <CellText color={hotel ? 'text' : 'muted'}>{hotel ?? (day.details ? BLANK : '…')}</CellText>
+      </Cell>
+      <Cell name={`Crew, ${date}: ${crewCount ?? 'not loaded'}`} width={columns.crew} onPress={opens('crew')}>
+        <CellText color={isUncrewed ? 'warning' : 'text'} bold={isUncrewed}>
+          {crewCount}
+        </CellText>
+      </Cell>
+      <Cell
+        name={`Details, ${date}${blanks.length > 0 ? `, blank: ${blanks.join(', ')}` : ''}`}
+        width={columns.blank}
+        onPress={opens('details')}
+      >
+        <CellText color="warning">
+          {blanks.length > 1 && `${blanks.length}: `}
+          {blanks.join(', ')}
+        </CellText>
+      </Cell>
+      <Cell
+        name={`Warnings, ${date}${warning ? `: ${warning}` : ''}`}
+        width={columns.warning}
+        onPress={opens('crew')}
+      >
+        {warning && <Icon name="alert-triangle" size={14} color="danger" />}
+        <CellText color="danger">{warning}</CellText>
+      </Cell>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', paddingHorizontal: 6, borderBottomWidth: 1, borderColor: colors.line },
+  otherDay: { backgroundColor: colors.inset },
+  today: { backgroundColor: colors.actionTint },
+  raised: { zIndex: 1 },
+}));

@@ -1,0 +1,165 @@
+import { tonightsHotel } from '@crew/core/details/day';
+import { kindOfLabel } from '@crew/core/details/kinds';
+import { datedCaption } from '@crew/core/shows/names';
+import type { KeyTime } from '@crew/core/tours/key-times';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { DetailsSheet } from '@/components/details/DetailsSheet';
+import { DetailForm } from '@/components/details/DetailsSheet/DetailForm';
+import { Label } from '@/components/Label';
+import { radius, space } from '@/constants/layout';
+import { themedStyles } from '@/constants/theme';
+import { useSteadyCallback } from '@/lib/helpers/steady-callback';
+import { scheduleQueue } from '@/lib/subjects/schedule/queue';
+import { useOnline } from '@/lib/sync/connection';
+import { UnsentEdits } from '../../show/tabs/schedule/UnsentEdits';
+import type { DayTime } from '../day-times';
+import type { PlannedDay } from '../use-tour-days';
+import { columns, ROW_HEIGHT } from './Cell';
+import { DayRow, type DayPart } from './DayRow';
+import { gridProps } from './grid-keys';
+import { TimeEditor, type OpenEditor } from './TimeEditor';
+
+/** How many days that are over stay in view when a tour opens at today. */
+const DAYS_BEHIND = 2;
+
+interface Props {
+  days: PlannedDay[];
+  keyTimes: KeyTime[];
+  today: string;
+}
+
+/** A manager's whole tour on a wide screen, a day to a row. */
+export function TourTable({ days, keyTimes, today }: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const [editor, scroller] = [useRef<OpenEditor>(null), useRef<ScrollView>(null)];
+  const [edit, setEdit] = useState<{
+    id: string;
+    time: DayTime;
+    place: number;
+    typed?: string;
+    keyTimes: KeyTime[];
+  }>();
+  const [sheet, setSheet] = useState<{ day: PlannedDay; part: 'hotel' | 'details' }>();
+  // Someone else's new item must not change the columns under an open editor.
+  const times = edit?.keyTimes ?? keyTimes;
+  const stopped = scheduleQueue.useEntries(() => true).filter(({ refusal }) => refusal);
+  const asking = days.find(({ id }) => stopped.some(({ payload }) => payload.showId === id));
+
+  const [firstRow] = useState(() =>
+    Math.max(0, days.findIndex(({ show }) => show.date >= today) - DAYS_BEHIND),
+  );
+  useEffect(
+    () => void scroller.current?.scrollTo({ y: firstRow * (ROW_HEIGHT + 1), animated: false }),
+    [scroller, firstRow],
+  );
+
+  const isFree = (): boolean => editor.current?.giveWay() ?? true;
+  const onEdit = useSteadyCallback(({ id }: PlannedDay, time: DayTime, place: number, typed?: string) => {
+    if (isFree()) setEdit({ id, time, place, typed, keyTimes });
+  });
+  const onOpen = useSteadyCallback((day: PlannedDay, part: DayPart) => {
+    if (!isFree()) return;
+    if (part === 'place') navigation.navigate('EditShow', { showId: day.id });
+    else if (part === 'schedule' || part === 'crew')
+      navigation.navigate('Show', { showId: day.id, tab: part });
+    else setSheet({ day, part: online ? part : 'details' });
+  });
+
+  const heading = (label: string, width: ViewStyle): ReactElement => (
+    <View key={label} role="columnheader" style={[width, styles.heading]}>
+      <Label variant="small" bold numberOfLines={1} style={styles.headingText}>
+        {label}
+      </Label>
+    </View>
+  );
+  const opened = sheet?.day.details ?? [];
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <>
+      {asking && (
+        <>
+          <Label variant="meta" color="strong" bold>
+            {datedCaption(asking.show)}
+          </Label>
+          <UnsentEdits show={asking.show} items={asking.items} />
+        </>
+      )}
+      <View role="grid" aria-label="Days of the tour" style={styles.table} {...gridProps}>
+        <View role="row" style={styles.head}>
+          {heading('Date', columns.date)}
+          {heading('City', columns.city)}
+          {heading('Venue', columns.venue)}
+          {times.map(({ label }) => heading(label, columns.time))}
+          {heading('Hotel', columns.hotel)}
+          {heading('Crew', columns.crew)}
+          {heading('Still blank', columns.blank)}
+          {heading('Warnings', columns.warning)}
+        </View>
+        <ScrollView
+          ref={scroller}
+          role="rowgroup"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={edit && styles.roomToEdit}
+        >
+          {days.map((day, index) => (
+            <DayRow
+              key={day.id}
+              day={day}
+              keyTimes={times}
+              isToday={day.show.date === today}
+              isFirst={index === firstRow}
+              editing={
+                edit?.id === day.id
+                  ? {
+                      place: edit.place,
+                      editor: (
+                        <TimeEditor
+                          ref={editor}
+                          show={day.show}
+                          time={edit.time}
+                          typed={edit.typed}
+                          onClose={() => setEdit(undefined)}
+                        />
+                      ),
+                    }
+                  : undefined
+              }
+              onOpen={onOpen}
+              onEdit={onEdit}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      {sheet?.part === 'details' && <DetailsSheet show={sheet.day.show} onClose={close} />}
+      {sheet?.part === 'hotel' && (
+        <DetailForm
+          show={sheet.day.show}
+          details={days.find(({ id }) => id === sheet.day.id)?.details ?? opened}
+          detail={tonightsHotel(opened) ?? opened.find(({ label }) => kindOfLabel(label) === 'hotel')}
+          newLabel="Hotel"
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  table: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  head: { flexDirection: 'row', paddingHorizontal: 6, borderBottomWidth: 1, borderColor: colors.controlLine },
+  heading: { paddingVertical: space.sm },
+  headingText: { paddingHorizontal: 6 },
+  roomToEdit: { paddingBottom: 140 },
+}));

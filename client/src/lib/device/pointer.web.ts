@@ -1,0 +1,1 @@
+export const hasMouse = (): boolean => matchMedia('(pointer: fine)').matches;
