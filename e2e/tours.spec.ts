@@ -115,6 +115,7 @@ test('a tour has travel days and warnings, shows on the agenda, and is deleted w
   await button(page, 'Save').click();
   await expect(button(page, 'Thu 4 Mar Travel day Toronto')).toBeVisible();
 
+  await pm.put(`/tours/${tour.id}/party`, { people: [{ memberId: sam.memberId, role: 'Audio' }] });
   const crewPage = await open(sam, `/tours/${tour.id}`);
   await expect(crewPage.getByText('Travel day')).toBeVisible();
   await expect(button(crewPage, 'Add dates')).toBeHidden();

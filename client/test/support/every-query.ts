@@ -45,6 +45,7 @@ async function argumentsIn(scene: Scene) {
     partyQuery: [[tourId]],
     tourCallsQuery: [[tourId]],
     tourWarningsQuery: [[tourId]],
+    tourOverviewQuery: [[tourId]],
     timeEntriesQuery: [[{ mine: true }], [{ status: 'pending' }]],
     timeTotalsQuery: [[{ from: SHOW_DATE }]],
     threadStatusQuery: [[{ showId, threadId }]],

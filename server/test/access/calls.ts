@@ -185,6 +185,7 @@ export const CALLS: Call[] = [
     rules: [{ department: 'Audio', label: 'Load In', minutesBefore: 30 }],
   })),
   call('GET /tours/{id}/crew-warnings', ourManager, 'tour'),
+  call('GET /tours/{id}/overview', ourManager, 'tour'),
 
   call('GET /templates', manager),
   call('POST /templates', ourManager, undefined, async (s) => ({

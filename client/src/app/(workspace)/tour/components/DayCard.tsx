@@ -20,7 +20,7 @@ export function DayCard({ day, keyTimes, today }: Props): ReactElement {
   const cycle = useHourCycle();
   const times = timesOf(day, keyTimes).flatMap(({ label, item }) =>
     item
-      ? `${label} ${nonBreaking(formatShowTime(item.startsAt, show, cycle))}${item.tbc ? ' TBC' : ''}`
+      ? `${label}\u00a0${nonBreaking(formatShowTime(item.startsAt, show, cycle))}${item.tbc ? ' TBC' : ''}`
       : [],
   );
   const lines = [times, [hotel ?? [], crewCount ? `${crewCount} crew` : []].flat()].filter(

@@ -40,7 +40,8 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
   const date = formatDay(show.date);
   const times = timesOf(day, keyTimes);
   const timeWidth = { width: (keyTimes.length * TIME_WIDTH) / Math.max(1, times.length) };
-  const status = show.status === 'confirmed' ? undefined : SHOW_STATUSES[show.status];
+  const status =
+    show.status === 'draft' || show.status === 'cancelled' ? SHOW_STATUSES[show.status] : undefined;
   const news = unread > 0 ? `${formatUnread(unread)} new` : undefined;
   const isUncrewed = isShow && crewCount === 0 && show.status !== 'cancelled';
   const opens = (part: DayPart) => (): void => onOpen(day, part);

@@ -25,7 +25,7 @@ import { useUnsavedChanges } from '@/lib/helpers/leave-guard';
 import { showFailure } from '@/lib/helpers/overlays';
 import { queueEdit, queueNewItem } from '@/lib/subjects/schedule/queue';
 import { IconButton } from '@/components/IconButton';
-import { describeEdit, describeNewItem } from '../../show/tabs/schedule/editor/edit-wording';
+import { describeEdit, describeNewItem } from '@/lib/subjects/schedule/edit-wording';
 import type { DayTime } from '../day-times';
 import { ROW_HEIGHT } from './Cell';
 import { editorProps, reveal } from './grid-keys';

@@ -5,6 +5,7 @@ import type { KeyTime } from '@crew/core/tours/key-times';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { DetailsSheet } from '@/components/details/DetailsSheet';
 import { DetailForm } from '@/components/details/DetailsSheet/DetailForm';
 import { Label } from '@/components/Label';
@@ -13,7 +14,7 @@ import { themedStyles } from '@/constants/theme';
 import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import { scheduleQueue } from '@/lib/subjects/schedule/queue';
 import { useOnline } from '@/lib/sync/connection';
-import { UnsentEdits } from '../../show/tabs/schedule/UnsentEdits';
+import { UnsentEdits } from '@/components/schedule/UnsentEdits';
 import type { DayTime } from '../day-times';
 import type { PlannedDay } from '../use-tour-days';
 import { columns, ROW_HEIGHT } from './Cell';
@@ -88,6 +89,12 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
           </Label>
           <UnsentEdits show={asking.show} items={asking.items} />
         </>
+      )}
+      {!asking && !online && days.some(({ unsentIds }) => unsentIds.length > 0) && (
+        <Banner
+          icon="clock"
+          message="Times with a clock are waiting to be saved. The crew still see the old ones."
+        />
       )}
       <View role="grid" aria-label="Days of the tour" style={styles.table} {...gridProps}>
         <View role="row" style={styles.head}>

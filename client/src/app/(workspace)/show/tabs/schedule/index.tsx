@@ -21,7 +21,7 @@ import { ScheduleHeader } from './ScheduleHeader';
 import { ScheduleSheet, type OpenSheet } from './ScheduleSheet';
 import { StampBar } from './stamps/StampBar';
 import { useStamping } from './stamps/use-stamping';
-import { UnsentEdits } from './UnsentEdits';
+import { UnsentEdits } from '@/components/schedule/UnsentEdits';
 import { useScheduleList } from './use-schedule-list';
 
 /** The least that each takes, with its gap. */

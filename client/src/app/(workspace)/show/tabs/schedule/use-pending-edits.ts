@@ -9,7 +9,7 @@ import { newId } from '@/lib/helpers/ids';
 import { showFailure } from '@/lib/helpers/overlays';
 import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import { adoptUnsavedLines, queueEdit, scheduleQueue, type QueuedEdit } from '@/lib/subjects/schedule/queue';
-import { describeEdit } from './editor/edit-wording';
+import { describeEdit } from '@/lib/subjects/schedule/edit-wording';
 
 const BURST_ENDS_MS = 900;
 

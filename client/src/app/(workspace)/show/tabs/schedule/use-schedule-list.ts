@@ -20,7 +20,7 @@ import { useStamped } from '@/lib/subjects/schedule/stamps';
 import { useUnseen, type Unseen } from './changes/use-unseen';
 import { rowsOf, type ScheduleRow, type StageColumn } from './list/rows';
 import { usePendingEdits, type PendingEdits } from './use-pending-edits';
-import { useUnsentNotes } from './use-unsent';
+import { useUnsentNotes } from '@/components/schedule/UnsentEdits/use-unsent';
 
 /** More than these would be a wall of columns, so they stay one list. */
 const COLUMN_LIMIT = 8;

@@ -13,8 +13,8 @@ import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
 import { newId } from '@/lib/helpers/ids';
 import { queueEdit, queueNewItem } from '@/lib/subjects/schedule/queue';
-import { describeEdit, describeNewItem } from './edit-wording';
-import { itemDisputes } from './item-disputes';
+import { describeEdit, describeNewItem } from '@/lib/subjects/schedule/edit-wording';
+import { itemDisputes } from '@/components/schedule/UnsentEdits/item-disputes';
 import { DETAIL_FIELDS, editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 

@@ -8,7 +8,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
 import { queueNewItem } from '@/lib/subjects/schedule/queue';
-import { describeNewItem } from './edit-wording';
+import { describeNewItem } from '@/lib/subjects/schedule/edit-wording';
 import { itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 

@@ -17,7 +17,7 @@ import { useHourCycle } from '@/lib/device/preferences';
 import { newId } from '@/lib/helpers/ids';
 import { askToConfirm, askToDiscardUnsent, showFailure } from '@/lib/helpers/overlays';
 import { scheduleQueue, type QueuedEdit } from '@/lib/subjects/schedule/queue';
-import { itemDisputes } from './editor/item-disputes';
+import { itemDisputes } from './item-disputes';
 
 const LINES_SHOWN = 8;
 
