@@ -33,6 +33,8 @@ export interface PlannedDay {
   /** The labels of the details that are still to fill in. */
   blanks: string[];
   warning?: string;
+  /** Its kind alone, for a narrow column. */
+  warningKind?: TourWarning['kind'];
 }
 
 function wordWarnings([first, ...others]: TourWarning[]): string | undefined {
@@ -70,6 +72,7 @@ export function useTourDays(
         details: own,
         hotel: tonightsHotel(own ?? [])?.text.split('\n')[0],
         blanks: show.status === 'cancelled' ? [] : blankDetails(own ?? []).map(({ label }) => label),
+        warningKind: warningsOf.get(show.id)?.[0]?.kind,
         warning: wordWarnings(warningsOf.get(show.id) ?? []),
       };
     });

@@ -29,6 +29,7 @@ interface Props {
 }
 
 const BLANK = '–';
+const WARNING_NAMES = { 'double-booked': 'Booked twice', 'short-rest': 'Short rest' };
 
 export const DayRow = memo(function DayRow(props: Props): ReactElement {
   const { day, keyTimes, isToday, isFirst, editing, onOpen, onEdit } = props;
@@ -141,7 +142,7 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
         onPress={opens('crew')}
       >
         {warning && <Icon name="alert-triangle" size={14} color="danger" />}
-        <CellText color="danger">{warning}</CellText>
+        <CellText color="danger">{day.warningKind && WARNING_NAMES[day.warningKind]}</CellText>
       </Cell>
     </View>
   );
