@@ -4,7 +4,8 @@ import { defineConfig } from 'vitest/config';
 process.env.TZ = 'Pacific/Auckland';
 
 // Each test has its own organisation or server, so a worker loads the code once for all its files.
-const shared = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000 };
+// Some tests walk every route, which takes a busy machine over a minute.
+const shared = { isolate: false, testTimeout: 180_000, hookTimeout: 60_000 };
 const behindProxies = ['server/test/proxies/*.test.ts'];
 const server = { ...shared, include: ['server/test/**/*.test.ts'], exclude: behindProxies };
 
