@@ -50,10 +50,13 @@ test('a journey is typed as on its ticket, and each end stays in its own zone', 
   await chooseZone(page, editor, 'Los Angeles');
   await button(editor, 'Save').click();
   await expect(row(page, 'Flight')).toContainText('10:15 AM ET to 12:40 PM PT, 5 h 25 min');
+  await day.add('Dinner', '22:00');
+  await expect(row(page, 'Dinner')).toContainText('Starts 7:00 PM PT local time');
   await button(page, 'Day sheet').click();
   await button(page, 'Print').click();
   const printed = page.frameLocator('#printed-page').locator('body');
   await expect(printed).toContainText('JFK to ORD · 10:15 AM ET to 12:40 PM PT, 5 h 25 min');
+  await expect(printed).toContainText('Starts 7:00 PM PT local time');
   await expect(printed).toContainText('All times are New York time unless marked');
   await chooseFromMenu(page, 'History');
   await expect(page.getByRole('dialog')).toContainText('Flight now ends at 12:40 PM PT');

@@ -9,12 +9,13 @@ export function eventTitle(label: string, tbc: boolean, status: ShowStatus): str
   return `${status === 'cancelled' ? 'Cancelled: ' : ''}${label}${tbc ? ' (TBC)' : ''}`;
 }
 
-/** A journey is where it leaves from. */
+/** A journey is where it leaves from. A travel day's city is where it ends, so the lobby call is not there. */
 export function eventPlace(
   { stage, from }: EventItem,
-  place: Pick<DayLabel, 'venueName' | 'city'> & { addressText?: string | null },
+  place: Pick<DayLabel, 'kind' | 'venueName' | 'city'> & { addressText?: string | null },
 ): string {
-  return from ?? [stage, place.venueName, place.addressText, place.city].filter(Boolean).join(', ');
+  const city = place.kind === 'travel' && !place.venueName ? null : place.city;
+  return from ?? [stage, place.venueName, place.addressText, city].filter(Boolean).join(', ');
 }
 
 export type EventItem = Pick<ItemFields, 'startsAt'> &

@@ -42,7 +42,7 @@ function zoneName(instant: string, day: ShowDay): string {
   return region?.[0] ?? exact;
 }
 
-function formatWithZone(instant: string, day: ShowDay, cycle: HourCycle): string {
+export function formatWithZone(instant: string, day: ShowDay, cycle: HourCycle): string {
   return `${formatShowTime(instant, day, cycle)} ${zoneName(instant, day)}`;
 }
 
@@ -71,12 +71,16 @@ export function readsAsJourney(item: ZonedTimes & Places, day: ShowDay): boolean
   return isJourney(item) || crossesZones(item, day);
 }
 
-/** "8:00 AM to 9:00 AM", or for a journey "10:15 AM ET to 12:32 PM CT, 3 h 17 min". */
+/**
+ * "8:00 AM to 9:00 AM", or for a journey "10:15 AM ET to 12:32 PM CT, 3 h 17 min". A journey always names its
+ * zones, since whoever flies in reads its departure on other clocks than the day's.
+ */
 export function formatItemTimes(item: ZonedTimes & Places, day: ShowDay, cycle: HourCycle): string {
-  const start = formatItemStart(item, day, cycle);
-  if (!item.endsAt) return start;
-  const range = `${start} to ${formatItemEnd(item, day, cycle)}`;
-  return readsAsJourney(item, day)
-    ? `${range}, ${formatMinutes(minutesBetween(item.startsAt, item.endsAt))}`
-    : range;
+  const { startsAt, endsAt } = item;
+  const travels = readsAsJourney(item, day);
+  const format = travels ? formatWithZone : formatExactTime;
+  const start = format(startsAt, day, cycle);
+  if (!endsAt) return start;
+  const range = `${start} to ${format(endsAt, endDayOf(item, day), cycle)}`;
+  return travels ? `${range}, ${formatMinutes(minutesBetween(startsAt, endsAt))}` : range;
 }

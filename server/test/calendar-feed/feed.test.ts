@@ -44,7 +44,12 @@ test('days without a venue are right across a clock change, and one with no time
   const pm = await server.owner();
   const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-13', endDate: '2027-03-16' });
   const add = async (day) => new ShowDay(pm, await pm.post(`/tours/${tour.id}/days`, day));
-  const travel = await add({ kind: 'travel', date: '2027-03-13', timezone: 'America/Chicago' });
+  const travel = await add({
+    kind: 'travel',
+    date: '2027-03-13',
+    city: 'Denver',
+    timezone: 'America/Chicago',
+  });
   await travel.add('Lobby call', '9:00');
   await add({ kind: 'off', date: '2027-03-16', city: 'Auckland', timezone: 'Pacific/Auckland' });
 

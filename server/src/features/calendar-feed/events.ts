@@ -68,7 +68,8 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
 function wholeDayEvents(day: PlacedShow, now: Date): ICalEventData[] {
   if (day.kind === 'show') return [];
   const entry = { id: day.id, version: 0, label: nameOfDay(day), startsAt: day.date };
-  return [{ ...eventOf(day, entry, now), allDay: true }];
+  const event = eventOf(day, entry, now);
+  return [{ ...event, location: event.location || day.city, allDay: true }];
 }
 
 /** The member's calls and the schedules of their shows. */

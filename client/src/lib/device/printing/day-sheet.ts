@@ -5,6 +5,7 @@ import type { Section, SheetChoice } from '@crew/core/details/day-sheet';
 import type { Detail } from '@crew/core/details/schemas';
 import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
 import { crossesZones, formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedule/journeys';
+import { formatLocalStart, landingsOf, type Landing } from '@crew/core/schedule/landings';
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { captionOfDay, nameOfDay } from '@crew/core/shows/names';
@@ -34,9 +35,17 @@ interface DaySheet extends SheetChoice {
 
 const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
-function itemRow(item: ScheduleItem, { show, cycle, crew = [], audience }: DaySheet): Html {
+function itemRow(
+  item: ScheduleItem,
+  landings: Landing[],
+  { show, cycle, crew = [], audience }: DaySheet,
+): Html {
   const travels = readsAsJourney(item, show);
-  const journey = travels && joined(formatRoute(item), item.endsAt && formatItemTimes(item, show, cycle));
+  const journey = joined(
+    formatRoute(item),
+    travels && formatItemTimes(item, show, cycle),
+    formatLocalStart(item, landings, show, cycle),
+  );
   const whom = !isForEveryone(item) && `For ${describeAudience(item, audience === 'guests' ? [] : crew)}`;
   const until = !travels && item.endsAt && `until ${formatExactTime(item.endsAt, show, cycle)}`;
   return html`<div class="row">
@@ -93,6 +102,7 @@ export function daySheetHtml(sheet: DaySheet): string {
   const lines = items.length + secondLines + crew.length + details.length;
   const density = lines > DENSE_LINES ? 'dense' : lines > BUSY_LINES ? 'busy' : '';
   const flagged = show.status === 'draft' || show.status === 'cancelled';
+  const landings = landingsOf(items, show);
   const calls = crew.map((call) => callRow(call, sheet));
 
   return html`<!doctype html>
@@ -123,7 +133,7 @@ export function daySheetHtml(sheet: DaySheet): string {
         ${
           has('schedule') &&
           html`<h2>Schedule</h2>
-            <div class="rows">${sortedByTime(items).map((item) => itemRow(item, sheet))}</div>`
+            <div class="rows">${sortedByTime(items).map((item) => itemRow(item, landings, sheet))}</div>`
         }
         ${
           calls.length > 0 &&

@@ -3,6 +3,7 @@ import { describeAudience, isForEveryone, singlesOut, type CrewPerson } from '@c
 import { findClashes } from '@crew/core/schedule/clashes';
 import { stageKey } from '@crew/core/schedule/items';
 import { formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedule/journeys';
+import { formatLocalStart, landingsOf } from '@crew/core/schedule/landings';
 import { pastItems } from '@crew/core/schedule/now-next';
 import type { NetChange, ScheduleItem } from '@crew/core/schedule/schemas';
 import { changeovers, nowAndNextByStage, type Changeover } from '@crew/core/schedule/stages';
@@ -99,6 +100,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
   const past = new Set(pastItems(held, now));
   const headed = new Set(circumstances.headings.map((stage) => stageKey({ stage })));
   const gaps = changeovers(items);
+  const landings = landingsOf(items, show);
   const changes = new Map(circumstances.changes.map((change) => [change.itemId, change]));
   const warnings = new Map<string, string>();
   for (const { item, message } of findClashes(items)) {
@@ -129,7 +131,11 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
       item,
       mark: underWay.has(item) ? 'Now' : change && CHANGE_MARKS[change.kind],
       was: change?.previousStartsAt ? timeOf(change.previousStartsAt) : undefined,
-      journey: [formatRoute(item), travels && item.endsAt && unbroken(formatItemTimes(item, show, cycle))]
+      journey: [
+        formatRoute(item),
+        travels && unbroken(formatItemTimes(item, show, cycle)),
+        unbroken(formatLocalStart(item, landings, show, cycle)),
+      ]
         .filter(Boolean)
         .join('\n'),
       changeover: gap && `After a ${gap} changeover`,

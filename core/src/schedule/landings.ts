@@ -1,0 +1,33 @@
+// A day keeps one zone, so what follows a journey into another is not on the clocks that the crew then see.
+import type { ShowDay } from '../time/clock';
+import type { HourCycle } from '../time/format';
+import { zonesDiffer } from '../time/zones';
+import { isForEveryone } from './audience';
+import { endDayOf, formatWithZone, readsAsJourney } from './journeys';
+import type { ItemFields } from './schemas';
+
+export interface Landing {
+  at: string;
+  day: ShowDay;
+}
+
+/** Where and when each journey for everyone ends, latest first. */
+export function landingsOf(items: readonly ItemFields[], day: ShowDay): Landing[] {
+  return items
+    .filter((item) => readsAsJourney(item, day) && isForEveryone(item))
+    .flatMap((item) => (item.endsAt ? { at: item.endsAt, day: endDayOf(item, day) } : []))
+    .sort((a, b) => b.at.localeCompare(a.at));
+}
+
+/** "Starts 7:00 PM MT local time" after a landing on other clocks than the day's, or else "". */
+export function formatLocalStart(
+  { startsAt }: Pick<ItemFields, 'startsAt'>,
+  landings: readonly Landing[],
+  day: ShowDay,
+  cycle: HourCycle,
+): string {
+  const landed = landings.find(({ at }) => at <= startsAt)?.day;
+  return landed && zonesDiffer(startsAt, landed.timezone, day.timezone)
+    ? `Starts ${formatWithZone(startsAt, landed, cycle)} local time`
+    : '';
+}
