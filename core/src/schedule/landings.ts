@@ -1,4 +1,5 @@
 // A day keeps one zone, so what follows a journey into another is not on the clocks that the crew then see.
+import type { DayLabel } from '../shows/schemas';
 import type { ShowDay } from '../time/clock';
 import type { HourCycle } from '../time/format';
 import { zonesDiffer } from '../time/zones';
@@ -11,10 +12,14 @@ export interface Landing {
   day: ShowDay;
 }
 
-/** Where and when each journey for everyone ends, latest first. */
-export function landingsOf(items: readonly ItemFields[], day: ShowDay): Landing[] {
+/**
+ * Where and when each journey for everyone ends, latest first. A travel day does not come back, so there one that
+ * names no zone, such as the van from the airport, stays in the last.
+ */
+export function landingsOf(items: readonly ItemFields[], day: ShowDay & Pick<DayLabel, 'kind'>): Landing[] {
   return items
     .filter((item) => readsAsJourney(item, day) && isForEveryone(item))
+    .filter((item) => item.endTimezone || day.kind !== 'travel')
     .flatMap((item) => (item.endsAt ? { at: item.endsAt, day: endDayOf(item, day) } : []))
     .sort((a, b) => b.at.localeCompare(a.at));
 }

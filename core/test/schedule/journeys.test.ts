@@ -27,7 +27,7 @@ test('an arrival in an hour that happens twice says which', () => {
 });
 
 test('what follows a landing in another zone also gives its start on the clocks there', () => {
-  const day = { date: '2027-03-14', timezone: 'America/New_York' };
+  const day = { kind: 'work', date: '2027-03-14', timezone: 'America/New_York' };
   const at = (time) => `2027-03-14T${time}:00.000Z`;
   const items = [
     { startsAt: at('12:30') },
@@ -51,6 +51,8 @@ test('what follows a landing in another zone also gives its start on the clocks 
     'Starts 4:40 PM MT local time',
     '',
   ]);
+  const oneWay = landingsOf(items, { ...day, kind: 'travel' });
+  expect(formatLocalStart(items.at(-1), oneWay, day, 12)).toBe('Starts 5:45 PM MT local time');
 });
 
 test('Mine is what names me or my department, and what is for everyone', () => {

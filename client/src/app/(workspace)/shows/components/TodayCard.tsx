@@ -1,5 +1,6 @@
 import { isMeantFor } from '@crew/core/schedule/audience';
 import { formatItemTimes, formatRoute, isJourney } from '@crew/core/schedule/journeys';
+import { formatLocalStart, landingsOf } from '@crew/core/schedule/landings';
 import { pastItems } from '@crew/core/schedule/now-next';
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
@@ -93,7 +94,12 @@ export function TodayCard({ days }: { days: Show[] }): ReactElement | null {
         <TodayLine
           icon="navigation"
           caption={`${journey.label} · ${formatRoute(journey)}`}
-          text={formatItemTimes(journey, day, cycle)}
+          text={[
+            formatItemTimes(journey, day, cycle),
+            formatLocalStart(journey, landingsOf(items, day), day, cycle),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           onPress={() => open(day)}
         />
       )}

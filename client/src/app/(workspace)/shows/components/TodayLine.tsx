@@ -24,7 +24,7 @@ export function TodayLine({ icon, caption, text, action, onPress }: Props): Reac
         <Label variant="meta" numberOfLines={1}>
           {caption}
         </Label>
-        <Label variant="meta" color="strong" bold numberOfLines={2}>
+        <Label variant="meta" color="strong" bold numberOfLines={3}>
           {text}
         </Label>
       </View>
