@@ -17,6 +17,7 @@ test('Shows follows the tour from a flight to the hotel after load out, with no 
   const [friday, saturday] = days.map((day) => new ShowDay(pm, day));
   await travel.add('Lobby call', '8:30');
   await travel.add('Flight', '10:15-13:32', { from: 'JFK', to: 'ORD', endTimezone: 'America/Chicago' });
+  await travel.add('Van', '14:30-15:15', { from: 'ORD', to: 'Hotel' });
   await friday.add('Load In', '9:00-12:00');
   await friday.add('Load Out', '23:30-24:45');
   await saturday.add('Load In', '11:00');
@@ -38,6 +39,8 @@ test('Shows follows the tour from a flight to the hotel after load out, with no 
 
   await fetchedAhead;
   await page.context().setOffline(true);
+  await page.clock.setFixedTime(travel.at('14:00'));
+  await expect(button(card, /^Van/)).toContainText('Starts 1:30 PM CT local time');
   await page.clock.setFixedTime(friday.at('24:10'));
   await expect(card).toContainText(/^Tonight · .*NowLoad Out/, { timeout: 10_000 });
   await expect(button(card, /^Later today/)).toContainText('11:00 AM CST');

@@ -134,7 +134,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
       journey: [
         formatRoute(item),
         travels && unbroken(formatItemTimes(item, show, cycle)),
-        unbroken(formatLocalStart(item, landings, show, cycle)),
+        formatLocalStart(item, landings, show, cycle).replace(/ (?=[AP]M)/, nonBreaking),
       ]
         .filter(Boolean)
         .join('\n'),
