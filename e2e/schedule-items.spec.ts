@@ -6,9 +6,9 @@ import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
 
-async function chooseZone(page, editor, city: string) {
-  await button(editor, /^Time zone of arrival/).click();
-  const zones = sheet(page, 'Time zone of arrival');
+async function chooseZone(page, editor, city: string, end = 'arrival') {
+  await button(editor, new RegExp(`^Time zone of ${end}`)).click();
+  const zones = sheet(page, `Time zone of ${end}`);
   await zones.getByLabel('Search').fill(city);
   await button(zones, new RegExp(`^${city}`)).click();
 }
@@ -60,6 +60,52 @@ test('a journey is typed as on its ticket, and each end stays in its own zone', 
   await expect(printed).toContainText('All times are New York time unless marked');
   await chooseFromMenu(page, 'History');
   await expect(page.getByRole('dialog')).toContainText('Flight now ends at 12:40 PM PT');
+});
+
+test('a fly-in is typed and shown on the clocks where it leaves', async ({ server, open }) => {
+  const day = await ShowDay.create(server, {}, { timezone: 'America/Chicago' });
+  const page = await open(day.pm, day.path, { now: day.at('6:00') });
+  await button(page, 'Add item').click();
+  const form = sheet(page, 'New item');
+  await field(form, 'Label').fill('Flight');
+  await field(form, 'Start').fill('7am');
+  await field(form, 'End').fill('1:05pm');
+  await form.getByRole('switch', { name: /Journey/ }).click();
+  await field(form, 'From').fill('LAX');
+  await field(form, 'To').fill('ORD');
+  await chooseZone(page, form, 'Denver', 'departure');
+  await expect(form).toContainText('7:00 AM MT to 1:05 PM CT, 5 h 5 min');
+  await button(form, 'Add').click();
+  await expect.poll(() => day.items()).toMatchObject([{ startsAt: '2027-03-12T14:00:00.000Z' }]);
+
+  // Correcting the zone keeps both times on the ticket.
+  await button(await openItem(page, 'Flight'), 'Edit').click();
+  const editor = sheet(page, 'Edit Flight');
+  await chooseZone(page, editor, 'Los Angeles', 'departure');
+  await expect(field(editor, 'Start')).toHaveValue('7:00 AM');
+  await expect(editor).toContainText('7:00 AM PT to 1:05 PM CT, 4 h 5 min');
+  await button(editor, 'Save').click();
+  await expect
+    .poll(() => day.items())
+    .toMatchObject([{ startsAt: '2027-03-12T15:00:00.000Z', endsAt: '2027-03-12T19:05:00.000Z' }]);
+
+  await button(page, '7:00 AM PT: change the time of Flight').click();
+  await field(editor, 'Start').fill('7:20am');
+  await day.edit((await day.items())[0], { startsAt: '2027-03-12T15:10:00Z' });
+  await expect(editor).toContainText('Someone else has just changed the start');
+  await button(editor, 'Save').click();
+  const conflict = sheet(page, 'Someone else changed Flight');
+  await expect(conflict).toContainText('7:10 AM PT');
+  await expect(conflict).toContainText('7:20 AM PT');
+  await button(conflict, /mine/i).click();
+  await expectRows(page, ['7:20 AM PT Flight LAX to ORD 7:20 AM PT to 1:25 PM CT, 4 h 5 min']);
+  await button(page, 'Day sheet').click();
+  await button(page, 'Print').click();
+  await expect(page.frameLocator('#printed-page').locator('.time').first()).toHaveText('7:20 AM PT');
+  await button(await openItem(page, 'Flight'), 'Push').click();
+  await expect(page.getByRole('list', { name: 'Preview' })).toContainText('7:20 AM PT');
+  await page.goto(server.url);
+  await expect(page.getByTestId('today').getByTestId('now-next')).toContainText('7:20 AM PT');
 });
 
 test('an item for a department is highlighted for it, and only Mine hides anything', async ({

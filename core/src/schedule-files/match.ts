@@ -1,7 +1,7 @@
 import { fold } from '../fold';
 import { groupedBy } from '../grouped-by';
 import { labelKey, stageKey } from '../schedule/items';
-import { endDayOf } from '../schedule/journeys';
+import { endDayOf, startDayOf } from '../schedule/journeys';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import type { DayRow } from './schemas';
@@ -11,7 +11,7 @@ const PAIRING_DISTANCE = 20;
 
 export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
   const { label, stage, note, tbc, locked, startsAt, endsAt } = item;
-  const { from, to, endTimezone, departments, memberIds } = item;
+  const { from, to, startTimezone, endTimezone, departments, memberIds } = item;
   const end = endsAt === null ? null : clockTimeOf(endsAt, endDayOf(item, day));
   return {
     label,
@@ -21,10 +21,11 @@ export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
     locked,
     from,
     to,
+    startTimezone,
     endTimezone,
     departments,
     memberIds,
-    start: clockTimeOf(startsAt, day),
+    start: clockTimeOf(startsAt, startDayOf(item, day)),
     end,
   };
 }

@@ -1,5 +1,5 @@
 import { changedFields, type Timed } from '../schedule/items';
-import { endDayOf } from '../schedule/journeys';
+import { endDayOf, startDayOf, type ItemZones } from '../schedule/journeys';
 import type { ItemFields, ItemInput, ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import { addMinutes } from '../time/instants';
@@ -14,23 +14,28 @@ export function timesOfRow(
   key: string,
   day: ShowDay,
   settler: TimeSettler,
-  current?: Timed & Pick<ItemFields, 'endTimezone'>,
+  current?: Timed & ItemZones,
 ): Timed {
   const { label, start, end } = row;
+  // A file names no zones, so it may well give a journey's departure or arrival as the ticket does.
+  const asOnTicket =
+    current &&
+    row.startTimezone === undefined &&
+    clockTimeOf(current.startsAt, startDayOf(current, day)) === start;
+  const startDay = startDayOf(asOnTicket ? current : row, day);
   const startsAt =
-    current && clockTimeOf(current.startsAt, day) === start
+    current && clockTimeOf(current.startsAt, startDay) === start
       ? current.startsAt
-      : settler.instantOf({ key: `${key}:start`, name: label, clock: start, day });
+      : settler.instantOf({ key: `${key}:start`, name: label, clock: start, day: startDay });
   if (typeof end !== 'number') return { startsAt, endsAt: null };
 
   const endDay = endDayOf(row, day);
-  // A file names no zone for its ends, so it may well give a journey's arrival as the ticket does.
   const endDays = current && row.endTimezone === undefined ? [endDay, endDayOf(current, day)] : [endDay];
   const known = current?.endsAt;
   const isKnown = known && endDays.some((each) => clockTimeOf(known, each) === end);
   if (isKnown && known > startsAt) return { startsAt, endsAt: known };
 
-  const ahead = offsetMinutes(startsAt, endDay.timezone) - offsetMinutes(startsAt, day.timezone);
+  const ahead = offsetMinutes(startsAt, endDay.timezone) - offsetMinutes(startsAt, startDay.timezone);
   const length = end - ahead - start;
   if (length <= 0) return { startsAt, endsAt: null };
   const endsAt = isKnown
@@ -60,11 +65,23 @@ export function planRows(
 ): RowsPlan {
   const matches = matchRows(rows, items, show);
   const outcomes = rows.map((row, index): RowOutcome => {
-    const { label, stage, note, tbc, locked, from, to, endTimezone, departments, memberIds } = row;
+    const { label, stage, note, tbc, locked, from, to, startTimezone, endTimezone, departments, memberIds } =
+      row;
     const item = matches[index];
     const { startsAt, endsAt } = timesOfRow(row, `${show.id}:${index}`, show, settler, item);
     if (!item) {
-      const details = { stage, note, tbc, locked, from, to, endTimezone, departments, memberIds };
+      const details = {
+        stage,
+        note,
+        tbc,
+        locked,
+        from,
+        to,
+        startTimezone,
+        endTimezone,
+        departments,
+        memberIds,
+      };
       return { kind: 'add', input: { label, startsAt, endsAt, ...details } };
     }
 
@@ -77,6 +94,7 @@ export function planRows(
       locked: locked || undefined,
       from: from ?? undefined,
       to: to ?? undefined,
+      startTimezone,
       endTimezone: endsAt ? endTimezone : undefined,
       departments: departments?.length ? departments : undefined,
       memberIds: memberIds?.length ? memberIds : undefined,

@@ -12,6 +12,7 @@ export const removalSchema = z.object({
   id: z.string(),
   label: z.string(),
   startsAt: z.string(),
+  startTimezone: z.string().optional(),
   calls: z.array(
     z.object({
       count: z.number(),
@@ -46,7 +47,13 @@ export function previewRemovals(
     );
   return unmatched
     .filter(({ id }) => removeIds.has(id))
-    .map(({ id, label, startsAt }) => ({ id, label, startsAt, calls: callsOf(id) }));
+    .map(({ id, label, startsAt, startTimezone }) => ({
+      id,
+      label,
+      startsAt,
+      ...(startTimezone && { startTimezone }),
+      calls: callsOf(id),
+    }));
 }
 
 /** "2 calls will move from 8:30 AM to 7:30 AM (30 min before Load In)", a line for each time. */

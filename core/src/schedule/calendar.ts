@@ -19,7 +19,7 @@ export function eventPlace(
 }
 
 export type EventItem = Pick<ItemFields, 'startsAt'> &
-  Partial<Pick<ItemFields, 'endsAt' | 'endTimezone' | 'stage' | 'note' | 'from' | 'to'>>;
+  Partial<Pick<ItemFields, 'endsAt' | 'startTimezone' | 'endTimezone' | 'stage' | 'note' | 'from' | 'to'>>;
 
 /** A calendar shows both ends on one clock, so a journey between zones says how each reads where it is. */
 export function eventNotes(item: EventItem, day: ShowDay, cycle: HourCycle): string {

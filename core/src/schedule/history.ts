@@ -1,12 +1,12 @@
 import { listNames } from '../edits';
 import { describeDayChange } from '../shows/posts';
 import type { ShowDay } from '../time/clock';
-import { formatShowTime, type HourCycle } from '../time/format';
+import type { HourCycle } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import { zoneLabel } from '../time/zones';
 import { changedFields, pickFields } from './items';
-import { formatItemEnd } from './journeys';
-import { describeTimeChange } from './posts';
+import { formatItemEnd, formatOwnStart, type ItemZones } from './journeys';
+import { describeStartChange } from './posts';
 import type { ItemChange, Revision, RevisionCause, ScheduleItem } from './schemas';
 
 export const CAUSE_NAMES: Record<RevisionCause, string> = {
@@ -28,21 +28,27 @@ export function itemChange(kind: ItemChange['kind'], item: ScheduleItem, previou
     itemId: item.id,
     label: item.label,
     startsAt: item.startsAt,
+    ...(item.startTimezone && { startTimezone: item.startTimezone }),
     ...(item.endTimezone && { endTimezone: item.endTimezone }),
     before: pickFields(previous, fields),
     after: pickFields(item, fields),
   };
 }
 
-/** The zone in which the end was read before a change, unless that was the day's own. */
-export function endTimezoneBefore({ before, endTimezone }: ItemChange): string | null | undefined {
-  return before.endTimezone === undefined ? endTimezone : before.endTimezone;
+/** The zones in which the start and the end were read before a change. */
+export function zonesBefore(change: ItemChange): ItemZones {
+  const { startTimezone = change.startTimezone, endTimezone = change.endTimezone } = change.before;
+  return { startTimezone, endTimezone };
 }
 
-function describeJourneyEdits({ after: { from, to, endTimezone } }: ItemChange, day: ShowDay): string[] {
+function describeJourneyEdits(
+  { after: { from, to, startTimezone, endTimezone } }: ItemChange,
+  day: ShowDay,
+): string[] {
   const edits: string[] = [];
   if (from !== undefined) edits.push(from ? `now leaves from ${from}` : 'has no place of departure');
   if (to !== undefined) edits.push(to ? `now goes to ${to}` : 'has no destination');
+  if (startTimezone !== undefined) edits.push(`now starts in ${zoneLabel(startTimezone ?? day.timezone)}`);
   if (endTimezone !== undefined) edits.push(`now ends in ${zoneLabel(endTimezone ?? day.timezone)}`);
   return edits;
 }
@@ -62,12 +68,11 @@ function keptLength({ before, after }: ItemChange): boolean {
 }
 
 function describeEdits(change: ItemChange, day: ShowDay, cycle: HourCycle): string[] {
-  const { label, startsAt, endTimezone, before, after } = change;
+  const { label, before, after } = change;
   const edits: string[] = [];
-  if (before.startsAt)
-    edits.push(`moved ${describeTimeChange(before.startsAt, startsAt, day.timezone, cycle)}`);
+  if (before.startsAt) edits.push(`moved ${describeStartChange(before.startsAt, change, day, cycle)}`);
   if (after.endsAt !== undefined && !keptLength(change)) {
-    const end = formatItemEnd({ startsAt, endsAt: after.endsAt, endTimezone }, day, cycle);
+    const end = formatItemEnd({ ...change, endsAt: after.endsAt }, day, cycle);
     edits.push(end ? `now ends at ${end}` : 'has no end time');
   }
   edits.push(...describeJourneyEdits(change, day), ...describeAudienceEdits(change));
@@ -86,6 +91,6 @@ export function describeRevision({ day, movedFrom, changes, cause }: Revision, c
   return changes.flatMap((change) => {
     if (change.kind === 'changed') return describeEdits(change, day, cycle);
     if (change.kind === 'reordered') return [`${change.label} changed place in the list`];
-    return [`${change.label} ${change.kind} (${formatShowTime(change.startsAt, day, cycle)})`];
+    return [`${change.label} ${change.kind} (${formatOwnStart(change, day, cycle)})`];
   });
 }

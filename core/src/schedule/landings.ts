@@ -4,7 +4,7 @@ import type { ShowDay } from '../time/clock';
 import type { HourCycle } from '../time/format';
 import { zonesDiffer } from '../time/zones';
 import { isForEveryone } from './audience';
-import { endDayOf, formatWithZone, readsAsJourney } from './journeys';
+import { endDayOf, formatWithZone, readsAsJourney, type ZonedStart } from './journeys';
 import type { ItemFields } from './schemas';
 
 export interface Landing {
@@ -19,20 +19,20 @@ export interface Landing {
 export function landingsOf(items: readonly ItemFields[], day: ShowDay & Pick<DayLabel, 'kind'>): Landing[] {
   return items
     .filter((item) => readsAsJourney(item, day) && isForEveryone(item))
-    .filter((item) => item.endTimezone || day.kind !== 'travel')
+    .filter((item) => item.startTimezone || item.endTimezone || day.kind !== 'travel')
     .flatMap((item) => (item.endsAt ? { at: item.endsAt, day: endDayOf(item, day) } : []))
     .sort((a, b) => b.at.localeCompare(a.at));
 }
 
-/** "Starts 7:00 PM MT local time" after a landing on other clocks than the day's, or else "". */
+/** "Starts 7:00 PM MT local time" after a landing on other clocks than the day's, unless it has its own zone. Or else "". */
 export function formatLocalStart(
-  { startsAt }: Pick<ItemFields, 'startsAt'>,
+  { startsAt, startTimezone }: ZonedStart,
   landings: readonly Landing[],
   day: ShowDay,
   cycle: HourCycle,
 ): string {
   const landed = landings.find(({ at }) => at <= startsAt)?.day;
-  return landed && zonesDiffer(startsAt, landed.timezone, day.timezone)
+  return landed && !startTimezone && zonesDiffer(startsAt, landed.timezone, day.timezone)
     ? `Starts ${formatWithZone(startsAt, landed, cycle)} local time`
     : '';
 }

@@ -1,7 +1,9 @@
+import type { ShowDay } from '../time/clock';
 import { formatDay, MINUTE_MS } from '../time/dates';
 import { formatTime, type HourCycle } from '../time/format';
 import { millisecondsOf, minutesBetween, type Moment } from '../time/instants';
 import { dateIn, offsetMinutes, zoneAbbreviation } from '../time/zones';
+import { startDayOf, startsElsewhere, type ZonedStart, zoneName } from './journeys';
 
 export const MERGE_WINDOW_MS = 10_000;
 const DAY_SUFFIX_MINUTES = 12 * 60;
@@ -17,6 +19,24 @@ export function describeTimeChange(from: string, to: string, zone: string, cycle
     parts.push(`(${zoneAbbreviation(from, zone)} to ${zoneAbbreviation(to, zone)})`);
   }
   return parts.join(' ');
+}
+
+/** The zone's name, as in "(CT)", for a start that is not on the day's clocks. */
+function zoneSuffix(item: ZonedStart, day: ShowDay): string {
+  return startsElsewhere(item, day) ? ` (${zoneName(item.startsAt, startDayOf(item, day))})` : '';
+}
+
+/** How an item came to its start, on its own clocks: "12:00 PM to 12:20 PM (CT)" for a departure in another zone. */
+export function describeStartChange(
+  from: string,
+  item: ZonedStart,
+  day: ShowDay,
+  cycle: HourCycle = 12,
+): string {
+  const { timezone } = startDayOf(item, day);
+  const change = describeTimeChange(from, item.startsAt, timezone, cycle);
+  const namesZones = offsetMinutes(from, timezone) !== offsetMinutes(item.startsAt, timezone);
+  return namesZones ? change : change + zoneSuffix(item, day);
 }
 
 /** Seconds are never shown, so a change within one minute is no change to tell anyone of. */
@@ -47,16 +67,19 @@ interface TimeChangePost {
 /** One line for each item that is away from its origin. `items` are the whole schedule, in order. */
 export function timeChangePost(
   origins: Origins,
-  items: readonly { id: string; label: string; startsAt: string }[],
-  zone: string,
+  items: readonly (ZonedStart & { id: string; label: string })[],
+  day: ShowDay,
 ): TimeChangePost {
   const moved: string[] = [];
   const back: string[] = [];
-  for (const { id, label, startsAt } of items) {
+  for (const item of items) {
+    const { id, label, startsAt } = item;
     const origin = origins[id];
     if (!origin) continue;
-    if (sameMinute(origin, startsAt)) back.push(`${label} is back at ${formatTime(startsAt, zone)}`);
-    else moved.push(`${label} moved ${describeTimeChange(origin, startsAt, zone)}`);
+    if (sameMinute(origin, startsAt)) {
+      const time = formatTime(startsAt, startDayOf(item, day).timezone);
+      back.push(`${label} is back at ${time}${zoneSuffix(item, day)}`);
+    } else moved.push(`${label} moved ${describeStartChange(origin, item, day)}`);
   }
   return { body: moved.join('\n') || null, notice: [...moved, ...back].join('\n') };
 }

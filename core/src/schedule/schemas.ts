@@ -26,7 +26,8 @@ const itemFieldsSchema = z.object({
   /** With a `from` or a `to`, the item is a journey. */
   from: z.string().nullish(),
   to: z.string().nullish(),
-  /** The zone in which its end is read. Null for the day's own. */
+  /** The zones in which its start and its end are read. Null for the day's own. */
+  startTimezone: z.string().nullish(),
   endTimezone: z.string().nullish(),
   /** Whom it is for. With neither, it is for everyone. Everyone on the day sees it either way. */
   departments: z.array(z.string()).optional(),
@@ -70,6 +71,7 @@ export const itemInput = z.object({
   note: optionalParagraph('Note', ITEM_NOTE_LIMIT),
   from: optionalLine('From'),
   to: optionalLine('To'),
+  startTimezone: timeZone.nullish(),
   endTimezone: timeZone.nullish(),
   departments: z
     .array(line('Department'))
@@ -149,9 +151,10 @@ const showDaySchema = z.object({ date: z.string(), timezone: z.string() });
 const itemChangeSchema = z.object({
   kind: z.enum(['added', 'removed', 'changed', 'reordered']),
   itemId: z.string(),
-  /** The label, the start and any zone of the end once the change was made. */
+  /** The label, the start and any zone of either end once the change was made. */
   label: z.string(),
   startsAt: z.string(),
+  startTimezone: z.string().optional(),
   endTimezone: z.string().optional(),
   /** Only the fields that changed. */
   before: itemFieldsSchema.partial(),
@@ -179,6 +182,7 @@ const netChangeSchema = z.object({
   itemId: z.string(),
   label: z.string(),
   startsAt: z.string(),
+  startTimezone: z.string().optional(),
   /** For `moved`, the start last seen, on the show's present date and zone. */
   previousStartsAt: z.string().nullable(),
 });

@@ -7,7 +7,7 @@ import { formatMinutes, type HourCycle } from '../time/format';
 import { addMinutes, millisecondsOf, minutesBetween, type Moment } from '../time/instants';
 import { isLoadInOrOut } from '../venues/timings';
 import { stageKey } from './items';
-import { formatItemEnd } from './journeys';
+import { formatItemEnd, formatOwnStart } from './journeys';
 import { sortedByTime } from './order';
 import type { ScheduleItem, Stamps } from './schemas';
 
@@ -65,7 +65,7 @@ export function describeStamp(item: ScheduleItem, field: StampField, day: ShowDa
   const isStart = field === 'happenedAt';
   const planned = isStart ? item.startsAt : item.endsAt;
   const said = isStart
-    ? `started ${formatExactTime(real, day, cycle)}`
+    ? `started ${formatOwnStart({ ...item, startsAt: real }, day, cycle, formatExactTime)}`
     : `ended ${formatItemEnd({ ...item, endsAt: real }, day, cycle)}`;
   return planned ? `${said}, ${formatLateness(planned, real)}` : said;
 }

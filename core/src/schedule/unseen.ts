@@ -1,10 +1,10 @@
 import { describeDayChange } from '../shows/posts';
 import { clockTimeOf, earliestInstant, sameDay, type ShowDay } from '../time/clock';
-import { formatMinutes, formatShowTime, type HourCycle } from '../time/format';
+import { formatMinutes, type HourCycle } from '../time/format';
 import { minutesBetween } from '../time/instants';
-import { endTimezoneBefore } from './history';
+import { zonesBefore } from './history';
 import { changedFields } from './items';
-import { endDayOf } from './journeys';
+import { endDayOf, formatOwnStart, startDayOf } from './journeys';
 import { sortedByTime } from './order';
 import { sameMinute } from './posts';
 import type {
@@ -22,7 +22,7 @@ export type RevisionSince = Pick<Revision, 'day' | 'movedFrom' | 'changes'> & { 
 
 interface Trail {
   added: boolean;
-  last: Pick<ItemChange, 'itemId' | 'label' | 'startsAt'>;
+  last: Pick<ItemChange, 'itemId' | 'label' | 'startsAt' | 'startTimezone'>;
   /** Each changed field as it was last seen, on the show's present day. */
   seen: Partial<ItemFields>;
 }
@@ -37,7 +37,7 @@ function trailsOf(revisions: readonly RevisionSince[], present: ShowDay): Trail[
   for (const { day, movedFrom, changes, own } of revisions) {
     if (own && movedFrom) continue;
     for (const change of changes) {
-      const { kind, itemId, label, startsAt, before } = change;
+      const { kind, itemId, label, startTimezone, before } = change;
       const trail = trails.get(itemId);
       if (own) {
         // I know what I set a field to, whatever it was before.
@@ -46,14 +46,14 @@ function trailsOf(revisions: readonly RevisionSince[], present: ShowDay): Trail[
         continue;
       }
       const seen = { ...before };
-      if (seen.startsAt) seen.startsAt = carried(seen.startsAt, movedFrom ?? day, present);
-      if (seen.endsAt) {
-        const end = { endTimezone: endTimezoneBefore(change) };
-        seen.endsAt = carried(seen.endsAt, endDayOf(end, movedFrom ?? day), endDayOf(end, present));
-      }
+      const [zones, seenDay] = [zonesBefore(change), movedFrom ?? day];
+      if (seen.startsAt)
+        seen.startsAt = carried(seen.startsAt, startDayOf(zones, seenDay), startDayOf(zones, present));
+      if (seen.endsAt) seen.endsAt = carried(seen.endsAt, endDayOf(zones, seenDay), endDayOf(zones, present));
+      const startsAt = carried(change.startsAt, startDayOf(change, day), startDayOf(change, present));
       trails.set(itemId, {
         added: trail?.added ?? kind === 'added',
-        last: { itemId, label, startsAt: carried(startsAt, day, present) },
+        last: { itemId, label, startsAt, startTimezone },
         seen: { ...seen, ...trail?.seen },
       });
     }
@@ -73,8 +73,14 @@ export function netChanges(
 
   function netChangeOf({ added, last, seen }: Trail): NetChange[] {
     const item = itemsById.get(last.itemId);
-    const { label, startsAt } = item ?? last;
-    const change = { itemId: last.itemId, label, startsAt, previousStartsAt: null };
+    const { label, startsAt, startTimezone } = item ?? last;
+    const change = {
+      itemId: last.itemId,
+      label,
+      startsAt,
+      ...(startTimezone && { startTimezone }),
+      previousStartsAt: null,
+    };
     if (added) return item ? [{ ...change, kind: 'added' }] : [];
 
     const seenStart = seen.startsAt ?? startsAt;
@@ -92,7 +98,7 @@ export function netChanges(
 
 function describeNetChange(change: NetChange, day: ShowDay, cycle: HourCycle): string {
   const { kind, label, startsAt } = change;
-  if (kind === 'added') return `${label} was added at ${formatShowTime(startsAt, day, cycle)}`;
+  if (kind === 'added') return `${label} was added at ${formatOwnStart(change, day, cycle)}`;
   if (kind === 'removed') return `${label} was removed`;
   if (kind === 'edited') return `${label} has new details`;
   const minutes = minutesBetween(change.previousStartsAt ?? startsAt, startsAt);

@@ -1,6 +1,6 @@
 import type { Assignment } from '../crew/schemas';
 import { shiftedTimes, type Timed } from '../schedule/items';
-import { endDayOf } from '../schedule/journeys';
+import { endDayOf, startDayOf } from '../schedule/journeys';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
 import { minutesBetween } from '../time/instants';
@@ -24,11 +24,12 @@ function carried(
 
 /** An item's times on another date or in another zone, reading the same on the clock. */
 export function movedItemTimes(
-  item: Timed & Pick<ScheduleItem, 'id' | 'label' | 'endTimezone'>,
+  item: Timed & Pick<ScheduleItem, 'id' | 'label' | 'startTimezone' | 'endTimezone'>,
   move: DayMove,
 ): Timed {
+  const startMove = { ...move, from: startDayOf(item, move.from), to: startDayOf(item, move.to) };
   const endMove = { ...move, from: endDayOf(item, move.from), to: endDayOf(item, move.to) };
-  const startsAt = carried(item.startsAt, `${item.id}:start`, item.label, move);
+  const startsAt = carried(item.startsAt, `${item.id}:start`, item.label, startMove);
   const endsAt =
     item.endsAt && carried(item.endsAt, `${item.id}:end`, `End of ${item.label}`, endMove, startsAt);
   // Around a clock change the end can read earlier than the start; the length is then what is kept.

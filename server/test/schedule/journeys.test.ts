@@ -101,6 +101,67 @@ test("new rules for the arrival's zone alone leave its clock time, and its histo
   expect((await lastChange(day))[0]).toMatch(/^Flight now ends at 1:30 PM/);
 });
 
+async function departureDay(departure, startTimezone) {
+  const server = await serverForTest({ now: NOW });
+  const day = await showIn(server, 'America/New_York');
+  const startsAt = new ShowDay(day.pm, { ...day.show, timezone: startTimezone }).at(departure);
+  const fields = { label: 'Flight 2', to: 'JFK', startsAt, endsAt: day.at('21:00'), startTimezone };
+  return { server, day, flight: await day.pm.post(`${day.path}/schedule-items`, fields) };
+}
+
+test('a departure in another zone is posted and recorded on its own clock', async () => {
+  const { day, flight } = await departureDay('12:00', 'America/Chicago');
+  expect(await times(day)).toEqual(['12:00 PM CT to 9:00 PM ET, 8 h']);
+  expect(await lastChange(day)).toEqual(['Flight 2 added (12:00 PM CT)']);
+  await day.push(flight, 20);
+  expect(await day.posts()).toEqual(['Flight 2 moved 12:00 PM to 12:20 PM (CT)']);
+  expect(await lastChange(day)).toEqual(['Flight 2 moved 12:00 PM to 12:20 PM (CT)']);
+  for (const start of [12 * 60 + 20, 13 * 60 + 20]) {
+    const rows = [{ label: 'Flight 2', start, end: 21 * 60 + 20 }];
+    expect((await day.pm.post(`${day.path}/schedule-imports`, { rows })).changed).toBe(0);
+  }
+
+  const patch = (version, startTimezone) =>
+    day.pm.attempt('PATCH', `/schedule-items/${flight.id}`, { version, startTimezone });
+  const [{ version }] = await day.items();
+  expect((await patch(version, 'Mars/Base')).status).toBe(422);
+  expect((await patch(version, 'America/Denver')).status).toBe(200);
+  expect(await lastChange(day)).toEqual(['Flight 2 now starts in Denver time']);
+  expect((await patch(version, null)).status).toBe(409);
+});
+
+test('moved, copied or made from a template, a departure keeps its clock time', async () => {
+  const { day } = await departureDay('18:00', 'Europe/London');
+  expect(await times(day)).toEqual(['6:00 PM GMT to 9:00 PM ET, 8 h']);
+  const { venueId, timezone, id: showId } = day.show;
+  const duplicate = { date: '2027-03-18', status: 'confirmed', venueId, timezone };
+  const copy = new ShowDay(day.pm, await day.pm.post(`${day.path}/duplicates`, duplicate));
+  const template = await day.pm.post('/templates', { name: 'Fly in', showId });
+  const filled = new ShowDay(day.pm, await day.pm.createShow({ date: '2027-03-19' }, { timezone }));
+  const use = () => day.pm.post(`/templates/${template.id}/uses`, { showIds: [filled.show.id] });
+  await use();
+  expect(await use()).toEqual({ added: 0, changed: 0, removed: 0 });
+  const sam = await day.join('Sam Lee');
+  await sam.put(`${day.path}/schedule-view`, { revision: 1 });
+  await day.change({ date: '2027-03-17' });
+
+  for (const each of [day, copy, filled])
+    expect(await times(each)).toEqual(['6:00 PM GMT to 9:00 PM ET, 7 h']);
+  expect((await sam.get(`${day.path}/schedule-changes`)).changes).toEqual([]);
+});
+
+test("new rules for the departure's zone alone leave its clock time, its history and the undoing of a push", async () => {
+  setZoneRules(OLDER);
+  onTestFinished(() => setZoneRules(SHIPPED));
+  const { server, day, flight } = await departureDay('13:00', 'America/Vancouver');
+  const { shiftId } = await day.push(flight, 30);
+  await restartOn(server, SHIPPED);
+  expect((await day.items())[0].startsAt).toBe('2027-01-20T20:30:00.000Z');
+  expect((await lastChange(day))[0]).toMatch(/^Flight 2 moved 1:00 PM to 1:30 PM \(\w+\)$/);
+  await day.pm.post(`/schedule-shifts/${shiftId}/undo`);
+  expect((await times(day))[0]).toMatch(/^1:00 PM \w+ to 9:00 PM ET, 6 h$/);
+});
+
 test('the calendar feed has its instants, its place of departure and both clock times', async () => {
   const { server, day } = await flightDay('12:32', 'America/Chicago', { note: 'UA 512' });
   const { url } = await day.pm.post('/calendar-feed');

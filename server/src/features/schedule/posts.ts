@@ -40,7 +40,7 @@ export async function postTimeChanges(
   const correction = await withdrawReasons(locked, items);
   const announcement = reason ?? (correction ? { id: randomUUID(), body: correction } : undefined);
   const postId = await writeSystemPost(tx, channels, show, {
-    ...timeChangePost(origins, items, show.timezone),
+    ...timeChangePost(origins, items, show),
     kind: 'time-change',
     replacesId: earlier?.postId,
     byMemberId: actor.memberId,

@@ -1,6 +1,6 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import { undoAnnouncement } from '@crew/core/schedule/push-reason';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
-import { formatShowTime } from '@crew/core/time/format';
 import { addMinutes } from '@crew/core/time/instants';
 import type { LockedShow } from '../../access/show-locks';
 import { withdrawAnnouncement } from '../talkback/changing/deletion';
@@ -29,7 +29,7 @@ export async function withdrawReasons(
     if (!first || moved.some((item) => addMinutes(item.startsAt, minutes) !== starts[item.id])) continue;
     await withdrawAnnouncement(tx, show.threadId, announcementId);
     await tx.db.updateTable('scheduleShifts').set({ announcementId: null }).where('id', '=', id).execute();
-    correction ??= undoAnnouncement(first.label, formatShowTime(first.startsAt, show));
+    correction ??= undoAnnouncement(first.label, formatOwnStart(first, show, 12));
   }
   return correction;
 }

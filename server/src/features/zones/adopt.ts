@@ -19,15 +19,17 @@ function packedText(rules: ZoneRules): string {
 
 async function comingShowsAffected(tx: Tx, former: ZoneRules): Promise<ShowRow[]> {
   const shows = await lockShows(tx, sql`"overAt" > ${tx.now}`);
-  const arrivals = await tx.db
+  const journeys = await tx.db
     .selectFrom('scheduleItems')
     .innerJoin('shows', 'shows.id', 'scheduleItems.showId')
-    .select(['shows.id', 'endTimezone as timezone'])
+    .select(['shows.id', 'startTimezone', 'endTimezone'])
     .where('overAt', '>', tx.now)
-    .where('endTimezone', 'is not', null)
-    .$narrowType<{ timezone: string }>()
+    .where((eb) => eb('startTimezone', 'is not', null).or('endTimezone', 'is not', null))
     .execute();
-  const uses = [...shows, ...arrivals];
+  const ends = journeys.flatMap(({ id, startTimezone, endTimezone }) =>
+    [startTimezone, endTimezone].flatMap((timezone) => (timezone ? { id, timezone } : [])),
+  );
+  const uses = [...shows, ...ends];
   const changed = [...new Set(uses.map(({ timezone }) => timezone))].filter((zone) =>
     rulesDiffer(former, zoneRules(), zone, Date.parse(tx.now)),
   );

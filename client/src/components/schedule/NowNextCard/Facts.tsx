@@ -1,4 +1,4 @@
-import { crossesZones, formatItemEnd } from '@crew/core/schedule/journeys';
+import { crossesZones, formatItemEnd, formatOwnStart } from '@crew/core/schedule/journeys';
 import { nowAndNext } from '@crew/core/schedule/now-next';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -27,6 +27,7 @@ export function factsOf(
   cycle: HourCycle,
 ): Fact[] {
   const timeOf = (instant: string): string => formatTimeAway(instant, show, cycle);
+  const startOf = (item: ScheduleItem): string => formatOwnStart(item, show, cycle, formatTimeAway);
   const { now, next } = nowAndNext(items, moment);
   const [current] = now;
   const [coming] = next;
@@ -39,12 +40,12 @@ export function factsOf(
     const end = crossesZones(current, show)
       ? formatItemEnd(current, show, cycle)
       : current.endsAt && timeOf(current.endsAt);
-    const detail = end ? `until ${end}` : `since ${timeOf(current.startsAt)}`;
+    const detail = end ? `until ${end}` : `since ${startOf(current)}`;
     facts.push({ name: 'Now', headline: labelOf(current, now.length), detail });
   }
   if (coming) {
     const name = `Next, ${formatCountdown(coming.startsAt, moment)}`;
-    facts.push({ name, headline: labelOf(coming, next.length), detail: timeOf(coming.startsAt) });
+    facts.push({ name, headline: labelOf(coming, next.length), detail: startOf(coming) });
   }
   return facts;
 }

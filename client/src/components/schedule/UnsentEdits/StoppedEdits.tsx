@@ -2,7 +2,7 @@ import { counted } from '@crew/core/counted';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { changedFields, pickFields } from '@crew/core/schedule/items';
 import { pendingEdit, pendingPush, pendingRemoval, type PendingEdit } from '@crew/core/schedule/pending';
-import { describeTimeChange } from '@crew/core/schedule/posts';
+import { describeStartChange } from '@crew/core/schedule/posts';
 import { planPush } from '@crew/core/schedule/push';
 import { ITEM_FIELDS, type ItemPatch, type ScheduleItem, type ShiftInput } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -120,8 +120,7 @@ export function RefusedEdit({ entry, others, show, items }: Props): ReactElement
 
   async function pushAgain(push: ShiftInput): Promise<void> {
     const lines = planPush(items, push).moves.map(
-      ({ before, after }) =>
-        `${after.label} ${describeTimeChange(before.startsAt, after.startsAt, show.timezone, cycle)}`,
+      ({ before, after }) => `${after.label} ${describeStartChange(before.startsAt, after, show, cycle)}`,
     );
     const message = lines.length > 0 ? listed(lines) : 'Locked items hold, so nothing would move.';
     if (await askToConfirm({ title: 'Push the schedule as it is now?', message, confirmLabel: 'Push' }))

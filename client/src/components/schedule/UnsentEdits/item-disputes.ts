@@ -25,6 +25,7 @@ export function itemDisputes(
         describe: {
           startsAt: (item) => formatItemStart(item, day, cycle),
           endsAt: (item) => formatItemEnd(item, day, cycle),
+          startTimezone: ({ startTimezone }) => zoneLabel(startTimezone ?? day.timezone),
           endTimezone: ({ endTimezone }) => zoneLabel(endTimezone ?? day.timezone),
           departments: ({ departments }) => describeAudience({ departments }, people),
           memberIds: ({ memberIds }) => describeAudience({ memberIds }, people),
@@ -32,7 +33,7 @@ export function itemDisputes(
           tbc: ({ tbc }) => (tbc ? 'On' : 'Off'),
         },
         paragraphs: ['note'],
-        tied: { startsAt: ['endsAt'] },
+        tied: { startsAt: ['endsAt', 'startTimezone'] },
       },
       edit,
       seen,

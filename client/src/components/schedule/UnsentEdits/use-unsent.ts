@@ -1,3 +1,4 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatExactTime } from '@crew/core/time/exact-time';
@@ -29,12 +30,12 @@ export function useUnsentNotes(
   const cycle = useHourCycle();
   const waiting = useWaitingCount(show.id) > 0;
   return useMemo(() => {
-    const starts = new Map(saved.map(({ id, startsAt }) => [id, startsAt]));
+    const savedById = new Map(saved.map((item) => [item.id, item]));
     const notes = new Map<string, string>();
     for (const { id, startsAt } of waiting ? shown : []) {
-      const start = starts.get(id);
-      if (start === startsAt) continue;
-      const time = start && nonBreaking(formatExactTime(start, show, cycle));
+      const item = savedById.get(id);
+      if (item?.startsAt === startsAt) continue;
+      const time = item && nonBreaking(formatOwnStart(item, show, cycle, formatExactTime));
       notes.set(id, time ? `The crew still see ${time}` : 'The crew do not see this yet');
     }
     return notes;

@@ -1,3 +1,4 @@
+import { endDayOf, startDayOf } from '@crew/core/schedule/journeys';
 import { eventNotes, eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import { lastMoment } from '@crew/core/schedule/items';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
@@ -41,9 +42,9 @@ function detailsOf(show: Show, item: ScheduleItem): EventDetails {
     title: eventTitle(item.label, item.tbc, show.status),
     location: eventPlace(item, { ...show, addressText: venue?.addressText }),
     notes: eventNotes(item, show, 12),
-    timeZone: show.timezone,
+    timeZone: startDayOf(item, show).timezone,
     // Android keeps a zone for each end. Elsewhere the notes give the arrival.
-    ...(item.endTimezone && { endTimeZone: item.endTimezone }),
+    ...((item.startTimezone ?? item.endTimezone) && { endTimeZone: endDayOf(item, show).timezone }),
     startDate: item.startsAt,
     endDate: lastMoment(item),
   };

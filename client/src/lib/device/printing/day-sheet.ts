@@ -4,7 +4,13 @@ import { isBlank } from '@crew/core/details/day';
 import type { Section, SheetChoice } from '@crew/core/details/day-sheet';
 import type { Detail } from '@crew/core/details/schemas';
 import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
-import { crossesZones, formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedule/journeys';
+import {
+  crossesZones,
+  formatItemTimes,
+  formatOwnStart,
+  formatRoute,
+  readsAsJourney,
+} from '@crew/core/schedule/journeys';
 import { formatLocalStart, landingsOf, type Landing } from '@crew/core/schedule/landings';
 import { sortedByTime } from '@crew/core/schedule/order';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
@@ -49,7 +55,7 @@ function itemRow(
   const whom = !isForEveryone(item) && `For ${describeAudience(item, audience === 'guests' ? [] : crew)}`;
   const until = !travels && item.endsAt && `until ${formatExactTime(item.endsAt, show, cycle)}`;
   return html`<div class="row">
-    <span class="time">${formatExactTime(item.startsAt, show, cycle)}</span>
+    <span class="time">${formatOwnStart(item, show, cycle, formatExactTime)}</span>
     <div class="main">
       <b>${item.label}</b>${item.tbc && ' (TBC)'} ${journey && html`<p>${journey}</p>`}
       ${item.note && html`<p class="quiet">${item.note}</p>`}

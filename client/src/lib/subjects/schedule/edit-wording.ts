@@ -1,23 +1,24 @@
 // The words by which a queued edit is known until it is sent.
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import { listNames } from '@crew/core/edits';
 import { changedFields, FIELD_NAMES } from '@crew/core/schedule/items';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { formatShowTime, type HourCycle } from '@crew/core/time/format';
+import type { HourCycle } from '@crew/core/time/format';
 
 interface Clock {
   day: ShowDay;
   cycle: HourCycle;
 }
 
-export function describeNewItem({ label, startsAt }: ItemInput, { day, cycle }: Clock): string {
-  return `Add ${label} at ${formatShowTime(startsAt, day, cycle)}`;
+export function describeNewItem(item: ItemInput, { day, cycle }: Clock): string {
+  return `Add ${item.label} at ${formatOwnStart(item, day, cycle)}`;
 }
 
 export function describeEdit(item: ScheduleItem, edit: Partial<ItemFields>, { day, cycle }: Clock): string {
   const others = changedFields(item, edit).filter((field) => field !== 'startsAt');
   const names = listNames(others.map((field) => FIELD_NAMES[field]));
   if (!edit.startsAt) return `Change the ${names} of ${item.label}`;
-  const move = `Move ${item.label} to ${formatShowTime(edit.startsAt, day, cycle)}`;
+  const move = `Move ${item.label} to ${formatOwnStart({ ...item, ...edit }, day, cycle)}`;
   return names ? `${move} and change its ${names}` : move;
 }

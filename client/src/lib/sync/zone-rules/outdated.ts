@@ -7,7 +7,7 @@ import { withoutStamp } from '@/lib/sync/queries/capped-storage';
 /** Whether some data holds a record in a zone whose rules changed. */
 type IsOutdated = (data: unknown) => boolean;
 
-const ZONE_FIELDS = ['timezone', 'endTimezone'];
+const ZONE_FIELDS = ['timezone', 'startTimezone', 'endTimezone'];
 
 /** A zone is a fact about a record, so no query can declare its zones beforehand. */
 function zonesIn(data: unknown): string[] {

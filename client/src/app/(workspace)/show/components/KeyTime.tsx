@@ -1,3 +1,4 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { ShowDay } from '@crew/core/time/clock';
 import { formatExactTime } from '@crew/core/time/exact-time';
 import type { ReactElement } from 'react';
@@ -7,14 +8,18 @@ import { useHourCycle } from '@/lib/device/preferences';
 
 interface Props {
   instant: string | null;
+  /** Of a departure, which is then given on those clocks. */
+  startTimezone?: string | null;
   day: ShowDay;
   color?: 'strong' | 'muted';
 }
 
 /** The time that leads a row: large figures, then a small "AM +1". A column of them lines up. */
-export function KeyTime({ instant, day, color = 'strong' }: Props): ReactElement {
+export function KeyTime({ instant, startTimezone, day, color = 'strong' }: Props): ReactElement {
   const cycle = useHourCycle();
-  const [figures, ...marks] = instant ? formatExactTime(instant, day, cycle).split(' ') : ['–'];
+  const [figures, ...marks] = instant
+    ? formatOwnStart({ startsAt: instant, startTimezone }, day, cycle, formatExactTime).split(' ')
+    : ['–'];
   return (
     <Label variant="time" color={color} style={cycle === 12 ? styles.wide : styles.narrow}>
       {figures}

@@ -1,5 +1,8 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { StageNowNext } from '@crew/core/schedule/stages';
+import type { ShowDay } from '@crew/core/time/clock';
+import { formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/Label';
@@ -12,10 +15,11 @@ const STAGE_LIMIT = 3;
 
 interface Props {
   stages: StageNowNext<ScheduleItem>[];
-  timeOf: (instant: string) => string;
+  day: ShowDay;
+  cycle: HourCycle;
 }
 
-export function StageLines({ stages, timeOf }: Props): ReactElement {
+export function StageLines({ stages, day, cycle }: Props): ReactElement {
   const line = (name: string, items: ScheduleItem[], time?: string | null): ReactElement | undefined =>
     items[0] && (
       <Row style={styles.line}>
@@ -36,8 +40,8 @@ export function StageLines({ stages, timeOf }: Props): ReactElement {
             {stage ?? 'General'}
           </Label>
           <View style={styles.label}>
-            {line('Now', now, now[0]?.endsAt && `to ${timeOf(now[0].endsAt)}`)}
-            {line('Next', next, next[0] && timeOf(next[0].startsAt))}
+            {line('Now', now, now[0]?.endsAt && `to ${formatTimeAway(now[0].endsAt, day, cycle)}`)}
+            {line('Next', next, next[0] && formatOwnStart(next[0], day, cycle, formatTimeAway))}
           </View>
         </Row>
       ))}

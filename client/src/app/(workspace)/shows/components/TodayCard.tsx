@@ -1,5 +1,5 @@
 import { isMeantFor } from '@crew/core/schedule/audience';
-import { formatItemTimes, formatRoute, isJourney } from '@crew/core/schedule/journeys';
+import { formatItemTimes, formatOwnStart, formatRoute, isJourney } from '@crew/core/schedule/journeys';
 import { formatLocalStart, landingsOf } from '@crew/core/schedule/landings';
 import { pastItems } from '@crew/core/schedule/now-next';
 import { sortedByTime } from '@crew/core/schedule/order';
@@ -42,7 +42,7 @@ function titleOf(day: Show, now: number, today: string): string {
 function firstCallOf({ day, items }: Plan, cycle: HourCycle): string {
   if (day.myCallTime) return `Your call ${formatTimeAway(day.myCallTime, day, cycle)}`;
   const [first] = sortedByTime(items ?? []);
-  return first ? `${first.label} ${formatTimeAway(first.startsAt, day, cycle)}` : 'No call';
+  return first ? `${first.label} ${formatOwnStart(first, day, cycle, formatTimeAway)}` : 'No call';
 }
 
 /** The day that I am in, of any kind, from the device's own copy. `days` are those that are not over. */
@@ -84,7 +84,7 @@ export function TodayCard({ days }: { days: Show[] }): ReactElement | null {
           {titleOf(day, now, 'Today')}
         </Label>
         {facts.length > 0 && <Facts facts={facts} />}
-        {byStage && <StageLines stages={stages} timeOf={(instant) => formatTimeAway(instant, day, cycle)} />}
+        {byStage && <StageLines stages={stages} day={day} cycle={cycle} />}
         {!today.items && <Label variant="meta">{missing}</Label>}
         {today.items && facts.length === 0 && !byStage && (
           <Label variant="card">{items.length > 0 ? 'Nothing more today' : 'Nothing scheduled'}</Label>

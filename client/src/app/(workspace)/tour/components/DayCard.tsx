@@ -1,4 +1,4 @@
-import { formatShowTime } from '@crew/core/time/format';
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { KeyTime } from '@crew/core/tours/key-times';
 import type { ReactElement } from 'react';
 import { Label } from '@/components/Label';
@@ -19,9 +19,7 @@ export function DayCard({ day, keyTimes, today }: Props): ReactElement {
   const { show, hotel, crewCount, blanks } = day;
   const cycle = useHourCycle();
   const times = timesOf(day, keyTimes).flatMap(({ label, item }) =>
-    item
-      ? `${label}\u00a0${nonBreaking(formatShowTime(item.startsAt, show, cycle))}${item.tbc ? ' TBC' : ''}`
-      : [],
+    item ? `${label}\u00a0${nonBreaking(formatOwnStart(item, show, cycle))}${item.tbc ? ' TBC' : ''}` : [],
   );
   const lines = [times, [hotel ?? [], crewCount ? `${crewCount} crew` : []].flat()].filter(
     (parts) => parts.length > 0,

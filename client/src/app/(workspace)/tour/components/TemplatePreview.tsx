@@ -1,10 +1,10 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import { nameOfDay } from '@crew/core/shows/names';
 import { describeRetiedCalls, type Removal } from '@crew/core/schedule-files/removals';
 import { describeImport } from '@crew/core/schedule-files/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import type { TemplatePreview as Preview } from '@crew/core/templates/schemas';
 import { formatDay } from '@crew/core/time/dates';
-import { formatShowTime } from '@crew/core/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -35,12 +35,12 @@ export function TemplatePreview({ previews, shows }: { previews: Preview[]; show
         </View>
       );
     }
-    const { label, startsAt } = line.removal;
+    const { label } = line.removal;
     return (
       <Row style={styles.removal}>
         <Icon name="trash-2" size={16} color="danger" />
         <View style={styles.words}>
-          <Label color="strong">{`Remove ${label}, ${formatShowTime(startsAt, show, cycle)}`}</Label>
+          <Label color="strong">{`Remove ${label}, ${formatOwnStart(line.removal, show, cycle)}`}</Label>
           {describeRetiedCalls(line.removal, show, cycle).map((calls) => (
             <Label key={calls} variant="meta" color="warning" bold>
               {calls}

@@ -1,7 +1,7 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import { nameOfDay } from '@crew/core/shows/names';
 import { formatUnread } from '@crew/core/talkback/unread';
 import { formatDay } from '@crew/core/time/dates';
-import { formatShowTime } from '@crew/core/time/format';
 import type { KeyTime } from '@crew/core/tours/key-times';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -49,7 +49,7 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
 
   function timeCell(time: DayTime, place: number): ReactElement {
     const { label, item } = time;
-    const clock = item && formatShowTime(item.startsAt, show, cycle);
+    const clock = item && formatOwnStart(item, show, cycle);
     const isUnsent = item && day.unsentIds.includes(item.id);
     const said = [clock ?? 'blank', item?.tbc && 'TBC', isUnsent && 'not saved yet']
       .filter(Boolean)

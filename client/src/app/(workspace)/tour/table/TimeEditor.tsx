@@ -1,3 +1,4 @@
+import { startDayOf } from '@crew/core/schedule/journeys';
 import { pendingEdit } from '@crew/core/schedule/pending';
 import type { Show } from '@crew/core/shows/schemas';
 import { clockTimeOf } from '@crew/core/time/clock';
@@ -50,11 +51,12 @@ export function TimeEditor({ show, time, typed, onClose, ref }: Props): ReactEle
   const styles = useStyles();
   const cycle = useHourCycle();
   const { item, label, usual } = time;
+  const day = startDayOf(item ?? {}, show);
   const [value, setValue] = useState<TypedTime>(
-    typed ? { text: typed } : typedTimeOf(item?.startsAt ?? null, show, cycle),
+    typed ? { text: typed } : typedTimeOf(item?.startsAt ?? null, day, cycle),
   );
   const [box, note] = [useRef<TextInput>(null), useRef<View>(null)];
-  const context = { day: show, cycle, near: item ? clockTimeOf(item.startsAt, show) : usual };
+  const context = { day, cycle, near: item ? clockTimeOf(item.startsAt, day) : usual };
   const reading = readField(value, context);
   const isChanged = reading.kind === 'set' ? reading.instant !== item?.startsAt : reading.kind !== 'empty';
 
@@ -73,7 +75,7 @@ export function TimeEditor({ show, time, typed, onClose, ref }: Props): ReactEle
       if (reading.kind !== 'set') return false;
       const edit = { startsAt: reading.instant };
       const saving = item
-        ? queueEdit(pendingEdit(item, edit, newId()), describeEdit(item, edit, context))
+        ? queueEdit(pendingEdit(item, edit, newId()), describeEdit(item, edit, { day: show, cycle }))
         : queueNewItem(show.id, { label, ...edit }, describeNewItem({ label, ...edit }, context));
       saving.catch(showFailure);
     }
@@ -108,7 +110,7 @@ export function TimeEditor({ show, time, typed, onClose, ref }: Props): ReactEle
         <Row>
           <View role="status" style={styles.said}>
             <Label variant="meta" color="strong" bold>
-              {reading.kind === 'set' ? describeInstant(reading.instant, show, cycle) : reading.message}
+              {reading.kind === 'set' ? describeInstant(reading.instant, day, cycle) : reading.message}
             </Label>
             <Label variant="small">
               {[

@@ -5,8 +5,10 @@ import {
   crossesZones,
   formatItemEnd,
   formatItemStart,
+  formatOwnStart,
   formatRoute,
   isJourney,
+  startDayOf,
 } from '@crew/core/schedule/journeys';
 import { pendingRemoval } from '@crew/core/schedule/pending';
 import type { Show } from '@crew/core/shows/schemas';
@@ -65,11 +67,10 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   const { saving, savedStart, onStepsEnd } = tools ?? {};
   useEffect(() => onStepsEnd, [onStepsEnd]);
   const { startsAt, endsAt } = item;
-  const timeOf = (instant: string): string => formatExactTime(instant, show, cycle);
   const followers = crew.filter((call) => call.follows?.itemId === item.id).map((call) => call.displayName);
   const others = followers.length - NAMES_SHOWN;
   const facts = [
-    formatDay(dateIn(startsAt, show.timezone)),
+    formatDay(dateIn(startsAt, startDayOf(item, show).timezone)),
     !crossesZones(item, show) && zoneLabel(show.timezone),
     endsAt && formatMinutes(minutesBetween(startsAt, endsAt)),
     item.stage,
@@ -120,7 +121,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
           label="Nudge this item"
           hint={
             saving && savedStart && savedStart !== startsAt
-              ? `Moving from ${timeOf(savedStart)}…`
+              ? `Moving from ${formatOwnStart({ ...item, startsAt: savedStart }, show, cycle, formatExactTime)}…`
               : 'Saves as you tap, and posts once to talkback'
           }
         >

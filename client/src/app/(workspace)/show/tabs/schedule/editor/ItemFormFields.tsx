@@ -29,20 +29,25 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
   const start = useController({ control, name: 'start' });
   const end = useController({ control, name: 'end' });
   const { field: stage } = useController({ control, name: 'stage' });
-  const [from, to, endTimezone] = useWatch({ control, name: ['from', 'to', 'endTimezone'] });
-  const filledIn = isJourney({ from, to }) || Boolean(endTimezone);
+  const [from, to, startTimezone, endTimezone] = useWatch({
+    control,
+    name: ['from', 'to', 'startTimezone', 'endTimezone'],
+  });
+  const zones = { startTimezone, endTimezone };
+  const filledIn = isJourney({ from, to }) || Boolean(startTimezone ?? endTimezone);
   const [switchedOn, setSwitchedOn] = useState(filledIn);
   const journey = switchedOn || filledIn;
-  const times = shownTimes({ start: start.field.value, end: end.field.value, endTimezone }, setting);
+  const times = shownTimes({ start: start.field.value, end: end.field.value, ...zones }, setting);
   const [startsAt, endsAt] = [instantOf(times.start.reading), instantOf(times.end.reading)];
 
   function switchJourney(on: boolean): void {
     setSwitchedOn(on);
-    if (!on) for (const field of ['from', 'to', 'endTimezone'] as const) form.setValue(field, null);
+    if (!on)
+      for (const field of ['from', 'to', 'startTimezone', 'endTimezone'] as const) form.setValue(field, null);
   }
 
   function changeStart(value: TypedTime): void {
-    const { reading } = shownTimes({ start: value, end: null }, setting).start;
+    const { reading } = shownTimes({ start: value, end: null, ...zones }, setting).start;
     // A range says where it ends, whatever was typed as the end before.
     if (reading.kind === 'set' && reading.rangeEnd !== null) end.field.onChange(null);
     start.field.onChange(value);
@@ -63,7 +68,7 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
         label="Start"
         hint={
           journey
-            ? `Departure, in ${zoneLabel(setting.day.timezone)}`
+            ? `Departure, in ${zoneLabel(times.start.context.day.timezone)}`
             : 'A time or a range, such as 8a or 7:30-9pm'
         }
         value={times.start.value}
@@ -91,7 +96,7 @@ export function ItemFormFields({ form, setting, stages, focus, onSubmit }: Props
       {journey && <JourneyFields control={control} day={setting.day} onSubmit={onSubmit} />}
       {journey && startsAt && endsAt && (
         <Label variant="strong" aria-live="polite">
-          {formatItemTimes({ startsAt, endsAt, endTimezone, from, to }, setting.day, setting.cycle)}
+          {formatItemTimes({ startsAt, endsAt, ...zones, from, to }, setting.day, setting.cycle)}
         </Label>
       )}
       <TextField control={control} name="stage" label="Stage or place" onSubmitEditing={onSubmit} />

@@ -14,7 +14,8 @@ interface Props {
 }
 
 export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
-  const to = useWatch({ control, name: 'to' });
+  const [from, to] = useWatch({ control, name: ['from', 'to'] });
+  const ownZone = `The day’s own, ${zoneLabel(day.timezone)}`;
   return (
     <>
       <TextField
@@ -23,6 +24,13 @@ export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
         label="From"
         placeholder="Hotel, or JFK"
         onSubmitEditing={onSubmit}
+      />
+      <TimeZoneField
+        control={control}
+        name="startTimezone"
+        label="Time zone of departure"
+        placeholder={ownZone}
+        city={from ?? undefined}
       />
       <TextField
         control={control}
@@ -35,7 +43,7 @@ export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
         control={control}
         name="endTimezone"
         label="Time zone of arrival"
-        placeholder={`The day’s own, ${zoneLabel(day.timezone)}`}
+        placeholder={ownZone}
         city={to ?? undefined}
       />
     </>

@@ -1,8 +1,8 @@
 import { sameValue } from '@crew/core/edits';
 import { changedFields, pickFields } from '@crew/core/schedule/items';
-import { endDayOf } from '@crew/core/schedule/journeys';
+import { endDayOf, startDayOf } from '@crew/core/schedule/journeys';
 import { itemInput, type ItemFields, type ItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
-import { clockTimeOf, type ClockTime, type ShowDay } from '@crew/core/time/clock';
+import { clockTimeOf, earliestInstant, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { DAY_MINUTES } from '@crew/core/time/dates';
 import { formatClock, formatMarkedClock, type HourCycle } from '@crew/core/time/format';
 import { addMinutes, minutesBetween } from '@crew/core/time/instants';
@@ -10,6 +10,7 @@ import {
   instantOf,
   NO_TIME,
   readField,
+  typedSpan,
   typedTimeOf,
   type FieldContext,
   type FieldReading,
@@ -25,6 +26,7 @@ export const DETAIL_FIELDS = [
   'locked',
   'from',
   'to',
+  'startTimezone',
   'endTimezone',
   'departments',
   'memberIds',
@@ -61,7 +63,8 @@ interface ShownTimes {
 
 export function valuesOf(item: Partial<ItemFields>): ItemValues {
   const { label = '', stage = null, note = null, tbc = false, locked = false } = item;
-  const { from = null, to = null, endTimezone = null, departments = [], memberIds = [] } = item;
+  const { from = null, to = null, startTimezone = null, endTimezone = null } = item;
+  const { departments = [], memberIds = [] } = item;
   return {
     label,
     stage,
@@ -70,6 +73,7 @@ export function valuesOf(item: Partial<ItemFields>): ItemValues {
     locked,
     from,
     to,
+    startTimezone,
     endTimezone,
     departments,
     memberIds,
@@ -82,7 +86,15 @@ function shown(value: TypedTime, context: FieldContext): ShownTime {
   return { value, context, reading: readField(value, context) };
 }
 
-/** Choosing another zone for a saved end says where that clock time is, so the time stays as it reads. */
+/** Choosing another zone for a saved start says where that clock time is, so the time stays as it reads. */
+function savedStartText(clock: ClockTime, context: FieldContext): TypedTime {
+  const isFarOff = clock < 0 || clock >= 2 * DAY_MINUTES;
+  return isFarOff
+    ? { text: formatMarkedClock(clock, context.cycle) }
+    : typedSpan({ start: clock, end: null }, context);
+}
+
+/** The same goes for a saved end. */
 function savedEndText(endsAt: string, saved: ScheduleItem, { day, cycle }: FormSetting): TypedTime {
   const lastsDays = minutesBetween(saved.startsAt, endsAt) >= DAY_MINUTES;
   return {
@@ -90,23 +102,37 @@ function savedEndText(endsAt: string, saved: ScheduleItem, { day, cycle }: FormS
   };
 }
 
-/** An untouched end comes from a range typed as the start, or else keeps the item's length. It is in its own zone. */
+/** An untouched end comes from a range typed as the start, or else keeps the item's length. Each is in its own zone. */
 export function shownTimes(
-  values: Pick<ItemValues, 'start' | 'end' | 'endTimezone'>,
+  values: Pick<ItemValues, 'start' | 'end' | 'startTimezone' | 'endTimezone'>,
   setting: FormSetting,
 ): ShownTimes {
-  const { day, cycle, saved, after } = setting;
-  const near = saved && clockTimeOf(saved.startsAt, day);
-  const startValue = values.start ?? typedTimeOf(saved?.startsAt ?? null, day, cycle);
-  const start = shown(startValue, { day, cycle, near, after, takesRange: true });
+  const { day, cycle, saved } = setting;
+  const startDay = startDayOf(values, day);
+  const savedStartDay = startDayOf(saved ?? values, day);
+  const startRezoned = savedStartDay.timezone !== startDay.timezone;
+  const near = saved && clockTimeOf(saved.startsAt, savedStartDay);
+  const after =
+    values.startTimezone && setting.after !== null
+      ? clockTimeOf(earliestInstant(setting.after, day), startDay)
+      : setting.after;
+  const context = { day: startDay, cycle, near, after, takesRange: true };
+  const savedStart =
+    startRezoned && near !== undefined
+      ? savedStartText(near, context)
+      : typedTimeOf(saved?.startsAt ?? null, startDay, cycle);
+  const start = shown(values.start ?? savedStart, context);
   const startsAt = instantOf(start.reading) ?? saved?.startsAt;
   const rangeEnd = start.reading.kind === 'set' ? start.reading.rangeEnd : null;
 
   const endDay = endDayOf(values, day);
+  // The end follows a change of the start's clock time, and not a change of its zone.
+  const followed =
+    startsAt && startRezoned ? earliestInstant(clockTimeOf(startsAt, startDay), savedStartDay) : startsAt;
   const kept =
-    startsAt && saved?.endsAt && addMinutes(startsAt, minutesBetween(saved.startsAt, saved.endsAt));
+    followed && saved?.endsAt && addMinutes(followed, minutesBetween(saved.startsAt, saved.endsAt));
   const rezoned =
-    saved && kept && endDayOf(saved, day).timezone !== endDay.timezone
+    saved && kept && (startRezoned || endDayOf(saved, day).timezone !== endDay.timezone)
       ? savedEndText(kept, saved, setting)
       : null;
   const given = values.end ?? (rangeEnd === null ? rezoned : { text: formatClock(rangeEnd, cycle) });

@@ -1,8 +1,8 @@
-import { formatRoute } from '@crew/core/schedule/journeys';
+import { formatOwnStart, formatRoute } from '@crew/core/schedule/journeys';
 import type { RowOutcome } from '@crew/core/schedule-files/plan';
 import type { DayRow } from '@crew/core/schedule-files/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { formatMarkedClock, formatShowTime } from '@crew/core/time/format';
+import { formatMarkedClock } from '@crew/core/time/format';
 import { zoneLabel } from '@crew/core/time/zones';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +39,9 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, onPutBack }: 
   const badge = outcome ? BADGES[outcome.kind] : LEFT_OUT;
   const endZone = row.endTimezone ? ` ${zoneLabel(row.endTimezone)}` : '';
   const details = [
-    outcome?.kind === 'move' && `was ${formatShowTime(outcome.item.startsAt, day, cycle)}`,
+    outcome?.kind === 'move' &&
+      `was ${formatOwnStart({ ...row, startsAt: outcome.item.startsAt }, day, cycle)}`,
+    row.startTimezone && `starts in ${zoneLabel(row.startTimezone)}`,
     formatRoute(row),
     typeof row.end === 'number' && `until ${formatMarkedClock(row.end, cycle)}${endZone}`,
     row.tbc && 'TBC',

@@ -1,4 +1,4 @@
-import { endDayOf } from '@crew/core/schedule/journeys';
+import { endDayOf, startDayOf } from '@crew/core/schedule/journeys';
 import { dayRow, type DayRow } from '@crew/core/schedule-files/schemas';
 import { earliestInstant, type ClockTime, type ShowDay } from '@crew/core/time/clock';
 import { formatMarkedClock } from '@crew/core/time/format';
@@ -33,7 +33,8 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
   const [typedStart, setTypedStart] = useState<TypedTime | null>(null);
   const [typedEnd, setTypedEnd] = useState<TypedTime | null>(null);
 
-  const startContext = { day, cycle, near: row?.start };
+  const startDay = startDayOf(row ?? {}, day);
+  const startContext = { day: startDay, cycle, near: row?.start };
   const startValue = typedStart ?? typed(row?.start);
   const start = clockOf(readField(startValue, startContext));
   // Until an end is typed, moving the start keeps the length.
@@ -42,7 +43,7 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
   const endContext = {
     day: endDayOf(row ?? {}, day),
     cycle,
-    endOf: earliestInstant(start ?? row?.start ?? 0, day),
+    endOf: earliestInstant(start ?? row?.start ?? 0, startDay),
   };
   const endReading = readField(endValue, endContext);
 

@@ -1,3 +1,4 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { DetailLabel } from '@crew/core/details/schemas';
 import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { planRows, type RowOutcome } from '@crew/core/schedule-files/plan';
@@ -5,7 +6,6 @@ import { describeRetiedCalls, previewRemovals } from '@crew/core/schedule-files/
 import type { DayRow, ImportInput, Problem } from '@crew/core/schedule-files/schemas';
 import { countsOf, describeImport } from '@crew/core/schedule-files/summary';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatShowTime } from '@crew/core/time/format';
 import { TimeSettler } from '@crew/core/time/settle';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -126,9 +126,9 @@ export function RowsReview(props: Props): ReactElement {
           </View>
         );
       case 'unmatched': {
-        const { id, label, startsAt, stage } = line.item;
+        const { id, label, stage } = line.item;
         const removal = removals.find((each) => each.id === id);
-        const place = [formatShowTime(startsAt, show, cycle), stage].filter(Boolean).join(' · ');
+        const place = [formatOwnStart(line.item, show, cycle), stage].filter(Boolean).join(' · ');
         return (
           <CheckRow
             label={`Remove ${label}`}

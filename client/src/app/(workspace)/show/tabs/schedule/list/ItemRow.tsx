@@ -1,6 +1,6 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
-import { formatShowTime } from '@crew/core/time/format';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
@@ -34,7 +34,7 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
   const tints = useTints();
   const [ink, plainInk] = past ? (['muted', 'muted'] as const) : (['strong', 'text'] as const);
   const cycle = useHourCycle();
-  const time = <KeyTime instant={item.startsAt} day={day} color={ink} />;
+  const time = <KeyTime instant={item.startsAt} startTimezone={item.startTimezone} day={day} color={ink} />;
   const badged = mark !== undefined || item.tbc || forMe;
   const words = (
     <View style={badged ? styles.words : styles.content}>
@@ -79,7 +79,7 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
     >
       {onRetime && (
         <PlainTouchable
-          aria-label={`${formatShowTime(item.startsAt, day, cycle)}: change the time of ${item.label}`}
+          aria-label={`${formatOwnStart(item, day, cycle)}: change the time of ${item.label}`}
           onPress={() => onRetime(item)}
           style={styles.time}
         >

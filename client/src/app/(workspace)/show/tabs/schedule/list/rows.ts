@@ -2,7 +2,13 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { describeAudience, isForEveryone, singlesOut, type CrewPerson } from '@crew/core/schedule/audience';
 import { findClashes } from '@crew/core/schedule/clashes';
 import { stageKey } from '@crew/core/schedule/items';
-import { formatItemTimes, formatRoute, readsAsJourney } from '@crew/core/schedule/journeys';
+import {
+  formatItemTimes,
+  formatOwnStart,
+  formatRoute,
+  readsAsJourney,
+  startDayOf,
+} from '@crew/core/schedule/journeys';
 import { formatLocalStart, landingsOf } from '@crew/core/schedule/landings';
 import { pastItems } from '@crew/core/schedule/now-next';
 import type { NetChange, ScheduleItem } from '@crew/core/schedule/schemas';
@@ -109,9 +115,12 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
 
   return items.map((item) => {
     const change = changes.get(item.id);
-    const date = dateIn(item.startsAt, show.timezone);
+    const date = dateIn(item.startsAt, startDayOf(item, show).timezone);
     const soon = next.has(item) && minutesBetween(now, item.startsAt) < DAY_MINUTES;
     const travels = readsAsJourney(item, show);
+    // Beside a departure on other clocks, a bare time would be read on those.
+    const besideStart = (startsAt: string): string =>
+      nonBreaking(formatOwnStart({ ...item, startsAt }, show, cycle, formatExactTime));
     const gap = lengthOf(gaps.get(item.id), 'gap');
     const details = [
       !headed.has(stageKey(item)) && item.stage?.replace(LONG_STAGE, '$1…'),
@@ -120,7 +129,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
       lengthOf(gaps.get(item.id), 'item'),
       !travels && item.endsAt && `until ${timeOf(item.endsAt)}`,
       !isForEveryone(item) && `For ${describeAudience(item, crew)}`,
-      myCall?.callTime && myCall.follows?.itemId === item.id && `your call ${timeOf(myCall.callTime)}`,
+      myCall?.callTime && myCall.follows?.itemId === item.id && `your call ${besideStart(myCall.callTime)}`,
       item.locked && 'Locked',
       describeStamp(item, item.endedAt ? 'endedAt' : 'happenedAt', show, cycle).replace(
         / (?=[AP]M)/,
@@ -130,7 +139,7 @@ export function rowsOf(items: readonly ScheduleItem[], circumstances: Circumstan
     return {
       item,
       mark: underWay.has(item) ? 'Now' : change && CHANGE_MARKS[change.kind],
-      was: change?.previousStartsAt ? timeOf(change.previousStartsAt) : undefined,
+      was: change?.previousStartsAt ? besideStart(change.previousStartsAt) : undefined,
       journey: [
         formatRoute(item),
         travels && unbroken(formatItemTimes(item, show, cycle)),

@@ -1,3 +1,4 @@
+import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { PushPlan } from '@crew/core/schedule/push';
 import type { ShowDay } from '@crew/core/time/clock';
 import { formatExactTime } from '@crew/core/time/exact-time';
@@ -19,7 +20,7 @@ export function PushPreview({ rows, day }: { rows: PushPlan['rows']; day: ShowDa
   return (
     <View role="list" aria-label="Preview" style={[styles.panel, { backgroundColor: colors.inset }]}>
       {rows.slice(0, ROWS_SHOWN).map(({ before, after }, index) => {
-        const [from, to] = [before, after].map((item) => formatExactTime(item.startsAt, day, cycle));
+        const [from, to] = [before, after].map((item) => formatOwnStart(item, day, cycle, formatExactTime));
         const held = before.startsAt === after.startsAt;
         return (
           <Row

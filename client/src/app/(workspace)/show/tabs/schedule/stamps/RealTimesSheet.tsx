@@ -1,5 +1,5 @@
 import { differingFields, fieldsOf, pick } from '@crew/core/edits';
-import { endDayOf } from '@crew/core/schedule/journeys';
+import { endDayOf, startDayOf } from '@crew/core/schedule/journeys';
 import type { ScheduleItem, Stamps } from '@crew/core/schedule/schemas';
 import { STAMP_NAMES, stampProblem, type StampField } from '@crew/core/schedule/stamps';
 import type { Show } from '@crew/core/shows/schemas';
@@ -41,7 +41,7 @@ export function RealTimesSheet({ show, item: live, onSave, onClose }: Props): Re
     near: clockTimeOf(planned, day),
   });
   const contexts = {
-    happenedAt: around(item.startsAt, show),
+    happenedAt: around(item.startsAt, startDayOf(item, show)),
     endedAt: around(item.endsAt ?? item.startsAt, endDayOf(item, show)),
   };
   const savedTime = (field: StampField): TypedTime =>
