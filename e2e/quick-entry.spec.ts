@@ -151,20 +151,17 @@ test('lines that version 0.1 kept wait for Retry, and one that it saved is not a
   }
   await page.reload();
 
-  await expect(page.getByRole('alert')).toHaveText([
-    /“5p Soundcheck” was not/,
-    /“7p Doors” was not/,
-    /“8p Support”/,
-  ]);
+  const alert = page.getByRole('alert');
+  await expect(alert).toHaveText(/“5p Soundcheck” was not added.*1 of 3/);
   await expectRows(page, ['5:00 PM Soundcheck']);
   await expect.poll(() => storedKeys(page, 'unsaved-lines')).toEqual([]);
+  for (const next of [/“7p Doors” was not added/, /“8p Support” was not added/]) {
+    await button(page, 'Retry').click();
+    await expect(alert).toHaveText(next);
+  }
   await button(page, 'Discard 8p Support').click();
   await button(page, 'Discard').click();
-  await expect(page.getByRole('alert')).toHaveCount(2);
-  for (const left of [1, 0]) {
-    await button(page, 'Retry').first().click();
-    await expect(page.getByRole('alert')).toHaveCount(left);
-  }
+  await expect(alert).toHaveCount(0);
   await expect.poll(() => storedKeys(page, 'outbox/')).toEqual([]);
   await expectRows(page, ['5:00 PM Soundcheck', '7:00 PM Doors']);
 });

@@ -58,5 +58,7 @@ export function entriesOf<Payload>(
   return entries.filter((entry) => entry.kind === kind.name) as OutboxEntry<Payload>[];
 }
 
-/** Whether the device itself is holding it until its writer retries it. The server has not refused it. */
-export const isHeld = ({ refusal }: OutboxEntry): boolean => refusal?.status === 0;
+export const STALE_REASON = 'It has waited over an hour. Retry if it is still right.';
+
+/** Whether the device is holding it for having waited too long. The server has not refused it. */
+export const isStale = ({ refusal }: OutboxEntry): boolean => refusal?.message === STALE_REASON;

@@ -1,5 +1,5 @@
 import { isTemporary, Refusal } from '../refusal';
-import { ENTRY_VERSION, type OutboxEntry, type OutboxKind } from './entry';
+import { ENTRY_VERSION, STALE_REASON, type OutboxEntry, type OutboxKind } from './entry';
 import { StoredQueue, type OutboxStorage } from './queue';
 import { retryDelay, type StartTimer } from './retry';
 
@@ -156,7 +156,7 @@ export class Outbox {
     );
     const stale = kind.goesStale ? waiting.filter((entry) => this.isStale(entry)) : [];
     if (stale.length > 0) {
-      const reason = heldBecause('It has waited over an hour. Retry if it is still right.');
+      const reason = heldBecause(STALE_REASON);
       await Promise.all(stale.map((entry) => this.queue.settle(entry, reason)));
       return;
     }

@@ -1,5 +1,5 @@
 import { counted } from '@crew/core/counted';
-import { isHeld } from '@crew/core/outbox/entry';
+import { isStale } from '@crew/core/outbox/entry';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ export function UnsentEdits({ show, items }: Props): ReactElement {
   const stopped = scheduleQueue
     .useEntries(({ showId }) => showId === show.id)
     .filter(({ refusal }) => refusal);
-  const held = stopped.filter(isHeld);
+  const held = stopped.filter(isStale);
   const [first] = stopped;
   const unsent = useWaitingCount(show.id);
   return (
