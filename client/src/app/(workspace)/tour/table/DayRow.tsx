@@ -45,19 +45,24 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
     show.status === 'draft' || show.status === 'cancelled' ? SHOW_STATUSES[show.status] : undefined;
   const news = unread > 0 ? `${formatUnread(unread)} new` : undefined;
   const isUncrewed = isShow && crewCount === 0 && show.status !== 'cancelled';
+  const blanksText = `${blanks.length > 1 ? `${blanks.length}: ` : ''}${blanks.join(', ')}`;
+  const warningName = day.warningKind && WARNING_NAMES[day.warningKind];
   const opens = (part: DayPart) => (): void => onOpen(day, part);
 
   function timeCell(time: DayTime, place: number): ReactElement {
     const { label, item } = time;
     const clock = item && formatOwnStart(item, show, cycle);
     const isUnsent = item && day.unsentIds.includes(item.id);
-    const said = [clock ?? 'blank', item?.tbc && 'TBC', isUnsent && 'not saved yet']
-      .filter(Boolean)
-      .join(', ');
+    const notes = [item?.tbc && 'TBC', isUnsent && 'not saved yet'].filter(Boolean);
+    const said = [clock ?? 'blank', ...notes].join(', ');
     return (
       <Cell
         key={place}
-        name={`${label}, ${date}: ${said}`}
+        name={
+          isShow
+            ? `${label}, ${date}: ${said}`
+            : `${date}: ${clock ?? 'blank'} ${[label, ...notes].join(', ')}`
+        }
         width={timeWidth}
         onPress={() => onEdit(day, time, place)}
         onType={(typed) => onEdit(day, time, place, typed)}
@@ -92,7 +97,7 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
         <CellText color={show.city ? 'text' : 'muted'}>{show.city ?? BLANK}</CellText>
       </Cell>
       <Cell
-        name={[nameOfDay(show), date, status?.label, news].filter(Boolean).join(', ')}
+        name={[nameOfDay(show), status?.label, news, date].filter(Boolean).join(', ')}
         width={columns.venue}
         onPress={opens('schedule')}
       >
@@ -127,22 +132,19 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
         </CellText>
       </Cell>
       <Cell
-        name={`Details, ${date}${blanks.length > 0 ? `, blank: ${blanks.join(', ')}` : ''}`}
+        name={`Details, ${date}${blanksText && `, blank: ${blanksText}`}`}
         width={columns.blank}
         onPress={opens('details')}
       >
-        <CellText color="warning">
-          {blanks.length > 1 && `${blanks.length}: `}
-          {blanks.join(', ')}
-        </CellText>
+        <CellText color="warning">{blanksText}</CellText>
       </Cell>
       <Cell
-        name={`Warnings, ${date}${warning ? `: ${warning}` : ''}`}
+        name={`Warnings, ${date}${warning ? `: ${warningName}. ${warning}` : ''}`}
         width={columns.warning}
         onPress={opens('crew')}
       >
         {warning && <Icon name="alert-triangle" size={14} color="danger" />}
-        <CellText color="danger">{day.warningKind && WARNING_NAMES[day.warningKind]}</CellText>
+        <CellText color="danger">{warningName}</CellText>
       </Cell>
     </View>
   );
