@@ -4,7 +4,7 @@ import { describeDayThread } from '@crew/core/talkback/description';
 import { startOfDay } from '@crew/core/time/clock';
 import { formatDay } from '@crew/core/time/dates';
 import { addMinutes } from '@crew/core/time/instants';
-import { zoneAbbreviation, zoneLabel } from '@crew/core/time/zones';
+import { deviceZone, zoneAbbreviation, zoneLabel, zonesDiffer } from '@crew/core/time/zones';
 import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
@@ -47,7 +47,10 @@ function TalkbackTab({ show }: ShowTabProps): ReactElement {
 function subtitleOf(show: Show): string {
   // Clocks change in the small hours, so midday names the zone that the show runs in.
   const midday = addMinutes(startOfDay(show), 12 * 60);
-  const zone = `${zoneLabel(show.timezone)} (${zoneAbbreviation(midday, show.timezone)})`;
+  const abbreviation = zoneAbbreviation(midday, show.timezone);
+  // A tour's day shares the bar with two arrows, so its zone is spelt out only where the device's differs.
+  const isBrief = show.tourId !== null && !zonesDiffer(midday, show.timezone, deviceZone());
+  const zone = isBrief ? abbreviation : `${zoneLabel(show.timezone)} (${abbreviation})`;
   return [STATUS_NOTES[show.status], formatDay(show.date), nonBreaking(zone)].filter(Boolean).join(' · ');
 }
 
