@@ -14,7 +14,7 @@ import { rooms, type Signal } from './signals';
 import { Strangers } from './strangers';
 
 export const SOCKET_PAYLOAD_LIMIT_BYTES = 256 * 1024;
-/** A socket that is told this many times running to slow down is closed. */
+/** A socket is closed once it is this many refusals for speed ahead of its accepted events. */
 export const IGNORED_REFUSALS_LIMIT = 1_000;
 
 interface Identity {
@@ -161,7 +161,8 @@ export class Sockets {
     const answer = async (result: Promise<object>, key: string, acknowledge?: Acknowledge): Promise<void> => {
       try {
         const answered = await result;
-        ignoredRefusals = 0;
+        // Starting again from nothing would let the few events that get through excuse a flood.
+        ignoredRefusals = Math.max(0, ignoredRefusals - 1);
         acknowledge?.(answered);
       } catch (error) {
         const { status, message, details } = asRefusal(error);
