@@ -2,14 +2,19 @@ import type { Target } from '../src/lib/device/notifications/types';
 
 declare const self: ServiceWorkerGlobalScope;
 
+function pathOf({ showId, threadId, messageId }: Target): string {
+  const query = messageId ? `?messageId=${messageId}` : '';
+  if (!showId) return `/threads/${threadId}${query}`;
+  return `/shows/${showId}/${messageId ? 'talkback' : 'schedule'}${query}`;
+}
+
 async function open(target: Target): Promise<void> {
   const [window] = await self.clients.matchAll({ type: 'window' });
   if (window) {
     window.postMessage({ opened: target });
     await window.focus();
   } else {
-    const tab = target.messageId ? `talkback?messageId=${target.messageId}` : 'schedule';
-    await self.clients.openWindow(`/shows/${target.showId}/${tab}`);
+    await self.clients.openWindow(pathOf(target));
   }
 }
 

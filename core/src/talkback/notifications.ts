@@ -14,7 +14,10 @@ export interface Notification {
   kind: NotificationKind;
   /** For one that stands for two, as a push with a reason does. Whoever wants either kind is shown it. */
   alsoKind?: NotificationKind;
-  showId: string;
+  /** It is only for those who may open this thread. A call change names its day's. */
+  threadId: string;
+  /** Absent for a tour's or a group's thread. */
+  showId?: string;
   title: string;
   body: string;
   /** Where a tap leads. Without it, to the show's schedule. */

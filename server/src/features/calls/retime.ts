@@ -46,7 +46,14 @@ export async function tellOfCalls(
       calls.map((call) => call.memberId),
       [
         {
-          notification: { id: `call:${show.id}`, kind: 'call-change', showId: show.id, title, body },
+          notification: {
+            id: `call:${show.id}`,
+            kind: 'call-change',
+            showId: show.id,
+            threadId: show.threadId,
+            title,
+            body,
+          },
           affects: [time, ...calls.map((call) => call.callTime)].filter((each) => each !== null),
         },
       ],

@@ -16,7 +16,7 @@ const SUBJECTS: Partial<Record<NotificationKind, string>> = {
 export async function queueMail(
   tx: Tx,
   memberIds: string[],
-  { id: notificationId, kind, showId, title, body }: Notification,
+  { id: notificationId, kind, threadId, title, body }: Notification,
   dueAt: string,
 ): Promise<void> {
   if (memberIds.length === 0) return;
@@ -30,7 +30,7 @@ export async function queueMail(
     .execute();
   if (willing.length === 0) return;
   const subject = `${SUBJECTS[kind] ?? body}: ${title}`;
-  const mail = { notificationId, showId, subject, text: body, queuedAt: tx.now, dueAt };
+  const mail = { notificationId, threadId, subject, text: body, queuedAt: tx.now, dueAt };
   await tx.db
     .insertInto('queuedMail')
     .values(willing.map(({ memberId }) => ({ ...mail, id: randomUUID(), memberId })))

@@ -3,7 +3,7 @@ import { MAIL_KEPT_HOURS } from '@crew/core/mail/problems';
 import { later } from '@crew/core/time/instants';
 import type { Selectable, UpdateQueryBuilder, UpdateResult } from 'kysely';
 import pLimit from 'p-limit';
-import { isVisibleTo } from '../../access/shows';
+import { mayOpenThread } from '../../access/threads';
 import type { Context } from '../../context';
 import { logFault } from '../../faults';
 import { MailFailure } from '../../mail/failure';
@@ -25,9 +25,12 @@ type QueuedMail = Selectable<Tables['queuedMail']>;
 type Outcome = 'taken' | 'unwanted' | MailFailure;
 type Tools = Pick<Context, 'store' | 'limiter' | 'mailer' | 'settings' | 'now'>;
 
-function compose(queued: QueuedMail, publicUrl?: string): Omit<Mail, 'to'> {
-  const { id, queuedAt, subject, text, showId } = queued;
-  const link = publicUrl ? `Open the show: ${publicUrl}/shows/${showId}/talkback\n` : '';
+function compose(queued: QueuedMail, showId: string | null, publicUrl?: string): Omit<Mail, 'to'> {
+  const { id, queuedAt, subject, text, threadId } = queued;
+  const place = showId
+    ? `show: ${publicUrl}/shows/${showId}/talkback`
+    : `thread: ${publicUrl}/threads/${threadId}`;
+  const link = publicUrl ? `Open the ${place}\n` : '';
   const footer = `${link}You got this because Crew Manager was not open on any of your devices. You can turn these off in its Settings.`;
   return { subject, text: `${text}\n\n${footer}`, queued: { id, at: queuedAt } };
 }
@@ -179,7 +182,7 @@ export class MailSender {
     }
   }
 
-  /** Sends nothing to someone who has since lost the show or turned mail off. */
+  /** Sends nothing to someone who has since lost the thread or turned mail off. */
   private async deliver(queued: QueuedMail): Promise<Outcome> {
     const { store, limiter, mailer, settings, now } = this.tools;
     if (later(queued.queuedAt, { hours: MAIL_KEPT_HOURS }) < now().toISOString()) return 'unwanted';
@@ -192,13 +195,13 @@ export class MailSender {
       .where('users.mailWhenAway', '=', 1)
       .executeTakeFirst();
     if (!member) return 'unwanted';
-    const show = await store.db
-      .selectFrom('shows')
-      .select('id')
-      .where('id', '=', queued.showId)
-      .where(isVisibleTo({ ...member, memberId: queued.memberId }))
+    const thread = await store.db
+      .selectFrom('threads')
+      .select('showId')
+      .where('id', '=', queued.threadId)
+      .where(mayOpenThread({ ...member, memberId: queued.memberId }))
       .executeTakeFirst();
-    if (!show || !(await mayOrganisationMail(store.db, settings, member.orgId))) return 'unwanted';
+    if (!thread || !(await mayOrganisationMail(store.db, settings, member.orgId))) return 'unwanted';
 
     const { orgId, email: to } = member;
     try {
@@ -209,7 +212,7 @@ export class MailSender {
       return failure;
     }
     try {
-      await mailer.deliver({ to, orgId, ...compose(queued, settings.publicUrl) });
+      await mailer.deliver({ to, orgId, ...compose(queued, thread.showId, settings.publicUrl) });
       return 'taken';
     } catch (failure) {
       await limiter.refund(ORGANISATION_MAIL, orgId);

@@ -23,6 +23,7 @@ import * as journeys from './021-journeys';
 import * as party from './022-party';
 import * as staysAndTourFiles from './023-stays-and-tour-files';
 import * as realTimes from './024-real-times';
+import * as mailByThread from './025-mail-by-thread';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -50,4 +51,5 @@ export const migrations: Record<string, Migration> = {
   '022-party': party,
   '023-stays-and-tour-files': staysAndTourFiles,
   '024-real-times': realTimes,
+  '025-mail-by-thread': mailByThread,
 };

@@ -65,7 +65,8 @@ export interface TalkbackTables {
   queuedMail: {
     id: string;
     notificationId: string;
-    showId: string;
+    /** The mail is sent only if its member may still open this thread. */
+    threadId: string;
     memberId: string;
     subject: string;
     text: string;

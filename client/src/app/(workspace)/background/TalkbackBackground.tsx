@@ -49,7 +49,9 @@ export function TalkbackBackground(): null {
 
     async function open({ showId, messageId }: Target): Promise<void> {
       if (!(await dismissLayers())) return;
-      navigation.navigate('Show', { showId, messageId, tab: messageId ? 'talkback' : 'schedule' });
+      if (showId)
+        navigation.navigate('Show', { showId, messageId, tab: messageId ? 'talkback' : 'schedule' });
+      else navigation.navigate('Inbox');
     }
 
     function onChanged({ threadId, showId }: { threadId: string; showId?: string }): void {

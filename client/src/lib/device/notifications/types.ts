@@ -2,8 +2,8 @@ import type { Notification } from '@crew/core/talkback/notifications';
 
 export type Permission = 'granted' | 'refused' | 'unasked' | 'unavailable';
 
-/** Where a tap on a notification leads. */
-export type Target = { showId: string; threadId?: string; messageId?: string };
+/** Where a tap on a notification leads: to a day, or without one to a tour's or a group's thread. */
+export type Target = { showId?: string; threadId?: string; messageId?: string };
 
 /** Raises notifications on this device. Nothing wakes a closed app, since no push service is used. */
 export interface Notifier {

@@ -45,9 +45,9 @@ export async function forgetIfDeleted(messageId: string): Promise<void> {
 /** Takes down the notifications of shows that can no longer be opened. Answers with the rest. */
 export async function dismissLostShows(): Promise<Target[]> {
   const shown = await notifier.shown();
-  const among = [...new Set(shown.map(({ showId }) => showId))].slice(0, SHOW_IDS_LIMIT);
-  if (among.length === 0) return [];
+  const among = [...new Set(shown.flatMap(({ showId }) => showId ?? []))].slice(0, SHOW_IDS_LIMIT);
+  if (among.length === 0) return shown;
   const visible = await fetchAll('GET /me/show-ids', { query: { among: among.join() } });
-  dismissNotifications((_id, { showId }) => among.includes(showId) && !visible.includes(showId));
-  return shown.filter(({ showId }) => visible.includes(showId));
+  dismissNotifications((_id, { showId = '' }) => among.includes(showId) && !visible.includes(showId));
+  return shown.filter(({ showId }) => !showId || visible.includes(showId));
 }

@@ -17,6 +17,7 @@ export function notificationOf(kind: NotificationKind, audience: Audience, messa
   return {
     id,
     kind,
+    threadId,
     ...audience.subject,
     title: audience.title,
     body: `${senderName}: ${excerpt(message)}`,

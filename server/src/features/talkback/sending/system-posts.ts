@@ -76,6 +76,7 @@ export async function writeSystemPost(
     const notification: Notification = {
       id: post?.id ?? postlessId,
       kind,
+      threadId,
       ...thread.audience.subject,
       title: thread.audience.title,
       body: text,
