@@ -12,8 +12,8 @@ export interface Route {
   query?: z.ZodType;
   /** A schema for JSON, or `file` for multipart form data with one field, `file`. */
   body?: z.ZodType | 'file';
-  /** A schema for JSON. The handler sends a `calendar` or `bytes` itself. Without one the answer is 204. */
-  reply?: z.ZodType | 'calendar' | 'bytes';
+  /** A schema for JSON. The handler sends a `calendar`, a `page` or `bytes` itself. Without one the answer is 204. */
+  reply?: z.ZodType | 'calendar' | 'page' | 'bytes';
   description?: string;
 }
 

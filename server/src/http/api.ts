@@ -13,6 +13,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, Rout
 import { z } from 'zod';
 import type { Actor } from '../access/actor';
 import { JSON_LIMIT_BYTES, SMALL_BODY_BYTES } from './large-bodies';
+import { sendErrorPage } from './page';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -38,12 +39,16 @@ type Handler<Name, Declared> = (
   reply: FastifyReply,
 ) => Promise<Declared extends { reply: string } ? FastifyReply : Parsed<Declared, 'reply'>>;
 
-const CALENDAR = { content: { 'text/calendar': { schema: z.unknown().meta({ type: 'string' }) } } };
+const TEXT = { schema: z.unknown().meta({ type: 'string' }) };
+const TEXT_REPLIES = {
+  calendar: { content: { 'text/calendar': TEXT } },
+  page: { content: { 'text/html': TEXT } },
+};
 
 function responseOf({ reply }: Route): object {
   if (reply === undefined) return { 204: z.void() };
   if (reply === 'bytes') return {};
-  return { 200: reply === 'calendar' ? CALENDAR : reply };
+  return { 200: typeof reply === 'string' ? TEXT_REPLIES[reply] : reply };
 }
 
 function schemaOf(path: string, route: Route): FastifySchema {
@@ -79,6 +84,7 @@ export function serve<Table extends RouteTable>(
       bodyLimit:
         route.access === 'public' || route.access === 'account' ? SMALL_BODY_BYTES : JSON_LIMIT_BYTES,
       schema: schemaOf(path, route),
+      ...(route.reply === 'page' && { errorHandler: sendErrorPage }),
       handler: route.reply ? handle : handleThenSendNothing,
     });
   }

@@ -3,7 +3,7 @@ import { invalid, Refusal } from '@crew/core/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { asRefusal } from '../faults';
 
-function refusalFor(error: FastifyError): Refusal {
+export function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   // Fastify and its plugins mark what was the caller's mistake.
   const status = error.statusCode ?? 500;

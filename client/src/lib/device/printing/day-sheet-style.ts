@@ -1,4 +1,4 @@
-import type { Html } from './html';
+import type { Html } from '@crew/core/html';
 
 /** Black on white whatever the theme, for A4 and Letter alike. */
 export const DAY_SHEET_STYLE: Html = {

@@ -3,6 +3,7 @@ import { isFor } from '@crew/core/details/audience';
 import { isBlank } from '@crew/core/details/day';
 import type { Section, SheetChoice } from '@crew/core/details/day-sheet';
 import type { Detail } from '@crew/core/details/schemas';
+import { html, type Html } from '@crew/core/html';
 import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
 import {
   crossesZones,
@@ -22,7 +23,6 @@ import { formatDayAndTime, type HourCycle } from '@crew/core/time/format';
 import { zoneLabel } from '@crew/core/time/zones';
 import type { Venue } from '@crew/core/venues/schemas';
 import { DAY_SHEET_STYLE } from './day-sheet-style';
-import { html, type Html } from './html';
 
 /** Beyond these many lines, smaller type and then two columns keep the sheet to one page. */
 const BUSY_LINES = 22;

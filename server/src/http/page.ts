@@ -1,0 +1,66 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { html, type Html } from '@crew/core/html';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { refusalFor } from './errors';
+import { PAGE_STYLE } from './page-style';
+
+const compress = promisify(gzip);
+
+export interface PlainPage {
+  title: string;
+  body: Html;
+  /** More for the head, such as a style. A script must be a file on this server. */
+  head?: Html;
+}
+
+/** For whatever is behind a secret address. The security headers already withhold the referrer. */
+export function keepUnlisted(reply: FastifyReply): FastifyReply {
+  return reply.header('x-robots-tag', 'noindex, nofollow, noarchive').header('cache-control', 'no-store');
+}
+
+/** Sends a whole page in the app's look, for someone who has no account and should not wait for the app. */
+export async function sendPage(reply: FastifyReply, { title, body, head }: PlainPage): Promise<FastifyReply> {
+  const { markup } = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="/icons/logo.svg" />
+        <title>${title}</title>
+        <style>
+          ${PAGE_STYLE}
+        </style>
+        ${head}
+      </head>
+      <body>
+        <main>${body}</main>
+      </body>
+    </html>`;
+  void keepUnlisted(reply).type('text/html; charset=utf-8').header('vary', 'accept-encoding');
+  if (!reply.request.headers['accept-encoding']?.includes('gzip')) return reply.send(markup);
+  return reply.header('content-encoding', 'gzip').send(await compress(markup));
+}
+
+/** A page of one card: a heading, a sentence, and perhaps a form. */
+export function notice(title: string, text: string, more?: Html): PlainPage {
+  return {
+    title,
+    body: html`<div class="card">
+      <h1>${title}</h1>
+      <p>${text}</p>
+      ${more}
+    </div>`,
+  };
+}
+
+/** A person reads the answer of a route that is a page, so its refusal is a page too. */
+export function sendErrorPage(
+  error: FastifyError,
+  _request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const { status, message } = refusalFor(error);
+  const title = status === 404 ? 'This link does not work' : 'This page is not available';
+  return sendPage(reply.code(status), notice(title, `${message}.`));
+}
