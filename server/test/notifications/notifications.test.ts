@@ -57,6 +57,7 @@ test('a socket hears of a message once: by the event in the room, by a notificat
     {
       id,
       kind: 'message',
+      threadId,
       showId: show.id,
       title: 'Harbour Hall, Fri Mar 12',
       body: 'Pat Morgan: Doors in ten',
