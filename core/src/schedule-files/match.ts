@@ -1,6 +1,6 @@
 import { fold } from '../fold';
 import { groupedBy } from '../grouped-by';
-import { labelKey, stageKey } from '../schedule/items';
+import { labelKey, stageKey, untimedFields } from '../schedule/items';
 import { endDayOf, startDayOf } from '../schedule/journeys';
 import type { ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
@@ -10,24 +10,9 @@ import type { DayRow } from './schemas';
 const PAIRING_DISTANCE = 20;
 
 export function rowOfItem(item: ScheduleItem, day: ShowDay): DayRow {
-  const { label, stage, note, tbc, locked, startsAt, endsAt } = item;
-  const { from, to, startTimezone, endTimezone, departments, memberIds } = item;
-  const end = endsAt === null ? null : clockTimeOf(endsAt, endDayOf(item, day));
-  return {
-    label,
-    stage,
-    note,
-    tbc,
-    locked,
-    from,
-    to,
-    startTimezone,
-    endTimezone,
-    departments,
-    memberIds,
-    start: clockTimeOf(startsAt, startDayOf(item, day)),
-    end,
-  };
+  const start = clockTimeOf(item.startsAt, startDayOf(item, day));
+  const end = item.endsAt === null ? null : clockTimeOf(item.endsAt, endDayOf(item, day));
+  return { ...untimedFields(item), start, end };
 }
 
 interface Candidate {

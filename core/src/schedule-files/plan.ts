@@ -1,4 +1,5 @@
-import { changedFields, type Timed } from '../schedule/items';
+import { differingFields } from '../edits';
+import { changedFields, pickFields, UNTIMED_FIELDS, untimedFields, type Timed } from '../schedule/items';
 import { endDayOf, startDayOf, type ItemZones } from '../schedule/journeys';
 import type { ItemFields, ItemInput, ScheduleItem } from '../schedule/schemas';
 import { clockTimeOf, type ShowDay } from '../time/clock';
@@ -56,6 +57,12 @@ export interface RowsPlan {
   unmatched: ScheduleItem[];
 }
 
+const BLANK = untimedFields({});
+
+function filledFields(row: DayRow): Partial<ItemFields> {
+  return pickFields(row, differingFields(UNTIMED_FIELDS, BLANK, row));
+}
+
 /** What applying a file or template would do. What a row leaves blank, the item keeps. */
 export function planRows(
   rows: readonly DayRow[],
@@ -65,39 +72,20 @@ export function planRows(
 ): RowsPlan {
   const matches = matchRows(rows, items, show);
   const outcomes = rows.map((row, index): RowOutcome => {
-    const { label, stage, note, tbc, locked, from, to, startTimezone, endTimezone, departments, memberIds } =
-      row;
     const item = matches[index];
     const { startsAt, endsAt } = timesOfRow(row, `${show.id}:${index}`, show, settler, item);
-    if (!item) {
-      const details = {
-        stage,
-        note,
-        tbc,
-        locked,
-        from,
-        to,
-        startTimezone,
-        endTimezone,
-        departments,
-        memberIds,
-      };
-      return { kind: 'add', input: { label, startsAt, endsAt, ...details } };
-    }
+    if (!item) return { kind: 'add', input: { ...untimedFields(row), startsAt, endsAt } };
 
     const edit = {
+      ...filledFields(row),
+      // The item keeps its own spelling of what it was matched by.
+      label: undefined,
+      stage: item.stage ?? row.stage,
+      tbc: row.tbc,
       startsAt,
       endsAt: endsAt ?? undefined,
-      stage: item.stage ?? stage,
-      note: note ?? undefined,
-      tbc,
-      locked: locked || undefined,
-      from: from ?? undefined,
-      to: to ?? undefined,
-      startTimezone,
-      endTimezone: endsAt ? endTimezone : undefined,
-      departments: departments?.length ? departments : undefined,
-      memberIds: memberIds?.length ? memberIds : undefined,
+      startTimezone: row.startTimezone,
+      endTimezone: endsAt ? row.endTimezone : undefined,
     };
     const changed = changedFields(item, edit);
     if (changed.length === 0) return { kind: 'keep', item, edit };

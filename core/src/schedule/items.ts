@@ -54,11 +54,15 @@ function checked<Item extends ItemFields>(item: Item): Item {
   return item;
 }
 
-export function newItemFields(input: ItemInput): ItemFields {
-  return checked({
-    label: input.label,
-    startsAt: input.startsAt,
-    endsAt: input.endsAt ?? null,
+/** All of an item but its times. */
+export type Untimed = Omit<ItemFields, keyof Timed>;
+
+export const UNTIMED_FIELDS = ITEM_FIELDS.filter((field) => field !== 'startsAt' && field !== 'endsAt');
+
+/** Each field that is left out is blank. */
+export function untimedFields(input: Partial<Untimed>): Untimed {
+  return {
+    label: input.label ?? '',
     locked: input.locked ?? false,
     tbc: input.tbc ?? false,
     stage: input.stage ?? null,
@@ -69,7 +73,11 @@ export function newItemFields(input: ItemInput): ItemFields {
     endTimezone: input.endTimezone ?? null,
     departments: input.departments ?? [],
     memberIds: input.memberIds ?? [],
-  });
+  };
+}
+
+export function newItemFields(input: ItemInput): ItemFields {
+  return checked({ ...untimedFields(input), startsAt: input.startsAt, endsAt: input.endsAt ?? null });
 }
 
 export function pickFields(item: Partial<ItemFields>, fields: readonly ItemField[]): Partial<ItemFields> {

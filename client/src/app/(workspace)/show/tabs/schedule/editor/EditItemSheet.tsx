@@ -1,5 +1,5 @@
 import { sameValue, staleEdit } from '@crew/core/edits';
-import { changedFields, editedItem, FIELD_NAMES } from '@crew/core/schedule/items';
+import { changedFields, editedItem, FIELD_NAMES, UNTIMED_FIELDS } from '@crew/core/schedule/items';
 import { pendingEdit } from '@crew/core/schedule/pending';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -15,7 +15,7 @@ import { newId } from '@/lib/helpers/ids';
 import { queueEdit, queueNewItem } from '@/lib/subjects/schedule/queue';
 import { describeEdit, describeNewItem } from '@/lib/subjects/schedule/edit-wording';
 import { itemDisputes } from '@/components/schedule/UnsentEdits/item-disputes';
-import { DETAIL_FIELDS, editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
+import { editOf, itemForm, touchedFields, valuesOf, type ItemValues } from './item-form';
 import { ItemFormFields } from './ItemFormFields';
 
 interface Props {
@@ -47,7 +47,7 @@ export function EditItemSheet({ show, opened, live, stages, focus, onClose }: Pr
   // Someone else's change to fields that I have not touched flows into the open form.
   useEffect(() => {
     if (!adopted) return;
-    for (const field of DETAIL_FIELDS) {
+    for (const field of UNTIMED_FIELDS) {
       if (!sameValue(adopted[field], saved[field])) form.setValue(field, adopted[field]);
     }
     setSaved(adopted);

@@ -1,5 +1,5 @@
 import { sameValue } from '@crew/core/edits';
-import { changedFields, pickFields } from '@crew/core/schedule/items';
+import { changedFields, pickFields, UNTIMED_FIELDS, untimedFields } from '@crew/core/schedule/items';
 import { endDayOf, startDayOf } from '@crew/core/schedule/journeys';
 import { itemInput, type ItemFields, type ItemInput, type ScheduleItem } from '@crew/core/schedule/schemas';
 import { clockTimeOf, earliestInstant, type ClockTime, type ShowDay } from '@crew/core/time/clock';
@@ -17,20 +17,6 @@ import {
   type TypedTime,
 } from '@crew/core/typed-time/field';
 import { z } from 'zod';
-
-export const DETAIL_FIELDS = [
-  'label',
-  'stage',
-  'note',
-  'tbc',
-  'locked',
-  'from',
-  'to',
-  'startTimezone',
-  'endTimezone',
-  'departments',
-  'memberIds',
-] as const;
 
 /** A time is null until it is touched, and meanwhile shows what is saved. */
 const touchedTime = z.custom<TypedTime | null>();
@@ -62,24 +48,7 @@ interface ShownTimes {
 }
 
 export function valuesOf(item: Partial<ItemFields>): ItemValues {
-  const { label = '', stage = null, note = null, tbc = false, locked = false } = item;
-  const { from = null, to = null, startTimezone = null, endTimezone = null } = item;
-  const { departments = [], memberIds = [] } = item;
-  return {
-    label,
-    stage,
-    note,
-    tbc,
-    locked,
-    from,
-    to,
-    startTimezone,
-    endTimezone,
-    departments,
-    memberIds,
-    start: null,
-    end: null,
-  };
+  return { ...untimedFields(item), start: null, end: null };
 }
 
 function shown(value: TypedTime, context: FieldContext): ShownTime {
@@ -170,7 +139,7 @@ export function editOf(saved: ScheduleItem, typed: ItemInput): Partial<ItemField
 export function touchedFields(values: ItemValues, original: Partial<ItemFields>): (keyof ItemFields)[] {
   const before = valuesOf(original);
   return [
-    ...DETAIL_FIELDS.filter((field) => !sameValue(values[field] || null, before[field] || null)),
+    ...UNTIMED_FIELDS.filter((field) => !sameValue(values[field] || null, before[field] || null)),
     ...(values.start ? (['startsAt'] as const) : []),
     ...(values.end ? (['endsAt'] as const) : []),
   ];
