@@ -1,9 +1,10 @@
+import type { SourceRow } from '../tables/source';
 import { fold } from '../fold';
 import { splitLine } from '../typed-time/line';
 import { parseRange, type WrittenRange } from '../typed-time/notation';
 import { endAfter } from '../typed-time/readings';
 import { findDate, type DateContext } from './dates';
-import { parseDuration, type FileRow } from './entries';
+import { parseDuration } from './entries';
 
 const TIME_CELL_LIMIT = 80;
 
@@ -48,7 +49,7 @@ function headingOf(cell: string): string {
 }
 
 /** The columns that a row names, if it is a row of headings. */
-export function columnsNamedBy({ cells }: FileRow): Columns | null {
+export function columnsNamedBy({ cells }: SourceRow): Columns | null {
   if (cells.some((cell) => /^\d/.test(cell) && parseRange(cell))) return null;
   const headings = cells.map(headingOf);
   if (!headings.some((heading) => START_HEADINGS.has(heading))) return null;
@@ -66,7 +67,7 @@ export function columnsNamedBy({ cells }: FileRow): Columns | null {
 }
 
 /** Whether a row of headings names its start again, as two tables side by side do. */
-export function repeatsStart({ cells }: FileRow, { start = 0 }: Columns): boolean {
+export function repeatsStart({ cells }: SourceRow, { start = 0 }: Columns): boolean {
   return cells.lastIndexOf(cells[start] ?? '') > start;
 }
 
@@ -76,7 +77,7 @@ interface Column {
   values: string[];
 }
 
-function columnsOf(rows: FileRow[]): Column[] {
+function columnsOf(rows: SourceRow[]): Column[] {
   const columns = new Map<number, Column>();
   for (const { cells } of rows) {
     cells.forEach((cell, index) => {
@@ -97,7 +98,7 @@ const isDuration = (value: string): boolean =>
 const variety = ({ values }: Column): number => new Set(values).size;
 
 /** The label is the text that varies most, and a stage is text whose every value comes back. */
-export function withTextColumns(known: Columns, rows: FileRow[], dates: DateContext): Columns {
+export function withTextColumns(known: Columns, rows: SourceRow[], dates: DateContext): Columns {
   if (known.label !== undefined) return known;
   const isText = (value: string): boolean =>
     !isNumber(value) && !parseTimeCell(value, dates) && !/^\d[\d./-]+$/.test(value);
@@ -114,7 +115,7 @@ export function withTextColumns(known: Columns, rows: FileRow[], dates: DateCont
   return { label: label?.index, stage: stage?.index, note: note?.index, ...known };
 }
 
-function totalLength(rows: FileRow[], from: Column, to: Column, dates: DateContext): number {
+function totalLength(rows: SourceRow[], from: Column, to: Column, dates: DateContext): number {
   return rows.reduce((sum, { cells }) => {
     const [start, end] = [from, to].map(({ index }) => parseTimeCell(cells[index] ?? '', dates)?.range.start);
     return sum + (start && end ? endAfter(start.minutes, end) - start.minutes : 0);
@@ -122,7 +123,7 @@ function totalLength(rows: FileRow[], from: Column, to: Column, dates: DateConte
 }
 
 /** Finds the columns of a file without headings by what they hold. Null when it is not a table. */
-export function columnsByContents(allRows: FileRow[], dates: DateContext): Columns | null {
+export function columnsByContents(allRows: SourceRow[], dates: DateContext): Columns | null {
   const rows = allRows.filter(({ cells }) => cells.filter(Boolean).length > 1);
   const plainLines = allRows.filter(
     ({ cells }) => cells.length === 1 && splitLine(cells[0]?.slice(0, TIME_CELL_LIMIT) ?? ''),

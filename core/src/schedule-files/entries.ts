@@ -1,23 +1,7 @@
-import { withoutPiledMarks } from '../fold';
-import { singleSpaced, type WrittenRange } from '../typed-time/notation';
+import type { WrittenRange } from '../typed-time/notation';
 import type { Problem } from './schemas';
 
 const QUOTE_LIMIT = 80;
-
-export interface FileRow {
-  /** Counted from 1, as an editor or a spreadsheet shows it. */
-  line: number;
-  cells: string[];
-}
-
-/** A file or worksheet both ways, since only its contents tell a table from a list that has commas in it. */
-export interface FileContents {
-  rows: FileRow[];
-  /** Blank lines included. */
-  lines: string[];
-  /** A workbook's tab. One called "Saturday" dates its rows. */
-  name?: string;
-}
 
 /** An item as the file gives it, before its times are placed in the day. */
 export interface Entry {
@@ -46,15 +30,6 @@ export function problemAt({ line, text }: Pick<Entry, 'line' | 'text'>, reason: 
   const letters = [...text.slice(0, 2 * QUOTE_LIMIT)];
   const quoted = letters.length > QUOTE_LIMIT ? `${letters.slice(0, QUOTE_LIMIT).join('')}…` : text;
   return { line, message: `“${quoted}” ${reason}` };
-}
-
-/** One line of visible text, with accents joined to their letters. */
-export function tidy(text: string): string {
-  return singleSpaced(
-    withoutPiledMarks(text)
-      .normalize('NFC')
-      .replace(/[^\s -~\u00a0-\u200a\u200c-\uffff]+/g, ''),
-  );
 }
 
 export function hasWords(text: string): boolean {

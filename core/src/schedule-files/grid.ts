@@ -1,6 +1,6 @@
+import type { SourceRow } from '../tables/source';
 import { parseRange } from '../typed-time/notation';
 import { columnsNamedBy } from './columns';
-import type { FileRow } from './entries';
 import { STAGE_HEADING } from './lines';
 
 interface Grid {
@@ -10,7 +10,7 @@ interface Grid {
 }
 
 /** Null for the headings of an ordinary table, even one with both a Stage and a Dressing room. */
-function gridNamedBy(row: FileRow): Grid | null {
+function gridNamedBy(row: SourceRow): Grid | null {
   const { label, start, end, duration, date, note } = columnsNamedBy(row) ?? {};
   const shared = [date, start, end, duration, note].filter((position) => position !== undefined);
   const stages = row.cells.flatMap((name, position) =>
@@ -24,9 +24,9 @@ function gridNamedBy(row: FileRow): Grid | null {
 }
 
 /** Rewrites a festival's grid, which has a column for each stage, as a table with a row for each act. */
-export function withGridsUnfolded(rows: FileRow[]): FileRow[] {
+export function withGridsUnfolded(rows: SourceRow[]): SourceRow[] {
   let grid: Grid | null = null;
-  return rows.flatMap((row): FileRow | FileRow[] => {
+  return rows.flatMap((row): SourceRow | SourceRow[] => {
     const { line, cells } = row;
     const isHeading = columnsNamedBy(row) !== null;
     if (isHeading) grid = gridNamedBy(row);

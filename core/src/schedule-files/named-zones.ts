@@ -1,9 +1,10 @@
+import type { SourceRow } from '../tables/source';
 import type { ShowDay } from '../time/clock';
 import { toInstant } from '../time/instants';
 import { wallMilliseconds } from '../time/zones';
 import { RANGE_JOINER, TIME_PATTERN } from '../typed-time/notation';
 import { withShortZoneNames, ZONE_NAMES, zoneAdvice, zoneNamed } from '../typed-time/zones';
-import { problemAt, type Entry, type Findings, type FileRow } from './entries';
+import { problemAt, type Entry, type Findings } from './entries';
 
 const NAME = String.raw`(${[...ZONE_NAMES].join('|')})\b`;
 const TIMES = String.raw`\b(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)`;
@@ -43,7 +44,7 @@ export class NamedZones {
   }
 
   /** Leaves out what is timed in another zone, on its own line or by a heading, and says so. */
-  check({ entries, problems }: Findings, rows: FileRow[]): Findings {
+  check({ entries, problems }: Findings, rows: SourceRow[]): Findings {
     const advice = zoneAdvice(this.day);
     const foreign = new Map(entries.filter((entry) => this.isForeign(entry)).map((one) => [one.line, one]));
     const headings = rows.flatMap(({ line, cells }) => {

@@ -1,12 +1,26 @@
+import { invalid } from '../refusal';
+import { ITEM_LIMIT } from '../schedule/schemas';
+import type { Tab } from '../tables/source';
 import type { ShowDay } from '../time/clock';
 import { TimeSettler } from '../time/settle';
 import { problemAt } from './entries';
 import { timesOfRow } from './plan';
-import type { FileReading } from './read';
-import { PROBLEM_LIMIT, type Preview } from './schemas';
+import { readScheduleFile, type FileReading } from './read';
+import { PROBLEM_LIMIT, type HalfDay, type Preview, type ReadingChoices } from './schemas';
 
 export function previewOf({ rows, problems, assumed }: FileReading, day: ShowDay): Preview {
-  const preview: Preview = { items: [], problems: [...problems], rows: rows.map(({ row }) => row), assumed };
+  const preview: Preview = {
+    items: [],
+    problems: [...problems],
+    rows: rows.map(({ row }) => row),
+    assumed,
+    details: [],
+    guesses: rows.map(() => []),
+    source: [],
+    table: null,
+    tabs: [],
+    tab: 0,
+  };
   for (const { row, entry } of rows) {
     const settler = new TimeSettler();
     const times = timesOfRow(row, 'row', day, settler);
@@ -21,4 +35,36 @@ export function previewOf({ rows, problems, assumed }: FileReading, day: ShowDay
     preview.problems.push({ line: next.line, message });
   }
   return preview;
+}
+
+/** Reads the tab that was chosen, or else the one with the most items for this show. */
+export function previewOfTabs(
+  tabs: Tab[],
+  day: ShowDay,
+  choices: ReadingChoices & { assume?: HalfDay } = {},
+): Preview {
+  const readings = tabs.map((tab, index) => ({
+    index,
+    name: tab.name ?? '',
+    ...readScheduleFile(tab, day, choices.assume),
+  }));
+  const [fullest] = [...readings].sort(
+    (a, b) => b.rows.length - a.rows.length || b.problems.length - a.problems.length,
+  );
+  const best = choices.tab === undefined ? fullest : readings[choices.tab];
+  if (!best) throw invalid(fullest ? 'That file has no such tab' : 'That workbook has no sheets');
+  if (best.rows.length > ITEM_LIMIT) {
+    throw invalid(`That is ${best.rows.length} items, and a show can have at most ${ITEM_LIMIT}`);
+  }
+  const passedOver = readings
+    .filter((each) => choices.tab === undefined && each !== best && each.rows.length > 0)
+    .map(({ name }) => ({
+      line: 1,
+      message: `The sheet “${name}” has times too, but only “${best.name}” was read`,
+    }));
+  return {
+    ...previewOf({ ...best, problems: [...passedOver, ...best.problems] }, day),
+    tabs: readings.map(({ name, rows }) => ({ name, itemCount: rows.length })),
+    tab: best.index,
+  };
 }

@@ -3,7 +3,8 @@ import { addDays, DAY_MINUTES, formatDay } from '../time/dates';
 import { splitTbc } from '../typed-time/line';
 import { dateContextFor, findDate } from './dates';
 import { onShowClock, placeEntries } from './day';
-import { problemAt, tidy, type Entry, type FileContents } from './entries';
+import { problemAt, type Entry } from './entries';
+import { tidy, type Tab } from '../tables/source';
 import { withGridsUnfolded } from './grid';
 import { readLines } from './lines';
 import { NamedZones } from './named-zones';
@@ -17,7 +18,7 @@ export interface FileReading {
 }
 
 /** Reads a file into rows on the show's clock. What it cannot read becomes a problem: it never throws. */
-export function readScheduleFile(contents: FileContents, day: ShowDay, assume?: HalfDay): FileReading {
+export function readScheduleFile(contents: Tab, day: ShowDay, assume?: HalfDay): FileReading {
   const zones = new NamedZones(day);
   const plain = (text: string): string => zones.onShowClock(tidy(text));
   const table = contents.rows.map(({ line, cells }) => ({

@@ -7,7 +7,8 @@ export const scheduleFileRoutes = {
     query: previewQuery,
     body: 'file',
     reply: previewSchema,
-    description: 'The body is multipart form data with one field, `file`: text, CSV or .xlsx. Saves nothing.',
+    description:
+      'The body is multipart form data with the field `file`: text, CSV or .xlsx. A field `choices` before it may hold JSON that names the `tab`, the `columns` and the roles of `lines`. Saves nothing.',
   },
   'POST /shows/:id/schedule-imports': { access: 'manager', body: importInput, reply: importResultSchema },
 } satisfies RouteTable;

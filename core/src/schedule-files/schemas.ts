@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DETAIL_LIMIT, detailValues } from '../details/schemas';
 import { clientId, id } from '../fields';
 import { ITEM_LIMIT, itemInput } from '../schedule/schemas';
+import { columnChoicesSchema, tableSchema } from '../tables/schemas';
 import { DAY_MINUTES } from '../time/dates';
 import { settledTimes } from '../time/settle';
 
@@ -35,6 +36,53 @@ export const previewQuery = z.object({
   assume: halfDay.optional(),
 });
 
+/** What a day sheet's column can be. Several can be notes. */
+export const DAY_FIELDS = ['start', 'end', 'duration', 'date', 'label', 'stage', 'note'] as const;
+export type DayField = (typeof DAY_FIELDS)[number];
+
+const lineChoice = z.object({
+  line: z.int().min(1),
+  /** A `note` joins the item above it. */
+  role: z.enum(['item', 'note', 'detail', 'left-out']),
+  /** For an item: its start, and its end if it has one, in place of what the line says. */
+  start: clockTime.optional(),
+  end: clockTime.nullish(),
+});
+export type LineChoice = z.infer<typeof lineChoice>;
+
+/** A person's corrections of an earlier preview of the same file. */
+export const readingChoices = z.object({
+  /** Counted from 0. */
+  tab: z.int().min(0).optional(),
+  columns: columnChoicesSchema.optional(),
+  lines: z.array(lineChoice).max(SCHEDULE_FILE_ROW_LIMIT).optional(),
+});
+export type ReadingChoices = z.infer<typeof readingChoices>;
+
+const guessSchema = z.object({
+  about: z.enum(['half', 'day', 'column', 'time', 'name', 'stage']),
+  message: z.string(),
+});
+export type Guess = z.infer<typeof guessSchema>;
+
+const sourceLineSchema = z.object({
+  line: z.number(),
+  /** A table's row has its filled cells, and any other line is one cell. A null field gave nothing to an item. */
+  cells: z.array(z.object({ position: z.number(), text: z.string(), field: z.enum(DAY_FIELDS).nullable() })),
+  /** A `heading` names the columns, or the day or stage of what follows. */
+  role: z.enum(['item', 'note', 'detail', 'heading', 'left-out']),
+  /** The positions in `rows` of the items that it gave or added to. */
+  rows: z.array(z.number()),
+  /** The position in `details` of the detail that it gave or added to. */
+  detail: z.number().nullable(),
+  /** Why it was left out, or what it heads. */
+  reason: z.string().nullable(),
+});
+export type SourceLine = z.infer<typeof sourceLineSchema>;
+
+const foundDetail = z.object({ label: z.string(), text: z.string() });
+export type FoundDetail = z.infer<typeof foundDetail>;
+
 export const previewSchema = z.object({
   /** The rows that have one meaning in the show's zone. One in a clock change is among the problems. */
   items: z.array(
@@ -51,6 +99,18 @@ export const previewSchema = z.object({
   rows: dayRows,
   /** Set when nothing in the file says whether it starts in the morning or the afternoon. */
   assumed: halfDay.nullable(),
+  /** Lines about the day, such as its Wi-Fi, hotel and contacts. */
+  details: z.array(foundDetail),
+  /** For each of `rows`, what the file left open and the reader guessed. */
+  guesses: z.array(z.array(guessSchema)),
+  /** Every line of the tab that is not blank, and what became of it. */
+  source: z.array(sourceLineSchema),
+  /** Null when the tab was read as lines of text. */
+  table: tableSchema.nullable(),
+  /** A text file is one tab with an empty name. */
+  tabs: z.array(z.object({ name: z.string(), itemCount: z.number() })),
+  /** The position in `tabs` of the one that was read. */
+  tab: z.number(),
 });
 export type Preview = z.infer<typeof previewSchema>;
 

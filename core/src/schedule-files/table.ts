@@ -1,3 +1,4 @@
+import type { SourceRow } from '../tables/source';
 import {
   columnsByContents,
   columnsNamedBy,
@@ -7,16 +8,21 @@ import {
   type Columns,
 } from './columns';
 import { findDate, type DateContext } from './dates';
-import { hasWords, parseDuration, problemAt, type Entry, type Findings, type FileRow } from './entries';
+import { hasWords, parseDuration, problemAt, type Entry, type Findings } from './entries';
 import { LineReader } from './lines';
 
 const NO_END = /^(?:tbc|tba|tbd|n\/a|late|close|[^a-z\d]*)$/i;
 const SIDE_BY_SIDE = 'heads tables side by side, and only the first was read. Put one below the other';
 
-const textOf = ({ cells }: FileRow): string => cells.filter(Boolean).join(' ');
+const textOf = ({ cells }: SourceRow): string => cells.filter(Boolean).join(' ');
 
 /** The entry, or why the row is not one. */
-function readRow(row: FileRow, columns: Columns, dates: DateContext, dated: Entry['dated']): Entry | string {
+function readRow(
+  row: SourceRow,
+  columns: Columns,
+  dates: DateContext,
+  dated: Entry['dated'],
+): Entry | string {
   const cell = (part: keyof Columns): string => row.cells[columns[part] ?? -1] ?? '';
   const start = parseTimeCell(cell('start'), dates);
   const end = parseTimeCell(cell('end'), dates);
@@ -40,7 +46,7 @@ function readRow(row: FileRow, columns: Columns, dates: DateContext, dated: Entr
 }
 
 /** Null when the rows are not a table of times. */
-export function readTable(rows: FileRow[], dates: DateContext): Findings | null {
+export function readTable(rows: SourceRow[], dates: DateContext): Findings | null {
   const headings = rows.map(columnsNamedBy);
   const headingIndex = headings.findIndex(Boolean);
   const named = headings[headingIndex];

@@ -1,7 +1,7 @@
 import { fold } from '../fold';
 import { groupedBy } from '../grouped-by';
 import { dateContextFor, findDate, type DateContext, type FoundDate } from '../schedule-files/dates';
-import { tidy } from '../schedule-files/entries';
+import { tidy } from '../tables/source';
 import type { Venue } from '../venues/schemas';
 import type { TourDayInput, TourDayKind } from './schemas';
 

@@ -1,12 +1,18 @@
 import { buffer } from 'node:stream/consumers';
 import { Refusal } from '@crew/core/refusal';
 import { scheduleFileRoutes } from '@crew/core/schedule-files/routes';
-import { SCHEDULE_FILE_BYTE_LIMIT, SCHEDULE_FILE_TOO_LARGE } from '@crew/core/schedule-files/schemas';
+import {
+  MEGABYTE,
+  readingChoices,
+  SCHEDULE_FILE_BYTE_LIMIT,
+  SCHEDULE_FILE_TOO_LARGE,
+  type ReadingChoices,
+} from '@crew/core/schedule-files/schemas';
 import type { FastifyRequest } from 'fastify';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { cutShort, openFilePart } from '../../http/multipart';
+import { cutShort, jsonField, openFilePart } from '../../http/multipart';
 import type { RateLimit } from '../../rate-limiter';
 import { importRows } from './apply';
 import { previewInWorker } from './workers';
@@ -17,13 +23,14 @@ const PREVIEWS: RateLimit = {
   message: 'That is a lot of files. Wait a minute, then try again',
 };
 
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  const { file } = await openFilePart(request, SCHEDULE_FILE_BYTE_LIMIT);
+async function receiveFile(request: FastifyRequest): Promise<{ bytes: Buffer; choices?: ReadingChoices }> {
+  const part = await openFilePart(request, SCHEDULE_FILE_BYTE_LIMIT, { fieldSize: MEGABYTE });
+  const { file } = part;
   file.once('limit', () => file.destroy());
   const bytes = await buffer(file).catch(() => undefined);
   if (file.truncated) throw new Refusal(413, SCHEDULE_FILE_TOO_LARGE);
   if (!bytes) throw cutShort();
-  return bytes;
+  return { bytes, choices: jsonField(part, 'choices', readingChoices) };
 }
 
 export function serveScheduleFiles(api: Api, context: Context): void {
@@ -32,7 +39,7 @@ export function serveScheduleFiles(api: Api, context: Context): void {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
       return previewInWorker(request.actor.orgId, {
-        bytes: await receiveFile(request),
+        ...(await receiveFile(request)),
         day: { date, timezone },
         ...request.query,
       });

@@ -1,5 +1,5 @@
 import { invalid } from '@crew/core/refusal';
-import type { FileContents, FileRow } from '@crew/core/schedule-files/entries';
+import type { Tab, SourceRow } from '@crew/core/tables/source';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { refuseTooManyRows } from './limits';
@@ -26,7 +26,7 @@ function refuseIfGarbled(lines: string[]): void {
   );
 }
 
-function rowsOf(lines: string[]): FileRow[] {
+function rowsOf(lines: string[]): SourceRow[] {
   // Titles and comments above a table have no separators, and would mislead the guess.
   const timed = lines.filter((line) => HAS_A_TIME.test(line) && !line.startsWith('#'));
   const { delimiter } = Papa.parse(timed.join('\n'), { preview: 10, newline: '\n' }).meta;
@@ -42,7 +42,7 @@ function rowsOf(lines: string[]): FileRow[] {
   });
 }
 
-export function contentsOfText(bytes: Uint8Array): FileContents {
+export function contentsOfText(bytes: Uint8Array): Tab {
   const text = legacyHookDecode(bytes);
   refuseIfNotText(text);
   const lines = text.trimEnd().split(/\r\n|[\r\n\u2028]/);

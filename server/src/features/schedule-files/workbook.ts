@@ -1,5 +1,5 @@
 import { invalid, Refusal } from '@crew/core/refusal';
-import type { FileContents } from '@crew/core/schedule-files/entries';
+import type { Tab } from '@crew/core/tables/source';
 import { MEGABYTE, SCHEDULE_FILE_UNPACKED_LIMIT } from '@crew/core/schedule-files/schemas';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, utcDate } from '@crew/core/time/dates';
 import { unzipSync } from 'fflate';
@@ -57,7 +57,7 @@ function textOf(cell: unknown, columnHasTimes: boolean): string {
   return cell > 0 && cell < 1 ? clockText(toMinute(cell * DAY_MS)) : cell.toFixed(2);
 }
 
-function contentsOf(data: unknown[][]): FileContents {
+function contentsOf(data: unknown[][]): Tab {
   const isTimed = (cell: unknown): boolean => cell instanceof Date && toMinute(cell.getTime()) % DAY_MS !== 0;
   const timedColumns = new Set(
     data.flatMap((row) => row.flatMap((cell, column) => (isTimed(cell) ? column : []))),
@@ -69,7 +69,7 @@ function contentsOf(data: unknown[][]): FileContents {
   return { rows, lines: rows.map(({ cells }) => cells.join(' ')) };
 }
 
-export async function worksheetsOf(bytes: Uint8Array): Promise<FileContents[]> {
+export async function worksheetsOf(bytes: Uint8Array): Promise<Tab[]> {
   try {
     refuseIfTooLarge(bytes);
     const worksheets = await readWorkbook(new Blob([bytes as Uint8Array<ArrayBuffer>]));
