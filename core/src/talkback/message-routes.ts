@@ -1,6 +1,7 @@
 import type { RouteTable } from '../contract';
 import { pageOf } from '../paging';
 import {
+  answerInput,
   changesQuery,
   changesReplySchema,
   confirmationSchema,
@@ -22,6 +23,7 @@ export const messageRoutes = {
   'PUT /messages/:id/pin': { access: 'manager', reply: messageSchema },
   'DELETE /messages/:id/pin': { access: 'manager', reply: messageSchema },
   'PUT /messages/:id/confirmation': { reply: messageSchema },
+  'PUT /messages/:id/answer': { body: answerInput, reply: messageSchema },
   'GET /messages/:id/confirmations': { access: 'manager', reply: pageOf(confirmationSchema) },
   'POST /messages/:id/nudges': { access: 'manager', reply: nudgeSchema },
 } satisfies RouteTable;

@@ -19,7 +19,7 @@ export type QueuedMessage = OutgoingMessage & {
 
 interface TalkbackKinds {
   message: { send(message: QueuedMessage): Promise<Message> } & OutboxKind<QueuedMessage>;
-  confirmation: OutboxKind<{ threadId: string; messageId: string; clientId: string }>;
+  confirmation: OutboxKind<{ threadId: string; messageId: string; clientId: string; answer?: string }>;
   read: OutboxKind<{ messageIds: string[] }>;
   seen: OutboxKind<{ threadId: string; position: number }>;
 }
@@ -37,8 +37,8 @@ export function talkbackKinds(
     message: {
       name: 'message',
       lane: threadLane,
-      async send({ threadId, clientId, kind, body, fileId, replyToId, writtenAt }) {
-        const written = { threadId, clientId, kind, body, fileId, replyToId, writtenAt };
+      async send({ threadId, clientId, kind, body, fileId, replyToId, to, answers, writtenAt }) {
+        const written = { threadId, clientId, kind, body, fileId, replyToId, to, answers, writtenAt };
         const outgoing = { ...written, sentAt: toInstant(now()) } as OutgoingMessage;
         const { message } = await ask(kind === 'quick' ? 'quick-reply' : 'message', outgoing);
         await delivered(message);
@@ -48,8 +48,8 @@ export function talkbackKinds(
     confirmation: {
       name: 'confirmation',
       lane: threadLane,
-      async send({ messageId, clientId }) {
-        await delivered((await ask('confirm', { messageId, clientId })).message);
+      async send({ messageId, clientId, answer }) {
+        await delivered((await ask('confirm', { messageId, clientId, answer })).message);
       },
     },
     read: { name: 'read', lane: receiptLane, quiet: true, send: (payload) => ask('read', payload) },

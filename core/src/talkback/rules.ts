@@ -1,5 +1,7 @@
 import { isManager, type Role } from '../members/roles';
+import { isMeantFor, type CrewPerson } from '../schedule/audience';
 import { minutesBetween } from '../time/instants';
+import type { Addressees } from './checks';
 import type { Confirmation, Message, Quote } from './schemas';
 
 export const PIN_LIMIT_REASON = 'Unpin one first';
@@ -18,6 +20,11 @@ export function mayDelete(
 /** A late message shows both its times, so that an old "On my way" does not mislead. */
 export function wasDeliveredLate(message: Pick<Message, 'createdAt' | 'writtenAt'>): boolean {
   return minutesBetween(message.writtenAt, message.createdAt) > LATE_MINUTES;
+}
+
+/** For someone who confirms in the thread: whether this announcement asks them to. */
+export function isAddressed(to: Addressees | undefined, person: CrewPerson): boolean {
+  return !to || isMeantFor(to, person);
 }
 
 export function confirmationCount({ confirmedCount = 0, assignedCount = 0 }: Message): string {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clientId, id, instant, paragraph, storableText } from '../fields';
 import { PAGE_LIMIT } from '../paging';
+import { addresseesInput, addresseesSchema, answersInput, answerText } from './checks';
 import { QUICK_REPLIES } from './quick-replies';
 
 export const BODY_LIMIT = 10_000;
@@ -26,6 +27,9 @@ export type Quote = z.infer<typeof quoteSchema>;
 const attachmentSchema = z.object({ name: z.string(), mimeType: z.string(), sizeBytes: z.number() });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
+/** What one person answered to a check. They can change it, so the later of two is the true one. */
+const ownAnswer = { answer: z.string().optional(), answeredAt: z.string().optional() };
+
 export const messageSchema = z.object({
   id: z.string(),
   threadId: z.string(),
@@ -49,11 +53,17 @@ export const messageSchema = z.object({
   writtenAt: z.string(),
   position: z.number(),
   revision: z.number(),
+  /** An announcement without it is for everyone. */
+  to: addresseesSchema.optional(),
+  /** An announcement with these is a check. `answerCounts` says how many gave each. */
+  answers: z.array(z.string()).optional(),
+  answerCounts: z.array(z.number()).optional(),
   confirmedCount: z.number().optional(),
   assignedCount: z.number().optional(),
   /** The caller's own receipt of an announcement. Never in a room's events. */
   readAt: z.string().nullable().optional(),
   confirmedAt: z.string().nullable().optional(),
+  ...ownAnswer,
   /** Only in the answer to a repeated send. */
   deleted: z.literal(true).optional(),
 });
@@ -69,25 +79,38 @@ const sent = {
   sentAt: instant.nullish(),
 };
 const noFile = z.null('Send a file with the kind "file"').optional();
+const unaddressed = {
+  to: z.null('Only an announcement is addressed. Everyone in the thread can read a message').optional(),
+  answers: z.null('Only an announcement has answers').optional(),
+};
 
 export const messageInput = z.discriminatedUnion(
   'kind',
   [
-    z.object({ ...sent, kind: z.literal('text'), body: messageBody, fileId: noFile }),
+    z.object({ ...sent, ...unaddressed, kind: z.literal('text'), body: messageBody, fileId: noFile }),
     z
-      .object({ ...sent, kind: z.literal('announcement'), body: caption, fileId: id.nullish() })
+      .object({
+        ...sent,
+        kind: z.literal('announcement'),
+        body: caption,
+        fileId: id.nullish(),
+        to: addresseesInput.nullish(),
+        answers: answersInput.nullish(),
+      })
       .refine(({ body, fileId }) => body !== '' || fileId, {
         path: ['body'],
         error: 'A message is required',
       }),
     z.object({
       ...sent,
+      ...unaddressed,
       kind: z.literal('quick'),
       body: z.enum(QUICK_REPLIES, `A quick reply is one of ${QUICK_REPLIES.join(', ')}`),
       fileId: noFile,
     }),
     z.object({
       ...sent,
+      ...unaddressed,
       kind: z.literal('file'),
       body: caption,
       fileId: z.string('Choose a file to send').pipe(id),
@@ -133,6 +156,7 @@ const receiptSchema = z.object({
   messageId: z.string(),
   readAt: z.string().nullable(),
   confirmedAt: z.string().nullable(),
+  ...ownAnswer,
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
@@ -155,7 +179,8 @@ export const changesReplySchema = z.union([threadChangesSchema, z.object({ reloa
 export type ChangesReply = z.infer<typeof changesReplySchema>;
 
 export const threadRef = z.object({ threadId: id });
-export const confirmInput = z.object({ messageId: id, clientId: clientId.optional() });
+export const answerInput = z.object({ answer: answerText, clientId: clientId.optional() });
+export const confirmInput = answerInput.partial().extend({ messageId: id });
 export const readInput = z.object({ messageIds: z.array(id).max(READ_LIMIT) });
 export const seenInput = threadRef.extend({ position: counter });
 
@@ -169,11 +194,12 @@ export type Person = z.infer<typeof personSchema>;
 const contactSchema = personSchema.extend({ phone: z.string().nullable() });
 export type Contact = z.infer<typeof contactSchema>;
 
-/** One for each member assigned now, whether or not they have seen the announcement. */
+/** One for each member addressed now, whether or not they have seen the announcement. */
 export const confirmationSchema = contactSchema.extend({
   messageId: z.string(),
   readAt: z.string().nullable(),
   confirmedAt: z.string().nullable(),
+  ...ownAnswer,
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;
 

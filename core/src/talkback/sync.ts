@@ -72,8 +72,8 @@ export class ThreadSync {
 
   /** Takes the answer to this device's own write, and resolves once the thread shows it or a fetch has failed. */
   async acknowledge(message: Message): Promise<void> {
-    const { id: messageId, threadId, readAt, confirmedAt = null } = message;
-    if (readAt) this.receive({ threadId, messageId, readAt, confirmedAt });
+    const { id: messageId, threadId, readAt, confirmedAt = null, answer, answeredAt } = message;
+    if (readAt) this.receive({ threadId, messageId, readAt, confirmedAt, answer, answeredAt });
     await this.fetches;
     if (message.revision > (this.thread?.revision ?? 0)) await this.catchUp();
   }

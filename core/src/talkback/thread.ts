@@ -90,7 +90,16 @@ function merged(held: Message | undefined, incoming: Message): Message {
     ...incoming,
     readAt: incoming.readAt ?? held?.readAt ?? null,
     confirmedAt: incoming.confirmedAt ?? held?.confirmedAt ?? null,
+    ...laterAnswer(incoming, held),
   };
+}
+
+type OwnAnswer = Pick<Receipt, 'answer' | 'answeredAt'>;
+
+/** An answer can be changed, and word of the first may arrive after word of the second. */
+function laterAnswer(first: OwnAnswer, second: OwnAnswer = {}): OwnAnswer {
+  const { answer, answeredAt } = (second.answeredAt ?? '') > (first.answeredAt ?? '') ? second : first;
+  return answer ? { answer, answeredAt } : {};
 }
 
 function latestPinnedFirst(first: Message, second: Message): number {
@@ -102,9 +111,11 @@ export function applyReceipt(thread: Thread, receipt: Receipt): Thread {
   if (!held) return thread;
   const readAt = held.readAt ?? receipt.readAt;
   const confirmedAt = held.confirmedAt ?? receipt.confirmedAt;
-  if (readAt === held.readAt && confirmedAt === held.confirmedAt) return thread;
+  const answered = laterAnswer(held, receipt);
+  if (readAt === held.readAt && confirmedAt === held.confirmedAt && answered.answeredAt === held.answeredAt)
+    return thread;
   const update = (message: Message): Message =>
-    message.id === held.id ? { ...message, readAt, confirmedAt } : message;
+    message.id === held.id ? { ...message, readAt, confirmedAt, ...answered } : message;
   return { ...thread, messages: thread.messages.map(update), pinned: thread.pinned.map(update) };
 }
 

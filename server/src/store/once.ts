@@ -25,6 +25,7 @@ type RecordTable = keyof typeof RECORD_NAMES;
 
 /** A write that makes no one record. The name is stored. */
 type ChangeKind =
+  | 'answer'
   | 'itemEdit'
   | 'itemPosition'
   | 'itemStamp'

@@ -282,6 +282,10 @@ export const CALLS: Call[] = [
   call('DELETE /messages/{id}/pin', ourManager, 'message'),
   // A PM who is not assigned owes no confirmation.
   call('PUT /messages/{id}/confirmation', [401, 401, 404, 404, OK, 403, 422, 422], 'announcement'),
+  call('PUT /messages/{id}/answer', [401, 401, 404, 404, OK, 403, 422, 422], 'announcement', () => ({
+    answer: 'Ready',
+    ...clientId(),
+  })),
   call('GET /messages/{id}/confirmations', ourManager, 'announcement'),
   call('POST /messages/{id}/nudges', ourManager, 'announcement'),
   call('GET /inbox', member),

@@ -14,7 +14,11 @@ const memberWrites = CALLS.filter(
 );
 
 // These share a commit with other people's, and the app makes them over its socket.
-const SHARED_COMMITS = ['POST /threads/{id}/messages', 'PUT /messages/{id}/confirmation'];
+const SHARED_COMMITS = [
+  'POST /threads/{id}/messages',
+  'PUT /messages/{id}/confirmation',
+  'PUT /messages/{id}/answer',
+];
 
 /** Takes the changes that a socket has been told of. Signals keep their order, so a last one marks the end. */
 async function takeChanges(person, device) {

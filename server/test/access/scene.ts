@@ -47,6 +47,7 @@ const makers = {
       clientId: randomUUID(),
       kind: 'announcement',
       body: 'Pyro test',
+      answers: ['Ready', 'Not ready'],
     }),
   file: async (s) => (await s.crew.upload(`/shows/${await s.id('show')}/files`, 'patch.txt', 'kick')).body,
   detail: async (s) =>

@@ -11,6 +11,7 @@ import { lockedIn } from '../../store/dialect';
 import type { Tx } from '../../store/store';
 import { endFeed } from '../calendar-feed/addresses';
 import { unassignEverywhere } from '../crew/membership';
+import { recountAddressed } from '../talkback/announcements/counts';
 
 type Standing = Pick<Member, 'id' | 'orgId' | 'userId' | 'role' | 'status'>;
 
@@ -62,6 +63,7 @@ export async function changeMember(tx: Tx, actor: Actor, id: string, patch: Memb
   if (patch.department !== undefined) {
     await tx.db.updateTable('members').set({ department: patch.department }).where('id', '=', id).execute();
     publish(tx, [rooms.member(id)], { subject: 'me' });
+    await recountAddressed(tx, actor.orgId);
   }
   if (patch.role && patch.role !== member.role) {
     if (member.role === 'owner') throw forbidden("The owner's role changes only by handing over ownership");

@@ -50,8 +50,8 @@ export function talkbackEvents(context: Context): SocketHandlers {
 
     confirm: {
       limit: USUAL_EVENT_LIMIT,
-      handle: async ({ messageId }, { claims }) => ({
-        message: await mark({ claims, messageId, confirm: true }),
+      handle: async (confirmation, { claims }) => ({
+        message: await mark({ ...confirmation, claims, confirm: true }),
       }),
     },
 

@@ -46,6 +46,9 @@ export function serveMessages(api: Api, context: Context): void {
     'PUT /messages/:id/confirmation': ({ claims, params }) =>
       mark({ claims, messageId: params.id, confirm: true }),
 
+    'PUT /messages/:id/answer': ({ claims, params, body }) =>
+      mark({ ...body, claims, messageId: params.id, confirm: true }),
+
     'GET /messages/:id/confirmations': async ({ actor, params }) => {
       const message = await requireMessage(store.db, actor, params.id);
       requireAnnouncement(message);

@@ -24,6 +24,7 @@ import * as party from './022-party';
 import * as staysAndTourFiles from './023-stays-and-tour-files';
 import * as realTimes from './024-real-times';
 import * as mailByThread from './025-mail-by-thread';
+import * as checks from './026-checks';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -52,4 +53,5 @@ export const migrations: Record<string, Migration> = {
   '023-stays-and-tour-files': staysAndTourFiles,
   '024-real-times': realTimes,
   '025-mail-by-thread': mailByThread,
+  '026-checks': checks,
 };

@@ -39,6 +39,10 @@ export interface TalkbackTables {
     mentions: string | null;
     pinnedBy: string | null;
     pinnedAt: string | null;
+    /** An announcement's `to`, `answers` and `answerCounts`, as JSON. */
+    addressees: string | null;
+    answers: string | null;
+    answerCounts: string | null;
     confirmedCount: number | null;
     assignedCount: number | null;
     nudgedAt: string | null;
@@ -55,6 +59,8 @@ export interface TalkbackTables {
     threadId: string;
     readAt: string;
     confirmedAt: string | null;
+    answer: string | null;
+    answeredAt: string | null;
   };
   threadMembers: {
     threadId: string;

@@ -100,7 +100,7 @@ const listed = new WeakMap<OutboxEntry<QueuedMessage>, ListedMessage>();
 
 export function listedMessageOf(queued: OutboxEntry<QueuedMessage>): ListedMessage {
   const { member } = getMe();
-  const { fileId = null, replyToId = null, ...written } = queued.payload;
+  const { fileId = null, replyToId = null, to, answers, ...written } = queued.payload;
   const message = listed.get(queued) ?? {
     ...written,
     queued,
@@ -110,6 +110,8 @@ export function listedMessageOf(queued: OutboxEntry<QueuedMessage>): ListedMessa
     fileId,
     replyToId,
     quote: undefined,
+    to: to ?? undefined,
+    answers: answers ?? undefined,
     pinned: false,
     pinnedBy: null,
     pinnedAt: null,

@@ -1,44 +1,80 @@
-import { invalid } from '@crew/core/refusal';
+import { groupedBy } from '@crew/core/grouped-by';
+import { invalid, notFound } from '@crew/core/refusal';
+import { isAddressed } from '@crew/core/talkback/rules';
 import type { Confirmation } from '@crew/core/talkback/schemas';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { selectThreadMembers, type Audience } from '../../../access/threads';
+import type { Audience } from '../../../access/threads';
 import { publish } from '../../../realtime/publish';
 import { rooms } from '../../../realtime/signals';
+import { isOneOf } from '../../../store/plans';
 import type { Db, Tx } from '../../../store/store';
-import type { Tables } from '../../../store/tables';
-import type { LockedThread } from '../thread/locked-thread';
+import { lockThreads, type LockedThread } from '../thread/locked-thread';
 import { personColumns } from '../thread/people';
-import { isAnnouncement, type MessageRow } from '../thread/rows';
+import { addresseesOf, answersOf, isAnnouncement, toReceipt, type MessageRow } from '../thread/rows';
+import { activeConfirmers, addressedAmong, listConfirmers } from './addressees';
 
-/** Whom a count is over: the active members who confirm now. */
-function activeConfirmers(db: Db, threadId: string): SelectQueryBuilder<Tables, 'members', object> {
-  return db
-    .selectFrom('members')
-    .where('members.id', 'in', selectThreadMembers(threadId, 'confirmers'))
-    .where('members.status', '=', 'active');
-}
+type Counts = Pick<MessageRow, 'assignedCount' | 'confirmedCount' | 'answerCounts'>;
 
-export async function countConfirmers(db: Db, threadId: string): Promise<number> {
-  const counted = activeConfirmers(db, threadId).select((eb) => eb.fn.countAll<number>().as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
+/** `given` has the answer, or null, of each addressed person who has confirmed. */
+export function countsOf(assignedCount: number, answers: string[], given: (string | null)[] = []): Counts {
+  const each = answers.map((answer) => given.filter((one) => one === answer).length);
+  const answerCounts = each.length > 0 ? JSON.stringify(each) : null;
+  return { assignedCount, confirmedCount: given.length, answerCounts };
 }
 
 /** Brings the counts of these announcements, or of all in the thread, up to date. Answers with those that changed. */
 export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Promise<MessageRow[]> {
-  const assignedCount = await countConfirmers(tx.db, thread.id);
-  const confirmedCount = activeConfirmers(tx.db, thread.id)
-    .innerJoin('confirmations', 'confirmations.memberId', 'members.id')
-    .select((eb) => eb.fn.count<number>('confirmations.confirmedAt').as('count'))
-    .where('confirmations.messageId', '=', sql.ref<string>('messages.id'));
-  return thread.change(
-    (eb) =>
-      eb.and([
-        ids ? eb('messages.id', 'in', ids) : eb('messages.threadId', '=', thread.id),
-        isAnnouncement,
-        eb.or([eb('assignedCount', '!=', assignedCount), eb('confirmedCount', '!=', confirmedCount)]),
-      ]),
-    { assignedCount, confirmedCount },
+  const chosen = tx.db
+    .selectFrom('messages')
+    .where((eb) => (ids ? eb('messages.id', 'in', ids) : eb('messages.threadId', '=', thread.id)))
+    .where(isAnnouncement);
+  const announcements = await chosen
+    .select(['id', 'addressees', 'answers', 'assignedCount', 'confirmedCount', 'answerCounts'])
+    .execute();
+  if (announcements.length === 0) return [];
+  const confirmers = await listConfirmers(tx.db, thread.id);
+  const confirmations = await tx.db
+    .selectFrom('confirmations')
+    .select(['messageId', 'memberId', 'answer'])
+    .where(isOneOf(tx.db, 'messageId', chosen.select('id')))
+    .where('confirmedAt', 'is not', null)
+    .execute();
+  const confirmationsOf = groupedBy(confirmations, ({ messageId }) => messageId);
+
+  const outdated = announcements.flatMap((row) => {
+    const addressed = new Set(addressedAmong(confirmers, addresseesOf(row)));
+    const counted = (confirmationsOf.get(row.id) ?? []).filter(({ memberId }) => addressed.has(memberId));
+    const counts = countsOf(
+      addressed.size,
+      answersOf(row),
+      counted.map(({ answer }) => answer),
+    );
+    const isCurrent = (Object.keys(counts) as (keyof Counts)[]).every((name) => counts[name] === row[name]);
+    return isCurrent ? [] : [{ id: row.id, counts }];
+  });
+  const changed: MessageRow[] = [];
+  for (const [counts, alike] of groupedBy(outdated, (each) => JSON.stringify(each.counts))) {
+    const alikeIds = alike.map(({ id }) => id);
+    changed.push(...(await thread.change((eb) => eb('id', 'in', alikeIds), JSON.parse(counts) as Counts)));
+  }
+  return changed;
+}
+
+/** Call after someone changes department, since announcements to a department are for whoever is in it. */
+export async function recountAddressed(tx: Tx, orgId: string): Promise<void> {
+  const addressed = await tx.db
+    .selectFrom('messages')
+    .innerJoin('threads', 'threads.id', 'messages.threadId')
+    .select('messages.threadId')
+    .distinct()
+    .where('threads.orgId', '=', orgId)
+    .where('messages.addressees', 'is not', null)
+    .execute();
+  if (addressed.length === 0) return;
+  const threads = await lockThreads(
+    tx,
+    addressed.map(({ threadId }) => threadId),
   );
+  await recountAnnouncements(tx, [...threads.values()]);
 }
 
 /** Call after any change to who confirms in these threads. Each device hears of it once. */
@@ -73,13 +109,21 @@ export async function listConfirmations(
   threadId: string,
   messageId: string,
 ): Promise<Confirmation[]> {
+  const message = db.selectFrom('messages').select('addressees').where('id', '=', messageId);
+  const to = addresseesOf(await message.executeTakeFirstOrThrow(() => notFound('message')));
   const rows = await activeConfirmers(db, threadId)
     .innerJoin('users', 'users.id', 'members.userId')
     .leftJoin('confirmations', (join) =>
       join.onRef('confirmations.memberId', '=', 'members.id').on('confirmations.messageId', '=', messageId),
     )
-    .select([...personColumns, 'users.phone', 'confirmations.readAt', 'confirmations.confirmedAt'])
+    .select([...personColumns, 'users.phone', 'readAt', 'confirmedAt', 'answer', 'answeredAt'])
     .orderBy('members.sortName')
     .execute();
-  return rows.map((row) => ({ ...row, messageId }));
+  return rows
+    .filter((row) => isAddressed(to, row))
+    .map(({ answer, answeredAt, ...row }) => ({
+      ...row,
+      messageId,
+      ...toReceipt({ ...row, answer, answeredAt }),
+    }));
 }

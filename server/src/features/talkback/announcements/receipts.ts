@@ -1,14 +1,19 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
+import { fold } from '@crew/core/fold';
 import { invalid, notFound, Refusal } from '@crew/core/refusal';
+import { isAddressed } from '@crew/core/talkback/rules';
 import type { Message, Receipt } from '@crew/core/talkback/schemas';
+import { millisecondsOf, toInstant } from '@crew/core/time/instants';
 import type { Selectable } from 'kysely';
 import { loadActors } from '../../../access/batches';
 import { rooms } from '../../../realtime/signals';
+import { isRepeat, wasSaved } from '../../../store/once';
 import { orRefusal } from '../../../store/shared-commit';
-import type { Tx } from '../../../store/store';
+import type { Db, Tx } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
 import { lockThreads, type LockedThread } from '../thread/locked-thread';
-import { toOwnMessage, type MessageRow } from '../thread/rows';
+import { addresseesOf, answersOf, toOwnMessage, toReceipt, type MessageRow } from '../thread/rows';
+import { readCrewPerson } from './addressees';
 import { publishOwed, recount, requireAnnouncement } from './counts';
 
 type ReceiptRow = Selectable<Tables['confirmations']>;
@@ -18,6 +23,9 @@ export interface Mark {
   claims: TokenClaims;
   messageId: string;
   confirm: boolean;
+  /** To a check. Confirming one without it claims no answer, and leaves an earlier one as it is. */
+  answer?: string;
+  clientId?: string;
 }
 
 const keyOf = (row: Pick<ReceiptRow, 'messageId' | 'memberId'>): string => `${row.messageId}/${row.memberId}`;
@@ -37,25 +45,42 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
   const receipts = await loadReceipts(tx, ids, marks);
   const changed = new Map<string, ReceiptRow>();
 
-  function mark(call: Mark & { threadId: string }): { message: MessageRow; key: string } {
+  async function mark(call: Mark & { threadId: string }): Promise<{ message: MessageRow; key: string }> {
     const { messageId, threadId, confirm } = call;
-    const { memberId } = actorOf(call);
+    const actor = actorOf(call);
+    const { memberId } = actor;
     const message = messages.get(messageId);
     const thread = threads.get(threadId);
     if (!message || !thread) throw notFound('message');
     requireAnnouncement(message);
     const key = keyOf({ messageId, memberId });
     const before = receipts.get(key);
-    if (confirm ? before?.confirmedAt : before) return { message, key };
-    if (confirm) requireMayConfirm(thread, memberId);
-    const times = { readAt: before?.readAt ?? tx.now, confirmedAt: confirm ? tx.now : null };
-    const receipt = { messageId, memberId, threadId, ...times };
+    const answer = call.answer && offeredAnswer(message, call.answer);
+    const isDone = answer
+      ? await wasSaved(db, actor, 'answer', call)
+      : confirm
+        ? before?.confirmedAt
+        : before;
+    if (isDone) return { message, key };
+    if (confirm) await requireMayConfirm(db, thread, message, memberId);
+    // Noted, so that a late repeat cannot undo the answer that followed it.
+    if (answer && (await isRepeat(tx, actor, 'answer', call))) return { message, key };
+    const receipt = {
+      messageId,
+      memberId,
+      threadId,
+      readAt: before?.readAt ?? tx.now,
+      confirmedAt: before?.confirmedAt ?? (confirm ? tx.now : null),
+      answer: answer ?? null,
+      answeredAt: answer ? timeOfAnswer(tx.now, before?.answeredAt) : null,
+    };
     receipts.set(key, receipt);
     changed.set(key, receipt);
     return { message, key };
   }
 
-  const marked = await Promise.all(calls.map((each) => orRefusal(() => mark(each))));
+  const marked: (Awaited<ReturnType<typeof mark>> | Refusal)[] = [];
+  for (const each of calls) marked.push(await orRefusal(() => mark(each)));
   for (const row of await saveReceipts(tx, threads, [...changed.values()])) messages.set(row.id, row);
   return marked.map((each) =>
     each instanceof Refusal
@@ -64,10 +89,32 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
   );
 }
 
-function requireMayConfirm(thread: LockedThread, memberId: string): void {
+function offeredAnswer(message: MessageRow, given: string): string {
+  const answers = answersOf(message);
+  if (answers.length === 0) throw invalid('Only a check is answered. Confirm this announcement instead');
+  const answer = answers.find((offered) => fold(offered) === fold(given));
+  if (!answer) throw invalid(`The answer is one of ${answers.join(', ')}`);
+  return answer;
+}
+
+/** Devices keep the later of two answers, so two never share a time. */
+function timeOfAnswer(now: string, earlier: string | null | undefined): string {
+  return earlier && earlier >= now ? toInstant(millisecondsOf(earlier) + 1) : now;
+}
+
+async function requireMayConfirm(
+  db: Db,
+  thread: LockedThread,
+  message: MessageRow,
+  memberId: string,
+): Promise<void> {
   thread.requireWritable();
   if (!thread.audience.confirmerIds.includes(memberId)) {
     throw invalid('Only crew assigned to this day confirm its announcements');
+  }
+  const to = addresseesOf(message);
+  if (to && !isAddressed(to, await readCrewPerson(db, memberId))) {
+    throw invalid('This announcement is not addressed to you');
   }
 }
 
@@ -93,13 +140,15 @@ async function saveReceipts(
     .insertInto('confirmations')
     .values(receipts)
     .onConflict((conflict) =>
-      conflict
-        .columns(['messageId', 'memberId'])
-        .doUpdateSet((eb) => ({ confirmedAt: eb.ref('excluded.confirmedAt') })),
+      conflict.columns(['messageId', 'memberId']).doUpdateSet((eb) => ({
+        confirmedAt: eb.ref('excluded.confirmedAt'),
+        answer: eb.ref('excluded.answer'),
+        answeredAt: eb.ref('excluded.answeredAt'),
+      })),
     )
     .execute();
-  for (const { memberId, threadId, messageId, readAt, confirmedAt } of receipts) {
-    const payload: Receipt = { threadId, messageId, readAt, confirmedAt };
+  for (const { memberId, threadId, messageId, ...own } of receipts) {
+    const payload: Receipt = { threadId, messageId, ...toReceipt(own) };
     tx.signal({ type: 'emit', to: [rooms.member(memberId)], event: 'receipt', payload });
   }
   const recounted: MessageRow[] = [];

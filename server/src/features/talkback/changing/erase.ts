@@ -13,6 +13,9 @@ const ERASED = {
   mentions: null,
   pinnedBy: null,
   pinnedAt: null,
+  addressees: null,
+  answers: null,
+  answerCounts: null,
   confirmedCount: null,
   assignedCount: null,
 } as const;

@@ -1,12 +1,14 @@
 import type { Page, PageQuery } from '@crew/core/paging';
 import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
+import { isAddressed } from '@crew/core/talkback/rules';
 import { sql } from 'kysely';
 import type { Actor } from '../../../access/actor';
 import { labelOf, selectMyThreads, selectOwedThreads, subjects } from '../../../access/threads';
 import { paginate } from '../../../store/paginate';
 import { isOneOf } from '../../../store/plans';
 import type { Db } from '../../../store/store';
-import { isAnnouncement, selectMessages, toOwnMessage } from '../thread/rows';
+import { readCrewPerson } from '../announcements/addressees';
+import { addresseesOf, isAnnouncement, selectMessages, toOwnMessage } from '../thread/rows';
 import { pageOfMessages, sequenceOfCursor } from './pages';
 import { selectStatuses, toStatus } from './unread';
 
@@ -68,15 +70,16 @@ export async function listOwed(
     .select('confirmedAt')
     .where('messageId', '=', sql.ref<string>('messages.id'))
     .where('memberId', '=', actor.memberId);
-  const owed = await db
+  const unconfirmed = await db
     .selectFrom('messages')
-    .select('sequence')
+    .select(['sequence', 'addressees'])
     .where(isOneOf(db, 'sequence', announcements))
     .$if(before !== undefined, (earlier) => earlier.where('sequence', '<', Number(before)))
     .where(confirmedAt, 'is', null)
     .orderBy('sequence', 'desc')
-    .limit(query.limit + 1)
     .execute();
+  const me = await readCrewPerson(db, actor.memberId);
+  const owed = unconfirmed.filter((row) => isAddressed(addresseesOf(row), me)).slice(0, query.limit + 1);
   return pageOfMessages(
     db,
     actor,

@@ -9,6 +9,7 @@ import { publish } from '../../../realtime/publish';
 import { rooms } from '../../../realtime/signals';
 import type { Tx } from '../../../store/store';
 import { notify, type Notice } from '../../notifications/notify';
+import { listAddressed } from '../announcements/addressees';
 import { publishOwed } from '../announcements/counts';
 import type { LockedThread } from '../thread/locked-thread';
 
@@ -38,7 +39,7 @@ export interface Sent {
 /**
  * A plain message reaches those in the room by its event, and the rest by a notification, or by `unread` where
  * the thread is muted. Mentions and announcements get through a mute, and go to the room too: only a device
- * knows whether the foot of its thread is in view.
+ * knows whether the foot of its thread is in view. To those it does not address, an announcement is a plain message.
  */
 export async function notifyOfMessages(
   tx: Tx,
@@ -51,20 +52,29 @@ export async function notifyOfMessages(
 
   for (const { message, people } of sent) {
     const isAnnouncement = message.kind === 'announcement';
-    const called = isAnnouncement
-      ? audience.memberIds
-      : people.filter((one) => isMentioned(message.mentions, one)).map((one) => one.memberId);
-    const others = called.filter((memberId) => memberId !== message.senderId);
-    if (others.length > 0) {
-      const notification = notificationOf(isAnnouncement ? 'announcement' : 'mention', audience, message);
+    const told = message.senderId ? [message.senderId] : [];
+    const tell = async (kind: NotificationKind, memberIds: string[]): Promise<void> => {
+      const others = memberIds.filter((memberId) => !told.includes(memberId));
+      if (others.length === 0) return;
+      told.push(...others);
+      const notification = notificationOf(kind, audience, message);
       await notify(tx, channels, others, [{ notification, mailText: mailTextOf(message) }]);
+    };
+    if (isAnnouncement) {
+      await tell(
+        'announcement',
+        message.to ? await listAddressed(tx.db, threadId, message.to) : audience.memberIds,
+      );
+      publishOwed(tx, thread, audience.confirmerIds);
+      if (!message.to) continue;
     }
-    if (isAnnouncement) publishOwed(tx, thread, audience.confirmerIds);
-    else
-      plain.push({
-        notification: notificationOf('message', audience, message),
-        exceptIds: others.concat(message.senderId ?? []),
-      });
+    const mentioned = people.filter((one) => isMentioned(message.mentions, one));
+    if (mentioned.length > 0)
+      await tell(
+        'mention',
+        mentioned.map((one) => one.memberId),
+      );
+    plain.push({ notification: notificationOf('message', audience, message), exceptIds: told });
   }
 
   const { memberIds, mutedIds } = audience;

@@ -1,7 +1,8 @@
 import type { Message } from '@crew/core/talkback/schemas';
 import type { Actor } from '../../../access/actor';
 import type { Tx } from '../../../store/store';
-import { countConfirmers, publishOwed } from '../announcements/counts';
+import { listConfirmers } from '../announcements/addressees';
+import { countsOf, publishOwed } from '../announcements/counts';
 import { lockThread } from '../thread/locked-thread';
 import { toMessage, wordsColumn } from '../thread/rows';
 
@@ -26,8 +27,7 @@ export async function writePostAnnouncement(
     body,
     words: wordsColumn(body),
     writtenAt: tx.now,
-    confirmedCount: 0,
-    assignedCount: await countConfirmers(tx.db, threadId),
+    ...countsOf((await listConfirmers(tx.db, threadId)).length, []),
   });
   await thread.publish('message');
   publishOwed(tx, thread, thread.audience.confirmerIds);

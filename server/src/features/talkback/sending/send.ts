@@ -15,7 +15,8 @@ import type { RateLimit } from '../../../rate-limiter';
 import { preparedForIds } from '../../../store/prepared';
 import { orRefusal } from '../../../store/shared-commit';
 import type { Db, Tx } from '../../../store/store';
-import { countConfirmers } from '../announcements/counts';
+import { listAddressed, requireKnownAddressees } from '../announcements/addressees';
+import { countsOf } from '../announcements/counts';
 import { lockThreads, type LockedThread, type NewMessage } from '../thread/locked-thread';
 import { listPeople } from '../thread/people';
 import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from '../thread/rows';
@@ -88,7 +89,7 @@ async function replay(db: Db, actor: Actor, thread: LockedThread, first: Message
     throw invalid('That clientId was already used for another message');
   }
   if (first.kind !== 'announcement') return toMessage(first);
-  const own = db.selectFrom('confirmations').select(['readAt', 'confirmedAt']);
+  const own = db.selectFrom('confirmations').select(['readAt', 'confirmedAt', 'answer', 'answeredAt']);
   const receipt = await own
     .where('messageId', '=', first.id)
     .where('memberId', '=', actor.memberId)
@@ -109,7 +110,6 @@ async function draftOf(
   const { clientId, kind, body, fileId } = input;
   const file = fileId ? await attachmentOf(tx.db, thread.audience, fileId) : undefined;
   const mentions = people.length > 0 ? findMentions(body, mentionChoices(people)) : [];
-  const isAnnouncement = kind === 'announcement';
   return {
     clientId,
     kind,
@@ -119,8 +119,21 @@ async function draftOf(
     fileId: fileId ?? null,
     file: file ? JSON.stringify(file) : null,
     mentions: mentions.length > 0 ? JSON.stringify(mentions) : null,
-    confirmedCount: isAnnouncement ? 0 : null,
-    assignedCount: isAnnouncement ? await countConfirmers(tx.db, thread.id) : null,
+    ...(kind === 'announcement' && (await requestOf(tx.db, thread, input))),
+  };
+}
+
+/** Whom an announcement asks, and for what. */
+async function requestOf(
+  db: Db,
+  thread: LockedThread,
+  { to, answers }: OutgoingMessage,
+): Promise<Partial<MessageRow>> {
+  if (to) await requireKnownAddressees(db, thread, to);
+  return {
+    addressees: to ? JSON.stringify(to) : null,
+    answers: answers ? JSON.stringify(answers) : null,
+    ...countsOf((await listAddressed(db, thread.id, to ?? undefined)).length, answers ?? []),
   };
 }
 

@@ -11,7 +11,7 @@ import type { Actor } from '../../../access/actor';
 import { mayOpenThread, requireThread } from '../../../access/threads';
 import type { Db } from '../../../store/store';
 import { splitDeleted } from './locked-thread';
-import { isPinned, selectMessages, toOwnMessage, type MessageRow, type OwnReceipt } from './rows';
+import { isPinned, selectMessages, toOwnMessage, toReceipt, type MessageRow, type OwnReceipt } from './rows';
 
 export const CHANGES_PAGE = 200;
 /** A device further behind than this many revisions reloads the thread. */
@@ -109,13 +109,14 @@ export async function readChanges(
   };
 }
 
-function latestReceipts(db: Db, { memberId }: Actor, threadId: string): Promise<Receipt[]> {
-  return db
+async function latestReceipts(db: Db, { memberId }: Actor, threadId: string): Promise<Receipt[]> {
+  const rows = await db
     .selectFrom('confirmations')
-    .select(['threadId', 'messageId', 'readAt', 'confirmedAt'])
+    .selectAll()
     .where('threadId', '=', threadId)
     .where('memberId', '=', memberId)
     .orderBy('readAt', 'desc')
     .limit(RECEIPTS_IN_CATCH_UP)
     .execute();
+  return rows.map((row) => ({ threadId, messageId: row.messageId, ...toReceipt(row) }));
 }

@@ -1,12 +1,13 @@
 import { plainFileName } from '@crew/core/files/names';
-import type { Attachment, Mention, Message, Quote } from '@crew/core/talkback/schemas';
+import type { Addressees } from '@crew/core/talkback/checks';
+import type { Attachment, Mention, Message, Quote, Receipt } from '@crew/core/talkback/schemas';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
 
 export type MessageRow = Omit<Selectable<Tables['messages']>, 'sequence'>;
-export type OwnReceipt = Record<'readAt' | 'confirmedAt', string | null>;
+export type OwnReceipt = Record<'readAt' | 'confirmedAt' | 'answer' | 'answeredAt', string | null>;
 
 // Written as the partial indexes are, so that both stores use them. Deleting a message clears both columns.
 export const isPinned = sql<SqlBool>`messages."pinnedAt" is not null`;
@@ -33,6 +34,9 @@ export const BLANK_ROW: MessageRow = {
   mentions: null,
   pinnedBy: null,
   pinnedAt: null,
+  addressees: null,
+  answers: null,
+  answerCounts: null,
   confirmedCount: null,
   assignedCount: null,
   nudgedAt: null,
@@ -43,6 +47,20 @@ export const BLANK_ROW: MessageRow = {
 export function wordsColumn(text: string): string {
   const words = searchWords(text);
   return words.length > 0 ? ` ${words.join(' ')}` : '';
+}
+
+export function addresseesOf({ addressees }: Pick<MessageRow, 'addressees'>): Addressees | undefined {
+  return addressees ? (JSON.parse(addressees) as Addressees) : undefined;
+}
+
+export function answersOf({ answers }: Pick<MessageRow, 'answers'>): string[] {
+  return answers ? (JSON.parse(answers) as string[]) : [];
+}
+
+/** Only a check that was answered has an answer. */
+export function toReceipt(row: Partial<OwnReceipt>): Omit<Receipt, 'threadId' | 'messageId'> {
+  const { readAt = null, confirmedAt = null, answer, answeredAt } = row;
+  return { readAt, confirmedAt, ...(answer && answeredAt && { answer, answeredAt }) };
 }
 
 /** The message as everyone in the room may see it. */
@@ -75,6 +93,11 @@ export function toMessage(row: MessageRow): Message {
     message.confirmedCount = row.confirmedCount ?? 0;
     message.assignedCount = row.assignedCount;
   }
+  if (row.addressees) message.to = addresseesOf(row);
+  if (row.answerCounts) {
+    message.answers = answersOf(row);
+    message.answerCounts = JSON.parse(row.answerCounts) as number[];
+  }
   if (row.deleted) message.deleted = true;
   return message;
 }
@@ -82,7 +105,7 @@ export function toMessage(row: MessageRow): Message {
 /** The message as one member fetches it. */
 export function toOwnMessage(row: MessageRow & Partial<OwnReceipt>): Message {
   if (row.kind !== 'announcement') return toMessage(row);
-  return { ...toMessage(row), readAt: row.readAt ?? null, confirmedAt: row.confirmedAt ?? null };
+  return { ...toMessage(row), ...toReceipt(row) };
 }
 
 type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow & OwnReceipt>;
@@ -97,5 +120,5 @@ export function selectMessages(db: Db, memberId: string): MessageQuery {
   return db
     .selectFrom('messages')
     .selectAll('messages')
-    .select([own('readAt'), own('confirmedAt')]) as MessageQuery;
+    .select([own('readAt'), own('confirmedAt'), own('answer'), own('answeredAt')]) as MessageQuery;
 }

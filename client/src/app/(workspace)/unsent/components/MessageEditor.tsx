@@ -15,6 +15,7 @@ import { messageQueue } from '@/lib/subjects/talkback/outgoing';
 const correction = z.object({
   body: messageInput.options[0].shape.body,
   announce: z.boolean(),
+  addressed: z.boolean(),
   reply: z.boolean(),
 });
 
@@ -25,19 +26,31 @@ interface Props {
 
 export function MessageEditor({ entry: { id, payload }, onClose }: Props): ReactElement {
   const wasAnnouncement = payload.kind === 'announcement';
+  const wasAddressed = Boolean(payload.to);
   const wasReply = Boolean(payload.replyToId);
   const form = useForm({
     resolver: zodResolver(correction),
-    defaultValues: { body: payload.body, announce: wasAnnouncement, reply: wasReply },
+    defaultValues: {
+      body: payload.body,
+      announce: wasAnnouncement,
+      addressed: wasAddressed,
+      reply: wasReply,
+    },
   });
 
-  const submit = useSubmit(form, async ({ body, announce, reply }) => {
-    const unchanged = body === payload.body && announce === wasAnnouncement && reply === wasReply;
+  const submit = useSubmit(form, async ({ body, announce, addressed, reply }) => {
+    const unchanged =
+      body === payload.body &&
+      announce === wasAnnouncement &&
+      addressed === wasAddressed &&
+      reply === wasReply;
     const corrected: QueuedMessage = {
       ...payload,
       ...(!reply && { replyToId: null, quote: undefined }),
       spareIds: [...(payload.spareIds ?? []), newId()],
-      kind: announce ? 'announcement' : 'text',
+      ...(announce
+        ? { kind: 'announcement', to: addressed ? payload.to : null }
+        : { kind: 'text', to: null, answers: null }),
       fileId: null,
       body,
     };
@@ -56,6 +69,9 @@ export function MessageEditor({ entry: { id, payload }, onClose }: Props): React
       <TextField control={form.control} name="body" label="Message" multiline />
       {wasAnnouncement && (
         <SwitchField control={form.control} name="announce" label="Send as an announcement" />
+      )}
+      {wasAddressed && (
+        <SwitchField control={form.control} name="addressed" label="Ask only those I chose to confirm" />
       )}
       {wasReply && <SwitchField control={form.control} name="reply" label="Send as a reply" />}
     </FormSheet>
