@@ -1,5 +1,6 @@
 import type { Audience } from '@crew/core/details/audience';
 import type { Section } from '@crew/core/details/day-sheet';
+import type { ColumnChoice } from '@crew/core/tables/schemas';
 import { create } from 'zustand';
 import { deviceStorage } from '@/lib/device/storage/device';
 
@@ -13,6 +14,8 @@ export interface Preferences {
   notifications: Record<string, boolean>;
   /** As last chosen for each audience. */
   daySheetSections?: Partial<Record<Audience, Section[]>>;
+  /** For imported tables, by their headings. */
+  columnChoices?: Record<string, ColumnChoice[]>;
 }
 
 export const usePreferences = create<Preferences>(() => ({
