@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { applyChanges, applyReceipt, threadFrom } from '@crew/core/talkback/thread';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../support/vitest-server';
-import { cancel, fetchThread, received, refused, say, settle, showWithCrew, watch } from './support';
+import { cancel, fetchThread, received, say, settle, showWithCrew, watch } from './support';
 
 const server = await serverForFile({ now: '2027-03-12T16:00:00Z' });
 const ANSWERS = ['Aboard', 'On my way'];
@@ -22,8 +22,8 @@ test('an addressed announcement is read by all, and owed by whoever is in the de
   const kinds = devices.map((device) => received(device, 'notification').map(({ kind }) => kind));
   expect(kinds).toEqual([['announcement'], ['announcement'], ['message']]);
 
-  await expect(kit.put(`/messages/${id}/confirmation`)).rejects.toMatchObject(
-    refused(422, 'This announcement is not addressed to you'),
+  await expect(kit.put(`/messages/${id}/confirmation`)).rejects.toThrow(
+    '422 This announcement is not addressed to you',
   );
   expect(await sam.put(`/messages/${id}/confirmation`)).toMatchObject({
     confirmedCount: 1,
@@ -77,7 +77,9 @@ test('any answer confirms a check and can be changed, and a late repeat undoes n
   await pm.delete(`/assignments/${assignments[0].id}`);
   expect(await pm.get(`/messages/${id}`)).toMatchObject({ assignedCount: 2, answerCounts: [0, 0] });
   await cancel(pm, show);
-  await expect(kit.put(`/messages/${id}/answer`, { answer: 'Aboard' })).rejects.toMatchObject(refused(422));
+  await expect(kit.put(`/messages/${id}/answer`, { answer: 'Aboard' })).rejects.toThrow(
+    '422 This show is cancelled',
+  );
 });
 
 test('a mistake in the addressees or the answers is refused by name', async () => {
@@ -90,12 +92,10 @@ test('a mistake in the addressees or the answers is refused by name', async () =
     [{ answers: ['Yes', 'yes'] }, /Two answers are the same/],
     [{ kind: 'text', to: { memberIds: [sam.memberId] } }, /Only an announcement is addressed/],
   ] as const) {
-    await expect(ask(pm, show, fields)).rejects.toMatchObject(refused(422, expect.stringMatching(reason)));
+    await expect(ask(pm, show, fields)).rejects.toThrow(reason);
   }
   const answer = async (fields) =>
     sam.put(`/messages/${(await ask(pm, show, fields)).id}/answer`, { answer: 'No' });
-  await expect(answer({ answers: ANSWERS })).rejects.toMatchObject(
-    refused(422, 'The answer is one of Aboard, On my way'),
-  );
-  await expect(answer({})).rejects.toMatchObject(refused(422, expect.stringMatching(/Only a check/)));
+  await expect(answer({ answers: ANSWERS })).rejects.toThrow('422 The answer is one of Aboard, On my way');
+  await expect(answer({})).rejects.toThrow(/Only a check/);
 });
