@@ -35,6 +35,13 @@ export function phonesIn({ label, text }: Written): string[] {
   return kindOfLabel(label) === 'wifi' ? [] : [...new Set(text.split('\n').flatMap(phonesInLine))];
 }
 
+/** Its text, with a word in place of each number. */
+export function withoutPhones(written: Written): string {
+  return phonesIn(written)
+    .sort((a, b) => b.length - a.length)
+    .reduce((text, phone) => text.replaceAll(phone, '[number hidden]'), written.text);
+}
+
 /** What a phone dials. The (0) of "+44 (0)20" is for calls inside the country. */
 export function dialled(phone: string): string {
   return (phone.startsWith('+') ? phone.replace('(0)', '') : phone).replace(/[^\d+]/g, '');

@@ -6,11 +6,16 @@ const variables = (colors: Colors): string =>
     .map(([name, value]) => `--${name}:${value}`)
     .join(';');
 
-/** The app's look. Each of the theme's colours is a variable, such as `--muted`. Paper is always light. */
-export const PAGE_STYLE: Html = {
+/** Each of the theme's colours as a variable, such as `--muted`. Paper is always light. */
+export const THEME_VARIABLES: Html = {
   markup: `
 :root{color-scheme:light dark;${variables(lightColors)}}
-@media screen and (prefers-color-scheme:dark){:root{${variables(darkColors)}}}
+@media screen and (prefers-color-scheme:dark){:root{${variables(darkColors)}}}`,
+};
+
+/** The app's look. */
+export const PAGE_STYLE: Html = {
+  markup: `${THEME_VARIABLES.markup}
 *{box-sizing:border-box}
 [hidden]{display:none!important}
 body{margin:0;min-height:100vh;color:var(--text);background:linear-gradient(var(--gradientTop),var(--gradientBottom));font:1rem/1.35 system-ui,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;overflow-wrap:anywhere}

@@ -21,17 +21,19 @@ import type { CalendarContents } from './text';
 const REFRESH_SECONDS = 15 * 60;
 const SHOWS_A_TURN = 10;
 
-type PlacedShow = Pick<ShowRow, 'id' | 'date' | 'timezone' | 'status' | 'version'> &
+export type PlacedShow = Pick<ShowRow, 'id' | 'date' | 'timezone' | 'status' | 'version'> &
   DayLabel & { addressText: string | null };
 
 interface Entry extends EventItem {
   id: string;
   version: number;
   label: string;
-  tbc?: number;
+  tbc?: number | boolean;
 }
 
-function selectPlacedShows(db: Db): SelectQueryBuilder<Tables, 'shows', PlacedShow> {
+type ReadEntries = (showIds: string[]) => Promise<(Entry & { showId: string })[]>;
+
+export function selectPlacedShows(db: Db): SelectQueryBuilder<Tables, 'shows', PlacedShow> {
   return db
     .selectFrom('shows')
     .select(['shows.id', 'shows.date', 'shows.timezone', 'shows.status', 'shows.version', ...dayLabel])
@@ -57,7 +59,7 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
     stamp: now,
     start: new Date(entry.startsAt),
     end: entry.endsAt ? new Date(entry.endsAt) : null,
-    summary: eventTitle(entry.label, entry.tbc === 1, show.status),
+    summary: eventTitle(entry.label, Boolean(entry.tbc), show.status),
     location: eventPlace(entry, show),
     description: eventNotes(entry, show, 12) || null,
     status: statusOf(show, entry),
@@ -81,21 +83,21 @@ export async function readFeed(db: Db, viewer: Viewer, now: Date): Promise<Calen
     .limit(FEED_SHOW_LIMIT)
     .execute();
   const { name } = await readOrganisation(db, viewer.orgId);
-  return { name, ttl: REFRESH_SECONDS, events: readEvents(db, viewer, shows, now) };
+  return feedOf(name, shows, (showIds) => readEntries(db, viewer, showIds), now);
+}
+
+/** A calendar to subscribe to. Its entries are read a few days at a time, while it is being sent. */
+export function feedOf(name: string, shows: PlacedShow[], read: ReadEntries, now: Date): CalendarContents {
+  return { name, ttl: REFRESH_SECONDS, events: readEvents(shows, read, now) };
 }
 
 async function* readEvents(
-  db: Db,
-  viewer: Viewer,
   shows: PlacedShow[],
+  read: ReadEntries,
   now: Date,
 ): AsyncGenerator<ICalEventData[]> {
   for await (const some of inTurns(shows, SHOWS_A_TURN)) {
-    const entries = await readEntries(
-      db,
-      viewer,
-      some.map(({ id }) => id),
-    );
+    const entries = await read(some.map(({ id }) => id));
     const byShow = groupedBy(entries, ({ showId }) => showId);
     yield some.flatMap(
       (show) => byShow.get(show.id)?.map((entry) => eventOf(show, entry, now)) ?? wholeDayEvents(show, now),

@@ -4,11 +4,10 @@ import { create as contentDisposition } from 'content-disposition';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
+import { originFor } from '../../http/origin';
 import { endFeed, readFeedStatus, replaceSecret, requireSubscriber } from './addresses';
 import { readFeed, readItemEvent } from './events';
-import { calendarStream } from './text';
-
-const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
+import { CALENDAR_TYPE, calendarStream } from './text';
 
 export function serveCalendarFeed(api: Api, { store, settings, now }: Context): void {
   serve(api, calendarFeedRoutes, {
@@ -18,9 +17,7 @@ export function serveCalendarFeed(api: Api, { store, settings, now }: Context): 
       const secret = await checkedWrite(store, request.actor, (tx) =>
         replaceSecret(tx, request.actor.memberId),
       );
-      // The answer goes to the caller alone, so the address they used is safe to repeat.
-      const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
-      return { url: `${origin}/api/calendar-feed/${secret}/crew.ics` };
+      return { url: `${originFor(request, settings)}/api/calendar-feed/${secret}/crew.ics` };
     },
 
     'DELETE /calendar-feed': ({ actor }) => checkedWrite(store, actor, (tx) => endFeed(tx, actor.memberId)),

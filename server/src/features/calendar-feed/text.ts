@@ -2,6 +2,8 @@ import { Readable } from 'node:stream';
 import ical, { foldLines, type ICalEventData } from 'ical-generator';
 import { inTurns } from '../../in-turns';
 
+export const CALENDAR_TYPE = 'text/calendar; charset=utf-8';
+
 const PRODUCT = { company: 'Crew Manager', product: 'Schedule', language: 'EN' };
 const LAST_LINE = 'END:VCALENDAR';
 const LINE_LIMIT_BYTES = 74;

@@ -3,30 +3,26 @@ import { isFor } from '@crew/core/details/audience';
 import { isBlank } from '@crew/core/details/day';
 import type { Section, SheetChoice } from '@crew/core/details/day-sheet';
 import type { Detail } from '@crew/core/details/schemas';
-import { html, type Html } from '@crew/core/html';
-import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
 import {
-  crossesZones,
-  formatItemTimes,
-  formatOwnStart,
-  formatRoute,
-  readsAsJourney,
-} from '@crew/core/schedule/journeys';
-import { formatLocalStart, landingsOf, type Landing } from '@crew/core/schedule/landings';
+  callRow,
+  densityOf,
+  describeZone,
+  fact,
+  itemRow,
+  joined,
+  venueFacts,
+} from '@crew/core/details/sheet-parts';
+import { DAY_SHEET_STYLE } from '@crew/core/details/sheet-style';
+import { html } from '@crew/core/html';
+import { landingsOf } from '@crew/core/schedule/landings';
 import { sortedByTime } from '@crew/core/schedule/order';
-import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
+import type { Schedule } from '@crew/core/schedule/schemas';
 import { captionOfDay, nameOfDay } from '@crew/core/shows/names';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDayWithYear } from '@crew/core/time/dates';
-import { formatExactTime } from '@crew/core/time/exact-time';
 import { formatDayAndTime, type HourCycle } from '@crew/core/time/format';
 import { zoneLabel } from '@crew/core/time/zones';
 import type { Venue } from '@crew/core/venues/schemas';
-import { DAY_SHEET_STYLE } from './day-sheet-style';
-
-/** Beyond these many lines, smaller type and then two columns keep the sheet to one page. */
-const BUSY_LINES = 22;
-const DENSE_LINES = 34;
 
 interface DaySheet extends SheetChoice {
   show: Show;
@@ -39,56 +35,12 @@ interface DaySheet extends SheetChoice {
   printedAt: number;
 }
 
-const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
-
-function itemRow(
-  item: ScheduleItem,
-  landings: Landing[],
-  { show, cycle, crew = [], audience }: DaySheet,
-): Html {
-  const travels = readsAsJourney(item, show);
-  const journey = joined(
-    formatRoute(item),
-    travels && formatItemTimes(item, show, cycle),
-    formatLocalStart(item, landings, show, cycle),
-  );
-  const whom = !isForEveryone(item) && `For ${describeAudience(item, audience === 'guests' ? [] : crew)}`;
-  const until = !travels && item.endsAt && `until ${formatExactTime(item.endsAt, show, cycle)}`;
-  return html`<div class="row">
-    <span class="time">${formatOwnStart(item, show, cycle, formatExactTime)}</span>
-    <div class="main">
-      <b>${item.label}</b>${item.tbc && ' (TBC)'} ${journey && html`<p>${journey}</p>`}
-      ${item.note && html`<p class="quiet">${item.note}</p>`}
-    </div>
-    <span class="quiet aside">${joined(item.stage, until, whom, item.locked && 'Locked')}</span>
-  </div>`;
-}
-
-function callRow(call: Assignment, { show, cycle }: DaySheet): Html {
-  return html`<div class="row">
-    <span class="time">${call.callTime ? formatExactTime(call.callTime, show, cycle) : 'No call yet'}</span>
-    <span class="main"><b>${call.displayName}</b> <span class="quiet">${call.role}</span></span>
-    <span class="quiet aside">${call.phone}</span>
-  </div>`;
-}
-
-function fact(title: string, text: string | null | undefined): Html | false {
-  return (
-    Boolean(text) &&
-    html`<section>
-      <h2>${title}</h2>
-      <p>${text}</p>
-    </section>`
-  );
-}
-
 function stampOf({ show, schedule, venue, crew, details, sections, cycle, printedAt }: DaySheet): string {
   const at = (moment: string | number): string => formatDayAndTime(moment, show.timezone, cycle);
-  const changesZone = schedule.items.some((item) => crossesZones(item, show));
   return joined(
     `Revision ${schedule.revision}${schedule.revisedAt ? ` of ${at(schedule.revisedAt)}` : ''}`,
     `Printed ${at(printedAt)}`,
-    `All times are ${zoneLabel(show.timezone)}${changesZone ? ' unless marked' : ''}`,
+    describeZone(schedule.items, show),
     show.venueId && !venue && 'Venue details were not available',
     sections.includes('calls') && !crew && 'Calls were not available',
     sections.includes('details') && !details && 'Details were not available',
@@ -103,12 +55,10 @@ export function daySheetHtml(sheet: DaySheet): string {
   const details = ((has('details') && sheet.details) || []).filter(
     (detail) => !isBlank(detail) && isFor(audience, detail),
   );
-  const secondLines =
-    items.filter(({ note }) => note).length + items.filter((item) => readsAsJourney(item, show)).length;
-  const lines = items.length + secondLines + crew.length + details.length;
-  const density = lines > DENSE_LINES ? 'dense' : lines > BUSY_LINES ? 'busy' : '';
+  const density = densityOf(items, show, crew.length + details.length);
   const flagged = show.status === 'draft' || show.status === 'cancelled';
-  const landings = landingsOf(items, show);
+  const named = (audience !== 'guests' && sheet.crew) || [];
+  const rowContext = { ...sheet, landings: landingsOf(items, show), named };
   const calls = crew.map((call) => callRow(call, sheet));
 
   return html`<!doctype html>
@@ -139,7 +89,7 @@ export function daySheetHtml(sheet: DaySheet): string {
         ${
           has('schedule') &&
           html`<h2>Schedule</h2>
-            <div class="rows">${sortedByTime(items).map((item) => itemRow(item, landings, sheet))}</div>`
+            <div class="rows">${sortedByTime(items).map((item) => itemRow(item, rowContext))}</div>`
         }
         ${
           calls.length > 0 &&
@@ -147,13 +97,7 @@ export function daySheetHtml(sheet: DaySheet): string {
             <div class="rows calls">${calls}</div>`
         }
         <div class="details">${details.map(({ label, text }) => fact(label, text))}</div>
-        ${
-          has('venue') &&
-          html`<div class="facts">
-            ${fact('Venue contacts', venue?.contacts)} ${fact('Dock and loading', venue?.loadingInfo)}
-            ${fact('Power', venue?.powerInfo)}
-          </div>`
-        }
+        ${has('venue') && html`<div class="facts">${venueFacts(venue)}</div>`}
         <footer>${stampOf(sheet)}</footer>
       </body>
     </html>`.markup;

@@ -1,24 +1,12 @@
-import { CANVAS, isPlatform, layerOf, nameOf, placeOf, SHAPES } from '@crew/core/plots/geometry';
+import { CANVAS, layerOf, nameOf, placeOf, SHAPES } from '@crew/core/plots/geometry';
 import type { PlotItem } from '@crew/core/plots/schemas';
+import { LABEL, labelOffset, RING } from '@crew/core/plots/symbols';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Label } from '@/components/Label';
 import { Glyph } from '@/components/plots/PlotDrawing/Glyph';
 import { useColors } from '@/constants/theme';
-
-// In canvas units.
-const RING = 4;
-const LABEL = { width: 72, fontSize: 10, lineHeight: 11 };
-
-/** How far below its centre a shape's label starts: under gear, and inside a platform's edge if that is level. */
-function labelOffset({ type, rotation }: PlotItem): number {
-  const { width, height } = SHAPES[type];
-  const angle = (rotation * Math.PI) / 180;
-  const halfHeight = (Math.abs(width * Math.sin(angle)) + Math.abs(height * Math.cos(angle))) / 2;
-  if (!isPlatform(type)) return halfHeight + RING;
-  return rotation % 90 === 0 ? RING - halfHeight : -LABEL.lineHeight / 2;
-}
 
 interface Props {
   item: PlotItem;

@@ -1,12 +1,12 @@
-import type { Html } from '@crew/core/html';
+import type { Html } from '../html';
 
 /** Black on white whatever the theme, for A4 and Letter alike. */
 export const DAY_SHEET_STYLE: Html = {
   markup: `
 @page { margin: 12mm; }
 body { margin: 0; color: #000; font: 11.5pt/1.3 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
-body.busy { font-size: 9.5pt; }
-body.dense { font-size: 8pt; line-height: 1.22; }
+.busy { font-size: 9.5pt; }
+.dense { font-size: 8pt; line-height: 1.22; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 2em; padding-bottom: 0.6em; border-bottom: 2.5pt solid; }
 header > :last-child { flex: none; text-align: right; }
 h1 { margin: 0; font-size: 22pt; line-height: 1.15; }
