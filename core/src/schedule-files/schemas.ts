@@ -114,6 +114,14 @@ export const previewSchema = z.object({
 });
 export type Preview = z.infer<typeof previewSchema>;
 
+export const storedFileQuery = z.object({ fileId: id });
+
+const importedDetail = detailValues.pick({ label: true, text: true }).extend({
+  /** The text of the day's detail of this label that it takes the place of. */
+  replaces: z.string().optional(),
+});
+export type ImportedDetail = z.infer<typeof importedDetail>;
+
 export const importInput = z.object({
   rows: dayRows,
   /** Items that the rows leave out stay, unless they are listed here. */
@@ -122,6 +130,11 @@ export const importInput = z.object({
   revision: z.int().min(0).optional(),
   settled: settledTimes.optional(),
   source: z.enum(['import', 'template']).default('import'),
+  /** Each fills a blank detail of its label or is added for the party, unless the day has it already. */
+  details: z
+    .array(importedDetail)
+    .max(DETAIL_LIMIT, `A day can have at most ${DETAIL_LIMIT} details`)
+    .optional(),
   /** A template's. Each becomes a blank detail, unless the day has that label. */
   detailLabels: z
     .array(detailValues.pick({ label: true, audience: true }))

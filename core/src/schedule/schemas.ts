@@ -4,7 +4,7 @@ import { pageOf } from '../paging';
 import { repeatFields } from '../repeats';
 
 export const ITEM_LIMIT = 500;
-const ITEM_NOTE_LIMIT = 1_000;
+export const ITEM_NOTE_LIMIT = 1_000;
 const DEPARTMENT_LIMIT = 20;
 const PEOPLE_LIMIT = 100;
 const SHIFT_LIMIT_MINUTES = 24 * 60;

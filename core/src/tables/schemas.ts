@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Tab } from './source';
 
 export const COLUMN_LIMIT = 100;
 
@@ -29,3 +30,21 @@ export const tableSchema = z.object({
   key: z.string().nullable(),
 });
 export type TableSummary = z.infer<typeof tableSchema>;
+
+const sourceRowSchema = z.object({
+  line: z.number(),
+  cells: z.array(z.string()),
+  typed: z.array(z.number()).optional(),
+});
+
+/** A file as rows of cells, before anything is made of them. */
+export const tabsSchema = z.object({
+  tabs: z.array(
+    z.object({
+      rows: z.array(sourceRowSchema),
+      lines: z.array(z.string()),
+      name: z.string().optional(),
+      omitted: z.array(z.string()).optional(),
+    }) satisfies z.ZodType<Tab>,
+  ),
+});

@@ -16,6 +16,8 @@ export interface Tab {
   lines: string[];
   /** A worksheet's name. */
   name?: string;
+  /** A sentence for each part of the file that is not among its rows, such as a page that is a picture. */
+  omitted?: string[];
 }
 
 const FULL_WIDTH_FIGURES = /[\uff0d-\uff1a\uff5e]/g;

@@ -246,6 +246,14 @@ export const CALLS: Call[] = [
   call('PUT /shows/{id}/schedule-view', onShow, 'show', () => ({ revision: 0 })),
   call('GET /shows/{id}/schedule-views', ourManager, 'show'),
   call('POST /shows/{id}/schedule-previews', ourManager, 'show', fileForm),
+  call('POST /shows/{id}/table-previews', ourManager, 'show', fileForm),
+  call(
+    'GET /shows/{id}/table-previews',
+    ourManager,
+    'show',
+    undefined,
+    async (s) => `fileId=${await s.id('file')}`,
+  ),
   call('POST /shows/{id}/schedule-imports', ourManager, 'show', async (s) => ({
     rows: [{ label: 'Lunch', start: 720, end: 780 }],
     removeIds: [await s.id('item')],

@@ -80,7 +80,7 @@ const BATCHES = {
 /** These sign in, preview, act on a record that exists, or replace a secret that cannot be shown twice. */
 const MAKES_NO_RECORD = [
   /^POST \/(auth|me|invites)\//,
-  /\/(schedule-)?previews$/,
+  /\bpreviews$/,
   /\/(zone-check|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/calendar-feed$/,
   // Each of its edits is repeated as on its own route, which schedule/offline.test.ts checks.

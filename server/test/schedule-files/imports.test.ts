@@ -55,9 +55,9 @@ describe('a preview', () => {
       '50 MB',
     ],
     ['half a workbook', () => workbookOf({ Day: [['7pm', 'Doors']] }).subarray(0, 300), 'cannot be read'],
-    ['a PDF', () => Buffer.from('%PDF-1.7\n1 0 obj'), 'not plain text, CSV or .xlsx'],
+    ['a PDF', () => Buffer.from('%PDF-1.7\n1 0 obj'), 'That PDF is damaged'],
     ['rich text', () => Buffer.from('{\\rtf1\\ansi\n7pm Doors\\par\n}'), 'not plain text'],
-    ['a calendar', () => Buffer.from('BEGIN:VCALENDAR\r\nEND:VCALENDAR'), 'not plain text'],
+    ['a calendar', () => Buffer.from('BEGIN:VCALENDAR\r\nEND:VCALENDAR'), 'has no events'],
     [
       'other binary data',
       () => Buffer.from(Array.from({ length: 900 }, (_, index) => index * 7)),

@@ -18,6 +18,7 @@ import { retieCalls } from '../calls/retime';
 import { addBlankDetails } from '../details/service';
 import { changeSchedule, openSchedule, type OpenSchedule } from '../schedule/change';
 import { readItems, scheduleOf } from '../schedule/rows';
+import { saveImportedDetails } from './details';
 
 type ImportChange = Required<Pick<ScheduleChange, 'cause' | 'add' | 'edit' | 'remove'>>;
 
@@ -93,6 +94,7 @@ export async function importRows(
     const locked = await lockShow(write, id);
     if (await isRepeat(write.tx, actor, 'import', input)) return NOTHING_CHANGED;
     await addBlankDetails(locked, input.detailLabels ?? []);
+    await saveImportedDetails(locked, input.details ?? []);
     if (locked.show.scheduleRevision === seen.show.scheduleRevision) {
       return applyChange({ ...locked, items: seen.items }, change, plan);
     }

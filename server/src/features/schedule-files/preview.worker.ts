@@ -1,12 +1,22 @@
 import { Refusal } from '@crew/core/refusal';
-import type { Preview } from '@crew/core/schedule-files/schemas';
-import { previewFile, type PreviewJob } from './preview';
+import { previewFile, tablesOfFile } from './preview';
 
-export type PreviewReply = { preview: Preview } | { status: number; message: string } | { fault: Error };
+/** What can be made of a file. Each takes the job that the server sends. */
+const READERS = { schedule: previewFile, tables: tablesOfFile };
 
-async function replyTo(job: PreviewJob): Promise<PreviewReply> {
+export type ReaderName = keyof typeof READERS;
+export type JobOf<Name extends ReaderName> = Parameters<(typeof READERS)[Name]>[0];
+export type ResultOf<Name extends ReaderName> = Awaited<ReturnType<(typeof READERS)[Name]>>;
+
+export interface WorkerTask {
+  reader: ReaderName;
+  job: unknown;
+}
+export type WorkerReply = { result: unknown } | { status: number; message: string } | { fault: Error };
+
+async function replyTo({ reader, job }: WorkerTask): Promise<WorkerReply> {
   try {
-    return { preview: await previewFile(job) };
+    return { result: await READERS[reader](job as never) };
   } catch (error) {
     return error instanceof Refusal
       ? { status: error.status, message: error.message }
@@ -15,4 +25,4 @@ async function replyTo(job: PreviewJob): Promise<PreviewReply> {
 }
 
 // Listening keeps the process until the server has the reply and ends it, or is itself gone.
-process.on('message', (job: PreviewJob) => void replyTo(job).then((reply) => process.send?.(reply)));
+process.on('message', (task: WorkerTask) => void replyTo(task).then((reply) => process.send?.(reply)));

@@ -15,7 +15,8 @@ import { serve, type Api } from '../../http/api';
 import { cutShort, jsonField, openFilePart } from '../../http/multipart';
 import type { RateLimit } from '../../rate-limiter';
 import { importRows } from './apply';
-import { previewInWorker } from './workers';
+import { readStoredFile, spanOfTour } from './sources';
+import { readInWorker } from './workers';
 
 const PREVIEWS: RateLimit = {
   count: 30,
@@ -38,11 +39,25 @@ export function serveScheduleFiles(api: Api, context: Context): void {
     'POST /shows/:id/schedule-previews': async (request) => {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
-      return previewInWorker(request.actor.orgId, {
+      return readInWorker(request.actor.orgId, 'schedule', {
         ...(await receiveFile(request)),
         day: { date, timezone },
         ...request.query,
       });
+    },
+
+    'POST /shows/:id/table-previews': async (request) => {
+      const span = await spanOfTour(context, request.actor, request.params.id);
+      await context.limiter.take(PREVIEWS, request.actor.memberId);
+      const { bytes } = await receiveFile(request);
+      return readInWorker(request.actor.orgId, 'tables', { bytes, span });
+    },
+
+    'GET /shows/:id/table-previews': async ({ actor, params, query }) => {
+      const span = await spanOfTour(context, actor, params.id);
+      await context.limiter.take(PREVIEWS, actor.memberId);
+      const bytes = await readStoredFile(context, actor, query.fileId);
+      return readInWorker(actor.orgId, 'tables', { bytes, span });
     },
 
     'POST /shows/:id/schedule-imports': ({ actor, params, body }) =>

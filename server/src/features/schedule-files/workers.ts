@@ -1,10 +1,8 @@
 import { fork } from 'node:child_process';
 import { Refusal } from '@crew/core/refusal';
-import type { Preview } from '@crew/core/schedule-files/schemas';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { tooBigToRead } from './limits';
-import type { PreviewJob } from './preview';
-import type { PreviewReply } from './preview.worker';
+import type { JobOf, ReaderName, ResultOf, WorkerReply, WorkerTask } from './preview.worker';
 
 const PROCESSES = 2;
 const HELD_LIMIT = 12;
@@ -18,7 +16,7 @@ const inTurn = pLimit(PROCESSES);
 const turnsByOrganisation = new Map<string, LimitFunction>();
 
 /** A thread would not do: one large allocation past its limit aborts the process that it is in. */
-function runWorker(job: PreviewJob): Promise<PreviewReply> {
+function runWorker(task: WorkerTask): Promise<WorkerReply> {
   return new Promise((resolve, reject) => {
     const worker = fork(new URL('preview.worker.js', import.meta.url), {
       execArgv: [`--max-old-space-size=${MEMORY_LIMIT_MB}`],
@@ -28,10 +26,10 @@ function runWorker(job: PreviewJob): Promise<PreviewReply> {
       timeout: TIME_LIMIT_MS,
       killSignal: 'SIGKILL',
     });
-    let reply: PreviewReply | undefined;
+    let reply: WorkerReply | undefined;
     worker.on('error', reject);
     worker.once('message', (message) => {
-      reply = message as PreviewReply;
+      reply = message as WorkerReply;
       worker.kill('SIGKILL');
     });
     worker.once('close', (code) => {
@@ -39,14 +37,18 @@ function runWorker(job: PreviewJob): Promise<PreviewReply> {
       else reject(code === FAILED ? new Error('The reader of schedule files did not start') : tooBigToRead());
     });
     // A reader that is gone before it has the file is reported when it closes.
-    if (worker.connected) worker.send(job, () => undefined);
+    if (worker.connected) worker.send(task, () => undefined);
   });
 }
 
 const heldBy = (turns: LimitFunction): number => turns.activeCount + turns.pendingCount;
 
 /** Reads a file in a process of its own. An organisation has one at a time, so it cannot keep the others waiting. */
-export async function previewInWorker(orgId: string, job: PreviewJob): Promise<Preview> {
+export async function readInWorker<Name extends ReaderName>(
+  orgId: string,
+  reader: Name,
+  job: JobOf<Name>,
+): Promise<ResultOf<Name>> {
   for (const [id, turns] of turnsByOrganisation) if (heldBy(turns) === 0) turnsByOrganisation.delete(id);
   const ownTurn = turnsByOrganisation.get(orgId) ?? pLimit(1);
   const held = [...turnsByOrganisation.values()].reduce((sum, turns) => sum + heldBy(turns), 0);
@@ -54,7 +56,7 @@ export async function previewInWorker(orgId: string, job: PreviewJob): Promise<P
     throw new Refusal(429, 'Many files are being read. Try again in a moment');
   }
   turnsByOrganisation.set(orgId, ownTurn);
-  const reply = await ownTurn(() => inTurn(runWorker, job));
-  if ('preview' in reply) return reply.preview;
+  const reply = await ownTurn(() => inTurn(runWorker, { reader, job }));
+  if ('result' in reply) return reply.result as ResultOf<Name>;
   throw 'fault' in reply ? reply.fault : new Refusal(reply.status, reply.message);
 }

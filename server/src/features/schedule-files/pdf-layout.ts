@@ -1,0 +1,156 @@
+// A PDF has no rows or columns, only pieces of text at positions. Distances here are in ems of the text.
+
+const SAME_BASELINE = 0.3;
+const WORD_GAP = 0.12;
+const CELL_GAP = 0.7;
+const ALIGNED = 0.25;
+const WIDEST_LINE_SPACING = 1.5;
+/** Lines within a cell are closer than this share of the distance between rows. */
+const CLOSER_THAN_ROWS = 0.92;
+const TIME = /\d[:.h]\d\d|\d ?[ap]m?\b/i;
+
+interface Span {
+  left: number;
+  right: number;
+}
+
+export interface Piece extends Span {
+  text: string;
+  /** Measured from the top of the page. */
+  baseline: number;
+  size: number;
+}
+
+interface Line {
+  cells: Piece[];
+  baseline: number;
+  size: number;
+  page: number;
+  /** The columns of the table that it is part of. */
+  columns?: Span[];
+}
+
+function cellsOf(pieces: Piece[]): Piece[] {
+  const cells: Piece[] = [];
+  for (const piece of pieces.sort((a, b) => a.left - b.left)) {
+    const cell = cells.at(-1);
+    // Some programs make text bold by printing it twice.
+    if (cell?.text.endsWith(piece.text) && Math.abs(piece.right - cell.right) < WORD_GAP * piece.size)
+      continue;
+    const gap = cell ? (piece.left - cell.right) / Math.max(piece.size, cell.size) : Infinity;
+    if (!cell || gap > CELL_GAP) cells.push({ ...piece });
+    else {
+      cell.text += gap > WORD_GAP ? ` ${piece.text}` : piece.text;
+      cell.right = Math.max(cell.right, piece.right);
+    }
+  }
+  return cells;
+}
+
+function linesOf(pieces: Piece[], page: number): Line[] {
+  const lines: Line[] = [];
+  for (const piece of [...pieces].sort((a, b) => a.baseline - b.baseline)) {
+    const { baseline, size } = piece;
+    const line = lines.at(-1);
+    if (line && baseline - line.baseline <= SAME_BASELINE * Math.max(size, line.size)) line.cells.push(piece);
+    else lines.push({ cells: [piece], baseline, size, page });
+  }
+  return lines.map((line) => ({ ...line, cells: cellsOf(line.cells) }));
+}
+
+const overlap = (a: Span, b: Span): boolean => a.left < b.right && b.left < a.right;
+
+/** The column that a cell starts in line with, or else the only one that it touches. */
+function columnOf(cell: Piece, columns: Span[]): Span | undefined {
+  const touched = columns.filter((column) => overlap(cell, column));
+  const aligned = touched.find(({ left }) => Math.abs(left - cell.left) < ALIGNED * cell.size);
+  return aligned ?? (touched.length === 1 ? touched[0] : undefined);
+}
+
+/** How many of a line's cells fall in these columns, or 0 if any lies across two or shares one. */
+function fitOf({ cells }: Line, columns: Span[]): number {
+  const touching = cells.filter((cell) => columns.some((column) => overlap(cell, column)));
+  const found = new Set(touching.flatMap((cell) => columnOf(cell, columns) ?? []));
+  return found.size === touching.length ? found.size : 0;
+}
+
+function widen(columns: Span[], { cells }: Line): void {
+  for (const cell of cells) {
+    const column = columnOf(cell, columns);
+    if (!column) columns.push({ left: cell.left, right: cell.right });
+    else if (columns.every((other) => other === column || !overlap(cell, other))) {
+      column.left = Math.min(column.left, cell.left);
+      column.right = Math.max(column.right, cell.right);
+    }
+  }
+  columns.sort((a, b) => a.left - b.left);
+}
+
+/** The fullest lines go first, since they show all of a table's columns. A lone cell joins its neighbour's table. */
+function findTables(lines: Line[]): void {
+  const tables: Span[][] = [];
+  const several = lines.filter(({ cells }) => cells.length > 1);
+  for (const line of several.sort((a, b) => b.cells.length - a.cells.length)) {
+    const fits = tables.map((columns) => fitOf(line, columns));
+    const best = Math.max(0, ...fits);
+    const found = best > 1 ? tables[fits.indexOf(best)] : undefined;
+    line.columns = found ?? [];
+    if (!found) tables.push(line.columns);
+    widen(line.columns, line);
+  }
+  for (const order of [lines, [...lines].reverse()]) {
+    order.forEach((line, index) => {
+      const columns = order[index - 1]?.columns;
+      if (!line.columns && columns && fitOf(line, columns) > 0) line.columns = columns;
+    });
+  }
+}
+
+function textsOf({ cells, columns }: Line): string[] {
+  const texts: string[] = [];
+  for (const cell of cells) {
+    const column = columns && columnOf(cell, columns);
+    const position = column ? columns.indexOf(column) : texts.length;
+    texts[position] = [texts[position], cell.text].filter(Boolean).join(' ');
+  }
+  return Array.from(texts, (text = '') => text);
+}
+
+const gapBetween = (above: Line, below: Line): number =>
+  above.page === below.page ? (below.baseline - above.baseline) / below.size : Infinity;
+
+/** The usual distance between two rows of one line each. */
+function rowSpacing(lines: Line[], texts: string[][]): number {
+  const isWholeRow = (index: number): boolean => Boolean(texts[index]?.[0]) && texts[index]?.length !== 1;
+  const gaps = lines.flatMap((line, index) => {
+    const above = lines[index - 1];
+    return above && isWholeRow(index) && isWholeRow(index - 1) ? gapBetween(above, line) : [];
+  });
+  return gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? Infinity;
+}
+
+/** The rows of each page in turn. Text that wraps in its cell is joined, but a second time never is. */
+export function rowsOfPages(pages: Piece[][]): string[][] {
+  const lines = pages.flatMap(linesOf);
+  findTables(lines);
+  const texts = lines.map(textsOf);
+  const spacing = rowSpacing(lines, texts);
+  const rows: string[][] = [];
+  lines.forEach((line, index) => {
+    const [above, row, own = []] = [lines[index - 1], rows.at(-1), texts[index]];
+    const gap = above && line.columns && above.columns === line.columns ? gapBetween(above, line) : Infinity;
+    const runsOn = own.every((text) => !text || /^\p{Ll}/u.test(text));
+    const wraps =
+      row &&
+      gap < WIDEST_LINE_SPACING &&
+      (runsOn || gap < spacing * CLOSER_THAN_ROWS) &&
+      !own.some((text, position) => text && row[position] && (position === 0 || TIME.test(text)));
+    if (!wraps) rows.push(own);
+    else {
+      rows[rows.length - 1] = Array.from({ length: Math.max(row.length, own.length) }, (_, position) =>
+        [row[position], own[position]].filter(Boolean).join(' '),
+      );
+    }
+  });
+  return rows;
+}

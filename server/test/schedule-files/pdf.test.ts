@@ -1,0 +1,69 @@
+import { expect, test } from 'vitest';
+import { previewFile } from '../../src/features/schedule-files/preview';
+import { tabsOf } from '../../src/features/schedule-files/tabs';
+import { pdfOf } from './pdf';
+
+const day = { date: '2027-03-12', timezone: 'America/Chicago' };
+const rowsOf = async (bytes) => (await tabsOf(bytes))[0].rows.map(({ cells }) => cells);
+const across = (y: number, ...texts: string[]) =>
+  texts.flatMap((text, column) => (text ? [[[50, 120, 190, 350][column], y, text]] : [])) as any;
+
+const TABLE = [
+  [
+    [230, 40, 'Spring tour'],
+    ...across(80, 'Start', 'End', 'Item', 'Notes'),
+    ...across(100, '9:00 AM', '11:00 AM', 'Load In', 'Dock B, behind the'),
+    ...across(112, '', '', '', 'Main Street gate'),
+    ...across(132, '4:00 PM', '', 'Soundcheck'),
+    ...across(152, '5:30 PM', '', 'Dinner', 'Upstairs'),
+  ].reverse(),
+  [...across(40, '7:00 PM', '', 'Doors'), ...across(60, '8:00 PM', '9:30 PM', 'Show')],
+] as any;
+
+test('columns are rebuilt from positions, with empty and wrapped cells, over several pages', async () => {
+  expect((await rowsOf(pdfOf(TABLE))).slice(1)).toEqual([
+    ['Start', 'End', 'Item', 'Notes'],
+    ['9:00 AM', '11:00 AM', 'Load In', 'Dock B, behind the Main Street gate'],
+    ['4:00 PM', '', 'Soundcheck'],
+    ['5:30 PM', '', 'Dinner', 'Upstairs'],
+    ['7:00 PM', '', 'Doors'],
+    ['8:00 PM', '9:30 PM', 'Show'],
+  ]);
+  const { rows } = await previewFile({ bytes: pdfOf(TABLE), day });
+  expect(rows.map(({ label, start, end }) => [label, start / 60, end && end / 60])).toEqual([
+    ['Load In', 9, 11],
+    ['Soundcheck', 16, null],
+    ['Dinner', 17.5, null],
+    ['Doors', 19, null],
+    ['Show', 20, 21.5],
+  ]);
+});
+
+test('a line without a time is not joined to the row above when it is spaced like any other', async () => {
+  const page = [
+    ...across(100, '7:00 PM', 'Doors'),
+    ...across(112, '', 'Merch'),
+    ...across(124, '8:00 PM', 'Support'),
+    ...across(136, '9:00 PM', 'Show'),
+  ];
+  expect((await rowsOf(pdfOf([page]))).map((cells) => cells[1])).toEqual([
+    'Doors',
+    'Merch',
+    'Support',
+    'Show',
+  ]);
+});
+
+test('a page without text is named', async () => {
+  const [{ omitted }] = await tabsOf(pdfOf([across(100, '7:00 PM', 'Doors'), []]));
+  expect(omitted).toEqual(['Page 2 is blank or a picture, and was not read']);
+});
+
+test.each([
+  ['a scan', pdfOf([[]]), 'That PDF is a scan or a picture'],
+  ['a locked file', pdfOf(TABLE, { locked: true }), 'That PDF is locked with a password'],
+  ['a file that was cut short', pdfOf(TABLE).subarray(0, 60), 'That PDF is damaged'],
+  ['a book', pdfOf(Array.from({ length: 201 }, () => [])), 'at most 200 pages'],
+])('%s is refused with its cause', async (_kind, bytes, message) => {
+  await expect(tabsOf(bytes)).rejects.toThrow(message);
+});
