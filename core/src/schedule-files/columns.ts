@@ -1,30 +1,45 @@
+import {
+  fieldsNamedBy,
+  mostly,
+  positionOf,
+  proposeColumns,
+  valuesByPosition,
+  type Field,
+  type Table,
+} from '../tables/columns';
+import type { Column, ColumnChoice } from '../tables/schemas';
 import type { SourceRow } from '../tables/source';
-import { fold } from '../fold';
-import { splitLine } from '../typed-time/line';
 import { parseRange, type WrittenRange } from '../typed-time/notation';
 import { endAfter } from '../typed-time/readings';
 import { findDate, type DateContext } from './dates';
 import { parseDuration } from './entries';
+import type { DayField } from './schemas';
+import { STAGE_HEADING } from './stages';
 
 const TIME_CELL_LIMIT = 80;
+const ROWS_COMPARED = 200;
 
 // Where two columns could play a part, the one whose heading comes first here does.
-const HEADINGS = {
+const HEADINGS: Record<DayField, string> = {
   start:
-    'start,starts,begin,begins,from,on stage,on,time,times,set,set times,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
+    'start,starts,begin,begins,from,on stage,on,time,times,set time,set,set times,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
   end: 'end,ends,finish,stop,until,to,off stage,off,fin,ende,bis',
-  duration: 'duration,length,dur,mins,minutes,set length,duree,dauer,duracion',
+  duration: 'duration,length,dur,mins,minutes,set length,duration min,duree,dauer,duracion',
   date: 'date,start date,show date,event date,day,jour,datum,tag,fecha,dia',
   label:
-    'item,label,title,subject,name,activity,event,artist,act,band,performer,session,what,task,description,activite,titre,artiste,programmpunkt,programm,actividad',
+    'item,label,title,subject,activity,event,artist,act,band,performer,session,what,task,activite,titre,artiste,programmpunkt,programm,actividad,name,description',
   stage: 'stage,location,place,room,area,where,scene,lieu,salle,buhne,ort,escenario,lugar',
   note: 'notes,note,comments,comment,remarks,details,info,description,remarques,commentaires,bemerkung,notizen,notas',
 };
-type Part = keyof typeof HEADINGS;
-const START_HEADINGS = new Set(HEADINGS.start.split(','));
+const NAMED: Field<DayField>[] = (Object.keys(HEADINGS) as DayField[]).map((name) => ({
+  name,
+  headings: HEADINGS[name].split(','),
+  repeats: name === 'note',
+}));
+/** Columns that another program keeps for itself. */
+const BOOKKEEPING = /^(?:#|no\.?|ref|cue|uid|slug|colou?r|warning.*|timer.*|.*(?:\b|_)(?:id|url))$/i;
 
-/** The position of each part's column. */
-export type Columns = Partial<Record<Part, number>>;
+export type DayTable = Table<DayField>;
 
 interface TimeCell {
   range: WrittenRange;
@@ -40,109 +55,143 @@ export function parseTimeCell(cell: string, dates: DateContext): TimeCell | null
   return range && { range, date: dated?.date ?? null, tbc: text !== cell };
 }
 
-/** "# Start time (local)" and "start_time" are both "start". */
-function headingOf(cell: string): string {
-  const words = fold(cell.slice(0, TIME_CELL_LIMIT))
-    .replace(/\(.*\)|[^a-z]+/g, ' ')
-    .trim();
-  return words.replace(/^heure de | ?(?:time|name|at)$/g, '') || words;
+export function isHeader(row: SourceRow): boolean {
+  if (row.cells.filter(Boolean).length < 2) return false;
+  const named = fieldsNamedBy(row, NAMED).filter((name) => name !== 'note');
+  return named.includes('start') || (named.includes('label') && named.length > 1);
 }
 
-/** The columns that a row names, if it is a row of headings. */
-export function columnsNamedBy({ cells }: SourceRow): Columns | null {
-  if (cells.some((cell) => /^\d/.test(cell) && parseRange(cell))) return null;
-  const headings = cells.map(headingOf);
-  if (!headings.some((heading) => START_HEADINGS.has(heading))) return null;
-  const columns: Columns = {};
-  for (const [part, names] of Object.entries(HEADINGS) as [Part, string][]) {
-    const free = (heading: string, index: number, name: string): boolean =>
-      heading === name && !Object.values(columns).includes(index);
-    const positions = names
-      .split(',')
-      .map((name) => headings.findIndex((heading, index) => free(heading, index, name)));
-    const position = positions.find((index) => index >= 0);
-    if (position !== undefined) columns[part] = position;
-  }
-  return cells.filter(Boolean).length > 1 ? columns : null;
+/** A column that was not given a field although its heading names it too. */
+export function rivalFor({ columns }: DayTable, name: DayField): Column<DayField> | undefined {
+  return columns.find(({ heading, basis }) => {
+    const isOpen = basis === 'none' || basis === 'contents';
+    return isOpen && fieldsNamedBy({ line: 0, cells: [heading] }, NAMED).includes(name);
+  });
 }
 
-/** Whether a row of headings names its start again, as two tables side by side do. */
-export function repeatsStart({ cells }: SourceRow, { start = 0 }: Columns): boolean {
-  return cells.lastIndexOf(cells[start] ?? '') > start;
+/** Where a second table starts beside the first, or -1. */
+export function secondTableAt({ columns }: DayTable): number {
+  const start = columns.find(({ field }) => field === 'start');
+  const isRepeat = ({ heading, position }: Column): boolean =>
+    Boolean(heading) && heading === start?.heading && position > start.position;
+  return columns.find(isRepeat)?.position ?? -1;
 }
 
-interface Column {
-  index: number;
-  /** Without the blank ones. */
-  values: string[];
-}
-
-function columnsOf(rows: SourceRow[]): Column[] {
-  const columns = new Map<number, Column>();
-  for (const { cells } of rows) {
-    cells.forEach((cell, index) => {
-      if (!cell) return;
-      const column = columns.get(index) ?? { index, values: [] };
-      column.values.push(cell);
-      columns.set(index, column);
-    });
-  }
-  return [...columns.values()].sort((a, b) => a.index - b.index);
-}
-
-const mostly = ({ values }: Column, test: (value: string) => unknown): boolean =>
-  values.filter(test).length * 2 > values.length;
 const isNumber = (value: string): boolean => /^[\d.]+$/.test(value) && !/\.\d\d$/.test(value);
 const isDuration = (value: string): boolean =>
   /^0?0:|m(?:in)?s?$/i.test(value) && parseDuration(value) !== null;
-const variety = ({ values }: Column): number => new Set(values).size;
 
-/** The label is the text that varies most, and a stage is text whose every value comes back. */
-export function withTextColumns(known: Columns, rows: SourceRow[], dates: DateContext): Columns {
-  if (known.label !== undefined) return known;
-  const isText = (value: string): boolean =>
-    !isNumber(value) && !parseTimeCell(value, dates) && !/^\d[\d./-]+$/.test(value);
-  const [label, ...others] = columnsOf(rows)
-    .filter((column) => !Object.values(known).includes(column.index) && mostly(column, isText))
-    .sort((a, b) => variety(b) - variety(a) || a.index - b.index);
-  const stage = others.find((column) => {
-    const { values } = column;
-    return (
-      variety(column) > 1 && values.every((value) => values.indexOf(value) !== values.lastIndexOf(value))
+/** Finds by their contents the fields that no heading and no choice has settled. */
+class Guesser {
+  private readonly values: string[][];
+
+  constructor(
+    private readonly table: DayTable,
+    private readonly dates: DateContext,
+  ) {
+    this.values = valuesByPosition(table.body.filter(({ cells }) => cells.filter(Boolean).length > 1));
+  }
+
+  private valuesOf = ({ position }: Column): string[] => this.values[position] ?? [];
+  private has = (name: DayField): boolean => positionOf(this.table.columns, name) >= 0;
+  private isDate = (value: string): boolean =>
+    value.length < TIME_CELL_LIMIT && findDate(value, this.dates)?.rest === '';
+
+  private open(test: (value: string) => unknown): Column<DayField>[] {
+    const beside = secondTableAt(this.table);
+    return this.table.columns.filter((column) => {
+      const isFree = column.basis === 'none' && (beside < 0 || column.position < beside);
+      return isFree && !BOOKKEEPING.test(column.heading) && mostly(this.valuesOf(column), test);
+    });
+  }
+
+  private give(column: Column<DayField> | undefined, field: DayField): void {
+    if (column && (field === 'note' || !this.has(field))) Object.assign(column, { field, basis: 'contents' });
+  }
+
+  private totalLength(from: Column, to: Column): number {
+    return this.table.body.slice(0, ROWS_COMPARED).reduce((sum, { cells }) => {
+      const [start, end] = [from, to].map(
+        ({ position }) => parseTimeCell(cells[position] ?? '', this.dates)?.range.start,
+      );
+      return sum + (start && end ? endAfter(start.minutes, end) - start.minutes : 0);
+    }, 0);
+  }
+
+  /** Of two columns of times, the start is the one that makes the items shortest. */
+  times(): void {
+    if (this.has('start') && this.table.header) return;
+    const timed = this.open((value) => parseTimeCell(value, this.dates));
+    const written = timed.filter((column) => !mostly(this.valuesOf(column), isNumber));
+    const found = written.length > 0 ? written : timed;
+    const [first, ...later] = this.has('start') ? [undefined, ...written] : found;
+    const duration = this.open(isDuration).find((column) => column !== first);
+    const second = later.find((column) => column !== duration);
+    const isReversed = first && second && this.totalLength(second, first) < this.totalLength(first, second);
+    this.give(isReversed ? second : first, 'start');
+    this.give(isReversed ? first : second, 'end');
+    this.give(duration, 'duration');
+    this.give(this.open(this.isDate)[0], 'date');
+  }
+
+  /** A festival's grid has a column of acts under the name of each stage. */
+  grid(choices: readonly ColumnChoice[]): void {
+    const { columns } = this.table;
+    const others = columns.filter(
+      ({ field, heading }) => heading && [null, 'stage', 'label'].includes(field),
     );
-  });
-  const note = others.find((column) => column !== stage);
-  return { label: label?.index, stage: stage?.index, note: note?.index, ...known };
+    const isGrid =
+      !others.some(
+        ({ field, basis, heading }) =>
+          (field === 'label' && basis === 'heading') || /^(?:stage|room)$/i.test(heading),
+      ) && others.filter(({ heading }) => STAGE_HEADING.test(heading)).length > 1;
+    if (!isGrid) return;
+    for (const column of others) {
+      const chosen = choices.find(({ position }) => position === column.position);
+      if (!chosen || chosen.field === 'label')
+        Object.assign(column, { field: 'label', basis: chosen ? 'chosen' : 'heading' });
+    }
+  }
+
+  /** The label is the text that varies most, a stage is text whose every value comes back, and the rest are notes. */
+  words(): void {
+    const isText = (value: string): boolean =>
+      !isNumber(value) &&
+      !parseTimeCell(value, this.dates) &&
+      !this.isDate(value) &&
+      !/^(?:\d[\d./-]+|true|false)$/i.test(value);
+    const variety = (column: Column): number => new Set(this.valuesOf(column)).size;
+    const texts = (): Column<DayField>[] => this.open(isText).sort((a, b) => variety(b) - variety(a));
+    const recurs = (column: Column): boolean =>
+      variety(column) > 1 &&
+      this.valuesOf(column).every((value, _, all) => all.indexOf(value) !== all.lastIndexOf(value));
+    if (!this.table.header || !this.has('label')) {
+      this.give(texts()[0], 'label');
+      if (!this.table.header) this.give(texts().find(recurs), 'stage');
+    }
+    const isClockTime = (value: string): boolean =>
+      !isNumber(value) && !isDuration(value) && !this.isDate(value);
+    const isWorthKeeping = (value: string): boolean =>
+      isText(value) || (isClockTime(value) && parseTimeCell(value, this.dates) !== null);
+    for (const column of this.open(isWorthKeeping)) this.give(column, 'note');
+  }
 }
 
-function totalLength(rows: SourceRow[], from: Column, to: Column, dates: DateContext): number {
-  return rows.reduce((sum, { cells }) => {
-    const [start, end] = [from, to].map(({ index }) => parseTimeCell(cells[index] ?? '', dates)?.range.start);
-    return sum + (start && end ? endAfter(start.minutes, end) - start.minutes : 0);
-  }, 0);
-}
-
-/** Finds the columns of a file without headings by what they hold. Null when it is not a table. */
-export function columnsByContents(allRows: SourceRow[], dates: DateContext): Columns | null {
-  const rows = allRows.filter(({ cells }) => cells.filter(Boolean).length > 1);
-  const plainLines = allRows.filter(
-    ({ cells }) => cells.length === 1 && splitLine(cells[0]?.slice(0, TIME_CELL_LIMIT) ?? ''),
+/** The columns of a day's table: as chosen, else by their headings, else by what they hold. */
+export function dayTableOf(
+  header: SourceRow | null,
+  body: SourceRow[],
+  dates: DateContext,
+  choices: readonly ColumnChoice[] = [],
+): DayTable {
+  const holdsTimes = (cell: string): boolean => !/^\d\d?$/.test(cell) && parseTimeCell(cell, dates) !== null;
+  const fields = NAMED.map((field) =>
+    header && field.name === 'start' ? { ...field, holds: holdsTimes } : field,
   );
-  // A list in which a line or two has a comma is not a table.
-  if (plainLines.length > rows.length) return null;
-  const columns = columnsOf(rows);
-  const timed = columns.filter((column) => mostly(column, (value) => parseTimeCell(value, dates)));
-  const written = timed.filter((column) => !mostly(column, isNumber));
-  const [first, ...later] = written.length > 0 ? written : timed;
-  const duration = columns.find((column) => column !== first && mostly(column, isDuration));
-  if (!first || (first.values.length + (duration?.values.length ?? 0)) * 2 <= rows.length) return null;
-
-  const second = later.find((column) => column !== duration);
-  const reversed =
-    second && totalLength(rows, second, first, dates) < totalLength(rows, first, second, dates);
-  const [start, end] = reversed ? [second, first] : [first, second];
-  const date = columns.find((column) => mostly(column, (value) => findDate(value, dates)?.rest === ''));
-  const times = { start: start.index, end: end?.index, duration: duration?.index, date: date?.index };
-  const found = withTextColumns(times, rows, dates);
-  return found.label === undefined ? null : found;
+  const table = proposeColumns(header, body, fields, choices);
+  const guesser = new Guesser(table, dates);
+  guesser.times();
+  guesser.grid(choices);
+  guesser.words();
+  return table;
 }

@@ -2,25 +2,29 @@ import { stageKey } from '../schedule/items';
 import { clockTimeOf, DAY_TURNS_AT, earliestInstant, type ClockTime, type ShowDay } from '../time/clock';
 import { DAY_MINUTES, daysBetween } from '../time/dates';
 import { addMinutes } from '../time/instants';
-import type { WrittenRange, WrittenTime } from '../typed-time/notation';
+import { HALF_DAY, type WrittenRange, type WrittenTime } from '../typed-time/notation';
 import { endAfter, NIGHT_ENDS_AT, onShowDay, possibleStarts } from '../typed-time/readings';
 import type { Entry } from './entries';
 import type { HalfDay } from './schemas';
 
-const EVENING = 18 * 60;
+export const EVENING = 18 * 60;
 export const EARLIEST_LIKELY_START = 6 * 60;
 // "7:00 Doors, 6:45 House lights" is slightly out of order, not a twelve-hour gap.
-const OUT_OF_ORDER_MINUTES = 60;
+export const OUT_OF_ORDER_MINUTES = 60;
 
-interface PlacedEntry {
+export interface PlacedEntry {
   entry: Entry;
   /** On the clock of the entry's own date. Null for a duration with no end before it to start from. */
   start: ClockTime | null;
   end: ClockTime | null;
+  /** It is in the small hours, and the morning's work follows it. */
+  opensDay?: boolean;
 }
 
 function onTwentyFourHourClock(entries: Entry[]): boolean {
-  const times = entries.flatMap(({ range }) => (range ? [range.start, range.end ?? range.start] : []));
+  const times = entries.flatMap(({ range, typed }) =>
+    range && !typed ? [range.start, range.end ?? range.start] : [],
+  );
   const fullDay = times.filter(({ clock }) => clock === 24);
   const provesIt = ({ minutes }: WrittenTime): boolean => minutes >= 13 * 60 || minutes < 60;
   return fullDay.some(provesIt) && fullDay.length > times.filter(({ clock }) => clock === 12).length;
@@ -50,10 +54,37 @@ function runsOf(entries: Entry[]): Entry[][] {
   return inTurn ? stages : split(dayOf);
 }
 
-function onItsDay(minutes: number, { dated }: Entry, previous: ClockTime | null, day: ShowDay): ClockTime {
+/** What stands around an entry in its run. */
+interface Neighbours {
+  previous: ClockTime | null;
+  /** Only early rows are above it under its title, and the morning's work is below. */
+  opensDay: boolean;
+  /** The first start after it that is not before 8:00 AM. */
+  laterStart: number | undefined;
+}
+
+function onItsDay(minutes: number, { dated }: Entry, around: Neighbours, day: ShowDay): ClockTime {
+  const { previous, opensDay, laterStart = Infinity } = around;
   if (dated?.by === 'time') return minutes;
-  if (previous !== null && previous >= EVENING && minutes < NIGHT_ENDS_AT) return minutes + DAY_MINUTES;
+  // A crew call at 3:30 AM, with the morning's work below it, is not the end of the night.
+  if (minutes < DAY_TURNS_AT && opensDay) return minutes;
+  const runsOnIntoDay = minutes >= DAY_TURNS_AT && laterStart < EVENING;
+  if (previous !== null && previous >= EVENING && minutes < NIGHT_ENDS_AT && !runsOnIntoDay) {
+    return minutes + DAY_MINUTES;
+  }
   return !dated || (dated.by === 'heading' && dated.date === day.date) ? onShowDay(minutes) : minutes;
+}
+
+/** For each entry, the first later start past the early morning. A bare time proves nothing. */
+function laterStartsOf(run: Entry[]): (number | undefined)[] {
+  let next: number | undefined;
+  const lookBack = ({ range }: Entry): number | undefined => {
+    const later = next;
+    const [only, other] = range ? possibleStarts(range) : [];
+    if (only !== undefined && other === undefined && only >= NIGHT_ENDS_AT) next = only;
+    return later;
+  };
+  return [...run].reverse().map(lookBack).reverse();
 }
 
 function endOf(entry: Entry, start: ClockTime, day: ShowDay): ClockTime | null {
@@ -75,11 +106,33 @@ function placeRun(run: Entry[], half: HalfDay, day: ShowDay): { placed: PlacedEn
   const placed: PlacedEntry[] = [];
   let previous: ClockTime | null = null;
   let backSteps = 0;
-  for (const entry of run) {
+  const laterStarts = laterStartsOf(run);
+  for (const [index, entry] of run.entries()) {
+    const { start: chosen, end: chosenEnd } = entry.choice ?? {};
     let start = placed[placed.length - 1]?.end ?? null;
+    if (chosen !== undefined) {
+      placed.push({
+        entry,
+        start: chosen,
+        end: chosenEnd === undefined ? endOf(entry, chosen, day) : chosenEnd,
+      });
+      // A line that had no time may be anywhere in the list, so it does not move the times below it.
+      if (entry.range) previous = chosen;
+      continue;
+    }
+    let opensDay = false;
     if (entry.range) {
       const from: ClockTime | null = previous;
-      const starts: ClockTime[] = possibleStarts(entry.range).map((each) => onItsDay(each, entry, from, day));
+      const readings = possibleStarts(entry.range);
+      const isFirst = from === null || from < DAY_TURNS_AT || entry.title !== run[index - 1]?.title;
+      const laterStart = laterStarts[index];
+      const leadsToMorning = (laterStart ?? Infinity) <= HALF_DAY;
+      const around = {
+        previous: from,
+        opensDay: isFirst && readings.length === 1 && leadsToMorning,
+        laterStart,
+      };
+      const starts: ClockTime[] = readings.map((each) => onItsDay(each, entry, around, day));
       const inOrder = [...starts].sort((a, b) => a - b);
       const forward: ClockTime | undefined =
         from === null
@@ -87,8 +140,9 @@ function placeRun(run: Entry[], half: HalfDay, day: ShowDay): { placed: PlacedEn
           : inOrder.find((each) => each >= from - OUT_OF_ORDER_MINUTES);
       if (forward === undefined) backSteps += 1;
       start = forward ?? inOrder[0] ?? null;
+      opensDay = around.opensDay && entry.dated?.by !== 'time';
     }
-    placed.push({ entry, start, end: start === null ? null : endOf(entry, start, day) });
+    placed.push({ entry, start, end: start === null ? null : endOf(entry, start, day), opensDay });
     previous = start ?? previous;
   }
   return { placed, backSteps };
@@ -99,14 +153,16 @@ export function placeEntries(
   written: Entry[],
   day: ShowDay,
   assume?: HalfDay,
-): { placed: PlacedEntry[]; assumed: HalfDay | null } {
+): { runs: PlacedEntry[][]; assumed: HalfDay | null } {
   const entries = onTwentyFourHourClock(written)
     ? written.map((entry) =>
-        entry.range && !entry.loneHour ? { ...entry, range: asWritten(entry.range) } : entry,
+        entry.range && !entry.loneHour
+          ? { ...entry, range: asWritten(entry.range), wasBare: entry.range.start.clock === 'bare' }
+          : entry,
       )
     : written;
   let assumed: HalfDay | null = null;
-  const placed = runsOf(entries).flatMap((run) => {
+  const runs = runsOf(entries).map((run) => {
     const readings = { am: placeRun(run, 'am', day), pm: placeRun(run, 'pm', day) };
     const opening = run.find(({ range }) => range)?.range;
     const [morning = 0, evening] = opening ? possibleStarts(opening) : [];
@@ -119,19 +175,22 @@ export function placeEntries(
     assumed ??= half;
     return readings[half].placed;
   });
-  return { placed, assumed };
+  return { runs, assumed };
 }
 
 /** The entry's times on the show's clock, or null when it belongs to another show day. */
 export function onShowClock(
-  { entry: { dated }, start, end }: PlacedEntry & { start: ClockTime },
+  { entry: { dated, choice }, start, end, opensDay }: PlacedEntry & { start: ClockTime },
   previous: ClockTime | null,
   day: ShowDay,
 ): { start: ClockTime; end: ClockTime | null } | null {
+  if (choice?.start !== undefined) return { start, end };
   const shift = dated ? daysBetween(day.date, dated.date) * DAY_MINUTES : 0;
   const continuesNight = dated?.by !== 'heading' && previous !== null && previous >= EVENING;
   const latest = DAY_MINUTES + (continuesNight ? NIGHT_ENDS_AT : DAY_TURNS_AT);
   const belongs =
-    !dated || (start + shift >= DAY_TURNS_AT && (shift === 0 || (shift > 0 && start + shift < latest)));
+    !dated || (shift === 0 ? start >= DAY_TURNS_AT || opensDay : shift > 0 && start + shift < latest);
+  // A person has said that it is this day's, whatever its date.
+  if (!belongs && choice) return { start, end };
   return belongs ? { start: start + shift, end: end === null ? null : end + shift } : null;
 }

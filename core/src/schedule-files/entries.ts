@@ -1,5 +1,5 @@
 import type { WrittenRange } from '../typed-time/notation';
-import type { Problem } from './schemas';
+import type { Guess, LineChoice, Problem } from './schemas';
 
 const QUOTE_LIMIT = 80;
 
@@ -19,11 +19,22 @@ export interface Entry {
   dated: { date: string; by: 'time' | 'column' | 'heading' } | null;
   /** The date written with the end, if any. */
   endDate: string | null;
+  /** Its start is a spreadsheet's time cell. */
+  typed?: boolean;
+  /** It has no AM or PM, and other times show that the sheet is on the 24-hour clock. */
+  wasBare?: boolean;
+  /** The other lines that gave it its name or a note. */
+  otherLines: number[];
+  /** The nearest title above it. */
+  title: Title | null;
+  guesses: Guess[];
+  /** Set when a person has said that the line is an item, and perhaps when it is. */
+  choice?: LineChoice;
 }
 
-export interface Findings {
-  entries: Entry[];
-  problems: Problem[];
+export interface Title {
+  line: number;
+  text: string;
 }
 
 export function problemAt({ line, text }: Pick<Entry, 'line' | 'text'>, reason: string): Problem {

@@ -1,114 +1,211 @@
-import { splitLine } from '../typed-time/line';
-import { ZONE_NAMES } from '../typed-time/zones';
+import { splitLine, splitTbc } from '../typed-time/line';
 import { findDate, type DateContext } from './dates';
-import { hasWords, parseDuration, problemAt, type Entry, type Findings } from './entries';
+import { asDetail, carriesOn, detailHeadedBy, detailIn } from './detail-lines';
+import { hasWords, type Entry, type Title } from './entries';
+import type { Findings } from './findings';
+import { itemsIn } from './line-items';
 import { linesWithLoneHours } from './lone-hours';
+import { pairTimesWithNames } from './pairs';
+import { namesAStage } from './stages';
 
 const LINE_LIMIT = 500;
 const BULLET =
   /^(?:[-*•·▪◦\u2010-\u2015] ?|\p{Emoji_Presentation}+\ufe0f? ?|\p{Extended_Pictographic}\ufe0f ?|\d{1,2}[.)] (?=\D|\d+[:.ap]))/u;
 // A mail's "> ", or the "[3/10/27, 9:14 AM] Pat: " of a message copied from a chat.
 const QUOTE_MARKS = /^(?:> ?)+|^\[(?=[^\]]*\d[/.]\d+[/.]\d)[^\]]{10,30}\] [^:]{1,40}: /;
-const BETWEEN_ITEMS = / \/\/? | [|•·] |[,;] /;
 const GREETING =
   /^(?:(?:hi|hello|hey|dear)\b[^,\d]{0,20}(?:[,!]|$)|(?:many )?thanks\b|thank you|cheers|(?:best |kind )?regards|best,?$|see you)/i;
 const ABOUT_THE_FILE =
   /^#|^date:|\b(?:exported|generated|printed|updated|revised|created|sent|as of|wrote)\b/i;
-export const STAGE_HEADING = /^(?:\S+ ){0,2}(?:stage|tent|room|hall)(?: \w{1,2})?:?$/i;
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
-const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?min(?:ute)?s?)\)?)$/i;
+const NO_TIME = 'has no time that can be read';
+const NAME_GUESS = {
+  about: 'name',
+  message: 'Its name is on another line, and could be the one on the other side of its time',
+} as const;
 
 const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
+const withoutEmphasis = (text: string): string =>
+  text.replace(/^[#*= ]+/, '').replace(/([^*= ])[*= ]+$/, '$1');
+const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
 
-type Timing = Pick<Entry, 'label' | 'range' | 'duration' | 'loneHour'>;
-
-/** The items of "Doors 7pm / Support 8pm". None unless every part has a time and a name, in the same order. */
-function runTogetherIn(text: string): Timing[] {
-  const parts = text.split(BETWEEN_ITEMS);
-  if (parts.length === 1 || new Set(parts.map((part) => /^\d/.test(part))).size > 1) return [];
-  const items = parts
-    .flatMap((part) => splitLine(part) ?? [])
-    .filter(({ rest, onlyDigits }) => rest && !onlyDigits && !ZONE_NAMES.has(rest))
-    .map(({ rest, range }) => ({ label: rest, range, duration: null }));
-  return items.length === parts.length ? items : [];
+/** What the lines around a line say about it. */
+interface Setting {
+  allowsLoneHour?: boolean;
+  /** It stands where an item would, so that without a time it is a problem and not a title. */
+  isListed?: boolean;
+  /** It is indented under the line above. */
+  isIndented?: boolean;
+  /** The line that names it, when it is only a time. */
+  name?: Title & { isGuess: boolean };
 }
 
-/** Reads free text a line at a time, and remembers the day and stage headings above. */
+/** Reads free text a line at a time. */
 export class LineReader {
-  date: string | null = null;
-  private stage: string | null = null;
   private lastListedLine = -1;
+  private lastItemLine = -1;
+  private lastDetailLine = -1;
+  /** A heading such as `HOTEL`, until the line below it gives the detail its text. */
+  private detailHeading: Title | null = null;
 
   constructor(
     private readonly findings: Findings,
     private readonly dates: DateContext,
-    /** The lines on which a lone number, as in `8 Load In`, is a time. */
-    private readonly loneHours: ReadonlySet<number> = new Set(),
   ) {}
 
+  /** Takes a line that a person has said is a note, a detail or nothing. */
+  takeAsChosen(text: string, line: number): boolean {
+    const role = this.findings.choices.get(line)?.role;
+    if (role === 'note') this.findings.addNote(line, text);
+    if (role === 'detail') this.findings.addDetail([line], asDetail(text));
+    if (role === 'left-out') this.findings.passOver(line, 'You left it out');
+    return role !== undefined && role !== 'item';
+  }
+
   /** Takes a line such as `FRIDAY 12 MARCH` as the date of what follows. */
-  takeHeading(text: string): boolean {
+  takeDate(text: string, line: number): boolean {
     if (text.length > LINE_LIMIT) return false;
-    const found = findDate(text.replace(/^[#*= ]+/, '').replace(/([^*= ])[*= ]+$/, '$1'), this.dates);
-    if (!found?.prominent || splitLine(found.rest)?.onlyDigits === false) return false;
-    if (!ABOUT_THE_FILE.test(found.rest.replace(/^date:/i, ''))) this.date = found.date;
+    const found = findDate(withoutEmphasis(text), this.dates);
+    if (!found?.prominent || hasTime(found.rest)) return false;
+    if (ABOUT_THE_FILE.test(found.rest.replace(/^date:/i, ''))) return true;
+    this.findings.date = found.date;
+    this.findings.addHeading(line, 'The date of the items below');
+    const rest = found.rest.replace(/^[ ,:|\u2010-\u2015-]+|[ ,:|\u2010-\u2015-]{1,3}$/g, '');
+    // "Harbour Hall" after a date is the venue.
+    if (namesAStage(rest) && /stage|tent/i.test(rest)) this.findings.title = { line, text: rest };
+    else if (!namesAStage(this.findings.title?.text ?? '')) this.findings.title = null;
     return true;
   }
 
-  read(written: string, line: number): void {
-    const text = withoutMarks(written);
-    const hasBullet = text !== written.replace(QUOTE_MARKS, '');
-    const report = (reason: string): void => {
-      this.findings.problems.push(problemAt({ line, text }, reason));
-      this.lastListedLine = line;
-    };
-    if (text.length > LINE_LIMIT) return report('is too long to be an item');
-    if (!hasWords(text) || text.startsWith('```') || GREETING.test(text) || this.takeHeading(text)) return;
+  /** Takes a line about the day, or one that carries on the detail above it. */
+  takeDetail(text: string, line: number, mayCarryOn = true): boolean {
+    if (text.length > LINE_LIMIT) return false;
+    const { findings, detailHeading } = this;
+    const heading = detailHeadedBy(withoutEmphasis(text));
+    this.detailHeading = heading ? { line, text: heading } : null;
+    if (heading) return true;
 
-    const dated = findDate(text, this.dates);
-    if (dated && ABOUT_THE_FILE.test(text)) return;
-    const timed = this.readTimes(dated?.rest ?? text, line);
-    if (timed && !timed.label) return report('has no name on the same line');
-    if (timed) {
-      const heading = this.date === null ? null : { date: this.date, by: 'heading' as const };
-      const when = dated ? { date: dated.date, by: 'time' as const } : heading;
-      const entry = { line, text, stage: this.stage, note: null, dated: when, endDate: null };
-      const several = runTogetherIn(dated?.rest ?? text);
-      for (const item of several.length > 0 ? several : [timed])
-        this.findings.entries.push({ ...entry, ...item });
-      this.lastListedLine = line;
+    const own = detailIn(text);
+    const isPlain =
+      !own && !TIME_LIKE.test(text) && !hasTime(text) && !namesAStage(text) && !text.endsWith(':');
+    const isTitle = text === text.toUpperCase() && !/\d/.test(text);
+    let taken = false;
+    if (detailHeading && (isPlain || carriesOn(text) || own?.text === text)) {
+      taken = findings.addDetail([line, detailHeading.line], { label: detailHeading.text, text });
+    } else if (this.lastDetailLine === line - 1 && ((mayCarryOn && isPlain && !isTitle) || carriesOn(text))) {
+      taken = findings.extendDetail(line, text);
+    } else if (own) {
+      if (!findings.addDetail([line], own)) return true;
+      taken = true;
+    }
+    if (taken) this.lastDetailLine = line;
+    return taken;
+  }
+
+  read(written: string, line: number, setting: Setting = {}): void {
+    const { findings } = this;
+    const text = withoutMarks(written);
+    if (!text || this.takeAsChosen(text, line)) return;
+    if (text.length > LINE_LIMIT) return this.report(line, text, 'is too long to be an item');
+    if (findings.choices.has(line) || setting.name) {
+      if (!this.takeItems(text, line, { ...setting, allowsLoneHour: true })) this.report(line, text, NO_TIME);
       return;
     }
-
-    const isTitle = text.endsWith(':') || (text === text.toUpperCase() && this.lastListedLine !== line - 1);
-    if (STAGE_HEADING.test(text) && (isTitle || text === text.toUpperCase())) {
-      this.stage = text.replace(/:$/, '');
-    } else if (
-      TIME_LIKE.test(dated?.rest ?? text) ||
-      (!isTitle && (hasBullet || this.lastListedLine === line - 1 || /^\d/.test(text)))
+    if (!hasWords(text) || text.startsWith('```')) return;
+    if (GREETING.test(text) && !hasTime(text)) return findings.passOver(line, 'A greeting');
+    if (
+      ABOUT_THE_FILE.test(text) &&
+      findDate(text, this.dates) &&
+      (hasTime(findDate(text, this.dates)?.rest ?? '') || !this.takeDate(text, line))
     ) {
-      report('has no time that can be read');
+      return findings.passOver(line, 'About the file');
+    }
+    if (!detailIn(text) && this.takeDate(text, line)) return;
+    const isLoneHour = setting.allowsLoneHour && !this.detailHeading && this.lastDetailLine !== line - 1;
+    if (!(isLoneHour && !detailIn(text)) && this.takeDetail(text, line)) return;
+    if (!this.takeItems(text, line, setting)) {
+      this.readUntimed(text, line, setting, text !== written.replace(QUOTE_MARKS, ''));
     }
   }
 
-  private readTimes(text: string, line: number): Timing | null {
-    const split = splitLine(text);
-    if (split && !split.onlyDigits) return { label: split.rest, range: split.range, duration: null };
-    const [, leading, after, before, trailing] = ONLY_A_DURATION.exec(text) ?? [];
-    const duration = parseDuration(leading ?? trailing ?? '');
-    if (duration) return { label: after ?? before ?? '', range: null, duration };
-    if (!split || !this.loneHours.has(line)) return null;
-    return { label: split.rest, range: split.range, duration: null, loneHour: true };
+  private report(line: number, text: string, reason: string): void {
+    this.findings.report(line, text, reason);
+    this.lastListedLine = line;
+  }
+
+  private takeItems(text: string, line: number, { allowsLoneHour = false, name }: Setting): boolean {
+    const { findings } = this;
+    const choice = findings.choices.get(line) ?? findings.choices.get(name?.line ?? 0);
+    const hasChosenTime = choice?.start !== undefined;
+    const found = findDate(text, this.dates);
+    const dated: Entry['dated'] = found && { date: found.date, by: 'time' };
+    const items = itemsIn(found?.rest ?? text, allowsLoneHour && !hasChosenTime);
+    if (items.length === 0 && hasChosenTime) {
+      items.push({ label: splitTbc(text).label, range: null, duration: null, guesses: [] });
+    }
+    items.forEach((item, index) => {
+      const label = name?.text ?? item.label;
+      if (!label) return this.report(line, text, 'has no name');
+      findings.addEntry({
+        ...item,
+        line,
+        text,
+        label,
+        dated,
+        choice: index === 0 || !choice ? choice : { line, role: 'item' },
+        otherLines: name ? [name.line] : [],
+        guesses: name?.isGuess ? [...item.guesses, NAME_GUESS] : item.guesses,
+      });
+      this.lastListedLine = this.lastItemLine = Math.max(line, name?.line ?? 0);
+    });
+    return items.length > 0;
+  }
+
+  private readUntimed(text: string, line: number, setting: Setting, hasBullet: boolean): void {
+    if (TIME_LIKE.test(findDate(text, this.dates)?.rest ?? text)) return this.report(line, text, NO_TIME);
+    if (setting.isIndented && this.lastItemLine === line - 1) {
+      this.lastListedLine = this.lastItemLine = line;
+      return this.findings.addNote(line, text);
+    }
+    const title = withoutEmphasis(text);
+    const followsItem = this.lastListedLine === line - 1;
+    const standsOut = title !== text || text.endsWith(':') || (text === text.toUpperCase() && !followsItem);
+    const isStage =
+      namesAStage(title) && (standsOut || !followsItem || /(?:stage|tent)(?: \w\w?)?$/i.test(title));
+    const isListed = setting.isListed || hasBullet || followsItem || /^\d/.test(text);
+    if (isListed && !standsOut && !isStage) return this.report(line, text, NO_TIME);
+    // A sentence under a stage's name does not end that stage.
+    if (!/[.!?]$/.test(title) && title.split(' ').length <= 6) this.findings.title = { line, text: title };
   }
 }
 
-export function readLines(lines: string[], dates: DateContext): Findings {
-  const findings: Findings = { entries: [], problems: [] };
-  const mayBeItem = (text: string): boolean => text.length <= LINE_LIMIT && !STAGE_HEADING.test(text);
-  const texts = lines
-    .map(withoutMarks)
-    .map((text) => (mayBeItem(text) ? (findDate(text, dates)?.rest ?? text) : ''));
-  const reader = new LineReader(findings, dates, linesWithLoneHours(texts));
-  lines.forEach((line, index) => reader.read(line, index + 1));
-  return findings;
+/** `indents` has the width of the white space that each line had before it was tidied. */
+export function readLines(lines: string[], indents: number[], findings: Findings, dates: DateContext): void {
+  const texts = lines.map((line) => (line.length > LINE_LIMIT ? '…' : withoutMarks(line)));
+  const undated = texts.map((text) => findDate(text, dates)?.rest ?? text);
+  const isAside = (index: number): boolean => {
+    const text = texts[index] ?? '';
+    const role = findings.choices.get(index + 1)?.role;
+    return role ? role !== 'item' : namesAStage(text) || detailIn(text) !== null;
+  };
+  const loneHours = linesWithLoneHours(undated.map((text, index) => (isAside(index) ? '' : text)));
+  const { names, isGuess } = pairTimesWithNames(texts, (index) => {
+    const text = texts[index] ?? '';
+    const isFarewell = GREETING.test(text) && text.split(' ').length < 3;
+    return hasWords(text) && text === undated[index] && !hasTime(text) && !isFarewell && !isAside(index);
+  });
+  for (const index of names.keys()) if (isAside(index)) names.delete(index);
+  const nameIndexes = new Set(names.values());
+
+  const reader = new LineReader(findings, dates);
+  lines.forEach((line, index) => {
+    if (nameIndexes.has(index)) return;
+    const name = names.get(index);
+    const lastItemLine = findings.entries.at(-1)?.line ?? 0;
+    reader.read(line, index + 1, {
+      allowsLoneHour: loneHours.has(index + 1),
+      isIndented: (indents[index] ?? 0) > (indents[lastItemLine - 1] ?? 0) + 1,
+      name: name === undefined ? undefined : { line: name + 1, text: texts[name] ?? '', isGuess },
+    });
+  });
 }

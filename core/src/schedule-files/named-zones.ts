@@ -4,7 +4,8 @@ import { toInstant } from '../time/instants';
 import { wallMilliseconds } from '../time/zones';
 import { RANGE_JOINER, TIME_PATTERN } from '../typed-time/notation';
 import { withShortZoneNames, ZONE_NAMES, zoneAdvice, zoneNamed } from '../typed-time/zones';
-import { problemAt, type Entry, type Findings } from './entries';
+import type { Entry } from './entries';
+import type { Findings } from './findings';
 
 const NAME = String.raw`(${[...ZONE_NAMES].join('|')})\b`;
 const TIMES = String.raw`\b(${TIME_PATTERN}(?:${RANGE_JOINER}${TIME_PATTERN})?)`;
@@ -44,9 +45,14 @@ export class NamedZones {
   }
 
   /** Leaves out what is timed in another zone, on its own line or by a heading, and says so. */
-  check({ entries, problems }: Findings, rows: SourceRow[]): Findings {
+  check(findings: Findings, rows: SourceRow[]): void {
     const advice = zoneAdvice(this.day);
-    const foreign = new Map(entries.filter((entry) => this.isForeign(entry)).map((one) => [one.line, one]));
+    const isChosen = ({ choice }: Entry): boolean => choice?.start !== undefined;
+    const foreign = new Map(
+      findings.entries
+        .filter((entry) => !isChosen(entry) && this.isForeign(entry))
+        .map((one) => [one.line, one]),
+    );
     const headings = rows.flatMap(({ line, cells }) => {
       const text = cells.filter(Boolean).join(' ');
       const name = FOR_ALL_TIMES.exec(text)?.[1] ?? '';
@@ -55,21 +61,19 @@ export class NamedZones {
     // The first also covers the lines above it, since "All times ET" is often a footnote.
     const isUnderOther = (line: number): boolean =>
       (headings.findLast((heading) => heading.line <= line) ?? headings[0])?.isOther ?? false;
-    return {
-      entries: entries.filter(({ line }) => !foreign.has(line) && !isUnderOther(line)),
-      problems: [
-        ...problems.map(({ line, message }) => ({
-          line,
-          message: this.countIn(message) > 0 ? `${message}. ${advice}` : message,
-        })),
-        ...[...foreign.values()].map((entry) => problemAt(entry, `is in another time zone. ${advice}`)),
-        ...headings
-          .filter(({ isOther }) => isOther)
-          .map((heading) =>
-            problemAt(heading, `names another time zone, so its items were left out. ${advice}`),
-          ),
-      ],
-    };
+    findings.entries = findings.entries.filter((entry) => {
+      if (isChosen(entry) || !isUnderOther(entry.line)) return !foreign.has(entry.line);
+      findings.passOver(entry.line, `A heading puts it in another time zone. ${advice}`);
+      return false;
+    });
+    for (const trouble of findings.troubles)
+      if (this.countIn(trouble.text) > 0) trouble.reason += `. ${advice}`;
+    for (const { line, text } of foreign.values())
+      findings.report(line, text, `is in another time zone. ${advice}`);
+    for (const { line, text, isOther } of headings) {
+      if (isOther)
+        findings.report(line, text, `names another time zone, so its items were left out. ${advice}`);
+    }
   }
 
   /** The name counts only in capitals: "et" is French. */

@@ -8,17 +8,20 @@ import { timesOfRow } from './plan';
 import { readScheduleFile, type FileReading } from './read';
 import { PROBLEM_LIMIT, type HalfDay, type Preview, type ReadingChoices } from './schemas';
 
-export function previewOf({ rows, problems, assumed }: FileReading, day: ShowDay): Preview {
+export function previewOf(
+  { rows, problems, assumed, details, source, table, dates }: FileReading,
+  day: ShowDay,
+): Preview {
   const preview: Preview = {
     items: [],
     problems: [...problems],
     rows: rows.map(({ row }) => row),
     assumed,
-    details: [],
-    guesses: rows.map(() => []),
-    source: [],
-    table: null,
-    tabs: [],
+    details,
+    guesses: rows.map(({ guesses }) => guesses),
+    source,
+    table,
+    tabs: [{ name: '', itemCount: rows.length, dates }],
     tab: 0,
   };
   for (const { row, entry } of rows) {
@@ -43,28 +46,32 @@ export function previewOfTabs(
   day: ShowDay,
   choices: ReadingChoices & { assume?: HalfDay } = {},
 ): Preview {
+  const { assume } = choices;
   const readings = tabs.map((tab, index) => ({
     index,
     name: tab.name ?? '',
-    ...readScheduleFile(tab, day, choices.assume),
+    ...readScheduleFile(tab, day, { assume }),
   }));
   const [fullest] = [...readings].sort(
     (a, b) => b.rows.length - a.rows.length || b.problems.length - a.problems.length,
   );
-  const best = choices.tab === undefined ? fullest : readings[choices.tab];
-  if (!best) throw invalid(fullest ? 'That file has no such tab' : 'That workbook has no sheets');
+  const index = choices.tab ?? fullest?.index ?? 0;
+  const [tab, proposed] = [tabs[index], readings[index]];
+  if (!tab || !proposed) throw invalid(fullest ? 'That file has no such tab' : 'That workbook has no sheets');
+  const best =
+    choices.columns || choices.lines ? { ...proposed, ...readScheduleFile(tab, day, choices) } : proposed;
   if (best.rows.length > ITEM_LIMIT) {
     throw invalid(`That is ${best.rows.length} items, and a show can have at most ${ITEM_LIMIT}`);
   }
   const passedOver = readings
-    .filter((each) => choices.tab === undefined && each !== best && each.rows.length > 0)
+    .filter((each) => choices.tab === undefined && each !== proposed && each.rows.length > 0)
     .map(({ name }) => ({
       line: 1,
       message: `The sheet “${name}” has times too, but only “${best.name}” was read`,
     }));
   return {
     ...previewOf({ ...best, problems: [...passedOver, ...best.problems] }, day),
-    tabs: readings.map(({ name, rows }) => ({ name, itemCount: rows.length })),
+    tabs: readings.map(({ name, rows, dates }) => ({ name, itemCount: rows.length, dates })),
     tab: best.index,
   };
 }

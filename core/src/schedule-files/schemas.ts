@@ -10,7 +10,6 @@ export const MEGABYTE = 1024 * 1024;
 export const SCHEDULE_FILE_BYTE_LIMIT = 5 * MEGABYTE;
 export const SCHEDULE_FILE_UNPACKED_LIMIT = 50 * MEGABYTE;
 export const SCHEDULE_FILE_ROW_LIMIT = 5_000;
-export const SCHEDULE_FILE_COLUMN_LIMIT = 100;
 export const PROBLEM_LIMIT = 500;
 export const SCHEDULE_FILE_TOO_LARGE = `A schedule file can be at most ${SCHEDULE_FILE_BYTE_LIMIT / MEGABYTE} MB`;
 
@@ -77,6 +76,8 @@ const sourceLineSchema = z.object({
   detail: z.number().nullable(),
   /** Why it was left out, or what it heads. */
   reason: z.string().nullable(),
+  /** It was left out because it is dated on another day. */
+  otherDay: z.boolean(),
 });
 export type SourceLine = z.infer<typeof sourceLineSchema>;
 
@@ -108,7 +109,14 @@ export const previewSchema = z.object({
   /** Null when the tab was read as lines of text. */
   table: tableSchema.nullable(),
   /** A text file is one tab with an empty name. */
-  tabs: z.array(z.object({ name: z.string(), itemCount: z.number() })),
+  tabs: z.array(
+    z.object({
+      name: z.string(),
+      itemCount: z.number(),
+      /** Those that its name, headings or rows put items on. */
+      dates: z.array(z.string()),
+    }),
+  ),
   /** The position in `tabs` of the one that was read. */
   tab: z.number(),
 });

@@ -5,7 +5,7 @@ import type { SourceRow } from './source';
 const HEADING_LIMIT = 80;
 const EXAMPLES = 3;
 const ROWS_SAMPLED = 200;
-const FILLER = /^(?:heure de|time) | (?:time|name|at)$/g;
+const FILLER = /^(?:heure de|time) | ?(?:time|name|at)$/g;
 
 /** Something that a column can hold. Of two fields with the same heading, the first listed has it. */
 export interface Field<Name extends string> {

@@ -24,9 +24,11 @@ const OFTEN_NUMBERED =
   /\b(?:act|band|bus|day|dj|group|heat|panel|part|room|round|session|set|stage|talk|truck)$/i;
 const LONGEST_LIKELY_MINUTES = 4 * 60;
 const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}[ .-])\d{3}[.-]\d{4}\b|\+\d{1,3}(?:[ .-]?\(?\d{2,4}\)?){3,5}/;
+// "900-1030" may be a range, which "555-0100" and "867-5309" are not.
+const LOCAL_NUMBER = /\b(?!\d[0-5][05]-1[0-7][0-5][05]\b)\d{3}-\d{4}\b/;
 const PRICE =
   /\b\d+\.\d\d ?(?:(?:each|per|pp|EUR|USD|GBP)\b|[\u20ac\u00a3$](?! ?\d))|[\u20ac\u00a3$] \d+\.\d\d/;
-const NOT_A_TIME = new RegExp(`${PHONE_NUMBER.source}|${PRICE.source}`, 'g');
+const NOT_A_TIME = new RegExp(`${PHONE_NUMBER.source}|${LOCAL_NUMBER.source}|${PRICE.source}`, 'g');
 const DOT_LEADER = /\.{2,}|…+/g;
 // Escaped, since one raw bullet would double the size of the web app's script in memory.
 const PUNCTUATION = String.raw`[ ,;:|@=*_~>\u2022\u00b7\u2010-\u2015-]`;

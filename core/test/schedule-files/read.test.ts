@@ -15,12 +15,12 @@ function contentsOf(text: string) {
 }
 
 function read(text: string, assume?: HalfDay, on = day) {
-  const { rows, problems, assumed } = readScheduleFile(contentsOf(text), on, assume);
+  const { rows, problems, assumed, details } = readScheduleFile(contentsOf(text), on, { assume });
   const items = rows.map(({ row: { start, end, label, stage } }) => {
     const times = [start, ...(end ? [end] : [])].map((clock) => formatMarkedClock(clock, 24));
     return `${times.join('-')} ${label}${stage ? ` @ ${stage}` : ''}`;
   });
-  return { items, problems, assumed };
+  return { items, problems, assumed, details };
 }
 
 describe('a sheet without AM or PM', () => {
@@ -77,8 +77,12 @@ test.each(['10 stagehands', '4 Riggers', 'Dressing room 10'])(
 );
 
 test('facts under a 12-hour list are not taken for 24-hour times', () => {
-  const { items, problems } = read('Load In 8am\nLunch 1pm\nDoors 7pm\nCapacity 2000\nWifi code 1234');
-  expect([items.length, problems.length]).toEqual([3, 2]);
+  const { items, details } = read('Load In 8am\nLunch 1pm\nDoors 7pm\nCapacity 2000\nWifi code 1234');
+  expect(items).toHaveLength(3);
+  expect(details).toEqual([
+    { label: 'Capacity', text: '2000' },
+    { label: 'Wifi', text: 'code 1234' },
+  ]);
 });
 
 test.each([

@@ -61,7 +61,7 @@ describe('a preview', () => {
     [
       'other binary data',
       () => Buffer.from(Array.from({ length: 900 }, (_, index) => index * 7)),
-      'not plain text, CSV or .xlsx',
+      'not plain text, CSV',
     ],
   ])('says what is wrong with %s', async (_name, bytes, message) => {
     const day = { date: '2027-03-12', timezone: 'America/Chicago' };

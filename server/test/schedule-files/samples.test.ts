@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { previewFile } from '../../src/features/schedule-files/preview';
 import expected from '../samples/expected.json' with { type: 'json' };
+import ordinary from '../samples/ordinary/expected.json' with { type: 'json' };
 import { workbookOf } from './workbook';
 
 const day = { date: '2027-03-12', timezone: 'America/Chicago' };
@@ -72,6 +73,8 @@ describe.each(Object.entries(expected))('%s', (name, result) => {
     expect(await read(Buffer.from(Papa.unparse(rows, { delimiter })))).toEqual(resultOf(result));
   });
 
+  // A time cell is exact, so the 4:00 of this list would be in the morning.
+  if (name === 'bare-times.txt') return;
   test('and as a workbook whose times are time cells', async () => {
     const cells = rows.map((row) => row.map((cell) => (/^\d+:\d\d$/.test(cell) ? { time: cell } : cell)));
     expect(await read(workbookOf({ Notes: [['Ask about parking']], Times: cells }))).toEqual(
@@ -99,4 +102,46 @@ test("of a tab for each day, the show's is read", async () => {
     Friday: [['18:00', 'Doors']],
   });
   expect(await read(book)).toEqual({ items: [['Doors', '18:00', null]], problems: [] });
+});
+
+describe.each(Object.entries(ordinary))('%s', (name, { items, kept = [] }) => {
+  const bytes = sample(`ordinary/${name}`);
+  const ways = name.endsWith('.xlsx')
+    ? []
+    : Object.entries(savedAs).map(([way, save]) => [way, save(bytes.toString())]);
+
+  test.each([['nothing changed', bytes], ...ways])('is read whole with %s', async (_way, bytes) => {
+    const preview = await previewFile({ bytes, day });
+    const inOrder = preview.items.sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+    expect(inOrder.map(({ label, startsAt, endsAt }) => [label, clock(startsAt), clock(endsAt)])).toEqual(
+      items,
+    );
+    expect(preview.problems).toEqual([]);
+    for (const text of kept) expect(JSON.stringify([preview.items, preview.details])).toContain(text);
+  });
+});
+
+test('a time cell is exact, and its row says so when that puts it out of order', async () => {
+  const rows = ['9:00', '12:30', '4:00', '7:00'].map((time, index) => [{ time }, `Act ${'ABCD'[index]}`]);
+  const preview = await previewFile({ bytes: workbookOf({ Day: rows }), day });
+  expect(preview.rows.map(({ start }) => start / 60)).toEqual([9, 12.5, 4, 7]);
+  expect(preview.guesses.map((guesses) => guesses.map(({ about }) => about))).toEqual([
+    [],
+    [],
+    ['half'],
+    ['half'],
+  ]);
+});
+
+test.each([
+  ['1', 44_996],
+  ['true', 44_996],
+  ['false', 46_458],
+])('a workbook with date1904=%j has day %i on 12 March 2027', async (date1904, serial) => {
+  const rows = [
+    ['Start', 'Item'],
+    [{ time: `${serial * 24 + 19}:00` }, 'Doors'],
+  ];
+  const book = workbookOf({ Day: rows }, {}, `<workbookPr date1904="${date1904}"/>`);
+  expect(await read(book)).toEqual({ items: [['Doors', '19:00', null]], problems: [] });
 });

@@ -22,7 +22,11 @@ function sheetXml(rows: Cell[][]) {
 }
 
 /** The smallest .xlsx with these tabs. */
-export function workbookOf(tabs: Record<string, Cell[][]>, otherFiles: Record<string, string> = {}) {
+export function workbookOf(
+  tabs: Record<string, Cell[][]>,
+  otherFiles: Record<string, string> = {},
+  settings = '',
+) {
   const names = Object.keys(tabs);
   const worksheets = names.map(
     (name, index) => `<sheet sheetId="${index + 1}" name="${name}" r:id="r${index}"/>`,
@@ -32,7 +36,7 @@ export function workbookOf(tabs: Record<string, Cell[][]>, otherFiles: Record<st
       `<Relationship Id="r${index}" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/s${index}.xml"/>`,
   );
   const files = {
-    'xl/workbook.xml': `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONSHIPS}"><sheets>${worksheets.join('')}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONSHIPS}">${settings}<sheets>${worksheets.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${links.join('')}<Relationship Id="styles" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet xmlns="${MAIN}"><cellXfs><xf numFmtId="0"/><xf numFmtId="20"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(names.map((name, index) => [`xl/worksheets/s${index}.xml`, sheetXml(tabs[name])])),

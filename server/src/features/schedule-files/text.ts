@@ -13,7 +13,9 @@ function refuseIfNotText(text: string): void {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const controlCharacters = sample.replace(/[\s -\uffff]/g, '').length;
   if (OTHER_FORMAT.test(sample) || controlCharacters > 5 + sample.length / 50) {
-    throw invalid('That file is not plain text, CSV or .xlsx. Save it as one of those, or paste its text');
+    throw invalid(
+      'That file is not plain text, CSV, .xlsx, PDF or .ics. Save it as one of those, or paste its text',
+    );
   }
 }
 

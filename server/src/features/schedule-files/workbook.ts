@@ -2,7 +2,7 @@ import { invalid, Refusal } from '@crew/core/refusal';
 import type { Tab } from '@crew/core/tables/source';
 import { MEGABYTE, SCHEDULE_FILE_UNPACKED_LIMIT } from '@crew/core/schedule-files/schemas';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, utcDate } from '@crew/core/time/dates';
-import { unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { refuseTooManyRows, tooBigToRead } from './limits';
 
@@ -28,6 +28,14 @@ function refuseIfTooLarge(bytes: Uint8Array): void {
   }
 }
 
+/** The library takes dates as counted from 1904 only for `date1904="1"`, and LibreOffice writes `"true"`. */
+function withEpochSpelledOut(bytes: Uint8Array): Uint8Array {
+  const path = 'xl/workbook.xml';
+  const xml = strFromU8(unzipSync(bytes, { filter: ({ name }) => name === path })[path] ?? new Uint8Array());
+  const spelled = xml.replace(/date1904=["']true["']/, 'date1904="1"');
+  return spelled === xml ? bytes : zipSync({ ...unzipSync(bytes), [path]: strToU8(spelled) }, { level: 0 });
+}
+
 /** Cells can share one long string, and an empty one takes no room in the file. */
 function refuseIfTooFull(rows: unknown[][]): void {
   let size = 0;
@@ -37,14 +45,16 @@ function refuseIfTooFull(rows: unknown[][]): void {
   }
 }
 
-// The hour has no leading zero, since someone who types 4:00 into a cell may mean the afternoon.
 function clockText(milliseconds: number): string {
   const minutes = (((milliseconds / MINUTE_MS) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  return [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 // Fractions of a day are inexact, so 10:25:30 can arrive a hair early.
 const toMinute = (milliseconds: number): number => Math.round((milliseconds + 10) / MINUTE_MS) * MINUTE_MS;
+
+const isPartOfDay = (cell: unknown): boolean => typeof cell === 'number' && cell > 0 && cell < 1;
+const holdsTime = (cell: unknown): boolean => cell instanceof Date || isPartOfDay(cell);
 
 function textOf(cell: unknown, columnHasTimes: boolean): string {
   if (cell instanceof Date) {
@@ -54,7 +64,7 @@ function textOf(cell: unknown, columnHasTimes: boolean): string {
   }
   if (typeof cell !== 'number') return typeof cell === 'string' ? cell : '';
   if (Number.isInteger(cell)) return String(cell);
-  return cell > 0 && cell < 1 ? clockText(toMinute(cell * DAY_MS)) : cell.toFixed(2);
+  return isPartOfDay(cell) ? clockText(toMinute(cell * DAY_MS)) : cell.toFixed(2);
 }
 
 function contentsOf(data: unknown[][]): Tab {
@@ -65,6 +75,7 @@ function contentsOf(data: unknown[][]): Tab {
   const rows = data.map((row, index) => ({
     line: index + 1,
     cells: row.map((cell, column) => textOf(cell, timedColumns.has(column))),
+    typed: row.flatMap((cell, column) => (holdsTime(cell) ? column : [])),
   }));
   return { rows, lines: rows.map(({ cells }) => cells.join(' ')) };
 }
@@ -72,7 +83,7 @@ function contentsOf(data: unknown[][]): Tab {
 export async function worksheetsOf(bytes: Uint8Array): Promise<Tab[]> {
   try {
     refuseIfTooLarge(bytes);
-    const worksheets = await readWorkbook(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    const worksheets = await readWorkbook(new Blob([withEpochSpelledOut(bytes) as Uint8Array<ArrayBuffer>]));
     const rows = worksheets.flatMap(({ data }) => data);
     refuseTooManyRows(rows.length);
     refuseIfTooFull(rows);
