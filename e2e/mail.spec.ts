@@ -29,12 +29,14 @@ test('the owner sees that mail is failing, and for whom, until it works again', 
 
   mail.rules.recipient = () => '554 5.7.1 Relay access denied';
   await announce(pm, show);
+  server.clock.advance({ seconds: 30 });
   await server.context.mailSender.flush();
   await expect(failing).toBeVisible();
   await expectAccessible(page);
 
   mail.rules.recipient = (address) => (address === sam.email ? '550 5.1.1 No such user' : undefined);
   await announce(pm, show);
+  server.clock.advance({ seconds: 30 });
   await server.context.mailSender.flush();
   await expect(failing).toBeHidden();
   await page.goto('/roster');

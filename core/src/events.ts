@@ -1,6 +1,7 @@
 // Every socket event, both ways. The app imports only its types.
 import { z } from 'zod';
 import type { Changed } from './changes';
+import { receivedInput } from './reach/schemas';
 import type { ThreadEvent } from './talkback/events';
 import type { Notification } from './talkback/notifications';
 import {
@@ -33,6 +34,8 @@ export const deviceEvents = {
   read: { payload: readInput, result: nothing },
   /** Moves the read position, which unread counts start from. It never moves back. */
   seen: { payload: seenInput, result: nothing },
+  /** Notifications that the device now has, by `sendingId` or `id`. Other ids are ignored. */
+  received: { payload: receivedInput, result: nothing },
 };
 
 export type DeviceEvent = keyof typeof deviceEvents;

@@ -8,6 +8,7 @@ import type { mailRoutes } from './mail/routes';
 import type { memberRoutes } from './members/routes';
 import type { partyRoutes } from './party/routes';
 import type { plotRoutes } from './plots/routes';
+import type { confirmLinkRoutes, reachRoutes } from './reach/routes';
 import type { calendarFeedRoutes } from './schedule/calendar-routes';
 import type { scheduleRoutes } from './schedule/routes';
 import type { scheduleFileRoutes } from './schedule-files/routes';
@@ -23,6 +24,7 @@ import type { venueRoutes } from './venues/routes';
 /** Every route of the API, by its name. */
 export type Routes = typeof accountRoutes &
   typeof calendarFeedRoutes &
+  typeof confirmLinkRoutes &
   typeof crewRoutes &
   typeof detailRoutes &
   typeof fileRoutes &
@@ -33,6 +35,7 @@ export type Routes = typeof accountRoutes &
   typeof messageRoutes &
   typeof partyRoutes &
   typeof plotRoutes &
+  typeof reachRoutes &
   typeof scheduleRoutes &
   typeof scheduleFileRoutes &
   typeof showRoutes &

@@ -22,5 +22,5 @@ export interface Context {
   jobs: Jobs;
 }
 
-/** The two ways to notify a member: a connected device, or mail. */
-export type NotifyChannels = Pick<Context, 'presence' | 'mailer'>;
+/** What notifying needs beyond the transaction, whose signals reach the devices. */
+export type NotifyChannels = Pick<Context, 'mailer'>;

@@ -44,14 +44,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const mailProblems = new MailProblems(store);
   const mailer = createMailer(settings, folder.unsentMail, mailProblems);
   const limiter = new RateLimiter(settings.rateLimits);
+  const tokens = new Tokens(folder.signingKey);
   const context: Context = {
     settings,
     folder,
     now,
     store,
-    tokens: new Tokens(folder.signingKey),
+    tokens,
     mailer,
-    mailSender: new MailSender({ store, limiter, mailer, settings, now }, mailProblems),
+    mailSender: new MailSender({ store, limiter, mailer, settings, tokens, now }, mailProblems),
     limiter,
     presence: new Presence(),
     jobs: new Jobs(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { clientId, id, instant, paragraph, storableText } from '../fields';
 import { PAGE_LIMIT } from '../paging';
 import { addresseesInput, addresseesSchema, answersInput, answerText } from './checks';
+import { reachFields } from '../reach/schemas';
 import { QUICK_REPLIES } from './quick-replies';
 
 export const BODY_LIMIT = 10_000;
@@ -194,8 +195,11 @@ export type Person = z.infer<typeof personSchema>;
 const contactSchema = personSchema.extend({ phone: z.string().nullable() });
 export type Contact = z.infer<typeof contactSchema>;
 
+export const reachedSchema = contactSchema.extend(reachFields);
+export type Reached = z.infer<typeof reachedSchema>;
+
 /** One for each member addressed now, whether or not they have seen the announcement. */
-export const confirmationSchema = contactSchema.extend({
+export const confirmationSchema = reachedSchema.extend({
   messageId: z.string(),
   readAt: z.string().nullable(),
   confirmedAt: z.string().nullable(),
@@ -207,7 +211,7 @@ export const NUDGE_SECONDS = 60;
 
 /** Everyone who has not confirmed, the PM who nudges aside, by what could be done to reach them. */
 export const nudgeSchema = z.object({
-  /** Connected at that moment. */
+  /** A device of theirs said that it has the nudge. */
   notified: z.array(contactSchema),
   /** The mail server took their mail, which does not mean that it has arrived. */
   mailed: z.array(contactSchema),

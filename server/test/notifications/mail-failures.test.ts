@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { MAIL_AFTER_SECONDS } from '@crew/core/reach/schemas';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { MAIL_RETRY_SECONDS } from '../../src/features/notifications/mail-queue';
 import { MailSender } from '../../src/features/notifications/mail-sender';
@@ -66,7 +67,7 @@ test('each refusal is classed by its codes, and only a bad address or a rejected
   for (const [stage, reply, kind, code] of replies) {
     mail.rules[stage] = (address) => `${reply} <${address}> Door code 4411`;
     await announce(pm, show, 'Door code 4411');
-    await sendAfter();
+    await sendAfter(MAIL_AFTER_SECONDS);
     expect(await problemsOf(pm), reply).toMatchObject([{ displayName: 'Sam', kind, code }]);
     expect(logged()).toContain(`Mail was not sent (${code})`);
 
@@ -95,6 +96,7 @@ test('a slow mail server gets each mail once, whichever process looks at the que
   const answer = gate();
   mail.rules.message = vi.fn(() => answer.opened);
   await announce(pm, show);
+  server.clock.advance({ seconds: MAIL_AFTER_SECONDS });
   await expect.poll(() => mail.rules.message, SOON).toHaveBeenCalled();
 
   const queued = () => server.context.store.db.selectFrom('queuedMail').select('dueAt').executeTakeFirst();
@@ -110,7 +112,7 @@ test('a slow mail server gets each mail once, whichever process looks at the que
 });
 
 test('a mailbox that is full or hangs, and an organisation whose mail all hangs, delay nobody else', async () => {
-  const { mail, organisation, pm, crew, show } = await withMail(['Full', 'Hangs', 'Fine']);
+  const { mail, server, organisation, pm, crew, show } = await withMail(['Full', 'Hangs', 'Fine']);
   const stuck = await organisation(['A', 'B', 'C', 'D']);
   const bystander = await organisation(['Sam']);
   const hanging = [crew[1], ...stuck.crew].map(({ email }) => email);
@@ -124,6 +126,7 @@ test('a mailbox that is full or hangs, and an organisation whose mail all hangs,
     await announce(pm, show);
   }
   await announce(bystander.pm, bystander.show);
+  server.clock.advance({ seconds: MAIL_AFTER_SECONDS });
 
   const counts = () => [crew[2], bystander.sam].map(({ email }) => mail.to(email).length);
   await expect.poll(counts, SOON).toEqual([15, 1]);
@@ -158,7 +161,7 @@ test('a nudge reports as mailed only those whose mail the mail server took', asy
 test('a nudge whose mail is slow calls that person neither mailed nor unreachable', async () => {
   const { mail, sendAfter, pm, crew, show } = await withMail(['Quick', 'Slow']);
   const { id } = await announce(pm, show);
-  await sendAfter();
+  await sendAfter(MAIL_AFTER_SECONDS);
   const answer = gate();
   mail.rules.message = (address) => (address === crew[1].email ? answer.opened : undefined);
   const { mailed, stillMailing, unreachable } = await pm.post(`/messages/${id}/nudges`);
@@ -174,6 +177,7 @@ test('mail that hangs holds up no shutdown, and is sent afterwards with the time
   const answer = gate();
   mail.rules.recipient = vi.fn(() => answer.opened);
   await announce(pm, show);
+  server.clock.advance({ seconds: MAIL_AFTER_SECONDS });
   await expect.poll(() => mail.rules.recipient, SOON).toHaveBeenCalled();
   await server.restart();
 

@@ -1,3 +1,4 @@
+import { MAIL_AFTER_SECONDS } from '@crew/core/reach/schemas';
 import { addMinutes } from '@crew/core/time/instants';
 import { expect, onTestFinished, test } from 'vitest';
 import { MAIL_RETRY_SECONDS } from '../../src/features/notifications/mail-queue';
@@ -165,7 +166,7 @@ test('without a mail server, a nudge says who could not be reached, at most once
   await crew[1].patch('/me', { phone: '+1 312 555 0142' });
   const { id } = await announce(pm, show);
   await crew[2].put(`/messages/${id}/confirmation`);
-  const [device, done] = [await watch(sam, show), await crew[2].connect()];
+  const [device, done] = [(await watch(sam, show)).acknowledging(), await crew[2].connect()];
 
   expect(await pm.post(`/messages/${id}/nudges`)).toMatchObject({
     notified: [{ displayName: 'Sam' }],
@@ -180,21 +181,26 @@ test('without a mail server, a nudge says who could not be reached, at most once
 });
 
 test('announcements, nudges and cancellations are mailed to whoever is away and has not turned it off', async () => {
-  const { mail, sendAfter, pm, crew, show } = await withMail(['Away', 'Here', 'Opted out']);
-  await crew[1].connect();
+  const { mail, own, sendAfter, pm, crew, show } = await withMail(['Away', 'Here', 'Opted out']);
+  const here = (await crew[1].connect()).acknowledging();
+  async function sendDue() {
+    await settle(own, here, crew[1]);
+    await here.ask('received', { ids: [] });
+    await sendAfter(MAIL_AFTER_SECONDS);
+  }
   await crew[2].patch('/me', { mailWhenAway: false });
   await say(pm, show, '@everyone chatter');
   const { id } = await announce(pm, show, 'Stage clear by five');
-  await sendAfter();
+  await sendDue();
   const nudge = await pm.post(`/messages/${id}/nudges`);
   expect([nudge.notified, nudge.mailed, nudge.unreachable].map(names)).toEqual([
     ['Here'],
     ['Away'],
     ['Opted out'],
   ]);
-  await sendAfter();
+  await sendDue();
   await cancel(pm, show);
-  await sendAfter();
+  await sendDue();
 
   expect(mail.received.map(({ to, text }) => [to, /^Subject: (.*)/m.exec(text)[1]])).toEqual(
     ['Announcement', 'Please confirm', 'Show cancelled'].map((subject) => [
@@ -215,7 +221,7 @@ test('a time change is mailed once it has settled, if it is within 48 hours and 
   let item = await moveItem(pm, await addItem(pm, show), '2027-03-12T14:00:00Z');
   await sendAfter(10);
   item = await moveItem(pm, item, '2027-03-12T13:30:00Z');
-  await sendAfter(10);
+  await sendAfter(MAIL_AFTER_SECONDS - 1);
   expect(mail.received).toEqual([]);
   await sendAfter(1);
   expect(mail.received.map(({ text }) => text)).toEqual([
@@ -236,7 +242,7 @@ test('queued mail outlasts a mail outage and a restart, but not deletion, unassi
   await mail.stop();
   const mistake = await announce(pm, show, 'Wrong show');
   await announce(pm, show, 'Bus at midnight');
-  await sendAfter();
+  await sendAfter(MAIL_AFTER_SECONDS);
   await pm.delete(`/messages/${mistake.id}`);
   await pm.delete(`/assignments/${assignments[1].id}`);
   await crew[2].patch('/me', { mailWhenAway: false });

@@ -72,8 +72,9 @@ describe.runIf(onPostgres)('two processes on one database', () => {
     expect(heard(device)).toEqual([]);
   });
 
-  it('know who is connected to the other one', async () => {
-    const { pm, threadId } = await twoProcesses();
+  it('know whose device on the other one has a nudge', async () => {
+    const { pm, threadId, device } = await twoProcesses();
+    device.acknowledging();
     await vi.waitFor(
       async () => {
         const { id } = await pm.post(`/threads/${threadId}/messages`, {

@@ -73,7 +73,7 @@ test('someone who is away gets one mail for the push, and one for its undoing', 
   const { day, doors } = await evening(own);
   await mailAfter(60);
   const shift = await day.push(doors, 20, { reason });
-  expect(await mailAfter(2)).toEqual([expect.stringContaining(`${ANNOUNCED}\n${POST}`)]);
+  expect(await mailAfter(30)).toEqual([expect.stringContaining(`${ANNOUNCED}\n${POST}`)]);
   await undo(day, shift);
   expect(await mailAfter(60)).toEqual([expect.stringContaining(UNDONE)]);
 });

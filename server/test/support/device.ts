@@ -27,6 +27,14 @@ export class Device {
     return this.socket.timeout(20_000).emitWithAck(event, payload);
   }
 
+  /** From now on it acknowledges each notification, as the app does. */
+  acknowledging() {
+    this.socket.on('notification', ({ sendingId }) => {
+      if (sendingId) this.socket.emit('received', { ids: [sendingId] });
+    });
+    return this;
+  }
+
   /** The first matching payload that no earlier `next` took, whether it has arrived yet or not. */
   next(name: string, matches: (payload) => boolean = () => true) {
     return new Promise<any>((resolve, reject) => {

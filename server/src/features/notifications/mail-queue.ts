@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
+import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
 
 /** How long a mail is put off while one process sends it, and the shortest wait before it is tried again. */
@@ -16,7 +17,7 @@ const SUBJECTS: Partial<Record<NotificationKind, string>> = {
 export async function queueMail(
   tx: Tx,
   memberIds: string[],
-  { id: notificationId, kind, threadId, title, body }: Notification,
+  { id: notificationId, sendingId, kind, threadId, title, body }: Notification,
   dueAt: string,
 ): Promise<void> {
   if (memberIds.length === 0) return;
@@ -30,11 +31,9 @@ export async function queueMail(
     .execute();
   if (willing.length === 0) return;
   const subject = `${SUBJECTS[kind] ?? body}: ${title}`;
-  const mail = { notificationId, threadId, subject, text: body, queuedAt: tx.now, dueAt };
-  await tx.db
-    .insertInto('queuedMail')
-    .values(willing.map(({ memberId }) => ({ ...mail, id: randomUUID(), memberId })))
-    .execute();
+  const mail = { notificationId, sendingId, threadId, subject, text: body, queuedAt: tx.now, dueAt };
+  const rows = willing.map(({ memberId }) => ({ ...mail, id: randomUUID(), memberId }));
+  await insertAll(tx.db, 'queuedMail', rows).execute();
 }
 
 export async function dropQueuedMail(tx: Tx, notificationId: string, memberIds?: string[]): Promise<void> {

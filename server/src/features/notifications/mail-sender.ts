@@ -1,17 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MAIL_KEPT_HOURS } from '@crew/core/mail/problems';
 import { later } from '@crew/core/time/instants';
-import type { Selectable, UpdateQueryBuilder, UpdateResult } from 'kysely';
+import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
 import pLimit from 'p-limit';
-import { mayOpenThread } from '../../access/threads';
 import type { Context } from '../../context';
 import { logFault } from '../../faults';
 import { MailFailure } from '../../mail/failure';
-import { ORGANISATION_MAIL, type Mail } from '../../mail/mailer';
+import { ORGANISATION_MAIL } from '../../mail/mailer';
 import type { MailProblems } from '../../mail/problems';
 import type { Tables } from '../../store/tables';
+import { publishReach } from './deliveries';
 import { MAIL_RETRY_SECONDS } from './mail-queue';
 import { mayOrganisationMail } from './mail-rights';
+import { composeMail, type QueuedMail } from './mail-text';
 
 const CHECK_SECONDS = 2;
 /** Lanes end when nothing is due, so they add up only while the mail server keeps them waiting. */
@@ -21,19 +22,8 @@ const LONGEST_RETRY_SECONDS = 15 * 60;
 const AT_ONCE_WAIT_MS = 8_000;
 const STOP_WAIT_MS = 5_000;
 
-type QueuedMail = Selectable<Tables['queuedMail']>;
 type Outcome = 'taken' | 'unwanted' | MailFailure;
-type Tools = Pick<Context, 'store' | 'limiter' | 'mailer' | 'settings' | 'now'>;
-
-function compose(queued: QueuedMail, showId: string | null, publicUrl?: string): Omit<Mail, 'to'> {
-  const { id, queuedAt, subject, text, threadId } = queued;
-  const place = showId
-    ? `show: ${publicUrl}/shows/${showId}/talkback`
-    : `thread: ${publicUrl}/threads/${threadId}`;
-  const link = publicUrl ? `Open the ${place}\n` : '';
-  const footer = `${link}You got this because Crew Manager was not open on any of your devices. You can turn these off in its Settings.`;
-  return { subject, text: `${text}\n\n${footer}`, queued: { id, at: queuedAt } };
-}
+type Tools = Pick<Context, 'store' | 'limiter' | 'mailer' | 'settings' | 'tokens' | 'now'>;
 
 /**
  * Empties the mail queue. Each organisation has lanes of its own and a member takes one lane at most, so
@@ -174,7 +164,7 @@ export class MailSender {
         const seconds = Math.min(Math.max(waitedSeconds / 4, MAIL_RETRY_SECONDS), LONGEST_RETRY_SECONDS);
         await putOff(Math.round(seconds)).execute();
       } else {
-        await store.db.deleteFrom('queuedMail').where('id', '=', mail.id).execute();
+        await this.settle(mail, outcome === 'taken');
       }
       return outcome;
     } finally {
@@ -182,7 +172,22 @@ export class MailSender {
     }
   }
 
-  /** Sends nothing to someone who has since lost the thread or turned mail off. */
+  private settle({ id, sendingId, memberId }: QueuedMail, wasTaken: boolean): Promise<void> {
+    return this.tools.store.write(async (tx) => {
+      if (wasTaken && sendingId) {
+        await tx.db
+          .updateTable('deliveries')
+          .set({ mailedAt: tx.now })
+          .where((eb) => eb.and({ sendingId, memberId }))
+          .execute();
+      }
+      await tx.db.deleteFrom('queuedMail').where('id', '=', id).execute();
+      const member = tx.db.selectFrom('members').select('orgId').where('id', '=', memberId);
+      for (const { orgId } of await member.execute()) publishReach(tx, orgId);
+    });
+  }
+
+  /** Sends nothing to someone who has since turned mail off. */
   private async deliver(queued: QueuedMail): Promise<Outcome> {
     const { store, limiter, mailer, settings, now } = this.tools;
     if (later(queued.queuedAt, { hours: MAIL_KEPT_HOURS }) < now().toISOString()) return 'unwanted';
@@ -195,13 +200,8 @@ export class MailSender {
       .where('users.mailWhenAway', '=', 1)
       .executeTakeFirst();
     if (!member) return 'unwanted';
-    const thread = await store.db
-      .selectFrom('threads')
-      .select('showId')
-      .where('id', '=', queued.threadId)
-      .where(mayOpenThread({ ...member, memberId: queued.memberId }))
-      .executeTakeFirst();
-    if (!thread || !(await mayOrganisationMail(store.db, settings, member.orgId))) return 'unwanted';
+    const mail = await composeMail(this.tools, queued, { ...member, memberId: queued.memberId });
+    if (!mail || !(await mayOrganisationMail(store.db, settings, member.orgId))) return 'unwanted';
 
     const { orgId, email: to } = member;
     try {
@@ -212,7 +212,7 @@ export class MailSender {
       return failure;
     }
     try {
-      await mailer.deliver({ to, orgId, ...compose(queued, thread.showId, settings.publicUrl) });
+      await mailer.deliver({ to, orgId, ...mail });
       return 'taken';
     } catch (failure) {
       await limiter.refund(ORGANISATION_MAIL, orgId);

@@ -1,23 +1,18 @@
-import { MERGE_WINDOW_MS } from '@crew/core/schedule/posts';
+import { MAIL_AFTER_SECONDS } from '@crew/core/reach/schemas';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
 import { later } from '@crew/core/time/instants';
 import type { NotifyChannels } from '../../context';
 import { rooms } from '../../realtime/signals';
 import type { Tx } from '../../store/store';
-import { dropQueuedMail, MAIL_RETRY_SECONDS, queueMail } from './mail-queue';
+import { recordSending } from './deliveries';
+import { dropQueuedMail, queueMail } from './mail-queue';
 
 export const MAIL_HORIZON_HOURS = 48;
+/** How long a notification that a device missed is still worth raising. */
+export const MATTERS_HOURS = 48;
 
-const NEVER_MAILED: NotificationKind[] = ['message', 'mention'];
-
-// A second past the window, so that the last change that can merge still finds the mail queued.
-const SETTLING_SECONDS = MERGE_WINDOW_MS / 1000 + 1;
-const MAIL_WAITS_SECONDS: Partial<Record<NotificationKind, number>> = {
-  'time-change': SETTLING_SECONDS,
-  'call-change': SETTLING_SECONDS,
-  // The nudge sends its own mail, to learn who got it. The queue steps in only if that never happens.
-  nudge: MAIL_RETRY_SECONDS,
-};
+/** These are never mailed or recorded. A device that missed one learns of it from what is unread. */
+const CHATTER: NotificationKind[] = ['message', 'mention'];
 
 export interface Notice {
   notification: Notification;
@@ -31,7 +26,7 @@ export interface Notice {
 
 /**
  * Every notification passes through here. It tells the members' connected devices, after the commit, and
- * queues mail for those who are away. Sockets in `exceptRooms` hear of it in some other way.
+ * queues mail that a device's acknowledgement calls off. Sockets in `exceptRooms` hear of it in some other way.
  */
 export async function notify(
   tx: Tx,
@@ -40,41 +35,40 @@ export async function notify(
   notices: Notice[],
   exceptRooms: string[] = [],
 ): Promise<void> {
-  tx.signal({
-    type: 'emit-each',
-    to: memberIds.map(rooms.member),
-    except: exceptRooms,
-    event: 'notification',
-    each: notices.map(({ notification, exceptIds = [] }) => ({
-      payload: notification,
-      except: exceptIds.map(rooms.member),
-    })),
-  });
-  if (!channels.mailer.configured) return;
+  const each = [];
   for (const notice of notices) {
-    if (NEVER_MAILED.includes(notice.notification.kind)) continue;
-    await mailThoseAway(
-      tx,
-      channels,
-      memberIds.filter((id) => !notice.exceptIds?.includes(id)),
-      notice,
-    );
+    const { notification, exceptIds = [] } = notice;
+    const isChatter = CHATTER.includes(notification.kind);
+    each.push({
+      payload: isChatter ? notification : await startLadder(tx, channels, memberIds, notice),
+      except: exceptIds.map(rooms.member),
+    });
   }
+  const to = memberIds.map(rooms.member);
+  tx.signal({ type: 'emit-each', to, except: exceptRooms, event: 'notification', each });
 }
 
-async function mailThoseAway(
+async function startLadder(
   tx: Tx,
   channels: NotifyChannels,
-  memberIds: string[],
-  { notification, affects = [], mailText = notification.body }: Notice,
-): Promise<void> {
-  const { kind } = notification;
-  await dropQueuedMail(tx, notification.id, memberIds);
-  const mayChangeAgain = kind === 'time-change' || kind === 'call-change';
-  const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
-  if (mayChangeAgain && !affects.some((time) => time >= tx.now && time <= horizon)) return;
+  notifiedIds: string[],
+  { notification, affects, exceptIds, mailText = notification.body }: Notice,
+): Promise<Notification> {
+  const memberIds = notifiedIds.filter((id) => !exceptIds?.includes(id));
+  if (memberIds.length === 0) return notification;
+  const longest = later(tx.now, { hours: MATTERS_HOURS });
+  // A change stops mattering once its old and new times have all gone by.
+  const lastTime = affects?.toSorted().at(-1) ?? longest;
+  const sending = await recordSending(tx, memberIds, notification, lastTime < longest ? lastTime : longest);
+  if (!channels.mailer.configured) return sending;
 
-  const away = memberIds.filter((memberId) => !channels.presence.isConnected(memberId));
-  const dueAt = later(tx.now, { seconds: MAIL_WAITS_SECONDS[kind] ?? 0 });
-  await queueMail(tx, away, { ...notification, body: mailText }, dueAt);
+  await dropQueuedMail(tx, notification.id, memberIds);
+  const isOfTimes = notification.kind === 'time-change' || notification.kind === 'call-change';
+  const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
+  if (isOfTimes && !affects?.some((time) => time >= tx.now && time <= horizon)) return sending;
+
+  // The wait is longer than the window in which time changes merge, so only a settled one is mailed.
+  const dueAt = later(tx.now, { seconds: MAIL_AFTER_SECONDS });
+  await queueMail(tx, memberIds, { ...sending, body: mailText }, dueAt);
+  return sending;
 }

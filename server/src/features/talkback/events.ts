@@ -15,7 +15,7 @@ export const READS = eventLimit(50, 20);
 
 export function talkbackEvents(context: Context): SocketHandlers {
   const { store, now } = context;
-  const { send, mark } = writersOf(context);
+  const { send, mark, receive } = writersOf(context);
 
   return {
     join: {
@@ -63,6 +63,11 @@ export function talkbackEvents(context: Context): SocketHandlers {
         );
         return {};
       },
+    },
+
+    received: {
+      limit: READS,
+      handle: ({ ids }, { claims }) => receive({ claims, ids }).then(() => ({})),
     },
 
     seen: {

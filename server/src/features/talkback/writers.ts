@@ -1,12 +1,14 @@
 import type { Message } from '@crew/core/talkback/schemas';
 import type { Context } from '../../context';
 import { sharedCommit } from '../../store/shared-commit';
+import { markReceived, type Received } from '../notifications/deliveries';
 import { markAll, type Mark } from './announcements/receipts';
 import { sendAll, type Send } from './sending/send';
 
 interface Writers {
   send: (send: Send) => Promise<Message>;
   mark: (mark: Mark) => Promise<Message>;
+  receive: (received: Received) => Promise<void>;
 }
 
 const byServer = new WeakMap<Context, Writers>();
@@ -16,6 +18,7 @@ export function writersOf(context: Context): Writers {
   const writers = byServer.get(context) ?? {
     send: sharedCommit(context.store, (tx, sends: Send[]) => sendAll(tx, context, sends)),
     mark: sharedCommit(context.store, markAll),
+    receive: sharedCommit(context.store, markReceived),
   };
   byServer.set(context, writers);
   return writers;

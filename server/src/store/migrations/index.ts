@@ -25,6 +25,7 @@ import * as staysAndTourFiles from './023-stays-and-tour-files';
 import * as realTimes from './024-real-times';
 import * as mailByThread from './025-mail-by-thread';
 import * as checks from './026-checks';
+import * as deliveries from './027-deliveries';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -54,4 +55,5 @@ export const migrations: Record<string, Migration> = {
   '024-real-times': realTimes,
   '025-mail-by-thread': mailByThread,
   '026-checks': checks,
+  '027-deliveries': deliveries,
 };

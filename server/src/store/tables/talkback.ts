@@ -71,6 +71,8 @@ export interface TalkbackTables {
   queuedMail: {
     id: string;
     notificationId: string;
+    /** Null for mail that version 0.1 queued. */
+    sendingId: string | null;
     /** The mail is sent only if its member may still open this thread. */
     threadId: string;
     memberId: string;

@@ -77,22 +77,25 @@ export function isInView({ kind, message }: Notification): boolean {
 /** Showing one takes a moment, and a dismissal that overtook it would leave it in the tray. */
 let tray: Promise<unknown> = Promise.resolve();
 
-/** The device's end of the server's `notify`. */
-export function raiseNotification(notification: Notification): void {
+/** The device's end of the server's `notify`. Resolves to whether it is in the tray. */
+export async function raiseNotification(notification: Notification): Promise<boolean> {
   const { kind, alsoKind = kind, replacesId } = notification;
   const wanted = (isWanted(kind) || isWanted(alsoKind)) && !isInView(notification);
   if (replacesId) dismissNotifications((id) => id === replacesId);
-  if (!wanted) return;
-  inTurn(async () => {
-    if ((await readPermission()) === 'granted') await notifier.show(notification, targetOf(notification));
+  if (!wanted) return false;
+  const shown = await inTurn(async () => {
+    if ((await readPermission()) !== 'granted') return false;
+    await notifier.show(notification, targetOf(notification));
+    return true;
   });
+  return shown === true;
 }
 
 export function dismissNotifications(chosen: (id: string, target: Target) => boolean): void {
-  inTurn(() => notifier.dismiss(chosen));
+  void inTurn(() => notifier.dismiss(chosen));
 }
 
-function inTurn(task: () => Promise<unknown>): void {
+function inTurn(task: () => Promise<unknown>): Promise<unknown> {
   // The badges still tell of one that is not shown, and one that is not taken down is left for the user.
-  tray = tray.then(task).catch(() => undefined);
+  return (tray = tray.then(task).catch(() => undefined));
 }

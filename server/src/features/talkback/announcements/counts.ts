@@ -7,6 +7,7 @@ import { publish } from '../../../realtime/publish';
 import { rooms } from '../../../realtime/signals';
 import { isOneOf } from '../../../store/plans';
 import type { Db, Tx } from '../../../store/store';
+import { withReach } from '../../notifications/reach';
 import { lockThreads, type LockedThread } from '../thread/locked-thread';
 import { personColumns } from '../thread/people';
 import { addresseesOf, answersOf, isAnnouncement, toReceipt, type MessageRow } from '../thread/rows';
@@ -109,8 +110,12 @@ export async function listConfirmations(
   threadId: string,
   messageId: string,
 ): Promise<Confirmation[]> {
-  const message = db.selectFrom('messages').select('addressees').where('id', '=', messageId);
-  const to = addresseesOf(await message.executeTakeFirstOrThrow(() => notFound('message')));
+  const named = db
+    .selectFrom('messages')
+    .select(['id', 'senderId', 'addressees'])
+    .where('id', '=', messageId);
+  const message = await named.executeTakeFirstOrThrow(() => notFound('message'));
+  const to = addresseesOf(message);
   const rows = await activeConfirmers(db, threadId)
     .innerJoin('users', 'users.id', 'members.userId')
     .leftJoin('confirmations', (join) =>
@@ -119,11 +124,12 @@ export async function listConfirmations(
     .select([...personColumns, 'users.phone', 'readAt', 'confirmedAt', 'answer', 'answeredAt'])
     .orderBy('members.sortName')
     .execute();
-  return rows
+  const people = rows
     .filter((row) => isAddressed(to, row))
     .map(({ answer, answeredAt, ...row }) => ({
       ...row,
       messageId,
       ...toReceipt({ ...row, answer, answeredAt }),
     }));
+  return withReach(db, message, people);
 }

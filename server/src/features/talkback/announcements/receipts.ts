@@ -5,6 +5,7 @@ import { isAddressed } from '@crew/core/talkback/rules';
 import type { Message, Receipt } from '@crew/core/talkback/schemas';
 import { millisecondsOf, toInstant } from '@crew/core/time/instants';
 import type { Selectable } from 'kysely';
+import type { Viewer } from '../../../access/actor';
 import { loadActors } from '../../../access/batches';
 import { rooms } from '../../../realtime/signals';
 import { isRepeat, wasSaved } from '../../../store/once';
@@ -12,15 +13,15 @@ import { orRefusal } from '../../../store/shared-commit';
 import type { Db, Tx } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
 import { lockThreads, type LockedThread } from '../thread/locked-thread';
+import { requireMessage } from '../thread/reads';
 import { addresseesOf, answersOf, toOwnMessage, toReceipt, type MessageRow } from '../thread/rows';
 import { readCrewPerson } from './addressees';
 import { publishOwed, recount, requireAnnouncement } from './counts';
 
 type ReceiptRow = Selectable<Tables['confirmations']>;
 
-/** One member seeing, or confirming, one message. */
-export interface Mark {
-  claims: TokenClaims;
+/** Seeing, or confirming, one message. */
+interface Marking {
   messageId: string;
   confirm: boolean;
   /** To a check. Confirming one without it claims no answer, and leaves an earlier one as it is. */
@@ -28,10 +29,36 @@ export interface Mark {
   clientId?: string;
 }
 
+export interface Mark extends Marking {
+  claims: TokenClaims;
+}
+
+/** Runs once the threads are locked. What it gives answers with a call's member, or throws their refusal. */
+type Identify<Call> = (calls: Call[]) => Promise<(call: Call) => Viewer>;
+
 const keyOf = (row: Pick<ReceiptRow, 'messageId' | 'memberId'>): string => `${row.messageId}/${row.memberId}`;
 
 /** Writes the reads and confirmations that share a commit, with one recount for each thread. */
-export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal)[]> {
+export function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal)[]> {
+  const userIds = [...new Set(marks.map(({ claims }) => claims.sub))];
+  return writeMarks(tx, marks, userIds, (calls) => loadActors(tx, calls, 'message'));
+}
+
+/** For a member who has no session, and is known by the link in their mail. */
+export async function confirmAs(tx: Tx, viewer: Viewer, messageId: string, answer?: string): Promise<void> {
+  const [result] = await writeMarks(tx, [{ messageId, confirm: true, answer }], [viewer.userId], async () => {
+    await requireMessage(tx.db, viewer, messageId);
+    return () => viewer;
+  });
+  if (result instanceof Refusal) throw result;
+}
+
+async function writeMarks<Each extends Marking>(
+  tx: Tx,
+  marks: Each[],
+  userIds: string[],
+  identify: Identify<Each & { threadId: string }>,
+): Promise<(Message | Refusal)[]> {
   const { db } = tx;
   const ids = [...new Set(marks.map(({ messageId }) => messageId))];
   const named = db.selectFrom('messages').where('id', 'in', ids).where('deleted', '=', 0);
@@ -41,11 +68,11 @@ export async function markAll(tx: Tx, marks: Mark[]): Promise<(Message | Refusal
     (await named.selectAll().execute()).map((row) => [row.id, row]),
   );
   const calls = marks.map((each) => ({ ...each, threadId: messages.get(each.messageId)?.threadId ?? '' }));
-  const actorOf = await loadActors(tx, calls, 'message');
-  const receipts = await loadReceipts(tx, ids, marks);
+  const actorOf = await identify(calls);
+  const receipts = await loadReceipts(tx, ids, userIds);
   const changed = new Map<string, ReceiptRow>();
 
-  async function mark(call: Mark & { threadId: string }): Promise<{ message: MessageRow; key: string }> {
+  async function mark(call: Each & { threadId: string }): Promise<{ message: MessageRow; key: string }> {
     const { messageId, threadId, confirm } = call;
     const actor = actorOf(call);
     const { memberId } = actor;
@@ -118,8 +145,11 @@ async function requireMayConfirm(
   }
 }
 
-async function loadReceipts(tx: Tx, messageIds: string[], marks: Mark[]): Promise<Map<string, ReceiptRow>> {
-  const userIds = [...new Set(marks.map(({ claims }) => claims.sub))];
+async function loadReceipts(
+  tx: Tx,
+  messageIds: string[],
+  userIds: string[],
+): Promise<Map<string, ReceiptRow>> {
   const rows = await tx.db
     .selectFrom('confirmations')
     .selectAll()

@@ -1,6 +1,6 @@
 import type { Quote } from '@crew/core/talkback/schemas';
 import type { Tx } from '../../../store/store';
-import { dropQueuedMail } from '../../notifications/mail-queue';
+import { forgetNotification } from '../../notifications/deliveries';
 import type { LockedThread } from '../thread/locked-thread';
 
 const ERASED = {
@@ -33,5 +33,5 @@ export async function eraseMessage(
     successor ? { replyToId: successor.id, quote: JSON.stringify(successor.quote) } : { quote: null },
   );
   await tx.db.deleteFrom('confirmations').where('messageId', '=', id).execute();
-  await dropQueuedMail(tx, id);
+  await forgetNotification(tx, id);
 }

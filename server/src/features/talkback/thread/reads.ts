@@ -7,7 +7,7 @@ import {
   type ThreadPage,
   type ThreadQuery,
 } from '@crew/core/talkback/schemas';
-import type { Actor } from '../../../access/actor';
+import type { Actor, Viewer } from '../../../access/actor';
 import { mayOpenThread, requireThread } from '../../../access/threads';
 import type { Db } from '../../../store/store';
 import { splitDeleted } from './locked-thread';
@@ -21,7 +21,7 @@ const RECEIPTS_IN_CATCH_UP = 50;
 export type VisibleMessage = MessageRow & OwnReceipt;
 
 /** Deleted or not. */
-export async function findMessage(db: Db, actor: Actor, id: string): Promise<VisibleMessage | undefined> {
+export async function findMessage(db: Db, actor: Viewer, id: string): Promise<VisibleMessage | undefined> {
   return selectMessages(db, actor.memberId)
     .innerJoin('threads', 'threads.id', 'messages.threadId')
     .where('messages.id', '=', id)
@@ -29,7 +29,7 @@ export async function findMessage(db: Db, actor: Actor, id: string): Promise<Vis
     .executeTakeFirst();
 }
 
-export async function requireMessage(db: Db, actor: Actor, id: string): Promise<VisibleMessage> {
+export async function requireMessage(db: Db, actor: Viewer, id: string): Promise<VisibleMessage> {
   const message = await findMessage(db, actor, id);
   if (!message || message.deleted) throw notFound('message');
   return message;

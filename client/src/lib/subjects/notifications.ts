@@ -1,0 +1,107 @@
+// The first step of reaching someone: this device raises each notification, and says that it has it.
+import { MISSED_LIMIT } from '@crew/core/reach/schemas';
+import type { Notification } from '@crew/core/talkback/notifications';
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { dismissNotifications, raiseNotification } from '@/lib/device/notifications';
+import { accountScope, accountStorage, CACHE_PREFIX, type KeyValueStore } from '@/lib/device/storage';
+import { call, fetchAll } from '@/lib/sync/api';
+import { askSocket, getSocket, listenTo } from '@/lib/sync/socket';
+
+const HAD_KEY = `${CACHE_PREFIX}.notified`;
+const HAD_LIMIT = 2 * MISSED_LIMIT;
+
+/** What this device has had, so that it raises nothing twice. A thread's plain messages share one entry. */
+type Had = Map<string, number>;
+
+const entryOf = ({ kind, threadId, sendingId, id, message }: Notification): [string, number] =>
+  kind === 'message' ? [threadId, message?.position ?? 0] : [sendingId ?? id, 0];
+
+function hasHad(had: Had, notification: Notification): boolean {
+  const [key, position] = entryOf(notification);
+  return (had.get(key) ?? -1) >= position;
+}
+
+async function readHad(storage: KeyValueStore): Promise<Had> {
+  const stored = await storage.get(HAD_KEY).catch(() => undefined);
+  return new Map(JSON.parse(stored ?? '[]') as [string, number][]);
+}
+
+/** Something arrived that the person could not be shown. It is acknowledged when they come back to the app. */
+let isWithholding = false;
+
+/** With the app out of sight and nothing in the tray, nobody has been reached, so their mail should go. */
+async function show(notification: Notification): Promise<boolean> {
+  const inTray = raiseNotification(notification);
+  const isShown = AppState.currentState !== 'background' || (await inTray);
+  isWithholding ||= !isShown;
+  return isShown;
+}
+
+let taking: Promise<unknown> = Promise.resolve();
+
+/** Raises them, one batch at a time, and answers with the ids to acknowledge. */
+function take(notifications: Notification[], which: 'all' | 'new ones'): Promise<string[]> {
+  const [scope, storage] = [accountScope(), accountStorage()];
+  const taken = taking.then(async () => {
+    const had = await readHad(storage);
+    if (scope !== accountScope()) return [];
+    const shown = await Promise.all(
+      notifications.map(async (each) => (which === 'new ones' && hasHad(had, each)) || show(each)),
+    );
+    const received = notifications.filter((_, index) => shown[index]);
+    for (const [key, position] of received.map(entryOf)) {
+      had.delete(key);
+      had.set(key, position);
+    }
+    await storage.set(HAD_KEY, JSON.stringify([...had].slice(-HAD_LIMIT))).catch(() => undefined);
+    return received.flatMap(({ sendingId }) => sendingId ?? []);
+  });
+  taking = taken.catch(() => undefined);
+  return taken;
+}
+
+/** Raises what arrived while this device was away and still matters. It needs no socket. */
+export async function raiseMissed(): Promise<void> {
+  const scope = accountScope();
+  isWithholding = false;
+  const missed = await fetchAll('GET /notifications', {});
+  if (missed.length === 0 || scope !== accountScope()) return;
+  const ids = await take(missed, 'new ones');
+  if (ids.length > 0) await call('PUT /notifications/received', { body: { ids } });
+}
+
+/** For as long as the socket is open, even behind an invite or password prompt. Returns a function that stops. */
+export function receiveNotifications(): () => void {
+  const arrived: Notification[] = [];
+  let isDraining = false;
+
+  async function drain(): Promise<void> {
+    isDraining = true;
+    while (arrived.length > 0) {
+      const ids = await take(arrived.splice(0, MISSED_LIMIT), 'all').catch(() => []);
+      // One that is lost is sent again after reconnecting.
+      if (ids.length > 0) askSocket('received', { ids }).catch(() => undefined);
+    }
+    isDraining = false;
+  }
+
+  function onNotification(notification: Notification): void {
+    arrived.push(notification);
+    if (!isDraining) void drain();
+  }
+
+  const catchUp = (): void => void raiseMissed().catch(() => (isWithholding = true));
+  const socket = getSocket().on('connect', catchUp);
+  const stops = [
+    listenTo<'notification'>({ notification: onNotification }),
+    focusManager.subscribe((focused) => focused && isWithholding && catchUp()),
+  ];
+  return () => {
+    socket.off('connect', catchUp);
+    stops.forEach((stop) => stop());
+    arrived.length = 0;
+    // They would lead into an account or organisation that has been left.
+    dismissNotifications(() => true);
+  };
+}
