@@ -317,6 +317,12 @@ export const CALLS: Call[] = [
   })),
   // Messages the caller cannot see are passed over, as deleted ones are.
   call('SOCKET read', member, undefined, () => ({ messageIds: [randomUUID()] })),
+  call('SOCKET received', member, undefined, () => ({ ids: [randomUUID()] })),
+  call('GET /notifications', member),
+  call('PUT /notifications/received', member, undefined, () => ({ ids: [randomUUID()] })),
+  call('GET /messages/{id}/reach', ourManager, 'announcement'),
+  call('GET /confirm/{secret}', always(404)),
+  call('POST /confirm/{secret}', always(404)),
   call('SOCKET seen', onShow, undefined, async (s) => ({ ...(await inThread(s)), position: 1 })),
 
   call('GET /shows/{id}/files', onShow, 'show'),

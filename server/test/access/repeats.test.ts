@@ -83,6 +83,7 @@ const MAKES_NO_RECORD = [
   /\bpreviews$/,
   /\/(zone-check|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/calendar-feed$/,
+  /^POST \/confirm\//,
   // Each of its edits is repeated as on its own route, which schedule/offline.test.ts checks.
   /\/schedule-edits$/,
 ];
