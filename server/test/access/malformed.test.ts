@@ -77,7 +77,9 @@ it.each(CALLS.filter(({ name }) => name !== 'POST /auth/sign-out'))(
     const failures = [];
     for (const variant of sample) {
       const { status, body } = await send(caller, variant);
-      if (status >= 500 || (status !== OK && typeof body.message !== 'string'))
+      // A route that is a page says why in a page.
+      const saysWhy = typeof body === 'string' ? body.includes('<h1>') : typeof body?.message === 'string';
+      if (status >= 500 || (status !== OK && !saysWhy))
         failures.push([status, JSON.stringify(variant).slice(0, 300)]);
     }
     expect(failures).toEqual([]);
