@@ -1,7 +1,7 @@
 import { listNames } from '../edits';
 import { groupedBy } from '../grouped-by';
 import type { ScheduleItem } from '../schedule/schemas';
-import { formatDay } from '../time/dates';
+import { datedWorkplace } from '../shows/names';
 import { formatMinutes } from '../time/format';
 import { callsMovedBy } from './calls';
 import { dutyTimes } from './duty';
@@ -43,7 +43,7 @@ export function restCosts(
       const isShort = minutes < 0 || crewWarning(duty, other)?.kind === 'short-rest';
       if (!isShort || minutes >= restBetween(was, other)) return [];
       const side = duty.callTime <= other.callTime ? 'before' : 'after';
-      const when = `${side} ${other.venueName} on ${formatDay(other.date)}`;
+      const when = `${side} ${datedWorkplace(other.venueName, other.date)}`;
       return { name: duty.displayName, minutes: Math.max(0, minutes), when };
     });
   });

@@ -21,14 +21,24 @@ export interface RetiedCall<Call> {
 
 type Tie = Omit<RetiedCall<never>, 'call'>;
 
+const PARTY_CALL = /^(lobby|bus|van|coach|hotel)call/;
+
+/** A lobby or bus call is already a call, so a lead that was meant for other items is not added to it. */
+export function leadOn(itemLabel: string, { label, minutesBefore: lead }: TourCall): number {
+  const key = labelKey(itemLabel);
+  return PARTY_CALL.test(key) && key !== labelKey(label ?? '') ? 0 : lead;
+}
+
 /** Places a tour's calls on one day: on the earliest item of that name, or else the day's first. */
 export function tourCallPlacer(items: readonly Anchor[]): (call: TourCall) => Tie {
   const day = sortedByTime(items);
   let named: Map<string, Anchor> | undefined;
-  return ({ label, minutesBefore: lead }) => {
+  return (call) => {
+    const { label } = call;
     if (label) named ??= new Map([...day].reverse().map((item) => [labelKey(item.label), item]));
     const item = (label ? named?.get(labelKey(label)) : undefined) ?? day[0];
     if (!item) return { callTime: null, follows: null };
+    const lead = leadOn(item.label, call);
     return {
       callTime: followingCallTime(item, lead),
       follows: { itemId: item.id, minutesBefore: lead, label: item.label },

@@ -1,5 +1,6 @@
+import { datedWorkplace } from '../shows/names';
 import type { DayKind } from '../shows/schemas';
-import { daysBetween, formatDay } from '../time/dates';
+import { daysBetween } from '../time/dates';
 import { formatMinutes } from '../time/format';
 import { minutesBetween } from '../time/instants';
 import type { DutyTimes } from './duty';
@@ -47,7 +48,7 @@ export function crewWarning(duty: Duty, other: Duty): CrewWarning | null {
   const sameDate = first.date === second.date;
   const { memberId, displayName } = duty;
   const warning = { memberId, displayName, otherShowId: other.showId };
-  const place = (): string => `${other.venueName} on ${formatDay(other.date)}`;
+  const place = (): string => datedWorkplace(other.venueName, other.date);
 
   // A day without a schedule has no known end, so it is taken to fill its date.
   if (rest < 0 || (sameDate && !firstEnd)) {

@@ -32,3 +32,15 @@ export function datedCaption(day: DayLabel & { date: string }): string {
 
 /** Where hours and duties are said to be. A day without a venue goes by its name. */
 export const workplaceOf = (day: Omit<DayLabel, 'city'>): string => day.venueName ?? nameOfDay(day);
+
+const isKindOfDay = (workplace: string): boolean => Object.values(DAY_KIND_NAMES).includes(workplace);
+
+/** A workplace in a sentence: "Harbour Hall on Fri Mar 12", or "the travel day on Sat Mar 13". */
+export function datedWorkplace(workplace: string, date: string): string {
+  return `${isKindOfDay(workplace) ? `the ${workplace.toLowerCase()}` : workplace} on ${formatDay(date)}`;
+}
+
+/** "at Harbour Hall on Fri Mar 12", or "for the travel day on Sat Mar 13". */
+export function atWorkplace(workplace: string, date: string): string {
+  return `${isKindOfDay(workplace) ? 'for' : 'at'} ${datedWorkplace(workplace, date)}`;
+}

@@ -30,6 +30,8 @@ export const showSchema = z.object({
   venueId: z.string().nullable(),
   date: z.string(),
   timezone: z.string(),
+  /** True while `timezone` is a guess. Patching the day with a `timezone`, even the same one, settles it. */
+  zoneGuessed: z.boolean().optional(),
   status: showStatus,
   threadId: z.string(),
   tourName: z.string().nullable(),

@@ -1,5 +1,6 @@
+import { atWorkplace } from '../shows/names';
 import { clockTimeOf } from '../time/clock';
-import { DAY_MINUTES, formatDay } from '../time/dates';
+import { DAY_MINUTES } from '../time/dates';
 import { formatShowTime, type HourCycle } from '../time/format';
 import type { WorkedDay } from './schemas';
 
@@ -16,5 +17,5 @@ export function describeShift(
 ): string {
   const day = { date: shift.showDate, timezone: shift.timezone };
   const times = [shift.start, shift.end].map((time) => formatShowTime(time, day, cycle));
-  return `${times.join(' to ')} at ${shift.venueName} on ${formatDay(day.date)}`;
+  return `${times.join(' to ')} ${atWorkplace(shift.venueName, day.date)}`;
 }

@@ -6,7 +6,7 @@ export type RoutedDay = Pick<Show, 'kind' | 'date' | 'city'>;
 type ZonedDay = RoutedDay & Pick<Show, 'timezone'>;
 
 /** "Denver, CO" and "denver" are one town. */
-const townOf = (city: string | null): string => fold(city?.split(',')[0]?.trim() ?? '');
+export const townOf = (city: string | null): string => fold(city?.split(',')[0]?.trim() ?? '');
 
 /**
  * The zone that a day's times are probably in, going by the tour's other days. A travel day starts where the

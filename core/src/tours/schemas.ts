@@ -19,6 +19,7 @@ export const tourSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   name: z.string(),
+  /** For crew who are not in its party, the dates span only their own days. */
   startDate: z.string(),
   endDate: z.string(),
   /** Of the shows the caller can see. */
@@ -51,6 +52,7 @@ export const tourDaySchema = showSchema
     id: true,
     date: true,
     timezone: true,
+    zoneGuessed: true,
     status: true,
     title: true,
     venueId: true,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { captionOfDay, nameOfDay } from '../../src/shows/names';
+import { atWorkplace, captionOfDay, nameOfDay } from '../../src/shows/names';
 
 test.each([
   ['show', null, 'Harbour Hall', 'Chicago', 'Harbour Hall', 'Chicago'],
@@ -11,4 +11,11 @@ test.each([
 ] as const)('a %s day titled %s at %s in %s', (kind, title, venueName, city, name, caption) => {
   const day = { kind, title, venueName, city };
   expect([nameOfDay(day), captionOfDay(day)]).toEqual([name, caption]);
+});
+
+test('a day with no venue is not a place in a sentence', () => {
+  expect(['Harbour Hall', 'Travel day'].map((name) => atWorkplace(name, '2027-03-13'))).toEqual([
+    'at Harbour Hall on Sat Mar 13',
+    'for the travel day on Sat Mar 13',
+  ]);
 });

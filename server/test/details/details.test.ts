@@ -107,3 +107,15 @@ test('the last visit is the latest earlier show at the venue that has details an
     { text: 'Last', date: '2026-01-01' },
   ]);
 });
+
+test('a hotel keeps its other nights when its first day is deleted', async () => {
+  const { pm, traveller, days } = await createTour(server);
+  await pm.post(`/shows/${days[0].id}/details`, { label: 'Hotel', text: 'The Alder', nights: 3 });
+  await pm.post(`/shows/${days[1].id}/details`, { label: 'Hotel', text: '' });
+
+  await pm.delete(`/shows/${days[0].id}`);
+  expect((await pm.get(`/shows/${days[1].id}/details`)).items).toMatchObject([
+    { text: 'The Alder', date: '2027-03-13', nights: 2 },
+  ]);
+  expect(await read(traveller, days[2], 'text')).toEqual(['The Alder']);
+});

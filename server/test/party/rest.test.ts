@@ -52,8 +52,10 @@ test('a travel day counts once it has an item, and its end is an instant in any 
   expect(await warnings(friday)).toEqual([]);
 
   await travel.add('Flight', '7:00-24:30', { ...ROUTE, endTimezone: 'America/Detroit' });
-  expect(await warnings(friday)).toEqual(['Sam has only 6 h of rest before Travel day on Sat Mar 20']);
-  expect(await warnings(sunday)).toEqual(['Sam has only 6 h 30 min of rest after Travel day on Sat Mar 20']);
+  expect(await warnings(friday)).toEqual(['Sam has only 6 h of rest before the travel day on Sat Mar 20']);
+  expect(await warnings(sunday)).toEqual([
+    'Sam has only 6 h 30 min of rest after the travel day on Sat Mar 20',
+  ]);
 });
 
 test('on a day off only a journey counts', async () => {
@@ -63,5 +65,5 @@ test('on a day off only a journey counts', async () => {
   expect(await warnings(friday)).toEqual([]);
 
   await off.add('Train', '8:00-10:00', ROUTE);
-  expect(await warnings(friday)).toEqual(['Sam has only 7 h of rest before Day off on Sat Mar 20']);
+  expect(await warnings(friday)).toEqual(['Sam has only 7 h of rest before the day off on Sat Mar 20']);
 });

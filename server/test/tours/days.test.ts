@@ -145,3 +145,20 @@ test('a day off becomes a show once it has a venue, and a copy is of the same ki
   ]);
   await expect(day.change({ venueId: null })).rejects.toThrow('A show needs a venue');
 });
+
+test('a zone that neither the caller nor the tour gives is marked as a guess until it is settled', async () => {
+  const pm = await server.owner();
+  async function firstDay(fields = {}) {
+    const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-12', endDate: '2027-03-20' });
+    return pm.post(`/tours/${tour.id}/days`, { kind: 'off', date: '2027-03-12', ...fields });
+  }
+  const day = await firstDay();
+  const next = await pm.post(`/tours/${day.tourId}/days`, { kind: 'off', date: '2027-03-13' });
+  const guess = { timezone: 'UTC', zoneGuessed: true };
+  expect([day, await pm.patch(`/shows/${next.id}`, { title: 'Press' })]).toMatchObject([guess, guess]);
+  expect((await pm.patch(`/tour-days/${day.id}`, { timezone: 'UTC' })).zoneGuessed).toBeUndefined();
+
+  const venue = await pm.createVenue({ city: 'Denver, CO', timezone: 'America/Denver' });
+  expect(await firstDay({ city: 'denver' })).toMatchObject({ timezone: 'America/Denver', zoneGuessed: true });
+  expect((await firstDay({ venueId: venue.id })).zoneGuessed).toBeUndefined();
+});

@@ -1,3 +1,4 @@
+import { leadOn } from '@crew/core/crew/retied';
 import type { Assignment } from '@crew/core/crew/schemas';
 import type { Member } from '@crew/core/members/schemas';
 import { notFound } from '@crew/core/refusal';
@@ -7,7 +8,7 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
 type CrewRow = Selectable<Tables['assignments']> &
-  Pick<Member, 'displayName' | 'department' | 'status' | 'phone'>;
+  Pick<Member, 'displayName' | 'department' | 'status' | 'phone'> & { followedLabel: string | null };
 
 /** A show's crew by call time, then name. Empty calls come last. */
 export function selectCrew(
@@ -19,6 +20,13 @@ export function selectCrew(
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .selectAll('assignments')
     .select(['members.displayName', 'members.department', 'members.status', phoneColumn])
+    .select((eb) =>
+      eb
+        .selectFrom('scheduleItems')
+        .select('label')
+        .whereRef('scheduleItems.id', '=', 'assignments.followsItemId')
+        .as('followedLabel'),
+    )
     .where('assignments.showId', '=', showId)
     .where('members.status', '!=', 'removed')
     .orderBy('assignments.callTime', (order) => order.asc().nullsLast())
@@ -26,12 +34,22 @@ export function selectCrew(
 }
 
 function toAssignment(row: CrewRow): Assignment {
-  const { followsItemId: itemId, minutesBefore, tourCallLabel, partyRole, status, ...call } = row;
+  const {
+    followsItemId: itemId,
+    minutesBefore,
+    tourCallLabel,
+    partyRole,
+    status,
+    followedLabel,
+    ...call
+  } = row;
+  const tourCall = tourCallLabel === null ? undefined : { label: tourCallLabel || null, minutesBefore };
+  const lead = tourCall && followedLabel ? leadOn(followedLabel, tourCall) : minutesBefore;
   return {
     ...call,
-    follows: itemId ? { itemId, minutesBefore } : null,
+    follows: itemId ? { itemId, minutesBefore: lead } : null,
     invited: status === 'invited',
-    ...(tourCallLabel !== null && { tourCall: { label: tourCallLabel || null, minutesBefore } }),
+    ...(tourCall && { tourCall }),
     ...(partyRole !== null && { party: true }),
   };
 }

@@ -89,11 +89,14 @@ export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Pr
 
 /** Ties calls to other items, and moves those whose time changes with that. */
 export async function retieCalls(locked: LockedShow, changes: RetiedCall<Assignment>[]): Promise<void> {
-  const byTie = groupedBy(changes, ({ follows }) => `${follows?.itemId} ${follows?.minutesBefore}`);
-  for (const group of byTie.values()) {
-    const follows = group[0]?.follows;
+  // A tour's call stores its rule's minutes, whichever item it lands on.
+  const ties = changes.flatMap(({ call, follows }) =>
+    follows ? { id: call.id, ...follows, minutesBefore: (call.tourCall ?? follows).minutesBefore } : [],
+  );
+  for (const group of groupedBy(ties, (tie) => `${tie.itemId} ${tie.minutesBefore}`).values()) {
+    const [follows] = group;
     if (!follows) continue;
-    const ids = group.map(({ call }) => call.id);
+    const ids = group.map(({ id }) => id);
     await locked.tx.db
       .updateTable('assignments')
       .set({ followsItemId: follows.itemId, minutesBefore: follows.minutesBefore })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkOutDate, withNewLabels } from '@crew/core/details/day';
+import { checkOutDate, isBlank, withNewLabels } from '@crew/core/details/day';
 import {
   DETAIL_FIELDS,
   detailSchema,
@@ -10,6 +10,8 @@ import {
   type DetailValues,
 } from '@crew/core/details/schemas';
 import { refuseOverwriting } from '@crew/core/edits';
+import { labelKey } from '@crew/core/schedule/items';
+import { daysBetween } from '@crew/core/time/dates';
 import type { LockedShow } from '../../access/show-locks';
 import { publishToShow, publishToTour } from '../../realtime/publish';
 import { createOnce } from '../../store/once';
@@ -73,6 +75,32 @@ export async function deleteDetail(locked: LockedShow, id: string): Promise<void
   const { nights } = await readDetail(locked.tx.db, id);
   await locked.tx.db.deleteFrom('details').where('id', '=', id).execute();
   await publishDetails(locked, nights);
+}
+
+/** Before a day is deleted: a stay that runs on passes to the next of its nights that is still a day of the tour. */
+export async function handOnStays(locked: LockedShow): Promise<void> {
+  const { tx, show } = locked;
+  const stays = (await readOwnDetails(tx.db, show.id)).filter(
+    (detail) => detail.nights > 1 && !isBlank(detail),
+  );
+  if (!show.tourId || stays.length === 0) return;
+  const next = await tx.db
+    .selectFrom('shows')
+    .select(['id', 'date'])
+    .where('tourId', '=', show.tourId)
+    .where('date', '>', show.date)
+    .orderBy('date')
+    .orderBy('id')
+    .executeTakeFirst();
+  if (!next) return;
+  const blanks = (await readOwnDetails(tx.db, next.id)).filter(isBlank);
+  for (const stay of stays.filter((each) => next.date < checkOutDate(each))) {
+    const nights = daysBetween(next.date, checkOutDate(stay));
+    await tx.db.updateTable('details').set({ showId: next.id, nights }).where('id', '=', stay.id).execute();
+    const filled = blanks.find(({ label }) => labelKey(label) === labelKey(stay.label));
+    if (filled) await tx.db.deleteFrom('details').where('id', '=', filled.id).execute();
+    await publishDetails(locked, stay.nights);
+  }
 }
 
 /** A day's labels, for a template or a copy of the day. Their texts belong to that day alone. */

@@ -9,14 +9,22 @@ import { paginate } from '../../store/paginate';
 import { checkedAfter } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
+import type { Flag } from '../../store/tables/flag';
 
-type ListedShow = Omit<Show, 'following'> & { followerId: string | null };
+type ListedShow = Omit<Show, 'following' | 'zoneGuessed'> & { followerId: string | null; zoneGuessed: Flag };
 
 function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', ListedShow> {
   return db
     .selectFrom('shows')
     .select(['shows.id', 'shows.orgId', 'shows.tourId', 'shows.venueId', 'shows.threadId'])
-    .select(['shows.date', 'shows.timezone', 'shows.status', 'shows.overAt', ...dayLabel])
+    .select([
+      'shows.date',
+      'shows.timezone',
+      'shows.zoneGuessed',
+      'shows.status',
+      'shows.overAt',
+      ...dayLabel,
+    ])
     .select((eb) => [
       eb.selectFrom('tours').select('tours.name').whereRef('tours.id', '=', 'shows.tourId').as('tourName'),
       eb
@@ -34,8 +42,8 @@ function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', 
     ]);
 }
 
-function toShow({ followerId, ...show }: ListedShow): Show {
-  return { ...show, following: followerId !== null };
+function toShow({ followerId, zoneGuessed, ...show }: ListedShow): Show {
+  return { ...show, following: followerId !== null, ...(zoneGuessed === 1 && { zoneGuessed: true }) };
 }
 
 export async function readShow(db: Db, actor: Actor, id: string): Promise<Show> {

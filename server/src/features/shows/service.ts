@@ -22,6 +22,7 @@ import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { reseatParty, seatParty } from '../crew/party-days';
+import { handOnStays } from '../details/service';
 import { writeSystemPost } from '../talkback/sending/system-posts';
 import { createThread, hasMemberMessages, lockThread } from '../talkback/thread/locked-thread';
 import { carryScheduleAndCalls } from './move';
@@ -136,7 +137,8 @@ export async function reviseShow(
     await fitTour(locked, { tourId, date, status });
   const day = { ...(await placeOfDay(locked, kind, { ...patch, date }, locked.show)), date };
   const revised = { ...day, kind, title, status, tourId };
-  if (differingFields(fieldsOf(SHOW_FIELDS), locked.show, revised).length === 0) return before;
+  const fields = [...fieldsOf(SHOW_FIELDS), 'zoneGuessed' as const];
+  if (differingFields(fields, locked.show, revised).length === 0) return before;
   const moves = !sameDay(before, day);
 
   const show = await tx.db
@@ -185,6 +187,7 @@ export async function deleteShow(locked: LockedShow): Promise<void> {
     const records = new Intl.ListFormat('en-GB').format(kept);
     throw invalid(`This ${nounOfDay(show)} has ${records}, so it cannot be deleted. Cancel it instead`);
   }
+  await handOnStays(locked);
   await publishToShow(tx, show, ['shows', 'inbox']);
   publishTourShows(tx, show);
   const thread = rooms.thread(show.threadId);

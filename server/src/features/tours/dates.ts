@@ -21,12 +21,13 @@ async function addDayOnce(memberWrite: MemberWrite, tourId: string, day: TourDay
   const nearby = await memberWrite.tx.db
     .selectFrom('shows')
     .select(['date', 'timezone', 'status', ...dayLabel])
+    .select('zoneGuessed')
     .where('tourId', '=', tourId)
     .where('date', '>=', addDays(day.date, -NEARBY_DAYS))
     .where('date', '<=', addDays(day.date, NEARBY_DAYS))
     .execute();
   if (nearby.some(({ date, kind }) => date === day.date && kind === day.kind)) return;
-  const standing = nearby.filter(({ status }) => status !== 'cancelled');
+  const standing = nearby.filter(({ status, zoneGuessed }) => status !== 'cancelled' && !zoneGuessed);
   const guess = day.venueId ? undefined : likelyZone({ ...day, city: day.city ?? null }, standing);
   await addTourDay(memberWrite, tourId, { ...day, timezone: day.timezone ?? guess });
 }

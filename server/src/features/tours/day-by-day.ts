@@ -8,6 +8,7 @@ import { asRefusal, logFault } from '../../faults';
 import { inTurns } from '../../in-turns';
 import { publish } from '../../realtime/publish';
 import type { Tx } from '../../store/store';
+import { callNewsIn, tellCallNews, type CallNews } from './call-news';
 
 interface TourChange<Day, Result> {
   days: Day[];
@@ -38,13 +39,16 @@ async function rehearse(
   }
 }
 
-/** Devices would otherwise fetch their lists again for every day. */
-function holdingChanges(tx: Tx, held: HeldChange[]): Tx {
+/** Devices would otherwise fetch their lists again, and sound, for every day. */
+function holdingChanges(tx: Tx, held: HeldChange[], news: CallNews[]): Tx {
   return {
     ...tx,
     signal(signal) {
-      if (signal.type !== 'emit' || signal.event !== 'changed') return tx.signal(signal);
-      held.push({ ...signal.payload, to: signal.to });
+      const calls = callNewsIn(signal);
+      if (calls.length > 0) news.push(...calls);
+      else if (signal.type === 'emit' && signal.event === 'changed')
+        held.push({ ...signal.payload, to: signal.to });
+      else tx.signal(signal);
     },
   };
 }
@@ -72,12 +76,17 @@ export async function writeDayByDay<Day, Result>(
 
   const results: Result[] = [];
   const held: HeldChange[] = [];
-  const save = (day: Day): Promise<Result> =>
-    writeAs(context, actor, async (memberWrite) => {
-      const result = await write({ ...memberWrite, tx: holdingChanges(memberWrite.tx, held) }, day);
+  const news: CallNews[] = [];
+  async function save(day: Day): Promise<Result> {
+    const saved = await writeAs(context, actor, async (memberWrite) => {
+      const ofDay: CallNews[] = [];
+      const result = await write({ ...memberWrite, tx: holdingChanges(memberWrite.tx, held, ofDay) }, day);
       refuseTogether?.();
-      return result;
+      return { result, ofDay };
     });
+    news.push(...saved.ofDay);
+    return saved.result;
+  }
   try {
     for await (const [day] of inTurns(days, 1)) results.push(await save(day));
     return results;
@@ -86,8 +95,9 @@ export async function writeDayByDay<Day, Result>(
     const { status, message, details } = asRefusal(error);
     throw new Refusal(status, `Stopped after ${results.length} of ${days.length} dates. ${message}`, details);
   } finally {
-    await writeFor(context.store, actor, (tx) => Promise.resolve(publishEachSubject(tx, held))).catch(
-      logFault,
-    );
+    await writeFor(context.store, actor, (tx) => {
+      publishEachSubject(tx, held);
+      return Promise.resolve(tellCallNews(tx, news));
+    }).catch(logFault);
   }
 }

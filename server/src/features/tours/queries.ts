@@ -12,6 +12,7 @@ import { paginate } from '../../store/paginate';
 import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
+import type { Flag } from '../../store/tables/flag';
 import { noteFor } from './day-note';
 
 function visibleShowsOfTour(actor: Actor): RawBuilder<unknown> {
@@ -38,9 +39,20 @@ async function isTourListed(db: Db, actor: Actor): Promise<Expression<SqlBool>> 
   return isOneOf(db, 'tours.id', shows.select('shows.tourId').union(parties));
 }
 
+/** A local hand learns nothing of the rest of the tour, so for them it spans their own days. */
+function endOfTour(actor: Actor, end: 'startDate' | 'endDate'): RawBuilder<string> {
+  const whole = sql.ref(`tours.${end}`);
+  if (isManager(actor.role)) return sql`${whole}`;
+  const own = sql`select ${sql.raw(end === 'startDate' ? 'min' : 'max')}(shows.date) from ${visibleShowsOfTour(actor)}`;
+  return sql`case when ${isInParty(actor, sql.ref('tours.id'))} then ${whole} else (${own}) end`;
+}
+
 function selectTours(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'tours', Tour> {
   const showCount = sql<number>`(select count(*) from ${visibleShowsOfTour(actor)} and shows.kind = 'show')`;
-  return db.selectFrom('tours').selectAll().select(showCount.as('showCount'));
+  return db
+    .selectFrom('tours')
+    .select(['id', 'orgId', 'name', showCount.as('showCount')])
+    .select([endOfTour(actor, 'startDate').as('startDate'), endOfTour(actor, 'endDate').as('endDate')]);
 }
 
 export async function readTour(db: Db, actor: Actor, id: string): Promise<Tour> {
@@ -54,10 +66,17 @@ export async function readTour(db: Db, actor: Actor, id: string): Promise<Tour> 
 
 export async function listTours(db: Db, actor: Actor, query: PageQuery): Promise<Page<Tour>> {
   const tours = selectTours(db, actor).where(await isTourListed(db, actor));
-  return paginate(tours, query, ['startDate', 'id'], 'desc');
+  // Paged by the dates as the actor sees them, since a cursor can be read.
+  return paginate(db.selectFrom(tours.as('seen')).selectAll(), query, ['startDate', 'id'], 'desc');
 }
 
-function selectTourDays(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', TourDay> {
+type DayRow = Omit<TourDay, 'zoneGuessed'> & { zoneGuessed: Flag };
+
+function toTourDay({ zoneGuessed, ...day }: DayRow): TourDay {
+  return { ...day, ...(zoneGuessed === 1 && { zoneGuessed: true }) };
+}
+
+function selectTourDays(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', DayRow> {
   return db
     .selectFrom('shows')
     .select([
@@ -65,6 +84,7 @@ function selectTourDays(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows
       'tourId',
       'date',
       'timezone',
+      'zoneGuessed',
       'status',
       'venueId',
       'threadId',
@@ -81,7 +101,8 @@ function selectTourDays(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows
 export function readTourDay(db: Db, actor: Actor, id: string): Promise<TourDay> {
   return selectTourDays(db, actor)
     .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('day'));
+    .executeTakeFirstOrThrow(() => notFound('day'))
+    .then(toTourDay);
 }
 
 /** Crew get the days that they are on. */
@@ -91,5 +112,6 @@ export async function listTourDays(db: Db, actor: Actor, query: TourDayQuery): P
   if (query.tourId) days = days.where('tourId', '=', query.tourId);
   if (query.from) days = days.where('date', '>=', query.from);
   if (query.to) days = days.where('date', '<=', query.to);
-  return paginate(days, query, ['date', 'id']);
+  const page = await paginate(days, query, ['date', 'id']);
+  return { ...page, items: page.items.map(toTourDay) };
 }

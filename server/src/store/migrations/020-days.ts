@@ -16,6 +16,7 @@ export async function up(db: UntypedDb): Promise<void> {
   await sql`alter table shows add kind text not null default 'show'`.execute(db);
   await sql`alter table shows add title text`.execute(db);
   await sql`alter table shows add city text`.execute(db);
+  await sql`alter table shows add "zoneGuessed" integer not null default 0`.execute(db);
   await makeVenueOptional(db);
   await createDetails(db);
 
@@ -69,17 +70,23 @@ async function moveDays(db: UntypedDb, orgId: string, days: StoredDay[]): Promis
 
   for (const [tourId, ofTour] of groupedBy(days, (day) => day.tourId)) {
     const known = shows.filter((show) => show.tourId === tourId);
+    const zoneGuessed = Number(known.length === 0);
     for (const day of ofTour) {
       const zone = likelyZone(day, known) ?? likelyZone(day, shows) ?? venues[0]?.timezone ?? 'UTC';
       // Names such as "PST" are replaced only after the migrations.
       const timezone = ianaNameOf(zone, `${day.date}T12:00:00.000Z`);
       known.push({ ...day, timezone });
-      await insertDay(db, day, timezone);
+      await insertDay(db, day, timezone, zoneGuessed);
     }
   }
 }
 
-async function insertDay(db: UntypedDb, day: StoredDay, timezone: string): Promise<void> {
+async function insertDay(
+  db: UntypedDb,
+  day: StoredDay,
+  timezone: string,
+  zoneGuessed: number,
+): Promise<void> {
   const { orgId, tourId, kind, date, city, note } = day;
   // A script that gave a show and a day one client id gave them one id.
   const { rows: namesakes } = await sql`select 1 from shows where id = ${day.id}`.execute(db);
@@ -87,8 +94,8 @@ async function insertDay(db: UntypedDb, day: StoredDay, timezone: string): Promi
   const threadId = randomUUID();
   const values = [id, orgId, tourId, kind, date, city, timezone, threadId, endOfDay({ date, timezone })];
   await sql`
-    insert into shows (id, "orgId", "tourId", kind, date, city, timezone, "threadId", "overAt", status)
-    values (${sql.join(values)}, 'confirmed')`.execute(db);
+    insert into shows (id, "orgId", "tourId", kind, date, city, timezone, "threadId", "overAt", "zoneGuessed", status)
+    values (${sql.join(values)}, ${zoneGuessed}, 'confirmed')`.execute(db);
   await sql`insert into threads (id, "showId", "orgId", kind) values (${threadId}, ${id}, ${orgId}, 'day')`.execute(
     db,
   );

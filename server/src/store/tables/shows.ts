@@ -17,6 +17,8 @@ export interface ShowTables {
     city: string | null;
     date: string;
     timezone: string;
+    /** Nobody gave the zone, and the day's tour did not know it. */
+    zoneGuessed: Generated<Flag>;
     status: ShowStatus;
     threadId: string;
     overAt: string;
