@@ -2,6 +2,8 @@ import { addDays } from '@crew/core/time/dates';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
+import { expectStored } from './support/device-storage';
+import { untilWorkerControls } from './support/files';
 import { expectToFit } from './support/fit';
 import { expect, test } from './support/test';
 
@@ -71,10 +73,23 @@ test('24 days fit on a desktop, and their times and hotels are changed by keyboa
   ]);
 
   for (let step = 0; step < 3; step++) await page.keyboard.press('ArrowRight');
-  await page.keyboard.press('Enter');
-  await field(sheet(page, 'Add a detail'), 'Text').fill('The Alder\n1 Pier Road');
+  await page.keyboard.type('The Alder\nThe Birch\n');
+  await expect(button(page, 'Hotel, Mon Mar 15: blank')).toBeFocused();
+  await expect(button(page, 'Hotel, Sun Mar 14: The Birch')).toBeVisible();
+  await button(page, 'Hotel, Sat Mar 13: The Alder').click();
+  await button(page, 'Open').click();
+  await field(sheet(page, 'Hotel'), 'Text').fill('The Alder\n1 Pier Road');
   await button(page, 'Save').click();
-  await expect(button(page, 'Hotel, Sat Mar 13: The Alder')).toBeFocused();
+
+  // A new name leaves the hotel's other lines, and one that fails is kept.
+  await expect(sheet(page, 'Hotel')).toHaveCount(0);
+  await page.route('**/details/*', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await button(page, 'Hotel, Sat Mar 13: The Alder').press('T');
+  await page.keyboard.type('he Elm\n');
+  await button(page.getByRole('alert'), 'Edit').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Hotel, Sat Mar 13: The Elm')).toBeVisible();
+  expect((await pm.get(`${days[1].path}/details`)).items).toMatchObject([{ text: 'The Elm\n1 Pier Road' }]);
 });
 
 test('a time that someone else changes meanwhile is compared, and touch keeps its targets', async ({
@@ -93,4 +108,23 @@ test('a time that someone else changes meanwhile is compared, and touch keeps it
   await button(page, 'Compare').tap();
   await expect(sheet(page, 'Someone else changed Doors')).toContainText('8:00 PM');
   expect((await days[0].items())[0].startsAt).toBe(days[0].at('19:15'));
+});
+
+test('a tour that was never opened is edited offline, and today’s card has the edit', async ({
+  server,
+  open,
+}) => {
+  const { pm, days, path } = await tourOf(server, 1);
+  const page = await open(pm, '/', { viewport, now: days[0].at('12:00') });
+  await expectStored(page, 'crewCount');
+  await untilWorkerControls(page);
+  await server.pause();
+
+  await page.goto(path);
+  await expect(button(page, 'Warnings, Fri Mar 12: not loaded')).toHaveText('Not checked');
+  await button(page, 'Doors, Fri Mar 12: 7:00 PM').press('8');
+  await page.keyboard.type('p\n');
+  await expect(button(page, '1 unsent')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByTestId('today')).toContainText(/Doors8:00\sPM.*The crew still see the old times/);
 });

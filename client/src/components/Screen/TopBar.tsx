@@ -31,7 +31,7 @@ export function TopBar({ title, back, subtitle, menu }: TopBarProps): ReactEleme
         <>
           <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
           <View style={styles.middle}>
-            <Label variant="strong" role="heading" numberOfLines={1}>
+            <Label variant="strong" role="heading" numberOfLines={2}>
               {title}
             </Label>
             {subtitle && (

@@ -1,3 +1,4 @@
+import type { Show } from '@crew/core/shows/schemas';
 import type {
   DayOverview,
   NewTourDayInput,
@@ -57,6 +58,11 @@ export async function deleteTour(tourId: string): Promise<void> {
 
 export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
   await call('POST /tours/:id/shows', { id: tourId, body: input }, WHOLE_TOUR);
+}
+
+/** It resolves once the tour's list of days has the change. */
+export function setCity({ id, city: was }: Show, city: string | null): Promise<Show> {
+  return call('PATCH /shows/:id', { id, body: { city, basedOn: { city: was } } });
 }
 
 export async function addTourDay(tourId: string, body: NewTourDayInput): Promise<void> {

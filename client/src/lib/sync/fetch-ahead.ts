@@ -8,17 +8,18 @@ import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
 import { getMe } from '@/lib/session';
 import { crewQuery, dutiesQuery } from '@/lib/subjects/crew';
-import { detailsQuery } from '@/lib/subjects/details';
+import { detailsQuery, tourDetailsQuery } from '@/lib/subjects/details';
 import { filesQuery } from '@/lib/subjects/files';
 import { fetchFilesAhead, type FilesAhead } from '@/lib/subjects/files/ahead';
 import { dropLostCopies } from '@/lib/subjects/files/copies';
 import { plotsQuery } from '@/lib/subjects/plots';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/subjects/schedule/queries';
-import { heldShows, keepShow, showListQuery, showQuery } from '@/lib/subjects/shows';
+import { heldShows, keepShow, showListQuery, showQuery, tourShowsQuery } from '@/lib/subjects/shows';
 import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
 import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/subjects/talkback/queries';
 import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
+import { tourOverviewQuery } from '@/lib/subjects/tours';
 import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/subjects/venues';
 import { fetchAll, itemsOf } from '@/lib/sync/api';
 import { isOnline } from '@/lib/sync/connection';
@@ -87,18 +88,31 @@ async function listComingShows(): Promise<Show[]> {
 }
 
 async function fetchShow(show: Show): Promise<void> {
-  const mayPushToday = isManager(getMe().member.role) && show.date <= dateIn(Date.now(), show.timezone);
+  // Tomorrow too, since the signal may be gone from the night before.
+  const mayPushSoon =
+    isManager(getMe().member.role) && show.date <= addDays(dateIn(Date.now(), show.timezone), 1);
   await Promise.all([
     prefetch(scheduleQuery(show.id)),
     prefetch(unseenChangesQuery(show.id)),
     prefetch(crewQuery(show.id)),
-    mayPushToday && prefetch(dutiesQuery(show.id)),
+    mayPushSoon && prefetch(dutiesQuery(show.id)),
     prefetch(threadCopyQuery(describeDayThread(show))),
     prefetch(mentionChoicesQuery(describeDayThread(show))),
     show.venueId && prefetch(venueQuery(show.venueId)),
     queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
     show.venueId && queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
+  ]);
+}
+
+/** A manager's tour, so that it opens offline. It is long, so a copy of under an hour is kept even when stale. */
+async function fetchTour(tourId: string): Promise<void> {
+  const overview = tourOverviewQuery(tourId);
+  if (Date.now() - (queryClient.getQueryState(overview.queryKey)?.dataUpdatedAt ?? 0) < HOUR_MS) return;
+  await Promise.all([
+    prefetch(tourShowsQuery(tourId)),
+    prefetch(tourDetailsQuery(tourId)),
+    prefetch(overview),
   ]);
 }
 
@@ -134,6 +148,9 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
   ]);
   for (const show of showsWithKeptThreads()) {
     if (wanted()) await prefetch(threadCopyQuery(describeDayThread(show)));
+  }
+  for (const tourId of new Set(coming.map((show) => show.tourId))) {
+    if (tourId && isManager(getMe().member.role) && wanted()) await fetchTour(tourId);
   }
   if (wanted()) files.want(coming.flatMap(listedFiles));
 }

@@ -5,6 +5,7 @@ import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 import { CalendarBackground } from './CalendarBackground';
 import { FilesBackground } from './FilesBackground';
 import { TalkbackBackground } from './TalkbackBackground';
+import { UnsentOverlays } from './UnsentOverlays';
 
 /** What runs for as long as someone is in an organisation, whichever screen is open. */
 export function Background(): ReactElement {
@@ -22,6 +23,7 @@ export function Background(): ReactElement {
       <TalkbackBackground />
       <FilesBackground />
       <CalendarBackground />
+      <UnsentOverlays />
     </>
   );
 }

@@ -84,6 +84,8 @@ function ShowForm({ initial, show }: { initial: Partial<DayInput>; show?: Show }
     const saved = await (show
       ? saveEdit(input, (patch) => withSettling((settled) => editShow(show.id, { ...patch, settled })))
       : createShow(repeatable(input)));
+    // Only what changed was sent, and a guessed zone may have been right.
+    if (saved.zoneGuessed) await editShow(saved.id, { timezone: saved.timezone });
     allowLeaving();
     if (show) navigation.popTo('Show', { showId: saved.id }, { merge: true });
     else navigation.replace('Show', { showId: saved.id });
@@ -91,6 +93,9 @@ function ShowForm({ initial, show }: { initial: Partial<DayInput>; show?: Show }
 
   return (
     <Card style={styles.form}>
+      {show?.zoneGuessed && (
+        <Banner icon="globe" message="The time zone was a guess. Saving confirms the one below." />
+      )}
       <ShowFields form={form} show={show} editing={show !== undefined} />
       {isMoving && (
         <Banner

@@ -12,8 +12,10 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Loadable } from '@/components/QueryState';
 import { tourDetailsQuery } from '@/lib/subjects/details';
+import { heldItemsSince } from '@/lib/subjects/schedule/held';
 import { scheduleQueue } from '@/lib/subjects/schedule/queue';
 import { tourOverviewQuery, tourWarningsQuery } from '@/lib/subjects/tours';
+import { useOnline } from '@/lib/sync/connection';
 
 /** The least width of window that has room for a fifth time. */
 const FIVE_TIMES_WIDTH = 1400;
@@ -32,6 +34,8 @@ export interface PlannedDay {
   hotel?: string;
   /** The labels of the details that are still to fill in. */
   blanks: string[];
+  /** False until the warnings have loaded. The device keeps none. */
+  isChecked: boolean;
   warning?: string;
   /** Its kind alone, for a narrow column. */
   warningKind?: TourWarning['kind'];
@@ -48,7 +52,8 @@ export function useTourDays(
   isManager: boolean,
 ): { days: PlannedDay[]; keyTimes: KeyTime[]; schedules: Loadable<unknown> } {
   const schedules = useQuery({ ...tourOverviewQuery(tourId), enabled: isManager });
-  const overview = schedules.data;
+  const { data: overview, dataUpdatedAt: fetchedAt } = schedules;
+  const online = useOnline();
   const details = useQuery({ ...tourDetailsQuery(tourId), enabled: isManager }).data;
   const warnings = useQuery({ ...tourWarningsQuery(tourId), enabled: isManager }).data;
   const queued = scheduleQueue.useEntries(() => isManager);
@@ -61,22 +66,25 @@ export function useTourDays(
     const editsOf = byDay(queued.flatMap(({ refusal, payload }) => (refusal ? [] : payload)));
     return (shows ?? []).map((show): PlannedDay => {
       const saved = overviewOf.get(show.id)?.[0];
+      // The coming days are kept current on the device, also while their tour is not open.
+      const newer = isManager && !online ? heldItemsSince(show.id, fetchedAt) : undefined;
       const own = detailsOf.get(show.id)?.[0]?.details;
       const edits = editsOf.get(show.id) ?? [];
       return {
         id: show.id,
         show,
-        items: withPendingEdits(saved?.items ?? [], edits),
+        items: withPendingEdits(newer ?? saved?.items ?? [], edits),
         unsentIds: edits.map(({ itemId }) => itemId),
         crewCount: saved?.crewCount,
         details: own,
         hotel: tonightsHotel(own ?? [])?.text.split('\n')[0],
         blanks: show.status === 'cancelled' ? [] : blankDetails(own ?? []).map(({ label }) => label),
+        isChecked: warnings !== undefined,
         warningKind: warningsOf.get(show.id)?.[0]?.kind,
         warning: wordWarnings(warningsOf.get(show.id) ?? []),
       };
     });
-  }, [shows, overview, details, warnings, queued, isManager]);
+  }, [shows, overview, fetchedAt, online, details, warnings, queued, isManager]);
 
   const keyTimes = useMemo(
     () =>

@@ -2,6 +2,7 @@ import { crossesZones, formatItemEnd, formatOwnStart } from '@crew/core/schedule
 import { nowAndNext } from '@crew/core/schedule/now-next';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
+import type { ShowDay } from '@crew/core/time/clock';
 import { formatCountdown, formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import { millisecondsOf } from '@crew/core/time/instants';
 import type { ReactElement } from 'react';
@@ -17,6 +18,12 @@ interface Fact {
 
 export function labelOf(first: ScheduleItem, count: number): string {
   return count > 1 ? `${first.label} and ${count - 1} more` : first.label;
+}
+
+/** On the clocks where it ends, or "" without an end. */
+export function endOf(item: ScheduleItem, day: ShowDay, cycle: HourCycle): string {
+  if (crossesZones(item, day)) return formatItemEnd(item, day, cycle);
+  return item.endsAt ? formatTimeAway(item.endsAt, day, cycle) : '';
 }
 
 /** My call while it is ahead, what is on and what is next. */
@@ -37,9 +44,7 @@ export function factsOf(
     facts.push({ name: 'Your call', headline: timeOf(show.myCallTime), detail });
   }
   if (current) {
-    const end = crossesZones(current, show)
-      ? formatItemEnd(current, show, cycle)
-      : current.endsAt && timeOf(current.endsAt);
+    const end = endOf(current, show, cycle);
     const detail = end ? `until ${end}` : `since ${startOf(current)}`;
     facts.push({ name: 'Now', headline: labelOf(current, now.length), detail });
   }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { labelOf } from '@/components/schedule/NowNextCard/Facts';
+import { endOf, labelOf } from '@/components/schedule/NowNextCard/Facts';
 import { space } from '@/constants/layout';
 
 /** More would push the list off a phone. */
@@ -40,7 +40,7 @@ export function StageLines({ stages, day, cycle }: Props): ReactElement {
             {stage ?? 'General'}
           </Label>
           <View style={styles.label}>
-            {line('Now', now, now[0]?.endsAt && `to ${formatTimeAway(now[0].endsAt, day, cycle)}`)}
+            {line('Now', now, now[0]?.endsAt && `to ${endOf(now[0], day, cycle)}`)}
             {line('Next', next, next[0] && formatOwnStart(next[0], day, cycle, formatTimeAway))}
           </View>
         </Row>

@@ -25,6 +25,7 @@ import { useHourCycle } from '@/lib/device/preferences';
 import { useNow } from '@/lib/helpers/now';
 import { useIsManager, useMe } from '@/lib/session';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
+import { useUnsentOverlays } from '@/lib/subjects/schedule/unsent-overlays';
 import { useOnline } from '@/lib/sync/connection';
 import { HotelLine, VenueLine } from './Places';
 import { StageLines } from './StageLines';
@@ -54,12 +55,18 @@ export function TodayCard({ days }: { days: Show[] }): ReactElement | null {
   const { member } = useMe();
   const atHand = daysAtHand(days, now, useIsManager());
   const schedules = useQueries({ queries: atHand.map(({ id }) => scheduleQuery(id)) });
+  const { overlays } = useUnsentOverlays();
   const { today, next } = todayAndNext(
-    atHand.map((day, index) => ({
-      day,
-      items: schedules[index]?.data?.items,
-      failed: schedules[index]?.isError,
-    })),
+    atHand.map((day, index) => {
+      const saved = schedules[index]?.data?.items;
+      const overlay = overlays.get(day.id);
+      return {
+        day,
+        items: saved && (overlay?.(saved) ?? saved),
+        failed: schedules[index]?.isError,
+        unsent: overlay !== undefined,
+      };
+    }),
     now,
   );
   if (!today) return null;
@@ -85,6 +92,16 @@ export function TodayCard({ days }: { days: Show[] }): ReactElement | null {
         </Label>
         {facts.length > 0 && <Facts facts={facts} />}
         {byStage && <StageLines stages={stages} day={day} cycle={cycle} />}
+        {(today.unsent || next?.unsent) && (
+          <Label variant="meta" color="warning">
+            Your changes are not sent yet. The crew still see the old times, and calls have not moved.
+          </Label>
+        )}
+        {day.zoneGuessed && (
+          <Label variant="meta" color="warning">
+            This day’s time zone is a guess.
+          </Label>
+        )}
         {!today.items && <Label variant="meta">{missing}</Label>}
         {today.items && facts.length === 0 && !byStage && (
           <Label variant="card">{items.length > 0 ? 'Nothing more today' : 'Nothing scheduled'}</Label>

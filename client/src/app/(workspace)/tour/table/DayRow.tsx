@@ -2,6 +2,7 @@ import { formatOwnStart } from '@crew/core/schedule/journeys';
 import { nameOfDay } from '@crew/core/shows/names';
 import { formatUnread } from '@crew/core/talkback/unread';
 import { formatDay } from '@crew/core/time/dates';
+import { zoneLabel } from '@crew/core/time/zones';
 import type { KeyTime } from '@crew/core/tours/key-times';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,6 +15,8 @@ import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 import { timesOf, type DayTime } from '../day-times';
 import type { PlannedDay } from '../use-tour-days';
 import { Cell, CellText, columns, TIME_WIDTH } from './Cell';
+import type { TextPart } from './text-cells';
+import type { TextSave } from './use-text-saves';
 
 export type DayPart = 'schedule' | 'place' | 'hotel' | 'crew' | 'details';
 
@@ -22,18 +25,21 @@ interface Props {
   keyTimes: KeyTime[];
   isToday: boolean;
   isFirst: boolean;
-  /** The time that is being edited, by its place among the day's. */
-  editing?: { place: number; editor: ReactNode };
+  /** The cell that is being edited. A time goes by its place among the day's. */
+  editing?: { place: number | TextPart; editor: ReactNode };
+  /** Left out where it has none. */
+  saves?: TextSave[];
   onOpen: (day: PlannedDay, part: DayPart) => void;
   onEdit: (day: PlannedDay, time: DayTime, place: number, typed?: string) => void;
+  onEditText: (day: PlannedDay, part: TextPart, typed?: string) => void;
 }
 
 const BLANK = '–';
 const WARNING_NAMES = { 'double-booked': 'Booked twice', 'short-rest': 'Short rest' };
 
 export const DayRow = memo(function DayRow(props: Props): ReactElement {
-  const { day, keyTimes, isToday, isFirst, editing, onOpen, onEdit } = props;
-  const { show, hotel, crewCount, blanks, warning } = day;
+  const { day, keyTimes, isToday, isFirst, editing, saves, onOpen, onEdit, onEditText } = props;
+  const { show, hotel, crewCount, blanks } = day;
   const styles = useStyles();
   const cycle = useHourCycle();
   const unread = useUnreadCount(show.id);
@@ -46,7 +52,9 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
   const news = unread > 0 ? `${formatUnread(unread)} new` : undefined;
   const isUncrewed = isShow && crewCount === 0 && show.status !== 'cancelled';
   const blanksText = `${blanks.length > 1 ? `${blanks.length}: ` : ''}${blanks.join(', ')}`;
-  const warningName = day.warningKind && WARNING_NAMES[day.warningKind];
+  const [warningName, warning] = show.zoneGuessed
+    ? ['Check zone', `${zoneLabel(show.timezone)} is a guess`]
+    : [day.warningKind && WARNING_NAMES[day.warningKind], day.warning];
   const opens = (part: DayPart) => (): void => onOpen(day, part);
 
   function timeCell(time: DayTime, place: number): ReactElement {
@@ -78,6 +86,22 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
     );
   }
 
+  function textCell(part: TextPart, label: string, saved: string | null | undefined): ReactElement {
+    const unsaved = saves?.find((save) => save.part === part);
+    const text = unsaved?.text ?? saved;
+    return (
+      <Cell
+        name={`${label}, ${date}: ${text || 'blank'}${unsaved ? ', not saved yet' : ''}`}
+        width={columns[part]}
+        onPress={() => onEditText(day, part)}
+        onType={(typed) => onEditText(day, part, typed)}
+        editor={editing?.place === part && editing.editor}
+      >
+        <CellText color={unsaved ? 'warning' : text ? 'text' : 'muted'}>{text || BLANK}</CellText>
+      </Cell>
+    );
+  }
+
   return (
     <View
       role="row"
@@ -93,9 +117,13 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
           {date}
         </CellText>
       </Cell>
-      <Cell name={`Edit ${date}: ${show.city ?? 'no city'}`} width={columns.city} onPress={opens('place')}>
-        <CellText color={show.city ? 'text' : 'muted'}>{show.city ?? BLANK}</CellText>
-      </Cell>
+      {isShow ? (
+        <Cell name={`Edit ${date}: ${show.city ?? 'no city'}`} width={columns.city} onPress={opens('place')}>
+          <CellText>{show.city}</CellText>
+        </Cell>
+      ) : (
+        textCell('city', 'City', show.city)
+      )}
       <Cell
         name={[nameOfDay(show), status?.label, news, date].filter(Boolean).join(', ')}
         width={columns.venue}
@@ -119,13 +147,13 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
       {times.length === 0 && (
         <Cell name={`Schedule, ${date}: blank`} width={timeWidth} onPress={opens('schedule')} />
       )}
-      <Cell
-        name={`Hotel, ${date}: ${hotel ?? (day.details ? 'blank' : 'not loaded')}`}
-        width={columns.hotel}
-        onPress={opens(day.details ? 'hotel' : 'details')}
-      >
-        <CellText color={hotel ? 'text' : 'muted'}>{hotel ?? (day.details ? BLANK : '…')}</CellText>
-      </Cell>
+      {day.details ? (
+        textCell('hotel', 'Hotel', hotel)
+      ) : (
+        <Cell name={`Hotel, ${date}: not loaded`} width={columns.hotel} onPress={opens('details')}>
+          <CellText color="muted">…</CellText>
+        </Cell>
+      )}
       <Cell name={`Crew, ${date}: ${crewCount ?? 'not loaded'}`} width={columns.crew} onPress={opens('crew')}>
         <CellText color={isUncrewed ? 'warning' : 'text'} bold={isUncrewed}>
           {crewCount}
@@ -139,12 +167,14 @@ export const DayRow = memo(function DayRow(props: Props): ReactElement {
         <CellText color="warning">{blanksText}</CellText>
       </Cell>
       <Cell
-        name={`Warnings, ${date}${warning ? `: ${warningName}. ${warning}` : ''}`}
+        name={`Warnings, ${date}${warning ? `: ${warningName}. ${warning}` : day.isChecked ? '' : ': not loaded'}`}
         width={columns.warning}
-        onPress={opens('crew')}
+        onPress={opens(show.zoneGuessed ? 'place' : 'crew')}
       >
         {warning && <Icon name="alert-triangle" size={14} color="danger" />}
-        <CellText color="danger">{warningName}</CellText>
+        <CellText color={warning ? 'danger' : 'muted'}>
+          {warningName ?? (!day.isChecked && 'Not checked')}
+        </CellText>
       </Cell>
     </View>
   );

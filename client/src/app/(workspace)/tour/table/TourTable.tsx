@@ -1,6 +1,6 @@
-import { tonightsHotel } from '@crew/core/details/day';
-import { kindOfLabel } from '@crew/core/details/kinds';
+import { groupedBy } from '@crew/core/grouped-by';
 import { datedCaption } from '@crew/core/shows/names';
+import { formatDay } from '@crew/core/time/dates';
 import type { KeyTime } from '@crew/core/tours/key-times';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -18,12 +18,20 @@ import { UnsentEdits } from '@/components/schedule/UnsentEdits';
 import type { DayTime } from '../day-times';
 import type { PlannedDay } from '../use-tour-days';
 import { columns, ROW_HEIGHT } from './Cell';
+import type { OpenEditor } from './CellEditor';
 import { DayRow, type DayPart } from './DayRow';
 import { gridProps } from './grid-keys';
-import { TimeEditor, type OpenEditor } from './TimeEditor';
+import { hotelOf, TEXT_CELLS, type TextCell, type TextPart } from './text-cells';
+import { TextEditor } from './TextEditor';
+import { TimeEditor } from './TimeEditor';
+import { useTextSaves } from './use-text-saves';
 
 /** How many days that are over stay in view when a tour opens at today. */
 const DAYS_BEHIND = 2;
+
+type Edit = { id: string; typed?: string; keyTimes: KeyTime[] } & (
+  { place: number; time: DayTime } | { place: TextPart; cell: TextCell }
+);
 
 interface Props {
   days: PlannedDay[];
@@ -37,13 +45,11 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const [editor, scroller] = [useRef<OpenEditor>(null), useRef<ScrollView>(null)];
-  const [edit, setEdit] = useState<{
-    id: string;
-    time: DayTime;
-    place: number;
-    typed?: string;
-    keyTimes: KeyTime[];
-  }>();
+  const [edit, setEdit] = useState<Edit>();
+  const { saves, start, drop } = useTextSaves();
+  const savesOf = groupedBy(saves, ({ dayId }) => dayId);
+  const failed = saves.find(({ failure }) => failure);
+  const failedDay = days.find(({ id }) => id === failed?.dayId);
   const [sheet, setSheet] = useState<{ day: PlannedDay; part: 'hotel' | 'details' }>();
   // Someone else's new item must not change the columns under an open editor.
   const times = edit?.keyTimes ?? keyTimes;
@@ -62,6 +68,12 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
   const onEdit = useSteadyCallback(({ id }: PlannedDay, time: DayTime, place: number, typed?: string) => {
     if (isFree()) setEdit({ id, time, place, typed, keyTimes });
   });
+  const onEditText = useSteadyCallback((day: PlannedDay, place: TextPart, typed?: string) => {
+    const unsaved = savesOf.get(day.id)?.find(({ part }) => part === place);
+    if (!isFree() || (unsaved && !unsaved.failure)) return;
+    if (unsaved) drop(unsaved);
+    setEdit({ id: day.id, place, cell: TEXT_CELLS[place](day), typed: typed ?? unsaved?.text, keyTimes });
+  });
   const onOpen = useSteadyCallback((day: PlannedDay, part: DayPart) => {
     if (!isFree()) return;
     if (part === 'place') navigation.navigate('EditShow', { showId: day.id });
@@ -69,6 +81,19 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
       navigation.navigate('Show', { showId: day.id, tab: part });
     else setSheet({ day, part: online ? part : 'details' });
   });
+
+  function editorOf(day: PlannedDay, open: Edit): ReactElement {
+    const shared = { ref: editor, typed: open.typed, onClose: () => setEdit(undefined) };
+    if ('time' in open) return <TimeEditor {...shared} show={day.show} time={open.time} />;
+    return (
+      <TextEditor
+        {...shared}
+        cell={open.cell}
+        onSave={(text) => start({ dayId: day.id, part: open.place, text }, open.cell)}
+        onMore={() => onOpen(day, open.place === 'city' ? 'place' : 'hotel')}
+      />
+    );
+  }
 
   const heading = (label: string, width: ViewStyle): ReactElement => (
     <View key={label} role="columnheader" style={[width, styles.heading]}>
@@ -96,6 +121,13 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
           message="Times with a clock are waiting to be saved. The crew still see the old ones."
         />
       )}
+      {failed && failedDay && (
+        <Banner
+          tone="danger"
+          message={`The ${failed.part} of ${formatDay(failedDay.show.date)} was not saved. ${failed.failure}`}
+          action={{ label: 'Edit', onPress: () => onEditText(failedDay, failed.part) }}
+        />
+      )}
       <View role="grid" aria-label="Days of the tour" style={styles.table} {...gridProps}>
         <View role="row" style={styles.head}>
           {heading('Date', columns.date)}
@@ -120,24 +152,11 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
               keyTimes={times}
               isToday={day.show.date === today}
               isFirst={index === firstRow}
-              editing={
-                edit?.id === day.id
-                  ? {
-                      place: edit.place,
-                      editor: (
-                        <TimeEditor
-                          ref={editor}
-                          show={day.show}
-                          time={edit.time}
-                          typed={edit.typed}
-                          onClose={() => setEdit(undefined)}
-                        />
-                      ),
-                    }
-                  : undefined
-              }
+              editing={edit?.id === day.id ? { place: edit.place, editor: editorOf(day, edit) } : undefined}
+              saves={savesOf.get(day.id)}
               onOpen={onOpen}
               onEdit={onEdit}
+              onEditText={onEditText}
             />
           ))}
         </ScrollView>
@@ -147,7 +166,7 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
         <DetailForm
           show={sheet.day.show}
           details={days.find(({ id }) => id === sheet.day.id)?.details ?? opened}
-          detail={tonightsHotel(opened) ?? opened.find(({ label }) => kindOfLabel(label) === 'hotel')}
+          detail={hotelOf(sheet.day)}
           newLabel="Hotel"
           onClose={close}
         />

@@ -44,13 +44,13 @@ export const gridProps: object = {
   },
 };
 
-/** A digit starts an edit, as in a spreadsheet. `hint` shows under a resting mouse, for text that is cut short. */
+/** A letter or digit starts an edit, as in a spreadsheet. `hint` shows under a resting mouse, for text that is cut short. */
 export const cellProps = (hint: string, onType?: (text: string) => void): object => ({
   dataSet: { cell: true },
   ref: (cell: HTMLElement | null) => void cell?.setAttribute('title', hint),
   onKeyDown(event: KeyboardEvent<HTMLElement>): void {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
-    const starts = onType && /^\d$/.test(event.key);
+    const starts = onType && /^\S$/u.test(event.key);
     if (starts) onType(event.key);
     if (starts || move(event.currentTarget, event.key)) event.preventDefault();
   },

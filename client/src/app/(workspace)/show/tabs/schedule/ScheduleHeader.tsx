@@ -13,6 +13,7 @@ import { useOnline } from '@/lib/sync/connection';
 import { DetailsRow } from './DetailsRow';
 import { ManagerNotices } from './ManagerNotices';
 import type { OpenSheet } from './ScheduleSheet';
+import { ZoneGuess } from './ZoneGuess';
 
 interface Props {
   show: Show;
@@ -35,6 +36,7 @@ export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactE
           message={`This ${nounOfDay(show)} is cancelled, so its schedule is closed`}
         />
       )}
+      <ZoneGuess show={show} managing={managing} />
       <DetailsRow show={show} />
       {managing && <ManagerNotices show={show} items={items} onWho={() => onOpen({ name: 'views' })} />}
       {nowAndNext && <NowNextCard show={show} />}

@@ -8,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Label } from '@/components/Label';
 import { Sheet } from '@/components/Sheet';
 import { dutiesQuery } from '@/lib/subjects/crew';
+import { scheduleQueue } from '@/lib/subjects/schedule/queue';
 import { useOnline } from '@/lib/sync/connection';
 
 const NAMES_SHOWN = 2;
@@ -23,6 +24,7 @@ interface Props {
 export function RestCost({ showId, crew, items, moves }: Props): ReactElement | null {
   const { data: duties, isError } = useQuery(dutiesQuery(showId));
   const online = useOnline();
+  const unsentElsewhere = scheduleQueue.useEntries((edit) => edit.showId !== showId).length > 0;
   const [listing, setListing] = useState(false);
   const costs = useMemo(() => {
     const moved = new Map(moves.map(({ after }) => [after.id, after]));
@@ -40,7 +42,10 @@ export function RestCost({ showId, crew, items, moves }: Props): ReactElement | 
     );
   }
   const [worst, ...others] = costs;
-  if (!worst) return null;
+  const caveat = unsentElsewhere ? (
+    <Label variant="meta">The crew’s rest is checked without your unsent changes to other days.</Label>
+  ) : null;
+  if (!worst) return caveat;
   const isCut = others.length > 0 || worst.names.length > NAMES_SHOWN;
   return (
     <>
@@ -49,6 +54,7 @@ export function RestCost({ showId, crew, items, moves }: Props): ReactElement | 
         message={describeRestCost(worst, NAMES_SHOWN) + (others.length > 0 ? '. Others are short too' : '')}
         action={isCut ? { label: 'Who', onPress: () => setListing(true) } : undefined}
       />
+      {caveat}
       {listing && (
         <Sheet title="Rest under 8 hours" onClose={() => setListing(false)}>
           {costs.map((cost) => (
