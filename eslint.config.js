@@ -50,6 +50,7 @@ const FEATURE_ORDER = [
   'crew',
   'schedule-files',
   'shows',
+  'places',
   'venues',
   'tours',
   'party',
@@ -60,6 +61,7 @@ const FEATURE_ORDER = [
   'calendar-feed',
   'members',
   'accounts',
+  'lists',
 ];
 const features = readdirSync(new URL('server/src/features', import.meta.url), { withFileTypes: true })
   .filter((entry) => entry.isDirectory())

@@ -7,7 +7,12 @@ process.env.TZ = 'Pacific/Auckland';
 // Some tests walk every route, which takes a busy machine over a minute.
 const shared = { isolate: false, testTimeout: 180_000, hookTimeout: 60_000 };
 const behindProxies = ['server/test/proxies/*.test.ts'];
-const server = { ...shared, include: ['server/test/**/*.test.ts'], exclude: behindProxies };
+const server = {
+  ...shared,
+  include: ['server/test/**/*.test.ts'],
+  exclude: behindProxies,
+  globalSetup: 'scripts/build/towns.ts',
+};
 
 export default defineConfig({
   test: {

@@ -48,7 +48,7 @@ test('the empty screens lead a new owner to a show with a schedule and crew', as
   await button(page, /^Venue:/).click();
   await typeInto('Venue name', 'The Foundry');
   await field(page, 'City').fill('detroit');
-  await button(page, 'Use Eastern Time · United States').click();
+  await expect(page.getByText(/^The zone of /)).toBeVisible();
   await button(page, 'Add venue').click();
   await button(page, 'Save').click();
 

@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import { dirname, join, relative } from 'node:path';
 import { filesUnder } from '../lib/files';
 import { printStep, root } from '../lib/run';
+import { writeTownsIfStale } from './towns';
 
 export interface Target {
   title: string;
@@ -30,6 +31,8 @@ function fingerprint({ inputs, settings }: Target): string {
 
 /** Compares contents rather than times, so that a checkout or a copy does not force a build. */
 export async function buildIfStale(target: Target): Promise<void> {
+  // Whichever is built, since browser tests run the server from its source.
+  await writeTownsIfStale();
   const output = join(root, target.output);
   const stamp = join(root, '.cache', `${target.output}.sha256`);
   const current = fingerprint(target);

@@ -1,9 +1,11 @@
 import { build } from 'esbuild';
-import { join } from 'node:path';
+import { copyFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import manifest from '../../package.json';
 import { filesUnder } from '../lib/files';
 import { root } from '../lib/run';
 import type { Target } from './freshness';
+import { TOWNS_FILE } from './towns';
 
 // The bundled CommonJS packages expect these, which an ES module lacks.
 const BANNER = `import { createRequire as createBundleRequire } from 'node:module';
@@ -30,5 +32,6 @@ export const server: Target = {
       banner: { js: BANNER },
       logLevel: 'warning',
     });
+    await copyFile(TOWNS_FILE, join(output, basename(TOWNS_FILE)));
   },
 };

@@ -1,8 +1,10 @@
 import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
+import { cityQuery, cityZonesSchema } from '../places/schemas';
 import {
   newVenueInput,
   timedVisitSchema,
+  venueMergeInput,
   venueNoteInput,
   venueNoteSchema,
   venuePatch,
@@ -15,6 +17,9 @@ export const venueRoutes = {
   'POST /venues': { access: 'manager', body: newVenueInput, reply: venueSchema },
   'GET /venues/:id': { reply: venueSchema },
   'PATCH /venues/:id': { access: 'manager', body: venuePatch, reply: venueSchema },
+  'DELETE /venues/:id': { access: 'manager' },
+  'POST /venues/:id/merge': { access: 'manager', body: venueMergeInput, reply: venueSchema },
+  'GET /city-zones': { access: 'manager', query: cityQuery, reply: cityZonesSchema },
   'GET /venues/:id/notes': { query: pageQuery, reply: pageOf(venueNoteSchema) },
   'POST /venues/:id/notes': { body: venueNoteInput, reply: venueNoteSchema },
   'DELETE /venue-notes/:id': {},

@@ -53,6 +53,10 @@ export const venuePatch = venueInput
   .extend({ settled: settledTimes.optional(), basedOn: basedOnSchema(venueSchema, VENUE_FIELDS) });
 export type VenuePatch = z.infer<typeof venuePatch>;
 
+/** `intoId` is the venue that stays. */
+export const venueMergeInput = z.object({ intoId: id, settled: settledTimes.optional() });
+export type VenueMergeInput = z.infer<typeof venueMergeInput>;
+
 export const venueQuery = pageQuery.extend({ search: optionalLine('Search') });
 export type VenueQuery = z.infer<typeof venueQuery>;
 

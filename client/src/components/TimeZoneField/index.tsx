@@ -1,13 +1,13 @@
-import { fold } from '@crew/core/fold';
-import { deviceZone, isKnownZone, zoneCity } from '@crew/core/time/zones';
+import type { ZoneChoice } from '@crew/core/places/schemas';
+import { deviceZone, isKnownZone, zoneCity, zoneLabel } from '@crew/core/time/zones';
 import zones from '@vvo/tzdb/raw-time-zones.json';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/Chip';
 import type { FieldProps } from '@/components/Field';
 import { PickField } from '@/components/PickField';
 import type { PickOption } from '@/components/PickSheet';
-import { Row } from '@/components/Row';
+import { useCityZones } from '@/lib/subjects/venue-upkeep';
 
 type Zone = (typeof zones)[number];
 
@@ -30,50 +30,57 @@ function zoneOptions(): PickOption[] {
   );
 }
 
-/** A city with an IANA name of its own gets it, so that a show in Detroit is not on "New York time". */
-function zonesOfCity(city: string): Zone[] {
-  const wanted = fold(city);
-  const isCity = (known: string): boolean => known !== '' && fold(known) === wanted;
-  return zones.flatMap((zone) => {
-    const name = zone.group.find((alias) => isCity(zoneCity(alias)));
-    if (name) return { ...zone, name };
-    return zone.mainCities.some(isCity) ? zone : [];
-  });
-}
+export const describeZoneChoice = ({ place, timezone }: ZoneChoice): string =>
+  `${place} · ${zoneLabel(timezone)}`;
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
-  /** Its zones are offered and never assumed, since cities share names. */
+  /** Its zone is filled in where there is little doubt, and otherwise its namesakes are offered. */
   city?: string;
   placeholder?: string;
 }
 
 export function TimeZoneField<Values extends FieldValues, Parsed>({
-  city,
+  city = '',
   ...props
 }: Props<Values, Parsed>): ReactElement {
   const { field } = useController({ control: props.control, name: props.name });
   const zone: string | undefined = field.value;
-  const offered = city && !zone ? zonesOfCity(city).filter(({ name }) => isKnownZone(name)) : [];
+  const found = useCityZones(city);
   const options = useMemo(zoneOptions, []);
+
+  // A zone that was filled in goes as soon as its city changes. One that was saved or chosen stays.
+  const filledIn = useRef<string>(undefined);
+  const follow = useEffectEvent((likely: string) => {
+    if (zone && zone !== filledIn.current) return;
+    filledIn.current = likely;
+    if (likely !== (zone ?? '')) field.onChange(likely);
+  });
+  useEffect(() => follow(found?.timezone ?? ''), [found]);
+  const keepChoice = (): void => (filledIn.current = undefined);
+
+  const choices = found?.choices ?? [];
+  const match = choices.find(({ timezone }) => timezone === zone);
+  const isSettled = match && choices.length === 1;
   return (
     <>
       <PickField
         {...props}
+        hint={match ? `The zone of ${match.place}.` : props.hint}
         options={options}
         chosenLabel={zone ? zoneCity(zone) : undefined}
         searchHint="Try a large city nearby, the country, or the zone’s name, such as Central."
+        onPicked={keepChoice}
       />
-      {offered.length > 0 && (
-        <Row wrap>
-          {offered.map((each) => (
-            <Chip
-              key={each.name}
-              icon="globe"
-              label={`Use ${describe(each)}`}
-              onPress={() => field.onChange(each.name)}
-            />
-          ))}
-        </Row>
+      {choices.length > 0 && !isSettled && (
+        <ChipRow
+          label={`Places called ${city}`}
+          options={choices.map((choice) => ({ value: choice.timezone, label: describeZoneChoice(choice) }))}
+          value={zone}
+          onChange={(chosen) => {
+            keepChoice();
+            field.onChange(chosen);
+          }}
+        />
       )}
     </>
   );

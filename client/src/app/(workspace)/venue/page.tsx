@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
-import { IconButton } from '@/components/IconButton';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { LastTimeHere } from '@/components/venues/LastTimeHere';
@@ -14,25 +13,19 @@ import { VenueTimings } from '@/components/venues/VenueTimings';
 import { space } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
 import { venueQuery } from '@/lib/subjects/venues';
+import { VenueMenu } from './components/VenueMenu';
 
-export function VenuePage({ route, navigation }: ScreenProps<'Venue'>): ReactElement {
+export function VenuePage({ route }: ScreenProps<'Venue'>): ReactElement {
   const { venueId } = route.params;
   const query = useQuery(venueQuery(venueId));
-  const editable = useIsManager() && query.data !== undefined;
-  const edit = (
-    <IconButton
-      icon="edit-2"
-      label="Edit venue"
-      onPress={() => navigation.navigate('EditVenue', { venueId })}
-    />
-  );
+  const isManager = useIsManager();
   return (
     <Screen
       back
       narrow
       title={query.data?.name ?? 'Venue'}
       subtitle={query.data?.city}
-      menu={editable ? edit : undefined}
+      menu={isManager && query.data ? <VenueMenu venue={query.data} /> : undefined}
     >
       <QueryState key={venueId} query={query} of="venue">
         {(venue) => (
