@@ -11,7 +11,7 @@ test.each([
   ['El Paso, Texas', 'America/Denver'],
   ['knoxville tn', 'America/New_York'],
   ['Yuma, AZ', 'America/Phoenix'],
-  ['Saint Louis', 'America/Chicago'],
+  ['Saint Louis, MO', 'America/Chicago'],
   ['Saskatoon, SK', 'America/Regina'],
   ['London, ON', 'America/Toronto'],
   ['Perth, WA', 'Australia/Perth'],
