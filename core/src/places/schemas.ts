@@ -23,6 +23,8 @@ export const cityQuery = z.object({ city: line('City') });
 export interface Place extends CityZones {
   /** What the text names. `lost` is a town that is not listed, in a state or country that is. */
   kind: 'town' | 'lost' | 'area';
+  /** The text gives its state or country. */
+  qualified: boolean;
   country: string;
   population: number;
 }

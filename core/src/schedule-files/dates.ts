@@ -37,6 +37,11 @@ function indexIn(names: string[][], written: string): number {
   return names.findIndex((spellings) => spellings.includes(name));
 }
 
+/** From 1, or 0 for any other word. */
+export const monthNamed = (word: string = ''): number => indexIn(MONTHS, word) + 1;
+/** From 0 for Sunday, or -1 for any other word. */
+export const weekdayNamed = (word: string = ''): number => indexIn(WEEKDAYS, word);
+
 const WEEKDAY = String.raw`(?:(?:${anyOf(WEEKDAYS)})\.?,? )`;
 const MONTH = String.raw`(${anyOf(MONTHS)})\b\.?`;
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er)?`;
@@ -80,7 +85,6 @@ function matchDate(
   text: string,
   { showDate, dayFirst }: DateContext,
 ): [RegExpExecArray, string | null] | null {
-  const monthNamed = (name = ''): number => indexIn(MONTHS, name) + 1;
   let match = YEAR_FIRST.exec(text);
   if (match) return [match, dateOf(match[2], Number(match[3]), Number(match[4]), showDate)];
   match = DAY_THEN_MONTH.exec(text);

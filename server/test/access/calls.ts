@@ -139,6 +139,11 @@ export const CALLS: Call[] = [
   })),
   call('GET /venues/{id}', ours, 'venue'),
   call('PATCH /venues/{id}', ourManager, 'venue', () => ({ timezone: 'America/Denver', powerInfo: '400 A' })),
+  call('DELETE /venues/{id}', ourManager, 'venue'),
+  call('POST /venues/{id}/merge', ourManager, 'venue', async (s) => ({
+    intoId: (await s.owner.createVenue()).id,
+  })),
+  call('GET /city-zones', manager, undefined, undefined, 'city=Dallas'),
   call('GET /venues/{id}/timings', ours, 'venue'),
   call('GET /venues/{id}/notes', ours, 'venue'),
   call('POST /venues/{id}/notes', onShow, 'venue', async (s) => ({

@@ -81,7 +81,7 @@ const BATCHES = {
 const MAKES_NO_RECORD = [
   /^POST \/(auth|me|invites)\//,
   /\bpreviews$/,
-  /\/(zone-check|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
+  /\/(zone-check|merge|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/calendar-feed$/,
   /^POST \/confirm\//,
   // Each of its edits is repeated as on its own route, which schedule/offline.test.ts checks.

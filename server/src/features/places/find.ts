@@ -102,6 +102,7 @@ export function gazetteerAt(now: Date): Gazetteer {
       const timezone = isClear && !isDoubtful ? best.zone : null;
       return {
         kind,
+        qualified,
         timezone,
         guessed:
           timezone !== null &&
