@@ -30,8 +30,23 @@ export function fold(text: string): string {
     .trim();
 }
 
+/** Marks that a search through a list passes over, so that "obrien" finds O'Brien and "psm1000" finds PSM-1000. */
+export const OPTIONAL_MARKS = ['-', "'", '.'];
+
+function withoutMarks(folded: string): string {
+  return OPTIONAL_MARKS.reduce((text, mark) => text.replaceAll(mark, ''), folded);
+}
+
+/** A typed hyphen parts words, since the name may have a space there. */
+export function typedWords(typed: string): string[] {
+  return [...new Set(fold(typed).split(/[ -]/).map(withoutMarks))];
+}
+
 /** A test of folded text: whether it holds every word typed, in any order. */
 export function holdingWords(typed: string): (folded: string) => boolean {
-  const words = [...new Set(fold(typed).split(' '))];
-  return (folded) => words.every((word) => folded.includes(word));
+  const words = typedWords(typed);
+  return (folded) => {
+    const plain = withoutMarks(folded);
+    return words.every((word) => plain.includes(word));
+  };
 }

@@ -3,7 +3,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { fold } from '../../src/fold';
 import { findMentions, mentionChoices, splitMentions } from '../../src/talkback/mentions';
 import { BODY_LIMIT } from '../../src/talkback/schemas';
-import { searchWords } from '../../src/talkback/search-words';
+import { indexWords, searchWords } from '../../src/talkback/search-words';
 
 const SEEDED = { seed: 20270312, numRuns: 200 };
 const NAMES = ['Sam', 'Sam Lee', 'Zoë O’Neil', '田中 健', 'a@a@a@a@a@a', '김민수'];
@@ -37,7 +37,7 @@ function normalisingWork(run: () => unknown): number {
 
 test.each([
   ['mentions', (body: string) => findMentions(body, choices)],
-  ['search words', searchWords],
+  ['search words', indexWords],
 ])('the work of finding %s grows no faster than the message', (_name, find) => {
   const property = fc.property(longest, (body) => {
     expect(normalisingWork(() => find(body))).toBeLessThan(13 * BODY_LIMIT);
@@ -72,7 +72,7 @@ test('a name written as the composer writes it calls its owner, whatever surroun
 
 test('search words hold nothing that an index reads as syntax, and each finds itself', () => {
   const property = fc.property(fc.array(phrase), (phrases) => {
-    for (const word of searchWords(phrases.join(''))) {
+    for (const word of [searchWords, indexWords].flatMap((wordsOf) => wordsOf(phrases.join('')))) {
       expect(word).toMatch(/^[\p{L}\p{M}\p{N}\p{So}\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]{1,40}$/u);
       expect(searchWords(word).join('')).toBe(fold(word));
     }

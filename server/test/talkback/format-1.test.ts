@@ -1,5 +1,6 @@
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
+import { findSequences } from '../../src/features/talkback/inbox/word-index';
 import { migrations } from '../../src/store/migrations';
 import { openPostgres } from '../../src/store/postgres';
 import { openSqlite } from '../../src/store/sqlite';
@@ -8,7 +9,8 @@ import { createInstallation } from '../support/server';
 const AT = '2027-03-12T14:00:00.000Z';
 const IN_A_THREAD = ['messages', 'confirmations', 'threadMembers'];
 
-it('stored threads become the threads of their days, with everything in them', async () => {
+/** Two shows as version 0.1 stored them, each with a confirmed announcement. */
+async function storedThreads() {
   const { dataDir, database, remove } = await createInstallation();
   const options = { now: () => new Date(AT) };
   const { db, close } = database
@@ -69,6 +71,11 @@ it('stored threads become the threads of their days, with everything in them', a
     await insert('confirmations', { messageId, memberId, threadId, readAt: AT, confirmedAt: AT });
     await insert('threadMembers', { threadId, memberId, readPosition: 1, muted: 1 });
   }
+  return { db, migrator, insert, read, orgId };
+}
+
+it('stored threads become the threads of their days, with everything in them', async () => {
+  const { db, migrator, insert, read, orgId } = await storedThreads();
   const [threads, ...contents] = await Promise.all(['threads', ...IN_A_THREAD].map(read));
 
   expect((await migrator.migrateToLatest()).error).toBeUndefined();
@@ -79,4 +86,23 @@ it('stored threads become the threads of their days, with everything in them', a
 
   await db.deleteFrom('shows').where('id', '=', 'friday').execute();
   for (const table of IN_A_THREAD) expect(await read(table)).toMatchObject([{ threadId: 'saturday-thread' }]);
+});
+
+it('stored messages are found by their other spellings, recent or not, until they are erased', async () => {
+  const { db, migrator, insert } = await storedThreads();
+  const stored = { threadId: 'friday-thread', revision: 7, kind: 'text', createdAt: AT, writtenAt: AT };
+  const file = JSON.stringify({ name: 'PSM-1000.pdf', mimeType: 'application/pdf', sizeBytes: 1 });
+  const gear = { body: "Don't pack the SM58", file, words: ' don t pack the sm58 psm 1000 pdf' };
+  // The second is far enough from the first for only the word index to hold the first.
+  for (const sequence of [3, 5_000]) {
+    await insert('messages', { ...stored, ...gear, id: `gear-${sequence}`, sequence, position: sequence });
+  }
+  expect((await migrator.migrateToLatest()).error).toBeUndefined();
+
+  const find = (...words: string[]) =>
+    findSequences(db, { words, scope: sql`1 = 1`, before: 5_001, count: 9 });
+  expect(await find('sm', '58', 'psm1000', 'dont')).toEqual([5_000, 3]);
+  expect(await find('doors')).toEqual([2, 1]);
+  await db.updateTable('messages').set({ words: '' }).where('sequence', '=', 3).execute();
+  expect(await find('psm1000')).toEqual([5_000]);
 });

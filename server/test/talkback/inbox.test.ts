@@ -104,7 +104,13 @@ describe('search', () => {
     const own = await serverForTest();
     const { pm, sam, show } = await showWithCrew(own);
     const [hidden, stranger] = [await pm.createShow(), await own.owner()];
-    const bodies = ['Café at the NORTH-dock', '100% ready 👍', '搬入口は北です', "Zoë's Straße"];
+    const bodies = [
+      'Café at the NORTH-dock',
+      '100% ready 👍',
+      '搬入口は北です',
+      "Zoë's Straße",
+      "Don't pack the SM58 or PSM-1000",
+    ];
     const [cafe] = await sayAll(pm, show, bodies);
     const file = (await pm.upload(`/shows/${show.id}/files`, 'Fees.xlsx', 'private')).body;
     await say(pm, show, 'Settlement', { kind: 'file', fileId: file.id });
@@ -114,6 +120,8 @@ describe('search', () => {
     async function expectResults() {
       expect(await search(sam, 'CAFE')).toEqual([bodies[0]]);
       expect(await search(sam, 'dock nor')).toEqual([bodies[0]]);
+      for (const q of ['sm 58', 'SM-58', 'psm1000', 'dont'])
+        expect(await search(sam, q)).toEqual([bodies[4]]);
       expect(await search(sam, '👍')).toEqual([bodies[1]]);
       expect(await search(sam, '搬入')).toEqual([bodies[2]]);
       expect(await search(sam, 'zoe’s strasse')).toEqual([bodies[3]]);

@@ -13,6 +13,9 @@ it('searches by name and city, ignoring case and accents, with no wildcards', as
   expect(await found('malmo')).toEqual(['100% Club']);
   expect(await found('%')).toEqual(['100% Club']);
   expect(await found('_')).toEqual([]);
+  await pm.createVenue({ name: 'St. Paul’s K-17', city: 'Berlin' });
+  for (const typed of ['st pauls', 'k17', "paul's k 17"])
+    expect(await found(typed)).toEqual(['St. Paul’s K-17']);
 });
 
 it('pages in name order without a gap or a repeat, and refuses a made-up cursor', async () => {

@@ -1,7 +1,7 @@
 import { plainFileName } from '@crew/core/files/names';
 import type { Addressees } from '@crew/core/talkback/checks';
 import type { Attachment, Mention, Message, Quote, Receipt } from '@crew/core/talkback/schemas';
-import { searchWords } from '@crew/core/talkback/search-words';
+import { indexWords } from '@crew/core/talkback/search-words';
 import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
@@ -45,7 +45,7 @@ export const BLANK_ROW: MessageRow = {
 };
 
 export function wordsColumn(text: string): string {
-  const words = searchWords(text);
+  const words = indexWords(text);
   return words.length > 0 ? ` ${words.join(' ')}` : '';
 }
 

@@ -1,3 +1,4 @@
+import { readsAsAddress } from '@crew/core/talkback/links';
 import { splitMentions } from '@crew/core/talkback/mentions';
 import type { Message } from '@crew/core/talkback/schemas';
 import { tokenize } from 'linkifyjs';
@@ -9,7 +10,7 @@ const SAFE_ADDRESS = /^(https?|mailto):/i;
 
 function withLinks(text: string, onAction: boolean): ReactNode[] {
   return tokenize(text).map((token, index) => {
-    const address = token.isLink ? token.toHref('https') : '';
+    const address = token.isLink && readsAsAddress(token.v) ? token.toHref('https') : '';
     if (!SAFE_ADDRESS.test(address)) return token.v;
     return (
       <BodyLink key={index} address={address} text={token.v} color={onAction ? 'onAction' : 'actionText'} />
