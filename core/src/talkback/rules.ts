@@ -27,10 +27,6 @@ export function isAddressed(to: Addressees | undefined, person: CrewPerson): boo
   return !to || isMeantFor(to, person);
 }
 
-export function confirmationCount({ confirmedCount = 0, assignedCount = 0 }: Message): string {
-  return assignedCount === 0 ? 'No crew assigned' : `${confirmedCount}/${assignedCount} confirmed`;
-}
-
 export function groupConfirmations(
   all: Confirmation[],
 ): Record<'confirmed' | 'read' | 'notSeen', Confirmation[]> {

@@ -6,9 +6,10 @@ import {
   mentionChoices,
   splitMentions,
 } from '../../src/talkback/mentions';
-import { confirmationCount, EXCERPT_LIMIT, excerpt, wasDeliveredLate } from '../../src/talkback/rules';
+import { EXCERPT_LIMIT, excerpt, wasDeliveredLate } from '../../src/talkback/rules';
 import type { Message } from '../../src/talkback/schemas';
 import { searchWords } from '../../src/talkback/search-words';
+import { confirmationCount } from '../../src/talkback/tally';
 
 const people = [
   { memberId: 'sam', displayName: 'Sam', department: 'Audio' },

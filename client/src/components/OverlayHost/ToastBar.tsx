@@ -13,11 +13,11 @@ const LIFT = 136;
 const AT_ONCE = { animation: { scale: 0 } };
 
 interface Props extends Toast {
-  /** A sheet's fields and buttons are at the foot of the screen, so the toast goes to its head. */
-  overSheet: boolean;
+  /** It would cover something at the foot of the screen, such as a sheet's buttons. */
+  atHead: boolean;
 }
 
-export function ToastBar({ message, action, until, overSheet }: Props): ReactElement {
+export function ToastBar({ message, action, until, atHead }: Props): ReactElement {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -53,7 +53,7 @@ export function ToastBar({ message, action, until, overSheet }: Props): ReactEle
       pointerEvents={action ? 'auto' : 'none'}
       wrapperStyle={[
         styles.place,
-        overSheet ? { top: insets.top + space.gutter, bottom: 'auto' } : { bottom: LIFT },
+        atHead ? { top: insets.top + space.gutter, bottom: 'auto' } : { bottom: LIFT },
       ]}
       style={styles.toast}
     >

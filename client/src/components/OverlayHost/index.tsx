@@ -8,11 +8,11 @@ import { ToastBar } from './ToastBar';
  * app's, and iOS presents a modal only from the topmost one.
  */
 export function OverlayHost({ layer }: { layer?: string }): ReactElement | null {
-  const { question, toast, layers } = useOverlays();
+  const { question, toast, layers, atFoot } = useOverlays();
   if (layers[layers.length - 1] !== layer) return null;
   return (
     <>
-      {toast && <ToastBar key={toast.id} {...toast} overSheet={layer !== undefined} />}
+      {toast && <ToastBar key={toast.id} {...toast} atHead={layer !== undefined || atFoot > 0} />}
       {question && <ConfirmDialog {...question} />}
     </>
   );

@@ -22,9 +22,11 @@ interface Overlays {
   toast: Toast | null;
   /** The open sheets, bottom first. Questions and toasts are drawn in the last. */
   layers: string[];
+  /** How many things stand where a toast would, at the foot of the screen. */
+  atFoot: number;
 }
 
-export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, layers: [] }));
+export const useOverlays = create<Overlays>(() => ({ question: null, toast: null, layers: [], atFoot: 0 }));
 
 /** Closes a layer, or resolves to false if the person chose to keep it. */
 export type Dismiss = () => void | Promise<boolean>;
@@ -91,6 +93,13 @@ let toastsShown = 0;
 export function showToast(message: string, action?: Toast['action']): void {
   const until = Date.now() + (action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
   useOverlays.setState({ toast: { id: ++toastsShown, until, message, action } });
+}
+
+/** Sends toasts to the head of the screen. Returns a function that stops. */
+export function keepToastsOffFoot(): () => void {
+  const count = (more: number): void => useOverlays.setState(({ atFoot }) => ({ atFoot: atFoot + more }));
+  count(1);
+  return () => count(-1);
 }
 
 export function hideToast(): void {

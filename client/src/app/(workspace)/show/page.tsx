@@ -11,7 +11,7 @@ import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SubTabs, type SubTab } from '@/components/SubTabs';
-import { ThreadView } from '@/components/talkback/ThreadView';
+import { KeepThread, ThreadView } from '@/components/talkback/ThreadView';
 import { space, useBreakpoints } from '@/constants/layout';
 import { nonBreaking } from '@/lib/helpers/non-breaking';
 import { useShow } from '@/lib/subjects/shows';
@@ -85,6 +85,7 @@ function ShowTabs({ show }: ShowTabProps): ReactElement {
   const content = useMemo(() => <Content show={show} />, [Content, show]);
   return (
     <View style={styles.columns}>
+      <KeepThread showId={show.id} threadId={show.threadId} />
       <View style={styles.main}>
         <SubTabs tabs={tabs} value={value} onChange={choose} />
         <View style={styles.main}>{content}</View>

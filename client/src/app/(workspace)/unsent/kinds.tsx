@@ -56,9 +56,10 @@ function describeMessage(entry: OutboxEntry<QueuedMessage>): Description {
 /** The text is looked up, so that none is shown once the announcement is deleted or its show is lost. */
 function describeConfirmation({
   payload,
-}: OutboxEntry<{ threadId: string; messageId: string }>): Description {
+}: OutboxEntry<{ threadId: string; messageId: string; answer?: string }>): Description {
   const announcement = keptMessage(payload.threadId, payload.messageId);
-  return { title: 'Confirmation of an announcement', text: announcement?.body || announcement?.file?.name };
+  const title = payload.answer ? `Answer to a check: ${payload.answer}` : 'Confirmation of an announcement';
+  return { title, text: announcement?.body || announcement?.file?.name };
 }
 
 function describeUpload(entry: WaitingUpload): Description {

@@ -18,7 +18,7 @@ import { showToast } from '@/lib/helpers/overlays';
 import { useSteadyCallback } from '@/lib/helpers/steady-callback';
 import type { FileSummary } from '@/lib/subjects/files';
 import { useIntent } from '@/lib/subjects/talkback/drafts';
-import type { LiveThread } from '@/lib/subjects/talkback/live-thread';
+import type { LiveThread, ThreadRef } from '@/lib/subjects/talkback/live-thread';
 import type { ListedMessage } from '@/lib/subjects/talkback/outgoing';
 import { nudge } from '@/lib/subjects/talkback/queries';
 import { useLiveThread } from '@/lib/subjects/talkback/threads';
@@ -27,6 +27,7 @@ import { Composer } from './components/Composer';
 import { ConfirmationsSheet } from './components/ConfirmationsSheet';
 import { MessageActions } from './components/MessageActions';
 import { MessageList } from './components/MessageList';
+import { OwedDock } from './components/OwedDock';
 import { PinnedBar } from './components/PinnedBar';
 import { QuickReplies } from './components/QuickReplies';
 import { Uploads } from './components/Uploads';
@@ -44,6 +45,12 @@ interface ThreadViewProps {
 export function ThreadView({ description }: ThreadViewProps): ReactElement | null {
   const live = useLiveThread(description);
   return live ? <OpenThread description={description} live={live} /> : null;
+}
+
+/** Draws nothing. While it is mounted, a thread that is closed and opened again keeps its messages and its place. */
+export function KeepThread(ref: ThreadRef): null {
+  useLiveThread(ref);
+  return null;
 }
 
 const lostFile = ({ messages }: Thread, file: FileSummary): boolean =>
@@ -125,6 +132,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
         {!composerOnly && <PinnedBar live={live} />}
         <History live={live} place={place} inFront={inFront} onLatest={jumpToLatest} />
         <Uploads />
+        {!readOnly && <OwedDock live={live} inFront={inFront} short={short} />}
         {drop.hovering && !readOnly && (
           <Banner tone="info" icon="upload" message="Drop to send it to the crew" />
         )}

@@ -11,6 +11,16 @@ export interface Place {
   visit: number;
   /** Of the message to show. Without it, the foot of the thread. */
   position?: number;
+  /** It is only where the reader had got to, so its message is not picked out. */
+  resumed?: boolean;
+}
+
+const keptPlaces = new WeakMap<LiveThread, number>();
+
+/** Notes the top message on screen, or none at the foot, for as long as anything holds the thread. */
+export function keepPlace(live: LiveThread, position: number | undefined): void {
+  if (position) keptPlaces.set(live, position);
+  else keptPlaces.delete(live);
 }
 
 /** Any screen that holds a thread may name a message in its address. */
@@ -26,7 +36,7 @@ interface Jumps {
 export function useJumps(live: LiveThread): Jumps {
   const navigation = useNavigation<NavigationProp<AnyScreen>>();
   const { messageId } = useRoute<RouteProp<AnyScreen>>().params;
-  const [place, setPlace] = useState<Place>({ visit: 0 });
+  const [place, setPlace] = useState<Place>({ visit: 0, position: keptPlaces.get(live), resumed: true });
 
   const jumpTo = useCallback(
     (position: number) => {
@@ -39,6 +49,7 @@ export function useJumps(live: LiveThread): Jumps {
   );
 
   function jumpToLatest(): void {
+    keepPlace(live, undefined);
     if (messageId) navigation.setParams({ messageId: undefined });
     if (!live.sync.thread?.newerThan) return setPlace(({ visit }) => ({ visit }));
     live.returnToLatest().then(() => setPlace(({ visit }) => ({ visit: visit + 1 })), showFailure);

@@ -1,7 +1,8 @@
-import { mentionBeingTyped } from '@crew/core/talkback/mentions';
+import { mentionBeingTyped, mentionChoices } from '@crew/core/talkback/mentions';
 import type { Mention } from '@crew/core/talkback/schemas';
 import { useQuery } from '@tanstack/react-query';
-import { mentionChoicesQuery } from '@/lib/subjects/talkback/queries';
+import { useMemo } from 'react';
+import { threadPeopleQuery } from '@/lib/subjects/talkback/queries';
 import { useThreadTools } from './context';
 
 const CHOICES_SHOWN = 12;
@@ -13,7 +14,8 @@ interface MentionChoices {
 }
 
 export function useMentionable(): Mention[] {
-  return useQuery(mentionChoicesQuery(useThreadTools().description)).data ?? [];
+  const { data: people } = useQuery(threadPeopleQuery(useThreadTools().description));
+  return useMemo(() => (people ? mentionChoices(people) : []), [people]);
 }
 
 /** Who the "@" just before the caret could mean. */

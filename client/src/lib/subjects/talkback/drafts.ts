@@ -1,3 +1,4 @@
+import type { Addressees } from '@crew/core/talkback/checks';
 import type { ReplyTarget } from '@crew/core/talkback/outgoing';
 import { useEffect, useMemo, useState } from 'react';
 import { accountStorage } from '@/lib/device/storage';
@@ -31,6 +32,9 @@ export function useDraft(threadId: string): [text: string, setText: (text: strin
 /** How the next thing sent to a thread goes, be it text, a file or a quick reply. */
 export interface Intent {
   announcing?: boolean;
+  /** These two belong to an announcement, and go when Announce is turned off. */
+  to?: Addressees;
+  answers?: string[];
   replyTo?: ReplyTarget;
 }
 
@@ -39,7 +43,8 @@ export function useIntent(threadId: string): [intent: Intent, change: (change: I
   const intent = useMemo(() => JSON.parse(stored || '{}') as Intent, [stored]);
   const change = useSteadyCallback((changed: Intent) => {
     const next = { ...intent, ...changed };
-    store(next.announcing || next.replyTo ? JSON.stringify(next) : '');
+    const kept = next.announcing ? next : { replyTo: next.replyTo };
+    store(next.announcing || next.replyTo ? JSON.stringify(kept) : '');
   });
   return [intent, change];
 }

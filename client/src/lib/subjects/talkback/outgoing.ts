@@ -42,15 +42,14 @@ export const confirmationQueue = defineQueue(kinds.confirmation);
 export const readQueue = defineQueue(kinds.read);
 export const seenQueue = defineQueue({ ...kinds.seen, release: () => refreshInbox() });
 
-interface Written {
+interface Written extends Omit<Intent, 'announcing'> {
   kind: 'text' | 'announcement' | 'quick';
   body: string;
-  replyTo?: ReplyTarget;
 }
 
 /** Throws at once what the server would refuse, and rejects if the device cannot store it. */
-export function sendMessage(threadId: string, { kind, body, replyTo }: Written): Promise<void> {
-  const { data, error } = messageInput.safeParse({ clientId: newId(), kind, body, replyToId: replyTo?.id });
+export function sendMessage(threadId: string, { replyTo, ...written }: Written): Promise<void> {
+  const { data, error } = messageInput.safeParse({ ...written, clientId: newId(), replyToId: replyTo?.id });
   if (error) throw new Error(error.issues[0]?.message);
   return messageQueue.add(data.clientId, {
     ...data,
@@ -64,14 +63,14 @@ export function sendMessage(threadId: string, { kind, body, replyTo }: Written):
 export async function postFile(
   threadId: string,
   file: FileAsset,
-  { announcing, replyTo }: Intent,
+  { announcing, to, answers, replyTo }: Intent,
 ): Promise<Message> {
   const { id: fileId, clientId } = file;
   await waitForEarlierMessages(clientId);
   return kinds.message.send({
     threadId,
     clientId,
-    kind: announcing ? 'announcement' : 'file',
+    ...(announcing ? { kind: 'announcement', to, answers } : { kind: 'file' }),
     body: '',
     fileId,
     replyToId: replyTo?.id,
@@ -88,8 +87,15 @@ export function currentQuote(thread: Thread | undefined, target: ReplyTarget): Q
   return wasDeleted(thread, target) ? undefined : { senderName, position, body: 'An earlier message' };
 }
 
-export function confirmAnnouncement({ id: messageId, threadId }: Message): Promise<void> {
-  return confirmationQueue.add(`confirm-${messageId}`, { threadId, messageId, clientId: newId() });
+/** Each answer to a check is its own entry, so that the last one given is the last one sent. */
+export function confirmAnnouncement({ id: messageId, threadId }: Message, answer?: string): Promise<void> {
+  const clientId = newId();
+  return confirmationQueue.add(`confirm-${answer ? clientId : messageId}`, {
+    threadId,
+    messageId,
+    clientId,
+    answer,
+  });
 }
 
 /** A message of the thread, or one that is still in the outbox. */

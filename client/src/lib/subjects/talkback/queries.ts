@@ -1,7 +1,7 @@
 import type { Page } from '@crew/core/paging';
 import type { InboxThread, MessageInShow, ThreadStatus } from '@crew/core/talkback/inbox';
-import { mentionChoices } from '@crew/core/talkback/mentions';
-import type { Confirmation, Mention, Message, Nudge } from '@crew/core/talkback/schemas';
+import type { ThreadPerson } from '@crew/core/talkback/message-routes';
+import type { Confirmation, Message, Nudge } from '@crew/core/talkback/schemas';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, type PagedQuery } from '@/lib/sync/api';
 import { keepData, queryClient } from '@/lib/sync/queries';
@@ -78,10 +78,10 @@ export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean):
   refreshInbox();
 }
 
-export function mentionChoicesQuery({ showId, threadId }: ThreadRef): UseQueryOptions<Mention[]> {
+export function threadPeopleQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadPerson[]> {
   return {
-    ...declareQuery(['crew', showId, 'mentions'], { showId, subjects: ['crew'], version: 1 }),
-    queryFn: async () => mentionChoices(await fetchAll('GET /threads/:id/people', { id: threadId })),
+    ...declareQuery(['crew', showId, 'mentions'], { showId, subjects: ['crew'], version: 2 }),
+    queryFn: () => fetchAll('GET /threads/:id/people', { id: threadId }),
   };
 }
 

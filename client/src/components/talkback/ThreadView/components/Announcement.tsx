@@ -1,5 +1,5 @@
-import { confirmationCount } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
+import { confirmationCount, otherAnswers } from '@crew/core/talkback/tally';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -13,6 +13,9 @@ import { showFailure } from '@/lib/helpers/overlays';
 import { useIsManager } from '@/lib/session';
 import { confirmAnnouncement, confirmationQueue, type ListedMessage } from '@/lib/subjects/talkback/outgoing';
 import { useThreadClock, useThreadTools } from '../context';
+import { useAsksMe } from '../use-owed';
+import { useAddresseeNames } from '../use-people';
+import { AnswerButtons } from './AnswerButtons';
 import { Attachment } from './Attachment';
 import { Byline } from './Byline';
 import { MessageBody } from './MessageBody';
@@ -29,16 +32,17 @@ export function Announcement({
   return (
     <Card stripe={message.confirmedAt ? 'green' : 'amber'} style={styles.card}>
       <Row style={styles.heading}>
-        <Icon name="volume-2" size={16} color="warning" />
+        <Icon name={message.answers ? 'check-square' : 'volume-2'} size={16} color="warning" />
         <View style={styles.byline}>
           <Label variant="caps" color="warning">
-            Announcement
+            {message.answers ? 'Check' : 'Announcement'}
           </Label>
           <Byline message={message} />
         </View>
         {message.pinned && <Icon name="bookmark" size={16} color="muted" />}
         {more}
       </Row>
+      {message.to && <AddressedTo to={message.to} />}
       {message.replyToId && <QuotedMessage quote={message.quote} />}
       {(message.fileId !== null || message.body === '') && <Attachment message={message} onAction={false} />}
       {message.body !== '' && <MessageBody message={message} />}
@@ -47,49 +51,75 @@ export function Announcement({
   );
 }
 
+function AddressedTo({ to }: Pick<Message, 'to'>): ReactElement {
+  return (
+    <Label variant="meta" bold>
+      For {useAddresseeNames(to)}
+    </Label>
+  );
+}
+
 function Answers({ message }: { message: Message }): ReactElement {
-  const { description, readOnly, openConfirmations, nudge } = useThreadTools();
-  const { assignedCount = 0, confirmedCount = 0, confirmedAt } = message;
+  const { readOnly, openConfirmations, nudge } = useThreadTools();
+  const { assignedCount = 0, confirmedCount = 0, confirmedAt, answers } = message;
   const manager = useIsManager();
   const clock = useThreadClock();
-  const [queued] = confirmationQueue.useEntries(({ messageId }) => messageId === message.id);
-  const owed = description.asksMeToConfirm && !confirmedAt;
+  const entries = confirmationQueue.useEntries(({ messageId }) => messageId === message.id);
+  const refused = entries.find(({ refusal }) => refusal);
+  const sending = entries.filter(({ refusal }) => !refusal).at(-1);
+  const asksMe = useAsksMe()(message);
+  const owed = asksMe && !confirmedAt;
   const othersOwing = assignedCount - confirmedCount - (owed ? 1 : 0);
   const count = confirmationCount(message);
   const tracks = manager && assignedCount > 0;
+  const rest = otherAnswers(message);
+  const confirm = (answer?: string): void => void confirmAnnouncement(message, answer).catch(showFailure);
+
+  function savedState(): string | undefined {
+    const { answer, answeredAt } = message;
+    if (answer && answeredAt) return `You answered ${answer} at ${nonBreaking(clock(answeredAt))}`;
+    return confirmedAt ? `You confirmed at ${nonBreaking(clock(confirmedAt))}` : undefined;
+  }
 
   function ownState(): ReactElement | null {
-    if (confirmedAt || (queued && !queued.refusal)) {
-      const ink = confirmedAt ? 'success' : 'muted';
+    const saved = sending && answers ? undefined : savedState();
+    if (saved || sending) {
+      const ink = saved ? 'success' : 'muted';
       return (
         <Row style={[styles.fill, styles.done]}>
-          <Icon name={confirmedAt ? 'check-circle' : 'clock'} color={ink} />
+          <Icon name={saved ? 'check-circle' : 'clock'} color={ink} />
           <Label variant="button" color={ink} style={styles.fill}>
-            {confirmedAt ? `You confirmed at ${nonBreaking(clock(confirmedAt))}` : 'Confirmation sending'}
+            {saved ?? (answers ? 'Answer sending' : 'Confirmation sending')}
           </Label>
         </Row>
       );
     }
-    if (!owed || readOnly || queued) return null;
-    const confirm = (): void => void confirmAnnouncement(message).catch(showFailure);
+    if (!owed || readOnly || refused || answers) return null;
     return <Button large grow icon="check" label="Confirm" onPress={confirm} />;
   }
 
   const own = ownState();
   return (
     <View style={styles.answers}>
+      {answers && asksMe && !readOnly && (
+        <AnswerButtons
+          answers={answers}
+          given={sending?.payload.answer ?? message.answer}
+          onAnswer={confirm}
+        />
+      )}
       {(own || !tracks) && (
         <Row style={styles.own}>
           {own}
           {!tracks && <Label variant="meta">{count}</Label>}
         </Row>
       )}
-      {queued?.refusal && (
+      {refused?.refusal && (
         <Refused
-          label="Not confirmed"
-          reason={queued.refusal.message}
+          label={answers ? 'Not answered' : 'Not confirmed'}
+          reason={refused.refusal.message}
           queue={confirmationQueue}
-          id={queued.id}
+          id={refused.id}
         />
       )}
       {tracks && (
@@ -111,6 +141,7 @@ function Answers({ message }: { message: Message }): ReactElement {
           )}
         </Row>
       )}
+      {tracks && rest !== '' && <Label variant="meta">{rest}</Label>}
     </View>
   );
 }

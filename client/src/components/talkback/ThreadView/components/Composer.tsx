@@ -14,6 +14,7 @@ import { sendMessage } from '@/lib/subjects/talkback/outgoing';
 import { useThreadTools } from '../context';
 import { isSendKey } from '../enter-key';
 import { useMentionChoices } from '../use-mention-choices';
+import { AnnouncingBar } from './AnnouncingBar';
 import { GrowingInput } from './GrowingInput';
 import { ReplyBar } from './ReplyBar';
 import { WhoIsCalled } from './WhoIsCalled';
@@ -81,6 +82,8 @@ export const Composer = memo(function Composer({
       const stored = sendMessage(threadId, {
         kind: announcing ? 'announcement' : 'text',
         body: text,
+        to: intent.to,
+        answers: intent.answers,
         replyTo,
       });
       type('');
@@ -117,7 +120,9 @@ export const Composer = memo(function Composer({
         </ScrollView>
       )}
       {problem && <Banner tone="danger" message={problem} />}
-      {announcing && <Banner icon="volume-2" message="Announcement: everyone assigned is asked to confirm" />}
+      {announcing && (
+        <AnnouncingBar intent={intent} onIntent={onIntent} onQuestion={blank ? type : undefined} />
+      )}
       {replyTo && (
         <ReplyBar live={live} replyTo={replyTo} onCancel={() => onIntent({ replyTo: undefined })} />
       )}

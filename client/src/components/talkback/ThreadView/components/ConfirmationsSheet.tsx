@@ -1,10 +1,12 @@
 import { excerpt, groupConfirmations } from '@crew/core/talkback/rules';
 import type { Confirmation, Contact, Message } from '@crew/core/talkback/schemas';
+import { confirmationCount, groupByDepartment } from '@crew/core/talkback/tally';
 import { formatDayAndTime } from '@crew/core/time/format';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
@@ -25,8 +27,9 @@ interface Props {
   onClose: () => void;
 }
 
-/** Those who have not heard come first, under their headings. */
-function rowsOf(all: Confirmation[]): (string | Confirmation)[] {
+/** Those who have not heard come first, under their headings. A check goes by department. */
+function rowsOf(all: Confirmation[], awaited: string | undefined): (string | Confirmation)[] {
+  if (awaited) return groupByDepartment(all, awaited).flatMap(({ heading, people }) => [heading, ...people]);
   const { notSeen, read, confirmed } = groupConfirmations(all);
   return Object.entries({ 'Not seen': notSeen, Read: read, Confirmed: confirmed }).flatMap(
     ([name, people]) => [`${name} · ${people.length}`, ...people],
@@ -40,6 +43,10 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   const query = useQuery(confirmationsQuery(description.showId, message.id));
   const outcome = lastNudge(description.showId, message);
   const owing = (query.data ?? []).filter((one) => !one.confirmedAt && one.memberId !== member.id).length;
+  const awaited = message.answers?.[0];
+  const given = query.data?.filter(({ answer }) => answer === awaited).length ?? 0;
+  const count =
+    query.data && confirmationCount({ ...message, answerCounts: [given], assignedCount: query.data.length });
   const nudgeButton = (
     <Button
       grow
@@ -51,14 +58,19 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
   );
 
   return (
-    <Sheet fill title="Confirmations" onClose={onClose} footer={owing > 0 && !readOnly && nudgeButton}>
+    <Sheet
+      fill
+      title={awaited ? (count ?? 'Answers') : 'Confirmations'}
+      onClose={onClose}
+      footer={owing > 0 && !readOnly && nudgeButton}
+    >
       <Label numberOfLines={2}>{excerpt(message)}</Label>
       {nudging.error && <Banner message={nudging.error.message} />}
       <QueryState query={query}>
         {(all) => (
           <RecyclingList
             tabIndex={0}
-            data={rowsOf(all)}
+            data={rowsOf(all, awaited)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
             ListHeaderComponent={outcome && <Outcome {...outcome} />}
@@ -68,7 +80,7 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
                   {item}
                 </Label>
               ) : (
-                <PersonRow {...item} />
+                <PersonRow {...item} awaited={awaited} />
               )
             }
           />
@@ -99,12 +111,16 @@ function Outcome({ notified, mailed, stillMailing, unreachable, at }: NudgeOutco
   );
 }
 
-function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Confirmation): ReactElement {
+/** `awaited` is a check's first answer. Anyone who has not given it is still missing. */
+function PersonRow({ awaited, ...person }: Confirmation & { awaited: string | undefined }): ReactElement {
+  const { displayName, department, phone, readAt, confirmedAt, answer, answeredAt } = person;
   const { timezone } = useThreadTools().description;
   const cycle = useHourCycle();
-  const at = confirmedAt ?? readAt;
-  const when = at && `${confirmedAt ? 'Confirmed' : 'Read'} ${formatDayAndTime(at, timezone, cycle)}`;
-  const detail = [department, when].filter(Boolean).join(' · ');
+  const at = answeredAt ?? confirmedAt ?? readAt;
+  const step = answer ? 'Answered' : confirmedAt ? `Confirmed${awaited ? ', no answer,' : ''}` : 'Read';
+  const when = at && `${step} ${formatDayAndTime(at, timezone, cycle)}`;
+  const detail = awaited ? (when ?? 'Not seen') : [department, when].filter(Boolean).join(' · ');
+  const missing = awaited ? answer !== awaited : !confirmedAt;
   return (
     <Row testID="confirmation" style={styles.person}>
       <Avatar name={displayName} />
@@ -114,7 +130,8 @@ function PersonRow({ displayName, department, phone, readAt, confirmedAt }: Conf
         </Label>
         {detail !== '' && <Label variant="meta">{detail}</Label>}
       </View>
-      {phone && !confirmedAt && <PhoneButton name={displayName} phone={phone} />}
+      {answer && <Badge label={answer} status={missing ? 'amber' : 'green'} />}
+      {phone && missing && <PhoneButton name={displayName} phone={phone} />}
     </Row>
   );
 }

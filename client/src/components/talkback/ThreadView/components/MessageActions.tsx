@@ -10,6 +10,7 @@ import type { ListedMessage } from '@/lib/subjects/talkback/outgoing';
 import { deleteMessage, setPinned } from '@/lib/subjects/talkback/queries';
 import { useThreadTools } from '../context';
 import { useCurrentMessage } from '../use-listed-messages';
+import { saveAsVenueNote } from '../venue-note';
 
 interface Props {
   live: LiveThread;
@@ -28,7 +29,8 @@ export function MessageActions({ live, chosen, onReply, onClose }: Props): React
   const message = useCurrentMessage(live, chosen);
   const { member } = useMe();
   const manager = useIsManager();
-  const changeable = !useThreadTools().readOnly && !message.queued;
+  const { description, readOnly } = useThreadTools();
+  const changeable = !readOnly && !message.queued;
   return (
     <ActionMenu
       title={excerpt(message) || 'Message'}
@@ -40,6 +42,7 @@ export function MessageActions({ live, chosen, onReply, onClose }: Props): React
           icon: 'copy',
           onPress: () => void copyText(message.body || (message.file?.name ?? '')),
         },
+        saveAsVenueNote(message, description.showId),
         changeable &&
           manager && {
             label: message.pinned ? 'Unpin' : 'Pin',

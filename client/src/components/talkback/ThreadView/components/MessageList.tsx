@@ -16,12 +16,13 @@ import type { LiveThread } from '@/lib/subjects/talkback/live-thread';
 import type { ListedMessage } from '@/lib/subjects/talkback/outgoing';
 import { useThreadTools } from '../context';
 import { useAttention } from '../use-attention';
-import type { Place } from '../use-jumps';
+import { keepPlace, type Place } from '../use-jumps';
 import { rowKey } from '../use-listed-messages';
 import { useReading } from '../use-reading';
 import { useThreadRows, type ThreadRow } from '../use-thread-rows';
 import { visibleRows } from '../visible-rows';
 import { MessageRow } from './MessageRow';
+import { ThreadCell } from './ThreadCell';
 
 /** A message that only flew past has not been read. */
 const SETTLE_MS = 300;
@@ -43,8 +44,7 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const { member } = useMe();
   const colors = useColors();
   const list = useRef<FlashListRef<ThreadRow>>(null);
-  const rows = useThreadRows(messages);
-  const following = useRef(true);
+  const following = useRef(place.position === undefined);
   const lastScroll = useRef({ offset: 0, foot: 0 });
   const [awayFromFoot, setAwayFromFoot] = useState(false);
   const [earliestSeen, setEarliestSeen] = useState<number>();
@@ -55,12 +55,23 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   const inThePast = Boolean(thread?.newerThan);
   useAttention(live, inFront && !covered && footShown);
 
+  const firstUnread =
+    backlog &&
+    messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
+  const backlogLoaded = backlog && (thread?.olderThan ?? 0) <= backlog.readPosition + 1;
+  const belowTheLine = backlogLoaded ? firstUnread : undefined;
+  const highlighted = place.resumed ? undefined : place.position;
+  const [rows, unfold] = useThreadRows(messages, { firstUnread: belowTheLine, highlighted });
+
   const look = useDebouncedCallback(
     () => {
       if (!list.current) return;
-      const visible = visibleRows(list.current, messages.length);
-      const seen = visible.flatMap((index) => messages[index] ?? []).filter(({ queued }) => !queued);
-      const toTheEnd = !inThePast && visible.at(-1) === messages.length - 1;
+      const visible = visibleRows(list.current, rows.length);
+      const seen = visible
+        .flatMap((index) => rows[index]?.all ?? [])
+        .filter(({ queued }) => !queued)
+        .sort((first, second) => first.position - second.position);
+      const toTheEnd = !inThePast && visible.at(-1) === rows.length - 1;
       noteVisible(seen, toTheEnd);
       setFootShown(following.current);
       setAwayFromFoot(!toTheEnd && !following.current);
@@ -94,6 +105,13 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
     lastScroll.current = { offset, foot };
     setFootShown(following.current);
     look();
+    notePlace();
+  }
+
+  function notePlace(): void {
+    if (!list.current || !inFront) return;
+    const [top = -1] = following.current ? [] : visibleRows(list.current, rows.length);
+    keepPlace(live, rows[top]?.message.position);
   }
 
   function load(direction: 'loadOlder' | 'loadNewer'): void {
@@ -106,27 +124,23 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
     return <Banner message={message} action={{ label: 'Retry', onPress: () => load(direction) }} />;
   }
 
-  const firstUnread =
-    backlog &&
-    messages.find(({ position, senderId }) => position > backlog.readPosition && senderId !== member.id);
-  const backlogLoaded = backlog && (thread?.olderThan ?? 0) <= backlog.readPosition + 1;
   const backlogStart = backlogLoaded ? firstUnread?.position : backlog && backlog.readPosition + 1;
   const backlogAbove =
     backlogStart !== undefined && earliestSeen !== undefined && earliestSeen > backlogStart;
   const floating = { backgroundColor: colors.surface, borderColor: colors.actionText };
   const { position: sought } = place;
-  const soughtIndex = sought === undefined ? -1 : messages.findIndex(({ position }) => position >= sought);
+  const soughtIndex = sought === undefined ? -1 : rows.findIndex(({ message }) => message.position >= sought);
 
-  const belowTheLine = backlogLoaded ? firstUnread : undefined;
   const renderRow = useCallback(
     ({ item }: { item: ThreadRow }) => (
       <MessageRow
         {...item}
         firstUnread={item.message === belowTheLine}
-        highlighted={item.message.position === sought}
+        highlighted={item.message.position === highlighted}
+        onUnfold={unfold}
       />
     ),
-    [belowTheLine, sought],
+    [belowTheLine, highlighted, unfold],
   );
 
   if (messages.length === 0 && !thread?.olderThan) {
@@ -142,7 +156,8 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         testID="thread"
         data={rows}
         keyExtractor={({ message }) => rowKey(message)}
-        getItemType={({ message }) => message.kind}
+        getItemType={({ message, all }) => (all.length > 1 ? 'run' : message.kind)}
+        CellRendererComponent={ThreadCell}
         renderItem={renderRow}
         initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
         maintainVisibleContentPosition={HOLD_PLACE}

@@ -10,19 +10,20 @@ import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import { messageQueue, type ListedMessage } from '@/lib/subjects/talkback/outgoing';
 import { useThreadTools } from '../context';
+import type { ThreadRow } from '../use-thread-rows';
 import { Announcement } from './Announcement';
 import { Bubble } from './Bubble';
 import { DayDivider, NewMessagesLine } from './Dividers';
 import { Refused } from './Refused';
+import { ReplyRun } from './ReplyRun';
 import { SystemPost } from './SystemPost';
 
 const GROUP_MINUTES = 5;
 
-interface Props {
-  message: ListedMessage;
-  previous: ListedMessage | undefined;
+interface Props extends ThreadRow {
   firstUnread: boolean;
   highlighted: boolean;
+  onUnfold: (run: ListedMessage[]) => void;
 }
 
 /** Whether the message can go without its own name and time. */
@@ -39,14 +40,14 @@ function continues(message: ListedMessage, previous: ListedMessage): boolean {
 }
 
 export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
-  const { message, previous, firstUnread, highlighted } = props;
+  const { message, all, previous, afterRun, firstUnread, highlighted, onUnfold } = props;
   const { kind, queued } = message;
   const { description, openActions } = useThreadTools();
   const colors = useColors();
   const mine = useMe().member.id === message.senderId;
   const day = dateIn(message.createdAt, description.timezone);
   const sameDay = previous !== undefined && dateIn(previous.createdAt, description.timezone) === day;
-  const grouped = sameDay && !firstUnread && continues(message, previous);
+  const grouped = sameDay && !firstUnread && !afterRun && continues(message, previous);
 
   const more = (
     <PlainTouchable aria-label="Message actions" onPress={() => openActions(message)} style={styles.more}>
@@ -64,7 +65,9 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
         aria-current={highlighted || undefined}
         style={highlighted && [styles.highlighted, { borderColor: colors.actionText }]}
       >
-        {kind === 'announcement' ? (
+        {all.length > 1 ? (
+          <ReplyRun first={message} run={all} onUnfold={onUnfold} />
+        ) : kind === 'announcement' ? (
           <Pressable {...holdable} style={styles.held}>
             <Announcement message={message} more={more} />
           </Pressable>
