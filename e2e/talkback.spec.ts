@@ -41,7 +41,7 @@ test('Acceptance check 4: Crew cannot pin', async ({ server, open }) => {
   const page = await open(crew[0], path, { permissions: ['clipboard-read', 'clipboard-write'] });
 
   await page.getByText('North dock only').click({ delay: 900 });
-  await expect(page.getByRole('menuitem')).toHaveText([/Reply/, /Copy text/]);
+  await expect(page.getByRole('menuitem')).toHaveText([/Reply/, /Copy text/, /Save as venue note/]);
 
   await page.getByRole('menuitem', { name: 'Copy text' }).click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('North dock only');

@@ -49,7 +49,7 @@ async function argumentsIn(scene: Scene) {
     timeEntriesQuery: [[{ mine: true }], [{ status: 'pending' }]],
     timeTotalsQuery: [[{ from: SHOW_DATE }]],
     threadStatusQuery: [[{ showId, threadId }]],
-    threadPeopleQuery: [[{ showId, threadId }]],
+    mentionChoicesQuery: [[{ showId, threadId }]],
     confirmationsQuery: [[showId, await scene.id('announcement')]],
   };
 }

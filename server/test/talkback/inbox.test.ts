@@ -109,7 +109,7 @@ describe('search', () => {
       '100% ready 👍',
       '搬入口は北です',
       "Zoë's Straße",
-      "Don't pack the SM58 or PSM-1000",
+      "Don't pack the SM58 and PSM-1000",
     ];
     const [cafe] = await sayAll(pm, show, bodies);
     const file = (await pm.upload(`/shows/${show.id}/files`, 'Fees.xlsx', 'private')).body;

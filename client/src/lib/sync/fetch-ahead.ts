@@ -16,7 +16,7 @@ import { plotsQuery } from '@/lib/subjects/plots';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/subjects/schedule/queries';
 import { heldShows, keepShow, showListQuery, showQuery, tourShowsQuery } from '@/lib/subjects/shows';
 import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
-import { inboxQuery, owedQuery, threadPeopleQuery } from '@/lib/subjects/talkback/queries';
+import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/subjects/talkback/queries';
 import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
 import { tourOverviewQuery } from '@/lib/subjects/tours';
@@ -97,7 +97,7 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(crewQuery(show.id)),
     mayPushSoon && prefetch(dutiesQuery(show.id)),
     prefetch(threadCopyQuery(describeDayThread(show))),
-    prefetch(threadPeopleQuery(describeDayThread(show))),
+    prefetch(mentionChoicesQuery(describeDayThread(show))),
     show.venueId && prefetch(venueQuery(show.venueId)),
     queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),

@@ -26,6 +26,7 @@ import * as realTimes from './024-real-times';
 import * as mailByThread from './025-mail-by-thread';
 import * as checks from './026-checks';
 import * as deliveries from './027-deliveries';
+import * as joinedWords from './028-joined-words';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -56,4 +57,5 @@ export const migrations: Record<string, Migration> = {
   '025-mail-by-thread': mailByThread,
   '026-checks': checks,
   '027-deliveries': deliveries,
+  '028-joined-words': joinedWords,
 };

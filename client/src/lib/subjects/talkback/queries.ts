@@ -78,7 +78,7 @@ export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean):
   refreshInbox();
 }
 
-export function threadPeopleQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadPerson[]> {
+export function mentionChoicesQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadPerson[]> {
   return {
     ...declareQuery(['crew', showId, 'mentions'], { showId, subjects: ['crew'], version: 2 }),
     queryFn: () => fetchAll('GET /threads/:id/people', { id: threadId }),
