@@ -26,6 +26,7 @@ test('a bus call is addressed, stays docked under replies, and is answered offli
   await button(manager, 'Send').click();
   await expect(row(manager, 'Bus call')).toContainText('For Audio and Cy Okafor');
 
+  await expect(button(manager, '0/3 aboard')).toBeVisible();
   await sayMany(pm, show, 8);
   for (const person of [bo, cy]) await say(person, show, 'Copy', { kind: 'quick' });
   await button(phone, 'Copy').click();
