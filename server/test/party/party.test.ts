@@ -234,6 +234,8 @@ describe("a tour's call", () => {
     const device = await sam.connect();
 
     await setCalls([{ label: 'Load In', minutesBefore: 30 }]);
+    const missed = JSON.stringify(await sam.get('/notifications'));
+    expect(missed.match(/Your call is now/g)).toHaveLength(1);
     await pm.delete(`/assignments/${(await seatOf(days[2], sam)).id}`);
     expect([(await device.next('notification')).body, (await device.next('notification')).body]).toEqual([
       'Your call is now Fri Mar 12, 8:30 AM CST. 2 other days changed too',

@@ -97,7 +97,7 @@ export async function writeDayByDay<Day, Result>(
   } finally {
     await writeFor(context.store, actor, (tx) => {
       publishEachSubject(tx, held);
-      return Promise.resolve(tellCallNews(tx, news));
+      return tellCallNews(tx, news);
     }).catch(logFault);
   }
 }
