@@ -11,6 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Loadable } from '@/components/QueryState';
+import { useUnchangedParts } from '@/lib/helpers/unchanged-parts';
 import { tourDetailsQuery } from '@/lib/subjects/details';
 import { heldItemsSince } from '@/lib/subjects/schedule/held';
 import { scheduleQueue } from '@/lib/subjects/schedule/queue';
@@ -94,5 +95,5 @@ export function useTourDays(
       ),
     [days, count],
   );
-  return { days, keyTimes, schedules };
+  return { days: useUnchangedParts(days), keyTimes: useUnchangedParts(keyTimes), schedules };
 }

@@ -3,7 +3,7 @@ import { datedCaption } from '@crew/core/shows/names';
 import { formatDay } from '@crew/core/time/dates';
 import type { KeyTime } from '@crew/core/tours/key-times';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { DetailsSheet } from '@/components/details/DetailsSheet';
@@ -28,6 +28,8 @@ import { useTextSaves } from './use-text-saves';
 
 /** How many days that are over stay in view when a tour opens at today. */
 const DAYS_BEHIND = 2;
+/** Drawn before the rest of a long tour. */
+const SCREENFUL = 40;
 
 type Edit = { id: string; typed?: string; keyTimes: KeyTime[] } & (
   { place: number; time: DayTime } | { place: TextPart; cell: TextCell }
@@ -63,6 +65,8 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
     () => void scroller.current?.scrollTo({ y: firstRow * (ROW_HEIGHT + 1), animated: false }),
     [scroller, firstRow],
   );
+
+  const drawn = useDeferredValue(Infinity, firstRow + SCREENFUL);
 
   const isFree = (): boolean => editor.current?.giveWay() ?? true;
   const onEdit = useSteadyCallback(({ id }: PlannedDay, time: DayTime, place: number, typed?: string) => {
@@ -145,7 +149,7 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={edit && styles.roomToEdit}
         >
-          {days.map((day, index) => (
+          {days.slice(0, drawn).map((day, index) => (
             <DayRow
               key={day.id}
               day={day}
