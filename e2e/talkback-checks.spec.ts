@@ -43,7 +43,7 @@ test('a bus call is addressed, stays docked under replies, and is answered offli
     .first()
     .click();
   // A forced click goes to whatever is on top, and so would not get past a toast.
-  await button(dock(phone), /^On my way/).click({ force: true });
+  await button(dock(phone), /^Not yet/).click({ force: true });
   await expect(dock(phone)).toBeHidden();
   await button(row(phone, 'Bus call'), 'Aboard').click();
   await expect(row(phone, 'Bus call')).toContainText('Answer sending');

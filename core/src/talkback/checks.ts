@@ -35,6 +35,6 @@ export const answersInput = z
   .refine((answers) => new Set(answers.map(fold)).size === answers.length, 'Two answers are the same');
 
 export const READY_MADE_CHECKS = [
-  { body: 'Bus call: aboard?', answers: ['Aboard', 'On my way', 'Not riding'] },
+  { body: 'Bus call: aboard?', answers: ['Aboard', 'Not yet', 'Not riding'] },
   { body: 'Ready for doors?', answers: ['Ready', 'Not ready'] },
 ];

@@ -23,7 +23,8 @@ const kinds = talkbackKinds(askSocket, acknowledge, () => Date.now());
 async function deliver({ spareIds = [], ...message }: QueuedMessage): Promise<Message> {
   const saved = await kinds.message.send(message);
   const [clientId, ...later] = spareIds;
-  if (!clientId || (saved.body === message.body && saved.kind === message.kind)) return saved;
+  if (!clientId || (saved.body === message.body && saved.kind === message.kind && !saved.to === !message.to))
+    return saved;
   const edited = await deliver({ ...message, clientId, spareIds: later });
   await deleteMessage(saved);
   showToast('Your first wording had already arrived. It was deleted, and your edit was sent.');

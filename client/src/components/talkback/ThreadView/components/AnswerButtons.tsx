@@ -13,7 +13,7 @@ interface Props {
   onAnswer: (answer: string) => void;
 }
 
-/** One stands out: the answer that I gave or, until then, the one that is awaited. */
+/** Only an answer that I gave is filled, so that none looks chosen before it is. */
 export function AnswerButtons({ answers, given, question, disabled, onAnswer }: Props): ReactElement {
   return (
     <Row wrap role="group" aria-label="Answers" style={styles.row}>
@@ -25,7 +25,7 @@ export function AnswerButtons({ answers, given, question, disabled, onAnswer }: 
           label={answer}
           accessibilityLabel={question && `${answer}: ${question}`}
           icon={answer === given ? 'check' : undefined}
-          variant={answer === (given ?? answers[0]) ? 'primary' : 'secondary'}
+          variant={answer === given ? 'primary' : 'secondary'}
           disabled={disabled}
           onPress={() => answer !== given && onAnswer(answer)}
         />

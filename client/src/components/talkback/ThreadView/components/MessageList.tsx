@@ -150,6 +150,17 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
 
   return (
     <View style={styles.fill}>
+      {/* Above the list and not over it, where it could cover a Confirm button. */}
+      {backlog && backlogAbove && (
+        <Button
+          icon="arrow-up"
+          label={`${formatUnread(backlog.unreadCount)} new`}
+          accessibilityLabel={`${formatUnread(backlog.unreadCount)} new: go to the first`}
+          onPress={() => jumpTo(backlogStart)}
+          variant="secondary"
+          style={[styles.backlog, floating]}
+        />
+      )}
       <FlashList
         key={place.visit}
         ref={list}
@@ -173,16 +184,6 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
         ListFooterComponent={retryBanner('loadNewer', 'Could not load later messages')}
         keyboardShouldPersistTaps="handled"
       />
-      {backlog && backlogAbove && (
-        <Button
-          icon="arrow-up"
-          label={`${formatUnread(backlog.unreadCount)} new`}
-          accessibilityLabel={`${formatUnread(backlog.unreadCount)} new: go to the first`}
-          onPress={() => jumpTo(backlogStart)}
-          variant="secondary"
-          style={[styles.backlog, floating]}
-        />
-      )}
       {(awayFromFoot || inThePast) && (
         <IconButton
           icon="chevrons-down"
@@ -198,6 +199,6 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backlog: { position: 'absolute', top: space.xs, alignSelf: 'center', borderRadius: radius.pill },
+  backlog: { marginBottom: space.xs, alignSelf: 'center', borderRadius: radius.pill },
   latest: { position: 'absolute', right: space.xs, bottom: space.sm, borderRadius: radius.pill },
 });

@@ -9,6 +9,8 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
+import { filled } from '@/constants/paints';
+import { useColors } from '@/constants/theme';
 import { keepToastsOffFoot, showFailure } from '@/lib/helpers/overlays';
 import { startTimer } from '@/lib/helpers/timers';
 import type { LiveThread } from '@/lib/subjects/talkback/live-thread';
@@ -56,6 +58,7 @@ interface DockedProps extends Omit<Props, 'live'> {
 
 function Docked({ message, several, inFront, short, onConfirm }: DockedProps): ReactElement {
   const { jumpTo } = useThreadTools();
+  const { warningTint } = useColors();
   const { id, answers, position } = message;
   const [settledId, setSettledId] = useState(id);
   const swapping = settledId !== id;
@@ -65,7 +68,7 @@ function Docked({ message, several, inFront, short, onConfirm }: DockedProps): R
   useEffect(() => (inFront ? keepToastsOffFoot() : undefined), [inFront]);
 
   return (
-    <Card stripe="amber" accessibilityLabel="Waiting for you" style={styles.card}>
+    <Card stripe="amber" accessibilityLabel="Waiting for you" style={[styles.card, filled(warningTint)]}>
       <Row style={styles.row}>
         <Touchable onPress={() => jumpTo(position)} style={styles.text}>
           <Label variant="caps" color="warning" numberOfLines={1}>
