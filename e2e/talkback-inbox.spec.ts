@@ -44,7 +44,7 @@ test('search ignores case and accents, and opens the message in its place', asyn
   await page.getByRole('searchbox').fill('CAFE');
   await expect(page.getByRole('button', { name: /opens at noon/ })).toBeVisible();
   await expect(page.getByText('No cafe here')).toHaveCount(0);
-  await page.getByRole('radio', { name: 'All shows' }).click();
+  await page.getByRole('radio', { name: 'All threads' }).click();
   await expect(page.getByText('No cafe here')).toBeVisible();
   await expectAccessible(page);
 

@@ -15,6 +15,7 @@ const SCREENS = {
   Plot: /^audience$/i,
   Share: 'Nothing is waiting to be shared',
   Inbox: /Pyro test/,
+  Thread: 'Passports tomorrow',
   Search: 'Find a message',
   Agenda: /Harbour Hall/,
   Tours: 'Paper Lanterns',
@@ -57,7 +58,8 @@ beforeAll(async () => {
   await say(sam, show, 'file', 'The dock', { fileId: photo.body.id });
   await pm.put(`/messages/${(await say(sam, show, 'text', 'North dock only')).id}/pin`);
   await say(pm, show, 'announcement', 'Pyro test at 5:00');
-  ids = { showId: show.id, venueId: show.venueId, tourId: tour.id, plotId: plot.id };
+  await say(pm, tour, 'text', 'Passports tomorrow');
+  ids = { threadId: tour.threadId, showId: show.id, venueId: show.venueId, tourId: tour.id, plotId: plot.id };
 });
 
 test.each(Object.entries(ROUTES).map(([name, { path }]) => [name, path]))('%s', async (name, path) => {

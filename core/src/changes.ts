@@ -21,6 +21,7 @@ export type Subject =
   | 'files'
   | 'plots'
   | 'time-entries'
+  | 'threads'
   | 'inbox'
   | 'arrivals'
   | 'confirmations';

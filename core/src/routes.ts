@@ -15,6 +15,7 @@ import type { scheduleFileRoutes } from './schedule-files/routes';
 import type { showRoutes } from './shows/routes';
 import type { inboxRoutes } from './talkback/inbox-routes';
 import type { messageRoutes } from './talkback/message-routes';
+import type { threadRoutes } from './talkback/thread-routes';
 import type { templateRoutes } from './templates/routes';
 import type { zoneRoutes } from './time/routes';
 import type { timesheetRoutes } from './timesheets/routes';
@@ -40,6 +41,7 @@ export type Routes = typeof accountRoutes &
   typeof scheduleFileRoutes &
   typeof showRoutes &
   typeof templateRoutes &
+  typeof threadRoutes &
   typeof timesheetRoutes &
   typeof tourRoutes &
   typeof venueRoutes &

@@ -127,7 +127,7 @@ export const SCREENS: Record<string, Screen> = {
   inbox: { path: '/talkback', shows: 'Harbour Hall' },
   search: {
     path: '/talkback/search?showId=:show',
-    shows: 'All shows',
+    shows: 'All threads',
     crew: { found: [['Search messages', 'dock'], { until: 'Meet at the dock' }] },
   },
   'check-times': { path: '/check-times', shows: 'Nothing to check', managersOnly: true },

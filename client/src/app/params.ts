@@ -14,7 +14,8 @@ export type WorkspaceParams = {
   Tours: undefined;
   Tour: { tourId: string };
   Inbox: undefined;
-  Search: { showId?: string } | undefined;
+  Thread: { threadId: string; messageId?: string };
+  Search: { showId?: string; threadId?: string } | undefined;
   Venues: undefined;
   Venue: { venueId: string };
   NewVenue: undefined;

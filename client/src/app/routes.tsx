@@ -28,6 +28,7 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
   Share: { path: 'share', title: 'Share into a show', page: deferred('SharePage'), under: 'Shows' },
 
   Inbox: { path: 'talkback', title: 'Talkback', page: deferred('InboxPage'), icon: 'message-square' },
+  Thread: { path: 'threads/:threadId', title: 'Talkback', page: deferred('ThreadPage'), under: 'Inbox' },
   Search: { path: 'talkback/search', title: 'Search talkback', page: deferred('SearchPage'), under: 'Inbox' },
 
   Agenda: { path: 'agenda', title: 'Agenda', page: deferred('AgendaPage'), icon: 'columns' },

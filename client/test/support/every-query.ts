@@ -20,6 +20,8 @@ async function argumentsIn(scene: Scene) {
   const [tourId, venueId] = [await scene.id('tour'), await scene.id('venue')];
   const march = { from: '2027-03-01', to: '2027-03-31' };
   const ofShow = [[showId]];
+  const others = [await scene.id('group'), (await scene.get('tour')).threadId];
+  const ofThreads = [[{ showId, threadId }], ...others.map((id) => [{ threadId: id }])];
   return {
     showListQuery: [['upcoming'], ['past']],
     tourShowsQuery: [[tourId]],
@@ -48,8 +50,9 @@ async function argumentsIn(scene: Scene) {
     tourOverviewQuery: [[tourId]],
     timeEntriesQuery: [[{ mine: true }], [{ status: 'pending' }]],
     timeTotalsQuery: [[{ from: SHOW_DATE }]],
-    threadStatusQuery: [[{ showId, threadId }]],
-    mentionChoicesQuery: [[{ showId, threadId }]],
+    threadSummaryQuery: others.map((id) => [id]),
+    threadStatusQuery: ofThreads,
+    threadPeopleQuery: ofThreads,
     confirmationsQuery: [[showId, await scene.id('announcement')]],
   };
 }

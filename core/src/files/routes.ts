@@ -14,6 +14,14 @@ export const fileRoutes = {
     reply: fileAssetSchema,
     description: 'The body is multipart form data with one field, `file`.',
   },
+  'GET /threads/:id/files': { query: pageQuery, reply: pageOf(fileAssetSchema) },
+  'POST /threads/:id/files': {
+    query: uploadQuery.omit({ wholeTour: true }),
+    body: 'file',
+    reply: fileAssetSchema,
+    description:
+      "As for a show. A day's thread puts it in that day's files, and any other keeps it to itself.",
+  },
   'GET /me/file-ids': { query: idsQuery('files'), reply: pageOf(z.string()) },
   'GET /files/:id/content': { reply: 'bytes', description: 'The original bytes.' },
   'POST /files/:id/links': { reply: fileLinkSchema },

@@ -1,13 +1,17 @@
 import { nameOfDay, nounOfDay } from '../shows/names';
 import type { Show } from '../shows/schemas';
 import { formatDay } from '../time/dates';
+import { readersOf } from './readers';
+import type { ThreadSummary } from './threads';
 
 /** What a thread's screen needs to know of whatever the thread is about. */
 export interface ThreadDescription {
   threadId: string;
   /** The subject of a day's thread. Its files and the device's copy of it belong to this show. */
-  showId: string;
+  showId?: string;
   title: string;
+  /** Who will read what is written there, as a line for the reply box. */
+  readers: string;
   /** The zone in which its times are written. */
   timezone: string;
   /** Why nobody can write in it, or null if they can. */
@@ -25,12 +29,19 @@ export function dayReadOnlyReason(day: Pick<Show, 'kind' | 'status'>): string | 
   return `This ${nounOfDay(day)} is cancelled, so its talkback is read-only`;
 }
 
+/** A tour's or a group's thread is in no one place, so its times are written in the reader's zone. */
+export function describeThread(thread: ThreadSummary, timezone: string): ThreadDescription {
+  const { id: threadId, title, readOnlyReason, asksMeToConfirm } = thread;
+  return { threadId, title, readers: readersOf(thread), timezone, readOnlyReason, asksMeToConfirm };
+}
+
 /** A device that holds a show can describe its thread, with or without a connection. */
 export function describeDayThread(show: Show): ThreadDescription {
   return {
     threadId: show.threadId,
     showId: show.id,
     title: dayTitle(show),
+    readers: `To all crew on this ${nounOfDay(show)}, and the PMs`,
     timezone: show.timezone,
     readOnlyReason: dayReadOnlyReason(show),
     // The assigned crew confirm, and every assignment has a call.

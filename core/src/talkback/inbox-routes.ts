@@ -1,9 +1,16 @@
 import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
-import { inboxQuery, inboxThreadSchema, messageInShowSchema, searchQuery, threadStatusSchema } from './inbox';
+import {
+  inboxQuery,
+  inboxThreadSchema,
+  messageInShowSchema,
+  searchQuery,
+  threadDetailSchema,
+  threadStatusSchema,
+} from './inbox';
 
 export const inboxRoutes = {
-  'GET /threads/:id': { reply: threadStatusSchema },
+  'GET /threads/:id': { reply: threadDetailSchema },
   'PUT /threads/:id/mute': { reply: threadStatusSchema },
   'DELETE /threads/:id/mute': { reply: threadStatusSchema },
   'GET /inbox': { query: inboxQuery, reply: pageOf(inboxThreadSchema) },

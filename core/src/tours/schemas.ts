@@ -24,6 +24,8 @@ export const tourSchema = z.object({
   endDate: z.string(),
   /** Of the shows the caller can see. */
   showCount: z.number(),
+  /** For those who may open the tour's thread. */
+  threadId: z.string().optional(),
 });
 export type Tour = z.infer<typeof tourSchema>;
 

@@ -1,76 +1,23 @@
 import { notFound } from '@crew/core/refusal';
-import {
-  expressionBuilder,
-  sql,
-  type Expression,
-  type RawBuilder,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from 'kysely';
+import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { checkedAfter, isOneOf } from '../store/plans';
+import type { Runner } from '../store/prepared';
 import type { Db } from '../store/store';
 import type { Tables } from '../store/tables';
 import type { ThreadKind } from '../store/tables/talkback';
 import type { Viewer } from './actor';
-import { dayThreads, subjects, type SubjectRow } from './day-threads';
+import { dayThreads } from './day-threads';
+import { groupThreads, hiddenUpTo } from './group-threads';
 import type { Rights } from './shows';
+import type { MemberIds, Part, ThreadIds, ThreadRules, ThreadWithAudience } from './thread-rules';
+import { tourThreads } from './tour-threads';
 
 // Who a thread is for. Talkback asks here, and each kind of thread gives its own answers.
 
-export { labelOf, subjects } from './day-threads';
+export type { Audience } from './thread-rules';
 
-type ThreadIds = SelectQueryBuilder<Tables, never, { threadId: string }>;
-type MemberIds = SelectQueryBuilder<Tables, never, { memberId: string }>;
-
-/** What the writes to a thread need to know of it. */
-export interface Audience {
-  orgId: string;
-  /** What it is about, as its files, notifications and change notices name that. */
-  subject: { showId: string };
-  title: string;
-  readOnlyReason: string | null;
-  /** The rooms of everyone who may open it. */
-  readerRooms: string[];
-  /** Who confirms its announcements. */
-  confirmerIds: string[];
-  /** Who is notified: those who confirm, and those who follow. */
-  memberIds: string[];
-  mutedIds: string[];
-}
-
-interface AudienceRow extends Pick<
-  SubjectRow,
-  'showId' | 'dayKind' | 'title' | 'venueName' | 'date' | 'status'
-> {
-  kind: ThreadKind;
-  orgId: string;
-  confirmers: string | null;
-  followers: string | null;
-  muted: string | null;
-}
-
-/** One kind of thread. Its conditions are for a query that reads `threads`. */
-export interface ThreadRules {
-  /** Holds the id of the subject in a thread of this kind, and null in any other. */
-  subjectColumn: 'threads.showId';
-  isOpenTo(viewer: Rights): Expression<SqlBool>;
-  isInInboxOf(db: Db, viewer: Viewer): Promise<Expression<SqlBool>>;
-  /** All that the viewer may open, found without reading every thread. */
-  selectOpen(db: Db, viewer: Viewer): Promise<ThreadIds>;
-  /** Those in which the viewer's inbox still asks for confirmations. */
-  selectOwed(db: Db, viewer: Viewer, now: Date): Promise<ThreadIds>;
-  confirmers(subjectId: Expression<string>): MemberIds;
-  /** Who else is notified, and can be mentioned. */
-  followers(subjectId: Expression<string>): MemberIds;
-  describe(
-    row: AudienceRow,
-    confirmerIds: string[],
-  ): Pick<Audience, 'subject' | 'title' | 'readOnlyReason' | 'readerRooms'>;
-}
-
-const RULES: Record<ThreadKind, ThreadRules> = { day: dayThreads };
+const RULES: Record<ThreadKind, ThreadRules> = { day: dayThreads, tour: tourThreads, group: groupThreads };
 const KINDS = Object.values(RULES);
-
-const eb = expressionBuilder<Tables, 'threads'>();
 
 function unionOf<Row>(
   queries: SelectQueryBuilder<Tables, never, Row>[],
@@ -78,20 +25,36 @@ function unionOf<Row>(
   return queries.reduce((all, more) => all.unionAll(more));
 }
 
+/** Asks only the condition of the thread's own kind. */
+function byKind(conditionOf: (kind: ThreadRules) => Expression<SqlBool>): Expression<SqlBool> {
+  const cases = Object.entries(RULES).map(
+    ([name, kind]) => sql`when ${sql.lit(name)} then ${conditionOf(kind)}`,
+  );
+  return sql`(case threads.kind ${sql.join(cases, sql` `)} else false end)`;
+}
+
 /** The one rule of who may read and write a thread, as a condition for a query that reads `threads`. */
 export function mayOpenThread(viewer: Rights): Expression<SqlBool> {
-  return eb.or(KINDS.map((kind) => kind.isOpenTo(viewer)));
+  return byKind((kind) => kind.isOpenTo(viewer));
+}
+
+interface OpenThread {
+  kind: ThreadKind;
+  showId: string | null;
+  revision: number;
+  lastPosition: number;
+  /** The viewer was added after the message at this position, at this revision. Both are 0 for most. */
+  afterPosition: number;
+  afterRevision: number;
 }
 
 /** The thread, or a 404 that does not say whether it exists. */
-export async function requireThread(
-  db: Db,
-  viewer: Viewer,
-  id: string,
-): Promise<{ revision: number; lastPosition: number }> {
+export async function requireThread(db: Db, viewer: Viewer, id: string): Promise<OpenThread> {
   const thread = await db
     .selectFrom('threads')
-    .select(['revision', 'lastPosition'])
+    .select(['kind', 'showId', 'revision', 'lastPosition'])
+    .select(hiddenUpTo(viewer.memberId, 'threads.id').as('afterPosition'))
+    .select(hiddenUpTo(viewer.memberId, 'threads.id', 'afterRevision').as('afterRevision'))
     .where('id', '=', id)
     .where(mayOpenThread(viewer))
     .executeTakeFirst();
@@ -104,8 +67,16 @@ export async function selectMyThreads(
   db: Db,
   viewer: Viewer,
 ): Promise<SelectQueryBuilder<Tables, 'threads', { id: string }>> {
-  const conditions = await Promise.all(KINDS.map((kind) => kind.isInInboxOf(db, viewer)));
-  return db.selectFrom('threads').select('threads.id').where(eb.or(conditions));
+  const few = await Promise.all(KINDS.map((kind) => kind.selectFewForInbox(db, viewer)));
+  return db
+    .selectFrom('threads')
+    .select('threads.id')
+    .where((eb) =>
+      few.every((ids) => ids !== undefined)
+        ? isOneOf(db, 'threads.id', unionOf(few))
+        : eb('threads.orgId', '=', viewer.orgId),
+    )
+    .where(checkedAfter(byKind((kind) => kind.isInInboxOf(viewer))));
 }
 
 export async function selectOpenThreads(db: Db, viewer: Viewer): Promise<ThreadIds> {
@@ -117,46 +88,16 @@ export async function selectOwedThreads(db: Db, viewer: Viewer, now: Date): Prom
 }
 
 /** A subquery for the ids of the members who play this part in a thread. */
-export function selectThreadMembers(threadId: string, part: 'confirmers' | 'followers'): MemberIds {
+export function selectThreadMembers(threadId: string, part: Part): MemberIds {
   const thread = expressionBuilder<Tables>().selectFrom('threads').where('threads.id', '=', threadId);
-  return unionOf(KINDS.map((kind) => kind[part](thread.select(kind.subjectColumn).$asScalar())));
+  return unionOf(KINDS.flatMap((kind) => kind[part]?.(thread.select(kind.subjectColumn).$asScalar()) ?? []));
 }
 
-/** Every send reads these lists, and one JSON text is the quickest way to fetch each. */
-function asJson(members: MemberIds): RawBuilder<string | null> {
-  return sql`(select '["' || string_agg("memberId", '","') || '"]' from ${members} as listed)`;
-}
-
-const fromJson = (list: string | null): string[] => (list ? (JSON.parse(list) as string[]) : []);
-
-/** Threads, each with what `audienceOf` needs. It checks no access. */
-export function selectAudiences(db: Db): SelectQueryBuilder<Tables, 'threads', AudienceRow> {
-  const listOf = (part: 'confirmers' | 'followers'): RawBuilder<string | null> =>
-    asJson(unionOf(KINDS.map((kind) => kind[part](eb.ref(kind.subjectColumn)))));
-  const muted = eb
-    .selectFrom('threadMembers')
-    .select('memberId')
-    .whereRef('threadMembers.threadId', '=', 'threads.id')
-    .where('muted', '=', sql.lit(1));
-  return db
-    .selectFrom('threads')
-    .innerJoin(subjects, 'subjects.threadId', 'threads.id')
-    .select(['subjects.showId', 'subjects.venueName', 'subjects.date', 'subjects.status'])
-    .select(['subjects.dayKind', 'subjects.title'])
-    .select(['threads.kind', 'threads.orgId'])
-    .select([
-      listOf('confirmers').as('confirmers'),
-      listOf('followers').as('followers'),
-      asJson(muted).as('muted'),
-    ]);
-}
-
-export function audienceOf(row: AudienceRow): Audience {
-  const confirmerIds = fromJson(row.confirmers);
-  return Object.assign(RULES[row.kind].describe(row, confirmerIds), {
-    orgId: row.orgId,
-    confirmerIds,
-    memberIds: confirmerIds.concat(fromJson(row.followers).filter((id) => !confirmerIds.includes(id))),
-    mutedIds: fromJson(row.muted),
-  });
+/** It checks no access. A day's thread, which is the busiest, takes one query. */
+export async function readAudiences(tx: Runner, ids: string[]): Promise<ThreadWithAudience[]> {
+  const found: ThreadWithAudience[] = [];
+  for (const kind of KINDS) {
+    if (found.length < ids.length) found.push(...(await kind.readAudiences(tx, ids)));
+  }
+  return found;
 }

@@ -11,6 +11,7 @@ const RECORD_NAMES = {
   venues: 'venue',
   venueNotes: 'note',
   tours: 'tour',
+  threads: 'group',
   shows: 'show',
   scheduleItems: 'schedule item',
   scheduleShifts: 'push',
@@ -33,6 +34,7 @@ type ChangeKind =
   | 'import'
   | 'templateUse'
   | 'assignmentBatch'
+  | 'newcomers'
   | 'tourCrew'
   | 'tourDate';
 

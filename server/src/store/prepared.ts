@@ -1,9 +1,18 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type Compilable, type RawBuilder } from 'kysely';
 import { isPostgres } from './dialect';
 import type { Db, Tx } from './store';
 
 /** In `build`, each argument stands for the value that a call will give. */
 export type Slots<Args> = { [Name in keyof Args]: RawBuilder<Args[Name]> };
+
+/** What runs a prepared query: a transaction, or `outsideWrite`. */
+export type Runner = Pick<Tx, 'db' | 'run'>;
+
+export function outsideWrite(db: Db): Runner {
+  const run = async <Row>(text: string, values: unknown[]): Promise<Row[]> =>
+    (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
+  return { db, run };
+}
 
 class Slot {
   constructor(readonly name: PropertyKey) {}
@@ -17,7 +26,7 @@ const slots = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) })
  */
 export function prepared<Args extends object, Row>(
   build: (db: Db, args: Slots<Args>) => Compilable<Row>,
-): (tx: Tx, args: Args) => Promise<Row[]> {
+): (tx: Runner, args: Args) => Promise<Row[]> {
   const byDialect = new Map<boolean, CompiledQuery<Row>>();
   return (tx, args) => {
     const postgres = isPostgres(tx.db);
@@ -33,8 +42,8 @@ export function prepared<Args extends object, Row>(
 /** A prepared query for a list of ids. One is kept for each length, so the list must be of bounded size. */
 export function preparedForIds<Row>(
   build: (db: Db, ids: RawBuilder<string>[]) => Compilable<Row>,
-): (tx: Tx, ids: string[]) => Promise<Row[]> {
-  const byLength: ((tx: Tx, ids: string[]) => Promise<Row[]>)[] = [];
+): (tx: Runner, ids: string[]) => Promise<Row[]> {
+  const byLength: ((tx: Runner, ids: string[]) => Promise<Row[]>)[] = [];
   return (tx, ids) => {
     const { length } = ids;
     if (length === 0) return Promise.resolve([]);

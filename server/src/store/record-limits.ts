@@ -80,6 +80,18 @@ export const RECORD_LIMITS = {
     most: 1_000,
     message: 'A tour can have at most # files of its own. Delete some first',
   },
+  threadFiles: {
+    table: 'files',
+    per: ['threadId'],
+    most: 5_000,
+    message: 'A thread can have at most # files. Delete some first',
+  },
+  groups: {
+    table: 'threads',
+    per: ['startedBy'],
+    most: 1_000,
+    message: 'One person can start at most # private threads',
+  },
   showFiles: {
     table: 'files',
     per: ['showId'],

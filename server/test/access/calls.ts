@@ -25,6 +25,7 @@ const manager = [401, 401, OK, 403, 403, 403, OK, OK];
 const ourManager = [401, 401, 404, 403, 403, 403, OK, OK];
 const worked = [401, 401, 404, 404, OK, 403, 422, 422];
 const author = [401, 401, 404, 404, OK, 403, 403, 403];
+const inGroup = [401, 401, 404, 404, OK, 403, 404, OK];
 const always = (status: number) => CALLERS.map(() => status);
 
 interface Call {
@@ -282,6 +283,21 @@ export const CALLS: Call[] = [
   call('GET /calendar-feed/{secret}/crew.ics', always(404)),
   call('GET /files/{id}/links/{ticket}', always(401), 'file'),
 
+  call('GET /threads', member),
+  call('POST /threads', [401, 401, 404, 404, 422, 403, OK, OK], undefined, (s) => ({
+    ...clientId(),
+    memberIds: [s.crew.memberId],
+    title: 'Lighting',
+  })),
+  call('POST /threads/{id}/people', [401, 401, 404, 404, 404, 403, 404, OK], 'group', async (s) => ({
+    ...clientId(),
+    memberIds: [await s.id('spare')],
+  })),
+  call('DELETE /threads/{id}/membership', inGroup, 'group'),
+  call('GET /me/contacts', member),
+  call('GET /me/thread-ids', member, undefined, undefined, async (s) => `among=${await s.id('group')}`),
+  call('GET /threads/{id}/files', onShow, 'thread'),
+  call('POST /threads/{id}/files', onShow, 'thread', fileForm),
   call('GET /threads/{id}', onShow, 'thread'),
   call('GET /threads/{id}/messages', onShow, 'thread', undefined, 'limit=50'),
   call('GET /threads/{id}/changes', onShow, 'thread', undefined, 'since=0'),

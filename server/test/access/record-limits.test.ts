@@ -24,6 +24,8 @@ const ADDED_BY: Record<keyof typeof RECORD_LIMITS, [string, ((index: number) => 
   tourPlots: ['POST /shows/{id}/plots', () => ({ wholeTour: true })],
   details: ['POST /shows/{id}/details'],
   tourFiles: ['POST /shows/{id}/files', () => ({ wholeTour: true })],
+  threadFiles: ['POST /threads/{id}/files'],
+  groups: ['POST /threads'],
   showFiles: ['POST /shows/{id}/files'],
   organisationFiles: ['POST /shows/{id}/files'],
   timeEntries: [
@@ -37,7 +39,9 @@ it.each(Object.keys(RECORD_LIMITS))(
   async (kind) => {
     const scene = new Scene(await createCast(server));
     const [name, differences] = ADDED_BY[kind];
-    const call = CALLS.find((each) => each.name === name);
+    const listed = CALLS.find((each) => each.name === name);
+    // A day's thread keeps its files with the day's.
+    const call = kind === 'threadFiles' ? { ...listed, of: 'group' as const } : listed;
     const caller = call.answers.at(-1) === OK ? scene.owner : scene.crew;
     const calls = [];
     for (let index = 0; index < 9; index += 1) {
@@ -52,7 +56,8 @@ it.each(Object.keys(RECORD_LIMITS))(
 
     const limit = RECORD_LIMITS[kind];
     const { most, table, per } = limit;
-    const owner = { ...record, orgId: caller.orgId }[per[0]];
+    const threadId = first.path.split('/')[2];
+    const owner = { ...record, orgId: caller.orgId, startedBy: caller.memberId, threadId }[per[0]];
     const counted = sql`select 1 from ${sql.table(table)} where ${sql.ref(per[0])} = ${owner}`;
     limit.most = (await counted.execute(server.context.store.db)).rows.length + 3;
     onTestFinished(() => void (limit.most = most));

@@ -60,6 +60,8 @@ const CREATES = {
   },
   'POST /shows/{id}/plots': { table: 'plots', remove: remove('/plots'), corrected: { title: 'Opener' } },
   'POST /shows/{id}/files': { table: 'files', remove: remove('/files') },
+  'POST /threads': { table: 'threads', other: { title: 'Video' } },
+  'POST /threads/{id}/files': { table: 'files', remove: remove('/files') },
   'POST /time-entries': {
     table: 'timeEntries',
     remove: remove('/time-entries'),
@@ -83,6 +85,8 @@ const MAKES_NO_RECORD = [
   /\bpreviews$/,
   /\/(zone-check|merge|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/calendar-feed$/,
+  // talkback/groups.test.ts repeats it after the person has left.
+  /^POST \/threads\/{id}\/people$/,
   /^POST \/confirm\//,
   // Each of its edits is repeated as on its own route, which schedule/offline.test.ts checks.
   /\/schedule-edits$/,

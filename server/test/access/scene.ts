@@ -24,6 +24,7 @@ const makers = {
   },
   assignment: async (s) => (await s.get('show')).assignment,
   thread: async (s) => ({ id: (await s.get('show')).threadId }),
+  group: (s) => s.owner.post('/threads', { memberIds: [s.crew.memberId], title: 'Audio' }),
   item: async (s) =>
     s.owner.post(`/shows/${await s.id('show')}/schedule-items`, { label: 'Load In', startsAt: at('15:00') }),
   laterItem: async (s) =>

@@ -4,6 +4,7 @@ import { formatTime } from '@crew/core/time/format';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { Command, installationForTest } from '../support/process';
+import { threadOfKind } from '../talkback/kinds';
 
 const FILE = Buffer.alloc(400_000, 'mix');
 
@@ -20,17 +21,21 @@ it('after kill -9 at 20 moments, every acknowledged write is there once and noth
   const show = await pm.createShow();
   const itemsPath = `/shows/${show.id}/schedule-items`;
   await pm.post(itemsPath, { label: 'Load In', startsAt: '2027-03-12T15:00:00Z' });
-  const acknowledged = { messages: [], files: [], version: 0 };
+  const sam = await pm.invite('Sam');
+  const threads = [show];
+  for (const kind of ['tour', 'group', 'direct'] as const) threads.push(await threadOfKind(kind, pm, [sam]));
+  const sent = threads.map(({ threadId }) => ({ threadId, messages: [], files: [] }));
+  const acknowledged = { version: 0 };
 
   for (const killAfterMs of fc.sample(fc.integer({ min: 0, max: 150 }), { seed: 9, numRuns: 20 })) {
     const person = server.as(pm);
     const device = await person.connect();
     let [item] = (await person.get(itemsPath)).items;
     const writers = [
-      async () => {
-        const send = { threadId: show.threadId, clientId: randomUUID(), kind: 'text', body: 'Check' };
-        acknowledged.messages.push((await device.ask('message', send)).message.clientId);
-      },
+      ...sent.map(({ threadId, messages }) => async () => {
+        const send = { threadId, clientId: randomUUID(), kind: 'text', body: 'Check' };
+        messages.push((await device.ask('message', send)).message.clientId);
+      }),
       async () => {
         const startsAt = new Date(
           Date.parse('2027-03-12T16:00:00Z') + (item.version % 600) * 60_000,
@@ -38,8 +43,10 @@ it('after kill -9 at 20 moments, every acknowledged write is there once and noth
         item = await person.patch(`/schedule-items/${item.id}`, { startsAt, version: item.version });
         acknowledged.version = item.version;
       },
-      async () =>
-        acknowledged.files.push((await person.upload(`/shows/${show.id}/files`, 'mix.wav', FILE)).body.id),
+      async () => {
+        for (const { threadId, files } of sent)
+          files.push((await person.upload(`/threads/${threadId}/files`, 'mix.wav', FILE)).body.id);
+      },
     ];
     await Promise.all(writers.map((write) => write()));
     const writing = Promise.allSettled(
@@ -60,26 +67,26 @@ it('after kill -9 at 20 moments, every acknowledged write is there once and noth
   }
 
   const reader = server.as(pm);
-  const threadPages = await everything(
-    reader,
-    `/threads/${show.threadId}/messages`,
-    (page) => page.hasOlder && `limit=200&before=${page.messages[0].position}`,
-  );
-  const stored = threadPages.reverse().flatMap((page) => page.messages.map(({ clientId }) => clientId));
-  expect(stored.filter((clientId) => acknowledged.messages.includes(clientId))).toEqual(
-    acknowledged.messages,
-  );
+  for (const { threadId, messages, files } of sent) {
+    const threadPages = await everything(
+      reader,
+      `/threads/${threadId}/messages`,
+      (page) => page.hasOlder && `limit=200&before=${page.messages[0].position}`,
+    );
+    const stored = threadPages.reverse().flatMap((page) => page.messages.map(({ clientId }) => clientId));
+    expect(stored.filter((clientId) => messages.includes(clientId))).toEqual(messages);
 
-  const filePages = await everything(
-    reader,
-    `/shows/${show.id}/files`,
-    (page) => page.nextCursor && `cursor=${page.nextCursor}`,
-  );
-  const ready = filePages.flatMap((page) => page.items).filter(({ status }) => status === 'ready');
-  expect(ready.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged.files));
-  for (const { id } of ready) {
-    expect(
-      FILE.equals(Buffer.from(await (await reader.fetch('GET', `/files/${id}/content`)).arrayBuffer())),
-    ).toBe(true);
+    const filePages = await everything(
+      reader,
+      `/threads/${threadId}/files`,
+      (page) => page.nextCursor && `cursor=${page.nextCursor}`,
+    );
+    const ready = filePages.flatMap((page) => page.items).filter(({ status }) => status === 'ready');
+    expect(ready.map(({ id }) => id)).toEqual(expect.arrayContaining(files));
+    for (const { id } of ready) {
+      expect(
+        FILE.equals(Buffer.from(await (await reader.fetch('GET', `/files/${id}/content`)).arrayBuffer())),
+      ).toBe(true);
+    }
   }
 }, 240_000);

@@ -16,7 +16,8 @@ import { plotsQuery } from '@/lib/subjects/plots';
 import { scheduleQuery, unseenChangesQuery } from '@/lib/subjects/schedule/queries';
 import { heldShows, keepShow, showListQuery, showQuery, tourShowsQuery } from '@/lib/subjects/shows';
 import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
-import { inboxQuery, mentionChoicesQuery, owedQuery } from '@/lib/subjects/talkback/queries';
+import { inboxQuery, threadPeopleQuery, owedQuery } from '@/lib/subjects/talkback/queries';
+import { fetchThreadsAhead } from '@/lib/subjects/talkback/ahead';
 import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
 import { timeEntriesQuery, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
 import { tourOverviewQuery } from '@/lib/subjects/tours';
@@ -97,7 +98,7 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(crewQuery(show.id)),
     mayPushSoon && prefetch(dutiesQuery(show.id)),
     prefetch(threadCopyQuery(describeDayThread(show))),
-    prefetch(mentionChoicesQuery(describeDayThread(show))),
+    prefetch(threadPeopleQuery(describeDayThread(show))),
     show.venueId && prefetch(venueQuery(show.venueId)),
     queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
@@ -127,7 +128,7 @@ const listedFiles = ({ id }: Show): FileAsset[] => itemsOf(queryClient.getQueryD
 
 async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<void> {
   // The schedules do not wait for it. If it fails it stays stale, and is asked again.
-  whenShowsChange('lost-files', forgetLostFiles, ['files']).catch(() => undefined);
+  whenShowsChange('lost-files', forgetLostFiles, ['files', 'threads']).catch(() => undefined);
   await whenShowsChange('hidden', forgetHiddenShows);
   await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
   const coming = await whenShowsChange('coming', listComingShows);
@@ -137,6 +138,8 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
   for (const show of coming) {
     if (wanted()) await fetchShow(show);
   }
+  // It asks for nothing that is current, and what fails stays stale.
+  if (wanted()) await fetchThreadsAhead(prefetch, wanted);
   await details;
   if (!wanted()) return;
   await Promise.all([

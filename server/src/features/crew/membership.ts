@@ -1,5 +1,6 @@
 import type { Member } from '@crew/core/members/schemas';
 import { sql } from 'kysely';
+import { selectGroupsOf } from '../../access/group-threads';
 import { lockShows } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publish } from '../../realtime/publish';
@@ -8,6 +9,7 @@ import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
 import { selectPastCalls } from '../calls/queries';
 import { recountAnnouncements } from '../talkback/announcements/counts';
+import { leaveAllGroups } from '../talkback/groups/membership';
 import { lockThreads } from '../talkback/thread/locked-thread';
 
 const PARTY_TABLES = ['partyMembers', 'partyAbsences', 'callRules'] as const;
@@ -16,10 +18,22 @@ function lockShowsOf(tx: Tx, memberId: string): Promise<ShowRow[]> {
   return lockShows(tx, sql`id in (select "showId" from assignments where "memberId" = ${memberId})`);
 }
 
+/** The threads of their tours and groups. */
+async function otherThreadsOf(tx: Tx, memberId: string): Promise<string[]> {
+  const ofTours = tx.db
+    .selectFrom('partyMembers')
+    .innerJoin('threads', 'threads.tourId', 'partyMembers.tourId')
+    .select('threads.id as threadId')
+    .where('memberId', '=', memberId);
+  return (await selectGroupsOf(tx.db, { memberId }).unionAll(ofTours).execute()).map(
+    ({ threadId }) => threadId,
+  );
+}
+
 /** Someone may have worked a thousand shows, so only the threads with announcements are visited. */
-async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
-  if (!shows[0]) return;
-  const threadIds = shows.map((show) => show.threadId);
+async function recount(tx: Tx, shows: ShowRow[], otherThreadIds: string[]): Promise<void> {
+  const threadIds = shows.map((show) => show.threadId).concat(otherThreadIds);
+  if (threadIds.length === 0) return;
   const threads = await lockThreads(tx, threadIds);
   const counted = await tx.db
     .selectFrom('messages')
@@ -32,7 +46,7 @@ async function recount(tx: Tx, shows: ShowRow[]): Promise<void> {
     tx,
     counted.flatMap(({ threadId }) => threads.get(threadId) ?? []),
   );
-  publish(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
+  if (shows[0]) publish(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
 }
 
 /** Whoever was assigned may still submit a show's hours. */
@@ -44,7 +58,7 @@ async function noteFormerShows(tx: Tx, memberId: string, showIds: string[]): Pro
     .execute();
 }
 
-/** Takes a member who is being removed off every show and out of every party. Those they have worked keep a record of their call. */
+/** Takes a member who is being removed off every show and out of every party and group. Those they have worked keep a record of their call. */
 export async function unassignEverywhere(
   tx: Tx,
   { id, status }: Pick<Member, 'id' | 'status'>,
@@ -68,10 +82,12 @@ export async function unassignEverywhere(
       shows.map((show) => show.id),
     );
   }
+  const otherThreadIds = await otherThreadsOf(tx, id);
+  await leaveAllGroups(tx, id);
   for (const table of ['assignments', ...PARTY_TABLES] as const) {
     await tx.db.deleteFrom(table).where('memberId', '=', id).execute();
   }
-  await recount(tx, shows);
+  await recount(tx, shows, otherThreadIds);
 }
 
 /**
@@ -96,5 +112,5 @@ export async function joinAssignedShows(tx: Tx, memberId: string, inviteId: stri
       .execute();
     await tx.db.deleteFrom('pastCalls').where('memberId', '=', memberId).execute();
   }
-  await recount(tx, shows);
+  await recount(tx, shows, await otherThreadsOf(tx, memberId));
 }

@@ -5,7 +5,8 @@ import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { publishToHome } from '../../realtime/publish';
 import { removeBytes } from '../../store/file-bytes';
-import { detachFile } from '../talkback/changing/attachments';
+import { detachFile, publishLostFile } from '../talkback/changing/attachments';
+import { lockThread } from '../talkback/thread/locked-thread';
 import { readFile } from './queries';
 
 export async function deleteFile({ store, folder }: Context, actor: Actor, id: string): Promise<void> {
@@ -20,6 +21,7 @@ export async function deleteFile({ store, folder }: Context, actor: Actor, id: s
     }
     await detachFile(tx, id);
     await publishToHome(tx, actor.orgId, file, 'files');
+    if (file.threadId) publishLostFile(tx, await lockThread(tx, file.threadId));
     return tx.db.deleteFrom('files').where('id', '=', id).returning('storageKey').executeTakeFirst();
   });
   if (deleted) await removeBytes(folder, deleted.storageKey);

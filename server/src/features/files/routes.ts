@@ -1,15 +1,19 @@
 import { fileRoutes } from '@crew/core/files/routes';
+import type { FileAsset, UploadQuery } from '@crew/core/files/schemas';
 import { FILE_LIMIT_BYTES } from '@crew/core/files/size';
 import { wholePage } from '@crew/core/paging';
+import type { FastifyRequest } from 'fastify';
+import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { openFilePart } from '../../http/multipart';
 import { deleteFile } from './deletion';
+import { toDay, toThread, type Destination } from './destinations';
 import { createLink, readLinkedFile, sendContent } from './downloads';
 import { moveFile } from './moving';
-import { listFiles, readFile, visibleFilesAmong } from './queries';
-import { failStalledUploads, uploadFileToShow } from './uploads';
+import { listFiles, listThreadFiles, readFile, visibleFilesAmong } from './queries';
+import { failStalledUploads, uploadFile } from './uploads';
 
 // Longer than the server keeps a silent connection open.
 const STALLED_SECONDS = 120;
@@ -20,16 +24,28 @@ export function serveFiles(api: Api, context: Context): void {
   // The embedded store has one process, so whatever was uploading when it starts is dead.
   if (store.kind === 'sqlite') api.addHook('onListen', () => failStalledUploads(context, 0));
 
+  const receive = (
+    request: FastifyRequest & { actor: Actor; query: UploadQuery },
+    destination: Destination,
+  ): Promise<FileAsset> =>
+    uploadFile(context, request.actor, {
+      ...request.query,
+      destination,
+      declaredBytes: Number(request.headers['content-length'] ?? 0),
+      openPart: () => openFilePart(request, FILE_LIMIT_BYTES),
+    });
+
   serve(api, fileRoutes, {
     'GET /shows/:id/files': ({ actor, params, query }) => listFiles(store.db, actor, params.id, query),
 
     'POST /shows/:id/files': (request) =>
-      uploadFileToShow(context, request.actor, {
-        ...request.query,
-        showId: request.params.id,
-        declaredBytes: Number(request.headers['content-length'] ?? 0),
-        openPart: () => openFilePart(request, FILE_LIMIT_BYTES),
-      }),
+      receive(request, toDay(request.actor, { ...request.query, showId: request.params.id })),
+
+    'GET /threads/:id/files': ({ actor, params, query }) =>
+      listThreadFiles(store.db, actor, params.id, query),
+
+    'POST /threads/:id/files': async (request) =>
+      receive(request, await toThread(store.db, request.actor, request.params.id)),
 
     'GET /me/file-ids': async ({ actor, query }) =>
       wholePage(await visibleFilesAmong(store.db, actor, query.among)),

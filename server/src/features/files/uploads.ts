@@ -10,17 +10,14 @@ import type { Home } from '@crew/core/tours/homes';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Actor } from '../../access/actor';
 import { checkedWrite } from '../../access/checked-write';
-import { belongsOn, requireHome } from '../../access/homes';
-import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { cutShort } from '../../http/multipart';
 import { parseInput } from '../../parse-input';
 import { publishToHome } from '../../realtime/publish';
 import { isBeingWritten, pruneArriving, removeBytes, storeBytes, type Allow } from '../../store/file-bytes';
 import { createOnce, forgetWrite } from '../../store/once';
-import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
-import { requireRoomForFile } from './moving';
+import type { Destination } from './destinations';
 import { readFile } from './queries';
 import { holdStorage, releaseStorage, requireDiskRoom, requireStorage, type Holder } from './room';
 
@@ -33,7 +30,7 @@ const MIME_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,100}$/;
 const fileName = line('File name', FILE_NAME_LIMIT);
 
 interface Upload extends UploadQuery {
-  showId: string;
+  destination: Destination;
   /** The request's own length, where it states one. */
   declaredBytes: number;
   openPart: () => Promise<MultipartFile>;
@@ -57,7 +54,7 @@ async function begin(
   part: MultipartFile,
 ): Promise<Attempt & Pick<FileAsset, 'status'>> {
   const owner = { orgId: actor.orgId, uploadedBy: actor.memberId };
-  const day = await requireShow(tx.db, actor, { id: upload.showId });
+  const isThere = await upload.destination.check(tx.db);
   const fresh = {
     name: parseInput(fileName, plainFileName(upload.name ?? part.filename ?? '')),
     mimeType: MIME_TYPE.test(part.mimetype) ? part.mimetype : 'application/octet-stream',
@@ -75,9 +72,7 @@ async function begin(
     { clientId },
     {
       async create(id) {
-        const home = await requireHome(tx, actor, upload);
-        await requireRoom(tx, 'organisationFiles', actor);
-        await requireRoomForFile(tx, home);
+        const home = await upload.destination.makeRoom(tx);
         await hold();
         return tx.db
           .insertInto('files')
@@ -88,7 +83,7 @@ async function begin(
       async read(id) {
         const stored = tx.db.selectFrom('files').selectAll().where('id', '=', id);
         const earlier = await stored.executeTakeFirstOrThrow(() => gone('file'));
-        if (!belongsOn(earlier, day)) throw invalid('That clientId was used for a file of another show');
+        if (!isThere(earlier)) throw invalid('That clientId was used for a file of another show or thread');
         if (earlier.status === 'ready') return earlier;
         await hold();
         await tx.db
@@ -190,9 +185,9 @@ async function receive(
 const isFinal = (error: unknown): boolean =>
   error instanceof Refusal && [403, 404, 413].includes(error.status);
 
-export async function uploadFileToShow(context: Context, actor: Actor, upload: Upload): Promise<FileAsset> {
+export async function uploadFile(context: Context, actor: Actor, upload: Upload): Promise<FileAsset> {
   const { store, folder } = context;
-  await requireShow(store.db, actor, { id: upload.showId });
+  await upload.destination.check(store.db);
   if (leastBytes(upload) > FILE_LIMIT_BYTES) throw new Refusal(413, FILE_TOO_LARGE);
   await requireDiskRoom(context, upload.declaredBytes);
   const part = await upload.openPart();
@@ -211,7 +206,7 @@ export async function uploadFileToShow(context: Context, actor: Actor, upload: U
     );
     isWhole = true;
     const isKept = await checkedWrite(store, actor, async (tx) => {
-      await requireShow(tx.db, actor, { id: upload.showId });
+      await upload.destination.check(tx.db);
       return finish(tx, context, attempt, sizeBytes);
     });
     if (!isKept) await removeBytes(folder, attempt.storageKey);

@@ -66,12 +66,19 @@ async function erase({ store, folder }: Context, orgId: string): Promise<void> {
       await db.deleteFrom('shows').where('id', '=', id).execute();
     });
   }
-  const tourFiles = await store.db
+  const otherFiles = await store.db
     .selectFrom('files')
     .select('storageKey')
     .where('orgId', '=', orgId)
     .execute();
-  for (const { storageKey } of tourFiles) await removeBytes(folder, storageKey);
+  for (const { storageKey } of otherFiles) await removeBytes(folder, storageKey);
+  const threads = await store.db.selectFrom('threads').select('id').where('orgId', '=', orgId).execute();
+  for await (const [{ id }] of inTurns(threads, 1)) {
+    await store.write(async ({ db }) => {
+      await db.deleteFrom('files').where('threadId', '=', id).execute();
+      await db.deleteFrom('threads').where('id', '=', id).execute();
+    });
+  }
   await store.write(async ({ db }) => {
     const memberIds = db.selectFrom('members').select('id').where('orgId', '=', orgId);
     await db.deleteFrom('calendarFeeds').where('memberId', 'in', memberIds).execute();

@@ -14,6 +14,7 @@ import { lockRecord } from '../../store/lock-record';
 import type { Tx } from '../../store/store';
 import { seatParty } from '../crew/party-days';
 import { listCallRules, listParty } from '../crew/party-queries';
+import { followParty } from '../talkback/groups/tour-thread';
 import { writeDayByDay } from '../tours/day-by-day';
 import { readTour } from '../tours/queries';
 import { selectComingDays } from './queries';
@@ -110,6 +111,7 @@ async function saveParty(
   }
 
   const leaving = current.map(({ memberId }) => memberId).filter((id) => !memberIds.includes(id));
+  await followParty(tx, tourId, leaving);
   if (leaving.length === 0) return;
   await tx.db.deleteFrom('callRules').where('tourId', '=', tourId).where('memberId', 'in', leaving).execute();
   await tx.db

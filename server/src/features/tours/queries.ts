@@ -8,6 +8,7 @@ import { dayLabel } from '../../access/day-labels';
 import { isInParty } from '../../access/party';
 import { fewShowIds, isListed } from '../../access/show-lists';
 import { isVisibleTo } from '../../access/shows';
+import { mayOpenThread } from '../../access/threads';
 import { paginate } from '../../store/paginate';
 import { checkedAfter, isOneOf } from '../../store/plans';
 import type { Db } from '../../store/store';
@@ -47,11 +48,17 @@ function endOfTour(actor: Actor, end: 'startDate' | 'endDate'): RawBuilder<strin
   return sql`case when ${isInParty(actor, sql.ref('tours.id'))} then ${whole} else (${own}) end`;
 }
 
-function selectTours(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'tours', Tour> {
+type TourRow = Omit<Tour, 'threadId'> & { threadId: string | null };
+
+const toTour = ({ threadId, ...tour }: TourRow): Tour => (threadId ? { ...tour, threadId } : tour);
+
+function selectTours(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'tours', TourRow> {
+  const threadId = sql<string | null>`(select threads.id from threads
+    where threads."tourId" = tours.id and ${mayOpenThread(actor)})`;
   const showCount = sql<number>`(select count(*) from ${visibleShowsOfTour(actor)} and shows.kind = 'show')`;
   return db
     .selectFrom('tours')
-    .select(['id', 'orgId', 'name', showCount.as('showCount')])
+    .select(['id', 'orgId', 'name', showCount.as('showCount'), threadId.as('threadId')])
     .select([endOfTour(actor, 'startDate').as('startDate'), endOfTour(actor, 'endDate').as('endDate')]);
 }
 
@@ -61,13 +68,19 @@ export async function readTour(db: Db, actor: Actor, id: string): Promise<Tour> 
     .where(isTourVisibleTo(actor))
     .executeTakeFirst();
   if (!tour) throw notFound('tour');
-  return tour;
+  return toTour(tour);
 }
 
 export async function listTours(db: Db, actor: Actor, query: PageQuery): Promise<Page<Tour>> {
   const tours = selectTours(db, actor).where(await isTourListed(db, actor));
   // Paged by the dates as the actor sees them, since a cursor can be read.
-  return paginate(db.selectFrom(tours.as('seen')).selectAll(), query, ['startDate', 'id'], 'desc');
+  const page = await paginate(
+    db.selectFrom(tours.as('seen')).selectAll(),
+    query,
+    ['startDate', 'id'],
+    'desc',
+  );
+  return { ...page, items: page.items.map(toTour) };
 }
 
 type DayRow = Omit<TourDay, 'zoneGuessed'> & { zoneGuessed: Flag };

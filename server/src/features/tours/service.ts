@@ -17,6 +17,7 @@ import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Tx } from '../../store/store';
 import { refuseDatesLeftOut } from '../shows/tour-span';
+import { createTourThread, releaseTourThread } from '../talkback/groups/tour-thread';
 import { deleteUnusedDays } from './days';
 import { readTour } from './queries';
 
@@ -30,7 +31,7 @@ export function createTour(tx: Tx, actor: Actor, input: NewTourInput): Promise<T
         .values({ ...values, id, orgId: actor.orgId })
         .returningAll()
         .executeTakeFirstOrThrow();
-      return { ...tour, showCount: 0 };
+      return { ...tour, showCount: 0, threadId: await createTourThread(tx, tour) };
     },
     read: (id) => readTour(tx.db, actor, id),
     correct: (id, patch) => changeTour(tx, actor, id, patch),
@@ -87,6 +88,7 @@ export async function deleteTour(write: MemberWrite, id: string): Promise<void> 
   await readTour(tx.db, actor, id);
   await deleteUnusedDays(write, id);
   await leaveFilesAndPlots(write, id);
+  await releaseTourThread(tx, id);
   await tx.db.deleteFrom('tours').where('id', '=', id).execute();
   publishToOrganisation(tx, actor, ['tours', 'shows']);
 }

@@ -27,6 +27,7 @@ import * as mailByThread from './025-mail-by-thread';
 import * as checks from './026-checks';
 import * as deliveries from './027-deliveries';
 import * as joinedWords from './028-joined-words';
+import * as groupThreads from './029-group-threads';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -58,4 +59,5 @@ export const migrations: Record<string, Migration> = {
   '026-checks': checks,
   '027-deliveries': deliveries,
   '028-joined-words': joinedWords,
+  '029-group-threads': groupThreads,
 };

@@ -2,18 +2,25 @@ import type { MessageKind } from '@crew/core/talkback/schemas';
 import type { Generated } from 'kysely';
 import type { Flag } from './flag';
 
-export type ThreadKind = 'day';
+export type ThreadKind = 'day' | 'tour' | 'group';
 
 export interface TalkbackTables {
   threads: {
     id: string;
     kind: ThreadKind;
     /** The subject of a day's thread. The thread is deleted with it. */
-    showId: string;
+    showId: string | null;
+    /** The same for a tour's. */
+    tourId: string | null;
+    /** These three are a group's. */
+    title: string | null;
+    startedBy: string | null;
+    /** For the one thread between two people, their ids in order. */
+    pair: string | null;
     orgId: string;
     revision: Generated<number>;
     lastPosition: Generated<number>;
-    /** When the latest message arrived, or empty. */
+    /** When the latest message arrived, or a group was started. Else empty. */
     activeAt: Generated<string>;
   };
   /** A deleted message keeps its row, without its text, so that devices hear of it and a retry finds it. */
@@ -61,6 +68,13 @@ export interface TalkbackTables {
     confirmedAt: string | null;
     answer: string | null;
     answeredAt: string | null;
+  };
+  groupMembers: {
+    threadId: string;
+    memberId: string;
+    /** Where the thread stood when they were added. They read only what came after. */
+    afterPosition: Generated<number>;
+    afterRevision: Generated<number>;
   };
   threadMembers: {
     threadId: string;

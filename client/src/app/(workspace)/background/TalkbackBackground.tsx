@@ -9,6 +9,8 @@ import { isInView, targetOf } from '@/lib/device/notifications';
 import { notifier } from '@/lib/device/notifications/notifier';
 import type { Target } from '@/lib/device/notifications/types';
 import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/helpers/overlays';
+import type { ThreadRef } from '@/lib/subjects/talkback/live-thread';
+import { forgetLostThreads } from '@/lib/subjects/talkback/lost-threads';
 import { keepInboxCopy } from '@/lib/subjects/talkback/queries';
 import { keptMessage, refreshThread } from '@/lib/subjects/talkback/threads';
 import { refreshInbox } from '@/lib/subjects/talkback/unread';
@@ -19,9 +21,10 @@ const REFRESH_EVERY_MS = 2_000;
 
 /** Catching up takes down the notifications of what was deleted while the device could not be told. */
 async function checkTray(): Promise<void> {
+  await forgetLostThreads();
   const shown = await dismissLostShows();
   for (const [threadId, showId] of new Map(shown.map((target) => [target.threadId, target.showId])))
-    if (threadId) await refreshThread(threadId, showId);
+    if (threadId) await refreshThread(threadId, { threadId, showId });
   for (const { threadId, messageId } of shown)
     if (threadId && messageId && !keptMessage(threadId, messageId)) await forgetIfDeleted(messageId);
 }
@@ -29,39 +32,40 @@ async function checkTray(): Promise<void> {
 /** Opens tapped notifications, and keeps badges and the threads not on screen current. */
 export function TalkbackBackground(): null {
   const navigation = useNavigation();
-  const showsByThread = useRef(new Map<string, string | undefined>());
+  // With its ref, a thread is fetched even if the device has no copy of it yet.
+  const changed = useRef(new Map<string, ThreadRef | undefined>());
 
   const refreshSoon = useThrottledCallback(() => {
     refreshInbox();
-    for (const [threadId, showId] of showsByThread.current) void refreshThread(threadId, showId);
-    showsByThread.current.clear();
+    for (const [threadId, ref] of changed.current) void refreshThread(threadId, ref);
+    changed.current.clear();
   }, REFRESH_EVERY_MS);
 
   const keepInboxCopySoon = useDebouncedCallback(keepInboxCopy, REFRESH_EVERY_MS);
 
   const forgetLostShowsSoon = useThrottledCallback(() => {
     // Reconnecting tries again.
-    dismissLostShows().catch(() => undefined);
+    Promise.all([dismissLostShows(), forgetLostThreads()]).catch(() => undefined);
   }, REFRESH_EVERY_MS);
 
   useEffect(() => {
     let nudged: { messageId?: string; toastId?: number } = {};
 
-    async function open({ showId, messageId }: Target): Promise<void> {
+    async function open({ showId, threadId, messageId }: Target): Promise<void> {
       if (!(await dismissLayers())) return;
       if (showId)
         navigation.navigate('Show', { showId, messageId, tab: messageId ? 'talkback' : 'schedule' });
-      else navigation.navigate('Inbox');
+      else if (threadId) navigation.navigate('Thread', { threadId, messageId });
     }
 
-    function onChanged({ threadId, showId }: { threadId: string; showId?: string }): void {
-      showsByThread.current.set(threadId, showId);
+    function onChanged({ threadId }: { threadId: string }, ref?: ThreadRef): void {
+      changed.current.set(threadId, ref ?? changed.current.get(threadId));
       refreshSoon();
     }
 
     function onNotification(notification: Notification): void {
       const { kind, body, showId, message } = notification;
-      if (message && !isInView(notification)) onChanged({ threadId: message.threadId, showId });
+      if (message && !isInView(notification)) onChanged(message, { threadId: message.threadId, showId });
       // The PM is told that a nudge arrived, so it shows even where notifications are refused.
       if (kind === 'nudge') {
         showToast(body, { label: 'Open', onPress: () => open(targetOf(notification)) });
@@ -78,7 +82,7 @@ export function TalkbackBackground(): null {
     }
 
     function onShowsChanged({ subject }: Changed): void {
-      if (subject === 'shows' || subject === 'me') forgetLostShowsSoon();
+      if (subject === 'shows' || subject === 'me' || subject === 'threads') forgetLostShowsSoon();
     }
 
     function onConnect(): void {
@@ -90,7 +94,7 @@ export function TalkbackBackground(): null {
     // Every event that the open threads do not take, so a new one must be handled here.
     const stopListening = listenTo<Exclude<ServerEvent, ThreadCopyEvent>>({
       notification: onNotification,
-      unread: onChanged,
+      unread: (thread) => onChanged(thread),
       withdrawn: onWithdrawn,
       changed: onShowsChanged,
     });

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Badge, CountBadge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { inputBox } from '@/components/Input';
@@ -11,6 +12,7 @@ import { Label } from '@/components/Label';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { MessageCard } from '@/components/talkback/MessageCard';
+import { NewMessageSheet } from '@/components/talkback/NewMessageSheet';
 import { NotificationPrompt } from '@/components/talkback/NotificationPrompt';
 import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/layout';
@@ -19,16 +21,22 @@ import { messageQueue } from '@/lib/subjects/talkback/outgoing';
 import { inboxQuery } from '@/lib/subjects/talkback/queries';
 import { refreshInbox } from '@/lib/subjects/talkback/unread';
 import { Owed } from './components/Owed';
+import { TourChips } from './components/TourChips';
 
 export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const colors = useColors();
+  const [writing, setWriting] = useState(false);
   const threads = useInfiniteQuery(inboxQuery);
   const refused = messageQueue.useEntries().filter(({ refusal }) => refusal);
   // What was said in a thread while it was on screen told the inbox nothing.
   useFocusEffect(refreshInbox);
 
   return (
-    <Screen title="Talkback" narrow>
+    <Screen
+      title="Talkback"
+      narrow
+      footer={<Button grow label="New message" icon="edit" onPress={() => setWriting(true)} />}
+    >
       <Touchable
         onPress={() => navigation.navigate('Search')}
         style={[
@@ -45,6 +53,7 @@ export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
         header={
           <View style={styles.header}>
             <NotificationPrompt />
+            <TourChips />
             <Owed />
           </View>
         }
@@ -52,15 +61,14 @@ export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
           <EmptyState
             icon="message-square"
             title="No threads yet"
-            hint="Each show that you are on or follow has one here."
+            hint="Each show that you are on or follow has one here. You can also write to one person or a group."
           />
         }
-        renderItem={({ show, threadId, lastMessage, unreadCount, muted }) => (
+        renderItem={({ show, thread, threadId, lastMessage, unreadCount, muted }) => (
           <MessageCard
-            show={show}
+            where={{ show, thread }}
             message={lastMessage}
             stripe={unreadCount > 0 && !muted ? 'blue' : 'grey'}
-            onPress={() => navigation.navigate('Show', { showId: show.id, tab: 'talkback' })}
           >
             {refused.some(({ payload }) => payload.threadId === threadId) && (
               <Badge label="Not sent" status="red" />
@@ -70,6 +78,7 @@ export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
           </MessageCard>
         )}
       />
+      {writing && <NewMessageSheet onClose={() => setWriting(false)} />}
     </Screen>
   );
 }

@@ -10,20 +10,24 @@ import { Screen } from '@/components/Screen';
 import { SearchBox } from '@/components/SearchBox';
 import { MessageCard } from '@/components/talkback/MessageCard';
 import { showQuery } from '@/lib/subjects/shows';
+import { threadSummaryQuery } from '@/lib/subjects/talkback/groups';
 import { searchQuery } from '@/lib/subjects/talkback/queries';
 import { useOnline } from '@/lib/sync/connection';
 import { Matches } from './components/Matches';
 
 const TYPING_MS = 250;
 
-export function SearchPage({ route, navigation }: ScreenProps<'Search'>): ReactElement {
+export function SearchPage({ route }: ScreenProps<'Search'>): ReactElement {
   const showId = route.params?.showId;
   const show = useQuery({ ...showQuery(showId ?? ''), enabled: Boolean(showId) }).data;
+  const ofThread = route.params?.threadId;
+  const thread = useQuery({ ...threadSummaryQuery(ofThread ?? ''), enabled: Boolean(ofThread) }).data;
+  const here = show ? { id: show.threadId, title: nameOfDay(show) } : thread;
   const online = useOnline();
   const [typed, setTyped] = useState('');
-  const [scope, setScope] = useState<'show' | 'all'>('show');
+  const [scope, setScope] = useState<'here' | 'all'>('here');
   const [search] = useDebounce(typed.trim(), TYPING_MS);
-  const threadId = scope === 'show' ? show?.threadId : undefined;
+  const threadId = scope === 'here' ? here?.id : undefined;
   const results = useInfiniteQuery({ ...searchQuery(search, threadId), enabled: search !== '' });
 
   function content(): ReactElement {
@@ -43,15 +47,13 @@ export function SearchPage({ route, navigation }: ScreenProps<'Search'>): ReactE
       <PagedList
         query={results}
         empty={<EmptyState icon="search" title="No messages found" hint="Try fewer or shorter words." />}
-        renderItem={({ message, show: found }) => (
+        renderItem={({ message, ...where }) => (
           <MessageCard
-            show={found}
+            where={where}
             message={message}
             stripe={message.kind === 'announcement' ? 'amber' : 'grey'}
             text={<Matches text={`${message.body} ${message.file?.name ?? ''}`.trim()} search={search} />}
-            onPress={() =>
-              navigation.navigate('Show', { showId: found.id, tab: 'talkback', messageId: message.id })
-            }
+            jumps
           />
         )}
       />
@@ -61,12 +63,12 @@ export function SearchPage({ route, navigation }: ScreenProps<'Search'>): ReactE
   return (
     <Screen back narrow title="Search talkback">
       <SearchBox label="Search messages" value={typed} onChange={setTyped} autoFocus />
-      {show && (
+      {here && (
         <ChipRow
           label="Where to search"
           options={[
-            { value: 'show', label: nameOfDay(show) },
-            { value: 'all', label: 'All shows' },
+            { value: 'here', label: here.title },
+            { value: 'all', label: 'All threads' },
           ]}
           value={scope}
           onChange={setScope}

@@ -8,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { QueryState } from '@/components/QueryState';
 import { Gone } from '@/components/QueryState/Gone';
 import { Screen } from '@/components/Screen';
@@ -24,7 +25,7 @@ import { TourTemplateSheet } from './components/TourTemplateSheet';
 import { TourTable } from './table/TourTable';
 import { useTourDays } from './use-tour-days';
 
-export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactElement {
+export function TourPage({ route: { params }, navigation }: ScreenProps<'Tour'>): ReactElement {
   const { tourId } = params;
   const today = useToday();
   const isManager = useIsManager();
@@ -48,6 +49,7 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
     );
   }
 
+  const { threadId } = tour;
   const stops = itinerary.data ?? [];
   const shows = stops.filter(({ status }) => status !== 'cancelled');
   const lastDate = stops[stops.length - 1]?.date;
@@ -61,8 +63,19 @@ export function TourPage({ route: { params } }: ScreenProps<'Tour'>): ReactEleme
       title={tour.name}
       subtitle={`${formatTourDates(tour, today)} · ${counted(tour.showCount, 'show')}`}
       menu={
-        isManager ? (
-          <TourMenu tour={tour} nextDate={lastDate ? addDays(lastDate, 1) : tour.startDate} />
+        isManager || threadId ? (
+          <>
+            {threadId && (
+              <IconButton
+                icon="message-square"
+                label="Tour talkback"
+                onPress={() => navigation.navigate('Thread', { threadId })}
+              />
+            )}
+            {isManager && (
+              <TourMenu tour={tour} nextDate={lastDate ? addDays(lastDate, 1) : tour.startDate} />
+            )}
+          </>
         ) : undefined
       }
       footer={

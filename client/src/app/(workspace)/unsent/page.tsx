@@ -61,6 +61,7 @@ export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement 
             onRetry={() => hold(item)}
             onDiscard={release}
             onEdit={(editor) => setEditing({ editor })}
+            onOpenThread={(threadId) => navigation.navigate('Thread', { threadId })}
             onOpenShow={(showId) =>
               navigation.navigate('Show', {
                 showId,

@@ -30,6 +30,7 @@ import { MessageList } from './components/MessageList';
 import { OwedDock } from './components/OwedDock';
 import { PinnedBar } from './components/PinnedBar';
 import { QuickReplies } from './components/QuickReplies';
+import { Readers } from './components/Readers';
 import { Uploads } from './components/Uploads';
 import { ThreadContext, type ThreadTools } from './context';
 import { useJumps } from './use-jumps';
@@ -134,7 +135,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
         <Uploads />
         {!readOnly && <OwedDock live={live} inFront={inFront} short={short} />}
         {drop.hovering && !readOnly && (
-          <Banner tone="info" icon="upload" message="Drop to send it to the crew" />
+          <Banner tone="info" icon="upload" message={`Drop to send it. ${description.readers}`} />
         )}
         {readOnly ? (
           <Banner icon="lock" message={readOnlyReason} />
@@ -146,6 +147,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
               </View>
             )}
             <View style={inOneRow && styles.fill}>
+              <Readers />
               <Composer
                 live={live}
                 intent={intent}
@@ -162,7 +164,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
       </View>
       {attaching && (
         <AttachMenu
-          title={intent.announcing ? 'Announce to the crew' : 'Send to the crew'}
+          title={`${intent.announcing ? 'Announce' : 'Send'} to ${showId ? 'the crew' : description.title}`}
           onPicked={sendFiles}
           onClose={() => setAttaching(false)}
         />

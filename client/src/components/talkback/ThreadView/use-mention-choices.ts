@@ -2,7 +2,7 @@ import { mentionBeingTyped, mentionChoices } from '@crew/core/talkback/mentions'
 import type { Mention } from '@crew/core/talkback/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { mentionChoicesQuery } from '@/lib/subjects/talkback/queries';
+import { threadPeopleQuery } from '@/lib/subjects/talkback/queries';
 import { useThreadTools } from './context';
 
 const CHOICES_SHOWN = 12;
@@ -14,7 +14,7 @@ interface MentionChoices {
 }
 
 export function useMentionable(): Mention[] {
-  const { data: people } = useQuery(mentionChoicesQuery(useThreadTools().description));
+  const { data: people } = useQuery(threadPeopleQuery(useThreadTools().description));
   return useMemo(() => (people ? mentionChoices(people) : []), [people]);
 }
 

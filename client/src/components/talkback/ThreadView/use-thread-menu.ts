@@ -9,13 +9,14 @@ const MUTED = 'Muted. Mentions, announcements and time changes still get through
 
 /** A thread's entries in its screen's menu. */
 export function useThreadMenu(description: ThreadDescription): MenuAction[] {
+  const { showId, threadId } = description;
   const navigation = useNavigation();
   const muted = useQuery(threadStatusQuery(description)).data?.muted ?? false;
   return [
     {
       label: 'Search talkback',
       icon: 'search',
-      onPress: () => navigation.navigate('Search', { showId: description.showId }),
+      onPress: () => navigation.navigate('Search', showId ? { showId } : { threadId }),
     },
     {
       label: muted ? 'Unmute talkback' : 'Mute talkback',

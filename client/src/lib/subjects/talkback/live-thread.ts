@@ -3,6 +3,7 @@ import { THREAD_COPY_EVENTS } from '@crew/core/talkback/events';
 import type { ChangesReply, Message, Receipt, ThreadChanges } from '@crew/core/talkback/schemas';
 import { ThreadSync } from '@crew/core/talkback/sync';
 import { trimmed, type Thread } from '@crew/core/talkback/thread';
+import type { QueryKey } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { startTimer } from '@/lib/helpers/timers';
 import { call } from '@/lib/sync/api';
@@ -19,9 +20,17 @@ const BATCH_MS = 150;
 export const COPY_SUBJECT = 'thread';
 
 export interface ThreadRef {
-  showId: string;
+  /** Only a day's thread has one. */
+  showId?: string;
   threadId: string;
 }
+
+/** What a thread's queries are kept under and forgotten with: its day, or else the thread itself. */
+export const keeperOf = ({ showId, threadId }: ThreadRef): string => showId ?? threadId;
+export const keptWith = ({ showId, threadId }: ThreadRef): Partial<ThreadRef> =>
+  showId ? { showId } : { threadId };
+
+export const copyKeyOf = (ref: ThreadRef): QueryKey => [COPY_SUBJECT, keeperOf(ref), ref.threadId];
 
 interface ThreadState {
   thread: Thread | undefined;
@@ -40,9 +49,9 @@ export class LiveThread {
   private batching = false;
 
   constructor(readonly ref: ThreadRef) {
-    const { showId, threadId } = ref;
+    const { threadId } = ref;
     // Its own events keep it current.
-    this.copyQuery = declareQuery([COPY_SUBJECT, showId, threadId], { showId, subjects: [], version: 1 });
+    this.copyQuery = declareQuery(copyKeyOf(ref), { ...keptWith(ref), subjects: [], version: 1 });
     this.state.setState({ thread: this.copy });
     this.sync = new ThreadSync({
       transport: {

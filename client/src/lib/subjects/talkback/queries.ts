@@ -1,3 +1,4 @@
+import type { Subject } from '@crew/core/changes';
 import type { Page } from '@crew/core/paging';
 import type { InboxThread, MessageInShow, ThreadStatus } from '@crew/core/talkback/inbox';
 import type { ThreadPerson } from '@crew/core/talkback/message-routes';
@@ -6,7 +7,7 @@ import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, type PagedQuery } from '@/lib/sync/api';
 import { keepData, queryClient } from '@/lib/sync/queries';
 import { declareQuery, type DeclaredQuery } from '@/lib/sync/queries/declaration';
-import type { ThreadRef } from './live-thread';
+import { keeperOf, keptWith, type ThreadRef } from './live-thread';
 import { acknowledge, refreshThread } from './threads';
 import { refreshInbox } from './unread';
 
@@ -34,7 +35,7 @@ function listQuery<Item>(
 export const inboxQuery = listQuery<InboxThread>(
   declareQuery(['inbox', 'threads'], {
     showField: 'showId',
-    subjects: ['inbox', 'shows', 'confirmations'],
+    subjects: ['inbox', 'shows', 'confirmations', 'names'],
     version: 1,
   }),
   (cursor) => call('GET /inbox', { query: { cursor } }),
@@ -57,7 +58,11 @@ export function searchQuery(q: string, threadId: string | undefined): PagedQuery
   const params = { q, threadId };
   return {
     ...listQuery<MessageInShow>(
-      declareQuery(['search', params], { showField: 'show.id', subjects: ['shows', 'me'], version: null }),
+      declareQuery(['search', params], {
+        showField: 'show.id',
+        subjects: ['shows', 'me', 'threads'],
+        version: null,
+      }),
       (cursor) => call('GET /search', { query: { ...params, cursor } }),
       ({ message }) => message.id,
     ),
@@ -65,10 +70,10 @@ export function searchQuery(q: string, threadId: string | undefined): PagedQuery
   };
 }
 
-export function threadStatusQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadStatus> {
+export function threadStatusQuery(ref: ThreadRef): UseQueryOptions<ThreadStatus> {
   return {
-    ...declareQuery(['inbox', showId], { showId, subjects: ['inbox'], version: 1 }),
-    queryFn: () => call('GET /threads/:id', { id: threadId }),
+    ...declareQuery(['inbox', keeperOf(ref)], { ...keptWith(ref), subjects: ['inbox'], version: 1 }),
+    queryFn: () => call('GET /threads/:id', { id: ref.threadId }),
   };
 }
 
@@ -78,18 +83,28 @@ export async function setMuted({ showId, threadId }: ThreadRef, muted: boolean):
   refreshInbox();
 }
 
-export function mentionChoicesQuery({ showId, threadId }: ThreadRef): UseQueryOptions<ThreadPerson[]> {
+/** The changes that can alter who is in a thread. */
+const peopleSubjects = ({ showId }: ThreadRef): Subject[] => (showId ? ['crew'] : ['threads', 'names']);
+
+export function threadPeopleQuery(ref: ThreadRef): UseQueryOptions<ThreadPerson[]> {
   return {
-    ...declareQuery(['crew', showId, 'mentions'], { showId, subjects: ['crew'], version: 2 }),
-    queryFn: () => fetchAll('GET /threads/:id/people', { id: threadId }),
+    ...declareQuery(['crew', keeperOf(ref), 'mentions'], {
+      ...keptWith(ref),
+      subjects: peopleSubjects(ref),
+      version: 2,
+    }),
+    queryFn: () => fetchAll('GET /threads/:id/people', { id: ref.threadId }),
   };
 }
 
-export function confirmationsQuery(showId: string, messageId: string): UseQueryOptions<Confirmation[]> {
+export function confirmationsQuery(
+  showId: string | undefined,
+  messageId: string,
+): UseQueryOptions<Confirmation[]> {
   return {
     ...declareQuery(['confirmations', showId, messageId], {
       showId,
-      subjects: ['confirmations', 'crew'],
+      subjects: ['confirmations', 'crew', 'threads'],
       version: 1,
     }),
     queryFn: () => fetchAll('GET /messages/:id/confirmations', { id: messageId }),
@@ -103,16 +118,16 @@ export function fetchMessage(id: string): Promise<Message> {
 
 export type NudgeOutcome = Nudge & { at: string };
 
-function nudgeOf(showId: string, { id }: Message): DeclaredQuery {
+function nudgeOf(showId: string | undefined, { id }: Message): DeclaredQuery {
   return declareQuery(['nudge', showId, id], { showId, subjects: [], version: 1 });
 }
 
 /** The latest nudge that this device made. It is kept, since the server refuses another within a minute. */
-export function lastNudge(showId: string, message: Message): NudgeOutcome | undefined {
+export function lastNudge(showId: string | undefined, message: Message): NudgeOutcome | undefined {
   return queryClient.getQueryData<NudgeOutcome>(nudgeOf(showId, message).queryKey);
 }
 
-export async function nudge(showId: string, message: Message): Promise<void> {
+export async function nudge(showId: string | undefined, message: Message): Promise<void> {
   const outcome = await call('POST /messages/:id/nudges', { id: message.id });
   keepData(nudgeOf(showId, message), { ...outcome, at: new Date().toISOString() });
 }

@@ -4,7 +4,7 @@ import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useLayoutEffect, useState } from 'react';
 import { queryClient } from '@/lib/sync/queries';
 import { declareQuery } from '@/lib/sync/queries/declaration';
-import { COPY_SUBJECT, LiveThread, type ThreadRef } from './live-thread';
+import { COPY_SUBJECT, copyKeyOf, keeperOf, keptWith, LiveThread, type ThreadRef } from './live-thread';
 
 const held = new Map<string, { live: LiveThread; holders: number }>();
 
@@ -34,19 +34,23 @@ async function whileHeld(ref: ThreadRef, task: (live: LiveThread) => Promise<voi
 /** Undefined for a thread that is neither open nor on this device. */
 function knownRef(threadId: string): ThreadRef | undefined {
   const copies = queryClient.getQueryCache().findAll({ queryKey: [COPY_SUBJECT] });
-  const showId = copies.find(({ queryKey }) => queryKey[2] === threadId)?.queryKey[1];
-  return typeof showId === 'string' ? { showId, threadId } : held.get(threadId)?.live.ref;
+  const copy = copies.find(({ queryKey }) => queryKey[2] === threadId);
+  return copy ? { showId: copy.meta?.showId, threadId } : held.get(threadId)?.live.ref;
 }
+
+export const keptThread = (ref: ThreadRef): Thread | undefined => queryClient.getQueryData(copyKeyOf(ref));
 
 /** A message as the device's copy of its thread has it. */
 export function keptMessage(threadId: string, id: string): Message | undefined {
-  const thread = queryClient.getQueryData<Thread>([COPY_SUBJECT, knownRef(threadId)?.showId, threadId]);
+  const thread = keptThread(knownRef(threadId) ?? { threadId });
   return thread && findMessage(thread, id);
 }
 
-/** Brings the device's copy up to date. Given the show, it makes one if there is none. Never rejects. */
-export async function refreshThread(threadId: string, showId?: string): Promise<void> {
-  const ref = showId ? { showId, threadId } : knownRef(threadId);
+/** Brings the device's copy up to date. Given `ref`, it makes one if there is none. Never rejects. */
+export async function refreshThread(
+  threadId: string,
+  ref: ThreadRef | undefined = knownRef(threadId),
+): Promise<void> {
   if (ref) await whileHeld(ref, (live) => live.sync.catchUp());
 }
 
@@ -57,15 +61,15 @@ export async function acknowledge(message: Message): Promise<void> {
 }
 
 /** For fetching ahead. It holds no data, and goes stale with every other query on reconnecting. */
-export function threadCopyQuery({ showId, threadId }: ThreadRef): FetchQueryOptions<null> {
+export function threadCopyQuery(ref: ThreadRef): FetchQueryOptions<null> {
   async function catchUp({ sync, state }: LiveThread): Promise<void> {
     await sync.catchUp();
     const { error } = state.getState();
     if (error) throw error;
   }
   return {
-    ...declareQuery(['thread-fetched', showId], { showId, subjects: [], version: null }),
-    queryFn: () => whileHeld({ showId, threadId }, catchUp).then(() => null),
+    ...declareQuery(['thread-fetched', keeperOf(ref)], { ...keptWith(ref), subjects: [], version: null }),
+    queryFn: () => whileHeld(ref, catchUp).then(() => null),
   };
 }
 

@@ -8,10 +8,9 @@ import { newId } from '@/lib/helpers/ids';
 import { messageOf, showToast } from '@/lib/helpers/overlays';
 import { deleteFile } from '@/lib/subjects/files';
 import { postFile } from '@/lib/subjects/talkback/outgoing';
-import { call } from '@/lib/sync/api';
 import { defineQueue } from '@/lib/sync/outbox';
 import { keptFiles } from './kept-files';
-import { keyOf, sendUpload, stopSending, type Upload } from './sending';
+import { filesBeside, keyOf, sendUpload, stopSending, type Upload } from './sending';
 
 export type WaitingUpload = OutboxEntry<Upload>;
 type Destination = Pick<Upload, 'showId' | 'wholeTour' | 'threadId' | 'intent'>;
@@ -87,9 +86,9 @@ export function retryUpload({ id }: WaitingUpload): Promise<void> {
 }
 
 /** A file for a thread is unfinished until its message is posted. */
-async function deleteUnfinished({ showId, threadId, clientId }: Upload): Promise<void> {
-  const { items } = await call('GET /shows/:id/files', { id: showId });
-  const unfinished = items.find(
+async function deleteUnfinished(upload: Upload): Promise<void> {
+  const { threadId, clientId } = upload;
+  const unfinished = (await filesBeside(upload)).find(
     (file) => file.clientId === clientId && (threadId || file.status !== 'ready'),
   );
   if (unfinished) await deleteFile(unfinished);

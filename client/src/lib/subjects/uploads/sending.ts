@@ -17,7 +17,8 @@ export interface Upload extends Omit<PickedFile, 'source'> {
   clientId: string;
   /** The account and organisation that queued it. */
   scope: string;
-  showId: string;
+  /** Absent for a file that belongs to a tour's or a group's thread. */
+  showId?: string;
   /** It is for every day of that show's tour. */
   wholeTour?: boolean;
   /** The thread that gets a message once the file is ready. */
@@ -37,8 +38,14 @@ export function stopSending(keyPrefix: string): void {
   for (const [upload, sending] of running) if (keyOf(upload).startsWith(keyPrefix)) sending.abort();
 }
 
+/** The latest files in the place that an upload is going to. */
+export async function filesBeside({ showId, threadId = '' }: Upload, limit?: number): Promise<FileAsset[]> {
+  const route = showId ? 'GET /shows/:id/files' : 'GET /threads/:id/files';
+  return (await call(route, { id: showId ?? threadId, query: { limit } })).items;
+}
+
 async function transferWatched(upload: Upload, source: PickedFile['source']): Promise<FileAsset> {
-  const { clientId, showId, wholeTour, name, mimeType, sizeBytes } = upload;
+  const { clientId, showId, threadId = '', wholeTour, name, mimeType, sizeBytes } = upload;
   const sending = new AbortController();
   let stalled: ReturnType<typeof setTimeout> | undefined;
 
@@ -52,8 +59,9 @@ async function transferWatched(upload: Upload, source: PickedFile['source']): Pr
   running.set(upload, sending);
   onProgress(0);
   try {
-    const target = { id: showId, query: { clientId, name, wholeTour } };
-    return await transfer(target, { source, mimeType }, { signal: sending.signal, onProgress });
+    const target = { id: showId ?? threadId, query: { clientId, name, wholeTour } };
+    const route = showId ? 'POST /shows/:id/files' : 'POST /threads/:id/files';
+    return await transfer(route, target, { source, mimeType }, { signal: sending.signal, onProgress });
   } finally {
     clearTimeout(stalled);
     running.delete(upload);
@@ -78,7 +86,7 @@ export async function sendUpload(upload: Upload): Promise<FileAsset> {
   } catch (error) {
     if (!isTemporary(error)) throw error;
     // This throws when there is no connection, and such a try does not count.
-    await call('GET /shows/:id/files', { id: upload.showId, query: { limit: 1 } });
+    await filesBeside(upload, 1);
     const tries = (brokenTries.get(upload.clientId) ?? 0) + 1;
     brokenTries.set(upload.clientId, tries % TRIES_LIMIT);
     if (tries < TRIES_LIMIT) throw error;

@@ -6,8 +6,8 @@ import { addressOf, authHeaders, heed } from '@/lib/sync/api';
 import { applyChangesOf } from '@/lib/sync/queries/changes';
 import type { Transfer } from './transfer.types';
 
-export const transfer: Transfer = async (target, { source, mimeType }, { signal, onProgress }) => {
-  const reply = await new File(source as string).upload(addressOf('POST /shows/:id/files', target), {
+export const transfer: Transfer = async (route, target, { source, mimeType }, { signal, onProgress }) => {
+  const reply = await new File(source as string).upload(addressOf(route, target), {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     mimeType,

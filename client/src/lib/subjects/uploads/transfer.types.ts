@@ -6,8 +6,9 @@ interface Watchers {
   onProgress: (bytesSent: number) => void;
 }
 
-/** Streams a file from storage to a show, as multipart. Throws a Refusal for an error reply. */
+/** Streams a file from storage to a show or a thread, as multipart. Throws a Refusal for an error reply. */
 export type Transfer = (
+  route: 'POST /shows/:id/files' | 'POST /threads/:id/files',
   target: { id: string; query: UploadQuery },
   file: Pick<PickedFile, 'source' | 'mimeType'>,
   watchers: Watchers,

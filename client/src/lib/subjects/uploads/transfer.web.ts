@@ -1,11 +1,11 @@
 import { call } from '@/lib/sync/api';
 import type { Transfer } from './transfer.types';
 
-export const transfer: Transfer = (target, { source, mimeType }, { signal, onProgress }) => {
+export const transfer: Transfer = (route, target, { source, mimeType }, { signal, onProgress }) => {
   const form = new FormData();
   form.append('file', new Blob([source], { type: mimeType }));
   return call(
-    'POST /shows/:id/files',
+    route,
     { ...target, body: form },
     {
       timeout: 0,

@@ -7,6 +7,8 @@ export type Declaration = {
   subjects: Subject[];
   /** The show that it belongs to. Changes to other shows pass it by, and it is forgotten with this one. */
   showId?: string;
+  /** The tour's or group's thread that it belongs to, and is forgotten with. */
+  threadId?: string;
   /** With `showId`: the subjects that make it stale whichever show they are about. */
   ofAnyShow?: Subject[];
   /** For a list across shows: the field in which each row names its show. It is forgotten with any of them. */

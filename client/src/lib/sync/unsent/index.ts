@@ -1,18 +1,17 @@
 import type { Me } from '@crew/core/accounts/schemas';
-import type { Show } from '@crew/core/shows/schemas';
 import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { accountScope, onUnsentStored } from '@/lib/device/storage';
 import { useSession } from '@/lib/session/store';
 import { queryClient } from '@/lib/sync/queries';
-import { keepPlaces, nameOfShow, readPlaces, showsOnDevice, type Places } from './places';
+import { keepPlaces, nameOfShow, readPlaces, showsOnDevice, threadsOnDevice, type Places } from './places';
 import { readUnsent, type StoredUnsent } from './stored';
 
 /** Most messages are delivered sooner, and are never listed. */
 const SETTLE_MS = 400;
 
 /**
- * `stranded` is a draft whose show can no longer be written to, or whose form was closed. `elsewhere` waits in
+ * `stranded` is a draft whose show or thread can no longer be written to, or whose form was closed. `elsewhere` waits in
  * another of the account's organisations, and `removed` in one that it no longer belongs to.
  */
 export type Standing = 'waiting' | 'refused' | 'draft' | 'stranded' | 'elsewhere' | 'removed';
@@ -23,6 +22,9 @@ export interface UnsentItem extends StoredUnsent {
   showName?: string;
   /** While its show can be opened. */
   showId?: string;
+  /** The same two for a tour's or a group's thread. */
+  threadName?: string;
+  threadId?: string;
 }
 
 interface UnsentState {
@@ -47,16 +49,16 @@ export function useUnsentCount(where: (item: UnsentItem) => boolean): number {
   return useUnsent(({ items = [] }) => items.filter(where).length);
 }
 
-function standingOf({ orgId, entry }: StoredUnsent, me: Me, show: Show | undefined): Standing {
+function standingOf({ orgId, entry }: StoredUnsent, me: Me, isWritable: boolean): Standing {
   if (!me.memberships.some((membership) => membership.orgId === orgId)) return 'removed';
   if (orgId !== me.organisation?.id) return 'elsewhere';
   if (entry) return entry.refusal ? 'refused' : 'waiting';
-  return show && show.status !== 'cancelled' ? 'draft' : 'stranded';
+  return isWritable ? 'draft' : 'stranded';
 }
 
 async function listItems(me: Me): Promise<UnsentItem[]> {
   const openScope = accountScope();
-  const shows = showsOnDevice();
+  const [shows, threads] = [showsOnDevice(), threadsOnDevice()];
   const stored = await readUnsent(me.user.id);
   const items: UnsentItem[] = [];
   for (const scope of new Set([openScope, ...stored.map((each) => each.scope)])) {
@@ -71,8 +73,23 @@ async function listItems(me: Me): Promise<UnsentItem[]> {
       const { placeId = '' } = each;
       const show = shows.get(placeId);
       const showName = (places.shows[placeId] = show ? nameOfShow(show) : known.shows[placeId]);
-      const standing = standingOf(each, me, show);
-      items.push({ ...each, standing, organisationName: places.organisation, showName, showId: show?.id });
+      const thread = threads.get(placeId);
+      const threadName = thread?.title ?? known.threads?.[placeId];
+      if (threadName) (places.threads ??= {})[placeId] = threadName;
+      const standing = standingOf(
+        each,
+        me,
+        show ? show.status !== 'cancelled' : thread?.readOnlyReason === null,
+      );
+      items.push({
+        ...each,
+        standing,
+        organisationName: places.organisation,
+        showName,
+        showId: show?.id,
+        threadName,
+        threadId: thread?.id,
+      });
     }
     // After a sign-out, nothing may be written again.
     if (accountScope() === openScope && JSON.stringify(places) !== JSON.stringify(known))
@@ -116,7 +133,8 @@ export function watchUnsent(): void {
     else if (me !== previous.me || restored !== previous.restored) void refreshUnsent();
   });
   queryClient.getQueryCache().subscribe(({ type, query }) => {
-    const changed = (type === 'updated' || type === 'removed') && query.queryKey[0] === 'shows';
+    const changed =
+      (type === 'updated' || type === 'removed') && ['shows', 'threads'].includes(String(query.queryKey[0]));
     if (changed && useUnsent.getState().items?.length) refreshUnsentSoon();
   });
 }

@@ -29,7 +29,7 @@ export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Pro
     .where((eb) => (ids ? eb('messages.id', 'in', ids) : eb('messages.threadId', '=', thread.id)))
     .where(isAnnouncement);
   const announcements = await chosen
-    .select(['id', 'addressees', 'answers', 'assignedCount', 'confirmedCount', 'answerCounts'])
+    .select(['id', 'position', 'addressees', 'answers', 'assignedCount', 'confirmedCount', 'answerCounts'])
     .execute();
   if (announcements.length === 0) return [];
   const confirmers = await listConfirmers(tx.db, thread.id);
@@ -42,7 +42,8 @@ export async function recount(tx: Tx, thread: LockedThread, ids?: string[]): Pro
   const confirmationsOf = groupedBy(confirmations, ({ messageId }) => messageId);
 
   const outdated = announcements.flatMap((row) => {
-    const addressed = new Set(addressedAmong(confirmers, addresseesOf(row)));
+    const readers = confirmers.filter(({ memberId }) => !thread.hides(row, memberId));
+    const addressed = new Set(addressedAmong(readers, addresseesOf(row)));
     const counted = (confirmationsOf.get(row.id) ?? []).filter(({ memberId }) => addressed.has(memberId));
     const counts = countsOf(
       addressed.size,
@@ -91,8 +92,8 @@ export async function recountAnnouncements(tx: Tx, threads: LockedThread[]): Pro
 
 function publishOwedOn(tx: Tx, audiences: Audience[], memberIds: string[]): void {
   publish(tx, memberIds.map(rooms.member), { subject: 'inbox' });
-  for (const { orgId, subject } of audiences) {
-    publish(tx, [rooms.managers(orgId)], { subject: 'confirmations', ...subject });
+  for (const { managerRooms, subject } of audiences) {
+    publish(tx, managerRooms, { subject: 'confirmations', ...subject });
   }
 }
 
@@ -116,7 +117,13 @@ export async function listConfirmations(
     .where('id', '=', messageId);
   const message = await named.executeTakeFirstOrThrow(() => notFound('message'));
   const to = addresseesOf(message);
+  const addedSince = db
+    .selectFrom('groupMembers')
+    .select('memberId')
+    .where('groupMembers.threadId', '=', threadId)
+    .where('afterPosition', '>=', db.selectFrom('messages').select('position').where('id', '=', messageId));
   const rows = await activeConfirmers(db, threadId)
+    .where('members.id', 'not in', addedSince)
     .innerJoin('users', 'users.id', 'members.userId')
     .leftJoin('confirmations', (join) =>
       join.onRef('confirmations.memberId', '=', 'members.id').on('confirmations.messageId', '=', messageId),

@@ -78,7 +78,7 @@ async function writeMarks<Each extends Marking>(
     const { memberId } = actor;
     const message = messages.get(messageId);
     const thread = threads.get(threadId);
-    if (!message || !thread) throw notFound('message');
+    if (!message || !thread || thread.hides(message, memberId)) throw notFound('message');
     requireAnnouncement(message);
     const key = keyOf({ messageId, memberId });
     const before = receipts.get(key);
@@ -137,7 +137,10 @@ async function requireMayConfirm(
 ): Promise<void> {
   thread.requireWritable();
   if (!thread.audience.confirmerIds.includes(memberId)) {
-    throw invalid('Only crew assigned to this day confirm its announcements');
+    const who = thread.audience.subject.showId
+      ? 'crew assigned to this day confirm'
+      : "this tour's party confirms";
+    throw invalid(`Only ${who} its announcements`);
   }
   const to = addresseesOf(message);
   if (to && !isAddressed(to, await readCrewPerson(db, memberId))) {

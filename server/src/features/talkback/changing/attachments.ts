@@ -18,17 +18,29 @@ async function takeFromMessages(tx: Tx, thread: LockedThread, fileId: string): P
   return carriers.length > 0;
 }
 
+/** Has the thread's readers drop their copies of a deleted file. */
+export function publishLostFile(tx: Tx, { audience: { readerRooms, subject } }: LockedThread): void {
+  publish(tx, readerRooms, subject.showId ? { subject: 'files', ...subject } : { subject: 'threads' });
+}
+
 /** Takes a file out of every thread that has it, or could be getting it, except that of the day which keeps it. */
 export async function detachFile(tx: Tx, fileId: string, keptOnShowId?: string): Promise<void> {
   const carrying = tx.db.selectFrom('messages').select('threadId').where('fileId', '=', fileId);
-  const ofItsDay = tx.db
+  const ofItsHome = tx.db
     .selectFrom('files')
-    .innerJoin('shows', 'shows.id', 'files.showId')
-    .select('shows.threadId')
+    .innerJoin('threads', (join) =>
+      join.on((eb) =>
+        eb.or([
+          eb('threads.showId', '=', eb.ref('files.showId')),
+          eb('threads.id', '=', eb.ref('files.threadId')),
+        ]),
+      ),
+    )
+    .select('threads.id as threadId')
     .where('files.id', '=', fileId);
-  for (const { threadId } of await carrying.union(ofItsDay).orderBy('threadId').execute()) {
+  for (const { threadId } of await carrying.union(ofItsHome).orderBy('threadId').execute()) {
     const thread = await lockThread(tx, threadId);
-    if (thread.audience.subject.showId === keptOnShowId) continue;
+    if (keptOnShowId && thread.audience.subject.showId === keptOnShowId) continue;
     if (!(await takeFromMessages(tx, thread, fileId))) continue;
     await thread.publish('message');
     publishUnread(tx, threadId, thread.audience.memberIds);
@@ -49,11 +61,11 @@ export async function deleteOwnFile(
   const file = await tx.db
     .selectFrom('files')
     .select('storageKey')
-    .where((eb) => eb.and({ ...own, ...thread.audience.subject }))
+    .where((eb) => eb.and({ ...own, ...thread.audience.fileHome }))
     .executeTakeFirst();
   if (!file) return undefined;
   await takeFromMessages(tx, thread, fileId);
   await tx.db.deleteFrom('files').where('id', '=', fileId).execute();
-  publish(tx, thread.audience.readerRooms, { subject: 'files', ...thread.audience.subject });
+  publishLostFile(tx, thread);
   return file.storageKey;
 }

@@ -3,7 +3,8 @@ import type { InboxThread, MessageInShow } from '@crew/core/talkback/inbox';
 import { isAddressed } from '@crew/core/talkback/rules';
 import { sql } from 'kysely';
 import type { Actor } from '../../../access/actor';
-import { labelOf, selectMyThreads, selectOwedThreads, subjects } from '../../../access/threads';
+import { isSinceJoining } from '../../../access/group-threads';
+import { selectMyThreads, selectOwedThreads } from '../../../access/threads';
 import { paginate } from '../../../store/paginate';
 import { isOneOf } from '../../../store/plans';
 import type { Db } from '../../../store/store';
@@ -11,6 +12,7 @@ import { readCrewPerson } from '../announcements/addressees';
 import { addresseesOf, isAnnouncement, selectMessages, toOwnMessage } from '../thread/rows';
 import { pageOfMessages, sequenceOfCursor } from './pages';
 import { selectStatuses, toStatus } from './unread';
+import { loadWhereabouts } from './whereabouts';
 
 /** My threads, the latest activity first. */
 export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise<Page<InboxThread>> {
@@ -31,8 +33,6 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
     .orderBy('position', 'desc')
     .limit(1);
   const items = await selectStatuses(db, actor)
-    .innerJoin(subjects, 'subjects.threadId', 'threads.id')
-    .selectAll('subjects')
     .select(lastMessageId.as('lastMessageId'))
     .where('threads.id', 'in', order)
     .execute();
@@ -41,11 +41,12 @@ export async function listInbox(db: Db, actor: Actor, query: PageQuery): Promise
   const latest = ids.length
     ? await selectMessages(db, actor.memberId).where('messages.id', 'in', ids).execute()
     : [];
+  const whereaboutsOf = await loadWhereabouts(db, actor, order);
   const byThread = new Map(latest.map((row) => [row.threadId, toOwnMessage(row)]));
   return {
     items: items.map((row) => ({
       ...toStatus(row),
-      ...labelOf(row),
+      ...whereaboutsOf(row.threadId),
       lastMessage: byThread.get(row.threadId) ?? null,
     })),
     nextCursor: page.nextCursor,
@@ -64,7 +65,8 @@ export async function listOwed(
     .selectFrom('messages')
     .select('sequence')
     .where(isOneOf(db, 'messages.threadId', await selectOwedThreads(db, actor, now)))
-    .where(isAnnouncement);
+    .where(isAnnouncement)
+    .where(isSinceJoining(actor.memberId));
   const confirmedAt = db
     .selectFrom('confirmations')
     .select('confirmedAt')

@@ -1,10 +1,10 @@
 import type { Page } from '@crew/core/paging';
 import type { MessageInShow } from '@crew/core/talkback/inbox';
 import type { Actor } from '../../../access/actor';
-import { labelOf, subjects } from '../../../access/threads';
 import { numberOfCursor } from '../../../store/paginate';
 import type { Db } from '../../../store/store';
 import { selectMessages, toOwnMessage } from '../thread/rows';
+import { loadWhereabouts } from './whereabouts';
 
 // Search and the owed list go by the order in which messages arrived. The cursor is the last one's `sequence`.
 
@@ -22,14 +22,13 @@ export async function pageOfMessages(
   if (found.length === 0) return { items: [], nextCursor: null };
   const page = found.slice(0, limit);
   const rows = await selectMessages(db, actor.memberId)
-    .innerJoin(subjects, 'subjects.threadId', 'messages.threadId')
-    .selectAll('subjects')
     .where('sequence', 'in', page)
     .where('deleted', '=', 0)
     .orderBy('sequence', 'desc')
     .execute();
+  const whereaboutsOf = await loadWhereabouts(db, actor, [...new Set(rows.map(({ threadId }) => threadId))]);
   return {
-    items: rows.map((row) => ({ message: toOwnMessage(row), ...labelOf(row) })),
+    items: rows.map((row) => ({ message: toOwnMessage(row), ...whereaboutsOf(row.threadId) })),
     nextCursor: found.length > limit ? String(page.at(-1)) : null,
   };
 }

@@ -3,6 +3,7 @@ import type { MessageInShow, SearchQuery } from '@crew/core/talkback/inbox';
 import { searchWords } from '@crew/core/talkback/search-words';
 import { sql } from 'kysely';
 import type { Actor } from '../../../access/actor';
+import { isSinceJoining } from '../../../access/group-threads';
 import { requireThread, selectOpenThreads } from '../../../access/threads';
 import { checkedAfter } from '../../../store/plans';
 import type { Db } from '../../../store/store';
@@ -34,7 +35,8 @@ async function scopeOf(
   actor: Actor,
   threadId?: string,
 ): Promise<Pick<Search, 'scope' | 'threadIds'>> {
-  const isIn = (threads: unknown): Search['scope'] => checkedAfter(sql`messages."threadId" in ${threads}`);
+  const isIn = (threads: unknown): Search['scope'] =>
+    checkedAfter(sql`messages."threadId" in ${threads} and ${isSinceJoining(actor.memberId)}`);
   if (threadId) return { scope: isIn(sql`(${threadId})`), threadIds: [threadId] };
   const visible = await selectOpenThreads(db, actor);
   const some = await visible.limit(NAMED_THREADS + 1).execute();

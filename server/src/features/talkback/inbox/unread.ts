@@ -1,4 +1,4 @@
-import { UNREAD_THREADS_LIMIT, type ThreadStatus } from '@crew/core/talkback/inbox';
+import { UNREAD_THREADS_LIMIT, type ThreadDetail, type ThreadStatus } from '@crew/core/talkback/inbox';
 import { UNREAD_LIMIT } from '@crew/core/talkback/unread';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../../access/actor';
@@ -7,6 +7,7 @@ import { isOneOf } from '../../../store/plans';
 import type { Db, Tx } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
 import { toFlag, type Flag } from '../../../store/tables/flag';
+import { readSummary } from '../groups/summaries';
 import { publishUnread } from '../sending/message-notifications';
 
 /** Counting looks no further back, so a long run of one's own messages cannot slow it. */
@@ -48,11 +49,16 @@ export function toStatus({ threadId, showId, unreadCount, readPosition, muted }:
   return { threadId, showId, unreadCount, readPosition, muted: muted === 1 };
 }
 
-export async function readStatus(db: Db, actor: Actor, threadId: string): Promise<ThreadStatus> {
+async function readStatus(db: Db, actor: Actor, threadId: string): Promise<ThreadStatus> {
   await requireThread(db, actor, threadId);
   return toStatus(
     await selectStatuses(db, actor).where('threads.id', '=', threadId).executeTakeFirstOrThrow(),
   );
+}
+
+export async function readDetail(db: Db, actor: Actor, threadId: string): Promise<ThreadDetail> {
+  const status = await readStatus(db, actor, threadId);
+  return status.showId ? status : { ...status, thread: await readSummary(db, actor, threadId) };
 }
 
 export async function listUnread(db: Db, actor: Actor): Promise<ThreadStatus[]> {

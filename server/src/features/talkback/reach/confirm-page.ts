@@ -2,10 +2,11 @@ import { html, type Html } from '@crew/core/html';
 import { confirmLinkRoutes } from '@crew/core/reach/routes';
 import { excerpt } from '@crew/core/talkback/rules';
 import { lockRights } from '../../../access/checked-write';
-import { audienceOf, selectAudiences } from '../../../access/threads';
+import { readAudiences } from '../../../access/threads';
 import type { Context } from '../../../context';
 import { serve, type Api } from '../../../http/api';
 import { sendPage, type PlainPage } from '../../../http/page';
+import { outsideWrite } from '../../../store/prepared';
 import type { Db } from '../../../store/store';
 import { deadLink, requireConfirmLink, type ConfirmLink } from '../../notifications/confirm-links';
 import { confirmAs } from '../announcements/receipts';
@@ -24,8 +25,9 @@ function answerButton(answer: string, given: string | null | undefined): Html {
 async function pageOf(db: Db, { viewer, messageId }: ConfirmLink): Promise<PlainPage> {
   const row = await findMessage(db, viewer, messageId);
   if (!row || row.deleted) throw deadLink();
-  const thread = selectAudiences(db).where('threads.id', '=', row.threadId);
-  const { title: place, readOnlyReason } = audienceOf(await thread.executeTakeFirstOrThrow());
+  const [thread] = await readAudiences(outsideWrite(db), [row.threadId]);
+  if (!thread) throw deadLink();
+  const { title: place, readOnlyReason } = thread.audience;
   const message = toOwnMessage(row);
   const { answer, confirmedAt } = message;
   const answers = answersOf(row);

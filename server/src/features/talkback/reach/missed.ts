@@ -5,8 +5,10 @@ import { isMentioned } from '@crew/core/talkback/mentions';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { later } from '@crew/core/time/instants';
 import type { Actor } from '../../../access/actor';
+import { isSinceJoining } from '../../../access/group-threads';
 import { readMember } from '../../../access/members';
-import { audienceOf, mayOpenThread, selectAudiences } from '../../../access/threads';
+import { mayOpenThread, readAudiences } from '../../../access/threads';
+import { outsideWrite } from '../../../store/prepared';
 import type { Db } from '../../../store/store';
 import { MATTERS_HOURS } from '../../notifications/notify';
 import { listUnread } from '../inbox/unread';
@@ -40,6 +42,7 @@ async function missedSendings(db: Db, actor: Actor, now: Date): Promise<Missed[]
     .where('deliveries.memberId', '=', memberId)
     .where('mattersUntil', '>', now.toISOString())
     .where(mayOpenThread(actor))
+    .where((eb) => eb.or([eb('messages.id', 'is', null), isSinceJoining(memberId)]))
     .where('confirmations.confirmedAt', 'is', null)
     .where((eb) =>
       eb.or([
@@ -62,18 +65,22 @@ async function missedChatter(db: Db, actor: Actor, now: Date): Promise<Missed[]>
   if (unread.length === 0) return [];
   const since = later(now, { hours: -MATTERS_HOURS });
   const statuses = groupedBy(unread, ({ threadId }) => threadId);
-  const threads = await selectAudiences(db)
+  const latest = await db
+    .selectFrom('threads')
     .select('threads.id')
     .where('threads.id', 'in', [...statuses.keys()])
     .where('threads.activeAt', '>', since)
     .orderBy('threads.activeAt', 'desc')
     .limit(THREADS_LIMIT)
     .execute();
+  const threads = await readAudiences(
+    outsideWrite(db),
+    latest.map(({ id }) => id),
+  );
   const me = { ...(await readMember(db, actor.orgId, actor.memberId)), memberId: actor.memberId };
 
   const missed: Missed[] = [];
-  for (const thread of threads) {
-    const audience = audienceOf(thread);
+  for (const { head: thread, audience } of threads) {
     const status = statuses.get(thread.id)?.[0];
     if (!status || !audience.memberIds.includes(actor.memberId)) continue;
     const rows = await db

@@ -95,7 +95,7 @@ export async function notifyOfMessages(
 
 /** Call when a message is sent or deleted. */
 export function publishArrival(tx: Tx, audience: Audience, message: Pick<Message, 'kind' | 'body'>): void {
-  if (message.kind !== 'quick' || !ARRIVAL_REPLIES.includes(message.body)) return;
+  if (message.kind !== 'quick' || !ARRIVAL_REPLIES.includes(message.body) || !audience.subject.showId) return;
   publish(tx, audience.readerRooms, { subject: 'arrivals', ...audience.subject });
 }
 

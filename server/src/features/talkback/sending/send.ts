@@ -9,6 +9,7 @@ import type { Attachment, Message, Person } from '@crew/core/talkback/schemas';
 import { millisecondsOf, toInstant } from '@crew/core/time/instants';
 import { requireManager, type Actor } from '../../../access/actor';
 import { loadActors } from '../../../access/batches';
+import { isFileSinceJoining } from '../../../access/group-threads';
 import { requireThread, type Audience } from '../../../access/threads';
 import type { Context } from '../../../context';
 import type { RateLimit } from '../../../rate-limiter';
@@ -63,8 +64,8 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
     thread.requireWritable();
     await context.limiter.take(SEND_RATE, actor.memberId);
     const people = mayMention(input.body) ? await listPeople(tx.db, thread.id) : [];
-    const draft = await draftOf(tx, thread, input, people);
-    const reply = input.replyToId ? replyTo(thread, known.get(input.replyToId)) : undefined;
+    const draft = await draftOf(tx, actor, thread, input, people);
+    const reply = input.replyToId ? replyTo(actor, thread, known.get(input.replyToId)) : undefined;
     const sender = { senderId: actor.memberId, senderName: actor.displayName };
     const row = thread.add(Object.assign({ id }, sender, draft, reply));
     known.set(id, row);
@@ -103,12 +104,13 @@ async function canOpenThread(db: Db, actor: Actor, threadId: string): Promise<bo
 
 async function draftOf(
   tx: Tx,
+  actor: Actor,
   thread: LockedThread,
   input: OutgoingMessage,
   people: Person[],
 ): Promise<Omit<NewMessage, 'id'>> {
   const { clientId, kind, body, fileId } = input;
-  const file = fileId ? await attachmentOf(tx.db, thread.audience, fileId) : undefined;
+  const file = fileId ? await attachmentOf(tx.db, actor, thread.audience, fileId) : undefined;
   const mentions = people.length > 0 ? findMentions(body, mentionChoices(people)) : [];
   return {
     clientId,
@@ -144,12 +146,18 @@ function whenWritten({ writtenAt, sentAt }: OutgoingMessage, now: string): strin
   return waitedMs > 0 ? toInstant(Math.max(0, millisecondsOf(now) - waitedMs)) : now;
 }
 
-async function attachmentOf(db: Db, { subject }: Audience, fileId: string): Promise<Attachment> {
+async function attachmentOf(
+  db: Db,
+  actor: Actor,
+  { fileHome }: Audience,
+  fileId: string,
+): Promise<Attachment> {
   const file = await db
     .selectFrom('files')
     .select(['name', 'mimeType', 'sizeBytes', 'status'])
     .where('id', '=', fileId)
-    .where((eb) => eb.and(subject))
+    .where((eb) => eb.and(fileHome))
+    .$if('threadId' in fileHome, (own) => own.where(isFileSinceJoining(actor.memberId)))
     .executeTakeFirst();
   if (!file) throw notFound('file');
   const { status, ...attachment } = file;
@@ -158,8 +166,12 @@ async function attachmentOf(db: Db, { subject }: Audience, fileId: string): Prom
 }
 
 /** A reply written offline may answer a message that has since been deleted. It is sent without a quote. */
-function replyTo(thread: LockedThread, original?: MessageRow): Pick<MessageRow, 'replyToId' | 'quote'> {
-  if (original?.threadId !== thread.id) throw notFound('message');
+function replyTo(
+  actor: Actor,
+  thread: LockedThread,
+  original?: MessageRow,
+): Pick<MessageRow, 'replyToId' | 'quote'> {
+  if (original?.threadId !== thread.id || thread.hides(original, actor.memberId)) throw notFound('message');
   return {
     replyToId: original.id,
     quote: original.deleted ? null : JSON.stringify(quoteOf(toMessage(original))),

@@ -2,12 +2,13 @@ import { invalid, notFound } from '@crew/core/refusal';
 import type { ThreadEvent } from '@crew/core/talkback/events';
 import type { ThreadChanges } from '@crew/core/talkback/schemas';
 import type { ExpressionOrFactory, Insertable, SqlBool, UpdateObject } from 'kysely';
-import { audienceOf, selectAudiences, type Audience } from '../../../access/threads';
-import { rooms } from '../../../realtime/signals';
+import type { ThreadHead } from '../../../access/thread-rules';
+import { readAudiences, type Audience } from '../../../access/threads';
 import { isPostgres } from '../../../store/dialect';
 import { prepared, preparedForIds, type Slots } from '../../../store/prepared';
 import type { Db, Tx } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
+import { emitChanges } from './latecomers';
 import { BLANK_ROW, toMessage, type MessageRow } from './rows';
 
 type Given = 'id' | 'kind' | 'body' | 'words' | 'writtenAt';
@@ -33,15 +34,7 @@ const lockRows = preparedForIds((db, ids) =>
   db.selectFrom('threads').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate(),
 );
 
-const readThreads = preparedForIds((db, ids) =>
-  selectAudiences(db)
-    .select(['threads.id', 'threads.revision', 'threads.lastPosition', 'threads.activeAt'])
-    .where('threads.id', 'in', ids),
-);
-
-type ThreadRow = { id: string; revision: number; lastPosition: number; activeAt: string };
-
-const saveThread = prepared((db, { id, revision, lastPosition, activeAt }: Slots<ThreadRow>) =>
+const saveThread = prepared((db, { id, revision, lastPosition, activeAt }: Slots<ThreadHead>) =>
   db.updateTable('threads').set({ revision, lastPosition, activeAt }).where('id', '=', id),
 );
 
@@ -57,8 +50,8 @@ const insertMessage = prepared((db, row: Slots<MessageRow>) =>
 export async function lockThreads(tx: Tx, ids: string[]): Promise<Map<string, LockedThread>> {
   // SQLite has one writer at a time. PostgreSQL needs the lock, in a statement of its own.
   if (isPostgres(tx.db)) await lockRows(tx, ids);
-  const rows = await readThreads(tx, ids);
-  return new Map(rows.map((row) => [row.id, new LockedThread(tx, row, audienceOf(row))]));
+  const threads = await readAudiences(tx, ids);
+  return new Map(threads.map(({ head, audience }) => [head.id, new LockedThread(tx, head, audience)]));
 }
 
 export async function lockThread(tx: Tx, id: string): Promise<LockedThread> {
@@ -77,7 +70,7 @@ export class LockedThread {
 
   constructor(
     private readonly tx: Tx,
-    private readonly before: ThreadRow,
+    readonly before: ThreadHead,
     readonly audience: Audience,
   ) {
     this.id = before.id;
@@ -87,6 +80,11 @@ export class LockedThread {
 
   requireWritable(): void {
     if (this.audience.readOnlyReason) throw invalid(this.audience.readOnlyReason);
+  }
+
+  /** Whether this member was added to the group after the message was written. */
+  hides(message: { position: number }, memberId: string): boolean {
+    return message.position <= (this.audience.latecomers?.get(memberId) ?? 0);
   }
 
   /** Puts a message at the foot of the thread. It is written by `publish`. */
@@ -133,7 +131,7 @@ export class LockedThread {
       activeAt: added.length ? tx.now : before.activeAt,
     });
     const payload: ThreadChanges = { threadId: id, since: before.revision, revision, ...splitDeleted(rows) };
-    tx.signal({ type: 'emit', to: [rooms.thread(id)], event, payload });
+    emitChanges(tx, this.audience, event, payload);
   }
 
   private async insertAdded(): Promise<void> {

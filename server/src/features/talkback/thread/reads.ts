@@ -42,7 +42,7 @@ export async function readPage(
   threadId: string,
   query: ThreadQuery,
 ): Promise<ThreadPage> {
-  const { revision } = await requireThread(db, actor, threadId);
+  const { revision, afterPosition } = await requireThread(db, actor, threadId);
   const inThread = selectMessages(db, actor.memberId).where('messages.threadId', '=', threadId);
 
   async function side(
@@ -50,7 +50,10 @@ export async function readPage(
     count: number,
     from?: number,
   ): Promise<[Message[], boolean]> {
-    const all = inThread.where('deleted', '=', 0).orderBy('position', direction);
+    const all = inThread
+      .where('position', '>', afterPosition)
+      .where('deleted', '=', 0)
+      .orderBy('position', direction);
     const beyond = from === undefined ? all : all.where('position', direction === 'asc' ? '>' : '<=', from);
     const rows = await beyond.limit(count + 1).execute();
     return [rows.slice(0, count).map(toOwnMessage), rows.length > count];
@@ -78,7 +81,9 @@ export async function readChanges(
   threadId: string,
   since: number,
 ): Promise<ChangesReply> {
-  const latest = (await requireThread(db, actor, threadId)).revision;
+  const { revision: latest, afterRevision } = await requireThread(db, actor, threadId);
+  // A copy from before they left a group would otherwise keep what they can no longer read.
+  if (since > 0 && since <= afterRevision) return { reload: true };
   if (since > latest || latest - since > CATCH_UP_LIMIT) return { reload: true };
 
   // A page ends with a whole revision, so it may run over by the rest of that one.

@@ -3,8 +3,10 @@ import type { Addressees } from '@crew/core/talkback/checks';
 import type { Attachment, Mention, Message, Quote, Receipt } from '@crew/core/talkback/schemas';
 import { indexWords } from '@crew/core/talkback/search-words';
 import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { hiddenUpTo, isSinceJoining } from '../../../access/group-threads';
 import type { Db } from '../../../store/store';
 import type { Tables } from '../../../store/tables';
+import { asSeenAfter } from './latecomers';
 
 export type MessageRow = Omit<Selectable<Tables['messages']>, 'sequence'>;
 export type OwnReceipt = Record<'readAt' | 'confirmedAt' | 'answer' | 'answeredAt', string | null>;
@@ -103,14 +105,14 @@ export function toMessage(row: MessageRow): Message {
 }
 
 /** The message as one member fetches it. */
-export function toOwnMessage(row: MessageRow & Partial<OwnReceipt>): Message {
-  if (row.kind !== 'announcement') return toMessage(row);
-  return { ...toMessage(row), ...toReceipt(row) };
+export function toOwnMessage(row: MessageRow & Partial<OwnReceipt> & { afterPosition?: number }): Message {
+  const message = asSeenAfter(row.afterPosition ?? 0, toMessage(row));
+  return row.kind === 'announcement' ? { ...message, ...toReceipt(row) } : message;
 }
 
 type MessageQuery = SelectQueryBuilder<Tables, 'messages', MessageRow & OwnReceipt>;
 
-/** Messages, deleted ones too, each with this member's receipt. */
+/** Messages, deleted ones too, each with this member's receipt. Those from before they joined a group are left out. */
 export function selectMessages(db: Db, memberId: string): MessageQuery {
   // Given a join, PostgreSQL may read every confirmation to fill one page.
   const own = (column: keyof OwnReceipt): AliasedRawBuilder<string | null, keyof OwnReceipt> =>
@@ -120,5 +122,7 @@ export function selectMessages(db: Db, memberId: string): MessageQuery {
   return db
     .selectFrom('messages')
     .selectAll('messages')
+    .select(hiddenUpTo(memberId, 'messages.threadId').as('afterPosition'))
+    .where(isSinceJoining(memberId))
     .select([own('readAt'), own('confirmedAt'), own('answer'), own('answeredAt')]) as MessageQuery;
 }

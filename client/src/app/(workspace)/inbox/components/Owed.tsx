@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
@@ -12,7 +11,6 @@ const SHOWN_AT_FIRST = 3;
 
 /** The announcements that I have still to confirm. */
 export function Owed(): ReactElement | null {
-  const navigation = useNavigation();
   const { data = [] } = useQuery(owedQuery);
   const onTheirWay = confirmationQueue.useEntries().filter(({ refusal }) => !refusal);
   const [all, setAll] = useState(false);
@@ -25,16 +23,8 @@ export function Owed(): ReactElement | null {
       <Label variant="caps" color="strong" role="heading" aria-level={2}>
         Waiting for you to confirm
       </Label>
-      {owed.slice(0, all ? undefined : SHOWN_AT_FIRST).map(({ message, show }) => (
-        <MessageCard
-          key={message.id}
-          show={show}
-          message={message}
-          stripe="amber"
-          onPress={() =>
-            navigation.navigate('Show', { showId: show.id, tab: 'talkback', messageId: message.id })
-          }
-        >
+      {owed.slice(0, all ? undefined : SHOWN_AT_FIRST).map(({ message, ...where }) => (
+        <MessageCard key={message.id} where={where} message={message} stripe="amber" jumps>
           <Badge label="To confirm" status="amber" />
         </MessageCard>
       ))}

@@ -20,7 +20,7 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
 
   async function remove(): Promise<void> {
     const message =
-      'Its shows stay, as one-offs. Its other days are deleted, unless they have hours, files or messages.';
+      'Its shows stay, as one-offs. Its other days are deleted, unless they have hours, files or messages. Its talkback stays, as a group.';
     if (!(await askToDelete(tour.name, message))) return;
     await deleteTour(tour.id);
     navigation.goBack();

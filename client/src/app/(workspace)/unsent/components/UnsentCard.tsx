@@ -27,10 +27,12 @@ function badgeOf({ standing, entry }: UnsentItem): BadgeProps {
 }
 
 function reasonOf(item: UnsentItem, { stranded }: Description): string | undefined {
-  const { standing, entry, showId, showName, organisationName } = item;
+  const { standing, entry, showId, showName, threadId, threadName, organisationName } = item;
   if (standing === 'waiting') return 'It goes as soon as the server can take it.';
   if (standing === 'removed')
     return `You are no longer a member of ${organisationName ?? 'its organisation'}.`;
+  if (threadName && !threadId) return 'You are no longer in its thread.';
+  if (threadName && standing === 'stranded') return 'Its thread is read-only.';
   if (standing === 'stranded')
     return stranded ?? (showId ? 'Its show was cancelled.' : 'Its show is no longer on this device.');
   const showIsLost = entry?.refusal?.status === 404 && showName !== undefined && !showId;
@@ -53,13 +55,22 @@ interface Props {
   onDiscard?: () => void;
   onEdit?: (editor: NonNullable<Description['editor']>) => void;
   onOpenShow?: (showId: string) => void;
+  onOpenThread?: (threadId: string) => void;
 }
 
-export function UnsentCard({ item, sent, onRetry, onDiscard, onEdit, onOpenShow }: Props): ReactElement {
+export function UnsentCard({
+  item,
+  sent,
+  onRetry,
+  onDiscard,
+  onEdit,
+  onOpenShow,
+  onOpenThread,
+}: Props): ReactElement {
   const cycle = useHourCycle();
-  const { standing, entry, showId } = item;
+  const { standing, entry, showId, threadId } = item;
   const description = describe(item, cycle);
-  const { title, text, place = item.showName, editor, save } = description;
+  const { title, text, place = item.showName ?? item.threadName, editor, save } = description;
   const badge = sent ? SENT : badgeOf(item);
   const reason = sent ? 'It has reached the server.' : reasonOf(item, description);
   const written = entry && `Written ${formatDayAndTime(entry.order, deviceZone(), cycle)}`;
@@ -121,6 +132,9 @@ export function UnsentCard({ item, sent, onRetry, onDiscard, onEdit, onOpenShow 
             variant={entry ? 'secondary' : 'primary'}
             onPress={() => onOpenShow(showId)}
           />
+        )}
+        {threadId && onOpenThread && standing === 'draft' && (
+          <Button label="Open thread" onPress={() => onOpenThread(threadId)} />
         )}
       </Row>
     </Card>

@@ -16,7 +16,7 @@ import { Row } from '@/components/Row';
 import { SearchBox } from '@/components/SearchBox';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/constants/layout';
-import { mentionChoicesQuery } from '@/lib/subjects/talkback/queries';
+import { threadPeopleQuery } from '@/lib/subjects/talkback/queries';
 import { useThreadTools } from '../context';
 
 interface Props {
@@ -30,7 +30,7 @@ const toggled = (list: string[], item: string): string[] =>
 
 /** Chooses the departments and people whom an announcement asks. Each tap takes effect at once. */
 export function AddresseesSheet({ to, onChange, onClose }: Props): ReactElement {
-  const query = useQuery(mentionChoicesQuery(useThreadTools().description));
+  const query = useQuery(threadPeopleQuery(useThreadTools().description));
   const [search, setSearch] = useState('');
   const { memberIds = [], departments = [] } = to ?? {};
   const crew = (query.data ?? []).filter(({ confirms }) => confirms);

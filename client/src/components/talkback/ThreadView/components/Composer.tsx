@@ -45,9 +45,9 @@ export const Composer = memo(function Composer({
   onSent,
   onTyped,
 }: Props): ReactElement {
-  const { threadId } = useThreadTools().description;
+  const { threadId, showId } = useThreadTools().description;
   const manager = useIsManager();
-  const invitation = useBreakpoints().cramped && manager ? 'Message' : 'Message the crew';
+  const invitation = (useBreakpoints().cramped && manager) || !showId ? 'Message' : 'Message the crew';
   const input = useRef<TextInput>(null);
   const [text, setText] = useDraft(threadId);
   const [caret, setCaret] = useState(0);

@@ -1,0 +1,35 @@
+// The threads that are not a day's: a tour's, a group's, and the one between two people.
+import { z } from 'zod';
+import { clientId, id, optionalLine } from '../fields';
+import { personSchema } from './schemas';
+
+/** Counting whoever started it. */
+export const GROUP_LIMIT = 200;
+export const GROUP_TOO_LARGE = `A group can have at most ${GROUP_LIMIT} people`;
+
+/** How a list that spans threads names one. A group without a title is named after its other people. */
+export const threadLabelSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['tour', 'group', 'direct']),
+  title: z.string(),
+});
+export type ThreadLabel = z.infer<typeof threadLabelSchema>;
+
+/** As one member sees it. */
+export const threadSummarySchema = threadLabelSchema.extend({
+  /** The others in a group, by name. A tour's are at `/threads/:id/people`. */
+  people: z.array(personSchema),
+  revision: z.number(),
+  readOnlyReason: z.string().nullable(),
+  asksMeToConfirm: z.boolean(),
+});
+export type ThreadSummary = z.infer<typeof threadSummarySchema>;
+
+const memberIds = z.array(id, 'Choose someone').min(1, 'Choose someone').max(GROUP_LIMIT, GROUP_TOO_LARGE);
+
+/** The caller is always in it. */
+export const groupInput = z.object({ clientId: clientId.optional(), memberIds, title: optionalLine('Name') });
+export type GroupInput = z.infer<typeof groupInput>;
+
+export const newcomersInput = z.object({ clientId: clientId.optional(), memberIds });
+export type NewcomersInput = z.infer<typeof newcomersInput>;
