@@ -25,10 +25,10 @@ const HEADINGS: Record<DayField, string> = {
     'start,starts,begin,begins,from,on stage,on,time,times,set time,set,set times,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
   end: 'end,ends,finish,stop,until,to,off stage,off,fin,ende,bis',
   duration: 'duration,length,dur,mins,minutes,set length,duration min,duree,dauer,duracion',
-  date: 'date,start date,show date,event date,day,jour,datum,tag,fecha,dia',
+  date: 'date,start date,date start,show date,event date,day,jour,datum,tag,fecha,dia',
   label:
-    'item,label,title,subject,activity,event,artist,act,band,performer,session,what,task,activite,titre,artiste,programmpunkt,programm,actividad,name,description',
-  stage: 'stage,location,place,room,area,where,scene,lieu,salle,buhne,ort,escenario,lugar',
+    'item,label,title,subject,activity,event,artist,artists,act,acts,band,bands,performer,session,session title,what,task,activite,titre,artiste,programmpunkt,programm,actividad,name,description',
+  stage: 'stage,location,place,room,room location,area,where,scene,lieu,salle,buhne,ort,escenario,lugar',
   note: 'notes,note,comments,comment,remarks,details,info,description,remarques,commentaires,bemerkung,notizen,notas',
 };
 const NAMED: Field<DayField>[] = (Object.keys(HEADINGS) as DayField[]).map((name) => ({
@@ -61,12 +61,13 @@ export function isHeader(row: SourceRow): boolean {
   return named.includes('start') || (named.includes('label') && named.length > 1);
 }
 
-/** A column that was not given a field although its heading names it too. */
-export function rivalFor({ columns }: DayTable, name: DayField): Column<DayField> | undefined {
-  return columns.find(({ heading, basis }) => {
-    const isOpen = basis === 'none' || basis === 'contents';
-    return isOpen && fieldsNamedBy({ line: 0, cells: [heading] }, NAMED).includes(name);
-  });
+/** Whether another column could as well have the field that this one has by its heading. */
+export function hasRival({ columns }: DayTable, { field, heading }: Column<DayField>): boolean {
+  const others = columns.filter(({ basis }) => basis === 'none' || basis === 'contents');
+  if (/^(?:name|description)$/i.test(heading)) return others.some(({ basis }) => basis === 'contents');
+  return others.some((other) =>
+    fieldsNamedBy({ line: 0, cells: [other.heading] }, NAMED).some((name) => name === field),
+  );
 }
 
 /** Where a second table starts beside the first, or -1. */

@@ -12,6 +12,8 @@ export const EARLIEST_LIKELY_START = 6 * 60;
 // "7:00 Doors, 6:45 House lights" is slightly out of order, not a twelve-hour gap.
 export const OUT_OF_ORDER_MINUTES = 60;
 
+const LONGEST_SET_MINUTES = 3 * 60;
+
 export interface PlacedEntry {
   entry: Entry;
   /** On the clock of the entry's own date. Null for a duration with no end before it to start from. */
@@ -52,6 +54,18 @@ function runsOf(entries: Entry[]): Entry[][] {
   const inTurn =
     stages.length === new Set(entries.map(stageOf)).size && stages.every((run) => run.length > 1);
   return inTurn ? stages : split(dayOf);
+}
+
+/** A bill is often listed from the headliner down. */
+function inOrderOfPlay(run: Entry[]): Entry[] {
+  const starts = run.flatMap(({ range }) => range?.start ?? []);
+  const stepsBack = starts.slice(1).filter(({ minutes, clock }, index) => {
+    const period = clock === 'bare' ? HALF_DAY : DAY_MINUTES;
+    const step = ((((starts[index]?.minutes ?? 0) - minutes) % period) + period) % period;
+    return step > 0 && step <= LONGEST_SET_MINUTES;
+  });
+  const isBackwards = starts.length === run.length && stepsBack.length >= Math.max(2, (run.length - 1) * 0.8);
+  return isBackwards ? [...run].reverse() : run;
 }
 
 /** What stands around an entry in its run. */
@@ -162,19 +176,21 @@ export function placeEntries(
       )
     : written;
   let assumed: HalfDay | null = null;
-  const runs = runsOf(entries).map((run) => {
-    const readings = { am: placeRun(run, 'am', day), pm: placeRun(run, 'pm', day) };
-    const opening = run.find(({ range }) => range)?.range;
-    const [morning = 0, evening] = opening ? possibleStarts(opening) : [];
-    if (evening === undefined) return readings.am.placed;
-    // Nobody opens a day with a bare time in the small hours.
-    if (morning < DAY_TURNS_AT) return readings.pm.placed;
-    const difference = readings.am.backSteps - readings.pm.backSteps;
-    if (difference !== 0) return readings[difference < 0 ? 'am' : 'pm'].placed;
-    const half = assume ?? (morning < EARLIEST_LIKELY_START ? 'pm' : 'am');
-    assumed ??= half;
-    return readings[half].placed;
-  });
+  const runs = runsOf(entries)
+    .map(inOrderOfPlay)
+    .map((run) => {
+      const readings = { am: placeRun(run, 'am', day), pm: placeRun(run, 'pm', day) };
+      const opening = run.find(({ range }) => range)?.range;
+      const [morning = 0, evening] = opening ? possibleStarts(opening) : [];
+      if (evening === undefined) return readings.am.placed;
+      // Nobody opens a day with a bare time in the small hours.
+      if (morning < DAY_TURNS_AT) return readings.pm.placed;
+      const difference = readings.am.backSteps - readings.pm.backSteps;
+      if (difference !== 0) return readings[difference < 0 ? 'am' : 'pm'].placed;
+      const half = assume ?? (morning < EARLIEST_LIKELY_START ? 'pm' : 'am');
+      assumed ??= half;
+      return readings[half].placed;
+    });
   return { runs, assumed };
 }
 

@@ -1,5 +1,5 @@
 import type { WrittenRange } from '../typed-time/notation';
-import type { Guess, LineChoice, Problem } from './schemas';
+import type { DayRow, Guess, LineChoice, Problem } from './schemas';
 
 const QUOTE_LIMIT = 80;
 
@@ -27,14 +27,24 @@ export interface Entry {
   otherLines: number[];
   /** The nearest title above it. */
   title: Title | null;
+  /** The line of that title or of its table's headings, whichever is nearer. */
+  block: number;
   guesses: Guess[];
   /** Set when a person has said that the line is an item, and perhaps when it is. */
   choice?: LineChoice;
 }
 
+export interface ReadRow {
+  row: DayRow;
+  entry: Entry;
+  guesses: Guess[];
+}
+
 export interface Title {
   line: number;
   text: string;
+  /** Another stage is named just above it, with no item between them. */
+  hasRival?: boolean;
 }
 
 export function problemAt({ line, text }: Pick<Entry, 'line' | 'text'>, reason: string): Problem {

@@ -24,6 +24,9 @@ export class Findings {
   /** The date and the title that head what is read next. */
   date: string | null = null;
   title: Title | null = null;
+  headerLine = 0;
+  /** A title above that speaks of another day without being its date. */
+  otherDayTitle: string | null = null;
 
   constructor(readonly choices: ReadonlyMap<number, LineChoice>) {}
 
@@ -36,6 +39,7 @@ export class Findings {
       endDate: null,
       otherLines: [],
       title: this.title,
+      block: Math.max(this.title?.line ?? 0, this.headerLine),
       ...found,
       dated: found.dated ?? (this.date === null ? null : { date: this.date, by: 'heading' }),
       guesses: [...(found.guesses ?? [])],
@@ -45,6 +49,12 @@ export class Findings {
       entry.guesses.push({
         about: 'time',
         message: 'It starts when the item above ends, which is not certain',
+      });
+    }
+    if (this.otherDayTitle && !found.dated) {
+      entry.guesses.push({
+        about: 'day',
+        message: `It is under “${this.otherDayTitle}”, which may be another day`,
       });
     }
     this.entries.push(entry);

@@ -11,7 +11,7 @@ const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?mi
 const FULL_TIME = String.raw`(?=\d\d?(?:[:.h]\d\d| ?[ap]\.?m))${TIME_PATTERN}`;
 const TWO_TIMES = new RegExp(`(^| )(${FULL_TIME}) (${FULL_TIME})(?= |$)`, 'i');
 const NOT_A_PLAN =
-  /\b(?:cancell?ed|postponed|was|not|no|before|after|until|till|updated|revised|printed|sent|as of|length|duration|tomorrow|yesterday|next day)\b/i;
+  /\b(?:cancell?ed|postponed|was|not|no|before|after|until|till|updated|revised|printed|sent|as of|length|duration|tomorrow|yesterday|next day|is|are|will|run|runs|please|must)\b/i;
 const LONGEST_LIKELY_NAME = 10;
 
 const aboutTime = (message: string): Guess[] => [{ about: 'time', message }];
@@ -19,7 +19,8 @@ const aboutTime = (message: string): Guess[] => [{ about: 'time', message }];
 /** The items of "Doors 7pm / Support 8pm". None unless every part has a time and a name, in the same order. */
 function runTogetherIn(text: string): LineItem[] {
   const parts = text.split(BETWEEN_ITEMS);
-  if (parts.length === 1 || new Set(parts.map((part) => /^\d/.test(part))).size > 1) return [];
+  if (parts.length === 1 || NOT_A_PLAN.test(text) || new Set(parts.map((part) => /^\d/.test(part))).size > 1)
+    return [];
   const items = parts
     .flatMap((part) => splitLine(part) ?? [])
     .filter(({ rest, onlyDigits }) => rest && !onlyDigits && !ZONE_NAMES.has(rest))
@@ -31,7 +32,7 @@ function runTogetherIn(text: string): LineItem[] {
 function doubtsAbout(rest: string, after: string): Guess[] {
   if (splitLine(rest)?.onlyDigits === false) return aboutTime('The line has more than one time');
   if (
-    /^(?:\(?(?:a\.?m|p\.?m|cancell?ed)\b|[/&] ?\d|or \d)/i.test(after) ||
+    /^(?:\(?(?:a\.?m|p\.?m|cancell?ed)\b|[/&] ?\d|or \d|\d\d?(?:[^\d ]\d\d|[ap]m))/i.test(after) ||
     /cancell?ed|postponed/i.test(rest)
   ) {
     return aboutTime('The line says more about its time than was read');

@@ -3,10 +3,11 @@ import { findDate, type DateContext } from './dates';
 import { asDetail, carriesOn, detailHeadedBy, detailIn } from './detail-lines';
 import { hasWords, type Entry, type Title } from './entries';
 import type { Findings } from './findings';
+import { dateHeadedBy, mentionsOtherDay, withoutEmphasis } from './headings';
 import { itemsIn } from './line-items';
 import { linesWithLoneHours } from './lone-hours';
 import { pairTimesWithNames } from './pairs';
-import { namesAStage } from './stages';
+import { namesAStage, stageNameIn } from './stages';
 
 const LINE_LIMIT = 500;
 const BULLET =
@@ -18,6 +19,7 @@ const GREETING =
 const ABOUT_THE_FILE =
   /^#|^date:|\b(?:exported|generated|printed|updated|revised|created|sent|as of|wrote)\b/i;
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
+const LONGEST_TITLE = 8;
 const NO_TIME = 'has no time that can be read';
 const NAME_GUESS = {
   about: 'name',
@@ -25,8 +27,6 @@ const NAME_GUESS = {
 } as const;
 
 const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
-const withoutEmphasis = (text: string): string =>
-  text.replace(/^[#*= ]+/, '').replace(/([^*= ])[*= ]+$/, '$1');
 const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
 
 /** What the lines around a line say about it. */
@@ -65,10 +65,11 @@ export class LineReader {
   /** Takes a line such as `FRIDAY 12 MARCH` as the date of what follows. */
   takeDate(text: string, line: number): boolean {
     if (text.length > LINE_LIMIT) return false;
-    const found = findDate(withoutEmphasis(text), this.dates);
-    if (!found?.prominent || hasTime(found.rest)) return false;
+    const found = dateHeadedBy(text, this.dates);
+    if (!found) return false;
     if (ABOUT_THE_FILE.test(found.rest.replace(/^date:/i, ''))) return true;
     this.findings.date = found.date;
+    this.findings.otherDayTitle = null;
     this.findings.addHeading(line, 'The date of the items below');
     const rest = found.rest.replace(/^[ ,:|\u2010-\u2015-]+|[ ,:|\u2010-\u2015-]{1,3}$/g, '');
     // "Harbour Hall" after a date is the venue.
@@ -112,6 +113,7 @@ export class LineReader {
       return;
     }
     if (!hasWords(text) || text.startsWith('```')) return;
+    if (written.startsWith('//')) return findings.passOver(line, 'About the file');
     if (GREETING.test(text) && !hasTime(text)) return findings.passOver(line, 'A greeting');
     if (
       ABOUT_THE_FILE.test(text) &&
@@ -167,15 +169,22 @@ export class LineReader {
       this.lastListedLine = this.lastItemLine = line;
       return this.findings.addNote(line, text);
     }
-    const title = withoutEmphasis(text);
+    const title = stageNameIn(withoutEmphasis(text));
     const followsItem = this.lastListedLine === line - 1;
-    const standsOut = title !== text || text.endsWith(':') || (text === text.toUpperCase() && !followsItem);
+    const standsOut =
+      withoutEmphasis(text) !== text || text.endsWith(':') || (text === text.toUpperCase() && !followsItem);
     const isStage =
       namesAStage(title) && (standsOut || !followsItem || /(?:stage|tent)(?: \w\w?)?$/i.test(title));
     const isListed = setting.isListed || hasBullet || followsItem || /^\d/.test(text);
+    if (text.split(' ').length <= LONGEST_TITLE && mentionsOtherDay(title, this.dates))
+      this.findings.otherDayTitle = title;
     if (isListed && !standsOut && !isStage) return this.report(line, text, NO_TIME);
     // A sentence under a stage's name does not end that stage.
-    if (!/[.!?]$/.test(title) && title.split(' ').length <= 6) this.findings.title = { line, text: title };
+    if (/[.!?]$/.test(title) || title.split(' ').length > LONGEST_TITLE) return;
+    const above = this.findings.title;
+    const hasRival =
+      above !== null && namesAStage(above.text) && this.findings.entries.at(-1)?.title !== above;
+    this.findings.title = { line, text: title, hasRival };
   }
 }
 
@@ -186,13 +195,13 @@ export function readLines(lines: string[], indents: number[], findings: Findings
   const isAside = (index: number): boolean => {
     const text = texts[index] ?? '';
     const role = findings.choices.get(index + 1)?.role;
-    return role ? role !== 'item' : namesAStage(text) || detailIn(text) !== null;
+    return role ? role !== 'item' : namesAStage(text) || (/[:\d]/.test(text) && detailIn(text) !== null);
   };
   const loneHours = linesWithLoneHours(undated.map((text, index) => (isAside(index) ? '' : text)));
   const { names, isGuess } = pairTimesWithNames(texts, (index) => {
     const text = texts[index] ?? '';
-    const isFarewell = GREETING.test(text) && text.split(' ').length < 3;
-    return hasWords(text) && text === undated[index] && !hasTime(text) && !isFarewell && !isAside(index);
+    const isGreeting = GREETING.test(text) && /[,!]$|^\S+$|thanks|regards|you$| all$/i.test(text);
+    return hasWords(text) && text === undated[index] && !hasTime(text) && !isGreeting && !isAside(index);
   });
   for (const index of names.keys()) if (isAside(index)) names.delete(index);
   const nameIndexes = new Set(names.values());

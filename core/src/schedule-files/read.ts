@@ -1,3 +1,4 @@
+import { NAME_LIMIT } from '../fields';
 import { ITEM_NOTE_LIMIT } from '../schedule/schemas';
 import { COLUMN_LIMIT, type TableSummary } from '../tables/schemas';
 import { tidy, type SourceRow, type Tab } from '../tables/source';
@@ -7,14 +8,14 @@ import { splitTbc } from '../typed-time/line';
 import type { ClockSpan } from '../typed-time/readings';
 import { dateContextFor, findDate, type DateContext } from './dates';
 import { onShowClock, placeEntries } from './day';
-import { problemAt, type Entry } from './entries';
+import { problemAt, type Entry, type ReadRow } from './entries';
 import { Findings } from './findings';
 import { timeGuesses } from './guesses';
+import { layoutOf, readLayout } from './layout';
 import { readLines } from './lines';
 import { NamedZones } from './named-zones';
 import {
   dayRow,
-  type DayRow,
   type FoundDetail,
   type Guess,
   type HalfDay,
@@ -22,18 +23,13 @@ import {
   type ReadingChoices,
   type SourceLine,
 } from './schemas';
+import { doubtClashingBlocks, withoutRepeats } from './repeats';
 import { clipped, sourceLinesOf } from './source';
 import { assignStages, namesAStage } from './stages';
-import { layoutOf, lineOfRow, readLayout } from './table';
+import { lineOfRow } from './table';
 
 export interface Choices extends Omit<ReadingChoices, 'tab'> {
   assume?: HalfDay;
-}
-
-interface ReadRow {
-  row: DayRow;
-  entry: Entry;
-  guesses: Guess[];
 }
 
 export interface FileReading {
@@ -98,10 +94,14 @@ function findEntries(
 }
 
 function rowOf(entry: Entry, times: ClockSpan, guesses: Guess[]): ReadRow | string {
-  const note = entry.note && clipped(entry.note, ITEM_NOTE_LIMIT);
-  const parsed = dayRow.safeParse({ ...splitTbc(entry.label), ...times, stage: entry.stage, note });
+  const { label: whole, tbc } = splitTbc(entry.label);
+  // A sentence that a person wants as an item is kept whole in its note.
+  const label = entry.choice ? clipped(whole, NAME_LIMIT) : whole;
+  const written = [label !== whole && whole, entry.note].filter(Boolean).join('\n') || null;
+  const note = written && clipped(written, ITEM_NOTE_LIMIT);
+  const parsed = dayRow.safeParse({ label, tbc, ...times, stage: entry.stage, note });
   if (!parsed.success) return `was left out. ${parsed.error.issues[0]?.message}`;
-  const cut: Guess[] = note === entry.note ? [] : [{ about: 'column', message: 'Its note was cut to fit' }];
+  const cut: Guess[] = note === written ? [] : [{ about: 'column', message: 'Its note was cut to fit' }];
   const stillOpen = entry.guesses.filter(({ about }) => about !== 'time' || !entry.choice);
   return { row: parsed.data, entry, guesses: [...stillOpen, ...guesses, ...cut] };
 }
@@ -117,20 +117,28 @@ function placeRows(
   let previous: ClockTime | null = null;
   runs.flat().forEach((placed, index) => {
     const { entry, start } = placed;
-    const report = (reason: string): void => findings.report(entry.line, entry.text, reason);
+    const report = (reason: string): void => {
+      findings.report(entry.line, entry.text, reason);
+      for (const line of entry.otherLines) findings.passOver(line, `It belongs to line ${entry.line}`);
+    };
     if (start === null) return report('has only a duration, and the row before it has no end');
     const times = onShowClock({ ...placed, start }, previous, day);
     previous = times?.start ?? null;
     if (!times) {
       const date = addDays(entry.dated?.date ?? day.date, Math.floor(start / DAY_MINUTES));
-      findings.otherDayLines.add(entry.line);
+      for (const line of [entry.line, ...entry.otherLines]) findings.otherDayLines.add(line);
       return report(`is on ${formatDay(date)}, outside this show's day`);
     }
     const row = rowOf(entry, times, guesses[index] ?? []);
     if (typeof row === 'string') report(row);
     else rows.push(row);
   });
-  return { rows, assumed };
+  const asListed = withoutRepeats(
+    rows.sort((a, b) => a.entry.line - b.entry.line),
+    findings,
+  );
+  doubtClashingBlocks(asListed);
+  return { rows: asListed, assumed };
 }
 
 /** Reads a tab into rows on the show's clock, and accounts for each of its lines. It never throws. */

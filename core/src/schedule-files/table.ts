@@ -1,19 +1,18 @@
 import { cellOf, positionOf } from '../tables/columns';
-import type { Column, ColumnChoice } from '../tables/schemas';
+import type { Column } from '../tables/schemas';
 import { textOfRow, type SourceRow } from '../tables/source';
-import { splitLine } from '../typed-time/line';
 import type { WrittenTime } from '../typed-time/notation';
-import { dayTableOf, isHeader, parseTimeCell, rivalFor, secondTableAt, type DayTable } from './columns';
+import { parseTimeCell, hasRival, type DayTable } from './columns';
 import { findDate, type DateContext } from './dates';
+import { detailIn } from './detail-lines';
 import { hasWords, parseDuration, type Entry } from './entries';
 import type { Findings } from './findings';
-import { LineReader } from './lines';
+import type { LineReader } from './lines';
 import type { DayField, Guess } from './schemas';
 
 const NO_END = /^(?:tbc|tba|tbd|n\/a|late|close|[^a-z\d]*)$/i;
 const NO_TIME = 'has no time that can be read';
-const SIDE_BY_SIDE = 'heads tables side by side, and only the first was read. Put one below the other';
-const LINE_SAMPLE = 80;
+const DATE_CELL_LIMIT = 80;
 
 type Timing = Pick<Entry, 'range' | 'duration' | 'endDate' | 'typed'> & { date: string | null; tbc: boolean };
 
@@ -28,7 +27,7 @@ export function lineOfRow(row: SourceRow): string {
 }
 
 /** The row's times, or why they cannot be read. */
-function timingOf(row: SourceRow, { columns }: DayTable, dates: DateContext): Timing | string {
+export function timingOf(row: SourceRow, { columns }: DayTable, dates: DateContext): Timing | string {
   const cell = (name: DayField): string => cellOf(row, columns, name);
   const isTyped = (name: DayField): boolean => Boolean(row.typed?.includes(positionOf(columns, name)));
   const exactly = (time: WrittenTime, name: DayField): WrittenTime =>
@@ -61,9 +60,9 @@ function columnGuesses(table: DayTable): Guess[] {
   const parts = { start: 'start', end: 'end', duration: 'length', label: 'name', stage: 'stage' };
   const guessed = Object.entries(parts).flatMap(([name, part]) => {
     const column = table.columns.find(({ field }) => field === name);
-    const hasRival =
-      column?.basis === 'heading' && (name === 'start' || name === 'label') && rivalFor(table, name);
-    return column && (column.basis === 'contents' || hasRival) ? `${nameOf(column)} as the ${part}` : [];
+    const isOpen =
+      column?.basis === 'heading' && (name === 'start' || name === 'label') && hasRival(table, column);
+    return column && (column.basis === 'contents' || isOpen) ? `${nameOf(column)} as the ${part}` : [];
   });
   return guessed.length > 0 ? [{ about: 'column', message: `Taken: ${guessed.join(', ')}` }] : [];
 }
@@ -76,7 +75,7 @@ function noteOf({ cells }: SourceRow, columns: Column[]): string {
   return notes.map(withHeading).join('\n');
 }
 
-function readBody(table: DayTable, findings: Findings, lines: LineReader, dates: DateContext): void {
+export function readBody(table: DayTable, findings: Findings, lines: LineReader, dates: DateContext): void {
   const { columns } = table;
   const fields = new Map(columns.map(({ position, field }) => [position, field]));
   const labelColumns = columns.filter(({ field }) => field === 'label');
@@ -111,8 +110,11 @@ function readBody(table: DayTable, findings: Findings, lines: LineReader, dates:
       continue;
     }
 
+    const isLabelFirst = positionOf(columns, 'label') < positionOf(columns, 'start');
+    if (!table.header && !choice && isLabelFirst && detailIn(text) && lines.takeDetail(text, line)) continue;
+
     const dateCell = cellOf(row, columns, 'date');
-    const ownDate = findDate(dateCell.slice(0, LINE_SAMPLE), dates)?.date;
+    const ownDate = findDate(dateCell.slice(0, DATE_CELL_LIMIT), dates)?.date;
     columnDate = ownDate ?? (dateCell ? null : columnDate);
     const timing = typeof read === 'string' && choice?.start !== undefined ? null : read;
     if (typeof timing === 'string' || named.length === 0) {
@@ -132,7 +134,7 @@ function readBody(table: DayTable, findings: Findings, lines: LineReader, dates:
         ? [
             {
               about: 'day',
-              message: `“${dateCell.slice(0, LINE_SAMPLE)}” is not a date, so it was put on this day`,
+              message: `“${dateCell.slice(0, DATE_CELL_LIMIT)}” is not a date, so it was put on this day`,
             },
           ]
         : [];
@@ -150,77 +152,5 @@ function readBody(table: DayTable, findings: Findings, lines: LineReader, dates:
         choice,
       });
     }
-  }
-}
-
-function timedRowCount(table: DayTable, dates: DateContext): number {
-  const hasName = ({ cells }: SourceRow): boolean =>
-    table.columns.some(({ field, position }) => field === 'label' && cells[position]);
-  return table.body.filter((row) => hasName(row) && typeof timingOf(row, table, dates) !== 'string').length;
-}
-
-/** Rows without headings are a table when most have a time in one column. A list with a comma or two is not. */
-function looksLikeTable(table: DayTable, timed: number): boolean {
-  const several = table.body.filter(({ cells }) => cells.filter(Boolean).length > 1);
-  const plainLines = table.body.filter(
-    ({ cells }) => cells.length === 1 && splitLine(cells[0]?.slice(0, LINE_SAMPLE) ?? ''),
-  );
-  return plainLines.length <= several.length && timed * 2 > several.length;
-}
-
-export interface Layout {
-  /** Each row of headings starts one. The first has what is above them all. */
-  sections: { table: DayTable; isTable: boolean }[];
-  /** The one with the most items, whose columns a person can choose. */
-  main: DayTable;
-  timedRows: number;
-}
-
-/** Null when the rows are not a table of times. */
-export function layoutOf(
-  rows: SourceRow[],
-  dates: DateContext,
-  choices: readonly ColumnChoice[] = [],
-): Layout | null {
-  const parts: { header: SourceRow | null; body: SourceRow[] }[] = [{ header: null, body: [] }];
-  for (const row of rows) {
-    if (isHeader(row)) parts.push({ header: row, body: [] });
-    else parts.at(-1)?.body.push(row);
-  }
-  const proposed = parts.map(({ header, body }) => {
-    const table = dayTableOf(header, body, dates);
-    const timed = timedRowCount(table, dates);
-    const hasTimes = body.some((row) => parseTimeCell(cellOf(row, table.columns, 'start'), dates));
-    const isTable = header ? hasTimes || timed > 0 : parts.length === 1 && looksLikeTable(table, timed);
-    return { table, timed, isTable };
-  });
-  const [main] = proposed.filter(({ isTable }) => isTable).sort((a, b) => b.timed - a.timed);
-  if (!main) return null;
-  const sections = proposed.map(({ table, isTable }) =>
-    choices.length > 0 && table.key === main.table.key
-      ? { table: dayTableOf(table.header, table.body, dates, choices), isTable: true }
-      : { table, isTable },
-  );
-  const timedRows = proposed.reduce((sum, { timed, isTable }) => sum + (isTable ? timed : 0), 0);
-  return { sections, main: sections[proposed.indexOf(main)]?.table ?? main.table, timedRows };
-}
-
-export function readLayout({ sections }: Layout, findings: Findings, dates: DateContext): void {
-  const lines = new LineReader(findings, dates);
-  for (const { table, isTable } of sections) {
-    const { header, body } = table;
-    if (!isTable) {
-      for (const row of header ? [header, ...body] : body) lines.read(lineOfRow(row), row.line);
-      continue;
-    }
-    if (header) {
-      findings.addHeading(header.line, 'The names of the columns');
-      findings.fields.set(
-        header.line,
-        new Map(table.columns.map(({ position, field }) => [position, field])),
-      );
-      if (secondTableAt(table) >= 0) findings.report(header.line, textOfRow(header), SIDE_BY_SIDE);
-    }
-    readBody(table, findings, lines, dates);
   }
 }

@@ -18,17 +18,17 @@ export interface WrittenRange {
   end: WrittenTime | null;
 }
 
-const DIGITS = String.raw`(?:\d{1,2}[:.]\d\d(?::\d\d(?:[.,]\d+)?)?|\d{1,2} ?h ?\d\d|\d{1,4})`;
+const DIGITS = String.raw`(?:\d{1,2}[:.]\d\d(?::\d\d(?:[.,]\d+)?)?|\d{1,2}(?: ?h ?|u)\d\d|\d{1,4})`;
 // A lone "a" or "p" must touch the number, or "8 A Flock of Seagulls" would be in the morning.
 const SUFFIX = String.raw`(?: ?[ap]\.?m\.?|[ap]| ?hrs| ?uhr|h)`;
-const WORDS = '(?:12 ?)?(?:noon|midday|midnight)|midi|minuit';
+const WORDS = '(?:12(?:[:.]00)? ?)?(?:noon|midday|midnight)|midi|minuit';
 
 /** Regular expression sources without groups, for finding times in a line whose spaces are single. */
 export const TIME_PATTERN = String.raw`(?:${WORDS}|${DIGITS}${SUFFIX}?)(?: ?\(?\+1\)?)?`;
 export const RANGE_JOINER = '(?: ?(?:->|[-\u2010-\u2015\u2212~\u2192]) ?| (?:to|until|till|til|bis|à) )';
 
 const WHOLE_RANGE = new RegExp(`^(${TIME_PATTERN})(?:${RANGE_JOINER}(${TIME_PATTERN}))?$`, 'i');
-const PARTS = /^(\d{1,2}?)(?:([:.h])?(\d\d)(?::(\d\d))?(?:[.,]\d+)?)?(?:([ap])\.?m?\.?|(hrs|uhr|h))?$/;
+const PARTS = /^(\d{1,2}?)(?:([:.hu])?(\d\d)(?::(\d\d))?(?:[.,]\d+)?)?(?:([ap])\.?m?\.?|(hrs|uhr|h))?$/;
 
 export function singleSpaced(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -51,7 +51,8 @@ function parseSameDay(text: string): WrittenTime | null {
     const minutes = (hour % 12) * 60 + pastHour + (half === 'p' ? HALF_DAY : 0);
     return contradicts ? null : { minutes, clock: 12, inFull };
   }
-  const is24Hour = hour > 12 || hourText.startsWith('0') || separator === 'h' || unit !== undefined;
+  const is24Hour =
+    hour > 12 || hourText.startsWith('0') || /[hu]/.test(separator ?? '') || unit !== undefined;
   return { minutes: hour * 60 + pastHour, clock: is24Hour ? 24 : 'bare', inFull };
 }
 

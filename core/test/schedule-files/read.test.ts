@@ -6,16 +6,10 @@ import { readScheduleFile } from '../../src/schedule-files/read';
 import { previewSchema, type HalfDay } from '../../src/schedule-files/schemas';
 import { earliestInstant } from '../../src/time/clock';
 import { formatMarkedClock } from '../../src/time/format';
-
-const day = { date: '2027-03-12', timezone: 'America/Chicago' };
-
-function contentsOf(text: string) {
-  const lines = text.split('\n');
-  return { lines, rows: lines.map((line, index) => ({ line: index + 1, cells: line.split('|') })) };
-}
+import { day, tabOf } from './reading';
 
 function read(text: string, assume?: HalfDay, on = day) {
-  const { rows, problems, assumed, details } = readScheduleFile(contentsOf(text), on, { assume });
+  const { rows, problems, assumed, details } = readScheduleFile(tabOf(text), on, { assume });
   const items = rows.map(({ row: { start, end, label, stage } }) => {
     const times = [start, ...(end ? [end] : [])].map((clock) => formatMarkedClock(clock, 24));
     return `${times.join('-')} ${label}${stage ? ` @ ${stage}` : ''}`;
@@ -190,7 +184,7 @@ test('a zone’s name is the show’s wherever the clocks agree on that day', ()
 test("a calendar's export keeps its other days out, and its end date out of the notes", () => {
   const text =
     'Subject|Start Date|Start Time|End Date\nDoors|3/12/2027|7 PM|3/12/2027\nDoors|3/13/2027|6 PM|3/13/2027';
-  expect(readScheduleFile(contentsOf(text), day)).toMatchObject({
+  expect(readScheduleFile(tabOf(text), day)).toMatchObject({
     rows: [{ row: { label: 'Doors', start: 19 * 60, note: null } }],
     problems: [{ line: 3, message: expect.stringContaining('is on Sat Mar 13') }],
   });
@@ -226,7 +220,7 @@ test('a row that cannot be used is quoted with its line', () => {
 });
 
 test('past 500 problems the rest are counted', () => {
-  const { problems } = previewOf(readScheduleFile(contentsOf('- Meet TBC\n'.repeat(600)), day), day);
+  const { problems } = previewOf(readScheduleFile(tabOf('- Meet TBC\n'.repeat(600)), day), day);
   expect(problems).toHaveLength(501);
   expect(problems.at(-1)).toEqual({ line: 501, message: expect.stringContaining('100 more') });
 });
@@ -270,7 +264,7 @@ test('the reader never throws, and its answer is a valid preview', () => {
     .tuple(fc.array(piece, { maxLength: 5 }), fc.constantFrom('|', ' '))
     .map(([cells, between]) => cells.join(between));
   const property = fc.property(fc.array(line, { maxLength: 8 }), (lines) => {
-    previewSchema.parse(previewOf(readScheduleFile(contentsOf(lines.join('\n')), day), day));
+    previewSchema.parse(previewOf(readScheduleFile(tabOf(lines.join('\n')), day), day));
   });
   fc.assert(property, { seed: 20270312, numRuns: 3_000 });
 });
