@@ -61,9 +61,12 @@ describe('Android', () => {
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'READ_CALENDAR',
       'READ_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_CALENDAR',
       'WRITE_EXTERNAL_STORAGE',
@@ -126,7 +129,8 @@ describe('iOS', () => {
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of usage) expect(info[key]).not.toContain('$(PRODUCT_NAME)');
-    expect(info.UIBackgroundModes).toBeUndefined();
+    expect(info.UIBackgroundModes).toEqual(['processing']);
+    expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
     expect(readPlist('ios/CrewManager/CrewManager.entitlements')).toEqual(GROUPS);
   });
 

@@ -12,6 +12,7 @@ const SCREENS = {
   NewShow: 'Status',
   EditShow: /Harbour Hall/,
   Show: 'Load In',
+  Desk: 'Pyro test at 5:00',
   Plot: /^audience$/i,
   Share: 'Nothing is waiting to be shared',
   Inbox: /Pyro test/,

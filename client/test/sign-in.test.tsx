@@ -3,10 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { getItemAsync } from 'expo-secure-store';
 import { appInviteLink } from '@/lib/device/links';
 import { setServerUrl } from '@/lib/session/server-address';
-import { TOKEN_KEY } from '@/lib/session/token-storage.types';
+import { tokenStorage } from '@/lib/session/token-storage';
 import { PASSWORD } from '../../server/test/support/person';
 import { owner, renderApp, see, server, tap, type } from './support/app';
 import { device } from './support/device';
@@ -38,7 +37,7 @@ test('an invite link fills in the server, and leads through Sign up into the org
   await tap('Accept invite');
 
   await see('No shows yet');
-  expect(await getItemAsync(TOKEN_KEY)).toMatch(/^eyJ/);
+  expect(await tokenStorage.read()).toMatch(/^eyJ/);
 });
 
 test('a code for a new address asks for a name, then for an organisation', async () => {

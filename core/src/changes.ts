@@ -24,6 +24,7 @@ export type Subject =
   | 'threads'
   | 'inbox'
   | 'arrivals'
+  | 'reach'
   | 'confirmations';
 
 /** Sent for everything outside a thread: it says what to fetch again, never the data itself. */

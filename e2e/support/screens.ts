@@ -106,6 +106,7 @@ export const SCREENS: Record<string, Screen> = {
       upload: ['Upload'],
     },
   },
+  desk: { path: '/shows/:show/desk', shows: 'Desk mode' },
   plots: { path: '/shows/:show/plots', shows: 'Headliner', pm: { new: ['New plot'] } },
   plot: {
     path: '/shows/:show/plots/:plot',

@@ -9,6 +9,7 @@ export type WorkspaceParams = {
   NewShow: { tourId?: string; date?: string } | undefined;
   EditShow: { showId: string };
   Show: { showId: string; tab?: ShowTab; messageId?: string };
+  Desk: { showId: string };
   ZoneCheck: undefined;
   Agenda: undefined;
   Tours: undefined;

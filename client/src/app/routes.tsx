@@ -22,6 +22,7 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
   Shows: { path: 'shows', title: 'Shows', page: ShowsPage, icon: 'calendar' },
   NewShow: { path: 'shows/new', title: 'New show', page: deferred('ShowEditorPage'), under: 'Shows', managersOnly: true },
   EditShow: { path: 'shows/:showId/edit', title: 'Edit show', page: deferred('ShowEditorPage'), under: 'Shows', managersOnly: true },
+  Desk: { path: 'shows/:showId/desk', title: 'Desk mode', page: deferred('DeskPage'), under: 'Shows' },
   Show: { path: 'shows/:showId/:tab?', title: 'Show', page: deferred('ShowPage'), under: 'Shows' },
   Plot: { path: 'shows/:showId/plots/:plotId', title: 'Stage plot', page: deferred('PlotEditorPage'), under: 'Shows' },
   ZoneCheck: { path: 'check-times', title: 'Check times', page: deferred('ZoneCheckPage'), under: 'Shows', managersOnly: true },

@@ -42,12 +42,70 @@ jest.mock('expo-notifications', () => {
     clearLastNotificationResponse() {},
     setNotificationHandler() {},
     setNotificationChannelAsync: async () => null,
-    scheduleNotificationAsync: async (request) =>
-      void device.notifications.set(request.identifier, { request }),
+    async scheduleNotificationAsync(request) {
+      const { identifier, trigger } = request;
+      if (trigger.type !== 'date') return void device.notifications.set(identifier, { request });
+      if (!onAndroid && trigger.date <= Date.now()) throw new Error('time interval must be greater than 0');
+      device.scheduled.set(identifier, request);
+    },
+    // The trigger comes back in another shape on each platform, so it is left out.
+    getAllScheduledNotificationsAsync: async () =>
+      [...device.scheduled.values()].map(({ identifier, content }) => ({ identifier, content })),
+    cancelScheduledNotificationAsync: async (id) => void device.scheduled.delete(id),
     getPresentedNotificationsAsync: async () => [...device.notifications.values()],
     dismissNotificationAsync: async (id) => void device.notifications.delete(id),
     setBadgeCountAsync: async () => true,
   };
+});
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name, run) => void require('./device').device.definedTasks.set(name, run),
+}));
+
+jest.mock('expo-background-task', () => {
+  const { device } = require('./device');
+  return {
+    ...jest.requireActual('expo-background-task/build/BackgroundTask.types'),
+    async registerTaskAsync(name, options) {
+      if (!device.definedTasks.has(name)) throw new Error(`Task '${name}' is not defined`);
+      if (!device.registeredTasks.has(name)) device.registeredTasks.set(name, options);
+    },
+    unregisterTaskAsync: async (name) => void device.registeredTasks.delete(name),
+  };
+});
+
+jest.mock('expo-sms', () => {
+  const { device } = require('./device');
+  return {
+    isAvailableAsync: async () => device.canText,
+    async sendSMSAsync(numbers, text) {
+      if (!device.canText) throw new Error('SMS service not available');
+      device.texts.push({ numbers, text });
+      return { result: 'unknown' };
+    },
+  };
+});
+
+jest.mock('expo-keep-awake', () => {
+  const { device } = require('./device');
+  return {
+    activateKeepAwakeAsync: async (tag) => void device.awakeTags.add(tag),
+    deactivateKeepAwake: async (tag) => void device.awakeTags.delete(tag),
+  };
+});
+
+jest.mock('expo-audio', () => {
+  const { device } = require('./device');
+  // A player that has reached its end stays there, and is silent until it is wound back.
+  let isAtEnd = false;
+  const player = {
+    seekTo: async (seconds) => void (isAtEnd = seconds > 0),
+    play() {
+      if (!isAtEnd) device.soundsPlayed += 1;
+      isAtEnd = true;
+    },
+  };
+  return { useAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
 });
 
 jest.mock('expo-calendar', () => {

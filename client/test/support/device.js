@@ -6,6 +6,16 @@ const fresh = () => ({
   granted: {},
   events: new Map(),
   notifications: new Map(),
+  /** Notifications that wait for their time, by identifier. */
+  scheduled: new Map(),
+  /** The background tasks that the system has been asked to run, with their options. */
+  registeredTasks: new Map(),
+  /** What the messaging app was opened with. */
+  texts: [],
+  canText: true,
+  isLocked: false,
+  awakeTags: new Set(),
+  soundsPlayed: 0,
   /** What the next picker returns. */
   picked: [],
   /** The URIs of the files handed to the share sheet. */
@@ -15,6 +25,8 @@ const fresh = () => ({
 const device = {
   ...fresh(),
   reset: () => Object.assign(device, fresh()),
+  /** Defined as the bundle loads, so a reset keeps them. */
+  definedTasks: new Map(),
   /** The link that started the app. */
   initialLink: null,
   /** What expo-share-intent's native side holds until it is asked. */

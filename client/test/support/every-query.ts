@@ -53,6 +53,7 @@ async function argumentsIn(scene: Scene) {
     threadSummaryQuery: others.map((id) => [id]),
     threadStatusQuery: ofThreads,
     threadPeopleQuery: ofThreads,
+    reachQuery: [[showId, await scene.id('announcement')]],
     confirmationsQuery: [[showId, await scene.id('announcement')]],
   };
 }

@@ -30,10 +30,22 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-secure-store', () => {
+  const { device } = require('./device');
   const keychain = new Map();
+  const AFTER_FIRST_UNLOCK = 0;
   return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    AFTER_FIRST_UNLOCK,
+    async getItemAsync(key) {
+      const item = keychain.get(key);
+      if (item && device.isLocked && !item.opensWhileLocked)
+        throw new Error('User interaction is not allowed');
+      return item?.value ?? null;
+    },
+    // As on iOS, writing over an item changes only its value.
+    async setItemAsync(key, value, { keychainAccessible } = {}) {
+      const opensWhileLocked = keychainAccessible === AFTER_FIRST_UNLOCK;
+      keychain.set(key, { opensWhileLocked, ...keychain.get(key), value });
+    },
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });

@@ -1,8 +1,16 @@
 import type { DayLabel, ShowStatus } from '../shows/schemas';
 import type { ShowDay } from '../time/clock';
 import type { HourCycle } from '../time/format';
+import { addMinutes } from '../time/instants';
 import { crossesZones, formatItemTimes, formatRoute } from './journeys';
 import type { ItemFields } from './schemas';
+
+const OPEN_ENDED_EVENT_MINUTES = 30;
+
+/** An event with no length is drawn as a sliver that is easy to miss. */
+export function eventEnd({ startsAt, endsAt }: EventItem): string {
+  return endsAt ?? addMinutes(startsAt, OPEN_ENDED_EVENT_MINUTES);
+}
 
 /** Several calendars ignore an event's status, so its title says it too. */
 export function eventTitle(label: string, tbc: boolean, status: ShowStatus): string {

@@ -40,6 +40,23 @@ test('Madrid at 16:00 in August is 140000Z, beside my own call and nobody elseâ€
   expect(await feed.text()).toContain('DTEND:20270814T150000Z');
 });
 
+test('my call alone has an alarm, until the show is cancelled, and what has no end lasts half an hour', async () => {
+  const day = await ShowDay.create(server);
+  await day.add('Load In', '9:00-11:00');
+  await day.add('Doors', '19:00');
+  const feed = await subscribe(await day.join('Sam', { callTime: day.at('8:30'), role: 'Monitors' }));
+  const read = async () =>
+    new ICAL.Component(ICAL.parse(await feed.text()))
+      .getAllSubcomponents('vevent')
+      .map((event) => [
+        new ICAL.Event(event).duration.toString(),
+        ...event.getAllSubcomponents('valarm').map((alarm) => String(alarm.getFirstPropertyValue('trigger'))),
+      ]);
+  expect(await read()).toEqual([['PT30M', '-PT1H'], ['PT2H'], ['PT30M']]);
+  await day.change({ status: 'cancelled' });
+  expect(await read()).toEqual([['PT30M'], ['PT2H'], ['PT30M']]);
+});
+
 test('days without a venue are right across a clock change, and one with no times takes its date', async () => {
   const pm = await server.owner();
   const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-13', endDate: '2027-03-16' });

@@ -65,7 +65,7 @@ test('a line that has gone silent is not reached, so it is mailed after 30 secon
   await wait(1);
   expect(mail.received).toMatchObject([{ to: [silent.email] }]);
   expect(await steps(message)).toEqual({ Here: 'device', Silent: 'mail', Unmailed: 'none' });
-  await watching.next('changed', ({ subject }) => subject === 'confirmations');
+  await watching.next('changed', ({ subject }) => subject === 'reach');
 
   expect(server.context.presence.isConnected(silent.memberId)).toBe(true);
   const { notified, mailed, unreachable } = await pm.post(`/messages/${message.id}/nudges`);

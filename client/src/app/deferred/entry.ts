@@ -4,6 +4,7 @@ export { connectAccount } from '@/lib/session/connected';
 export { stopSending } from '@/lib/subjects/uploads/sending';
 export { AgendaPage } from '../(workspace)/agenda/page';
 export { Background } from '../(workspace)/background/Background';
+export { DeskPage } from '../(workspace)/desk/page';
 export { InboxPage } from '../(workspace)/inbox/page';
 export { OrganisationsPage } from '../(workspace)/organisations/page';
 export { PlotEditorPage } from '../(workspace)/plot-editor/page';

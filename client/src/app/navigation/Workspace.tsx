@@ -1,5 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { useIsFocused } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -65,15 +65,16 @@ export function Workspace(): ReactElement {
             </AfterPaint>
           )
         }
-        screenOptions={{
+        screenOptions={({ route }) => ({
           headerShown: false,
-          drawerType: desktop ? 'permanent' : 'front',
+          // Desk mode takes the whole window.
+          drawerType: desktop && getFocusedRouteNameFromRoute(route) !== 'Desk' ? 'permanent' : 'front',
           drawerStyle: desktop ? styles.permanent : styles.sliding,
           overlayColor: colors.scrim,
           overlayAccessibilityLabel: 'Close menu',
           // A swipe from the edge means Back.
           swipeEnabled: false,
-        }}
+        })}
       >
         <Drawer.Screen name="Workspace" component={Screens} />
       </Drawer.Navigator>

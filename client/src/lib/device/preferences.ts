@@ -12,6 +12,8 @@ export interface Preferences {
   clock: '12h' | '24h';
   /** By kind of notification. A kind that is not listed has its default. */
   notifications: Record<string, boolean>;
+  /** How long before a call its reminder sounds. Zero is never. */
+  reminderMinutes?: number;
   /** As last chosen for each audience. */
   daySheetSections?: Partial<Record<Audience, Section[]>>;
   /** For imported tables, by their headings. */
@@ -36,6 +38,8 @@ export async function restorePreferences(): Promise<void> {
 }
 
 /** The clock preference as core's time formatters take it. */
+export const hourCycleOf = ({ clock }: Preferences): 12 | 24 => (clock === '24h' ? 24 : 12);
+
 export function useHourCycle(): 12 | 24 {
-  return usePreferences((preferences) => (preferences.clock === '24h' ? 24 : 12));
+  return usePreferences(hourCycleOf);
 }

@@ -1,3 +1,4 @@
+import { keepReminders } from '@/lib/device/reminders';
 import { receiveNotifications } from '@/lib/subjects/notifications';
 import { keepFetchingAhead } from '@/lib/sync/fetch-ahead';
 import { openOutbox } from '@/lib/sync/outbox';
@@ -6,6 +7,12 @@ import { openSocket } from '@/lib/sync/socket';
 
 /** The part of the open account that the first screen does without. Only `open-account.ts` calls it. */
 export function connectAccount(): () => void {
-  const closers = [openSocket(), receiveNotifications(), openOutbox(OUTBOX_KINDS), keepFetchingAhead()];
+  const closers = [
+    openSocket(),
+    receiveNotifications(),
+    openOutbox(OUTBOX_KINDS),
+    keepReminders(),
+    keepFetchingAhead(),
+  ];
   return () => closers.reverse().forEach((close) => close());
 }

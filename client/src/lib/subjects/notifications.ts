@@ -1,12 +1,27 @@
 // The first step of reaching someone: this device raises each notification, and says that it has it.
 import { MISSED_LIMIT } from '@crew/core/reach/schemas';
 import type { Notification } from '@crew/core/talkback/notifications';
-import { focusManager } from '@tanstack/react-query';
+import type { Reached } from '@crew/core/talkback/schemas';
+import { focusManager, type UseQueryOptions } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { dismissNotifications, raiseNotification } from '@/lib/device/notifications';
 import { accountScope, accountStorage, CACHE_PREFIX, type KeyValueStore } from '@/lib/device/storage';
 import { call, fetchAll } from '@/lib/sync/api';
+import { declareQuery } from '@/lib/sync/queries/declaration';
 import { askSocket, getSocket, listenTo } from '@/lib/sync/socket';
+
+/** For a PM: how far an automatic post has got with each person. */
+export function reachQuery(showId: string | undefined, messageId: string): UseQueryOptions<Reached[]> {
+  return {
+    ...declareQuery(['reach', messageId], {
+      showId,
+      subjects: ['reach', 'crew', 'members', 'names'],
+      version: null,
+    }),
+    queryFn: () => fetchAll('GET /messages/:id/reach', { id: messageId }),
+    staleTime: 0,
+  };
+}
 
 const HAD_KEY = `${CACHE_PREFIX}.notified`;
 const HAD_LIMIT = 2 * MISSED_LIMIT;

@@ -6,6 +6,7 @@ import { describeDayThread } from '@crew/core/talkback/description';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
+import { remindOfCalls } from '@/lib/device/reminders';
 import { getMe } from '@/lib/session';
 import { crewQuery, dutiesQuery } from '@/lib/subjects/crew';
 import { detailsQuery, tourDetailsQuery } from '@/lib/subjects/details';
@@ -29,6 +30,8 @@ import { onRefetch } from '@/lib/sync/queries/changes';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 
 const DAYS_AHEAD = 14;
+/** Yesterday, today and tomorrow. */
+const DAYS_IN_BACKGROUND = 3;
 /** Lets the screen that is open ask first, and a burst of changes end. */
 const SETTLE_MS = 1_000;
 /** A change marks its query stale whatever its age, so little else needs asking for again. */
@@ -132,6 +135,7 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
   await whenShowsChange('hidden', forgetHiddenShows);
   await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
   const coming = await whenShowsChange('coming', listComingShows);
+  if (wanted()) void remindOfCalls(coming);
   // Asked for together, so that they take one call.
   const details = Promise.all(coming.map(({ id }) => prefetch(detailsQuery(id))));
   // One show at a time and the nearest first, in case the signal does not last.
@@ -156,6 +160,17 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
     if (tourId && isManager(getMe().member.role) && wanted()) await fetchTour(tourId);
   }
   if (wanted()) files.want(coming.flatMap(listedFiles));
+}
+
+/** For the moments that a phone gives a closed app: my calls first, then the nearest days. */
+export async function fetchNearest(): Promise<void> {
+  // No socket has said what changed meanwhile.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  const coming = await listComingShows();
+  await remindOfCalls(coming);
+  for (const show of coming.slice(0, DAYS_IN_BACKGROUND)) {
+    if (isOnline()) await fetchShow(show);
+  }
 }
 
 /** Keeps the device's copy of my coming shows current, opened or not. Returns a function that stops. */

@@ -1,11 +1,12 @@
 import { groupedBy } from '@crew/core/grouped-by';
+import { CALL_REMINDER_MINUTES } from '@crew/core/reach/reminders';
 import { notFound } from '@crew/core/refusal';
-import { eventNotes, eventPlace, eventTitle, type EventItem } from '@crew/core/schedule/calendar';
+import { eventEnd, eventNotes, eventPlace, eventTitle, type EventItem } from '@crew/core/schedule/calendar';
 import { FEED_PAST_DAYS, FEED_SHOW_LIMIT } from '@crew/core/schedule/schemas';
 import { nameOfDay } from '@crew/core/shows/names';
 import type { DayLabel } from '@crew/core/shows/schemas';
 import { later } from '@crew/core/time/instants';
-import { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import { ICalAlarmType, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Viewer } from '../../access/actor';
 import { dayLabel } from '../../access/day-labels';
@@ -20,6 +21,8 @@ import type { CalendarContents } from './text';
 
 const REFRESH_SECONDS = 15 * 60;
 const SHOWS_A_TURN = 10;
+/** The trigger is in seconds before the start. */
+const CALL_ALARM = { type: ICalAlarmType.display, trigger: CALL_REMINDER_MINUTES * 60 };
 
 export type PlacedShow = Pick<ShowRow, 'id' | 'date' | 'timezone' | 'status' | 'version'> &
   DayLabel & { addressText: string | null };
@@ -29,6 +32,7 @@ interface Entry extends EventItem {
   version: number;
   label: string;
   tbc?: number | boolean;
+  isMyCall?: true;
 }
 
 type ReadEntries = (showIds: string[]) => Promise<(Entry & { showId: string })[]>;
@@ -58,11 +62,12 @@ function eventOf(show: PlacedShow, entry: Entry, now: Date): ICalEventData {
     sequence: show.version + entry.version,
     stamp: now,
     start: new Date(entry.startsAt),
-    end: entry.endsAt ? new Date(entry.endsAt) : null,
+    end: new Date(eventEnd(entry)),
     summary: eventTitle(entry.label, Boolean(entry.tbc), show.status),
     location: eventPlace(entry, show),
     description: eventNotes(entry, show, 12) || null,
     status: statusOf(show, entry),
+    alarms: entry.isMyCall && show.status !== 'cancelled' ? [CALL_ALARM] : [],
   };
 }
 
@@ -71,7 +76,7 @@ function wholeDayEvents(day: PlacedShow, now: Date): ICalEventData[] {
   if (day.kind === 'show') return [];
   const entry = { id: day.id, version: 0, label: nameOfDay(day), startsAt: day.date };
   const event = eventOf(day, entry, now);
-  return [{ ...event, location: event.location || day.city, allDay: true }];
+  return [{ ...event, location: event.location || day.city, allDay: true, end: null }];
 }
 
 /** The member's calls and the schedules of their shows. */
@@ -125,7 +130,12 @@ async function readEntries(
     .orderBy('startsAt')
     .execute();
   return [
-    ...calls.map((call) => ({ ...call, label: `Call: ${call.role}`, startsAt: call.callTime })),
+    ...calls.map((call) => ({
+      ...call,
+      label: `Call: ${call.role}`,
+      startsAt: call.callTime,
+      isMyCall: true as const,
+    })),
     ...items,
   ];
 }

@@ -4,8 +4,8 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import type { Refusal } from '@crew/core/refusal';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { requireActor } from '../../access/actor';
+import { readAudiences } from '../../access/threads';
 import { publish } from '../../realtime/publish';
-import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import { orRefusal } from '../../store/shared-commit';
 import type { Tx } from '../../store/store';
@@ -53,8 +53,22 @@ export async function forgetNotification(tx: Tx, id: string): Promise<void> {
 }
 
 /** The production managers' lists of who was reached have changed. */
-export function publishReach(tx: Tx, orgId: string): void {
-  publish(tx, [rooms.managers(orgId)], { subject: 'confirmations' });
+export async function publishReach(tx: Tx, sendingIds: string[]): Promise<void> {
+  if (sendingIds.length === 0) return;
+  const threads = await tx.db
+    .selectFrom('sendings')
+    .select('threadId')
+    .distinct()
+    .where('id', 'in', sendingIds)
+    .where('kind', '!=', 'call-change')
+    .execute();
+  if (threads.length === 0) return;
+  for (const { audience } of await readAudiences(
+    tx,
+    threads.map(({ threadId }) => threadId),
+  )) {
+    publish(tx, audience.managerRooms, { subject: 'reach', ...audience.subject });
+  }
 }
 
 /** One device saying that it has some notifications. Each id is a notification's or a sending's. */
@@ -66,10 +80,10 @@ export interface Received {
 /** Writes the acknowledgements that share a commit, and calls off their mail. Unknown ids are passed over. */
 export async function markReceived(tx: Tx, all: Received[]): Promise<(void | Refusal)[]> {
   const { db } = tx;
-  const changedOrgIds = new Set<string>();
+  const changedIds = new Set<string>();
 
   async function mark({ claims, ids }: Received): Promise<void> {
-    const { memberId, orgId } = await requireActor(db, claims, new Date(tx.now));
+    const { memberId } = await requireActor(db, claims, new Date(tx.now));
     if (ids.length === 0) return;
     const marked = await db
       .updateTable('deliveries')
@@ -86,11 +100,11 @@ export async function markReceived(tx: Tx, all: Received[]): Promise<(void | Ref
       .where('sendingId', 'in', sendingIds)
       .where('memberId', '=', memberId)
       .execute();
-    changedOrgIds.add(orgId);
+    for (const id of sendingIds) changedIds.add(id);
   }
 
   const results = [];
   for (const each of all) results.push(await orRefusal(() => mark(each)));
-  for (const orgId of changedOrgIds) publishReach(tx, orgId);
+  await publishReach(tx, [...changedIds]);
   return results;
 }

@@ -182,8 +182,7 @@ export class MailSender {
           .execute();
       }
       await tx.db.deleteFrom('queuedMail').where('id', '=', id).execute();
-      const member = tx.db.selectFrom('members').select('orgId').where('id', '=', memberId);
-      for (const { orgId } of await member.execute()) publishReach(tx, orgId);
+      if (sendingId) await publishReach(tx, [sendingId]);
     });
   }
 

@@ -1,6 +1,5 @@
 import { endDayOf, startDayOf } from '@crew/core/schedule/journeys';
-import { eventNotes, eventPlace, eventTitle } from '@crew/core/schedule/calendar';
-import { lastMoment } from '@crew/core/schedule/items';
+import { eventEnd, eventNotes, eventPlace, eventTitle } from '@crew/core/schedule/calendar';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { Venue } from '@crew/core/venues/schemas';
@@ -46,7 +45,7 @@ function detailsOf(show: Show, item: ScheduleItem): EventDetails {
     // Android keeps a zone for each end. Elsewhere the notes give the arrival.
     ...((item.startTimezone ?? item.endTimezone) && { endTimeZone: endDayOf(item, show).timezone }),
     startDate: item.startsAt,
-    endDate: lastMoment(item),
+    endDate: eventEnd(item),
   };
 }
 

@@ -41,6 +41,11 @@ export function usePermission(): Permission | undefined {
   return useKnown((known) => known.permission);
 }
 
+/** Returns a function that stops. */
+export function onPermissionChange(listener: () => void): () => void {
+  return useKnown.subscribe((known, previous) => known.permission !== previous.permission && listener());
+}
+
 /** Asks for permission if it has never been asked. Call it from a tap, as browsers require. */
 export async function registerDevice(): Promise<void> {
   // Reading it blocks a browser for a moment, and every message that is sent comes through here.

@@ -104,7 +104,7 @@ export function confirmationsQuery(
   return {
     ...declareQuery(['confirmations', showId, messageId], {
       showId,
-      subjects: ['confirmations', 'crew', 'threads'],
+      subjects: ['confirmations', 'reach', 'crew', 'threads'],
       version: 1,
     }),
     queryFn: () => fetchAll('GET /messages/:id/confirmations', { id: messageId }),

@@ -1,7 +1,9 @@
+import { dayAsText } from '@crew/core/reach/plain-text';
 import { DAY_KIND_NAMES, nameOfDay, nounOfDay } from '@crew/core/shows/names';
 import { describeDayThread } from '@crew/core/talkback/description';
 import { formatDay } from '@crew/core/time/dates';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
@@ -10,8 +12,11 @@ import { DetailsSheet } from '@/components/details/DetailsSheet';
 import { IconButton } from '@/components/IconButton';
 import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
 import { useBreakpoints } from '@/constants/layout';
+import { useHourCycle } from '@/lib/device/preferences';
+import { shareText } from '@/lib/device/texting';
 import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/helpers/overlays';
 import { useIsManager } from '@/lib/session';
+import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { deleteShow, editShow, setFollowing } from '@/lib/subjects/shows';
 import { useDaySteps } from '../use-day-steps';
 import { DuplicateSheet } from './DuplicateSheet';
@@ -25,6 +30,9 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const isManager = useIsManager();
   const talkback = useThreadMenu(describeDayThread(show));
   const steps = useDaySteps(show);
+  // A browser shares only straight from a tap, so the schedule has to be at hand.
+  const { data: schedule } = useQuery(scheduleQuery(show.id));
+  const cycle = useHourCycle();
   const { cramped } = useBreakpoints();
   const [sheet, setSheet] = useState<'details' | 'duplicate' | 'template' | null>(null);
   const { id: showId, tourId, venueId, following } = show;
@@ -63,6 +71,12 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
     ...(cramped ? steps.filter(({ disabled }) => !disabled) : []),
     ...talkback,
     { label: 'Hotel and details', icon: 'info', onPress: () => setSheet('details') },
+    schedule !== undefined && {
+      label: 'Share as text',
+      icon: 'share',
+      onPress: reporting(() => shareText(dayAsText(show, schedule, cycle))),
+    },
+    { label: 'Desk mode', icon: 'monitor', onPress: () => navigation.navigate('Desk', { showId }) },
     venueId !== null && {
       label: 'Venue details',
       icon: 'map-pin',

@@ -1,3 +1,4 @@
+import { joined } from '@crew/core/details/sheet-parts';
 import { excerpt, groupConfirmations } from '@crew/core/talkback/rules';
 import type { Confirmation, Contact, Message } from '@crew/core/talkback/schemas';
 import { confirmationCount, groupByDepartment } from '@crew/core/talkback/tally';
@@ -5,7 +6,6 @@ import { formatDayAndTime } from '@crew/core/time/format';
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -13,13 +13,16 @@ import { Label } from '@/components/Label';
 import { PhoneButton } from '@/components/PhoneButton';
 import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
-import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { space, target } from '@/constants/layout';
+import { describeReach } from '@/components/talkback/Reach/steps';
+import { TextUnreached } from '@/components/talkback/Reach/TextUnreached';
+import { space } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useMe } from '@/lib/session';
 import { confirmationsQuery, lastNudge, type NudgeOutcome } from '@/lib/subjects/talkback/queries';
 import { useThreadTools } from '../context';
+import { PersonLine } from './PersonLine';
+import { ReachSheet } from './ReachSheet';
 
 interface Props {
   message: Message;
@@ -36,8 +39,22 @@ function rowsOf(all: Confirmation[], awaited: string | undefined): (string | Con
   );
 }
 
+/** Nothing has got to them, or they still owe it and the last nudge did not get to them. */
+function isUnreached(
+  { memberId, reach, confirmedAt }: Confirmation,
+  outcome: NudgeOutcome | undefined,
+): boolean {
+  const missedNudge = outcome?.unreachable.some((one) => one.memberId === memberId) ?? false;
+  return !confirmedAt && (reach === 'none' || missedNudge);
+}
+
+/** An automatic post is not confirmed, so its list has only who was reached. */
+export function ConfirmationsSheet(props: Props): ReactElement {
+  return props.message.kind === 'system' ? <ReachSheet {...props} /> : <AnnouncementSheet {...props} />;
+}
+
 /** For a PM: who has confirmed an announcement, who has only read it, and who has not seen it. */
-export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactElement {
+function AnnouncementSheet({ message, nudging, onClose }: Props): ReactElement {
   const { description, readOnly, nudge } = useThreadTools();
   const { member } = useMe();
   const query = useQuery(confirmationsQuery(description.showId, message.id));
@@ -66,6 +83,11 @@ export function ConfirmationsSheet({ message, nudging, onClose }: Props): ReactE
     >
       <Label numberOfLines={2}>{excerpt(message)}</Label>
       {nudging.error && <Banner message={nudging.error.message} />}
+      <TextUnreached
+        message={message}
+        title={description.title}
+        unreached={query.data?.filter((one) => isUnreached(one, outcome)) ?? []}
+      />
       <QueryState query={query}>
         {(all) => (
           <RecyclingList
@@ -119,26 +141,17 @@ function PersonRow({ awaited, ...person }: Confirmation & { awaited: string | un
   const at = answeredAt ?? confirmedAt ?? readAt;
   const step = answer ? 'Answered' : confirmedAt ? `Confirmed${awaited ? ', no answer,' : ''}` : 'Read';
   const when = at && `${step} ${formatDayAndTime(at, timezone, cycle)}`;
-  const detail = awaited ? (when ?? 'Not seen') : [department, when].filter(Boolean).join(' · ');
+  const detail = joined(awaited ? !when && 'Not seen' : department, when ?? describeReach(person));
   const missing = awaited ? answer !== awaited : !confirmedAt;
   return (
-    <Row testID="confirmation" style={styles.person}>
-      <Avatar name={displayName} />
-      <View style={styles.name}>
-        <Label variant="strong" numberOfLines={2}>
-          {displayName}
-        </Label>
-        {detail !== '' && <Label variant="meta">{detail}</Label>}
-      </View>
+    <PersonLine name={displayName} detail={detail}>
       {answer && <Badge label={answer} status={missing ? 'amber' : 'green'} />}
       {phone && missing && <PhoneButton name={displayName} phone={phone} />}
-    </Row>
+    </PersonLine>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.gutter, paddingBottom: space.xs },
   outcome: { gap: space.sm },
-  person: { minHeight: target.glove, gap: space.gutter, paddingVertical: space.xs },
-  name: { flex: 1 },
 });

@@ -1,8 +1,10 @@
+import { messageAsText } from '@crew/core/reach/plain-text';
 import { excerpt, mayDelete } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
 import type { ReactElement } from 'react';
 import { ActionMenu } from '@/components/ActionMenu';
 import { copyText } from '@/lib/device/clipboard';
+import { shareText } from '@/lib/device/texting';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
 import { useIsManager, useMe } from '@/lib/session';
 import type { LiveThread } from '@/lib/subjects/talkback/live-thread';
@@ -29,7 +31,7 @@ export function MessageActions({ live, chosen, onReply, onClose }: Props): React
   const message = useCurrentMessage(live, chosen);
   const { member } = useMe();
   const manager = useIsManager();
-  const { description, readOnly } = useThreadTools();
+  const { description, readOnly, openConfirmations } = useThreadTools();
   const changeable = !readOnly && !message.queued;
   return (
     <ActionMenu
@@ -42,6 +44,17 @@ export function MessageActions({ live, chosen, onReply, onClose }: Props): React
           icon: 'copy',
           onPress: () => void copyText(message.body || (message.file?.name ?? '')),
         },
+        {
+          label: 'Share as text',
+          icon: 'share',
+          onPress: () => void shareText(messageAsText(message, description)).catch(showFailure),
+        },
+        manager &&
+          message.kind === 'system' && {
+            label: 'Who was reached',
+            icon: 'users',
+            onPress: () => openConfirmations(message),
+          },
         saveAsVenueNote(message, description.showId),
         changeable &&
           manager && {

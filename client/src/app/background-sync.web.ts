@@ -1,0 +1,2 @@
+/** A browser runs nothing once the app is closed. */
+export function syncInBackground(): void {}
