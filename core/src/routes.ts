@@ -3,6 +3,7 @@ import type { accountRoutes } from './accounts/routes';
 import type { crewRoutes } from './crew/routes';
 import type { detailRoutes } from './details/routes';
 import type { fileRoutes } from './files/routes';
+import type { guestLinkRoutes, guestRoutes } from './guests/routes';
 import type { healthRoutes } from './health';
 import type { mailRoutes } from './mail/routes';
 import type { memberRoutes } from './members/routes';
@@ -29,6 +30,8 @@ export type Routes = typeof accountRoutes &
   typeof crewRoutes &
   typeof detailRoutes &
   typeof fileRoutes &
+  typeof guestLinkRoutes &
+  typeof guestRoutes &
   typeof healthRoutes &
   typeof inboxRoutes &
   typeof mailRoutes &

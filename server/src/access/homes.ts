@@ -19,7 +19,7 @@ export function isHomeVisibleTo(viewer: Viewer, table: Homed): Expression<SqlBoo
 }
 
 /** A condition on files or plots: the day's own, and its tour's. */
-export function isOnDay({ id, tourId }: ShowRow, table: Homed): Expression<SqlBool> {
+export function isOnDay({ id, tourId }: Pick<ShowRow, 'id' | 'tourId'>, table: Homed): Expression<SqlBool> {
   const own = sql<SqlBool>`${sql.ref(`${table}.showId`)} = ${id}`;
   return tourId ? sql`(${own} or ${sql.ref(`${table}.tourId`)} = ${tourId})` : own;
 }

@@ -5,6 +5,7 @@ import { serveCalendarFeed } from './calendar-feed/routes';
 import { serveCrew } from './crew/routes';
 import { serveDetails } from './details/routes';
 import { serveFiles } from './files/routes';
+import { serveGuests } from './guests/routes';
 import { serveMembers } from './members/routes';
 import { serveNotifications } from './notifications/routes';
 import { serveParty } from './party/routes';
@@ -37,6 +38,7 @@ const features = [
   serveNotifications,
   serveTimesheets,
   servePlots,
+  serveGuests,
   serveZones,
 ];
 

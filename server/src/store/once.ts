@@ -19,6 +19,7 @@ const RECORD_NAMES = {
   templates: 'template',
   details: 'detail',
   plots: 'plot',
+  guestLinks: 'guest link',
   files: 'file',
   timeEntries: 'time entry',
 };

@@ -1,4 +1,5 @@
 import { DETAIL_LIMIT } from '@crew/core/details/schemas';
+import { GUEST_LINK_LIMIT } from '@crew/core/guests/schemas';
 import { invalid } from '@crew/core/refusal';
 import { sql } from 'kysely';
 import { lockName } from './named-locks';
@@ -73,6 +74,18 @@ export const RECORD_LIMITS = {
     per: ['showId'],
     most: DETAIL_LIMIT,
     message: 'A day can have at most # details. Delete one first',
+  },
+  dayGuestLinks: {
+    table: 'guestLinks',
+    per: ['showId'],
+    most: GUEST_LINK_LIMIT,
+    message: 'A day can have at most # guest links. Revoke one first',
+  },
+  tourGuestLinks: {
+    table: 'guestLinks',
+    per: ['tourId'],
+    most: GUEST_LINK_LIMIT,
+    message: 'A tour can have at most # guest links. Revoke one first',
   },
   tourFiles: {
     table: 'files',

@@ -366,6 +366,19 @@ export const CALLS: Call[] = [
   call('PUT /plots/{id}/home', ourManager, 'plot', forWholeTour),
   call('DELETE /plots/{id}', ourManager, 'plot'),
 
+  call('GET /shows/{id}/guest-links', ourManager, 'show'),
+  call('POST /shows/{id}/guest-links', ourManager, 'show', async (s) => ({ fileIds: [await s.id('file')] })),
+  call('GET /tours/{id}/guest-links', ourManager, 'tour'),
+  call('POST /tours/{id}/guest-links', ourManager, 'tour', () => ({ name: 'Driver' })),
+  call('PUT /guest-links/{id}', ourManager, 'guestLink', async (s) => ({ plotIds: [await s.id('plot')] })),
+  call('DELETE /guest-links/{id}', ourManager, 'guestLink'),
+  // Only a link's secret opens these. What that secret opens elsewhere is in guests.test.ts.
+  call('GET /guest/{secret}', always(404)),
+  call('GET /guest/{secret}/version', always(404)),
+  call('GET /guest/{secret}/schedule.ics', always(404)),
+  call('GET /guest/{secret}/files/{id}', always(404), 'file'),
+  call('GET /guest/{secret}/plots/{id}', always(404), 'plot'),
+
   call('GET /shows/{id}/details', onShow, 'show'),
   call('GET /day-details', member, undefined, undefined, async (s) => `tourId=${await s.id('tour')}`),
   call('GET /shows/{id}/last-visit-details', ourManager, 'show'),

@@ -23,6 +23,8 @@ const ADDED_BY: Record<keyof typeof RECORD_LIMITS, [string, ((index: number) => 
   plots: ['POST /shows/{id}/plots'],
   tourPlots: ['POST /shows/{id}/plots', () => ({ wholeTour: true })],
   details: ['POST /shows/{id}/details'],
+  dayGuestLinks: ['POST /shows/{id}/guest-links'],
+  tourGuestLinks: ['POST /tours/{id}/guest-links'],
   tourFiles: ['POST /shows/{id}/files', () => ({ wholeTour: true })],
   threadFiles: ['POST /threads/{id}/files'],
   groups: ['POST /threads'],

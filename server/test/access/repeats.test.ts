@@ -59,6 +59,16 @@ const CREATES = {
     corrected: { text: 'The Birch' },
   },
   'POST /shows/{id}/plots': { table: 'plots', remove: remove('/plots'), corrected: { title: 'Opener' } },
+  'POST /shows/{id}/guest-links': {
+    table: 'guestLinks',
+    remove: remove('/guest-links'),
+    corrected: { phones: true },
+  },
+  'POST /tours/{id}/guest-links': {
+    table: 'guestLinks',
+    remove: remove('/guest-links'),
+    corrected: { name: 'Bus' },
+  },
   'POST /shows/{id}/files': { table: 'files', remove: remove('/files') },
   'POST /threads': { table: 'threads', other: { title: 'Video' } },
   'POST /threads/{id}/files': { table: 'files', remove: remove('/files') },

@@ -58,6 +58,7 @@ const makers = {
       audience: 'crew',
     }),
   plot: async (s) => s.owner.post(`/shows/${await s.id('show')}/plots`, { title: 'Band' }),
+  guestLink: async (s) => s.owner.post(`/shows/${await s.id('show')}/guest-links`),
   note: async (s) =>
     s.crew.post(`/venues/${await s.id('venue')}/notes`, { showId: await s.id('show'), body: 'Steep ramp' }),
   entry: async (s) => s.crew.post('/time-entries', await s.hours()),

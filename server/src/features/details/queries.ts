@@ -17,7 +17,7 @@ import type { Tables } from '../../store/tables';
 type Day = Pick<ShowRow, 'id' | 'tourId' | 'date'>;
 type TourDetail = Detail & Pick<Day, 'tourId'>;
 
-function selectDetails(db: Db): SelectQueryBuilder<Tables, 'details' | 'shows', TourDetail> {
+export function selectDetails(db: Db): SelectQueryBuilder<Tables, 'details' | 'shows', TourDetail> {
   return db
     .selectFrom('details')
     .innerJoin('shows', 'shows.id', 'details.showId')

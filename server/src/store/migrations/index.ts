@@ -28,6 +28,7 @@ import * as checks from './026-checks';
 import * as deliveries from './027-deliveries';
 import * as joinedWords from './028-joined-words';
 import * as groupThreads from './029-group-threads';
+import * as guestLinks from './030-guest-links';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -60,4 +61,5 @@ export const migrations: Record<string, Migration> = {
   '027-deliveries': deliveries,
   '028-joined-words': joinedWords,
   '029-group-threads': groupThreads,
+  '030-guest-links': guestLinks,
 };

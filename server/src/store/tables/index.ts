@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { DetailTables } from './details';
 import type { FileTables } from './files';
+import type { GuestTables } from './guests';
 import type { MailTables } from './mail';
 import type { PartyTables } from './party';
 import type { PlotTables } from './plots';
@@ -18,6 +19,7 @@ export interface Tables
     AccountTables,
     DetailTables,
     FileTables,
+    GuestTables,
     MailTables,
     PartyTables,
     PlotTables,

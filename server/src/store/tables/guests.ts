@@ -1,0 +1,14 @@
+import type { Home } from '@crew/core/tours/homes';
+
+export interface GuestTables {
+  guestLinks: Home & {
+    id: string;
+    orgId: string;
+    /** Kept as it is, like an invite's code, so that a manager can show the link again. */
+    secret: string;
+    /** JSON: GuestChoices */
+    choices: string;
+    createdAt: string;
+    lastOpenedAt: string | null;
+  };
+}
