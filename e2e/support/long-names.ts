@@ -71,10 +71,21 @@ export async function sampleWithLongNames(server) {
   await pm.put(`/messages/${reply.id}/pin`);
   await say(pm, today, long('Buses leave from the car park'), { kind: 'announcement' });
 
+  const memberIds = (await pm.get('/me/contacts')).items.map(({ memberId }) => memberId).slice(1);
+  const group = await pm.post('/threads', { title: long('Bus two'), memberIds });
+  await say(crew, { threadId: group.id }, 'Leaving at two');
+
   const day = (await pm.get('/tour-days')).items.find(({ kind }) => kind === 'work');
   return {
     pm,
     crew,
-    ids: { show: today.id, day: day.id, venue: today.venueId, tour: today.tourId, plot: plot.id },
+    ids: {
+      show: today.id,
+      day: day.id,
+      venue: today.venueId,
+      tour: today.tourId,
+      plot: plot.id,
+      group: group.id,
+    },
   };
 }

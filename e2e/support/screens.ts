@@ -125,7 +125,8 @@ export const SCREENS: Record<string, Screen> = {
     pm: { menu: ['Day menu'] },
   },
   'edit-day': { path: '/shows/:day/edit', shows: 'Kind of day', managersOnly: true },
-  inbox: { path: '/talkback', shows: 'Harbour Hall' },
+  inbox: { path: '/talkback', shows: 'Harbour Hall', crew: { new: ['New message'] } },
+  group: { path: '/threads/:group', shows: 'Leaving at two', pm: { people: ['People'] } },
   search: {
     path: '/talkback/search?showId=:show',
     shows: 'All threads',

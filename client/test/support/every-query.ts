@@ -8,6 +8,7 @@ const SOURCE = join(__dirname, '../../src');
 const NOT_COMPARED = {
   LiveThread: 'The server’s talkback tests compare a thread with its events',
   threadCopyQuery: 'It holds no data',
+  lostThreadsQuery: 'It only drops what is lost',
   nudgeOf: 'Only this device knows it',
   whenShowsChange: 'It only sets off fetching ahead',
   useInstallation: 'No write changes it',

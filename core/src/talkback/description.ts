@@ -12,6 +12,8 @@ export interface ThreadDescription {
   title: string;
   /** Who will read what is written there, as a line for the reply box. */
   readers: string;
+  /** Who confirms its announcements, as it follows "everyone". */
+  confirmers: 'assigned' | 'in the party' | 'here';
   /** The zone in which its times are written. */
   timezone: string;
   /** Why nobody can write in it, or null if they can. */
@@ -32,7 +34,16 @@ export function dayReadOnlyReason(day: Pick<Show, 'kind' | 'status'>): string | 
 /** A tour's or a group's thread is in no one place, so its times are written in the reader's zone. */
 export function describeThread(thread: ThreadSummary, timezone: string): ThreadDescription {
   const { id: threadId, title, readOnlyReason, asksMeToConfirm } = thread;
-  return { threadId, title, readers: readersOf(thread), timezone, readOnlyReason, asksMeToConfirm };
+  const confirmers = thread.kind === 'tour' ? 'in the party' : 'here';
+  return {
+    threadId,
+    title,
+    readers: readersOf(thread),
+    confirmers,
+    timezone,
+    readOnlyReason,
+    asksMeToConfirm,
+  };
 }
 
 /** A device that holds a show can describe its thread, with or without a connection. */
@@ -42,6 +53,7 @@ export function describeDayThread(show: Show): ThreadDescription {
     showId: show.id,
     title: dayTitle(show),
     readers: `To all crew on this ${nounOfDay(show)}, and the PMs`,
+    confirmers: 'assigned',
     timezone: show.timezone,
     readOnlyReason: dayReadOnlyReason(show),
     // The assigned crew confirm, and every assignment has a call.

@@ -30,6 +30,8 @@ import { onRefetch } from '@/lib/sync/queries/changes';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 
 const DAYS_AHEAD = 14;
+/** Yesterday, today and tomorrow come before the tours' and groups' threads. */
+const NEAREST_DAYS = 3;
 /** Yesterday, today and tomorrow. */
 const DAYS_IN_BACKGROUND = 3;
 /** Lets the screen that is open ask first, and a burst of changes end. */
@@ -139,11 +141,13 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
   // Asked for together, so that they take one call.
   const details = Promise.all(coming.map(({ id }) => prefetch(detailsQuery(id))));
   // One show at a time and the nearest first, in case the signal does not last.
-  for (const show of coming) {
+  for (const show of coming.slice(0, NEAREST_DAYS)) {
     if (wanted()) await fetchShow(show);
   }
-  // It asks for nothing that is current, and what fails stays stale.
   if (wanted()) await fetchThreadsAhead(prefetch, wanted);
+  for (const show of coming.slice(NEAREST_DAYS)) {
+    if (wanted()) await fetchShow(show);
+  }
   await details;
   if (!wanted()) return;
   await Promise.all([

@@ -9,8 +9,8 @@ import { isInView, targetOf } from '@/lib/device/notifications';
 import { notifier } from '@/lib/device/notifications/notifier';
 import type { Target } from '@/lib/device/notifications/types';
 import { dismissLayers, hideToast, showToast, useOverlays } from '@/lib/helpers/overlays';
+import { keepSummary } from '@/lib/subjects/talkback/groups';
 import type { ThreadRef } from '@/lib/subjects/talkback/live-thread';
-import { forgetLostThreads } from '@/lib/subjects/talkback/lost-threads';
 import { keepInboxCopy } from '@/lib/subjects/talkback/queries';
 import { keptMessage, refreshThread } from '@/lib/subjects/talkback/threads';
 import { refreshInbox } from '@/lib/subjects/talkback/unread';
@@ -21,7 +21,6 @@ const REFRESH_EVERY_MS = 2_000;
 
 /** Catching up takes down the notifications of what was deleted while the device could not be told. */
 async function checkTray(): Promise<void> {
-  await forgetLostThreads();
   const shown = await dismissLostShows();
   for (const [threadId, showId] of new Map(shown.map((target) => [target.threadId, target.showId])))
     if (threadId) await refreshThread(threadId, { threadId, showId });
@@ -45,7 +44,7 @@ export function TalkbackBackground(): null {
 
   const forgetLostShowsSoon = useThrottledCallback(() => {
     // Reconnecting tries again.
-    Promise.all([dismissLostShows(), forgetLostThreads()]).catch(() => undefined);
+    dismissLostShows().catch(() => undefined);
   }, REFRESH_EVERY_MS);
 
   useEffect(() => {
@@ -65,6 +64,7 @@ export function TalkbackBackground(): null {
 
     function onNotification(notification: Notification): void {
       const { kind, body, showId, message } = notification;
+      if (!showId) keepSummary(notification.threadId);
       if (message && !isInView(notification)) onChanged(message, { threadId: message.threadId, showId });
       // The PM is told that a nudge arrived, so it shows even where notifications are refused.
       if (kind === 'nudge') {
@@ -82,7 +82,7 @@ export function TalkbackBackground(): null {
     }
 
     function onShowsChanged({ subject }: Changed): void {
-      if (subject === 'shows' || subject === 'me' || subject === 'threads') forgetLostShowsSoon();
+      if (subject === 'shows' || subject === 'me') forgetLostShowsSoon();
     }
 
     function onConnect(): void {

@@ -1,5 +1,6 @@
 import type { FetchQueryOptions, QueryKey } from '@tanstack/react-query';
 import { heldThreads, myThreadsQuery } from './groups';
+import { lostThreadsQuery } from './lost-threads';
 import { threadPeopleQuery } from './queries';
 import { keptThread, threadCopyQuery } from './threads';
 
@@ -13,6 +14,7 @@ type Prefetch = <Data, Key extends QueryKey>(
 /** One call lists the threads with their revisions, so only those that have changed are asked for. */
 export async function fetchThreadsAhead(prefetch: Prefetch, wanted: () => boolean): Promise<void> {
   await prefetch(myThreadsQuery);
+  await prefetch(lostThreadsQuery);
   const threads = heldThreads();
   const latestGroups = threads.filter(({ kind }) => kind !== 'tour').slice(0, GROUPS_AHEAD);
   for (const thread of threads) {

@@ -30,6 +30,11 @@ export function threadSummaryQuery(threadId: string): UseQueryOptions<ThreadSumm
   };
 }
 
+/** The first message from someone makes a thread that no list has told of, and it must open offline too. */
+export function keepSummary(threadId: string): void {
+  void queryClient.prefetchQuery({ ...threadSummaryQuery(threadId), staleTime: 'static' });
+}
+
 /** Whom I may write to. */
 export const contactsQuery = queryOptions({
   ...declareQuery(['contacts'], { subjects: ['crew', 'names', 'shows'], version: 1 }),

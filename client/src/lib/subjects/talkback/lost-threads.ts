@@ -3,18 +3,17 @@ import { dismissNotifications } from '@/lib/device/notifications';
 import { notifier } from '@/lib/device/notifications/notifier';
 import { fetchAll } from '@/lib/sync/api';
 import { queryClient } from '@/lib/sync/queries';
-import { myThreadsQuery } from './groups';
+import { declareQuery } from '@/lib/sync/queries/declaration';
+import { heldThreads } from './groups';
 import { refreshThread } from './threads';
 
-/** Drops all that the device holds of the tours' and groups' threads that I can no longer open. */
-export async function forgetLostThreads(): Promise<void> {
+async function forgetLostThreads(): Promise<void> {
   const cache = queryClient.getQueryCache();
   const notified = (await notifier.shown()).flatMap(({ showId, threadId }) =>
     showId ? [] : (threadId ?? []),
   );
   const held = new Set([...cache.getAll().flatMap(({ meta }) => meta?.threadId ?? []), ...notified]);
-  if (held.size === 0) return;
-  for (const { id } of await queryClient.fetchQuery(myThreadsQuery)) held.delete(id);
+  for (const { id } of heldThreads()) held.delete(id);
   // The list leaves out past tours, which may still be open to me.
   const among = [...held].slice(0, SHOW_IDS_LIMIT);
   if (among.length === 0) return;
@@ -32,3 +31,12 @@ export async function forgetLostThreads(): Promise<void> {
   // Fetching ahead passes these by, and they may hold a message that has since been deleted.
   for (const threadId of open) await refreshThread(threadId);
 }
+
+/**
+ * Drops all that the device holds of the tours' and groups' threads that I can no longer open. It is a query only so
+ * that it runs again exactly when my threads have changed. Fetch their list first.
+ */
+export const lostThreadsQuery = {
+  ...declareQuery(['lost-threads'], { subjects: ['threads', 'me'], version: null }),
+  queryFn: (): Promise<null> => forgetLostThreads().then(() => null),
+};

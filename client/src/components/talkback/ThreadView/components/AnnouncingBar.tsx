@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Chip } from '@/components/Chip';
 import type { Intent } from '@/lib/subjects/talkback/drafts';
 import { useAddresseeNames } from '../use-people';
+import { useThreadTools } from '../context';
 import { AddresseesSheet } from './AddresseesSheet';
 import { AnswersSheet } from './AnswersSheet';
 
@@ -18,12 +19,13 @@ interface Props {
 /** Says whom the announcement being written will ask, and for what, and changes both. */
 export function AnnouncingBar({ intent: { to, answers }, onIntent, onQuestion }: Props): ReactElement {
   const [open, setOpen] = useState<'to' | 'answers'>();
+  const { confirmers } = useThreadTools().description;
   const names = useAddresseeNames(to);
   const close = (): void => setOpen(undefined);
   const task = answers ? `answer ${answers.join(' / ')}` : 'confirm';
   const request = names
     ? `asks ${names} to ${task}. All here can read it`
-    : `everyone assigned is asked to ${task}`;
+    : `everyone ${confirmers} is asked to ${task}`;
   return (
     <>
       <Banner icon="volume-2" message={`${answers ? 'Check' : 'Announcement'}: ${request}`} />

@@ -40,7 +40,7 @@ interface Props {
 }
 
 export function MessageList({ live, thread, messages, place, inFront, onLatest }: Props): ReactElement {
-  const { jumpTo, readOnly } = useThreadTools();
+  const { jumpTo, readOnly, description } = useThreadTools();
   const { member } = useMe();
   const colors = useColors();
   const list = useRef<FlashListRef<ThreadRow>>(null);
@@ -144,7 +144,10 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
   );
 
   if (messages.length === 0 && !thread?.olderThan) {
-    const hint = readOnly ? undefined : 'Say something to the crew. Time changes are posted here too.';
+    const invitation = description.showId
+      ? 'Say something to the crew. Time changes are posted here too.'
+      : 'Write the first one below.';
+    const hint = readOnly ? undefined : invitation;
     return <EmptyState icon="message-square" title="No messages yet" hint={hint} />;
   }
 
