@@ -83,11 +83,6 @@ function AnnouncementSheet({ message, nudging, onClose }: Props): ReactElement {
     >
       <Label numberOfLines={2}>{excerpt(message)}</Label>
       {nudging.error && <Banner message={nudging.error.message} />}
-      <TextUnreached
-        message={message}
-        title={description.title}
-        unreached={query.data?.filter((one) => isUnreached(one, outcome)) ?? []}
-      />
       <QueryState query={query}>
         {(all) => (
           <RecyclingList
@@ -95,7 +90,16 @@ function AnnouncementSheet({ message, nudging, onClose }: Props): ReactElement {
             data={rowsOf(all, awaited)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.memberId)}
             getItemType={(row) => typeof row}
-            ListHeaderComponent={outcome && <Outcome {...outcome} />}
+            ListHeaderComponent={
+              <View style={styles.outcome}>
+                <TextUnreached
+                  message={message}
+                  title={description.title}
+                  unreached={all.filter((one) => isUnreached(one, outcome))}
+                />
+                {outcome && <Outcome {...outcome} />}
+              </View>
+            }
             renderItem={({ item }) =>
               typeof item === 'string' ? (
                 <Label variant="caps" role="heading" aria-level={3} style={styles.heading}>

@@ -34,7 +34,6 @@ export function ReachSheet({ message, onClose }: { message: Message; onClose: ()
   return (
     <Sheet fill title="Who was reached" onClose={onClose}>
       <Label numberOfLines={2}>{excerpt(message)}</Label>
-      <TextUnreached message={message} title={title} unreached={at('none')} />
       <QueryState query={query}>
         {() => (
           <RecyclingList
@@ -42,6 +41,7 @@ export function ReachSheet({ message, onClose }: { message: Message; onClose: ()
             data={STEPS.flatMap(at)}
             keyExtractor={({ memberId }) => memberId}
             renderItem={renderPerson}
+            ListHeaderComponent={<TextUnreached message={message} title={title} unreached={at('none')} />}
             ListEmptyComponent={
               <EmptyState
                 icon="bell"
