@@ -73,6 +73,11 @@ export const timeZone = z
   .max(64)
   .refine(isKnownZone, 'Choose a time zone, such as America/Chicago');
 
+export const phone = optionalLine('Phone', 40).refine(
+  (typed) => !typed || /^\+?[\d\s().-]{3,}$/.test(typed),
+  'Enter a phone number, such as +1 312 555 0142',
+);
+
 export const email = z
   .string('Enter your email address')
   .trim()

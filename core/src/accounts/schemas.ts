@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
-import { email, id, line, optionalLine } from '../fields';
+import { email, id, line, phone } from '../fields';
 import { roleSchema, type Role } from '../members/roles';
 import { memberSchema, organisationSchema } from '../members/schemas';
 
@@ -61,10 +61,7 @@ export const PROFILE_FIELDS = { displayName: 'name', phone: 'phone number' };
 export const profilePatch = z
   .object({
     displayName: line('Name'),
-    phone: optionalLine('Phone', 40).refine(
-      (phone) => !phone || /^\+?[\d\s().-]{3,}$/.test(phone),
-      'Enter a phone number, such as +1 312 555 0142',
-    ),
+    phone,
     mailWhenAway: z.boolean(),
   })
   .partial()

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
-import { email, line, optionalLine } from '../fields';
+import { email, line, optionalLine, phone } from '../fields';
 import { repeatFields } from '../repeats';
 import { roleSchema } from './roles';
 
@@ -19,7 +19,7 @@ export const memberSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   userId: z.string().nullable(),
-  /** The invited address until the invite is accepted. */
+  /** Until the invite is accepted, the name on it, or else its address. */
   displayName: z.string(),
   email: z.string(),
   phone: z.string().nullable(),
@@ -39,16 +39,25 @@ const grantedRole = z.enum(['pm', 'crew'], 'Choose production manager or crew');
 
 export const inviteInput = z.object({
   email,
+  displayName: optionalLine('Name'),
+  /** Shown until they give their own. */
+  phone,
   role: grantedRole,
   department: optionalLine('Department'),
   ...repeatFields,
 });
 export type InviteInput = z.infer<typeof inviteInput>;
 
-export const MEMBER_FIELDS = { role: 'role', department: 'department' };
+export const MEMBER_FIELDS = {
+  displayName: 'name',
+  phone: 'phone number',
+  role: 'role',
+  department: 'department',
+};
 
+/** A name and a phone number can be changed only until the invite is accepted. */
 export const memberPatch = inviteInput
-  .pick({ role: true, department: true })
+  .pick({ displayName: true, phone: true, role: true, department: true })
   .partial()
   .extend({ basedOn: basedOnSchema(memberSchema, MEMBER_FIELDS) });
 export type MemberPatch = z.infer<typeof memberPatch>;

@@ -37,3 +37,6 @@ export function describeOrphanedCalls(calls: readonly { tourCall?: TourCall }[])
   if (!calls.some(({ tourCall }) => tourCall)) return 'Calls that follow it stay where they are.';
   return 'The tour’s calls move to another item of this name, or else the day’s first. Other calls stay where they are.';
 }
+
+/** What an assignment's role is when nobody gives one and the person has no department. */
+export const PLAIN_ROLE = 'Crew';

@@ -21,7 +21,7 @@ export interface Entries {
   table: Table<RoutingField> | null;
 }
 
-const NO_DATE = 'It has no date';
+const NO_DATE = 'It has no date with a day and a month';
 const TOO_LONG = `A line can be at most ${LIST_LINE_LIMIT} characters`;
 /** How many lines under a date that stands alone can belong to it. */
 const MOST_STACKED = 3;

@@ -60,27 +60,27 @@ export const routingPreviewSchema = listPreviewSchema.extend({
 });
 export type RoutingPreview = z.infer<typeof routingPreviewSchema>;
 
-export const routingDayInput = z
-  .object({
-    date: calendarDate,
-    kind: dayKind,
-    venueId: id.nullish(),
-    venueName: optionalLine('Venue name'),
-    city: optionalLine('City'),
-    timezone: timeZone.nullish(),
-    title: tourDayInput.shape.title,
-    note: tourDayInput.shape.note,
-  })
-  .superRefine((day, context) => {
-    if (day.kind !== 'show' || day.venueId) return;
-    for (const [field, message] of [
-      ['venueName', 'A show needs a venue'],
-      ['city', 'A new venue needs its city'],
-      ['timezone', 'Choose a time zone'],
-    ] as const) {
-      if (!day[field]) context.addIssue({ code: 'custom', path: [field], message });
-    }
-  });
+export const routingDayFields = z.object({
+  date: calendarDate,
+  kind: dayKind,
+  venueId: id.nullish(),
+  venueName: optionalLine('Venue name'),
+  city: optionalLine('City'),
+  timezone: timeZone.nullish(),
+  title: tourDayInput.shape.title,
+  note: tourDayInput.shape.note,
+});
+
+const routingDayInput = routingDayFields.superRefine((day, context) => {
+  if (day.kind !== 'show' || day.venueId) return;
+  for (const [field, message] of [
+    ['venueName', 'A show needs a venue'],
+    ['city', 'A new venue needs its city'],
+    ['timezone', 'Choose a time zone'],
+  ] as const) {
+    if (!day[field]) context.addIssue({ code: 'custom', path: [field], message });
+  }
+});
 export type RoutingDayInput = z.infer<typeof routingDayInput>;
 
 export const TOO_MANY_DATES = `Add at most ${SHOW_BATCH_LIMIT} dates at a time`;

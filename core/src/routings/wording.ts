@@ -161,7 +161,12 @@ function readPlace(parts: Part[], lookups: Lookups): Omit<Wording, 'kind' | 'tit
     return { venueName: joined(parts), city: null, notes: [], guesses: [] };
   const guesses: string[] = [];
   const [best, ...rivals] = cityReadings(parts, lookups);
-  const split = !best || namesIn(best.others).length === 0 ? readRunTogether(parts, lookups) : undefined;
+  const isBare = !best || namesIn(best.others).length === 0;
+  const hasStrayCode = best?.others.some(
+    ({ joint, text }) => joint.includes(',') && /^[A-Z]{2,3} /.test(text),
+  );
+  const together = isBare || hasStrayCode ? readRunTogether(parts, lookups) : undefined;
+  const split = isBare || together?.city.startsWith(`${best?.city},`) ? together : undefined;
   const reading = split ?? best;
   if (split) guesses.push('Nothing separates the venue from the city');
   const rival = rivals.find(

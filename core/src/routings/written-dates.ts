@@ -87,7 +87,7 @@ export function takeDates(text: string): WrittenDates | undefined {
     const last = found.dates.at(-1);
     if (!joiner || !next || !last) break;
     // In "Mar 12 - 40 Watt Club" and "Mar 12, 16 Tons" the number belongs to the venue.
-    const isLoose = /^(?: [-–—] |, )$/.test(joiner) && /^ [\p{L}\d]/u.test(rest);
+    const isLoose = /^(?: [-–—/] |, )$/.test(joiner) && /^ [\p{L}\d]/u.test(rest);
     if (isLoose && (next.swappable || (!next.month && next.day !== last.day + 1))) break;
     Object.assign(found, { dates: [...found.dates, next], isRange: Boolean(range), rest });
   }

@@ -35,6 +35,8 @@ export type SourceLine = z.infer<typeof sourceLineSchema>;
 export const listPreviewSchema = z.object({
   /** Every line that is not blank, other than a table's headings. */
   source: z.array(sourceLineSchema),
+  /** The parts of the file that could not be turned into lines, in sentences. */
+  omitted: z.array(z.string()),
   /** What was left out, or needs an answer before it can be saved. */
   problems: z.array(z.object({ line: z.number(), message: z.string() })),
   /** Null when it was read line by line. */
@@ -51,8 +53,19 @@ export const tidyRows = ({ rows }: Tab): SourceRow[] =>
 export const shownAs = ({ cells }: SourceRow): string =>
   cells.filter(Boolean).join(' · ').slice(0, LIST_LINE_LIMIT);
 
-export const problemsOf = (source: SourceLine[]): ListPreview['problems'] =>
-  source.flatMap(({ line, text, leftOut }) => (leftOut ? { line, message: `“${text}”: ${leftOut}` } : []));
+export function problemsOf<Missing extends string>(
+  { source, omitted }: Pick<ListPreview, 'source' | 'omitted'>,
+  entries: { line: number; missing: Missing | null }[],
+  messages: Record<Missing, string>,
+): ListPreview['problems'] {
+  return [
+    ...omitted.map((message) => ({ line: 1, message })),
+    ...source.flatMap(({ line, text, leftOut }) =>
+      leftOut ? { line, message: `“${text}”: ${leftOut}` } : [],
+    ),
+    ...entries.flatMap(({ line, missing }) => (missing ? { line, message: messages[missing] } : [])),
+  ].sort((a, b) => a.line - b.line);
+}
 
 function refuseLongList(tabs: Tab[]): void {
   if (tabs.reduce((sum, tab) => sum + tidyRows(tab).length, 0) > LIST_ROW_LIMIT)
@@ -67,11 +80,11 @@ export function readBestTab<Reading>(
   chosen: number | undefined,
   read: (tab: Tab) => Reading,
   sizeOf: (reading: Reading) => number,
-): Reading & Pick<ListPreview, 'tabs' | 'tab'> {
+): Reading & Pick<ListPreview, 'tabs' | 'tab' | 'omitted'> {
   const candidates = [...tabs.entries()].filter(([index]) => chosen === undefined || index === chosen);
   refuseLongList(candidates.map(([, tab]) => tab));
   const [best] = candidates
-    .map(([index, tab]) => ({ ...read(tab), tab: index }))
+    .map(([index, tab]) => ({ ...read(tab), tab: index, omitted: tab.omitted ?? [] }))
     .sort((a, b) => sizeOf(b) - sizeOf(a));
   if (!best) throw invalid('That file has no such tab');
   return { ...best, tabs: tabs.flatMap(({ name }) => name ?? []) };

@@ -7,8 +7,10 @@ import type { Db } from '../store/store';
 import type { Tables } from '../store/tables';
 
 /** For a query that reads `members`. An organisation that the account's holder never chose does not get it. */
-export const phoneColumn = sql<string | null>`(
-  select phone from users where users.id = members."userId" and members.inherited = 0)`.as('phone');
+export const phoneColumn = sql<string | null>`coalesce(
+  (select phone from users where users.id = members."userId" and members.inherited = 0), members."listedPhone")`.as(
+  'phone',
+);
 
 function selectRoster(db: Db, orgId: string): SelectQueryBuilder<Tables, 'members', Member> {
   return db

@@ -36,26 +36,29 @@ export const describeZoneChoice = ({ place, timezone }: ZoneChoice): string =>
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   /** Its zone is filled in where there is little doubt, and otherwise its namesakes are offered. */
   city?: string;
+  /** The city that the starting zone was only proposed for, so that it goes if the city changes. */
+  proposedFor?: string | null;
   placeholder?: string;
 }
 
 export function TimeZoneField<Values extends FieldValues, Parsed>({
   city = '',
+  proposedFor,
   ...props
 }: Props<Values, Parsed>): ReactElement {
-  const { field } = useController({ control: props.control, name: props.name });
+  const { field, fieldState } = useController({ control: props.control, name: props.name });
   const zone: string | undefined = field.value;
   const found = useCityZones(city);
   const options = useMemo(zoneOptions, []);
 
   // A zone that was filled in goes as soon as its city changes. One that was saved or chosen stays.
-  const filledIn = useRef<string>(undefined);
+  const filledIn = useRef(proposedFor ? zone : undefined);
   const follow = useEffectEvent((likely: string) => {
-    if (zone && zone !== filledIn.current) return;
+    if (zone && (zone !== filledIn.current || (city === proposedFor && !fieldState.isDirty))) return;
     filledIn.current = likely;
-    if (likely !== (zone ?? '')) field.onChange(likely);
+    if (likely !== (zone ?? '')) field.onChange(likely || null);
   });
-  useEffect(() => follow(found?.timezone ?? ''), [found]);
+  useEffect(() => follow(found?.timezone ?? ''), [found, city]);
   const keepChoice = (): void => (filledIn.current = undefined);
 
   const choices = found?.choices ?? [];

@@ -11,8 +11,7 @@ export const rosterQuery = queryOptions({
   queryFn: () => fetchAll('GET /members'),
 });
 
-/** What an assignment's role is when nobody gives one and the person has no department. */
-export const PLAIN_ROLE = 'Crew';
+export { PLAIN_ROLE } from '@crew/core/party/rules';
 
 export const GRANTED_ROLES = (['crew', 'pm'] as const).map((value) => ({ value, label: ROLE_NAMES[value] }));
 

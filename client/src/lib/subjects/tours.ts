@@ -5,7 +5,6 @@ import type {
   NewTourInput,
   Tour,
   TourPatch,
-  TourDatesInput,
   TourWarning,
 } from '@crew/core/tours/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
@@ -54,10 +53,6 @@ export function editTour(tourId: string, patch: TourPatch): Promise<Tour> {
 
 export async function deleteTour(tourId: string): Promise<void> {
   await call('DELETE /tours/:id', { id: tourId }, WITHOUT_WAITING);
-}
-
-export async function addTourDates(tourId: string, input: TourDatesInput): Promise<void> {
-  await call('POST /tours/:id/shows', { id: tourId, body: input }, WHOLE_TOUR);
 }
 
 /** It resolves once the tour's list of days has the change. */

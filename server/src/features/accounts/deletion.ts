@@ -33,6 +33,7 @@ export async function deleteAccount(tx: Tx, claims: TokenClaims): Promise<void> 
       ...named({ displayName: user.displayName || 'Former member', email: '' }),
       userId: null,
       usedInviteCode: null,
+      listedPhone: null,
     })
     .where('userId', '=', user.id)
     .execute();

@@ -61,7 +61,7 @@ export function changeProfile({ store }: Context, claims: TokenClaims, patch: Pr
       .executeTakeFirstOrThrow();
     const memberships = await tx.db
       .updateTable('members')
-      .set(named(user))
+      .set({ ...named(user), listedPhone: details.phone === undefined ? undefined : null })
       .where('userId', '=', userId)
       .where('status', '=', 'active')
       .returning('orgId')

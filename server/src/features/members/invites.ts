@@ -13,6 +13,7 @@ import {
 import { invalid, type Refusal } from '@crew/core/refusal';
 import { gone } from '@crew/core/repeats';
 import { later } from '@crew/core/time/instants';
+import pLimit from 'p-limit';
 import type { Actor } from '../../access/actor';
 import { checkedWrite, lockRights } from '../../access/checked-write';
 import { readMember, readOrganisation } from '../../access/members';
@@ -24,13 +25,14 @@ import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
 import { joinAssignedShows } from '../crew/membership';
 import { mayOrganisationMail } from '../notifications/mail-rights';
-import { named } from './names';
+import { hasName, named } from './names';
 import { join } from './organisations';
 import { publishRoster, lockRoster } from './roster';
 
 // No 0, O, 1, I or L, since a code may be read out over a noisy stage.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE_LENGTH = 10;
+const MAILS_AT_ONCE = 4;
 
 const INVITES_BY_ORGANISATION: RateLimit = {
   count: 600,
@@ -68,19 +70,12 @@ function findOtherWithAddress(
     .executeTakeFirst();
 }
 
-/** Saves an invite with `save`, then mails it. The invite stands whether or not the mail goes. */
-async function sendInvite(
-  context: Context,
+/** The invite stands whether or not the mail goes. */
+async function mailInvite(
+  { store, mailer, limiter, settings }: Context,
   actor: Actor,
-  save: (tx: Tx) => Promise<string>,
+  member: Member,
 ): Promise<Invite> {
-  const { store, mailer, limiter, settings } = context;
-  await limiter.take(INVITES_BY_ORGANISATION, actor.orgId);
-  const member = await checkedWrite(store, actor, async (tx) => {
-    const id = await save(tx);
-    publishRoster(tx, actor.orgId);
-    return readMember(tx.db, actor.orgId, id);
-  });
   const mayMail = mailer.configured && (await mayOrganisationMail(store.db, settings, actor.orgId));
   if (!mayMail || !member.inviteCode) return { ...member, mailed: false };
 
@@ -107,42 +102,72 @@ async function sendInvite(
   return { ...member, mailed };
 }
 
-/** A repeat mails the same code again. A correction makes a new one, since the first may have gone to a stranger. */
-export function invite(context: Context, actor: Actor, input: InviteInput): Promise<Invite> {
-  const { orgId } = actor;
-  return sendInvite(context, actor, async (tx) => {
-    await lockRoster(tx, orgId);
-    const statusOf = async (id: string): Promise<Member['status'] | 'removed'> =>
-      (await tx.db.selectFrom('members').select('status').where('id', '=', id).executeTakeFirstOrThrow())
-        .status;
-    async function refuseTakenAddress(id: string): Promise<void> {
-      if (await findOtherWithAddress(tx, { id, orgId }, input.email))
-        throw invalid('That address is already on the roster');
-    }
-    return createOnce(tx, actor, 'members', input, {
-      async create(id, values) {
-        await refuseTakenAddress(id);
-        await requireRoom(tx, 'members', actor);
-        const details = { ...values, ...named(values), ...newCode(tx.now) };
-        await tx.db
-          .insertInto('members')
-          .values({ ...details, id, orgId, status: 'invited' })
-          .execute();
-        return id;
-      },
-      async read(id) {
-        // The row of a revoked invite stays.
-        if ((await statusOf(id)) === 'removed') throw gone('invite');
-        return id;
-      },
-      async correct(id, patch) {
-        if ((await statusOf(id)) !== 'invited') throw invalid('That invite has already been accepted');
-        await refuseTakenAddress(id);
-        const details = { ...patch, ...named(input), ...newCode(tx.now) };
-        await tx.db.updateTable('members').set(details).where('id', '=', id).execute();
-      },
-    });
+/** Saves up to `count` invites together with `save`, then mails each. */
+export async function sendInvites(
+  context: Context,
+  actor: Actor,
+  count: number,
+  save: (tx: Tx) => Promise<string[]>,
+): Promise<Invite[]> {
+  for (let taken = 0; taken < count; taken++)
+    await context.limiter.take(INVITES_BY_ORGANISATION, actor.orgId);
+  const members = await checkedWrite(context.store, actor, async (tx) => {
+    const ids = await save(tx);
+    publishRoster(tx, actor.orgId);
+    return Promise.all(ids.map((id) => readMember(tx.db, actor.orgId, id)));
   });
+  return pLimit(MAILS_AT_ONCE).map(members, (member) => mailInvite(context, actor, member));
+}
+
+async function sendInvite(
+  context: Context,
+  actor: Actor,
+  save: (tx: Tx) => Promise<string>,
+): Promise<Invite> {
+  const [sent] = await sendInvites(context, actor, 1, async (tx) => [await save(tx)]);
+  if (!sent) throw gone('invite');
+  return sent;
+}
+
+/** Returns the invite's id. A correction makes a new code, since the first may have gone to a stranger. */
+export async function addInvite(tx: Tx, actor: Actor, input: InviteInput): Promise<string> {
+  const { orgId } = actor;
+  await lockRoster(tx, orgId);
+  const statusOf = async (id: string): Promise<Member['status'] | 'removed'> =>
+    (await tx.db.selectFrom('members').select('status').where('id', '=', id).executeTakeFirstOrThrow())
+      .status;
+  async function refuseTakenAddress(id: string): Promise<void> {
+    if (await findOtherWithAddress(tx, { id, orgId }, input.email))
+      throw invalid('That address is already on the roster');
+  }
+  return createOnce(tx, actor, 'members', input, {
+    async create(id, { phone, ...values }) {
+      await refuseTakenAddress(id);
+      await requireRoom(tx, 'members', actor);
+      const details = { ...values, ...named(values), listedPhone: phone, ...newCode(tx.now) };
+      await tx.db
+        .insertInto('members')
+        .values({ ...details, id, orgId, status: 'invited' })
+        .execute();
+      return id;
+    },
+    async read(id) {
+      // The row of a revoked invite stays.
+      if ((await statusOf(id)) === 'removed') throw gone('invite');
+      return id;
+    },
+    async correct(id, { phone, ...patch }) {
+      if ((await statusOf(id)) !== 'invited') throw invalid('That invite has already been accepted');
+      await refuseTakenAddress(id);
+      const details = { ...patch, ...named(input), listedPhone: phone, ...newCode(tx.now) };
+      await tx.db.updateTable('members').set(details).where('id', '=', id).execute();
+    },
+  });
+}
+
+/** A repeat mails the same code again. */
+export function invite(context: Context, actor: Actor, input: InviteInput): Promise<Invite> {
+  return sendInvite(context, actor, (tx) => addInvite(tx, actor, input));
 }
 
 /** The earlier code stops working. */
@@ -197,7 +222,7 @@ export async function acceptInvite(
       .set({ inviteCode: null, inviteExpiresAt: null })
       .where('inviteCode', '=', code)
       .where('inviteExpiresAt', '>', tx.now)
-      .returning(['id', 'orgId', 'role', 'department'])
+      .returning(['id', 'orgId', 'role', 'department', 'displayName', 'email', 'listedPhone'])
       .executeTakeFirstOrThrow(deadCode);
 
     const other = await findOtherWithAddress(tx, invited, person.email);
@@ -209,6 +234,9 @@ export async function acceptInvite(
       .updateTable('members')
       .set({
         ...person,
+        // Someone who signed up by code may not have given a name yet.
+        ...(!hasName(person) && hasName(invited) && named({ ...invited, email: person.email })),
+        listedPhone: invited.listedPhone,
         userId: claims.sub,
         status: 'active',
         role: invited.role,

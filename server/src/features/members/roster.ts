@@ -12,6 +12,7 @@ import type { Tx } from '../../store/store';
 import { endFeed } from '../calendar-feed/addresses';
 import { unassignEverywhere } from '../crew/membership';
 import { recountAddressed } from '../talkback/announcements/counts';
+import { named } from './names';
 
 type Standing = Pick<Member, 'id' | 'orgId' | 'userId' | 'role' | 'status'>;
 
@@ -60,6 +61,13 @@ async function changeRole(tx: Tx, member: Member, role: Role): Promise<void> {
 export async function changeMember(tx: Tx, actor: Actor, id: string, patch: MemberPatch): Promise<Member> {
   const { member } = await openRoster(tx, actor, id);
   refuseOverwriting(MEMBER_FIELDS, memberSchema.parse(member), patch);
+  if (patch.displayName !== undefined || patch.phone !== undefined) {
+    if (member.status !== 'invited')
+      throw invalid(`${member.displayName} has joined, and sets these in Settings`);
+    const { displayName = member.displayName, phone } = patch;
+    const details = { ...named({ displayName, email: member.email }), listedPhone: phone };
+    await tx.db.updateTable('members').set(details).where('id', '=', id).execute();
+  }
   if (patch.department !== undefined) {
     await tx.db.updateTable('members').set({ department: patch.department }).where('id', '=', id).execute();
     publish(tx, [rooms.member(id)], { subject: 'me' });

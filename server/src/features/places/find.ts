@@ -5,6 +5,8 @@ import { areasNamed, townsNamed, type Entry } from './gazetteer';
 
 /** A town is taken for granted over namesakes on other clocks when it is this many times their size. */
 const CLEAR_LEAD = 10;
+/** At this many times, it is not even called a guess. */
+const BEYOND_DOUBT = 100;
 /** How much larger a town counts in a country that the routing visits. */
 const ON_THE_ROUTE = 100;
 /** The gazetteer lacks many places this small, so a name alone may mean one that it does not list. */
@@ -98,7 +100,10 @@ export function gazetteerAt(now: Date): Gazetteer {
       if (!best) return undefined;
       // The size of a state's zones says nothing about where an unlisted town is.
       const isClear = !rival || (kind === 'town' && weight(best) >= CLEAR_LEAD * weight(rival));
-      const isDoubtful = kind === 'town' && !qualified && weight(best) < SMALL_TOWN;
+      // In "Modugno (BA)" the code is a province that is not listed, and not Bosnia.
+      const isOffRoute = kind === 'lost' && countries.size > 0 && onRoute.length === 0;
+      const isDoubtful = isOffRoute || (kind === 'town' && !qualified && weight(best) < SMALL_TOWN);
+      const hasNamesake = rival !== undefined && best.population < BEYOND_DOUBT * rival.population;
       const timezone = isClear && !isDoubtful ? best.zone : null;
       return {
         kind,
@@ -106,7 +111,7 @@ export function gazetteerAt(now: Date): Gazetteer {
         timezone,
         guessed:
           timezone !== null &&
-          (Boolean(rival) || kind !== 'town' || (!qualified && best.population < SMALL_TOWN)),
+          (hasNamesake || kind !== 'town' || (!qualified && best.population < SMALL_TOWN)),
         choices: leaders
           .slice(0, MOST_CHOICES)
           .map((entry) => ({ timezone: entry.zone, place: describe(entry, kind) })),

@@ -1,8 +1,14 @@
 import { Refusal } from '@crew/core/refusal';
+import { previewCrewList, previewRouting } from './lists';
 import { previewFile, tablesOfFile } from './preview';
 
 /** What can be made of a file. Each takes the job that the server sends. */
-const READERS = { schedule: previewFile, tables: tablesOfFile };
+const READERS = {
+  schedule: previewFile,
+  tables: tablesOfFile,
+  routing: previewRouting,
+  crewList: previewCrewList,
+};
 
 export type ReaderName = keyof typeof READERS;
 export type JobOf<Name extends ReaderName> = Parameters<(typeof READERS)[Name]>[0];

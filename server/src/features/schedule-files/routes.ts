@@ -18,13 +18,15 @@ import { importRows } from './apply';
 import { readStoredFile, spanOfTour } from './sources';
 import { readInWorker } from './workers';
 
-const PREVIEWS: RateLimit = {
+export const PREVIEWS: RateLimit = {
   count: 30,
   seconds: 60,
   message: 'That is a lot of files. Wait a minute, then try again',
 };
 
-async function receiveFile(request: FastifyRequest): Promise<{ bytes: Buffer; choices?: ReadingChoices }> {
+export async function receiveFile(
+  request: FastifyRequest,
+): Promise<{ bytes: Buffer; choices?: ReadingChoices }> {
   const part = await openFilePart(request, SCHEDULE_FILE_BYTE_LIMIT, { fieldSize: MEGABYTE });
   const { file } = part;
   file.once('limit', () => file.destroy());

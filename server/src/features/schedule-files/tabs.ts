@@ -10,12 +10,12 @@ const OPENING_BYTES = 1024;
  * Any file that holds a table or a list, as rows of cells. A calendar's events are those in `span`. Call it in a
  * worker, since a file can take all memory. The larger libraries are loaded only for a file that needs them.
  */
-export async function tabsOf(bytes: Uint8Array, span?: DateSpan): Promise<Tab[]> {
+export async function tabsOf(bytes: Uint8Array, span?: DateSpan, rowMark?: RegExp): Promise<Tab[]> {
   if (isWorkbook(bytes)) return worksheetsOf(bytes);
   const opening = legacyHookDecode(bytes.subarray(0, OPENING_BYTES)).trimStart();
   if (opening.startsWith('%PDF')) return [await (await import('./pdf')).tabOfPdf(bytes)];
   if (/^BEGIN:VCALENDAR/i.test(opening)) {
     return [(await import('./calendar')).tabOfCalendar(legacyHookDecode(bytes).trim(), span)];
   }
-  return [contentsOfText(bytes)];
+  return [contentsOfText(bytes, rowMark)];
 }

@@ -28,10 +28,10 @@ function refuseIfGarbled(lines: string[]): void {
   );
 }
 
-function rowsOf(lines: string[]): SourceRow[] {
+function rowsOf(lines: string[], rowMark: RegExp): SourceRow[] {
   // Titles and comments above a table have no separators, and would mislead the guess.
-  const timed = lines.filter((line) => HAS_A_TIME.test(line) && !line.startsWith('#'));
-  const { delimiter } = Papa.parse(timed.join('\n'), { preview: 10, newline: '\n' }).meta;
+  const marked = lines.filter((line) => rowMark.test(line) && !line.startsWith('#'));
+  const { delimiter } = Papa.parse(marked.join('\n'), { preview: 10, newline: '\n' }).meta;
   const parse = (text: string): Papa.ParseResult<string[]> => Papa.parse(text, { delimiter, newline: '\n' });
   const whole = parse(lines.join('\n'));
   // A quote that someone opened and never closed would swallow the rows below it.
@@ -44,11 +44,12 @@ function rowsOf(lines: string[]): SourceRow[] {
   });
 }
 
-export function contentsOfText(bytes: Uint8Array): Tab {
+/** `rowMark` is what the rows of its table have, and the titles above them do not. */
+export function contentsOfText(bytes: Uint8Array, rowMark: RegExp = HAS_A_TIME): Tab {
   const text = legacyHookDecode(bytes);
   refuseIfNotText(text);
   const lines = text.trimEnd().split(/\r\n|[\r\n\u2028]/);
   refuseTooManyRows(lines.length);
   refuseIfGarbled(lines);
-  return { lines, rows: rowsOf(lines) };
+  return { lines, rows: rowsOf(lines, rowMark) };
 }

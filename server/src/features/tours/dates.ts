@@ -5,13 +5,17 @@ import type { TourDatesInput, TourDayInput } from '@crew/core/tours/schemas';
 import type { Actor } from '../../access/actor';
 import type { MemberWrite } from '../../access/checked-write';
 import { dayLabel } from '../../access/day-labels';
+import { lockShow } from '../../access/show-locks';
 import type { Context } from '../../context';
 import { isRepeat } from '../../store/once';
 import { createShow } from '../shows/service';
 import { fitTourAround } from '../shows/tour-span';
 import { writeDayByDay } from './day-by-day';
+import { saveNote } from './day-note';
 import { addTourDay } from './days';
 import { readTour } from './queries';
+
+type NotedShow = TourDatesInput['shows'][number] & Pick<TourDayInput, 'note'>;
 
 /** How far from a new day its tour's other days still say where it is. */
 const NEARBY_DAYS = 14;
@@ -35,7 +39,7 @@ async function addDayOnce(memberWrite: MemberWrite, tourId: string, day: TourDay
 async function addShowOnce(
   memberWrite: MemberWrite,
   tourId: string,
-  input: TourDatesInput['shows'][number],
+  { note, ...input }: NotedShow,
 ): Promise<Show | undefined> {
   const booked = await memberWrite.tx.db
     .selectFrom('shows')
@@ -43,7 +47,9 @@ async function addShowOnce(
     .where((eb) => eb.and({ tourId, date: input.date, venueId: input.venueId, kind: 'show' }))
     .executeTakeFirst();
   if (booked) return undefined;
-  return createShow(memberWrite, { ...input, tourId });
+  const show = await createShow(memberWrite, { ...input, tourId });
+  if (note) await saveNote(await lockShow(memberWrite, show.id), note);
+  return show;
 }
 
 /** Adds the dates that the tour does not have yet, so sending them twice is harmless. */
@@ -51,7 +57,7 @@ export async function addTourDates(
   context: Context,
   actor: Actor,
   tourId: string,
-  { shows, days = [], clientId }: TourDatesInput,
+  { shows, days = [], clientId }: Omit<TourDatesInput, 'shows'> & { shows: NotedShow[] },
 ): Promise<Show[]> {
   await readTour(context.store.db, actor, tourId);
   const added = await writeDayByDay(context, actor, {

@@ -28,6 +28,8 @@ export interface AccountTables {
   members: Omit<Member, 'phone'> & {
     sortName: string;
     usedInviteCode: string | null;
+    /** The number on their invite, which stands in until they save one of their own. */
+    listedPhone: string | null;
     inherited: Generated<Flag>;
   };
   /** Who is connected to each server process that shares a PostgreSQL database. */

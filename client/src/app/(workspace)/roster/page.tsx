@@ -8,6 +8,7 @@ import { CardList } from '@/components/CardList';
 import { ChipRow, type Choice } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
+import { CrewListSheet } from '@/components/roster/CrewListSheet';
 import { InviteSheet } from '@/components/roster/InviteSheet';
 import { LoopbackNotice } from '@/components/roster/LoopbackNotice';
 import { MailNotice } from '@/components/roster/MailNotice';
@@ -50,6 +51,7 @@ export function RosterPage(): ReactElement {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const [inviting, setInviting] = useState(false);
+  const [importing, setImporting] = useState(false);
   const [opened, setOpened] = useState<{ id: string; mailed?: boolean }>();
   const openedMember = roster.data?.find(({ id }) => id === opened?.id);
 
@@ -67,7 +69,15 @@ export function RosterPage(): ReactElement {
       <SearchBox label="Search the roster" value={search} onChange={setSearch} />
       <Row wrap justify="space-between">
         <ChipRow label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-        <Button label="Invite" icon="user-plus" onPress={() => setInviting(true)} />
+        <Row>
+          <Button
+            label="Import a list"
+            icon="upload"
+            variant="secondary"
+            onPress={() => setImporting(true)}
+          />
+          <Button label="Invite" icon="user-plus" onPress={() => setInviting(true)} />
+        </Row>
       </Row>
       <TableHeader columns={COLUMNS} />
     </>
@@ -94,6 +104,7 @@ export function RosterPage(): ReactElement {
         )}
       />
       {inviting && <InviteSheet onInvited={setOpened} onClose={() => setInviting(false)} />}
+      {importing && <CrewListSheet onClose={() => setImporting(false)} />}
       {openedMember && (
         <MemberSheet
           member={openedMember}

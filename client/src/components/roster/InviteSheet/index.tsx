@@ -16,7 +16,7 @@ interface Props {
 export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
   const form = useForm({
     resolver: zodResolver(inviteInput),
-    defaultValues: { email: '', role: 'crew', department: '' },
+    defaultValues: { displayName: '', email: '', role: 'crew', department: '' },
   });
   const { control } = form;
   const invite = useSubmit(form, async (input, repeatable) => {
@@ -33,10 +33,19 @@ export function InviteSheet({ onInvited, onClose }: Props): ReactElement {
     >
       <TextField
         control={control}
+        name="displayName"
+        label="Name"
+        hint="Shown on crew lists and day sheets until they join"
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        onSubmitEditing={invite}
+      />
+      <TextField
+        control={control}
         name="email"
         label="Email"
         inputMode="email"
-        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -47,7 +47,12 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
   const editable = { ...member, role: member.role === 'owner' ? undefined : member.role };
   const form = useForm({
     resolver: zodResolver(memberPatch),
-    defaultValues: { role: editable.role, department: member.department ?? '' },
+    defaultValues: {
+      role: editable.role,
+      department: member.department ?? '',
+      displayName: member.displayName,
+      phone: member.phone ?? '',
+    },
   });
   const { control } = form;
   const { isDirty } = form.formState;
@@ -78,7 +83,7 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
       onClose={onClose}
       footer={isDirty && ((dismiss) => <FormButtons control={control} onSubmit={save} onCancel={dismiss} />)}
     >
-      {member.status === 'active' && (
+      {member.email !== member.displayName && (
         <Label selectable>{[member.email, member.phone].filter(Boolean).join(' · ')}</Label>
       )}
       <InviteCode member={member} mailed={mailed} />
@@ -88,6 +93,18 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
         <ChoiceField control={control} name="role" label="Role" options={GRANTED_ROLES} />
       )}
       <TextField control={control} name="department" label="Department" onSubmitEditing={save} />
+      {member.status === 'invited' && (
+        <>
+          <TextField
+            control={control}
+            name="displayName"
+            label="Name"
+            autoCapitalize="words"
+            onSubmitEditing={save}
+          />
+          <TextField control={control} name="phone" label="Phone" inputMode="tel" onSubmitEditing={save} />
+        </>
+      )}
       {conflicts}
       {member.role !== 'owner' && <MemberActions member={member} onInvited={onInvited} onClose={onClose} />}
     </Sheet>

@@ -1,47 +1,129 @@
-import { DAY_KIND_NAMES } from '@crew/core/shows/names';
+import { counted } from '@crew/core/counted';
+import { checkRouting, MISSING_MESSAGES } from '@crew/core/routings/check';
+import { ROUTING_FIELDS } from '@crew/core/routings/fields';
+import type { DateOrder, ReadDay, RoutingDay, RoutingPreview as Preview } from '@crew/core/routings/schemas';
+import { nameOfDay } from '@crew/core/shows/names';
+import type { ShowStatus } from '@crew/core/shows/schemas';
 import { formatDayWithYear } from '@crew/core/time/dates';
-import type { RoutingLine } from '@crew/core/tours/routing';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { zoneLabel } from '@crew/core/time/zones';
+import type { Tour } from '@crew/core/tours/schemas';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
-import { Label } from '@/components/Label';
+import { Chip, ChipRow } from '@/components/Chip';
+import type { ListReading } from '@/components/ListImport';
+import type { EntryView } from '@/components/ListImport/EntryCard';
+import { ListReview } from '@/components/ListImport/ListReview';
+import { useCorrections } from '@/components/ListImport/use-corrections';
 import { Row } from '@/components/Row';
+import { describeZoneChoice } from '@/components/TimeZoneField';
+import { useChangeIds } from '@/lib/helpers/forms';
+import { importRouting } from '@/lib/subjects/lists';
+import { SHOW_STATUSES, tourShowsQuery } from '@/lib/subjects/shows';
+import { allVenuesQuery } from '@/lib/subjects/venues';
+import { RoutingDaySheet } from './RoutingDaySheet';
 
-interface Props {
-  line: RoutingLine;
-  onAddVenue: (venue: { name: string; city: string }) => void;
+const STATUSES = (['confirmed', 'draft'] as const).map((value) => ({
+  value,
+  label: SHOW_STATUSES[value].label,
+}));
+const ORDERS: Record<DateOrder, { message: string; label: string; other: DateOrder }> = {
+  'month-first': {
+    message: 'Dates were read month first: 3/4 is March 4',
+    label: 'Day first',
+    other: 'day-first',
+  },
+  'day-first': {
+    message: 'Dates were read day first: 3/4 is 3 April',
+    label: 'Month first',
+    other: 'month-first',
+  },
+};
+
+const hasNewVenue = ({ kind, venueId, venueName }: RoutingDay): boolean =>
+  kind === 'show' && !venueId && venueName !== null;
+
+function viewOf(day: RoutingDay, correct: (change: Partial<ReadDay>) => void): EntryView {
+  const { similarVenue: similar, missing, timezone } = day;
+  const zones = missing === 'zone' ? day.zoneChoices : [];
+  return {
+    title: `${formatDayWithYear(day.date)} · ${nameOfDay(day)}`,
+    details: [day.city, timezone && zoneLabel(timezone), day.note && `Note: ${day.note}`],
+    badge: day.repeated
+      ? { label: 'Already there' }
+      : hasNewVenue(day) && { label: 'New venue', status: 'blue' },
+    question: missing && MISSING_MESSAGES[missing],
+    warnings: day.warnings,
+    guesses: day.guesses,
+    answers: (similar || zones.length > 0) && (
+      <Row wrap>
+        {similar && (
+          <Chip
+            label={`Use ${similar.name}`}
+            onPress={() => correct({ venueName: similar.name, city: similar.city })}
+          />
+        )}
+        {zones.map((choice) => (
+          <Chip
+            key={choice.timezone}
+            label={describeZoneChoice(choice)}
+            onPress={() => correct({ timezone: choice.timezone })}
+          />
+        ))}
+      </Row>
+    ),
+  };
 }
 
-/** How one line of a routing list was read. */
-export function RoutingPreview({ line, onAddVenue }: Props): ReactElement {
-  if (line.kind === 'problem')
-    return <Banner tone="danger" message={`Line ${line.line}, “${line.text}”: ${line.message}`} />;
-  if (line.kind === 'unknown-venue') {
-    return (
-      <Banner
-        message={`Line ${line.line}, “${line.text}”: no such venue yet`}
-        action={{ label: 'Add venue', onPress: () => onAddVenue(line) }}
-      />
-    );
-  }
-  const [date, what, city] =
-    line.kind === 'show'
-      ? [line.date, line.venue.name, line.venue.city]
-      : [line.day.date, DAY_KIND_NAMES[line.day.kind], line.day.city];
+export function RoutingPreview({
+  tour,
+  reading,
+}: {
+  tour: Tour;
+  reading: ListReading<Preview>;
+}): ReactElement {
+  const { preview } = reading;
+  const [status, setStatus] = useState<ShowStatus>('confirmed');
+  const venues = useQuery(allVenuesQuery).data;
+  const booked = useQuery(tourShowsQuery(tour.id)).data;
+  const corrections = useCorrections<ReadDay>(preview.days);
+  const { entries, isChanged } = corrections;
+  const days = useMemo(
+    () =>
+      isChanged ? checkRouting(entries, { tour, venues: venues ?? [], booked: booked ?? [] }) : preview.days,
+    [isChanged, entries, tour, venues, booked, preview],
+  );
+  const adding = days.filter(({ repeated }) => !repeated);
+  const newVenues = new Set(adding.filter(hasNewVenue).map(({ venueName, city }) => `${venueName}/${city}`));
+
+  const withClientId = useChangeIds();
+  const save = useMutation({
+    mutationFn: () => importRouting(tour.id, withClientId({ days: adding, status })),
+    onSuccess: reading.onClose,
+  });
+  const order = preview.dateOrder && ORDERS[preview.dateOrder];
+
   return (
-    <Row style={styles.row}>
-      <Label variant="meta" color="strong" bold style={styles.date}>
-        {formatDayWithYear(date)}
-      </Label>
-      <Label variant="meta" color="text" style={styles.place}>
-        {city ? `${what}, ${city}` : what}
-      </Label>
-    </Row>
+    <ListReview
+      reading={reading}
+      corrections={corrections}
+      views={days.map((day, index) => viewOf(day, (change) => corrections.set(index, { ...day, ...change })))}
+      fields={ROUTING_FIELDS}
+      summary={`${counted(adding.length, 'new date')} · ${counted(newVenues.size, 'new venue')}`}
+      options={(readAgain) => (
+        <>
+          {order && (
+            <Banner
+              message={order.message}
+              action={{ label: order.label, onPress: () => readAgain({ dateOrder: order.other }) }}
+            />
+          )}
+          <ChipRow label="Status of the new shows" options={STATUSES} value={status} onChange={setStatus} />
+        </>
+      )}
+      save={save}
+      saveLabel={adding.length > 0 ? `Add ${counted(adding.length, 'date')}` : null}
+      renderEditor={(editing) => <RoutingDaySheet {...editing} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  date: { minWidth: 124 },
-  place: { flex: 1 },
-});

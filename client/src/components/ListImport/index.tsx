@@ -1,0 +1,96 @@
+import type { RoutingQuery } from '@crew/core/routings/schemas';
+import { writeColumns, type ListPreview } from '@crew/core/tables/lists';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { PasteField } from '@/components/PasteField';
+import { Sheet } from '@/components/Sheet';
+import { pickDocuments } from '@/lib/device/pickers';
+import { recallColumns } from '@/lib/device/remembered-columns';
+import { showFailure } from '@/lib/helpers/overlays';
+import type { ListSource } from '@/lib/subjects/lists';
+import { useOnline } from '@/lib/sync/connection';
+
+export interface ListReading<Preview> {
+  title: string;
+  kind: 'routing' | 'crew-list';
+  preview: Preview;
+  isReading: boolean;
+  /** Reads the same text or file with these choices as well. */
+  readAgain: (choices: RoutingQuery) => void;
+  onBack: () => void;
+  onClose: () => void;
+}
+
+interface Props<Preview> extends Pick<ListReading<Preview>, 'title' | 'kind' | 'onClose'> {
+  field: { label: string; hint: string; example: string };
+  read: (source: ListSource, choices: RoutingQuery) => Promise<Preview>;
+  /** Draws the preview, with `ListReview`. */
+  children: (reading: ListReading<Preview>) => ReactElement;
+}
+
+/** Takes a list as pasted text or a file, and has the server read it. */
+export function ListImport<Preview extends ListPreview>(props: Props<Preview>): ReactElement {
+  const { title, kind, field, onClose } = props;
+  const online = useOnline();
+  const [text, setText] = useState('');
+  const [shown, setShown] = useState<{ source: ListSource; choices: RoutingQuery; preview: Preview }>();
+  const read = useMutation({
+    async mutationFn({ source, choices = {} }: { source: ListSource; choices?: RoutingQuery }) {
+      const preview = await props.read(source, choices);
+      const recalled = choices.columns === undefined && recallColumns(kind, preview.table?.key);
+      if (!recalled) return { source, choices, preview };
+      const asBefore = { ...choices, tab: preview.tab, columns: writeColumns(recalled) };
+      return { source, choices: asBefore, preview: await props.read(source, asBefore) };
+    },
+    onSuccess: setShown,
+  });
+
+  function chooseFile(): void {
+    pickDocuments({ multiple: false }).then(
+      ([file]) => file && read.mutate({ source: { file } }),
+      showFailure,
+    );
+  }
+
+  if (shown) {
+    const { source, preview } = shown;
+    const readAgain = (choices: RoutingQuery): void =>
+      read.mutate(
+        { source, choices: { ...shown.choices, tab: preview.tab, ...choices } },
+        { onError: showFailure },
+      );
+    const onBack = (): void => setShown(undefined);
+    return props.children({ title, kind, preview, isReading: read.isPending, readAgain, onBack, onClose });
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      dirty={text.trim() !== ''}
+      footer={
+        <>
+          <Button
+            label="Choose a file"
+            icon="upload"
+            variant="secondary"
+            disabled={read.isPending || !online}
+            onPress={chooseFile}
+          />
+          <Button
+            label="Preview"
+            loading={read.isPending}
+            disabled={!text.trim() || !online}
+            onPress={() => read.mutate({ source: { text } })}
+          />
+        </>
+      }
+    >
+      <PasteField {...field} value={text} onChange={setText} />
+      {!online && <Banner tone="info" message="Reading a list needs a connection" />}
+      {read.error && <Banner tone="danger" message={read.error.message} />}
+    </Sheet>
+  );
+}
