@@ -41,9 +41,10 @@ test('a first try that arrives late does not put back a deleted date', async ({ 
   const tour = await pm.post('/tours', { name: 'Spring', startDate: '2027-03-01', endDate: '2027-03-30' });
   const days = async () => (await pm.get(`/tour-days?tourId=${tour.id}`)).items;
   const page = await open(pm, `/tours/${tour.id}`, { serviceWorkers: 'block' });
-  const path = `/tours/${tour.id}/shows`;
+  const path = `/tours/${tour.id}/routing-imports`;
   await follow(page, ['Add dates']);
   await page.getByRole('dialog').getByRole('textbox').fill('Mar 15 Day off');
+  await follow(page, ['Preview']);
   const late = await holdFirstTry(page, path, 'Add 1 date');
 
   await pm.delete(`/tour-days/${(await days())[0].id}`);

@@ -1,6 +1,6 @@
 import { addDays, formatDay } from '@crew/core/time/dates';
 import { expectAccessible } from './support/accessibility';
-import { button, field, sheet } from './support/locators';
+import { button, field, sheet } from './support/controls';
 import { expect, test } from './support/test';
 
 const ROUTE = {

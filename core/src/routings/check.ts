@@ -93,8 +93,13 @@ export function checkRouting(read: ReadDay[], { tour, venues, booked }: Known): 
     const twin = onDate(booked).find((other) => isSameDay(day, other));
     const repeated = Boolean(twin) || earlier.some((other) => isSameDay(day, other));
     const [clash, lineClash, above] = [onDate(standing)[0], earlier[0], days[position - 1]];
+    // A whole leg that is far away is warned of once.
+    const followsFarDate =
+      above && far.has(above.date) && Math.abs(daysBetween(above.date, day.date)) <= FAR_DAYS;
     const warnings = [
-      far.has(day.date) && 'This date is far from the rest of the tour. Check its month and year',
+      far.has(day.date) &&
+        !followsFarDate &&
+        'This date is far from the rest of the tour. Check its month and year',
       above && day.date < above.date && !far.has(above.date) && 'This date is earlier than the one above it',
       twin?.status === 'cancelled' && 'The tour has this day, cancelled. Reinstate it there',
       !repeated && clash && `The tour already has ${nameOfDay(clash)} on this date`,

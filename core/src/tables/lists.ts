@@ -37,7 +37,7 @@ export const listPreviewSchema = z.object({
   source: z.array(sourceLineSchema),
   /** The parts of the file that could not be turned into lines, in sentences. */
   omitted: z.array(z.string()),
-  /** What was left out, or needs an answer before it can be saved. */
+  /** What was left out, needs an answer before it can be saved, or has a warning. */
   problems: z.array(z.object({ line: z.number(), message: z.string() })),
   /** Null when it was read line by line. */
   table: tableSchema.nullable(),
@@ -55,7 +55,7 @@ export const shownAs = ({ cells }: SourceRow): string =>
 
 export function problemsOf<Missing extends string>(
   { source, omitted }: Pick<ListPreview, 'source' | 'omitted'>,
-  entries: { line: number; missing: Missing | null }[],
+  entries: { line: number; missing: Missing | null; warnings: string[] }[],
   messages: Record<Missing, string>,
 ): ListPreview['problems'] {
   return [
@@ -64,6 +64,7 @@ export function problemsOf<Missing extends string>(
       leftOut ? { line, message: `“${text}”: ${leftOut}` } : [],
     ),
     ...entries.flatMap(({ line, missing }) => (missing ? { line, message: messages[missing] } : [])),
+    ...entries.flatMap(({ line, warnings }) => warnings.map((message) => ({ line, message }))),
   ].sort((a, b) => a.line - b.line);
 }
 

@@ -11,8 +11,6 @@ export const rosterQuery = queryOptions({
   queryFn: () => fetchAll('GET /members'),
 });
 
-export { PLAIN_ROLE } from '@crew/core/party/rules';
-
 export const GRANTED_ROLES = (['crew', 'pm'] as const).map((value) => ({ value, label: ROLE_NAMES[value] }));
 
 export function hasExpired({ inviteExpiresAt }: Member): boolean {

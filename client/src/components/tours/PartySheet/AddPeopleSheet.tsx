@@ -1,5 +1,6 @@
 import { counted } from '@crew/core/counted';
 import type { Member } from '@crew/core/members/schemas';
+import { PLAIN_ROLE } from '@crew/core/party/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,7 +19,7 @@ import { space } from '@/constants/layout';
 import { useSubmit } from '@/lib/helpers/forms';
 import { showToast } from '@/lib/helpers/overlays';
 import { setParty } from '@/lib/subjects/party';
-import { memberHint, PLAIN_ROLE, rosterQuery, searchMembers } from '@/lib/subjects/roster';
+import { memberHint, rosterQuery, searchMembers } from '@/lib/subjects/roster';
 import type { TourParty } from './tour-party';
 
 export function AddPeopleSheet({
