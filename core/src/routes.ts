@@ -14,6 +14,7 @@ import type { calendarFeedRoutes } from './schedule/calendar-routes';
 import type { scheduleRoutes } from './schedule/routes';
 import type { scheduleFileRoutes } from './schedule-files/routes';
 import type { showRoutes } from './shows/routes';
+import type { listRoutes } from './tables/list-routes';
 import type { inboxRoutes } from './talkback/inbox-routes';
 import type { messageRoutes } from './talkback/message-routes';
 import type { threadRoutes } from './talkback/thread-routes';
@@ -34,6 +35,7 @@ export type Routes = typeof accountRoutes &
   typeof guestRoutes &
   typeof healthRoutes &
   typeof inboxRoutes &
+  typeof listRoutes &
   typeof mailRoutes &
   typeof memberRoutes &
   typeof messageRoutes &

@@ -6,6 +6,7 @@ import { serveCrew } from './crew/routes';
 import { serveDetails } from './details/routes';
 import { serveFiles } from './files/routes';
 import { serveGuests } from './guests/routes';
+import { serveLists } from './lists/routes';
 import { serveMembers } from './members/routes';
 import { serveNotifications } from './notifications/routes';
 import { serveParty } from './party/routes';
@@ -34,6 +35,7 @@ const features = [
   serveParty,
   serveTemplates,
   serveScheduleFiles,
+  serveLists,
   serveTalkback,
   serveNotifications,
   serveTimesheets,

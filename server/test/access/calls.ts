@@ -173,6 +173,15 @@ export const CALLS: Call[] = [
   call('POST /tours/{id}/shows', ourManager, 'tour', async (s) => ({
     shows: [{ venueId: await s.id('venue'), date: '2027-03-20', status: 'draft' }],
   })),
+  call('POST /tours/{id}/routing-previews', ourManager, 'tour', fileForm),
+  call('POST /tours/{id}/routing-imports', ourManager, 'tour', async (s) => ({
+    days: [{ kind: 'show', venueId: await s.id('venue'), date: '2027-03-20' }],
+  })),
+  call('POST /crew-list-previews', manager, undefined, fileForm),
+  call('POST /crew-list-imports', ourManager, undefined, async (s) => ({
+    people: [{ displayName: 'Kit', email: newEmail(), role: 'crew' }],
+    tourId: await s.id('tour'),
+  })),
   call('POST /tours/{id}/assignments', ourManager, 'tour', async (s) => {
     await s.get('item');
     return {

@@ -83,6 +83,7 @@ const CREATES = {
 /** Each route that adds several records at once: their table, and where one is deleted. */
 const BATCHES = {
   'POST /tours/{id}/shows': ['shows', '/shows'],
+  'POST /tours/{id}/routing-imports': ['shows', '/shows'],
   'POST /tours/{id}/assignments': ['assignments', '/assignments'],
   'POST /shows/{id}/assignment-batches': ['assignments', '/assignments'],
   'POST /shows/{id}/schedule-imports': ['scheduleItems', '/schedule-items'],
@@ -92,7 +93,9 @@ const BATCHES = {
 /** These sign in, preview, act on a record that exists, or replace a secret that cannot be shown twice. */
 const MAKES_NO_RECORD = [
   /^POST \/(auth|me|invites)\//,
-  /\bpreviews$/,
+  /[/-]previews$/,
+  // It knows a person by their address, which lists/imports.test.ts checks.
+  /^POST \/crew-list-imports$/,
   /\/(zone-check|merge|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/calendar-feed$/,
   // talkback/groups.test.ts repeats it after the person has left.

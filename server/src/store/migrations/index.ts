@@ -29,6 +29,7 @@ import * as deliveries from './027-deliveries';
 import * as joinedWords from './028-joined-words';
 import * as groupThreads from './029-group-threads';
 import * as guestLinks from './030-guest-links';
+import * as listedPhones from './031-listed-phones';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -62,4 +63,5 @@ export const migrations: Record<string, Migration> = {
   '028-joined-words': joinedWords,
   '029-group-threads': groupThreads,
   '030-guest-links': guestLinks,
+  '031-listed-phones': listedPhones,
 };
