@@ -20,6 +20,7 @@ export type Subject =
   | 'details'
   | 'files'
   | 'plots'
+  | 'guest-links'
   | 'time-entries'
   | 'threads'
   | 'inbox'

@@ -70,6 +70,7 @@ export const SCREENS: Record<string, Screen> = {
       'last-visit': [/^Details/, 'Choose'],
       'day-sheet': ['Day sheet'],
       'show-menu': ['Show menu'],
+      'guest-link-form': ['Show menu', 'Guest links', 'New link'],
       duplicate: ['Show menu', 'Duplicate'],
       'save-template': ['Show menu', 'Save as template'],
       cancel: ['Show menu', 'Cancel show'],

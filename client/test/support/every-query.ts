@@ -42,6 +42,7 @@ async function argumentsIn(scene: Scene) {
     filesQuery: ofShow,
     plotsQuery: ofShow,
     plotQuery: [[showId, await scene.id('plot')]],
+    guestLinksQuery: [[{ of: 'shows', id: showId }], [{ of: 'tours', id: tourId }]],
     venueQuery: [[venueId]],
     venueTimingsQuery: [[venueId]],
     venueNotesQuery: [[venueId]],

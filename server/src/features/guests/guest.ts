@@ -44,7 +44,7 @@ export function guestOf({ choices, ...row }: LinkRow): Guest {
 }
 
 export function publishLinks(tx: Tx, { orgId }: { orgId: string }): void {
-  publish(tx, [rooms.managers(orgId)], { subject: 'tours' });
+  publish(tx, [rooms.managers(orgId)], { subject: 'guest-links' });
 }
 
 /** A condition on `shows`. */

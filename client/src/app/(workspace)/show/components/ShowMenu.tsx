@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
 import { DetailsSheet } from '@/components/details/DetailsSheet';
+import { GuestLinksSheet } from '@/components/guests/GuestLinksSheet';
 import { IconButton } from '@/components/IconButton';
 import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
 import { useBreakpoints } from '@/constants/layout';
@@ -34,7 +35,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const { data: schedule } = useQuery(scheduleQuery(show.id));
   const cycle = useHourCycle();
   const { cramped } = useBreakpoints();
-  const [sheet, setSheet] = useState<'details' | 'duplicate' | 'template' | null>(null);
+  const [sheet, setSheet] = useState<'details' | 'duplicate' | 'template' | 'guests' | null>(null);
   const { id: showId, tourId, venueId, following } = show;
   const noun = nounOfDay(show);
   const name = `${nameOfDay(show)} on ${formatDay(show.date)}`;
@@ -95,6 +96,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
       icon: following ? 'eye-off' : 'eye',
       onPress: reporting(toggleFollowing),
     },
+    { label: 'Guest links', icon: 'link', onPress: () => setSheet('guests') },
     { label: 'Duplicate', icon: 'copy', onPress: () => setSheet('duplicate') },
     { label: 'Save as template', icon: 'bookmark', onPress: () => setSheet('template') },
     ...forEveryone,
@@ -113,6 +115,9 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
         actions={isManager ? forManagers : forEveryone}
       />
       {sheet === 'details' && <DetailsSheet show={show} onClose={() => setSheet(null)} />}
+      {sheet === 'guests' && (
+        <GuestLinksSheet scope={{ of: 'shows', id: showId }} onClose={() => setSheet(null)} />
+      )}
       {sheet === 'duplicate' && <DuplicateSheet show={show} onClose={() => setSheet(null)} />}
       {sheet === 'template' && <SaveTemplateSheet show={show} onClose={() => setSheet(null)} />}
     </View>

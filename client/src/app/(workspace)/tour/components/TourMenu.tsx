@@ -2,6 +2,7 @@ import type { Tour } from '@crew/core/tours/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { MenuButton } from '@/components/ActionMenu';
+import { GuestLinksSheet } from '@/components/guests/GuestLinksSheet';
 import { TourDaySheet } from '@/components/tours/TourDaySheet';
 import { TourSheet } from '@/components/tours/TourSheet';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
@@ -15,7 +16,7 @@ interface Props {
 
 export function TourMenu({ tour, nextDate }: Props): ReactElement {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'tour' | 'day' | null>(null);
+  const [sheet, setSheet] = useState<'tour' | 'day' | 'guests' | null>(null);
   const next = { tourId: tour.id, date: nextDate };
 
   async function remove(): Promise<void> {
@@ -34,6 +35,7 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
         actions={[
           { label: 'New show', icon: 'plus', onPress: () => navigation.navigate('NewShow', next) },
           { label: 'New travel, off or work day', icon: 'truck', onPress: () => setSheet('day') },
+          { label: 'Guest links', icon: 'link', onPress: () => setSheet('guests') },
           { label: 'Edit tour', icon: 'edit-2', onPress: () => setSheet('tour') },
           {
             label: 'Delete tour',
@@ -44,6 +46,9 @@ export function TourMenu({ tour, nextDate }: Props): ReactElement {
         ]}
       />
       {sheet === 'tour' && <TourSheet tour={tour} onClose={() => setSheet(null)} />}
+      {sheet === 'guests' && (
+        <GuestLinksSheet scope={{ of: 'tours', id: tour.id }} onClose={() => setSheet(null)} />
+      )}
       {sheet === 'day' && <TourDaySheet {...next} onClose={() => setSheet(null)} />}
     </>
   );
