@@ -44,6 +44,7 @@ test('a guest’s page follows a push, prints on one page and ends when it is re
   expect((await guest.pdf()).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 
   await page.context().setOffline(true);
+  await guest.clock.fastForward(3_000);
   await expect(guest.getByRole('alert')).toHaveText(/Not connected/);
   await page.context().setOffline(false);
   await expect(guest.getByRole('alert')).toBeHidden();
