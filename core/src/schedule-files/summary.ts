@@ -1,3 +1,4 @@
+import { counted } from '../counted';
 import type { RowOutcome, RowsPlan } from './plan';
 import type { ImportResult } from './schemas';
 
@@ -15,11 +16,12 @@ const WORDINGS = {
 
 /** "3 added, 1 changed", or before it is saved "3 to add, 1 to change". */
 export function describeImport(
-  { added, changed, removed }: ImportResult,
+  { added, changed, removed, details = 0 }: ImportResult & { details?: number },
   stage: keyof typeof WORDINGS = 'done',
 ): string {
   const parts = [added, changed, removed].flatMap((count, index) =>
     count > 0 ? `${count} ${WORDINGS[stage][index]}` : [],
   );
+  if (details > 0) parts.push(counted(details, 'detail'));
   return parts.join(', ') || 'Nothing to change';
 }

@@ -1,11 +1,10 @@
 import {
   SCHEDULE_FILE_BYTE_LIMIT,
   SCHEDULE_FILE_TOO_LARGE,
-  type HalfDay,
   type ImportInput,
   type ImportResult,
-  type Preview,
 } from '@crew/core/schedule-files/schemas';
+import type { Tab } from '@crew/core/tables/source';
 import type { PickedFile } from '@/lib/device/pickers/picked-file';
 import { newId } from '@/lib/helpers/ids';
 import { call, WITHOUT_WAITING } from '@/lib/sync/api';
@@ -13,24 +12,20 @@ import { formOfFile, formOfText } from './form';
 
 const READ_TIMEOUT_MS = 60_000;
 
-export type ImportSource = { text: string } | { file: PickedFile };
+/** Pasted text, a file on this device, or one among the show's files. */
+export type ImportSource = { text: string } | { file: PickedFile } | { fileId: string };
 
-export async function previewImport(
-  showId: string,
-  source: ImportSource,
-  assume?: HalfDay,
-): Promise<Preview> {
+/** The source's rows and cells. The device reads the schedule from them, so a correction needs no signal. */
+export async function fetchTabs(showId: string, source: ImportSource): Promise<Tab[]> {
+  const timeout = READ_TIMEOUT_MS;
+  if ('fileId' in source) {
+    return (await call('GET /shows/:id/table-previews', { id: showId, query: source }, { timeout })).tabs;
+  }
   if ('file' in source && source.file.sizeBytes > SCHEDULE_FILE_BYTE_LIMIT)
     throw new Error(SCHEDULE_FILE_TOO_LARGE);
-  const form = 'file' in source ? formOfFile(source.file) : formOfText(source.text);
-  return call(
-    'POST /shows/:id/schedule-previews',
-    { id: showId, query: { assume }, body: form },
-    {
-      headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: READ_TIMEOUT_MS,
-    },
-  );
+  const body = 'file' in source ? formOfFile(source.file) : formOfText(source.text);
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return (await call('POST /shows/:id/table-previews', { id: showId, body }, { headers, timeout })).tabs;
 }
 
 export function importRows(showId: string, input: ImportInput): Promise<ImportResult> {

@@ -23,13 +23,15 @@ import { uploadFiles, useUploads } from '@/lib/subjects/uploads';
 import { itemsOf } from '@/lib/sync/api';
 import { DeleteButton } from './DeleteButton';
 import { FileCard } from './FileCard';
+import { ImportButton } from './ImportButton';
 import { MoveButton } from './MoveButton';
 
 export function FilesTab({ show }: ShowTabProps): ReactElement {
   const query = useInfiniteQuery(filesQuery(show.id));
   const uploads = useUploads({ showId: show.id });
   const cycle = useHourCycle();
-  const managesTour = useIsManager() && show.tourId !== null;
+  const manages = useIsManager();
+  const managesTour = manages && show.tourId !== null;
   const [choosing, setChoosing] = useState<'day' | 'tour'>();
   const [openId, setOpenId] = useState<string>();
   const upload = (files: PickedFile[]): void => void uploadFiles(files, { showId: show.id });
@@ -94,6 +96,7 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
         >
           <DeleteButton file={open} />
           {managesTour && <MoveButton file={open} showId={show.id} />}
+          {manages && <ImportButton file={open} show={show} />}
         </FileSheet>
       )}
     </View>

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { detailsQuery } from '@/lib/subjects/details';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { fetchTemplate } from '@/lib/subjects/templates';
-import { RowsReview } from './RowsReview';
+import { TemplateReview } from './TemplateReview';
 
 /** Applies a template to one show, through the same preview as an import. */
 export function ApplyTemplateSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
@@ -19,10 +19,9 @@ export function ApplyTemplateSheet({ show, onClose }: { show: Show; onClose: () 
 
   if (template.data && schedule.data) {
     return (
-      <RowsReview
+      <TemplateReview
         show={show}
         schedule={schedule.data}
-        source="template"
         initialRows={template.data.rows}
         detailLabels={withNewLabels(template.data.detailLabels, details)}
         onBack={template.reset}

@@ -14,7 +14,9 @@ import { space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useHourCycle } from '@/lib/device/preferences';
 
-const BADGES: Record<RowOutcome['kind'], BadgeProps> = {
+export const TIME_WIDTH = 78;
+
+export const BADGES: Record<RowOutcome['kind'], BadgeProps> = {
   add: { label: 'New', status: 'green' },
   move: { label: 'Moved', status: 'amber' },
   edit: { label: 'Changed', status: 'blue' },
@@ -29,11 +31,13 @@ interface Props {
   outcome: RowOutcome | undefined;
   day: ShowDay;
   onEdit: () => void;
-  onLeaveOut: () => void;
-  onPutBack: () => void;
+  /** With it, a button leaves the row out or puts it back. */
+  onLeaveOut?: (leftOut: boolean) => void;
+  /** It has a line under it. */
+  ruled?: boolean;
 }
 
-export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, onPutBack }: Props): ReactElement {
+export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, ruled }: Props): ReactElement {
   const cycle = useHourCycle();
   const start = formatMarkedClock(row.start, cycle);
   const badge = outcome ? BADGES[outcome.kind] : LEFT_OUT;
@@ -50,9 +54,9 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, onPutBack }: 
   ].filter(Boolean);
 
   return (
-    <View style={[styles.row, { borderColor: useColors().line }]}>
+    <View style={[styles.row, ruled && styles.ruled, { borderColor: useColors().line }]}>
       <Touchable
-        onPress={outcome ? onEdit : onPutBack}
+        onPress={outcome ? onEdit : () => onLeaveOut?.(false)}
         accessibilityHint={outcome ? 'Edits this row' : 'Puts this row back'}
         style={styles.main}
       >
@@ -71,17 +75,20 @@ export function ReviewRow({ row, outcome, day, onEdit, onLeaveOut, onPutBack }: 
         </View>
         <Badge {...badge} />
       </Touchable>
-      {outcome ? (
-        <IconButton icon="x" label={`Leave out ${row.label}`} onPress={onLeaveOut} />
-      ) : (
-        <IconButton icon="rotate-ccw" label={`Put back ${row.label}`} onPress={onPutBack} />
+      {onLeaveOut && (
+        <IconButton
+          icon={outcome ? 'x' : 'rotate-ccw'}
+          label={`${outcome ? 'Leave out' : 'Put back'} ${row.label}`}
+          onPress={() => onLeaveOut(outcome !== undefined)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  ruled: { borderBottomWidth: 1 },
   main: {
     flex: 1,
     minHeight: target.glove,
@@ -90,7 +97,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.xs,
   },
-  time: { width: 78 },
+  time: { width: TIME_WIDTH },
   text: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

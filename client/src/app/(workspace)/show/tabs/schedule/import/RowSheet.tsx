@@ -12,7 +12,7 @@ import { TimeField } from '@/components/TimeField';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
 
-const wording = dayRow.pick({ label: true, stage: true, note: true });
+const wordingSchema = dayRow.pick({ label: true, stage: true, note: true });
 
 // A time in a clock change is kept as typed, and settled with the others when the rows are applied.
 const clockOf = (reading: FieldReading): ClockTime | null => ('clock' in reading ? reading.clock : null);
@@ -20,16 +20,21 @@ const clockOf = (reading: FieldReading): ClockTime | null => ('clock' in reading
 interface Props {
   /** Left out to add a row. */
   row?: DayRow;
+  /** What a new row starts with, when it is a line that lacks only a time. */
+  wording?: Partial<DayRow>;
   day: ShowDay;
   onSave: (row: DayRow) => void;
   onClose: () => void;
 }
 
-export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
+export function RowSheet({ row, wording, day, onSave, onClose }: Props): ReactElement {
   const cycle = useHourCycle();
   const typed = (clock?: ClockTime | null): TypedTime =>
     typeof clock === 'number' ? { text: formatMarkedClock(clock, cycle) } : NO_TIME;
-  const form = useForm({ resolver: zodResolver(wording), defaultValues: { label: '', ...row } });
+  const form = useForm({
+    resolver: zodResolver(wordingSchema),
+    defaultValues: { label: '', ...wording, ...row },
+  });
   const [typedStart, setTypedStart] = useState<TypedTime | null>(null);
   const [typedEnd, setTypedEnd] = useState<TypedTime | null>(null);
 
@@ -56,7 +61,7 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
 
   return (
     <FormSheet
-      title={row ? 'Edit row' : 'Add a row'}
+      title={row ? 'Edit row' : wording ? 'Give it a time' : 'Add a row'}
       control={form.control}
       dirty={form.formState.isDirty || typedStart !== null || typedEnd !== null}
       submitLabel="Done"
@@ -67,11 +72,12 @@ export function RowSheet({ row, day, onSave, onClose }: Props): ReactElement {
         control={form.control}
         name="label"
         label="Label"
-        autoFocus={!row}
+        autoFocus={!row && !wording}
         onSubmitEditing={submit}
       />
       <TimeField
         label="Start"
+        autoFocus={Boolean(wording)}
         value={startValue}
         context={startContext}
         onChange={setTypedStart}
