@@ -4,7 +4,7 @@ import type { Tab } from '../tables/source';
 import type { ShowDay } from '../time/clock';
 import type { Corrections } from './corrections';
 import { planDetails, type DetailOutcome } from './details';
-import { previewOfTabs } from './preview';
+import { readScheduleFile, type FileReading } from './read';
 import type { DayRow, FoundDetail, Guess, Preview, SourceLine } from './schemas';
 
 /** The field that answers each kind of guess once a person has set it. */
@@ -51,39 +51,39 @@ export interface Review extends Pick<Preview, 'table' | 'assumed'> {
 /** The columns that were chosen earlier for a table with this key. */
 export type ColumnMemory = (key: string) => ColumnChoice[] | undefined;
 
-function previewWith(tab: Tab, day: ShowDay, corrections: Corrections, recall: ColumnMemory): Preview {
+function readingWith(tab: Tab, day: ShowDay, corrections: Corrections, recall: ColumnMemory): FileReading {
   const lines = Object.entries(corrections.lines).flatMap(([line, { choice }]) =>
     choice ? { ...choice, line: Number(line) } : [],
   );
-  const read = (columns?: ColumnChoice[]): Preview =>
-    previewOfTabs([tab], day, { assume: corrections.assume, columns, lines });
-  const preview = read(corrections.columns);
-  const remembered = !corrections.columns && preview.table?.key && recall(preview.table.key);
-  return remembered ? read(remembered) : preview;
+  const read = (columns?: ColumnChoice[]): FileReading =>
+    readScheduleFile(tab, day, { assume: corrections.assume, columns, lines });
+  const reading = read(corrections.columns);
+  const remembered = !corrections.columns && reading.table?.key && recall(reading.table.key);
+  return remembered ? read(remembered) : reading;
 }
 
 export function reviewOf(tabs: Tab[], day: ShowDay, corrections: Corrections, recall: ColumnMemory): Review {
-  const preview = previewWith(tabs[corrections.tab] ?? { rows: [], lines: [] }, day, corrections, recall);
+  const reading = readingWith(tabs[corrections.tab] ?? { rows: [], lines: [] }, day, corrections, recall);
   const listedRows = new Map<number, DayRow>();
   const listedDetails = new Map<number, FoundDetail>();
 
-  const lines = preview.source.map(({ rows, detail: detailIndex, ...source }): ReviewedLine => {
+  const lines = reading.source.map(({ rows, detail: detailIndex, ...source }): ReviewedLine => {
     const own = corrections.lines[source.line];
     const joined =
       rows.map((index) => listedRows.get(index)).find(Boolean) ?? listedDetails.get(detailIndex ?? -1);
     const items = rows
       .filter((index) => source.role === 'item' && !listedRows.has(index))
       .flatMap((index, position) => {
-        const read = preview.rows[index];
+        const read = reading.rows[index];
         if (!read) return [];
         const { leftOut = false, ...patch } = own?.items?.[position] ?? {};
-        const row = { ...read, ...patch };
+        const row = { ...read.row, ...patch };
         listedRows.set(index, row);
-        const guesses = (preview.guesses[index] ?? []).filter(({ about }) => !(ANSWERED_BY[about] in patch));
+        const guesses = read.guesses.filter(({ about }) => !(ANSWERED_BY[about] in patch));
         return { position, row, guesses, leftOut };
       });
     const found =
-      detailIndex === null || listedDetails.has(detailIndex) ? undefined : preview.details[detailIndex];
+      detailIndex === null || listedDetails.has(detailIndex) ? undefined : reading.details[detailIndex];
     const detail = found ? { ...found, ...own?.detail } : null;
     if (detail && detailIndex !== null) listedDetails.set(detailIndex, detail);
     return { ...source, items, detail, joins: joined?.label ?? null, corrected: own !== undefined };
@@ -93,8 +93,8 @@ export function reviewOf(tabs: Tab[], day: ShowDay, corrections: Corrections, re
   return {
     corrections,
     lines,
-    table: preview.table,
-    assumed: preview.assumed,
+    table: reading.table,
+    assumed: reading.assumed,
     rows: [...kept.map(({ row }) => row), ...corrections.added],
     details: lines.flatMap(({ detail }) => detail ?? []),
   };

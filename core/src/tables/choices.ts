@@ -10,9 +10,12 @@ export function choicesWith(
   repeats: boolean,
 ): ColumnChoice[] {
   const freed = columns.find(({ position }) => position === chosen.position)?.field ?? null;
-  return columns.map(({ position, field }) => {
-    if (position === chosen.position) return chosen;
-    return { position, field: field !== null && field === chosen.field && !repeats ? freed : field };
+  const holders = columns.filter(({ field }) => field !== null && field === chosen.field);
+  // Several columns can have a field that the reader gave to several, as the stages of a grid do.
+  const displaced = repeats || holders.length > 1 ? undefined : holders[0];
+  return columns.map((column) => {
+    const { position, field } = column;
+    return position === chosen.position ? chosen : { position, field: column === displaced ? freed : field };
   });
 }
 

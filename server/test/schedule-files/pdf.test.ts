@@ -54,6 +54,54 @@ test('a line without a time is not joined to the row above when it is spaced lik
   ]);
 });
 
+test('a centred heading stays over its short values, and a time centred beside a wrapped name keeps it', async () => {
+  const page = [
+    [50, 80, 'Start'],
+    [150, 80, 'Item'],
+    [300, 80, 'Stage'],
+    [120, 100, 'Soundcheck with the'],
+    [50, 106, '4:00 PM'],
+    [260, 106, 'Main'],
+    [120, 112, 'Strings'],
+    [120, 132, 'Meet and greet in'],
+    [50, 138, '5:00 PM'],
+    [120, 144, 'Room 2'],
+    [50, 164, '7:00 PM'],
+    [120, 164, 'Doors'],
+    [260, 164, 'Foyer'],
+  ] as any;
+  expect(await rowsOf(pdfOf([page]))).toEqual([
+    ['Start', 'Item', 'Stage'],
+    ['4:00 PM', 'Soundcheck with the Strings', 'Main'],
+    ['5:00 PM', 'Meet and greet in Room 2'],
+    ['7:00 PM', 'Doors', 'Foyer'],
+  ]);
+});
+
+test('a panel beside the schedule is read apart from it', async () => {
+  const panel = [
+    'Hotel: The Larch',
+    '12 Dock Street',
+    'Chicago',
+    'Check-out 11:00 AM',
+    'Ask for Jo',
+    'Room 4',
+  ];
+  const schedule = [
+    ['9:00 AM', 'Load In'],
+    ['4:00 PM', 'Soundcheck'],
+    ['7:00 PM', 'Doors'],
+    ['11:00 PM', 'Curfew'],
+  ];
+  const page = [
+    ...panel.map((text, row) => [50, 100 + 12 * row, text]),
+    ...schedule.flatMap((cells, row) =>
+      cells.map((text, column) => [300 + 70 * column, 100 + 19 * row, text]),
+    ),
+  ] as any;
+  expect(await rowsOf(pdfOf([page]))).toEqual([...panel.map((text) => [text]), ...schedule]);
+});
+
 test('a page without text is named', async () => {
   const [{ omitted }] = await tabsOf(pdfOf([across(100, '7:00 PM', 'Doors'), []]));
   expect(omitted).toEqual(['Page 2 is blank or a picture, and was not read']);

@@ -1,61 +1,18 @@
-// A PDF has no rows or columns, only pieces of text at positions. Distances here are in ems of the text.
+import { linesOf, type Line as TextLine, type Piece, type Span } from './pdf-lines';
+import { panelsOf } from './pdf-panels';
 
-const SAME_BASELINE = 0.3;
-const WORD_GAP = 0.12;
-const CELL_GAP = 0.7;
+// Distances are in ems of the text.
 const ALIGNED = 0.25;
 const WIDEST_LINE_SPACING = 1.5;
 /** Lines within a cell are closer than this share of the distance between rows. */
 const CLOSER_THAN_ROWS = 0.92;
 const TIME = /\d[:.h]\d\d|\d ?[ap]m?\b/i;
+const LABELLED = /^\p{L}[^:\d]{0,24}:(?: |$)/u;
 
-interface Span {
-  left: number;
-  right: number;
-}
-
-export interface Piece extends Span {
-  text: string;
-  /** Measured from the top of the page. */
-  baseline: number;
-  size: number;
-}
-
-interface Line {
-  cells: Piece[];
-  baseline: number;
-  size: number;
-  page: number;
+interface Line extends TextLine {
+  panel: number;
   /** The columns of the table that it is part of. */
   columns?: Span[];
-}
-
-function cellsOf(pieces: Piece[]): Piece[] {
-  const cells: Piece[] = [];
-  for (const piece of pieces.sort((a, b) => a.left - b.left)) {
-    const cell = cells.at(-1);
-    // Some programs make text bold by printing it twice.
-    if (cell?.text.endsWith(piece.text) && Math.abs(piece.right - cell.right) < WORD_GAP * piece.size)
-      continue;
-    const gap = cell ? (piece.left - cell.right) / Math.max(piece.size, cell.size) : Infinity;
-    if (!cell || gap > CELL_GAP) cells.push({ ...piece });
-    else {
-      cell.text += gap > WORD_GAP ? ` ${piece.text}` : piece.text;
-      cell.right = Math.max(cell.right, piece.right);
-    }
-  }
-  return cells;
-}
-
-function linesOf(pieces: Piece[], page: number): Line[] {
-  const lines: Line[] = [];
-  for (const piece of [...pieces].sort((a, b) => a.baseline - b.baseline)) {
-    const { baseline, size } = piece;
-    const line = lines.at(-1);
-    if (line && baseline - line.baseline <= SAME_BASELINE * Math.max(size, line.size)) line.cells.push(piece);
-    else lines.push({ cells: [piece], baseline, size, page });
-  }
-  return lines.map((line) => ({ ...line, cells: cellsOf(line.cells) }));
 }
 
 const overlap = (a: Span, b: Span): boolean => a.left < b.right && b.left < a.right;
@@ -74,16 +31,36 @@ function fitOf({ cells }: Line, columns: Span[]): number {
   return found.size === touching.length ? found.size : 0;
 }
 
+function stretch(column: Span, over: Span): void {
+  column.left = Math.min(column.left, over.left);
+  column.right = Math.max(column.right, over.right);
+}
+
 function widen(columns: Span[], { cells }: Line): void {
   for (const cell of cells) {
     const column = columnOf(cell, columns);
     if (!column) columns.push({ left: cell.left, right: cell.right });
-    else if (columns.every((other) => other === column || !overlap(cell, other))) {
-      column.left = Math.min(column.left, cell.left);
-      column.right = Math.max(column.right, cell.right);
-    }
+    else if (columns.every((other) => other === column || !overlap(cell, other))) stretch(column, cell);
   }
   columns.sort((a, b) => a.left - b.left);
+}
+
+/** A heading that is centred over short values touches none of them, and so starts as a column of its own. */
+function joinHeadings(columns: Span[], lines: Line[]): void {
+  const [header, ...body] = lines;
+  const cellIn = (line: Line | undefined, column: Span): Piece | undefined =>
+    line?.cells.find((cell) => columnOf(cell, columns) === column);
+  for (const column of [...columns]) {
+    const heading = cellIn(header, column)?.text;
+    if (!heading || body.some((line) => (cellIn(line, column)?.text ?? heading) !== heading)) continue;
+    const position = columns.indexOf(column);
+    const values = [columns[position - 1], columns[position + 1]].find(
+      (each) => each && !cellIn(header, each),
+    );
+    if (!values) continue;
+    stretch(values, column);
+    columns.splice(position, 1);
+  }
 }
 
 /** The fullest lines go first, since they show all of a table's columns. A lone cell joins its neighbour's table. */
@@ -98,6 +75,11 @@ function findTables(lines: Line[]): void {
     if (!found) tables.push(line.columns);
     widen(line.columns, line);
   }
+  for (const columns of tables)
+    joinHeadings(
+      columns,
+      lines.filter((line) => line.columns === columns),
+    );
   for (const order of [lines, [...lines].reverse()]) {
     order.forEach((line, index) => {
       const columns = order[index - 1]?.columns;
@@ -117,7 +99,7 @@ function textsOf({ cells, columns }: Line): string[] {
 }
 
 const gapBetween = (above: Line, below: Line): number =>
-  above.page === below.page ? (below.baseline - above.baseline) / below.size : Infinity;
+  above.panel === below.panel ? (below.baseline - above.baseline) / below.size : Infinity;
 
 /** The usual distance between two rows of one line each. */
 function rowSpacing(lines: Line[], texts: string[][]): number {
@@ -129,9 +111,19 @@ function rowSpacing(lines: Line[], texts: string[][]): number {
   return gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? Infinity;
 }
 
+/** "Venue: The Foundry" beside "Hotel: The Larch" are two lines. */
+function splitAtLabels(cells: string[]): string[][] {
+  const filled = cells.filter(Boolean);
+  const starts = filled.flatMap((cell, index) => (LABELLED.test(cell) ? index : []));
+  if (starts.length < 2 || starts[0] !== 0) return [cells];
+  return starts.map((start, index) => filled.slice(start, starts[index + 1]));
+}
+
 /** The rows of each page in turn. Text that wraps in its cell is joined, but a second time never is. */
 export function rowsOfPages(pages: Piece[][]): string[][] {
-  const lines = pages.flatMap(linesOf);
+  const lines = pages
+    .flatMap((pieces) => panelsOf(linesOf(pieces)))
+    .flatMap((each, panel) => each.map((line): Line => ({ ...line, panel })));
   findTables(lines);
   const texts = lines.map(textsOf);
   const spacing = rowSpacing(lines, texts);
@@ -152,5 +144,5 @@ export function rowsOfPages(pages: Piece[][]): string[][] {
       );
     }
   });
-  return rows;
+  return rows.flatMap(splitAtLabels);
 }

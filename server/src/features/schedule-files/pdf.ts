@@ -4,7 +4,8 @@ import { getDocument, Util, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pd
 // Loaded here, the library's worker runs in this process and is part of the bundle.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { refuseTooManyRows } from './limits';
-import { rowsOfPages, type Piece } from './pdf-layout';
+import { rowsOfPages } from './pdf-layout';
+import type { Piece } from './pdf-lines';
 
 const PAGE_LIMIT = 200;
 

@@ -20,7 +20,7 @@ export function ImportButton({ file, show }: Props): ReactElement | null {
     mutationFn: () => openScheduleFile(show, { fileId: file.id }),
     onError: showFailure,
   });
-  if (!MAY_HOLD_A_SCHEDULE.test(file.name)) return null;
+  if (show.status === 'cancelled' || !MAY_HOLD_A_SCHEDULE.test(file.name)) return null;
   return (
     <>
       <Button

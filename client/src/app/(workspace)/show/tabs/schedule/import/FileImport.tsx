@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Loading } from '@/components/QueryState/Loading';
 import { Sheet } from '@/components/Sheet';
-import { askToDiscard, showFailure } from '@/lib/helpers/overlays';
+import { askToDiscard } from '@/lib/helpers/overlays';
 import { detailsQuery } from '@/lib/subjects/details';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { reviewDay, type OpenedFile } from '@/lib/subjects/schedule-files/review';
@@ -46,12 +46,8 @@ export function FileImport({ show, file, onBack, onClose }: Props): ReactElement
   function listDays(known: Record<string, Review>): void {
     const read = ({ day: each, tab }: MatchedDay<Show>): Review =>
       reviewDay(tabs, each, known[each.id]?.corrections ?? noCorrections(tab));
-    try {
-      setReviews(Object.fromEntries(match.days.map((each) => [each.day.id, read(each)])));
-      setOpened(undefined);
-    } catch (error) {
-      showFailure(error as Error);
-    }
+    setReviews(Object.fromEntries(match.days.map((each) => [each.day.id, read(each)])));
+    setOpened(undefined);
   }
 
   function startListing(): void {

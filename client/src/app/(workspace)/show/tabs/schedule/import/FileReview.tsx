@@ -12,13 +12,13 @@ import {
   needsCheck,
   planReviewedDetails,
   type Review,
+  type ReviewedDetail,
   type ReviewedLine,
 } from '@crew/core/schedule-files/review';
 import type { DayRow, FoundDetail, LineChoice } from '@crew/core/schedule-files/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { Tab } from '@crew/core/tables/source';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { showFailure } from '@/lib/helpers/overlays';
 import { reviewDay } from '@/lib/subjects/schedule-files/review';
 import { DetailSheet } from './DetailSheet';
 import { LineResult } from './LineResult';
@@ -30,7 +30,7 @@ import { SourceLineRow, textOfLine } from './SourceLineRow';
 
 type Editing =
   | { row?: DayRow; wording?: Partial<DayRow>; onSave: (row: DayRow) => void }
-  | { detail: FoundDetail; onSave: (detail: FoundDetail) => void };
+  | { detail: FoundDetail; onReword: (detail: FoundDetail) => void };
 
 const LISTED: Record<Filter, (line: ReviewedLine) => boolean> = {
   day: ({ otherDay }) => !otherDay,
@@ -62,14 +62,7 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
   const [editing, setEditing] = useState<Editing>();
   const detailOutcomes = planReviewedDetails(review, details, show.id);
 
-  function read(next: Corrections): Review {
-    try {
-      return reviewDay(tabs, show, next);
-    } catch (error) {
-      showFailure(error as Error);
-      return review;
-    }
-  }
+  const read = (next: Corrections): Review => reviewDay(tabs, show, next);
   const correct = (next: Corrections): void => onReview(read(next));
   const lineIn = ({ lines }: Review, number: number): ReviewedLine | undefined =>
     lines.find(({ line }) => line === number);
@@ -101,10 +94,10 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
     });
   }
 
-  const correctDetail = (line: number, patch: object): void =>
+  const correctDetail = (line: number, patch: Partial<ReviewedDetail>): void =>
     correct(withLine(corrections, line, { detail: { ...corrections.lines[line]?.detail, ...patch } }));
 
-  function renderLine(source: ReviewedLine, outcomeOf: OutcomeOf): ReactElement {
+  function renderLine(source: ReviewedLine, outcomeOf: OutcomeOf, showHeader: () => void): ReactElement {
     const { line } = source;
     return (
       <SourceLineRow line={source} onRole={(role) => chooseRole(source, role)}>
@@ -121,8 +114,10 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
                 correct(withItem(corrections, line, position, correctionBetween(row, saved))),
             })
           }
-          onEditDetail={(detail) => setEditing({ detail, onSave: (saved) => correctDetail(line, saved) })}
+          onEditDetail={(detail) => setEditing({ detail, onReword: (saved) => correctDetail(line, saved) })}
           onKeepBoth={() => correctDetail(line, { keepsBoth: true })}
+          onChooseColumns={showHeader}
+          onGiveTime={() => chooseRole(source, 'item')}
           onUndo={() => correct(withLineAsRead(corrections, line))}
         />
       </SourceLineRow>
@@ -155,8 +150,8 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
         </ReviewHeader>
       }
       entries={[...review.lines.filter(LISTED[filter]), ...corrections.added]}
-      renderEntry={(entry, outcomeOf) =>
-        'cells' in entry ? renderLine(entry, outcomeOf) : renderAdded(entry, outcomeOf)
+      renderEntry={(entry, outcomeOf, showHeader) =>
+        'cells' in entry ? renderLine(entry, outcomeOf, showHeader) : renderAdded(entry, outcomeOf)
       }
       ticked={corrections.removeIds}
       onTick={(removeIds) => onReview({ ...review, corrections: { ...corrections, removeIds } })}
@@ -167,7 +162,7 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
     >
       {editing &&
         ('detail' in editing ? (
-          <DetailSheet {...editing} onClose={stopEditing} />
+          <DetailSheet detail={editing.detail} onSave={editing.onReword} onClose={stopEditing} />
         ) : (
           <RowSheet {...editing} day={show} onClose={stopEditing} />
         ))}

@@ -1,9 +1,14 @@
 import { isBlank } from '@crew/core/details/day';
 import { kindOfLabel } from '@crew/core/details/kinds';
-import { alternativeTo, type ItemCorrection } from '@crew/core/schedule-files/corrections';
+import { alternativeTo, type Alternative, type ItemCorrection } from '@crew/core/schedule-files/corrections';
 import type { DetailOutcome } from '@crew/core/schedule-files/details';
 import { onOwnClocks, ticketGuess } from '@crew/core/schedule-files/own-clocks';
-import type { ReviewedDetail, ReviewedItem, ReviewedLine } from '@crew/core/schedule-files/review';
+import {
+  needsCheck,
+  type ReviewedDetail,
+  type ReviewedItem,
+  type ReviewedLine,
+} from '@crew/core/schedule-files/review';
 import type { DayRow } from '@crew/core/schedule-files/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { ReactElement } from 'react';
@@ -18,6 +23,14 @@ import { space, target } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
 import { BADGES, ReviewRow, TIME_WIDTH } from './ReviewRow';
 import type { OutcomeOf } from './RowsReview';
+import { textOfLine } from './SourceLineRow';
+
+const AWAITS_A_TIME = /\bTB[ACD]\b/i;
+
+interface Remedy {
+  label: string;
+  onPress: () => void;
+}
 
 interface Props {
   line: ReviewedLine;
@@ -28,12 +41,15 @@ interface Props {
   onCorrectItem: (item: ReviewedItem, patch: ItemCorrection) => void;
   onEditDetail: (detail: ReviewedDetail) => void;
   onKeepBoth: () => void;
+  onChooseColumns: () => void;
+  onGiveTime: () => void;
   onUndo: () => void;
 }
 
 function fateOf({ role, reason, joins }: ReviewedLine): string {
   if (joins && role !== 'heading') return `Added to ${role === 'note' ? 'the note of ' : ''}${joins}`;
-  return [role === 'heading' ? 'Heading' : 'Left out', reason].filter(Boolean).join(': ');
+  const fate = role === 'heading' ? 'Heading' : 'Left out';
+  return reason ? `${fate}. ${reason}` : fate;
 }
 
 /** What a line became, with each guess that was made about it and the way to correct that. */
@@ -45,34 +61,33 @@ export function LineResult(props: Props): ReactElement {
   function renderItem(item: ReviewedItem): ReactElement {
     const outcome = outcomeOf(item.row);
     const shown = onOwnClocks(item.row, outcome, show);
-    const guesses = [
-      ...item.guesses.map((guess) => ({ ...guess, alternative: alternativeTo(guess, item.row, cycle) })),
-      ticketGuess(item.row, outcome, show) ?? [],
-    ].flat();
+    const edit = (): void => props.onEditItem(item, shown);
+    const take = ({ label, patch }: Alternative): Remedy => ({
+      label,
+      onPress: () => onCorrectItem(item, patch),
+    });
+    const guesses = item.guesses.map((guess) => {
+      const alternative = alternativeTo(guess, item.row, cycle);
+      const byHand =
+        guess.about === 'column'
+          ? { label: 'Columns', onPress: props.onChooseColumns }
+          : { label: 'Edit', onPress: edit };
+      return { message: guess.message, action: alternative ? take(alternative) : byHand };
+    });
+    const zones = ticketGuess(item.row, outcome, show);
+    if (zones) guesses.push({ message: zones.message, action: take(zones.alternative) });
     return (
       <View key={item.position} style={styles.stack}>
         <ReviewRow
           row={shown}
           outcome={outcome}
           day={show}
-          onEdit={() => props.onEditItem(item, shown)}
+          onEdit={edit}
           onLeaveOut={
             items.length > 1 || item.leftOut ? (leftOut) => onCorrectItem(item, { leftOut }) : undefined
           }
         />
-        {outcome &&
-          guesses.map(({ message, alternative }) => (
-            <Banner
-              key={message}
-              icon="help-circle"
-              message={message}
-              action={
-                alternative
-                  ? { label: alternative.label, onPress: () => onCorrectItem(item, alternative.patch) }
-                  : { label: 'Edit', onPress: () => props.onEditItem(item, shown) }
-              }
-            />
-          ))}
+        {outcome && guesses.map((guess) => <Banner key={guess.message} icon="help-circle" {...guess} />)}
       </View>
     );
   }
@@ -108,19 +123,29 @@ export function LineResult(props: Props): ReactElement {
     );
   }
 
+  function renderFate(): ReactElement {
+    const isPassedOver = needsCheck(line);
+    if (isPassedOver && AWAITS_A_TIME.test(textOfLine(line))) {
+      return (
+        <Banner
+          icon="clock"
+          message={fateOf(line)}
+          action={{ label: 'Give it a time', onPress: props.onGiveTime }}
+        />
+      );
+    }
+    return (
+      <Label variant="meta" color={isPassedOver ? 'warning' : 'muted'} style={styles.fate}>
+        {fateOf(line)}
+      </Label>
+    );
+  }
+
   return (
     <View style={styles.stack}>
       {items.map(renderItem)}
       {detail && detailOutcome && renderDetail(detail, detailOutcome)}
-      {items.length === 0 && !detail && (
-        <Label
-          variant="meta"
-          color={line.role === 'left-out' && !line.corrected ? 'warning' : 'muted'}
-          style={styles.fate}
-        >
-          {fateOf(line)}
-        </Label>
-      )}
+      {items.length === 0 && !detail && renderFate()}
       {line.corrected && (
         <Banner
           tone="info"

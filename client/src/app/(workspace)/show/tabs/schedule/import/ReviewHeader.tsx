@@ -60,6 +60,7 @@ export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, childr
   const filterChip = (value: Filter, label: string): ReactElement => (
     <Chip
       label={label}
+      icon="filter"
       selected={filter === value}
       onPress={() => onFilter(filter === value ? 'day' : value)}
     />

@@ -6,8 +6,9 @@ import type { DayRow, ImportInput } from '@crew/core/schedule-files/schemas';
 import { countsOf, describeImport } from '@crew/core/schedule-files/summary';
 import type { Show } from '@crew/core/shows/schemas';
 import { TimeSettler } from '@crew/core/time/settle';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -35,7 +36,7 @@ interface Props<Entry> {
   input: Pick<ImportInput, 'source' | 'rows' | 'details' | 'detailLabels'>;
   /** What is listed: a template's rows, or a file's lines. */
   entries: Entry[];
-  renderEntry: (entry: Entry, outcomeOf: OutcomeOf) => ReactElement;
+  renderEntry: (entry: Entry, outcomeOf: OutcomeOf, showHeader: () => void) => ReactElement;
   /** Scrolls away above the entries. */
   header?: ReactElement;
   /** The existing items that are ticked for removal. */
@@ -54,6 +55,7 @@ interface Props<Entry> {
 export function RowsReview<Entry>(props: Props<Entry>): ReactElement {
   const { show, schedule, input, entries, ticked, onTick } = props;
   const { source, rows, details = [], detailLabels = [] } = input;
+  const list = useRef<FlashListRef<Line<Entry>>>(null);
   const cycle = useHourCycle();
   const { data: crew = [] } = useQuery(crewQuery(show.id));
   const { withSettling, settleSheet } = useSettling();
@@ -86,7 +88,11 @@ export function RowsReview<Entry>(props: Props<Entry>): ReactElement {
   function renderLine(line: Line<Entry>): ReactElement {
     switch (line.type) {
       case 'entry':
-        return props.renderEntry(line.entry, (row) => plan.outcomes[rows.indexOf(row)]);
+        return props.renderEntry(
+          line.entry,
+          (row) => plan.outcomes[rows.indexOf(row)],
+          () => list.current?.scrollToOffset({ offset: 0 }),
+        );
       case 'add':
         return (
           <View style={styles.after}>
@@ -137,6 +143,7 @@ export function RowsReview<Entry>(props: Props<Entry>): ReactElement {
       }
     >
       <RecyclingList
+        ref={list}
         data={lines}
         ListHeaderComponent={props.header}
         getItemType={(line) => line.type}
