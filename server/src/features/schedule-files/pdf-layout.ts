@@ -70,7 +70,10 @@ function findTables(lines: Line[]): void {
   for (const line of several.sort((a, b) => b.cells.length - a.cells.length)) {
     const fits = tables.map((columns) => fitOf(line, columns));
     const best = Math.max(0, ...fits);
-    const found = best > 1 ? tables[fits.indexOf(best)] : undefined;
+    const closest = best > 0 ? tables[fits.indexOf(best)] : undefined;
+    // Values can miss the headings that are centred over them, and still be as many.
+    const isAsWide = line.cells.length > 2 && line.cells.length === closest?.length;
+    const found = best > 1 || isAsWide ? closest : undefined;
     line.columns = found ?? [];
     if (!found) tables.push(line.columns);
     widen(line.columns, line);

@@ -2,7 +2,8 @@
 // is that the lines on the two sides do not keep in step.
 import { linesOf, SAME_BASELINE, type Line, type Piece } from './pdf-lines';
 
-const MIRRORED = 0.1;
+/** Positions are rounded, by up to this many ems. */
+const ROUNDING = 0.1;
 const FEWEST_OUT_OF_STEP = 2;
 const SHARE_OUT_OF_STEP = 0.2;
 
@@ -22,7 +23,14 @@ const offsetsOf = (line: Line, others: Line[]): number[] =>
 /** It is level with a line of the other side, or centred beside two, as it is next to a cell that wraps. */
 function keepsStep(line: Line, others: Line[]): boolean {
   const offsets = offsetsOf(line, others);
-  return offsets.some((a) => Math.abs(a) <= SAME_BASELINE || offsets.some((b) => Math.abs(a + b) < MIRRORED));
+  const besideOtherSize = offsetsOf(
+    line,
+    others.filter(({ size }) => Math.abs(size / line.size - 1) > 0.01),
+  );
+  return (
+    besideOtherSize.some((offset) => Math.abs(offset) <= SAME_BASELINE) ||
+    offsets.some((a) => Math.abs(a) < ROUNDING || offsets.some((b) => Math.abs(a + b) < ROUNDING))
+  );
 }
 
 function countOutOfStep([leftCells, rightCells]: Cut['sides']): number {
