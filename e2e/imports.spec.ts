@@ -36,7 +36,7 @@ test('a pasted revision is checked, edited and applied as one change', async ({ 
   await button(page, 'Preview').click();
   const review = sheet(page, 'Check before saving');
   await expect(button(review, '8:00 AM Load In was 9:00 AM Moved')).toBeVisible(READING);
-  await expect(review.getByText('Left out. It has no time')).toBeVisible();
+  await expect(review.getByText('Left out. It has no time that can be read')).toBeVisible();
   await expectAccessible(page);
 
   await button(review, /^7:00 PM Doors/).click();

@@ -6,6 +6,7 @@ const ALIGNED = 0.25;
 const WIDEST_LINE_SPACING = 1.5;
 /** Lines within a cell are closer than this share of the distance between rows. */
 const CLOSER_THAN_ROWS = 0.92;
+const SMALLER_PRINT = 0.95;
 const TIME = /\d[:.h]\d\d|\d ?[ap]m?\b/i;
 const LABELLED = /^\p{L}[^:\d]{0,24}:(?: |$)/u;
 
@@ -135,11 +136,15 @@ export function rowsOfPages(pages: Piece[][]): string[][] {
     const [above, row, own = []] = [lines[index - 1], rows.at(-1), texts[index]];
     const gap = above && line.columns && above.columns === line.columns ? gapBetween(above, line) : Infinity;
     const runsOn = own.every((text) => !text || /^\p{Ll}/u.test(text));
+    // Smaller print under a name is a note on it.
+    const isSmaller = above !== undefined && line.size < above.size * SMALLER_PRINT;
     const wraps =
       row &&
       gap < WIDEST_LINE_SPACING &&
       (runsOn || gap < spacing * CLOSER_THAN_ROWS) &&
-      !own.some((text, position) => text && row[position] && (position === 0 || TIME.test(text)));
+      !own.some(
+        (text, position) => text && row[position] && (position === 0 || isSmaller || TIME.test(text)),
+      );
     if (!wraps) rows.push(own);
     else {
       rows[rows.length - 1] = Array.from({ length: Math.max(row.length, own.length) }, (_, position) =>

@@ -1,6 +1,6 @@
 // A PDF has no rows or columns, only pieces of text at positions. Distances are in ems of the text.
 
-export const SAME_BASELINE = 0.3;
+const SAME_BASELINE = 0.3;
 const WORD_GAP = 0.12;
 const CELL_GAP = 0.7;
 

@@ -1,6 +1,6 @@
 // A day sheet often has the venue and hotel in a panel beside the schedule. What tells that from one wide table
 // is that the lines on the two sides do not keep in step.
-import { linesOf, SAME_BASELINE, type Line, type Piece } from './pdf-lines';
+import { linesOf, type Line, type Piece } from './pdf-lines';
 
 /** Positions are rounded, by up to this many ems. */
 const ROUNDING = 0.1;
@@ -28,7 +28,7 @@ function keepsStep(line: Line, others: Line[]): boolean {
     others.filter(({ size }) => Math.abs(size / line.size - 1) > 0.01),
   );
   return (
-    besideOtherSize.some((offset) => Math.abs(offset) <= SAME_BASELINE) ||
+    besideOtherSize.some((offset) => Math.abs(offset) < 2 * ROUNDING) ||
     offsets.some((a) => Math.abs(a) < ROUNDING || offsets.some((b) => Math.abs(a + b) < ROUNDING))
   );
 }
