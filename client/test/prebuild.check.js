@@ -129,7 +129,8 @@ describe('iOS', () => {
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of usage) expect(info[key]).not.toContain('$(PRODUCT_NAME)');
-    expect(info.UIBackgroundModes).toEqual(['processing']);
+    // Expo adds `fetch` to any app that has expo-task-manager.
+    expect(info.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
     expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
     expect(readPlist('ios/CrewManager/CrewManager.entitlements')).toEqual(GROUPS);
   });

@@ -45,35 +45,35 @@ async function readHad(storage: KeyValueStore): Promise<Had> {
 /** Something arrived that the person could not be shown. It is acknowledged when they come back to the app. */
 let isWithholding = false;
 
+/** A notification on its way to the person. Undefined if it could not be shown. */
+type Showing = Promise<Notification | undefined>;
+
 /** With the app out of sight and nothing in the tray, nobody has been reached, so their mail should go. */
-async function show(notification: Notification): Promise<boolean> {
+async function show(notification: Notification): Showing {
   const inTray = raiseNotification(notification);
-  const isShown = AppState.currentState !== 'background' || (await inTray);
-  isWithholding ||= !isShown;
-  return isShown;
+  if (AppState.currentState !== 'background' || (await inTray)) return notification;
+  isWithholding = true;
+  return undefined;
 }
 
-let taking: Promise<unknown> = Promise.resolve();
+let noting: Promise<unknown> = Promise.resolve();
 
-/** Raises them, one batch at a time, and answers with the ids to acknowledge. */
-function take(notifications: Notification[], which: 'all' | 'new ones'): Promise<string[]> {
+/** Notes those that were shown, one batch at a time, and answers with the ids to acknowledge. */
+function noteShown(batchOf: (had: Had) => Showing[]): Promise<string[]> {
   const [scope, storage] = [accountScope(), accountStorage()];
-  const taken = taking.then(async () => {
+  const noted = noting.then(async () => {
     const had = await readHad(storage);
     if (scope !== accountScope()) return [];
-    const shown = await Promise.all(
-      notifications.map(async (each) => (which === 'new ones' && hasHad(had, each)) || show(each)),
-    );
-    const received = notifications.filter((_, index) => shown[index]);
-    for (const [key, position] of received.map(entryOf)) {
+    const shown = (await Promise.all(batchOf(had))).filter((each) => each !== undefined);
+    for (const [key, position] of shown.map(entryOf)) {
       had.delete(key);
       had.set(key, position);
     }
     await storage.set(HAD_KEY, JSON.stringify([...had].slice(-HAD_LIMIT))).catch(() => undefined);
-    return received.flatMap(({ sendingId }) => sendingId ?? []);
+    return shown.flatMap(({ sendingId }) => sendingId ?? []);
   });
-  taking = taken.catch(() => undefined);
-  return taken;
+  noting = noted.catch(() => undefined);
+  return noted;
 }
 
 /** Raises what arrived while this device was away and still matters. It needs no socket. */
@@ -82,19 +82,20 @@ export async function raiseMissed(): Promise<void> {
   isWithholding = false;
   const missed = await fetchAll('GET /notifications', {});
   if (missed.length === 0 || scope !== accountScope()) return;
-  const ids = await take(missed, 'new ones');
+  const ids = await noteShown((had) => missed.map(async (each) => (hasHad(had, each) ? each : show(each))));
   if (ids.length > 0) await call('PUT /notifications/received', { body: { ids } });
 }
 
 /** For as long as the socket is open, even behind an invite or password prompt. Returns a function that stops. */
 export function receiveNotifications(): () => void {
-  const arrived: Notification[] = [];
+  const arrived: Showing[] = [];
   let isDraining = false;
 
   async function drain(): Promise<void> {
     isDraining = true;
     while (arrived.length > 0) {
-      const ids = await take(arrived.splice(0, MISSED_LIMIT), 'all').catch(() => []);
+      const batch = arrived.splice(0, MISSED_LIMIT);
+      const ids = await noteShown(() => batch).catch(() => []);
       // One that is lost is sent again after reconnecting.
       if (ids.length > 0) askSocket('received', { ids }).catch(() => undefined);
     }
@@ -102,7 +103,8 @@ export function receiveNotifications(): () => void {
   }
 
   function onNotification(notification: Notification): void {
-    arrived.push(notification);
+    // Raised at once, or the news of its deletion could overtake it.
+    arrived.push(show(notification));
     if (!isDraining) void drain();
   }
 
