@@ -22,7 +22,7 @@ const ROWS_COMPARED = 200;
 // Where two columns could play a part, the one whose heading comes first here does.
 const HEADINGS: Record<DayField, string> = {
   start:
-    'start,starts,begin,begins,from,on stage,on,time,times,set time,set,set times,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
+    'start,starts,begin,begins,from,on stage,on,time,times,set time,set,set times,call time,show time,showtime,slot,when,debut,heure,horaire,beginn,von,zeit,uhrzeit,inicio,hora',
   end: 'end,ends,finish,stop,until,to,off stage,off,fin,ende,bis',
   duration: 'duration,length,dur,mins,minutes,set length,duration min,duree,dauer,duracion',
   date: 'date,start date,date start,show date,event date,day,jour,datum,tag,fecha,dia',

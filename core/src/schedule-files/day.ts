@@ -5,6 +5,7 @@ import { addMinutes } from '../time/instants';
 import { HALF_DAY, type WrittenRange, type WrittenTime } from '../typed-time/notation';
 import { endAfter, NIGHT_ENDS_AT, onShowDay, possibleStarts } from '../typed-time/readings';
 import type { Entry } from './entries';
+import { ABOUT_A_SCHEDULE } from './headings';
 import type { HalfDay } from './schemas';
 
 export const EVENING = 18 * 60;
@@ -48,7 +49,11 @@ function runsOf(entries: Entry[]): Entry[][] {
     });
     return runs;
   };
-  const dayOf = (entry: Entry): string => entry.dated?.date ?? '';
+  // The key times at the top of a sheet do not lead into the schedule below them.
+  const startsAfresh = ({ hasStageTitle, title }: Entry): boolean =>
+    Boolean(hasStageTitle) || ABOUT_A_SCHEDULE.test(title?.text ?? '');
+  const dayOf = (entry: Entry): string =>
+    `${entry.dated?.date ?? ''} ${startsAfresh(entry) ? entry.title?.text : ''}`;
   const stageOf = (entry: Entry): string => `${dayOf(entry)} ${stageKey(entry)}`;
   const stages = split(stageOf);
   const inTurn =

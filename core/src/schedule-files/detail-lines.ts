@@ -24,6 +24,12 @@ const NEVER_A_TIME = /wi.?fi|wlan|password|ssid|code/i;
 
 const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
 
+/** Beside "Promoter", 830-1200 is a number to ring and not a range. */
+function isOnlyAPhone(text: string): boolean {
+  const rest = text.replace(/\b\d{3}-\d{4}\b/, '');
+  return rest !== text && !hasTime(rest);
+}
+
 function opensOnTime(text: string): boolean {
   const split = splitLine(text);
   return split?.onlyDigits === false && split.rest === split.after;
@@ -54,7 +60,7 @@ export function detailIn(text: string): FoundDetail | null {
   const detail = asDetail(text);
   const isLabelled = detail.text !== text;
   const label = isLabelled ? fold(detail.label.slice(0, DETAIL_LABEL_LIMIT)) : '';
-  if (NEVER_A_TIME.test(label) && NAMES_A_SUBJECT.test(label)) return detail;
+  if (NAMES_A_SUBJECT.test(label) && (NEVER_A_TIME.test(label) || isOnlyAPhone(text))) return detail;
   if (!hasTime(text)) {
     if (PHONE_OR_MAIL.test(text) && !/\d{4}-\d\d-\d\d|\d[.-]\d\d?[.-]\d{4}/.test(text)) return detail;
     const awaitsTime = NOT_YET_TIMED.test(text) && (!NAMES_A_SUBJECT.test(label) || !LABELLED.test(text));
@@ -62,7 +68,10 @@ export function detailIn(text: string): FoundDetail | null {
     const isLoneHour = /^\d\d?$/.test(detail.text);
     return NAMES_EITHER.test(label) && !awaitsTime && !isOccasion && !isLoneHour ? detail : null;
   }
-  if (/^check.?out\b/i.test(text) || (HOTEL_HOURS.test(text) && /^(?:\S+ ){0,3}[hm]otel\b/i.test(text)))
+  if (
+    /^(?:late |room )?check.?out\b/i.test(text) ||
+    (HOTEL_HOURS.test(text) && /^(?:\S+ ){0,3}[hm]otel\b/i.test(text))
+  )
     return detail;
   const isAbout =
     LABELLED.test(text) && !/\d$/.test(LABELLED.exec(text)?.[1] ?? '') && NAMES_A_SUBJECT.test(label);

@@ -19,6 +19,8 @@ export interface Entry {
   dated: { date: string; by: 'time' | 'column' | 'heading' } | null;
   /** The date written with the end, if any. */
   endDate: string | null;
+  /** Its title is its stage, whose times start afresh. */
+  hasStageTitle?: boolean;
   /** Its start is a spreadsheet's time cell. */
   typed?: boolean;
   /** It has no AM or PM, and other times show that the sheet is on the 24-hour clock. */

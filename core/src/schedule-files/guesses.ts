@@ -2,7 +2,7 @@ import { DAY_TURNS_AT, type ClockTime } from '../time/clock';
 import { DAY_MINUTES } from '../time/dates';
 import { HALF_DAY } from '../typed-time/notation';
 import { onShowDay, possibleStarts } from '../typed-time/readings';
-import { EVENING, OUT_OF_ORDER_MINUTES, type PlacedEntry } from './day';
+import { EARLIEST_LIKELY_START, EVENING, OUT_OF_ORDER_MINUTES, type PlacedEntry } from './day';
 import type { Entry } from './entries';
 import type { Guess } from './schemas';
 
@@ -21,7 +21,7 @@ function halfGuess({ range, typed, wasBare }: Entry, start: ClockTime, around: A
   if (!range) return [];
   const other = onShowDay((start + HALF_DAY) % DAY_MINUTES);
   const half = halfOf(start);
-  if (possibleStarts(range).length > 1) {
+  if (possibleStarts(range).length > 1 || (wasBare && start < EARLIEST_LIKELY_START)) {
     return [{ about: 'half', message: `No AM or PM is written, so ${half} is a guess` }];
   }
   if (range.start.clock === 24 && !typed && !wasBare) return [];
@@ -36,12 +36,13 @@ function halfGuess({ range, typed, wasBare }: Entry, start: ClockTime, around: A
   return [{ about: 'half', message: `It is out of order as ${half}, which is how it is written` }];
 }
 
-function dayGuess({ dated }: Entry, start: ClockTime, { previous }: Around): Guess[] {
+function dayGuess({ dated }: Entry, start: ClockTime, { previous, next }: Around): Guess[] {
   if (dated?.by === 'time') return [];
   const followsEvening = previous !== null && previous >= EVENING;
   const clock = start % DAY_MINUTES;
   if (start >= DAY_MINUTES) {
-    const isPlain = followsEvening && clock < DAY_TURNS_AT;
+    const leadsToMorning = next !== null && next > clock && next <= HALF_DAY;
+    const isPlain = followsEvening && clock < DAY_TURNS_AT && !leadsToMorning;
     return isPlain ? [] : [{ about: 'day', message: 'Taken as the morning after the show' }];
   }
   const isOpen = dated?.by !== 'column' && (clock < DAY_TURNS_AT || (followsEvening && clock <= HALF_DAY));

@@ -3,7 +3,7 @@ import { splitLine } from '../typed-time/line';
 import { findDate, type DateContext, type FoundDate } from './dates';
 
 const PART_OF_A_DAY = / (?:morning|afternoon|evening|night|schedule|line.?up|(?:set |stage )?times):?$/i;
-const ABOUT_A_SCHEDULE =
+export const ABOUT_A_SCHEDULE =
   /\b(?:schedule|day ?sheet|call sheet|running order|run of show|times|timetable|itinerary)\b/i;
 // "22. 07.", after a weekday in any language.
 const DOTTED = /^(?:\p{L}{2,12}\.?,? )?(\d\d?)\. ?(\d\d?)\.$/u;

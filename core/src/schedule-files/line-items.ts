@@ -1,3 +1,4 @@
+import { UNSPACED } from '../fold';
 import { splitLine } from '../typed-time/line';
 import { TIME_PATTERN } from '../typed-time/notation';
 import { ZONE_NAMES } from '../typed-time/zones';
@@ -10,8 +11,10 @@ const BETWEEN_ITEMS = / \/\/? | [|•·] |[,;] /;
 const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?min(?:ute)?s?)\)?)$/i;
 const FULL_TIME = String.raw`(?=\d\d?(?:[:.h]\d\d| ?[ap]\.?m))${TIME_PATTERN}`;
 const TWO_TIMES = new RegExp(`(^| )(${FULL_TIME}) (${FULL_TIME})(?= |$)`, 'i');
+// Japanese and Chinese put no space between a time and its name.
+const BESIDE_UNSPACED = new RegExp(String.raw`([${UNSPACED}])(\d\d?:)|(:\d\d)(?=[${UNSPACED}])`, 'g');
 const NOT_A_PLAN =
-  /\b(?:cancell?ed|postponed|was|not|no|before|after|until|till|updated|revised|printed|sent|as of|length|duration|tomorrow|yesterday|next day|is|are|will|run|runs|please|must)\b/i;
+  /\b(?:cancell?ed|postponed|was|not|no|before|after|until|till|updated|revised|printed|sent|as of|length|duration|tomorrow|yesterday|next day|is|are|will|run|runs|please|must|see you|hi all|tickets?|price|fee|buyout|(?:drive|travel|running) time)\b/i;
 const LONGEST_LIKELY_NAME = 10;
 
 const aboutTime = (message: string): Guess[] => [{ about: 'time', message }];
@@ -47,13 +50,14 @@ function doubtsAbout(rest: string, after: string): Guess[] {
 
 /** The items on one line of text. A lone number, as in `8 Load In`, is a time only where the caller allows it. */
 export function itemsIn(written: string, allowsLoneHour: boolean): LineItem[] {
-  const text = written.replace(TWO_TIMES, '$1$2-$3');
+  const spaced = written.replace(BESIDE_UNSPACED, '$1$3 $2');
+  const text = spaced.replace(TWO_TIMES, '$1$2-$3');
   const split = splitLine(text);
   if (split && !split.onlyDigits) {
     const several = runTogetherIn(text);
     if (several.length > 0) return several;
     const guesses =
-      text === written
+      text === spaced
         ? doubtsAbout(split.rest, split.after)
         : aboutTime('Its second time was taken as its end');
     return [{ label: split.rest, range: split.range, duration: null, guesses }];

@@ -1,3 +1,4 @@
+import { formatDay } from '../time/dates';
 import { splitLine, splitTbc } from '../typed-time/line';
 import { findDate, type DateContext } from './dates';
 import { asDetail, carriesOn, detailHeadedBy, detailIn } from './detail-lines';
@@ -141,6 +142,10 @@ export class LineReader {
     const hasChosenTime = choice?.start !== undefined;
     const found = findDate(text, this.dates);
     const dated: Entry['dated'] = found && { date: found.date, by: 'time' };
+    // In "Friday 12 March: 2pm Load In", the lines below may be that day's too.
+    if (found)
+      findings.otherDayTitle =
+        found.prominent && found.date !== this.dates.showDate ? formatDay(found.date) : null;
     const items = itemsIn(found?.rest ?? text, allowsLoneHour && !hasChosenTime);
     if (items.length === 0 && hasChosenTime) {
       items.push({ label: splitTbc(text).label, range: null, duration: null, guesses: [] });

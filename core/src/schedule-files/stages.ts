@@ -40,7 +40,7 @@ export function assignStages(findings: Findings): void {
     const stage = title.text.replace(/^stage: |:$/gi, '');
     findings.addHeading(title.line, 'The stage of the items below');
     for (const entry of entries) {
-      entry.stage = stage;
+      Object.assign(entry, { stage, hasStageTitle: true });
       if (!isCertain || title.hasRival)
         entry.guesses.push({ about: 'stage', message: `The heading “${stage}” was taken as its stage` });
     }

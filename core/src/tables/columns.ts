@@ -83,6 +83,7 @@ export function proposeColumns<Name extends string>(
   const values = valuesByPosition(body);
   const headings = header?.cells.slice(0, COLUMN_LIMIT) ?? [];
   const spellings = headings.map(spellingsOf);
+  const written = new Set(spellings.flat());
   const columns = Array.from(
     { length: Math.max(values.length, headings.length) },
     (_, position): Column<Name> => {
@@ -113,7 +114,7 @@ export function proposeColumns<Name extends string>(
     // Of "Set" with numbers under it and "Time" with times, the one that looks the part is meant.
     const looksRight = (position: number): boolean => !field.holds || mostly(values[position], field.holds);
     for (const suits of [looksRight, () => true]) {
-      for (const heading of field.headings) {
+      for (const heading of field.headings.filter((each) => written.has(each))) {
         give(field, 'heading', (position) => spellings[position]?.includes(heading) && suits(position));
       }
     }

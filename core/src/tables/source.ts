@@ -27,6 +27,7 @@ export function tidy(text: string): string {
   return singleSpaced(
     withoutPiledMarks(text)
       .normalize('NFC')
+      .replace(/\u301c/g, '~')
       .replace(FULL_WIDTH_FIGURES, (figure) => String.fromCharCode(figure.charCodeAt(0) - 0xfee0))
       .replace(/[^\s -~\u00a0-\u200a\u200c-\uffff]+/g, ''),
   );

@@ -31,6 +31,14 @@ test.each([
   ['Doors: 7pm\n\nSCHEDULE\n2pm Load In\n7-8pm Doors', ['14:00 Load In', '19:00-20:00 Doors']],
   ['Time|Activity|Name\n7pm|Doors|House', ['19:00 Doors ?column']],
   ['Time|Who|Description\n7pm|House|Doors', ['19:00 Doors ?column']],
+  [
+    '11pm Curfew\n3:30am Crew call\n9am On air',
+    ['23:00 Curfew', '03:30 +1 Crew call ?day', '09:00 On air ?day'],
+  ],
+  ['Curfew 23:00\n\nSCHEDULE\n06:30 Rigging', ['23:00 Curfew', '06:30 Rigging']],
+  ['Sat 13 March: 2pm Load In\n7pm Doors', ['19:00 Doors ?day']],
+  ['搬入１３：００〜１４：００\n18:00開場', ['13:00-14:00 搬入', '18:00 開場']],
+  ['Doors 19:00\nTickets 21.50', ['19:00 Doors', '21:50 Tickets ?time']],
   ['Time|Item|Day\n7pm|Doors|Two', ['19:00 Doors ?day']],
   ['Load In\n2:00 PM\nDoors\n7:00 PM', ['14:00 Load In', '19:00 Doors']],
   ['Spring tour\n2:00 PM\nLoad In\n7:00 PM\nDoors', ['14:00 Load In ?name', '19:00 Doors ?name']],
@@ -67,6 +75,7 @@ test.each([
 
 test.each([
   ['Promoter Jo 555-0100', 'Promoter', 'Jo 555-0100'],
+  ['Promoter Jo 830-1200', 'Promoter', 'Jo 830-1200'],
   ['Hotel check-out 11am', 'Hotel', 'check-out 11am'],
   ['Hotel: The Larch\n  Check-in: 3:00 PM', 'Hotel', 'The Larch\nCheck-in: 3:00 PM'],
   ['HOTEL\nThe Larch\n1200 Main St', 'HOTEL', 'The Larch\n1200 Main St'],
