@@ -160,7 +160,13 @@ test('a queue and a draft in the first format open whole', async ({ server, open
     payload: { clientId: randomUUID(), kind: 'text', body, threadId, writtenAt: '2027-01-01T12:00:00.000Z' },
     refusal,
   });
+  const { id: messageId } = await say(pm, show, 'Pyro', { kind: 'announcement' });
   const stored = {
+    [`outbox/confirm-${messageId}`]: JSON.stringify({
+      ...message(`confirm-${messageId}`, '', null),
+      kind: 'confirmation',
+      payload: { threadId, messageId, clientId: randomUUID() },
+    }),
     'outbox/first-refused': JSON.stringify(
       message('first-refused', 'Refused', { status: 404, message: 'No' }),
     ),
@@ -178,7 +184,8 @@ test('a queue and a draft in the first format open whole', async ({ server, open
   await page.goto('/unsent');
   await expect(card(page, 'Half a thought')).toBeVisible();
   await expect(card(page, '7p Doors')).toContainText(/Schedule line.*Harbour Hall.*Open show/);
-  await expect.poll(() => bodiesOnServer(pm, show)).toEqual(['Waited']);
+  await expect.poll(() => bodiesOnServer(pm, show)).toEqual(['Pyro', 'Waited']);
+  await expect.poll(() => pm.get(`/messages/${messageId}`)).toMatchObject({ confirmedCount: 1 });
   await button(card(page, 'Refused'), 'Retry').click();
-  await expect.poll(() => bodiesOnServer(pm, show)).toEqual(['Waited', 'Refused']);
+  await expect.poll(() => bodiesOnServer(pm, show)).toEqual(['Pyro', 'Waited', 'Refused']);
 });

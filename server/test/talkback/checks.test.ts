@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { applyChanges, applyReceipt, threadFrom } from '@crew/core/talkback/thread';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../support/vitest-server';
+import { threadOfKind } from './kinds';
 import { cancel, fetchThread, received, say, settle, showWithCrew, watch } from './support';
 
 const server = await serverForFile({ now: '2027-03-12T16:00:00Z' });
@@ -98,4 +99,19 @@ test('a mistake in the addressees or the answers is refused by name', async () =
     sam.put(`/messages/${(await ask(pm, show, fields)).id}/answer`, { answer: 'No' });
   await expect(answer({ answers: ANSWERS })).rejects.toThrow('422 The answer is one of Aboard, On my way');
   await expect(answer({})).rejects.toThrow(/Only a check/);
+});
+
+test.each(['tour', 'group'] as const)('an addressed check works in the thread of a %s', async (kind) => {
+  const { pm, crew } = await showWithCrew(server, ['Sam/Audio', 'Jo/Video']);
+  const thread = await threadOfKind(kind, pm, crew);
+  const { id } = await ask(pm, thread, { answers: ANSWERS, to: { departments: ['Audio'] } });
+  expect(await Promise.all(crew.map(owedBy))).toEqual([[id], []]);
+  await crew[0].put(`/messages/${id}/answer`, { answer: 'Aboard' });
+  await pm.patch(`/members/${crew[1].memberId}`, { department: 'Audio' });
+  expect(await pm.get(`/messages/${id}`)).toMatchObject({ answerCounts: [1, 0], assignedCount: 2 });
+  const { items } = await pm.get(`/messages/${id}/confirmations`);
+  expect(items.map(({ displayName, answer }) => [displayName, answer])).toEqual([
+    ['Jo', undefined],
+    ['Sam', 'Aboard'],
+  ]);
 });

@@ -25,7 +25,7 @@ export function Owed(): ReactElement | null {
       </Label>
       {owed.slice(0, all ? undefined : SHOWN_AT_FIRST).map(({ message, ...where }) => (
         <MessageCard key={message.id} where={where} message={message} stripe="amber" jumps>
-          <Badge label="To confirm" status="amber" />
+          <Badge label={message.answers ? 'To answer' : 'To confirm'} status="amber" />
         </MessageCard>
       ))}
       {!all && owed.length > SHOWN_AT_FIRST && (
