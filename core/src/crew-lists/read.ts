@@ -158,7 +158,7 @@ export function readCrewList(
     const title = line.text.replace(/:$/, '');
     if (DEPARTMENT.test(title)) {
       heading = title;
-      return [line];
+      return [{ ...line, isHeading: true }];
     }
     const isAbove = row.line < (table.header?.line ?? 0);
     const found = (isTable ? [personOfRow(row, table)] : peopleOfLine(text)).filter(

@@ -3,7 +3,7 @@ import { line } from '../fields';
 
 export const zoneChoiceSchema = z.object({
   timezone: z.string(),
-  /** The town or area that is in it, such as "Portland, ME, United States". */
+  /** The town or area that is in it, such as "Portland, ME" or "Lyon, France". */
   place: z.string(),
 });
 export type ZoneChoice = z.infer<typeof zoneChoiceSchema>;

@@ -82,7 +82,7 @@ export function checkRouting(read: ReadDay[], { tour, venues, booked }: Known): 
   const standing = booked.filter(({ status }) => status !== 'cancelled');
   const zoned = [
     ...standing,
-    ...days.flatMap(({ timezone, ...day }) => (timezone ? { ...day, timezone } : [])),
+    ...days.flatMap(({ timezone, ...day }) => (timezone && !day.zoneFollows ? { ...day, timezone } : [])),
   ];
   const far = farDates(read, tour);
 
@@ -105,7 +105,8 @@ export function checkRouting(read: ReadDay[], { tour, venues, booked }: Known): 
       !repeated && clash && `The tour already has ${nameOfDay(clash)} on this date`,
       !repeated && lineClash && `Line ${lineClash.line} is on this date too`,
     ].filter((warning) => typeof warning === 'string');
-    const timezone = day.timezone ?? (day.kind === 'show' ? null : (likelyZone(day, zoned) ?? null));
+    const timezone = day.zoneFollows ? (likelyZone(day, zoned) ?? null) : day.timezone;
+    if (day.zoneFollows && timezone) zoned.push({ ...day, timezone });
     return { ...day, timezone, repeated, warnings: [...warnings, ...day.warnings] };
   });
 }

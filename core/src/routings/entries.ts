@@ -123,7 +123,7 @@ function entriesOfTable(rows: SourceRow[], table: Table<RoutingField>, lookups: 
       const line = { line: row.line, text: shownAs(row), leftOut: null };
       if (row.line < (table.header?.line ?? 0)) return { ...line, leftOut: 'It is above the headings' };
       const written = dated(line.text, takeDates(cellOf(row, table.columns, 'date')));
-      if (written === 'heading') return line;
+      if (written === 'heading') return { ...line, isHeading: true };
       if (!written) return { ...line, leftOut: NO_DATE };
       const [first] = written.dates;
       const weekday = row.cells.map((cell) => weekdayNamed(cell)).find((each) => each >= 0);
@@ -161,8 +161,8 @@ function entriesOfLines(lines: string[], lookups: Lookups): Entries {
     const dates = findDates(text);
     const written = dated(text, dates);
     const above = found.at(-1);
-    if (written === 'heading') continue;
-    if (written) {
+    if (written === 'heading') line.isHeading = true;
+    else if (written) {
       const stacked = withoutMarks(written.rest) ? null : [];
       found.push({ source: line, written, opensLine: dates?.opensLine ?? true, stacked });
     } else if (above?.stacked && above.stacked.length < MOST_STACKED) {

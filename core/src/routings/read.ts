@@ -1,10 +1,11 @@
 import { NAME_LIMIT } from '../fields';
-import type { Gazetteer, Place } from '../places/schemas';
+import type { Gazetteer } from '../places/schemas';
 import { readColumns, type ListPreview } from '../tables/lists';
 import type { Tab } from '../tables/source';
 import { formatDayWithYear } from '../time/dates';
 import { isOnWrongWeekday, placeDates } from './dates';
 import { entriesOf, type Entry } from './entries';
+import { zoneGuess } from './guesses';
 import type { ReadDay, RoutingPreview, RoutingQuery } from './schemas';
 import type { Lookups } from './wording';
 
@@ -20,14 +21,6 @@ const NOTE_LIMIT = 500;
 function countriesOf(entries: Entry[], gazetteer: Gazetteer): Set<string> {
   const places = entries.map(({ wording }) => gazetteer.find(wording.city ?? ''));
   return new Set(places.flatMap((place) => (place?.kind === 'town' && place.timezone ? place.country : [])));
-}
-
-function zoneGuess(place: Place | undefined): string[] {
-  const name = place?.choices[0]?.place;
-  if (!place?.guessed || !name) return [];
-  return [
-    place.kind === 'town' ? `Taken to be ${name}` : `The town is not listed, so it has the zone of ${name}`,
-  ];
 }
 
 function reasonToLeaveOut({ source, wording }: Entry, dates: string[]): string | null {
@@ -64,12 +57,14 @@ export function readRouting(
     // A travel day's times are those of where it starts.
     const place =
       wording.kind === 'travel' ? undefined : lookups.gazetteer.find(wording.city ?? '', countries);
+    const isUnplaced = ['off', 'work'].includes(wording.kind) && wording.city && !place?.timezone;
     const [first = ''] = dates;
     return dates.map((date) => ({
       ...wording,
       line: entry.source.line,
       date,
       timezone: place?.timezone ?? null,
+      zoneFollows: wording.kind !== 'show' && !place?.timezone,
       note: notes.filter(Boolean).join('. ') || null,
       zoneChoices: place?.choices ?? [],
       guesses: [
@@ -79,6 +74,7 @@ export function readRouting(
         ...(dates.length > 1 ? [`One of ${dates.length} dates on this line`] : []),
         ...guesses,
         ...zoneGuess(place),
+        ...(isUnplaced ? ['Its city does not settle its zone, so it has that of the days around it'] : []),
       ],
     }));
   });

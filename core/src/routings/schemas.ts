@@ -20,6 +20,8 @@ const readDaySchema = z.object({
   city: z.string().nullable(),
   /** Null when it has to be chosen. */
   timezone: z.string().nullable(),
+  /** Its line gives no zone, so it takes that of the days around it. Never true of a show. */
+  zoneFollows: z.boolean(),
   /** Of a work day, such as "Rehearsal". */
   title: z.string().nullable(),
   /** The rest of its line. */

@@ -29,6 +29,8 @@ const sourceLineSchema = z.object({
   text: z.string(),
   /** Why nothing was made of it. Null when something was. */
   leftOut: z.string().nullable(),
+  /** It names the month or the department of the lines under it. */
+  isHeading: z.boolean().optional(),
 });
 export type SourceLine = z.infer<typeof sourceLineSchema>;
 

@@ -1,4 +1,5 @@
 import { readCrewList } from '@crew/core/crew-lists/read';
+import { checkRouting } from '@crew/core/routings/check';
 import { readRouting } from '@crew/core/routings/read';
 import { addDays, dayParts } from '@crew/core/time/dates';
 import fc from 'fast-check';
@@ -80,6 +81,24 @@ describe('a routing', () => {
       { line: 4, kind: 'off', city: 'Denver', timezone: 'America/Denver' },
       { line: 5, venueId: 'off' },
       { kind: 'work', title: 'Rehearsal', timezone: 'Europe/London' },
+    ]);
+  });
+
+  test('a day off is where the party last arrived, also after a correction', async () => {
+    const days = await daysOf(
+      'Mar 12 Springfield - Barn\nMar 13 Off\nMar 14 Travel to Denver\nMar 15 Off\nMar 16 Denver - Loft',
+    );
+    const corrected = checkRouting([{ ...days[0], timezone: CHICAGO }, ...days.slice(1)], {
+      tour,
+      venues,
+      booked: [],
+    });
+    expect(corrected.map(({ timezone }) => timezone)).toEqual([
+      CHICAGO,
+      CHICAGO,
+      CHICAGO,
+      'America/Denver',
+      'America/Denver',
     ]);
   });
 

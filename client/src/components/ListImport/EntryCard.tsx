@@ -8,6 +8,7 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import type { Status } from '@/constants/colors';
 import { space, useBreakpoints } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
 
 /** What became of a line. */
 export interface EntryView {
@@ -32,6 +33,7 @@ interface Props extends EntryView {
 export function EntryCard(props: Props): ReactElement {
   const { line, text, title, details, badge, question, warnings, guesses, answers, isLeftOut, onEdit } =
     props;
+  const colors = useColors();
   const { table } = useBreakpoints();
   const remarks = [
     ...(question ? [{ message: question, color: 'danger', icon: 'alert-triangle' } as const] : []),
@@ -47,7 +49,7 @@ export function EntryCard(props: Props): ReactElement {
         : 'green';
   const caption = details.filter(Boolean).join(' · ');
   return (
-    <Card stripe={isLeftOut ? 'grey' : stripe} style={styles.card}>
+    <Card stripe={isLeftOut ? 'grey' : stripe} style={[styles.card, { borderColor: colors.line }]}>
       <Row>
         <View style={[styles.cells, table && styles.across]}>
           <Label variant="meta" selectable style={table && styles.source}>
@@ -88,6 +90,7 @@ export function EntryCard(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    borderWidth: 1,
     gap: space.xs,
     paddingVertical: space.sm,
     paddingRight: space.xs,

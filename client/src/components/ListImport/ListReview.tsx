@@ -48,6 +48,7 @@ interface Listed {
   line: number;
   text: string;
   leftOut: string | null;
+  isHeading?: boolean;
   /** Among the entries. */
   index?: number;
 }
@@ -92,8 +93,8 @@ export function ListReview<Entry extends { line: number }>(props: Props<Entry>):
   const tally = [
     [countOf(({ warnings }) => warnings.length), 'with a warning'],
     [countOf(({ guesses }) => guesses.length), 'with a guess'],
-    [listed.filter(({ index }) => index === undefined).length, 'left out'],
-  ].flatMap(([count, what]) => (count ? `${count} ${what}` : []));
+    [listed.filter(({ index, isHeading }) => index === undefined && !isHeading).length, 'left out'],
+  ].flatMap(([count, what]) => (count ? `${count}\u00a0${what}` : []));
 
   const header = (
     <View style={styles.header}>

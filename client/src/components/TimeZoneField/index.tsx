@@ -63,7 +63,7 @@ export function TimeZoneField<Values extends FieldValues, Parsed>({
 
   const choices = found?.choices ?? [];
   const match = choices.find(({ timezone }) => timezone === zone);
-  const isSettled = match && choices.length === 1;
+  const isSettled = zone === found?.timezone && !found?.guessed;
   return (
     <>
       <PickField

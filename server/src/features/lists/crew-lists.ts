@@ -5,11 +5,11 @@ import { PLAIN_ROLE } from '@crew/core/party/rules';
 import { PARTY_LIMIT, type Traveller } from '@crew/core/party/schemas';
 import { invalid } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
-import { rightsWrite } from '../../access/checked-write';
+import { checkedWrite, rightsWrite } from '../../access/checked-write';
 import { phoneColumn } from '../../access/members';
 import type { Context } from '../../context';
 import { inTurns } from '../../in-turns';
-import { isRepeat } from '../../store/once';
+import { isRepeat, wasSaved } from '../../store/once';
 import type { Db } from '../../store/store';
 import { listParty } from '../crew/party-queries';
 import { addInvite, sendInvites } from '../members/invites';
@@ -53,6 +53,8 @@ export async function importCrewList(
     return new Map(members.map((member) => [member.email, member]));
   };
   if (tourId) await readTour(store.db, actor, tourId);
+  if (await wasSaved(store.db, actor, 'tourCrew', { clientId }))
+    return { invited: 0, mailed: 0, joinedParty: 0 };
   const before = await readListed(store.db);
   const party = await listParty(store.db, tourId ?? null);
   const inParty = new Set(party.map(({ memberId }) => memberId));
@@ -91,6 +93,8 @@ export async function importCrewList(
       people: [...party.map(({ memberId, role }) => ({ memberId, role })), ...travellers],
       basedOn: party,
     });
+  // Noted last, so that a try that stopped part of the way is finished by the next.
+  await checkedWrite(store, actor, (tx) => isRepeat(tx, actor, 'tourCrew', { clientId }));
   return {
     invited: invites.length,
     mailed: invites.filter(({ mailed }) => mailed).length,

@@ -66,7 +66,11 @@ function candidatesFor(city: string): Candidates | undefined {
 
 function describe({ name, region, country }: Entry, kind: Place['kind']): string {
   const countryName = countryNames.of(country) ?? country;
-  const parts = [name, kind === 'town' && country !== 'GB' && !name.includes(',') && region, countryName];
+  const parts = [
+    name,
+    kind === 'town' && country !== 'GB' && !name.includes(',') && region,
+    !(country === 'US' && kind === 'town') && countryName,
+  ];
   return [...new Set(parts)].filter(Boolean).join(', ');
 }
 

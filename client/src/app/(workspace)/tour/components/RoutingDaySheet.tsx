@@ -25,7 +25,7 @@ export function RoutingDaySheet(editing: Editing<ReadDay>): ReactElement {
       kind: entry?.kind ?? 'show',
       venueName: entry?.venueName ?? '',
       city: entry?.city ?? '',
-      timezone: entry?.timezone ?? null,
+      timezone: entry?.zoneFollows ? null : (entry?.timezone ?? null),
       note: entry?.note ?? '',
     },
   });
@@ -39,6 +39,7 @@ export function RoutingDaySheet(editing: Editing<ReadDay>): ReactElement {
       venueName: (day.kind === 'show' && day.venueName) || null,
       city: day.city ?? null,
       timezone: day.timezone ?? null,
+      zoneFollows: day.kind !== 'show' && !day.timezone,
       title: day.kind === entry?.kind ? entry.title : null,
       note: day.note ?? null,
       zoneChoices: day.city === entry?.city ? (entry?.zoneChoices ?? []) : [],
@@ -59,6 +60,7 @@ export function RoutingDaySheet(editing: Editing<ReadDay>): ReactElement {
         label="Time zone"
         city={kind === 'travel' ? undefined : (city ?? '')}
         proposedFor={entry?.city}
+        placeholder={kind === 'show' ? undefined : 'That of the days around it'}
         hint={kind === 'show' ? 'A saved venue keeps its own.' : undefined}
       />
       <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />

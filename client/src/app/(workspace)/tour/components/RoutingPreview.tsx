@@ -1,5 +1,6 @@
 import { counted } from '@crew/core/counted';
 import { checkRouting, MISSING_MESSAGES } from '@crew/core/routings/check';
+import { isZoneGuess } from '@crew/core/routings/guesses';
 import { ROUTING_FIELDS } from '@crew/core/routings/fields';
 import type { DateOrder, ReadDay, RoutingDay, RoutingPreview as Preview } from '@crew/core/routings/schemas';
 import { nameOfDay } from '@crew/core/shows/names';
@@ -11,6 +12,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Chip, ChipRow } from '@/components/Chip';
+import { Field } from '@/components/Field';
 import type { ListReading } from '@/components/ListImport';
 import type { EntryView } from '@/components/ListImport/EntryCard';
 import { ListReview } from '@/components/ListImport/ListReview';
@@ -45,7 +47,9 @@ const hasNewVenue = ({ kind, venueId, venueName }: RoutingDay): boolean =>
 
 function viewOf(day: RoutingDay, correct: (change: Partial<ReadDay>) => void): EntryView {
   const { similarVenue: similar, missing, timezone } = day;
-  const zones = missing === 'zone' ? day.zoneChoices : [];
+  const runnerUp = day.guesses.some(isZoneGuess) && hasNewVenue(day) ? day.zoneChoices.slice(1, 2) : [];
+  const zones =
+    missing === 'zone' ? day.zoneChoices : runnerUp.filter((choice) => choice.timezone !== timezone);
   return {
     title: `${formatDayWithYear(day.date)} · ${nameOfDay(day)}`,
     details: [day.city, timezone && zoneLabel(timezone), day.note && `Note: ${day.note}`],
@@ -67,7 +71,12 @@ function viewOf(day: RoutingDay, correct: (change: Partial<ReadDay>) => void): E
           <Chip
             key={choice.timezone}
             label={describeZoneChoice(choice)}
-            onPress={() => correct({ timezone: choice.timezone })}
+            onPress={() =>
+              correct({
+                timezone: choice.timezone,
+                guesses: day.guesses.filter((guess) => !isZoneGuess(guess)),
+              })
+            }
           />
         ))}
       </Row>
@@ -118,7 +127,9 @@ export function RoutingPreview({
               action={{ label: order.label, onPress: () => readAgain({ dateOrder: order.other }) }}
             />
           )}
-          <ChipRow label="Status of the new shows" options={STATUSES} value={status} onChange={setStatus} />
+          <Field label="Status of the new shows">
+            <ChipRow label="Status of the new shows" options={STATUSES} value={status} onChange={setStatus} />
+          </Field>
         </>
       )}
       save={save}
