@@ -147,7 +147,11 @@ export const SCREENS: Record<string, Screen> = {
     path: '/tours/:tour',
     shows: 'The Granary',
     pm: {
-      dates: ['Add dates', ['Dates', 'Mar 22 Travel to Seattle\nMar 23 The Boathouse, Seattle\nSoon']],
+      dates: [
+        'Add dates',
+        ['Dates', 'Mar 22 Travel to Seattle\nMar 23 The Boathouse, Seattle\nSoon'],
+        'Preview',
+      ],
       template: ['Template', /^Theatre day/, 'Choose days'],
       'template-preview': ['Template', /^Theatre day/, /^Remove other items/, 'Preview'],
       party: ['Party'],

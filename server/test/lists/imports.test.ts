@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { workbookOf } from '../schedule-files/workbook';
 import { Person } from '../support/person';
 import { serverForFile } from '../support/vitest-server';
 
@@ -33,6 +34,24 @@ test.each(Object.entries<any>(JSON.parse(sample('expected.json').toString())))(
     expect((await preview()).days.map(({ repeated }) => repeated)).toEqual(expected.map(() => true));
   },
 );
+
+test("a workbook's routing is found among its tabs", async () => {
+  const pm = await server.owner();
+  const path = `/tours/${(await newTour(pm, '2027-03-12')).id}/routing-previews`;
+  const rows = [
+    ['Date', 'Venue', 'City', 'State'],
+    ['Mar 12', 'Barn', 'Portland', 'ME'],
+  ];
+  const file = workbookOf({ Cover: [['Spring tour']], Dates: rows });
+  expect((await pm.upload(path, 'tour.xlsx', file)).body).toMatchObject({
+    tab: 1,
+    days: [{ city: 'Portland, ME', timezone: 'America/New_York' }],
+  });
+  expect((await pm.upload(`${path}?tab=0`, 'tour.xlsx', file)).body).toMatchObject({
+    days: [],
+    problems: [{ line: 1 }],
+  });
+});
 
 test("the rest of a routing's line is kept as the day's note, and a venue without a zone is refused", async () => {
   const pm = await server.owner();

@@ -128,7 +128,7 @@ export function ListReview<Entry extends { line: number }>(props: Props<Entry>):
   function renderLine(item: Listed): ReactElement {
     const view = item.index === undefined ? undefined : views[item.index];
     const leftOut = {
-      title: 'Left out',
+      title: item.isHeading ? 'Heading' : 'Left out',
       details: [item.leftOut],
       warnings: [],
       guesses: [],
