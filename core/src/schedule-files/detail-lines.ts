@@ -17,9 +17,12 @@ const OPENS_ON_A_SUBJECT = new RegExp(`^(${OWNER}(?:${ABOUT_THE_DAY}))\\b[ ,:=\\
 const AN_OCCASION =
   /\b(?:call|meeting|briefing|pick.?up|depart\w*|leaves?|arriv\w*|run|transfer|walk\w*|to)\b/;
 const LABELLED = /^([^:\d][^:]{0,59}?)(?:: ?| [-\u2010-\u2015] )(.+)$/;
-const HOTEL_HOURS = /\bcheck.?(?:in|out)\b/i;
+export const HOTEL_HOURS = /\bcheck.?(?:in|out)\b/i;
 const NOT_YET_TIMED = /\b(?:tbc|tba|tbd)\b/i;
 const PHONE_OR_MAIL = /(?:\d[ ().-]{0,2}){7}|\w@[\w-]+\.\w/;
+// A date, or a start and an end such as "2200 2330", has as many digits as a phone number.
+const NOT_A_PHONE =
+  /\d{4}-\d\d-\d\d|\d[.-]\d\d?[.-]\d{4}|(?:^|[^\d ] )[0-2]\d[0-5][05] [0-2]\d[0-5][05](?! ?\d)/;
 const NEVER_A_TIME = /wi.?fi|wlan|password|ssid|code/i;
 
 const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
@@ -62,7 +65,7 @@ export function detailIn(text: string): FoundDetail | null {
   const label = isLabelled ? fold(detail.label.slice(0, DETAIL_LABEL_LIMIT)) : '';
   if (NAMES_A_SUBJECT.test(label) && (NEVER_A_TIME.test(label) || isOnlyAPhone(text))) return detail;
   if (!hasTime(text)) {
-    if (PHONE_OR_MAIL.test(text) && !/\d{4}-\d\d-\d\d|\d[.-]\d\d?[.-]\d{4}/.test(text)) return detail;
+    if (PHONE_OR_MAIL.test(text) && !NOT_A_PHONE.test(text)) return detail;
     const awaitsTime = NOT_YET_TIMED.test(text) && (!NAMES_A_SUBJECT.test(label) || !LABELLED.test(text));
     const isOccasion = AN_OCCASION.test(LABELLED.test(text) ? label : text.toLowerCase());
     const isLoneHour = /^\d\d?$/.test(detail.text);

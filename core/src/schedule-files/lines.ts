@@ -4,7 +4,7 @@ import { findDate, type DateContext } from './dates';
 import { asDetail, carriesOn, detailHeadedBy, detailIn } from './detail-lines';
 import { hasWords, type Entry, type Title } from './entries';
 import type { Findings } from './findings';
-import { dateHeadedBy, mentionsOtherDay, withoutEmphasis } from './headings';
+import { ABOUT_A_SCHEDULE, dateHeadedBy, mentionsOtherDay, withoutEmphasis } from './headings';
 import { itemsIn } from './line-items';
 import { linesWithLoneHours } from './lone-hours';
 import { pairTimesWithNames } from './pairs';
@@ -90,7 +90,7 @@ export class LineReader {
     const own = detailIn(text);
     const isPlain =
       !own && !TIME_LIKE.test(text) && !hasTime(text) && !namesAStage(text) && !text.endsWith(':');
-    const isTitle = text === text.toUpperCase() && !/\d/.test(text);
+    const isTitle = (text === text.toUpperCase() || ABOUT_A_SCHEDULE.test(text)) && !/\d/.test(text);
     let taken = false;
     if (detailHeading && (isPlain || carriesOn(text) || own?.text === text)) {
       taken = findings.addDetail([line, detailHeading.line], { label: detailHeading.text, text });

@@ -4,7 +4,7 @@ import { textOfRow, type SourceRow } from '../tables/source';
 import type { WrittenTime } from '../typed-time/notation';
 import { parseTimeCell, hasRival, type DayTable } from './columns';
 import { findDate, type DateContext } from './dates';
-import { detailIn } from './detail-lines';
+import { detailIn, HOTEL_HOURS } from './detail-lines';
 import { hasWords, parseDuration, type Entry } from './entries';
 import type { Findings } from './findings';
 import type { LineReader } from './lines';
@@ -111,7 +111,15 @@ export function readBody(table: DayTable, findings: Findings, lines: LineReader,
     }
 
     const isLabelFirst = positionOf(columns, 'label') < positionOf(columns, 'start');
-    if (!table.header && !choice && isLabelFirst && detailIn(text) && lines.takeDetail(text, line)) continue;
+    if (
+      !table.header &&
+      !choice &&
+      isLabelFirst &&
+      HOTEL_HOURS.test(text) &&
+      detailIn(text) &&
+      lines.takeDetail(text, line)
+    )
+      continue;
 
     const dateCell = cellOf(row, columns, 'date');
     const ownDate = findDate(dateCell.slice(0, DATE_CELL_LIMIT), dates)?.date;

@@ -39,6 +39,7 @@ test.each([
   ['Sat 13 March: 2pm Load In\n7pm Doors', ['19:00 Doors ?day']],
   ['搬入１３：００〜１４：００\n18:00開場', ['13:00-14:00 搬入', '18:00 開場']],
   ['Doors 19:00\nTickets 21.50', ['19:00 Doors', '21:50 Tickets ?time']],
+  ['Opener|2100|2200\nHeadliner|2230|2345', ['21:00-22:00 Opener ?column', '22:30-23:45 Headliner ?column']],
   ['Time|Item|Day\n7pm|Doors|Two', ['19:00 Doors ?day']],
   ['Load In\n2:00 PM\nDoors\n7:00 PM', ['14:00 Load In', '19:00 Doors']],
   ['Spring tour\n2:00 PM\nLoad In\n7:00 PM\nDoors', ['14:00 Load In ?name', '19:00 Doors ?name']],
@@ -95,6 +96,13 @@ test.each(['Hotel lobby call: 9am', '9am Hotel check-out', 'Promoter dinner 9am'
     expect(readText(line)).toMatchObject({ rows: [{ row: { start: 9 * 60 } }], details: [] });
   },
 );
+
+test('neither the title of the schedule nor a pair of times is taken for a detail', () => {
+  expect(readText('Hotel: The Larch\nSchedule\n7pm Doors\nOpener 2100 2200')).toMatchObject({
+    details: [{ label: 'Hotel', text: 'The Larch' }],
+    problems: [{ line: 4 }],
+  });
+});
 
 test('a line indented under an item is its note', () => {
   expect(readText('2pm Load In\n    Dock B only\n7pm Doors').rows[0].row.note).toBe('Dock B only');

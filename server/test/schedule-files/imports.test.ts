@@ -31,6 +31,20 @@ describe('a preview', () => {
     expect(await day.items()).toEqual([]);
   });
 
+  test('gives the details, and takes the choices that come with the file', async () => {
+    const day = await ShowDay.create(server);
+    const withChoices = (choices: string) => {
+      const form = new FormData();
+      form.append('choices', choices);
+      form.append('file', new Blob(['Soundcheck TBD\nWifi: lamp-door']), 'sheet');
+      return day.pm.attempt('POST', `${day.path}/schedule-previews`, form);
+    };
+    const { body } = await withChoices(JSON.stringify({ lines: [{ line: 1, role: 'item', start: at(16) }] }));
+    expect(body).toMatchObject({ items: [{ label: 'Soundcheck', startsAt: day.at('16:00') }], problems: [] });
+    expect(body.details).toEqual([{ label: 'Wifi', text: 'lamp-door' }]);
+    expect((await withChoices('{')).status).toBe(422);
+  });
+
   test('refuses a file that is too large, too long or missing, and anyone but a manager', async () => {
     const day = await ShowDay.create(server);
     expect(await preview(day, 'x'.repeat(SCHEDULE_FILE_BYTE_LIMIT + 1))).toEqual({
