@@ -41,7 +41,12 @@ test('Acceptance check 4: Crew cannot pin', async ({ server, open }) => {
   const page = await open(crew[0], path, { permissions: ['clipboard-read', 'clipboard-write'] });
 
   await page.getByText('North dock only').click({ delay: 900 });
-  await expect(page.getByRole('menuitem')).toHaveText([/Reply/, /Copy text/, /Save as venue note/]);
+  await expect(page.getByRole('menuitem')).toHaveText([
+    /Reply/,
+    /Copy text/,
+    /Share as text/,
+    /Save as venue note/,
+  ]);
 
   await page.getByRole('menuitem', { name: 'Copy text' }).click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('North dock only');
@@ -245,7 +250,7 @@ test('the actions of a message that is still sending fill in once it arrives', a
   await page.context().setOffline(true);
   await write(page, 'North dock only');
   await button(row(page, 'North dock only'), 'Message actions').click();
-  await expect(page.getByRole('menuitem')).toHaveText([/Copy text/]);
+  await expect(page.getByRole('menuitem')).toHaveText([/Copy text/, /Share as text/]);
 
   await page.context().setOffline(false);
   await page.getByRole('menuitem', { name: 'Pin', exact: true }).click();
