@@ -53,7 +53,7 @@ test("stored files and plots stay their show's own, and it still guards the one 
   expect((await migrator.migrateToLatest()).error).toBeUndefined();
 
   const read = (table) => db.selectFrom(table).selectAll().execute();
-  expect(await read('files')).toEqual([{ ...stored.files, tourId: null }]);
+  expect(await read('files')).toEqual([{ ...stored.files, tourId: null, threadId: null }]);
   expect(await read('plots')).toEqual([{ ...stored.plots, tourId: null }]);
   await expect(db.updateTable('files').set({ showId: null }).execute()).rejects.toThrow(/check/i);
   await expect(db.deleteFrom('shows').execute()).rejects.toThrow(/foreign key/i);

@@ -162,9 +162,11 @@ test.each(THREAD_KINDS)(
   'whatever is dropped, lost or restarted in a %s thread, every device ends equal to a fresh fetch',
   async (kind) => {
     const own = await serverForTest();
-    const { pm, crew } = await showWithCrew(own, ['Sam', 'Lee']);
+    const { pm, crew: regulars } = await showWithCrew(own, ['Sam', 'Lee']);
 
     async function run(steps) {
+      // Two people have only one thread, so each run needs someone new.
+      const crew = kind === 'direct' ? [await pm.invite('Robin')] : regulars;
       const show = await threadOfKind(kind, pm, kind === 'group' ? [crew[0]] : crew);
       const written = new Map([pm, ...crew].map((person) => [person.memberId, []]));
       if (kind === 'group') {
@@ -172,8 +174,7 @@ test.each(THREAD_KINDS)(
         written.get(pm.memberId).push((await announce(pm, show)).body);
         await pm.post(`/threads/${show.threadId}/people`, { memberIds: [crew[1].memberId] });
       }
-      const people = kind === 'direct' ? [pm, crew[0]] : [pm, ...crew];
-      const phones = await Promise.all(people.map((one) => onlinePhone(one, show)));
+      const phones = await Promise.all([pm, ...crew].map((one) => onlinePhone(one, show)));
       const [pmPhone, samPhone] = phones;
       phones.push(await new Phone(crew[0], show, samPhone.storage).open());
       const [deleted, confirmed] = [new Set(), []];

@@ -88,6 +88,32 @@ it('stored threads become the threads of their days, with everything in them', a
   for (const table of IN_A_THREAD) expect(await read(table)).toMatchObject([{ threadId: 'saturday-thread' }]);
 });
 
+it('a stored tour gets a thread, and queued mail goes with its day’s', async () => {
+  const { migrator, insert, read, orgId } = await storedThreads();
+  await insert('tours', {
+    id: 'spring',
+    orgId,
+    name: 'Spring',
+    startDate: '2027-03-01',
+    endDate: '2027-03-31',
+  });
+  const mail = {
+    id: 'mail',
+    notificationId: 'friday-message',
+    memberId: 'sam',
+    subject: 'Doors',
+    text: 'Doors',
+  };
+  await insert('queuedMail', { ...mail, showId: 'friday', queuedAt: AT, dueAt: AT });
+
+  expect((await migrator.migrateToLatest()).error).toBeUndefined();
+
+  expect(await read('threads')).toContainEqual(
+    expect.objectContaining({ kind: 'tour', tourId: 'spring', orgId }),
+  );
+  expect(await read('queuedMail')).toMatchObject([{ ...mail, threadId: 'friday-thread' }]);
+});
+
 it('stored messages are found by their other spellings, recent or not, until they are erased', async () => {
   const { db, migrator, insert } = await storedThreads();
   const stored = { threadId: 'friday-thread', revision: 7, kind: 'text', createdAt: AT, writtenAt: AT };
