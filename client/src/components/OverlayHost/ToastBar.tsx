@@ -6,8 +6,8 @@ import { Label } from '@/components/Label';
 import { maxWidth, radius, space, target } from '@/constants/layout';
 import { hideToast, type Toast } from '@/lib/helpers/overlays';
 
-// Clears the two rows at the foot of a screen, so that a thumb aimed at a quick reply never lands on Undo.
-const LIFT = 136;
+// Clears the rows at the foot of a thread, so that a thumb aimed at a quick reply never lands on Undo.
+const LIFT = 156;
 
 // A toast is mounted again whenever a sheet opens or closes, so it has no entrance and keeps its own time.
 const AT_ONCE = { animation: { scale: 0 } };
