@@ -61,6 +61,7 @@ const FEATURE_ORDER = [
   'calendar-feed',
   'guests',
   'members',
+  'passes',
   'accounts',
   'lists',
 ];

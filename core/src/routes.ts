@@ -8,6 +8,7 @@ import type { healthRoutes } from './health';
 import type { mailRoutes } from './mail/routes';
 import type { memberRoutes } from './members/routes';
 import type { partyRoutes } from './party/routes';
+import type { passRoutes } from './passes/routes';
 import type { plotRoutes } from './plots/routes';
 import type { confirmLinkRoutes, reachRoutes } from './reach/routes';
 import type { calendarFeedRoutes } from './schedule/calendar-routes';
@@ -40,6 +41,7 @@ export type Routes = typeof accountRoutes &
   typeof memberRoutes &
   typeof messageRoutes &
   typeof partyRoutes &
+  typeof passRoutes &
   typeof plotRoutes &
   typeof reachRoutes &
   typeof scheduleRoutes &

@@ -25,7 +25,7 @@ export const assignmentSchema = z.object({
   showId: z.string(),
   memberId: z.string(),
   role: z.string(),
-  /** Null while a call for the whole tour has no item to follow. */
+  /** Null while a call for the whole tour has no item to follow, or a pass holder has been given none. */
   callTime: z.string().nullable(),
   follows: followsSchema.nullable(),
   /** The tour's rule that chooses `follows`. A call that was set on the day has none. */
@@ -37,6 +37,10 @@ export const assignmentSchema = z.object({
   phone: z.string().nullable(),
   /** Assigned ahead of accepting their invite. */
   invited: z.boolean(),
+  /** Holds a day pass. */
+  pass: z.literal(true).optional(),
+  /** Never signs in, and so owes no confirmation. */
+  listed: z.literal(true).optional(),
   /** Worked this show and has since left the organisation. The call is a record, and cannot be changed. */
   removed: z.literal(true).optional(),
 });

@@ -2,6 +2,8 @@ import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
 import {
   acceptInviteInput,
+  addressInput,
+  listedInput,
   inviteInput,
   invitePreviewSchema,
   inviteSchema,
@@ -20,6 +22,18 @@ export const memberRoutes = {
   'POST /invites/accept': { access: 'account', body: acceptInviteInput, reply: joinedSchema },
   'GET /members': { access: 'manager', query: pageQuery, reply: pageOf(memberSchema) },
   'POST /members': { access: 'manager', body: inviteInput, reply: inviteSchema },
+  'POST /listed-members': {
+    access: 'manager',
+    body: listedInput,
+    reply: memberSchema,
+    description: 'Someone who will never sign in, such as a driver. They can be given calls and hours.',
+  },
+  'POST /members/:id/address': {
+    access: 'manager',
+    body: addressInput,
+    reply: inviteSchema,
+    description: 'Invites a listed member or a pass holder. Their hours are kept.',
+  },
   'POST /members/:id/invite': { access: 'manager', reply: inviteSchema },
   'PATCH /members/:id': { access: 'manager', body: memberPatch, reply: memberSchema },
   'POST /members/:id/ownership': { access: 'manager', reply: memberSchema },

@@ -25,7 +25,8 @@ export const memberSchema = z.object({
   phone: z.string().nullable(),
   role: roleSchema,
   department: z.string().nullable(),
-  status: z.enum(['invited', 'active', 'removed']),
+  /** Someone `listed` has no address and never signs in. */
+  status: z.enum(['invited', 'active', 'removed', 'listed']),
   inviteCode: z.string().nullable(),
   inviteExpiresAt: z.string().nullable(),
 });
@@ -47,6 +48,12 @@ export const inviteInput = z.object({
   ...repeatFields,
 });
 export type InviteInput = z.infer<typeof inviteInput>;
+
+export const listedInput = inviteInput.omit({ email: true, role: true }).extend({ displayName: line('Name') });
+export type ListedInput = z.infer<typeof listedInput>;
+
+export const addressInput = inviteInput.pick({ email: true });
+export type AddressInput = z.infer<typeof addressInput>;
 
 export const MEMBER_FIELDS = {
   displayName: 'name',

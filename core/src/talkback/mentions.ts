@@ -1,5 +1,6 @@
 import { fold, UNSPACED } from '../fold';
 import { groupedBy } from '../grouped-by';
+import { isMarkedLocal, withoutLocalMark } from '../passes/names';
 import type { Mention, Person } from './schemas';
 
 type Mentionable = Pick<Person, 'memberId' | 'displayName' | 'department'>;
@@ -43,11 +44,13 @@ export function mentionChoices(people: Mentionable[]): Mention[] {
 function calledBy(choices: Mention[]): Map<string, Mention[]> {
   const inFull = groupedBy(choices, ({ name }) => fold(name));
   const called = new Map(inFull);
-  for (const [name, named] of inFull) {
-    const [firstName = ''] = name.split(' ', 1);
-    if (inFull.has(firstName)) continue;
-    for (const choice of named) {
-      if (choice.kind === 'member') called.set(firstName, called.has(firstName) ? [] : [choice]);
+  const people = choices.filter(({ kind }) => kind === 'member');
+  // A pass holder comes second, so that the name they type takes nobody's mentions away.
+  for (const local of [false, true]) {
+    const among = people.filter(({ name }) => isMarkedLocal(name) === local);
+    const byFirstName = groupedBy(among, ({ name }) => fold(withoutLocalMark(name)).split(' ', 1).join());
+    for (const [firstName, named] of byFirstName) {
+      if (!called.has(firstName)) called.set(firstName, named.length === 1 ? named : []);
     }
   }
   return called;

@@ -2,6 +2,7 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { isManager, type Role } from '@crew/core/members/roles';
 import { forbidden, Refusal } from '@crew/core/refusal';
 import type { Db } from '../store/store';
+import { hasPassEnded, passDayEnd } from './passes';
 import { signedOut } from './tokens';
 
 /** An active member, with the rights the database gives them at this moment. */
@@ -41,11 +42,11 @@ export async function findActor(db: Db, claims: TokenClaims, now: Date): Promise
         .on('members.orgId', '=', orgId)
         .on('members.status', '=', 'active'),
     )
-    .select(['members.id', 'members.role', 'members.displayName'])
+    .select(['members.id', 'members.role', 'members.displayName', passDayEnd])
     .where('sessions.id', '=', claims.sid)
     .executeTakeFirst();
   if (!row) throw signedOut();
-  if (row.id === null || row.role === null || row.displayName === null) return null;
+  if (row.id === null || row.role === null || row.displayName === null || hasPassEnded(row, now)) return null;
   return {
     userId: claims.sub,
     orgId,

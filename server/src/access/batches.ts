@@ -7,6 +7,7 @@ import { preparedForIds } from '../store/prepared';
 import type { Tx } from '../store/store';
 import type { Flag } from '../store/tables/flag';
 import { hasExpired, notAMember, type Actor } from './actor';
+import { hasPassEnded, passDayEnd } from './passes';
 import { mayOpenThread } from './threads';
 import { signedOut } from './tokens';
 
@@ -34,7 +35,7 @@ const checkCalls = preparedForIds((db, ids) => {
     )
     .leftJoin('threads', 'threads.id', 'calls.column2')
     .select(['sessions.id as sid', 'calls.column2 as threadId', mayOpen.as('mayOpen')])
-    .select(['members.id', 'members.orgId', 'members.role', 'members.displayName']);
+    .select(['members.id', 'members.orgId', 'members.role', 'members.displayName', passDayEnd]);
 });
 
 /**
@@ -57,8 +58,8 @@ export async function loadActors(
     if (!memberships || hasExpired(claims, now)) throw signedOut();
     const found = memberships.find((row) => row.orgId === claims.orgId && row.threadId === threadId);
     const { id, orgId, role, displayName } = found ?? {};
-    if (!id || !orgId || !role) throw notAMember(claims.orgId);
-    if (!found?.mayOpen) throw notFound(thing);
+    if (!found || !id || !orgId || !role || hasPassEnded(found, now)) throw notAMember(claims.orgId);
+    if (!found.mayOpen) throw notFound(thing);
     return { userId: claims.sub, orgId, memberId: id, role, displayName: displayName ?? '', claims };
   };
 }

@@ -10,7 +10,7 @@ import { writeFor } from './published';
 // It first takes the locks that keep the answer true until its commit: the account's, then the organisation's.
 // A write shares them, and whatever takes rights away holds one alone.
 
-const ROLES_BY_RIGHTS = ['crew', 'pm', 'owner'] as const satisfies Actor['role'][];
+const ROLES_BY_RIGHTS = ['local', 'crew', 'pm', 'owner'] as const satisfies Actor['role'][];
 
 type Transaction<Result> = (tx: Tx) => Promise<Result>;
 

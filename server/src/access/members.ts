@@ -12,7 +12,7 @@ export const phoneColumn = sql<string | null>`coalesce(
   'phone',
 );
 
-function selectRoster(db: Db, orgId: string): SelectQueryBuilder<Tables, 'members', Member> {
+export function selectRoster(db: Db, orgId: string): SelectQueryBuilder<Tables, 'members', Member> {
   return db
     .selectFrom('members')
     .selectAll()
@@ -28,8 +28,9 @@ export async function readMember(db: Db, orgId: string, id: string): Promise<Mem
   return member;
 }
 
+/** Pass holders are listed on their day instead. */
 export function listMembers(db: Db, orgId: string, page: PageQuery): Promise<Page<Member>> {
-  return paginate(selectRoster(db, orgId), page, ['sortName', 'id']);
+  return paginate(selectRoster(db, orgId).where('role', '!=', 'local'), page, ['sortName', 'id']);
 }
 
 export function readOrganisation(db: Db, id: string): Promise<Organisation> {

@@ -34,7 +34,7 @@ export async function lockShow(write: MemberWrite, id: string, thing: string = '
 /** Locks the show that a record belongs to. Read the record itself afterwards: it may just have changed. */
 export async function lockShowOf(
   write: MemberWrite,
-  table: 'scheduleItems' | 'scheduleShifts' | 'assignments' | 'details',
+  table: 'scheduleItems' | 'scheduleShifts' | 'assignments' | 'details' | 'dayPasses' | 'headcounts',
   id: string,
   thing: string,
 ): Promise<LockedShow> {

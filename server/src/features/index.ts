@@ -10,6 +10,7 @@ import { serveLists } from './lists/routes';
 import { serveMembers } from './members/routes';
 import { serveNotifications } from './notifications/routes';
 import { serveParty } from './party/routes';
+import { servePasses } from './passes/routes';
 import { servePlots } from './plots/routes';
 import { serveSchedule } from './schedule/routes';
 import { serveScheduleFiles } from './schedule-files/routes';
@@ -41,6 +42,7 @@ const features = [
   serveTimesheets,
   servePlots,
   serveGuests,
+  servePasses,
   serveZones,
 ];
 

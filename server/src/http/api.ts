@@ -18,6 +18,8 @@ import { sendErrorPage } from './page';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** As it was declared, such as `GET /shows/:id`. */
+    name?: string;
   }
   interface FastifyRequest {
     /** Set on every route but a public one. */
@@ -80,7 +82,7 @@ export function serve<Table extends RouteTable>(
     api.route({
       method,
       url: path,
-      config: { access: route.access },
+      config: { access: route.access, name },
       bodyLimit:
         route.access === 'public' || route.access === 'account' ? SMALL_BODY_BYTES : JSON_LIMIT_BYTES,
       schema: schemaOf(path, route),

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findActor, requireActor, requireManager } from '../access/actor';
+import { refuseClosedToPass } from '../access/passes';
 import type { Context } from '../context';
 
 /**
@@ -24,6 +25,7 @@ export function guardRoutes(api: FastifyInstance, { tokens, store, now }: Contex
     request.claims = await tokens.read(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
     if (request.method !== 'GET' && !request.raw.complete) awaitingBody.add(request);
     await check(request);
+    refuseClosedToPass(request.claims, request.routeOptions.config.name ?? '');
   });
   api.addHook('preValidation', async (request) => {
     if (awaitingBody.has(request) && request.body !== undefined) await check(request);

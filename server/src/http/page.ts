@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { html, type Html } from '@crew/core/html';
@@ -10,8 +11,21 @@ const compress = promisify(gzip);
 export interface PlainPage {
   title: string;
   body: Html;
-  /** More for the head, such as a style. A script must be a file on this server. */
+  /** More for the head, such as a style. A script must be a file on this server, or an `inlineScript`. */
   head?: Html;
+}
+
+/** A page's own script, and the content security policy under which it is the only one that runs. */
+export function inlineScript(script: string): { element: Html; policy: string } {
+  const policy = [
+    "default-src 'none'",
+    `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+    "style-src 'unsafe-inline'",
+    "img-src 'self'",
+    "connect-src 'self'",
+    "base-uri 'none'",
+  ];
+  return { element: { markup: `<script>${script}</script>` }, policy: policy.join(';') };
 }
 
 /** For whatever is behind a secret address. The security headers already withhold the referrer. */

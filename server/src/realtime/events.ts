@@ -1,6 +1,7 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { deviceEvents, type DeviceEvent, type PayloadOf, type ResultOf } from '@crew/core/events';
 import { notFound } from '@crew/core/refusal';
+import { refuseClosedToPass } from '../access/passes';
 import { parseInput } from '../parse-input';
 import type { EventLimit } from './event-limits';
 
@@ -31,5 +32,6 @@ export function handleEvent<Name extends DeviceEvent>(
   caller: Caller,
 ): Promise<object> {
   if (!name) throw notFound('event');
+  refuseClosedToPass(caller.claims, name);
   return handlers[name].handle(parseInput(deviceEvents[name].payload, payload) as PayloadOf<Name>, caller);
 }

@@ -20,6 +20,8 @@ const RECORD_NAMES = {
   details: 'detail',
   plots: 'plot',
   guestLinks: 'guest link',
+  dayPasses: 'day pass',
+  headcounts: 'call',
   files: 'file',
   timeEntries: 'time entry',
 };

@@ -1,5 +1,6 @@
 import { DETAIL_LIMIT } from '@crew/core/details/schemas';
 import { GUEST_LINK_LIMIT } from '@crew/core/guests/schemas';
+import { HEADCOUNT_LIMIT } from '@crew/core/passes/schemas';
 import { invalid } from '@crew/core/refusal';
 import { sql } from 'kysely';
 import { lockName } from './named-locks';
@@ -22,7 +23,7 @@ export const RECORD_LIMITS = {
     table: 'members',
     per: ['orgId'],
     most: 50_000,
-    message: 'An organisation can have at most # people, counting invites and former members',
+    message: 'An organisation can have at most # people, counting invites, day passes and former members',
   },
   venues: { table: 'venues', per: ['orgId'], most: 10_000, message: 'You can have at most # venues' },
   // By author, so that nobody can use up a venue's room for everyone else.
@@ -86,6 +87,12 @@ export const RECORD_LIMITS = {
     per: ['tourId'],
     most: GUEST_LINK_LIMIT,
     message: 'A tour can have at most # guest links. Revoke one first',
+  },
+  headcounts: {
+    table: 'headcounts',
+    per: ['showId'],
+    most: HEADCOUNT_LIMIT,
+    message: 'A day can have at most # headcount calls. Delete one first',
   },
   tourFiles: {
     table: 'files',

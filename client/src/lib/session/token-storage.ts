@@ -1,5 +1,6 @@
+import { TOKEN_KEY } from '@crew/core/accounts/token-key';
 import * as SecureStore from 'expo-secure-store';
-import { TOKEN_KEY, type TokenStorage } from './token-storage.types';
+import type { TokenStorage } from './token-storage.types';
 
 // A background sync runs on a locked phone. The keychain cannot change when an item may be read, so the token
 // that version 0.1 stored, which needs the phone unlocked, moves to a new key.

@@ -1,5 +1,3 @@
-export const TOKEN_KEY = 'crew-manager.token';
-
 export interface TokenStorage {
   read(): Promise<string | undefined>;
   write(token: string | undefined): Promise<void>;

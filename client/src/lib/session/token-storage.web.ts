@@ -1,4 +1,5 @@
-import { TOKEN_KEY, type TokenStorage } from './token-storage.types';
+import { TOKEN_KEY } from '@crew/core/accounts/token-key';
+import type { TokenStorage } from './token-storage.types';
 
 export const tokenStorage: TokenStorage = {
   read: async () => localStorage.getItem(TOKEN_KEY) ?? undefined,

@@ -19,7 +19,7 @@ async function readProfile(db: Db, claims: TokenClaims, now: Date): Promise<Me['
   const user = await readUser(db, claims);
   return {
     id: user.id,
-    email: user.email,
+    email: claims.role === 'local' ? '' : user.email,
     displayName: user.displayName,
     phone: user.phone,
     mailWhenAway: Boolean(user.mailWhenAway),
@@ -36,7 +36,7 @@ export function readMe({ store, settings, now }: Context, claims: TokenClaims): 
       member: actor && (await readMember(db, actor.orgId, actor.memberId)),
       organisation: actor && (await readOrganisation(db, actor.orgId)),
       memberships: await listMemberships(db, claims.sub),
-      mayCreateOrganisation: await mayCreateOrganisation(db, settings, claims.sub),
+      mayCreateOrganisation: claims.role !== 'local' && await mayCreateOrganisation(db, settings, claims.sub),
       mailHeld: actor !== null && !(await mayOrganisationMail(db, settings, actor.orgId)),
     };
   });

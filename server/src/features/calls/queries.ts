@@ -8,7 +8,7 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
 type CrewRow = Selectable<Tables['assignments']> &
-  Pick<Member, 'displayName' | 'department' | 'status' | 'phone'> & { followedLabel: string | null };
+  Pick<Member, 'displayName' | 'department' | 'status' | 'phone'> & { followedLabel: string | null; memberRole: Member['role'] };
 
 /** A show's crew by call time, then name. Empty calls come last. */
 export function selectCrew(
@@ -19,7 +19,7 @@ export function selectCrew(
     .selectFrom('assignments')
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .selectAll('assignments')
-    .select(['members.displayName', 'members.department', 'members.status', phoneColumn])
+    .select(['members.displayName', 'members.department', 'members.status', 'members.role as memberRole', phoneColumn])
     .select((eb) =>
       eb
         .selectFrom('scheduleItems')
@@ -41,6 +41,7 @@ function toAssignment(row: CrewRow): Assignment {
     partyRole,
     status,
     followedLabel,
+    memberRole,
     ...call
   } = row;
   const tourCall = tourCallLabel === null ? undefined : { label: tourCallLabel || null, minutesBefore };
@@ -49,6 +50,8 @@ function toAssignment(row: CrewRow): Assignment {
     ...call,
     follows: itemId ? { itemId, minutesBefore: lead } : null,
     invited: status === 'invited',
+    ...(status === 'listed' && { listed: true }),
+    ...(memberRole === 'local' && { pass: true }),
     ...(tourCall && { tourCall }),
     ...(partyRole !== null && { party: true }),
   };
@@ -89,6 +92,13 @@ export async function listCrew(db: Db, showId: string): Promise<Assignment[]> {
   return [...(await listAssignments(db, showId)), ...removed].sort(
     (one, other) => timeOf(one) - timeOf(other),
   );
+}
+
+/** Anyone who walks past the door may hold a pass, so they get no numbers or addresses, and nothing of the party. */
+export function asSeenOnPass(crew: Assignment[]): Assignment[] {
+  return crew
+    .filter(({ invited }) => !invited)
+    .map((call) => ({ ...call, phone: null, party: undefined, tourCall: undefined }));
 }
 
 export async function readAssignment(db: Db, showId: string, id: string): Promise<Assignment> {

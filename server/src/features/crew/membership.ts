@@ -64,7 +64,7 @@ export async function unassignEverywhere(
   { id, status }: Pick<Member, 'id' | 'status'>,
 ): Promise<void> {
   const shows = await lockShowsOf(tx, id);
-  if (status === 'active') {
+  if (status !== 'invited') {
     const worked = tx.db
       .selectFrom('assignments')
       .innerJoin('shows', 'shows.id', 'assignments.showId')

@@ -5,7 +5,7 @@ import { lockShow, lockShowOf } from '../../access/show-locks';
 import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
-import { listCrew } from '../calls/queries';
+import { asSeenOnPass, listCrew } from '../calls/queries';
 import { openSchedule } from '../schedule/change';
 import { listArrivals } from './arrivals';
 import { assignBatch, assignOne, changeAssignment, takeOffDay } from './assignments';
@@ -16,8 +16,10 @@ export function serveCrew(api: Api, context: Context): void {
   const { db } = context.store;
 
   serve(api, crewRoutes, {
-    'GET /shows/:id/assignments': async ({ actor, params }) =>
-      wholePage(await listCrew(db, (await requireShow(db, actor, params)).id)),
+    'GET /shows/:id/assignments': async ({ actor, params }) => {
+      const crew = await listCrew(db, (await requireShow(db, actor, params)).id);
+      return wholePage(actor.role === 'local' ? asSeenOnPass(crew) : crew);
+    },
 
     'POST /shows/:id/assignments': ({ actor, params, body }) =>
       writeAs(context, actor, async (write) =>

@@ -1,5 +1,4 @@
-import { createHash } from 'node:crypto';
-import type { Html } from '@crew/core/html';
+import { inlineScript } from '../../http/page';
 import { ENDED_HEADER } from './guest';
 
 const CHECK_MS = 3_000;
@@ -88,14 +87,4 @@ const SCRIPT = `
 })();
 `;
 
-export const PAGE_SCRIPT: Html = { markup: `<script>${SCRIPT}</script>` };
-
-/** The script above is the only one that the page may run. */
-export const PAGE_POLICY = [
-  "default-src 'none'",
-  `script-src 'sha256-${createHash('sha256').update(SCRIPT).digest('base64')}'`,
-  "style-src 'unsafe-inline'",
-  "img-src 'self'",
-  "connect-src 'self'",
-  "base-uri 'none'",
-].join(';');
+export const { element: PAGE_SCRIPT, policy: PAGE_POLICY } = inlineScript(SCRIPT);

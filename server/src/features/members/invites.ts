@@ -27,6 +27,7 @@ import { joinAssignedShows } from '../crew/membership';
 import { mayOrganisationMail } from '../notifications/mail-rights';
 import { hasName, named } from './names';
 import { join } from './organisations';
+import { takeOverPasses } from './pass-records';
 import { publishRoster, lockRoster } from './roster';
 
 // No 0, O, 1, I or L, since a code may be read out over a noisy stage.
@@ -51,7 +52,7 @@ type Place = Pick<Member, 'id' | 'orgId' | 'department'>;
 const deadCode = (): Refusal =>
   invalid('That invite code is wrong, used or expired. Ask your production manager for a new one');
 
-function newCode(now: string): { inviteCode: string; inviteExpiresAt: string } {
+export function newCode(now: string): { inviteCode: string; inviteExpiresAt: string } {
   const letters = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]);
   return { inviteCode: letters.join(''), inviteExpiresAt: later(now, { days: INVITE_DAYS }) };
 }
@@ -68,6 +69,10 @@ function findOtherWithAddress(
     .where('status', '!=', 'removed')
     .where('id', '!=', id)
     .executeTakeFirst();
+}
+
+export async function refuseTakenAddress(tx: Tx, member: Pick<Member, 'id' | 'orgId'>, email: string): Promise<void> {
+  if (await findOtherWithAddress(tx, member, email)) throw invalid('That address is already on the roster');
 }
 
 /** The invite stands whether or not the mail goes. */
@@ -119,7 +124,7 @@ export async function sendInvites(
   return pLimit(MAILS_AT_ONCE).map(members, (member) => mailInvite(context, actor, member));
 }
 
-async function sendInvite(
+export async function sendInvite(
   context: Context,
   actor: Actor,
   save: (tx: Tx) => Promise<string>,
@@ -136,13 +141,9 @@ export async function addInvite(tx: Tx, actor: Actor, input: InviteInput): Promi
   const statusOf = async (id: string): Promise<Member['status'] | 'removed'> =>
     (await tx.db.selectFrom('members').select('status').where('id', '=', id).executeTakeFirstOrThrow())
       .status;
-  async function refuseTakenAddress(id: string): Promise<void> {
-    if (await findOtherWithAddress(tx, { id, orgId }, input.email))
-      throw invalid('That address is already on the roster');
-  }
   return createOnce(tx, actor, 'members', input, {
     async create(id, { phone, ...values }) {
-      await refuseTakenAddress(id);
+      await refuseTakenAddress(tx, { id, orgId }, input.email);
       await requireRoom(tx, 'members', actor);
       const details = { ...values, ...named(values), listedPhone: phone, ...newCode(tx.now) };
       await tx.db
@@ -158,7 +159,7 @@ export async function addInvite(tx: Tx, actor: Actor, input: InviteInput): Promi
     },
     async correct(id, { phone, ...patch }) {
       if ((await statusOf(id)) !== 'invited') throw invalid('That invite has already been accepted');
-      await refuseTakenAddress(id);
+      await refuseTakenAddress(tx, { id, orgId }, input.email);
       const details = { ...patch, ...named(input), listedPhone: phone, ...newCode(tx.now) };
       await tx.db.updateTable('members').set(details).where('id', '=', id).execute();
     },
@@ -175,6 +176,7 @@ export function inviteAgain(context: Context, actor: Actor, id: string): Promise
   return sendInvite(context, actor, async (tx) => {
     await lockRoster(tx, actor.orgId);
     const member = await readMember(tx.db, actor.orgId, id);
+    if (!member.email) throw invalid(`Add an address for ${member.displayName} first`);
     if (member.status !== 'invited') throw invalid(`${member.displayName} has already joined`);
     await tx.db.updateTable('members').set(newCode(tx.now)).where('id', '=', id).execute();
     return id;
@@ -215,7 +217,8 @@ export async function acceptInvite(
   const code = plainInviteCode(typedCode);
   return join(context, claims, async (tx, person) => {
     const { orgId } = await readPendingInvite(tx.db, code, tx.now);
-    await lockRights(tx, orgId, 'shared');
+    // Alone, since it may end a day pass.
+    await lockRights(tx, orgId);
     await lockRoster(tx, orgId);
     const invited = await tx.db
       .updateTable('members')
@@ -246,6 +249,7 @@ export async function acceptInvite(
       .where('id', '=', id)
       .execute();
     await joinAssignedShows(tx, id, invited.id);
+    await takeOverPasses(tx, invited.id, id);
     publishRoster(tx, orgId);
     return { id, orgId };
   });

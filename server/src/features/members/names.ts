@@ -1,3 +1,4 @@
+import { withoutLocalMark } from '@crew/core/passes/names';
 import { sortKeyOf } from '../../store/sort-key';
 
 /** A member's name columns. The address stands in until the person has given a name. */
@@ -6,7 +7,7 @@ export function named(person: { displayName?: string | null; email: string }): {
   sortName: string;
   email: string;
 } {
-  const displayName = person.displayName || person.email;
+  const displayName = withoutLocalMark(person.displayName ?? '') || person.email;
   return { displayName, sortName: sortKeyOf(displayName), email: person.email };
 }
 

@@ -25,6 +25,7 @@ export async function deleteOrganisation(
       .select('displayName')
       .where((eb) => eb.and({ orgId, status: 'active' }))
       .where('id', '!=', actor.memberId)
+      .where('role', '!=', 'local')
       .executeTakeFirst();
     if (other)
       throw invalid(`${other.displayName} is still a member. Remove everyone else first, or hand it over`);
@@ -40,7 +41,7 @@ export async function deleteOrganisation(
       .values({ id: randomUUID(), userId: actor.userId })
       .execute();
     publish(tx, [rooms.user(actor.userId)], { subject: 'me' });
-    tx.signal({ type: 'drop', who: rooms.member(actor.memberId) });
+    tx.signal({ type: 'drop', who: rooms.organisation(orgId) });
   });
   await erase(context, orgId);
 }

@@ -62,9 +62,10 @@ export async function changeMember(tx: Tx, actor: Actor, id: string, patch: Memb
   const { member } = await openRoster(tx, actor, id);
   refuseOverwriting(MEMBER_FIELDS, memberSchema.parse(member), patch);
   if (patch.displayName !== undefined || patch.phone !== undefined) {
-    if (member.status !== 'invited')
+    if (member.status === 'active')
       throw invalid(`${member.displayName} has joined, and sets these in Settings`);
     const { displayName = member.displayName, phone } = patch;
+    if (!displayName && !member.email) throw invalid('Name is required');
     const details = { ...named({ displayName, email: member.email }), listedPhone: phone };
     await tx.db.updateTable('members').set(details).where('id', '=', id).execute();
   }
@@ -74,6 +75,7 @@ export async function changeMember(tx: Tx, actor: Actor, id: string, patch: Memb
     await recountAddressed(tx, actor.orgId);
   }
   if (patch.role && patch.role !== member.role) {
+    if (!member.email) throw invalid(`Add an address for ${member.displayName} first`);
     if (member.role === 'owner') throw forbidden("The owner's role changes only by handing over ownership");
     await changeRole(tx, member, patch.role);
   }
@@ -119,7 +121,7 @@ export async function leaveInherited(tx: Tx, userId: string, orgId: string): Pro
 export async function handOverOwnership(tx: Tx, actor: Actor, id: string): Promise<Member> {
   const { me, member } = await openRoster(tx, actor, id);
   if (me.role !== 'owner') throw forbidden('Only the owner can hand over ownership');
-  if (member.status !== 'active') throw invalid('They must accept their invite before they can be the owner');
+  if (member.status !== 'active' || member.role === 'local') throw invalid('They must accept their invite before they can be the owner');
   if (member.id === me.id) throw invalid('You are already the owner');
   await changeRole(tx, me, 'pm');
   await changeRole(tx, member, 'owner');

@@ -1,11 +1,12 @@
 import { memberRoutes } from '@crew/core/members/routes';
-import { accountWrite, rightsWrite } from '../../access/checked-write';
+import { accountWrite, checkedWrite, rightsWrite } from '../../access/checked-write';
 import { listMembers } from '../../access/members';
 import { networkOf } from '../../access/networks';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { followDepartment } from '../party/service';
 import { acceptInvite, invite, inviteAgain, previewInvite } from './invites';
+import { addAddress, addListed } from './listed';
 import { deleteOrganisation, eraseClosedOrganisations } from './organisation-deletion';
 import { createOrganisation } from './organisations';
 import { changeMember, handOverOwnership, leaveInherited, removeMember } from './roster';
@@ -30,6 +31,10 @@ export function serveMembers(api: Api, context: Context): void {
     'GET /members': ({ actor, query }) => listMembers(store.db, actor.orgId, query),
 
     'POST /members': ({ actor, body }) => invite(context, actor, body),
+
+    'POST /listed-members': ({ actor, body }) => checkedWrite(store, actor, (tx) => addListed(tx, actor, body)),
+
+    'POST /members/:id/address': ({ actor, params, body }) => addAddress(context, actor, params.id, body),
 
     'POST /members/:id/invite': ({ actor, params }) => inviteAgain(context, actor, params.id),
 

@@ -75,6 +75,7 @@ async function requireSeats(tx: Tx, { orgId }: Actor, tourId: string, memberIds:
     .where('id', 'in', memberIds)
     .where('orgId', '=', orgId)
     .where('status', '!=', 'removed')
+    .where('role', '!=', 'local')
     .execute();
   if (members.length < memberIds.length) throw notFound('member');
   const full = await selectComingDays(tx.db, tourId, tx.now)

@@ -70,6 +70,7 @@ export async function listViews(store: Store, viewer: Viewer, id: string): Promi
         join.on('scheduleViews.showId', '=', id).onRef('scheduleViews.memberId', '=', 'members.id'),
       )
       .select(['scheduleViews.revision', 'scheduleViews.seenAt'])
+      .where('members.status', '!=', 'listed')
       .execute();
     const oldest = Math.min(show.scheduleRevision, ...crew.flatMap(({ revision }) => revision ?? []));
     const since = Math.max(oldest, show.scheduleRevision - REVISIONS_COMPARED);

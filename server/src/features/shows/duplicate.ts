@@ -17,7 +17,8 @@ import { changeShow, insertBlankShow } from './service';
 async function copyShow(source: LockedShow, id: string, input: DuplicateInput): Promise<Show> {
   const { tx, actor } = source;
   const { items } = await openSchedule(source);
-  const crew = input.withCrew ? await listAssignments(tx.db, source.show.id) : [];
+  const onDay = input.withCrew ? await listAssignments(tx.db, source.show.id) : [];
+  const crew = onDay.filter(({ pass }) => !pass);
   const blank = await insertBlankShow(source, id, { ...input, kind: input.kind ?? source.show.kind });
 
   const move = { from: source.show, to: blank.show, settler: new TimeSettler(input.settled) };
@@ -51,7 +52,7 @@ async function copyShow(source: LockedShow, id: string, input: DuplicateInput): 
 export function duplicateShow(source: LockedShow, input: DuplicateInput): Promise<Show> {
   const { tx, actor } = source;
   const hasCrew = async (id: string): Promise<boolean> =>
-    (await listAssignments(tx.db, id)).some(({ party }) => !party);
+    (await listAssignments(tx.db, id)).some(({ party, pass }) => !party && !pass);
   return createOnce(tx, actor, 'shows', input, {
     create: (id) => copyShow(source, id, input),
     read: (id) => readShow(tx.db, actor, id),

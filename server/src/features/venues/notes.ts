@@ -3,7 +3,7 @@ import { forbidden, invalid, notFound } from '@crew/core/refusal';
 import type { VenueNote, VenueNoteInput } from '@crew/core/venues/schemas';
 import type { Actor } from '../../access/actor';
 import { requireShow } from '../../access/shows';
-import { readVenue } from '../../access/venues';
+import { requireVenue } from '../../access/venues';
 import { publishToOrganisation } from '../../realtime/publish';
 import { createOnce } from '../../store/once';
 import { paginate } from '../../store/paginate';
@@ -16,7 +16,7 @@ export async function listNotes(
   venueId: string,
   page: PageQuery,
 ): Promise<Page<VenueNote>> {
-  await readVenue(db, actor.orgId, venueId);
+  await requireVenue(db, actor, venueId);
   const notes = db
     .selectFrom('venueNotes as notes')
     .innerJoin('members', 'members.id', 'notes.authorId')
@@ -38,7 +38,7 @@ export async function addNote(
   venueId: string,
   input: VenueNoteInput,
 ): Promise<VenueNote> {
-  await readVenue(tx.db, actor.orgId, venueId);
+  await requireVenue(tx.db, actor, venueId);
   const authorId = actor.memberId;
   const note = await createOnce(tx, actor, 'venueNotes', input, {
     async create(id, { showId, body }) {

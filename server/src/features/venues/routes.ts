@@ -1,7 +1,7 @@
 import { wholePage } from '@crew/core/paging';
 import { venueRoutes } from '@crew/core/venues/routes';
 import { checkedWrite, writeAs } from '../../access/checked-write';
-import { listVenues, readVenue } from '../../access/venues';
+import { listVenues, requireVenue } from '../../access/venues';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { gazetteerAt } from '../places/find';
@@ -14,11 +14,11 @@ export function serveVenues(api: Api, context: Context): void {
   const { store } = context;
 
   serve(api, venueRoutes, {
-    'GET /venues': ({ actor, query }) => listVenues(store.db, actor.orgId, query),
+    'GET /venues': ({ actor, query }) => listVenues(store.db, actor, query),
 
     'POST /venues': ({ actor, body }) => writeAs(context, actor, (write) => createVenue(write, body)),
 
-    'GET /venues/:id': ({ actor, params }) => readVenue(store.db, actor.orgId, params.id),
+    'GET /venues/:id': ({ actor, params }) => requireVenue(store.db, actor, params.id),
 
     'PATCH /venues/:id': ({ actor, params, body }) =>
       writeAs(context, actor, (write) => changeVenue(write, params.id, body)),

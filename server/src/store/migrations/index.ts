@@ -30,6 +30,7 @@ import * as joinedWords from './028-joined-words';
 import * as groupThreads from './029-group-threads';
 import * as guestLinks from './030-guest-links';
 import * as listedPhones from './031-listed-phones';
+import * as dayPasses from './032-day-passes';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -64,4 +65,5 @@ export const migrations: Record<string, Migration> = {
   '029-group-threads': groupThreads,
   '030-guest-links': guestLinks,
   '031-listed-phones': listedPhones,
+  '032-day-passes': dayPasses,
 };

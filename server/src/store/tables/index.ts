@@ -4,6 +4,7 @@ import type { FileTables } from './files';
 import type { GuestTables } from './guests';
 import type { MailTables } from './mail';
 import type { PartyTables } from './party';
+import type { PassTables } from './passes';
 import type { PlotTables } from './plots';
 import type { ShowTables } from './shows';
 import type { TalkbackTables } from './talkback';
@@ -22,6 +23,7 @@ export interface Tables
     GuestTables,
     MailTables,
     PartyTables,
+    PassTables,
     PlotTables,
     ShowTables,
     TalkbackTables,

@@ -1,0 +1,8 @@
+// The mark is part of a pass holder's stored name, so it goes wherever the name does. It comes first, where
+// nothing that cuts a long name short can hide it.
+const MARK = '(Local) ';
+const MARKS = /^(\(Local\)\s+)+/i;
+
+export const isMarkedLocal = (name: string): boolean => name.startsWith(MARK);
+export const withoutLocalMark = (name: string): string => name.replace(MARKS, '');
+export const markedLocal = (typed: string): string => MARK + withoutLocalMark(typed);
