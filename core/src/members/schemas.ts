@@ -49,7 +49,9 @@ export const inviteInput = z.object({
 });
 export type InviteInput = z.infer<typeof inviteInput>;
 
-export const listedInput = inviteInput.omit({ email: true, role: true }).extend({ displayName: line('Name') });
+export const listedInput = inviteInput
+  .omit({ email: true, role: true })
+  .extend({ displayName: line('Name') });
 export type ListedInput = z.infer<typeof listedInput>;
 
 export const addressInput = inviteInput.pick({ email: true });

@@ -388,6 +388,23 @@ export const CALLS: Call[] = [
   call('GET /guest/{secret}/files/{id}', always(404), 'file'),
   call('GET /guest/{secret}/plots/{id}', always(404), 'plot'),
 
+  // What a pass holder is answered on every route is in passes.test.ts.
+  call('GET /shows/{id}/locals', ourManager, 'show'),
+  call('POST /shows/{id}/day-passes', ourManager, 'show', () => ({})),
+  call('DELETE /day-passes/{id}', ourManager, 'dayPass'),
+  call('POST /day-passes/accept', always(404), undefined, () => ({ code: 'a-guess', displayName: 'Jo' })),
+  call('GET /pass/{code}', always(404)),
+  call('GET /shows/{id}/schedule-page', onShow, 'show'),
+  call('POST /shows/{id}/headcounts', ourManager, 'show', async (s) => ({
+    role: 'Hand',
+    wanted: 8,
+    ...(await follows(s)).follows,
+  })),
+  call('PATCH /headcounts/{id}', ourManager, 'headcount', async (s) => ({ itemId: await s.id('item') })),
+  call('DELETE /headcounts/{id}', ourManager, 'headcount'),
+  call('POST /listed-members', manager, undefined, () => ({ displayName: 'Dee Driver', phone: '555 0101' })),
+  call('POST /members/{id}/address', ourManager, 'listed', () => ({ email: newEmail() })),
+
   call('GET /shows/{id}/details', onShow, 'show'),
   call('GET /day-details', member, undefined, undefined, async (s) => `tourId=${await s.id('tour')}`),
   call('GET /shows/{id}/last-visit-details', ourManager, 'show'),

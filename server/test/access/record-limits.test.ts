@@ -25,6 +25,7 @@ const ADDED_BY: Record<keyof typeof RECORD_LIMITS, [string, ((index: number) => 
   details: ['POST /shows/{id}/details'],
   dayGuestLinks: ['POST /shows/{id}/guest-links'],
   tourGuestLinks: ['POST /tours/{id}/guest-links'],
+  headcounts: ['POST /shows/{id}/headcounts'],
   tourFiles: ['POST /shows/{id}/files', () => ({ wholeTour: true })],
   threadFiles: ['POST /threads/{id}/files'],
   groups: ['POST /threads'],
@@ -70,7 +71,11 @@ it.each(Object.keys(RECORD_LIMITS))(
     limit.most = 1;
     expect(await send(caller, first)).toMatchObject({ status: OK, body: { id: record.id } });
     const list = kind === 'tourDays' ? '/tour-days?from=2027-03-01&to=2027-03-31' : first.path.split('?')[0];
-    expect((await caller.get(list)).items.length).toBeGreaterThanOrEqual(4);
+    const records =
+      kind === 'headcounts'
+        ? (await caller.get(list.replace(kind, 'locals')))[kind]
+        : (await caller.get(list)).items;
+    expect(records.length).toBeGreaterThanOrEqual(4);
   },
 );
 

@@ -69,6 +69,13 @@ const CREATES = {
     remove: remove('/guest-links'),
     corrected: { name: 'Bus' },
   },
+  'POST /shows/{id}/day-passes': { table: 'dayPasses', remove: remove('/day-passes') },
+  'POST /shows/{id}/headcounts': {
+    table: 'headcounts',
+    remove: remove('/headcounts'),
+    corrected: { wanted: 6 },
+  },
+  'POST /listed-members': { table: 'members', remove: remove('/members'), corrected: { displayName: 'Dee' } },
   'POST /shows/{id}/files': { table: 'files', remove: remove('/files') },
   'POST /threads': { table: 'threads', other: { title: 'Video' } },
   'POST /threads/{id}/files': { table: 'files', remove: remove('/files') },
@@ -100,6 +107,8 @@ const MAKES_NO_RECORD = [
   /^POST \/calendar-feed$/,
   // talkback/groups.test.ts repeats it after the person has left.
   /^POST \/threads\/{id}\/people$/,
+  // passes/passes.test.ts repeats these.
+  /^POST \/(day-passes\/accept|members\/{id}\/address)$/,
   /^POST \/confirm\//,
   // Each of its edits is repeated as on its own route, which schedule/offline.test.ts checks.
   /\/schedule-edits$/,

@@ -20,11 +20,12 @@ const makers = {
     s.owner.post(`/tours/${await s.id('tour')}/days`, { kind: 'off', date: '2027-03-14' }),
   async show(s) {
     const show = await s.owner.createShow({ venueId: await s.id('venue'), tourId: await s.id('tour') });
-    return { ...show, assignment: await s.owner.assign(show, s.crew) };
+    if (s.byPass) s.crew = await s.owner.admit(await s.owner.post(`/shows/${show.id}/day-passes`), 'Jo Hand');
+    return { ...show, assignment: await s.owner.assign(show, s.assigned) };
   },
   assignment: async (s) => (await s.get('show')).assignment,
   thread: async (s) => ({ id: (await s.get('show')).threadId }),
-  group: (s) => s.owner.post('/threads', { memberIds: [s.crew.memberId], title: 'Audio' }),
+  group: (s) => s.owner.post('/threads', { memberIds: [s.assigned.memberId], title: 'Audio' }),
   item: async (s) =>
     s.owner.post(`/shows/${await s.id('show')}/schedule-items`, { label: 'Load In', startsAt: at('15:00') }),
   laterItem: async (s) =>
@@ -59,6 +60,15 @@ const makers = {
     }),
   plot: async (s) => s.owner.post(`/shows/${await s.id('show')}/plots`, { title: 'Band' }),
   guestLink: async (s) => s.owner.post(`/shows/${await s.id('show')}/guest-links`),
+  headcount: async (s) =>
+    s.owner.post(`/shows/${await s.id('show')}/headcounts`, {
+      role: 'Hand',
+      wanted: 8,
+      itemId: null,
+      minutesBefore: 0,
+    }),
+  dayPass: async (s) => s.owner.post(`/shows/${await s.id('show')}/day-passes`),
+  listed: (s) => s.owner.post('/listed-members', { displayName: 'Dee Driver', phone: '555 0101' }),
   note: async (s) =>
     s.crew.post(`/venues/${await s.id('venue')}/notes`, { showId: await s.id('show'), body: 'Steep ramp' }),
   entry: async (s) => s.crew.post('/time-entries', await s.hours()),
@@ -75,12 +85,18 @@ export class Scene {
   owner: Person;
   crew: Person;
   spare: Person;
+  /** The cast's crew member, also where a pass holder stands in as `crew`. */
+  assigned: Person;
   /** What each id made so far belongs to. */
   kinds = new Map<string, Kind>();
   private made = new Map<Kind, any>();
 
-  constructor(cast: Cast) {
-    Object.assign(this, cast);
+  /** With `byPass`, `crew` is someone who has joined the show with its day pass. */
+  constructor(
+    cast: Cast,
+    public byPass = false,
+  ) {
+    Object.assign(this, cast, { assigned: cast.crew });
   }
 
   async get(kind: Kind) {

@@ -81,6 +81,13 @@ export class Person {
     return person.accept(inviteCode);
   }
 
+  /** A new local hand who has joined with this day pass. */
+  async admit({ code }: { code: string }, displayName: string, fields = {}) {
+    const hand = new Person(this.server);
+    hand.enter(await hand.post('/day-passes/accept', { code, displayName, ...fields }));
+    return hand;
+  }
+
   createVenue(fields = {}) {
     return this.post('/venues', {
       name: 'Harbour Hall',

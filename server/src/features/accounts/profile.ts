@@ -36,7 +36,8 @@ export function readMe({ store, settings, now }: Context, claims: TokenClaims): 
       member: actor && (await readMember(db, actor.orgId, actor.memberId)),
       organisation: actor && (await readOrganisation(db, actor.orgId)),
       memberships: await listMemberships(db, claims.sub),
-      mayCreateOrganisation: claims.role !== 'local' && await mayCreateOrganisation(db, settings, claims.sub),
+      mayCreateOrganisation:
+        claims.role !== 'local' && (await mayCreateOrganisation(db, settings, claims.sub)),
       mailHeld: actor !== null && !(await mayOrganisationMail(db, settings, actor.orgId)),
     };
   });

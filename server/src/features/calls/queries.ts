@@ -8,7 +8,10 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
 type CrewRow = Selectable<Tables['assignments']> &
-  Pick<Member, 'displayName' | 'department' | 'status' | 'phone'> & { followedLabel: string | null; memberRole: Member['role'] };
+  Pick<Member, 'displayName' | 'department' | 'status' | 'phone'> & {
+    followedLabel: string | null;
+    memberRole: Member['role'];
+  };
 
 /** A show's crew by call time, then name. Empty calls come last. */
 export function selectCrew(
@@ -19,7 +22,13 @@ export function selectCrew(
     .selectFrom('assignments')
     .innerJoin('members', 'members.id', 'assignments.memberId')
     .selectAll('assignments')
-    .select(['members.displayName', 'members.department', 'members.status', 'members.role as memberRole', phoneColumn])
+    .select([
+      'members.displayName',
+      'members.department',
+      'members.status',
+      'members.role as memberRole',
+      phoneColumn,
+    ])
     .select((eb) =>
       eb
         .selectFrom('scheduleItems')

@@ -89,7 +89,11 @@ async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[])
     .where('status', '!=', 'removed')
     // A day pass is for its own day alone.
     .where((eb) =>
-      eb('role', '!=', 'local').or('id', 'in', eb.selectFrom('passHolders').select('memberId').where('showId', '=', show.id)),
+      eb('role', '!=', 'local').or(
+        'id',
+        'in',
+        eb.selectFrom('passHolders').select('memberId').where('showId', '=', show.id),
+      ),
     )
     .execute();
   const names = new Map(members.map((member) => [member.id, member.displayName]));

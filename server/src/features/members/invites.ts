@@ -71,7 +71,11 @@ function findOtherWithAddress(
     .executeTakeFirst();
 }
 
-export async function refuseTakenAddress(tx: Tx, member: Pick<Member, 'id' | 'orgId'>, email: string): Promise<void> {
+export async function refuseTakenAddress(
+  tx: Tx,
+  member: Pick<Member, 'id' | 'orgId'>,
+  email: string,
+): Promise<void> {
   if (await findOtherWithAddress(tx, member, email)) throw invalid('That address is already on the roster');
 }
 

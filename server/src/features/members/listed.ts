@@ -2,8 +2,9 @@
 import type { AddressInput, Invite, ListedInput, Member } from '@crew/core/members/schemas';
 import { withoutLocalMark } from '@crew/core/passes/names';
 import { invalid, notFound } from '@crew/core/refusal';
+import { gone } from '@crew/core/repeats';
 import type { Actor } from '../../access/actor';
-import { readMember } from '../../access/members';
+import { readMember, selectRoster } from '../../access/members';
 import type { Context } from '../../context';
 import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
@@ -26,13 +27,22 @@ export async function addListed(tx: Tx, actor: Actor, input: ListedInput): Promi
       publishRoster(tx, orgId);
       return readMember(tx.db, orgId, id);
     },
-    read: (id) => readMember(tx.db, orgId, id),
+    // The row of a removed member stays.
+    read: (id) =>
+      selectRoster(tx.db, orgId)
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(() => gone('person')),
     correct: (id, patch) => changeMember(tx, actor, id, patch),
   });
 }
 
 /** The pass goes on working until the invite is accepted. One invite may stand for a hand's several days. */
-async function inviteHolder(tx: Tx, actor: Actor, holder: Pick<Member, 'id' | 'displayName'>, email: string): Promise<string> {
+async function inviteHolder(
+  tx: Tx,
+  actor: Actor,
+  holder: Pick<Member, 'id' | 'displayName'>,
+  email: string,
+): Promise<string> {
   const earlier = await tx.db
     .selectFrom('passHolders')
     .innerJoin('members', 'members.id', 'passHolders.inviteId')
@@ -54,7 +64,12 @@ async function inviteHolder(tx: Tx, actor: Actor, holder: Pick<Member, 'id' | 'd
 }
 
 /** Makes an ordinary invite of a listed person or a pass holder, even one whose pass has ended. A repeat mails it again. */
-export function addAddress(context: Context, actor: Actor, id: string, { email }: AddressInput): Promise<Invite> {
+export function addAddress(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { email }: AddressInput,
+): Promise<Invite> {
   const { orgId } = actor;
   return sendInvite(context, actor, async (tx) => {
     await lockRoster(tx, orgId);

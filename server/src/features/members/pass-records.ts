@@ -39,5 +39,9 @@ export async function takeOverPasses(tx: Tx, inviteId: string, memberId: string)
   }
   if (holders.length === 0) return;
   await joinAssignedShows(tx, memberId, memberId);
-  await tx.db.updateTable('passHolders').set({ inviteId: memberId }).where('inviteId', '=', inviteId).execute();
+  await tx.db
+    .updateTable('passHolders')
+    .set({ inviteId: memberId })
+    .where('inviteId', '=', inviteId)
+    .execute();
 }

@@ -121,7 +121,8 @@ export async function leaveInherited(tx: Tx, userId: string, orgId: string): Pro
 export async function handOverOwnership(tx: Tx, actor: Actor, id: string): Promise<Member> {
   const { me, member } = await openRoster(tx, actor, id);
   if (me.role !== 'owner') throw forbidden('Only the owner can hand over ownership');
-  if (member.status !== 'active' || member.role === 'local') throw invalid('They must accept their invite before they can be the owner');
+  if (member.status !== 'active' || member.role === 'local')
+    throw invalid('They must accept their invite before they can be the owner');
   if (member.id === me.id) throw invalid('You are already the owner');
   await changeRole(tx, me, 'pm');
   await changeRole(tx, member, 'owner');

@@ -32,7 +32,8 @@ export function serveMembers(api: Api, context: Context): void {
 
     'POST /members': ({ actor, body }) => invite(context, actor, body),
 
-    'POST /listed-members': ({ actor, body }) => checkedWrite(store, actor, (tx) => addListed(tx, actor, body)),
+    'POST /listed-members': ({ actor, body }) =>
+      checkedWrite(store, actor, (tx) => addListed(tx, actor, body)),
 
     'POST /members/:id/address': ({ actor, params, body }) => addAddress(context, actor, params.id, body),
 

@@ -26,7 +26,8 @@ import { followsOf, listHeadcounts } from './headcounts';
 export const JOINS: RateLimit = {
   count: 300,
   seconds: 60 * 60,
-  message: 'Too many people have joined with this code from your network. Ask the production office to replace it',
+  message:
+    'Too many people have joined with this code from your network. Ask the production office to replace it',
 };
 
 const USUAL_ROLE = 'Hand';
@@ -85,10 +86,18 @@ export async function admit(context: Context, input: AcceptPassInput, network: s
     await lockRights(tx, orgId, 'shared');
     await requireRoom(tx, 'members', { orgId });
     const [show] = await lockShows(tx, sql`shows.id = ${day.id}`);
-    const stillOpen = await tx.db.selectFrom('dayPasses').select('id').where('id', '=', pass.id).executeTakeFirst();
+    const stillOpen = await tx.db
+      .selectFrom('dayPasses')
+      .select('id')
+      .where('id', '=', pass.id)
+      .executeTakeFirst();
     if (!show || !stillOpen) throw deadCode();
 
-    const earlier = await tx.db.selectFrom('members').select('status').where('id', '=', id).executeTakeFirst();
+    const earlier = await tx.db
+      .selectFrom('members')
+      .select('status')
+      .where('id', '=', id)
+      .executeTakeFirst();
     if (earlier?.status === 'removed') throw forbidden('You have been removed from this day');
     if (!earlier) await addHolder(tx, show, id, input.displayName);
     const claims = await startSession(tx, { id, lastOrgId: orgId }, 'password', network);

@@ -23,7 +23,10 @@ export const WRONG_CODES: RateLimit = {
 };
 
 export const deadCode = (): Refusal =>
-  new Refusal(404, 'This day pass has been closed or replaced. Ask the production office for the current one');
+  new Refusal(
+    404,
+    'This day pass has been closed or replaced. Ask the production office for the current one',
+  );
 
 export function publishLocals(tx: Tx, show: ShowRow): void {
   publish(tx, [rooms.managers(show.orgId)], { subject: 'crew', showId: show.id });
@@ -72,7 +75,8 @@ export async function requirePass(
   network: string,
 ): Promise<{ pass: Tables['dayPasses']; show: ShowRow }> {
   const pass =
-    CODE.test(code) && (await db.selectFrom('dayPasses').selectAll().where('code', '=', code).executeTakeFirst());
+    CODE.test(code) &&
+    (await db.selectFrom('dayPasses').selectAll().where('code', '=', code).executeTakeFirst());
   if (!pass) {
     await limiter.take(WRONG_CODES, network);
     throw deadCode();

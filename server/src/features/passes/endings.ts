@@ -31,7 +31,9 @@ export function forgetPassAccounts({ store }: Context): Promise<void> {
       .select('id')
       .where('email', 'like', `${PASS_ACCOUNT}%`)
       .except(db.selectFrom('sessions').select('userId as id'))
-      .except(db.selectFrom('members').select('id').where('role', '=', 'local').where('status', '=', 'active'));
+      .except(
+        db.selectFrom('members').select('id').where('role', '=', 'local').where('status', '=', 'active'),
+      );
     await db.updateTable('members').set({ userId: null }).where('userId', 'in', unused).execute();
     await db.deleteFrom('users').where('id', 'in', unused).execute();
   });

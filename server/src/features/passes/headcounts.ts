@@ -49,7 +49,11 @@ const isSame = (one: Follows | null, other: Follows | null): boolean =>
 /** Those who have joined take the new role and call, except where they were given their own. */
 async function carryHolders(open: OpenSchedule, before: Headcount, after: Headcount): Promise<void> {
   const { db } = open.tx;
-  const holders = await db.selectFrom('passHolders').select('memberId').where('headcountId', '=', before.id).execute();
+  const holders = await db
+    .selectFrom('passHolders')
+    .select('memberId')
+    .where('headcountId', '=', before.id)
+    .execute();
   const memberIds = new Set(holders.map(({ memberId }) => memberId));
   const [was, follows] = [followsOf(before), followsOf(after)];
   for (const call of await listAssignments(db, open.show.id)) {
@@ -62,12 +66,20 @@ async function carryHolders(open: OpenSchedule, before: Headcount, after: Headco
   }
 }
 
-export async function changeHeadcount(open: OpenSchedule, id: string, patch: HeadcountPatch): Promise<Headcount> {
+export async function changeHeadcount(
+  open: OpenSchedule,
+  id: string,
+  patch: HeadcountPatch,
+): Promise<Headcount> {
   const before = await readHeadcount(open, id);
   refuseOverwriting(HEADCOUNT_FIELDS, before, patch);
   const changes = pick(patch, fieldsOf(HEADCOUNT_FIELDS));
   if (changes.itemId) itemWithId(open.items, changes.itemId);
-  await open.tx.db.updateTable('headcounts').set({ ...changes, id }).where('id', '=', id).execute();
+  await open.tx.db
+    .updateTable('headcounts')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute();
   const after = await readHeadcount(open, id);
   await carryHolders(open, before, after);
   publishLocals(open.tx, open.show);

@@ -17,19 +17,78 @@ import { listHeadcounts } from './headcounts';
 import { JOIN_SCRIPT } from './page-script';
 
 const STYLE = html`<style>
-  label, legend { display: block; padding: 0; margin: 1rem 0 0.25rem; font-weight: 700; color: var(--strong); }
-  fieldset { margin: 0; padding: 0; border: 0; }
-  #name { width: 100%; min-height: 3rem; padding: 0 0.75rem; border: 1px solid var(--inputBorder); border-radius: 0.75rem; background: var(--surface); color: var(--strong); font: inherit; }
-  .choice { display: flex; align-items: center; gap: 0.75rem; min-height: 3rem; margin: 0; font-weight: 400; }
-  .choice input { flex: none; width: 1.5rem; height: 1.5rem; margin: 0; accent-color: var(--action); }
-  #problem { margin: 0.5rem 0; font-weight: 700; color: var(--danger); }
-  #send { width: 100%; margin-bottom: 0.75rem; }
-  #send:disabled { opacity: 0.6; }
-  .row { display: flex; gap: 0.75rem; padding: 0.5rem 0; border-top: 1px solid var(--line); }
-  .row p { margin: 0; }
-  .time { flex: none; width: 5.5rem; font-weight: 700; color: var(--strong); }
-  .main { flex: 1; }
-  .aside { max-width: 30%; text-align: right; }
+  label,
+  legend {
+    display: block;
+    padding: 0;
+    margin: 1rem 0 0.25rem;
+    font-weight: 700;
+    color: var(--strong);
+  }
+  fieldset {
+    margin: 0;
+    padding: 0;
+    border: 0;
+  }
+  #name {
+    width: 100%;
+    min-height: 3rem;
+    padding: 0 0.75rem;
+    border: 1px solid var(--inputBorder);
+    border-radius: 0.75rem;
+    background: var(--surface);
+    color: var(--strong);
+    font: inherit;
+  }
+  .choice {
+    display: flex;
+    align-items: center;
+    gap: 0.75rem;
+    min-height: 3rem;
+    margin: 0;
+    font-weight: 400;
+  }
+  .choice input {
+    flex: none;
+    width: 1.5rem;
+    height: 1.5rem;
+    margin: 0;
+    accent-color: var(--action);
+  }
+  #problem {
+    margin: 0.5rem 0;
+    font-weight: 700;
+    color: var(--danger);
+  }
+  #send {
+    width: 100%;
+    margin-bottom: 0.75rem;
+  }
+  #send:disabled {
+    opacity: 0.6;
+  }
+  .row {
+    display: flex;
+    gap: 0.75rem;
+    padding: 0.5rem 0;
+    border-top: 1px solid var(--line);
+  }
+  .row p {
+    margin: 0;
+  }
+  .time {
+    flex: none;
+    width: 5.5rem;
+    font-weight: 700;
+    color: var(--strong);
+  }
+  .main {
+    flex: 1;
+  }
+  .aside {
+    max-width: 30%;
+    text-align: right;
+  }
 </style>`;
 
 const titleOf = async (db: Db, show: ShowRow): Promise<string> =>
@@ -69,12 +128,22 @@ export async function joinPage(db: Db, show: ShowRow, code: string): Promise<Pla
         <input type="hidden" name="code" value="${code}" />
         <input type="hidden" name="clientId" value="${randomUUID()}" />
         <label for="name">Your name</label>
-        <input id="name" name="displayName" autocomplete="name" maxlength="${HOLDER_NAME_LIMIT}" aria-describedby="problem" required autofocus />
+        <input
+          id="name"
+          name="displayName"
+          autocomplete="name"
+          maxlength="${HOLDER_NAME_LIMIT}"
+          aria-describedby="problem"
+          required
+          autofocus
+        />
         ${choices}
         <p id="problem" role="alert"></p>
         <button id="send">Join</button>
         <p class="quiet">No address or password is needed. The crew see your name, marked as local.</p>
-        <noscript><p><b>Turn on JavaScript in the browser’s settings, then reload.</b></p></noscript>
+        <noscript
+          ><p><b>Turn on JavaScript in the browser’s settings, then reload.</b></p></noscript
+        >
       </form>
       ${JOIN_SCRIPT.element}`,
   };
@@ -92,7 +161,9 @@ export async function schedulePage(db: Db, viewer: Viewer, show: ShowRow): Promi
     body: html`<div class="card">
         <h1>${title}</h1>
         <p><b>${joined(viewer.displayName, role, call)}</b></p>
-        <p class="quiet" role="status">You are in. Talkback and live changes open by themselves in a moment.</p>
+        <p class="quiet" role="status">
+          You are in. Talkback and live changes open by themselves in a moment.
+        </p>
       </div>
       <div class="card">
         <h2>Schedule</h2>

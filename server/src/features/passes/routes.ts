@@ -41,7 +41,10 @@ export function servePasses(api: Api, context: Context): void {
     'GET /pass/:code': async ({ params, ip }, reply) => {
       const { pass, show } = await requirePass(context, params.code, networkOf(context, ip));
       const page = await joinPage(db, show, pass.code);
-      return sendPage(reply.header('content-security-policy', `${JOIN_SCRIPT.policy};frame-ancestors 'none'`), page);
+      return sendPage(
+        reply.header('content-security-policy', `${JOIN_SCRIPT.policy};frame-ancestors 'none'`),
+        page,
+      );
     },
 
     'GET /shows/:id/schedule-page': async ({ actor, params }, reply) =>

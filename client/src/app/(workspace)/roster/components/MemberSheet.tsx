@@ -44,7 +44,7 @@ function useInviteExpiry(member: Member): string | undefined {
 }
 
 export function MemberSheet({ member, mailed, onInvited, onClose }: Props): ReactElement {
-  const editable = { ...member, role: member.role === 'owner' ? undefined : member.role };
+  const editable = { ...member, role: GRANTED_ROLES.find(({ value }) => value === member.role)?.value };
   const form = useForm({
     resolver: zodResolver(memberPatch),
     defaultValues: {
