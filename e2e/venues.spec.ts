@@ -41,7 +41,7 @@ test('a manager adds a venue, and an edit keeps what someone else changed meanwh
   const page = await open(pm, '/venues');
   await page.getByRole('button', { name: 'New venue' }).click();
   await page.getByLabel('Venue name').fill('Salle Métropole');
-  await page.getByRole('textbox', { name: 'City', exact: true }).fill('Lausanne');
+  await page.getByRole('textbox', { name: 'City', exact: true }).fill('Not known yet');
   await page.getByLabel('Capacity').fill('1,200');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toContainText('Choose a time zone');
@@ -49,6 +49,8 @@ test('a manager adds a venue, and an edit keeps what someone else changed meanwh
   await page.getByRole('button', { name: /^Time zone/ }).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('switz');
   await page.getByRole('button', { name: /^Zurich/ }).click();
+  await page.getByRole('textbox', { name: 'City', exact: true }).fill('Lausanne');
+  await expect(page.getByText('The zone of Lausanne, Switzerland.')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Zurich time')).toBeVisible();

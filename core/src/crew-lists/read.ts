@@ -18,8 +18,8 @@ type Person = Omit<ReadPerson, 'line' | 'role'>;
 /** Room for the recipients of a mail, which come on one line. */
 const LONGEST_LINE = 10_000;
 const ADDRESS = /[^\s<>(),;:"[\]@|]{1,64}@[^\s<>(),;:"[\]@|]{1,190}/g;
-const PHONE = /\+?\(?\d[\d ().\/-]{5,30}\d/;
-const SEPARATOR = /[\t,;|•·<>()"[\]–—]| - |: | \/ |  /;
+const PHONE = /\+?\(?\d[\d ()./-]{5,30}\d/;
+const SEPARATOR = /[\t,;|•·<>()"[\]–—]| - |: | \/ | {2}/;
 const CONTACT_LABEL = /\b(?:mailto|e-?mail|phone|mobile|mob|cell|tel|[emtc])\.?:/gi;
 const DEPARTMENT =
   /^(?:audio|sound|lighting|lights|lx|video|backline|rigging|stage|staging|production|management|wardrobe|catering|merch(?:andise)?|security|transport|trucking|band|cast|pyro|sfx|automation|carpentry|set)(?: (?:crew|dept\.?|department|team))?$/i;
