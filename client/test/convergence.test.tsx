@@ -118,6 +118,12 @@ async function emptyShow(scene: Scene) {
     await scene.owner.delete(`/messages/${await scene.id(kind)}`);
 }
 
+/** The scene's own venue has a show, so another is deleted. */
+async function prepareFitting(write, scene: Scene) {
+  if (write.name !== 'DELETE /venues/{id}') return prepare(write, scene);
+  return { method: 'DELETE', path: `/venues/${(await scene.owner.createVenue()).id}` };
+}
+
 const WRITES = CALLS.filter(({ name }) => !/^GET|sign-out/.test(name));
 /** Nothing tells a sender's other devices of a message. Their inbox is fetched whenever it is opened. */
 const SENDS = /^(SOCKET (message|quick-reply)|POST .*\/messages)$/;
@@ -131,7 +137,7 @@ test.each(['owner', 'crew'] as const)(
     for (const write of WRITES) {
       for (const writer of ['owner', 'crew'].filter((one) => write.answers[COLUMNS[one]] === OK)) {
         const attempt = async () =>
-          (await send(device.scene[writer], await prepare(write, device.scene))).status;
+          (await send(device.scene[writer], await prepareFitting(write, device.scene))).status;
         // Writes share a scene until one no longer fits it.
         if (!device || (await attempt()) !== OK) {
           device = await openDevice(whose);
