@@ -1,5 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, useIsFocused, type Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -45,6 +45,9 @@ function Screens(): ReactElement {
   );
 }
 
+/** Desk mode takes the whole window, and has no menu. */
+const isAtDesk = (route: Route<string>): boolean => getFocusedRouteNameFromRoute(route) === 'Desk';
+
 export function Workspace(): ReactElement {
   const colors = useColors();
   const { desktop } = useBreakpoints();
@@ -57,7 +60,7 @@ export function Workspace(): ReactElement {
     >
       <Drawer.Navigator
         drawerContent={(drawer) =>
-          desktop ? (
+          drawer.state.routes.some(isAtDesk) ? null : desktop ? (
             <DrawerMenu {...drawer} />
           ) : (
             <AfterPaint>
@@ -67,8 +70,7 @@ export function Workspace(): ReactElement {
         }
         screenOptions={({ route }) => ({
           headerShown: false,
-          // Desk mode takes the whole window.
-          drawerType: desktop && getFocusedRouteNameFromRoute(route) !== 'Desk' ? 'permanent' : 'front',
+          drawerType: desktop && !isAtDesk(route) ? 'permanent' : 'front',
           drawerStyle: desktop ? styles.permanent : styles.sliding,
           overlayColor: colors.scrim,
           overlayAccessibilityLabel: 'Close menu',

@@ -8,7 +8,7 @@ import { formatDayAndTime, formatTime } from '@crew/core/time/format';
 import { dateIn, zoneAbbreviation } from '@crew/core/time/zones';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
@@ -48,7 +48,6 @@ export function DeskPage({ route }: ScreenProps<'Desk'>): ReactElement {
   return (
     <Screen
       back
-      scroll
       title="Desk mode"
       subtitle={query.data && dayTitle(query.data)}
       menu={<IconButton icon="volume-2" label="Test the sound" onPress={chime} />}
@@ -78,10 +77,10 @@ interface DeskProps {
 function Desk({ show, onAlert }: DeskProps): ReactElement {
   const live = useLiveThread(describeDayThread(show));
   return (
-    <>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.desk}>
       <Times show={show} />
       {live && <Words live={live} show={show} onAlert={onAlert} />}
-    </>
+    </ScrollView>
   );
 }
 
@@ -153,6 +152,7 @@ function Words({ live, show, onAlert }: DeskProps & { live: LiveThread }): React
 }
 
 const styles = StyleSheet.create({
+  desk: { gap: space.gutter, paddingBottom: space.sm },
   centred: { textAlign: 'center' },
   panels: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gutter },
 });
