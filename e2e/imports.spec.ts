@@ -90,7 +90,7 @@ test("a workbook fills a tour's days, with the columns that were chosen on one o
   await button(page, 'Paste or import').click();
   await chooseFile(page, { name: 'week.xlsx', mimeType: 'application/zip', buffer: Buffer.from(buffer) });
   await page.getByRole('radio', { name: '13 March' }).click(READING);
-  await expect(page.getByText('No items were found for this day')).toBeVisible();
+  await expect(page.getByText('This sheet is for Sat Mar 13')).toBeVisible();
   await page.getByRole('radio', { name: '12 March' }).click();
   await button(page, /^Running order: /).click();
   await page

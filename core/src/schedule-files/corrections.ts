@@ -3,7 +3,7 @@ import type { ColumnChoice } from '../tables/schemas';
 import { DAY_TURNS_AT } from '../time/clock';
 import { DAY_MINUTES } from '../time/dates';
 import { formatMarkedClock, type HourCycle } from '../time/format';
-import type { ReviewedDetail } from './review';
+import type { Review, ReviewedDetail } from './review';
 import type { DayRow, Guess, HalfDay, LineChoice } from './schemas';
 
 const HALF_DAY = DAY_MINUTES / 2;
@@ -55,6 +55,13 @@ export function withItem(
 export function withLineAsRead(corrections: Corrections, line: number): Corrections {
   const others = Object.entries(corrections.lines).filter(([each]) => Number(each) !== line);
   return { ...corrections, lines: Object.fromEntries(others) };
+}
+
+/** For a sheet that still has its old date, or another show's. */
+export function withOtherDayTaken({ corrections, lines }: Review): Corrections {
+  return lines
+    .filter(({ otherDay }) => otherDay)
+    .reduce((all, { line }) => withLine(all, line, { choice: { role: 'item' } }), corrections);
 }
 
 /** What an edit changed. A row's start and end go together, so that a later reading cannot part them. */

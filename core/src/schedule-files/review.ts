@@ -42,6 +42,8 @@ export interface ReviewedLine extends Omit<SourceLine, 'rows' | 'detail'> {
 /** One tab as it is read for one day, with a person's corrections. */
 export interface Review extends Pick<Preview, 'table' | 'assumed'> {
   corrections: Corrections;
+  /** Those that the tab names. */
+  dates: string[];
   lines: ReviewedLine[];
   /** What an import would save. */
   rows: DayRow[];
@@ -95,6 +97,7 @@ export function reviewOf(tabs: Tab[], day: ShowDay, corrections: Corrections, re
     lines,
     table: reading.table,
     assumed: reading.assumed,
+    dates: reading.dates,
     rows: [...kept.map(({ row }) => row), ...corrections.added],
     details: lines.flatMap(({ detail }) => detail ?? []),
   };

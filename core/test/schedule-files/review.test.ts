@@ -8,6 +8,7 @@ import {
   withItem,
   withLine,
   withLineAsRead,
+  withOtherDayTaken,
 } from '../../src/schedule-files/corrections';
 import { onOwnClocks, ticketGuess } from '../../src/schedule-files/own-clocks';
 import { planRows } from '../../src/schedule-files/plan';
@@ -47,6 +48,7 @@ test('a line of another day can be made an item of this one', () => {
   expect(times(review(tab, withLine(noCorrections(0), 2, { choice: { role: 'item' } })))).toEqual([
     '19 Doors',
   ]);
+  expect(times(review(tab, withOtherDayTaken(review(tab))))).toEqual(['9 Load In', '19 Doors']);
 });
 
 test('two columns change places in one choice, which holds for the next table with their headings', () => {

@@ -17,6 +17,7 @@ interface Props extends MatchedDay<Show> {
   review: Review;
   /** What would change on it. */
   summary: string;
+  cautions: string[];
   ticked: boolean;
   onTick: (ticked: boolean) => void;
   onOpen: () => void;
@@ -26,6 +27,7 @@ export function DayCard({
   day,
   review,
   summary,
+  cautions,
   otherTabs,
   sharesDate,
   ticked,
@@ -35,6 +37,7 @@ export function DayCard({
   const date = formatDay(day.date);
   const warnings = [
     describeDoubts(review),
+    ...cautions,
     otherTabs.length > 0 && `Other tabs have this date too: ${otherTabs.join(', ')}`,
     sharesDate && 'The tour has another day on this date',
   ].filter(Boolean);

@@ -1,5 +1,6 @@
 import { counted } from '@crew/core/counted';
-import { detailsToSave } from '@crew/core/schedule-files/details';
+import { detailsToSave, type DetailOutcome } from '@crew/core/schedule-files/details';
+import { ticketGuess } from '@crew/core/schedule-files/own-clocks';
 import { planRows } from '@crew/core/schedule-files/plan';
 import { planReviewedDetails, type Review } from '@crew/core/schedule-files/review';
 import type { ImportInput } from '@crew/core/schedule-files/schemas';
@@ -13,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { wordAudience } from '@/components/details/DetailsSheet/wording';
 import { Label } from '@/components/Label';
 import { RecyclingList } from '@/components/RecyclingList';
 import { useSettling } from '@/components/schedule/SettleSheet/use-settling';
@@ -36,6 +38,14 @@ interface Props {
   onClose: () => void;
 }
 
+/** A day can be applied unopened, so its card says where a detail loses its text or is read beyond the party. */
+function cautionOf(outcome: DetailOutcome, day: Show): string[] {
+  if (outcome.kind !== 'edit') return [];
+  const { label, text, audience } = outcome.detail;
+  if (!text && audience === 'party') return [];
+  return [`${text ? 'Replaces' : 'Fills in'} ${label} (${wordAudience(audience, day).name})`];
+}
+
 /** The tour's days that a file would fill. Each is saved as a change of its own, with its own post. */
 export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onClose }: Props): ReactElement {
   const schedules = useQueries({ queries: match.days.map(({ day }) => scheduleQuery(day.id)) });
@@ -47,13 +57,22 @@ export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onC
     const { day } = matched;
     const [review, schedule] = [reviews[day.id], schedules[index]?.data];
     if (!review) return [];
-    if (!schedule || !tourDetails.data) return { ...matched, review, summary: 'Loading…', input: undefined };
+    if (!schedule || !tourDetails.data)
+      return { ...matched, review, summary: 'Loading…', cautions: [], input: undefined };
     const plan = planRows(review.rows, schedule.items, day, new TimeSettler());
     const removeIds = plan.unmatched
       .map(({ id }) => id)
       .filter((id) => review.corrections.removeIds.includes(id));
     const saved = tourDetails.data.find(({ showId }) => showId === day.id)?.details ?? [];
-    const details = detailsToSave(review.details, planReviewedDetails(review, saved, day.id));
+    const detailOutcomes = planReviewedDetails(review, saved, day.id);
+    const details = detailsToSave(review.details, detailOutcomes);
+    const cautions = [
+      ...review.rows.flatMap((row, at) => {
+        const guess = ticketGuess(row, plan.outcomes[at], day);
+        return guess ? `${row.label}: ${guess.message}` : [];
+      }),
+      ...detailOutcomes.flatMap((outcome) => cautionOf(outcome, day)),
+    ];
     const counts = { ...countsOf(plan, removeIds.length), details: details.length };
     const input: ImportInput = {
       source: 'import',
@@ -66,6 +85,7 @@ export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onC
     return {
       ...matched,
       review,
+      cautions,
       summary: describeImport(counts, 'planned'),
       input: changes ? input : undefined,
     };

@@ -108,7 +108,10 @@ export function LineResult(props: Props): ReactElement {
           <View style={styles.text}>
             <Label color="strong">{shown.label}</Label>
             <Label variant="meta" numberOfLines={4}>
-              {shown.text} · {wordAudience(saved?.audience ?? 'party', show).name}
+              {shown.text}
+            </Label>
+            <Label variant="small" bold>
+              {wordAudience(saved?.audience ?? 'party', show).name}
             </Label>
           </View>
           <Badge {...BADGES[outcome.kind]} />

@@ -1,9 +1,15 @@
 import { counted } from '@crew/core/counted';
-import { hasEdits, noCorrections, type Corrections } from '@crew/core/schedule-files/corrections';
+import {
+  hasEdits,
+  noCorrections,
+  withOtherDayTaken,
+  type Corrections,
+} from '@crew/core/schedule-files/corrections';
 import { describeDoubts, type Review } from '@crew/core/schedule-files/review';
 import type { DayField } from '@crew/core/schedule-files/schemas';
 import type { ColumnChoice } from '@crew/core/tables/schemas';
 import type { Tab } from '@crew/core/tables/source';
+import { formatDay } from '@crew/core/time/dates';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -57,6 +63,18 @@ export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, childr
     onCorrect({ ...corrections, columns });
   }
 
+  function renderNoItems(): ReactElement {
+    const [date, another] = otherDays > 0 ? review.dates : [];
+    if (date && !another) {
+      const action = { label: 'Use for this day', onPress: () => onCorrect(withOtherDayTaken(review)) };
+      return <Banner message={`This sheet is for ${formatDay(date)}.`} action={action} />;
+    }
+    const advice = table ? 'Say which column is which, or make' : 'Make';
+    return (
+      <Banner message={`No items were found for this day. ${advice} a line an item and give it a time.`} />
+    );
+  }
+
   const filterChip = (value: Filter, label: string): ReactElement => (
     <Chip
       label={label}
@@ -103,11 +121,7 @@ export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, childr
           }}
         />
       )}
-      {review.rows.length === 0 && (
-        <Banner
-          message={`No items were found for this day. ${table ? 'Say which column is which, or make' : 'Make'} a line an item and give it a time.`}
-        />
-      )}
+      {review.rows.length === 0 && renderNoItems()}
       {(doubts !== '' || otherDays > 0 || filter !== 'day') && (
         <Row wrap>
           {(doubts !== '' || filter === 'doubts') && filterChip('doubts', doubts || 'Nothing left to check')}
