@@ -92,12 +92,12 @@ test("a workbook fills a tour's days, with the columns that were chosen on one o
   await page.getByRole('radio', { name: '13 March' }).click(READING);
   await expect(page.getByText('This sheet is for Sat Mar 13')).toBeVisible();
   await page.getByRole('radio', { name: '12 March' }).click();
-  await button(page, /^Running order: /).click();
+  await button(page, /^Running order /).click();
   await page
     .getByRole('radiogroup', { name: 'Read Running order as' })
     .getByRole('radio', { name: 'Item' })
     .click();
-  await button(page, /^Item: /).click();
+  await button(page, /^Item Q1/).click();
   await page.getByRole('radio', { name: 'Not read' }).click();
   await button(page, 'Fill them all').click();
   await expect(page.getByText(/the tour has no day then: Sat.* 20/)).toBeVisible();

@@ -61,7 +61,7 @@ export const SCREENS: Record<string, Screen> = {
       paste: [SCHEDULE_MENU, 'Paste or import'],
       review: PASTED,
       row: [...PASTED, /Breakfast New/],
-      columns: [...PASTED.slice(0, 2), ['Schedule text', 'Time,Item\n7:00,Doors'], 'Preview', /^Item: /],
+      columns: [...PASTED.slice(0, 2), ['Schedule text', 'Time,Item\n7:00,Doors'], 'Preview', /^Item Doors/],
       template: [SCHEDULE_MENU, 'Apply a template'],
       views: [SCHEDULE_MENU, 'Who has seen it'],
       history: [SCHEDULE_MENU, 'History'],

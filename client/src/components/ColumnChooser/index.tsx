@@ -55,7 +55,6 @@ export function ColumnChooser({ columns, fields, onChange }: Props): ReactElemen
           return (
             <Touchable
               key={column.position}
-              aria-label={`${nameOf(column)}: ${readAs}`}
               aria-expanded={column === open}
               onPress={() => setOpenPosition(column === open ? undefined : column.position)}
               style={[styles.column, paint]}

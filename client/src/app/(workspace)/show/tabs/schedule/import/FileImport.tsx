@@ -42,9 +42,11 @@ export function FileImport({ show, file, onBack, onClose }: Props): ReactElement
   const match = matchTourDays(file.contents, tour);
   const otherCount = match.days.filter((each) => each.day.date !== show.date).length;
 
-  /** Read afresh, since columns that were chosen on one day hold for the others with those headings. */
+  /** Columns that were chosen on one day hold for the others with those headings, so all are then read afresh. */
   function listDays(known: Record<string, Review>): void {
+    const choseColumns = known[day.id]?.corrections.columns !== undefined;
     const read = ({ day: each, tab }: MatchedDay<Show>): Review =>
+      (!choseColumns && known[each.id]) ||
       reviewDay(tabs, each, known[each.id]?.corrections ?? noCorrections(tab));
     setReviews(Object.fromEntries(match.days.map((each) => [each.day.id, read(each)])));
     setOpened(undefined);
