@@ -99,10 +99,10 @@ test('a crew list joins the party, with a column named by hand', async ({ server
     'Name\tEmail\tDoes\nSam Lee\tsam@example.com\tMonitors\nAna Ruiz\tana@example.com\tRigger',
   );
   await button(page, 'Preview').click();
-  await button(page, 'Does: Not read').click();
+  await button(page, /^Does .* Not read/).click();
   await page.getByRole('radio', { name: 'Role' }).click();
   await expect(page.getByText('sam@example.com · Monitors').last()).toBeVisible();
-  await expect(button(page, 'Does: Role')).toBeVisible();
+  await expect(button(page, /^Does .* Role/)).toBeVisible();
   await button(page, 'Add 2 people').click();
   await expect(page.getByText('2 people travel with the tour')).toBeVisible();
   expect((await pm.get(`/tours/${tour.id}/party`)).items).toMatchObject([
