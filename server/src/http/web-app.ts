@@ -1,11 +1,19 @@
+import { html } from '@crew/core/html';
 import { Refusal } from '@crew/core/refusal';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
+import { notice, sendPage } from './page';
 
 // The build names these after their contents.
 const NEVER_CHANGES = /^\/(_expo\/static|assets)\//;
+
+const SHARE_NOT_RECEIVED = notice(
+  'The file was not received',
+  'Crew Manager was not ready on this device. Open it once, then share the file again or choose it there.',
+  html`<p><a href="/share">Open Crew Manager</a></p>`,
+);
 
 export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
   const overHttps = settings.publicUrl?.startsWith('https:') ?? false;
@@ -46,6 +54,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     void reply.header('cache-control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
   app.setNotFoundHandler((request, reply) => {
+    // The service worker takes shares. One gets this far when the browser has dropped the worker, or has none yet.
+    if (request.method === 'POST' && request.url === '/share-target')
+      return sendPage(reply.code(404), SHARE_NOT_RECEIVED);
     const isScreen =
       request.method === 'GET' && !request.url.startsWith('/api/') && !NEVER_CHANGES.test(request.url);
     if (!isScreen) throw new Refusal(404, 'There is nothing at that address');

@@ -1,7 +1,7 @@
 import type { TextInputKeyPressEvent } from 'react-native';
 
-/** Enter sends on a computer. With Shift, on a touch keyboard or while composing a character, it does not. */
+/** Enter sends on a computer. With Shift or on a touch keyboard, it does not. */
 export function isSendKey(event: TextInputKeyPressEvent): boolean {
-  const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-  return key === 'Enter' && !shiftKey && !isComposing && !matchMedia('(pointer: coarse)').matches;
+  const { key, shiftKey } = event.nativeEvent as unknown as KeyboardEvent;
+  return key === 'Enter' && !shiftKey && !matchMedia('(pointer: coarse)').matches;
 }

@@ -1,7 +1,9 @@
+import { isOnIos } from '@/lib/device/web-app/phone-browser';
+import { printInPage } from './print-in-page';
+
 const FRAME_ID = 'printed-page';
 
-/** Prints from a hidden frame, because expo-print on the web prints the app instead. */
-export async function printPage(html: string): Promise<void> {
+async function printInFrame(html: string): Promise<void> {
   // Not every browser says when its dialog has closed, so a frame stays until the next one replaces it.
   document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
@@ -15,4 +17,11 @@ export async function printPage(html: string): Promise<void> {
     document.body.append(frame);
   });
   frame.contentWindow?.print();
+}
+
+/** The one way that a browser prints a document. expo-print on the web would print the app instead. */
+export async function printPage(html: string): Promise<void> {
+  // Asked to print a frame, several phone browsers print the page around it.
+  if (isOnIos() || /Android/.test(navigator.userAgent)) printInPage(html);
+  else await printInFrame(html);
 }

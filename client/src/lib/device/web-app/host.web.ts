@@ -1,3 +1,4 @@
+import { leaveComposingKeysAlone } from './composition';
 import { watchInstallability } from './install';
 import { useWebApp, type WebAppHost } from './store';
 import { keepUpToDate } from './updates';
@@ -23,12 +24,17 @@ export const webAppHost: WebAppHost | undefined = {
   start() {
     watchInstallability();
     followKeyboard();
+    leaveComposingKeysAlone();
     if ('serviceWorker' in navigator && !__DEV__) keepUpToDate();
   },
 
   protectStorage() {
-    if (!window.isSecureContext) return;
-    void navigator.storage.persist().then((storageProtected) => useWebApp.setState({ storageProtected }));
+    // Plain HTTP has no storage manager, and nor have some builds of WebKit.
+    const storage = navigator.storage as Partial<StorageManager> | undefined;
+    storage?.persist?.().then(
+      (storageProtected) => useWebApp.setState({ storageProtected }),
+      () => undefined,
+    );
   },
 
   setBarColor(color, dark) {

@@ -1,3 +1,4 @@
+import { isOnIos } from './phone-browser';
 import { useWebApp, type Installability } from './store';
 
 interface InstallPromptEvent extends Event {
@@ -7,9 +8,7 @@ interface InstallPromptEvent extends Event {
 function withoutPrompt(): Installability {
   if (!window.isSecureContext) return { kind: 'insecure' };
   if (window.matchMedia('(display-mode: standalone)').matches) return { kind: 'installed' };
-  // An iPad calls itself a Mac, but no Mac has a touch screen.
-  const ios = /iPhone|iPad|Macintosh/.test(navigator.userAgent) && navigator.maxTouchPoints > 0;
-  return { kind: ios ? 'ios' : 'browser-menu' };
+  return { kind: isOnIos() ? 'ios' : 'browser-menu' };
 }
 
 export function watchInstallability(): void {

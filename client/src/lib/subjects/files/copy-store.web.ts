@@ -1,12 +1,13 @@
 import { ANSWER_HEADER } from '@crew/core/answer-header';
 import { previewKindOf } from '@crew/core/files/preview';
 import { createStore, del, entries, get, set } from 'idb-keyval';
+import { blobOf, storeBlob, type StoredBlob } from '@/lib/device/storage/blobs';
 import { NoAnswer } from '@/lib/sync/answer';
 import type { FileSummary } from '.';
 import type { CopyStore } from './copy-store.types';
 
 interface Stored {
-  blob: Blob;
+  blob: StoredBlob;
   keptAt: number;
 }
 
@@ -21,7 +22,14 @@ async function storedUnder(prefix: string): Promise<[string, Stored][]> {
 function store(scope: string, { id, mimeType }: FileSummary, parts: BlobPart[]): Promise<void> {
   // A blob's address has the app's origin, so a web page or SVG must never keep its own type.
   const type = previewKindOf(mimeType) ? mimeType : 'application/octet-stream';
-  return set(scope + id, { blob: new Blob(parts, { type }), keptAt: Date.now() } satisfies Stored, database);
+  return storeBlob(new Blob(parts, { type }), (blob) =>
+    set(scope + id, { blob, keptAt: Date.now() } satisfies Stored, database),
+  );
+}
+
+async function read(key: string): Promise<Blob | undefined> {
+  const stored = await get<Stored>(key, database);
+  return stored && blobOf(stored.blob);
 }
 
 async function dropAll(prefix: string): Promise<void> {
@@ -39,12 +47,11 @@ export const copyStore: CopyStore = {
       keptAt,
     })),
   async find(scope, { id }) {
-    const stored = await get<Stored>(scope + id, database);
-    if (stored && !addresses.has(scope + id)) addresses.set(scope + id, URL.createObjectURL(stored.blob));
-    return stored && addresses.get(scope + id);
+    const blob = await read(scope + id);
+    if (blob && !addresses.has(scope + id)) addresses.set(scope + id, URL.createObjectURL(blob));
+    return blob && addresses.get(scope + id);
   },
-  readText: async (scope, { id }, bytes) =>
-    (await get<Stored>(scope + id, database))?.blob.slice(0, bytes).text() ?? '',
+  readText: async (scope, { id }, bytes) => (await read(scope + id))?.slice(0, bytes).text() ?? '',
   async download(scope, file, link, signal) {
     const response = await fetch(link, { signal, cache: 'no-store' });
     const blob = await response.blob();
