@@ -73,7 +73,12 @@ export function searchQuery(q: string, threadId: string | undefined): PagedQuery
 export function threadStatusQuery(ref: ThreadRef): UseQueryOptions<ThreadStatus> {
   return {
     ...declareQuery(['inbox', keeperOf(ref)], { ...keptWith(ref), subjects: ['inbox'], version: 1 }),
-    queryFn: () => call('GET /threads/:id', { id: ref.threadId }),
+    async queryFn() {
+      // Its name and people have a query of their own, which follows other changes.
+      const status = await call('GET /threads/:id', { id: ref.threadId });
+      delete status.thread;
+      return status;
+    },
   };
 }
 
