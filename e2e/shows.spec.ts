@@ -60,7 +60,8 @@ test('the empty screens lead a new owner to a show with a schedule and crew', as
   await button(page, 'Add crew').click();
   await button(page, 'Assign crew').click();
   await button(page, 'Invite someone').click();
-  await typeInto('Email', 'sam@example.com');
+  await typeInto('Name', 'Sam Lee');
+  await field(page, 'Email').fill('sam@example.com');
   await page.keyboard.press('Enter');
   await button(page, 'Done').click();
   await button(page, 'Next, with 1').click();
