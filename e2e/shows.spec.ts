@@ -66,7 +66,7 @@ test('the empty screens lead a new owner to a show with a schedule and crew', as
   await button(page, 'Done').click();
   await button(page, 'Next, with 1').click();
   await button(page, 'Assign').click();
-  await expect(page.getByTestId('crew-member')).toContainText(/8:30\sAM.*sam@example.com/);
+  await expect(page.getByTestId('crew-member')).toContainText(/8:30\sAM.*Sam Lee/);
   await expect(page.getByText('Detroit time')).toBeVisible();
 });
 
