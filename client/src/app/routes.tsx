@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '@/components/Icon';
+import { useHasPass, useIsManager } from '@/lib/session';
 import { ShowsPage } from './(workspace)/shows/page';
 import { deferred } from './deferred';
 import type { ScreenProps, WorkspaceParams } from './params';
@@ -14,6 +15,8 @@ interface Route<Name extends RouteName> {
   icon?: IconName;
   under?: RouteName;
   managersOnly?: true;
+  /** Closed to someone with a day pass. */
+  rosterOnly?: true;
 }
 
 /** Every signed-in screen. The drawer lists those with an icon, in this order. */
@@ -32,11 +35,11 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
   Thread: { path: 'threads/:threadId', title: 'Talkback', page: deferred('ThreadPage'), under: 'Inbox' },
   Search: { path: 'talkback/search', title: 'Search talkback', page: deferred('SearchPage'), under: 'Inbox' },
 
-  Agenda: { path: 'agenda', title: 'Agenda', page: deferred('AgendaPage'), icon: 'columns' },
+  Agenda: { path: 'agenda', title: 'Agenda', page: deferred('AgendaPage'), icon: 'columns', rosterOnly: true },
   Tours: { path: 'tours', title: 'Tours', page: deferred('ToursPage'), icon: 'truck', managersOnly: true },
   Tour: { path: 'tours/:tourId', title: 'Tour', page: deferred('TourPage'), under: 'Tours' },
 
-  Venues: { path: 'venues', title: 'Venues', page: deferred('VenuesPage'), icon: 'map-pin' },
+  Venues: { path: 'venues', title: 'Venues', page: deferred('VenuesPage'), icon: 'map-pin', rosterOnly: true },
   NewVenue: { path: 'venues/new', title: 'New venue', page: deferred('VenueEditorPage'), under: 'Venues', managersOnly: true },
   EditVenue: { path: 'venues/:venueId/edit', title: 'Edit venue', page: deferred('VenueEditorPage'), under: 'Venues', managersOnly: true },
   Venue: { path: 'venues/:venueId', title: 'Venue', page: deferred('VenuePage'), under: 'Venues' },
@@ -46,9 +49,13 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
 
   Unsent: { path: 'unsent', title: 'Unsent', page: deferred('UnsentPage'), icon: 'upload-cloud' },
   Settings: { path: 'settings', title: 'Settings', page: deferred('SettingsPage'), icon: 'settings' },
-  Organisations: { path: 'organisations', title: 'Organisations', page: deferred('OrganisationsPage'), under: 'Settings' },
+  Organisations: { path: 'organisations', title: 'Organisations', page: deferred('OrganisationsPage'), under: 'Settings', rosterOnly: true },
 };
 
-export function routeNamesFor(manager: boolean): RouteName[] {
-  return (Object.keys(ROUTES) as RouteName[]).filter((name) => manager || !ROUTES[name].managersOnly);
+/** The screens that the person signed in may open. */
+export function useRouteNames(): RouteName[] {
+  const [manager, hasPass] = [useIsManager(), useHasPass()];
+  return (Object.keys(ROUTES) as RouteName[]).filter(
+    (name) => (manager || !ROUTES[name].managersOnly) && !(hasPass && ROUTES[name].rosterOnly),
+  );
 }

@@ -34,6 +34,7 @@ async function argumentsIn(scene: Scene) {
     scheduleHistoryQuery: ofShow,
     crewQuery: ofShow,
     crewWarningsQuery: ofShow,
+    localsQuery: ofShow,
     dutiesQuery: ofShow,
     arrivalsQuery: ofShow,
     detailsQuery: ofShow,

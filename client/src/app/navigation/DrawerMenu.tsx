@@ -15,10 +15,10 @@ import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { menuAction } from '@/lib/helpers/leave-guard';
 import { useSteadyCallback } from '@/lib/helpers/steady-callback';
-import { useIsManager } from '@/lib/session';
+import { useHasPass } from '@/lib/session';
 import { useUnreadCount } from '@/lib/subjects/talkback/unread';
 import { isOutstanding, useUnsentCount } from '@/lib/sync/unsent';
-import { ROUTES, routeNamesFor, type RouteName } from '../routes';
+import { ROUTES, useRouteNames, type RouteName } from '../routes';
 import { OrganisationSwitcher } from './OrganisationSwitcher';
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
@@ -48,6 +48,7 @@ interface EntriesProps {
 /** Memoised, since the drawer is given new state with every screen and tab. */
 const Entries = memo(function Entries({ section, reachable, open }: EntriesProps): ReactElement {
   const colors = useColors();
+  const hasPass = useHasPass();
   const counts: Partial<Record<RouteName, [count: number, of: string]>> = {
     Inbox: [useUnreadCount(), 'unread'],
     Unsent: [useUnsentCount(isOutstanding), 'waiting'],
@@ -57,7 +58,7 @@ const Entries = memo(function Entries({ section, reachable, open }: EntriesProps
       <View style={styles.logo}>
         <Logo />
       </View>
-      {routeNamesFor(useIsManager()).map((name) => {
+      {useRouteNames().map((name) => {
         const { icon, title } = ROUTES[name];
         if (!icon) return null;
         const active = name === section;
@@ -82,7 +83,13 @@ const Entries = memo(function Entries({ section, reachable, open }: EntriesProps
         );
       })}
       <View style={styles.spacer} />
-      <OrganisationSwitcher reachable={reachable} onJoin={() => open('Organisations')} style={styles.entry} />
+      {!hasPass && (
+        <OrganisationSwitcher
+          reachable={reachable}
+          onJoin={() => open('Organisations')}
+          style={styles.entry}
+        />
+      )}
     </DrawerContentScrollView>
   );
 });

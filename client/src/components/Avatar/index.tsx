@@ -1,10 +1,13 @@
+import { withoutLocalMark } from '@crew/core/passes/names';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
 import { useColors } from '@/constants/theme';
 
 function initialsOf(name: string): string {
-  const firstLetters = name.split(/\s+/).flatMap((word) => Array.from(word).slice(0, 1));
+  const firstLetters = withoutLocalMark(name)
+    .split(/\s+/)
+    .flatMap((word) => Array.from(word).slice(0, 1));
   return [firstLetters.shift(), firstLetters.pop()].join('').toUpperCase();
 }
 

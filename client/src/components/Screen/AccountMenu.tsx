@@ -7,11 +7,12 @@ import { Touchable } from '@/components/Touchable';
 import { radius, target } from '@/constants/layout';
 import { useWebApp } from '@/lib/device/web-app/store';
 import { menuAction } from '@/lib/helpers/leave-guard';
-import { useMe } from '@/lib/session';
+import { useHasPass, useMe } from '@/lib/session';
 import { askToSignOut } from '@/lib/session/sign-out';
 
 export function AccountMenu(): ReactElement {
   const { user } = useMe();
+  const hasPass = useHasPass();
   const navigation = useNavigation();
   const installability = useWebApp((state) => state.installability);
   const [open, setOpen] = useState(false);
@@ -32,7 +33,7 @@ export function AccountMenu(): ReactElement {
           onClose={() => setOpen(false)}
           actions={[
             { label: 'Settings', icon: 'settings', onPress: () => go('Settings') },
-            { label: 'Organisations', icon: 'briefcase', onPress: () => go('Organisations') },
+            !hasPass && { label: 'Organisations', icon: 'briefcase', onPress: () => go('Organisations') },
             installability?.kind === 'offered' && {
               label: 'Install',
               icon: 'download',

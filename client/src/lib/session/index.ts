@@ -29,3 +29,8 @@ export function getMe(): WorkspaceMe {
 export function useIsManager(): boolean {
   return useSession((state) => isManager(state.me?.member?.role));
 }
+
+/** Whether the person signed in is a local hand with a day pass, to whom most routes are closed. */
+export function useHasPass(): boolean {
+  return useSession((state) => state.claims?.role === 'local');
+}

@@ -1,11 +1,18 @@
 import { fold, holdingWords } from '@crew/core/fold';
 import { ROLE_NAMES } from '@crew/core/members/roles';
-import type { Invite, InviteInput, Member, MemberPatch } from '@crew/core/members/schemas';
+import type {
+  AddressInput,
+  Invite,
+  InviteInput,
+  ListedInput,
+  Member,
+  MemberPatch,
+} from '@crew/core/members/schemas';
 import { queryOptions } from '@tanstack/react-query';
 import { call, fetchAll } from '@/lib/sync/api';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 
-/** Active members and pending invites, by name. For production managers. */
+/** Active members, pending invites and listed people, by name. For production managers. */
 export const rosterQuery = queryOptions({
   ...declareQuery(['members'], { subjects: ['members'], version: 1 }),
   queryFn: () => fetchAll('GET /members'),
@@ -26,7 +33,11 @@ export function searchMembers(members: readonly Member[], typed: string): Member
 
 /** What goes under a name in a list to choose from. */
 export function memberHint({ department, status }: Member): string | undefined {
-  return [department, status === 'invited' && 'Invited'].filter(Boolean).join(' · ') || undefined;
+  return (
+    [department, status === 'invited' && 'Invited', status === 'listed' && 'No account']
+      .filter(Boolean)
+      .join(' · ') || undefined
+  );
 }
 
 /** "Monitors · Audio" */
@@ -38,6 +49,14 @@ export function inviteMember(input: InviteInput): Promise<Invite> {
   return call('POST /members', { body: input });
 }
 
+export function listMember(input: ListedInput): Promise<Member> {
+  return call('POST /listed-members', { body: input });
+}
+
+export function addAddress(id: string, body: AddressInput): Promise<Invite> {
+  return call('POST /members/:id/address', { id, body });
+}
+
 export function inviteAgain({ id }: Member): Promise<Invite> {
   return call('POST /members/:id/invite', { id });
 }
@@ -46,7 +65,7 @@ export function editMember({ id }: Member, patch: MemberPatch): Promise<Member> 
   return call('PATCH /members/:id', { id, body: patch });
 }
 
-export function removeMember({ id }: Member): Promise<void> {
+export function removeMember({ id }: Pick<Member, 'id'>): Promise<void> {
   return call('DELETE /members/:id', { id });
 }
 

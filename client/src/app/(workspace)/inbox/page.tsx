@@ -18,6 +18,7 @@ import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { messageQueue } from '@/lib/subjects/talkback/outgoing';
+import { useHasPass } from '@/lib/session';
 import { inboxQuery } from '@/lib/subjects/talkback/queries';
 import { refreshInbox } from '@/lib/subjects/talkback/unread';
 import { Owed } from './components/Owed';
@@ -29,13 +30,14 @@ export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const threads = useInfiniteQuery(inboxQuery);
   const refused = messageQueue.useEntries().filter(({ refusal }) => refusal);
   // What was said in a thread while it was on screen told the inbox nothing.
+  const hasPass = useHasPass();
   useFocusEffect(refreshInbox);
 
   return (
     <Screen
       title="Talkback"
       narrow
-      footer={<Button grow label="New message" icon="edit" onPress={() => setWriting(true)} />}
+      footer={!hasPass && <Button grow label="New message" icon="edit" onPress={() => setWriting(true)} />}
     >
       <Touchable
         onPress={() => navigation.navigate('Search')}

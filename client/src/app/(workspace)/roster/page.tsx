@@ -33,13 +33,13 @@ const COLUMNS: Column<Member>[] = [
   { title: 'Status', flex: 0.7, cell: (member) => <Badge {...standingOf(member)} /> },
 ];
 
-function Name({ member: { displayName, email } }: { member: Member }): ReactElement {
+function Name({ member: { displayName, email, phone } }: { member: Member }): ReactElement {
   return (
     <>
       <Label variant="strong">{displayName}</Label>
       {email !== displayName && (
         <Label variant="meta" numberOfLines={1}>
-          {email}
+          {email || phone}
         </Label>
       )}
     </>

@@ -4,5 +4,6 @@ import { hasExpired } from '@/lib/subjects/roster';
 
 export function standingOf(member: Member): BadgeProps {
   if (member.status === 'active') return { label: 'Active', status: 'green' };
+  if (member.status === 'listed') return { label: 'No account', status: 'grey' };
   return hasExpired(member) ? { label: 'Expired', status: 'red' } : { label: 'Invited', status: 'amber' };
 }

@@ -1,3 +1,4 @@
+import { PASS_DAYS } from '@crew/core/passes/schemas';
 import type { ReactElement } from 'react';
 import { DeleteAccount } from '@/components/accounts/DeleteAccount';
 import { PasswordForm } from '@/components/accounts/PasswordForm';
@@ -5,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { useMe } from '@/lib/session';
+import { useHasPass, useMe } from '@/lib/session';
 import { askToSignOut } from '@/lib/session/sign-out';
 import { AddressProof } from './components/AddressProof';
 import { CalendarFeedSettings } from './components/CalendarFeedSettings';
@@ -18,6 +19,20 @@ import { ProfileSettings } from './components/ProfileSettings';
 export function SettingsPage(): ReactElement {
   const { member, mailHeld } = useMe();
   const isOwner = member.role === 'owner';
+  const signOut = <Button label="Sign out" icon="log-out" variant="secondary" onPress={askToSignOut} />;
+  if (useHasPass()) {
+    return (
+      <Screen title="Settings" scroll narrow>
+        <Section
+          title={member.displayName}
+          hint={`Your day pass works in this browser, until ${PASS_DAYS} days after the day is over. Log your hours by then.`}
+        />
+        <NotificationSettings />
+        <DisplaySettings />
+        {signOut}
+      </Screen>
+    );
+  }
   return (
     <Screen title="Settings" scroll narrow>
       {isOwner && mailHeld && <AddressProof />}
@@ -32,7 +47,7 @@ export function SettingsPage(): ReactElement {
       >
         <PasswordForm />
       </Section>
-      <Button label="Sign out" icon="log-out" variant="secondary" onPress={askToSignOut} />
+      {signOut}
       {isOwner && <DeleteOrganisation />}
       <DeleteAccount Frame={Sheet} />
     </Screen>

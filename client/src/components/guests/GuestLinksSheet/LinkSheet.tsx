@@ -3,15 +3,13 @@ import { formatDayAndTime } from '@crew/core/time/format';
 import { deviceZone } from '@crew/core/time/zones';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { Linking } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
+import { QrPanel } from '@/components/QrPanel';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { radius, space } from '@/constants/layout';
-import { useColors } from '@/constants/theme';
 import { copyText } from '@/lib/device/clipboard';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useNow } from '@/lib/helpers/now';
@@ -26,7 +24,6 @@ interface Props {
 }
 
 export function LinkSheet({ link, onEdit, onClose }: Props): ReactElement {
-  const colors = useColors();
   const cycle = useHourCycle();
   const ended = hasEnded(link, useNow());
   const end = formatDayAndTime(link.endsAt, deviceZone(), cycle);
@@ -59,31 +56,21 @@ export function LinkSheet({ link, onEdit, onClose }: Props): ReactElement {
       {ended ? (
         <Banner message={`This link ended on ${end}.`} />
       ) : (
-        <View style={[styles.panel, { backgroundColor: colors.inset }]}>
-          <View role="img" aria-label="QR code of the guest link">
-            <QRCode value={link.url} size={200} quietZone={16} />
-          </View>
-          <Label variant="meta" selectable style={styles.centred}>
-            {link.url}
-          </Label>
-          <Label variant="meta" style={styles.centred}>
-            Anyone who has it can read it, until {end}
-          </Label>
+        <QrPanel
+          url={link.url}
+          label="QR code of the guest link"
+          caption={`Anyone who has it can read it, until ${end}`}
+        >
           <Button
             label="View as a guest"
             icon="eye"
             variant="secondary"
             onPress={() => Linking.openURL(`${link.url}?preview=1`).catch(showFailure)}
           />
-        </View>
+        </QrPanel>
       )}
       <Label>{describeContents(link)}</Label>
       <Label variant="meta">{describeOpening(link, cycle)}</Label>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: space.sm, padding: space.gutter, borderRadius: radius.button },
-  centred: { maxWidth: '100%', textAlign: 'center' },
-});

@@ -13,7 +13,7 @@ export function InviteNewcomer({ onInvited }: { onInvited: (invite: Invite) => v
   const closeCode = (): void => setInvite(undefined);
 
   function showCode(made: Invite): void {
-    setInvite(made);
+    if (made.inviteCode) setInvite(made);
     onInvited(made);
   }
 

@@ -8,6 +8,7 @@ import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { space } from '@/constants/layout';
+import { useHasPass } from '@/lib/session';
 import { venueTimingsQuery } from '@/lib/subjects/venue-timings';
 
 const VISITS_SHOWN = 3;
@@ -20,7 +21,7 @@ interface Props {
 
 /** How long load in and load out really took here. Nothing until one has been timed. */
 export function VenueTimings({ venueId, before }: Props): ReactElement | null {
-  const { data = [] } = useQuery(venueTimingsQuery(venueId));
+  const { data = [] } = useQuery({ ...venueTimingsQuery(venueId), enabled: !useHasPass() });
   const visits = data.filter(({ showId, date }) => !before || (showId !== before.id && date <= before.date));
   if (visits.length === 0) return null;
   return (

@@ -3,13 +3,14 @@ import { isManager, ROLE_NAMES } from '@crew/core/members/roles';
 import { MEMBER_FIELDS, memberPatch, type Invite, type Member } from '@crew/core/members/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/ChoiceField';
 import { useRecordEdit } from '@/components/ConflictSheet/use-record-edit';
 import { FormButtons } from '@/components/FormButtons';
 import { Label } from '@/components/Label';
+import { AddressSheet } from '@/components/roster/AddressSheet';
 import { InviteCode } from '@/components/roster/InviteCode';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
@@ -89,11 +90,15 @@ export function MemberSheet({ member, mailed, onInvited, onClose }: Props): Reac
       <InviteCode member={member} mailed={mailed} />
       {member.role === 'owner' ? (
         <Label variant="meta">The owner stays until they hand over ownership to another member.</Label>
+      ) : member.status === 'listed' ? (
+        <Label variant="meta">
+          They do not sign in, and owe no confirmations. You give them calls and enter their hours.
+        </Label>
       ) : (
         <ChoiceField control={control} name="role" label="Role" options={GRANTED_ROLES} />
       )}
       <TextField control={control} name="department" label="Department" onSubmitEditing={save} />
-      {member.status === 'invited' && (
+      {member.status !== 'active' && (
         <>
           <TextField
             control={control}
@@ -115,6 +120,8 @@ function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
   const iAmOwner = useMe().member.role === 'owner';
   const name = member.displayName;
   const expiry = useInviteExpiry(member);
+  const [inviting, setInviting] = useState(false);
+  const listed = member.status === 'listed';
   const resend = useMutation({ mutationFn: inviteAgain, onSuccess: onInvited, onError: showFailure });
 
   async function afterAsking(question: Question, act: (member: Member) => Promise<void>): Promise<void> {
@@ -143,7 +150,7 @@ function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
   const removing = {
     title: `Remove ${name}?`,
     message:
-      `They lose access at once and leave the crew of coming shows. Their messages, hours and past calls remain. ${expiry ?? ''}`.trim(),
+      `They ${listed ? '' : 'lose access at once and '}leave the crew of coming shows. Their messages, hours and past calls remain. ${expiry ?? ''}`.trim(),
     confirmLabel: 'Remove',
   };
   const handingOver = {
@@ -154,7 +161,18 @@ function MemberActions({ member, onInvited, onClose }: Props): ReactElement {
   return (
     <Row wrap justify="flex-end">
       <Button label="Remove member" variant="danger" onPress={() => afterAsking(removing, removeMember)} />
-      {iAmOwner && (
+      {listed && (
+        <Button label="Add an address" icon="mail" variant="secondary" onPress={() => setInviting(true)} />
+      )}
+      {inviting && (
+        <AddressSheet
+          memberId={member.id}
+          name={name}
+          onInvited={onInvited}
+          onClose={() => setInviting(false)}
+        />
+      )}
+      {iAmOwner && !listed && (
         <Button
           label="Make owner"
           variant="secondary"

@@ -33,7 +33,7 @@ export function NotificationSettings(): ReactElement {
   const permission = usePermission();
   const chosen = usePreferences((preferences) => preferences.notifications);
   const reminderMinutes = usePreferences(reminderMinutesOf);
-  const { mailWhenAway } = useMe().user;
+  const { mailWhenAway, email } = useMe().user;
   const mailConfigured = useInstallation()?.mailConfigured;
   const mail = useMutation({ mutationFn: saveProfile, onError: showFailure });
 
@@ -63,7 +63,7 @@ export function NotificationSettings(): ReactElement {
           />
         </Field>
       )}
-      {mailConfigured && (
+      {mailConfigured && email !== '' && (
         <SwitchRow
           label="Mail me when the app cannot reach me"
           hint="Announcements, cancellations, and time or call changes in the next 48 hours"

@@ -16,7 +16,7 @@ import { useBreakpoints } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
 import { shareText } from '@/lib/device/texting';
 import { askToConfirm, askToDelete, showFailure, showToast } from '@/lib/helpers/overlays';
-import { useIsManager } from '@/lib/session';
+import { useHasPass, useIsManager } from '@/lib/session';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { deleteShow, editShow, setFollowing } from '@/lib/subjects/shows';
 import { useDaySteps } from '../use-day-steps';
@@ -29,6 +29,7 @@ const reporting = (action: () => Promise<void>) => (): void => void action().cat
 export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'Show'>['navigation']>();
   const isManager = useIsManager();
+  const hasPass = useHasPass();
   const talkback = useThreadMenu(describeDayThread(show));
   const steps = useDaySteps(show);
   // A browser shares only straight from a tap, so the schedule has to be at hand.
@@ -83,11 +84,12 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
       icon: 'map-pin',
       onPress: () => navigation.navigate('Venue', { venueId }),
     },
-    tourId !== null && {
-      label: 'Whole tour',
-      icon: 'truck',
-      onPress: () => navigation.navigate('Tour', { tourId }),
-    },
+    tourId !== null &&
+      !hasPass && {
+        label: 'Whole tour',
+        icon: 'truck',
+        onPress: () => navigation.navigate('Tour', { tourId }),
+      },
   ];
   const forManagers: (MenuAction | false)[] = [
     { label: `Edit ${noun}`, icon: 'edit-2', onPress: () => navigation.navigate('EditShow', { showId }) },

@@ -1,5 +1,6 @@
 import { describeFollows } from '@crew/core/crew/calls';
 import type { Assignment, CrewWarning } from '@crew/core/crew/schemas';
+import { isMarkedLocal } from '@crew/core/passes/names';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Arrival } from '@crew/core/talkback/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
@@ -40,7 +41,7 @@ export function CrewRow({
   local,
   onEdit,
 }: Props): ReactElement {
-  const { displayName, phone, callTime, follows, invited, removed } = assignment;
+  const { displayName, phone, callTime, follows, invited, removed, pass, listed } = assignment;
   const cycle = useHourCycle();
   const arrivalStatus: Status | undefined = arrival && (arrival.body === 'Running late' ? 'red' : 'green');
   const stripe = arrivalStatus ?? (warnings.length > 0 ? 'amber' : mine ? 'blue' : 'grey');
@@ -57,9 +58,10 @@ export function CrewRow({
                 {displayName}
               </Label>
               {mine && <Badge label="You" status="blue" />}
-              {local && <Badge label="Local" />}
+              {local && !pass && <Badge label="Local" />}
+              {listed && <Badge label="No account" />}
               {invited && <Badge label="Invited" />}
-              {removed && <Badge label="Former member" />}
+              {removed && <Badge label={isMarkedLocal(displayName) ? 'Pass ended' : 'Former member'} />}
             </Row>
             <Label variant="meta" color="text" numberOfLines={3}>
               {describeJob(assignment)}
@@ -69,7 +71,9 @@ export function CrewRow({
                 {describeFollows(followed.label, follows.minutesBefore)}
               </Label>
             )}
-            {!callTime && <Label variant="meta">No call until the schedule has an item</Label>}
+            {!callTime && assignment.tourCall && (
+              <Label variant="meta">No call until the schedule has an item</Label>
+            )}
             {arrival && (
               <Row wrap style={[styles.line, styles.arrival]}>
                 <Badge label={arrival.body} status={arrivalStatus} />

@@ -1,4 +1,5 @@
 import type { Assignment } from '@crew/core/crew/schemas';
+import type { Headcount } from '@crew/core/passes/schemas';
 import { sortedByTime } from '@crew/core/schedule/order';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -10,14 +11,19 @@ import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
+import { Row } from '@/components/Row';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { useIsManager, useMe } from '@/lib/session';
 import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/subjects/crew';
+import { localsQuery } from '@/lib/subjects/passes';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { useOnline } from '@/lib/sync/connection';
 import { AssignSheet } from './AssignSheet';
 import { EditCallSheet } from './EditCallSheet';
 import { CrewRow } from './CrewRow';
+import { HeadcountCard } from './locals/HeadcountCard';
+import { HeadcountSheet } from './locals/HeadcountSheet';
+import { LocalsSheet } from './locals/LocalsSheet';
 
 export function CrewTab({ show }: ShowTabProps): ReactElement {
   const query = useQuery(crewQuery(show.id));
@@ -31,8 +37,10 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
   const { data: schedule, isPending: scheduleLoading } = useQuery(scheduleQuery(show.id));
   const { data: arrivals = [] } = useQuery(arrivalsQuery(show.id));
   const { data: warnings = [] } = useQuery({ ...crewWarningsQuery(show.id), enabled: manager });
+  const headcounts = useQuery({ ...localsQuery(show.id), enabled: manager }).data?.headcounts ?? [];
+  const [headcount, setHeadcount] = useState<Headcount>();
   const items = useMemo(() => sortedByTime(schedule?.items ?? []), [schedule]);
-  const [sheet, setSheet] = useState<Assignment | 'assign'>();
+  const [sheet, setSheet] = useState<Assignment | 'assign' | 'pass'>();
   const editable = manager && online;
   const inParty = show.tourId ? crew.filter(({ party }) => party).length : 0;
   const close = (): void => setSheet(undefined);
@@ -74,7 +82,21 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
           keyExtractor={(assignment) => assignment.id}
           renderItem={renderRow}
           overrideProps={SCREENFUL_AT_ONCE}
-          ListHeaderComponent={heading || null}
+          ListHeaderComponent={
+            <>
+              {headcounts.map((each) => (
+                <View key={each.id} style={styles.cell}>
+                  <HeadcountCard
+                    day={show}
+                    headcount={each}
+                    items={items}
+                    onEdit={editable ? () => setHeadcount(each) : undefined}
+                  />
+                </View>
+              ))}
+              {heading}
+            </>
+          }
           ListEmptyComponent={
             <EmptyState
               icon="users"
@@ -85,7 +107,20 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
         />
       </View>
       {manager && (
-        <Button label="Assign crew" icon="user-plus" disabled={!online} onPress={() => setSheet('assign')} />
+        <Row wrap>
+          <Button grow label="Day pass" icon="grid" variant="secondary" onPress={() => setSheet('pass')} />
+          <Button
+            grow
+            label="Assign crew"
+            icon="user-plus"
+            disabled={!online}
+            onPress={() => setSheet('assign')}
+          />
+        </Row>
+      )}
+      {!scheduleLoading && sheet === 'pass' && <LocalsSheet show={show} items={items} onClose={close} />}
+      {headcount && (
+        <HeadcountSheet show={show} items={items} saved={headcount} onClose={() => setHeadcount(undefined)} />
       )}
       {!scheduleLoading && sheet === 'assign' && (
         <AssignSheet show={show} items={items} crew={crew} onClose={close} />
