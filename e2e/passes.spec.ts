@@ -48,7 +48,7 @@ test('a local hand scans the door’s code, works the day, and is removed', asyn
 
   await locals.getByRole('button', { name: /^\(Local\) Pat Morgan/ }).click();
   await button(page, 'Remove').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+  await button(sheet(page, /^Remove .*\?$/), 'Remove').click();
   await expect(hand.getByRole('heading', { name: 'Your day pass has ended' })).toBeVisible();
   await expect(locals.getByText('0 of 8 here')).toBeVisible();
 });

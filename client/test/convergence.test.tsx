@@ -161,6 +161,7 @@ const FAR_REACHING = {
   'a change of name': (s) => s.crew.patch('/me', { displayName: 'Sam Ito' }),
   'a change of department': (s) => s.owner.patch(`/members/${s.crew.memberId}`, { department: 'Lighting' }),
   'someone joining': (s) => s.owner.invite('Lee Park'),
+  'a hand joining': async (s) => s.owner.admit(await s.get('dayPass'), 'Jo'),
   'a second crew member': async (s) => s.owner.assign(await s.get('show'), s.spare),
   'an arrival': async (s) =>
     s.spare.post(`/threads/${await s.id('thread')}/messages`, {

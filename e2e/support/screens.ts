@@ -83,6 +83,8 @@ export const SCREENS: Record<string, Screen> = {
     shows: 'Ines Duarte',
     pm: {
       call: [/AM Ines Duarte/],
+      'day-pass': ['Day pass'],
+      headcount: ['Day pass', 'Add a headcount call'],
       assign: ['Assign crew'],
       'assign-call': ['Assign crew', /^Pat Morgan/, /^Next/],
     },

@@ -50,7 +50,11 @@ const headcountFields = z.object({
 });
 
 /** A call for a number of local hands, whose names are not known until they join. */
-export const headcountSchema = headcountFields.extend({ id: z.string(), here: z.number() });
+export const headcountSchema = headcountFields.extend({
+  id: z.string(),
+  showId: z.string(),
+  here: z.number(),
+});
 export type Headcount = z.infer<typeof headcountSchema>;
 
 export const headcountInput = headcountFields.extend(repeatFields);

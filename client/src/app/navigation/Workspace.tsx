@@ -7,10 +7,9 @@ import { AfterPaint } from '@/components/AfterPaint';
 import { useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useArrival } from '@/lib/device/links';
-import { useIsManager } from '@/lib/session';
 import { DeferredBackground } from '../deferred';
 import type { WorkspaceParams } from '../params';
-import { ROUTES, routeNamesFor } from '../routes';
+import { ROUTES, useRouteNames } from '../routes';
 import { DrawerMenu } from './DrawerMenu';
 import { stateAt, WORKSPACE_LINKING } from './linking';
 import { Navigation } from './Navigation';
@@ -33,7 +32,7 @@ function Screens(): ReactElement {
       screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
       screenOptions={{ headerShown: false }}
     >
-      {routeNamesFor(useIsManager()).map((name) => (
+      {useRouteNames().map((name) => (
         <Stack.Screen
           key={name}
           name={name}

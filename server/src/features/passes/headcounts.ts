@@ -28,7 +28,7 @@ const here = sql<number>`(select count(*) from "passHolders" as holders
 export function listHeadcounts(db: Db, showId: string): Promise<Headcount[]> {
   return db
     .selectFrom('headcounts')
-    .select(['id', 'role', 'wanted', 'itemId', 'minutesBefore', here.as('here')])
+    .select(['id', 'showId', 'role', 'wanted', 'itemId', 'minutesBefore', here.as('here')])
     .where('showId', '=', showId)
     .orderBy('sortIndex')
     .execute();

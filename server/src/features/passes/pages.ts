@@ -26,7 +26,7 @@ const STYLE = html`<style>
     color: var(--strong);
   }
   fieldset {
-    margin: 0;
+    margin: 1rem 0 0;
     padding: 0;
     border: 0;
   }

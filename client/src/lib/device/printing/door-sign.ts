@@ -39,7 +39,7 @@ export async function printDoorSign(show: Show, { url }: DayPass): Promise<void>
         }
         svg {
           width: 135mm;
-          height: 135mm;
+          max-width: 100%;
         }
       </style>
       <h1>Local crew: scan to join</h1>

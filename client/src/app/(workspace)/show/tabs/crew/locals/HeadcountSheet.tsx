@@ -47,7 +47,7 @@ interface Props {
 export function HeadcountSheet({ show, items, saved, previous, onClose }: Props): ReactElement {
   const cycle = useHourCycle();
   const model = saved ?? previous;
-  const form = useForm({
+  const form = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: {
       role: saved?.role ?? (previous ? '' : 'Hand'),
