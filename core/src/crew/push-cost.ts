@@ -4,7 +4,7 @@ import type { ScheduleItem } from '../schedule/schemas';
 import { datedWorkplace } from '../shows/names';
 import { formatMinutes } from '../time/format';
 import { callsMovedBy } from './calls';
-import { dutyTimes } from './duty';
+import { dutyTimes, type Seat } from './duty';
 import type { Assignment, DutyInContext } from './schemas';
 import { crewWarning, restBetween, type Duty } from './warnings';
 
@@ -17,15 +17,18 @@ export interface RestCost {
   when: string;
 }
 
+/** Gives a seat the call that it has with these items. */
+export function seatsWith(items: readonly ScheduleItem[], crew: readonly Assignment[]): (seat: Seat) => Seat {
+  const calls = new Map(callsMovedBy(crew, items).map(({ call, callTime }) => [call.memberId, callTime]));
+  return (seat) => ({ ...seat, callTime: calls.get(seat.memberId) ?? seat.callTime });
+}
+
 function dutiesWith(
   items: readonly ScheduleItem[],
   crew: readonly Assignment[],
 ): (own: DutyInContext) => Duty {
-  const calls = new Map(callsMovedBy(crew, items).map(({ call, callTime }) => [call.memberId, callTime]));
-  return ({ duty, seat }) => ({
-    ...duty,
-    ...dutyTimes({ ...seat, callTime: calls.get(seat.memberId) ?? seat.callTime }, items),
-  });
+  const seated = seatsWith(items, crew);
+  return ({ duty, seat }) => ({ ...duty, ...dutyTimes(seated(seat), items) });
 }
 
 /** Whose rest a change to a schedule makes short, or shorter still. The least rest comes first. */
@@ -56,9 +59,14 @@ export function restCosts(
     .sort((one, other) => one.minutes - other.minutes);
 }
 
+/** "Sam Reyes and 4 more" */
+export function listSomeNames(names: string[], shown: number = Infinity): string {
+  const more = names.length > shown ? [`${names.length - shown} more`] : [];
+  return listNames([...names.slice(0, shown), ...more]);
+}
+
 /** "Sam Reyes and 4 more would have only 7 h 40 min of rest before The Foundry on Sat Mar 13" */
-export function describeRestCost({ names, minutes, when }: RestCost, namesShown: number = Infinity): string {
-  const more = names.length > namesShown ? [`${names.length - namesShown} more`] : [];
+export function describeRestCost({ names, minutes, when }: RestCost, namesShown?: number): string {
   const rest = minutes > 0 ? `only ${formatMinutes(minutes)} of rest` : 'no rest';
-  return `${listNames([...names.slice(0, namesShown), ...more])} would have ${rest} ${when}`;
+  return `${listSomeNames(names, namesShown)} would have ${rest} ${when}`;
 }

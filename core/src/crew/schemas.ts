@@ -105,17 +105,19 @@ const dutySchema = z.object({
   scheduleEndsAt: z.string().nullable(),
 });
 
+export const seatSchema = z.object({
+  memberId: z.string(),
+  department: z.string().nullable(),
+  kind: showSchema.shape.kind,
+  callTime: z.string().nullable(),
+  hasTourCall: z.boolean(),
+  isLocal: z.boolean(),
+});
+
 /** One person's work and travel on a day, what decides it, and their nearest on other days. */
 export const dutyInContextSchema = z.object({
   duty: dutySchema,
-  seat: z.object({
-    memberId: z.string(),
-    department: z.string().nullable(),
-    kind: showSchema.shape.kind,
-    callTime: z.string().nullable(),
-    hasTourCall: z.boolean(),
-    isLocal: z.boolean(),
-  }),
+  seat: seatSchema,
   others: z.array(dutySchema),
 });
 export type DutyInContext = z.infer<typeof dutyInContextSchema>;

@@ -76,4 +76,8 @@ export const OPEN_TO_PASS_HOLDERS: ReadonlySet<string> = new Set<keyof Routes | 
   'DELETE /time-entries/:id',
   'GET /time-totals',
   'GET /worked-shows',
+  'GET /me/recent-days',
+  'GET /time-rules',
+  'GET /time-sheet',
+  'GET /time-exports',
 ]);

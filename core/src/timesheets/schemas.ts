@@ -39,6 +39,8 @@ export const timeEntrySchema = workedDaySchema.extend({
   /** Raised by each edit of the values, so that a review can name the ones it is about. */
   version: z.number(),
   memberName: z.string(),
+  /** The manager who entered it for them. A copy that a device saved with version 0.1 lacks this. */
+  enteredByName: z.string().nullish(),
   /** Another of this person's entries that counts some of the same time. No write can make one. */
   overlap: overlapSchema.nullable(),
 });
@@ -66,6 +68,8 @@ export const ENTRY_FIELDS = {
 export const timeEntryInput = timeEntryValues.extend({
   clientId,
   correction,
+  /** Whose hours they are, when a manager enters them for someone else. */
+  memberId: id.optional(),
   /** The show as the sender saw it. It counts only if the show has since moved from that date and zone. */
   workedOn: z
     .object({ venueName: line('Venue name'), showDate: calendarDate, timezone: timeZone })
@@ -74,7 +78,7 @@ export const timeEntryInput = timeEntryValues.extend({
 export type TimeEntryInput = z.infer<typeof timeEntryInput>;
 
 export const timeEntryPatch = timeEntryInput
-  .omit({ correction: true })
+  .omit({ correction: true, memberId: true })
   .partial()
   .extend({ basedOn: basedOnSchema(timeEntrySchema, ENTRY_FIELDS) });
 export type TimeEntryPatch = z.infer<typeof timeEntryPatch>;

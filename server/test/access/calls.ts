@@ -426,6 +426,16 @@ export const CALLS: Call[] = [
   call('POST /time-entries/{id}/review', ourManager, 'entry', () => ({ status: 'approved' })),
   call('GET /time-totals', member, undefined, undefined, `from=${SHOW_DATE}`),
   call('GET /worked-shows', member),
+  call('GET /me/recent-days', member),
+  call('GET /time-rules', member),
+  call('PATCH /time-rules', manager, undefined, () => ({ dailyHours: 7.5 })),
+  call('GET /time-sheet', member, undefined, undefined, `from=${SHOW_DATE}&to=${SHOW_DATE}`),
+  call('GET /time-exports', member, undefined, undefined, `from=${SHOW_DATE}&to=${SHOW_DATE}`),
+  call('GET /time-approvals', manager, undefined, undefined, `from=${SHOW_DATE}&to=${SHOW_DATE}`),
+  call('POST /time-approvals', ourManager, undefined, async (s) => ({
+    entries: [{ id: await s.id('entry'), version: 1 }],
+  })),
+  call('GET /shows/{id}/overtime-outlook', ourManager, 'show'),
 ];
 
 interface Prepared {

@@ -104,7 +104,7 @@ const MAKES_NO_RECORD = [
   // It knows a person by their address, which lists/imports.test.ts checks.
   /^POST \/crew-list-imports$/,
   /\/(zone-check|merge|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
-  /^POST \/calendar-feed$/,
+  /^POST \/(calendar-feed|time-approvals)$/,
   // talkback/groups.test.ts repeats it after the person has left.
   /^POST \/threads\/{id}\/people$/,
   // passes/passes.test.ts repeats these.

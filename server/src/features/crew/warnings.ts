@@ -26,7 +26,7 @@ const HAS_JOURNEY = sql<Flag>`case when exists (
   select 1 from "scheduleItems" where "scheduleItems"."showId" = shows.id and coalesce("from", "to") is not null
 ) then 1 else 0 end`;
 
-const IS_LOCAL = sql<Flag>`case when assignments."partyRole" is null and shows."tourId" is not null and exists (
+export const IS_LOCAL = sql<Flag>`case when assignments."partyRole" is null and shows."tourId" is not null and exists (
   select 1 from assignments as others where others."showId" = shows.id and others."partyRole" is not null
 ) then 1 else 0 end`;
 

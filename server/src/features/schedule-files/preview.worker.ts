@@ -1,13 +1,15 @@
 import { Refusal } from '@crew/core/refusal';
 import { previewCrewList, previewRouting } from './lists';
 import { previewFile, tablesOfFile } from './preview';
+import { writeWorkbook } from './workbook-writer';
 
-/** What can be made of a file. Each takes the job that the server sends. */
+/** Work on a file that is too long for the server's own process. Each takes the job that the server sends. */
 const READERS = {
   schedule: previewFile,
   tables: tablesOfFile,
   routing: previewRouting,
   crewList: previewCrewList,
+  workbook: writeWorkbook,
 };
 
 export type ReaderName = keyof typeof READERS;

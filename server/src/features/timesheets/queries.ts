@@ -1,9 +1,19 @@
+import { groupedBy } from '@crew/core/grouped-by';
 import { isManager } from '@crew/core/members/roles';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { invalid, notFound } from '@crew/core/refusal';
 import { nounOfDay, workplaceOf } from '@crew/core/shows/names';
+import { addDays } from '@crew/core/time/dates';
 import { QUARTERS_PER_HOUR } from '@crew/core/timesheets/hours';
-import type { TimeEntry, TimeEntryQuery, WorkedDay, WorkedShow } from '@crew/core/timesheets/schemas';
+import type {
+  Overlap,
+  TimeEntry,
+  TimeEntryQuery,
+  WorkedDay,
+  WorkedShow,
+} from '@crew/core/timesheets/schemas';
+import type { LoggedEntry } from '@crew/core/timesheets/sheet';
+import type { DateRange } from '@crew/core/timesheets/sheet-schemas';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { dayLabel } from '../../access/day-labels';
@@ -12,7 +22,7 @@ import { isWorkedBy } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
-import { findOverlaps } from './overlaps';
+import { findOverlaps, overlapsAmong } from './overlaps';
 
 type EntryTables = 'timeEntries' | 'members';
 type EntryRow = Omit<TimeEntry, 'hours' | 'overlap'> & { quarters: number };
@@ -31,16 +41,46 @@ function selectEntries(db: Db): SelectQueryBuilder<Tables, EntryTables, EntryRow
     .selectFrom('timeEntries')
     .innerJoin('members', 'members.id', 'timeEntries.memberId')
     .selectAll('timeEntries')
-    .select('members.displayName as memberName');
+    .select('members.displayName as memberName')
+    .select((eb) =>
+      eb
+        .selectFrom('members as writer')
+        .select('writer.displayName')
+        .whereRef('writer.id', '=', 'enteredById')
+        .as('enteredByName'),
+    );
 }
 
-async function entriesOf(db: Db, rows: EntryRow[]): Promise<TimeEntry[]> {
-  const overlaps = await findOverlaps(db, rows);
+function withHours<Row extends EntryRow>(rows: Row[], overlaps: Map<string, Overlap>): (Row & TimeEntry)[] {
   return rows.map((row) => ({
     ...row,
     hours: row.quarters / QUARTERS_PER_HOUR,
     overlap: overlaps.get(row.id) ?? null,
   }));
+}
+
+async function entriesOf(db: Db, rows: EntryRow[]): Promise<TimeEntry[]> {
+  return withHours(rows, await findOverlaps(db, rows));
+}
+
+/** Each of these people's entries in the range. It checks no access. */
+export async function listLogged(
+  db: Db,
+  memberIds: string[],
+  { from, to }: DateRange,
+): Promise<Map<string, LoggedEntry[]>> {
+  const rows = await selectEntries(db)
+    .innerJoin('shows', 'shows.id', 'timeEntries.showId')
+    .select('shows.kind')
+    .where('memberId', 'in', memberIds)
+    // An entry of the day before or after may overlap one in the range.
+    .where('showDate', '>=', addDays(from, -1))
+    .where('showDate', '<=', addDays(to, 1))
+    .orderBy('showDate')
+    .orderBy('timeEntries.id')
+    .execute();
+  const inRange = rows.filter(({ showDate }) => showDate >= from && showDate <= to);
+  return groupedBy(withHours(inRange, overlapsAmong(inRange, rows)), ({ memberId }) => memberId);
 }
 
 export async function readEntry(db: Db, id: string): Promise<TimeEntry> {
@@ -70,17 +110,23 @@ export async function listWorkedShows(db: Db, actor: Actor, query: PageQuery): P
   return { ...page, items: page.items.map((day) => ({ ...day, venueName: workplaceOf(day) })) };
 }
 
-export async function requireWorkedShow(db: Db, actor: Actor, showId: string): Promise<WorkedDay> {
+export async function requireWorkedShow(
+  db: Db,
+  actor: Actor,
+  memberId: string,
+  showId: string,
+): Promise<WorkedDay> {
   const show = await db
     .selectFrom('shows')
     .select(['shows.date as showDate', 'shows.timezone', ...dayLabel])
-    .select(sql<SqlBool>`${isWorkedBy(actor)}`.as('worked'))
+    .select(sql<SqlBool>`${isWorkedBy({ ...actor, memberId })}`.as('worked'))
     .where('shows.id', '=', showId)
     .where('shows.orgId', '=', actor.orgId)
     .executeTakeFirst();
   if (show?.worked) return { showDate: show.showDate, timezone: show.timezone, venueName: workplaceOf(show) };
+  const whom = memberId === actor.memberId ? 'yourself' : 'them';
   // A production manager can see the show, so "not found" would only puzzle them.
   throw show && isManager(actor.role)
-    ? invalid(`Assign yourself to this ${nounOfDay(show)} before logging hours for it`)
+    ? invalid(`Assign ${whom} to this ${nounOfDay(show)} before logging hours for it`)
     : notFound('show');
 }

@@ -1,4 +1,5 @@
 import { contestedFields, differingFields, fieldsOf, listNames, pick } from '@crew/core/edits';
+import { isManager } from '@crew/core/members/roles';
 import { conflict, forbidden, invalid, notFound } from '@crew/core/refusal';
 import { startsOn } from '@crew/core/timesheets/day';
 import { findSpanProblem, hoursOf, QUARTERS_PER_HOUR, type WorkedSpan } from '@crew/core/timesheets/hours';
@@ -43,7 +44,12 @@ function checkedQuarters(span: WorkedSpan): number {
  * One person's entries are written in turn, so that two cannot both pass the check for overlaps. The show is held
  * too, so that it neither moves nor goes while its day is copied.
  */
-async function takeTurn(tx: Tx, { orgId, memberId }: Actor, showId: string | undefined): Promise<void> {
+async function takeTurn(
+  tx: Tx,
+  { orgId }: Actor,
+  memberId: string,
+  showId: string | undefined,
+): Promise<void> {
   await lockRecord(tx, 'members', orgId, memberId);
   if (showId) await lockShows(tx, sql`id = ${showId} and "orgId" = ${orgId}`);
 }
@@ -61,12 +67,16 @@ async function lockEntry(tx: Tx, actor: Actor, id: string): Promise<StoredEntry>
   return entry;
 }
 
-async function lockOwnEntry(tx: Tx, actor: Actor, id: string): Promise<StoredEntry> {
+/** A manager can change what a manager entered, since its owner may never sign in. */
+async function lockToChange(tx: Tx, actor: Actor, id: string): Promise<StoredEntry> {
   const entry = await lockEntry(tx, actor, id);
-  if (entry.memberId !== actor.memberId)
+  if (entry.memberId !== actor.memberId && !entry.enteredById)
     throw forbidden('Only the person who worked these hours can change them');
   return entry;
 }
+
+const enteredById = (actor: Actor, memberId: string): string | null =>
+  memberId === actor.memberId ? null : actor.memberId;
 
 async function updateEntry(tx: Tx, entry: StoredEntry, change: Partial<StoredEntry>): Promise<TimeEntry> {
   await tx.db.updateTable('timeEntries').set(change).where('id', '=', entry.id).execute();
@@ -75,26 +85,30 @@ async function updateEntry(tx: Tx, entry: StoredEntry, change: Partial<StoredEnt
 }
 
 export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): Promise<TimeEntry> {
-  const { showId, clientId, workedOn } = input;
-  await takeTurn(tx, actor, showId);
-  const show = await requireWorkedShow(tx.db, actor, showId);
+  const { showId, clientId, workedOn, memberId = actor.memberId } = input;
+  if (memberId !== actor.memberId && !isManager(actor.role))
+    throw forbidden('Only a production manager can enter hours for someone else');
+  await takeTurn(tx, actor, memberId, showId);
+  const show = await requireWorkedShow(tx.db, actor, memberId, showId);
   return createOnce(tx, actor, 'timeEntries', input, {
     async create(id) {
       const entry = {
         ...pick(input, fieldsOf(ENTRY_FIELDS)),
         ...(await dayWorked(tx.db, showId, show, workedOn)),
         id,
-        clientId,
+        // A client id is unique only to its author, and this column to the person who worked.
+        clientId: memberId === actor.memberId ? clientId : id,
         orgId: actor.orgId,
-        memberId: actor.memberId,
+        memberId,
+        enteredById: enteredById(actor, memberId),
         quarters: checkedQuarters(input),
         status: 'pending',
         version: 1,
       } as const;
       await requireRoom(tx, 'timeEntries', entry);
-      await refuseOverlap(tx.db, entry);
+      await refuseOverlap(tx.db, entry, actor.memberId);
       await tx.db.insertInto('timeEntries').values(entry).execute();
-      publishEntries(tx, actor);
+      publishEntries(tx, entry);
       return readEntry(tx.db, id);
     },
     read: (id) => readEntry(tx.db, id),
@@ -102,7 +116,6 @@ export async function submitEntry(tx: Tx, actor: Actor, input: TimeEntryInput): 
   });
 }
 
-/** Only its owner edits an entry, so a change that they have not seen came from another of their devices. */
 async function refuseStaleEdit(tx: Tx, entry: StoredEntry, patch: TimeEntryPatch): Promise<void> {
   const contested = contestedFields(fieldsOf(ENTRY_FIELDS), entry, patch, patch.basedOn);
   if (contested.length === 0) return;
@@ -112,8 +125,14 @@ async function refuseStaleEdit(tx: Tx, entry: StoredEntry, patch: TimeEntryPatch
 }
 
 export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEntryPatch): Promise<TimeEntry> {
-  await takeTurn(tx, actor, patch.showId);
-  const entry = await lockOwnEntry(tx, actor, id);
+  const { memberId } = await tx.db
+    .selectFrom('timeEntries')
+    .select('memberId')
+    .where('id', '=', id)
+    .where(isEntryVisibleTo(actor))
+    .executeTakeFirstOrThrow(() => notFound('time entry'));
+  await takeTurn(tx, actor, memberId, patch.showId);
+  const entry = await lockToChange(tx, actor, id);
   const edited = differingFields(fieldsOf(ENTRY_FIELDS), entry, patch);
   const repeated = await isRepeat(tx, actor, 'timeEntryEdit', patch);
   if (repeated || (edited.length === 0 && entry.status === 'pending')) return readEntry(tx.db, id);
@@ -128,18 +147,19 @@ export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEnt
     (await dayWorked(
       tx.db,
       after.showId,
-      await requireWorkedShow(tx.db, actor, after.showId),
+      await requireWorkedShow(tx.db, actor, memberId, after.showId),
       patch.workedOn,
     ));
   const quarters = checkedQuarters(after);
   // An overlap that is already stored does not stand in the way of correcting a note or a break.
   if (entry.status === 'rejected' || edited.includes('start') || edited.includes('end'))
-    await refuseOverlap(tx.db, after);
+    await refuseOverlap(tx.db, after, actor.memberId);
   return updateEntry(tx, entry, {
     ...values,
     ...day,
     quarters,
     status: 'pending',
+    enteredById: enteredById(actor, memberId),
     reviewerId: null,
     reason: null,
     version: entry.version + 1,
@@ -147,7 +167,7 @@ export async function editEntry(tx: Tx, actor: Actor, id: string, patch: TimeEnt
 }
 
 export async function deleteEntry(tx: Tx, actor: Actor, id: string): Promise<void> {
-  const entry = await lockOwnEntry(tx, actor, id);
+  const entry = await lockToChange(tx, actor, id);
   if (isLocked(entry)) throw invalid(LOCKED_MESSAGE);
   await tx.db.deleteFrom('timeEntries').where('id', '=', id).execute();
   publishEntries(tx, entry);

@@ -31,6 +31,7 @@ import * as groupThreads from './029-group-threads';
 import * as guestLinks from './030-guest-links';
 import * as listedPhones from './031-listed-phones';
 import * as dayPasses from './032-day-passes';
+import * as timeRules from './033-time-rules';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -66,4 +67,5 @@ export const migrations: Record<string, Migration> = {
   '030-guest-links': guestLinks,
   '031-listed-phones': listedPhones,
   '032-day-passes': dayPasses,
+  '033-time-rules': timeRules,
 };
