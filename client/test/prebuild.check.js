@@ -67,6 +67,8 @@ describe('Android', () => {
       'READ_EXTERNAL_STORAGE',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
+      // From Android 14, the one above starts out refused, and a reminder may then be an hour late.
+      'USE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_CALENDAR',
       'WRITE_EXTERNAL_STORAGE',
@@ -133,6 +135,21 @@ describe('iOS', () => {
     expect(info.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
     expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
     expect(readPlist('ios/CrewManager/CrewManager.entitlements')).toEqual(GROUPS);
+  });
+
+  test('has the scene life cycle, which still hands on the link that a share opens it with', () => {
+    const { UISceneConfigurations } = readPlist('ios/CrewManager/Info.plist').UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const app = read('ios/CrewManager/AppDelegate.swift');
+    const scene = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+
+    expect(scene).toContain(`@objc(${UISceneDelegateClassName})`);
+    expect(app).toContain('ExpoReactNativeFactoryProvider');
+    expect(app).not.toContain('startReactNative');
+    // A link that starts the app, and one that reaches it while it runs.
+    expect(scene).toMatch(/launchOptions: Self\.launchOptions\(\s*url: connectionOptions\.urlContexts/);
+    expect(scene).toMatch(/openURLContexts[^}]*forwarder\.open\(url:/);
+    expect(app).toContain('RCTLinkingManager.application(app, open: url');
   });
 
   test('has a share extension for data of any type, run by the app’s own controller', () => {
