@@ -6,16 +6,15 @@ import { endMembership, publishRoster } from '../members/roster';
 
 /** Every call already refuses an ended pass. This closes its sockets, and leaves its call on the day as a record. */
 export async function endExpiredPasses({ store, now }: Context): Promise<void> {
-  const select = (db: typeof store.db) =>
-    db
-      .selectFrom('members')
-      .select(['id', 'orgId', 'userId', 'role', 'status', passDayEnd])
-      .where((eb) => eb.and({ role: 'local', status: 'active' }));
-  const ended = (await select(store.db).execute()).filter((holder) => hasPassEnded(holder, now()));
+  const holders = store.db
+    .selectFrom('members')
+    .select(['id', 'orgId', 'userId', 'role', 'status', passDayEnd])
+    .where((eb) => eb.and({ role: 'local', status: 'active' }));
+  const ended = (await holders.execute()).filter((holder) => hasPassEnded(holder, now()));
   for await (const [{ id, orgId }] of inTurns(ended, 1)) {
     await store.write(async (tx) => {
       await lockRights(tx, orgId);
-      const holder = await select(tx.db).where('id', '=', id).executeTakeFirst();
+      const [holder] = (await tx.db.executeQuery(holders.where('id', '=', id))).rows;
       if (!holder || !hasPassEnded(holder, new Date(tx.now))) return;
       await endMembership(tx, holder);
       publishRoster(tx, orgId);
