@@ -43,7 +43,9 @@ export function checkCrewList(read: ReadPerson[], roster: readonly OnRoster[]): 
       listedPersonInput.safeParse({ ...person, email }).error?.issues.map(({ path }) => path[0]) ?? [];
     const warnings = [
       firstLine && `Line ${firstLine} has this address, so this line adds nothing`,
-      !member && namesakes[0] && `The roster has ${namesakes[0].displayName} at ${namesakes[0].email}`,
+      !member &&
+        namesakes[0] &&
+        `The roster has ${namesakes[0].displayName} ${namesakes[0].email ? `at ${namesakes[0].email}` : 'with no account. To keep their calls and hours, add the address there'}`,
       !member && !person.displayName && 'Without a name, they are listed by their address until they join',
       ...(member ? differences(person, member) : []),
     ].filter((warning) => typeof warning === 'string');

@@ -24,6 +24,7 @@ export function readRoster(db: Db, orgId: string, addresses?: string[]): Promise
     .selectFrom('members')
     .select(['id', 'displayName', 'email', 'department', 'status', phoneColumn])
     .where('orgId', '=', orgId)
+    .where('role', '!=', 'local')
     .where('status', '!=', 'removed');
   return (addresses ? roster.where('email', 'in', ['', ...addresses]) : roster).execute();
 }
