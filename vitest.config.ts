@@ -21,6 +21,9 @@ export default defineConfig({
       { test: { ...server, name: 'sqlite' } },
       { test: { ...server, name: 'postgres', env: { TEST_STORE: 'postgres' } } },
       { test: { ...shared, name: 'https', include: behindProxies } },
+      ...['webkit', 'firefox'].map((name) => ({
+        test: { ...server, name, include: ['e2e/engines/*.test.ts'], env: { TEST_ENGINE: name } },
+      })),
     ],
   },
 });

@@ -54,6 +54,16 @@
           content-visibility: hidden;
         }
       }
+      /* A browser scrolls even a hidden overflow to reach a field, which would lift a sheet as it slides in. */
+      [aria-modal] div[style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
+      /* Firefox would draw a solid track over whatever is behind a list. */
+      @supports (-moz-appearance: none) {
+        html {
+          scrollbar-color: #888 transparent;
+        }
+      }
       #root {
         display: flex;
         height: 100%;

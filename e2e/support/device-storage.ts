@@ -29,15 +29,17 @@ export async function holdStore(page: Page) {
   return () => hold.evaluate((state) => (state.held = false));
 }
 
+/** Runs in the page. */
+export const everythingStored = () =>
+  new Promise<string>((resolve) => {
+    const opening = indexedDB.open('crew-manager');
+    opening.onsuccess = () => {
+      const reading = opening.result.transaction('entries').objectStore('entries').getAll();
+      reading.onsuccess = () => resolve([...reading.result, ...Object.values(localStorage)].join());
+    };
+  });
+
 /** Waits until the device has stored this text. The app must be on screen first, or this creates its database. */
 export async function expectStored(page: Page, text: string, stored = true) {
-  const everything = () =>
-    new Promise<string>((resolve) => {
-      const opening = indexedDB.open('crew-manager');
-      opening.onsuccess = () => {
-        const reading = opening.result.transaction('entries').objectStore('entries').getAll();
-        reading.onsuccess = () => resolve([...reading.result, ...Object.values(localStorage)].join());
-      };
-    });
-  await expect.poll(async () => (await page.evaluate(everything)).includes(text)).toBe(stored);
+  await expect.poll(async () => (await page.evaluate(everythingStored)).includes(text)).toBe(stored);
 }

@@ -49,12 +49,16 @@ export async function untilWorkerControls(page: Page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 }
 
-/** Does what the system does for a share: posts the form that the manifest describes. */
 export async function share(page: Page, files, url = '') {
+  await untilWorkerControls(page);
+  await postShare(page, files, url);
+}
+
+/** Does what the system does for a share: posts the form that the manifest describes. */
+export async function postShare(page: Page, files, url = '') {
   const { share_target: target } = JSON.parse(
     await readFile(new URL('../../client/public/manifest.webmanifest', import.meta.url), 'utf8'),
   );
-  await untilWorkerControls(page);
   await page.evaluate(
     ({ target: { action, method, enctype, params }, url }) => {
       const form = Object.assign(document.createElement('form'), { id: 'share', action, method, enctype });

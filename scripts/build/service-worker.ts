@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { injectManifest } from 'workbox-build';
+import { ESBUILD_TARGET } from './browsers/oldest';
 
 const SOURCE = path.join(import.meta.dirname, '../../client/service-worker/index.ts');
 const LARGEST_FILE_BYTES = 16 * 1024 * 1024;
@@ -21,7 +22,7 @@ export async function buildServiceWorker(webApp: string): Promise<void> {
     outfile: worker,
     bundle: true,
     minify: true,
-    target: 'es2022',
+    target: ESBUILD_TARGET,
     define: { 'process.env.NODE_ENV': '"production"' },
   });
   const { warnings } = await injectManifest({

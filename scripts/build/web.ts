@@ -1,3 +1,4 @@
+import { checkForOldestBrowsers } from './browsers/check';
 import { expoExport } from './expo-export';
 import type { Target } from './freshness';
 import { copyPdfJs } from './pdf-js';
@@ -15,6 +16,7 @@ export const web: Target = {
     await copyPdfJs(output);
     await writeZoneRules(output);
     await buildServiceWorker(output);
+    checkForOldestBrowsers(output);
     await precompress(output);
   },
 };

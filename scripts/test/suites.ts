@@ -5,6 +5,7 @@ import { server } from '../build/server';
 import { web } from '../build/web';
 import { findChromium } from '../lib/programs';
 import { tryToInstall, tryToUnpack } from './debian';
+import { findFirefox, findGeckodriver, findWebKit, tryToFetchGeckodriver } from './engines';
 import { findPostgres, startPostgres } from './postgres';
 import { findProxy, PROXIES, UNPACKED_PROXIES } from './proxies';
 import { type Counts, jest, phoneBundles, playwright, vitest } from './runners';
@@ -28,14 +29,38 @@ async function onPostgres(name: string): Promise<Outcome> {
   return vitest(name, { TEST_DATABASE_URL: await startPostgres(programs) });
 }
 
-async function inBrowser(name: string): Promise<Outcome> {
-  if (!findChromium()) await inTurn(() => tryToInstall('chromium'));
-  if (!findChromium()) return { leftOutBecause: 'Chromium is missing. Install it, or set CHROMIUM_PATH.' };
+async function prepareWebApp(): Promise<void> {
   // The layout tests measure text, and Debian's only default font is far wider than any phone's.
   if (!existsSync('/usr/share/fonts/truetype/liberation'))
     await inTurn(() => tryToInstall('fonts-liberation'));
   for (const target of [server, web]) await inTurn(() => buildIfStale(target));
+}
+
+async function inBrowser(name: string): Promise<Outcome> {
+  if (!findChromium()) await inTurn(() => tryToInstall('chromium'));
+  if (!findChromium()) return { leftOutBecause: 'Chromium is missing. Install it, or set CHROMIUM_PATH.' };
+  await prepareWebApp();
   return playwright(name);
+}
+
+async function inWebKit(name: string): Promise<Outcome> {
+  if (!findWebKit()) await inTurn(() => tryToInstall('webkit2gtk-driver', 'xvfb'));
+  if (!findWebKit())
+    return { leftOutBecause: 'WebKit is missing. Install webkit2gtk-driver and xvfb, on Linux.' };
+  await prepareWebApp();
+  return vitest(name);
+}
+
+async function inFirefox(name: string): Promise<Outcome> {
+  if (!findFirefox()) await inTurn(() => tryToInstall('firefox-esr'));
+  if (!findFirefox()) return { leftOutBecause: 'Firefox is missing. Install it.' };
+  if (!findGeckodriver()) await inTurn(tryToFetchGeckodriver);
+  if (!findGeckodriver())
+    return {
+      leftOutBecause: 'geckodriver is missing. Put it on PATH, or install micromamba, which fetches it.',
+    };
+  await prepareWebApp();
+  return vitest(name);
 }
 
 async function behindProxies(name: string): Promise<Outcome> {
@@ -53,6 +78,8 @@ export const suites: Record<string, (name: string) => Promise<Outcome>> = {
   postgres: onPostgres,
   sqlite: onSqlite,
   bundles: phoneBundles,
+  webkit: inWebKit,
+  firefox: inFirefox,
   https: behindProxies,
   core: (name) => vitest(name),
 };

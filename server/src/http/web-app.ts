@@ -12,7 +12,7 @@ const NEVER_CHANGES = /^\/(_expo\/static|assets)\//;
 const SHARE_NOT_RECEIVED = notice(
   'The file was not received',
   'Crew Manager was not ready on this device. Open it once, then share the file again or choose it there.',
-  html`<p><a href="/share">Open Crew Manager</a></p>`,
+  html`<p><a class="button" href="/share">Open Crew Manager</a></p>`,
 );
 
 export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {

@@ -39,9 +39,10 @@ export class TestServer {
   private env: Record<string, string | undefined>;
   private running?: RunningServer;
 
-  static async start(options: { env?: Record<string, string>; now?: string } = {}) {
+  static async start(options: { env?: Record<string, string>; now?: string; webRoot?: string } = {}) {
     const server = new TestServer();
     if (options.now) server.clock.set(options.now);
+    if (options.webRoot) server.webRoot = options.webRoot;
     server.installation = await createInstallation();
     server.env = { ...server.installation.env, ...options.env };
     await server.resume();

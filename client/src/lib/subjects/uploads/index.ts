@@ -47,6 +47,9 @@ export const uploadQueue = defineQueue<Upload>({
   },
 });
 
+/** What a browser says of a file that has moved or changed since it was picked. */
+const UNREADABLE = ['NotFoundError', 'NotReadableError'];
+
 /** Keeps a copy of the file and queues it. With an earlier upload's `clientId`, it takes that one's place. */
 export async function queueUpload(
   { source, name, mimeType, sizeBytes }: PickedFile,
@@ -60,9 +63,10 @@ export async function queueUpload(
     await uploadQueue.add(`upload-${clientId}`, upload);
   } catch (cause) {
     await keptFiles.drop(keyOf(upload));
-    throw new Error(`Could not copy ${name}. It needs ${formatSize(sizeBytes)} free on this device.`, {
-      cause,
-    });
+    const advice = UNREADABLE.includes((cause as Error | null)?.name ?? '')
+      ? 'It could not be read. Choose it again.'
+      : `It needs ${formatSize(sizeBytes)} free on this device.`;
+    throw new Error(`Could not copy ${name}. ${advice}`, { cause });
   }
 }
 
