@@ -97,6 +97,7 @@ export const SCREENS: Record<string, Screen> = {
       actions: ['Message actions'],
       pins: ['Show all pins'],
       pin: ['Show all pins', 'Read all'],
+      addressees: ['Make it an announcement', 'Choose who'],
     },
   },
   files: {
@@ -166,7 +167,11 @@ export const SCREENS: Record<string, Screen> = {
     },
   },
   venues: { path: '/venues', shows: 'Lakeside Arena' },
-  venue: { path: '/venues/:venue', shows: 'Lantern Pier' },
+  venue: {
+    path: '/venues/:venue',
+    shows: 'Lantern Pier',
+    pm: { menu: ['Venue menu'], merge: ['Venue menu', 'Merge into another venue'] },
+  },
   'new-venue': { path: '/venues/new', shows: 'Capacity', managersOnly: true },
   'edit-venue': { path: '/venues/:venue/edit', shows: 'Capacity', managersOnly: true },
   timesheets: {
@@ -179,7 +184,17 @@ export const SCREENS: Record<string, Screen> = {
     path: '/roster',
     shows: 'Ines Duarte',
     managersOnly: true,
-    pm: { member: [/Ines Duarte/], invite: ['Invite'], code: ['Invited', /new\.hand/] },
+    pm: {
+      member: [/Ines Duarte/],
+      invite: ['Invite'],
+      list: [
+        'Import a list',
+        ['Crew list', 'Name,Email,Does\nAna Ruiz,ana@example.com,Rigger\nKit Lowe,kit@,Driver'],
+        'Preview',
+        { until: 'Ana Ruiz' },
+      ],
+      code: ['Invited', /new\.hand/],
+    },
   },
   unsent: { path: '/unsent', shows: 'Nothing is waiting' },
   settings: {
