@@ -13,6 +13,8 @@ describe('notifications', () => {
     await renderApp(sam, '/settings');
     await see('Turn on');
     expect(device.granted).toEqual({});
+    // The app first catches up on Sam's being put on the show, which would otherwise race the permission.
+    await waitFor(async () => expect((await sam.get('/notifications')).items).toEqual([]));
     await tap('Turn on');
     await see('Announcements');
     await connected();
