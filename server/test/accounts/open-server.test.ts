@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAIL_AFTER_SECONDS } from '@crew/core/reach/schemas';
 import { expect, it, onTestFinished } from 'vitest';
 import { isOpenToAnyone, readSettings } from '../../src/settings';
 import { startMailServer } from '../support/mail-server';
@@ -103,6 +104,7 @@ it('NEW_ORGANISATIONS=on holds an organisation’s mail until its owner proves t
       kind: 'announcement',
       body: 'Pyro',
     });
+    server.clock.advance({ seconds: MAIL_AFTER_SECONDS });
     await server.context.jobs.runAll();
     await server.context.mailSender.flush();
     return (await owner.post('/members', { email: `${randomUUID()}@example.com`, role: 'crew' })).mailed;
