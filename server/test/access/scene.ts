@@ -121,8 +121,8 @@ export class Scene {
     };
   }
 
-  async makeEverything() {
-    for (const kind of Object.keys(makers)) await this.get(kind as Kind);
+  async makeEverything({ except }: { except?: Kind } = {}) {
+    for (const kind of Object.keys(makers)) if (kind !== except) await this.get(kind as Kind);
     return this;
   }
 }

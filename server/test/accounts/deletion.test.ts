@@ -22,7 +22,7 @@ async function tablesHolding(server, texts: string[]) {
 }
 
 it('a deleted account leaves its messages and hours under its name, and nothing else', async () => {
-  const server = await serverForTest({ now: '2027-03-14T12:00:00Z' });
+  const server = await serverForTest({ now: '2027-03-10T12:00:00Z' });
   const scene = await new Scene(await createCast(server)).makeEverything();
   const { owner, crew } = scene;
   const { user } = await crew.patch('/me', { phone: '+1 555 0142' });
@@ -74,7 +74,7 @@ it('an owner hands over first, and a refusal leaves their other memberships alon
 });
 
 it('an organisation that holds only its owner is deleted with its files, and no other is touched', async () => {
-  const server = await serverForTest({ now: '2027-03-14T12:00:00Z' });
+  const server = await serverForTest({ now: '2027-03-10T12:00:00Z' });
   const other = await new Scene(await createCast(server)).makeEverything();
   const othersFiles = readdirSync(server.context.folder.files);
   const scene = await new Scene(await createCast(server)).makeEverything();

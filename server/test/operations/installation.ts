@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { addDays } from '@crew/core/time/dates';
+import { dateIn } from '@crew/core/time/zones';
 import { expect } from 'vitest';
 import { createCast, Scene } from '../access/scene';
 import { Command, installationForTest } from '../support/process';
@@ -11,7 +13,10 @@ export const say = (person, threadId, body) =>
 export async function runningInstallation(settings = {}) {
   const env = { ...(await installationForTest()).env, ...settings };
   const server = await Command.serve(env);
-  const scene = await new Scene(await createCast(server)).makeEverything();
+  // This server has the real clock, and a day that is over can have no pass.
+  const scene = await new Scene(await createCast(server)).makeEverything({ except: 'dayPass' });
+  const coming = await scene.owner.createShow({ date: addDays(dateIn(Date.now(), 'UTC'), 2) });
+  await scene.owner.post(`/shows/${coming.id}/day-passes`);
   const { dataDir: elsewhere } = await installationForTest();
   return {
     env,
