@@ -126,6 +126,15 @@ export default defineConfig(
     ignores: ['core/src/time/zones.ts', 'client/src/components/TimeField/picker.ts'],
     rules: { 'no-restricted-syntax': ['error', ...runtimeZoneRules, undeclaredQuery] },
   },
+  {
+    files: ['{core,client}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes, which runs the phone app, lacks it. Sort a copy.' },
+      ],
+    },
+  },
   forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
   forbid(['server/src/**'], workspaces('client')),
   forbid(['server/src/{access,mail,realtime,store}/**'], workspaces('client'), {

@@ -1,16 +1,17 @@
+import { TOKEN_KEY } from '@crew/core/accounts/token-key';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { setItemAsync } from 'expo-secure-store';
-import { AppState, Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 import { syncInBackground } from '@/app/background-sync';
 import { setPreferences } from '@/lib/device/preferences';
 import { setToken } from '@/lib/session/store';
 import { tokenStorage } from '@/lib/session/token-storage';
-import { TOKEN_KEY } from '@/lib/session/token-storage.types';
 import { getSocket } from '@/lib/sync/socket';
 import { connected, renderApp, see, tap } from './support/app';
 import { device } from './support/device';
+import { showSystemSheet } from './support/ios-presenting';
 import { say, showDay } from './support/show-day';
 
 syncInBackground();
@@ -59,7 +60,7 @@ test('a reminder follows my call and my choice, and goes with the show or the se
   await waitFor(() => expect(reminders()).toEqual([]));
 });
 
-test('a start keeps a true reminder that the system holds, and cancels one that is out of date', async () => {
+test('a start keeps a true reminder, sets it again on Android, and cancels one that is out of date', async () => {
   const { sam, at } = await dayWithCall();
   await renderApp(sam);
   await waitFor(() => expect(reminders()).toHaveLength(1));
@@ -70,9 +71,11 @@ test('a start keeps a true reminder that the system holds, and cancels one that 
 
   const outdated = { ...held, identifier: 'reminder:earlier', trigger: { date: at('12:00') } };
   for (const each of [held, outdated]) device.scheduled.set(each.identifier, each);
+  if (Platform.OS === 'android') device.withoutAlarm.add(held.identifier);
   await renderApp(sam);
-  await waitFor(() => expect(reminders()).toHaveLength(1));
-  expect(device.scheduled.get(held.identifier)).toBe(held);
+  await waitFor(() => expect([...device.scheduled.values()]).toEqual([held]));
+  await waitFor(() => expect([...device.withoutAlarm]).toEqual([]));
+  expect(device.scheduled.get(held.identifier) === held).toBe(Platform.OS === 'ios');
 });
 
 test('with no socket, the background task raises what was missed, once, and moves the reminder', async () => {
@@ -129,7 +132,10 @@ test('a PM texts those not reached, and shares the day', async () => {
   const { pm, sam, show } = await showDay();
   await sam.patch('/me', { phone: '+1 (312) 555-0142' });
   await say(pm, show, 'announcement', 'Bus at midnight');
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const share = jest.spyOn(Share, 'share').mockImplementation(async () => {
+    await showSystemSheet('Share');
+    return { action: 'sharedAction' };
+  });
   await renderApp(pm, `/shows/${show.id}/talkback`);
   await tap(/0\/1 confirmed/);
   await tap('Text the 1 not reached');
@@ -151,6 +157,7 @@ test('a PM texts those not reached, and shares the day', async () => {
   await waitFor(() =>
     expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('9:00 AM to 11:00 AM  Load In') }),
   );
+  await waitFor(() => expect(device.presented).toEqual([]));
 });
 
 test('desk mode keeps the screen on while it is open, and sounds for each change', async () => {

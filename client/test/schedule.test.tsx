@@ -1,11 +1,8 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { printAsync } from 'expo-print';
 import { ShowDay } from '../../server/test/schedule/show-day';
 import { owner, renderApp } from './support/app';
 import { device } from './support/device';
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
 const events = () => [...device.events.values()];
 
@@ -80,5 +77,6 @@ test('a manager retypes a time and prints the day sheet', async () => {
 
   fireEvent.press(screen.getByText('Day sheet'));
   fireEvent.press(await screen.findByText('Print'));
-  await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('7:30 PM') }));
+  await waitFor(() => expect(device.printed).toEqual([expect.stringContaining('7:30 PM')]));
+  expect(device.presented).toEqual([]);
 });

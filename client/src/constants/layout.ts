@@ -1,4 +1,4 @@
-import { useWindowDimensions, type ModalProps } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 10, gutter: 12, lg: 16, xl: 24 } as const;
 export const radius = { input: 8, bar: 10, button: 12, card: 16, sheet: 20, pill: 999 } as const;
@@ -33,11 +33,3 @@ export function useBreakpoints(): Breakpoints {
 
 /** A FlashList's `overrideProps`. By default it fills its first screen two rows at a time, with a layout for each. */
 export const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 10 };
-
-/** A Modal's props: over the system bars too, whichever way the device is held. */
-export const WHOLE_WINDOW: ModalProps = {
-  transparent: true,
-  statusBarTranslucent: true,
-  navigationBarTranslucent: true,
-  supportedOrientations: ['portrait', 'landscape'],
-};

@@ -55,9 +55,11 @@ export async function see(text: string | RegExp) {
 
 /** Taps the last control with that text or label, which is the topmost. */
 export async function tap(name: string | RegExp) {
-  const control = await waitFor(
-    () => screen.queryAllByText(name).at(-1) ?? screen.getAllByLabelText(name).at(-1),
-  );
+  const control = await waitFor(() => {
+    // iOS takes no touches while something slides in or out.
+    expect(device.underWay).toBeUndefined();
+    return screen.queryAllByText(name).at(-1) ?? screen.getAllByLabelText(name).at(-1);
+  });
   fireEvent.press(control);
 }
 

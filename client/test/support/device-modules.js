@@ -47,6 +47,7 @@ jest.mock('expo-notifications', () => {
       if (trigger.type !== 'date') return void device.notifications.set(identifier, { request });
       if (!onAndroid && trigger.date <= Date.now()) throw new Error('time interval must be greater than 0');
       device.scheduled.set(identifier, request);
+      device.withoutAlarm.delete(identifier);
     },
     // The trigger comes back in another shape on each platform, so it is left out.
     getAllScheduledNotificationsAsync: async () =>
@@ -54,7 +55,11 @@ jest.mock('expo-notifications', () => {
     cancelScheduledNotificationAsync: async (id) => void device.scheduled.delete(id),
     getPresentedNotificationsAsync: async () => [...device.notifications.values()],
     dismissNotificationAsync: async (id) => void device.notifications.delete(id),
-    setBadgeCountAsync: async () => true,
+    async setBadgeCountAsync(count) {
+      if (onAndroid && count === 0) device.notifications.clear();
+      else device.badge = count;
+      return true;
+    },
   };
 });
 
@@ -80,6 +85,7 @@ jest.mock('expo-sms', () => {
     isAvailableAsync: async () => device.canText,
     async sendSMSAsync(numbers, text) {
       if (!device.canText) throw new Error('SMS service not available');
+      await require('./ios-presenting').showSystemSheet('Messages');
       device.texts.push({ numbers, text });
       return { result: 'unknown' };
     },
@@ -110,6 +116,7 @@ jest.mock('expo-audio', () => {
 
 jest.mock('expo-calendar', () => {
   const { device } = require('./device');
+  const onAndroid = require('react-native').Platform.OS === 'android';
   const eventWith = (id) => ({
     id,
     update: async (details) => void Object.assign(device.events.get(id), details),
@@ -129,33 +136,96 @@ jest.mock('expo-calendar', () => {
     requestCalendarPermissions: async () => device.ask('calendar'),
     getDefaultCalendarSync: () => main,
     getCalendars: async () => [calendar('Holidays', { allowsModifications: false }), main],
+    listEvents: async (calendarIds, from, to) =>
+      [...device.events]
+        .filter(
+          ([, event]) => calendarIds.includes(event.calendar) && event.startDate < to && event.endDate > from,
+        )
+        .map(([id]) => eventWith(id)),
     ExpoCalendarEvent: {
       async get(id) {
-        if (!device.events.has(id)) throw new Error('Event not found');
+        // On iOS it takes an identifier of another kind than an event's `id`.
+        if (!onAndroid || !device.events.has(id)) throw new Error('Event not found');
         return eventWith(id);
       },
     },
   };
 });
 
+jest.mock('expo-calendar/legacy', () => ({
+  async getEventAsync(id) {
+    const event = require('./device').device.events.get(id);
+    if (!event) throw new Error('Event not found');
+    return { id, calendarId: event.calendar, startDate: event.startDate.toISOString() };
+  },
+}));
+
 jest.mock('expo-image-picker', () => {
   const { device } = require('./device');
-  const launch = async () => ({ canceled: false, assets: device.picked });
+  const { File } = require('expo-file-system');
+  const onAndroid = require('react-native').Platform.OS === 'android';
+  async function launch() {
+    await require('./ios-presenting').showSystemSheet('Photos');
+    return { canceled: false, assets: device.picked };
+  }
+  function asJpeg(asset) {
+    if (asset.mimeType !== 'image/heic') return asset;
+    const copy = new File(`${asset.uri}.jpg`);
+    copy.write(new File(asset.uri).bytesSync());
+    return { uri: copy.uri, fileName: asset.fileName.replace(/heic$/i, 'jpg'), mimeType: 'image/jpeg' };
+  }
   return {
+    ...jest.requireActual('expo-image-picker'),
     getMediaLibraryPermissionsAsync: async () => device.permission('photos'),
     requestMediaLibraryPermissionsAsync: async () => device.ask('photos'),
     getCameraPermissionsAsync: async () => device.permission('camera'),
     requestCameraPermissionsAsync: async () => device.ask('camera'),
-    launchImageLibraryAsync: launch,
+    // iOS gives a photo as the library holds it, whatever the quality, unless it is asked for a compatible one.
+    async launchImageLibraryAsync({ preferredAssetRepresentationMode }) {
+      const { assets } = await launch();
+      const converts = !onAndroid && preferredAssetRepresentationMode === 'compatible';
+      return { canceled: false, assets: converts ? assets.map(asJpeg) : assets };
+    },
     launchCameraAsync: launch,
   };
 });
 
-jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri) => void require('./device').device.handedOver.push(uri),
+jest.mock('expo-document-picker', () => ({
+  async getDocumentAsync() {
+    await require('./ios-presenting').showSystemSheet('Files');
+    return { canceled: false, assets: require('./device').device.picked };
+  },
 }));
 
-// The library's own stand-in keeps files in memory. These two make its transfers real.
+jest.mock('expo-sharing', () => ({
+  async shareAsync(uri) {
+    await require('./ios-presenting').showSystemSheet('Share');
+    require('./device').device.handedOver.push(uri);
+  },
+}));
+
+jest.mock('expo-print', () => ({
+  async printAsync({ html }) {
+    await require('./ios-presenting').showSystemSheet('Print');
+    require('./device').device.printed.push(html);
+  },
+}));
+
+// It shows the text of the file that it was able to open.
+jest.mock('react-native-pdf-renderer', () => {
+  const { createElement } = require('react');
+  const { Platform, Text } = require('react-native');
+  const { File } = require('expo-file-system');
+  // Android takes what follows `file://` as a path, without decoding it.
+  const uriOfPath = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+  function PdfView({ source }) {
+    const file = new File(Platform.OS === 'android' ? uriOfPath(source.replace('file://', '')) : source);
+    return file.exists && createElement(Text, null, file.textSync());
+  }
+  return { __esModule: true, default: PdfView };
+});
+
+// The library's own stand-in keeps files in memory. Here its transfers are real.
 jest.mock('expo-file-system', () => {
   const library = jest.requireActual('expo-file-system');
   library.File.prototype.upload = async function upload(url, { fieldName, mimeType, headers }) {
@@ -164,6 +234,11 @@ jest.mock('expo-file-system', () => {
     const response = await fetch(url, { method: 'POST', headers, body });
     const { status } = response;
     return { status, headers: Object.fromEntries(response.headers), body: await response.text() };
+  };
+  // Android reads a file's URI with java.net.URI, which refuses these.
+  library.File.prototype.validatePath = function validatePath() {
+    if (require('react-native').Platform.OS === 'android' && /[\s"<>[\\\]^`{|}]/.test(this.uri))
+      throw new Error(`Illegal character in path: ${this.uri}`);
   };
   library.File.downloadFileAsync = async (url, file) => {
     file.write(new Uint8Array(await (await fetch(url)).arrayBuffer()));

@@ -8,6 +8,8 @@ const fresh = () => ({
   notifications: new Map(),
   /** Notifications that wait for their time, by identifier. */
   scheduled: new Map(),
+  /** Those that Android still lists after a force stop has cancelled their alarms. */
+  withoutAlarm: new Set(),
   /** The background tasks that the system has been asked to run, with their options. */
   registeredTasks: new Map(),
   /** What the messaging app was opened with. */
@@ -20,6 +22,12 @@ const fresh = () => ({
   picked: [],
   /** The URIs of the files handed to the share sheet. */
   handedOver: [],
+  /** The pages handed to the print dialog. */
+  printed: [],
+  badge: 0,
+  /** What iOS has presented over the app, bottom first. */
+  presented: [],
+  underWay: undefined,
 });
 
 const device = {

@@ -11,6 +11,21 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+if (require('react-native').Platform.OS === 'ios') {
+  jest.doMock('react-native/Libraries/Modal/Modal', () => ({
+    __esModule: true,
+    default: require('./ios-presenting').Modal,
+  }));
+
+  // Hermes cuts a zone's name at its sign there, so "GMT+2" reads as "GMT".
+  const { formatToParts } = Intl.DateTimeFormat.prototype;
+  Intl.DateTimeFormat.prototype.formatToParts = function cut(date) {
+    return formatToParts
+      .call(this, date)
+      .map((part) => (part.type === 'timeZoneName' ? { ...part, value: part.value.split(/[+-]/)[0] } : part));
+  };
+}
+
 // Its source, as Metro takes. Compiled, its worklets capture all of react-native and load every module in it.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 

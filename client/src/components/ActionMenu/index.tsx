@@ -8,6 +8,7 @@ import { ModalLayer } from '@/components/ModalLayer';
 import { Touchable } from '@/components/Touchable';
 import { maxWidth, radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { afterModals } from '@/lib/helpers/modal-turns';
 
 export interface MenuAction {
   label: string;
@@ -32,7 +33,7 @@ export function ActionMenu({ title, actions, onClose }: Props): ReactElement {
 
   function choose(action: MenuAction): void {
     onClose();
-    action.onPress();
+    afterModals(action.onPress);
   }
 
   return (

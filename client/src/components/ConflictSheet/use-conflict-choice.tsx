@@ -1,5 +1,6 @@
 import { conflictingRecord } from '@crew/core/refusal';
 import { useState, type ReactElement } from 'react';
+import { modalsSettled } from '@/lib/helpers/modal-turns';
 import { ConflictSheet, type Conflict } from '.';
 import { editAfter, type Dispute, type Side } from './disputes';
 
@@ -37,6 +38,7 @@ export function useConflictChoice(title: string): ConflictChoice {
       if (!theirs || disputes.length === 0) throw error;
       const sides = await new Promise<Side[] | null>((answer) => setQuestion({ disputes, answer }));
       setQuestion(null);
+      await modalsSettled();
       if (!sides) throw error;
       return withChoice({ ...attempt, edit: editAfter(edit, disputes, sides), base: theirs });
     }

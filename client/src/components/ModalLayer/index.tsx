@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useId, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { OverlayHost } from '@/components/OverlayHost';
-import { WHOLE_WINDOW } from '@/constants/layout';
+import { WindowModal } from '@/components/WindowModal';
 import { useColors } from '@/constants/theme';
 import { addLayer, type Dismiss } from '@/lib/helpers/overlays';
 import { useBrowserBack } from './browser-back';
@@ -27,7 +27,7 @@ export function ModalLayer({ label, onDismiss, children }: Props): ReactElement 
   useEffect(() => addLayer(layer, () => dismiss()), [layer]);
 
   return (
-    <Modal {...WHOLE_WINDOW} {...useCoveredProps(layer)} aria-label={label} onRequestClose={onDismiss}>
+    <WindowModal {...useCoveredProps(layer)} aria-label={label} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <View style={styles.fill}>
           <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.outside} />
@@ -35,7 +35,7 @@ export function ModalLayer({ label, onDismiss, children }: Props): ReactElement 
           <OverlayHost layer={layer} />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { maxWidth, radius, space, WHOLE_WINDOW } from '@/constants/layout';
+import { WindowModal } from '@/components/WindowModal';
+import { maxWidth, radius, space } from '@/constants/layout';
 import type { Question } from '@/lib/helpers/overlays';
 
 const MARGINS = 2 * space.xl;
@@ -19,7 +20,7 @@ export function ConfirmDialog(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const cancel = (): void => answer(false);
   return (
-    <Modal {...WHOLE_WINDOW} aria-label={title} onRequestClose={cancel}>
+    <WindowModal aria-label={title} onRequestClose={cancel}>
       <Dialog
         visible
         dismissable={false}
@@ -44,7 +45,7 @@ export function ConfirmDialog(props: Props): ReactElement {
           </Row>
         </ScrollView>
       </Dialog>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { afterModals, modalsSettled } from './modal-turns';
 
 export interface Question {
   title: string;
@@ -45,7 +46,10 @@ export function addLayer(layer: string, dismiss: Dismiss): () => void {
 
 /** Closes every layer from the top, each asking as its Close would. Resolves to whether none was kept. */
 export async function dismissLayers(): Promise<boolean> {
-  for (const dismiss of [...dismissals.values()].reverse()) if ((await dismiss()) === false) return false;
+  for (const dismiss of [...dismissals.values()].reverse()) {
+    if ((await dismiss()) === false) return false;
+    await modalsSettled();
+  }
   return true;
 }
 
@@ -55,7 +59,7 @@ export function askToConfirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     function answer(confirmed: boolean): void {
       useOverlays.setState({ question: null });
-      resolve(confirmed);
+      afterModals(() => resolve(confirmed));
     }
     useOverlays.setState({ question: { ...question, answer } });
   });

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 import { QueryState } from '@/components/QueryState';
 import { useColors } from '@/constants/theme';
@@ -8,6 +8,9 @@ import type { FileSummary } from '@/lib/subjects/files';
 import { requireCopy } from '@/lib/subjects/files/copies';
 import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
 import { Unreadable } from './Unreadable';
+
+/** On Android the view strips `file://` and opens the rest as a path. On iOS it reads a URL. */
+const sourceOf = (uri: string): string => (Platform.OS === 'android' ? decodeURIComponent(uri) : uri);
 
 export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
   const colors = useColors();
@@ -22,7 +25,7 @@ export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
     <QueryState query={copy}>
       {(uri) => (
         <PdfRendererView
-          source={uri}
+          source={sourceOf(uri)}
           onError={() => setBroken(true)}
           style={[styles.pages, { backgroundColor: colors.inset }]}
         />

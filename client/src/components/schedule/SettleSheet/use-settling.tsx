@@ -1,5 +1,6 @@
 import { unsettledTimesOf, type SettledTimes, type UnsettledTime } from '@crew/core/time/settle';
 import { useState, type ReactElement } from 'react';
+import { modalsSettled } from '@/lib/helpers/modal-turns';
 import { SettleSheet } from '.';
 
 type Send<Result> = (settled: SettledTimes) => Promise<Result>;
@@ -27,6 +28,7 @@ export function useSettling(): Settling {
       if (times.length === 0) throw error;
       const answers = await new Promise<SettledTimes | null>((answer) => setQuestion({ times, answer }));
       setQuestion(null);
+      await modalsSettled();
       if (!answers) throw error;
       return withSettling(send, [...settled, ...answers]);
     }

@@ -4,12 +4,13 @@ import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { Venue } from '@crew/core/venues/schemas';
 import { queryOptions } from '@tanstack/react-query';
-import { ExpoCalendarEvent, getCalendarPermissions } from 'expo-calendar';
+import { getCalendarPermissions, type ExpoCalendarEvent } from 'expo-calendar';
 import { accountStorage } from '@/lib/device/storage';
 import { venueQuery } from '@/lib/subjects/venues';
 import { queryClient } from '@/lib/sync/queries';
 import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
 import { chosenCalendar } from './chosen-calendar';
+import { findEvent } from './find-event';
 
 const PREFIX = 'calendar/';
 
@@ -67,8 +68,7 @@ export async function addEvent(show: Show, item: ScheduleItem): Promise<void> {
 }
 
 async function updateEvent(link: CalendarLink, wanted: EventDetails | undefined): Promise<void> {
-  // It rejects once the person has deleted the event.
-  const event = await ExpoCalendarEvent.get(link.eventId).catch(() => undefined);
+  const event = await findEvent(link.eventId);
   if (!event || !wanted) {
     await event?.delete();
     await saveLink(link.itemId, null);

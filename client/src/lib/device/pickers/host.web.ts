@@ -6,7 +6,6 @@ export const pickerHost: PickerHost = {
   photoSources: 'capture' in HTMLInputElement.prototype ? ['library', 'camera'] : ['library'],
   isRefused: async () => false,
   askPermission: async () => true,
-  menuClosed: async () => undefined,
   describe({ uri, file }) {
     URL.revokeObjectURL(uri);
     return describeBlob(file as File);

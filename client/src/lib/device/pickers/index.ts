@@ -1,6 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { withSystemSheet } from '@/lib/helpers/modal-turns';
 import { keepData } from '@/lib/sync/queries';
 import { declareQuery, TRANSIENT, type DeclaredQuery } from '@/lib/sync/queries/declaration';
 import { pickerHost } from './host';
@@ -12,8 +17,7 @@ const refusalOf = (source: PhotoSource): DeclaredQuery =>
 
 /** Empty when the person cancels. */
 export async function pickDocuments({ multiple = true } = {}): Promise<PickedFile[]> {
-  await pickerHost.menuClosed();
-  const { assets } = await getDocumentAsync({ multiple, base64: false });
+  const { assets } = await withSystemSheet(() => getDocumentAsync({ multiple, base64: false }));
   return (assets ?? []).map(pickerHost.describe);
 }
 
@@ -22,14 +26,17 @@ export async function pickPhotos(source: PhotoSource): Promise<PickedFile[] | 'r
     keepData(refusalOf(source), true);
     return 'refused';
   }
-  await pickerHost.menuClosed();
-  const { assets } = await (source === 'camera'
-    ? launchCameraAsync({ mediaTypes: 'images', quality: 1 })
-    : launchImageLibraryAsync({
-        mediaTypes: ['images', 'videos'],
-        allowsMultipleSelection: true,
-        quality: 1,
-      }));
+  const { assets } = await withSystemSheet(() =>
+    source === 'camera'
+      ? launchCameraAsync({ mediaTypes: 'images', quality: 1 })
+      : launchImageLibraryAsync({
+          mediaTypes: ['images', 'videos'],
+          allowsMultipleSelection: true,
+          quality: 1,
+          // An iPhone otherwise hands over HEIC, which most browsers cannot show.
+          preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        }),
+  );
   return (assets ?? []).map((asset) => pickerHost.describe({ ...asset, name: asset.fileName }));
 }
 

@@ -15,8 +15,6 @@ export interface PickerHost {
   isRefused(source: PhotoSource): Promise<boolean>;
   /** Asks the person only the first time. */
   askPermission(source: PhotoSource): Promise<boolean>;
-  /** Resolves once a picker can be opened from a menu that is closing. */
-  menuClosed(): Promise<void>;
   describe(asset: PickerAsset): PickedFile;
 }
 

@@ -3,6 +3,7 @@ import { remindersOf, type Reminder } from '@crew/core/reach/reminders';
 import type { Show } from '@crew/core/shows/schemas';
 import { millisecondsOf } from '@crew/core/time/instants';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { onPermissionChange } from '@/lib/device/notifications';
 import { notifier } from '@/lib/device/notifications/notifier';
 import { hourCycleOf, usePreferences } from '@/lib/device/preferences';
@@ -20,6 +21,8 @@ const SOONEST_MS = 2_000;
 /** Undefined until the server has been heard from, and what the system holds is left alone till then. */
 let comingShows: readonly Show[] | undefined;
 let isOpen = false;
+/** Android drops an app's alarms when it is force-stopped, yet still lists them, so each start sets them again. */
+let mayHaveLostAlarms = false;
 let updating: Promise<void> = Promise.resolve();
 
 async function schedule({ id, showId, at, title, body }: Reminder): Promise<void> {
@@ -45,8 +48,8 @@ async function bringIntoLine(shows: readonly Show[]): Promise<void> {
 
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
     const { at, title, body } = wanted.get(identifier) ?? {};
-    if (content.data?.at === at && content.title === title && content.body === body)
-      wanted.delete(identifier);
+    const isTrue = content.data?.at === at && content.title === title && content.body === body;
+    if (isTrue && !mayHaveLostAlarms) wanted.delete(identifier);
     else if (identifier.startsWith(PREFIX)) await Notifications.cancelScheduledNotificationAsync(identifier);
   }
   if (wanted.size === 0) return;
@@ -55,6 +58,7 @@ async function bringIntoLine(shows: readonly Show[]): Promise<void> {
     importance: Notifications.AndroidImportance.HIGH,
   });
   for (const reminder of wanted.values()) await schedule(reminder);
+  mayHaveLostAlarms = false;
 }
 
 function update(shows: readonly Show[] | undefined): Promise<void> {
@@ -72,6 +76,7 @@ export function remindOfCalls(shows: readonly Show[]): Promise<void> {
 /** For as long as an organisation is open. Leaving it cancels its reminders, which nothing could keep true. */
 export function keepReminders(): () => void {
   isOpen = true;
+  mayHaveLostAlarms = Platform.OS === 'android';
   const refresh = (): void => void update(comingShows);
   const stops = [usePreferences.subscribe(refresh), onPermissionChange(refresh)];
   return () => {

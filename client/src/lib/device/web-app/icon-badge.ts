@@ -1,6 +1,2 @@
-import { setBadgeCountAsync } from 'expo-notifications';
-
-/** Without permission to notify, the system shows no badge, and this does not ask for it. */
-export function setIconBadge(count: number): void {
-  setBadgeCountAsync(count).catch(() => undefined);
-}
+/** Android's launchers count the notifications themselves, and setting its badge to 0 would clear them all. */
+export function setIconBadge(_count: number): void {}

@@ -7,7 +7,9 @@ import type { CopyStore } from './copy-store.types';
 const folderAt = (...path: string[]): Directory => new Directory(Paths.cache, 'downloads', ...path);
 
 function fileAt(scope: string, { id, name }: Pick<FileSummary, 'id' | 'name'>): File {
-  return new File(folderAt(scope, id), name.replace(/[/\\]|^\.+$/g, '_'));
+  const folder = folderAt(scope, id).uri.replace(/\/?$/, '/');
+  // Given a name to join, the library leaves [ ] | and ^ as they are, and Android then refuses the URI.
+  return new File(folder + encodeURIComponent(name.replace(/[/\\]|^\.+$/g, '_')));
 }
 
 /** Under the file's own name, which the share sheet shows. */

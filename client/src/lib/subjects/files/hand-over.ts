@@ -1,10 +1,9 @@
-import { shareAsync } from 'expo-sharing';
+import { shareFile } from '@/lib/device/share-file';
 import { requireCopy } from './copies';
 import type { HandOver } from './hand-over.types';
 
 export const handOver: HandOver = {
   label: 'Share or save',
   icon: 'share',
-  run: async (file) =>
-    shareAsync(await requireCopy(file), { mimeType: file.mimeType, dialogTitle: file.name }),
+  run: async (file) => shareFile(await requireCopy(file), file),
 };

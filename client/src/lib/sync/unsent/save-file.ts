@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import type { PickedFile } from '@/lib/device/pickers/picked-file';
+import { shareFile } from '@/lib/device/share-file';
 import { accountScope } from '@/lib/device/storage';
 import { placeForCopy } from '@/lib/subjects/files/copy-store';
 import type { Upload } from '@/lib/subjects/uploads/sending';
@@ -9,5 +9,5 @@ import type { Upload } from '@/lib/subjects/uploads/sending';
 export async function saveFile(upload: Upload, source: PickedFile['source']): Promise<void> {
   const copy = placeForCopy(accountScope(), { ...upload, id: upload.clientId });
   await new File(source as string).copy(copy, { overwrite: true });
-  await shareAsync(copy.uri, { mimeType: upload.mimeType, dialogTitle: upload.name });
+  await shareFile(copy.uri, upload);
 }

@@ -1,0 +1,49 @@
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp, see, tap, type } from './support/app';
+import { device } from './support/device';
+import { showDay } from './support/show-day';
+
+async function nothingCoversTheScreen() {
+  await waitFor(() => expect(screen.queryByLabelText('Close')).toBeNull());
+  await waitFor(() => expect(device.presented).toEqual([]));
+}
+
+test('a menu gives way to a sheet, and discarding that leaves nothing over the screen', async () => {
+  const { pm, show } = await showDay();
+  await renderApp(pm, `/shows/${show.id}/schedule`);
+  await tap('Show menu');
+  await tap('Duplicate');
+  await see(/^Duplicate .+/);
+  await tap('Close');
+  await nothingCoversTheScreen();
+
+  await tap('Show menu');
+  await tap('Save as template');
+  await type('Template name', 'Club day');
+  await tap('Close');
+  await tap('Discard');
+  await nothingCoversTheScreen();
+});
+
+test('a menu gives way to a question', async () => {
+  const { pm, show } = await showDay();
+  await renderApp(pm, `/shows/${show.id}/schedule`);
+  await tap('Show menu');
+  await tap('Delete show');
+  await see(/This cannot be undone/);
+  await tap('Delete');
+  await waitFor(async () => expect((await pm.get('/shows')).items).toEqual([]));
+  await nothingCoversTheScreen();
+});
+
+test('one sheet takes the place of another', async () => {
+  const { pm, show } = await showDay();
+  await renderApp(pm, `/shows/${show.id}/schedule`);
+  await tap('Show menu');
+  await tap('Guest links');
+  await tap('New link');
+  await see('New guest link');
+  await tap('Close');
+  await see(/No links for this day/);
+});

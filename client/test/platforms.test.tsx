@@ -1,0 +1,53 @@
+// Where iOS and Android differ from each other, and from what their modules' types suggest.
+import { zoneAbbreviation } from '@crew/core/time/zones';
+import { describe, expect, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { setIconBadge } from '@/lib/device/web-app/icon-badge';
+import { renderApp, see, tap } from './support/app';
+import { device } from './support/device';
+import { showDay } from './support/show-day';
+
+test('a zone keeps its offset in its name', () => {
+  const zones = ['Europe/Berlin', 'Europe/Istanbul'];
+  expect(zones.map((zone) => zoneAbbreviation('2027-07-01T12:00:00Z', zone))).toEqual(['CEST', 'GMT+3']);
+});
+
+test('notifications stay in the tray when the icon’s badge is cleared', () => {
+  device.notifications.set('call', { request: { content: { body: 'Your call is at 1:00 PM' } } });
+  setIconBadge(2);
+  expect(device.badge).toBe(Platform.OS === 'ios' ? 2 : 0);
+  setIconBadge(0);
+  expect([device.badge, device.notifications.size]).toEqual([0, 1]);
+});
+
+describe('a picked file', () => {
+  async function upload(choice: string, content: string, asset: object) {
+    const source = new File(Paths.cache, 'picked');
+    source.write(content);
+    device.picked = [{ uri: source.uri, ...asset }];
+    const { pm, show } = await showDay();
+    await renderApp(pm, `/shows/${show.id}/files`);
+    await tap('Upload');
+    await tap(choice);
+    await see(/· Pat Morgan/);
+    return (await pm.get(`/shows/${show.id}/files`)).items;
+  }
+
+  test.each(['Stage Plot.pdf', 'Rider [v2] A|B^ 100% #1 é.pdf'])(
+    '%s is previewed and shared',
+    async (name) => {
+      await upload('Choose files', '%PDF-1.4 Page one', { name, mimeType: 'application/pdf' });
+      await tap(name);
+      await see(/Page one/);
+      await tap('Share or save');
+      await waitFor(() => expect(device.handedOver.map((uri) => new File(uri).name)).toEqual([name]));
+    },
+  );
+
+  test('from an iPhone’s library is a JPEG', async () => {
+    const files = await upload('Photo library', 'photo', { fileName: 'IMG_8.heic', mimeType: 'image/heic' });
+    expect(files).toMatchObject([{ name: Platform.OS === 'ios' ? 'IMG_8.jpg' : 'IMG_8.heic' }]);
+  });
+});
