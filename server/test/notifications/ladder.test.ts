@@ -4,6 +4,7 @@ import { Device } from '../support/device';
 import { openLine } from '../support/line';
 import { startMailServer } from '../support/mail-server';
 import { serverForTest } from '../support/vitest-server';
+import { threadOfKind } from '../talkback/kinds';
 import {
   addItem,
   announce,
@@ -103,6 +104,56 @@ test('a late acknowledgement of a call does not cover the call that replaced it'
   expect(mail.received).toMatchObject([{ text: expect.stringContaining('11:00 AM') }]);
   expect(mail.received[0].text).not.toContain('/confirm/');
 });
+
+test('a time that goes back is mailed to whoever heard that it moved, unless it moves again', async () => {
+  const { mail, wait, missed, pm, crew, show } = await ladder(['Heard', 'Away', 'Here']);
+  const [heard, , here] = crew;
+  const catchUp = async (person) =>
+    person.put('/notifications/received', { ids: (await missed(person)).map(({ sendingId }) => sendingId) });
+  let item = await addItem(pm, show);
+  async function moveTo(...times: string[]) {
+    for (const time of times) item = await moveItem(pm, item, `2027-03-12T${time}:00Z`);
+  }
+  async function mailed() {
+    await wait();
+    return mail.received.splice(0).map(({ to, text }) => [to[0], /Load In .*/.exec(text)[0]]);
+  }
+
+  await moveTo('15:15');
+  for (const person of [heard, here]) await catchUp(person);
+  await moveTo('15:30', '15:00');
+  expect(await missed(heard)).toMatchObject([{ body: 'Load In is back at 9:00 AM' }]);
+  await catchUp(here);
+  expect(await mailed()).toEqual([[heard.email, 'Load In is back at 9:00 AM']]);
+
+  await moveTo('15:15', '15:00');
+  expect(await mailed()).toEqual([]);
+
+  await moveTo('15:15');
+  await catchUp(heard);
+  await moveTo('15:00', '16:00');
+  expect((await mailed()).map(([, line]) => line)).toEqual(
+    crew.map(() => 'Load In moved 9:00 AM to 10:00 AM'),
+  );
+});
+
+test.each(['tour', 'group', 'direct'] as const)(
+  'a check in a %s thread climbs the ladder, and is answered from its mail',
+  async (kind) => {
+    const { mail, wait, missed, steps, linkFor, pm, sam } = await ladder(['Sam']);
+    const thread = await threadOfKind(kind, pm, [sam]);
+    const check = await say(pm, thread, 'Aboard?', { kind: 'announcement', answers: ['Aboard', 'Not yet'] });
+    expect(await missed(sam)).toContainEqual(
+      expect.objectContaining({ id: check.id, threadId: thread.threadId }),
+    );
+    expect(await steps(check)).toMatchObject({ Sam: 'mailing' });
+    await wait();
+    expect(mail.to(sam.email).at(-1).text).toContain(`${PUBLIC_URL}/threads/${thread.threadId}`);
+    expect(await (await press(`${linkFor(sam)}?answer=Aboard`)).text()).toContain('You answered Aboard');
+    expect(await steps(check)).toMatchObject({ Sam: 'mail' });
+    expect(await pm.get(`/messages/${check.id}`)).toMatchObject({ answerCounts: [1, 0] });
+  },
+);
 
 test('a device that was away is given only what still matters', async () => {
   const { server, missed, steps, pm, sam, crew, show, thread, assignments } = await ladder(['Sam', 'Leaver']);

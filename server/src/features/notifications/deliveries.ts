@@ -52,6 +52,29 @@ export async function forgetNotification(tx: Tx, id: string): Promise<void> {
   await tx.db.deleteFrom('sendings').where('notificationId', '=', id).execute();
 }
 
+/** Files a notification's sendings under another id, so that who had it is still known once it is forgotten. */
+export async function retireNotification(tx: Tx, id: string, retiredId: string): Promise<void> {
+  const retired = { notificationId: retiredId };
+  await tx.db.updateTable('sendings').set(retired).where('notificationId', '=', id).execute();
+  await tx.db
+    .updateTable('deliveries')
+    .set({ ...retired, mattersUntil: tx.now })
+    .where('notificationId', '=', id)
+    .execute();
+}
+
+/** The members whose device has said that it has a notification. */
+export async function listReceivers(tx: Tx, id: string): Promise<string[]> {
+  const rows = await tx.db
+    .selectFrom('deliveries')
+    .select('memberId')
+    .distinct()
+    .where('notificationId', '=', id)
+    .where('receivedAt', 'is not', null)
+    .execute();
+  return rows.map(({ memberId }) => memberId);
+}
+
 /** The production managers' lists of who was reached have changed. */
 export async function publishReach(tx: Tx, sendingIds: string[]): Promise<void> {
   if (sendingIds.length === 0) return;

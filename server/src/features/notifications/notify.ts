@@ -22,6 +22,8 @@ export interface Notice {
   mailText?: string;
   /** Members to whom this one is no news. */
   exceptIds?: string[];
+  /** The only members to mail, where the others lose nothing by missing it. */
+  mailOnlyIds?: string[];
 }
 
 /**
@@ -52,7 +54,7 @@ async function startLadder(
   tx: Tx,
   channels: NotifyChannels,
   notifiedIds: string[],
-  { notification, affects, exceptIds, mailText = notification.body }: Notice,
+  { notification, affects, exceptIds, mailOnlyIds, mailText = notification.body }: Notice,
 ): Promise<Notification> {
   const memberIds = notifiedIds.filter((id) => !exceptIds?.includes(id));
   if (memberIds.length === 0) return notification;
@@ -62,13 +64,15 @@ async function startLadder(
   const sending = await recordSending(tx, memberIds, notification, lastTime < longest ? lastTime : longest);
   if (!channels.mailer.configured) return sending;
 
-  await dropQueuedMail(tx, notification.id, memberIds);
+  const mailIds = mailOnlyIds ? memberIds.filter((id) => mailOnlyIds.includes(id)) : memberIds;
+  await dropQueuedMail(tx, notification.id, mailIds);
+  if (notification.replacesId) await dropQueuedMail(tx, notification.replacesId, mailIds);
   const isOfTimes = notification.kind === 'time-change' || notification.kind === 'call-change';
   const horizon = later(tx.now, { hours: MAIL_HORIZON_HOURS });
   if (isOfTimes && !affects?.some((time) => time >= tx.now && time <= horizon)) return sending;
 
   // The wait is longer than the window in which time changes merge, so only a settled one is mailed.
   const dueAt = later(tx.now, { seconds: MAIL_AFTER_SECONDS });
-  await queueMail(tx, memberIds, { ...sending, body: mailText }, dueAt);
+  await queueMail(tx, mailIds, { ...sending, body: mailText }, dueAt);
   return sending;
 }

@@ -5,6 +5,7 @@ import type { Message } from '@crew/core/talkback/schemas';
 import type { Audience } from '../../../access/threads';
 import type { NotifyChannels } from '../../../context';
 import type { Tx } from '../../../store/store';
+import { forgetNotification, listReceivers, retireNotification } from '../../notifications/deliveries';
 import { notify, type Notice } from '../../notifications/notify';
 import { eraseMessage } from '../changing/erase';
 import { lockThread } from '../thread/locked-thread';
@@ -63,7 +64,11 @@ export async function writeSystemPost(
         writtenAt: tx.now,
       })
     : undefined;
+  // What the present run of changes has sent so far.
+  const mergedId = `merged:${threadId}`;
+  if (kind === 'time-change' && replacesId === undefined) await forgetNotification(tx, mergedId);
   if (replacesId) {
+    await retireNotification(tx, replacesId, mergedId);
     await eraseMessage(tx, thread, replacesId, post && { id: post.id, quote: quoteOf(toMessage(post)) });
   }
   await thread.publish('system-post');
@@ -86,8 +91,8 @@ export async function writeSystemPost(
     const others = thread.audience.memberIds.filter((memberId) => memberId !== byMemberId);
     const alert = announced
       ? sharedAlert(thread.audience, announced, notification)
-      : // Those who were away for the whole run of changes missed nothing if it came to nothing.
-        { notification, affects: post && affects };
+      : // A run of changes that came to nothing is news only to those who heard of it.
+        { notification, affects, mailOnlyIds: post ? undefined : await listReceivers(tx, mergedId) };
     await notify(tx, channels, others, [alert]);
   }
   // The others learn of a new post from its notification.
