@@ -66,3 +66,13 @@ test('deleting a tour keeps what was written, as a group, and takes an unused th
   expect(bodiesOf((await fetchThread(used.lee, used.tour)).messages)).toEqual(['Thanks, all']);
   expect(await unused.pm.attempt('GET', `/threads/${unused.tour.threadId}`)).toMatchObject(refused(404));
 });
+
+test('deleting a tour leaves its announcements with the party, so that no manager comes to owe them', async () => {
+  const { pm, sam, lee, tour } = await onTour();
+  const { id } = await announce(pm, tour, 'Passports tomorrow');
+  await sam.put(`/messages/${id}/confirmation`);
+  await pm.delete(`/tours/${tour.id}`);
+  expect(await pm.get(`/messages/${id}`)).toMatchObject({ confirmedCount: 1, assignedCount: 2 });
+  expect((await pm.get('/inbox/owed')).items).toEqual([]);
+  expect((await lee.get('/inbox/owed')).items).toMatchObject([{ message: { id } }]);
+});

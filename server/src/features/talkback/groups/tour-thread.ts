@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Addressees } from '@crew/core/talkback/checks';
 import type { Tour } from '@crew/core/tours/schemas';
 import { rooms } from '../../../realtime/signals';
 import { insertAll } from '../../../store/insert-all';
@@ -6,6 +7,7 @@ import type { Tx } from '../../../store/store';
 import { recountAnnouncements } from '../announcements/counts';
 import { createThread, hasMemberMessages, lockThread, type LockedThread } from '../thread/locked-thread';
 import { listPeople } from '../thread/people';
+import { isAnnouncement } from '../thread/rows';
 import { publishThreads } from './membership';
 
 /** Answers with the thread's id. */
@@ -33,9 +35,21 @@ export async function followParty(tx: Tx, tourId: string, leavingIds: string[]):
   publishThreads(tx, [...readerRooms, ...shutOut]);
 }
 
+/** Everyone in a group confirms, so the managers would otherwise come to owe all that the party was asked. */
+async function keepAddressedToParty(thread: LockedThread): Promise<void> {
+  const party: Addressees = { memberIds: thread.audience.confirmerIds, departments: [] };
+  if (party.memberIds.length === 0) return;
+  await thread.change(
+    (eb) => eb.and([eb('threadId', '=', thread.id), isAnnouncement, eb('addressees', 'is', null)]),
+    { addressees: JSON.stringify(party) },
+  );
+  await thread.publish('confirmation');
+}
+
 /** Call before a tour is deleted. What was written in its thread stays, in a group of those who could read it. */
 export async function releaseTourThread(tx: Tx, tourId: string): Promise<void> {
-  const { id, audience } = await lockTourThread(tx, tourId);
+  const thread = await lockTourThread(tx, tourId);
+  const { id, audience } = thread;
   publishThreads(tx, audience.readerRooms);
   const file = await tx.db
     .selectFrom('files')
@@ -47,6 +61,7 @@ export async function releaseTourThread(tx: Tx, tourId: string): Promise<void> {
     tx.signal({ type: 'leave', who: rooms.thread(id), rooms: [rooms.thread(id)] });
     return;
   }
+  await keepAddressedToParty(thread);
   const seats = (await listPeople(tx.db, id)).map(({ memberId }) => ({ threadId: id, memberId }));
   await insertAll(tx.db, 'groupMembers', seats).execute();
   const asGroup = { kind: 'group' as const, tourId: null, title: audience.title };
