@@ -1,4 +1,5 @@
 import { startMailServer } from '../server/test/support/mail-server';
+import { createTour, setParty, startGroup } from '../server/test/talkback/kinds';
 import { expectAccessible } from './support/accessibility';
 import { button } from './support/controls';
 import { act, crewOn, notifications, say } from './support/talkback';
@@ -52,6 +53,14 @@ test('a PM sees each step, mail confirms by its button, and a phone raises what 
   await expect
     .poll(() => manager.evaluate(() => navigator.clipboard.readText()))
     .toBe('Harbour Hall, Fri Mar 12\nPat Morgan: Bus at midnight');
+  // Chromium then asks which app to open, and the page takes no more taps.
+  const devTools = await manager.context().newCDPSession(manager);
+  await devTools.send('Page.enable');
+  const opened = new Promise((resolve) => devTools.once('Page.frameRequestedNavigation', resolve));
+  await button(manager, 'Text the 1 not reached').click();
+  expect(await opened).toMatchObject({
+    url: 'sms:+13125550142?body=Harbour%20Hall%2C%20Fri%20Mar%2012%0APat%20Morgan%3A%20Bus%20at%20midnight',
+  });
 
   const [link] = mail.to(ben.email).flatMap(({ text }) => /\/api\/confirm\/\S+/.exec(text) ?? []);
   const fromMail = await open(null, link);
@@ -72,9 +81,12 @@ withoutMail.describe('on the day', () => {
   withoutMail.use({ serverOptions: { now: '2027-03-12T22:10:00Z' } });
 
   withoutMail(
-    'desk mode shows the day, and sounds for a change but not for chatter',
+    'desk mode sounds for a change and the tour’s word, not for chatter, and acknowledges only what it shows',
     async ({ server, open }) => {
       const { pm, show, crew, path } = await crewOn(server, 'Sam Lee');
+      const tour = await createTour(pm);
+      await pm.patch(`/shows/${show.id}`, { tourId: tour.id });
+      await setParty(pm, tour, [pm, ...crew]);
       const add = (label: string, startsAt: string) =>
         pm.post(`/shows/${show.id}/schedule-items`, { label, startsAt });
       await add('Soundcheck', '2027-03-12T22:00:00Z');
@@ -107,6 +119,17 @@ withoutMail.describe('on the day', () => {
       await expect(panel('Latest change')).toContainText('Doors moved 7:00 PM to 7:15 PM');
       await expect(panel(/^Next/)).toContainText('7:15 PM');
       await expect.poll(notes).toBe(2);
+
+      const other = await pm.invite('Alex Kim', { role: 'pm' });
+      const unseen = await say(other, await startGroup(other, [pm]), 'Ring me', { kind: 'announcement' });
+      const shown = await say(other, tour, 'Passports tomorrow', { kind: 'announcement' });
+      await expect(panel('Tour announcement')).toContainText('Passports tomorrow');
+      await expect.poll(notes).toBe(4);
+      const stepOf = async ({ id }) =>
+        (await other.get(`/messages/${id}/reach`)).items.find(({ memberId }) => memberId === pm.memberId)
+          .reach;
+      await expect.poll(() => stepOf(shown)).toBe('device');
+      expect(await stepOf(unseen)).toBe('none');
 
       await button(page, 'Back').click();
       await act(page, 'Doors moved', 'Who was reached');

@@ -48,10 +48,24 @@ let isWithholding = false;
 /** A notification on its way to the person. Undefined if it could not be shown. */
 type Showing = Promise<Notification | undefined>;
 
-/** With the app out of sight and nothing in the tray, nobody has been reached, so their mail should go. */
+/** In desk mode, the threads whose messages are on screen. Nothing else shows there, not even a badge. */
+let deskThreadIds: string[] | undefined;
+
+/** Call while desk mode is in front. Returns a function that stops. */
+export function showOnly(threadIds: string[]): () => void {
+  deskThreadIds = threadIds;
+  return () => (deskThreadIds = undefined);
+}
+
+function isInSight({ message }: Notification): boolean {
+  if (AppState.currentState === 'background') return false;
+  return !deskThreadIds || deskThreadIds.includes(message?.threadId ?? '');
+}
+
+/** With it out of sight and nothing in the tray, nobody has been reached, so their mail should go. */
 async function show(notification: Notification): Showing {
   const inTray = raiseNotification(notification);
-  if (AppState.currentState !== 'background' || (await inTray)) return notification;
+  if (isInSight(notification) || (await inTray)) return notification;
   isWithholding = true;
   return undefined;
 }

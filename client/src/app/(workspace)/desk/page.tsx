@@ -5,9 +5,10 @@ import { excerpt } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { formatDayAndTime, formatTime } from '@crew/core/time/format';
+import { later } from '@crew/core/time/instants';
 import { dateIn, zoneAbbreviation } from '@crew/core/time/zones';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
@@ -23,14 +24,18 @@ import { useHourCycle } from '@/lib/device/preferences';
 import { useInFront } from '@/lib/helpers/in-front';
 import { useNow } from '@/lib/helpers/now';
 import { showFailure } from '@/lib/helpers/overlays';
+import { showOnly } from '@/lib/subjects/notifications';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { useShow } from '@/lib/subjects/shows';
 import type { LiveThread } from '@/lib/subjects/talkback/live-thread';
 import { useLiveThread } from '@/lib/subjects/talkback/threads';
+import { toursQuery } from '@/lib/subjects/tours';
 import { Panel, sized } from './components/Panel';
 import { useLatestWord } from './use-latest-word';
 
 const TICK_MS = 1_000;
+/** A tour's thread runs for weeks, and what it announced before this is no longer news. */
+const TOUR_NEWS_HOURS = 24;
 
 /** The clock fills the width or a quarter of the height, and the rest keeps in proportion. */
 function useSizes(): Record<'clock' | 'fact' | 'word', number> {
@@ -76,10 +81,16 @@ interface DeskProps {
 
 function Desk({ show, onAlert }: DeskProps): ReactElement {
   const live = useLiveThread(describeDayThread(show));
+  const tour = useQuery(toursQuery).data?.find(({ id }) => id === show.tourId);
+  const [dayThreadId, tourThreadId, inFront] = [show.threadId, tour?.threadId, useInFront()];
+  useEffect(() => {
+    if (inFront) return showOnly(tourThreadId ? [dayThreadId, tourThreadId] : [dayThreadId]);
+  }, [inFront, dayThreadId, tourThreadId]);
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.desk}>
       <Times show={show} />
       {live && <Words live={live} show={show} onAlert={onAlert} />}
+      {tourThreadId && <TourWord threadId={tourThreadId} show={show} onAlert={onAlert} />}
     </ScrollView>
   );
 }
@@ -126,13 +137,33 @@ function Times({ show }: { show: Show }): ReactElement {
   );
 }
 
+function useTold({ timezone }: Show): (message: Message) => { headline: string; detail: string } {
+  const cycle = useHourCycle();
+  return (message) => ({
+    headline: message.body || excerpt(message),
+    detail: joined(message.senderName, formatDayAndTime(message.writtenAt, timezone, cycle)),
+  });
+}
+
+function TourWord({ threadId, ...desk }: DeskProps & { threadId: string }): ReactElement | undefined {
+  const live = useLiveThread({ threadId });
+  return live && <TourAnnouncement live={live} {...desk} />;
+}
+
+function TourAnnouncement({ live, show, onAlert }: DeskProps & { live: LiveThread }): ReactElement {
+  const { alert } = useLatestWord(live, onAlert);
+  const [told, now, { word: size }] = [useTold(show), useNow(), useSizes()];
+  const isNews = alert && alert.createdAt > later(now, { hours: -TOUR_NEWS_HOURS });
+  return (
+    <View aria-live="polite" style={styles.panels}>
+      {isNews && <Panel name="Tour announcement" {...told(alert)} size={size} stripe="amber" />}
+    </View>
+  );
+}
+
 function Words({ live, show, onAlert }: DeskProps & { live: LiveThread }): ReactElement {
   const { alert, word, isLoaded } = useLatestWord(live, onAlert);
-  const [cycle, { word: size }] = [useHourCycle(), useSizes()];
-  const told = (message: Message): { headline: string; detail: string } => ({
-    headline: message.body || excerpt(message),
-    detail: joined(message.senderName, formatDayAndTime(message.writtenAt, show.timezone, cycle)),
-  });
+  const [told, { word: size }] = [useTold(show), useSizes()];
   return (
     <View aria-live="polite" style={styles.panels}>
       {alert && (
