@@ -38,6 +38,13 @@ test('a department’s group starts in one tap, takes a file and a newcomer, and
   await expectStored(page, 'Pack 4 is dead');
 
   await button(page, 'Thread menu').click();
+  await page.getByRole('menuitem', { name: 'Rename group' }).click();
+  await expect(page.getByLabel('Group name')).toHaveValue('Audio');
+  await page.getByLabel('Group name').fill('Stage left');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Stage left' })).toBeVisible();
+
+  await button(page, 'Thread menu').click();
   await page.getByRole('menuitem', { name: 'Leave group' }).click();
   await button(page, 'Leave').click();
   await expect(page.getByText('Doors at seven')).toBeVisible();

@@ -3,7 +3,7 @@ import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
 import { idsQuery } from '../shows/schemas';
 import { personSchema } from './schemas';
-import { groupInput, newcomersInput, threadSummarySchema } from './threads';
+import { groupInput, groupNameInput, newcomersInput, threadSummarySchema } from './threads';
 
 export const threadRoutes = {
   'GET /threads': {
@@ -16,6 +16,7 @@ export const threadRoutes = {
     reply: threadSummarySchema,
     description: 'With one other person and no title, it answers with the one thread that you two have.',
   },
+  'PUT /threads/:id/title': { body: groupNameInput, reply: threadSummarySchema },
   'POST /threads/:id/people': { body: newcomersInput, reply: threadSummarySchema },
   'DELETE /threads/:id/membership': {
     description: 'Leaves a group. It is deleted when the last person leaves.',

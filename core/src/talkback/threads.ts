@@ -33,3 +33,10 @@ export type GroupInput = z.infer<typeof groupInput>;
 
 export const newcomersInput = z.object({ clientId: clientId.optional(), memberIds });
 export type NewcomersInput = z.infer<typeof newcomersInput>;
+
+/** Without a title, a group is named after its people again. */
+export const groupNameInput = z.object({
+  clientId: clientId.optional(),
+  title: optionalLine('Name').unwrap(),
+});
+export type GroupNameInput = z.infer<typeof groupNameInput>;

@@ -38,6 +38,7 @@ type ChangeKind =
   | 'templateUse'
   | 'assignmentBatch'
   | 'newcomers'
+  | 'groupName'
   | 'tourCrew'
   | 'tourDate';
 

@@ -302,6 +302,7 @@ export const CALLS: Call[] = [
     ...clientId(),
     memberIds: [await s.id('spare')],
   })),
+  call('PUT /threads/{id}/title', inGroup, 'group', () => ({ ...clientId(), title: 'Stage left' })),
   call('DELETE /threads/{id}/membership', inGroup, 'group'),
   call('GET /me/contacts', member),
   call('GET /me/thread-ids', member, undefined, undefined, async (s) => `among=${await s.id('group')}`),

@@ -159,6 +159,25 @@ test('leaving shuts the thread at once, a late repeat adds nobody back, and comi
   await until(() => expect(phone.bodies).toEqual(['Sam added Lee']));
 });
 
+test('anyone in a group renames it, the thread says so, and a late repeat undoes nothing', async () => {
+  const { pm, crew, show } = await showWithCrew(server, ['Sam', 'Lee']);
+  const [[sam, lee], group, clientId] = [crew, await startGroup(pm, crew), randomUUID()];
+  const rename = (person, { threadId }, body) => person.attempt('PUT', `/threads/${threadId}/title`, body);
+  await rename(sam, group, { clientId, title: 'Bus 1' });
+  await rename(lee, group, { title: ' Bus 2 ' });
+  await rename(lee, group, { title: 'Bus 2' });
+  expect((await rename(sam, group, { clientId, title: 'Bus 1' })).body.title).toBe('Bus 2');
+  await rename(sam, group, { title: '' });
+  expect((await pm.get(`/threads/${group.id}`)).thread.title).toBe('Lee and Sam');
+  expect(bodiesOf((await fetchThread(pm, group)).messages)).toEqual([
+    'Sam named the group Bus 1',
+    'Lee named the group Bus 2',
+    "Sam removed the group's name",
+  ]);
+  for (const other of [show, await startGroup(sam, [lee])])
+    expect(await rename(sam, other, { title: 'Ours' })).toMatchObject(refused(422));
+});
+
 test('a group goes, with its files, when the last person leaves', async () => {
   const { pm, sam } = await showWithCrew(server);
   const group = await startGroup(pm, [sam], 'Short-lived');

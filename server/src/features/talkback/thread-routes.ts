@@ -4,7 +4,7 @@ import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { listContacts } from './groups/contacts';
-import { addPeople, leaveGroup, startGroup } from './groups/membership';
+import { addPeople, leaveGroup, renameGroup, startGroup } from './groups/membership';
 import { listSummaries, openThreadsAmong } from './groups/summaries';
 
 export function serveThreads(api: Api, context: Context): void {
@@ -14,6 +14,9 @@ export function serveThreads(api: Api, context: Context): void {
     'GET /threads': ({ actor, query }) => listSummaries(store.db, actor, query, now()),
 
     'POST /threads': ({ actor, body }) => checkedWrite(store, actor, (tx) => startGroup(tx, actor, body)),
+
+    'PUT /threads/:id/title': ({ actor, params, body }) =>
+      checkedWrite(store, actor, (tx) => renameGroup(tx, actor, params.id, body)),
 
     'POST /threads/:id/people': ({ actor, params, body }) =>
       checkedWrite(store, actor, (tx) => addPeople(tx, actor, params.id, body)),

@@ -1,6 +1,6 @@
 import { notFound } from '@crew/core/refusal';
 import type { Person } from '@crew/core/talkback/schemas';
-import type { GroupInput, NewcomersInput, ThreadSummary } from '@crew/core/talkback/threads';
+import type { GroupInput, GroupNameInput, NewcomersInput, ThreadSummary } from '@crew/core/talkback/threads';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, WITHOUT_WAITING } from '@/lib/sync/api';
 import { keepData, queryClient, startingFrom } from '@/lib/sync/queries';
@@ -63,6 +63,10 @@ export async function findOrStartThread(input: GroupInput): Promise<ThreadSummar
 
 export async function addPeople(threadId: string, body: NewcomersInput): Promise<void> {
   await call('POST /threads/:id/people', { id: threadId, body });
+}
+
+export async function renameGroup(threadId: string, body: GroupNameInput): Promise<void> {
+  await call('PUT /threads/:id/title', { id: threadId, body });
 }
 
 export async function leaveGroup(threadId: string): Promise<void> {

@@ -5,6 +5,7 @@ import {
   GROUP_LIMIT,
   GROUP_TOO_LARGE,
   type GroupInput,
+  type GroupNameInput,
   type NewcomersInput,
   type ThreadSummary,
 } from '@crew/core/talkback/threads';
@@ -87,7 +88,7 @@ async function lockGroup(
   return thread;
 }
 
-/** Says in the thread that its people have changed, so that nobody is read by someone they do not know of. */
+/** Says in the thread that its people or name have changed, so that nobody mistakes who is reading. */
 async function postChange(tx: Tx, actor: Actor, threadId: string, body: string): Promise<void> {
   const thread = await lockThread(tx, threadId);
   const words = wordsColumn(body);
@@ -127,6 +128,30 @@ export async function addPeople(
     .onConflict((conflict) => conflict.columns(['threadId', 'memberId']).doUpdateSet(unread))
     .execute();
   await postChange(tx, actor, id, `${actor.displayName} added ${listNames(namesOf(people), GROUP_LIMIT)}`);
+  return readSummary(tx.db, actor, id);
+}
+
+export async function renameGroup(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  input: GroupNameInput,
+): Promise<ThreadSummary> {
+  await lockGroup(tx, actor, id, {
+    notAGroup: 'This thread is named after its day or its tour',
+    pair: 'A thread between two people goes by their names',
+  });
+  const { title } = input;
+  const thread = await tx.db
+    .selectFrom('threads')
+    .select('title')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (!(await isRepeat(tx, actor, 'groupName', input)) && thread.title !== title) {
+    await tx.db.updateTable('threads').set({ title }).where('id', '=', id).execute();
+    const change = title ? `named the group ${title}` : "removed the group's name";
+    await postChange(tx, actor, id, `${actor.displayName} ${change}`);
+  }
   return readSummary(tx.db, actor, id);
 }
 

@@ -9,6 +9,7 @@ import { askToConfirm, showFailure } from '@/lib/helpers/overlays';
 import { leaveGroup } from '@/lib/subjects/talkback/groups';
 import { NewcomersSheet } from './NewcomersSheet';
 import { PeopleSheet } from './PeopleSheet';
+import { RenameSheet } from './RenameSheet';
 
 interface Props {
   thread: ThreadSummary;
@@ -18,7 +19,7 @@ interface Props {
 export function ThreadMenu({ thread, description }: Props): ReactElement {
   const navigation = useNavigation();
   const talkback = useThreadMenu(description);
-  const [sheet, setSheet] = useState<'people' | 'newcomers' | null>(null);
+  const [sheet, setSheet] = useState<'people' | 'newcomers' | 'name' | null>(null);
   const isGroup = thread.kind === 'group';
   const close = (): void => setSheet(null);
 
@@ -44,6 +45,7 @@ export function ThreadMenu({ thread, description }: Props): ReactElement {
         actions={[
           ...talkback,
           isGroup && { label: 'Add people', icon: 'user-plus', onPress: () => setSheet('newcomers') },
+          isGroup && { label: 'Rename group', icon: 'edit-2', onPress: () => setSheet('name') },
           isGroup && {
             label: 'Leave group',
             icon: 'log-out',
@@ -56,6 +58,7 @@ export function ThreadMenu({ thread, description }: Props): ReactElement {
         <PeopleSheet thread={thread} onAdd={() => setSheet('newcomers')} onClose={close} />
       )}
       {sheet === 'newcomers' && <NewcomersSheet thread={thread} onClose={close} />}
+      {sheet === 'name' && <RenameSheet thread={thread} onClose={close} />}
     </>
   );
 }
