@@ -12,6 +12,9 @@ const BANNER = `import { createRequire as createBundleRequire } from 'node:modul
 const require = createBundleRequire(import.meta.url);
 const __dirname = import.meta.dirname;`;
 
+const FONT_PACKAGE = join(root, 'node_modules/dejavu-fonts-ttf');
+const PDF_FONTS = ['DejaVuSansCondensed.ttf', 'DejaVuSansCondensed-Bold.ttf'];
+
 export const server: Target = {
   title: 'the server',
   output: 'server/dist',
@@ -33,5 +36,7 @@ export const server: Target = {
       logLevel: 'warning',
     });
     await copyFile(TOWNS_FILE, join(output, basename(TOWNS_FILE)));
+    for (const font of PDF_FONTS) await copyFile(join(FONT_PACKAGE, 'ttf', font), join(output, font));
+    await copyFile(join(FONT_PACKAGE, 'LICENSE'), join(output, 'DejaVu-LICENSE.txt'));
   },
 };

@@ -31,4 +31,5 @@ export const guestRoutes = {
   'GET /guest/:secret/schedule.ics': { access: 'public', params: guestParams, reply: 'calendar' },
   'GET /guest/:secret/files/:id': { access: 'public', params: guestRecordParams, reply: 'bytes' },
   'GET /guest/:secret/plots/:id': { access: 'public', params: guestRecordParams, reply: 'bytes' },
+  'GET /guest/:secret/plots/:id/pdf': { access: 'public', params: guestRecordParams, reply: 'bytes' },
 } satisfies RouteTable;

@@ -1,4 +1,4 @@
-import { SHAPE_TYPES, type PlotItem, type ShapeType } from './schemas';
+import { SHAPE_TYPES, SIZE_LIMITS, type PlotItem, type ShapeType } from './schemas';
 
 /** The drawing's own units. Every screen scales them by one factor, so a plot looks the same on all. */
 export const CANVAS = { width: 400, height: 300, grid: 20 } as const;
@@ -6,11 +6,44 @@ export const CANVAS = { width: 400, height: 300, grid: 20 } as const;
 export const SHAPES: Record<ShapeType, { name: string; width: number; height: number }> = {
   stage: { name: 'Stage', width: 360, height: 240 },
   riser: { name: 'Riser', width: 80, height: 60 },
+  drums: { name: 'Drum kit', width: 64, height: 48 },
+  keyboard: { name: 'Keyboard', width: 54, height: 18 },
+  amp: { name: 'Amp', width: 34, height: 18 },
+  person: { name: 'Person', width: 26, height: 16 },
   monitor: { name: 'Monitor', width: 30, height: 18 },
   mic: { name: 'Mic', width: 16, height: 26 },
   di: { name: 'DI', width: 20, height: 16 },
   power: { name: 'Power', width: 20, height: 20 },
+  text: { name: 'Text', width: 72, height: 16 },
 };
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export function sizeOf({ type, width, height }: Pick<PlotItem, 'type' | 'width' | 'height'>): Size {
+  return { width: width ?? SHAPES[type].width, height: height ?? SHAPES[type].height };
+}
+
+export const between = (least: number, value: number, most: number): number =>
+  Math.min(most, Math.max(least, value));
+
+/** The nearest size that a shape can have. */
+export function allowedSize({ width, height }: Size): Size {
+  const allowed = (length: number): number =>
+    between(SIZE_LIMITS.least, Math.round(length), SIZE_LIMITS.most);
+  return { width: allowed(width), height: allowed(height) };
+}
+
+/** An offset turned clockwise. */
+export function turned([right, down]: Offset, degrees: number): Offset {
+  const angle = (degrees * Math.PI) / 180;
+  return [right * Math.cos(angle) - down * Math.sin(angle), right * Math.sin(angle) + down * Math.cos(angle)];
+}
+
+/** In canvas units. */
+export type Offset = [right: number, down: number];
 
 /** From 0 to 1 on both axes. */
 export interface Position {
@@ -18,7 +51,7 @@ export interface Position {
   y: number;
 }
 
-const withinCanvas = (value: number): number => Math.round(Math.min(1, Math.max(0, value)) * 10_000) / 10_000;
+const withinCanvas = (value: number): number => Math.round(between(0, value, 1) * 10_000) / 10_000;
 
 /** Moved by canvas units, and never off the canvas. */
 export function movedBy({ x, y }: Position, right: number, down: number): Position {
@@ -34,16 +67,13 @@ export const layerOf = (type: ShapeType): number => SHAPE_TYPES.indexOf(type);
 /** Stages and risers: what the other shapes stand on. */
 export const isPlatform = (type: ShapeType): boolean => type === 'stage' || type === 'riser';
 
-function offset(from: Position, to: Position): [right: number, down: number] {
+export function offset(from: Position, to: Position): Offset {
   return [(to.x - from.x) * CANVAS.width, (to.y - from.y) * CANVAS.height];
 }
 
 function covers(item: PlotItem, point: Position): boolean {
-  const [right, down] = offset(item, point);
-  const angle = (item.rotation * Math.PI) / 180;
-  const along = right * Math.cos(angle) + down * Math.sin(angle);
-  const across = down * Math.cos(angle) - right * Math.sin(angle);
-  const { width, height } = SHAPES[item.type];
+  const [along, across] = turned(offset(item, point), -item.rotation);
+  const { width, height } = sizeOf(item);
   return Math.abs(along) <= width / 2 && Math.abs(across) <= height / 2;
 }
 
@@ -83,12 +113,18 @@ function whollyOnCanvas(type: ShapeType, { x, y }: Position): Position {
 export function newShape(type: ShapeType, items: readonly PlotItem[]): PlotItem {
   const rivals = items.filter((item) => (isPlatform(type) ? item.type === type : !isPlatform(item.type)));
   const free = SPOTS.find((spot) => rivals.every((item) => Math.hypot(...offset(item, spot)) >= SPACING - 1));
-  return { type, label: '', rotation: 0, ...whollyOnCanvas(type, free ?? CENTRE) };
+  return {
+    type,
+    label: type === 'text' ? SHAPES.text.name : '',
+    rotation: 0,
+    ...whollyOnCanvas(type, free ?? CENTRE),
+  };
 }
 
-/** "Mic: Lead vocal" */
-export function nameOf({ type, label }: PlotItem): string {
-  return label ? `${SHAPES[type].name}: ${label}` : SHAPES[type].name;
+/** "Mic 12: Lead vocal" */
+export function nameOf({ type, label, channel }: PlotItem): string {
+  const name = channel ? `${SHAPES[type].name} ${channel}` : SHAPES[type].name;
+  return label ? `${name}: ${label}` : name;
 }
 
 function third(value: number, [low, middle, high]: [string, string, string]): string {

@@ -1,5 +1,5 @@
 import type { ColorName } from '../colors';
-import { isPlatform, SHAPES } from './geometry';
+import { CANVAS, layerOf, SHAPES, sizeOf } from './geometry';
 import type { PlotItem, ShapeType } from './schemas';
 
 function box(type: ShapeType): string {
@@ -7,10 +7,32 @@ function box(type: ShapeType): string {
   return `M${-width / 2} ${-height / 2}h${width}v${height}h${-width}z`;
 }
 
+const circle = (x: number, y: number, radius: number): string =>
+  `M${x} ${y - radius}a${radius} ${radius} 0 1 0 0 ${2 * radius}a${radius} ${radius} 0 1 0 0 ${-2 * radius}z`;
+
+const DRUMS = [
+  circle(4, -12, 8),
+  circle(6, 4, 6),
+  circle(-7, 4, 6),
+  circle(-16, -13, 9),
+  circle(21, -17, 6),
+  circle(24, 5, 8),
+  circle(-24, 7, 8),
+];
+const KEYS = Array.from({ length: 8 }, (_, key) => `M${6 * key - 21} -9v12`);
+
 /** Each symbol is drawn around its centre, in canvas units. Unturned, a monitor or mic faces upstage. */
 export const SYMBOLS: Record<ShapeType, { outline: string; fill: ColorName | null; ink: ColorName }> = {
   stage: { outline: box('stage'), fill: null, ink: 'text' },
   riser: { outline: box('riser'), fill: 'line', ink: 'muted' },
+  drums: { outline: `M-11 11h22v13h-22z${DRUMS.join('')}`, fill: 'surface', ink: 'muted' },
+  keyboard: { outline: `${box('keyboard')}M-27 3h54${KEYS.join('')}`, fill: 'surface', ink: 'text' },
+  amp: { outline: `${box('amp')}M-17 4h34M-11 -3h2M-4 -3h2M3 -3h2M10 -3h2`, fill: 'surface', ink: 'text' },
+  person: {
+    outline: `M-5 -5h-3a5 5 0 0 0 0 10h3M5 5h3a5 5 0 0 0 0 -10h-3${circle(0, 0, 7)}`,
+    fill: 'surface',
+    ink: 'text',
+  },
   monitor: { outline: 'M-15 -9h30l-5 18h-20zM-15 -9l3 6h24l3 -6', fill: 'actionTint', ink: 'actionText' },
   mic: {
     outline: 'M0 -1a6 6 0 1 0 0 12a6 6 0 1 0 0 -12zM0 -1v-11M-4 -8l4 -4M4 -8l-4 -4',
@@ -23,17 +45,32 @@ export const SYMBOLS: Record<ShapeType, { outline: string; fill: ColorName | nul
     fill: 'warningTint',
     ink: 'warning',
   },
+  text: { outline: '', fill: null, ink: 'text' },
 };
 
-// In canvas units.
-export const RING = 4;
-export const LABEL = { width: 72, fontSize: 10, lineHeight: 11 };
+export const STROKE_WIDTH = 1.4;
 
-/** How far below its centre a shape's label starts: under gear, and inside a platform's edge if that is level. */
-export function labelOffset({ type, rotation }: PlotItem): number {
-  const { width, height } = SHAPES[type];
-  const angle = (rotation * Math.PI) / 180;
-  const halfHeight = (Math.abs(width * Math.sin(angle)) + Math.abs(height * Math.cos(angle))) / 2;
-  if (!isPlatform(type)) return halfHeight + RING;
-  return rotation % 90 === 0 ? RING - halfHeight : -LABEL.lineHeight / 2;
+/** For each command of an outline, the axis along which each of its numbers lies. */
+const AXES: Record<string, string> = { M: 'xy', l: 'xy', h: 'x', v: 'y', a: 'xy---xy' };
+
+/** A shape's symbol at its size. The path itself is stretched, since a transform would thicken its line too. */
+export function outlineOf(item: Pick<PlotItem, 'type' | 'width' | 'height'>): string {
+  const { width, height } = sizeOf(item);
+  const usual = SHAPES[item.type];
+  const { outline } = SYMBOLS[item.type];
+  if (width === usual.width && height === usual.height) return outline;
+  const factors: Record<string, number> = { x: width / usual.width, y: height / usual.height };
+  return outline.replace(/([Mlhva])([-\d. ]+)/g, (_, command: string, numbers: string) => {
+    const stretched = numbers
+      .split(' ')
+      .map((number, index) => Number(number) * (factors[AXES[command]?.[index] ?? ''] ?? 1));
+    return command + stretched.map((number) => Number(number.toFixed(2))).join(' ');
+  });
 }
+
+/** The SVG transform that puts a symbol in its place. */
+export const transformOf = ({ x, y, rotation }: PlotItem): string =>
+  `translate(${(x * CANVAS.width).toFixed(1)} ${(y * CANVAS.height).toFixed(1)}) rotate(${rotation})`;
+
+export const inDrawingOrder = (items: readonly PlotItem[]): PlotItem[] =>
+  [...items].sort((a, b) => layerOf(a.type) - layerOf(b.type));

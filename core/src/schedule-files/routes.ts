@@ -1,6 +1,13 @@
 import type { RouteTable } from '../contract';
 import { tabsSchema } from '../tables/schemas';
-import { importInput, importResultSchema, previewQuery, previewSchema, storedFileQuery } from './schemas';
+import {
+  importInput,
+  importResultSchema,
+  previewQuery,
+  previewSchema,
+  storedFileQuery,
+  tableQuery,
+} from './schemas';
 
 export const scheduleFileRoutes = {
   'POST /shows/:id/schedule-previews': {
@@ -13,10 +20,11 @@ export const scheduleFileRoutes = {
   },
   'POST /shows/:id/table-previews': {
     access: 'manager',
+    query: tableQuery,
     body: 'file',
     reply: tabsSchema,
     description:
-      'The body is multipart form data with one field, `file`. The answer is its rows and cells, from which the app reads a schedule. Saves nothing.',
+      'The body is multipart form data with one field, `file`. The answer is its rows and cells, from which the app reads a schedule or an input list. Saves nothing.',
   },
   'GET /shows/:id/table-previews': {
     access: 'manager',

@@ -35,6 +35,12 @@ export const previewQuery = z.object({
   assume: halfDay.optional(),
 });
 
+export const tableQuery = z.object({
+  /** What its rows hold, which tells them from the titles above them. Times, unless given. */
+  holds: z.enum(['times', 'text']).optional(),
+});
+export type TableQuery = z.infer<typeof tableQuery>;
+
 /** What a day sheet's column can be. Several can be notes. */
 export const DAY_FIELDS = ['start', 'end', 'duration', 'date', 'label', 'stage', 'note'] as const;
 export type DayField = (typeof DAY_FIELDS)[number];

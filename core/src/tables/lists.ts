@@ -70,7 +70,7 @@ export function problemsOf<Missing extends string>(
   ].sort((a, b) => a.line - b.line);
 }
 
-function refuseLongList(tabs: Tab[]): void {
+export function refuseLongList(tabs: Tab[]): void {
   if (tabs.reduce((sum, tab) => sum + tidyRows(tab).length, 0) > LIST_ROW_LIMIT)
     throw invalid(
       `A list can have at most ${LIST_ROW_LIMIT.toLocaleString('en-US')} lines. Keep only the part you need`,

@@ -9,6 +9,8 @@ import {
   type PlotItem,
   type ShapeType,
 } from '../../src/plots/schemas';
+import { realSizeOf } from '../../src/plots/stage';
+import { panned, positionUnder, WHOLE_CANVAS, zoomedAbout } from '../../src/plots/viewport';
 
 const shape = (type: ShapeType, x = 0.5, y = 0.5, rotation = 0): PlotItem => ({
   type,
@@ -53,6 +55,23 @@ test.each(SHAPE_TYPES)('each new %s lies clear of the canvas’s edge', (type) =
   expect(items[1]).not.toEqual(items[0]);
 });
 
+test('a stage takes its real proportions, and what is on it stays on it', () => {
+  const size = { width: 6, depth: 6, unit: 'm' } as const;
+  const { content } = after([{ type: 'stage', size }], open([shape('stage'), shape('riser', 0.95)]));
+  expect(content.items).toMatchObject([
+    { width: 240, height: 240 },
+    { x: 0.8, y: 0.5 },
+  ]);
+  expect(realSizeOf(content.items[1], content)).toBe('2 × 1.5 m');
+});
+
+test('a pinch keeps its point in place, and the view stays on the canvas', () => {
+  const point = { x: 0.25, y: 0.75 };
+  const view = zoomedAbout(WHOLE_CANVAS, point, 2);
+  expect(positionUnder(view, point)).toEqual(point);
+  expect(panned(view, [900, 900])).toEqual({ x: 0.25, y: 0.25, zoom: 2 });
+});
+
 test('a typed label is undone in one step', () => {
   const typing = ['L', 'Le', 'Lead'].map((label): DraftAction => ({ type: 'label', label }));
   const draft = after([{ type: 'select', index: 0 }, ...typing, { type: 'undo' }], open([shape('mic')]));
@@ -73,7 +92,16 @@ test('any edits leave a plot that the server takes, and all can be undone', () =
     fc.constantFrom(...SHAPE_TYPES).map((type) => ({ type: 'add', shape: type })),
     fc.tuple(distance, distance).map(([right, down]) => ({ type: 'moveBy', right, down })),
     distance.map((degrees) => ({ type: 'turn', degrees })),
-    fc.constantFrom({ type: 'remove' }, { type: 'undo' }, { type: 'select-next', step: -1 }),
+    fc.tuple(distance, distance).map(([wider, deeper]) => ({ type: 'growBy', wider, deeper })),
+    fc
+      .integer({ min: 1, max: 500 })
+      .map((width) => ({ type: 'stage', size: { width, depth: 6, unit: 'ft' } })),
+    fc.constantFrom(
+      { type: 'duplicate' },
+      { type: 'remove' },
+      { type: 'undo' },
+      { type: 'select-next', step: -1 },
+    ),
   ) as fc.Arbitrary<DraftAction>;
   fc.assert(
     fc.property(fc.array(action, { maxLength: 60, size: 'max' }), (actions) => {

@@ -1,46 +1,66 @@
 import { html, type Html } from '@crew/core/html';
-import { CANVAS, layerOf, nameOf, placeOf } from '@crew/core/plots/geometry';
+import { CANVAS, nameOf, placeOf } from '@crew/core/plots/geometry';
+import { BASELINE, lineMiddles, placeLabels, type PlacedLabel } from '@crew/core/plots/labels';
 import type { PlotItem, StagePlot } from '@crew/core/plots/schemas';
-import { LABEL, labelOffset, SYMBOLS } from '@crew/core/plots/symbols';
+import { inDrawingOrder, outlineOf, STROKE_WIDTH, SYMBOLS, transformOf } from '@crew/core/plots/symbols';
 import { THEME_VARIABLES } from '../../http/page-style';
 
 /** Under the canvas, for the word that says where the audience is. */
 const FOOT = 20;
-/** A line of about the width that a label has in the app. */
-const LABEL_LINE = /\S.{0,13}(?=\s|$)|\S{1,14}/gu;
 
-const centreOf = ({ x, y }: PlotItem): string =>
-  `translate(${(x * CANVAS.width).toFixed(1)} ${(y * CANVAS.height).toFixed(1)})`;
+const short = (length: number): string => length.toFixed(1);
 
 function symbol(item: PlotItem): Html {
-  const { outline, fill, ink } = SYMBOLS[item.type];
+  const { fill, ink } = SYMBOLS[item.type];
   const paint = `fill:${fill ? `var(--${fill})` : 'none'};stroke:var(--${ink})`;
-  return html`<path d="${outline}" transform="${centreOf(item)} rotate(${item.rotation})" style="${paint}">
+  return html`<path d="${outlineOf(item)}" transform="${transformOf(item)}" style="${paint}">
     <title>${nameOf(item)}, ${placeOf(item)}</title>
   </path>`;
 }
 
-function label(item: PlotItem): Html[] {
-  return (item.label.match(LABEL_LINE) ?? []).map((line, index) => {
-    const y = labelOffset(item) + LABEL.fontSize + index * LABEL.lineHeight - 1;
-    return html`<text transform="${centreOf(item)}" y="${y.toFixed(1)}">${line}</text>`;
-  });
+function leaderOf({ leader }: PlacedLabel): Html | null {
+  return leader && html`<path d="M${leader.map(({ x, y }) => `${short(x)} ${short(y)}`).join('L')}" />`;
+}
+
+function lettering(label: PlacedLabel): Html {
+  const { kind, x, y, width, height, fontSize, lines } = label;
+  const isNumber = kind === 'number';
+  const pill = html`<rect
+    x="${short(x - width / 2)}"
+    y="${short(y - height / 2)}"
+    width="${short(width)}"
+    height="${height}"
+    rx="${height / 2}"
+  />`;
+  const text = lineMiddles(label).map(
+    (middle, row) =>
+      html`<text x="${short(x)}" y="${short(middle + BASELINE * fontSize)}">${lines[row]}</text>`,
+  );
+  return html`${isNumber && pill}<g
+      font-size="${fontSize}"
+      style="fill:var(--${isNumber ? 'surface' : 'strong'})"
+      >${text}</g
+    >`;
 }
 
 /** An SVG document. */
-export function drawPlot({ title, items }: StagePlot): string {
+export function drawPlot(plot: StagePlot): string {
   const { width, height } = CANVAS;
-  const layered = [...items].sort((a, b) => layerOf(a.type) - layerOf(b.type));
+  const { labels, crowdedOut } = placeLabels(plot);
+  const foot = crowdedOut.length > 0 ? 'AUDIENCE · The PDF lists the labels that have no room' : 'AUDIENCE';
   return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height + FOOT}">
-    <title>${title}</title>
+    <title>${plot.title}</title>
     <style>
       ${THEME_VARIABLES}
     </style>
     <rect width="100%" height="100%" rx="12" style="fill:var(--inset)" />
-    <g stroke-width="1.4" stroke-linecap="round" stroke-linejoin="round">${layered.map(symbol)}</g>
-    <g text-anchor="middle" style="fill:var(--strong);font:600 ${LABEL.fontSize}px system-ui,sans-serif">
-      ${layered.map(label)}
-      <text x="${width / 2}" y="${height + FOOT / 2}" style="fill:var(--muted)">AUDIENCE</text>
+    <g stroke-width="${STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round">
+      ${inDrawingOrder(plot.items).map(symbol)}
+    </g>
+    <g stroke-width="0.6" style="stroke:var(--muted)">${labels.map(leaderOf)}</g>
+    <g text-anchor="middle" font-weight="600" font-family="system-ui,sans-serif" style="fill:var(--strong)">
+      ${labels.map(lettering)}
+      <text x="${width / 2}" y="${height + FOOT / 2}" font-size="10" style="fill:var(--muted)">${foot}</text>
     </g>
   </svg>`.markup;
 }

@@ -22,7 +22,7 @@ import type { Tables } from '../../store/tables';
 import { selectPlacedShows, type PlacedShow } from '../calendar-feed/events';
 import { listAssignments } from '../calls/queries';
 import { selectDetails } from '../details/queries';
-import { plotOf } from '../plots/queries';
+import { isPlotOfDay, plotOf } from '../plots/queries';
 import { readItemsByDay } from '../schedule/rows';
 import { isDayOf, type Guest } from './guest';
 
@@ -137,9 +137,14 @@ function selectFiles(db: Db, guest: Guest): SelectQueryBuilder<Tables, 'files', 
   return db.selectFrom('files').selectAll().where('id', 'in', ids).where('status', '=', 'ready');
 }
 
+/** A day's own copy of a chosen plot goes with it, or the venue would be sent the wrong one. */
 function selectPlots(db: Db, guest: Guest): SelectQueryBuilder<Tables, 'plots', Tables['plots']> {
   const ids = selectChosen(db, 'plots', guest, guest.plotIds);
-  return db.selectFrom('plots').selectAll().where('id', 'in', ids);
+  const days = db.selectFrom('shows').select('shows.id').where(isDayOf(guest));
+  return db
+    .selectFrom('plots')
+    .selectAll()
+    .where((eb) => eb('id', 'in', ids).or(eb('showId', 'in', days).and('replacesId', 'in', ids)));
 }
 
 export async function readFiles(db: Db, guest: Guest, day: GuestDay): Promise<Tables['files'][]> {
@@ -149,7 +154,7 @@ export async function readFiles(db: Db, guest: Guest, day: GuestDay): Promise<Ta
 
 export async function readPlots(db: Db, guest: Guest, day: GuestDay): Promise<Tables['plots'][]> {
   if (guest.plotIds.length === 0) return [];
-  return selectPlots(db, guest).where(isOnDay(day, 'plots')).orderBy('createdAt').orderBy('id').execute();
+  return selectPlots(db, guest).where(isPlotOfDay(day)).orderBy('createdAt').orderBy('id').execute();
 }
 
 export async function requireFile(db: Db, guest: Guest, id: string): Promise<FileAsset> {
@@ -158,6 +163,16 @@ export async function requireFile(db: Db, guest: Guest, id: string): Promise<Fil
 }
 
 export async function requirePlot(db: Db, guest: Guest, id: string): Promise<StagePlot> {
-  const plot = selectPlots(db, guest).where('id', '=', id);
-  return plotOf(await plot.executeTakeFirstOrThrow(() => notFound('plot')));
+  const row = selectPlots(db, guest).where('id', '=', id);
+  const plot = plotOf(await row.executeTakeFirstOrThrow(() => notFound('plot')));
+  const withNote = <Noted extends { note: string }>(line: Noted): Noted => ({
+    ...line,
+    note: shown(guest, line.note),
+  });
+  return {
+    ...plot,
+    contact: shown(guest, plot.contact),
+    inputs: plot.inputs.map(withNote),
+    mixes: plot.mixes.map(withNote),
+  };
 }

@@ -14,6 +14,7 @@ import { sendPage } from '../../http/page';
 import { feedOf } from '../calendar-feed/events';
 import { CALENDAR_TYPE, calendarStream } from '../calendar-feed/text';
 import { sendContent } from '../files/downloads';
+import { sendPdf } from '../plots/pdf';
 import { PAGE_POLICY } from './page-script';
 import { admitGuest, noteOpened, VERSION_CHECKS, type Guest } from './guest';
 import { changeLink, createLink, listLinks, revokeLink, type LinkManager } from './links';
@@ -120,6 +121,11 @@ function servePages(api: Api, context: Context): void {
         .type('image/svg+xml; charset=utf-8')
         .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'; sandbox")
         .send(drawing);
+    },
+
+    'GET /guest/:secret/plots/:id/pdf': async ({ params }, reply) => {
+      const guest = await admitGuest(context, params.secret, reply);
+      return sendPdf(context, reply, await requirePlot(db, guest, params.id));
     },
   });
 }

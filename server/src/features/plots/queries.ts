@@ -1,14 +1,23 @@
 import type { Page, PageQuery } from '@crew/core/paging';
-import type { PlotItem, StagePlot } from '@crew/core/plots/schemas';
+import type { PlotContent, StagePlot } from '@crew/core/plots/schemas';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { isHomeVisibleTo, isOnDay } from '../../access/homes';
-import { requireShow, notFoundIn } from '../../access/shows';
+import { requireShow, notFoundIn, type ShowRow } from '../../access/shows';
 import { paginate } from '../../store/paginate';
 import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 
 export function plotOf(row: Tables['plots']): StagePlot {
-  return { ...row, items: JSON.parse(row.items) as PlotItem[] };
+  const read = <Name extends keyof PlotContent>(name: Name): PlotContent[Name] =>
+    JSON.parse(row[name]) as PlotContent[Name];
+  return { ...row, items: read('items'), stage: read('stage'), inputs: read('inputs'), mixes: read('mixes') };
+}
+
+/** The day's own plots, and those of its tour that it has taken no copy of. */
+export function isPlotOfDay(day: Pick<ShowRow, 'id' | 'tourId'>): Expression<SqlBool> {
+  return sql`(${isOnDay(day, 'plots')} and not exists (select 1 from plots as copies
+    where ${sql.ref('plots.tourId')} is not null and ${sql.ref('copies.showId')} = ${day.id} and ${sql.ref('copies.replacesId')} = plots.id))`;
 }
 
 /** A plot on a day that the actor can see, or a 404. */
@@ -31,7 +40,7 @@ export async function listPlots(
   query: PageQuery,
 ): Promise<Page<StagePlot>> {
   const day = await requireShow(db, actor, { id: showId });
-  const plots = db.selectFrom('plots').selectAll().where(isOnDay(day, 'plots'));
+  const plots = db.selectFrom('plots').selectAll().where(isPlotOfDay(day));
   const page = await paginate(plots, query, ['createdAt', 'id']);
   return { ...page, items: page.items.map(plotOf) };
 }

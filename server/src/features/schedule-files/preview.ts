@@ -1,5 +1,5 @@
 import { previewOfTabs } from '@crew/core/schedule-files/preview';
-import type { HalfDay, Preview, ReadingChoices } from '@crew/core/schedule-files/schemas';
+import type { HalfDay, Preview, ReadingChoices, TableQuery } from '@crew/core/schedule-files/schemas';
 import type { Tab } from '@crew/core/tables/source';
 import type { ShowDay } from '@crew/core/time/clock';
 import type { DateSpan } from './calendar';
@@ -8,6 +8,7 @@ import { tabsOf } from './tabs';
 
 /** A device reads what it is sent without the worker's limits, and over a weak signal. */
 const SENT_CHARACTER_LIMIT = 3_000_000;
+const HAS_A_SEPARATOR = /[\t,;|].*[\t,;|]|^\s*\d+[\t,;|]|\t/;
 
 export interface PreviewJob {
   bytes: Uint8Array;
@@ -23,11 +24,12 @@ export async function previewFile({ bytes, day, assume, choices }: PreviewJob): 
 export async function tablesOfFile({
   bytes,
   span,
-}: {
+  holds,
+}: TableQuery & {
   bytes: Uint8Array;
   span: DateSpan;
 }): Promise<{ tabs: Tab[] }> {
-  const tabs = await tabsOf(bytes, span);
+  const tabs = await tabsOf(bytes, span, holds === 'text' ? HAS_A_SEPARATOR : undefined);
   if (JSON.stringify(tabs).length > SENT_CHARACTER_LIMIT) throw tooBigToRead();
   return { tabs };
 }

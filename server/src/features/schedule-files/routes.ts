@@ -52,7 +52,7 @@ export function serveScheduleFiles(api: Api, context: Context): void {
       const span = await spanOfTour(context, request.actor, request.params.id);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
       const { bytes } = await receiveFile(request);
-      return readInWorker(request.actor.orgId, 'tables', { bytes, span });
+      return readInWorker(request.actor.orgId, 'tables', { bytes, span, ...request.query });
     },
 
     'GET /shows/:id/table-previews': async ({ actor, params, query }) => {

@@ -32,6 +32,7 @@ import * as guestLinks from './030-guest-links';
 import * as listedPhones from './031-listed-phones';
 import * as dayPasses from './032-day-passes';
 import * as timeRules from './033-time-rules';
+import * as plotLists from './034-plot-lists';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -68,4 +69,5 @@ export const migrations: Record<string, Migration> = {
   '031-listed-phones': listedPhones,
   '032-day-passes': dayPasses,
   '033-time-rules': timeRules,
+  '034-plot-lists': plotLists,
 };

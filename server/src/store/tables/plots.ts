@@ -1,6 +1,7 @@
 import type { StagePlot } from '@crew/core/plots/schemas';
 
+type StoredAsJson = 'items' | 'stage' | 'inputs' | 'mixes';
+
 export interface PlotTables {
-  /** `items` is JSON. */
-  plots: Omit<StagePlot, 'items'> & { items: string; createdAt: string };
+  plots: Omit<StagePlot, StoredAsJson> & Record<StoredAsJson, string> & { createdAt: string };
 }

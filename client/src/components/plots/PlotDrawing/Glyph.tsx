@@ -1,18 +1,20 @@
-import type { ShapeType } from '@crew/core/plots/schemas';
-import { SYMBOLS } from '@crew/core/plots/symbols';
+import type { PlotItem } from '@crew/core/plots/schemas';
+import { outlineOf, STROKE_WIDTH, SYMBOLS } from '@crew/core/plots/symbols';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useColors } from '@/constants/theme';
 
 interface Props {
-  type: ShapeType;
+  item: Pick<PlotItem, 'type' | 'width' | 'height'>;
   transform?: string;
   strokeWidth?: number;
 }
 
-export function Glyph({ type, transform, strokeWidth = 1.4 }: Props): ReactElement {
+export function Glyph({ item, transform, strokeWidth = STROKE_WIDTH }: Props): ReactElement | null {
   const colors = useColors();
-  const { outline, fill, ink } = SYMBOLS[type];
+  const { fill, ink } = SYMBOLS[item.type];
+  const outline = outlineOf(item);
+  if (!outline) return null;
   return (
     <Path
       d={outline}

@@ -3,6 +3,7 @@ import {
   SCHEDULE_FILE_TOO_LARGE,
   type ImportInput,
   type ImportResult,
+  type TableQuery,
 } from '@crew/core/schedule-files/schemas';
 import type { Tab } from '@crew/core/tables/source';
 import type { PickedFile } from '@/lib/device/pickers/picked-file';
@@ -16,7 +17,11 @@ const READ_TIMEOUT_MS = 60_000;
 export type ImportSource = { text: string } | { file: PickedFile } | { fileId: string };
 
 /** The source's rows and cells. The device reads the schedule from them, so a correction needs no signal. */
-export async function fetchTabs(showId: string, source: ImportSource): Promise<Tab[]> {
+export async function fetchTabs(
+  showId: string,
+  source: ImportSource,
+  query: TableQuery = {},
+): Promise<Tab[]> {
   const timeout = READ_TIMEOUT_MS;
   if ('fileId' in source) {
     return (await call('GET /shows/:id/table-previews', { id: showId, query: source }, { timeout })).tabs;
@@ -25,7 +30,8 @@ export async function fetchTabs(showId: string, source: ImportSource): Promise<T
     throw new Error(SCHEDULE_FILE_TOO_LARGE);
   const body = 'file' in source ? formOfFile(source.file) : formOfText(source.text);
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await call('POST /shows/:id/table-previews', { id: showId, body }, { headers, timeout })).tabs;
+  return (await call('POST /shows/:id/table-previews', { id: showId, query, body }, { headers, timeout }))
+    .tabs;
 }
 
 export function importRows(showId: string, input: ImportInput): Promise<ImportResult> {

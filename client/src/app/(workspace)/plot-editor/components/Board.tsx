@@ -1,78 +1,68 @@
 import { CANVAS } from '@crew/core/plots/geometry';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
-import { radius, space, useBreakpoints } from '@/constants/layout';
+import { Row } from '@/components/Row';
+import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
-const { width, height, grid } = CANVAS;
-const GRID_LINES = [
-  ...Array.from({ length: width / grid - 1 }, (_, column) => `M${(column + 1) * grid} 0v${height}`),
-  ...Array.from({ length: height / grid - 1 }, (_, row) => `M0 ${(row + 1) * grid}h${width}`),
-].join('');
-/** What the bar, the audience edge and the buttons take of the window's height. */
-const FRAME_HEIGHT = 180;
+const ASPECT = CANVAS.width / CANVAS.height;
+const PANEL = { width: 348, leastHeight: 250 };
+const LEAST_WIDTH = 160;
 
 interface Props {
-  /** Draws the shapes, given the pixels to a canvas unit. */
+  /** Draws the canvas, given the pixels to a canvas unit when all of it is in view. */
   children: (scale: number) => ReactNode;
-  /** Beside the board on a wide screen, under it on a narrow or upright one. */
+  /** Beside the board on a wide screen, under it on an upright one. It scrolls, and the board stays in view. */
   panel: ReactNode;
+  onZoomIn?: () => void;
+  onZoomOut?: () => void;
 }
 
-/** The grid and its audience edge, as large as fits. */
-export function Board({ children, panel }: Props): ReactElement {
+/** The canvas and its audience edge, as large as fits. */
+export function Board({ children, panel, onZoomIn, onZoomOut }: Props): ReactElement {
   const colors = useColors();
   const screen = useWindowDimensions();
-  const sideBySide = useBreakpoints().twoColumns && screen.width > screen.height;
-  const tallest = Math.max(height, screen.height - FRAME_HEIGHT);
-  const [scale, setScale] = useState(0);
+  const [room, setRoom] = useState<{ width: number; height: number }>();
+  const sideBySide = screen.width > screen.height && screen.width >= PANEL.width + 2 * LEAST_WIDTH;
+  const widest = (room?.width ?? 0) - (sideBySide ? PANEL.width + space.md : 0);
+  const tallest = (room?.height ?? 0) - target.normal - (sideBySide ? 0 : PANEL.leastHeight);
+  const width = Math.max(LEAST_WIDTH, Math.min(widest, tallest * ASPECT));
   return (
-    <View style={[styles.layout, sideBySide && styles.sideBySide]}>
-      <View
-        style={[
-          styles.board,
-          sideBySide && styles.share,
-          { maxWidth: (tallest * width) / height, backgroundColor: colors.surface },
-        ]}
-      >
-        <View
-          style={styles.canvas}
-          onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / width)}
-        >
-          <Svg
-            viewBox={`0 0 ${width} ${height}`}
-            width="100%"
-            height="100%"
-            style={StyleSheet.absoluteFill}
-            aria-hidden
-          >
-            <Path d={GRID_LINES} stroke={colors.line} strokeWidth={0.5} />
-            <Path
-              d={`M${width / 2} 0v${height}`}
-              stroke={colors.inputBorder}
-              strokeWidth={0.5}
-              strokeDasharray="4 4"
-            />
-          </Svg>
-          {scale > 0 && children(scale)}
+    <View
+      style={[styles.layout, sideBySide && styles.sideBySide, !room && styles.unmeasured]}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      <View style={[styles.board, sideBySide && styles.atTop, { backgroundColor: colors.surface }]}>
+        <View style={[styles.canvas, { width, height: width / ASPECT }]}>
+          {room && children(width / CANVAS.width)}
         </View>
-        <Label variant="caps" color="surface" style={[styles.audience, { backgroundColor: colors.text }]}>
-          Audience
-        </Label>
+        <Row
+          justify="space-between"
+          style={[styles.edge, { borderColor: colors.text, backgroundColor: colors.inset }]}
+        >
+          <IconButton icon="zoom-out" label="Zoom out" disabled={!onZoomOut} onPress={() => onZoomOut?.()} />
+          <Label variant="caps" color="text" style={styles.audience}>
+            Audience
+          </Label>
+          <IconButton icon="zoom-in" label="Zoom in" disabled={!onZoomIn} onPress={() => onZoomIn?.()} />
+        </Row>
       </View>
-      <View style={[styles.layout, sideBySide && styles.panel]}>{panel}</View>
+      <View style={[styles.panel, sideBySide && styles.beside]}>{panel}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layout: { gap: space.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center' },
+  layout: { flex: 1, gap: space.md },
+  unmeasured: { opacity: 0 },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center' },
   board: { borderRadius: radius.button, overflow: 'hidden' },
-  share: { flex: 1 },
-  canvas: { aspectRatio: width / height, overflow: 'hidden' },
-  audience: { textAlign: 'center', paddingVertical: space.xs, letterSpacing: 2 },
-  panel: { width: 332 },
+  atTop: { alignSelf: 'flex-start' },
+  canvas: { alignSelf: 'center', overflow: 'hidden' },
+  edge: { borderTopWidth: 2 },
+  audience: { letterSpacing: 2 },
+  panel: { flex: 1, gap: space.sm },
+  beside: { maxWidth: 1.5 * PANEL.width },
 });

@@ -1,6 +1,7 @@
 import type { DraftAction } from '@crew/core/plots/draft';
 import { placeOf, SHAPES } from '@crew/core/plots/geometry';
-import { PLOT_LABEL_LIMIT, type PlotItem } from '@crew/core/plots/schemas';
+import { listOf } from '@crew/core/plots/lists';
+import { CHANNEL_LIMIT, PLOT_LABEL_LIMIT, type PlotItem } from '@crew/core/plots/schemas';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -21,15 +22,29 @@ const MOVES = [
   { icon: 'rotate-cw', label: 'Rotate clockwise', action: ADJUSTMENTS.clockwise },
 ] as const;
 
+const RESIZES = [
+  { icon: 'chevrons-left', label: 'Make narrower', action: ADJUSTMENTS.narrower },
+  { icon: 'chevrons-right', label: 'Make wider', action: ADJUSTMENTS.wider },
+  { icon: 'chevrons-up', label: 'Make shallower', action: ADJUSTMENTS.shallower },
+  { icon: 'chevrons-down', label: 'Make deeper', action: ADJUSTMENTS.deeper },
+] as const;
+
 interface Props {
   item: PlotItem | undefined;
+  /** In the stage's unit, if it has one. */
+  realSize: string | null;
+  resizable: boolean;
+  /** The plot has no room for a duplicate. */
+  full: boolean;
   dispatch: (action: DraftAction) => void;
 }
 
 /** The selected shape, with a button for all that a drag or a key does. */
-export function Inspector({ item, dispatch }: Props): ReactElement {
+export function Inspector({ item, realSize, resizable, full, dispatch }: Props): ReactElement {
   // The press that selects a shape may start a drag, so it does not wait for the buttons.
   const controlled = useDeferredValue(item !== undefined);
+  const list = item && listOf(item.type);
+  const numberName = list === 'mixes' ? 'Mix' : 'Channel';
   return (
     <Card style={styles.card}>
       <Row>
@@ -43,56 +58,86 @@ export function Inspector({ item, dispatch }: Props): ReactElement {
             {item ? SHAPES[item.type].name : 'Nothing selected'}
           </Label>
           <Label variant="meta" style={styles.centred}>
-            {item ? `${placeOf(item)} · ${item.rotation}°` : 'Tap a shape, or drag it.'}
+            {item
+              ? [placeOf(item), `${item.rotation}°`, realSize].filter(Boolean).join(' · ')
+              : 'Tap a shape, or drag it.'}
           </Label>
         </View>
         <IconButton icon="chevron-right" label="Next shape" onPress={() => dispatch(ADJUSTMENTS.next)} />
       </Row>
       {item && controlled && (
         <>
-          <Moves dispatch={dispatch} />
-          <Field label="Label">
-            <Row>
+          <Row>
+            <Field label="Label" style={styles.fill}>
               <Input
                 aria-label="Label"
                 value={item.label}
                 maxLength={PLOT_LABEL_LIMIT}
                 onChangeText={(label) => dispatch({ type: 'label', label })}
-                style={styles.fill}
               />
-              <IconButton
-                icon="trash-2"
-                label="Delete shape"
-                variant="danger"
-                onPress={() => dispatch(ADJUSTMENTS.remove)}
-              />
-            </Row>
-          </Field>
+            </Field>
+            {list && (
+              <Field label={numberName} style={styles.number}>
+                <Input
+                  aria-label={numberName}
+                  value={item.channel ?? ''}
+                  maxLength={CHANNEL_LIMIT}
+                  onChangeText={(channel) => dispatch({ type: 'channel', channel })}
+                />
+              </Field>
+            )}
+          </Row>
+          <Buttons resizable={resizable} full={full} dispatch={dispatch} />
         </>
       )}
     </Card>
   );
 }
 
-const Moves = memo(function Moves({ dispatch }: Pick<Props, 'dispatch'>): ReactElement {
+const Buttons = memo(function Buttons({
+  resizable,
+  full,
+  dispatch,
+}: Omit<Props, 'item' | 'realSize'>): ReactElement {
   return (
-    <Row wrap justify="space-between" style={styles.moves}>
-      {MOVES.map(({ icon, label, action }) => (
+    <>
+      <Row wrap justify="space-between" style={styles.moves}>
+        {MOVES.map(({ action, ...look }) => (
+          <IconButton key={look.label} {...look} variant="secondary" onPress={() => dispatch(action)} />
+        ))}
+      </Row>
+      <Row wrap justify="space-between" style={styles.moves}>
+        {RESIZES.map(({ action, ...look }) => (
+          <IconButton
+            key={look.label}
+            {...look}
+            variant="secondary"
+            disabled={!resizable}
+            onPress={() => dispatch(action)}
+          />
+        ))}
         <IconButton
-          key={label}
-          icon={icon}
-          label={label}
+          icon="copy"
+          label="Duplicate shape"
           variant="secondary"
-          onPress={() => dispatch(action)}
+          disabled={full}
+          onPress={() => dispatch(ADJUSTMENTS.duplicate)}
         />
-      ))}
-    </Row>
+        <IconButton
+          icon="trash-2"
+          label="Delete shape"
+          variant="danger"
+          onPress={() => dispatch(ADJUSTMENTS.remove)}
+        />
+      </Row>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.gutter },
   fill: { flex: 1 },
+  number: { width: 88 },
   centred: { textAlign: 'center' },
   moves: { columnGap: 0 },
 });

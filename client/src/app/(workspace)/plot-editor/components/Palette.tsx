@@ -1,14 +1,29 @@
 import type { DraftAction } from '@crew/core/plots/draft';
 import { SHAPES } from '@crew/core/plots/geometry';
-import { PLOT_FULL_MESSAGE, SHAPE_TYPES } from '@crew/core/plots/schemas';
+import { PLOT_FULL_MESSAGE, type ShapeType } from '@crew/core/plots/schemas';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
 import { Touchable } from '@/components/Touchable';
-import { radius, space, target } from '@/constants/layout';
+import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { GlyphIcon } from './GlyphIcon';
+
+/** The most used first. */
+const BY_USE: ShapeType[] = [
+  'mic',
+  'di',
+  'monitor',
+  'person',
+  'amp',
+  'drums',
+  'keyboard',
+  'power',
+  'riser',
+  'text',
+  'stage',
+];
 
 interface Props {
   full: boolean;
@@ -16,14 +31,18 @@ interface Props {
 }
 
 export const Palette = memo(function Palette({ full, dispatch }: Props): ReactElement {
+  // A phone has room for one row under the drawing.
+  const slides = !useBreakpoints().twoColumns;
   if (full) return <Banner message={`${PLOT_FULL_MESSAGE}. Delete one to add another.`} />;
   return (
     <Card style={styles.card}>
-      <Label variant="caps" style={styles.title}>
-        Add a shape
-      </Label>
-      <View style={styles.shapes}>
-        {SHAPE_TYPES.map((type) => (
+      <ScrollView
+        horizontal={slides}
+        role="group"
+        aria-label="Add a shape"
+        contentContainerStyle={!slides && styles.wrapped}
+      >
+        {BY_USE.map((type) => (
           <Touchable
             key={type}
             aria-label={`Add ${SHAPES[type].name}`}
@@ -36,18 +55,17 @@ export const Palette = memo(function Palette({ full, dispatch }: Props): ReactEl
             </Label>
           </Touchable>
         ))}
-      </View>
+      </ScrollView>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: space.xs },
-  title: { paddingHorizontal: space.sm, paddingTop: space.xs },
-  shapes: { flexDirection: 'row', flexWrap: 'wrap' },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   shape: {
-    flexGrow: 1,
-    minWidth: target.normal,
+    minWidth: target.glove,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     paddingVertical: space.xs,
     borderRadius: radius.button,

@@ -1,5 +1,6 @@
 import { draftOf, isUnsaved, reduceDraft } from '@crew/core/plots/draft';
-import { PLOT_ITEM_LIMIT, type PlotContent, type StagePlot } from '@crew/core/plots/schemas';
+import { describeHome } from '@crew/core/plots/names';
+import type { NewPlotInput, PlotContent, StagePlot } from '@crew/core/plots/schemas';
 import type { MakeRepeatable } from '@crew/core/repeats';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -8,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionMenu, MenuButton } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { PlotTitleSheet } from '@/components/plots/PlotTitleSheet';
 import { Screen } from '@/components/Screen';
 import { useBreakpoints } from '@/constants/layout';
@@ -15,11 +17,8 @@ import { useLeaveGuard } from '@/lib/helpers/leave-guard';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
 import { createPlot, deletePlot, movePlot, savePlot } from '@/lib/subjects/plots';
 import { showQuery } from '@/lib/subjects/shows';
-import { Board } from './Board';
-import { DragSurface } from './DragSurface';
-import { Inspector } from './Inspector';
-import { Palette } from './Palette';
-import { Shortcuts } from './Shortcuts';
+import { useSharePdf } from '../use-share-pdf';
+import { Workspace } from './Workspace';
 
 interface Props {
   /** The day that it was opened from. */
@@ -33,7 +32,7 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
   const navigation = useNavigation();
   const { twoColumns } = useBreakpoints();
   const [draft, dispatch] = useReducer(reduceDraft, plot, draftOf);
-  const [asking, setAsking] = useState<'rename' | 'copy' | 'conflict' | null>(null);
+  const [asking, setAsking] = useState<'rename' | 'copy' | 'day-copy' | 'conflict' | null>(null);
   const onTour = Boolean(useQuery(showQuery(showId)).data?.tourId);
   const { content, selected } = draft;
   const unsaved = isUnsaved(draft);
@@ -52,14 +51,28 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
     dispatch({ type: 'load', plot });
   }
 
-  async function saveCopy(title: string, repeatable: MakeRepeatable): Promise<void> {
-    const { id } = await createPlot(showId, repeatable({ ...content, title }));
+  async function openCopy(input: NewPlotInput): Promise<void> {
+    const { id } = await createPlot(showId, input);
     allowLeaving();
     navigation.dispatch(StackActions.replace('Plot', { showId, plotId: id }));
   }
+  const saveCopy = (title: string, repeatable: MakeRepeatable): Promise<void> =>
+    openCopy(repeatable({ ...content, title }));
+  const saveDayCopy = (title: string, repeatable: MakeRepeatable): Promise<void> =>
+    openCopy(repeatable({ ...content, title, replacesId: plot.id }));
+
+  // The PDF is of what the server has.
+  const pdf = useSharePdf();
+  function sharePdf(): void {
+    if (!unsaved) pdf.share(plot);
+    else if (overtaken) setAsking('conflict');
+    else save.mutate({ content, version: draft.version }, { onSuccess: (saved) => pdf.share(saved) });
+  }
 
   async function confirmDeletion(): Promise<void> {
-    const message = `It will be gone for everyone on the ${plot.tourId ? 'tour' : 'show'}.`;
+    const message = plot.replacesId
+      ? 'This day will have the tour’s plot again.'
+      : `It will be gone for everyone on the ${plot.tourId ? 'tour' : 'show'}.`;
     if (!(await askToDelete(plot.title, message))) return;
     await deletePlot(plot);
     allowLeaving();
@@ -82,20 +95,26 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
     return save.error && <Banner tone="danger" message={`Not saved. ${save.error.message}`} />;
   }
 
+  const home = describeHome(plot);
   const banner = problem();
   const close = (): void => setAsking(null);
   return (
     <Screen
       back
-      scroll
       title={content.title}
-      subtitle={(unsaved ? 'Unsaved changes' : 'Saved') + (plot.tourId ? ' · Whole tour' : '')}
+      subtitle={(unsaved ? 'Unsaved changes' : 'Saved') + (home ? ` · ${home}` : '')}
       menu={
         <MenuButton
           label="Plot menu"
           title={content.title}
           actions={[
             { label: 'Rename', icon: 'edit-2', onPress: () => setAsking('rename') },
+            !deleted &&
+              plot.tourId !== null && {
+                label: 'Change for this day only',
+                icon: 'git-branch',
+                onPress: () => setAsking('day-copy'),
+              },
             { label: 'Save as a copy', icon: 'copy', onPress: () => setAsking('copy') },
             !deleted &&
               onTour && {
@@ -115,13 +134,22 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
       footer={
         <>
           {banner && <View style={styles.problem}>{banner}</View>}
-          <Button
+          <IconButton
             label="Undo"
             icon="corner-up-left"
             variant="secondary"
-            grow={!twoColumns}
             disabled={draft.past.length === 0}
             onPress={() => dispatch({ type: 'undo' })}
+          />
+          <Button
+            label="PDF"
+            accessibilityLabel={unsaved ? 'Share PDF, after saving' : 'Share PDF'}
+            icon="share"
+            variant="secondary"
+            grow={!twoColumns}
+            disabled={deleted || save.isPending}
+            loading={pdf.isPending}
+            onPress={sharePdf}
           />
           <Button
             label="Save"
@@ -136,20 +164,13 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
         </>
       }
     >
-      <Board
-        panel={
-          <>
-            <Palette full={content.items.length >= PLOT_ITEM_LIMIT} dispatch={dispatch} />
-            <Inspector item={selected === null ? undefined : content.items[selected]} dispatch={dispatch} />
-          </>
-        }
-      >
-        {(scale) => (
-          <Shortcuts dispatch={dispatch}>
-            <DragSurface items={content.items} selected={selected} scale={scale} dispatch={dispatch} />
-          </Shortcuts>
-        )}
-      </Board>
+      <Workspace
+        showId={showId}
+        content={content}
+        selected={selected}
+        onSelect={(index) => dispatch({ type: 'select', index })}
+        dispatch={dispatch}
+      />
       {asking === 'rename' && (
         <PlotTitleSheet
           heading="Rename plot"
@@ -165,6 +186,15 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
           submitLabel="Save copy"
           title={`${content.title} (copy)`}
           onSubmit={saveCopy}
+          onClose={close}
+        />
+      )}
+      {asking === 'day-copy' && (
+        <PlotTitleSheet
+          heading="This day’s own copy"
+          submitLabel="Save copy"
+          title={content.title}
+          onSubmit={saveDayCopy}
           onClose={close}
         />
       )}

@@ -1,24 +1,28 @@
-import { CANVAS, layerOf, nameOf, placeOf, SHAPES } from '@crew/core/plots/geometry';
+import { CANVAS, layerOf, nameOf, placeOf, sizeOf } from '@crew/core/plots/geometry';
 import type { PlotItem } from '@crew/core/plots/schemas';
-import { LABEL, labelOffset, RING } from '@crew/core/plots/symbols';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Label } from '@/components/Label';
 import { Glyph } from '@/components/plots/PlotDrawing/Glyph';
 import { useColors } from '@/constants/theme';
+
+/** Around a selected shape, in canvas units. */
+const RING = 4;
+const HANDLE = 14;
 
 interface Props {
   item: PlotItem;
   scale: number;
   selected: boolean;
+  /** Shows the corner by which it is resized. */
+  hasHandle?: boolean;
 }
 
 /** Memoised, so that an edit redraws one shape of the two hundred. */
-export const Shape = memo(function Shape({ item, scale, selected }: Props): ReactElement {
+export const Shape = memo(function Shape({ item, scale, selected, hasHandle }: Props): ReactElement {
   const colors = useColors();
-  const width = SHAPES[item.type].width + 2 * RING;
-  const height = SHAPES[item.type].height + 2 * RING;
+  const width = sizeOf(item).width + 2 * RING;
+  const height = sizeOf(item).height + 2 * RING;
   const box = {
     left: (item.x * CANVAS.width - width / 2) * scale,
     top: (item.y * CANVAS.height - height / 2) * scale,
@@ -26,17 +30,10 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
     height: height * scale,
     zIndex: layerOf(item.type),
   };
-  const label = {
-    top: (height / 2 + labelOffset(item)) * scale,
-    left: ((width - LABEL.width) / 2) * scale,
-    minWidth: LABEL.width * scale,
-    maxWidth: LABEL.width * scale,
-    fontSize: LABEL.fontSize * scale,
-    lineHeight: LABEL.lineHeight * scale,
-  };
+  const corner = RING * scale - HANDLE / 2;
   const drawing = (
     <Svg width={box.width} height={box.height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-      <Glyph type={item.type} />
+      <Glyph item={item} />
       {selected && (
         <Rect
           x={1 - width / 2}
@@ -54,26 +51,17 @@ export const Shape = memo(function Shape({ item, scale, selected }: Props): Reac
   );
   return (
     <View accessible role="img" aria-label={`${nameOf(item)}, ${placeOf(item)}`} style={[styles.shape, box]}>
-      {item.rotation === 0 ? (
-        drawing
-      ) : (
-        <View style={{ transform: [{ rotate: `${item.rotation}deg` }] }}>{drawing}</View>
-      )}
-      {item.label !== '' && (
-        <Label
-          color="strong"
-          allowFontScaling={false}
-          numberOfLines={3}
-          style={[styles.shape, styles.label, label]}
-        >
-          {item.label}
-        </Label>
-      )}
+      <View style={item.rotation !== 0 && { transform: [{ rotate: `${item.rotation}deg` }] }}>
+        {drawing}
+        {hasHandle && (
+          <View style={[styles.handle, { right: corner, bottom: corner, backgroundColor: colors.action }]} />
+        )}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   shape: { position: 'absolute', pointerEvents: 'none' },
-  label: { textAlign: 'center', fontWeight: '600', userSelect: 'none' },
+  handle: { position: 'absolute', width: HANDLE, height: HANDLE, borderRadius: HANDLE / 2 },
 });

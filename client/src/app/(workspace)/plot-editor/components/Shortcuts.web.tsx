@@ -10,6 +10,11 @@ const KEYS: Record<string, DraftAction> = {
   ArrowDown: ADJUSTMENTS.down,
   r: ADJUSTMENTS.clockwise,
   R: ADJUSTMENTS.anticlockwise,
+  w: ADJUSTMENTS.wider,
+  W: ADJUSTMENTS.narrower,
+  h: ADJUSTMENTS.deeper,
+  H: ADJUSTMENTS.shallower,
+  d: ADJUSTMENTS.duplicate,
   n: ADJUSTMENTS.next,
   N: ADJUSTMENTS.previous,
   Delete: ADJUSTMENTS.remove,
@@ -29,7 +34,7 @@ export function Shortcuts({ dispatch, children }: ShortcutsProps): ReactElement 
   return (
     <div
       role="application"
-      aria-label="Plot. N selects the next shape, the arrow keys move it, R turns it and Delete removes it."
+      aria-label="Plot. N selects the next shape, the arrow keys move it, R turns it, W and H resize it, D duplicates it and Delete removes it."
       tabIndex={0}
       onKeyDown={press}
       style={{

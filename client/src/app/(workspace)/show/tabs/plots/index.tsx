@@ -1,5 +1,5 @@
-import { counted } from '@crew/core/counted';
 import { newShape } from '@crew/core/plots/geometry';
+import { summaryOf } from '@crew/core/plots/names';
 import type { StagePlot } from '@crew/core/plots/schemas';
 import type { MakeRepeatable } from '@crew/core/repeats';
 import { formatDayAndTime } from '@crew/core/time/format';
@@ -19,18 +19,20 @@ import { PlotTitleSheet } from '@/components/plots/PlotTitleSheet';
 import { space } from '@/constants/layout';
 import { useHourCycle } from '@/lib/device/preferences';
 import { nonBreaking } from '@/lib/helpers/non-breaking';
-import { useIsManager } from '@/lib/session';
+import { useIsManager, useMe } from '@/lib/session';
 import { createPlot, plotsQuery } from '@/lib/subjects/plots';
 
 export function PlotsTab({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation();
   const query = useInfiniteQuery(plotsQuery(show.id));
   const manager = useIsManager();
+  const { user } = useMe();
+  const contact = [user.displayName, user.phone].filter(Boolean).join(' · ');
   const cycle = useHourCycle();
   const [creating, setCreating] = useState(false);
   const open = (plot: StagePlot): void => navigation.navigate('Plot', { showId: show.id, plotId: plot.id });
   const create = (title: string, repeatable: MakeRepeatable): Promise<void> =>
-    createPlot(show.id, repeatable({ title, items: [newShape('stage', [])] })).then(open);
+    createPlot(show.id, repeatable({ title, contact, items: [newShape('stage', [])] })).then(open);
 
   const hint = manager
     ? 'Draw where the risers, monitors, mics and power go.'
@@ -47,10 +49,7 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
               <Label variant="card" numberOfLines={2}>
                 {plot.title}
               </Label>
-              <Label variant="meta">
-                {counted(plot.items.length, 'shape')}
-                {plot.tourId && ' · Whole tour'}
-              </Label>
+              <Label variant="meta">{summaryOf(plot)}</Label>
               <Label variant="meta">
                 Saved {nonBreaking(formatDayAndTime(plot.updatedAt, show.timezone, cycle))}
               </Label>

@@ -1,0 +1,107 @@
+// A seven-piece band with 32 channels, ten of them on the drums.
+
+export const RIDER = [
+  'Les Étoiles: input list 2027',
+  '#\tInstrument\tMic / DI\tStand\t+48V\tNotes',
+  '1\tKick in\tBeta 91A\t\tX\tGate',
+  '2\tKick out\tBeta 52A\tShort boom\t\t',
+  '3\tSnare top\tSM57\tShort boom\t\t',
+  '4\tSnare bottom\te604\tClip\t\tReverse the polarity',
+  '5\tHi-hat\tKM 184\tBoom\tX\t',
+  '6\tRack tom 1\te904\tClip\t\t',
+  '7\tRack tom 2\te904\tClip\t\t',
+  '8\tFloor tom\tMD 421\tShort boom\t\t',
+  '9\tOverhead SR\tC414\tTall boom\tX\t',
+  '10\tOverhead SL\tC414\tTall boom\tX\t',
+  '11\tBass DI\tJ48\t\tX\t',
+  '12\tBass cab\tRE20\tShort boom\t\t',
+  '13\tGuitar SR\te906\tShort boom\t\t',
+  '14\tGuitar SL\tR-121\tShort boom\t\tRibbon: never send it phantom power, and check the patch before the desk is switched on',
+  '15\tAcoustic\tDI\t\tX\t',
+  '16\tCajón\tBeta 91A\t\tX\t',
+  ...['Piano L', 'Piano R', 'Synth L', 'Synth R', 'Tracks L', 'Tracks R', 'Click'].map(
+    (source, index) => `${17 + index}\t${source}\tDI\t\t\t`,
+  ),
+  '24\tTrumpet\tRE20\tBoom\t\t',
+  '25\tSax\tMD 421\tBoom\t\t',
+  '26\tConga\te604\tClip\t\t',
+  '27\tVocal Zoë\tKSM9\tStraight\tX\tOwn mic',
+  '28\tVocal Łukasz\tSM58\tBoom\t\t',
+  '29\tVocal Søren\tSM58\tBoom\t\t',
+  '30\tVocal Дарья\tSM58\tBoom\t\t',
+  '31\tVocal Nguyễn\tSM58\tBoom\t\t',
+  '32\tSpare vocal\tSM58\tStraight\t\t',
+].join('\n');
+
+export const MIXES = ['Zoë', 'Łukasz', 'Søren', 'Дарья', 'Horns', 'Drums'].map((listener, index) => ({
+  channel: String(index + 1),
+  listener,
+  monitor: index < 5 ? 'Wedge' : 'IEM',
+  note: 'Own voice, kick and piano',
+}));
+
+const at = (type: string, x: number, y: number, more: object = {}) => ({
+  type,
+  label: '',
+  rotation: 0,
+  x: x / 400,
+  y: y / 300,
+  ...more,
+});
+const numbered = (type: string, first: number, places: number[][]) =>
+  places.map(([x, y], index) => at(type, x, y, { channel: String(first + index) }));
+
+export const SHAPES = [
+  at('stage', 200, 150),
+  at('riser', 200, 85, { label: 'Drum riser', width: 120, height: 100 }),
+  at('drums', 200, 88),
+  at('person', 200, 58, { channel: '6' }),
+  ...numbered('mic', 1, [
+    [200, 104],
+    [202, 118],
+    [208, 72],
+    [211, 76],
+    [224, 66],
+    [208, 90],
+    [192, 90],
+    [182, 72],
+    [170, 96],
+    [230, 94],
+  ]),
+  at('amp', 310, 52, { label: 'Bass' }),
+  at('di', 342, 52, { channel: '11' }),
+  ...numbered('mic', 12, [
+    [310, 92],
+    [60, 165],
+    [340, 165],
+  ]),
+  at('amp', 60, 140, { label: 'AC30' }),
+  at('amp', 340, 140, { label: 'Twin' }),
+  at('di', 235, 205, { channel: '15' }),
+  at('mic', 150, 160, { channel: '16' }),
+  at('keyboard', 75, 75, { label: 'Piano and synth' }),
+  at('di', 40, 48, { channel: '17-20' }),
+  at('di', 95, 48, { channel: '21-23' }),
+  ...numbered('mic', 24, [
+    [255, 155],
+    [285, 155],
+    [120, 150],
+    [200, 215],
+    [80, 215],
+    [320, 215],
+    [120, 85],
+    [140, 215],
+    [265, 215],
+  ]),
+  ...numbered('monitor', 1, [
+    [200, 252],
+    [80, 252],
+    [320, 252],
+    [75, 110],
+    [270, 182],
+  ]),
+  at('person', 200, 180, { label: 'Zoë' }),
+  at('power', 390, 100, { label: 'Power for the backline, 16 A' }),
+  at('power', 8, 292, { label: 'Pedalboard power' }),
+  at('text', 200, 14, { label: 'Backdrop 8 × 4 m', width: 140 }),
+];
