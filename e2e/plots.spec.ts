@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { RIDER, SHAPES } from '../server/test/plots/band';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
 import { loseNextAnswer } from './support/broken-calls';
@@ -113,6 +114,36 @@ test('a finger drags one shape of 200 without redrawing the others', async ({ se
     x: expect.closeTo(0.8, 1),
     y: expect.closeTo(0.9, 1),
   });
+});
+
+test('a rider is pasted, a line finds its mic, the floor pans, and the PDF is saved', async ({
+  server,
+  open,
+}) => {
+  const { pm, api, url } = await drawn(server, SHAPES);
+  const page = await open(pm, url);
+  await page.getByRole('tab', { name: 'Inputs' }).click();
+  await button(page, 'Paste a list').click();
+  await page.getByLabel('Lines from the rider').fill(RIDER);
+  await button(page, 'Preview').click();
+  await button(page, 'Use 32 lines').click();
+  await page.getByText('Spare vocal').click();
+  await expect(shape(page, 'Mic 32')).toBeInViewport({ ratio: 0.99 });
+  await expect(shape(page, 'Keyboard')).not.toBeInViewport();
+
+  const [before, floor] = [await centreOf(shape(page, 'Mic 32')), await onCanvas(page, 0.6, 0.75)];
+  await page.mouse.move(floor.x, floor.y);
+  await page.mouse.down();
+  await page.mouse.move(floor.x + 60, floor.y, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(async () => (await centreOf(shape(page, 'Mic 32'))).x).toBeCloseTo(before.x + 60, -1);
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share PDF' }).click();
+  expect((await download).suggestedFilename()).toBe('Main stage rev 2.pdf');
+  const saved = await pm.get(api);
+  expect([saved.items, saved.inputs.length]).toEqual([SHAPES, 32]);
+  await expectAccessible(page);
 });
 
 test('the keyboard edits a plot, and leaving with changes asks first', async ({ server, open }) => {

@@ -41,6 +41,7 @@ export const OPEN_TO_PASS_HOLDERS: ReadonlySet<string> = new Set<keyof Routes | 
   'DELETE /files/:id',
   'GET /shows/:id/plots',
   'GET /plots/:id',
+  'GET /plots/:id/pdf',
 
   'GET /threads',
   'GET /me/thread-ids',

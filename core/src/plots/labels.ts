@@ -60,7 +60,7 @@ interface Request extends Pick<PlacedLabel, 'index' | 'kind'> {
 
 const CELL = 2;
 const COLUMNS = CANVAS.width / CELL;
-const TAKEN = { byLabel: 1, byDrawing: 2, byEither: 3 };
+const TAKEN = { byLabel: 1, byDrawing: 2, byEither: 3, byEdge: 4, byAny: 7 };
 
 /** Which cells of the canvas are taken, so that trying a place costs the same however full the plot is. */
 class Floor {
@@ -96,6 +96,12 @@ function boundsOf(item: PlotItem): Box {
     height: width * sin + height * cos,
   };
 }
+
+const edgesOf = (box: Box): Box[] =>
+  [-0.5, 0.5].flatMap((side) => [
+    { ...box, x: box.x + side * box.width, width: 1 },
+    { ...box, y: box.y + side * box.height, height: 1 },
+  ]);
 
 function textOf(words: string, fontSize: number, lineWidth: number): Text {
   const lines = wrapped(words, fontSize, lineWidth);
@@ -189,6 +195,7 @@ export function placeLabels(drawing: Pick<PlotContent, 'items' | 'stage'>): Labe
   const crowdedOut = new Set<number>();
   for (const item of items) {
     if (!isPlatform(item.type) && item.type !== 'text') floor.take(boundsOf(item), TAKEN.byDrawing);
+    if (item.type === 'stage') for (const edge of edgesOf(boundsOf(item))) floor.take(edge, TAKEN.byEdge);
   }
 
   function put({ index, kind }: Request, text: Text, box: Box, leader: PlacedLabel['leader']): void {
@@ -225,7 +232,7 @@ export function placeLabels(drawing: Pick<PlotContent, 'items' | 'stage'>): Labe
     [...sizeRequest(drawing), ...items.flatMap(nameRequest)],
   ]) {
     for (const request of requests.filter((each) => !putAtHome(each))) {
-      if (putNear(request, request.text, TAKEN.byEither)) continue;
+      if (putNear(request, request.text, TAKEN.byAny)) continue;
       const smaller = request.smaller();
       if (!putNear(request, smaller, TAKEN.byEither) && !putNear(request, smaller, TAKEN.byLabel)) {
         crowdedOut.add(request.index);

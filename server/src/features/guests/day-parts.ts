@@ -108,9 +108,9 @@ export function plots(day: DayView, guest: Guest): Html | false {
     return html`<section>
       <h2>${title}</h2>
       <a href="${address}"><img src="${address}" width="400" height="320" alt="Stage plot: ${title}" /></a>
-      <p class="links">
+      <div class="links">
         <a href="${guestPath(guest)}/plots/${id}/pdf">${title}, with its lists <span>PDF</span></a>
-      </p>
+      </div>
     </section>`;
   });
   return figures.length > 0 && html`<div class="card plots">${figures}</div>`;

@@ -1,5 +1,6 @@
 import { html, type Html } from '@crew/core/html';
 import { CANVAS, nameOf, placeOf } from '@crew/core/plots/geometry';
+import { widthOfText } from '@crew/core/plots/label-text';
 import { BASELINE, lineMiddles, placeLabels, type PlacedLabel } from '@crew/core/plots/labels';
 import type { PlotItem, StagePlot } from '@crew/core/plots/schemas';
 import { inDrawingOrder, outlineOf, STROKE_WIDTH, SYMBOLS, transformOf } from '@crew/core/plots/symbols';
@@ -32,10 +33,17 @@ function lettering(label: PlacedLabel): Html {
     height="${height}"
     rx="${height / 2}"
   />`;
-  const text = lineMiddles(label).map(
-    (middle, row) =>
-      html`<text x="${short(x)}" y="${short(middle + BASELINE * fontSize)}">${lines[row]}</text>`,
-  );
+  // The guest's font is unknown, so each line is set to a length that fits the room kept for it.
+  const text = lineMiddles(label).map((middle, row) => {
+    const [baseline, length] = [middle + BASELINE * fontSize, 0.92 * widthOfText(lines[row] ?? '', fontSize)];
+    return html`<text
+      x="${short(x)}"
+      y="${short(baseline)}"
+      textLength="${short(length)}"
+      lengthAdjust="spacingAndGlyphs"
+      >${lines[row]}</text
+    >`;
+  });
   return html`${isNumber && pill}<g
       font-size="${fontSize}"
       style="fill:var(--${isNumber ? 'surface' : 'strong'})"

@@ -38,6 +38,8 @@ function drawLabel(pdf: Pdf, label: PlacedLabel): void {
   const { kind, x, y, width, height, fontSize, lines } = label;
   const isNumber = kind === 'number';
   if (isNumber) pdf.roundedRect(x - width / 2, y - height / 2, width, height, height / 2).fill('black');
+  // Without colour, a line that runs through the letters would be one with them.
+  else pdf.rect(x - width / 2, y - height / 2, width, height).fill('white');
   pdf.font(isNumber ? 'bold' : 'regular', fontSize).fillColor(isNumber ? 'white' : 'black');
   lineMiddles(label).forEach((middle, row) =>
     centredText(pdf, lines[row] ?? '', x, middle + BASELINE * fontSize, width),

@@ -8,7 +8,7 @@ import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
 const ASPECT = CANVAS.width / CANVAS.height;
-const PANEL = { width: 348, leastHeight: 250 };
+const PANEL = { width: 348, leastHeight: 190 };
 const LEAST_WIDTH = 160;
 
 interface Props {

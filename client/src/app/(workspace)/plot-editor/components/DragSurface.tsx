@@ -12,7 +12,7 @@ import {
 import type { PlacedLabel } from '@crew/core/plots/labels';
 import { SHAPE_TYPES, type PlotItem } from '@crew/core/plots/schemas';
 import { panned, positionUnder, zoomedAbout, type Viewport } from '@crew/core/plots/viewport';
-import { startTransition, useLayoutEffect, type ReactElement } from 'react';
+import { startTransition, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -60,7 +60,9 @@ export function DragSurface(props: Props): ReactElement {
   const { zoom } = view;
   const scale = props.scale * zoom;
   const frame = { width: CANVAS.width * props.scale, height: CANVAS.height * props.scale };
-  const grip = useSharedValue<Grip | null>(null);
+  // On a phone a shared value is set later, on another thread, so what the gestures read back is kept here.
+  const grip = useRef<Grip | null>(null);
+  const seen = useRef(view);
   const travel = useSharedValue(AT_REST);
   const looking = useSharedValue(view);
   const following = useAnimatedStyle(() => ({
@@ -92,6 +94,16 @@ export function DragSurface(props: Props): ReactElement {
   );
   const inFrame = (x: number, y: number): Position => ({ x: x / frame.width, y: y / frame.height });
 
+  function hold(held: Grip | null): void {
+    grip.current = held;
+    if (held) seen.current = view;
+  }
+
+  function look(live: Viewport): void {
+    seen.current = live;
+    looking.set(live);
+  }
+
   function isOnHandle(point: Position): boolean {
     if (!hasHandle || !chosen || !size) return false;
     const [along, across] = turned(offset(chosen, point), -chosen.rotation);
@@ -106,19 +118,19 @@ export function DragSurface(props: Props): ReactElement {
     .onBegin(({ x, y, absoluteX, absoluteY }) => {
       const point = positionUnder(view, inFrame(x, y));
       const press = { point, absoluteX, absoluteY };
-      if (isOnHandle(point)) return grip.set({ ...press, act: 'resize', index: selected });
+      if (isOnHandle(point)) return hold({ ...press, act: 'resize', index: selected });
       const index = shapeAt(items, point, target.normal / 2 / scale);
       const isFloor = index === null || items[index]?.type === 'stage';
       const act = dispatch && !isFloor ? 'move' : 'pan';
-      grip.set({ ...press, act, index });
+      hold({ ...press, act, index });
       if (act === 'move') startTransition(() => onSelect(index));
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
-      const from = grip.get();
+      const from = grip.current;
       if (!from) return;
       const [right, down] = [absoluteX - from.absoluteX, absoluteY - from.absoluteY];
       if (from.act === 'move') travel.set({ right, down });
-      if (from.act === 'pan') looking.set(panned(view, [right / scale, down / scale]));
+      if (from.act === 'pan') look(panned(view, [right / scale, down / scale]));
       if (from.act === 'resize' && chosen) {
         const corner = movedBy(from.point, right / scale, down / scale);
         const [along, across] = turned(offset(chosen, corner), -chosen.rotation);
@@ -126,9 +138,9 @@ export function DragSurface(props: Props): ReactElement {
       }
     })
     .onFinalize(({ absoluteX, absoluteY }, completed) => {
-      const from = grip.get();
+      const from = grip.current;
       if (!from || from.act === 'pinch') return;
-      grip.set(null);
+      hold(null);
       const [right, down] = [absoluteX - from.absoluteX, absoluteY - from.absoluteY];
       const isTap = Math.hypot(right, down) < TAP_SLOP;
       const item = items[from.index ?? -1];
@@ -136,21 +148,21 @@ export function DragSurface(props: Props): ReactElement {
         const position = movedBy(item, right / scale, down / scale);
         startTransition(() => dispatch?.({ type: 'place', position }));
       } else travel.set(AT_REST);
-      if (from.act === 'pan') onView(looking.get());
+      if (from.act === 'pan') onView(seen.current);
       if (from.act === 'pan' && isTap) onSelect(from.index);
     });
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(({ focalX, focalY }) => {
-      grip.set({ act: 'pinch', index: null, point: inFrame(focalX, focalY), absoluteX: 0, absoluteY: 0 });
+      hold({ act: 'pinch', index: null, point: inFrame(focalX, focalY), absoluteX: 0, absoluteY: 0 });
       travel.set(AT_REST);
     })
     .onUpdate((event) => {
-      const from = grip.get();
-      if (from) looking.set(zoomedAbout(view, from.point, event.scale));
+      const from = grip.current;
+      if (from) look(zoomedAbout(view, from.point, event.scale));
     })
-    .onEnd(() => onView(looking.get()));
+    .onEnd(() => onView(seen.current));
 
   const canvas: ViewStyle = {
     position: 'absolute',
