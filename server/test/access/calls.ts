@@ -369,6 +369,7 @@ export const CALLS: Call[] = [
     items: [{ type: 'mic', label: 'Vox', x: 0.5, y: 0.8, rotation: 0 }],
   })),
   call('GET /plots/{id}', onShow, 'plot'),
+  call('GET /plots/{id}/pdf', onShow, 'plot'),
   call('PATCH /plots/{id}', ourManager, 'plot', async (s) => ({
     title: 'Renamed',
     version: (await s.get('plot')).version,
@@ -388,6 +389,7 @@ export const CALLS: Call[] = [
   call('GET /guest/{secret}/schedule.ics', always(404)),
   call('GET /guest/{secret}/files/{id}', always(404), 'file'),
   call('GET /guest/{secret}/plots/{id}', always(404), 'plot'),
+  call('GET /guest/{secret}/plots/{id}/pdf', always(404), 'plot'),
 
   // What a pass holder is answered on every route is in passes.test.ts.
   call('GET /shows/{id}/locals', ourManager, 'show'),
