@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import type { Socket } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { memoryStorage, schedule } from '../../../core/test/outbox/support';
+import { memoryStorage, startTimer } from '../../../core/test/outbox/support';
 import { READS, talkbackEvents } from '../../src/features/talkback/events';
 import { USUAL_EVENT_LIMIT } from '../../src/realtime/event-limits';
 import { MEMBER_SOCKET_LIMIT } from '../../src/realtime/member-sockets';
@@ -70,7 +70,7 @@ describe('events', () => {
 
   it("from a long queue all get through the app's outbox, which retries each 429", async () => {
     const { pm, sam, show } = await showWithCrew(limited);
-    const phone = await new Phone(sam, show, memoryStorage(), schedule).open();
+    const phone = await new Phone(sam, show, memoryStorage(), startTimer).open();
     const announcements = await Promise.all(times(READS.backlog + 10, () => announce(pm, show)));
     for (const announcement of announcements) await phone.read(announcement);
     const refusals = vi.spyOn(limited.context.limiter, 'take');
