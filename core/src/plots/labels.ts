@@ -80,7 +80,7 @@ class Floor {
     return this.everyCell(box, (cell) => ((this.cells[cell] ?? 0) & of) === 0);
   }
 
-  take(box: Box, by: number): void {
+  occupy(box: Box, by: number): void {
     this.everyCell(box, (cell) => (this.cells[cell] = (this.cells[cell] ?? 0) | by) > 0);
   }
 }
@@ -194,12 +194,12 @@ export function placeLabels(drawing: Pick<PlotContent, 'items' | 'stage'>): Labe
   const labels: PlacedLabel[] = [];
   const crowdedOut = new Set<number>();
   for (const item of items) {
-    if (!isPlatform(item.type) && item.type !== 'text') floor.take(boundsOf(item), TAKEN.byDrawing);
-    if (item.type === 'stage') for (const edge of edgesOf(boundsOf(item))) floor.take(edge, TAKEN.byEdge);
+    if (!isPlatform(item.type) && item.type !== 'text') floor.occupy(boundsOf(item), TAKEN.byDrawing);
+    if (item.type === 'stage') for (const edge of edgesOf(boundsOf(item))) floor.occupy(edge, TAKEN.byEdge);
   }
 
   function put({ index, kind }: Request, text: Text, box: Box, leader: PlacedLabel['leader']): void {
-    floor.take(box, TAKEN.byLabel);
+    floor.occupy(box, TAKEN.byLabel);
     labels.push({ index, kind, ...text, ...box, leader });
   }
 
@@ -221,7 +221,7 @@ export function placeLabels(drawing: Pick<PlotContent, 'items' | 'stage'>): Labe
     const steps = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / CELL);
     for (let step = 0; step < steps; step++) {
       const [x, y] = [from.x + ((to.x - from.x) * step) / steps, from.y + ((to.y - from.y) * step) / steps];
-      floor.take({ x, y, width: 1, height: 1 }, TAKEN.byDrawing);
+      floor.occupy({ x, y, width: 1, height: 1 }, TAKEN.byDrawing);
     }
     put(request, text, box, subject.width > 0 && steps > 0 ? [from, to] : null);
     return true;
