@@ -175,8 +175,13 @@ const nearestIn = ({ x, y, width, height }: Box, to: Point): Point => ({
 });
 
 /** The nearest free place around the subject. */
-function placeNear(subject: Box, text: Size, isFree: (box: Box) => boolean): Box | undefined {
-  for (const distance of DISTANCES) {
+function placeNear(
+  subject: Box,
+  text: Size,
+  distances: number[],
+  isFree: (box: Box) => boolean,
+): Box | undefined {
+  for (const distance of distances) {
     for (const [right, down] of DIRECTIONS) {
       const x = subject.x + right * ((subject.width + text.width) / 2 + GAP + distance);
       const y = subject.y + down * ((subject.height + text.height) / 2 + GAP + distance);
@@ -212,9 +217,9 @@ export function placeLabels(drawing: Pick<PlotContent, 'items' | 'stage'>): Labe
     return isFree;
   }
 
-  function putNear(request: Request, text: Text, avoided: number): boolean {
+  function putNear(request: Request, text: Text, avoided: number, distances: number[] = DISTANCES): boolean {
     const { subject, home, kind } = request;
-    const box = placeNear(subject, text, (each) => floor.isFree(each, avoided));
+    const box = placeNear(subject, text, distances, (each) => floor.isFree(each, avoided));
     if (!box) return false;
     const to = kind === 'number' ? home : nearestIn(subject, box);
     const from = nearestIn(box, to);
@@ -232,7 +237,9 @@ export function placeLabels(drawing: Pick<PlotContent, 'items' | 'stage'>): Labe
     [...sizeRequest(drawing), ...items.flatMap(nameRequest)],
   ]) {
     for (const request of requests.filter((each) => !putAtHome(each))) {
-      if (putNear(request, request.text, TAKEN.byAny)) continue;
+      // Crossing the stage's edge is better than straying far from the shape.
+      if (putNear(request, request.text, TAKEN.byAny, DISTANCES.slice(0, 2))) continue;
+      if (putNear(request, request.text, TAKEN.byEither)) continue;
       const smaller = request.smaller();
       if (!putNear(request, smaller, TAKEN.byEither) && !putNear(request, smaller, TAKEN.byLabel)) {
         crowdedOut.add(request.index);
