@@ -3,6 +3,7 @@ import type { Gazetteer } from '../places/schemas';
 import { readColumns, type ListPreview } from '../tables/lists';
 import type { Tab } from '../tables/source';
 import { formatDayWithYear } from '../time/dates';
+import { dateIn } from '../time/zones';
 import { isOnWrongWeekday, placeDates } from './dates';
 import { entriesOf, type Entry } from './entries';
 import { zoneGuess } from './guesses';
@@ -49,15 +50,19 @@ export function readRouting(
   );
   const countries = countriesOf(entries, lookups.gazetteer);
 
+  const instants = new Map(tab.rows.map(({ line, instant }) => [line, instant]));
+
   const days = entries.flatMap((entry, index): ReadDay[] => {
-    const dates = placed.dates[index] ?? [];
-    entry.source.leftOut = reasonToLeaveOut(entry, dates);
+    const written = placed.dates[index] ?? [];
+    entry.source.leftOut = reasonToLeaveOut(entry, written);
     if (entry.source.leftOut) return [];
     const { notes, guesses, ...wording } = entry.wording;
     // A travel day's times are those of where it starts.
     const place =
       wording.kind === 'travel' ? undefined : lookups.gazetteer.find(wording.city ?? '', countries);
     const isUnplaced = ['off', 'work'].includes(wording.kind) && wording.city && !place?.timezone;
+    const instant = instants.get(entry.source.line);
+    const dates = instant && place?.timezone ? [dateIn(instant, place.timezone)] : written;
     const [first = ''] = dates;
     return dates.map((date) => ({
       ...wording,
@@ -72,6 +77,9 @@ export function readRouting(
           ? [`The line names another weekday than ${formatDayWithYear(first)}`]
           : []),
         ...(dates.length > 1 ? [`One of ${dates.length} dates on this line`] : []),
+        ...(instant?.endsWith('Z') && !place?.timezone
+          ? ['Its date is the one in UTC, and may be a day out']
+          : []),
         ...guesses,
         ...zoneGuess(place),
         ...(isUnplaced ? ['Its city does not settle its zone, so it has that of the days around it'] : []),

@@ -61,7 +61,9 @@ function partsOf(text: string): Part[] {
   const parts: Part[] = [];
   for (let index = 1; index < pieces.length; index += 2) {
     const [joint = '', piece = ''] = [pieces[index], withoutMarks(pieces[index + 1] ?? '')];
-    if (piece) parts.push({ text: piece, joint, startsPhrase: !/^(?: ?, ?| ?)$/.test(joint) });
+    // "Austin, Texas, at Moody Center". A venue's own "At" has a capital.
+    if (piece.startsWith('at ')) parts.push({ text: piece.slice(3), joint: ' @ ', startsPhrase: true });
+    else if (piece) parts.push({ text: piece, joint, startsPhrase: !/^(?: ?, ?| ?)$/.test(joint) });
   }
   return parts;
 }

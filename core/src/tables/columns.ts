@@ -37,9 +37,9 @@ function spellingsOf(cell: string): string[] {
   return [words, words.replace(FILLER, '')];
 }
 
-/** The fields that a row's cells name. A row with a cell that opens on a digit holds values, and names none. */
+/** The fields that a row's cells name. A row with an address, or a cell that opens on a digit, holds values, and names none. */
 export function fieldsNamedBy<Name extends string>(row: SourceRow, fields: readonly Field<Name>[]): Name[] {
-  if (row.cells.some((cell) => /^\d\d?(?:[:./h]\d| ?[ap]m?\b|$)|^\d{4}/i.test(cell))) return [];
+  if (row.cells.some((cell) => /^\d\d?(?:[:./h]\d| ?[ap]m?\b|$)|^\d{4}|\w@\w/i.test(cell))) return [];
   const spellings = new Set(row.cells.filter(Boolean).flatMap(spellingsOf));
   return fields
     .filter(({ headings }) => headings.some((each) => spellings.has(each)))

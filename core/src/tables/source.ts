@@ -7,6 +7,8 @@ export interface SourceRow {
   cells: string[];
   /** The positions of the cells that the file holds as times. Their text is exact, on the 24-hour clock. */
   typed?: number[];
+  /** When a calendar's event starts, if the file gives its zone. Its date elsewhere may not be the row's. */
+  instant?: string;
 }
 
 /** A text file or a worksheet both ways, since only its contents tell a table from a list with commas in it. */

@@ -1,7 +1,8 @@
 import { counted } from '@crew/core/counted';
+import { fold } from '@crew/core/fold';
 import { invalid, Refusal } from '@crew/core/refusal';
 import { ITEM_NOTE_LIMIT } from '@crew/core/schedule/schemas';
-import type { Tab } from '@crew/core/tables/source';
+import { tidy, type SourceRow, type Tab } from '@crew/core/tables/source';
 import { earliestInstant } from '@crew/core/time/clock';
 import { addDays, MINUTE_MS } from '@crew/core/time/dates';
 import { isKnownZone, offsetMinutes } from '@crew/core/time/zones';
@@ -10,6 +11,7 @@ import { refuseTooManyRows } from './limits';
 
 const REPEAT_LIMIT = 20_000;
 const LONGEST_STAGE = 60;
+const HAS_OFFSET = /(?:Z|[+-]\d\d:\d\d)$/;
 
 /** The first and last dates that are wanted. */
 export interface DateSpan {
@@ -58,7 +60,7 @@ function withOffset(wall: string, minutes: number): string {
 /** For putting times in order and comparing them. One without a zone counts as UTC. */
 function momentOf(time: ICAL.Time, event: ICAL.Event, property: TimeProperty): number {
   const iso = time.isDate ? null : isoOf(time, zoneNameOf(event, property));
-  return iso && /(?:Z|[+-]\d\d:\d\d)$/.test(iso) ? Date.parse(iso) : time.toUnixTime() * 1000;
+  return iso && HAS_OFFSET.test(iso) ? Date.parse(iso) : time.toUnixTime() * 1000;
 }
 
 /** A repeat that was changed is an event of its own in the file, and takes the place of the one that it names. */
@@ -119,6 +121,22 @@ function noteOf(event: ICAL.Event, place: string, omitted: string[]): string {
   return `${note.slice(0, ITEM_NOTE_LIMIT - 1)}…`;
 }
 
+/** An event as a line of a routing. Its name is an aside where its location already has the venue. */
+function routingRowOf({ event, start, end }: Occurrence, index: number): SourceRow {
+  const [date, place] = [dateOf(start), tidy(event.location || '')];
+  const last = start.isDate ? addDays(dateOf(end), -1) : date;
+  const name = tidy(nameOf(event));
+  const [venue = '', ...town] = place.split(',');
+  const isAside = town.length > 1 && fold(name).includes(fold(venue));
+  const words = isAside ? `(${name.replace(/[()]/g, '').replace(/\s*[,:;|@\u2013\u2014-]\s+/g, ' ')})` : name;
+  const iso = start.isDate ? null : isoOf(start, zoneNameOf(event, 'dtstart'));
+  return {
+    line: index + 1,
+    cells: [[last > date ? `${date} to ${last}` : date, place, words].filter(Boolean).join('\t')],
+    instant: iso && HAS_OFFSET.test(iso) ? iso : undefined,
+  };
+}
+
 function tabOfEvents(events: ICAL.Event[], span: DateSpan | undefined): Tab {
   if (events.length === 0) throw invalid('That calendar has no events');
   const omitted: string[] = [];
@@ -140,6 +158,10 @@ function tabOfEvents(events: ICAL.Event[], span: DateSpan | undefined): Tab {
       return false;
     });
   refuseTooManyRows(held.length);
+  if (!span) {
+    const rows = held.sort((a, b) => dateOf(a.start).localeCompare(dateOf(b.start))).map(routingRowOf);
+    return { rows, lines: rows.flatMap(({ cells }) => cells), omitted: [...new Set(omitted)] };
+  }
   const places = new Set(held.flatMap(({ event }) => event.location || []));
   // One place for all is the venue, and a long one is an address.
   const areStages = places.size > 1 && [...places].every(({ length }) => length <= LONGEST_STAGE);
@@ -163,7 +185,7 @@ function tabOfEvents(events: ICAL.Event[], span: DateSpan | undefined): Tab {
   };
 }
 
-/** An iCalendar file as a table of its events. Those that repeat are listed on each of their dates in `span`. */
+/** An iCalendar file as a table of its events. Those that repeat are listed on each of their dates in `span`. Without one, it is a routing's lines. */
 export function tabOfCalendar(text: string, span?: DateSpan): Tab {
   try {
     const parsed = ICAL.parse(text) as unknown[];
