@@ -61,11 +61,18 @@ export function isHeader(row: SourceRow): boolean {
   return named.includes('start') || (named.includes('label') && named.length > 1);
 }
 
-/** Whether another column could as well have the field that this one has by its heading. */
-export function hasRival({ columns }: DayTable, { field, heading }: Column<DayField>): boolean {
+/** Another column that could as well have the field that this one has. */
+export function rivalOf(
+  { columns }: DayTable,
+  { field, heading, basis }: Column<DayField>,
+): Column | undefined {
+  if (basis === 'contents') {
+    const likely = field === 'label' ? ['note', 'stage'] : ['end', 'duration'];
+    return columns.find((other) => other.field && likely.includes(other.field));
+  }
   const others = columns.filter(({ basis }) => basis === 'none' || basis === 'contents');
-  if (/^(?:name|description)$/i.test(heading)) return others.some(({ basis }) => basis === 'contents');
-  return others.some((other) =>
+  if (/^(?:name|description)$/i.test(heading)) return others.find(({ basis }) => basis === 'contents');
+  return others.find((other) =>
     fieldsNamedBy({ line: 0, cells: [other.heading] }, NAMED).some((name) => name === field),
   );
 }

@@ -1,10 +1,14 @@
 import { sameValue } from '../edits';
+import { NAME_LIMIT } from '../fields';
 import type { ColumnChoice } from '../tables/schemas';
 import { DAY_TURNS_AT } from '../time/clock';
 import { DAY_MINUTES } from '../time/dates';
 import { formatMarkedClock, type HourCycle } from '../time/format';
+import { endAfter, onShowDay, possibleStarts } from '../typed-time/readings';
+import type { ReadGuess } from './entries';
 import type { Review, ReviewedDetail } from './review';
-import type { DayRow, Guess, HalfDay, LineChoice } from './schemas';
+import type { DayRow, HalfDay, LineChoice } from './schemas';
+import { clipped } from './source';
 
 const HALF_DAY = DAY_MINUTES / 2;
 
@@ -80,11 +84,48 @@ export interface Alternative {
   patch: ItemCorrection;
 }
 
-export function alternativeTo(
-  { about }: Guess,
-  { start, end }: DayRow,
+const QUOTED_LETTERS = 16;
+
+function alternativeOf(
+  instead: NonNullable<ReadGuess['instead']>,
+  row: DayRow,
   cycle: HourCycle,
 ): Alternative | null {
+  switch (instead.is) {
+    case 'name':
+      return {
+        label: `Use “${clipped(instead.name, QUOTED_LETTERS)}”`,
+        patch: { label: clipped(instead.name, NAME_LIMIT) },
+      };
+    case 'time': {
+      const { range, name } = instead;
+      const distance = (start: number): number => Math.abs(start - row.start);
+      const [start = row.start] = possibleStarts(range)
+        .map(onShowDay)
+        .sort((a, b) => distance(a) - distance(b));
+      const end = range.end ? endAfter(start, range.end) : null;
+      return {
+        label: `Use ${formatMarkedClock(start, cycle)}`,
+        patch: { start, end, label: clipped(name || row.label, NAME_LIMIT) },
+      };
+    }
+    case 'no-end':
+      return { label: 'No end', patch: { start: row.start, end: null } };
+    case 'no-item':
+      return { label: 'Leave out', patch: { leftOut: true } };
+    // Another column changes every row, so it is no patch of this one.
+    case 'column':
+      return null;
+  }
+}
+
+export function alternativeTo(
+  { about, instead }: ReadGuess,
+  row: DayRow,
+  cycle: HourCycle,
+): Alternative | null {
+  if (instead) return alternativeOf(instead, row, cycle);
+  const { start, end } = row;
   if (about === 'stage') return { label: 'No stage', patch: { stage: null } };
   if (about !== 'half' && about !== 'day') return null;
   const step = about === 'half' ? HALF_DAY : DAY_MINUTES;

@@ -46,14 +46,18 @@ const WEEKDAY = String.raw`(?:(?:${anyOf(WEEKDAYS)})\.?,? )`;
 const MONTH = String.raw`(${anyOf(MONTHS)})\b\.?`;
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er)?`;
 // "12 March 2000" is more likely eight in the evening than a year.
-const YEAR = String.raw`(?:,? (20[2-9]\d)|-(\d\d(?:\d\d)?))?`;
+const YEAR = String.raw`,? (20[2-9]\d)`;
 const pattern = (source: string): RegExp =>
   new RegExp(String.raw`(?:^|[ (,])(${WEEKDAY}?)${source}(?![.:]?\d| ?[ap]m\b)`, 'i');
 
 const YEAR_FIRST = pattern(String.raw`(\d{4})[-/.](\d\d?)[-/.](\d\d?)`);
 const ALL_DIGITS = pattern(String.raw`(\d\d?)(?:/(\d\d?)(?:/(\d{4}|\d\d))?|[-.](\d\d?)[-.](\d{4}))`);
-const DAY_THEN_MONTH = pattern(String.raw`${DAY}\.?(?: de | of |[ -])${MONTH}${YEAR}`);
-const MONTH_THEN_DAY = pattern(`${MONTH} ${DAY}${YEAR}`);
+const DAY_THEN_MONTH = pattern(String.raw`${DAY}\.?(?: de | of |[ -])${MONTH}(?:${YEAR}|-(\d\d(?:\d\d)?))?`);
+const MONTH_THEN_DAY = pattern(`${MONTH} ${DAY}(?:${YEAR})?`);
+
+// "22. 07.", alone or after a weekday. "Doors 7.10." is a sentence with a time.
+const DOTTED =
+  /^(?:\p{L}{2,12}\.?,? (?=\d\d?\. )|\p{L}{2,3}\.?, |(?:\p{L}{2}|\p{L}+(?:day|tag|woch|di))\.?,? )?(\d\d?)\. ?(\d\d?)\.$/iu;
 
 /** What a date is read against. */
 export interface DateContext {
@@ -90,7 +94,9 @@ function matchDate(
   match = DAY_THEN_MONTH.exec(text);
   if (match) return [match, dateOf(match[4] ?? match[5], monthNamed(match[3]), Number(match[2]), showDate)];
   match = MONTH_THEN_DAY.exec(text);
-  if (match) return [match, dateOf(match[4] ?? match[5], monthNamed(match[2]), Number(match[3]), showDate)];
+  if (match) return [match, dateOf(match[4], monthNamed(match[2]), Number(match[3]), showDate)];
+  match = DOTTED.exec(text);
+  if (match) return [match, dateOf(undefined, Number(match[2]), Number(match[1]), showDate)];
   match = ALL_DIGITS.exec(text);
   if (!match) return null;
   const year = match[4] ?? match[6];

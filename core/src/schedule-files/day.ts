@@ -53,7 +53,7 @@ function runsOf(entries: Entry[]): Entry[][] {
   const startsAfresh = ({ hasStageTitle, title }: Entry): boolean =>
     Boolean(hasStageTitle) || ABOUT_A_SCHEDULE.test(title?.text ?? '');
   const dayOf = (entry: Entry): string =>
-    `${entry.dated?.date ?? ''} ${startsAfresh(entry) ? entry.title?.text : ''}`;
+    `${entry.dated?.date ?? ''} ${entry.half} ${startsAfresh(entry) ? entry.title?.text : ''}`;
   const stageOf = (entry: Entry): string => `${dayOf(entry)} ${stageKey(entry)}`;
   const stages = split(stageOf);
   const inTurn =
@@ -190,6 +190,8 @@ export function placeEntries(
       if (evening === undefined) return readings.am.placed;
       // Nobody opens a day with a bare time in the small hours.
       if (morning < DAY_TURNS_AT) return readings.pm.placed;
+      const headed = run[0]?.half;
+      if (headed) return readings[headed].placed;
       const difference = readings.am.backSteps - readings.pm.backSteps;
       if (difference !== 0) return readings[difference < 0 ? 'am' : 'pm'].placed;
       const half = assume ?? (morning < EARLIEST_LIKELY_START ? 'pm' : 'am');

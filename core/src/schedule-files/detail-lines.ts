@@ -44,6 +44,12 @@ export function detailHeadedBy(text: string): string | null {
   return label && /^(?:|info|information|details):?$/i.test(rest ?? '') ? label : null;
 }
 
+/** The subject of a heading or a labelled line, such as `hotel` for `HOTEL` and for `Hotel: The Larch`. */
+export function subjectOpening(text: string): string | null {
+  const [heading = ''] = text.split(':');
+  return detailHeadedBy(heading)?.toLowerCase() ?? null;
+}
+
 /** Whether a line carries on the detail above it, though it has a time or a label of its own. */
 export const carriesOn = (text: string): boolean =>
   /^(?:check.?(?:in|out)|password|pass|pw|network|ssid|address|phone|tel|e.?mail|conf\w*)\b/i.test(text);

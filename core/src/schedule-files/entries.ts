@@ -1,7 +1,17 @@
+import type { ColumnChoice } from '../tables/schemas';
 import type { WrittenRange } from '../typed-time/notation';
-import type { DayRow, Guess, LineChoice, Problem } from './schemas';
+import type { DayRow, Guess, HalfDay, LineChoice, Problem } from './schemas';
 
 const QUOTE_LIMIT = 80;
+
+/** A guess with the other reading, where that does not follow from its kind alone. */
+export interface ReadGuess extends Guess {
+  instead?:
+    | { is: 'name'; name: string }
+    | { is: 'time'; range: WrittenRange; name: string }
+    | { is: 'column'; name: string; choice: ColumnChoice }
+    | { is: 'no-end' | 'no-item' };
+}
 
 /** An item as the file gives it, before its times are placed in the day. */
 export interface Entry {
@@ -31,7 +41,9 @@ export interface Entry {
   title: Title | null;
   /** The line of that title or of its table's headings, whichever is nearer. */
   block: number;
-  guesses: Guess[];
+  guesses: ReadGuess[];
+  /** The half of the day that a heading such as `Friday evening` puts it in. */
+  half: HalfDay | null;
   /** Set when a person has said that the line is an item, and perhaps when it is. */
   choice?: LineChoice;
 }
@@ -39,7 +51,7 @@ export interface Entry {
 export interface ReadRow {
   row: DayRow;
   entry: Entry;
-  guesses: Guess[];
+  guesses: ReadGuess[];
 }
 
 export interface Title {

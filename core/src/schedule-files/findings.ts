@@ -1,6 +1,6 @@
 import { DETAIL_LABEL_LIMIT, DETAIL_LIMIT, DETAIL_TEXT_LIMIT } from '../details/schemas';
 import type { Entry, Title } from './entries';
-import type { DayField, FoundDetail, LineChoice, SourceLine } from './schemas';
+import type { DayField, FoundDetail, HalfDay, LineChoice, SourceLine } from './schemas';
 
 type Fate = Pick<SourceLine, 'role' | 'reason' | 'detail'>;
 
@@ -24,6 +24,7 @@ export class Findings {
   /** The date and the title that head what is read next. */
   date: string | null = null;
   title: Title | null = null;
+  half: HalfDay | null = null;
   headerLine = 0;
   /** A title above that speaks of another day without being its date. */
   otherDayTitle: string | null = null;
@@ -39,6 +40,7 @@ export class Findings {
       endDate: null,
       otherLines: [],
       title: this.title,
+      half: this.half,
       block: Math.max(this.title?.line ?? 0, this.headerLine),
       ...found,
       dated: found.dated ?? (this.date === null ? null : { date: this.date, by: 'heading' }),

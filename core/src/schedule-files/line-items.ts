@@ -2,8 +2,7 @@ import { UNSPACED } from '../fold';
 import { splitLine } from '../typed-time/line';
 import { TIME_PATTERN } from '../typed-time/notation';
 import { ZONE_NAMES } from '../typed-time/zones';
-import { parseDuration, type Entry } from './entries';
-import type { Guess } from './schemas';
+import { parseDuration, type Entry, type ReadGuess } from './entries';
 
 export type LineItem = Pick<Entry, 'label' | 'range' | 'duration' | 'loneHour' | 'guesses'>;
 
@@ -13,11 +12,15 @@ const FULL_TIME = String.raw`(?=\d\d?(?:[:.h]\d\d| ?[ap]\.?m))${TIME_PATTERN}`;
 const TWO_TIMES = new RegExp(`(^| )(${FULL_TIME}) (${FULL_TIME})(?= |$)`, 'i');
 // Japanese and Chinese put no space between a time and its name.
 const BESIDE_UNSPACED = new RegExp(String.raw`([${UNSPACED}])(\d\d?:)|(:\d\d)(?=[${UNSPACED}])`, 'g');
+// A table that is copied from a page can lose the gap between its cells, as in "08:00Bus call".
+const RUNS_INTO_NAME = /(\d:\d\d(?: ?[ap]m| ?[AP]M)?)(?=\p{Lu}\p{Ll})/gu;
 const NOT_A_PLAN =
   /\b(?:cancell?ed|postponed|was|not|no|before|after|until|till|updated|revised|printed|sent|as of|length|duration|tomorrow|yesterday|next day|is|are|will|run|runs|please|must|see you|hi all|tickets?|price|fee|buyout|(?:drive|travel|running) time)\b/i;
 const LONGEST_LIKELY_NAME = 10;
 
-const aboutTime = (message: string): Guess[] => [{ about: 'time', message }];
+const aboutTime = (message: string, instead: ReadGuess['instead'] = { is: 'no-item' }): ReadGuess[] => [
+  { about: 'time', message, instead },
+];
 
 /** The items of "Doors 7pm / Support 8pm". None unless every part has a time and a name, in the same order. */
 function runTogetherIn(text: string): LineItem[] {
@@ -32,8 +35,10 @@ function runTogetherIn(text: string): LineItem[] {
 }
 
 /** A time that opens its line is plainly the item's. Anywhere else it may only be mentioned. */
-function doubtsAbout(rest: string, after: string): Guess[] {
-  if (splitLine(rest)?.onlyDigits === false) return aboutTime('The line has more than one time');
+function doubtsAbout(rest: string, after: string): ReadGuess[] {
+  const other = splitLine(rest);
+  if (other?.onlyDigits === false)
+    return aboutTime('The line has more than one time', { is: 'time', range: other.range, name: other.rest });
   if (
     /^(?:\(?(?:a\.?m|p\.?m|cancell?ed)\b|[/&] ?\d|or \d|\d\d?(?:[^\d ]\d\d|[ap]m))/i.test(after) ||
     /cancell?ed|postponed/i.test(rest)
@@ -50,7 +55,7 @@ function doubtsAbout(rest: string, after: string): Guess[] {
 
 /** The items on one line of text. A lone number, as in `8 Load In`, is a time only where the caller allows it. */
 export function itemsIn(written: string, allowsLoneHour: boolean): LineItem[] {
-  const spaced = written.replace(BESIDE_UNSPACED, '$1$3 $2');
+  const spaced = written.replace(BESIDE_UNSPACED, '$1$3 $2').replace(RUNS_INTO_NAME, '$1 ');
   const text = spaced.replace(TWO_TIMES, '$1$2-$3');
   const split = splitLine(text);
   if (split && !split.onlyDigits) {
@@ -59,7 +64,7 @@ export function itemsIn(written: string, allowsLoneHour: boolean): LineItem[] {
     const guesses =
       text === spaced
         ? doubtsAbout(split.rest, split.after)
-        : aboutTime('Its second time was taken as its end');
+        : aboutTime('Its second time was taken as its end', { is: 'no-end' });
     return [{ label: split.rest, range: split.range, duration: null, guesses }];
   }
   const [, leading, after, before, trailing] = ONLY_A_DURATION.exec(text) ?? [];

@@ -2,9 +2,16 @@ import { formatDay } from '../time/dates';
 import { splitLine, splitTbc } from '../typed-time/line';
 import { findDate, type DateContext } from './dates';
 import { asDetail, carriesOn, detailHeadedBy, detailIn } from './detail-lines';
-import { hasWords, type Entry, type Title } from './entries';
+import { hasWords, type Entry, type ReadGuess, type Title } from './entries';
 import type { Findings } from './findings';
-import { ABOUT_A_SCHEDULE, dateHeadedBy, mentionsOtherDay, withoutEmphasis } from './headings';
+import {
+  ABOUT_A_SCHEDULE,
+  dateHeadedBy,
+  halfHeadedBy,
+  mentionsOtherDay,
+  spansDate,
+  withoutEmphasis,
+} from './headings';
 import { itemsIn } from './line-items';
 import { linesWithLoneHours } from './lone-hours';
 import { pairTimesWithNames } from './pairs';
@@ -22,10 +29,12 @@ const ABOUT_THE_FILE =
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
 const LONGEST_TITLE = 8;
 const NO_TIME = 'has no time that can be read';
-const NAME_GUESS = {
+
+const nameGuess = (other: string | undefined): ReadGuess => ({
   about: 'name',
   message: 'Its name is on another line, and could be the one on the other side of its time',
-} as const;
+  ...(other && { instead: { is: 'name', name: other } }),
+});
 
 const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
 const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
@@ -38,7 +47,7 @@ interface Setting {
   /** It is indented under the line above. */
   isIndented?: boolean;
   /** The line that names it, when it is only a time. */
-  name?: Title & { isGuess: boolean };
+  name?: Title & { guess?: ReadGuess };
 }
 
 /** Reads free text a line at a time. */
@@ -46,6 +55,7 @@ export class LineReader {
   private lastListedLine = -1;
   private lastItemLine = -1;
   private lastDetailLine = -1;
+  private dateLine = -1;
   /** A heading such as `HOTEL`, until the line below it gives the detail its text. */
   private detailHeading: Title | null = null;
 
@@ -66,11 +76,18 @@ export class LineReader {
   /** Takes a line such as `FRIDAY 12 MARCH` as the date of what follows. */
   takeDate(text: string, line: number): boolean {
     if (text.length > LINE_LIMIT) return false;
+    if (!TIME_LIKE.test(text) && spansDate(text, this.findings.date ?? this.dates.showDate, this.dates)) {
+      if (this.findings.date === null) this.findings.otherDayTitle = text;
+      this.findings.passOver(line, 'It names several days');
+      return true;
+    }
     const found = dateHeadedBy(text, this.dates);
     if (!found) return false;
     if (ABOUT_THE_FILE.test(found.rest.replace(/^date:/i, ''))) return true;
+    this.dateLine = line;
     this.findings.date = found.date;
     this.findings.otherDayTitle = null;
+    this.findings.half = halfHeadedBy(text);
     this.findings.addHeading(line, 'The date of the items below');
     const rest = found.rest.replace(/^[ ,:|\u2010-\u2015-]+|[ ,:|\u2010-\u2015-]{1,3}$/g, '');
     // "Harbour Hall" after a date is the venue.
@@ -161,7 +178,7 @@ export class LineReader {
         dated,
         choice: index === 0 || !choice ? choice : { line, role: 'item' },
         otherLines: name ? [name.line] : [],
-        guesses: name?.isGuess ? [...item.guesses, NAME_GUESS] : item.guesses,
+        guesses: name?.guess ? [...item.guesses, name.guess] : item.guesses,
       });
       this.lastListedLine = this.lastItemLine = Math.max(line, name?.line ?? 0);
     });
@@ -190,6 +207,9 @@ export class LineReader {
     const hasRival =
       above !== null && namesAStage(above.text) && this.findings.entries.at(-1)?.title !== above;
     this.findings.title = { line, text: title, hasRival };
+    // A stage right under "Friday evening" is that evening's, and one after its acts may not be.
+    const hasItems = this.lastItemLine > Math.max(above?.line ?? 0, this.dateLine);
+    this.findings.half = halfHeadedBy(title) ?? (hasItems ? null : this.findings.half);
   }
 }
 
@@ -203,7 +223,7 @@ export function readLines(lines: string[], indents: number[], findings: Findings
     return role ? role !== 'item' : namesAStage(text) || (/[:\d]/.test(text) && detailIn(text) !== null);
   };
   const loneHours = linesWithLoneHours(undated.map((text, index) => (isAside(index) ? '' : text)));
-  const { names, isGuess } = pairTimesWithNames(texts, (index) => {
+  const { names, otherNames, isGuess } = pairTimesWithNames(texts, (index) => {
     const text = texts[index] ?? '';
     const isGreeting = GREETING.test(text) && /[,!]$|^\S+$|thanks|regards|you$| all$/i.test(text);
     return hasWords(text) && text === undated[index] && !hasTime(text) && !isGreeting && !isAside(index);
@@ -215,11 +235,12 @@ export function readLines(lines: string[], indents: number[], findings: Findings
   lines.forEach((line, index) => {
     if (nameIndexes.has(index)) return;
     const name = names.get(index);
+    const guess = isGuess ? nameGuess(texts[otherNames.get(index) ?? -1]) : undefined;
     const lastItemLine = findings.entries.at(-1)?.line ?? 0;
     reader.read(line, index + 1, {
       allowsLoneHour: loneHours.has(index + 1),
       isIndented: (indents[index] ?? 0) > (indents[lastItemLine - 1] ?? 0) + 1,
-      name: name === undefined ? undefined : { line: name + 1, text: texts[name] ?? '', isGuess },
+      name: name === undefined ? undefined : { line: name + 1, text: texts[name] ?? '', guess },
     });
   });
 }

@@ -3,6 +3,8 @@ import { parseRange } from '../typed-time/notation';
 export interface Pairs {
   /** For each line that is only a time, the index of the line that names it. */
   names: Map<number, number>;
+  /** Those on the other side of each time. */
+  otherNames: Map<number, number>;
   /** The names could as well be on the other side of their times. */
   isGuess: boolean;
 }
@@ -29,5 +31,9 @@ export function pairTimesWithNames(texts: string[], mayBeName: (index: number) =
   };
   const [below, above] = [looking(1), looking(-1)];
   const [taken, other] = above.closeness > below.closeness ? [above, below] : [below, above];
-  return { names: taken.names, isGuess: taken.names.size < count || other.names.size === count };
+  return {
+    names: taken.names,
+    otherNames: other.names,
+    isGuess: taken.names.size < count || other.names.size === count,
+  };
 }

@@ -8,6 +8,12 @@ import { timesOfRow } from './plan';
 import { readScheduleFile, type FileReading } from './read';
 import { PROBLEM_LIMIT, type HalfDay, type Preview, type ReadingChoices } from './schemas';
 
+const CLOCK_TIME = /\d[:h]\d\d|\d ?[ap]m?\b|\b[0-2]?\d\.[0-5][05]\b|\b[0-2]\d[0-5][05]\b/i;
+
+/** A gear list has many counts that could be hours, so a tab with times that are plainly times goes before it. */
+const hasClockTimes = ({ rows }: FileReading): boolean =>
+  rows.filter(({ entry }) => CLOCK_TIME.test(entry.text)).length * 2 > rows.length;
+
 export function previewOf(
   { rows, problems, assumed, details, source, table, dates }: FileReading,
   day: ShowDay,
@@ -18,7 +24,7 @@ export function previewOf(
     rows: rows.map(({ row }) => row),
     assumed,
     details,
-    guesses: rows.map(({ guesses }) => guesses),
+    guesses: rows.map(({ guesses }) => guesses.map(({ about, message }) => ({ about, message }))),
     source,
     table,
     tabs: [{ name: '', itemCount: rows.length, dates }],
@@ -53,7 +59,10 @@ export function previewOfTabs(
     ...readScheduleFile(tab, day, { assume }),
   }));
   const [fullest] = [...readings].sort(
-    (a, b) => b.rows.length - a.rows.length || b.problems.length - a.problems.length,
+    (a, b) =>
+      Number(hasClockTimes(b)) - Number(hasClockTimes(a)) ||
+      b.rows.length - a.rows.length ||
+      b.problems.length - a.problems.length,
   );
   const index = choices.tab ?? fullest?.index ?? 0;
   const [tab, proposed] = [tabs[index], readings[index]];

@@ -40,7 +40,11 @@ export interface FileReading {
   source: SourceLine[];
   table: TableSummary | null;
   dates: string[];
+  /** The date of each line that gave an item with one, on any day. */
+  lineDates: Map<number, string>;
 }
+
+const OPENS_ON_TIME = /^\d\d?(?:[:.h]\d\d| ?[ap]\.?m\b)/i;
 
 const withCells = (rows: SourceRow[], change: (cells: string[]) => string[]): SourceRow[] =>
   rows.map((row) => ({ ...row, cells: change(row.cells) }));
@@ -95,13 +99,15 @@ function findEntries(
 
 function rowOf(entry: Entry, times: ClockSpan, guesses: Guess[]): ReadRow | string {
   const { label: whole, tbc } = splitTbc(entry.label);
-  // A sentence that a person wants as an item is kept whole in its note.
-  const label = entry.choice ? clipped(whole, NAME_LIMIT) : whole;
+  // A long name after its time, or a sentence that a person wants as an item, is kept whole in the note.
+  const label = entry.choice || OPENS_ON_TIME.test(entry.text) ? clipped(whole, NAME_LIMIT) : whole;
   const written = [label !== whole && whole, entry.note].filter(Boolean).join('\n') || null;
   const note = written && clipped(written, ITEM_NOTE_LIMIT);
   const parsed = dayRow.safeParse({ label, tbc, ...times, stage: entry.stage, note });
   if (!parsed.success) return `was left out. ${parsed.error.issues[0]?.message}`;
   const cut: Guess[] = note === written ? [] : [{ about: 'column', message: 'Its note was cut to fit' }];
+  if (label !== whole && !entry.choice)
+    cut.push({ about: 'name', message: 'Its name was cut to fit, and is whole in its note' });
   const stillOpen = entry.guesses.filter(({ about }) => about !== 'time' || !entry.choice);
   return { row: parsed.data, entry, guesses: [...stillOpen, ...guesses, ...cut] };
 }
@@ -159,6 +165,11 @@ export function readScheduleFile(tab: Tab, day: ShowDay, choices: Choices = {}):
     assumed,
     table,
     dates: [...new Set(findings.entries.flatMap(({ dated }) => dated?.date ?? []))].sort(),
+    lineDates: new Map(
+      findings.entries.flatMap(({ dated, line, otherLines }) =>
+        dated ? [line, ...otherLines].map((each) => [each, dated.date] as const) : [],
+      ),
+    ),
     details: findings.details,
     problems: [
       ...(tab.omitted ?? []).map((message) => ({ line: 1, message })),

@@ -4,6 +4,7 @@ import type { Tab } from '../tables/source';
 import type { ShowDay } from '../time/clock';
 import type { Corrections } from './corrections';
 import { planDetails, type DetailOutcome } from './details';
+import type { ReadGuess } from './entries';
 import { readScheduleFile, type FileReading } from './read';
 import type { DayRow, FoundDetail, Guess, Preview, SourceLine } from './schemas';
 
@@ -21,7 +22,7 @@ export interface ReviewedItem {
   /** Its place among the items of its line. */
   position: number;
   row: DayRow;
-  guesses: Guess[];
+  guesses: ReadGuess[];
   leftOut: boolean;
 }
 
@@ -53,7 +54,12 @@ export interface Review extends Pick<Preview, 'table' | 'assumed'> {
 /** The columns that were chosen earlier for a table with this key. */
 export type ColumnMemory = (key: string) => ColumnChoice[] | undefined;
 
-function readingWith(tab: Tab, day: ShowDay, corrections: Corrections, recall: ColumnMemory): FileReading {
+export function readingWith(
+  tab: Tab,
+  day: ShowDay,
+  corrections: Corrections,
+  recall: ColumnMemory,
+): FileReading {
   const lines = Object.entries(corrections.lines).flatMap(([line, { choice }]) =>
     choice ? { ...choice, line: Number(line) } : [],
   );

@@ -1,17 +1,19 @@
 import { cellOf, positionOf } from '../tables/columns';
 import type { Column } from '../tables/schemas';
 import { textOfRow, type SourceRow } from '../tables/source';
-import type { WrittenTime } from '../typed-time/notation';
-import { parseTimeCell, hasRival, type DayTable } from './columns';
+import { splitLine } from '../typed-time/line';
+import type { WrittenRange, WrittenTime } from '../typed-time/notation';
+import { parseTimeCell, rivalOf, type DayTable } from './columns';
 import { findDate, type DateContext } from './dates';
 import { detailIn, HOTEL_HOURS } from './detail-lines';
-import { hasWords, parseDuration, type Entry } from './entries';
+import { hasWords, parseDuration, type Entry, type ReadGuess } from './entries';
 import type { Findings } from './findings';
 import type { LineReader } from './lines';
 import type { DayField, Guess } from './schemas';
 
 const NO_END = /^(?:tbc|tba|tbd|n\/a|late|close|[^a-z\d]*)$/i;
 const NO_TIME = 'has no time that can be read';
+const ONLY_TIMES = /^\d\d?:\d\d ?[\u2013-] ?\d\d?:\d\d$/;
 const DATE_CELL_LIMIT = 80;
 
 type Timing = Pick<Entry, 'range' | 'duration' | 'endDate' | 'typed'> & { date: string | null; tbc: boolean };
@@ -55,16 +57,24 @@ const nameOf = ({ heading, position }: Column): string =>
   heading ? `“${heading}”` : `Column ${position + 1}`;
 
 /** A time and a name alone leave nothing to guess. */
-function columnGuesses(table: DayTable): Guess[] {
+function columnGuesses(table: DayTable): ReadGuess[] {
   if (table.columns.length <= 2) return [];
   const parts = { start: 'start', end: 'end', duration: 'length', label: 'name', stage: 'stage' };
+  let instead: ReadGuess['instead'];
   const guessed = Object.entries(parts).flatMap(([name, part]) => {
     const column = table.columns.find(({ field }) => field === name);
-    const isOpen =
-      column?.basis === 'heading' && (name === 'start' || name === 'label') && hasRival(table, column);
-    return column && (column.basis === 'contents' || isOpen) ? `${nameOf(column)} as the ${part}` : [];
+    if (!column || column.basis === 'chosen') return [];
+    const rival = name === 'start' || name === 'label' ? rivalOf(table, column) : undefined;
+    // The name is the likelier to be wrong, and comes later.
+    if (rival)
+      instead = {
+        is: 'column',
+        name: `${nameOf(rival)} as ${part}`,
+        choice: { position: rival.position, field: name },
+      };
+    return column.basis === 'contents' || rival ? `${nameOf(column)} as the ${part}` : [];
   });
-  return guessed.length > 0 ? [{ about: 'column', message: `Taken: ${guessed.join(', ')}` }] : [];
+  return guessed.length > 0 ? [{ about: 'column', message: `Taken: ${guessed.join(', ')}`, instead }] : [];
 }
 
 /** A column that is not headed as notes keeps its heading, so that "Monitors" still says what it is. */
@@ -73,6 +83,20 @@ function noteOf({ cells }: SourceRow, columns: Column[]): string {
   const withHeading = ({ heading, basis, position }: Column): string =>
     `${heading && basis === 'contents' ? `${heading}: ` : ''}${cells[position]}`;
   return notes.map(withHeading).join('\n');
+}
+
+/** In a sheet that is drawn like a calendar, the first column is only a ruler, and each act has its own times. */
+function ownTimeGuess(
+  label: string,
+  below: string,
+  range: WrittenRange | null,
+  dates: DateContext,
+): ReadGuess[] {
+  const inLabel = splitLine(label);
+  const own = inLabel?.range.end && !inLabel.onlyDigits ? inLabel.range : parseTimeCell(below, dates)?.range;
+  if (!range || !own?.end || own.start.minutes === range.start.minutes) return [];
+  const instead = { is: 'time', range: own, name: own === inLabel?.range ? inLabel.rest : label } as const;
+  return [{ about: 'time', message: 'Its name has other times with it', instead }];
 }
 
 export function readBody(table: DayTable, findings: Findings, lines: LineReader, dates: DateContext): void {
@@ -84,12 +108,12 @@ export function readBody(table: DayTable, findings: Findings, lines: LineReader,
   // A date is often written once, on the first row of its day.
   let columnDate: string | null = null;
 
-  for (const row of table.body) {
+  for (const [index, row] of table.body.entries()) {
     const { line, cells } = row;
     const text = textOfRow(row);
     if (!hasWords(text) || lines.takeAsChosen(text, line)) continue;
     const choice = findings.choices.get(line);
-    const named = labelColumns.filter(({ position }) => cells[position]);
+    const named = labelColumns.filter(({ position }) => cells[position] && !ONLY_TIMES.test(cells[position]));
     const filled = cells.filter(Boolean);
     const note = noteOf(row, columns);
     const read = timingOf(row, table, dates);
@@ -148,15 +172,16 @@ export function readBody(table: DayTable, findings: Findings, lines: LineReader,
         : [];
     findings.fields.set(line, fields);
     for (const { position, heading } of named) {
+      const [label = '', below = ''] = [cells[position], table.body[index + 1]?.cells[position]];
       findings.addEntry({
         ...times,
         line,
         text,
-        label: `${cells[position]}${tbc ? ' TBC' : ''}`,
+        label: `${label}${tbc ? ' TBC' : ''}`,
         stage: (isGrid ? heading : cellOf(row, columns, 'stage')) || null,
         note: note || null,
         dated: date ? { date, by: 'time' } : columnDate ? { date: columnDate, by: 'column' } : null,
-        guesses: [...guesses, ...unreadDate],
+        guesses: [...guesses, ...unreadDate, ...ownTimeGuess(label, below, times.range, dates)],
         choice,
       });
     }

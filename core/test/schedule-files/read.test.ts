@@ -208,7 +208,7 @@ test('a second table beside the first is not dropped unsaid', () => {
 });
 
 test('a row that cannot be used is quoted with its line', () => {
-  const text = `Start|End|Item|Duration\n||Intro|0:10\n19:00|soon|Doors|\n20:00|||\n21:00||${'x'.repeat(121)}|`;
+  const text = `Start|End|Item|Duration|Stage\n||Intro|0:10\n19:00|soon|Doors|\n20:00|||\n21:00||Show||${'x'.repeat(121)}`;
   const { items, problems } = read(text);
   expect(items).toEqual([]);
   expect(problems.sort((a, b) => a.line - b.line)).toEqual([

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { rowsOfPages } from '../../src/features/schedule-files/pdf-layout';
 import { previewFile } from '../../src/features/schedule-files/preview';
 import { tabsOf } from '../../src/features/schedule-files/tabs';
 import { pdfOf } from './pdf';
@@ -100,6 +101,48 @@ test('a panel beside the schedule is read apart from it', async () => {
     ),
   ] as any;
   expect(await rowsOf(pdfOf([page]))).toEqual([...panel.map((text) => [text]), ...schedule]);
+});
+
+test('a panel is read apart when its lines are level with the schedule’s, and a column of notes is not', async () => {
+  const schedule = [
+    ['9:00 AM', 'Load In'],
+    ['4:00 PM', 'Soundcheck'],
+    ['7:00 PM', 'Doors'],
+    ['11:00 PM', 'Curfew'],
+  ];
+  const beside = (texts: string[]) =>
+    pdfOf([schedule.flatMap(([time, name], row) => across(100 + 19 * row, time, name, '', texts[row]))]);
+  const panel = await previewFile({
+    bytes: beside(['HOTEL', 'The Larch', 'Wi-Fi: Backstage', 'Password: owl']),
+    day,
+  });
+  expect(panel.details.map(({ label }) => label)).toEqual(['HOTEL', 'Wi-Fi']);
+  expect(panel.rows.map(({ label, note }) => [label, note])).toEqual(
+    schedule.map(([, name]) => [name, null]),
+  );
+  const notes = await previewFile({ bytes: beside(['Dock B', 'Contact: Jo', 'Parking: rear', 'Hard']), day });
+  expect(notes.rows.map(({ note }) => note)).toEqual(['Dock B', 'Contact: Jo', 'Parking: rear', 'Hard']);
+});
+
+test('times in larger type keep the names that their tops are level with', () => {
+  const piece = (left: number, baseline: number, size: number, text: string) => ({
+    left,
+    right: left + (text.length * size) / 2,
+    baseline,
+    size,
+    text,
+  });
+  const page = ['Rig', 'Focus', 'Lunch'].flatMap((name, row) => [
+    piece(40, 104.7 + 60 * row, 14, `${9 + row}:00 AM`),
+    piece(200, 100 + 60 * row, 9, name),
+    piece(200, 111 + 60 * row, 9, 'Hall'),
+  ]);
+  const timed = rowsOfPages([page]).filter(([time]) => time);
+  expect(timed.map(([time, name]) => `${time} ${name.split(' ')[0]}`)).toEqual([
+    '9:00 AM Rig',
+    '10:00 AM Focus',
+    '11:00 AM Lunch',
+  ]);
 });
 
 test('a page without text is named', async () => {

@@ -39,13 +39,19 @@ function cellsOf(pieces: Piece[]): Piece[] {
   return cells;
 }
 
+/** Larger type is often level with the top of the smaller type beside it, and not with its baseline. */
+function isLevel(line: Line, { baseline, size }: Piece): boolean {
+  const drop = baseline - line.baseline;
+  return drop <= SAME_BASELINE * Math.max(size, line.size) || drop <= size - line.size;
+}
+
 /** From the top down, each with its pieces joined into cells. */
 export function linesOf(pieces: Piece[]): Line[] {
   const lines: Line[] = [];
   for (const piece of [...pieces].sort((a, b) => a.baseline - b.baseline)) {
     const { baseline, size } = piece;
     const line = lines.at(-1);
-    if (line && baseline - line.baseline <= SAME_BASELINE * Math.max(size, line.size)) line.cells.push(piece);
+    if (line && isLevel(line, piece)) line.cells.push(piece);
     else lines.push({ cells: [piece], baseline, size });
   }
   return lines.map((line) => ({ ...line, cells: cellsOf(line.cells) }));

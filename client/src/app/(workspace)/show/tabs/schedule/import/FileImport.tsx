@@ -12,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { askToDiscard } from '@/lib/helpers/overlays';
 import { detailsQuery } from '@/lib/subjects/details';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
-import { reviewDay, type OpenedFile } from '@/lib/subjects/schedule-files/review';
+import { reviewerOfDays, type OpenedFile } from '@/lib/subjects/schedule-files/review';
 import { tourShowsQuery } from '@/lib/subjects/shows';
 import { DaysReview } from './DaysReview';
 import { FileReview } from './FileReview';
@@ -45,9 +45,9 @@ export function FileImport({ show, file, onBack, onClose }: Props): ReactElement
   /** Columns that were chosen on one day hold for the others with those headings, so all are then read afresh. */
   function listDays(known: Record<string, Review>): void {
     const choseColumns = known[day.id]?.corrections.columns !== undefined;
+    const reviewDay = reviewerOfDays(tabs, show);
     const read = ({ day: each, tab }: MatchedDay<Show>): Review =>
-      (!choseColumns && known[each.id]) ||
-      reviewDay(tabs, each, known[each.id]?.corrections ?? noCorrections(tab));
+      (!choseColumns && known[each.id]) || reviewDay(each, known[each.id]?.corrections ?? noCorrections(tab));
     setReviews(Object.fromEntries(match.days.map((each) => [each.day.id, read(each)])));
     setOpened(undefined);
   }

@@ -17,8 +17,11 @@ import {
 } from '@crew/core/schedule-files/review';
 import type { DayRow, FoundDetail, LineChoice } from '@crew/core/schedule-files/schemas';
 import type { Show } from '@crew/core/shows/schemas';
+import { choicesWith } from '@crew/core/tables/choices';
+import type { ColumnChoice } from '@crew/core/tables/schemas';
 import type { Tab } from '@crew/core/tables/source';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { rememberColumns } from '@/lib/device/remembered-columns';
 import { reviewDay } from '@/lib/subjects/schedule-files/review';
 import { DetailSheet } from './DetailSheet';
 import { LineResult } from './LineResult';
@@ -66,6 +69,11 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
   const correct = (next: Corrections): void => onReview(read(next));
   const lineIn = ({ lines }: Review, number: number): ReviewedLine | undefined =>
     lines.find(({ line }) => line === number);
+
+  function chooseColumns(columns: ColumnChoice[]): void {
+    rememberColumns('day-sheet', review.table?.key, columns);
+    correct({ ...corrections, columns });
+  }
 
   /** A line without a time of its own cannot be an item until it is given one. */
   function chooseRole(source: ReviewedLine, role: LineChoice['role']): void {
@@ -117,6 +125,7 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
           onEditDetail={(detail) => setEditing({ detail, onReword: (saved) => correctDetail(line, saved) })}
           onKeepBoth={() => correctDetail(line, { keepsBoth: true })}
           onChooseColumns={showHeader}
+          onTakeColumn={(choice) => chooseColumns(choicesWith(review.table?.columns ?? [], choice, false))}
           onGiveTime={() => chooseRole(source, 'item')}
           onUndo={() => correct(withLineAsRead(corrections, line))}
         />
@@ -145,7 +154,14 @@ export function FileReview({ details, tabs, review, banner, onReview, ...sheet }
       {...sheet}
       input={{ source: 'import', rows: review.rows, details: detailsToSave(review.details, detailOutcomes) }}
       header={
-        <ReviewHeader tabs={tabs} review={review} filter={filter} onFilter={setFilter} onCorrect={correct}>
+        <ReviewHeader
+          tabs={tabs}
+          review={review}
+          filter={filter}
+          onFilter={setFilter}
+          onCorrect={correct}
+          onColumns={chooseColumns}
+        >
           {banner}
         </ReviewHeader>
       }

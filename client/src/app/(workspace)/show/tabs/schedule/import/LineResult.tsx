@@ -11,6 +11,7 @@ import {
 } from '@crew/core/schedule-files/review';
 import type { DayRow } from '@crew/core/schedule-files/schemas';
 import type { Show } from '@crew/core/shows/schemas';
+import type { ColumnChoice } from '@crew/core/tables/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
@@ -42,6 +43,7 @@ interface Props {
   onEditDetail: (detail: ReviewedDetail) => void;
   onKeepBoth: () => void;
   onChooseColumns: () => void;
+  onTakeColumn: (choice: ColumnChoice) => void;
   onGiveTime: () => void;
   onUndo: () => void;
 }
@@ -67,12 +69,18 @@ export function LineResult(props: Props): ReactElement {
       onPress: () => onCorrectItem(item, patch),
     });
     const guesses = item.guesses.map((guess) => {
+      const { message, instead } = guess;
+      if (instead?.is === 'column')
+        return {
+          message,
+          action: { label: `Use ${instead.name}`, onPress: () => props.onTakeColumn(instead.choice) },
+        };
       const alternative = alternativeTo(guess, item.row, cycle);
       const byHand =
         guess.about === 'column'
           ? { label: 'Columns', onPress: props.onChooseColumns }
           : { label: 'Edit', onPress: edit };
-      return { message: guess.message, action: alternative ? take(alternative) : byHand };
+      return { message, action: alternative ? take(alternative) : byHand };
     });
     const zones = ticketGuess(item.row, outcome, show);
     if (zones) guesses.push({ message: zones.message, action: take(zones.alternative) });

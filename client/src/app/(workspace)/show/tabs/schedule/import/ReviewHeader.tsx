@@ -17,7 +17,6 @@ import { Chip } from '@/components/Chip';
 import { ColumnChooser, type FieldOption } from '@/components/ColumnChooser';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
-import { rememberColumns } from '@/lib/device/remembered-columns';
 import { askToDiscard } from '@/lib/helpers/overlays';
 import { SourceLineTitles } from './SourceLineRow';
 
@@ -40,12 +39,21 @@ interface Props {
   filter: Filter;
   onFilter: (filter: Filter) => void;
   onCorrect: (corrections: Corrections) => void;
+  onColumns: (columns: ColumnChoice[]) => void;
   /** A banner that comes first. */
   children?: ReactNode;
 }
 
 /** The choices that bear on the whole tab. */
-export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, children }: Props): ReactElement {
+export function ReviewHeader({
+  tabs,
+  review,
+  filter,
+  onFilter,
+  onCorrect,
+  onColumns,
+  children,
+}: Props): ReactElement {
   const { corrections, table, assumed, lines } = review;
   const omitted = tabs[corrections.tab]?.omitted ?? [];
   const unlisted = omitted.length - OMISSIONS_SHOWN;
@@ -56,11 +64,6 @@ export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, childr
   async function chooseTab(tab: number): Promise<void> {
     if (tab !== corrections.tab && (!hasEdits(corrections) || (await askToDiscard())))
       onCorrect(noCorrections(tab));
-  }
-
-  function chooseColumns(columns: ColumnChoice[]): void {
-    rememberColumns('day-sheet', table?.key, columns);
-    onCorrect({ ...corrections, columns });
   }
 
   function renderNoItems(): ReactElement {
@@ -92,7 +95,7 @@ export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, childr
           <Row role="radiogroup" aria-label="Tab">
             {tabs.map(({ name = '' }, index) => (
               <Chip
-                key={name}
+                key={index}
                 role="radio"
                 label={name}
                 selected={index === corrections.tab}
@@ -102,7 +105,7 @@ export function ReviewHeader({ tabs, review, filter, onFilter, onCorrect, childr
           </Row>
         </ScrollView>
       )}
-      {table && <ColumnChooser columns={table.columns} fields={FIELDS} onChange={chooseColumns} />}
+      {table && <ColumnChooser columns={table.columns} fields={FIELDS} onChange={onColumns} />}
       {omitted.length > 0 && (
         <Banner
           message={[
