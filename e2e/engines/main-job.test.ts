@@ -40,7 +40,7 @@ test('a PM signs in, adds Load In and moves it, and talkback says so', async ({ 
   await tab.sees('Harbour Hall');
   await tab.picture('shows');
 
-  await tab.open(null, `/shows/${show.id}/schedule`);
+  await tab.tap(/Harbour Hall/);
   await tab.enter('Quick entry', '9a Load In');
   await tab.sees('9:00 AM Load In');
   await tab.tap(/change the time of Load In$/);

@@ -46,7 +46,9 @@ export class Tab {
   async open(person: { token?: string } | null, path: string) {
     if (person) {
       await this.driver.get(`${this.origin}/icons/logo.svg`);
-      await this.run((key, token) => localStorage.setItem(key, token), TOKEN_KEY, person.token);
+      await eventually(() =>
+        this.run((key, token) => localStorage.setItem(key, token), TOKEN_KEY, person.token),
+      );
     }
     await this.driver.get(this.origin + path);
   }

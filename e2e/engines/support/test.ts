@@ -33,6 +33,8 @@ export const test = base.extend<Fixtures>({
   browser: [
     async ({ folder }, use) => {
       const browser = await launch(folder);
+      // A script that is sent as the page changes gets no answer, and is then sent again.
+      await browser.driver.manage().setTimeouts({ script: 10_000 });
       await use(browser);
       await browser.end();
     },

@@ -64,6 +64,7 @@ const IN_THE_APP = {
     '.drop()',
     '.handler()',
     '.isError()',
+    '.take()',
     '.toArray()',
     '.union()',
   ],

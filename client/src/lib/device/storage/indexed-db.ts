@@ -1,7 +1,8 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { del, get, promisifyRequest, set } from 'idb-keyval';
+import { openStore } from './open-store';
 import type { KeyValueStore } from './types';
 
-const database = createStore('crew-manager', 'entries');
+const database = openStore('crew-manager', 'entries');
 
 const startingWith = (prefix: string): IDBKeyRange => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 

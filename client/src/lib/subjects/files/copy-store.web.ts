@@ -1,7 +1,8 @@
 import { ANSWER_HEADER } from '@crew/core/answer-header';
 import { previewKindOf } from '@crew/core/files/preview';
-import { createStore, del, entries, get, set } from 'idb-keyval';
+import { del, entries, get, set } from 'idb-keyval';
 import { blobOf, storeBlob, type StoredBlob } from '@/lib/device/storage/blobs';
+import { openStore } from '@/lib/device/storage/open-store';
 import { NoAnswer } from '@/lib/sync/answer';
 import type { FileSummary } from '.';
 import type { CopyStore } from './copy-store.types';
@@ -11,7 +12,7 @@ interface Stored {
   keptAt: number;
 }
 
-const database = createStore('crew-manager-copies', 'files');
+const database = openStore('crew-manager-copies', 'files');
 /** By key. An address keeps its bytes alive, so it is revoked with its copy. */
 const addresses = new Map<string, string>();
 

@@ -1,8 +1,9 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 import { blobOf, storeBlob, type StoredBlob } from '@/lib/device/storage/blobs';
+import { openStore } from '@/lib/device/storage/open-store';
 import type { KeptFiles } from './kept-files.types';
 
-const database = createStore('crew-manager-uploads', 'files');
+const database = openStore('crew-manager-uploads', 'files');
 
 export const keptFiles: KeptFiles = {
   keep: (key, source) => storeBlob(source as Blob, (stored) => set(key, stored, database)),
