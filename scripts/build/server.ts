@@ -14,6 +14,8 @@ const __dirname = import.meta.dirname;`;
 
 const FONT_PACKAGE = join(root, 'node_modules/dejavu-fonts-ttf');
 const PDF_FONTS = ['DejaVuSansCondensed.ttf', 'DejaVuSansCondensed-Bold.ttf'];
+/** PDFKit's font reader opens this file beside its own code, which is then the bundle. */
+const UNICODE_TABLE = join(root, 'node_modules/unicode-properties/data.trie');
 
 export const server: Target = {
   title: 'the server',
@@ -36,6 +38,7 @@ export const server: Target = {
       logLevel: 'warning',
     });
     await copyFile(TOWNS_FILE, join(output, basename(TOWNS_FILE)));
+    await copyFile(UNICODE_TABLE, join(output, basename(UNICODE_TABLE)));
     for (const font of PDF_FONTS) await copyFile(join(FONT_PACKAGE, 'ttf', font), join(output, font));
     await copyFile(join(FONT_PACKAGE, 'LICENSE'), join(output, 'DejaVu-LICENSE.txt'));
   },
