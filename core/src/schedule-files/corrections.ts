@@ -84,7 +84,9 @@ export interface Alternative {
   patch: ItemCorrection;
 }
 
-const QUOTED_LETTERS = 16;
+const QUOTED_LETTERS = 14;
+
+export const offerOf = (name: string): string => `Use “${clipped(name, QUOTED_LETTERS)}”`;
 
 function alternativeOf(
   instead: NonNullable<ReadGuess['instead']>,
@@ -94,7 +96,7 @@ function alternativeOf(
   switch (instead.is) {
     case 'name':
       return {
-        label: `Use “${clipped(instead.name, QUOTED_LETTERS)}”`,
+        label: offerOf(instead.name),
         patch: { label: clipped(instead.name, NAME_LIMIT) },
       };
     case 'time': {

@@ -1,3 +1,4 @@
+import { columnLetter } from '../tables/choices';
 import { cellOf, positionOf } from '../tables/columns';
 import type { Column } from '../tables/schemas';
 import { textOfRow, type SourceRow } from '../tables/source';
@@ -54,7 +55,7 @@ export function timingOf(row: SourceRow, { columns }: DayTable, dates: DateConte
 }
 
 const nameOf = ({ heading, position }: Column): string =>
-  heading ? `“${heading}”` : `Column ${position + 1}`;
+  heading ? `“${heading}”` : `Column ${columnLetter(position)}`;
 
 /** A time and a name alone leave nothing to guess. */
 function columnGuesses(table: DayTable): ReadGuess[] {
@@ -69,12 +70,19 @@ function columnGuesses(table: DayTable): ReadGuess[] {
     if (rival)
       instead = {
         is: 'column',
-        name: `${nameOf(rival)} as ${part}`,
+        name: rival.heading || `Column ${columnLetter(rival.position)}`,
         choice: { position: rival.position, field: name },
       };
     return column.basis === 'contents' || rival ? `${nameOf(column)} as the ${part}` : [];
   });
   return guessed.length > 0 ? [{ about: 'column', message: `Taken: ${guessed.join(', ')}`, instead }] : [];
+}
+
+/** The other column is offered by what it says on this row. */
+function withOwnCell(guess: ReadGuess, cells: string[]): ReadGuess {
+  const { instead } = guess;
+  const cell = instead?.is === 'column' && cells[instead.choice.position];
+  return cell ? { ...guess, instead: { ...instead, name: cell } } : guess;
 }
 
 /** A column that is not headed as notes keeps its heading, so that "Monitors" still says what it is. */
@@ -181,7 +189,11 @@ export function readBody(table: DayTable, findings: Findings, lines: LineReader,
         stage: (isGrid ? heading : cellOf(row, columns, 'stage')) || null,
         note: note || null,
         dated: date ? { date, by: 'time' } : columnDate ? { date: columnDate, by: 'column' } : null,
-        guesses: [...guesses, ...unreadDate, ...ownTimeGuess(label, below, times.range, dates)],
+        guesses: [
+          ...guesses.map((guess) => withOwnCell(guess, cells)),
+          ...unreadDate,
+          ...ownTimeGuess(label, below, times.range, dates),
+        ],
         choice,
       });
     }

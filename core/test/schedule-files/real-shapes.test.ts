@@ -90,7 +90,11 @@ test.each([
 test('a guessed column has the other one ready', () => {
   const text = '6:00 PM|Folk|Ash\n7:00 PM|Punk|Elm\n8:00 PM|Jazz|Oak';
   const { rows, table } = readText(text);
-  const { choice } = rows[0].guesses[0].instead as any;
+  const { choice, name } = rows[0].guesses[0].instead as any;
+  expect([name, rows[0].guesses[0].message]).toEqual([
+    'Ash',
+    'Taken: Column A as the start, Column B as the name',
+  ]);
   const columns = choicesWith(table.columns, choice, false);
   expect(itemsOf(text, { columns }).map(([label]) => label)).toEqual(['Ash', 'Elm', 'Oak']);
 });

@@ -47,9 +47,15 @@ export function EntryCard(props: Props): ReactElement {
       : guesses.length > 0
         ? 'blue'
         : 'green';
+  // One colour for all four sides would cover the stripe.
+  const edges = {
+    borderTopColor: colors.line,
+    borderRightColor: colors.line,
+    borderBottomColor: colors.line,
+  };
   const caption = details.filter(Boolean).join(' · ');
   return (
-    <Card stripe={isLeftOut ? 'grey' : stripe} style={[styles.card, { borderColor: colors.line }]}>
+    <Card stripe={isLeftOut ? 'grey' : stripe} style={[styles.card, edges]}>
       <Row>
         <View style={[styles.cells, table && styles.across]}>
           <Label variant="meta" selectable style={table && styles.source}>

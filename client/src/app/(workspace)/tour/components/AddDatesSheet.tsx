@@ -6,7 +6,7 @@ import { RoutingPreview } from './RoutingPreview';
 
 const FIELD = {
   label: 'Dates',
-  hint: 'Paste a routing, with a line for each date, or choose a spreadsheet or PDF. You check it before anything is saved.',
+  hint: 'Paste a routing, with a line for each date, or choose a spreadsheet, PDF or calendar file. You check it before anything is saved.',
   example:
     'Mar 12 Chicago, IL - Harbour Hall\nMar 13-14 The Foundry, Detroit\nMar 15 Travel to Toronto\nMar 16 Day off',
 };

@@ -1,6 +1,11 @@
 import { isBlank } from '@crew/core/details/day';
 import { kindOfLabel } from '@crew/core/details/kinds';
-import { alternativeTo, type Alternative, type ItemCorrection } from '@crew/core/schedule-files/corrections';
+import {
+  alternativeTo,
+  offerOf,
+  type Alternative,
+  type ItemCorrection,
+} from '@crew/core/schedule-files/corrections';
 import type { DetailOutcome } from '@crew/core/schedule-files/details';
 import { onOwnClocks, ticketGuess } from '@crew/core/schedule-files/own-clocks';
 import {
@@ -73,7 +78,7 @@ export function LineResult(props: Props): ReactElement {
       if (instead?.is === 'column')
         return {
           message,
-          action: { label: `Use ${instead.name}`, onPress: () => props.onTakeColumn(instead.choice) },
+          action: { label: offerOf(instead.name), onPress: () => props.onTakeColumn(instead.choice) },
         };
       const alternative = alternativeTo(guess, item.row, cycle);
       const byHand =
