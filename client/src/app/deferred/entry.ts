@@ -15,6 +15,7 @@ export { SharePage } from '../(workspace)/share/page';
 export { ShowEditorPage } from '../(workspace)/show-editor/page';
 export { ShowPage } from '../(workspace)/show/page';
 export { ThreadPage } from '../(workspace)/thread/page';
+export { HoursNotice } from '../(workspace)/timesheets/components/Reminders';
 export { TimesheetsPage } from '../(workspace)/timesheets/page';
 export { TourPage } from '../(workspace)/tour/page';
 export { ToursPage } from '../(workspace)/tours/page';

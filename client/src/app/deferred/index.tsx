@@ -52,6 +52,11 @@ export function DeferredBackground(): ReactElement | null {
   return entry ? <entry.Background /> : null;
 }
 
+export function DeferredHoursNotice(): ReactElement | null {
+  const { entry } = useDeferred(false);
+  return entry ? <entry.HoursNotice /> : null;
+}
+
 /** The socket and the outbox open once their code is here, and a member needs them behind a prompt too. */
 export function DeferredConnection(): null {
   useDeferred(false);

@@ -20,7 +20,12 @@ import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
 import { inboxQuery, threadPeopleQuery, owedQuery } from '@/lib/subjects/talkback/queries';
 import { fetchThreadsAhead } from '@/lib/subjects/talkback/ahead';
 import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
-import { timeEntriesQuery, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
+import {
+  overtimeOutlookQuery,
+  recentDaysQuery,
+  timeEntriesQuery,
+  workedShowsQuery,
+} from '@/lib/subjects/timesheets/queries';
 import { tourOverviewQuery } from '@/lib/subjects/tours';
 import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/subjects/venues';
 import { fetchAll, itemsOf } from '@/lib/sync/api';
@@ -102,6 +107,7 @@ async function fetchShow(show: Show): Promise<void> {
     prefetch(unseenChangesQuery(show.id)),
     prefetch(crewQuery(show.id)),
     mayPushSoon && prefetch(dutiesQuery(show.id)),
+    mayPushSoon && prefetch(overtimeOutlookQuery(show.id)),
     prefetch(threadCopyQuery(describeDayThread(show))),
     prefetch(threadPeopleQuery(describeDayThread(show))),
     show.venueId && prefetch(venueQuery(show.venueId)),
@@ -152,6 +158,7 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
   if (!wanted()) return;
   await Promise.all([
     prefetch(workedShowsQuery()),
+    prefetch(recentDaysQuery()),
     prefetch(owedQuery),
     queryClient.prefetchInfiniteQuery({ ...inboxQuery, ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),

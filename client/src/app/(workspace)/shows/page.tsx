@@ -2,6 +2,7 @@ import type { Show } from '@crew/core/shows/schemas';
 import { groupByTour, type ShowGroup } from '@crew/core/tours/groups';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeferredHoursNotice } from '@/app/deferred';
 import type { ScreenProps } from '@/app/params';
 import { Button } from '@/components/Button';
 import { ChipRow, type Choice } from '@/components/Chip';
@@ -77,6 +78,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
             {isManager && <ZoneCheckNotice />}
             <MailNotice />
             <TodayCard days={ahead} />
+            <DeferredHoursNotice />
             <Row wrap justify="space-between">
               <ChipRow label="Which shows" options={WHEN} value={when} onChange={setWhen} />
               {isManager && (

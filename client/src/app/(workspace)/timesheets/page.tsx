@@ -7,20 +7,18 @@ import { useIsManager } from '@/lib/session';
 import { HoursSheet } from './components/HoursSheet';
 import { MyHoursTab } from './tabs/MyHoursTab';
 import { ReviewTab } from './tabs/ReviewTab';
-import { TotalsTab } from './tabs/TotalsTab';
+import { WeekTab } from './tabs/WeekTab';
 
-type Tab = 'review' | 'mine' | 'totals';
+type Tab = 'week' | 'review' | 'mine';
 
 const REVIEW: SubTab<Tab> = { value: 'review', label: 'Review' };
-const FOR_EVERYONE: SubTab<Tab>[] = [
-  { value: 'mine', label: 'My hours' },
-  { value: 'totals', label: 'Totals' },
-];
+const WEEK: SubTab<Tab> = { value: 'week', label: 'Week' };
+const MINE: SubTab<Tab> = { value: 'mine', label: 'My hours' };
 
 export function TimesheetsPage(): ReactElement {
   const manager = useIsManager();
   const { twoColumns } = useBreakpoints();
-  const [chosen, setChosen] = useState<Tab>('review');
+  const [chosen, setChosen] = useState<Tab>(manager ? 'week' : 'mine');
   const [logging, setLogging] = useState(false);
   const tab = chosen === 'review' && !manager ? 'mine' : chosen;
   return (
@@ -32,10 +30,10 @@ export function TimesheetsPage(): ReactElement {
         )
       }
     >
-      <SubTabs tabs={manager ? [REVIEW, ...FOR_EVERYONE] : FOR_EVERYONE} value={tab} onChange={setChosen} />
+      <SubTabs tabs={manager ? [WEEK, REVIEW, MINE] : [MINE, WEEK]} value={tab} onChange={setChosen} />
       {tab === 'review' && <ReviewTab />}
       {tab === 'mine' && <MyHoursTab />}
-      {tab === 'totals' && <TotalsTab />}
+      {tab === 'week' && <WeekTab />}
       {logging && <HoursSheet onClose={() => setLogging(false)} />}
     </Screen>
   );

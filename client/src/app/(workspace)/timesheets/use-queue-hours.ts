@@ -28,6 +28,9 @@ interface Options {
   queued?: WaitingHours;
   /** What the form started from, unless it started blank. */
   opened?: HoursRow;
+  /** Whose hours they are, unless they are mine. */
+  memberId?: string;
+  personName?: string;
 }
 
 interface QueueHours {
@@ -38,7 +41,7 @@ interface QueueHours {
   conflictSheet: ReactElement | null;
 }
 
-export function useQueueHours({ entry, queued, opened }: Options): QueueHours {
+export function useQueueHours({ entry, queued, opened, memberId, personName }: Options): QueueHours {
   const cycle = useHourCycle();
   const { withChoice, conflictSheet } = useConflictChoice('These hours were changed elsewhere');
   const { data } = useInfiniteQuery({ ...timeEntriesQuery({ mine: true }), refetchOnMount: 'always' });
@@ -54,7 +57,12 @@ export function useQueueHours({ entry, queued, opened }: Options): QueueHours {
     const chosenDay = { venueName: show.venueName, showDate: show.date, timezone: show.timezone };
     if (!base) {
       const clientId = newId();
-      return hoursQueue.add(clientId, { entryId, input: { ...values, clientId }, show: chosenDay });
+      return hoursQueue.add(clientId, {
+        entryId,
+        input: { ...values, clientId, memberId },
+        show: chosenDay,
+        personName,
+      });
     }
 
     async function send(edit: Partial<Hours>, seen: Hours): Promise<void> {
@@ -67,7 +75,8 @@ export function useQueueHours({ entry, queued, opened }: Options): QueueHours {
       const correction = earlier && { number: (earlier.correction?.number ?? 0) + 1, fields };
       const payload = {
         entryId,
-        input: { ...pick(hours, FIELDS), clientId, correction },
+        input: { ...pick(hours, FIELDS), clientId, correction, memberId },
+        personName,
         show: hours.showId === show.id ? chosenDay : pick(hours, DAY_FIELDS),
         basedOn: pick(seen, fields),
       };

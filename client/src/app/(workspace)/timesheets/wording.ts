@@ -1,6 +1,7 @@
-import { formatDay } from '@crew/core/time/dates';
+import { dayParts, formatDay } from '@crew/core/time/dates';
 import { formatShowTime, formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import type { WorkedDay } from '@crew/core/timesheets/schemas';
+import type { DateRange } from '@crew/core/timesheets/sheet-schemas';
 import type { Status } from '@/constants/colors';
 import type { HoursRow } from '@/lib/subjects/timesheets/waiting';
 
@@ -13,6 +14,14 @@ export const STATE_BADGES: Record<HoursRow['state'], { label: string; status: St
 };
 
 export const describeHours = (hours: number): string => hours.toFixed(2);
+
+/** "Mar 8 to Mar 14, 2027" */
+export function describeRange({ from, to }: DateRange): string {
+  const [first, last] = [dayParts(from), dayParts(to)];
+  const end = `${last.month} ${last.day}, ${last.year}`;
+  if (from === to) return end;
+  return `${first.month} ${first.day}${first.year === last.year ? '' : `, ${first.year}`} to ${end}`;
+}
 
 export const describeShow = ({ showDate, venueName }: WorkedDay): string =>
   `${formatDay(showDate)} · ${venueName}`;

@@ -80,7 +80,7 @@ function describeQueuedHours(entry: WaitingHours, cycle: HourCycle): Description
   const row = waitingRow(entry);
   const worked = `${describeSpan(row, cycle)}, ${describeHours(row.hours)} hours. Break: ${describeBreak(row)}`;
   return {
-    title: 'Hours',
+    title: entry.payload.personName ? `Hours of ${entry.payload.personName}` : 'Hours',
     place: describeShow(row),
     text: [worked, row.note].filter(Boolean).join('\n'),
     editor: (onClose) => <HoursSheet queued={entry} onClose={onClose} />,

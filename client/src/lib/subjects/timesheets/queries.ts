@@ -1,14 +1,12 @@
-import type {
-  ReviewInput,
-  TimeEntry,
-  TimeEntryQuery,
-  TimeTotal,
-  TotalsQuery,
-  WorkedShow,
-} from '@crew/core/timesheets/schemas';
+import type { Subject } from '@crew/core/changes';
+import type { ReviewInput, TimeEntry, TimeEntryQuery, WorkedShow } from '@crew/core/timesheets/schemas';
+import type { CrewDay, OvertimeOutlook } from '@crew/core/timesheets/sheet-schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, pagedQuery, type PagedQuery } from '@/lib/sync/api';
 import { declareQuery } from '@/lib/sync/queries/declaration';
+
+/** What logged and planned hours depend on. */
+export const OF_HOURS: Subject[] = ['time-entries', 'shows', 'schedule', 'crew'];
 
 export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>): PagedQuery<TimeEntry> {
   return pagedQuery(
@@ -21,13 +19,28 @@ export function timeEntriesQuery(filter: Pick<TimeEntryQuery, 'mine' | 'status'>
   );
 }
 
-export function timeTotalsQuery(period: Pick<TotalsQuery, 'from' | 'to'>): UseQueryOptions<TimeTotal[]> {
+/** My calls and ends around today, for the form to start from and for the reminders. */
+export function recentDaysQuery(): UseQueryOptions<CrewDay[]> {
   return {
-    ...declareQuery(['time-entries', 'totals', period], {
-      subjects: ['time-entries', 'shows', 'names'],
+    ...declareQuery(['time-entries', 'recent-days'], {
+      showField: 'showId',
+      subjects: [...OF_HOURS, 'me'],
       version: 1,
     }),
-    queryFn: () => fetchAll('GET /time-totals', { query: period }),
+    queryFn: () => fetchAll('GET /me/recent-days'),
+  };
+}
+
+/** What the preview of a push needs to say whom it takes into overtime. For production managers. */
+export function overtimeOutlookQuery(showId: string): UseQueryOptions<OvertimeOutlook> {
+  return {
+    ...declareQuery(['time-entries', 'outlook', showId], {
+      showId,
+      subjects: ['names', 'members'],
+      ofAnyShow: OF_HOURS,
+      version: 1,
+    }),
+    queryFn: () => call('GET /shows/:id/overtime-outlook', { id: showId }),
   };
 }
 

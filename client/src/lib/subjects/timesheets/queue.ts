@@ -9,6 +9,8 @@ export interface QueuedHours {
   input: TimeEntryInput;
   /** The show as it was when the hours were typed. */
   show: WorkedDay;
+  /** Set, with `input.memberId`, when a manager writes someone else's hours. */
+  personName?: string;
   /** The earlier value of each field that was edited. Only those fields are changed on a saved entry. */
   basedOn?: Partial<TimeEntryValues>;
 }

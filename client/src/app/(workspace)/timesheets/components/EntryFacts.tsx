@@ -13,6 +13,7 @@ export function EntryFacts({ entry }: { entry: TimeEntry }): ReactElement {
       <Fact label="Time" value={describeSpan(row, useHourCycle())} />
       <Fact label="Break" value={describeBreak(row)} />
       <Fact label="Hours" value={describeHours(row.hours)} />
+      <Fact label="Entered by" value={entry.enteredByName} />
       <Fact label="Note" value={row.note} />
       <Fact label="Reviewer’s comment" value={entry.reason} />
     </>

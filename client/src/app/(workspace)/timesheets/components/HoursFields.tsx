@@ -1,7 +1,8 @@
 import { formatDayWithYear } from '@crew/core/time/dates';
 import { zoneLabel } from '@crew/core/time/zones';
-import type { HoursForm } from '@crew/core/timesheets/form';
+import { suggestedTimes, type HoursForm } from '@crew/core/timesheets/form';
 import type { TimeEntryValues, WorkedShow } from '@crew/core/timesheets/schemas';
+import type { CrewDay } from '@crew/core/timesheets/sheet-schemas';
 import { timeContexts } from '@crew/core/timesheets/times';
 import { useMemo, type ReactElement } from 'react';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
@@ -19,10 +20,12 @@ const TIMES = [
 interface Props {
   form: UseFormReturn<HoursForm, unknown, TimeEntryValues>;
   shows: WorkedShow[];
+  /** For new hours: where their suggested times come from. */
+  days?: CrewDay[];
   onSubmit: () => void;
 }
 
-export function HoursFields({ form, shows, onSubmit }: Props): ReactElement {
+export function HoursFields({ form, shows, days, onSubmit }: Props): ReactElement {
   const { control } = form;
   const cycle = useHourCycle();
   const [showId, start, end] = useWatch({ control, name: ['showId', 'start', 'end'] });
@@ -37,9 +40,15 @@ export function HoursFields({ form, shows, onSubmit }: Props): ReactElement {
     [shows],
   );
 
-  // Saved times are instants on the old show's day. As text they are read again on the new one's.
-  function readTimesAgain(): void {
-    for (const { name } of TIMES) form.setValue(name, { text: form.getValues(name).text });
+  // A time that is still as suggested follows the show. Any other is read again, as text, on the new show's day.
+  function followShow(picked: string | null): void {
+    const [before, after] = [show, shows.find(({ id }) => id === picked)].map(
+      (each) => days && suggestedTimes(each, days, cycle),
+    );
+    for (const { name } of TIMES) {
+      const { text } = form.getValues(name);
+      form.setValue(name, after && before?.[name].text === text ? after[name] : { text });
+    }
   }
 
   return (
@@ -50,7 +59,7 @@ export function HoursFields({ form, shows, onSubmit }: Props): ReactElement {
         label="Show"
         hint={show && `Times are in ${zoneLabel(show.timezone)}`}
         options={options}
-        onPicked={(picked) => picked !== showId && readTimesAgain()}
+        onPicked={(picked) => picked !== showId && followShow(picked)}
       />
       {show &&
         TIMES.map(({ name, ...words }) => (

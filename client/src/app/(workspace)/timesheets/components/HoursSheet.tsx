@@ -1,12 +1,20 @@
 import { sameDay } from '@crew/core/time/clock';
 import { toInstant } from '@crew/core/time/instants';
 import { formatDayAndTime, type HourCycle } from '@crew/core/time/format';
-import { hoursFormSchema, likeliestShow, previewHours, type HoursForm } from '@crew/core/timesheets/form';
+import {
+  dayToLog,
+  hoursFormSchema,
+  likeliestShow,
+  previewHours,
+  suggestedTimes,
+  type HoursForm,
+} from '@crew/core/timesheets/form';
 import type { TimeEntry, WorkedShow } from '@crew/core/timesheets/schemas';
-import { NO_TIME, typedTimeOf } from '@crew/core/typed-time/field';
+import type { CrewDay } from '@crew/core/timesheets/sheet-schemas';
+import { typedTimeOf } from '@crew/core/typed-time/field';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -22,23 +30,49 @@ import { askToConfirm, askToDelete, showFailure } from '@/lib/helpers/overlays';
 import { deleteEntry, workedShowsQuery } from '@/lib/subjects/timesheets/queries';
 import { savedRow, waitingRow, type HoursRow, type WaitingHours } from '@/lib/subjects/timesheets/waiting';
 import { useQueueHours } from '../use-queue-hours';
+import { useRecentDays } from '../use-recent-days';
 import { describeHours, STATE_BADGES } from '../wording';
 import { HoursFields } from './HoursFields';
 
-interface Props {
+export interface HoursTarget {
   /** A saved entry to edit. */
   entry?: TimeEntry;
   /** Hours still in the outbox, to correct. With neither, the sheet logs new hours. */
   queued?: WaitingHours;
+  /** The day that new hours start on. */
+  showId?: string;
+  /** Someone for whom a manager writes them, with the days to choose from. */
+  worker?: { memberId: string; name: string; days: CrewDay[] };
+}
+
+interface Props extends HoursTarget {
   onClose: () => void;
 }
 
 export function HoursSheet(props: Props): ReactElement {
   const { entry, queued, onClose } = props;
   const [opened] = useState(queued ? waitingRow(queued) : entry && savedRow(entry));
-  const query = useQuery({ ...workedShowsQuery(), staleTime: 0 });
-  const shows = useMemo(() => withWorkedShow(query.data ?? [], opened), [query.data, opened]);
-  if (shows.length > 0) return <HoursFormSheet {...props} opened={opened} shows={shows} />;
+  const { input, personName } = queued?.payload ?? {};
+  const queuedFor =
+    input?.memberId && personName ? { memberId: input.memberId, name: personName, days: [] } : undefined;
+  const worker = props.worker ?? queuedFor;
+  const query = useQuery({ ...workedShowsQuery(), staleTime: 0, enabled: !worker });
+  const myDays = useRecentDays();
+  const [theirShows] = useState(worker?.days.map(workedShowOf));
+  const shows = useMemo(
+    () => withWorkedShow(theirShows ?? query.data ?? [], opened),
+    [theirShows, query.data, opened],
+  );
+  if (shows.length > 0)
+    return (
+      <HoursFormSheet
+        {...props}
+        worker={worker}
+        opened={opened}
+        shows={shows}
+        days={worker?.days ?? myDays}
+      />
+    );
   return (
     <Sheet title="Log hours" onClose={onClose}>
       <QueryState query={query}>
@@ -75,9 +109,20 @@ function askAboutFutureEnd(end: string, { timezone }: WorkedShow, cycle: HourCyc
   });
 }
 
-function blankForm(shows: WorkedShow[]): HoursForm {
-  const showId = likeliestShow(shows, toInstant(Date.now()))?.id ?? '';
-  return { showId, start: NO_TIME, end: NO_TIME, breakMinutes: null, note: '' };
+function workedShowOf({ showId, date, timezone, venueName, shift }: CrewDay): WorkedShow {
+  return { id: showId, date, timezone, venueName, city: null, myCallTime: shift?.start ?? null };
+}
+
+function suggestedForm(
+  shows: WorkedShow[],
+  days: CrewDay[],
+  wantedId: string | undefined,
+  cycle: HourCycle,
+): HoursForm {
+  const now = toInstant(Date.now());
+  const showId = wantedId ?? dayToLog(days, now)?.showId;
+  const show = shows.find(({ id }) => id === showId) ?? likeliestShow(shows, now);
+  return { showId: show?.id ?? '', ...suggestedTimes(show, days, cycle), breakMinutes: null, note: '' };
 }
 
 function formOf(
@@ -94,20 +139,36 @@ function formOf(
   };
 }
 
-function HoursFormSheet(props: Props & { opened?: HoursRow; shows: WorkedShow[] }): ReactElement {
-  const { entry, queued, opened, shows, onClose } = props;
+function HoursFormSheet(
+  props: Props & { opened?: HoursRow; shows: WorkedShow[]; days?: CrewDay[] },
+): ReactElement {
+  const { entry, queued, worker, opened, shows, days, onClose } = props;
   const cycle = useHourCycle();
   const schema = useMemo(() => hoursFormSchema(shows, cycle), [shows, cycle]);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: opened ? formOf(opened, cycle) : blankForm(shows),
+    defaultValues: opened ? formOf(opened, cycle) : suggestedForm(shows, days ?? [], props.showId, cycle),
+  });
+  // My days may arrive after the form has opened.
+  const hasSuggested = useRef(Boolean(opened ?? days));
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    if (hasSuggested.current || !days) return;
+    hasSuggested.current = true;
+    if (!isDirty) form.reset(suggestedForm(shows, days, props.showId, cycle));
   });
   const hours = useWatch({
     control: form.control,
     compute: (values: HoursForm) => previewHours(schema, values),
   });
 
-  const { queueHours, changedElsewhere, conflictSheet } = useQueueHours({ entry, queued, opened });
+  const { queueHours, changedElsewhere, conflictSheet } = useQueueHours({
+    entry,
+    queued,
+    opened,
+    memberId: worker?.memberId,
+    personName: worker?.name,
+  });
   const submit = useSubmit(form, async (values) => {
     const show = shows.find(({ id }) => id === values.showId);
     if (!show) return;
@@ -123,7 +184,7 @@ function HoursFormSheet(props: Props & { opened?: HoursRow; shows: WorkedShow[] 
 
   return (
     <FormSheet
-      title={opened ? 'Edit hours' : 'Log hours'}
+      title={worker ? `Hours of ${worker.name}` : opened ? 'Edit hours' : 'Log hours'}
       badge={opened && STATE_BADGES[opened.state]}
       control={form.control}
       submitLabel="Submit"
@@ -149,7 +210,8 @@ function HoursFormSheet(props: Props & { opened?: HoursRow; shows: WorkedShow[] 
       {entry?.reason && <Banner tone="danger" message={`Rejected: ${entry.reason}`} />}
       {queued?.refusal && <Banner tone="danger" message={queued.refusal.message} />}
       {changedElsewhere && !form.formState.isSubmitting && <Banner message={changedElsewhere} />}
-      <HoursFields form={form} shows={shows} onSubmit={submit} />
+      {worker && <Label variant="meta">These hours will be marked as entered by you.</Label>}
+      <HoursFields form={form} shows={shows} days={opened ? undefined : (days ?? [])} onSubmit={submit} />
       {conflictSheet}
     </FormSheet>
   );

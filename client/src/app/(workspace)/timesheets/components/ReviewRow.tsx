@@ -43,6 +43,7 @@ export function ReviewRow({
           These hours have not ended yet
         </Label>
       )}
+      {entry.enteredByName && <Label variant="meta">Entered by {entry.enteredByName}</Label>}
       {entry.note && <Label variant="meta">Note: {entry.note}</Label>}
       {entry.reason && <Label variant="meta">Reason: {entry.reason}</Label>}
       {outcome ? (

@@ -19,6 +19,7 @@ import { isSuperseded, savedRow, waitingRow, type WaitingHours } from '@/lib/sub
 import { HoursSheet } from '../components/HoursSheet';
 import { LockedEntrySheet } from '../components/LockedEntrySheet';
 import { OverlapWarning } from '../components/OverlapWarning';
+import { UnloggedDays } from '../components/Reminders';
 import { useHoursColumns } from '../use-hours-columns';
 import { describeShow, STATE_BADGES } from '../wording';
 
@@ -39,20 +40,19 @@ export function MyHoursTab(): ReactElement {
         query={query}
         hide={(entry) => isSuperseded(entry, waiting)}
         header={
-          rows.length > 0 ? (
-            <View style={styles.waiting}>
-              {rows.map((hours) => (
-                <WaitingRow
-                  key={hours.id}
-                  hours={hours}
-                  sent={hasLeft(hours)}
-                  onRetry={() => hold(hours)}
-                  onDiscard={release}
-                  onEdit={() => setCorrecting(hours)}
-                />
-              ))}
-            </View>
-          ) : undefined
+          <View style={styles.waiting}>
+            <UnloggedDays />
+            {rows.map((hours) => (
+              <WaitingRow
+                key={hours.id}
+                hours={hours}
+                sent={hasLeft(hours)}
+                onRetry={() => hold(hours)}
+                onDiscard={release}
+                onEdit={() => setCorrecting(hours)}
+              />
+            ))}
+          </View>
         }
         empty={
           anyRows ? null : (
@@ -75,6 +75,7 @@ export function MyHoursTab(): ReactElement {
                 {entry.reason ?? 'Correct it and send it again.'}
               </Label>
             )}
+            {entry.enteredByName && <Label variant="meta">Entered by {entry.enteredByName}</Label>}
             <OverlapWarning entry={entry} />
           </TableRow>
         )}
@@ -128,6 +129,7 @@ function WaitingRow({ hours, sent, onRetry, onDiscard, onEdit }: WaitingRowProps
         stripe={STATE_BADGES[row.state].status}
         accessibilityLabel="Unsent hours"
       >
+        {hours.payload.personName && <Label variant="strong">For {hours.payload.personName}</Label>}
         {row.note && <Label variant="meta">{row.note}</Label>}
         {hours.refusal && <Banner tone="danger" message={hours.refusal.message} />}
         <Row wrap justify="flex-end">

@@ -27,6 +27,7 @@ import { queueEdit } from '@/lib/subjects/schedule/queue';
 import { itemOption } from '../../../components/item-option';
 import { PushAmount } from './PushAmount';
 import { PushPreview } from './PushPreview';
+import { OvertimeCost } from './OvertimeCost';
 import { RestCost } from './RestCost';
 
 const CLASHES_SHOWN = 2;
@@ -109,6 +110,7 @@ export function PushSheet(props: Props): ReactElement {
       <View style={styles.outcome}>
         {warnings.length > 0 && <Banner icon="alert-triangle" message={warnings.join('\n')} />}
         {!sent && <RestCost showId={show.id} crew={crew} items={items} moves={moves} />}
+        {!sent && <OvertimeCost showId={show.id} crew={crew} items={items} moves={moves} />}
         {pushing.error && <Banner tone="danger" message={pushing.error.message} />}
         {from && <Label variant="meta">{outcome}</Label>}
       </View>

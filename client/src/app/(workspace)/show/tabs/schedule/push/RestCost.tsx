@@ -11,26 +11,30 @@ import { dutiesQuery } from '@/lib/subjects/crew';
 import { scheduleQueue } from '@/lib/subjects/schedule/queue';
 import { useOnline } from '@/lib/sync/connection';
 
-const NAMES_SHOWN = 2;
+export const NAMES_SHOWN = 2;
 
-interface Props {
+export interface CostProps {
   showId: string;
   crew: Assignment[];
   items: ScheduleItem[];
   moves: PushPlan['moves'];
 }
 
+export function itemsAfter(items: ScheduleItem[], moves: PushPlan['moves']): ScheduleItem[] {
+  const moved = new Map(moves.map(({ after }) => [after.id, after]));
+  return items.map((item) => moved.get(item.id) ?? item);
+}
+
 /** Whose rest the push would cut short. Silence means nobody's, so it says when it cannot tell. */
-export function RestCost({ showId, crew, items, moves }: Props): ReactElement | null {
+export function RestCost({ showId, crew, items, moves }: CostProps): ReactElement | null {
   const { data: duties, isError } = useQuery(dutiesQuery(showId));
   const online = useOnline();
   const unsentElsewhere = scheduleQueue.useEntries((edit) => edit.showId !== showId).length > 0;
   const [listing, setListing] = useState(false);
-  const costs = useMemo(() => {
-    const moved = new Map(moves.map(({ after }) => [after.id, after]));
-    const pushed = items.map((item) => moved.get(item.id) ?? item);
-    return duties && restCosts(duties, crew, items, pushed);
-  }, [duties, crew, items, moves]);
+  const costs = useMemo(
+    () => duties && restCosts(duties, crew, items, itemsAfter(items, moves)),
+    [duties, crew, items, moves],
+  );
 
   if (moves.length === 0) return null;
   if (!costs) {

@@ -1,0 +1,232 @@
+import { counted } from '@crew/core/counted';
+import { dayParts, formatDay } from '@crew/core/time/dates';
+import type { SheetPerson, SheetTotals, TimeSheet } from '@crew/core/timesheets/sheet-schemas';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Label } from '@/components/Label';
+import { RecyclingList } from '@/components/RecyclingList';
+import { Touchable } from '@/components/Touchable';
+import { radius, space, target } from '@/constants/layout';
+import { useColors } from '@/constants/theme';
+import { hasMouse } from '@/lib/device/pointer';
+import { describeHours } from '../wording';
+import type { Cell } from './cells';
+import { DayCell } from './DayCell';
+
+const NAME_WIDTH = 190;
+const WIDE_DAY = 60;
+const MOST_DAYS = 14;
+const ROW_HEIGHT = hasMouse() ? 27 : target.normal;
+
+const hours = (title: string, name: keyof SheetTotals): Total => ({
+  title,
+  name,
+  width: 68,
+  format: describeHours,
+});
+const days = (title: string, name: keyof SheetTotals): Total => ({ title, name, width: 44, format: String });
+
+interface Total {
+  title: string;
+  name: keyof SheetTotals;
+  width: number;
+  format: (amount: number) => string;
+}
+
+const TOTALS = [
+  hours('Hours', 'hours'),
+  hours('Ordinary', 'ordinary'),
+  hours('Overtime', 'overtime'),
+  days('Show', 'showDays'),
+  days('Travel', 'travelDays'),
+  days('Off', 'offDays'),
+  days('Work', 'workDays'),
+];
+
+/** A person is one line where a week fits beside their name and totals. Otherwise the days go under those. */
+export function fitGrid(width: number): { stacked: boolean; dayCount: number } {
+  const beside = Math.floor(
+    TOTALS.reduce((left, total) => left - total.width, width - NAME_WIDTH) / WIDE_DAY,
+  );
+  const stacked = beside < 7;
+  return { stacked, dayCount: Math.min(stacked ? Math.floor(width / target.normal) : beside, MOST_DAYS) };
+}
+
+function describeTotals(totals: SheetTotals): string {
+  const parts: [number, string][] = [
+    [totals.hours, `${describeHours(totals.ordinary)} ordinary`],
+    [totals.overtime, `${describeHours(totals.overtime)} overtime`],
+    [totals.showDays, counted(totals.showDays, 'show')],
+    [totals.travelDays, `${totals.travelDays} travel`],
+    [totals.offDays, `${totals.offDays} off`],
+    [totals.workDays, `${totals.workDays} work`],
+  ];
+  return parts.flatMap(([amount, text]) => (amount > 0 ? text : [])).join(' · ');
+}
+
+interface PressProps {
+  label: string;
+  onPress?: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Only a manager can press a name or a day. */
+function Heading({ label, onPress, style, children }: PressProps): ReactElement {
+  if (!onPress) return <View style={style}>{children}</View>;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={style}>
+      {children}
+    </Touchable>
+  );
+}
+
+interface LineProps {
+  name: string;
+  totals: SheetTotals;
+  stacked: boolean;
+  onPress?: () => void;
+  /** The day cells. The line for everyone has none. */
+  children?: ReactNode;
+}
+
+function Line({ name, totals, stacked, onPress, children }: LineProps): ReactElement {
+  const colors = useColors();
+  const isSum = !children;
+  const frame = [styles.line, { borderColor: colors.line }, isSum && { backgroundColor: colors.inset }];
+  const heading = { label: `Approve hours of ${name}`, onPress };
+  const title = (
+    <Label
+      variant={stacked ? 'strong' : 'meta'}
+      color={onPress ? 'actionText' : 'strong'}
+      bold
+      numberOfLines={1}
+      style={styles.shrink}
+    >
+      {name}
+    </Label>
+  );
+  if (stacked) {
+    return (
+      <View role="group" aria-label={`Totals of ${name}`} style={frame}>
+        <Heading
+          {...heading}
+          label={`${heading.label}: ${describeTotals(totals)}`}
+          style={styles.stackedName}
+        >
+          <View style={styles.spread}>
+            {title}
+            <Label variant="strong">{describeHours(totals.hours)}</Label>
+          </View>
+          <Label variant="small">{describeTotals(totals)}</Label>
+        </Heading>
+        {children && <View style={styles.tall}>{children}</View>}
+      </View>
+    );
+  }
+  return (
+    <View role="group" aria-label={`Totals of ${name}`} style={[frame, styles.across]}>
+      <Heading {...heading} style={styles.name}>
+        {title}
+      </Heading>
+      <View style={styles.days}>{children}</View>
+      {TOTALS.map(({ title: total, name: field, width, format }) => (
+        <View key={field} role="group" aria-label={total} style={[styles.total, { width }]}>
+          <Label
+            variant="meta"
+            color={totals[field] ? 'strong' : 'muted'}
+            bold={isSum || field === 'hours'}
+            style={styles.figure}
+          >
+            {totals[field] ? format(totals[field]) : '–'}
+          </Label>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  sheet: TimeSheet;
+  dates: string[];
+  stacked: boolean;
+  cellOf: (person: SheetPerson, date: string) => Cell | null;
+  onCell: (person: SheetPerson, date: string) => void;
+  onPerson?: (person: SheetPerson) => void;
+  onDate?: (date: string) => void;
+}
+
+export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }: Props): ReactElement {
+  const colors = useColors();
+  const dayHeadings = dates.map((date) => (
+    <Heading
+      key={date}
+      label={`Approve ${formatDay(date)}`}
+      onPress={onDate && (() => onDate(date))}
+      style={styles.day}
+    >
+      <Label variant="small">{dayParts(date).weekday}</Label>
+      <Label variant="meta" color={onDate ? 'actionText' : 'strong'} bold>
+        {dayParts(date).day}
+      </Label>
+    </Heading>
+  ));
+  const everyone = sheet.people.length > 1 && (
+    <Line name="Everyone" totals={sheet.totals} stacked={stacked} />
+  );
+  return (
+    <View style={[styles.grid, { backgroundColor: colors.surface }]}>
+      <View style={[styles.tall, { backgroundColor: colors.inset }]}>
+        {!stacked && <View style={styles.name} />}
+        <View style={styles.days}>{dayHeadings}</View>
+        {!stacked &&
+          TOTALS.map(({ title, width }) => (
+            <View key={title} style={[styles.total, { width }]}>
+              <Label variant="small" bold>
+                {title}
+              </Label>
+            </View>
+          ))}
+      </View>
+      <RecyclingList
+        data={sheet.people}
+        tabIndex={0}
+        keyExtractor={({ memberId }) => memberId}
+        ListHeaderComponent={everyone || null}
+        renderItem={({ item: person }) => (
+          <Line
+            name={person.memberName}
+            totals={person.totals}
+            stacked={stacked}
+            onPress={onPerson && (() => onPerson(person))}
+          >
+            {dates.map((date, column) => (
+              <DayCell
+                key={column}
+                cell={cellOf(person, date)}
+                name={`${person.memberName}, ${formatDay(date)}`}
+                stacked={stacked}
+                onPress={() => onCell(person, date)}
+              />
+            ))}
+          </Line>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
+  line: { borderTopWidth: 1 },
+  across: { flexDirection: 'row', minHeight: ROW_HEIGHT + 1 },
+  tall: { flexDirection: 'row', minHeight: target.normal },
+  name: { width: NAME_WIDTH, justifyContent: 'center', paddingLeft: space.gutter },
+  stackedName: { minHeight: target.normal, justifyContent: 'center', paddingHorizontal: space.gutter },
+  spread: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  shrink: { flexShrink: 1 },
+  days: { flex: 1, flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  total: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.sm },
+  figure: { fontVariant: ['tabular-nums'] },
+});
