@@ -136,6 +136,7 @@ test('long names keep to their place, and a small phone fits the tabs and a time
   const crew = await day.join(name);
   await crew.post('/time-entries', shift(day.show));
   const laptop = await open(day.pm, '/timesheets', { size: 'desktop' });
+  await laptop.getByRole('tab', { name: 'Review' }).click();
   const hours = laptop.getByRole('group', { name: `Hours of ${name}` });
   expect(await rightOf(hours.getByText(name))).toBeLessThan(
     (await hours.getByText('Harbour Hall').boundingBox()).x,

@@ -25,7 +25,7 @@ const SCREENS = {
   NewVenue: /Capacity/,
   EditVenue: /Phoenix/,
   Venue: 'Bring the long snake',
-  Timesheets: /7\.75/,
+  Timesheets: /Overtime is not set up/,
   Roster: 'Sam Okafor',
   ZoneCheck: 'Nothing to check',
   Unsent: 'Nothing is waiting',

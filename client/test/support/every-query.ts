@@ -12,6 +12,7 @@ const NOT_COMPARED = {
   nudgeOf: 'Only this device knows it',
   whenShowsChange: 'It only sets off fetching ahead',
   useInstallation: 'No write changes it',
+  approvalSummaryQuery: 'A summary stays as it was shown',
   searchQuery: 'Results stay as they were found while someone reads them',
 };
 
@@ -52,7 +53,8 @@ async function argumentsIn(scene: Scene) {
     tourWarningsQuery: [[tourId]],
     tourOverviewQuery: [[tourId]],
     timeEntriesQuery: [[{ mine: true }], [{ status: 'pending' }]],
-    timeTotalsQuery: [[{ from: SHOW_DATE }]],
+    timeSheetQuery: [[march]],
+    overtimeOutlookQuery: ofShow,
     threadSummaryQuery: others.map((id) => [id]),
     threadStatusQuery: ofThreads,
     threadPeopleQuery: ofThreads,

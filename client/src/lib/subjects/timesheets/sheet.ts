@@ -11,9 +11,9 @@ import type {
   TimeSheet,
 } from '@crew/core/timesheets/sheet-schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { download } from '@/lib/device/downloads';
 import { addressOf, call } from '@/lib/sync/api';
 import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
+import { shareFile } from '@/lib/sync/share-file';
 import { OF_HOURS } from './queries';
 
 const OF_SHEET: Subject[] = [...OF_HOURS, 'names', 'members'];
@@ -54,5 +54,5 @@ export function saveTimeRules(patch: TimeRulesPatch): Promise<TimeRules> {
 }
 
 export function exportHours(query: ExportQuery): Promise<void> {
-  return download(addressOf('GET /time-exports', { query }), exportName(query), EXPORT_TYPES[query.format]);
+  return shareFile(addressOf('GET /time-exports', { query }), { name: exportName(query), mimeType: EXPORT_TYPES[query.format] });
 }

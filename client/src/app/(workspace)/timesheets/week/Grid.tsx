@@ -13,18 +13,18 @@ import { describeHours } from '../wording';
 import type { Cell } from './cells';
 import { DayCell } from './DayCell';
 
-const NAME_WIDTH = 190;
-const WIDE_DAY = 60;
+const NAME_WIDTH = 180;
+const WIDE_DAY = 58;
 const MOST_DAYS = 14;
 const ROW_HEIGHT = hasMouse() ? 27 : target.normal;
 
 const hours = (title: string, name: keyof SheetTotals): Total => ({
   title,
   name,
-  width: 68,
+  width: 80,
   format: describeHours,
 });
-const days = (title: string, name: keyof SheetTotals): Total => ({ title, name, width: 44, format: String });
+const days = (title: string, name: keyof SheetTotals): Total => ({ title, name, width: 48, format: String });
 
 interface Total {
   title: string;
@@ -111,7 +111,7 @@ function Line({ name, totals, stacked, onPress, children }: LineProps): ReactEle
       <View role="group" aria-label={`Totals of ${name}`} style={frame}>
         <Heading
           {...heading}
-          label={`${heading.label}: ${describeTotals(totals)}`}
+          label={`${heading.label} ${describeHours(totals.hours)} ${describeTotals(totals)}`}
           style={styles.stackedName}
         >
           <View style={styles.spread}>
@@ -161,7 +161,7 @@ export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }
   const dayHeadings = dates.map((date) => (
     <Heading
       key={date}
-      label={`Approve ${formatDay(date)}`}
+      label={`Approve ${dayParts(date).weekday} ${dayParts(date).day}`}
       onPress={onDate && (() => onDate(date))}
       style={styles.day}
     >
