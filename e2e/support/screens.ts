@@ -176,8 +176,8 @@ export const SCREENS: Record<string, Screen> = {
   'edit-venue': { path: '/venues/:venue/edit', shows: 'Capacity', managersOnly: true },
   timesheets: {
     path: '/timesheets',
-    shows: 'The Granary',
-    pm: { reject: ['Reject'], totals: ['Totals'] },
+    shows: 'My hours',
+    pm: { rules: ['Week and overtime'], reject: ['Review', 'Reject'] },
     crew: { log: ['Log hours'], edit: [/The Granary/], locked: [/Harbour Hall/] },
   },
   roster: {

@@ -18,7 +18,7 @@ import { readRules } from './rules';
 import { isDayIn, listSeatedDays, type Schedules } from './seats';
 
 /** People times days. */
-const CELLS_A_TURN = 300;
+const CELLS_A_TURN = 70;
 
 type Person = Omit<SheetPerson, 'totals' | 'days' | 'entries'>;
 

@@ -8,7 +8,6 @@ import { RecyclingList } from '@/components/RecyclingList';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
-import { hasMouse } from '@/lib/device/pointer';
 import { describeHours } from '../wording';
 import type { Cell } from './cells';
 import { DayCell } from './DayCell';
@@ -16,7 +15,6 @@ import { DayCell } from './DayCell';
 const NAME_WIDTH = 180;
 const WIDE_DAY = 58;
 const MOST_DAYS = 14;
-const ROW_HEIGHT = hasMouse() ? 27 : target.normal;
 
 const hours = (title: string, name: keyof SheetTotals): Total => ({
   title,
@@ -219,7 +217,7 @@ export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }
 const styles = StyleSheet.create({
   grid: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
   line: { borderTopWidth: 1 },
-  across: { flexDirection: 'row', minHeight: ROW_HEIGHT + 1 },
+  across: { flexDirection: 'row', minHeight: target.normal + 1 },
   tall: { flexDirection: 'row', minHeight: target.normal },
   name: { width: NAME_WIDTH, justifyContent: 'center', paddingLeft: space.gutter },
   stackedName: { minHeight: target.normal, justifyContent: 'center', paddingHorizontal: space.gutter },
