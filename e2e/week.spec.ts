@@ -13,7 +13,10 @@ async function workedShow(server) {
   return { ...day, loadOut };
 }
 
-test('yesterday’s hours are logged offline in two taps, from the call to the real end', async ({ server, open }) => {
+test('yesterday’s hours are logged offline in two taps, from the call to the real end', async ({
+  server,
+  open,
+}) => {
   const { pm, sam, loadOut } = await workedShow(server);
   await pm.patch(`/schedule-items/${loadOut.id}/stamps`, { endedAt: '2027-03-13T00:30:00Z' });
   const page = await open(sam, '/shows');
@@ -32,7 +35,10 @@ test('yesterday’s hours are logged offline in two taps, from the call to the r
     .toMatchObject([{ start: '2027-03-12T14:00:00.000Z', end: '2027-03-13T00:30:00.000Z', hours: 10.5 }]);
 });
 
-test('a PM sets overtime, fills a gap, approves what is unremarkable and exports', async ({ server, open }) => {
+test('a PM sets overtime, fills a gap, approves what is unremarkable and exports', async ({
+  server,
+  open,
+}) => {
   const { pm, sam, show } = await workedShow(server);
   const zoe = await pm.invite('Zoë Brandt');
   const driver = await pm.post('/listed-members', { displayName: 'Dee Driver' });
@@ -63,7 +69,10 @@ test('a PM sets overtime, fills a gap, approves what is unremarkable and exports
   await expect(page.getByRole('group', { name: 'Totals of Zoë' })).toContainText('9.008.001.00');
 
   await button(page, 'Export').click();
-  const [saved] = await Promise.all([page.waitForEvent('download'), page.getByText('CSV, by person').click()]);
+  const [saved] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByText('CSV, by person').click(),
+  ]);
   expect(saved.suggestedFilename()).toBe('hours-by-person-2027-03-08-to-2027-03-14.csv');
   expect(await readFile(await saved.path(), 'utf8')).toContain('Zoë Brandt,,,9,8,1,9,0,1,0,0,0,0');
 });

@@ -54,5 +54,8 @@ export function saveTimeRules(patch: TimeRulesPatch): Promise<TimeRules> {
 }
 
 export function exportHours(query: ExportQuery): Promise<void> {
-  return shareFile(addressOf('GET /time-exports', { query }), { name: exportName(query), mimeType: EXPORT_TYPES[query.format] });
+  return shareFile(addressOf('GET /time-exports', { query }), {
+    name: exportName(query),
+    mimeType: EXPORT_TYPES[query.format],
+  });
 }
