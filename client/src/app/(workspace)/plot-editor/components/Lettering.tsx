@@ -1,13 +1,14 @@
 import { LINE_HEIGHT, type PlacedLabel } from '@crew/core/plots/labels';
 import { SHAPE_TYPES } from '@crew/core/plots/schemas';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type TextProps, type ViewStyle } from 'react-native';
 import { Label } from '@/components/Label';
 import { radius } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
 /** Spare width, so that a font that is wider than the estimate does not break a line again. */
 const SLACK = 40;
+const UNSPOKEN = Platform.select<TextProps>({ web: { 'aria-hidden': true }, default: { accessible: false } });
 
 interface Props {
   label: PlacedLabel;
@@ -48,8 +49,8 @@ export const Lettering = memo(function Lettering({ label, scale, marked }: Props
       {leader && (
         <View style={[styles.leader, { backgroundColor: colors.muted }, leaderStyle(leader, scale)]} />
       )}
-      <View aria-hidden style={[styles.box, box, isNumber && pill]}>
-        <Label color={ink} allowFontScaling={false} style={[styles.text, type]}>
+      <View style={[styles.box, box, isNumber && pill]}>
+        <Label {...UNSPOKEN} color={ink} allowFontScaling={false} style={[styles.text, type]}>
           {lines.join('\n')}
         </Label>
       </View>
