@@ -129,3 +129,31 @@ test('the app starts with no server, and what was queued outlasts a restart and 
     expect(await bodiesOnServer(pm, show)).toEqual(['Pyro test at 5:00', 'In the basement']),
   );
 });
+
+test('a link opens though the page before it was left in the middle of a write', async ({ server, tab }) => {
+  const { crew, path } = await crewOn(server, 'Sam Lee');
+  await tab.open(crew[0], path);
+  await tab.sees('No messages yet');
+  await tab.run(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...parts) {
+      const keepBusy = () =>
+        (this.count('').onsuccess = () => {
+          document.body.dataset.writing = 'yes';
+          try {
+            keepBusy();
+          } catch {
+            // The page has let go of it.
+          }
+        });
+      keepBusy();
+      return put.apply(this, parts);
+    };
+  });
+  await tab.type('Message', 'A');
+  await eventually(async () => expect(await tab.run(() => document.body.dataset.writing)).toBe('yes'));
+
+  await tab.open(null, '/shows');
+  await tab.sees('Upcoming');
+  await tab.sees('Harbour Hall');
+});
