@@ -5,6 +5,7 @@ import { waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { setIconBadge } from '@/lib/device/web-app/icon-badge';
+import { dropLostCopies } from '@/lib/subjects/files/copies';
 import { renderApp, see, tap } from './support/app';
 import { device } from './support/device';
 import { showDay } from './support/show-day';
@@ -20,6 +21,17 @@ test('notifications stay in the tray when the icon’s badge is cleared', () => 
   expect(device.badge).toBe(Platform.OS === 'ios' ? 2 : 0);
   setIconBadge(0);
   expect([device.badge, device.notifications.size]).toEqual([0, 1]);
+});
+
+test('a plot’s PDF goes to the share sheet, and a sync does not take it away', async () => {
+  const { pm, show } = await showDay();
+  const plot = await pm.post(`/shows/${show.id}/plots`, { title: 'Headliner', items: [] });
+  await renderApp(pm, `/shows/${show.id}/plots/${plot.id}`);
+  await tap('Share PDF');
+  await waitFor(() => expect(device.handedOver).toHaveLength(1));
+  await dropLostCopies(async (ids) => ids);
+  const file = new File(device.handedOver[0]);
+  expect([file.name, file.textSync().slice(0, 5)]).toEqual(['Headliner rev 1.pdf', '%PDF-']);
 });
 
 describe('a picked file', () => {

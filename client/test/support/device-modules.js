@@ -240,8 +240,10 @@ jest.mock('expo-file-system', () => {
     if (require('react-native').Platform.OS === 'android' && /[\s"<>[\\\]^`{|}]/.test(this.uri))
       throw new Error(`Illegal character in path: ${this.uri}`);
   };
-  library.File.downloadFileAsync = async (url, file) => {
-    file.write(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+  library.File.downloadFileAsync = async (url, file, { headers } = {}) => {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`Unable to download a file: status ${response.status}`);
+    file.write(new Uint8Array(await response.arrayBuffer()));
     return file;
   };
   return library;

@@ -13,7 +13,7 @@ function fileAt(scope: string, { id, name }: Pick<FileSummary, 'id' | 'name'>): 
 }
 
 /** Under the file's own name, which the share sheet shows. */
-export function placeForCopy(scope: string, file: Pick<FileSummary, 'id' | 'name'>): File {
+function placeForCopy(scope: string, file: Pick<FileSummary, 'id' | 'name'>): File {
   const copy = fileAt(scope, file);
   copy.parentDirectory.create({ intermediates: true, idempotent: true });
   return copy;
@@ -23,10 +23,20 @@ function dropFolder(folder: Directory): void {
   if (folder.exists) folder.delete();
 }
 
+/** Not a copy of a show's file, so a sync, which drops the copies that the server does not list, leaves it alone. */
+const SHARING = 'sharing';
+
+/** For a file on its way to the share sheet. It stays until the next one, or until the account's copies go. */
+export function placeForSharing(scope: string, name: string): File {
+  dropFolder(folderAt(scope, SHARING));
+  return placeForCopy(scope, { id: SHARING, name });
+}
+
 export const copyStore: CopyStore = {
   async list(scope) {
     const root = folderAt(scope);
-    return (root.exists ? root.list() : []).map(({ name: id }) => {
+    const ids = (root.exists ? root.list() : []).map(({ name }) => name).filter((id) => id !== SHARING);
+    return ids.map((id) => {
       const copy = folderAt(scope, id)
         .list()
         .find((entry) => entry instanceof File);

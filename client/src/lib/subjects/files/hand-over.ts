@@ -1,9 +1,9 @@
-import { shareFile } from '@/lib/device/share-file';
+import { offerFile } from '@/lib/device/share-sheet';
 import { requireCopy } from './copies';
 import type { HandOver } from './hand-over.types';
 
 export const handOver: HandOver = {
   label: 'Share or save',
   icon: 'share',
-  run: async (file) => shareFile(await requireCopy(file), file),
+  run: async (file) => offerFile(await requireCopy(file), file),
 };

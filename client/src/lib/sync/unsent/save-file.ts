@@ -1,13 +1,13 @@
 import { File } from 'expo-file-system';
 import type { PickedFile } from '@/lib/device/pickers/picked-file';
-import { shareFile } from '@/lib/device/share-file';
+import { offerFile } from '@/lib/device/share-sheet';
 import { accountScope } from '@/lib/device/storage';
-import { placeForCopy } from '@/lib/subjects/files/copy-store';
+import { placeForSharing } from '@/lib/subjects/files/copy-store';
 import type { Upload } from '@/lib/subjects/uploads/sending';
 
 /** Hands a file that waits to be uploaded back to its owner, under its own name. */
 export async function saveFile(upload: Upload, source: PickedFile['source']): Promise<void> {
-  const copy = placeForCopy(accountScope(), { ...upload, id: upload.clientId });
+  const copy = placeForSharing(accountScope(), upload.name);
   await new File(source as string).copy(copy, { overwrite: true });
-  await shareFile(copy.uri, upload);
+  await offerFile(copy.uri, upload);
 }
