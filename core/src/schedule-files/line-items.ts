@@ -30,6 +30,8 @@ function runTogetherIn(text: string): LineItem[] {
   const items = parts
     .flatMap((part) => splitLine(part) ?? [])
     .filter(({ rest, onlyDigits }) => rest && !onlyDigits && !ZONE_NAMES.has(rest))
+    // A part with a second time, or with words on both sides of its time, was not cut between two items.
+    .filter(({ rest, after }) => doubtsAbout(rest, after).length === 0)
     .map(({ rest, range }) => ({ label: rest, range, duration: null, guesses: [] }));
   return items.length === parts.length ? items : [];
 }

@@ -51,6 +51,11 @@ test('a time that runs into its name is read', () => {
   ]);
 });
 
+test('a slash inside a name does not cut a run of times into wrong items', () => {
+  const { rows } = readText('Day 1 7:45am - Registration / Breakfast 8:45am - Welcome');
+  expect(rows.map(({ guesses }) => guesses[0]?.about)).toEqual(['time']);
+});
+
 test('a long name after its time is cut and marked, with the whole in its note', () => {
   const name = 'A panel on touring '.repeat(8).trim();
   const [{ row, guesses }] = readText(`9:30 AM ${name}`).rows;
