@@ -35,7 +35,7 @@ export function callsMovedBy<Each extends Call>(
 }
 
 /** A call that follows an item is still the same call after the item has moved. */
-function callKey({ callTime, follows }: Partial<Call>): string | null | undefined {
+export function callKey({ callTime, follows }: Partial<Call>): string | null | undefined {
   return follows ? `${follows.minutesBefore} before ${follows.itemId}` : callTime;
 }
 

@@ -51,7 +51,10 @@ export const crewRole = line('Role');
 const callFields = z.object({ callTime: instant.optional(), follows: followsSchema.nullish() });
 export type CallInput = z.infer<typeof callFields>;
 
-const ONE_CALL = { error: 'Give either a call time or an item for the call to follow', path: ['callTime'] };
+export const ONE_CALL = {
+  error: 'Give either a call time or an item for the call to follow',
+  path: ['callTime'],
+};
 
 export const assignmentInput = callFields
   .extend({ memberId: id, role: crewRole })

@@ -58,10 +58,10 @@ export function itemRow(item: ScheduleItem, { show, cycle, landings, named, mark
   </div>`;
 }
 
-export function callRow(call: Assignment, { show, cycle }: SheetClock): Html {
+export function callRow(call: Assignment, { show, cycle }: SheetClock, mark?: Html): Html {
   return html`<div class="row">
     <span class="time">${call.callTime ? formatExactTime(call.callTime, show, cycle) : 'No call yet'}</span>
-    <span class="main"><b>${call.displayName}</b> <span class="quiet">${call.role}</span></span>
+    <span class="main"><b>${call.displayName}</b> <span class="quiet">${call.role}</span> ${mark}</span>
     <span class="quiet aside">${call.phone}</span>
   </div>`;
 }

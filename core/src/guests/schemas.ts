@@ -6,6 +6,7 @@ import { homeSchema } from '../tours/homes';
 
 /** A link ends this long after its last day. */
 export const GUEST_LINK_DAYS = 7;
+export const PREVIEW_MINUTES = 30;
 export const GUEST_LINK_LIMIT = 50;
 const CHOSEN_LIMIT = 30;
 
@@ -31,7 +32,11 @@ export const guestChoices = z.object({
 });
 export type GuestChoices = z.infer<typeof guestChoices>;
 
-export const guestLinkInput = guestChoices.extend(repeatFields);
+export const guestLinkInput = guestChoices.extend({
+  ...repeatFields,
+  /** A link only to look at. It is not listed, soon ends, and ends the caller's last preview. */
+  preview: z.boolean().optional(),
+});
 export type GuestLinkInput = z.infer<typeof guestLinkInput>;
 
 export const guestLinkSchema = z.object({

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { crewRole, minutesBefore } from '../crew/schemas';
 import { basedOnSchema } from '../edits';
-import { clientId, id, line } from '../fields';
+import { clientId, id, instant, line } from '../fields';
+import { withoutPiledMarks } from '../fold';
 import { memberSchema } from '../members/schemas';
 import { repeatFields } from '../repeats';
 
@@ -22,13 +23,13 @@ export type DayPass = z.infer<typeof dayPassSchema>;
 
 export const dayPassInput = z.object({ clientId: clientId.optional() });
 
-// Controls, and the marks that turn text around. The two joiners stay, since Persian and Indic names need them.
-const UNSEEN = /(?![\u200c\u200d])[\p{Cc}\p{Cf}]/gu;
+// Controls, blank letters and the marks that turn text around. The two joiners stay, since Persian and Indic names need them.
+const UNSEEN = /(?![\u200c\u200d])[\p{Cc}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]/gu;
 
 export const acceptPassInput = z.object({
   code: line('Code', 64),
   displayName: line('Name', HOLDER_NAME_LIMIT)
-    .overwrite((name) => name.replace(/\s+/g, ' ').replace(UNSEEN, '').trim())
+    .overwrite((name) => withoutPiledMarks(name.replace(/\s+/g, ' ').replace(UNSEEN, '')).trim())
     .refine((name) => /\p{L}/u.test(name), 'Enter your name'),
   /** The call that they have come for. Without one, or if it is gone, the first that still has room. */
   headcountId: id.optional(),
@@ -44,9 +45,11 @@ const WANTED_MESSAGE = `Enter a whole number from 1 to ${WANTED_LIMIT}`;
 const headcountFields = z.object({
   role: crewRole,
   wanted: z.int(WANTED_MESSAGE).min(1, WANTED_MESSAGE).max(WANTED_LIMIT, WANTED_MESSAGE),
-  /** The item that it follows. Null for a call with no time. */
+  /** The item that it follows. Null for a call with a fixed time, or none yet. */
   itemId: id.nullable(),
   minutesBefore,
+  /** Its fixed time. Giving either this or an item takes the other away. */
+  callTime: instant.nullish(),
 });
 
 /** A call for a number of local hands, whose names are not known until they join. */
@@ -60,7 +63,13 @@ export type Headcount = z.infer<typeof headcountSchema>;
 export const headcountInput = headcountFields.extend(repeatFields);
 export type HeadcountInput = z.infer<typeof headcountInput>;
 
-export const HEADCOUNT_FIELDS = { role: 'role', wanted: 'number', itemId: 'item', minutesBefore: 'minutes' };
+export const HEADCOUNT_FIELDS = {
+  role: 'role',
+  wanted: 'number',
+  itemId: 'item',
+  minutesBefore: 'minutes',
+  callTime: 'time',
+};
 
 export const headcountPatch = headcountFields
   .partial()

@@ -1,5 +1,6 @@
 // A message or a day as plain words, for a text message or another app. Each says where and when it is from.
 import { describeZone, joined } from '../details/sheet-parts';
+import { signedWords } from '../passes/names';
 import { formatItemTimes, formatRoute } from '../schedule/journeys';
 import { sortedByTime } from '../schedule/order';
 import type { Schedule } from '../schedule/schemas';
@@ -15,7 +16,7 @@ export function messageAsText(message: Message, { title }: Pick<ThreadDescriptio
   const words = message.body || excerpt(message);
   return lines(
     title,
-    message.senderName ? `${message.senderName}: ${words}` : words,
+    signedWords(message.senderName, words),
     message.answers && `Answer: ${message.answers.join(' / ')}`,
   );
 }

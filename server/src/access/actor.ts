@@ -17,6 +17,8 @@ export interface Viewer {
 /** A member who called with a token, and so may write. A calendar feed or a mail has only a viewer. */
 export interface Actor extends Viewer {
   claims: TokenClaims;
+  /** For a pass holder, when their day is over. */
+  passDayEnd: string | null;
 }
 
 export function hasExpired(claims: TokenClaims, now: Date): boolean {
@@ -54,6 +56,7 @@ export async function findActor(db: Db, claims: TokenClaims, now: Date): Promise
     role: row.role,
     displayName: row.displayName,
     claims,
+    passDayEnd: row.passDayEnd,
   };
 }
 

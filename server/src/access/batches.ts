@@ -60,6 +60,7 @@ export async function loadActors(
     const { id, orgId, role, displayName } = found ?? {};
     if (!found || !id || !orgId || !role || hasPassEnded(found, now)) throw notAMember(claims.orgId);
     if (!found.mayOpen) throw notFound(thing);
-    return { userId: claims.sub, orgId, memberId: id, role, displayName: displayName ?? '', claims };
+    const viewer = { userId: claims.sub, orgId, memberId: id, role, displayName: displayName ?? '' };
+    return { ...viewer, claims, passDayEnd: found.passDayEnd };
   };
 }

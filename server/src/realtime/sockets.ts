@@ -3,6 +3,7 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { isManager } from '@crew/core/members/roles';
 import { Server, type DefaultEventsMap as Events, type Socket } from 'socket.io';
 import { hasExpired, requireActor, type Actor } from '../access/actor';
+import { hasPassEnded } from '../access/passes';
 import type { Context } from '../context';
 import { asRefusal } from '../faults';
 import { emit } from './emit';
@@ -108,7 +109,8 @@ export class Sockets {
   private dropExpired(): void {
     const now = this.context.now();
     for (const socket of this.io.sockets.sockets.values()) {
-      if (hasExpired(socket.data.claims, now)) socket.conn.close();
+      const { claims, actor } = socket.data;
+      if (hasExpired(claims, now) || hasPassEnded(actor, now)) socket.conn.close();
     }
   }
 

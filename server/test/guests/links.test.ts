@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ITEM_LIMIT } from '@crew/core/schedule/schemas';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
 import { ENDED_HEADER, WRONG_LINKS } from '../../src/features/guests/guest';
@@ -109,6 +110,65 @@ test('a push changes the version and is marked, also on an item added after the 
 
   await pm.patch(`/shows/${show.id}`, { date: '2027-03-13', status: 'cancelled' });
   expect(await wordsOf(url)).toMatch(/cancelled Sat Mar 13.*Fri Mar 12.*5:30 PM Doors Moved from 5:00 PM/);
+});
+
+test('a call that has moved since the link was made is marked, unless its whole day moved', async () => {
+  const show = await pm.createShow();
+  const loadIn = await add(show, 'Load In', 20);
+  await pm.assign(show, sam, { follows: { itemId: loadIn.id, minutesBefore: 30 } });
+  const own = await pm.assign(show, pm);
+  const setOwn = (hour) => pm.patch(`/assignments/${own.id}`, { callTime: `${show.date}T${hour}:00:00Z` });
+  await setOwn(18);
+  server.clock.advance({ minutes: 120 });
+  const { url } = await linkTo(show, { sections: ['calls'] });
+  expect(await wordsOf(url)).not.toContain('Moved');
+
+  for (const minutes of [5, 10])
+    await pm.post(`/shows/${show.id}/schedule-shifts`, {
+      clientId: randomUUID(),
+      fromItemId: loadIn.id,
+      minutes,
+    });
+  await setOwn(19);
+  expect(await wordsOf(url)).toContain(
+    '1:00 PM Pat Morgan Stagehand Moved from 12:00 PM 1:45 PM Sam Reyes Stagehand Moved from 1:30 PM',
+  );
+  await pm.patch(`/shows/${show.id}`, { date: '2027-03-13' });
+  expect(await wordsOf(url)).not.toContain('Stagehand Moved');
+});
+
+test('a preview reads as the link will, is not listed, and soon ends', async () => {
+  const { show } = await fullDay();
+  const choices = { sections: ['calls', 'schedule'], stage: 'Tent' };
+  const earlier = await linkTo(show, { preview: true });
+  const preview = await linkTo(show, { ...choices, preview: true });
+  const link = await linkTo(show, choices);
+  const [, previewed] = (await wordsOf(preview.url)).split(
+    'Preview. Do not send this address: it soon ends.',
+  );
+  expect(previewed).toContain('Opener');
+  expect(await wordsOf(link.url)).toContain(previewed);
+  expect((await pm.get(`/shows/${show.id}/guest-links`)).items).toMatchObject([{ id: link.id }]);
+  expect((await fetch(earlier.url)).status).toBe(404);
+  server.clock.set(preview.endsAt);
+  expect(await wordsOf(preview.url)).toContain('It was only a preview');
+});
+
+test('a festival day is under 50 kB, and so is the longest day as it is sent', async () => {
+  const show = await pm.createShow();
+  const { url } = await linkTo(show);
+  const addActs = (length) =>
+    pm.post(`/shows/${show.id}/schedule-imports`, {
+      rows: Array.from({ length }, (_, index) => ({
+        label: randomUUID().slice(18),
+        start: 600 + index,
+        stage: 'Main',
+      })),
+    });
+  await addActs(200);
+  expect(Buffer.byteLength(await read(url))).toBeLessThan(50_000);
+  await addActs(ITEM_LIMIT - 200);
+  expect(Number((await fetch(url)).headers.get('content-length'))).toBeLessThan(20_000);
 });
 
 test('only chosen files and plots open, and only while they are on the link’s day', async () => {

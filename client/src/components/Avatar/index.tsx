@@ -1,4 +1,4 @@
-import { withoutLocalMark } from '@crew/core/passes/names';
+import { isMarkedLocal, withoutLocalMark } from '@crew/core/passes/names';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
@@ -13,15 +13,17 @@ function initialsOf(name: string): string {
 
 export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactElement {
   const colors = useColors();
+  // A pass holder can type anyone's name, and so have their initials.
+  const local = isMarkedLocal(name);
   return (
     <PaperAvatar.Text
       aria-hidden
       label={initialsOf(name)}
       size={size}
-      color={colors.onAccent}
+      color={local ? colors.strong : colors.onAccent}
       maxFontSizeMultiplier={1}
       labelStyle={[styles.initials, { lineHeight: size }]}
-      style={{ backgroundColor: colors.accent }}
+      style={{ backgroundColor: local ? colors.line : colors.accent }}
     />
   );
 }

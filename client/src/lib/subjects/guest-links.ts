@@ -24,6 +24,10 @@ export function createGuestLink({ of, id }: LinkScope, body: GuestLinkInput): Pr
   return call(`POST /${of}/:id/guest-links`, { id, body });
 }
 
+export function previewGuestLink(scope: LinkScope, choices: GuestChoices): Promise<GuestLink> {
+  return createGuestLink(scope, { ...choices, preview: true });
+}
+
 export function changeGuestLink({ id }: GuestLink, body: GuestChoices): Promise<GuestLink> {
   return call('PUT /guest-links/:id', { id, body });
 }

@@ -3,8 +3,9 @@ import type { Assignment } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { dayTitle } from '@crew/core/talkback/description';
 import { formatDayAndTime } from '@crew/core/time/format';
-import { later } from '@crew/core/time/instants';
+import { later, minutesBetween } from '@crew/core/time/instants';
 import { zoneAbbreviation } from '@crew/core/time/zones';
+import { sql } from 'kysely';
 import { readDayLabel } from '../../access/day-labels';
 import type { LockedShow } from '../../access/show-locks';
 import { publish, publishToShow } from '../../realtime/publish';
@@ -12,6 +13,9 @@ import { rooms } from '../../realtime/signals';
 import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
 import { MAIL_HORIZON_HOURS, notify } from '../notifications/notify';
+
+/** A call that moves again within this time has moved once, by the sum. */
+const ONE_MOVE_HOURS = 1;
 
 interface CallChange {
   call: Assignment;
@@ -65,17 +69,23 @@ export async function tellOfCalls(
 export async function retimeCalls(locked: LockedShow, changes: CallChange[]): Promise<void> {
   if (changes.length === 0) return;
   const { tx, show } = locked;
-  const rows = changes.map(({ call: { id, showId, memberId, role }, callTime }) => ({
+  const rows = changes.map(({ call: { id, showId, memberId, role, callTime: before }, callTime }) => ({
     id,
     showId,
     memberId,
     role,
     callTime,
+    movedAt: before && callTime ? tx.now : null,
+    movedMinutes: before && callTime ? Math.round(minutesBetween(before, callTime)) : 0,
   }));
+  const recently = later(tx.now, { hours: -ONE_MOVE_HOURS });
   await insertAll(tx.db, 'assignments', rows)
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet((eb) => ({
         callTime: eb.ref('excluded.callTime'),
+        movedAt: eb.ref('excluded.movedAt'),
+        movedMinutes: sql<number>`excluded."movedMinutes" +
+          case when assignments."movedAt" > ${recently} then assignments."movedMinutes" else 0 end`,
         version: eb('assignments.version', '+', 1),
       })),
     )

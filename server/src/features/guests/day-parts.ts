@@ -22,6 +22,8 @@ const NEXT_MINUTES = 12 * 60;
 const startOf = (item: ScheduleItem, { show, cycle }: SheetClock): string =>
   formatOwnStart(item, show, cycle, formatExactTime);
 
+const movedFrom = (time: string): Html => html`<mark>Moved from ${time}</mark>`;
+
 export function heading({ show, venue, moves }: DayView, tourName: string | undefined): Html {
   const flagged = show.status === 'draft' || show.status === 'cancelled';
   const moved = moves.showMovedFrom && describeDayChange(moves.showMovedFrom, show).join('. ');
@@ -61,9 +63,7 @@ export function schedule({ items, moves }: DayView, guest: Guest, clock: SheetCl
   const earlier = new Map(moves.changes.map(({ itemId, previousStartsAt }) => [itemId, previousStartsAt]));
   const rows = sortedByTime(items).map((item) => {
     const startsAt = earlier.get(item.id);
-    const mark = startsAt
-      ? html`<mark>Moved from ${startOf({ ...item, startsAt }, clock)}</mark>`
-      : undefined;
+    const mark = startsAt ? movedFrom(startOf({ ...item, startsAt }, clock)) : undefined;
     return itemRow(item, { ...clock, landings, named: [], mark });
   });
   return html`<section class="card">
@@ -73,11 +73,18 @@ export function schedule({ items, moves }: DayView, guest: Guest, clock: SheetCl
 }
 
 export function calls(day: DayView, clock: SheetClock): Html | false {
+  const rows = day.calls.map(({ earlierTime, ...call }) =>
+    callRow(
+      call,
+      clock,
+      earlierTime ? movedFrom(formatExactTime(earlierTime, clock.show, clock.cycle)) : undefined,
+    ),
+  );
   return (
     day.calls.length > 0 &&
     html`<section class="card">
       <h2>Calls</h2>
-      <div class="rows calls">${day.calls.map((call) => callRow(call, clock))}</div>
+      <div class="rows calls">${rows}</div>
     </section>`
   );
 }

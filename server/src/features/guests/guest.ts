@@ -1,8 +1,8 @@
 // Who a guest is: the holder of one link. They have no member, role or session, and borrow nobody's.
-import { GUEST_LINK_DAYS, type GuestChoices } from '@crew/core/guests/schemas';
+import { GUEST_LINK_DAYS, PREVIEW_MINUTES, type GuestChoices } from '@crew/core/guests/schemas';
 import { Refusal } from '@crew/core/refusal';
 import { endOfDay } from '@crew/core/time/clock';
-import { later, minutesBetween } from '@crew/core/time/instants';
+import { addMinutes, later, minutesBetween } from '@crew/core/time/instants';
 import type { Home } from '@crew/core/tours/homes';
 import type { FastifyReply } from 'fastify';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -70,6 +70,8 @@ export async function readEnd(db: Db, home: Home): Promise<string> {
   return later(overAt, { days: GUEST_LINK_DAYS });
 }
 
+export const previewEnd = ({ createdAt }: LinkRow): string => addMinutes(createdAt, PREVIEW_MINUTES);
+
 /** The first thing that each of a guest's routes does. */
 export async function admitGuest(
   context: Context,
@@ -89,9 +91,11 @@ export async function admitGuest(
     throw new Refusal(404, `It has been withdrawn, or part of its address is missing. ${ASK_AGAIN}`);
   }
   await limiter.take(limit, `${row.id} ${network}`);
-  if ((await readEnd(store.db, row)) <= now().toISOString()) {
+  const end = row.previewerId ? previewEnd(row) : await readEnd(store.db, row);
+  if (end <= now().toISOString()) {
     void reply.header(ENDED_HEADER, 'true');
-    throw new Refusal(404, `It ended a week after its last day. ${ASK_AGAIN}`);
+    const why = row.previewerId ? 'It was only a preview' : 'It ended a week after its last day';
+    throw new Refusal(404, `${why}. ${ASK_AGAIN}`);
   }
   return guestOf(row);
 }

@@ -14,7 +14,7 @@ import { createOnce } from '../../store/once';
 import { requireRoom } from '../../store/record-limits';
 import type { Db, Tx } from '../../store/store';
 import { readTour } from '../tours/queries';
-import { guestOf, guestPath, publishLinks, readEnd, type LinkRow } from './guest';
+import { guestOf, guestPath, previewEnd, publishLinks, readEnd, type LinkRow } from './guest';
 import { selectChosen, type Chosen } from './reads';
 
 /** A manager, and the address at which guests reach the server. */
@@ -49,7 +49,7 @@ async function requireLink(db: Db, { orgId }: Actor, id: string): Promise<LinkRo
 
 async function readLink(db: Db, { actor, origin }: LinkManager, id: string): Promise<GuestLink> {
   const row = await requireLink(db, actor, id);
-  return linkOf(db, row, origin, await readEnd(db, row));
+  return linkOf(db, row, origin, row.previewerId ? previewEnd(row) : await readEnd(db, row));
 }
 
 async function requireVisible(db: Db, actor: Actor, { showId, tourId }: Home): Promise<void> {
@@ -75,6 +75,7 @@ export async function listLinks(db: Db, { actor, origin }: LinkManager, home: Ho
     .selectFrom('guestLinks')
     .selectAll()
     .where(home.showId ? 'showId' : 'tourId', '=', home.showId ?? home.tourId)
+    .where('previewerId', 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
@@ -93,7 +94,8 @@ export async function createLink(
   await requireVisible(tx.db, actor, home);
   const read = (id: string): Promise<GuestLink> => readLink(tx.db, manager, id);
   return createOnce(tx, actor, 'guestLinks', input, {
-    async create(id, choices) {
+    async create(id, { preview, ...choices }) {
+      if (preview) await tx.db.deleteFrom('guestLinks').where('previewerId', '=', actor.memberId).execute();
       if (home.showId) await requireRoom(tx, 'dayGuestLinks', { showId: home.showId });
       if (home.tourId) await requireRoom(tx, 'tourGuestLinks', { tourId: home.tourId });
       await tx.db
@@ -105,6 +107,7 @@ export async function createLink(
           secret: randomBytes(18).toString('base64url'),
           choices: await storedChoices(tx.db, home, choices),
           createdAt: tx.now,
+          previewerId: preview ? actor.memberId : null,
         })
         .execute();
       publishLinks(tx, actor);

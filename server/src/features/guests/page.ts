@@ -17,6 +17,10 @@ import type { DayView, GuestView } from './view';
 /** The list has this many days on either side of the one shown, so that the page stays small on any tour. */
 const DAYS_LISTED = 60;
 
+const PREVIEW_NOTICE = html`<p class="zone">
+  <mark>Preview. Do not send this address: it soon ends.</mark>
+</p>`;
+
 export interface Visit {
   guest: Guest;
   query: GuestPageQuery;
@@ -106,7 +110,8 @@ export function guestPage(view: GuestView, visit: Visit): PlainPage & GuestVersi
     checked,
     title: day ? joined(nameOfDay(day.show), formatDay(day.show.date)) : tourName,
     head: html`<noscript><meta http-equiv="refresh" content="60" /></noscript>${GUEST_STYLE}`,
-    body: html`<p id="stamp">
+    body: html`${visit.guest.previewerId && PREVIEW_NOTICE}
+      <p id="stamp">
         <b id="offline" role="alert" hidden>Not connected, so times may have changed.</b>
         Last current <span id="checked">${checked}</span>
       </p>

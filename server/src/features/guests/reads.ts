@@ -10,6 +10,7 @@ import { notFound } from '@crew/core/refusal';
 import { stageKey } from '@crew/core/schedule/items';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { DayLabel } from '@crew/core/shows/schemas';
+import { addMinutes } from '@crew/core/time/instants';
 import type { Home } from '@crew/core/tours/homes';
 import { inDayOrder } from '@crew/core/tours/itinerary';
 import type { Venue } from '@crew/core/venues/schemas';
@@ -38,6 +39,7 @@ const DAY_COLUMNS = [
 ] as const;
 
 export type GuestDay = Pick<ShowRow, (typeof DAY_COLUMNS)[number]> & DayLabel;
+export type GuestCall = Assignment & { earlierTime: string | undefined };
 export type Chosen = 'files' | 'plots';
 
 /** A number is a number wherever it was typed. */
@@ -74,12 +76,28 @@ export async function readSchedules(db: Db, guest: Guest, showIds: string[]): Pr
     }));
 }
 
-export async function readCalls(db: Db, guest: Guest, day: GuestDay): Promise<Assignment[]> {
+/** Those that last moved after `since` say where from. */
+export async function readCalls(db: Db, guest: Guest, day: GuestDay, since: string): Promise<GuestCall[]> {
   if (!guest.sections.includes('calls')) return [];
+  const moved = await db
+    .selectFrom('assignments')
+    .select(['id', 'callTime', 'movedMinutes'])
+    .where('showId', '=', day.id)
+    .where('movedAt', '>=', since)
+    .where('movedMinutes', '!=', 0)
+    .execute();
+  const earlier = new Map(
+    moved.map(({ id, callTime, movedMinutes }) => [
+      id,
+      callTime ? addMinutes(callTime, -movedMinutes) : undefined,
+    ]),
+  );
   return (await listAssignments(db, day.id)).map((call) => ({
     ...call,
+    earlierTime: earlier.get(call.id),
     // Someone who has not joined yet may go by their mail address.
-    displayName: call.displayName.includes('@') ? 'Crew member' : call.displayName,
+    displayName:
+      !call.pass && call.displayName.includes('@') ? 'Crew member' : shown(guest, call.displayName),
     role: shown(guest, call.role),
     phone: guest.phones ? call.phone : null,
   }));

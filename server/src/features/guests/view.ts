@@ -1,4 +1,3 @@
-import type { Assignment } from '@crew/core/crew/schemas';
 import type { Detail } from '@crew/core/details/schemas';
 import { GUEST_LINK_DAYS } from '@crew/core/guests/schemas';
 import type { ScheduleItem, UnseenChanges } from '@crew/core/schedule/schemas';
@@ -20,6 +19,7 @@ import {
   readSchedules,
   readTourName,
   readVenue,
+  type GuestCall,
   type GuestDay,
 } from './reads';
 
@@ -31,7 +31,7 @@ export interface DayView {
   show: GuestDay;
   items: ScheduleItem[];
   moves: Moves;
-  calls: Assignment[];
+  calls: GuestCall[];
   details: Detail[];
   venue: Venue | undefined;
   files: Tables['files'][];
@@ -65,21 +65,20 @@ async function currentDay(db: Db, guest: Guest, days: GuestDay[], now: Date): Pr
   );
 }
 
-/** What has moved since the link was made, within the last week. An item that was added since can have moved too. */
-async function readMoves(
-  db: Db,
-  guest: Guest,
-  day: GuestDay,
-  items: ScheduleItem[],
-  now: Date,
-): Promise<Moves> {
+/** What has moved is marked from when the link was made, for a week. */
+function markedSince({ createdAt }: Guest, now: Date): string {
   const weekAgo = later(now, { days: -GUEST_LINK_DAYS });
+  return createdAt > weekAgo ? createdAt : weekAgo;
+}
+
+/** An item that was added since can have moved too. */
+async function readMoves(db: Db, day: GuestDay, items: ScheduleItem[], since: string): Promise<Moves> {
   const first = await db
     .selectFrom('scheduleRevisions')
     .select('revision')
     .where('showId', '=', day.id)
     .where('revision', '>', day.scheduleRevision - REVISIONS_COMPARED)
-    .where('createdAt', '>=', guest.createdAt > weekAgo ? guest.createdAt : weekAgo)
+    .where('createdAt', '>=', since)
     .orderBy('revision')
     .limit(1)
     .executeTakeFirst();
@@ -104,11 +103,12 @@ export async function readView(
   const tourName = await readTourName(db, guest.tourId ?? show?.tourId);
   if (!show) return { tourName, days, day: undefined };
   const items = await readSchedules(db, guest, [show.id]);
+  const since = markedSince(guest, now);
   const day = {
     show,
     items,
-    moves: await readMoves(db, guest, show, items, now),
-    calls: await readCalls(db, guest, show),
+    moves: await readMoves(db, show, items, since),
+    calls: await readCalls(db, guest, show, since),
     details: await readDetails(db, guest, show),
     venue: await readVenue(db, guest, show),
     files: await readFiles(db, guest, show),

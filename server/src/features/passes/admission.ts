@@ -20,7 +20,7 @@ import type { Tx } from '../../store/store';
 import { assignCrew } from '../crew/assignments';
 import { openSchedule } from '../schedule/change';
 import { deadCode, requirePass } from './codes';
-import { followsOf, listHeadcounts } from './headcounts';
+import { callOf, listHeadcounts } from './headcounts';
 
 /** For each code and network. It has room for a stadium's hands on the venue's one address. */
 export const JOINS: RateLimit = {
@@ -32,6 +32,8 @@ export const JOINS: RateLimit = {
 
 const USUAL_ROLE = 'Hand';
 
+const asItReads = (name: string): string => fold(name.replace(/\p{Default_Ignorable_Code_Point}/gu, ''));
+
 /** The second Sam of the day is "Sam 2", so that no hand can pass for another. */
 async function freeName(tx: Tx, showId: string, typed: string): Promise<string> {
   const others = await tx.db
@@ -40,9 +42,9 @@ async function freeName(tx: Tx, showId: string, typed: string): Promise<string> 
     .select('displayName')
     .where('showId', '=', showId)
     .execute();
-  const taken = new Set(others.map(({ displayName }) => fold(displayName)));
+  const taken = new Set(others.map(({ displayName }) => asItReads(displayName)));
   let name = markedLocal(typed);
-  for (let count = 2; taken.has(fold(name)); count++) name = `${markedLocal(typed)} ${count}`;
+  for (let count = 2; taken.has(asItReads(name)); count++) name = `${markedLocal(typed)} ${count}`;
   return name;
 }
 
@@ -71,7 +73,7 @@ async function giveCall(locked: LockedShow, headcountId: string | undefined): Pr
     .set({ headcountId: call?.id ?? null })
     .where('memberId', '=', actor.memberId)
     .execute();
-  const seat = { memberId: actor.memberId, role: call?.role ?? USUAL_ROLE, follows: call && followsOf(call) };
+  const seat = { memberId: actor.memberId, role: call?.role ?? USUAL_ROLE, ...(call && callOf(call)) };
   await assignCrew(await openSchedule(locked), [seat]);
 }
 

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { inTurns } from '../../in-turns';
 import { endMembership, publishRoster } from '../members/roster';
 
-/** Every call already refuses an ended pass. This closes its sockets, and leaves its call on the day as a record. */
+/** Every call already refuses an ended pass. This ends the membership, and leaves its call on the day as a record. */
 export async function endExpiredPasses({ store, now }: Context): Promise<void> {
   const holders = store.db
     .selectFrom('members')

@@ -1,12 +1,13 @@
-import type { Follows } from '@crew/core/crew/schemas';
-import { fieldsOf, pick, refuseOverwriting } from '@crew/core/edits';
+import { callKey } from '@crew/core/crew/calls';
+import { ONE_CALL, type CallInput } from '@crew/core/crew/schemas';
+import { fieldsOf, pick, refuseOverwriting, sameValue } from '@crew/core/edits';
 import {
   HEADCOUNT_FIELDS,
   type Headcount,
   type HeadcountInput,
   type HeadcountPatch,
 } from '@crew/core/passes/schemas';
-import { notFound } from '@crew/core/refusal';
+import { invalid, notFound } from '@crew/core/refusal';
 import { itemWithId } from '@crew/core/schedule/items';
 import { sql } from 'kysely';
 import type { LockedShow } from '../../access/show-locks';
@@ -28,23 +29,29 @@ const here = sql<number>`(select count(*) from "passHolders" as holders
 export function listHeadcounts(db: Db, showId: string): Promise<Headcount[]> {
   return db
     .selectFrom('headcounts')
-    .select(['id', 'showId', 'role', 'wanted', 'itemId', 'minutesBefore', here.as('here')])
+    .select(['id', 'showId', 'role', 'wanted', 'itemId', 'minutesBefore', 'callTime', here.as('here')])
     .where('showId', '=', showId)
     .orderBy('sortIndex')
     .execute();
 }
 
-export const followsOf = ({ itemId, minutesBefore }: Headcount): Follows | null =>
-  itemId ? { itemId, minutesBefore } : null;
+/** The call that it gives whoever joins for it. */
+export function callOf({ itemId, minutesBefore, callTime }: Headcount): CallInput {
+  return itemId ? { follows: { itemId, minutesBefore } } : { follows: null, callTime: callTime ?? undefined };
+}
+
+/** A call follows an item or has a fixed time, so giving one takes the other away. */
+function oneTime<Given extends HeadcountPatch>({ items }: OpenSchedule, given: Given): Given {
+  if (given.itemId && given.callTime) throw invalid(ONE_CALL.error);
+  if (given.itemId) itemWithId(items, given.itemId);
+  return { ...given, ...(given.itemId && { callTime: null }), ...(given.callTime && { itemId: null }) };
+}
 
 async function readHeadcount({ tx, show }: LockedShow, id: string): Promise<Headcount> {
   const headcount = (await listHeadcounts(tx.db, show.id)).find((each) => each.id === id);
   if (!headcount) throw notFound('call');
   return headcount;
 }
-
-const isSame = (one: Follows | null, other: Follows | null): boolean =>
-  one?.itemId === other?.itemId && one?.minutesBefore === other?.minutesBefore;
 
 /** Those who have joined take the new role and call, except where they were given their own. */
 async function carryHolders(open: OpenSchedule, before: Headcount, after: Headcount): Promise<void> {
@@ -55,11 +62,11 @@ async function carryHolders(open: OpenSchedule, before: Headcount, after: Headco
     .where('headcountId', '=', before.id)
     .execute();
   const memberIds = new Set(holders.map(({ memberId }) => memberId));
-  const [was, follows] = [followsOf(before), followsOf(after)];
+  const [was, wanted] = [callKey(callOf(before)), callOf(after)];
   for (const call of await listAssignments(db, open.show.id)) {
     const patch = {
       ...(call.role === before.role && after.role !== before.role && { role: after.role }),
-      ...(isSame(call.follows, was) && !isSame(follows, was) && { follows }),
+      ...(sameValue(callKey(call), was) && !sameValue(callKey(wanted), was) && wanted),
     };
     if (memberIds.has(call.memberId) && Object.keys(patch).length > 0)
       await changeAssignment(open, call.id, patch);
@@ -73,8 +80,7 @@ export async function changeHeadcount(
 ): Promise<Headcount> {
   const before = await readHeadcount(open, id);
   refuseOverwriting(HEADCOUNT_FIELDS, before, patch);
-  const changes = pick(patch, fieldsOf(HEADCOUNT_FIELDS));
-  if (changes.itemId) itemWithId(open.items, changes.itemId);
+  const changes = oneTime(open, pick(patch, fieldsOf(HEADCOUNT_FIELDS)));
   await open.tx.db
     .updateTable('headcounts')
     .set({ ...changes, id })
@@ -90,12 +96,11 @@ export function addHeadcount(open: OpenSchedule, input: HeadcountInput): Promise
   const { tx, actor, show } = open;
   return createOnce(tx, actor, 'headcounts', input, {
     async create(id, values) {
-      if (values.itemId) itemWithId(open.items, values.itemId);
       await requireRoom(tx, 'headcounts', { showId: show.id });
       const sortIndex = sql<number>`(select coalesce(max("sortIndex"), 0) + 1 from headcounts where "showId" = ${show.id})`;
       await tx.db
         .insertInto('headcounts')
-        .values({ ...values, id, showId: show.id, sortIndex })
+        .values({ ...oneTime(open, values), id, showId: show.id, sortIndex })
         .execute();
       publishLocals(tx, show);
       return readHeadcount(open, id);

@@ -94,9 +94,12 @@ const STYLE = html`<style>
 const titleOf = async (db: Db, show: ShowRow): Promise<string> =>
   dayTitle({ ...show, ...(await readDayLabel(db, show.id)) });
 
-function callChoice({ id, role, itemId, minutesBefore }: Headcount, items: StoredItem[]): Html {
+function callChoice(call: Headcount, show: ShowRow, items: StoredItem[]): Html {
+  const { id, role, itemId, minutesBefore, callTime } = call;
   const item = items.find((each) => each.id === itemId);
-  const when = item && describeFollows(item.label, minutesBefore);
+  const when = item
+    ? describeFollows(item.label, minutesBefore)
+    : callTime && formatExactTime(callTime, show, 12);
   return html`<label class="choice">
     <input type="radio" name="headcountId" value="${id}" required />
     <span><b>${role}</b> <span class="quiet">${when}</span></span>
@@ -112,7 +115,7 @@ export async function joinPage(db: Db, show: ShowRow, code: string): Promise<Pla
     calls.length > 1 &&
     html`<fieldset>
       <legend>You are here as</legend>
-      ${calls.map((call) => callChoice(call, items))}
+      ${calls.map((call) => callChoice(call, show, items))}
     </fieldset>`;
   return {
     title: `Day pass: ${title}`,

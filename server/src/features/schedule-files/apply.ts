@@ -13,6 +13,7 @@ import { requireShow } from '../../access/shows';
 import type { Context } from '../../context';
 import { giveWay } from '../../in-turns';
 import { isRepeat, wasSaved } from '../../store/once';
+import { listHeadcountCalls, placeHeadcount } from '../calls/headcounts';
 import { listAssignments } from '../calls/queries';
 import { retieCalls } from '../calls/retime';
 import { addBlankDetails } from '../details/service';
@@ -45,10 +46,15 @@ export async function applyChange(
   plan?: SchedulePlan,
 ): Promise<ImportResult> {
   // Read first, since removing an item unties its calls.
-  const calls = change.remove.length > 0 ? await listAssignments(open.tx.db, open.show.id) : [];
+  const { db } = open.tx;
+  const removes = change.remove.length > 0;
+  const calls = removes ? await listAssignments(db, open.show.id) : [];
+  const headcounts = removes ? await listHeadcountCalls(db, open.show.id, open.items) : [];
   const after = await changeSchedule(open, change, plan);
   const setOnDay = calls.filter(({ tourCall }) => !tourCall);
   await retieCalls(after, callsRetied(setOnDay, open.items, after.items));
+  for (const tie of callsRetied(headcounts, open.items, after.items))
+    await placeHeadcount(db, tie.call.id, tie);
   return { added: change.add.length, changed: change.edit.length, removed: change.remove.length };
 }
 

@@ -8,6 +8,7 @@ import { showOverAt } from '@crew/core/shows/over';
 import type { LockedShow } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publishToOrganisation, publishToShow } from '../../realtime/publish';
+import { untieHeadcounts } from '../calls/headcounts';
 import { listAssignments } from '../calls/queries';
 import { retieCalls, retimeCalls } from '../calls/retime';
 import { requireNamedMembers } from './audience';
@@ -69,8 +70,12 @@ export async function changeSchedule(
   const touched = items.filter((item) => !untouched.has(item));
   if (touched.length === 0 && remove.length === 0 && !movedFrom) return { ...open, added };
 
-  // The calls that followed these stay where they are: the foreign key unties them.
-  if (remove.length > 0) await tx.db.deleteFrom('scheduleItems').where('id', 'in', remove).execute();
+  if (remove.length > 0) {
+    const removed = open.items.filter(({ id }) => remove.includes(id));
+    await untieHeadcounts(tx.db, open.show.id, removed);
+    // The calls that followed these stay where they are: the foreign key unties them.
+    await tx.db.deleteFrom('scheduleItems').where('id', 'in', remove).execute();
+  }
   await saveItems(tx.db, touched);
   const after = { ...open, items, added, show: await raiseRevision(open, items) };
   await recordRevision(after, cause, changes, movedFrom);

@@ -28,7 +28,15 @@ export async function listNotes(
       'members.displayName as authorName',
       eb.fn.coalesce('shows.date', 'notes.showDate').as('showDate'),
     ])
-    .where('notes.venueId', '=', venueId);
+    .where('notes.venueId', '=', venueId)
+    // Other visits are other days, which a pass does not open.
+    .$if(actor.role === 'local', (all) =>
+      all.where(
+        'notes.showId',
+        'in',
+        db.selectFrom('passHolders').select('showId').where('memberId', '=', actor.memberId),
+      ),
+    );
   return paginate(notes, page, ['notes.createdAt', 'notes.id'], 'desc');
 }
 

@@ -9,6 +9,7 @@ import { carriedTime } from '@crew/core/time/rule-change';
 import type { ZoneRules } from '@crew/core/time/zone-rules';
 import type { ShowRow } from '../../access/shows';
 import type { Db, Tx } from '../../store/store';
+import { carryFixedHeadcounts } from '../calls/headcounts';
 import { listAssignments } from '../calls/queries';
 import { readItems, saveItems } from '../schedule/rows';
 import { addDoubts, openTimes } from './checks';
@@ -101,6 +102,7 @@ export async function keepClockTimes({ db }: Tx, show: ShowRow, former: ZoneRule
   for (const { call, callTime } of [...fixedCalls, ...callsMovedBy(calls, items)]) {
     await db.updateTable('assignments').set({ callTime }).where('id', '=', call.id).execute();
   }
+  await carryFixedHeadcounts(db, showId, ({ callTime }) => carry(callTime, timezone));
   await saveShowEnd(db, show, scheduleEnd(items));
   await carryHistory(db, showId, carry);
   await carryPushes(db, show, carry, zoneOf);

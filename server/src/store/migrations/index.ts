@@ -33,6 +33,7 @@ import * as listedPhones from './031-listed-phones';
 import * as dayPasses from './032-day-passes';
 import * as timeRules from './033-time-rules';
 import * as plotLists from './034-plot-lists';
+import * as movedCallsAndPreviews from './035-moved-calls-and-previews';
 
 /** In order. A released migration never changes: a new format is a new entry. */
 export const migrations: Record<string, Migration> = {
@@ -70,4 +71,5 @@ export const migrations: Record<string, Migration> = {
   '032-day-passes': dayPasses,
   '033-time-rules': timeRules,
   '034-plot-lists': plotLists,
+  '035-moved-calls-and-previews': movedCallsAndPreviews,
 };

@@ -10,5 +10,7 @@ export interface GuestTables {
     choices: string;
     createdAt: string;
     lastOpenedAt: string | null;
+    /** Set for a preview: the manager who is looking. It is not listed, and soon ends. */
+    previewerId: string | null;
   };
 }

@@ -1,7 +1,6 @@
 export interface PassTables {
   /** At most one a day. Closing or replacing a code deletes its row. */
   dayPasses: { id: string; showId: string; code: string };
-  /** Its time is never stored, so it cannot fall behind the item that it follows. */
   headcounts: {
     id: string;
     showId: string;
@@ -9,6 +8,8 @@ export interface PassTables {
     wanted: number;
     itemId: string | null;
     minutesBefore: number;
+    /** Only a fixed time is stored, so none can fall behind the item that it follows. */
+    callTime: string | null;
     sortIndex: number;
   };
   /** One for each member whose role is `local`, also once their pass has ended. */

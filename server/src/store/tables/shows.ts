@@ -84,6 +84,9 @@ export interface ShowTables {
     /** Set for someone who is here with the tour's party: the role that it last gave them. */
     partyRole: string | null;
     minutesBefore: Generated<number>;
+    /** When the call last moved, and how far. Moves in quick succession are added up. */
+    movedAt: string | null;
+    movedMinutes: Generated<number>;
     version: Generated<number>;
   };
   /** Who was once assigned, and so may still submit hours. */

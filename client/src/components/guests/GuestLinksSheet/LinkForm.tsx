@@ -2,17 +2,25 @@ import { SECTIONS } from '@crew/core/details/day-sheet';
 import { guestChoices, type GuestChoices, type GuestLink } from '@crew/core/guests/schemas';
 import { isUpcoming } from '@crew/core/shows/over';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Linking } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
 import { useNow } from '@/lib/helpers/now';
-import { changeGuestLink, createGuestLink, type LinkScope } from '@/lib/subjects/guest-links';
+import { showFailure, showToast } from '@/lib/helpers/overlays';
+import {
+  changeGuestLink,
+  createGuestLink,
+  previewGuestLink,
+  type LinkScope,
+} from '@/lib/subjects/guest-links';
 import { tourShowsQuery } from '@/lib/subjects/shows';
 import { DayChoices } from './DayChoices';
 import { Ticks } from './Ticks';
@@ -32,6 +40,13 @@ function useOfferedDay({ of, id }: LinkScope): string | undefined {
   const { data: days = [] } = useQuery({ ...tourShowsQuery(id), enabled: of === 'tours' });
   if (of === 'shows') return id;
   return (days.find((day) => day.kind === 'show' && isUpcoming(day, now)) ?? days.at(-1))?.id;
+}
+
+function showPreview({ url }: GuestLink): void {
+  const open = (): void => void Linking.openURL(url).catch(showFailure);
+  open();
+  // A browser blocks the tab, and does not say so, if the answer was slow.
+  showToast('The preview is ready', { label: 'Open', onPress: open });
 }
 
 export function LinkForm({ scope, link, onSaved, onClose }: Props): ReactElement {
@@ -56,6 +71,12 @@ export function LinkForm({ scope, link, onSaved, onClose }: Props): ReactElement
     const saved = await (link ? changeGuestLink(link, choices) : createGuestLink(scope, repeatable(choices)));
     onSaved(saved.id);
     onClose();
+  });
+
+  const previewing = useMutation({
+    mutationFn: (choices: GuestChoices) => previewGuestLink(scope, choices),
+    onSuccess: showPreview,
+    onError: showFailure,
   });
 
   return (
@@ -94,6 +115,13 @@ export function LinkForm({ scope, link, onSaved, onClose }: Props): ReactElement
         />
       )}
       {tooMany && <Banner message={tooMany} />}
+      <Button
+        label="Preview as a guest"
+        icon="eye"
+        variant="secondary"
+        loading={previewing.isPending}
+        onPress={() => form.handleSubmit((choices) => previewing.mutate(choices))()}
+      />
     </FormSheet>
   );
 }

@@ -14,7 +14,7 @@ import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Row';
 import { space } from '@/constants/layout';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
-import { useMe } from '@/lib/session';
+import { useHasPass, useMe } from '@/lib/session';
 import { myself } from '@/lib/subjects/schedule/queue';
 import { venueNoteQueue } from '@/lib/subjects/venue-notes';
 import { deleteVenueNote, venueNotesQuery } from '@/lib/subjects/venues';
@@ -33,6 +33,7 @@ interface Props {
 /** The notes that crew left about a venue, newest first. */
 export function LastTimeHere({ venueId, showId, emptyHint, children }: Props): ReactElement {
   const query = useInfiniteQuery(venueNotesQuery(venueId));
+  const title = useHasPass() ? 'Notes from this day' : 'Last time here';
   const queued = venueNoteQueue.useEntries((note) => note.venueId === venueId);
   // The saved note can arrive before the answer that ends its wait.
   const listed = new Set(itemsOf(query.data).map(({ id }) => id));
@@ -44,7 +45,7 @@ export function LastTimeHere({ venueId, showId, emptyHint, children }: Props): R
         <View style={styles.header}>
           {children}
           <Label variant="card" role="heading" aria-level={2}>
-            Last time here
+            {title}
           </Label>
           {waiting.map((entry) => (
             <WaitingNote key={entry.id} entry={entry} />

@@ -1,3 +1,4 @@
+import { signedWords } from '@crew/core/passes/names';
 import { isMentioned } from '@crew/core/talkback/mentions';
 import type { Notification, NotificationKind } from '@crew/core/talkback/notifications';
 import { ARRIVAL_REPLIES } from '@crew/core/talkback/quick-replies';
@@ -21,13 +22,13 @@ export function notificationOf(kind: NotificationKind, audience: Audience, messa
     threadId,
     ...audience.subject,
     title: audience.title,
-    body: `${senderName}: ${excerpt(message)}`,
+    body: signedWords(senderName, excerpt(message)),
     message: { id, threadId, position },
   };
 }
 
 export function mailTextOf(message: Message): string {
-  return `${message.senderName}: ${message.body || excerpt(message)}`;
+  return signedWords(message.senderName, message.body || excerpt(message));
 }
 
 /** A new message, with the people that it may mention. */

@@ -18,19 +18,20 @@ interface Props {
 }
 
 export function HeadcountCard({ day, headcount, items, onEdit }: Props): ReactElement {
-  const { role, wanted, here, itemId, minutesBefore } = headcount;
+  const { role, wanted, here, itemId, minutesBefore, callTime = null } = headcount;
   const item = items.find(({ id }) => id === itemId);
+  const untied = callTime ? 'Fixed time' : 'No time set';
   const status = here < wanted ? 'amber' : 'green';
   return (
     <Card stripe={status} onPress={onEdit} testID="headcount">
       <Row>
-        <KeyTime instant={item ? followingCallTime(item, minutesBefore) : null} day={day} />
+        <KeyTime instant={item ? followingCallTime(item, minutesBefore) : callTime} day={day} />
         <View style={styles.words}>
           <Row wrap style={styles.line}>
             <Label variant="strong" style={styles.role}>{`${wanted} × ${role}`}</Label>
             <Badge label={`${here} of ${wanted} here`} status={status} />
           </Row>
-          <Label variant="meta">{item ? describeFollows(item.label, minutesBefore) : 'No time set'}</Label>
+          <Label variant="meta">{item ? describeFollows(item.label, minutesBefore) : untied}</Label>
         </View>
       </Row>
     </Card>

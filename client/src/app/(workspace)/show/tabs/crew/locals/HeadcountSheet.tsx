@@ -8,9 +8,18 @@ import {
 } from '@crew/core/passes/schemas';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
+import { clockTimeOf } from '@crew/core/time/clock';
+import {
+  describeInstant,
+  NO_TIME,
+  readField,
+  typedTimeOf,
+  type FieldContext,
+  type TypedTime,
+} from '@crew/core/typed-time/field';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { disputesOf, type Comparison } from '@/components/ConflictSheet/disputes';
@@ -20,6 +29,7 @@ import { NumberField } from '@/components/NumberField';
 import { PickField } from '@/components/PickField';
 import { LeadFields, leadValuesOf, minutesBeforeOf } from '@/components/schedule/LeadFields';
 import { TextField } from '@/components/TextField';
+import { TimeField } from '@/components/TimeField';
 import { useHourCycle } from '@/lib/device/preferences';
 import { useSubmit } from '@/lib/helpers/forms';
 import { askToDelete, showFailure } from '@/lib/helpers/overlays';
@@ -27,12 +37,27 @@ import { addHeadcount, deleteHeadcount, editHeadcount } from '@/lib/subjects/pas
 import { itemOption } from '../../../components/item-option';
 
 const { role, wanted, itemId, minutesBefore } = headcountInput.shape;
-const schema = z
-  .object({ role, wanted, itemId, minutes: minutesBefore.nullable(), side: z.enum(['before', 'after']) })
-  .transform(({ minutes, side, ...call }) => ({
-    ...call,
-    minutesBefore: minutesBeforeOf({ minutes, side }),
-  }));
+const fields = z.object({
+  role,
+  wanted,
+  itemId,
+  minutes: minutesBefore.nullable(),
+  side: z.enum(['before', 'after']),
+  time: z.custom<TypedTime>(),
+});
+type Values = z.input<typeof fields>;
+type Parsed = Pick<Headcount, keyof typeof HEADCOUNT_FIELDS>;
+
+/** Without an item, a blank time is a call that has none yet. */
+function headcountForm(context: FieldContext): z.ZodType<Parsed, Values> {
+  return fields.transform(({ minutes, side, time, ...call }, parsing) => {
+    const reading = call.itemId ? undefined : readField(time, context);
+    if (reading && reading.kind !== 'set' && reading.kind !== 'empty')
+      parsing.addIssue({ code: 'custom', path: ['time'], message: reading.message });
+    const callTime = reading?.kind === 'set' ? reading.instant : null;
+    return { ...call, callTime, minutesBefore: minutesBeforeOf({ minutes, side }) };
+  });
+}
 
 interface Props {
   show: Show;
@@ -47,22 +72,27 @@ interface Props {
 export function HeadcountSheet({ show, items, saved, previous, onClose }: Props): ReactElement {
   const cycle = useHourCycle();
   const model = saved ?? previous;
-  const form = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
-    resolver: zodResolver(schema),
+  const context = { day: show, cycle, near: model?.callTime ? clockTimeOf(model.callTime, show) : undefined };
+  const form = useForm<Values, unknown, Parsed>({
+    resolver: zodResolver(headcountForm(context)),
     defaultValues: {
       role: saved?.role ?? (previous ? '' : 'Hand'),
       wanted: saved?.wanted,
       itemId: model ? model.itemId : (items[0]?.id ?? null),
       ...leadValuesOf(model),
+      time: model?.callTime ? typedTimeOf(model.callTime, show, cycle) : NO_TIME,
     },
   });
   const { control } = form;
+  const time = useController({ control, name: 'time' });
+  const follows = Boolean(form.watch('itemId'));
   const { withChoice, conflictSheet } = useConflictChoice('Someone else changed this call');
   const labelOf = (call: Headcount): string => items.find(({ id }) => id === call.itemId)?.label ?? '';
   const comparison: Comparison<Headcount, keyof typeof HEADCOUNT_FIELDS> = {
     names: HEADCOUNT_FIELDS,
     describe: {
       itemId: labelOf,
+      callTime: ({ callTime }) => (callTime ? describeInstant(callTime, show, cycle) : ''),
       minutesBefore: (call) => describeFollows(labelOf(call), call.minutesBefore),
     },
   };
@@ -118,15 +148,24 @@ export function HeadcountSheet({ show, items, saved, previous, onClose }: Props)
         control={control}
         name="itemId"
         label="Item"
-        hint={
-          items.length > 0 ? 'The call moves with it' : 'Add an item to the schedule to give the call a time'
-        }
+        hint={follows ? 'The call moves with it' : undefined}
         options={[
           ...items.map((item) => itemOption(item, show, cycle)),
-          { value: null, label: 'No time yet' },
+          { value: null, label: 'None: a fixed time' },
         ]}
       />
-      {form.watch('itemId') && <LeadFields control={control} onSubmit={submit} />}
+      {follows ? (
+        <LeadFields control={control} onSubmit={submit} />
+      ) : (
+        <TimeField
+          label="Call time"
+          value={time.field.value}
+          onChange={time.field.onChange}
+          context={context}
+          error={time.fieldState.error?.message}
+          onSubmit={submit}
+        />
+      )}
       {conflictSheet}
     </FormSheet>
   );
