@@ -74,7 +74,11 @@ test('a scrolled thread reads in the order on screen, and keeps its place and wh
 
   await page.getByTestId('thread').hover();
   await expect(async () => {
-    await page.mouse.wheel(0, -500);
+    // A slow browser can draw the row too late to be seen in passing, so the wheel turns back for it.
+    const isBelow = await row(page, 'Case 20.').evaluateAll(
+      ([one]) => one?.getBoundingClientRect().top > innerHeight / 2,
+    );
+    await page.mouse.wheel(0, isBelow ? 200 : -400);
     await expect(row(page, 'Case 20.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
   const tops = () =>
