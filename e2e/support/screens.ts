@@ -116,7 +116,19 @@ export const SCREENS: Record<string, Screen> = {
   plot: {
     path: '/shows/:show/plots/:plot',
     shows: 'Drums',
-    pm: { menu: ['Plot menu'], shape: ['Previous shape'] },
+    pm: {
+      menu: ['Plot menu'],
+      stage: [/^Stage: 12/],
+      shape: ['Previous shape'],
+      rider: [
+        'Inputs',
+        'Paste a list',
+        ['Lines from the rider', 'Ch, Source, Mic, Box\n1, Kick, D6, A1'],
+        'Preview',
+        { until: 'Left out' },
+      ],
+      line: ['Edit channel 1'],
+    },
   },
   'venue-notes': {
     path: '/shows/:show/venue-notes',

@@ -9,11 +9,13 @@ import { CELL_LIMIT, CHANNEL_LIMIT, LINE_LIMITS, LINE_NOTE_LIMIT, LIST_FULL_MESS
 const CHANNEL_WORD = /^(?:ch(?:an(?:nel)?)?|mix|aux|input|#)[ .]*(?=\d)/i;
 const CHANNEL = /^[a-z]?\d{1,3}[a-z]?(?: ?[-–/+&] ?[a-z]?\d{1,3})?$/i;
 const YES = /^(?:y|yes|x|true|oui|ja|s[ií]|on|1|\+? ?48 ?v?|p48|phantom|[✓✔√•●*+])$/i;
-const NO = /^(?:|n|no|non|nein|false|off|0|n\/a|[-–—/])$/i;
+const NO = /^(?:|n|no|non|nein|false|off|0|n\/a|\/)$/i;
 
 const channelIn = (cell: string): string => cell.replace(CHANNEL_WORD, '').replace(/[.):]$/, '');
 const isChannel = (cell: string): boolean => CHANNEL.test(channelIn(cell));
 const hasLetters = (cell: string): boolean => /\p{L}/u.test(cell);
+const isDash = (cell: string): boolean => /^:?[-–—]+:?$/.test(cell);
+const hasSeveralCells = ({ cells }: SourceRow): boolean => cells.filter(Boolean).length > 1;
 
 const NOTE: Field<LineField> = {
   name: 'note',
@@ -53,7 +55,17 @@ const FIELDS: Record<ListKind, Field<LineField>[]> = {
     },
     {
       name: 'source',
-      headings: ['source', 'instrument', 'instruments', 'input', 'description', 'signal', 'channel'],
+      headings: [
+        'source',
+        'instrument',
+        'instruments',
+        'instrument source',
+        'source instrument',
+        'input',
+        'description',
+        'signal',
+        'channel',
+      ],
       holds: hasLetters,
       required: true,
     },
@@ -70,6 +82,7 @@ const FIELDS: Record<ListKind, Field<LineField>[]> = {
         'micro',
         'mikrofon',
         'di',
+        'input',
       ],
       holds: hasLetters,
     },
@@ -105,11 +118,15 @@ export interface ListReading {
 }
 
 /** A list without separators has its cells between wide gaps or dashes, after its number. */
-function rowsOf(tab: Tab): SourceRow[] {
-  const numbered = tidyRows(tab).filter(({ cells }) => cells.some((cell) => /^\D{0,8}\d/.test(cell)));
-  const isTable = numbered.filter(({ cells }) => cells.some(isChannel)).length * 2 >= numbered.length;
+function rowsOf(tab: Tab, list: ListKind): SourceRow[] {
+  const given = tidyRows(tab);
+  const numbered = given.filter(({ cells }) => cells.some((cell) => /^\D{0,8}\d/.test(cell)));
+  const inCells = numbered.filter(({ cells }) => cells.some(isChannel)).length;
+  // The rest of a rider can have more figures than its table.
+  const isTable =
+    inCells * 2 >= numbered.length || (inCells > 0 && given.some((row) => listHeadedBy(row, list)));
   const hasNumbers = tab.lines.some((line) => /^\s*(?:ch\D{0,6}|mix ?)?\d/i.test(line));
-  if (isTable || !hasNumbers) return tidyRows(tab);
+  if (isTable || !hasNumbers) return given;
   const rows = tab.lines.map((text, index) => {
     const marked = text
       .trim()
@@ -118,6 +135,12 @@ function rowsOf(tab: Tab): SourceRow[] {
   });
   return tidyRows({ ...tab, rows });
 }
+
+/** A dash stands for an empty cell, and a row of them for a rule. */
+const withoutDashes = (rows: SourceRow[]): SourceRow[] =>
+  rows
+    .map((row) => ({ ...row, cells: row.cells.map((cell) => (isDash(cell) ? '' : cell)) }))
+    .filter(({ cells }) => cells.some(Boolean));
 
 /** The table reader knows a heading by its letters, and these have none of their own. */
 const spelledOut = (row: SourceRow): SourceRow => ({
@@ -129,7 +152,7 @@ const spelledOut = (row: SourceRow): SourceRow => ({
 
 /** The list that a row is the header of. */
 function listHeadedBy(row: SourceRow, wanted: ListKind): ListKind | undefined {
-  if (isChannel(row.cells.find(Boolean) ?? '')) return undefined;
+  if (!hasSeveralCells(row) || isChannel(row.cells.find(Boolean) ?? '')) return undefined;
   const other = wanted === 'inputs' ? 'mixes' : 'inputs';
   const [own = 0, others = 0] = [wanted, other].map(
     (list) => fieldsNamedBy(spelledOut(row), FIELDS[list as ListKind]).length,
@@ -154,10 +177,43 @@ function sectionOf(
   return { header: header ? spelledOut(header) : null, body, outside };
 }
 
+/**
+ * Undoes what a printed page does to a table. A long number runs into the name beside it, and a cell that wraps
+ * leaves its end on a row with neither.
+ */
+function mended(
+  body: SourceRow[],
+  numberAt: number,
+  nameAt: number,
+): { rows: SourceRow[]; ends: SourceRow[] } {
+  const [rows, ends]: [SourceRow[], SourceRow[]] = [[], []];
+  for (const row of body) {
+    const cells = [...row.cells];
+    const above = rows.at(-1)?.cells ?? [];
+    const [, number = '', name = ''] = /^(\S+) (.+)$/.exec(cells[numberAt] ?? '') ?? [];
+    if (!cells[nameAt] && hasSeveralCells(row) && isChannel(number) && !isChannel(cells[numberAt] ?? ''))
+      Object.assign(cells, { [numberAt]: number, [nameAt]: name });
+    const isEnd =
+      isChannel(above[numberAt] ?? '') &&
+      cells.every((cell, at) => !cell || (at > Math.max(numberAt, nameAt) && above[at]));
+    if (isEnd) {
+      cells.forEach((cell, at) => cell && (above[at] += ` ${cell}`));
+      ends.push(row);
+    } else rows.push({ ...row, cells });
+  }
+  return { rows, ends };
+}
+
 export function readList(tab: Tab, list: ListKind, choices?: readonly ColumnChoice[]): ListReading {
-  const { header, body, outside } = sectionOf(rowsOf(tab), list);
-  const { columns, key } = proposeColumns(header, body, FIELDS[list], choices);
-  const isNumbered = positionOf(columns, 'channel') >= 0;
+  const { header, body, outside } = sectionOf(withoutDashes(rowsOf(tab, list)), list);
+  // Sentences under a table say nothing of its columns.
+  const sample = header ? body.filter(hasSeveralCells) : body;
+  const { columns, key } = proposeColumns(header, sample, FIELDS[list], choices);
+  const numberAt = positionOf(columns, 'channel');
+  const nameAt = positionOf(columns, list === 'inputs' ? 'source' : 'listener');
+  const isNumbered = numberAt >= 0;
+  const { rows, ends } =
+    isNumbered && nameAt >= 0 ? mended(body, numberAt, nameAt) : { rows: body, ends: [] };
   const lines: Line[] = [];
   const remarks: { line: number; text: string }[] = [];
   const leaveOut = (row: SourceRow, why: string): void =>
@@ -182,7 +238,9 @@ export function readList(tab: Tab, list: ListKind, choices?: readonly ColumnChoi
   }
 
   for (const row of outside) leaveOut(row, 'It is not under this list’s headings');
-  for (const row of body) {
+  for (const row of ends)
+    remarks.push({ line: row.line, text: `Joined “${shownAs(row)}” to the line above it.` });
+  for (const row of rows) {
     const written = cellOf(row, columns, 'channel');
     if (isNumbered && !isChannel(written)) leaveOut(row, `It has no ${LISTS[list].lineName} number`);
     else if (lines.length >= LINE_LIMITS[list]) leaveOut(row, LIST_FULL_MESSAGES[list]);
@@ -190,8 +248,18 @@ export function readList(tab: Tab, list: ListKind, choices?: readonly ColumnChoi
   }
   const guesses =
     isNumbered || lines.length === 0 ? [] : ['The lines have no numbers, so they are numbered in order.'];
+  const unread = columns
+    .filter(({ field, basis, examples }) => field === null && basis !== 'chosen' && examples.length > 0)
+    .map(
+      ({ heading, examples }) =>
+        `Left out the column “${heading || examples.join(', ')}”. Choose what it holds to keep it.`,
+    );
   const byLine = remarks.sort((a, b) => a.line - b.line).map(({ text }) => text);
-  return { lines, table: { columns, key }, remarks: [...guesses, ...(tab.omitted ?? []), ...byLine] };
+  return {
+    lines,
+    table: { columns, key },
+    remarks: [...guesses, ...unread, ...(tab.omitted ?? []), ...byLine],
+  };
 }
 
 /** Of a workbook's tabs, the one to read: one with this list's headings, or else the one that gives the most. */

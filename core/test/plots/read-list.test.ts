@@ -37,6 +37,42 @@ test.each([
   ]);
 });
 
+test('a ruled table among a rider’s sentences keeps its sources', () => {
+  const sentences = ['Our van is 7 m long', '1. Send the contract', '2. Book the hotel', '3. Call us'];
+  const rider = tabOf(
+    '\t#\tWhat we play\tMic\tStand\t',
+    '\t---\t:---\t---\t---\t',
+    '\t1\tCajón - front\tPZM\t—\t',
+    '\t2\tFiddle\tDPA 4099\tClip\t',
+    ...sentences,
+  );
+  const reading = readList(rider, 'inputs');
+  expect(cells(reading)).toEqual(['1|Cajón - front|PZM', '2|Fiddle|DPA 4099|Clip']);
+  expect(reading.remarks).toEqual(sentences.map((text) => expect.stringContaining(text)));
+});
+
+test('a printed table’s wrapped cells and crowded numbers are put back', () => {
+  const page = tabOf(
+    'Ch\tInstrument\tInput',
+    '9\tBanjo\tKM 184 or',
+    '\t\tC451',
+    '10 Tuba\t\tRE20',
+    '\tVOICES',
+  );
+  const reading = readList(page, 'inputs');
+  expect(cells(reading)).toEqual(['9|Banjo|KM 184 or C451', '10|Tuba|RE20']);
+  expect(reading.remarks).toEqual([
+    expect.stringMatching(/^Joined “C451”/),
+    expect.stringMatching(/^Left out “VOICES”/),
+  ]);
+});
+
+test('a column that is not read is named, unless that was chosen', () => {
+  const tab = tabOf('Ch\tSource\tStage box', '1\tKick\tA1');
+  expect(readList(tab, 'inputs').remarks).toEqual([expect.stringContaining('the column “Stage box”')]);
+  expect(readList(tab, 'inputs', [{ position: 2, field: null }]).remarks).toEqual([]);
+});
+
 test('a chosen column is read as chosen', () => {
   const choices = [
     { position: 1, field: 'mic' },
