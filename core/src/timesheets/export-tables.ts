@@ -1,5 +1,6 @@
 import { DAY_KIND_NAMES } from '../shows/names';
-import { wallMilliseconds } from '../time/zones';
+import { formatMinutes } from '../time/format';
+import { offsetMinutes, wallMilliseconds } from '../time/zones';
 import type { SheetEntry, SheetPerson, SheetTotals } from './sheet-schemas';
 
 /** A date or a clock reading is given as if it were in UTC, which is how a workbook holds one. */
@@ -50,6 +51,14 @@ const ofEntry = (
   cell: (entry: SheetEntry) => ExportCell,
 ): ExportColumn<EntryRow> => ({ title, holds, cell: ({ entry }) => cell(entry) });
 
+/** Without this, its start and end would not add up to its hours. */
+function clockChangeIn({ start, end, timezone }: SheetEntry): string[] {
+  const moved = offsetMinutes(end, timezone) - offsetMinutes(start, timezone);
+  return moved !== 0
+    ? [`The clocks went ${moved > 0 ? 'forward' : 'back'} ${formatMinutes(Math.abs(moved))}`]
+    : [];
+}
+
 export const BY_ENTRY: ExportColumn<EntryRow>[] = [
   ...WHO,
   ofEntry('Date', 'date', ({ showDate }) => new Date(showDate)),
@@ -65,5 +74,5 @@ export const BY_ENTRY: ExportColumn<EntryRow>[] = [
   ofEntry('Status', 'text', ({ status }) => status),
   ofEntry('Entered by', 'text', ({ enteredByName }) => enteredByName ?? null),
   ofEntry('Note', 'text', ({ note }) => note),
-  ofEntry('Remarks', 'text', ({ remarks }) => remarks.join('. ') || null),
+  ofEntry('Remarks', 'text', (entry) => [...entry.remarks, ...clockChangeIn(entry)].join('. ') || null),
 ];

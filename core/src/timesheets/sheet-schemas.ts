@@ -98,7 +98,7 @@ const sheetTotalsSchema = z.object({
   travelDays: z.number(),
   offDays: z.number(),
   workDays: z.number(),
-  /** Days that they were called for, that are over, and that have no entry. */
+  /** Days that they were called for, that are over, and that have no entry or only rejected ones. */
   unloggedDays: z.number(),
   pendingEntries: z.number(),
   /** Pending entries with a remark. */

@@ -19,6 +19,8 @@ export const isUnlogged = ({ dueAt }: CrewDay, now: string): boolean => dueAt !=
 export const kindOfDate = (onDate: readonly { kind: DayKind }[]): DayKind | undefined =>
   KINDS_BY_RANK.find((kind) => onDate.some((each) => each.kind === kind));
 
+const dayOf = ({ showId, showDate }: TimeEntry): string => showId + showDate;
+
 function totalsOf(days: readonly CrewDay[], entries: readonly SheetEntry[], now: string): SheetTotals {
   const counted = entries.filter(isCounted);
   const pending = counted.filter(({ status }) => status === 'pending');
@@ -28,6 +30,10 @@ function totalsOf(days: readonly CrewDay[], entries: readonly SheetEntry[], now:
   const hours = sumOf(counted, (entry) => entry.hours);
   const overtime = sumOf(counted, (entry) => entry.overtime);
   const pendingHours = sumOf(pending, (entry) => entry.hours);
+  const dayIdsOf = (some: readonly SheetEntry[]): Set<string> => new Set(some.map(dayOf));
+  const [tried, kept] = [dayIdsOf(entries), dayIdsOf(counted)];
+  const isTurnedDown = ({ showId, date }: CrewDay): boolean =>
+    tried.has(showId + date) && !kept.has(showId + date);
   return {
     hours,
     ordinary: hours - overtime,
@@ -38,7 +44,7 @@ function totalsOf(days: readonly CrewDay[], entries: readonly SheetEntry[], now:
     travelDays: daysOf('travel'),
     offDays: daysOf('off'),
     workDays: daysOf('work'),
-    unloggedDays: days.filter((day) => isUnlogged(day, now)).length,
+    unloggedDays: days.filter((day) => isUnlogged(day, now) || (day.shift && isTurnedDown(day))).length,
     pendingEntries: pending.length,
     remarkedEntries: pending.filter(({ remarks }) => remarks.length > 0).length,
   };
@@ -61,7 +67,6 @@ interface Period {
 export function lineOf(crewDays: CrewDay[], logged: readonly LoggedEntry[], period: Period): Line {
   const { from, rules, now } = period;
   const days = crewDays.filter(({ date }) => date >= from);
-  const dayOf = ({ showId, showDate }: TimeEntry): string => showId + showDate;
   const shifts = new Map(days.map(({ showId, date, shift }) => [showId + date, shift]));
   const counted = logged.filter(isCounted);
   const byDay = groupedBy(counted, dayOf);

@@ -190,3 +190,27 @@ test('bad ranges and rules are refused with the reason', async () => {
   expect((await pm.attempt('PATCH', '/time-rules', stale)).status).toBe(409);
   expect(await pm.get('/time-rules')).toEqual({ weekStartsOn: 1, dailyHours: 7.75, weeklyHours: null });
 });
+
+test('a called day whose only entry is rejected is still to be logged', async () => {
+  const { pm, sam, show } = await crewedShow(server);
+  const { id } = await sam.post('/time-entries', worked(show, 8));
+  await pm.post(`/time-entries/${id}/review`, { status: 'rejected', reason: 'Too long' });
+  expect(await csvOf(pm, `${WEEK}&by=person`)).toMatchObject([{ Hours: '0', 'Days not logged': '1' }]);
+  await sam.post('/time-entries', worked(show, 7));
+  expect((await pm.get(`/time-sheet?${WEEK}`)).totals).toMatchObject({ hours: 7, unloggedDays: 0 });
+});
+
+test('an export says when the clocks changed between a start and its end', async () => {
+  const { pm, sam } = await crewedShow(server);
+  const show = await pm.createShow({ date: '2027-03-13' });
+  await pm.assign(show, sam);
+  await sam.post('/time-entries', worked(show, 19));
+  expect(await csvOf(pm, WEEK)).toMatchObject([
+    {
+      Start: '2027-03-13 08:00',
+      End: '2027-03-14 04:00',
+      Hours: '19',
+      Remarks: expect.stringMatching(/The clocks went forward 1 h$/),
+    },
+  ]);
+});
