@@ -56,7 +56,7 @@ test('Acceptance check 8: Locked entry', async ({ server, open }) => {
   await expect(sheet.getByRole('button')).toHaveCount(1);
 
   await laptop.getByRole('tab', { name: 'Week' }).click();
-  await expect(laptop.getByRole('group', { name: 'Totals of Sam Okafor' })).toContainText('7.75');
+  await expect(laptop.getByRole('row', { name: 'Totals of Sam Okafor' })).toContainText('7.75');
 });
 
 test('a rejected entry goes back with its reason, and a rejection is of the values seen', async ({

@@ -51,7 +51,11 @@ test('a PM sets overtime, fills a gap, approves what is unremarkable and exports
   await button(page, 'Week and overtime').click();
   await field(page, 'Overtime after, in a day').fill('8');
   await button(page, 'Save').click();
-  await button(page, 'Dee Driver, Fri Mar 12: Missing').click();
+  await expect(sheet).toBeHidden();
+  await button(page, 'Approve Fri 12').focus();
+  await page.keyboard.press('ArrowDown');
+  await expect(button(page, 'Dee Driver, Fri Mar 12: Missing')).toBeFocused();
+  await page.keyboard.press('Enter');
   await button(page, 'Enter hours').click();
   await button(page, 'Submit').click();
   await expect(sheet).toContainText('Entered by');
@@ -66,7 +70,7 @@ test('a PM sets overtime, fills a gap, approves what is unremarkable and exports
   await expect(sheet).toContainText('2 entries: 19.00 hours');
   await button(page, 'Approve 2 entries').click();
   await expect(page.getByText('1 pending · 1 worth a look')).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Totals of Zoë' })).toContainText('9.008.001.00');
+  await expect(page.getByRole('row', { name: 'Totals of Zoë' })).toContainText('9.008.001.00');
 
   await button(page, 'Export').click();
   const [saved] = await Promise.all([

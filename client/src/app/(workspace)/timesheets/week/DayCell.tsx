@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/constants/theme';
 import type { Cell } from './cells';
+import { GridCell } from './GridCell';
 
 const LOOKS: Record<Cell['state'], { ink: ColorName; tint?: ColorName; icon?: IconName }> = {
   approved: { ink: 'success', tint: 'successTint', icon: 'check' },
@@ -25,12 +25,14 @@ interface Props {
 
 export function DayCell({ cell, name, stacked, onPress }: Props): ReactElement {
   const colors = useColors();
-  if (!cell) return <View style={styles.cell} />;
+  if (!cell) return <GridCell stacked={stacked} frame={styles.frame} />;
   const { ink, tint, icon } = LOOKS[cell.state];
   const isWord = cell.state === 'lacking' || cell.state === 'quiet';
   return (
-    <Touchable
-      aria-label={`${name}: ${cell.said}`}
+    <GridCell
+      stacked={stacked}
+      frame={styles.frame}
+      label={`${name}: ${cell.said}`}
       onPress={onPress}
       style={[styles.cell, !stacked && styles.inline, tint && { backgroundColor: colors[tint] }]}
     >
@@ -38,11 +40,12 @@ export function DayCell({ cell, name, stacked, onPress }: Props): ReactElement {
         {cell.text}
       </Label>
       {icon && <Icon name={icon} size={12} color={ink} />}
-    </Touchable>
+    </GridCell>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1 },
+  cell: { alignItems: 'center' },
   inline: { flexDirection: 'row', gap: 3 },
 });

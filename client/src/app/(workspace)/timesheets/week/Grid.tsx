@@ -2,19 +2,22 @@ import { counted } from '@crew/core/counted';
 import { dayParts, formatDay } from '@crew/core/time/dates';
 import type { SheetPerson, SheetTotals, TimeSheet } from '@crew/core/timesheets/sheet-schemas';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/Label';
 import { RecyclingList } from '@/components/RecyclingList';
-import { Touchable } from '@/components/Touchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
+import { hasMouse } from '@/lib/device/pointer';
+import { gridProps } from '@/lib/helpers/grid-keys';
 import { describeHours } from '../wording';
 import type { Cell } from './cells';
 import { DayCell } from './DayCell';
+import { GridCell } from './GridCell';
 
 const NAME_WIDTH = 180;
 const WIDE_DAY = 58;
 const MOST_DAYS = 14;
+const ROW_HEIGHT = hasMouse() ? 28 : target.normal;
 
 const hours = (title: string, name: keyof SheetTotals): Total => ({
   title,
@@ -62,37 +65,20 @@ function describeTotals(totals: SheetTotals): string {
   return parts.flatMap(([amount, text]) => (amount > 0 ? text : [])).join(' · ');
 }
 
-interface PressProps {
-  label: string;
-  onPress?: () => void;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
-/** Only a manager can press a name or a day. */
-function Heading({ label, onPress, style, children }: PressProps): ReactElement {
-  if (!onPress) return <View style={style}>{children}</View>;
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={style}>
-      {children}
-    </Touchable>
-  );
-}
-
 interface LineProps {
   name: string;
   totals: SheetTotals;
   stacked: boolean;
   onPress?: () => void;
-  /** The day cells. The line for everyone has none. */
+  isSum?: boolean;
+  /** The day cells. */
   children?: ReactNode;
 }
 
-function Line({ name, totals, stacked, onPress, children }: LineProps): ReactElement {
+function Line({ name, totals, stacked, onPress, isSum, children }: LineProps): ReactElement {
   const colors = useColors();
-  const isSum = !children;
   const frame = [styles.line, { borderColor: colors.line }, isSum && { backgroundColor: colors.inset }];
-  const heading = { label: `Approve hours of ${name}`, onPress };
+  const heading = { stacked, label: `Approve hours of ${name}`, onPress };
   const title = (
     <Label
       variant={stacked ? 'strong' : 'meta'}
@@ -107,7 +93,7 @@ function Line({ name, totals, stacked, onPress, children }: LineProps): ReactEle
   if (stacked) {
     return (
       <View role="group" aria-label={`Totals of ${name}`} style={frame}>
-        <Heading
+        <GridCell
           {...heading}
           label={`${heading.label} ${describeHours(totals.hours)} ${describeTotals(totals)}`}
           style={styles.stackedName}
@@ -117,19 +103,19 @@ function Line({ name, totals, stacked, onPress, children }: LineProps): ReactEle
             <Label variant="strong">{describeHours(totals.hours)}</Label>
           </View>
           <Label variant="small">{describeTotals(totals)}</Label>
-        </Heading>
+        </GridCell>
         {children && <View style={styles.tall}>{children}</View>}
       </View>
     );
   }
   return (
-    <View role="group" aria-label={`Totals of ${name}`} style={[frame, styles.across]}>
-      <Heading {...heading} style={styles.name}>
+    <View role="row" aria-label={`Totals of ${name}`} style={[frame, styles.across]}>
+      <GridCell {...heading} role="rowheader" frame={styles.name} style={styles.indented}>
         {title}
-      </Heading>
+      </GridCell>
       <View style={styles.days}>{children}</View>
-      {TOTALS.map(({ title: total, name: field, width, format }) => (
-        <View key={field} role="group" aria-label={total} style={[styles.total, { width }]}>
+      {TOTALS.map(({ name: field, width, format }) => (
+        <View key={field} role="cell" style={[styles.total, { width }]}>
           <Label
             variant="meta"
             color={totals[field] ? 'strong' : 'muted'}
@@ -157,8 +143,11 @@ interface Props {
 export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }: Props): ReactElement {
   const colors = useColors();
   const dayHeadings = dates.map((date) => (
-    <Heading
+    <GridCell
       key={date}
+      stacked={stacked}
+      role="columnheader"
+      frame={styles.fill}
       label={`Approve ${dayParts(date).weekday} ${dayParts(date).day}`}
       onPress={onDate && (() => onDate(date))}
       style={styles.day}
@@ -167,19 +156,24 @@ export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }
       <Label variant="meta" color={onDate ? 'actionText' : 'strong'} bold>
         {dayParts(date).day}
       </Label>
-    </Heading>
+    </GridCell>
   ));
   const everyone = sheet.people.length > 1 && (
-    <Line name="Everyone" totals={sheet.totals} stacked={stacked} />
+    <Line name="Everyone" totals={sheet.totals} stacked={stacked} isSum>
+      {!stacked && dates.map((date) => <View key={date} role="cell" />)}
+    </Line>
   );
   return (
-    <View style={[styles.grid, { backgroundColor: colors.surface }]}>
-      <View style={[styles.tall, { backgroundColor: colors.inset }]}>
-        {!stacked && <View style={styles.name} />}
+    <View
+      {...(!stacked && { role: 'grid', 'aria-label': 'Hours by person and day', ...gridProps })}
+      style={[styles.grid, { backgroundColor: colors.surface }]}
+    >
+      <View role={stacked ? undefined : 'row'} style={[styles.tall, { backgroundColor: colors.inset }]}>
+        {!stacked && <View role="cell" style={styles.name} />}
         <View style={styles.days}>{dayHeadings}</View>
         {!stacked &&
           TOTALS.map(({ title, width }) => (
-            <View key={title} style={[styles.total, { width }]}>
+            <View key={title} role="columnheader" style={[styles.total, { width }]}>
               <Label variant="small" bold>
                 {title}
               </Label>
@@ -188,6 +182,7 @@ export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }
       </View>
       <RecyclingList
         data={sheet.people}
+        role={stacked ? undefined : 'rowgroup'}
         tabIndex={0}
         keyExtractor={({ memberId }) => memberId}
         ListHeaderComponent={everyone || null}
@@ -217,14 +212,16 @@ export function Grid({ sheet, dates, stacked, cellOf, onCell, onPerson, onDate }
 const styles = StyleSheet.create({
   grid: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
   line: { borderTopWidth: 1 },
-  across: { flexDirection: 'row', minHeight: target.normal + 1 },
+  across: { flexDirection: 'row', minHeight: ROW_HEIGHT + 1 },
   tall: { flexDirection: 'row', minHeight: target.normal },
-  name: { width: NAME_WIDTH, justifyContent: 'center', paddingLeft: space.gutter },
-  stackedName: { minHeight: target.normal, justifyContent: 'center', paddingHorizontal: space.gutter },
+  name: { width: NAME_WIDTH },
+  indented: { paddingLeft: space.gutter },
+  stackedName: { minHeight: target.normal, paddingHorizontal: space.gutter },
   spread: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   shrink: { flexShrink: 1 },
   days: { flex: 1, flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  fill: { flex: 1 },
+  day: { alignItems: 'center' },
   total: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.sm },
   figure: { fontVariant: ['tabular-nums'] },
 });

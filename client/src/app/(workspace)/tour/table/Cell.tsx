@@ -5,7 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import { space, target } from '@/constants/layout';
 import { themedStyles } from '@/constants/theme';
 import { hasMouse } from '@/lib/device/pointer';
-import { cellProps } from './grid-keys';
+import { cellProps } from '@/lib/helpers/grid-keys';
 
 export const ROW_HEIGHT = hasMouse() ? 27 : target.normal;
 export const TIME_WIDTH = 84;

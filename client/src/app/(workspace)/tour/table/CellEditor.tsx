@@ -17,7 +17,7 @@ import { themedStyles } from '@/constants/theme';
 import { hasMouse } from '@/lib/device/pointer';
 import { useUnsavedChanges } from '@/lib/helpers/leave-guard';
 import { ROW_HEIGHT } from './Cell';
-import { editorProps, reveal } from './grid-keys';
+import { editorProps, reveal } from '@/lib/helpers/grid-keys';
 
 export interface OpenEditor {
   /** Closes it, unless it holds a change: then it takes the focus back, and answers false. */

@@ -20,7 +20,7 @@ import type { PlannedDay } from '../use-tour-days';
 import { columns, ROW_HEIGHT } from './Cell';
 import type { OpenEditor } from './CellEditor';
 import { DayRow, type DayPart } from './DayRow';
-import { gridProps } from './grid-keys';
+import { gridProps } from '@/lib/helpers/grid-keys';
 import { hotelOf, TEXT_CELLS, type TextCell, type TextPart } from './text-cells';
 import { TextEditor } from './TextEditor';
 import { TimeEditor } from './TimeEditor';

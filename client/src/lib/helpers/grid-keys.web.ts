@@ -8,14 +8,19 @@ const cellsOf = (within: Element | null | undefined): HTMLElement[] => [
   ...(within?.querySelectorAll<HTMLElement>(CELL) ?? []),
 ];
 
-/** By position, since a day that is not a show has fewer, wider cells. */
+const topOf = (row: Element): number => row.getBoundingClientRect().top;
+
+/** By position, since rows differ in their cells, and a list that recycles its rows has them in any order. */
 function inAnotherRow(cell: HTMLElement, step: number): HTMLElement | undefined {
-  const rows = [...(cell.closest('[role=rowgroup]')?.querySelectorAll('[role=row]') ?? [])];
-  const index = rows.findIndex((row) => row.contains(cell)) + step;
   const grid = cell.closest<HTMLElement>('[role=grid]');
+  const isListed = (row: Element): number => Number(row.closest('[role=rowgroup]') !== null);
+  const rows = [...(grid?.querySelectorAll('[role=row]') ?? [])]
+    .filter((row) => row.querySelector(CELL))
+    .sort((one, other) => isListed(one) - isListed(other) || topOf(one) - topOf(other));
+  const index = rows.findIndex((row) => row.contains(cell)) + step;
   const left = Number(grid?.dataset.column ?? cell.getBoundingClientRect().left);
-  const row = rows[Math.max(0, Math.min(rows.length - 1, index))];
-  return cellsOf(row).find((each) => each.getBoundingClientRect().right > left + 2);
+  const cells = cellsOf(rows[Math.max(0, Math.min(rows.length - 1, index))]);
+  return cells.find((each) => each.getBoundingClientRect().right > left + 2) ?? cells.at(-1);
 }
 
 function move(cell: HTMLElement, key: string): boolean {
