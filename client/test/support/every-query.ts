@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { SHOW_DATE, type Scene } from '../../../server/test/access/scene';
+import type { Scene } from '../../../server/test/access/scene';
 
 const SOURCE = join(__dirname, '../../src');
 
