@@ -1,21 +1,10 @@
-import { Migrator } from 'kysely';
-import { expect, test, onTestFinished } from 'vitest';
-import { migrations } from '../../src/store/migrations';
-import { openPostgres } from '../../src/store/postgres';
-import { openSqlite } from '../../src/store/sqlite';
-import { createInstallation } from '../support/server';
+import { expect, test } from 'vitest';
+import { emptyFormat1 } from '../upgrade/format-1';
 
 const AT = '2027-03-12T14:00:00.000Z';
 
 test("stored files and plots stay their show's own, and it still guards the one and takes the other", async () => {
-  const { dataDir, database, remove } = await createInstallation();
-  const options = { now: () => new Date(AT) };
-  const { db, close } = database
-    ? openPostgres(database.url, options)
-    : openSqlite(`${dataDir}/old.db`, options);
-  onTestFinished(() => close().then(remove));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  await migrator.migrateTo('010-plots');
+  const { db, migrator } = await emptyFormat1(AT);
 
   const [orgId, showId, timezone] = ['org', 'show', 'UTC'];
   const sam = { displayName: 'Sam', email: 'sam@example.com' };

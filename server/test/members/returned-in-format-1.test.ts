@@ -1,21 +1,11 @@
-import { Migrator, sql } from 'kysely';
-import { expect, it, onTestFinished } from 'vitest';
-import { migrations } from '../../src/store/migrations';
-import { openPostgres } from '../../src/store/postgres';
-import { openSqlite } from '../../src/store/sqlite';
-import { createInstallation } from '../support/server';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { emptyFormat1 } from '../upgrade/format-1';
 
 const AT = '2027-03-12T14:00:00.000Z';
 
 it('the records of someone who was removed twice and invited back become one', async () => {
-  const { dataDir, database, remove } = await createInstallation();
-  const options = { now: () => new Date(AT) };
-  const { db, close } = database
-    ? openPostgres(database.url, options)
-    : openSqlite(`${dataDir}/old.db`, options);
-  onTestFinished(() => close().then(remove));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  await migrator.migrateTo('010-plots');
+  const { db, migrator } = await emptyFormat1(AT);
   const insert = (table, shared, rows = [{}]) =>
     db
       .insertInto(table)

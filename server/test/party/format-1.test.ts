@@ -1,9 +1,5 @@
-import { Migrator } from 'kysely';
-import { expect, it, onTestFinished } from 'vitest';
-import { migrations } from '../../src/store/migrations';
-import { openPostgres } from '../../src/store/postgres';
-import { openSqlite } from '../../src/store/sqlite';
-import { createInstallation } from '../support/server';
+import { expect, it } from 'vitest';
+import { emptyFormat1 } from '../upgrade/format-1';
 
 const AT = '2027-03-12T14:00:00.000Z';
 const [orgId, tourId, venueId, timezone] = ['org', 'spring', 'hall', 'UTC'];
@@ -16,15 +12,7 @@ const SHOWS = {
 };
 
 it("a stored tour's party is whoever is on more than half of its shows, and no show's crew changes", async () => {
-  const { dataDir, database, remove } = await createInstallation();
-  const options = { now: () => new Date(AT) };
-  const { db, close } = database
-    ? openPostgres(database.url, options)
-    : openSqlite(`${dataDir}/old.db`, options);
-  onTestFinished(() => close().then(remove));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  await migrator.migrateTo('010-plots');
-  const insert = (table, row) => db.insertInto(table).values(row).execute();
+  const { db, migrator, insert } = await emptyFormat1(AT);
   const read = (table) => db.selectFrom(table).selectAll().orderBy('showId').orderBy('memberId').execute();
 
   await insert('organisations', { id: orgId, name: 'Northern', createdAt: AT });

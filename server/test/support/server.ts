@@ -26,6 +26,14 @@ export async function createInstallation() {
   };
 }
 
+interface StartOptions {
+  env?: Record<string, string>;
+  now?: string;
+  webRoot?: string;
+  /** Fills the installation before the first start. */
+  prepare?: (installation: TestServer['installation']) => Promise<void>;
+}
+
 /** The real server, in this process, on a temporary database. */
 export class TestServer {
   clock = new TestClock();
@@ -39,11 +47,12 @@ export class TestServer {
   private env: Record<string, string | undefined>;
   private running?: RunningServer;
 
-  static async start(options: { env?: Record<string, string>; now?: string; webRoot?: string } = {}) {
+  static async start(options: StartOptions = {}) {
     const server = new TestServer();
     if (options.now) server.clock.set(options.now);
     if (options.webRoot) server.webRoot = options.webRoot;
     server.installation = await createInstallation();
+    await options.prepare?.(server.installation);
     server.env = { ...server.installation.env, ...options.env };
     await server.resume();
     return server;

@@ -1,25 +1,14 @@
-import { Migrator, sql } from 'kysely';
-import { expect, it, onTestFinished } from 'vitest';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
 import { findSequences } from '../../src/features/talkback/inbox/word-index';
-import { migrations } from '../../src/store/migrations';
-import { openPostgres } from '../../src/store/postgres';
-import { openSqlite } from '../../src/store/sqlite';
-import { createInstallation } from '../support/server';
+import { emptyFormat1 } from '../upgrade/format-1';
 
 const AT = '2027-03-12T14:00:00.000Z';
 const IN_A_THREAD = ['messages', 'confirmations', 'threadMembers'];
 
 /** Two shows as version 0.1 stored them, each with a confirmed announcement. */
 async function storedThreads() {
-  const { dataDir, database, remove } = await createInstallation();
-  const options = { now: () => new Date(AT) };
-  const { db, close } = database
-    ? openPostgres(database.url, options)
-    : openSqlite(`${dataDir}/old.db`, options);
-  onTestFinished(() => close().then(remove));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  await migrator.migrateTo('010-plots');
-  const insert = (table, row) => db.insertInto(table).values(row).execute();
+  const { db, migrator, insert } = await emptyFormat1(AT);
   const read = (table) => db.selectFrom(table).selectAll().execute();
 
   const [orgId, memberId, venueId, timezone] = ['org', 'sam', 'venue', 'UTC'];

@@ -1,9 +1,5 @@
-import { Migrator } from 'kysely';
-import { expect, it, onTestFinished } from 'vitest';
-import { migrations } from '../../src/store/migrations';
-import { openPostgres } from '../../src/store/postgres';
-import { openSqlite } from '../../src/store/sqlite';
-import { createInstallation } from '../support/server';
+import { expect, it } from 'vitest';
+import { emptyFormat1 } from '../upgrade/format-1';
 
 const CHICAGO = 'America/Chicago';
 const LONDON = 'Europe/London';
@@ -66,15 +62,7 @@ const SHOWS = {
 };
 
 it('hours stored in format 1 get back the date, zone and venue that they were worked in', async () => {
-  const { dataDir, database, remove } = await createInstallation();
-  const options = { now: () => new Date(LATER) };
-  const { db, close } = database
-    ? openPostgres(database.url, options)
-    : openSqlite(`${dataDir}/old.db`, options);
-  onTestFinished(() => close().then(remove));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  await migrator.migrateTo('010-plots');
-  const insert = (table, row) => db.insertInto(table).values(row).execute();
+  const { db, migrator, insert } = await emptyFormat1(LATER);
 
   const [orgId, memberId, venueId] = ['org', 'sam', 'venue'];
   await insert('organisations', { id: orgId, name: 'Northern', createdAt: BEFORE });

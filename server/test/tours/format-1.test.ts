@@ -1,23 +1,11 @@
-import { Migrator } from 'kysely';
-import { expect, it, onTestFinished } from 'vitest';
-import { migrations } from '../../src/store/migrations';
-import { openPostgres } from '../../src/store/postgres';
-import { openSqlite } from '../../src/store/sqlite';
-import { createInstallation } from '../support/server';
+import { expect, it } from 'vitest';
+import { emptyFormat1 } from '../upgrade/format-1';
 
 const AT = '2027-03-12T14:00:00.000Z';
 const orgId = 'org';
 
 it('stored travel days and days off become whole days, each in its zone, and shows lose nothing', async () => {
-  const { dataDir, database, remove } = await createInstallation();
-  const options = { now: () => new Date(AT) };
-  const { db, close } = database
-    ? openPostgres(database.url, options)
-    : openSqlite(`${dataDir}/old.db`, options);
-  onTestFinished(() => close().then(remove));
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  await migrator.migrateTo('010-plots');
-  const insert = (table, row) => db.insertInto(table).values(row).execute();
+  const { db, migrator, insert } = await emptyFormat1(AT);
   const read = (table, order = 'showId') => db.selectFrom(table).selectAll().orderBy(order).execute();
 
   const pat = { displayName: 'Pat', email: 'pat@example.com' };
