@@ -36,7 +36,8 @@ async function signUp(origin: string, displayName: string): Promise<string> {
 /** A production manager moves Load In, and a crew member finds the automatic post in talkback. */
 export async function doMainJob(origin: string): Promise<void> {
   const founder = caller(origin, await signUp(origin, 'pat'));
-  const pm = caller(origin, (await founder<Session>('POST', '/organisations', { name: 'Northbound' })).token);
+  const { token } = await founder<Session>('POST', '/organisations', { name: 'Northbound' });
+  const pm = caller(origin, token);
   const invite = await pm<{ inviteCode: string }>('POST', '/members', {
     email: 'sam@example.com',
     role: 'crew',
@@ -69,6 +70,13 @@ export async function doMainJob(origin: string): Promise<void> {
     form,
   );
   assert.equal(preview.items[0]?.label, 'Doors');
+  // The gazetteer, and the worker and fonts of a PDF, are files beside the server.
+  assert.equal((await pm<{ timezone: string }>('GET', '/city-zones?city=Leeds')).timezone, 'Europe/London');
+  const plot = await pm<Created>('POST', `/shows/${show.id}/plots`, { title: 'Band' });
+  const pdf = await fetch(`${origin}/api/plots/${plot.id}/pdf`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  assert.match(await pdf.text(), /^%PDF/);
   await pm('POST', `/shows/${show.id}/assignments`, {
     memberId: crew.member.id,
     role: 'Monitors',
