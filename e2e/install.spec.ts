@@ -55,6 +55,21 @@ test('Install shows the browser’s prompt, and an iPhone gets the steps', async
   await expect(iphone.getByText('Choose Add to Home Screen')).toBeVisible();
 });
 
+test('Settings opens the notices of the server, the app, their fonts and their data', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.owner(), '/settings');
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+  const opening = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'Licences and credits' }).click();
+  const notices = await (await opening).locator('pre').textContent();
+  const credits = ['GeoNames', '© OpenStreetMap', 'IANA', 'Bitstream', 'Feather', 'Apache License'];
+  const packages = ['fastify', 'pdfkit', 'pdfjs-dist', 'react-native-web', 'workbox-routing', 'geo-tz'];
+  for (const text of [...credits, ...packages.map((name) => `\n${name} `)])
+    expect(notices.includes(text), text).toBe(true);
+});
+
 test('the icon’s badge counts unread messages, and persistent storage is asked for', async ({
   server,
   open,

@@ -1,4 +1,5 @@
 import { ANSWER_HEADER } from '@crew/core/answer-header';
+import { NOTICES_FILE } from '@crew/core/notices';
 import {
   addPlugins,
   cleanupOutdatedCaches,
@@ -27,7 +28,8 @@ addPlugins([
 // Only the app's own files are cached here. Its data belongs to an account, and the app keeps that.
 precacheAndRoute(self.__WB_MANIFEST);
 cleanupOutdatedCaches();
-registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/api\//] }));
+const denylist = [/^\/api\//, new RegExp(`^/${NOTICES_FILE}`)];
+registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist }));
 
 // Where the browser allows it, calls go straight past the worker. Each one would otherwise wake it, and
 // Chromium does not let a new version take over from a worker that is kept awake.

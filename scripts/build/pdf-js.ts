@@ -1,4 +1,3 @@
-import { cp } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'esbuild';
@@ -18,5 +17,4 @@ export async function copyPdfJs(webApp: string): Promise<void> {
     minify: true,
     target: ESBUILD_TARGET,
   });
-  await cp(fromClient.resolve('pdfjs-dist/LICENSE'), path.join(outdir, 'LICENSE'));
 }

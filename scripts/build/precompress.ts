@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesUnder } from '../lib/files';
 
-const COMPRESSIBLE = /\.(m?js|css|html|json|webmanifest|svg|ttf)$/;
+const COMPRESSIBLE = /\.(m?js|css|html|json|webmanifest|svg|ttf|txt)$/;
 // Brotli's top level takes over ten times as long, for a few percent.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 

@@ -40,6 +40,5 @@ export const server: Target = {
     await copyFile(TOWNS_FILE, join(output, basename(TOWNS_FILE)));
     await copyFile(UNICODE_TABLE, join(output, basename(UNICODE_TABLE)));
     for (const font of PDF_FONTS) await copyFile(join(FONT_PACKAGE, 'ttf', font), join(output, font));
-    await copyFile(join(FONT_PACKAGE, 'LICENSE'), join(output, 'DejaVu-LICENSE.txt'));
   },
 };

@@ -1,6 +1,7 @@
 import { checkForOldestBrowsers } from './browsers/check';
 import { expoExport } from './expo-export';
 import type { Target } from './freshness';
+import { writeNotices } from './notices';
 import { copyPdfJs } from './pdf-js';
 import { precompress } from './precompress';
 import { buildServiceWorker } from './service-worker';
@@ -15,6 +16,7 @@ export const web: Target = {
     await expoExport('web', output);
     await copyPdfJs(output);
     await writeZoneRules(output);
+    writeNotices(output);
     await buildServiceWorker(output);
     checkForOldestBrowsers(output);
     await precompress(output);

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { NOTICES_FILE } from '@crew/core/notices';
 import manifest from '../../package.json';
 import { freePort } from '../lib/free-port';
 import { npm } from '../lib/run';
@@ -25,6 +26,7 @@ async function checkWebApp(origin: string): Promise<void> {
   const script = /<script src="(\/_expo[^"]+)"/.exec(page)?.[1];
   assert.ok(script, 'The web app is not served.');
   assert.match((await fetch(origin + script)).headers.get('content-type') ?? '', /javascript/);
+  assert.match(await (await fetch(`${origin}/${NOTICES_FILE}`)).text(), /GeoNames/);
 }
 
 /** Installs the package into a new folder, as an operator would, and uses it. */

@@ -13,6 +13,7 @@ import { CalendarFeedSettings } from './components/CalendarFeedSettings';
 import { DeleteOrganisation } from './components/DeleteOrganisation';
 import { DisplaySettings } from './components/DisplaySettings';
 import { InstallSettings } from './components/InstallSettings';
+import { Notices } from './components/Notices';
 import { NotificationSettings } from './components/NotificationSettings';
 import { ProfileSettings } from './components/ProfileSettings';
 
@@ -29,6 +30,7 @@ export function SettingsPage(): ReactElement {
         />
         <NotificationSettings />
         <DisplaySettings />
+        <Notices />
         {signOut}
       </Screen>
     );
@@ -47,6 +49,7 @@ export function SettingsPage(): ReactElement {
       >
         <PasswordForm />
       </Section>
+      <Notices />
       {signOut}
       {isOwner && <DeleteOrganisation />}
       <DeleteAccount Frame={Sheet} />
