@@ -60,3 +60,20 @@ test('without a DSN, Sentry is not loaded and a crash is sent nowhere', async ({
   expect(requested.filter((url) => !url.startsWith(server.url) || url.includes('sentry'))).toEqual([]);
   expect(errors.splice(0)).toHaveLength(1);
 });
+
+test('a crash while drawing is logged with its cause, and offers a reload', async ({
+  server,
+  open,
+  errors,
+}) => {
+  const page = await open(await server.owner(), 'about:blank');
+  await page.addInitScript(() => {
+    navigator.storage.persist = () => {
+      throw new RangeError('No storage here');
+    };
+  });
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
+  expect(errors.splice(0).join()).toContain('RangeError: No storage here');
+});

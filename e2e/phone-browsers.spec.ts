@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { button, field, sheet } from './support/controls';
-import { fileCard, postShare, textFile } from './support/files';
+import { fileCard, postShare, textFile, upload } from './support/files';
 import { retype } from './support/schedule';
 import { bodiesOnServer, composer, row, talkbackOf } from './support/talkback';
 import { expect, test } from './support/test';
@@ -92,4 +92,37 @@ test('a share that finds no service worker says so, and leads back to the app', 
   await expect(page.getByRole('heading', { name: 'The file was not received' })).toBeVisible();
   await page.getByRole('link', { name: 'Open Crew Manager' }).click();
   await expect(button(page, 'Choose files')).toBeVisible();
+});
+
+test('Safari stores a file again after Back, and says when it cannot read one', async ({ server, open }) => {
+  const day = await ShowDay.create(server);
+  const page = await open(day.pm, 'about:blank');
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' });
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (value instanceof Blob) throw new DOMException('Private browsing', 'UnknownError');
+      const request = put.call(this, value, key);
+      if (value.bytes && !document.body.dataset.left) {
+        document.body.dataset.left = 'yes';
+        queueMicrotask(() => dispatchEvent(new PageTransitionEvent('pagehide', { persisted: true })));
+        this.transaction.addEventListener('abort', () => (document.body.dataset.left = 'and let go'));
+      }
+      return request;
+    };
+    File.prototype.arrayBuffer = function () {
+      if (this.name === 'Moved.txt') return Promise.reject(new DOMException('Gone', 'NotFoundError'));
+      return Blob.prototype.arrayBuffer.call(this);
+    };
+  });
+  await page.goto(`/shows/${day.show.id}/files`);
+
+  await upload(page, [textFile('Patch.txt', 'Kick, snare'), textFile('Moved.txt', 'Bass')]);
+  await expect(page.locator('body')).toHaveAttribute('data-left', 'and let go');
+  await page.evaluate(() => dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true })));
+
+  await expect(page.getByRole('status').filter({ hasText: 'Could not' })).toHaveText(
+    'Could not copy Moved.txt. It could not be read. Choose it again.',
+  );
+  await expect(fileCard(page, 'Patch.txt')).toContainText('11 bytes');
 });
