@@ -64,7 +64,6 @@ const IN_THE_APP = {
     '.drop()',
     '.handler()',
     '.isError()',
-    '.take()',
     '.toArray()',
     '.union()',
   ],
