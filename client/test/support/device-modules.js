@@ -190,6 +190,26 @@ jest.mock('expo-image-picker', () => {
   };
 });
 
+jest.mock('expo-image-manipulator', () => {
+  const { File, Paths } = require('expo-file-system');
+  const manipulate = (uri) => ({
+    release() {},
+    async renderAsync() {
+      const content = new File(uri).textSync();
+      if (content === 'damaged') throw new Error('Could not load the image');
+      return {
+        release() {},
+        async saveAsync({ format }) {
+          const saved = new File(Paths.cache, `manipulated.${format}`);
+          saved.write(`${content} as ${format}`);
+          return { uri: saved.uri };
+        },
+      };
+    },
+  });
+  return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+});
+
 jest.mock('expo-document-picker', () => ({
   async getDocumentAsync() {
     await require('./ios-presenting').showSystemSheet('Files');

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { asJpegIfHeic } from './as-jpeg';
 import { UNKNOWN_TYPE } from './picked-file';
 import type { PickerHost } from './types';
 
@@ -18,6 +19,7 @@ export const pickerHost: PickerHost = {
     const ask = source === 'camera' ? requestCameraPermissionsAsync : requestMediaLibraryPermissionsAsync;
     return (await ask()).granted;
   },
+  viewable: asJpegIfHeic,
   describe({ uri, name, mimeType }) {
     const file = new File(uri);
     return { name: name || file.name, mimeType: mimeType || UNKNOWN_TYPE, sizeBytes: file.size, source: uri };

@@ -37,7 +37,11 @@ export async function pickPhotos(source: PhotoSource): Promise<PickedFile[] | 'r
           preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
         }),
   );
-  return (assets ?? []).map((asset) => pickerHost.describe({ ...asset, name: asset.fileName }));
+  const photos: PickedFile[] = [];
+  // One at a time, since converting holds a whole photo in memory.
+  for (const asset of assets ?? [])
+    photos.push(pickerHost.describe(await pickerHost.viewable({ ...asset, name: asset.fileName })));
+  return photos;
 }
 
 /** Read again on coming back to the front, which is how the device's settings are left. */

@@ -16,6 +16,8 @@ export interface PickerHost {
   /** Asks the person only the first time. */
   askPermission(source: PhotoSource): Promise<boolean>;
   describe(asset: PickerAsset): PickedFile;
+  /** A photo in a form that every device can show. */
+  viewable(photo: PickerAsset): Promise<PickerAsset>;
 }
 
 interface FileDrop {

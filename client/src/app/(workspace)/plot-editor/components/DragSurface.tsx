@@ -180,7 +180,7 @@ export function DragSurface(props: Props): ReactElement {
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[canvas, sliding]}>
-          <Grid />
+          <Grid scale={scale} />
           {items.map((item, index) =>
             index === selected ? (
               <Animated.View key={index} style={[styles.held, { zIndex: layerOf(item.type) }, following]}>

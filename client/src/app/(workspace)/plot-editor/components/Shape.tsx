@@ -2,9 +2,10 @@ import { CANVAS, layerOf, nameOf, placeOf, sizeOf } from '@crew/core/plots/geome
 import type { PlotItem } from '@crew/core/plots/schemas';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 import { Glyph } from '@/components/plots/PlotDrawing/Glyph';
 import { useColors } from '@/constants/theme';
+import { ZoomedSvg } from './ZoomedSvg';
 
 /** Around a selected shape, in canvas units. */
 const RING = 4;
@@ -32,7 +33,11 @@ export const Shape = memo(function Shape({ item, scale, selected, hasHandle }: P
   };
   const corner = RING * scale - HANDLE / 2;
   const drawing = (
-    <Svg width={box.width} height={box.height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+    <ZoomedSvg
+      width={box.width}
+      height={box.height}
+      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+    >
       <Glyph item={item} />
       {selected && (
         <Rect
@@ -47,7 +52,7 @@ export const Shape = memo(function Shape({ item, scale, selected, hasHandle }: P
           strokeDasharray="4 2"
         />
       )}
-    </Svg>
+    </ZoomedSvg>
   );
   return (
     <View accessible role="img" aria-label={`${nameOf(item)}, ${placeOf(item)}`} style={[styles.shape, box]}>
