@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp, see, tap, type } from './support/app';
+import { connected, renderApp, see, tap, type } from './support/app';
 import { device } from './support/device';
 import { showDay } from './support/show-day';
 
@@ -46,4 +46,19 @@ test('one sheet takes the place of another', async () => {
   await see('New guest link');
   await tap('Close');
   await see(/No links for this day/);
+});
+
+test('a sheet and the question over it leave nothing behind when their show is deleted', async () => {
+  const { pm, show } = await showDay();
+  await renderApp(pm, `/shows/${show.id}/schedule`);
+  await connected();
+  await tap('Show menu');
+  await tap('Save as template');
+  await type('Template name', 'Club day');
+  await tap('Close');
+  await see('Discard your changes?');
+  await pm.delete(`/shows/${show.id}`);
+  await see(/was deleted/);
+  await tap('Discard');
+  await waitFor(() => expect(device.presented).toEqual([]));
 });

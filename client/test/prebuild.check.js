@@ -152,6 +152,16 @@ describe('iOS', () => {
     expect(app).toContain('RCTLinkingManager.application(app, open: url');
   });
 
+  test('links the module that dismisses stray modals', () => {
+    const args = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'apple', '--json'];
+    const linked = JSON.parse(execFileSync(process.execPath, args, { cwd: client })).modules;
+
+    expect(linked.find(({ packageName }) => packageName === 'stray-modals')).toMatchObject({
+      pods: [{ podName: 'StrayModals' }],
+      modules: [{ class: 'StrayModalsModule' }],
+    });
+  });
+
   test('has a share extension for data of any type, run by the app’s own controller', () => {
     const { NSExtension, AppGroupIdentifier } = readPlist('ios/CrewManagerShare/ShareExtension-Info.plist');
 

@@ -52,4 +52,10 @@ async function showSystemSheet(label) {
   dismiss(view, SLIDE_MS);
 }
 
-module.exports = { Modal, showSystemSheet };
+/** As `client/modules/stray-modals` does. */
+async function dismissAbove(kept) {
+  if (!device.underWay && device.presented.length > kept)
+    void change(device.presented.slice(0, kept), FRAME_MS);
+}
+
+module.exports = { Modal, dismissAbove, showSystemSheet };

@@ -16,6 +16,7 @@ if (require('react-native').Platform.OS === 'ios') {
     __esModule: true,
     default: require('./ios-presenting').Modal,
   }));
+  jest.doMock('@/lib/device/stray-modals', () => require('./ios-presenting'));
 
   // Hermes cuts a zone's name at its sign there, so "GMT+2" reads as "GMT".
   const { formatToParts } = Intl.DateTimeFormat.prototype;

@@ -2,6 +2,7 @@
 // What was to open then stays unseen, and what was to close stays on as a layer that takes every touch.
 // So everything that iOS presents takes its turn here.
 import { useLayoutEffect, useState } from 'react';
+import { dismissAbove } from '@/lib/device/stray-modals';
 
 /** A modal that has been unmounted reports nothing more, so its going is timed. */
 const MODAL_MS = 200;
@@ -10,14 +11,25 @@ const SYSTEM_SHEET_MS = 600;
 
 const waiting = new Set<() => void>();
 let modalsShown = 0;
+let systemSheetsShown = 0;
+/** A modal closed out of turn, as two stacked sheets do when their screen goes. */
+let mayHaveStrayed = false;
 let change: ReturnType<typeof setTimeout> | undefined;
 
 function noteChange(): void {
   clearTimeout(change);
-  change = setTimeout(() => {
-    change = undefined;
-    for (const attempt of [...waiting]) attempt();
-  }, MODAL_MS);
+  change = setTimeout(settle, MODAL_MS);
+}
+
+function settle(): void {
+  if (mayHaveStrayed) {
+    mayHaveStrayed = false;
+    noteChange();
+    void dismissAbove(modalsShown);
+    return;
+  }
+  change = undefined;
+  for (const attempt of [...waiting]) attempt();
 }
 
 /** Returns a function that gives up the wait. */
@@ -50,6 +62,7 @@ export function useModalTurn(depth: number): boolean {
       giveUp();
       if (!hadTurn) return;
       modalsShown -= 1;
+      mayHaveStrayed ||= change !== undefined || systemSheetsShown > 0;
       noteChange();
     };
   }, [depth]);
@@ -71,7 +84,8 @@ export function modalsSettled(): Promise<void> {
 /** Opens a picker, share sheet or the like, and answers once it has gone. */
 export async function withSystemSheet<Result>(open: () => Promise<Result>): Promise<Result> {
   await modalsSettled();
-  const result = await open();
+  systemSheetsShown += 1;
+  const result = await open().finally(() => (systemSheetsShown -= 1));
   await new Promise((resolve) => setTimeout(resolve, SYSTEM_SHEET_MS));
   return result;
 }
