@@ -2,6 +2,7 @@ import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field } from './support/controls';
 import { follow } from './support/steps';
+import { fetchingAhead } from './support/reads';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -64,7 +65,7 @@ test('crew step from a show to a travel day on the same tab, and with no signal 
   await pm.assign(first, sam);
 
   const page = await open(sam, 'about:blank');
-  const fetchedAhead = page.waitForResponse(/\/api\/inbox\/owed/);
+  const fetchedAhead = fetchingAhead(page);
   await page.goto('/shows');
   await fetchedAhead;
   await page.getByRole('button', { name: /Mar Harbour Hall/ }).click();

@@ -2,6 +2,7 @@ import { createTour } from '../server/test/details/tour';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { fileCard, pick, textFile } from './support/files';
+import { fetchingAhead, pathsRead } from './support/reads';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: '2027-03-11T15:00:00Z' } });
@@ -38,9 +39,11 @@ test('a hotel of two nights reaches the party, offline too, and no local hand', 
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   const asked = [];
-  phone.on('request', (request) => request.url().includes('details') && asked.push(request.url()));
+  phone.on('request', (request) =>
+    asked.push(...pathsRead(request).filter((path) => path.includes('details'))),
+  );
   await phone.goto(server.url + schedule(days[0]));
-  await phone.waitForResponse(/\/api\/venues\?|\/api\/venues$/);
+  await fetchingAhead(phone);
   expect(asked.filter((url) => url.includes(days[1].id) && url.includes(days[2].id))).toHaveLength(1);
   await phone.context().setOffline(true);
   await button(phone, /^Day after/).click();

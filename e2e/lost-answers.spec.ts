@@ -8,7 +8,9 @@ import { expect, test } from './support/test';
 /** Taps a button whose write reaches the server, and whose answer does not come back. Then taps it again. */
 async function submitTwice(page: Page, label: string, between = async () => {}) {
   await page.route('**/api/**', (route) =>
-    route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.fallback(),
+    route.request().method() === 'POST' && !route.request().url().endsWith('/api/reads')
+      ? route.fetch().then(() => route.abort())
+      : route.fallback(),
   );
   await follow(page, [label]);
   await expect(page.getByRole('alert')).toContainText('No connection');

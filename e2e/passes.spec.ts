@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
+import { keepReadsApart } from './support/broken-calls';
 import { expect, test } from './support/test';
 
 test('a local hand scans the door’s code, works the day, and is removed', async ({ server, open }) => {
@@ -26,6 +27,7 @@ test('a local hand scans the door’s code, works the day, and is removed', asyn
 
   const hand = await open(undefined, await locals.getByText(/\/pass\//).innerText());
   const refused = [];
+  await keepReadsApart(hand);
   hand.on('response', (answer) => answer.status() === 403 && refused.push(answer.url()));
   await expectAccessible(hand);
   await hand.getByLabel('Your name').fill('Pat Morgan');

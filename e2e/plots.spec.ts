@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { RIDER, SHAPES } from '../server/test/plots/band';
 import { crewedShow } from '../server/test/timesheets/support';
 import { expectAccessible } from './support/accessibility';
-import { loseNextAnswer } from './support/broken-calls';
+import { keepReadsApart, loseNextAnswer } from './support/broken-calls';
 import { button } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -208,6 +208,7 @@ test('a deleted plot is not put back from a list that is behind', async ({ serve
   await page.getByRole('button', { name: 'Main stage' }).click();
   await expect(shape(page, 'Mic: Lead')).toBeVisible();
 
+  await keepReadsApart(page);
   await page.route('**/api/shows/*/plots*', () => undefined);
   await pm.delete(api);
   await expect(page.getByText('This plot was deleted')).toBeVisible();

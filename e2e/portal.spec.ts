@@ -7,6 +7,7 @@ import { expectStored, storedKeys } from './support/device-storage';
 import { fileCard, isUpload, pdfOf, photo, textFile, upload } from './support/files';
 import { closeSheets } from './support/steps';
 import { bodiesOnServer, composer, crewOn, row, write } from './support/talkback';
+import { pathsRead } from './support/reads';
 import { expect, test } from './support/test';
 
 const PAGE = '<!doctype html><title>Guest Wi-Fi</title>Accept the terms';
@@ -50,7 +51,10 @@ test('whatever answers in the server’s place means Offline, and changes nothin
   try {
     for (const name of Object.keys(IMPOSTORS)) {
       reply = IMPOSTORS[name];
-      await Promise.all([page.waitForResponse('**/api/me'), page.reload()]);
+      await Promise.all([
+        page.waitForResponse((answer) => pathsRead(answer.request()).includes('/me')),
+        page.reload(),
+      ]);
       await expect(page.getByText('Offline · last synced'), name).toBeVisible();
       await expect(row(page, 'On the bus'), name).toBeVisible();
       await expect(composer(page), name).toHaveValue('Half a thought');

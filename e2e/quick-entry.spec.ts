@@ -5,6 +5,7 @@ import { button, field, openShowTab } from './support/controls';
 import { expectStored, holdStore, storedKeys } from './support/device-storage';
 import { expectInEveryView } from './support/every-view';
 import { expectRows, openItem, quickEnter, retype } from './support/schedule';
+import { keepReadsApart } from './support/broken-calls';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: NOW } });
@@ -67,6 +68,7 @@ test('on a slow link, a line runs on from one that is saved and not listed yet',
   await expectRows(page, ['10:00 AM Rigging']);
   const waiting = [];
   let slow = true;
+  await keepReadsApart(page);
   await page.route('**/schedule-items', (route) =>
     slow && route.request().method() === 'GET' ? void waiting.push(route) : route.continue(),
   );

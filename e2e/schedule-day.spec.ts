@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
-import { loseNextAnswer } from './support/broken-calls';
+import { keepReadsApart, loseNextAnswer } from './support/broken-calls';
 import { chooseFromMenu, expectRows, openItem, row } from './support/schedule';
 import { expect, test } from './support/test';
 
@@ -175,6 +175,7 @@ test('a moved row does not spring back as its save ends', async ({ server, open 
     return seen;
   });
 
+  await keepReadsApart(page);
   const moved = ['Act 1', 'Act 2', 'Act 1', 'Act 2', 'Act 1', 'Act 2', 'Act 1', 'Act 2'];
   for (const label of moved) {
     const listed = page.waitForResponse('**/schedule-items');

@@ -2,6 +2,7 @@ import { ShowDay } from '../server/test/schedule/show-day';
 import { createTour } from '../server/test/details/tour';
 import { expectAccessible } from './support/accessibility';
 import { button } from './support/controls';
+import { fetchingAhead } from './support/reads';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: '2027-03-11T13:00:00Z' } });
@@ -28,7 +29,7 @@ test('Shows follows the tour from a flight to the hotel after load out, with no 
     size: 'small',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  const fetchedAhead = page.waitForResponse(/\/api\/venues(\?|$)/);
+  const fetchedAhead = fetchingAhead(page);
   const card = page.getByTestId('today');
   await expect(card).toContainText(/Today · Travel day.*Lobby call8:30 AM EST/);
   await expect(button(card, /^Flight/)).toContainText('JFK to ORD10:15 AM ET to 12:32 PM CT, 3 h 17 min');

@@ -11,6 +11,7 @@ import type { partyRoutes } from './party/routes';
 import type { passRoutes } from './passes/routes';
 import type { plotRoutes } from './plots/routes';
 import type { confirmLinkRoutes, reachRoutes } from './reach/routes';
+import type { readRoutes } from './reads/routes';
 import type { calendarFeedRoutes } from './schedule/calendar-routes';
 import type { scheduleRoutes } from './schedule/routes';
 import type { scheduleFileRoutes } from './schedule-files/routes';
@@ -44,6 +45,7 @@ export type Routes = typeof accountRoutes &
   typeof passRoutes &
   typeof plotRoutes &
   typeof reachRoutes &
+  typeof readRoutes &
   typeof scheduleRoutes &
   typeof scheduleFileRoutes &
   typeof showRoutes &

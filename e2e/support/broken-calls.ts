@@ -6,11 +6,17 @@ export function failOnServer(route: Route, status = 500, message = 'Try again') 
   return route.fulfill({ status, json: { message }, headers: { [ANSWER_HEADER]: route.request().method() } });
 }
 
+/** Refuses the call that reads share, so that the app makes each alone and a test can catch it by its address. */
+export function keepReadsApart(page: Page) {
+  return page.route('**/api/reads', (route) => failOnServer(route, 429));
+}
+
 /**
  * Breaks these calls until Retry is pressed, so that no fetch in the background mends the screen first.
  * Call it before the app is opened.
  */
 export async function breakUntilRetry(page: Page, url: string, breakCall: (route: Route) => unknown) {
+  await keepReadsApart(page);
   await page.addInitScript(() => {
     const note = ({ target }) => (window['retried'] ||= /Retry/.test(target.closest('button')?.textContent));
     addEventListener('pointerdown', note, true);

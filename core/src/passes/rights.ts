@@ -9,6 +9,8 @@ export const OPEN_TO_PASS_HOLDERS: ReadonlySet<string> = new Set<keyof Routes | 
   'GET /me',
   'POST /auth/renew',
   'POST /auth/sign-out',
+  // Each read in it is checked against this list.
+  'POST /reads',
 
   'GET /shows',
   'GET /shows/:id',

@@ -20,6 +20,7 @@ declare module 'fastify' {
     access?: Access;
     /** As it was declared, such as `GET /shows/:id`. */
     name?: string;
+    answersJson?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route but a public one. */
@@ -82,7 +83,9 @@ export function serve<Table extends RouteTable>(
     api.route({
       method,
       url: path,
-      config: { access: route.access, name },
+      config: { access: route.access, name, answersJson: typeof route.reply === 'object' },
+      // A download keeps its length and its ranges.
+      ...(route.reply === 'bytes' && { compress: false }),
       bodyLimit:
         route.access === 'public' || route.access === 'account' ? SMALL_BODY_BYTES : JSON_LIMIT_BYTES,
       schema: schemaOf(path, route),

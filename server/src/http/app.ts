@@ -1,4 +1,5 @@
 import { ANSWER_HEADER } from '@crew/core/answer-header';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
@@ -13,7 +14,11 @@ import { healthRoute, keepDiskReserve } from './health';
 import { limitLargeBodies, SMALL_BODY_BYTES } from './large-bodies';
 import { discardRefusedFiles } from './multipart';
 import { describeApi } from './openapi';
+import { readsRoute, refuseUnsharedReads } from './reads';
 import { addSecurityHeaders, serveWebApp } from './web-app';
+
+/** Anything longer is compressed off talkback's thread. */
+const COMPRESS_AT_ONCE_BYTES = 8 * 1024;
 
 function readJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -41,13 +46,20 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
     routerOptions: { maxParamLength: 1_000 },
   });
   app.addHook('onRequest', async (request, reply) => void reply.header(ANSWER_HEADER, request.method));
+  refuseUnsharedReads(app);
   readJsonBodies(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   await addSecurityHeaders(app, context.settings);
   await app.register(multipart, { preservePath: true, limits: { files: 1, fields: 10, fieldSize: 4_096 } });
-  await describeApi(app);
   await serveWebApp(app, webRoot);
+  // After the web app, whose files were compressed when it was built.
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
+  });
+  await describeApi(app);
 
   await app.register(
     (api, _options, done) => {
@@ -57,6 +69,7 @@ export async function buildApp(context: Context, webRoot: string): Promise<Fasti
       discardRefusedFiles(api);
       keepDiskReserve(api, context);
       healthRoute(api, context);
+      readsRoute(api, context);
       addFeatureRoutes(api, context);
       done();
     },

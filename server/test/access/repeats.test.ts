@@ -101,6 +101,7 @@ const BATCHES = {
 const MAKES_NO_RECORD = [
   /^POST \/(auth|me|invites)\//,
   /[/-]previews$/,
+  /^POST \/reads$/,
   // It knows a person by their address, which lists/imports.test.ts checks.
   /^POST \/crew-list-imports$/,
   /\/(zone-check|merge|invite|ownership|schedule-sort|undo|nudges|links|review)$/,

@@ -18,6 +18,7 @@ import type {
   RouteName,
 } from '@/lib/sync/api.types';
 import { noteServerSilent } from '@/lib/sync/connection';
+import { noteSignOfLife, watchingSilence } from '@/lib/sync/connection/silence';
 import { queryClient } from '@/lib/sync/queries';
 import { applyChangesOf, noteLostAnswer } from '@/lib/sync/queries/changes';
 import type { DeclaredQuery } from '@/lib/sync/queries/declaration';
@@ -38,12 +39,14 @@ interface Input {
   [pathPart: string]: unknown;
 }
 
-function urlOf(route: RouteName, input: Input): string {
+function pathOf(route: RouteName, input: Input): string {
   const path = splitRouteName(route).path.replace(PATH_PARTS, (_, part: string) =>
     encodeURIComponent(String(input[part])),
   );
-  return axios.getUri({ url: `${serverUrl()}/api${path}`, params: input.query });
+  return axios.getUri({ url: path, params: input.query });
 }
+
+const urlOf = (route: RouteName, input: Input): string => `${serverUrl()}/api${pathOf(route, input)}`;
 
 /** For the few requests that `call` cannot make. */
 export const addressOf: <Name extends RouteName>(route: Name, input: AddressOf<Name>) => string = urlOf;
@@ -88,15 +91,43 @@ async function send(config: AxiosRequestConfig): Promise<Reply> {
       timeout: TIMEOUT_MS,
       validateStatus: null,
       ...config,
+      onDownloadProgress: noteSignOfLife,
+      onUploadProgress:
+        config.onUploadProgress &&
+        ((progress) => {
+          noteSignOfLife();
+          config.onUploadProgress?.(progress);
+        }),
       responseType: 'text',
       headers: { ...authHeaders(), ...config.headers },
     });
+    noteSignOfLife();
     return { status, headers, body: data };
   } catch (error) {
     if (axios.isCancel(error)) throw error;
     noteServerSilent();
     throw new NoAnswer(undefined, { cause: error });
   }
+}
+
+/** Gives no reply to a read that is to be made alone. */
+type SharedRead = (path: string) => Promise<Reply | undefined> | undefined;
+let sharedRead: SharedRead | undefined;
+
+/** It is handed in, because a browser fetches its code after the first screen. */
+export function shareReadsThrough(read: SharedRead | undefined): void {
+  sharedRead = read;
+}
+
+async function replyTo(route: RouteName, input: Input, config: AxiosRequestConfig): Promise<Reply> {
+  const { method } = splitRouteName(route);
+  const isPlainRead = method === 'GET' && Object.keys(config).length === 0;
+  const sharing = isPlainRead ? sharedRead?.(pathOf(route, input)) : undefined;
+  const shared = sharing && (await sharing);
+  if (shared) return shared;
+  const reply = send({ ...config, method, url: urlOf(route, input), data: input.body });
+  // A probe is what silence sets off, and must not set off another.
+  return route === 'GET /health' ? reply : watchingSilence(reply);
 }
 
 async function request<Result>(
@@ -109,10 +140,10 @@ async function request<Result>(
   if (needsToken && !path.startsWith('/auth/')) await ensureOwnToken();
   let reply: Reply, answer: unknown;
   try {
-    reply = await send({ ...config, method, url: urlOf(route, input), data: input.body });
+    reply = await replyTo(route, input, config);
     answer = readAnswer(method, reply, config.responseType === 'text');
   } catch (error) {
-    if (!route.startsWith('GET')) noteLostAnswer();
+    if (method !== 'GET' && route !== 'POST /reads') noteLostAnswer();
     throw error;
   }
 

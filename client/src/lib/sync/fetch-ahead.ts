@@ -5,7 +5,7 @@ import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
 import { describeDayThread } from '@crew/core/talkback/description';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
-import { focusManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
+import { focusManager, onlineManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
 import { remindOfCalls } from '@/lib/device/reminders';
 import { getMe } from '@/lib/session';
 import { crewQuery, dutiesQuery } from '@/lib/subjects/crew';
@@ -19,6 +19,7 @@ import { heldShows, keepShow, showListQuery, showQuery, tourShowsQuery } from '@
 import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
 import { inboxQuery, threadPeopleQuery, owedQuery } from '@/lib/subjects/talkback/queries';
 import { fetchThreadsAhead } from '@/lib/subjects/talkback/ahead';
+import { myThreadsQuery } from '@/lib/subjects/talkback/groups';
 import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
 import {
   overtimeOutlookQuery,
@@ -33,14 +34,16 @@ import { isOnline } from '@/lib/sync/connection';
 import { forgetShow, heldShowIds, queryClient } from '@/lib/sync/queries';
 import { onRefetch } from '@/lib/sync/queries/changes';
 import { declareQuery } from '@/lib/sync/queries/declaration';
+import { shareReadsWhile } from '@/lib/sync/shared-reads';
+import { getSocket } from '@/lib/sync/socket';
 
 const DAYS_AHEAD = 14;
-/** Yesterday, today and tomorrow come before the tours' and groups' threads. */
+/** Yesterday, today and tomorrow come before all else. */
 const NEAREST_DAYS = 3;
-/** Yesterday, today and tomorrow. */
-const DAYS_IN_BACKGROUND = 3;
 /** Lets the screen that is open ask first, and a burst of changes end. */
 const SETTLE_MS = 1_000;
+/** Connecting starts everything again, so the socket gets this long first. */
+const SOCKET_WAIT_MS = 3_000;
 /** A change marks its query stale whatever its age, so little else needs asking for again. */
 const RARELY = { staleTime: HOUR_MS };
 
@@ -50,6 +53,8 @@ function prefetch<Data, Key extends QueryKey>(
   return queryClient.prefetchQuery({ ...options, ...RARELY });
 }
 
+const keyOfCheck = (name: string): QueryKey => ['shows', { name }];
+
 /** A query only so that it is asked again exactly when the shows, or those other subjects, have changed. */
 function whenShowsChange<Data>(
   name: string,
@@ -57,7 +62,7 @@ function whenShowsChange<Data>(
   others: Subject[] = [],
 ): Promise<Data> {
   return queryClient.fetchQuery({
-    ...declareQuery(['shows', { name }], { subjects: ['shows', 'me', ...others], version: null }),
+    ...declareQuery(keyOfCheck(name), { subjects: ['shows', 'me', ...others], version: null }),
     queryFn,
     ...RARELY,
   });
@@ -137,36 +142,41 @@ function showsWithKeptThreads(): Show[] {
 
 const listedFiles = ({ id }: Show): FileAsset[] => itemsOf(queryClient.getQueryData(filesQuery(id).queryKey));
 
+/** Every day's details too, since one read has them all. */
+function fetchNearestOf(coming: Show[]): Promise<unknown> {
+  return Promise.all([
+    ...coming.slice(0, NEAREST_DAYS).map(fetchShow),
+    ...coming.map(({ id }) => prefetch(detailsQuery(id))),
+  ]);
+}
+
+/** Each step is one call, or none if nothing in it is stale. The nearest days go first, in case the signal is lost. */
 async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<void> {
   // The schedules do not wait for it. If it fails it stays stale, and is asked again.
   whenShowsChange('lost-files', forgetLostFiles, ['files', 'threads']).catch(() => undefined);
-  await whenShowsChange('hidden', forgetHiddenShows);
-  await queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY });
-  const coming = await whenShowsChange('coming', listComingShows);
-  if (wanted()) void remindOfCalls(coming);
-  // Asked for together, so that they take one call.
-  const details = Promise.all(coming.map(({ id }) => prefetch(detailsQuery(id))));
-  // One show at a time and the nearest first, in case the signal does not last.
-  for (const show of coming.slice(0, NEAREST_DAYS)) {
-    if (wanted()) await fetchShow(show);
-  }
-  if (wanted()) await fetchThreadsAhead(prefetch, wanted);
-  for (const show of coming.slice(NEAREST_DAYS)) {
-    if (wanted()) await fetchShow(show);
-  }
-  await details;
+  const [coming] = await Promise.all([
+    whenShowsChange('coming', listComingShows),
+    whenShowsChange('hidden', forgetHiddenShows),
+    queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY }),
+    prefetch(myThreadsQuery),
+    // They are seldom others than last time, so they need not wait for the list.
+    fetchNearestOf(queryClient.getQueryData<Show[]>(keyOfCheck('coming')) ?? []),
+  ]);
+  if (!wanted()) return;
+  void remindOfCalls(coming);
+  await fetchNearestOf(coming);
   if (!wanted()) return;
   await Promise.all([
+    fetchThreadsAhead(prefetch),
+    ...coming.slice(NEAREST_DAYS).map(fetchShow),
     prefetch(workedShowsQuery()),
     prefetch(recentDaysQuery()),
     prefetch(owedQuery),
     queryClient.prefetchInfiniteQuery({ ...inboxQuery, ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),
     queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
+    ...showsWithKeptThreads().map((show) => prefetch(threadCopyQuery(describeDayThread(show)))),
   ]);
-  for (const show of showsWithKeptThreads()) {
-    if (wanted()) await prefetch(threadCopyQuery(describeDayThread(show)));
-  }
   for (const tourId of new Set(coming.map((show) => show.tourId))) {
     if (tourId && isManager(getMe().member.role) && wanted()) await fetchTour(tourId);
   }
@@ -179,7 +189,7 @@ export async function fetchNearest(): Promise<void> {
   await queryClient.invalidateQueries({ refetchType: 'none' });
   const coming = await listComingShows();
   await remindOfCalls(coming);
-  for (const show of coming.slice(0, DAYS_IN_BACKGROUND)) {
+  for (const show of coming.slice(0, NEAREST_DAYS)) {
     if (isOnline()) await fetchShow(show);
   }
 }
@@ -189,26 +199,51 @@ export function keepFetchingAhead(): () => void {
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = Promise.resolve();
+  let unfinished = 0;
+  /** False from losing the socket until the first run with the next. */
+  let isCaughtUp = false;
   const files = fetchFilesAhead();
+  const socket = getSocket();
   const wanted = (): boolean => !stopped && isOnline();
 
   async function run(): Promise<void> {
     timer = undefined;
+    isCaughtUp = socket.connected;
+    unfinished += 1;
     // Whatever failed is still stale, so the next change or reconnection asks for it again.
     if (wanted()) await fetchAhead(wanted, files).catch(() => undefined);
+    unfinished -= 1;
   }
 
-  function runSoon(): void {
-    timer ??= setTimeout(() => (running = running.then(run)), SETTLE_MS);
+  function runIn(delayMs: number): void {
+    timer ??= setTimeout(() => (running = running.then(run)), delayMs);
+  }
+  const runSoon = (): void => runIn(SETTLE_MS);
+
+  function runNow(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    runIn(0);
   }
 
-  runSoon();
+  const fallBehind = (): void => void (isCaughtUp = false);
+  const runUnlessConnecting = (): void => runIn(socket.connected ? SETTLE_MS : SOCKET_WAIT_MS);
+
+  runUnlessConnecting();
+  socket.on('connect', runNow).on('disconnect', fallBehind);
   const hourly = setInterval(runSoon, HOUR_MS);
-  const stops = [focusManager.subscribe(runSoon), onRefetch(runSoon), files.stop];
+  const stops = [
+    shareReadsWhile(() => !isCaughtUp || unfinished > 0),
+    focusManager.subscribe(runUnlessConnecting),
+    onlineManager.subscribe(runUnlessConnecting),
+    onRefetch(runSoon),
+    files.stop,
+  ];
   return () => {
     stopped = true;
     clearTimeout(timer);
     clearInterval(hourly);
+    socket.off('connect', runNow).off('disconnect', fallBehind);
     stops.forEach((stop) => stop());
   };
 }

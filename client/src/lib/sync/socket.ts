@@ -16,6 +16,7 @@ import { NoAnswer } from '@/lib/sync/answer';
 import { ensureOwnToken, heed } from '@/lib/sync/api';
 import { noteServerAnswered, useConnection } from '@/lib/sync/connection';
 import { onNetworkChange } from '@/lib/sync/connection/network';
+import { noteSignOfLife, watchingSilence } from '@/lib/sync/connection/silence';
 import { probeServer } from '@/lib/sync/connection/watch';
 import { applyChangeSoon, refetchWhere } from '@/lib/sync/queries/changes';
 
@@ -80,10 +81,11 @@ export function openSocket(): () => void {
   });
   // Before the handshake, a portal's page that starts with a 2 reads as a ping.
   socket.io.on('ping', () => socket.connected && noteServerAnswered());
+  socket.io.on('packet', noteSignOfLife);
   socket.on('changed', applyChangeSoon);
   socket.on('connect', () => {
     noteServerAnswered();
-    // Whatever changed before this moment was published to nobody here.
+    // Whatever changed before this moment was published to nobody here. These reads share their calls.
     void refetchWhere(() => true);
   });
 
@@ -120,11 +122,12 @@ export async function askSocket<Name extends DeviceEvent>(
   if (!socket?.connected) throw new NoAnswer();
   let reply: Acknowledgement<ResultOf<Name>>;
   try {
-    reply = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload);
+    reply = await watchingSilence(socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload));
   } catch (error) {
     if (socket.connected) restart(socket);
     throw new NoAnswer(undefined, { cause: error });
   }
+  noteServerAnswered();
   if (!('error' in reply)) return reply;
   const { status, message, ...details } = reply.error;
   throw heed(new Refusal(status, message, details));

@@ -86,7 +86,6 @@ export function TalkbackBackground(): null {
     }
 
     function onConnect(): void {
-      keepInboxCopySoon();
       checkTray().catch(() => undefined);
     }
 

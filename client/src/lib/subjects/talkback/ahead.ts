@@ -1,5 +1,5 @@
 import type { FetchQueryOptions, QueryKey } from '@tanstack/react-query';
-import { heldThreads, myThreadsQuery } from './groups';
+import { heldThreads } from './groups';
 import { lostThreadsQuery } from './lost-threads';
 import { threadPeopleQuery } from './queries';
 import { keptThread, threadCopyQuery } from './threads';
@@ -11,19 +11,19 @@ type Prefetch = <Data, Key extends QueryKey>(
   options: FetchQueryOptions<Data, Error, Data, Key>,
 ) => Promise<void>;
 
-/** One call lists the threads with their revisions, so only those that have changed are asked for. */
-export async function fetchThreadsAhead(prefetch: Prefetch, wanted: () => boolean): Promise<void> {
-  await prefetch(myThreadsQuery);
-  await prefetch(lostThreadsQuery);
+/** Fetch `myThreadsQuery` first. It has each thread's revision, so only those that have changed are asked for. */
+export async function fetchThreadsAhead(prefetch: Prefetch): Promise<void> {
   const threads = heldThreads();
   const latestGroups = threads.filter(({ kind }) => kind !== 'tour').slice(0, GROUPS_AHEAD);
-  for (const thread of threads) {
-    const ref = { threadId: thread.id };
-    const copy = keptThread(ref);
-    const isBehind = copy
-      ? copy.revision < thread.revision
-      : thread.kind === 'tour' || latestGroups.includes(thread);
-    if (isBehind && wanted())
-      await Promise.all([prefetch(threadCopyQuery(ref)), prefetch(threadPeopleQuery(ref))]);
-  }
+  const behind = threads.filter((thread) => {
+    const copy = keptThread({ threadId: thread.id });
+    return copy ? copy.revision < thread.revision : thread.kind === 'tour' || latestGroups.includes(thread);
+  });
+  await Promise.all([
+    prefetch(lostThreadsQuery),
+    ...behind.flatMap(({ id: threadId }) => [
+      prefetch(threadCopyQuery({ threadId })),
+      prefetch(threadPeopleQuery({ threadId })),
+    ]),
+  ]);
 }

@@ -4,6 +4,7 @@ import { serverUrl } from '@/lib/session/server-address';
 import { call } from '@/lib/sync/api';
 import { isOnline, noteServerSilent, useConnection } from '.';
 import { onNetworkChange } from './network';
+import { probeSilenceWith } from './silence';
 
 const PROBE_EVERY_MS = 5_000;
 
@@ -15,6 +16,8 @@ export function probeServer(): void {
 /** Looks for the server while it is out of reach, and tells react-query when it is back. */
 export function watchConnection(): void {
   let probing: ReturnType<typeof setInterval> | undefined;
+
+  probeSilenceWith((signal) => void call('GET /health', {}, { signal }).catch(() => undefined));
 
   onlineManager.setEventListener((setOnline) =>
     useConnection.subscribe(({ online }, previous) => {

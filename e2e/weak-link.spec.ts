@@ -1,0 +1,36 @@
+import { firstSync, noticingHang, reconnection } from '../bench/weak-link/device';
+import { Link } from '../bench/weak-link/link';
+import { seedTour } from '../bench/weak-link/tour';
+import { expect, test } from './support/test';
+
+test.use({ serverOptions: { now: '2027-03-01T18:00:00Z' } });
+
+test('a tour of 14 days syncs and catches up in a few small calls', async ({ server, open }) => {
+  test.slow();
+  const port = Number(new URL(server.url).port);
+  const tour = await seedTour(port, '2027-03-01', 14);
+  const link = await Link.open(port);
+  try {
+    const page = await open(null, '/', { baseURL: link.url });
+    // A loaded machine is probed as a slow link is.
+    const asked = ({ calls }) => calls.filter((path) => path !== '/health');
+
+    const first = await firstSync(page, link, tour);
+    console.log(first);
+    expect(asked(first).length, first.calls.join()).toBeLessThanOrEqual(12);
+    expect(first.kilobytes).toBeLessThan(100);
+
+    const again = await reconnection(page, link, tour, 'The truck is here');
+    console.log(again);
+    expect(asked(again).length, again.calls.join()).toBeLessThanOrEqual(3);
+    expect(again.kilobytes).toBeLessThan(15);
+
+    // Offline comes while the call is still waiting, and so before its own time limit.
+    const failed = [];
+    page.on('requestfailed', (request) => request.url().includes('when=past') && failed.push(request.url()));
+    await noticingHang(page, link);
+    expect(failed).toEqual([]);
+  } finally {
+    link.close();
+  }
+});
