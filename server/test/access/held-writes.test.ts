@@ -17,7 +17,7 @@ const answerTo = (call, caller: string) => call.answers[CALLERS.indexOf(caller)]
 const WRITES = CALLS.filter(
   (call) => !call.name.startsWith('GET') && answerTo(call, 'no token') !== answerTo(call, 'owner'),
 );
-const SAVE_NOTHING = /^(SOCKET (join|leave)|POST \S+\b(links|previews))$/;
+const SAVE_NOTHING = /^(SOCKET (join|leave)|POST \S+\b(links|previews|reads))$/;
 
 const setMember = ({ memberId }, change) =>
   store.db.updateTable('members').set(change).where('id', '=', memberId).execute();

@@ -3,6 +3,7 @@ import { accountScope, accountStorage, clearOrganisationData } from '@/lib/devic
 import { followLastSync } from '@/lib/sync/connection';
 import { queryClient } from '@/lib/sync/queries';
 import { openDeviceCopy, type DeviceCopy } from '@/lib/sync/queries/device-copy';
+import { openSharedReads } from '@/lib/sync/shared-reads';
 import { readPlaces } from '@/lib/sync/unsent/places';
 import { isInOrganisation } from '.';
 import { meQuery } from './account';
@@ -29,6 +30,7 @@ function keepCopy(): Promise<void> {
 export async function openAccount(earlier?: Me): Promise<void> {
   stopKeepingCopy();
   queryClient.clear();
+  openSharedReads(() => isInOrganisation(useSession.getState().me));
   const scope = accountScope();
   if (useSession.getState().token) await keepCopy();
   const places = await readPlaces(scope).catch(() => undefined);

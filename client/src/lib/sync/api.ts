@@ -1,3 +1,4 @@
+import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { PATH_PARTS, splitRouteName } from '@crew/core/contract';
 import { PAGE_LIMIT, type Page } from '@crew/core/paging';
 import { Refusal } from '@crew/core/refusal';
@@ -114,17 +115,27 @@ async function send(config: AxiosRequestConfig): Promise<Reply> {
 type SharedRead = (path: string) => Promise<Reply | undefined> | undefined;
 let sharedRead: SharedRead | undefined;
 
-/** It is handed in, because a browser fetches its code after the first screen. */
-export function shareReadsThrough(read: SharedRead | undefined): void {
+/** It is handed in, because it makes its own calls through this module. */
+export function shareReadsThrough(read: SharedRead): void {
   sharedRead = read;
+}
+
+function requireSameAccount(asker: TokenClaims | undefined): void {
+  const { claims } = useSession.getState();
+  if (scopeOf(claims) !== scopeOf(asker) || claims?.sid !== asker?.sid) {
+    throw new Error('The account changed before the server answered.');
+  }
 }
 
 async function replyTo(route: RouteName, input: Input, config: AxiosRequestConfig): Promise<Reply> {
   const { method } = splitRouteName(route);
+  const { claims: asker } = useSession.getState();
   const isPlainRead = method === 'GET' && Object.keys(config).length === 0;
   const sharing = isPlainRead ? sharedRead?.(pathOf(route, input)) : undefined;
   const shared = sharing && (await sharing);
   if (shared) return shared;
+  // It may have waited, and must not go in another's name.
+  requireSameAccount(asker);
   const reply = send({ ...config, method, url: urlOf(route, input), data: input.body });
   // A probe is what silence sets off, and must not set off another.
   return route === 'GET /health' ? reply : watchingSilence(reply);
@@ -147,10 +158,7 @@ async function request<Result>(
     throw error;
   }
 
-  const { claims } = useSession.getState();
-  if (scopeOf(claims) !== scopeOf(asker) || claims?.sid !== asker?.sid) {
-    throw new Error('The account changed before the server answered.');
-  }
+  requireSameAccount(asker);
   const applied = applyChangesOf(reply);
   if (waitsForScreen) await applied;
   if (answer instanceof Refusal) throw heed(answer);

@@ -34,7 +34,7 @@ import { isOnline } from '@/lib/sync/connection';
 import { forgetShow, heldShowIds, queryClient } from '@/lib/sync/queries';
 import { onRefetch } from '@/lib/sync/queries/changes';
 import { declareQuery } from '@/lib/sync/queries/declaration';
-import { shareReadsWhile } from '@/lib/sync/shared-reads';
+import { restartSharedReads, shareReadsOnlyWhile } from '@/lib/sync/shared-reads';
 import { getSocket } from '@/lib/sync/socket';
 
 const DAYS_AHEAD = 14;
@@ -226,14 +226,18 @@ export function keepFetchingAhead(): () => void {
     runIn(0);
   }
 
-  const fallBehind = (): void => void (isCaughtUp = false);
+  function fallBehind(): void {
+    isCaughtUp = false;
+    restartSharedReads();
+  }
+
   const runUnlessConnecting = (): void => runIn(socket.connected ? SETTLE_MS : SOCKET_WAIT_MS);
 
   runUnlessConnecting();
   socket.on('connect', runNow).on('disconnect', fallBehind);
   const hourly = setInterval(runSoon, HOUR_MS);
   const stops = [
-    shareReadsWhile(() => !isCaughtUp || unfinished > 0),
+    shareReadsOnlyWhile(() => !isCaughtUp || unfinished > 0),
     focusManager.subscribe(runUnlessConnecting),
     onlineManager.subscribe(runUnlessConnecting),
     onRefetch(runSoon),

@@ -4,7 +4,6 @@ import type { ReadAnswer } from '@crew/core/reads/routes';
 import { Refusal } from '@crew/core/refusal';
 import type { Reply } from '@/lib/sync/answer';
 import { call, shareReadsThrough } from '@/lib/sync/api';
-import { getSocket } from '@/lib/sync/socket';
 
 /** Reads that are asked for within this time of the first go with it. */
 const GATHER_MS = 20;
@@ -26,10 +25,10 @@ class SharedReads {
   private underWay = new AbortController();
 
   /** For when the link has gone, and calls that are under way may be lost on it. */
-  readonly startAgain = (): void => {
+  startAgain(): void {
     this.underWay.abort();
     this.underWay = new AbortController();
-  };
+  }
 
   /** Undefined for a read that must be made alone. */
   async read(path: string): Promise<Reply | undefined> {
@@ -94,13 +93,20 @@ function askAloneIfRefused(error: unknown): Answers {
   throw error;
 }
 
-/** From now on reads share calls whenever `isWanted` says so. Returns a function that stops. */
-export function shareReadsWhile(isWanted: () => boolean): () => void {
-  const reads = new SharedReads();
-  shareReadsThrough((path) => (isWanted() ? reads.read(path) : undefined));
-  const socket = getSocket().on('disconnect', reads.startAgain);
-  return () => {
-    socket.off('disconnect', reads.startAgain);
-    shareReadsThrough(undefined);
-  };
+let reads = new SharedReads();
+const always = (): boolean => true;
+let isCatchingUp = always;
+
+/** For an account that is being opened. Its first screen's reads share their calls as soon as `mayShare` says so. */
+export function openSharedReads(mayShare: () => boolean): void {
+  reads = new SharedReads();
+  shareReadsThrough((path) => (mayShare() && isCatchingUp() ? reads.read(path) : undefined));
 }
+
+/** At other times a read goes alone, and waits for no other. Returns a function that lifts the condition. */
+export function shareReadsOnlyWhile(condition: () => boolean): () => void {
+  isCatchingUp = condition;
+  return () => (isCatchingUp = always);
+}
+
+export const restartSharedReads = (): void => reads.startAgain();
