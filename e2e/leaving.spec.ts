@@ -70,9 +70,9 @@ test('another organisation opens offline, and sends its own queue when the serve
   const { pm, show, sam } = await inTwoOrganisations(server);
   const page = await open(sam, `/shows/${show.id}`, { size: 'desktop' });
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
-  await expect.poll(() => storedKeys(page, 'time-entries')).not.toEqual([]);
+  await expect.poll(() => storedKeys(page, 'recent-days')).not.toEqual([]);
   await switchTo(page, 'Side Project');
-  await expect.poll(() => storedKeys(page, 'time-entries')).toHaveLength(2);
+  await expect.poll(() => storedKeys(page, 'recent-days')).toHaveLength(2);
 
   await server.pause();
   await switchTo(page, 'Northern Lights Touring');

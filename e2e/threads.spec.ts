@@ -1,7 +1,7 @@
 import { createTour, setParty, startGroup } from '../server/test/talkback/kinds';
 import { button, sheet } from './support/controls';
 import { expectStored } from './support/device-storage';
-import { pick, textFile } from './support/files';
+import { pick, textFile, untilWorkerControls } from './support/files';
 import { bodiesOnServer, composer, crewOn, row, say, write } from './support/talkback';
 import { expect, test } from './support/test';
 
@@ -69,6 +69,7 @@ test('tour and private threads that were never opened can be read and answered o
   await say(pm, pair, 'Come and get it');
   await expectStored(page, 'Your visa is back');
   await expect(page.getByText('Come and get it')).toBeVisible();
+  await untilWorkerControls(page);
 
   await page.context().setOffline(true);
   await page.getByText('Come and get it').click();

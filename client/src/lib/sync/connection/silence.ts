@@ -3,7 +3,7 @@ import { noteServerSilent } from '.';
 
 /** After this long with no sign of the server, it is asked something that it can answer at once. */
 const PROBE_AFTER_MS = 1_200;
-const PROBE_WAIT_MS = 1_500;
+const PROBE_WAIT_MS = 1_400;
 const LONGEST_PROBE_WAIT_MS = 12_000;
 
 type Probe = (signal: AbortSignal) => void;
