@@ -107,7 +107,7 @@ function rowOf(entry: Entry, times: ClockSpan, guesses: Guess[]): ReadRow | stri
   if (!parsed.success) return `was left out. ${parsed.error.issues[0]?.message}`;
   const cut: Guess[] = note === written ? [] : [{ about: 'column', message: 'Its note was cut to fit' }];
   if (label !== whole && !entry.choice)
-    cut.push({ about: 'name', message: 'Its name was cut to fit, and is whole in its note' });
+    cut.push({ about: 'name', message: 'Its name was cut to fit, and goes on in its note' });
   const stillOpen = entry.guesses.filter(({ about }) => about !== 'time' || !entry.choice);
   return { row: parsed.data, entry, guesses: [...stillOpen, ...guesses, ...cut] };
 }

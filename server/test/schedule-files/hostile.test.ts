@@ -9,10 +9,19 @@ test('a workbook that takes all memory ends only its own read', { timeout: 90_00
   await expectBombsRefused(await ShowDay.create(server));
 });
 
-test('a cell of 300,000 dashes is listed, and the rest is read', async () => {
+test('a cell of 300,000 dashes is cut and marked, and the rest is read', async () => {
   const day = await ShowDay.create(server);
   const { body } = await preview(day, `Time,Item\n6pm,a${'-'.repeat(300_000)}b\n7pm,Doors`);
-  expect(body).toMatchObject({ items: [{ label: 'Doors' }], problems: [{ line: 2 }] });
+  expect(body).toMatchObject({
+    items: [{ label: `a${'-'.repeat(118)}…`, note: `a${'-'.repeat(998)}…` }, { label: 'Doors' }],
+    guesses: [
+      [
+        { message: 'Its note was cut to fit' },
+        { message: 'Its name was cut to fit, and goes on in its note' },
+      ],
+      [],
+    ],
+  });
 });
 
 test(
