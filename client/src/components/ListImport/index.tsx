@@ -2,15 +2,10 @@ import type { RoutingQuery } from '@crew/core/routings/schemas';
 import { writeColumns, type ListPreview } from '@crew/core/tables/lists';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { PasteField } from '@/components/PasteField';
-import { Sheet } from '@/components/Sheet';
-import { pickDocuments } from '@/lib/device/pickers';
+import { SourceSheet, type SourceField } from '@/components/SourceSheet';
 import { recallColumns } from '@/lib/device/remembered-columns';
 import { showFailure } from '@/lib/helpers/overlays';
 import type { ListSource } from '@/lib/subjects/lists';
-import { useOnline } from '@/lib/sync/connection';
 
 export interface ListReading<Preview> {
   title: string;
@@ -24,7 +19,7 @@ export interface ListReading<Preview> {
 }
 
 interface Props<Preview> extends Pick<ListReading<Preview>, 'title' | 'kind' | 'onClose'> {
-  field: { label: string; hint: string; example: string };
+  field: SourceField;
   read: (source: ListSource, choices: RoutingQuery) => Promise<Preview>;
   /** Draws the preview, with `ListReview`. */
   children: (reading: ListReading<Preview>) => ReactElement;
@@ -33,7 +28,6 @@ interface Props<Preview> extends Pick<ListReading<Preview>, 'title' | 'kind' | '
 /** Takes a list as pasted text or a file, and has the server read it. */
 export function ListImport<Preview extends ListPreview>(props: Props<Preview>): ReactElement {
   const { title, kind, field, onClose } = props;
-  const online = useOnline();
   const [text, setText] = useState('');
   const [shown, setShown] = useState<{ source: ListSource; choices: RoutingQuery; preview: Preview }>();
   const read = useMutation({
@@ -47,13 +41,6 @@ export function ListImport<Preview extends ListPreview>(props: Props<Preview>): 
     onSuccess: setShown,
   });
 
-  function chooseFile(): void {
-    pickDocuments({ multiple: false }).then(
-      ([file]) => file && read.mutate({ source: { file } }),
-      showFailure,
-    );
-  }
-
   if (shown) {
     const { source, preview } = shown;
     const readAgain = (choices: RoutingQuery): void =>
@@ -66,31 +53,14 @@ export function ListImport<Preview extends ListPreview>(props: Props<Preview>): 
   }
 
   return (
-    <Sheet
+    <SourceSheet
       title={title}
+      field={field}
+      text={text}
+      onChange={setText}
+      reading={read}
+      onRead={(source) => read.mutate({ source })}
       onClose={onClose}
-      dirty={text.trim() !== ''}
-      footer={
-        <>
-          <Button
-            label="Choose a file"
-            icon="upload"
-            variant="secondary"
-            disabled={read.isPending || !online}
-            onPress={chooseFile}
-          />
-          <Button
-            label="Preview"
-            loading={read.isPending}
-            disabled={!text.trim() || !online}
-            onPress={() => read.mutate({ source: { text } })}
-          />
-        </>
-      }
-    >
-      <PasteField {...field} value={text} onChange={setText} />
-      {!online && <Banner tone="info" message="Reading a list needs a connection" />}
-      {read.error && <Banner tone="danger" message={read.error.message} />}
-    </Sheet>
+    />
   );
 }

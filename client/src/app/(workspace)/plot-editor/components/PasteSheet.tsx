@@ -13,13 +13,10 @@ import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/Chip';
 import { ColumnChooser } from '@/components/ColumnChooser';
 import { Label } from '@/components/Label';
-import { PasteField } from '@/components/PasteField';
 import { Sheet } from '@/components/Sheet';
-import { pickDocuments } from '@/lib/device/pickers';
+import { SourceSheet } from '@/components/SourceSheet';
 import { recallColumns, rememberColumns } from '@/lib/device/remembered-columns';
-import { showFailure } from '@/lib/helpers/overlays';
 import { fetchTabs, type ImportSource } from '@/lib/subjects/schedule-files';
-import { useOnline } from '@/lib/sync/connection';
 import { LineSummary } from './LineSummary';
 
 const EXAMPLES: Record<ListKind, string> = {
@@ -39,7 +36,6 @@ interface Props {
 /** Takes a list from a rider, as pasted text or a file, and shows how it was read. */
 export function PasteSheet(props: Props): ReactElement {
   const { showId, list, onClose } = props;
-  const online = useOnline();
   const [text, setText] = useState('');
   const read = useMutation({
     async mutationFn(source: ImportSource) {
@@ -48,43 +44,22 @@ export function PasteSheet(props: Props): ReactElement {
       return tabs;
     },
   });
-  const chooseFile = (): Promise<void> =>
-    pickDocuments({ multiple: false }).then(([file]) => file && read.mutate({ file }), showFailure);
 
   if (read.data) return <Review {...props} tabs={read.data} onBack={read.reset} />;
   return (
-    <Sheet
+    <SourceSheet
       title={LISTS[list].title}
+      field={{
+        label: 'Lines from the rider',
+        hint: 'Paste the table, or choose a CSV, .xlsx or PDF file.',
+        example: EXAMPLES[list],
+      }}
+      text={text}
+      onChange={setText}
+      reading={read}
+      onRead={read.mutate}
       onClose={onClose}
-      dirty={text.trim() !== ''}
-      footer={
-        <>
-          <Button
-            label="Choose a file"
-            icon="upload"
-            variant="secondary"
-            disabled={read.isPending || !online}
-            onPress={chooseFile}
-          />
-          <Button
-            label="Preview"
-            loading={read.isPending}
-            disabled={!text.trim() || !online}
-            onPress={() => read.mutate({ text })}
-          />
-        </>
-      }
-    >
-      <PasteField
-        label="Lines from the rider"
-        hint="Paste the table, or choose a CSV, .xlsx or PDF file."
-        example={EXAMPLES[list]}
-        value={text}
-        onChange={setText}
-      />
-      {!online && <Banner tone="info" message="Reading a list needs a connection" />}
-      {read.error && <Banner tone="danger" message={read.error.message} />}
-    </Sheet>
+    />
   );
 }
 
