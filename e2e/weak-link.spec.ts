@@ -21,7 +21,12 @@ test('a tour of 14 days syncs and catches up in a few small calls', async ({ ser
     expect(asked(first).length, first.calls.join()).toBeLessThanOrEqual(12);
     expect(first.kilobytes).toBeLessThan(100);
 
+    // With a delay, the probe is answered while the socket is still shaking hands.
+    link.speed = { kilobitsPerSecond: Infinity, roundTripMs: 100 };
+    let socketsAnswered = 0;
+    page.on('websocket', (socket) => socket.once('framereceived', () => (socketsAnswered += 1)));
     const again = await reconnection(page, link, tour, 'The truck is here');
+    expect(socketsAnswered).toBe(1);
     expect(asked(again).length, again.calls.join()).toBeLessThanOrEqual(3);
     const probes = again.calls.length - asked(again).length;
     expect(again.kilobytes).toBeLessThan(15 + (probes - 1) * PROBE_KILOBYTES);

@@ -22,6 +22,8 @@ import { applyChangeSoon, refetchWhere } from '@/lib/sync/queries/changes';
 
 const ACK_TIMEOUT_MS = 10_000;
 const LONGEST_BACKOFF_MS = 10_000;
+/** A handshake takes three round trips, one more than the probe that finds the server. */
+const HANDSHAKE_MS = 3_000;
 
 type Listeners<Event extends ServerEvent> = { [Name in Event]: (payload: ServerEvents[Name]) => void };
 /** Events are sent with `askSocket` alone. */
@@ -37,12 +39,35 @@ function restart(socket: Socket): void {
 function keepConnected(socket: Socket): (() => void)[] {
   let closed = false;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  const hurry = (): void => {
-    if (!socket.connected) restart(socket);
-  };
+  /** A handshake that is under way gets its time, since starting again would only be slower. */
+  let handshake: { limit: ReturnType<typeof setTimeout>; hurried: boolean } | undefined;
+
+  function reopen(): void {
+    clearTimeout(handshake?.limit);
+    handshake = { limit: setTimeout(endHandshake, HANDSHAKE_MS), hurried: false };
+    restart(socket);
+  }
+
+  function endHandshake(): void {
+    const ended = handshake;
+    clearTimeout(ended?.limit);
+    handshake = undefined;
+    if (ended?.hurried) hurry();
+  }
+
+  function hurry(): void {
+    if (socket.connected) return;
+    if (handshake) handshake.hurried = true;
+    else reopen();
+  }
 
   function onLost(): void {
     if (closed) return;
+    // A moment later, so that socket.io has finished with the attempt that failed.
+    if (handshake) {
+      clearTimeout(handshake.limit);
+      handshake.limit = setTimeout(endHandshake);
+    }
     if (socket.active) return probeServer();
     // The server turned the socket away, and socket.io does not try again. /me says whether we should.
     void refreshMe();
@@ -57,8 +82,9 @@ function keepConnected(socket: Socket): (() => void)[] {
   return [
     () => (closed = true),
     () => clearTimeout(retry),
+    () => clearTimeout(handshake?.limit),
     // A socket on the old network looks connected until its heartbeat times out.
-    onNetworkChange(() => restart(socket)),
+    onNetworkChange(reopen),
     focusManager.subscribe((focused) => focused && hurry()),
     useConnection.subscribe(({ online }, previous) => online && !previous.online && hurry()),
   ];
