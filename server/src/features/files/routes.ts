@@ -13,7 +13,7 @@ import { toDay, toThread, type Destination } from './destinations';
 import { createLink, readLinkedFile, sendContent } from './downloads';
 import { moveFile } from './moving';
 import { listFiles, listThreadFiles, readFile, visibleFilesAmong } from './queries';
-import { failStalledUploads, uploadFile } from './uploads';
+import { failStalledUploads, acceptUpload } from './uploads';
 
 // Longer than the server keeps a silent connection open.
 const STALLED_SECONDS = 120;
@@ -28,7 +28,7 @@ export function serveFiles(api: Api, context: Context): void {
     request: FastifyRequest & { actor: Actor; query: UploadQuery },
     destination: Destination,
   ): Promise<FileAsset> =>
-    uploadFile(context, request.actor, {
+    acceptUpload(context, request.actor, {
       ...request.query,
       destination,
       declaredBytes: Number(request.headers['content-length'] ?? 0),

@@ -185,7 +185,7 @@ async function receive(
 const isFinal = (error: unknown): boolean =>
   error instanceof Refusal && [403, 404, 413].includes(error.status);
 
-export async function uploadFile(context: Context, actor: Actor, upload: Upload): Promise<FileAsset> {
+export async function acceptUpload(context: Context, actor: Actor, upload: Upload): Promise<FileAsset> {
   const { store, folder } = context;
   await upload.destination.check(store.db);
   if (leastBytes(upload) > FILE_LIMIT_BYTES) throw new Refusal(413, FILE_TOO_LARGE);

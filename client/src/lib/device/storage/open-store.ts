@@ -1,5 +1,5 @@
 // WebKit freezes a page that is left, to have it ready for Back. A transaction that freezes with it keeps its lock,
-// and the app never starts in the next page (idb-keyval issue 180). So a page lets go of its transactions as it is
+// and the app never starts in the next page. So a page lets go of its transactions as it is
 // left, and makes them again if it comes back. Other browsers finish them.
 import { createStore, type UseStore } from 'idb-keyval';
 
