@@ -6,6 +6,7 @@ import { hasExpired, requireActor, type Actor } from '../access/actor';
 import { hasPassEnded } from '../access/passes';
 import type { Context } from '../context';
 import { asRefusal } from '../faults';
+import { DirectAdapter } from './direct-adapter';
 import { emit } from './emit';
 import { EventLimiter, USUAL_EVENT_LIMIT } from './event-limits';
 import { handleEvent, isDeviceEvent, type Caller, type SocketHandlers } from './events';
@@ -43,6 +44,7 @@ export class Sockets {
   ) {
     this.io = new Server(http, {
       serveClient: false,
+      adapter: DirectAdapter,
       maxHttpBufferSize: SOCKET_PAYLOAD_LIMIT_BYTES,
       // Either end notices a silently dead connection within their sum.
       pingInterval: 15_000,
