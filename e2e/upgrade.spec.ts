@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { onPostgres } from '../server/test/support/database';
 import { Person } from '../server/test/support/person';
 import { copyStoredData, recording } from '../server/test/upgrade/release';
 import { button, field } from './support/controls';
@@ -26,8 +27,9 @@ async function upgradedBrowser(open, name: string): Promise<Page> {
   return page;
 }
 
+/** No store has a part in an offline screen, so the second run, on PostgreSQL, opens only the last. */
 async function expectScreens(page: Page, screens: Record<string, string>) {
-  for (const [path, text] of Object.entries(screens)) {
+  for (const [path, text] of Object.entries(screens).slice(onPostgres ? -1 : 0)) {
     await page.goto(path);
     await expect.soft(page.getByText(text).first(), path).toBeVisible();
   }

@@ -56,12 +56,15 @@ export function jest(suite: string): Promise<Counts> {
   return count(suite, [...args, '--json', `--outputFile=${reportOf(suite)}`], readJest);
 }
 
-export function playwright(suite: string): Promise<Counts> {
+export function playwright(suite: string, files: string[] = [], env?: NodeJS.ProcessEnv): Promise<Counts> {
+  const args = [tool('@playwright/test', 'playwright'), 'test', ...files, `--workers=${BROWSER_WORKERS}`];
+  // Playwright empties its output folder as it starts, and two suites may be running.
+  const output = `--output=test-results/${suite}`;
   return count<PlaywrightReport>(
     suite,
-    [tool('@playwright/test', 'playwright'), 'test', `--workers=${BROWSER_WORKERS}`, '--reporter=list,json'],
+    [...args, output, '--reporter=list,json'],
     ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
-    { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(suite) },
+    { ...env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf(suite) },
   );
 }
 

@@ -20,13 +20,18 @@ async function onSqlite(name: string): Promise<Outcome> {
   return vitest(name);
 }
 
-async function onPostgres(name: string): Promise<Outcome> {
-  await inTurn(() => buildIfStale(server));
-  if (process.env.TEST_DATABASE_URL) return vitest(name);
+/** Gives the tests a PostgreSQL's address as their environment. */
+async function withPostgres(run: (env: NodeJS.ProcessEnv) => Promise<Outcome>): Promise<Outcome> {
+  if (process.env.TEST_DATABASE_URL) return run({});
   if (!findPostgres()) await inTurn(() => tryToInstall('postgresql'));
   const programs = findPostgres();
   if (!programs) return { leftOutBecause: 'PostgreSQL is missing. Install it, or set TEST_DATABASE_URL.' };
-  return vitest(name, { TEST_DATABASE_URL: await startPostgres(programs) });
+  return run({ TEST_DATABASE_URL: await startPostgres(programs) });
+}
+
+async function onPostgres(name: string): Promise<Outcome> {
+  await inTurn(() => buildIfStale(server));
+  return withPostgres((env) => vitest(name, env));
 }
 
 async function prepareWebApp(): Promise<void> {
@@ -36,11 +41,16 @@ async function prepareWebApp(): Promise<void> {
   for (const target of [server, web]) await inTurn(() => buildIfStale(target));
 }
 
-async function inBrowser(name: string): Promise<Outcome> {
+async function inBrowser(name: string, files?: string[], env?: NodeJS.ProcessEnv): Promise<Outcome> {
   if (!findChromium()) await inTurn(() => tryToInstall('chromium'));
   if (!findChromium()) return { leftOutBecause: 'Chromium is missing. Install it, or set CHROMIUM_PATH.' };
   await prepareWebApp();
-  return playwright(name);
+  return playwright(name, files, env);
+}
+
+/** The browser suite has these tests too, on SQLite. */
+function upgradeOnPostgres(name: string): Promise<Outcome> {
+  return withPostgres((env) => inBrowser(name, ['e2e/upgrade.spec.ts'], { ...env, TEST_STORE: 'postgres' }));
 }
 
 async function inWebKit(name: string): Promise<Outcome> {
@@ -80,6 +90,7 @@ export const suites: Record<string, (name: string) => Promise<Outcome>> = {
   bundles: phoneBundles,
   webkit: inWebKit,
   firefox: inFirefox,
+  upgrade: upgradeOnPostgres,
   https: behindProxies,
   core: (name) => vitest(name),
 };
