@@ -64,9 +64,10 @@ test('Settings opens the notices of the server, the app, their fonts and their d
   const opening = page.context().waitForEvent('page');
   await page.getByRole('button', { name: 'Licences and credits' }).click();
   const notices = await (await opening).locator('pre').textContent();
-  const credits = ['GeoNames', '© OpenStreetMap', 'IANA', 'Bitstream', 'Feather', 'Apache License'];
+  const credits = ['GeoNames', '© OpenStreetMap', 'IANA', 'Bitstream', 'Cole Bemis', 'Apache License'];
+  const inner = ['Unicode, Inc.', 'Benoit Macq', 'github.com/kewisch/ical.js'];
   const packages = ['fastify', 'pdfkit', 'pdfjs-dist', 'react-native-web', 'workbox-routing', 'geo-tz'];
-  for (const text of [...credits, ...packages.map((name) => `\n${name} `)])
+  for (const text of [...credits, ...inner, ...packages.map((name) => `\n${name} `)])
     expect(notices.includes(text), text).toBe(true);
 });
 
