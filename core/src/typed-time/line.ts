@@ -1,7 +1,7 @@
 import { parseRange, RANGE_JOINER, singleSpaced, TIME_PATTERN, type WrittenRange } from './notation';
 import { readRange, TYPED_LIMIT, type TimeContext, type TimeReading, type Unreadable } from './read';
 import { endAfter } from './readings';
-import { withShortZoneNames, ZONE_PATTERN } from './zones';
+import { withShortZoneNames, WORDLIKE_NAMES, ZONE_PATTERN } from './zones';
 
 export interface TimedLine {
   range: WrittenRange;
@@ -110,11 +110,15 @@ interface QuickEntry {
 
 type QuickEntryReading = (Exclude<TimeReading, Unreadable> & QuickEntry) | Unreadable;
 
-/** Takes the zone out of "7pm ET Stream". "Mt. Joy" is an act, and the "et" of "19h et plus" is French. */
+/**
+ * Takes the zone out of "7pm ET Stream". "Mt. Joy" is an act, and the "et" of "19h et plus" is French.
+ * A name that is also a word counts only where its capitals stand out.
+ */
 function splitZone({ range, rest, after }: TimedLine): { words: string; zoneName?: string } {
   const [found = '', name = ''] = STARTS_WITH_ZONE.exec(after) ?? [];
-  const isZone =
-    name === name.toUpperCase() || (name === name.toLowerCase() && (range.end ?? range.start).clock === 12);
+  const isZone = WORDLIKE_NAMES.has(name.toUpperCase())
+    ? WORDLIKE_NAMES.has(name) && rest !== rest.toUpperCase()
+    : name === name.toUpperCase() || (name === name.toLowerCase() && (range.end ?? range.start).clock === 12);
   if (!found || !isZone || /^[.'’]\s?\w/.test(after.slice(found.length))) return { words: rest };
   const before = rest.slice(0, rest.length - after.length);
   const words = trimPunctuation(singleSpaced(`${before} ${after.slice(found.length)}`));

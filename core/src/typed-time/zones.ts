@@ -22,12 +22,55 @@ const BEFORE_PARTING = '2025-07-01T12:00:00.000Z';
 const ZONE_BY_NAME = new Map(
   Object.entries(NAMES_BY_ZONE).flatMap(([zone, names]) => names.map((name) => [name, zone] as const)),
 );
-export const ZONE_NAMES = new Set(ZONE_BY_NAME.keys());
 
-// Recognised only so that they are refused, and never pass for part of a label.
-const OTHER_NAMES = String.raw`(?:UTC|GMT) ?[+-]\d[\d:]*|A[CEW]?[SD]T|(?:AK|NZ|N)[SD]T|[HIJK]ST|EES?T|SGT|HKT`;
+// These are never converted, since a name may have several meanings or its date may differ. Each is the show's own
+// where one of its zones has the show's clocks. Elsewhere it is refused, so that it cannot pass for part of a label.
+const OTHER_NAMES_BY_ZONE = Object.entries({
+  'America/Anchorage': 'AKT AKST AKDT',
+  'America/Argentina/Buenos_Aires': 'ART',
+  'America/Asuncion': 'PYT',
+  'America/Bogota': 'COT',
+  'America/Caracas': 'VET',
+  'America/Halifax': 'AST ADT',
+  'America/Lima': 'PET',
+  'America/Montevideo': 'UYT',
+  'America/Puerto_Rico': 'AST',
+  'America/Santiago': 'CLT CLST',
+  'America/Sao_Paulo': 'BRT BRST',
+  'America/St_Johns': 'NST NDT',
+  'America/Toronto': 'HNE HAE',
+  'Africa/Johannesburg': 'SAST CAT',
+  'Africa/Lagos': 'WAT',
+  'Africa/Nairobi': 'EAT',
+  'Asia/Bangkok': 'ICT WIB',
+  'Asia/Dubai': 'GST',
+  'Asia/Jerusalem': 'IST IDT',
+  'Asia/Karachi': 'PKT',
+  'Asia/Kathmandu': 'NPT',
+  'Asia/Kolkata': 'IST',
+  'Asia/Riyadh': 'AST',
+  'Asia/Singapore': 'SGT HKT MYT PHT WITA AWST',
+  'Asia/Tokyo': 'JST KST',
+  'Australia/Adelaide': 'ACST ACDT',
+  'Australia/Brisbane': 'AEST',
+  'Australia/Sydney': 'AET AEST AEDT',
+  'Europe/Athens': 'EET EEST',
+  'Europe/Berlin': 'MEZ MESZ',
+  'Europe/Lisbon': 'WET WEST',
+  'Europe/Moscow': 'MSK TRT',
+  'Pacific/Auckland': 'NZT NZST NZDT',
+  'Pacific/Honolulu': 'HST HAST',
+}).map(([zone, names]) => ({ zone, names: names.split(' ') }));
+
+/** Names that are also words, as in "9PM WET LEG". */
+export const WORDLIKE_NAMES = new Set(['ART', 'CAT', 'COT', 'EAT', 'PET', 'VET', 'WAT', 'WEST', 'WET']);
+const ALL_NAMES = new Set([...ZONE_BY_NAME.keys(), ...OTHER_NAMES_BY_ZONE.flatMap(({ names }) => names)]);
+/** The names that can mean nothing but a zone when they follow a time in capitals. */
+export const ZONE_NAMES = new Set([...ALL_NAMES].filter((name) => !WORDLIKE_NAMES.has(name)));
+
+const OFFSET = String.raw`(?:UTC|GMT) ?[+-]\d[\d:]*`;
 /** A regular expression source whose one group is a zone's name, in brackets or not. */
-export const ZONE_PATTERN = String.raw`\(?(${OTHER_NAMES}|${[...ZONE_NAMES].join('|')})\b\)?`;
+export const ZONE_PATTERN = String.raw`\(?(${OFFSET}|${[...ALL_NAMES].join('|')})\b\)?`;
 
 const REGION = '(eastern|central|mountain|pacific)';
 const TIME_WORD = String.raw`(?: standard| daylight)? time\b`;
@@ -67,6 +110,9 @@ function isOwnName(name: string, timezone: string, midday: string): boolean {
     !zonesDiffer(BEFORE_PARTING, timezone, region);
   return (
     wasInRegion ||
+    OTHER_NAMES_BY_ZONE.some(
+      ({ zone, names }) => names.includes(name) && !zonesDiffer(midday, timezone, zone),
+    ) ||
     Boolean(STANDARD_OFFSETS[name]?.includes(standard)) ||
     seasons.some((instant) => zoneAbbreviation(instant, timezone) === name)
   );

@@ -141,6 +141,7 @@ test.each([
 
 test.each([
   ['7pm Doors\nStream 9pm ET', '“Stream 9pm ET” is in another time zone. Use Chicago time'],
+  ['7pm Doors\nStream 9pm BRT', '“Stream 9pm BRT” is in another time zone. Use Chicago time'],
   ['7pm Doors\n02:00 (UTC) Stream', '“02:00 (UTC) Stream” is in another time zone. Use Chicago time'],
   ['Time|Item\n9pm ET|Stream\n7pm|Doors', expect.stringMatching(/^“9pm ET Stream” .* Use Chicago time$/)],
   ['7pm Doors\nGuest list 10.00 each', '“Guest list 10.00 each” has no time that can be read'],
@@ -152,6 +153,7 @@ test.each([
 
 test.each([
   ['7pm Doors\nAll times are in ET', 2, []],
+  ['7pm Doors\nAll times AEST', 2, []],
   ['7pm Doors\nAll times Eastern', 2, []],
   ['Start (UTC)|Item\n19:00|Doors', 1, []],
   ['Times CT\n7pm Doors\nTimes PT\n7pm Stream', 3, ['19:00 Doors']],

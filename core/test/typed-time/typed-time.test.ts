@@ -102,6 +102,8 @@ describe('a typed time', () => {
     ['7pm CT', '2027-07-09', 'America/Havana', '8:00 PM'],
     ['7pm IST', '2027-07-09', 'Europe/Dublin', '7:00 PM'],
     ['7pm AEDT', '2027-03-12', 'Australia/Sydney', '7:00 PM'],
+    ['7pm BRT', '2027-03-12', 'America/Sao_Paulo', '7:00 PM'],
+    ['19:00 MEZ', '2027-03-12', 'Europe/Vienna', '7:00 PM'],
     ['1am ET', '2027-03-12', 'America/Los_Angeles', '10:00 PM'],
     ['10pm PT', '2027-03-12', 'America/New_York', '1:00 AM +1'],
     ['20:00 CET', '2027-03-20', 'America/Chicago', '2:00 PM'],
@@ -163,6 +165,10 @@ describe('quick entry', () => {
     ['9PM MT. JOY', { label: 'MT. JOY', start: at(21) }],
     ['19h et plus', { label: 'et plus', start: at(19) }],
     ['7pm Etta', { label: 'Etta', start: at(19) }],
+    ['7pm BRT Stream', { message: 'Leave out “BRT”. Use Chicago time' }],
+    ['Stream 7pm WET', { message: 'Leave out “WET”. Use Chicago time' }],
+    ['9PM WET LEG', { label: 'WET LEG', start: at(21) }],
+    ['6pm eat', { label: 'eat', start: at(18) }],
     ['7pm JST Stream', { message: 'Leave out “JST”. Use Chicago time' }],
   ])('%s, in Chicago', (text, expected) => {
     const day = { date: '2027-03-12', timezone: 'America/Chicago' };
