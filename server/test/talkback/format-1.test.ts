@@ -77,7 +77,7 @@ it('stored threads become the threads of their days, with everything in them', a
   for (const table of IN_A_THREAD) expect(await read(table)).toMatchObject([{ threadId: 'saturday-thread' }]);
 });
 
-it('a stored tour gets a thread, and queued mail goes with its day’s', async () => {
+it('a stored tour gets a thread, and queued mail goes with its day’s, ready to be marked as mailed', async () => {
   const { migrator, insert, read, orgId } = await storedThreads();
   await insert('tours', {
     id: 'spring',
@@ -90,7 +90,7 @@ it('a stored tour gets a thread, and queued mail goes with its day’s', async (
     id: 'mail',
     notificationId: 'friday-message',
     memberId: 'sam',
-    subject: 'Doors',
+    subject: 'Announcement: Harbour Hall',
     text: 'Doors',
   };
   await insert('queuedMail', { ...mail, showId: 'friday', queuedAt: AT, dueAt: AT });
@@ -100,7 +100,11 @@ it('a stored tour gets a thread, and queued mail goes with its day’s', async (
   expect(await read('threads')).toContainEqual(
     expect.objectContaining({ kind: 'tour', tourId: 'spring', orgId }),
   );
-  expect(await read('queuedMail')).toMatchObject([{ ...mail, threadId: 'friday-thread' }]);
+  expect(await read('queuedMail')).toMatchObject([{ ...mail, threadId: 'friday-thread', sendingId: 'mail' }]);
+  expect(await read('sendings')).toMatchObject([{ id: 'mail', kind: 'announcement' }]);
+  expect(await read('deliveries')).toMatchObject([
+    { sendingId: 'mail', memberId: 'sam', notificationId: 'friday-message', mailedAt: null },
+  ]);
 });
 
 it('stored messages are found by their other spellings, recent or not, until they are erased', async () => {
