@@ -3,7 +3,7 @@ import type { RouteTable } from '../contract';
 import { pageOf, pageQuery } from '../paging';
 import { idsQuery } from '../shows/schemas';
 import { personSchema } from './schemas';
-import { groupInput, groupNameInput, newcomersInput, threadSummarySchema } from './threads';
+import { groupInput, groupNameInput, newcomersInput, removalInput, threadSummarySchema } from './threads';
 
 export const threadRoutes = {
   'GET /threads': {
@@ -18,6 +18,12 @@ export const threadRoutes = {
   },
   'PUT /threads/:id/title': { body: groupNameInput, reply: threadSummarySchema },
   'POST /threads/:id/people': { body: newcomersInput, reply: threadSummarySchema },
+  'POST /threads/:id/removals': {
+    body: removalInput,
+    reply: threadSummarySchema,
+    description:
+      'Takes someone out of a group. Whoever started it may, and so may a production manager in it.',
+  },
   'DELETE /threads/:id/membership': {
     description: 'Leaves a group. It is deleted when the last person leaves.',
   },

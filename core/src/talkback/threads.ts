@@ -22,6 +22,8 @@ export const threadSummarySchema = threadLabelSchema.extend({
   revision: z.number(),
   readOnlyReason: z.string().nullable(),
   asksMeToConfirm: z.boolean(),
+  /** In a group, for whoever started it and for its production managers. */
+  mayRemovePeople: z.boolean(),
 });
 export type ThreadSummary = z.infer<typeof threadSummarySchema>;
 
@@ -33,6 +35,9 @@ export type GroupInput = z.infer<typeof groupInput>;
 
 export const newcomersInput = z.object({ clientId: clientId.optional(), memberIds });
 export type NewcomersInput = z.infer<typeof newcomersInput>;
+
+export const removalInput = z.object({ clientId: clientId.optional(), memberId: id });
+export type RemovalInput = z.infer<typeof removalInput>;
 
 /** Without a title, a group is named after its people again. */
 export const groupNameInput = z.object({

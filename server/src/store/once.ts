@@ -39,6 +39,7 @@ type ChangeKind =
   | 'assignmentBatch'
   | 'newcomers'
   | 'groupName'
+  | 'groupRemoval'
   | 'tourCrew'
   | 'tourDate';
 

@@ -303,6 +303,10 @@ export const CALLS: Call[] = [
     ...clientId(),
     memberIds: [await s.id('spare')],
   })),
+  call('POST /threads/{id}/removals', [401, 401, 404, 404, 403, 403, 404, OK], 'group', (s) => ({
+    ...clientId(),
+    memberId: s.crew.memberId,
+  })),
   call('PUT /threads/{id}/title', inGroup, 'group', () => ({ ...clientId(), title: 'Stage left' })),
   call('DELETE /threads/{id}/membership', inGroup, 'group'),
   call('GET /me/contacts', member),

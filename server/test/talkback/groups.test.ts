@@ -159,6 +159,35 @@ test('leaving shuts the thread at once, a late repeat adds nobody back, and comi
   await until(() => expect(phone.bodies).toEqual(['Sam added Lee']));
 });
 
+test('a group’s starter and its managers remove people, and a late repeat removes nobody again', async () => {
+  const { pm, crew } = await showWithCrew(server, ['Sam', 'Lee', 'Kit']);
+  const [[sam, lee, kit], clientId] = [crew, randomUUID()];
+  const remove = (remover, thread, { memberId }, clientId?) =>
+    remover.attempt('POST', `/threads/${thread.id}/removals`, { clientId, memberId });
+  const group = await startGroup(sam, [pm, lee, kit], 'Bus');
+  const device = await watch(lee, group);
+
+  expect(await remove(kit, group, lee)).toMatchObject(refused(403));
+  expect(await remove(sam, group, sam)).toMatchObject(refused(422));
+  expect(await remove(pm, await startGroup(pm, [sam]), sam)).toMatchObject(refused(422));
+  await remove(sam, group, lee, clientId);
+  await say(sam, group, 'Behind her back');
+  await settle(server, device, lee);
+  expect(JSON.stringify(device.events)).not.toContain('Behind');
+  expect(await lee.attempt('GET', `/threads/${group.id}`)).toMatchObject(refused(404));
+
+  await add(kit, group, [lee]);
+  await remove(sam, group, lee, clientId);
+  const { body } = await remove(pm, group, sam);
+  expect(body.people).toMatchObject([{ displayName: 'Kit' }, { displayName: 'Lee' }]);
+  expect(bodiesOf((await fetchThread(kit, group)).messages)).toEqual([
+    'Sam removed Lee',
+    'Behind her back',
+    'Kit added Lee',
+    expect.stringMatching(/ removed Sam$/),
+  ]);
+});
+
 test('anyone in a group renames it, the thread says so, and a late repeat undoes nothing', async () => {
   const { pm, crew, show } = await showWithCrew(server, ['Sam', 'Lee']);
   const [[sam, lee], group, clientId] = [crew, await startGroup(pm, crew), randomUUID()];

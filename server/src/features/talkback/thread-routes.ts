@@ -4,7 +4,7 @@ import { checkedWrite } from '../../access/checked-write';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { listContacts } from './groups/contacts';
-import { addPeople, leaveGroup, renameGroup, startGroup } from './groups/membership';
+import { addPeople, leaveGroup, removePerson, renameGroup, startGroup } from './groups/membership';
 import { listSummaries, openThreadsAmong } from './groups/summaries';
 
 export function serveThreads(api: Api, context: Context): void {
@@ -20,6 +20,9 @@ export function serveThreads(api: Api, context: Context): void {
 
     'POST /threads/:id/people': ({ actor, params, body }) =>
       checkedWrite(store, actor, (tx) => addPeople(tx, actor, params.id, body)),
+
+    'POST /threads/:id/removals': ({ actor, params, body }) =>
+      checkedWrite(store, actor, (tx) => removePerson(tx, actor, params.id, body)),
 
     'DELETE /threads/:id/membership': ({ actor, params }) => leaveGroup(context, actor, params.id),
 

@@ -65,6 +65,10 @@ export async function addPeople(threadId: string, body: NewcomersInput): Promise
   await call('POST /threads/:id/people', { id: threadId, body });
 }
 
+export async function removePerson(threadId: string, memberId: string): Promise<void> {
+  await call('POST /threads/:id/removals', { id: threadId, body: { memberId } }, WITHOUT_WAITING);
+}
+
 export async function renameGroup(threadId: string, body: GroupNameInput): Promise<void> {
   await call('PUT /threads/:id/title', { id: threadId, body });
 }

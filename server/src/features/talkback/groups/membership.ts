@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { invalid } from '@crew/core/refusal';
+import { forbidden, invalid } from '@crew/core/refusal';
 import { listNames, namesOf } from '@crew/core/talkback/readers';
 import {
   GROUP_LIMIT,
@@ -7,6 +7,7 @@ import {
   type GroupInput,
   type GroupNameInput,
   type NewcomersInput,
+  type RemovalInput,
   type ThreadSummary,
 } from '@crew/core/talkback/threads';
 import type { Actor } from '../../../access/actor';
@@ -155,13 +156,7 @@ export async function renameGroup(
   return readSummary(tx.db, actor, id);
 }
 
-/** Answers with the keys of the bytes to remove after the commit. */
-async function leave(tx: Tx, actor: Actor, id: string): Promise<string[]> {
-  const { audience } = await lockGroup(tx, actor, id, {
-    notAGroup: 'Only a group can be left. Mute this thread instead',
-    pair: 'A thread between two people cannot be left. Mute it instead',
-  });
-  const { memberId } = actor;
+async function shutOut(tx: Tx, id: string, memberId: string): Promise<void> {
   await tx.db
     .deleteFrom('groupMembers')
     .where('threadId', '=', id)
@@ -169,6 +164,37 @@ async function leave(tx: Tx, actor: Actor, id: string): Promise<string[]> {
     .execute();
   tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(id)] });
   publishThreads(tx, [rooms.member(memberId)]);
+}
+
+export async function removePerson(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  input: RemovalInput,
+): Promise<ThreadSummary> {
+  await lockGroup(tx, actor, id, {
+    notAGroup: 'People leave this thread by leaving its day or its party',
+    pair: 'This thread stays between the two of you. Mute it instead',
+  });
+  const { people, mayRemovePeople } = await readSummary(tx.db, actor, id);
+  if (!mayRemovePeople)
+    throw forbidden('Only whoever started the group, or a production manager in it, can remove someone');
+  if (input.memberId === actor.memberId) throw invalid('To take yourself out, leave the group');
+  const person = people.find(({ memberId }) => memberId === input.memberId);
+  if (!(await isRepeat(tx, actor, 'groupRemoval', input)) && person) {
+    await shutOut(tx, id, person.memberId);
+    await postChange(tx, actor, id, `${actor.displayName} removed ${person.displayName}`);
+  }
+  return readSummary(tx.db, actor, id);
+}
+
+/** Answers with the keys of the bytes to remove after the commit. */
+async function leave(tx: Tx, actor: Actor, id: string): Promise<string[]> {
+  const { audience } = await lockGroup(tx, actor, id, {
+    notAGroup: 'Only a group can be left. Mute this thread instead',
+    pair: 'A thread between two people cannot be left. Mute it instead',
+  });
+  await shutOut(tx, id, actor.memberId);
   if (audience.memberIds.length > 1) {
     await postChange(tx, actor, id, `${actor.displayName} left`);
     return [];

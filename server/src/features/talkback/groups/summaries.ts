@@ -1,4 +1,5 @@
 import { groupedBy } from '@crew/core/grouped-by';
+import { isManager } from '@crew/core/members/roles';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
 import { listNames, namesOf } from '@crew/core/talkback/readers';
@@ -20,7 +21,8 @@ export async function readSummaries(db: Db, viewer: Viewer, ids: string[]): Prom
   const threads = await db
     .selectFrom('threads')
     .leftJoin('tours', 'tours.id', 'threads.tourId')
-    .select(['threads.id', 'threads.title', 'threads.pair', 'threads.revision', 'tours.name as tourName'])
+    .select(['threads.id', 'threads.title', 'threads.pair', 'threads.revision', 'threads.startedBy'])
+    .select('tours.name as tourName')
     .select(sql<Flag>`cast(${travelsWithIt(viewer)} as integer)`.as('travels'))
     .where('threads.id', 'in', ids)
     .where('threads.kind', '!=', 'day')
@@ -37,19 +39,21 @@ export async function readSummaries(db: Db, viewer: Viewer, ids: string[]): Prom
   const othersIn = groupedBy(others, ({ threadId }) => threadId);
 
   threads.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
-  return threads.map(({ id, title, pair, revision, tourName, travels }) => {
+  return threads.map(({ id, title, pair, revision, startedBy, tourName, travels }) => {
     const everyone = othersIn.get(id) ?? [];
     const people = everyone
       .filter(({ status }) => status === 'active')
       .map(({ memberId, displayName, department }) => ({ memberId, displayName, department }));
+    const kind = tourName !== null ? 'tour' : pair ? 'direct' : 'group';
     return {
       id,
-      kind: tourName !== null ? 'tour' : pair ? 'direct' : 'group',
+      kind,
       title: tourName ?? title ?? (listNames(namesOf(everyone)) || 'Only you'),
       people,
       revision,
       readOnlyReason: pair && people.length === 0 ? OTHER_HAS_LEFT : null,
       asksMeToConfirm: tourName === null || travels === 1,
+      mayRemovePeople: kind === 'group' && (startedBy === viewer.memberId || isManager(viewer.role)),
     };
   });
 }

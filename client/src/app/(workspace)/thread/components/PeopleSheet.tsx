@@ -14,9 +14,9 @@ import { Sheet } from '@/components/Sheet';
 import { DepartmentChips } from '@/components/talkback/DepartmentChips';
 import { useStartThread } from '@/components/talkback/use-start-thread';
 import { target } from '@/constants/layout';
-import { messageOf } from '@/lib/helpers/overlays';
+import { askToConfirm, messageOf, showFailure } from '@/lib/helpers/overlays';
 import { useMe } from '@/lib/session';
-import { contactsQuery } from '@/lib/subjects/talkback/groups';
+import { contactsQuery, removePerson } from '@/lib/subjects/talkback/groups';
 import { threadPeopleQuery } from '@/lib/subjects/talkback/queries';
 
 interface Props {
@@ -33,6 +33,13 @@ export function PeopleSheet({ thread, onAdd, onClose }: Props): ReactElement {
   const isContact = ({ memberId }: Person): boolean => contactIds.has(memberId);
   const start = useStartThread(onClose);
   const footer = thread.kind === 'group' && <Button label="Add people" icon="user-plus" onPress={onAdd} />;
+
+  async function remove({ memberId, displayName }: Person): Promise<void> {
+    const message = 'They will no longer see its messages or files, even if someone adds them again.';
+    const title = `Remove ${displayName} from the group?`;
+    if (await askToConfirm({ title, message, confirmLabel: 'Remove', danger: true }))
+      await removePerson(thread.id, memberId);
+  }
 
   return (
     <Sheet title="Who can read this" footer={footer} onClose={onClose}>
@@ -63,6 +70,13 @@ export function PeopleSheet({ thread, onAdd, onClose }: Props): ReactElement {
                     icon="message-square"
                     label={`Write to ${person.displayName}`}
                     onPress={() => start.mutate({ memberIds: [person.memberId], title: null })}
+                  />
+                )}
+                {thread.mayRemovePeople && person.memberId !== myId && (
+                  <IconButton
+                    icon="user-minus"
+                    label={`Remove ${person.displayName}`}
+                    onPress={() => void remove(person).catch(showFailure)}
                   />
                 )}
               </Row>
