@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { JSON_LIMIT_BYTES } from '../../src/http/large-bodies';
+import { NESTING_LIMIT } from '../../src/parse-input';
 import { SOCKET_PAYLOAD_LIMIT_BYTES } from '../../src/realtime/sockets';
 import { Person } from '../support/person';
 import { serverForFile } from '../support/vitest-server';
@@ -97,6 +99,33 @@ it.each([
   const response = await fetch(`${server.url}/api/venues`, { method: 'POST', headers, body });
   expect([response.status, await response.json()]).toEqual([status, { message: expect.any(String) }]);
 });
+
+it.each([NESTING_LIMIT, NESTING_LIMIT + 1, 100_000])(
+  'JSON that is %i levels deep meets the same limit in a body and in a socket event',
+  async (levels) => {
+    const extra = '['.repeat(levels - 1) + ']'.repeat(levels - 1);
+    const withExtra = (fields) => JSON.stringify({ ...fields, extra: 0 }).replace(/0}$/, `${extra}}`);
+    const { threadId } = await cast.owner.createShow();
+    const message = { threadId, clientId: randomUUID(), kind: 'text', body: 'Doors' };
+
+    const headers = { authorization: `Bearer ${cast.owner.token}`, 'content-type': 'application/json' };
+    const request = { method: 'POST', headers, body: withExtra(message) };
+    const overHttp = await (await fetch(`${server.url}/api/threads/${threadId}/messages`, request)).json();
+    // socket.io's client cannot encode the deepest, so this writes the packet itself.
+    const { engine } = (await cast.owner.connect()).socket.io;
+    engine.write(`27["message",${withExtra(message)}]`);
+    const acknowledgement = await new Promise<any>((resolve) =>
+      engine.on('data', (text) => text.startsWith('37') && resolve(JSON.parse(text.slice(2))[0])),
+    );
+
+    const refusal = { message: `JSON can be nested at most ${NESTING_LIMIT} levels deep` };
+    expect([overHttp, acknowledgement]).toMatchObject(
+      levels > NESTING_LIMIT
+        ? [refusal, { error: { status: 422, ...refusal } }]
+        : [{ body: 'Doors' }, { message: { body: 'Doors' } }],
+    );
+  },
+);
 
 it('a socket survives events with no acknowledgement, name or sense, and is closed for an oversized one', async () => {
   const device = await cast.crew.connect();
