@@ -18,7 +18,7 @@ import { orRefusal } from '../../../store/shared-commit';
 import type { Db, Tx } from '../../../store/store';
 import { listAddressed, requireKnownAddressees } from '../announcements/addressees';
 import { countsOf } from '../announcements/counts';
-import { lockThreads, type LockedThread, type NewMessage } from '../thread/locked-thread';
+import { LockedThread, lockThreads, type NewMessage } from '../thread/locked-thread';
 import { listPeople } from '../thread/people';
 import { toMessage, toOwnMessage, wordsColumn, type MessageRow } from '../thread/rows';
 import { notifyOfMessages, publishArrival, type Sent } from './message-notifications';
@@ -76,8 +76,8 @@ export async function sendAll(tx: Tx, context: Context, sends: Send[]): Promise<
 
   const answers: (Message | Refusal)[] = [];
   for (const send of identified) answers.push(await orRefusal(() => sendOne(send)));
+  await LockedThread.publishAll(tx, [...threads.values()], 'message');
   for (const [thread, sent] of groupedBy(added, ({ thread }) => thread)) {
-    await thread.publish('message');
     await notifyOfMessages(tx, context, thread, sent);
     for (const { message } of sent) publishArrival(tx, thread.audience, message);
   }

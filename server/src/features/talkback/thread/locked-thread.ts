@@ -1,7 +1,7 @@
 import { invalid, notFound } from '@crew/core/refusal';
 import type { ThreadEvent } from '@crew/core/talkback/events';
 import type { ThreadChanges } from '@crew/core/talkback/schemas';
-import type { ExpressionOrFactory, Insertable, SqlBool, UpdateObject } from 'kysely';
+import { sql, type ExpressionOrFactory, type Insertable, type SqlBool, type UpdateObject } from 'kysely';
 import type { ThreadHead } from '../../../access/thread-rules';
 import { readAudiences, type Audience } from '../../../access/threads';
 import { isPostgres } from '../../../store/dialect';
@@ -34,10 +34,6 @@ const lockRows = preparedForIds((db, ids) =>
   db.selectFrom('threads').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate(),
 );
 
-const saveThread = prepared((db, { id, revision, lastPosition, activeAt }: Slots<ThreadHead>) =>
-  db.updateTable('threads').set({ revision, lastPosition, activeAt }).where('id', '=', id),
-);
-
 const COLUMNS = Object.keys(BLANK_ROW) as (keyof MessageRow)[];
 
 const insertMessage = prepared((db, row: Slots<MessageRow>) =>
@@ -45,6 +41,31 @@ const insertMessage = prepared((db, row: Slots<MessageRow>) =>
     .insertInto('messages')
     .values(Object.fromEntries(COLUMNS.map((name) => [name, row[name]])) as typeof row),
 );
+
+const saveHead = prepared((db, { id, revision, lastPosition, activeAt }: Slots<ThreadHead>) =>
+  db.updateTable('threads').set({ revision, lastPosition, activeAt }).where('id', '=', id),
+);
+
+const saveHeadsOnPostgres = prepared((db, { heads }: Slots<{ heads: string }>) =>
+  db
+    .updateTable('threads')
+    .from(sql<ThreadHead>`json_populate_recordset(null::threads, ${heads})`.as('head'))
+    .set((eb) => ({
+      revision: eb.ref('head.revision'),
+      lastPosition: eb.ref('head.lastPosition'),
+      activeAt: eb.ref('head.activeAt'),
+    }))
+    .whereRef('threads.id', '=', 'head.id'),
+);
+
+/** One statement for many rows pays only where each statement is a round trip. */
+async function save(tx: Tx, added: MessageRow[], heads: ThreadHead[]): Promise<void> {
+  const remote = isPostgres(tx.db);
+  if (remote && added.length > 1) await tx.db.insertInto('messages').values(added).execute();
+  else for (const row of added) await insertMessage(tx, row);
+  if (remote && heads.length > 1) await saveHeadsOnPostgres(tx, { heads: JSON.stringify(heads) });
+  else for (const head of heads) await saveHead(tx, head);
+}
 
 /** Threads that do not exist are left out. Everything read after this is current until the commit. */
 export async function lockThreads(tx: Tx, ids: string[]): Promise<Map<string, LockedThread>> {
@@ -117,28 +138,31 @@ export class LockedThread {
   }
 
   /** Raises the revision and tells the room, unless nothing changed. Call it once, last. */
-  async publish(event: ThreadEvent): Promise<void> {
-    const { tx, id, revision, lastPosition, added, before } = this;
-    const rows = [...this.changed.values(), ...added].sort(
-      (first, second) => first.position - second.position,
-    );
-    if (rows.length === 0) return;
-    await this.insertAdded();
-    await saveThread(tx, {
-      id,
-      revision,
-      lastPosition,
-      activeAt: added.length ? tx.now : before.activeAt,
-    });
-    const payload: ThreadChanges = { threadId: id, since: before.revision, revision, ...splitDeleted(rows) };
-    emitChanges(tx, this.audience, event, payload);
+  publish(event: ThreadEvent): Promise<void> {
+    return LockedThread.publishAll(this.tx, [this], event);
   }
 
-  private async insertAdded(): Promise<void> {
-    const { db } = this.tx;
-    // Building one statement for many rows pays only where each statement is a round trip.
-    if (this.added.length > 1 && isPostgres(db)) await db.insertInto('messages').values(this.added).execute();
-    else for (const row of this.added) await insertMessage(this.tx, row);
+  /** `publish` for the threads that share a commit. */
+  static async publishAll(tx: Tx, threads: LockedThread[], event: ThreadEvent): Promise<void> {
+    const touched = threads.filter(({ added, changed }) => added.length + changed.size > 0);
+    await save(
+      tx,
+      touched.flatMap(({ added }) => added),
+      touched.map((thread) => thread.head()),
+    );
+    for (const thread of touched) emitChanges(tx, thread.audience, event, thread.changes());
+  }
+
+  private head(): ThreadHead {
+    const { id, revision, lastPosition } = this;
+    return { id, revision, lastPosition, activeAt: this.added.length ? this.tx.now : this.before.activeAt };
+  }
+
+  private changes(): ThreadChanges {
+    const rows = [...this.changed.values(), ...this.added].sort(
+      (first, second) => first.position - second.position,
+    );
+    return { threadId: this.id, since: this.before.revision, revision: this.revision, ...splitDeleted(rows) };
   }
 }
 
