@@ -24,7 +24,7 @@ function unprivilegedUser(): { uid: number; gid: number } | undefined {
 }
 
 /** Starts a throwaway server on loopback, which goes with its data when this process exits. */
-export async function startPostgres(programs: string): Promise<string> {
+export async function startPostgres(programs: string, fsync: 'on' | 'off' = 'off'): Promise<string> {
   const folder = mkdtempSync(join(tmpdir(), 'crew-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
@@ -37,7 +37,7 @@ export async function startPostgres(programs: string): Promise<string> {
   });
 
   const port = await freePort();
-  const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=off -c max_connections=300`;
+  const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=${fsync} -c max_connections=300`;
   call('initdb', '-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync');
   call('pg_ctl', 'start', '--wait', '-l', 'log', '-o', options);
   return `postgres://postgres@127.0.0.1:${port}/postgres`;
