@@ -37,8 +37,10 @@ export const showSchema = z.object({
   tourName: z.string().nullable(),
   /** When the show leaves Upcoming: its date is over in its own zone and its last item has ended. */
   overAt: z.string(),
-  /** The caller's own call, if assigned. */
+  /** The caller's own call, if they have one. */
   myCallTime: z.string().nullable(),
+  /** The caller is assigned but has no call yet, as on a day of a tour that has no items. */
+  awaitsCall: z.literal(true).optional(),
   /** Whether the caller, a production manager, follows it. */
   following: z.boolean(),
 });

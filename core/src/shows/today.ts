@@ -5,6 +5,7 @@ import { addDays, daysBetween } from '../time/dates';
 import { addMinutes, minutesBetween, toInstant, type Moment } from '../time/instants';
 import { dateIn } from '../time/zones';
 import { inDayOrder } from '../tours/itinerary';
+import { isAssignedTo } from './assigned';
 import { isUpcoming } from './over';
 import type { Show } from './schemas';
 
@@ -19,7 +20,16 @@ const DAYS_AT_HAND_LIMIT = 6;
 
 type Day = Pick<
   Show,
-  'id' | 'date' | 'kind' | 'timezone' | 'status' | 'overAt' | 'tourId' | 'myCallTime' | 'following'
+  | 'id'
+  | 'date'
+  | 'kind'
+  | 'timezone'
+  | 'status'
+  | 'overAt'
+  | 'tourId'
+  | 'myCallTime'
+  | 'awaitsCall'
+  | 'following'
 >;
 
 export interface PlannedDay<Each = Show, Item = Staged> {
@@ -38,7 +48,7 @@ export function daysAtHand<Each extends Day>(days: readonly Each[], now: Moment,
   const ahead = inDayOrder(days.filter((day) => day.status !== 'cancelled' && isUpcoming(day, now)));
   const isSoon = (day: Day): boolean => minutesBetween(now, startOfDay(day)) <= SOON_MINUTES;
   const tourOf = ({ tourId, id }: Day): string => tourId ?? id;
-  const myTours = new Set(ahead.filter((day) => day.myCallTime !== null || day.following).map(tourOf));
+  const myTours = new Set(ahead.filter((day) => isAssignedTo(day) || day.following).map(tourOf));
   const mine = seesAll ? ahead.filter((day) => myTours.has(tourOf(day))) : ahead;
   const near = [mine, ahead].find(([first]) => first && isSoon(first)) ?? [];
   const lastDate = near[0] && addDays(near[0].date, 2);

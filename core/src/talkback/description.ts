@@ -1,3 +1,4 @@
+import { isAssignedTo } from '../shows/assigned';
 import { nameOfDay, nounOfDay } from '../shows/names';
 import type { Show } from '../shows/schemas';
 import { formatDay } from '../time/dates';
@@ -56,7 +57,6 @@ export function describeDayThread(show: Show): ThreadDescription {
     confirmers: 'assigned',
     timezone: show.timezone,
     readOnlyReason: dayReadOnlyReason(show),
-    // The assigned crew confirm, and every assignment has a call.
-    asksMeToConfirm: show.myCallTime !== null,
+    asksMeToConfirm: isAssignedTo(show),
   };
 }

@@ -1,3 +1,4 @@
+import { describeDayThread } from '@crew/core/talkback/description';
 import { describe, expect, test } from 'vitest';
 import { NOW, ShowDay } from '../schedule/show-day';
 import { serverForFile } from '../support/vitest-server';
@@ -172,6 +173,18 @@ describe('the party', () => {
 });
 
 describe("a tour's call", () => {
+  test('is not needed for the app to ask someone to confirm', async () => {
+    const { pm, sam, on, setParty } = await springTour();
+    const day = await on('2027-03-12');
+    await setParty([sam]);
+    const isAsked = async (person) => describeDayThread(await person.get(day.path)).asksMeToConfirm;
+
+    expect(await callOf(day, sam)).toBeNull();
+    expect([await isAsked(sam), await isAsked(pm)]).toEqual([true, false]);
+    await day.add('Load In', '9:00');
+    expect([await isAsked(sam), await isAsked(pm)]).toEqual([true, false]);
+  });
+
   test('is empty, then follows the first item, then its named item once that is added, renamed or imported', async () => {
     const { pm, sam, on, setParty, setCalls } = await springTour();
     const day = await on('2027-03-12');

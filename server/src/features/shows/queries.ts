@@ -1,6 +1,6 @@
 import type { Page } from '@crew/core/paging';
 import type { Show, ShowQuery } from '@crew/core/shows/schemas';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../access/actor';
 import { dayLabel } from '../../access/day-labels';
 import { isListed } from '../../access/show-lists';
@@ -11,9 +11,17 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import type { Flag } from '../../store/tables/flag';
 
-type ListedShow = Omit<Show, 'following' | 'zoneGuessed'> & { followerId: string | null; zoneGuessed: Flag };
+type ListedShow = Omit<Show, 'following' | 'zoneGuessed' | 'awaitsCall'> & {
+  assignmentId: string | null;
+  followerId: string | null;
+  zoneGuessed: Flag;
+};
 
 function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', ListedShow> {
+  const myAssignment = expressionBuilder<Tables, 'shows'>()
+    .selectFrom('assignments')
+    .whereRef('showId', '=', 'shows.id')
+    .where('memberId', '=', actor.memberId);
   return db
     .selectFrom('shows')
     .select(['shows.id', 'shows.orgId', 'shows.tourId', 'shows.venueId', 'shows.threadId'])
@@ -27,12 +35,8 @@ function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', 
     ])
     .select((eb) => [
       eb.selectFrom('tours').select('tours.name').whereRef('tours.id', '=', 'shows.tourId').as('tourName'),
-      eb
-        .selectFrom('assignments')
-        .select('callTime')
-        .whereRef('showId', '=', 'shows.id')
-        .where('memberId', '=', actor.memberId)
-        .as('myCallTime'),
+      myAssignment.select('assignments.id').as('assignmentId'),
+      myAssignment.select('callTime').as('myCallTime'),
       eb
         .selectFrom('showFollows')
         .select('memberId')
@@ -42,8 +46,13 @@ function selectShows(db: Db, actor: Actor): SelectQueryBuilder<Tables, 'shows', 
     ]);
 }
 
-function toShow({ followerId, zoneGuessed, ...show }: ListedShow): Show {
-  return { ...show, following: followerId !== null, ...(zoneGuessed === 1 && { zoneGuessed: true }) };
+function toShow({ assignmentId, followerId, zoneGuessed, ...show }: ListedShow): Show {
+  return {
+    ...show,
+    following: followerId !== null,
+    ...(assignmentId !== null && show.myCallTime === null && { awaitsCall: true }),
+    ...(zoneGuessed === 1 && { zoneGuessed: true }),
+  };
 }
 
 export async function readShow(db: Db, actor: Actor, id: string): Promise<Show> {
