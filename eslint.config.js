@@ -90,6 +90,18 @@ const runtimeZoneRules = [
   message: "A runtime's time zone rules may be out of date. Use core/src/time, which has the product's.",
 }));
 
+const toSorted = {
+  property: 'toSorted',
+  message: 'Hermes, which runs the phone app, lacks it. Sort a copy.',
+};
+
+const unreportedQueryFields = ['isFetching', 'isRefetching', 'fetchStatus', 'dataUpdatedAt'].map(
+  (property) => ({
+    property,
+    message: 'A change to it alone draws nothing. Name it in the query’s notifyOnChangeProps first.',
+  }),
+);
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', 'client/{ios,android}/', 'data/', 'test-results/']),
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
@@ -129,10 +141,7 @@ export default defineConfig(
   {
     files: ['{core,client}/src/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted', message: 'Hermes, which runs the phone app, lacks it. Sort a copy.' },
-      ],
+      'no-restricted-properties': ['error', toSorted],
     },
   },
   forbid(['core/src/**'], workspaces('server', 'client'), nodeModules),
@@ -153,6 +162,7 @@ export default defineConfig(
   {
     files: ['client/src/{app,components}/**'],
     rules: {
+      'no-restricted-properties': ['error', toSorted, ...unreportedQueryFields],
       'no-restricted-globals': [
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: THROUGH_LIB })),

@@ -4,7 +4,8 @@ import { Banner } from '@/components/Banner';
 import { Loading } from '@/components/QueryState/Loading';
 
 export function loadMore(query: UseInfiniteQueryResult<unknown>): void {
-  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  // A fetch that is under way carries on, and no second one starts.
+  if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
 }
 
 /** The foot of a list whose next page is on its way, or did not come. */

@@ -1,5 +1,5 @@
 import { isTemporary, Refusal } from '@crew/core/refusal';
-import { useQueryClient, type FetchStatus } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { useInterruption } from '@/lib/helpers/leave-guard/interrupted';
@@ -11,7 +11,6 @@ import { Loading } from './Loading';
 export interface Loadable<Data> {
   data: Data | undefined;
   error: Error | null;
-  fetchStatus: FetchStatus;
   refetch: () => unknown;
 }
 
@@ -26,7 +25,7 @@ interface Props<Data> {
 export function QueryState<Data>({ query, of: thing, children }: Props<Data>): ReactNode {
   const client = useQueryClient();
   const online = useOnline();
-  const { data, error, fetchStatus } = query;
+  const { data, error } = query;
   const role = useSession((state) => state.me?.member?.role);
   const [seenAs, setSeenAs] = useState<typeof role>();
   if (data !== undefined && role && !seenAs) setSeenAs(role);
@@ -53,7 +52,7 @@ export function QueryState<Data>({ query, of: thing, children }: Props<Data>): R
     const hint = 'This is not saved on this device yet. It loads when you are back online.';
     return <EmptyState icon="wifi-off" title="No connection" hint={hint} action={retry} />;
   }
-  if (error && fetchStatus === 'idle') {
+  if (error) {
     return (
       <EmptyState icon="alert-triangle" title="Could not load this" hint={error.message} action={retry} />
     );

@@ -61,8 +61,6 @@ export function useVenueSearch(typed: string): UseInfiniteQueryResult<VenuePages
     ...venuesQuery(online ? search : ''),
     select: online ? undefined : keepMatches,
     placeholderData: online ? keepPreviousData : NO_VENUES,
-    // A sheet first reads its error a moment after this hook has run, too late to be told of one in between.
-    notifyOnChangeProps: 'all',
   });
 }
 

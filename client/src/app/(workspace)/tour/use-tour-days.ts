@@ -52,7 +52,12 @@ export function useTourDays(
   shows: Show[] | undefined,
   isManager: boolean,
 ): { days: PlannedDay[]; keyTimes: KeyTime[]; schedules: Loadable<unknown> } {
-  const schedules = useQuery({ ...tourOverviewQuery(tourId), enabled: isManager });
+  const schedules = useQuery({
+    ...tourOverviewQuery(tourId),
+    enabled: isManager,
+    notifyOnChangeProps: ['data', 'error', 'dataUpdatedAt'],
+  });
+  // eslint-disable-next-line no-restricted-properties -- It is asked for above.
   const { data: overview, dataUpdatedAt: fetchedAt } = schedules;
   const online = useOnline();
   const details = useQuery({ ...tourDetailsQuery(tourId), enabled: isManager }).data;

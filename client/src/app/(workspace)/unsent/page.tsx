@@ -46,7 +46,7 @@ export function UnsentPage({ navigation }: ScreenProps<'Unsent'>): ReactElement 
         />
       ))}
       <CardList
-        query={{ data: items && rows, error, fetchStatus: 'idle', refetch: refreshUnsent }}
+        query={{ data: items && rows, error, refetch: refreshUnsent }}
         empty={
           <EmptyState
             icon="check-circle"

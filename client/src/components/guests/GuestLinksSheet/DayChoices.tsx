@@ -34,7 +34,7 @@ function More({
     <Button
       label={`More ${things}`}
       variant="plain"
-      loading={query.isFetching}
+      loading={query.isFetchingNextPage}
       onPress={() => loadMore(query)}
     />
   );

@@ -196,7 +196,7 @@ function History(props: HistoryProps): ReactElement {
   const data = thread || messages.length > 0 ? messages : undefined;
   return (
     <View style={styles.history}>
-      <QueryState query={{ data, error, fetchStatus: 'idle', refetch: () => live.sync.catchUp() }}>
+      <QueryState query={{ data, error, refetch: () => live.sync.catchUp() }}>
         {() => <MessageList {...props} thread={thread} messages={messages} />}
       </QueryState>
     </View>

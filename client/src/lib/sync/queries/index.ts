@@ -38,6 +38,9 @@ export const queryClient: QueryClient = new QueryClient({
       staleTime: FRESH_MS,
       gcTime: Infinity,
       retry: false,
+      // Left to itself, the library reports only the fields that a component has read. A sheet or list reads them a
+      // moment after its parent has run the hook, and would stay loading if the fetch failed in between.
+      notifyOnChangeProps: ['data', 'error', 'isPlaceholderData', 'isFetchingNextPage'],
     },
     mutations: { networkMode: 'always' },
   },
