@@ -1,6 +1,5 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
-import { isManager, roleSchema } from '@crew/core/members/roles';
 import { notFound } from '@crew/core/refusal';
 import { sql } from 'kysely';
 import { preparedForIds } from '../store/prepared';
@@ -10,6 +9,7 @@ import { hasExpired, notAMember, type Actor } from './actor';
 import { hasPassEnded, passDayEnd } from './passes';
 import { mayOpenThread } from './threads';
 import { signedOut } from './tokens';
+import { isAManager } from './tour-threads';
 
 // The checks of `requireActor` and `requireThread`, for writes that share a commit: one query however many callers.
 
@@ -19,8 +19,7 @@ interface ThreadCall {
 }
 
 const member = { orgId: sql.ref<string>('members.orgId'), memberId: sql.ref<string>('members.id') };
-const managerRoles = roleSchema.options.filter(isManager).map((role) => sql.lit(role));
-const mayOpen = sql<Flag>`cast(case when members.role in (${sql.join(managerRoles)})
+const mayOpen = sql<Flag>`cast(case when ${isAManager}
   then ${mayOpenThread({ ...member, role: 'pm' })}
   else ${mayOpenThread({ ...member, role: 'crew' })} end as integer)`;
 

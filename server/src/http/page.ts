@@ -1,12 +1,8 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { html, type Html } from '@crew/core/html';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { refusalFor } from './errors';
 import { PAGE_STYLE } from './page-style';
-
-const compress = promisify(gzip);
 
 export interface PlainPage {
   title: string;
@@ -51,9 +47,7 @@ export async function sendPage(reply: FastifyReply, { title, body, head }: Plain
         <main>${body}</main>
       </body>
     </html>`;
-  void keepUnlisted(reply).type('text/html; charset=utf-8').header('vary', 'accept-encoding');
-  if (!reply.request.headers['accept-encoding']?.includes('gzip')) return reply.send(markup);
-  return reply.header('content-encoding', 'gzip').send(await compress(markup));
+  return keepUnlisted(reply).type('text/html; charset=utf-8').send(markup);
 }
 
 /** A page of one card: a heading, a sentence, and perhaps a form. */

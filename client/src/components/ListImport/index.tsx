@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { SourceSheet, type SourceField } from '@/components/SourceSheet';
 import { recallColumns } from '@/lib/device/remembered-columns';
 import { showFailure } from '@/lib/helpers/overlays';
-import type { ListSource } from '@/lib/subjects/lists';
+import type { TableSource } from '@/lib/subjects/schedule-files/upload';
 
 export interface ListReading<Preview> {
   title: string;
@@ -20,7 +20,7 @@ export interface ListReading<Preview> {
 
 interface Props<Preview> extends Pick<ListReading<Preview>, 'title' | 'kind' | 'onClose'> {
   field: SourceField;
-  read: (source: ListSource, choices: RoutingQuery) => Promise<Preview>;
+  read: (source: TableSource, choices: RoutingQuery) => Promise<Preview>;
   /** Draws the preview, with `ListReview`. */
   children: (reading: ListReading<Preview>) => ReactElement;
 }
@@ -29,9 +29,9 @@ interface Props<Preview> extends Pick<ListReading<Preview>, 'title' | 'kind' | '
 export function ListImport<Preview extends ListPreview>(props: Props<Preview>): ReactElement {
   const { title, kind, field, onClose } = props;
   const [text, setText] = useState('');
-  const [shown, setShown] = useState<{ source: ListSource; choices: RoutingQuery; preview: Preview }>();
+  const [shown, setShown] = useState<{ source: TableSource; choices: RoutingQuery; preview: Preview }>();
   const read = useMutation({
-    async mutationFn({ source, choices = {} }: { source: ListSource; choices?: RoutingQuery }) {
+    async mutationFn({ source, choices = {} }: { source: TableSource; choices?: RoutingQuery }) {
       const preview = await props.read(source, choices);
       const recalled = choices.columns === undefined && recallColumns(kind, preview.table?.key);
       if (!recalled) return { source, choices, preview };

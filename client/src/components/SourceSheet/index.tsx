@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { pickDocuments } from '@/lib/device/pickers';
 import { useTypedText } from '@/lib/helpers/leave-guard/interrupted';
 import { showFailure } from '@/lib/helpers/overlays';
-import type { ListSource } from '@/lib/subjects/lists';
+import type { TableSource } from '@/lib/subjects/schedule-files/upload';
 import { useOnline } from '@/lib/sync/connection';
 
 export interface SourceField {
@@ -24,7 +24,7 @@ interface Props {
   text: string;
   onChange: (text: string) => void;
   reading: { isPending: boolean; error: Error | null };
-  onRead: (source: ListSource) => void;
+  onRead: (source: TableSource) => void;
   onClose: () => void;
 }
 

@@ -17,7 +17,7 @@ import type { Tables } from '../../store/tables';
 type Day = Pick<ShowRow, 'id' | 'tourId' | 'date'>;
 type TourDetail = Detail & Pick<Day, 'tourId'>;
 
-export function selectDetails(db: Db): SelectQueryBuilder<Tables, 'details' | 'shows', TourDetail> {
+function selectDetails(db: Db): SelectQueryBuilder<Tables, 'details' | 'shows', TourDetail> {
   return db
     .selectFrom('details')
     .innerJoin('shows', 'shows.id', 'details.showId')
@@ -31,6 +31,12 @@ export function selectDetails(db: Db): SelectQueryBuilder<Tables, 'details' | 's
 /** All that were written on this day, whoever they are for. */
 export function readOwnDetails(db: Db, showId: string): Promise<Detail[]> {
   return selectDetails(db).where('details.showId', '=', showId).execute();
+}
+
+/** These tours' details that last several nights, whoever they are for. */
+export async function readStays(db: Db, tourIds: string[]): Promise<TourDetail[]> {
+  if (tourIds.length === 0) return [];
+  return selectDetails(db).where('shows.tourId', 'in', tourIds).where('nights', '>', 1).execute();
 }
 
 /** It checks no access. */
@@ -52,10 +58,7 @@ async function detailsOfDays(db: Db, actor: Actor, days: Day[]): Promise<DayDeta
   const ids = days.map(({ id }) => id);
   const tourIds = [...new Set(days.flatMap(({ tourId }) => tourId ?? []))];
   let own = await selectDetails(db).where('details.showId', 'in', ids).execute();
-  let stays =
-    tourIds.length > 0
-      ? await selectDetails(db).where('shows.tourId', 'in', tourIds).where('nights', '>', 1).execute()
-      : [];
+  let stays = await readStays(db, tourIds);
   if (!isManager(actor.role)) {
     const travelled = await toursTravelled(db, actor, tourIds);
     const isReadable = (detail: TourDetail): boolean =>

@@ -11,7 +11,7 @@ import type { Context } from '../../context';
 import { readFile } from './queries';
 
 /** The link is the caller's: it stops working when their session or their place on the show ends. */
-export async function createLink(
+export async function createFileLink(
   { tokens, now }: Context,
   claims: TokenClaims,
   file: FileAsset,

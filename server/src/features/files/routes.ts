@@ -10,7 +10,7 @@ import { serve, type Api } from '../../http/api';
 import { openFilePart } from '../../http/multipart';
 import { deleteFile } from './deletion';
 import { toDay, toThread, type Destination } from './destinations';
-import { createLink, readLinkedFile, sendContent } from './downloads';
+import { createFileLink, readLinkedFile, sendContent } from './downloads';
 import { moveFile } from './moving';
 import { listFiles, listThreadFiles, readFile, visibleFilesAmong } from './queries';
 import { failStalledUploads, acceptUpload } from './uploads';
@@ -54,7 +54,7 @@ export function serveFiles(api: Api, context: Context): void {
       sendContent(context, reply, await readFile(store.db, actor, params.id), 'attachment'),
 
     'POST /files/:id/links': async ({ actor, claims, params }) =>
-      createLink(context, claims, await readFile(store.db, actor, params.id)),
+      createFileLink(context, claims, await readFile(store.db, actor, params.id)),
 
     'GET /files/:id/links/:ticket': async ({ params, query }, reply) =>
       sendContent(

@@ -22,7 +22,7 @@ import type { Db } from '../../store/store';
 import type { Tables } from '../../store/tables';
 import { selectPlacedShows, type PlacedShow } from '../calendar-feed/events';
 import { listAssignments } from '../calls/queries';
-import { selectDetails } from '../details/queries';
+import { readOwnDetails, readStays } from '../details/queries';
 import { isPlotOfDay, plotOf } from '../plots/queries';
 import { readItemsByDay } from '../schedule/rows';
 import { isDayOf, type Guest } from './guest';
@@ -105,10 +105,8 @@ export async function readCalls(db: Db, guest: Guest, day: GuestDay, since: stri
 
 export async function readDetails(db: Db, guest: Guest, day: GuestDay): Promise<Detail[]> {
   if (!guest.sections.includes('details')) return [];
-  const own = await selectDetails(db).where('details.showId', '=', day.id).execute();
-  const stays = day.tourId
-    ? await selectDetails(db).where('shows.tourId', '=', day.tourId).where('nights', '>', 1).execute()
-    : [];
+  const own = await readOwnDetails(db, day.id);
+  const stays = await readStays(db, day.tourId ? [day.tourId] : []);
   return detailsOn(day.date, own, stays)
     .filter((detail) => !isBlank(detail) && isFor('guests', detail))
     .map((detail) => ({

@@ -3,7 +3,7 @@ import { listRoutes } from '@crew/core/tables/list-routes';
 import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { PREVIEWS, receiveFile } from '../schedule-files/routes';
-import { readInWorker } from '../schedule-files/workers';
+import { runInWorker } from '../schedule-files/workers';
 import { importCrewList, readRoster } from './crew-lists';
 import { importRouting, readKnown } from './routings';
 
@@ -16,7 +16,7 @@ export function serveLists(api: Api, context: Context): void {
       const known = await readKnown(db, actor, params.id);
       await context.limiter.take(PREVIEWS, actor.memberId);
       const { bytes } = await receiveFile(request);
-      return readInWorker(actor.orgId, 'routing', { bytes, query: { ...query }, known, now: context.now() });
+      return runInWorker(actor.orgId, 'routing', { bytes, query: { ...query }, known, now: context.now() });
     },
 
     'POST /tours/:id/routing-imports': async ({ actor, params, body }) =>
@@ -27,7 +27,7 @@ export function serveLists(api: Api, context: Context): void {
       await context.limiter.take(PREVIEWS, actor.memberId);
       const { bytes } = await receiveFile(request);
       const roster = await readRoster(db, actor.orgId);
-      return readInWorker(actor.orgId, 'crewList', { bytes, query: { ...query }, roster });
+      return runInWorker(actor.orgId, 'crewList', { bytes, query: { ...query }, roster });
     },
 
     'POST /crew-list-imports': ({ actor, body }) => importCrewList(context, actor, body),

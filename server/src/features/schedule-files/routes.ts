@@ -16,7 +16,7 @@ import { cutShort, jsonField, openFilePart } from '../../http/multipart';
 import type { RateLimit } from '../../rate-limiter';
 import { importRows } from './apply';
 import { readStoredFile, spanOfTour } from './sources';
-import { readInWorker } from './workers';
+import { runInWorker } from './workers';
 
 export const PREVIEWS: RateLimit = {
   count: 30,
@@ -41,7 +41,7 @@ export function serveScheduleFiles(api: Api, context: Context): void {
     'POST /shows/:id/schedule-previews': async (request) => {
       const { date, timezone } = await requireShow(context.store.db, request.actor, request.params);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
-      return readInWorker(request.actor.orgId, 'schedule', {
+      return runInWorker(request.actor.orgId, 'schedule', {
         ...(await receiveFile(request)),
         day: { date, timezone },
         ...request.query,
@@ -52,14 +52,14 @@ export function serveScheduleFiles(api: Api, context: Context): void {
       const span = await spanOfTour(context, request.actor, request.params.id);
       await context.limiter.take(PREVIEWS, request.actor.memberId);
       const { bytes } = await receiveFile(request);
-      return readInWorker(request.actor.orgId, 'tables', { bytes, span, ...request.query });
+      return runInWorker(request.actor.orgId, 'tables', { bytes, span, ...request.query });
     },
 
     'GET /shows/:id/table-previews': async ({ actor, params, query }) => {
       const span = await spanOfTour(context, actor, params.id);
       await context.limiter.take(PREVIEWS, actor.memberId);
       const bytes = await readStoredFile(context, actor, query.fileId);
-      return readInWorker(actor.orgId, 'tables', { bytes, span });
+      return runInWorker(actor.orgId, 'tables', { bytes, span });
     },
 
     'POST /shows/:id/schedule-imports': ({ actor, params, body }) =>

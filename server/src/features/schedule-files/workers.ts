@@ -44,7 +44,7 @@ function runWorker(task: WorkerTask): Promise<WorkerReply> {
 const heldBy = (turns: LimitFunction): number => turns.activeCount + turns.pendingCount;
 
 /** Reads a file in a process of its own. An organisation has one at a time, so it cannot keep the others waiting. */
-export async function readInWorker<Name extends ReaderName>(
+export async function runInWorker<Name extends ReaderName>(
   orgId: string,
   reader: Name,
   job: JobOf<Name>,

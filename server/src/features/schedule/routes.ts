@@ -12,7 +12,7 @@ import { addItem, dragItem, editItem, removeItem, sortItems } from './items';
 import { readItems, scheduleOf } from './rows';
 import { pushItems, undoPush } from './shifts';
 import { stampItem } from './stamps';
-import { listViews, markSeen, readUnseenChanges } from './views';
+import { listViews, markScheduleSeen, readUnseenChanges } from './views';
 
 const ofShow = (write: MemberWrite, id: string): Promise<OpenSchedule> =>
   lockShow(write, id).then(openSchedule);
@@ -72,7 +72,7 @@ export function serveSchedule(api: Api, context: Context): void {
     'PUT /shows/:id/schedule-view': ({ actor, params, body }) =>
       writeAs(context, actor, async (write) => {
         const locked = await lockShow(write, params.id);
-        await markSeen(locked, body.revision);
+        await markScheduleSeen(locked, body.revision);
         return readUnseenChanges(write.tx.db, locked.show, actor.memberId);
       }),
 

@@ -33,7 +33,7 @@ async function saveView({ tx, actor, show }: LockedShow, revision: number): Prom
 }
 
 /** Never goes backwards, so a slow device cannot bring back changes dismissed on another. */
-export async function markSeen(locked: LockedShow, claimed: number): Promise<void> {
+export async function markScheduleSeen(locked: LockedShow, claimed: number): Promise<void> {
   const { tx, actor, show } = locked;
   // A device can be ahead of a restored database.
   const revision = Math.min(claimed, show.scheduleRevision);

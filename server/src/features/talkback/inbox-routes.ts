@@ -5,11 +5,11 @@ import type { Context } from '../../context';
 import { serve, type Api } from '../../http/api';
 import { listInbox, listOwed } from './inbox/lists';
 import { searchMessages } from './inbox/search';
-import { listUnread, readDetail, setMuted } from './inbox/unread';
+import { listUnread, readThreadDetail, setMuted } from './inbox/unread';
 
 export function serveInbox(api: Api, { store, now }: Context): void {
   serve(api, inboxRoutes, {
-    'GET /threads/:id': ({ actor, params }) => readDetail(store.db, actor, params.id),
+    'GET /threads/:id': ({ actor, params }) => readThreadDetail(store.db, actor, params.id),
 
     'PUT /threads/:id/mute': ({ actor, params }) =>
       checkedWrite(store, actor, (tx) => setMuted(tx, actor, params.id, true)),

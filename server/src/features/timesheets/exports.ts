@@ -8,7 +8,7 @@ import Papa from 'papaparse';
 import type { Actor } from '../../access/actor';
 import { inTurns } from '../../in-turns';
 import type { SheetToWrite } from '../schedule-files/workbook-writer';
-import { readInWorker } from '../schedule-files/workers';
+import { runInWorker } from '../schedule-files/workers';
 
 const ROWS_A_TURN = 300;
 /** Without it, Excel reads a CSV in the computer's own code page. */
@@ -65,7 +65,7 @@ async function fileOf(
     person: { memberName: 'Total', department: null, local: false, totals: addTotals(people) },
   };
   const sheets = [await byEntry(people), await sheetOf('By person', BY_PERSON, [...rows, everyone])];
-  return readInWorker(orgId, 'workbook', by === 'entry' ? sheets : sheets.reverse());
+  return runInWorker(orgId, 'workbook', by === 'entry' ? sheets : sheets.reverse());
 }
 
 export async function sendExport(

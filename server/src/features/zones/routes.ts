@@ -19,6 +19,7 @@ export function serveZones(api: Api, context: Context): void {
     done(null, payload);
   });
 
+  // Every first visit waits for these, so they are compressed once, and harder than other answers.
   let rules: { plain: string; gzipped: Buffer } | undefined;
 
   serve(api, zoneRoutes, {

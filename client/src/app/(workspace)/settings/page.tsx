@@ -13,7 +13,7 @@ import { CalendarFeedSettings } from './components/CalendarFeedSettings';
 import { DeleteOrganisation } from './components/DeleteOrganisation';
 import { DisplaySettings } from './components/DisplaySettings';
 import { InstallSettings } from './components/InstallSettings';
-import { Notices } from './components/Notices';
+import { About } from './components/About';
 import { NotificationSettings } from './components/NotificationSettings';
 import { ProfileSettings } from './components/ProfileSettings';
 
@@ -30,7 +30,7 @@ export function SettingsPage(): ReactElement {
         />
         <NotificationSettings />
         <DisplaySettings />
-        <Notices />
+        <About />
         {signOut}
       </Screen>
     );
@@ -49,7 +49,7 @@ export function SettingsPage(): ReactElement {
       >
         <PasswordForm />
       </Section>
-      <Notices />
+      <About />
       {signOut}
       {isOwner && <DeleteOrganisation />}
       <DeleteAccount Frame={Sheet} />

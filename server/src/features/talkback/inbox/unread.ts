@@ -56,7 +56,7 @@ async function readStatus(db: Db, actor: Actor, threadId: string): Promise<Threa
   );
 }
 
-export async function readDetail(db: Db, actor: Actor, threadId: string): Promise<ThreadDetail> {
+export async function readThreadDetail(db: Db, actor: Actor, threadId: string): Promise<ThreadDetail> {
   const status = await readStatus(db, actor, threadId);
   return status.showId ? status : { ...status, thread: await readSummary(db, actor, threadId) };
 }

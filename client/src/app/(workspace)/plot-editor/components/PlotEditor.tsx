@@ -18,7 +18,7 @@ import { askToDelete, showFailure } from '@/lib/helpers/overlays';
 import { createPlot, deletePlot, movePlot, savePlot } from '@/lib/subjects/plots';
 import { showQuery } from '@/lib/subjects/shows';
 import { useSharePdf } from '../use-share-pdf';
-import { Workspace } from './Workspace';
+import { DrawingTable } from './DrawingTable';
 
 interface Props {
   /** The day that it was opened from. */
@@ -164,7 +164,7 @@ export function PlotEditor({ showId, plot, deleted }: Props): ReactElement {
         </>
       }
     >
-      <Workspace
+      <DrawingTable
         showId={showId}
         content={content}
         selected={selected}

@@ -18,7 +18,7 @@ import type { WaitingHours } from '@/lib/subjects/timesheets/waiting';
 import { describeRange } from '../wording';
 import type { Approval } from './ApprovalSheet';
 import { cellOf } from './cells';
-import { DaySheet } from './DaySheet';
+import { CellSheet } from './CellSheet';
 import { fitGrid, Grid } from './Grid';
 
 interface Props {
@@ -113,7 +113,7 @@ function FittedGrid({ sheet, range, onApprove, width }: Props & { width: number 
         )}
       </QueryState>
       {openedPerson && (
-        <DaySheet
+        <CellSheet
           person={openedPerson}
           date={opened.date}
           waiting={waitingOn(opened.memberId, opened.date)}

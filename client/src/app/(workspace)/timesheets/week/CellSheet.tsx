@@ -50,7 +50,7 @@ interface Props {
 }
 
 /** One cell of the grid: the calls that someone had on a date, and what was logged. */
-export function DaySheet({ person, date, waiting, onClose }: Props): ReactElement {
+export function CellSheet({ person, date, waiting, onClose }: Props): ReactElement {
   const cycle = useHourCycle();
   const manager = useIsManager();
   const mine = useMe().member.id === person.memberId;

@@ -6,7 +6,7 @@ import { Section } from '@/components/Section';
 import { showFailure } from '@/lib/helpers/overlays';
 import { serverUrl } from '@/lib/session/server-address';
 
-export function Notices(): ReactElement {
+export function About(): ReactElement {
   return (
     <Section
       title="About"

@@ -38,7 +38,7 @@ interface Props {
 }
 
 /** The drawing, which stays in view, and the panel of its shapes or one of its lists. */
-export function Workspace({ showId, content, selected, onSelect, dispatch }: Props): ReactElement {
+export function DrawingTable({ showId, content, selected, onSelect, dispatch }: Props): ReactElement {
   const { items, stage } = content;
   const { twoColumns } = useBreakpoints();
   const [panel, setPanel] = useState<Panel>(!dispatch && content.inputs.length > 0 ? 'inputs' : 'shapes');
