@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { calendarDate, clientId, id, optionalLine, timeZone } from '../fields';
 import { zoneChoiceSchema } from '../places/schemas';
-import { showInput } from '../shows/schemas';
+import { dayKind, showInput } from '../shows/schemas';
 import { listPreviewSchema, listQuery } from '../tables/lists';
 import { SHOW_BATCH_LIMIT, tourDayInput } from '../tours/schemas';
 
-const dayKind = z.enum(['show', 'travel', 'off', 'work']);
 const dateOrder = z.enum(['day-first', 'month-first']);
 export type DateOrder = z.infer<typeof dateOrder>;
 

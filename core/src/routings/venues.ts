@@ -1,5 +1,6 @@
 import { groupedBy } from '../grouped-by';
 import { placeKey } from '../places/names';
+import { cityParts, townOf } from '../places/town';
 import { zonesDiffer } from '../time/zones';
 import type { KnownVenue, ReadDay } from './schemas';
 
@@ -8,10 +9,6 @@ type Named = Pick<ReadDay, 'venueName' | 'city' | 'timezone' | 'date'>;
 const COMMON_WORDS =
   /\b(?:theatre|hall|club|arena|centre|ballroom|room|bar|lounge|music|live|auditorium|at|of)\b/g;
 const ALIKE = 0.7;
-
-const cityParts = (city: string): string[] => city.split(/[,(]/).map(placeKey).filter(Boolean);
-/** "Clearwater, FL" and "Clearwater FL" are both in Clearwater. */
-const townOf = (city: string): string => cityParts(city.replace(/ [A-Z]{2}$/, ''))[0] ?? '';
 
 function pairsIn(key: string): Set<string> {
   const letters = key.replace(/ /g, '');
@@ -36,7 +33,7 @@ function isInCity(venue: KnownVenue, { city, timezone, date }: Named): boolean {
   const isOtherState = ours[1] && theirs[1] && ours[1] !== theirs[1];
   const isOtherClock =
     timezone && venue.timezone && zonesDiffer(`${date}T12:00:00Z`, timezone, venue.timezone);
-  return townOf(venue.city) === townOf(city ?? '') && !isOtherState && !isOtherClock;
+  return townOf(venue.city) === townOf(city) && !isOtherState && !isOtherClock;
 }
 
 /** The saved venues, and those that a routing adds as it goes. */
@@ -66,6 +63,6 @@ export class VenueIndex {
   }
 
   similar({ venueName, city }: Named): KnownVenue | undefined {
-    return this.byTown.get(townOf(city ?? ''))?.find(({ name }) => areAlike(name, venueName ?? ''));
+    return this.byTown.get(townOf(city))?.find(({ name }) => areAlike(name, venueName ?? ''));
   }
 }

@@ -4,13 +4,12 @@ import type { ColumnChoice } from '../tables/schemas';
 import { DAY_TURNS_AT } from '../time/clock';
 import { DAY_MINUTES } from '../time/dates';
 import { formatMarkedClock, type HourCycle } from '../time/format';
+import { HALF_DAY } from '../typed-time/notation';
 import { endAfter, onShowDay, possibleStarts } from '../typed-time/readings';
 import type { ReadGuess } from './entries';
 import type { Review, ReviewedDetail } from './review';
 import type { DayRow, HalfDay, LineChoice } from './schemas';
 import { clipped } from './source';
-
-const HALF_DAY = DAY_MINUTES / 2;
 
 export type ItemCorrection = Partial<DayRow> & { leftOut?: boolean };
 

@@ -1,12 +1,9 @@
-import { fold } from '../fold';
+import { townOf } from '../places/town';
 import type { Show } from '../shows/schemas';
 import { daysBetween } from '../time/dates';
 
 export type RoutedDay = Pick<Show, 'kind' | 'date' | 'city'>;
 type ZonedDay = RoutedDay & Pick<Show, 'timezone'>;
-
-/** "Denver, CO" and "denver" are one town. */
-export const townOf = (city: string | null): string => fold(city?.split(',')[0]?.trim() ?? '');
 
 /**
  * The zone that a day's times are probably in, going by the tour's other days. A travel day starts where the

@@ -1,6 +1,6 @@
+import { townOf } from '@crew/core/places/town';
 import { invalid } from '@crew/core/refusal';
 import type { DayInput, DayKind } from '@crew/core/shows/schemas';
-import { townOf } from '@crew/core/tours/likely-zone';
 import type { MemberWrite } from '../../access/checked-write';
 import type { ShowRow } from '../../access/shows';
 import { readVenue } from '../../access/venues';
