@@ -7,7 +7,7 @@ const QUOTE_LIMIT = 80;
 /** A guess with the other reading, where that does not follow from its kind alone. */
 export interface ReadGuess extends Guess {
   instead?:
-    | { is: 'name'; name: string }
+    | { is: 'name'; name: string; line: number; replacesLine: number }
     | { is: 'time'; range: WrittenRange; name: string }
     | { is: 'column'; name: string; choice: ColumnChoice }
     | { is: 'no-end' | 'no-item' };

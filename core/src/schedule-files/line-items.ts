@@ -7,6 +7,7 @@ import { parseDuration, type Entry, type ReadGuess } from './entries';
 export type LineItem = Pick<Entry, 'label' | 'range' | 'duration' | 'loneHour' | 'guesses'>;
 
 const BETWEEN_ITEMS = / \/\/? | [|•·] |[,;] /;
+const IN_BRACKETS = / ?[([][^()[\]]*[)\]]/g;
 const ONLY_A_DURATION = /^(?:(\d+ ?min(?:ute)?s?)[ :-]+(.+)|(.+?)[ :(-]+(\d+ ?min(?:ute)?s?)\)?)$/i;
 const FULL_TIME = String.raw`(?=\d\d?(?:[:.h]\d\d| ?[ap]\.?m))${TIME_PATTERN}`;
 const TWO_TIMES = new RegExp(`(^| )(${FULL_TIME}) (${FULL_TIME})(?= |$)`, 'i');
@@ -39,8 +40,14 @@ function runTogetherIn(text: string): LineItem[] {
 /** A time that opens its line is plainly the item's. Anywhere else it may only be mentioned. */
 function doubtsAbout(rest: string, after: string): ReadGuess[] {
   const other = splitLine(rest);
-  if (other?.onlyDigits === false)
-    return aboutTime('The line has more than one time', { is: 'time', range: other.range, name: other.rest });
+  if (other?.onlyDigits === false) {
+    // In "Doors (was 7pm)" the brackets go with their time.
+    const unbracketed = rest.replace(IN_BRACKETS, (aside) =>
+      splitLine(aside)?.onlyDigits === false ? '' : aside,
+    );
+    const name = unbracketed === rest ? other.rest : unbracketed;
+    return aboutTime('The line has more than one time', { is: 'time', range: other.range, name });
+  }
   if (
     /^(?:\(?(?:a\.?m|p\.?m|cancell?ed)\b|[/&] ?\d|or \d|\d\d?(?:[^\d ]\d\d|[ap]m))/i.test(after) ||
     /cancell?ed|postponed/i.test(rest)

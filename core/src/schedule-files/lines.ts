@@ -30,10 +30,10 @@ const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
 const LONGEST_TITLE = 8;
 const NO_TIME = 'has no time that can be read';
 
-const nameGuess = (other: string | undefined): ReadGuess => ({
+const nameGuess = (replacesLine: number, line: number, other: string | undefined): ReadGuess => ({
   about: 'name',
   message: 'Its name is on another line, and could be the one on the other side of its time',
-  ...(other && { instead: { is: 'name', name: other } }),
+  ...(other && { instead: { is: 'name', name: other, line, replacesLine } }),
 });
 
 const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
@@ -235,7 +235,8 @@ export function readLines(lines: string[], indents: number[], findings: Findings
   lines.forEach((line, index) => {
     if (nameIndexes.has(index)) return;
     const name = names.get(index);
-    const guess = isGuess ? nameGuess(texts[otherNames.get(index) ?? -1]) : undefined;
+    const other = otherNames.get(index) ?? -1;
+    const guess = isGuess && name !== undefined ? nameGuess(name + 1, other + 1, texts[other]) : undefined;
     const lastItemLine = findings.entries.at(-1)?.line ?? 0;
     reader.read(line, index + 1, {
       allowsLoneHour: loneHours.has(index + 1),

@@ -1,4 +1,5 @@
 import type { Detail } from '../details/schemas';
+import { NAME_LIMIT } from '../fields';
 import type { ColumnChoice } from '../tables/schemas';
 import type { Tab } from '../tables/source';
 import type { ShowDay } from '../time/clock';
@@ -6,6 +7,7 @@ import type { Corrections } from './corrections';
 import { planDetails, type DetailOutcome } from './details';
 import type { ReadGuess } from './entries';
 import { readScheduleFile, type FileReading } from './read';
+import { clipped } from './source';
 import type { DayRow, FoundDetail, Guess, Preview, SourceLine } from './schemas';
 
 /** The field that answers each kind of guess once a person has set it. */
@@ -70,6 +72,18 @@ export function readingWith(
   return remembered ? read(remembered) : reading;
 }
 
+/** Where a time took the name on its other side, the two lines that could name it change places. */
+function swapNameLines(lines: ReviewedLine[], { label }: DayRow, guesses: ReadGuess[] = []): void {
+  for (const { instead } of guesses) {
+    if (instead?.is !== 'name' || clipped(instead.name, NAME_LIMIT) !== label) continue;
+    const [taken, dropped] = [instead.line, instead.replacesLine].map((at) =>
+      lines.find(({ line }) => line === at),
+    );
+    if (taken?.role === 'left-out') Object.assign(taken, { role: 'item', reason: null, joins: label });
+    if (dropped?.joins) Object.assign(dropped, { role: 'left-out', reason: 'It has no time', joins: null });
+  }
+}
+
 export function reviewOf(tabs: Tab[], day: ShowDay, corrections: Corrections, recall: ColumnMemory): Review {
   const reading = readingWith(tabs[corrections.tab] ?? { rows: [], lines: [] }, day, corrections, recall);
   const listedRows = new Map<number, DayRow>();
@@ -96,6 +110,8 @@ export function reviewOf(tabs: Tab[], day: ShowDay, corrections: Corrections, re
     if (detail && detailIndex !== null) listedDetails.set(detailIndex, detail);
     return { ...source, items, detail, joins: joined?.label ?? null, corrected: own !== undefined };
   });
+
+  for (const [index, row] of listedRows) swapNameLines(lines, row, reading.rows[index]?.guesses);
 
   const kept = lines.flatMap(({ items }) => items).filter(({ leftOut }) => !leftOut);
   return {

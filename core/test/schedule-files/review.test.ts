@@ -111,3 +111,17 @@ test("a tour's day takes the tab of its own date, and an undated tab fills none"
   ]);
   expect(strayDates).toEqual(['2027-03-15']);
 });
+
+test('taking the other name shows the first as left out, and the other time takes its brackets along', () => {
+  const tab = tabOf('1pm Load In', 'Dinner', '6pm', 'Meet & greet', 'Doors 7:30pm (was 7pm)');
+  const first = review(tab);
+  const corrections = [3, 5].reduce((all, line) => {
+    const [{ row, guesses }] = first.lines[line - 1].items;
+    return withItem(all, line, 0, alternativeTo(guesses[0], row, 12)!.patch);
+  }, first.corrections);
+
+  const corrected = review(tab, corrections);
+  expect(times(corrected)).toEqual(['13 Load In', '18 Dinner', '19 Doors']);
+  expect(corrected.lines[1]).toMatchObject({ role: 'item', joins: 'Dinner' });
+  expect(corrected.lines[3]).toMatchObject({ role: 'left-out', joins: null });
+});
