@@ -29,7 +29,7 @@ const CITY = 20_000;
 const FOOTNOTE_MARKS = /^[\s*^#+~†‡§%=:,.-]+|[\s*^#+~†‡§%=:,-]+$/g;
 const ASIDE =
   /^(?:\(.*\)$|\[.*\]$|w\/|with |feat\b|tix$|(?:buy |get )?tickets\b|sold out|https?:|\d\d?(?:[:.]\d\d)? ?(?:[ap]\.?m\.?)?$)/i;
-const SUPPORT = /\s(?=w\/|\[|sold out)/gi;
+const SUPPORT = /\s(?=w\/|\[|\*{0,3}sold out)/gi;
 
 const OTHER_DAYS: [ReadDay['kind'], RegExp][] = [
   [

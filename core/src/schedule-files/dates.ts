@@ -21,7 +21,7 @@ const WEEKDAYS = [
   'sun|sunday|dimanche|sonntag|domingo',
   'mon|monday|lundi|montag|lunes',
   'tue|tues|tuesday|mardi|dienstag|martes',
-  'wed|wednesday|mercredi|mittwoch|miercoles',
+  'wed|weds|wednesday|mercredi|mittwoch|miercoles',
   'thu|thur|thurs|thursday|jeudi|donnerstag|jueves',
   'fri|friday|vendredi|freitag|viernes',
   'sat|saturday|samedi|samstag|sabado',

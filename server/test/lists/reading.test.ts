@@ -155,6 +155,14 @@ describe('a routing', () => {
     expect(problems.map(({ line }) => line)).toEqual([1, 3, 4]);
   });
 
+  test('a starred “sold out” is a note, and a shortened weekday is not', async () => {
+    const { days } = await read('Weds 3/17 OFF\nThurs Mar 18th Toronto, ON – Danforth Hall *SOLD OUT*');
+    expect(days).toMatchObject([
+      { kind: 'off', note: null },
+      { venueName: 'Danforth Hall', note: 'SOLD OUT' },
+    ]);
+  });
+
   test('a column can be named', async () => {
     const text = 'Date,Room,Billed as\nMar 12,Studio B,"Dallas, TX"';
     expect(await daysOf(text, { columns: 'date,venue,city' })).toMatchObject([
