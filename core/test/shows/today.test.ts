@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { showOverAt } from '../../src/shows/over';
+import { dateOnTour, showOverAt } from '../../src/shows/over';
 import { daysAtHand, nightOf, todayAndNext } from '../../src/shows/today';
 
 const [EAST, WEST] = ['America/New_York', 'America/Los_Angeles'];
@@ -81,4 +81,18 @@ describe('the day that Shows opens on', () => {
   it('counts the small hours as the night before', () => {
     expect(['6 04:59', '6 05:00'].map((now) => nightOf(at(now), EAST))).toEqual(['2027-02-05', '2027-02-06']);
   });
+});
+
+it.each([
+  ['2027-03-10T20:00:00Z', '2027-03-10'],
+  ['2027-03-13T05:30:00Z', '2027-03-12'],
+  ['2027-03-13T08:30:00Z', '2027-03-12'],
+  ['2027-03-13T09:30:00Z', '2027-03-13'],
+  ['2027-03-15T12:00:00Z', undefined],
+])('at %s a tour in Los Angeles, with a late load out, is on %s', (now, expected) => {
+  const days = ['2027-03-12', '2027-03-13'].map((date, index) => {
+    const day = { date, timezone: 'America/Los_Angeles' };
+    return { ...day, overAt: showOverAt(day, index === 0 ? '2027-03-13T09:00:00.000Z' : null) };
+  });
+  expect(dateOnTour(days, now)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { dateOnTour } from '@crew/core/shows/over';
 import { counted } from '@crew/core/counted';
 import { addDays } from '@crew/core/time/dates';
 import { formatTourDates } from '@crew/core/tours/groups';
@@ -13,7 +14,7 @@ import { QueryState } from '@/components/QueryState';
 import { Gone } from '@/components/QueryState/Gone';
 import { Screen } from '@/components/Screen';
 import { useBreakpoints } from '@/constants/layout';
-import { useToday } from '@/lib/helpers/now';
+import { useNow, useToday } from '@/lib/helpers/now';
 import { PartySheet } from '@/components/tours/PartySheet';
 import { useIsManager } from '@/lib/session';
 import { tourShowsQuery } from '@/lib/subjects/shows';
@@ -27,13 +28,14 @@ import { useTourDays } from './use-tour-days';
 
 export function TourPage({ route: { params }, navigation }: ScreenProps<'Tour'>): ReactElement {
   const { tourId } = params;
-  const today = useToday();
+  const [now, todayHere] = [useNow(), useToday()];
   const isManager = useIsManager();
   const [sheet, setSheet] = useState<'dates' | 'template' | 'party' | null>(null);
   const tours = useQuery(toursQuery);
   const tour = tours.data?.find(({ id }) => id === tourId);
   const itinerary = useQuery(tourShowsQuery(tourId));
   const { days, keyTimes, schedules } = useTourDays(tourId, itinerary.data, isManager && Boolean(tour));
+  const today = dateOnTour(itinerary.data ?? [], now) ?? todayHere;
   const asTable = useBreakpoints().wide && isManager && days.length > 0;
 
   const [seen, setSeen] = useState(false);
