@@ -50,10 +50,12 @@ export function formatTimeAway(
   day: { date: string; timezone: string },
   cycle: HourCycle,
 ): string {
-  const time = formatShowTime(moment, day, cycle);
-  return zonesDiffer(moment, day.timezone, deviceZone())
-    ? `${time} ${zoneAbbreviation(moment, day.timezone)}`
-    : time;
+  return formatShowTime(moment, day, cycle) + zoneIfAway(moment, day.timezone);
+}
+
+/** " CST" where this device's clock reads otherwise, to follow a time. */
+export function zoneIfAway(moment: Moment, zone: string): string {
+  return zonesDiffer(moment, zone, deviceZone()) ? ` ${zoneAbbreviation(moment, zone)}` : '';
 }
 
 /** "Fri Mar 12, 1:00 AM" */

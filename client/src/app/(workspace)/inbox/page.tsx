@@ -1,5 +1,8 @@
+import type { Page } from '@crew/core/paging';
+import type { InboxThread } from '@crew/core/talkback/inbox';
+import { withSilentDaysByDate } from '@crew/core/talkback/inbox-order';
 import { useFocusEffect } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/params';
@@ -24,10 +27,18 @@ import { refreshInbox } from '@/lib/subjects/talkback/unread';
 import { Owed } from './components/Owed';
 import { TourChips } from './components/TourChips';
 
+type Pages = InfiniteData<Page<InboxThread & { id: string }>>;
+
+/** Page by page, so that loading more moves no row. */
+const inReadingOrder = (data: Pages): Pages => ({
+  ...data,
+  pages: data.pages.map((page) => ({ ...page, items: withSilentDaysByDate(page.items, Date.now()) })),
+});
+
 export function InboxPage({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const colors = useColors();
   const [writing, setWriting] = useState(false);
-  const threads = useInfiniteQuery(inboxQuery);
+  const threads = useInfiniteQuery({ ...inboxQuery, select: inReadingOrder });
   const refused = messageQueue.useEntries().filter(({ refusal }) => refusal);
   // What was said in a thread while it was on screen told the inbox nothing.
   const hasPass = useHasPass();

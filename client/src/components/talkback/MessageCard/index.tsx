@@ -3,7 +3,7 @@ import type { Whereabouts } from '@crew/core/talkback/inbox';
 import { THREAD_CAPTIONS } from '@crew/core/talkback/readers';
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
-import { formatDayAndTime } from '@crew/core/time/format';
+import { formatDayAndTime, zoneIfAway } from '@crew/core/time/format';
 import { deviceZone } from '@crew/core/time/zones';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
@@ -66,6 +66,7 @@ export function MessageCard({
         <Label variant="small">
           {message.senderName ?? 'Automatic post'} ·{' '}
           {formatDayAndTime(message.createdAt, show?.timezone ?? deviceZone(), cycle)}
+          {show && zoneIfAway(message.createdAt, show.timezone)}
         </Label>
       )}
     </Card>

@@ -2,7 +2,7 @@ import type { DayPass } from '@crew/core/passes/schemas';
 import { nounOfDay } from '@crew/core/shows/names';
 import { isUpcoming } from '@crew/core/shows/over';
 import type { Show } from '@crew/core/shows/schemas';
-import { formatDayAndTime } from '@crew/core/time/format';
+import { formatDayAndTime, zoneIfAway } from '@crew/core/time/format';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
@@ -64,7 +64,7 @@ export function PassPanel({ show, pass }: { show: Show; pass: DayPass | null }):
       <QrPanel
         url={pass.url}
         label="QR code of the day pass"
-        caption={`Anyone who scans it can join, until ${formatDayAndTime(pass.admitsUntil, show.timezone, cycle)}`}
+        caption={`Anyone who scans it can join, until ${formatDayAndTime(pass.admitsUntil, show.timezone, cycle)}${zoneIfAway(pass.admitsUntil, show.timezone)}`}
       >
         <Button
           label="Print for the door"
