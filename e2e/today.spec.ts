@@ -42,6 +42,7 @@ test('Shows follows the tour from a flight to the hotel after load out, with no 
   await page.context().setOffline(true);
   await page.clock.setFixedTime(travel.at('14:00'));
   await expect(button(card, /^Van/)).toContainText('Starts 1:30 PM CT local time');
+  await expect(card.getByTestId('now-next')).toContainText('Van1:30 PM CT');
   await page.clock.setFixedTime(friday.at('24:10'));
   await expect(card).toContainText(/^Tonight · .*NowLoad Out/, { timeout: 10_000 });
   await expect(button(card, /^Later today/)).toContainText('11:00 AM CST');

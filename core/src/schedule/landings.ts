@@ -24,6 +24,19 @@ export function landingsOf(items: readonly ItemFields[], day: ShowDay & Pick<Day
     .sort((a, b) => b.at.localeCompare(a.at));
 }
 
+/** "7:00 PM MT" after a landing on other clocks than the day's. Or else "". */
+export function formatLanded(
+  instant: string,
+  landings: readonly Landing[],
+  day: ShowDay,
+  cycle: HourCycle,
+): string {
+  const landed = landings.find(({ at }) => at <= instant)?.day;
+  return landed && zonesDiffer(instant, landed.timezone, day.timezone)
+    ? formatWithZone(instant, landed, cycle)
+    : '';
+}
+
 /** "Starts 7:00 PM MT local time" after a landing on other clocks than the day's, unless it has its own zone. Or else "". */
 export function formatLocalStart(
   { startsAt, startTimezone }: ZonedStart,
@@ -31,8 +44,6 @@ export function formatLocalStart(
   day: ShowDay,
   cycle: HourCycle,
 ): string {
-  const landed = landings.find(({ at }) => at <= startsAt)?.day;
-  return landed && !startTimezone && zonesDiffer(startsAt, landed.timezone, day.timezone)
-    ? `Starts ${formatWithZone(startsAt, landed, cycle)} local time`
-    : '';
+  const local = startTimezone ? '' : formatLanded(startsAt, landings, day, cycle);
+  return local && `Starts ${local} local time`;
 }

@@ -17,6 +17,9 @@ import { listHeadcounts } from './headcounts';
 import { JOIN_SCRIPT } from './page-script';
 
 const STYLE = html`<style>
+  h1 {
+    text-wrap: balance;
+  }
   label,
   legend {
     display: block;

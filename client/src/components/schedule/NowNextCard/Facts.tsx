@@ -1,4 +1,5 @@
 import { crossesZones, formatItemEnd, formatOwnStart } from '@crew/core/schedule/journeys';
+import { formatLanded, landingsOf } from '@crew/core/schedule/landings';
 import { nowAndNext } from '@crew/core/schedule/now-next';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
@@ -26,15 +27,18 @@ export function endOf(item: ScheduleItem, day: ShowDay, cycle: HourCycle): strin
   return item.endsAt ? formatTimeAway(item.endsAt, day, cycle) : '';
 }
 
-/** My call while it is ahead, what is on and what is next. */
+/** My call while it is ahead, what is on and what is next. After a landing, by the clocks there. */
 export function factsOf(
   show: Show,
   items: readonly ScheduleItem[],
   moment: number,
   cycle: HourCycle,
 ): Fact[] {
-  const timeOf = (instant: string): string => formatTimeAway(instant, show, cycle);
-  const startOf = (item: ScheduleItem): string => formatOwnStart(item, show, cycle, formatTimeAway);
+  const landings = landingsOf(items, show);
+  const landed = (instant: string): string => formatLanded(instant, landings, show, cycle);
+  const timeOf = (instant: string): string => landed(instant) || formatTimeAway(instant, show, cycle);
+  const startOf = (item: ScheduleItem): string =>
+    (!item.startTimezone && landed(item.startsAt)) || formatOwnStart(item, show, cycle, formatTimeAway);
   const { now, next } = nowAndNext(items, moment);
   const [current] = now;
   const [coming] = next;
@@ -44,7 +48,9 @@ export function factsOf(
     facts.push({ name: 'Your call', headline: timeOf(show.myCallTime), detail });
   }
   if (current) {
-    const end = endOf(current, show, cycle);
+    const end =
+      (current.endsAt && !crossesZones(current, show) && landed(current.endsAt)) ||
+      endOf(current, show, cycle);
     const detail = end ? `until ${end}` : `since ${startOf(current)}`;
     facts.push({ name: 'Now', headline: labelOf(current, now.length), detail });
   }
