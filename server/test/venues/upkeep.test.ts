@@ -21,6 +21,9 @@ test.each([
   ['Unlisted Creek, Vermont', 'America/New_York'],
   ['Unlisted Creek, TX', null],
   ['Birmingham', null],
+  ['SAN', null],
+  ['PHL', null],
+  ['San Diego', 'America/Los_Angeles'],
   ['Nowhere at all', null],
 ])('%s is in %s', async (city, timezone) => {
   expect(await zonesOf(city)).toMatchObject({ timezone });

@@ -11,6 +11,9 @@ const BEYOND_DOUBT = 100;
 const ON_THE_ROUTE = 100;
 /** The gazetteer lacks many places this small, so a name alone may mean one that it does not list. */
 const SMALL_TOWN = 20_000;
+/** SAN and PHL are likelier airports than a town in Mali and the Philippines. Only NYC and its like are believed. */
+const AIRPORT_CODE = /^(?:[A-Z]{3}|[a-z]{3})$/;
+const METROPOLIS = 1_000_000;
 const LONGEST_AREA_NAME = 3;
 const MOST_CHOICES = 5;
 
@@ -106,7 +109,9 @@ export function gazetteerAt(now: Date): Gazetteer {
       const isClear = !rival || (kind === 'town' && weight(best) >= CLEAR_LEAD * weight(rival));
       // In "Modugno (BA)" the code is a province that is not listed, and not Bosnia.
       const isOffRoute = kind === 'lost' && countries.size > 0 && onRoute.length === 0;
-      const isDoubtful = isOffRoute || (kind === 'town' && !qualified && weight(best) < SMALL_TOWN);
+      const mayBeAirport = AIRPORT_CODE.test(city.trim()) && (kind !== 'town' || weight(best) < METROPOLIS);
+      const isDoubtful =
+        isOffRoute || mayBeAirport || (kind === 'town' && !qualified && weight(best) < SMALL_TOWN);
       const hasNamesake = rival !== undefined && best.population < BEYOND_DOUBT * rival.population;
       const timezone = isClear && !isDoubtful ? best.zone : null;
       return {
