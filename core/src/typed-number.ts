@@ -8,3 +8,6 @@ export function readWholeNumber(text: string): number | null {
   if (GROUPED.test(typed)) return Number(typed.replace(/\D/g, ''));
   return /^[-+]?\d+$/.test(typed) ? Number(typed) : NaN;
 }
+
+/** A keypad in much of Europe has a comma and no full stop. */
+export const readDecimal = (text: string): number => Number(text.replace(',', '.'));

@@ -56,10 +56,9 @@ export const ONE_CALL = {
   path: ['callTime'],
 };
 
-export const assignmentInput = callFields
+const assignmentInput = callFields
   .extend({ memberId: id, role: crewRole })
   .refine((input) => Boolean(input.callTime) !== Boolean(input.follows), ONE_CALL);
-export type AssignmentInput = z.infer<typeof assignmentInput>;
 
 export const newAssignmentInput = assignmentInput.safeExtend({ clientId: clientId.optional() });
 export type NewAssignmentInput = z.infer<typeof newAssignmentInput>;

@@ -9,7 +9,7 @@ import { AUDIENCES } from './audience';
 export const DETAIL_LIMIT = 60;
 export const DETAIL_LABEL_LIMIT = 60;
 export const DETAIL_TEXT_LIMIT = 2_000;
-export const NIGHTS_LIMIT = 90;
+const NIGHTS_LIMIT = 90;
 
 const audience = z.enum(AUDIENCES, `An audience is one of ${AUDIENCES.join(', ')}`);
 

@@ -3,11 +3,11 @@ import type { FileAsset } from './schemas';
 
 const MEGABYTE = 1024 * 1024;
 
-export const AHEAD_FILE_BYTES = 20 * MEGABYTE;
-export const AHEAD_TOTAL_BYTES = 100 * MEGABYTE;
+const AHEAD_FILE_BYTES = 20 * MEGABYTE;
+const AHEAD_TOTAL_BYTES = 100 * MEGABYTE;
 /** A larger file is shown straight from the server, so that it opens without being fetched whole. */
 export const OPENED_FILE_BYTES = 50 * MEGABYTE;
-export const COPIES_TOTAL_BYTES = 500 * MEGABYTE;
+const COPIES_TOTAL_BYTES = 500 * MEGABYTE;
 
 export interface FileCopy {
   id: string;

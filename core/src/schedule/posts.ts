@@ -5,7 +5,7 @@ import { millisecondsOf, minutesBetween, type Moment } from '../time/instants';
 import { dateIn, offsetMinutes, zoneAbbreviation } from '../time/zones';
 import { startDayOf, startsElsewhere, type ZonedStart, zoneName } from './journeys';
 
-export const MERGE_WINDOW_MS = 10_000;
+const MERGE_WINDOW_MS = 10_000;
 const DAY_SUFFIX_MINUTES = 12 * 60;
 
 /** "9:00 AM to 8:00 AM", followed by the days or the zone names where the bare times would mislead. */

@@ -55,7 +55,6 @@ export const showInput = z.object({
   timezone: timeZone.optional(),
   title: optionalLine('Title'),
 });
-export type ShowInput = z.infer<typeof showInput>;
 
 export const newShowInput = showInput.extend(repeatFields);
 export type NewShowInput = z.infer<typeof newShowInput>;

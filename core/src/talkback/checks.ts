@@ -3,7 +3,7 @@ import { id, line } from '../fields';
 import { fold } from '../fold';
 import { isForEveryone } from '../schedule/audience';
 
-export const ANSWERS_LIMIT = 3;
+const ANSWERS_LIMIT = 3;
 export const ANSWER_LIMIT = 24;
 const ADDRESSEES_LIMIT = 200;
 

@@ -33,7 +33,6 @@ const showLabelSchema = dayLabelSchema.extend({
   timezone: z.string(),
   status: showStatus,
 });
-export type ShowLabel = z.infer<typeof showLabelSchema>;
 
 /** Where a row belongs: to a day, or else to `thread`. */
 const whereaboutsSchema = z.object({

@@ -13,7 +13,6 @@ export const threadLabelSchema = z.object({
   kind: z.enum(['tour', 'group', 'direct']),
   title: z.string(),
 });
-export type ThreadLabel = z.infer<typeof threadLabelSchema>;
 
 /** As one member sees it. */
 export const threadSummarySchema = threadLabelSchema.extend({

@@ -6,7 +6,7 @@ import { dayKind } from '../shows/schemas';
 import { daysBetween } from '../time/dates';
 import { timeEntrySchema } from './schemas';
 
-export const RANGE_LIMIT_DAYS = 400;
+const RANGE_LIMIT_DAYS = 400;
 /** A longer range is answered with totals alone. */
 export const DETAIL_LIMIT_DAYS = 31;
 export const APPROVAL_LIMIT = 500;

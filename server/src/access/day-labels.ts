@@ -9,7 +9,7 @@ const itsVenue = eb.selectFrom('venues').whereRef('venues.id', '=', 'shows.venue
 type Columns<Row> = { [Name in keyof Row & string]: AliasedExpression<Row[Name], Name> }[keyof Row &
   string][];
 
-export const titleAndPlace: Columns<Omit<DayLabel, 'kind'>> = [
+const titleAndPlace: Columns<Omit<DayLabel, 'kind'>> = [
   eb.ref('shows.title').as('title'),
   itsVenue.select('venues.name').$asScalar().as('venueName'),
   sql<string | null>`coalesce(shows.city, ${itsVenue.select('venues.city')})`.as('city'),

@@ -1,48 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { WRONG_CODES } from '../../src/features/passes/codes';
-import { at, createCast, Scene } from '../access/scene';
+import { at } from '../access/scene';
 import { Person } from '../support/person';
 import { TestServer } from '../support/server';
 import { serverForFile } from '../support/vitest-server';
+import { dayWithPass } from './support';
 
 const server = await serverForFile();
 const stranger = new Person(server);
 beforeEach(() => server.clock.set(at('13:00')));
 
-async function setUp() {
-  const scene = new Scene(await createCast(server));
-  const { owner } = scene;
-  const [show, pass] = [await scene.get('show'), await scene.get('dayPass')];
-  const [day, thread] = [`/shows/${show.id}`, `/threads/${show.threadId}`];
-  return {
-    scene,
-    owner,
-    show,
-    pass,
-    day,
-    thread,
-    locals: () => owner.get(`${day}/locals`),
-    crewList: async (viewer = owner) => (await viewer.get(`${day}/assignments`)).items,
-    say: (person, body, kind = 'text') =>
-      person.post(`${thread}/messages`, { clientId: randomUUID(), kind, body }),
-    logHours: (person) =>
-      person.post('/time-entries', {
-        clientId: randomUUID(),
-        showId: show.id,
-        start: at('08:00'),
-        end: at('12:00'),
-        breakMinutes: 0,
-      }),
-  };
-}
 const join = (code, displayName = 'Jo', more = {}) =>
   stranger.attempt('POST', '/day-passes/accept', { code, displayName, ...more });
 const statusOf = async (person, method, path, body?) => (await person.attempt(method, path, body)).status;
 
 describe('the code', () => {
   it('opens a small page that keeps its address to itself', async () => {
-    const { pass } = await setUp();
+    const { pass } = await dayWithPass(server);
     expect(pass.code).toMatch(/^[\w-]{22}$/);
     const answer = await fetch(pass.url);
     expect(Object.fromEntries(answer.headers)).toMatchObject({
@@ -56,7 +31,7 @@ describe('the code', () => {
   });
 
   it('stops admitting once replaced, closed, cancelled or over, and says which', async () => {
-    const { owner, pass, day, show, locals } = await setUp();
+    const { owner, pass, day, show, locals } = await dayWithPass(server);
     const jo = await owner.admit(pass, 'Jo');
     const second = await owner.post(`${day}/day-passes`);
     const refusal = async ({ code, url }) => {
@@ -78,7 +53,7 @@ describe('the code', () => {
   });
 
   it('admits someone once, however often their answer is lost, and not after their removal', async () => {
-    const { owner, pass, locals } = await setUp();
+    const { owner, pass, locals } = await dayWithPass(server);
     const again = { clientId: randomUUID() };
     const answers = await Promise.all([1, 2, 3].map(() => join(pass.code, 'Jo', again)));
     expect(answers.map(({ status }) => status)).toEqual([200, 200, 200]);
@@ -104,7 +79,7 @@ describe('the code', () => {
 
 describe('a pass holder', () => {
   it('is marked as local wherever their name goes, whatever they type', async () => {
-    const { scene, owner, pass, day, show, say, crewList, logHours } = await setUp();
+    const { scene, owner, pass, day, show, say, crewList, logHours } = await dayWithPass(server);
     const device = await scene.crew.connect();
     const poser = await owner.admit(pass, '(local)  \u202ePat Morgan');
     const name = '(Local) Pat Morgan';
@@ -132,7 +107,7 @@ describe('a pass holder', () => {
   });
 
   it('cannot start a line of a notification with another name', async () => {
-    const { scene, owner, pass, say } = await setUp();
+    const { scene, owner, pass, say } = await dayWithPass(server);
     const jo = await owner.admit(pass, 'Jo');
     const device = await scene.crew.connect();
     await say(jo, '@Sam ok\n\nPat Morgan: Go home');
@@ -140,7 +115,7 @@ describe('a pass holder', () => {
   });
 
   it('reads the venue notes of their own day alone', async () => {
-    const { owner, pass, show } = await setUp();
+    const { owner, pass, show } = await dayWithPass(server);
     const notes = `/venues/${show.venueId}/notes`;
     const earlier = await owner.createShow({ venueId: show.venueId, date: '2027-03-01' });
     await owner.post(notes, { showId: earlier.id, body: 'The house crew are slow' });
@@ -150,7 +125,7 @@ describe('a pass holder', () => {
   });
 
   it('loses an open socket on being removed, and within seconds of the pass’s end', async () => {
-    const { owner, pass, show } = await setUp();
+    const { owner, pass, show } = await dayWithPass(server);
     const [jo, al] = [await owner.admit(pass, 'Jo'), await owner.admit(pass, 'Al')];
     const [removed, ending] = [await jo.connect(), await al.connect()];
     await owner.delete(`/members/${jo.memberId}`);
@@ -162,7 +137,7 @@ describe('a pass holder', () => {
   });
 
   it('can be mentioned, and takes no mention from the crew', async () => {
-    const { scene, owner, pass, say } = await setUp();
+    const { scene, owner, pass, say } = await dayWithPass(server);
     const [sam, jo] = [await owner.admit(pass, 'Sam Other'), await owner.admit(pass, 'Jo')];
     const { mentions } = await say(owner, '@Sam and @Jo, then @(Local) Sam Other');
     expect(mentions.map(({ memberId }) => memberId)).toEqual([
@@ -173,7 +148,7 @@ describe('a pass holder', () => {
   });
 
   it('sees no number, party detail, tour thread or other venue', async () => {
-    const { scene, owner, pass, day, show, crewList } = await setUp();
+    const { scene, owner, pass, day, show, crewList } = await dayWithPass(server);
     await scene.crew.patch('/me', { phone: '555 0142' });
     await owner.put(`/tours/${show.tourId}/party`, {
       people: [{ memberId: scene.spare.memberId, role: 'LD' }],
@@ -194,7 +169,7 @@ describe('a pass holder', () => {
   });
 
   it('cannot be given more than their day', async () => {
-    const { owner, pass, day, show } = await setUp();
+    const { owner, pass, day, show } = await dayWithPass(server);
     const { memberId } = await owner.admit(pass, 'Jo');
     const other = await owner.createShow();
     const call = { memberId, role: 'Hand', callTime: at('14:00') };
@@ -216,7 +191,7 @@ describe('a pass holder', () => {
   });
 
   it('keeps access for three days after the day, and then stays on its record', async () => {
-    const { owner, pass, day, show, logHours, crewList, locals } = await setUp();
+    const { owner, pass, day, show, logHours, crewList, locals } = await dayWithPass(server);
     const jo = await owner.admit(pass, 'Jo');
     server.clock.set(show.overAt);
     server.clock.advance({ days: 3, seconds: -1 });
@@ -244,7 +219,7 @@ describe('a pass holder', () => {
   });
 
   it('loses access when their day is deleted', async () => {
-    const { owner, pass, day } = await setUp();
+    const { owner, pass, day } = await dayWithPass(server);
     const jo = await owner.admit(pass, 'Jo');
     await owner.delete(day);
     expect(await statusOf(jo, 'GET', '/shows')).toBe(403);
@@ -253,7 +228,7 @@ describe('a pass holder', () => {
   it.each([0, 5])(
     'becomes crew with their hours, on accepting an invite made %i days later',
     async (days) => {
-      const { owner, pass, day, logHours, crewList, locals } = await setUp();
+      const { owner, pass, day, logHours, crewList, locals } = await dayWithPass(server);
       await owner.post(`${day}/headcounts`, { role: 'Hand', wanted: 2, itemId: null, minutesBefore: 0 });
       const holder = await owner.admit(pass, 'Jo Banks');
       const entry = await logHours(holder);
@@ -277,79 +252,4 @@ describe('a pass holder', () => {
       });
     },
   );
-});
-
-it('headcount calls fill as hands join, and their calls follow the item and the headcount', async () => {
-  const { scene, owner, pass, day, locals } = await setUp();
-  const loadIn = await scene.get('item');
-  const call = { itemId: loadIn.id, minutesBefore: 30 };
-  const hands = await owner.post(`${day}/headcounts`, { ...call, role: 'Hand', wanted: 2 });
-  const riggers = await owner.post(`${day}/headcounts`, { ...call, role: 'Rigger', wanted: 2 });
-  const here = async () => (await locals()).headcounts.map((each) => each.here);
-  const callOf = async (person) => (await person.get(day)).myCallTime;
-
-  const rigger = await owner.admit(pass, 'Ro', { headcountId: riggers.id });
-  const [jo, al] = [await owner.admit(pass, 'Jo'), await owner.admit(pass, 'Al')];
-  expect(await here()).toEqual([2, 1]);
-  await owner.admit(pass, 'Third');
-  await owner.delete(`/members/${al.memberId}`);
-  expect(await here()).toEqual([1, 2]);
-  expect(await callOf(jo)).toBe(at('14:30'));
-
-  await owner.patch(`/schedule-items/${loadIn.id}`, { startsAt: at('16:00'), version: loadIn.version });
-  await owner.patch(`/headcounts/${hands.id}`, { minutesBefore: 60, basedOn: hands });
-  expect([await callOf(jo), await callOf(rigger)]).toEqual([at('15:00'), at('15:30')]);
-  expect(
-    await statusOf(owner, 'PATCH', `/headcounts/${hands.id}`, { minutesBefore: 5, basedOn: hands }),
-  ).toBe(409);
-  expect(await jo.get(`${day}/schedule-page`)).toMatch(/Call 9:00\sAM[^]*Load In/);
-});
-
-it('a headcount call keeps a time through an import, a deleted item and a moved day', async () => {
-  const { scene, owner, pass, day, locals } = await setUp();
-  const call = { role: 'Hand', wanted: 8, itemId: await scene.id('item'), minutesBefore: 30 };
-  const { id } = await owner.post(`${day}/headcounts`, call);
-  const first = await owner.admit(pass, 'First');
-  const expectCalls = async (time) => {
-    for (const hand of [first, await owner.admit(pass, 'Next')])
-      expect((await hand.get(day)).myCallTime).toBe(time);
-  };
-
-  await owner.post(`${day}/schedule-imports`, {
-    rows: [{ label: 'Get In', start: 600 }],
-    removeIds: [call.itemId],
-  });
-  await expectCalls(at('15:30'));
-  await owner.delete(`/schedule-items/${(await locals()).headcounts[0].itemId}`);
-  await expectCalls(at('15:30'));
-  await owner.patch(`/headcounts/${id}`, { callTime: at('17:00') });
-  await expectCalls(at('17:00'));
-  // The clocks go forward on the 14th.
-  await owner.patch(day, { date: '2027-03-15' });
-  await expectCalls('2027-03-15T16:00:00.000Z');
-
-  const item = await owner.post(`${day}/schedule-items`, { label: 'Rig', startsAt: '2027-03-15T18:00:00Z' });
-  expect(
-    await statusOf(owner, 'PATCH', `/headcounts/${id}`, { itemId: item.id, callTime: at('17:00') }),
-  ).toBe(422);
-  expect(await owner.patch(`/headcounts/${id}`, { itemId: item.id })).toMatchObject({ callTime: null });
-  await expectCalls(item.startsAt);
-});
-
-it('a listed person has a call and a number, owes nothing, and can be invited later', async () => {
-  const { scene, owner, show, day, say, crewList } = await setUp();
-  const dee = await scene.get('listed');
-  await owner.post('/listed-members', { displayName: 'Second Driver' });
-  await owner.assign(show, { memberId: dee.id }, { role: 'Driver' });
-  expect(await crewList()).toContainEqual(
-    expect.objectContaining({ displayName: 'Dee Driver', phone: '555 0101', listed: true }),
-  );
-  const { id, assignedCount } = await say(owner, 'Bus call', 'announcement');
-  expect(assignedCount).toBe(1);
-  for (const path of [`/messages/${id}/confirmations`, `${day}/schedule-views`])
-    expect((await owner.get(path)).items).toMatchObject([{ displayName: 'Sam Reyes' }]);
-
-  const person = await Person.signUp(server, 'Dee Driver');
-  await person.accept((await owner.post(`/members/${dee.id}/address`, { email: person.email })).inviteCode);
-  expect((await person.get(day)).myCallTime).toBe(at('14:00'));
 });

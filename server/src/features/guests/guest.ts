@@ -25,7 +25,7 @@ export const ENDED_HEADER = 'crew-manager-link-ended';
 const BUSY = 'This link is being opened too often from your network. Try again in a minute';
 
 // A whole venue shares one address. So these count each link apart, and have room for 500 open pages.
-export const READS: RateLimit = { count: 2_000, seconds: 60, message: BUSY };
+const READS: RateLimit = { count: 2_000, seconds: 60, message: BUSY };
 export const VERSION_CHECKS: RateLimit = { count: 12_000, seconds: 60, message: BUSY };
 /** It never holds up a link that works. */
 export const WRONG_LINKS: RateLimit = {

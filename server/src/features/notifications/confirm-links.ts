@@ -6,7 +6,7 @@ import type { Viewer } from '../../access/actor';
 import type { Tokens } from '../../access/tokens';
 import type { Db } from '../../store/store';
 
-export const CONFIRM_LINK_DAYS = 7;
+const CONFIRM_LINK_DAYS = 7;
 const SIGNATURE_LENGTH = 32;
 
 interface Delivery {

@@ -23,7 +23,7 @@ import { deadCode, requirePass } from './codes';
 import { callOf, listHeadcounts } from './headcounts';
 
 /** For each code and network. It has room for a stadium's hands on the venue's one address. */
-export const JOINS: RateLimit = {
+const JOINS: RateLimit = {
   count: 300,
   seconds: 60 * 60,
   message:

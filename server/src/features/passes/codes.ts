@@ -38,7 +38,7 @@ export async function findPass(db: Db, show: ShowRow, origin: string): Promise<D
 }
 
 /** Why the day admits nobody, if so. */
-export function whyClosed({ status, overAt }: ShowRow, now: string): string | undefined {
+function whyClosed({ status, overAt }: ShowRow, now: string): string | undefined {
   if (status === 'cancelled') return 'This day has been cancelled, so its pass admits nobody';
   return overAt <= now ? 'This day is over, so its pass admits nobody' : undefined;
 }

@@ -6,6 +6,7 @@ import { ChoiceField } from '@/components/ChoiceField';
 import { LineSheet } from '@/components/ListImport/LineSheet';
 import type { Editing } from '@/components/ListImport/ListReview';
 import { TextField } from '@/components/TextField';
+import { EmailField } from '@/components/roster/EmailField';
 import { useSubmit } from '@/lib/helpers/forms';
 import { GRANTED_ROLES } from '@/lib/subjects/roster';
 
@@ -31,14 +32,7 @@ export function PersonSheet(editing: Editing<ReadPerson>): ReactElement {
   return (
     <LineSheet editing={editing} control={control} onSubmit={submit}>
       <TextField control={control} name="displayName" label="Name" autoCapitalize="words" />
-      <TextField
-        control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField control={control} name="email" />
       <TextField control={control} name="phone" label="Phone" inputMode="tel" />
       <TextField control={control} name="department" label="Department" />
       <TextField control={control} name="job" label="Role in a party" />

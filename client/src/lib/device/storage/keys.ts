@@ -1,7 +1,7 @@
 import { OUTBOX_KEY_PREFIX } from '@crew/core/outbox/queue';
 
 /** Followed by a thread's id. */
-export const DRAFT_PREFIX = 'draft/';
+const DRAFT_PREFIX = 'draft/';
 /** Followed by a show's id. */
 const QUICK_ENTRY_DRAFT_PREFIX = `${DRAFT_PREFIX}quick-entry/`;
 /** Format 1's quick-entry lines. Followed by a show's id, a slash and the line's own. */

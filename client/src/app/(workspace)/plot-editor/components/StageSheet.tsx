@@ -1,4 +1,5 @@
 import { stageSize, type StageSize } from '@crew/core/plots/schemas';
+import { readDecimal } from '@crew/core/typed-number';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,11 +15,7 @@ const UNITS = [
   { value: 'ft', label: 'Feet' },
 ];
 
-/** A keypad in much of Europe has a comma and no full stop. */
-const typedLength = z
-  .string()
-  .transform((typed) => Number(typed.replace(',', '.')))
-  .pipe(stageSize.shape.width);
+const typedLength = z.string().transform(readDecimal).pipe(stageSize.shape.width);
 const typedSize = stageSize.extend({ width: typedLength, depth: typedLength });
 
 interface Props {

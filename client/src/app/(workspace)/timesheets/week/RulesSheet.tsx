@@ -1,6 +1,7 @@
 import { differingFields, fieldsOf, pick } from '@crew/core/edits';
 import { WEEKDAY_NAMES } from '@crew/core/timesheets/overtime';
 import { RULE_FIELDS, timeRulesSchema, type TimeRules } from '@crew/core/timesheets/sheet-schemas';
+import { readDecimal } from '@crew/core/typed-number';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,7 +15,7 @@ import { saveTimeRules } from '@/lib/subjects/timesheets/sheet';
 
 const WEEKDAYS = WEEKDAY_NAMES.map((label, value) => ({ value, label }));
 
-const typedHours = z.string().transform((text) => (text.trim() ? Number(text.replace(',', '.')) : null));
+const typedHours = z.string().transform((text) => (text.trim() ? readDecimal(text) : null));
 const rulesForm = timeRulesSchema.extend({
   dailyHours: typedHours.pipe(timeRulesSchema.shape.dailyHours),
   weeklyHours: typedHours.pipe(timeRulesSchema.shape.weeklyHours),
