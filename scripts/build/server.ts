@@ -1,4 +1,4 @@
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { copyFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import manifest from '../../package.json';
@@ -24,8 +24,7 @@ export const server: Target = {
   async build(output) {
     const source = join(root, 'server/src');
     const workers = filesUnder(source).filter((file) => file.endsWith('.worker.ts'));
-    await build({
-      entryPoints: [join(source, 'cli.ts'), ...workers],
+    const options: BuildOptions = {
       entryNames: '[name]',
       outdir: output,
       bundle: true,
@@ -36,7 +35,10 @@ export const server: Target = {
       external: Object.keys(manifest.dependencies),
       banner: { js: BANNER },
       logLevel: 'warning',
-    });
+    };
+    await build({ ...options, entryPoints: [join(source, 'cli.ts')] });
+    // A worker starts afresh for each file, so what it imports for only some files must not be parsed for all.
+    for (const worker of workers) await build({ ...options, entryPoints: [worker], splitting: true });
     await copyFile(TOWNS_FILE, join(output, basename(TOWNS_FILE)));
     await copyFile(UNICODE_TABLE, join(output, basename(UNICODE_TABLE)));
     for (const font of PDF_FONTS) await copyFile(join(FONT_PACKAGE, 'ttf', font), join(output, font));

@@ -66,8 +66,10 @@ function toAssignment(row: CrewRow): Assignment {
   };
 }
 
-export async function listAssignments(db: Db, showId: string): Promise<Assignment[]> {
-  return (await selectCrew(db, showId).execute()).map(toAssignment);
+/** Everyone's, unless `memberIds` names some. */
+export async function listAssignments(db: Db, showId: string, memberIds?: string[]): Promise<Assignment[]> {
+  const crew = selectCrew(db, showId);
+  return (await (memberIds ? crew.where('memberId', 'in', memberIds) : crew).execute()).map(toAssignment);
 }
 
 /** A show that has since moved to another date is not the one that was worked. */

@@ -134,9 +134,7 @@ export async function assignCrew(open: OpenSchedule, inputs: NewCall[]): Promise
   await insertAll(tx.db, 'assignments', rows).execute();
   await publishCrewChange(tx, show, memberIds);
 
-  const assigned = (await listAssignments(tx.db, show.id)).filter(({ memberId }) =>
-    memberIds.includes(memberId),
-  );
+  const assigned = await listAssignments(tx.db, show.id, memberIds);
   const soon = assigned.filter(({ callTime }) => isSoon(tx, callTime));
   const changes = soon.map((call) => ({ call, callTime: call.callTime }));
   await tellOfCalls(open, changes, (time) => `You are on this ${nounOfDay(open.show)}. Your call is ${time}`);

@@ -4,9 +4,11 @@ import type { TourCall } from '@crew/core/crew/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { callFinder } from '@crew/core/party/rules';
 import type { PartyMember } from '@crew/core/party/schemas';
+import type { Selectable } from 'kysely';
 import type { LockedShow } from '../../access/show-locks';
 import { publishToShow } from '../../realtime/publish';
-import { listAssignments, selectCrew } from '../calls/queries';
+import type { Tables } from '../../store/tables';
+import { listAssignments } from '../calls/queries';
 import { retieCalls } from '../calls/retime';
 import { openSchedule, type OpenSchedule } from '../schedule/change';
 import { assignCrew, tourCallColumns, unassign } from './assignments';
@@ -14,15 +16,19 @@ import { listCallRules, listParty } from './party-queries';
 
 type CallOf = (person: PartyMember) => TourCall;
 
+const SEAT_COLUMNS = ['id', 'memberId', 'role', 'partyRole', 'tourCallLabel', 'minutesBefore'] as const;
+type Seat = Pick<Selectable<Tables['assignments']>, (typeof SEAT_COLUMNS)[number]>;
+
 /** Gives those already on the day the party's role and call, except where the day has its own. */
 async function updateSeats(
   open: OpenSchedule,
+  seats: Seat[],
   party: Map<string, PartyMember>,
   callOf: CallOf,
   replaceDayCalls: boolean,
 ): Promise<void> {
   const { tx, show } = open;
-  const changes = (await selectCrew(tx.db, show.id).execute()).flatMap((seat) => {
+  const changes = seats.flatMap((seat) => {
     const person = party.get(seat.memberId);
     if (!person) return [];
     const wanted = {
@@ -54,14 +60,18 @@ export async function seatParty(locked: LockedShow, replaceDayCalls: boolean = f
   const { tx, show } = locked;
   if (!show.tourId || show.overAt <= tx.now) return;
   const party = new Map((await listParty(tx.db, show.tourId)).map((person) => [person.memberId, person]));
-  const crew = await listAssignments(tx.db, show.id);
-  for (const { id } of crew.filter((call) => call.party && !party.has(call.memberId)))
+  const crew = await tx.db
+    .selectFrom('assignments')
+    .select(SEAT_COLUMNS)
+    .where('showId', '=', show.id)
+    .execute();
+  for (const { id } of crew.filter((seat) => seat.partyRole !== null && !party.has(seat.memberId)))
     await unassign(locked, id);
   if (party.size === 0) return;
 
   const open = await openSchedule(locked);
   const callOf = callFinder(await listCallRules(tx.db, show.tourId));
-  await updateSeats(open, party, callOf, replaceDayCalls);
+  await updateSeats(open, crew, party, callOf, replaceDayCalls);
   if (show.status === 'cancelled') return;
 
   const absent = await tx.db

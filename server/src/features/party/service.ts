@@ -37,6 +37,7 @@ async function seatOnComingDays(
     days: await selectComingDays(context.store.db, tourId, context.now().toISOString())
       .orderBy('date')
       .execute(),
+    isChecked: true,
     async write(memberWrite, { id }) {
       for (const show of await lockShows(memberWrite.tx, sql`shows.id = ${id}`))
         await seatParty({ ...memberWrite, show }, replaceDayCalls);

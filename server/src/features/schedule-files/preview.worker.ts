@@ -1,20 +1,18 @@
 import { Refusal } from '@crew/core/refusal';
-import { previewCrewList, previewRouting } from './lists';
-import { previewFile, tablesOfFile } from './preview';
-import { writeWorkbook } from './workbook-writer';
 
 /** Work on a file that is too long for the server's own process. Each takes the job that the server sends. */
 const READERS = {
-  schedule: previewFile,
-  tables: tablesOfFile,
-  routing: previewRouting,
-  crewList: previewCrewList,
-  workbook: writeWorkbook,
+  schedule: async () => (await import('./preview')).previewFile,
+  tables: async () => (await import('./preview')).tablesOfFile,
+  routing: async () => (await import('./lists')).previewRouting,
+  crewList: async () => (await import('./lists')).previewCrewList,
+  workbook: async () => (await import('./workbook-writer')).writeWorkbook,
 };
 
 export type ReaderName = keyof typeof READERS;
-export type JobOf<Name extends ReaderName> = Parameters<(typeof READERS)[Name]>[0];
-export type ResultOf<Name extends ReaderName> = Awaited<ReturnType<(typeof READERS)[Name]>>;
+type Reader<Name extends ReaderName> = Awaited<ReturnType<(typeof READERS)[Name]>>;
+export type JobOf<Name extends ReaderName> = Parameters<Reader<Name>>[0];
+export type ResultOf<Name extends ReaderName> = Awaited<ReturnType<Reader<Name>>>;
 
 export interface WorkerTask {
   reader: ReaderName;
@@ -24,7 +22,8 @@ export type WorkerReply = { result: unknown } | { status: number; message: strin
 
 async function replyTo({ reader, job }: WorkerTask): Promise<WorkerReply> {
   try {
-    return { result: await READERS[reader](job as never) };
+    const read = await READERS[reader]();
+    return { result: await read(job as never) };
   } catch (error) {
     return error instanceof Refusal
       ? { status: error.status, message: error.message }

@@ -31,17 +31,24 @@ export async function findOverlaps(db: Db, shifts: Shift[]): Promise<Map<string,
   return overlapsAmong(counted, nearby);
 }
 
+const countedByStart = <Each extends Shift>(shifts: Each[]): Each[] =>
+  shifts.filter(isCounted).sort((a, b) => Number(a.start > b.start) - Number(a.start < b.start));
+
 /** The same, where all the entries that could overlap are at hand. */
 export function overlapsAmong(shifts: Shift[], nearby: (Shift & Overlap)[]): Map<string, Overlap> {
-  const others = nearby.filter(isCounted).sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
-  return new Map(
-    shifts.filter(isCounted).flatMap(({ id, memberId, start, end }) => {
-      const other = others.find(
-        (each) => each.start < end && each.end > start && each.memberId === memberId && each.id !== id,
-      );
-      return other ? [[id, other] as const] : [];
-    }),
-  );
+  const others = countedByStart(nearby);
+  const overlaps = new Map<string, Overlap>();
+  // Those that end before one shift starts do so before every later one, so they are passed only once.
+  let first = 0;
+  for (const { id, memberId, start, end } of countedByStart(shifts)) {
+    for (let at = first; at < others.length && !overlaps.has(id); at += 1) {
+      const other = others[at] as Shift & Overlap;
+      if (other.start >= end) break;
+      if (other.end <= start) first += Number(at === first);
+      else if (other.memberId === memberId && other.id !== id) overlaps.set(id, other);
+    }
+  }
+  return overlaps;
 }
 
 export async function refuseOverlap(db: Db, shift: Shift, writerId: string): Promise<void> {

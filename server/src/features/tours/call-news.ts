@@ -1,5 +1,4 @@
 import { counted } from '@crew/core/counted';
-import { groupedBy } from '@crew/core/grouped-by';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { later } from '@crew/core/time/instants';
 import { rooms, type Signal } from '../../realtime/signals';
@@ -54,12 +53,10 @@ async function summarise(tx: Tx, memberId: string, days: Notification[]): Promis
 }
 
 /** A change to a whole tour would otherwise be a notification for each of its days. */
-export async function tellCallNews(tx: Tx, news: CallNews[]): Promise<void> {
-  for (const [memberId, own] of groupedBy(news, (each) => each.memberId)) {
-    const days = [...new Map(own.map(({ notification }) => [notification.id, notification])).values()];
-    const far = await unmailed(tx, memberId, days);
-    const near = days.filter((day) => !far.includes(day));
-    for (const payload of [...near, ...(await summarise(tx, memberId, far))])
-      tx.signal({ type: 'emit', to: [rooms.member(memberId)], event: 'notification', payload });
-  }
+export async function tellCallNews(tx: Tx, memberId: string, own: CallNews[]): Promise<void> {
+  const days = [...new Map(own.map(({ notification }) => [notification.id, notification])).values()];
+  const far = await unmailed(tx, memberId, days);
+  const near = days.filter((day) => !far.includes(day));
+  for (const payload of [...near, ...(await summarise(tx, memberId, far))])
+    tx.signal({ type: 'emit', to: [rooms.member(memberId)], event: 'notification', payload });
 }

@@ -1,4 +1,5 @@
 import { mergeChanges, type Changed } from '@crew/core/changes';
+import { groupedBy } from '@crew/core/grouped-by';
 import { Refusal } from '@crew/core/refusal';
 import type { Actor } from '../../access/actor';
 import { writeAs, type MemberWrite } from '../../access/checked-write';
@@ -16,6 +17,8 @@ interface TourChange<Day, Result> {
   write: (memberWrite: MemberWrite, day: Day) => Promise<Result>;
   /** For a refusal that names what `write` found on several days. */
   refuseTogether?: () => void;
+  /** The caller has already refused whatever a day would, so no day is rehearsed. */
+  isChecked?: boolean;
 }
 
 interface HeldChange extends Changed {
@@ -60,6 +63,13 @@ function publishEachSubject(tx: Tx, held: HeldChange[]): void {
   }
 }
 
+async function tellOf({ store }: Context, actor: Actor, held: HeldChange[], news: CallNews[]): Promise<void> {
+  await writeFor(store, actor, (tx) => Promise.resolve(publishEachSubject(tx, held)));
+  const byMember = [...groupedBy(news, ({ memberId }) => memberId)];
+  for await (const [[memberId, own]] of inTurns(byMember, 1))
+    await writeFor(store, actor, (tx) => tellCallNews(tx, memberId, own));
+}
+
 /**
  * Changes a whole tour with a transaction for each day, since a single one would hold up talkback for seconds.
  * Every day is rehearsed first, so a refusal changes nothing. Only a fault or someone else's change can stop it
@@ -68,9 +78,9 @@ function publishEachSubject(tx: Tx, held: HeldChange[]): void {
 export async function writeDayByDay<Day, Result>(
   context: Context,
   actor: Actor,
-  { days, write, refuseTogether }: TourChange<Day, Result>,
+  { days, write, refuseTogether, isChecked }: TourChange<Day, Result>,
 ): Promise<Result[]> {
-  for await (const [day] of inTurns(days, 1))
+  for await (const [day] of inTurns(isChecked ? [] : days, 1))
     await rehearse(context, actor, (memberWrite) => write(memberWrite, day));
   refuseTogether?.();
 
@@ -95,9 +105,6 @@ export async function writeDayByDay<Day, Result>(
     const { status, message, details } = asRefusal(error);
     throw new Refusal(status, `Stopped after ${results.length} of ${days.length} dates. ${message}`, details);
   } finally {
-    await writeFor(context.store, actor, (tx) => {
-      publishEachSubject(tx, held);
-      return tellCallNews(tx, news);
-    }).catch(logFault);
+    await tellOf(context, actor, held, news).catch(logFault);
   }
 }
