@@ -25,7 +25,7 @@ const NOT_A_PHONE =
   /\d{4}-\d\d-\d\d|\d[.-]\d\d?[.-]\d{4}|(?:^|[^\d ] )[0-2]\d[0-5][05] [0-2]\d[0-5][05](?! ?\d)/;
 const NEVER_A_TIME = /wi.?fi|wlan|password|ssid|code/i;
 
-const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
+export const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
 
 /** Beside "Promoter", 830-1200 is a number to ring and not a range. */
 function isOnlyAPhone(text: string): boolean {

@@ -4,6 +4,8 @@ import type { DayField, FoundDetail, HalfDay, LineChoice, SourceLine } from './s
 
 type Fate = Pick<SourceLine, 'role' | 'reason' | 'detail'>;
 
+export const NO_TIME = 'has no time that can be read';
+
 /** A line that looks as if it matters and could not be used. */
 export interface Trouble extends Title {
   /** Follows the quoted line, as in "has no name". */

@@ -1,9 +1,9 @@
 import { formatDay } from '../time/dates';
-import { splitLine, splitTbc } from '../typed-time/line';
+import { splitTbc } from '../typed-time/line';
 import { findDate, type DateContext } from './dates';
-import { asDetail, carriesOn, detailHeadedBy, detailIn } from './detail-lines';
+import { asDetail, carriesOn, detailHeadedBy, detailIn, hasTime } from './detail-lines';
 import { hasWords, type Entry, type ReadGuess, type Title } from './entries';
-import type { Findings } from './findings';
+import { NO_TIME, type Findings } from './findings';
 import {
   ABOUT_A_SCHEDULE,
   dateHeadedBy,
@@ -28,7 +28,6 @@ const ABOUT_THE_FILE =
   /^#|^date:|\b(?:exported|generated|printed|updated|revised|created|sent|as of|wrote)\b/i;
 const TIME_LIKE = /\d[:.h]\d|\d ?[ap]m\b|\b(?:tbc|tba|tbd)\b/i;
 const LONGEST_TITLE = 8;
-const NO_TIME = 'has no time that can be read';
 
 const nameGuess = (replacesLine: number, line: number, other: string | undefined): ReadGuess => ({
   about: 'name',
@@ -37,7 +36,6 @@ const nameGuess = (replacesLine: number, line: number, other: string | undefined
 });
 
 const withoutMarks = (written: string): string => written.replace(QUOTE_MARKS, '').replace(BULLET, '').trim();
-const hasTime = (text: string): boolean => splitLine(text)?.onlyDigits === false;
 
 /** What the lines around a line say about it. */
 interface Setting {

@@ -8,12 +8,11 @@ import { parseTimeCell, rivalOf, type DayTable } from './columns';
 import { findDate, type DateContext } from './dates';
 import { detailIn, HOTEL_HOURS } from './detail-lines';
 import { hasWords, parseDuration, type Entry, type ReadGuess } from './entries';
-import type { Findings } from './findings';
+import { NO_TIME, type Findings } from './findings';
 import type { LineReader } from './lines';
 import type { DayField, Guess } from './schemas';
 
 const NO_END = /^(?:tbc|tba|tbd|n\/a|late|close|[^a-z\d]*)$/i;
-const NO_TIME = 'has no time that can be read';
 const ONLY_TIMES = /^\d\d?:\d\d ?[\u2013-] ?\d\d?:\d\d$/;
 const DATE_CELL_LIMIT = 80;
 

@@ -31,13 +31,20 @@ const isLinkFree = (): boolean =>
   isOnline() && !isOutboxBusy() && queryClient.isFetching() + queryClient.isMutating() === 0;
 
 /** Not through `call`, since a piece that fails must not put the whole app offline. */
-async function fetchPiece({ id }: FileAsset, start: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
-  const slow = new AbortController();
-  const timer = setTimeout(() => slow.abort(), PIECE_TIMEOUT_MS);
+async function fetchPiece(
+  { id }: FileAsset,
+  start: number,
+  end: number,
+  stopped: AbortSignal,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const request = new AbortController();
+  const giveUp = (): void => request.abort();
+  const timer = setTimeout(giveUp, PIECE_TIMEOUT_MS);
+  stopped.addEventListener('abort', giveUp);
   try {
     const response = await fetch(addressOf('GET /files/:id/content', { id }), {
       headers: { ...authHeaders(), Range: `bytes=${start}-${end - 1}` },
-      signal: slow.signal,
+      signal: request.signal,
     });
     if (!response.headers.has(ANSWER_HEADER)) throw new NoAnswer(response.status);
     if (response.status !== 206) throw new Refusal(response.status, 'The server gave no piece of the file');
@@ -46,7 +53,8 @@ async function fetchPiece({ id }: FileAsset, start: number, end: number): Promis
     return piece;
   } finally {
     clearTimeout(timer);
-    slow.abort();
+    stopped.removeEventListener('abort', giveUp);
+    giveUp();
   }
 }
 
@@ -72,7 +80,7 @@ export function fetchFilesAhead(): FilesAhead {
       if (signal.aborted || !waiting.some(({ id }) => id === file.id) || (await findCopy(file))) return;
       const [end, askedAt] = [Math.min(start + pace.pieceBytes, file.sizeBytes), Date.now()];
       try {
-        pieces.push(await fetchPiece(file, start, end));
+        pieces.push(await fetchPiece(file, start, end, signal));
         pace = paceAfter(pace, Date.now() - askedAt);
         start = end;
       } catch (error) {
@@ -80,7 +88,7 @@ export function fetchFilesAhead(): FilesAhead {
         pace = WEAK_PACE;
       }
     }
-    await copyStore.keep(scope, file, pieces);
+    if (!signal.aborted) await copyStore.keep(scope, file, pieces);
   }
 
   async function fetchWaiting(): Promise<void> {
