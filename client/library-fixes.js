@@ -40,9 +40,9 @@ const SUBSTITUTIONS = [
   },
 ];
 
-const UNUSED = 'Metro keeps all that an index re-exports. The unused parts are 70 kB gzipped together.';
+const UNUSED = 'Metro keeps all that an index re-exports. The unused parts are 100 kB gzipped together.';
 
-/** Each file whose path matches is left out. */
+/** Each file whose path matches is left out of a release. */
 const OMISSIONS = [
   ...[
     'locales/index',
@@ -53,6 +53,23 @@ const OMISSIONS = [
   ].map((file) => ({ path: new RegExp(`/zod/v4/${file}\\.c?js$`), why: UNUSED })),
   { path: /\/react-native-web\/.*\/AnimatedFlatList\.js$/, only: 'web', why: UNUSED },
   { path: /\/react-native-web\/.*\/AnimatedSectionList\.js$/, only: 'web', why: UNUSED },
+  ...[
+    /\/react-native-reanimated\/.*\/(defaultAnimations|defaultTransitions|screenTransition)\/index\.js$/,
+    /\/react-native-gesture-handler\/.*\/components\/(Pressable\/index|DrawerLayout|Swipeable)\.js$/,
+    /\/bottom-sheet\/.*\/BottomSheetSectionList\.js$/,
+    // Every long list here is a FlashList.
+    /\/react-native-web\/.*\/vendor\/react-native\/VirtualizedList\/index\.js$/,
+  ].map((path) => ({ path, only: 'web', why: UNUSED })),
+  {
+    path: /\/react-native-gesture-handler\/.*\/web_hammer\//,
+    only: 'web',
+    why: 'Its legacy implementation, with Hammer.js, runs only if an app opts in.',
+  },
+  {
+    path: /\/react-native-reanimated\/scripts\/validate-worklets-version\.js$/,
+    only: 'web',
+    why: 'It runs only in development, and brings in semver.',
+  },
 ];
 
 // `list.tryGetLayout(index)` as the condition for `list.getLayout(index)`, under whatever names the minifier chose.
@@ -86,7 +103,9 @@ function createFixes() {
     );
     const resolved = context.resolveRequest(context, substitution?.use ?? name, platform);
     const file = withSlashes(resolved.filePath ?? '');
-    const omission = OMISSIONS.find(({ path }) => path.test(file));
+    const omission = context.dev
+      ? undefined
+      : OMISSIONS.find(({ path, only = platform }) => only === platform && path.test(file));
     for (const fix of [substitution, omission]) matched.get(fix)?.add(platform);
     return omission ? { type: 'empty' } : resolved;
   }

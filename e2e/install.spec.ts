@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { chromium } from '@playwright/test';
+import { Link } from '../bench/weak-link/link';
 import { launchOptions } from './support/chromium';
+import { hasLaterFiles, untilLaterFilesStored, untilWorkerControls } from './support/files';
 import { expect, test } from './support/test';
 
 const FIRST_SCREEN_BYTES = 450_000;
+const FIRST_VISIT_BYTES = 750_000;
 const IPHONE =
   'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Version/18.0 Safari/604.1';
 
@@ -128,4 +131,37 @@ test('the first screen needs at most 450 kB of gzipped JavaScript, cached for go
   page.on('request', (request) => (isReloaded ||= request.isNavigationRequest()));
   await page.getByRole('button', { name: 'Reload' }).click();
   await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();
+});
+
+test('a first visit can start offline after 750 kB, and stores the rest afterwards', async ({
+  server,
+  open,
+}) => {
+  const link = await Link.open(Number(new URL(server.url).port));
+  const visitor = await open(null, '/', { baseURL: link.url });
+  await untilWorkerControls(visitor);
+  expect(link.bytes).toBeLessThanOrEqual(FIRST_VISIT_BYTES);
+  link.close();
+
+  const pm = await server.owner();
+  const show = await pm.createShow({ date: '2099-03-12' });
+  const page = await open(pm, '/api/health');
+  await page.context().route('**/extras-chunk-*', (route) => route.abort());
+  await page.goto(`/shows/${show.id}`);
+  await page.getByRole('button', { name: 'Show menu' }).click();
+  await page.getByText('Guest links').click();
+  await expect(page.getByRole('dialog')).toContainText('not on this device yet');
+  await untilWorkerControls(page);
+  expect(await page.evaluate(hasLaterFiles)).toBe(false);
+
+  await page.context().unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('heading', { name: 'Guest links' })).toBeVisible();
+  await untilLaterFilesStored(page);
+
+  await server.pause();
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.goto('/shows/new');
+  await page.getByRole('button', { name: 'Show calendar' }).click();
+  await expect(page.getByRole('button', { name: 'Next Month' })).toBeVisible();
 });

@@ -3,7 +3,15 @@ import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { button, field, sheet } from './support/controls';
 import { expectStored, storedKeys } from './support/device-storage';
 import { expectInEveryView } from './support/every-view';
-import { download, fileCard, pdfOf, photo, sha256, untilWorkerControls } from './support/files';
+import {
+  download,
+  fileCard,
+  pdfOf,
+  photo,
+  sha256,
+  untilLaterFilesStored,
+  untilWorkerControls,
+} from './support/files';
 import { expectRows, openItem, retype, row } from './support/schedule';
 import { expect, test } from './support/test';
 
@@ -146,6 +154,7 @@ test('coming and opened files open without a signal, and go with the file or wit
   await expect(page.getByRole('dialog')).toContainText('On this device');
   await button(page, 'Close').click();
   await expect.poll(() => copyCount(page), { timeout: 60_000 }).toBe(3);
+  await untilLaterFilesStored(page);
   await loseSignal(server, page);
 
   await page.reload();

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { PASSWORD } from '../server/test/support/person';
 import { expectStored, storedKeys } from './support/device-storage';
+import { hasLaterFiles } from './support/files';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { now: '2027-03-01T12:00:00.000Z' } });
@@ -125,6 +126,8 @@ test('a new version waits for Reload, and loses neither typing nor a queued mess
   await server.resume();
 
   await expect(page.getByText('A new version is ready')).toBeVisible();
+  // Unlike a first visit, an update is whole before it is offered.
+  expect(await page.evaluate(hasLaterFiles)).toBe(true);
   await page.keyboard.type(' the dock');
   await expect(composer(page)).toHaveValue('Stuck at the dock');
 

@@ -122,7 +122,7 @@ test('a portal’s page is not taken for an upload’s answer, or shown as a fil
   }
 });
 
-for (const file of ['/index.html', '/icons/icon-512.png']) {
+for (const file of ['/index.html', '/icons/logo.svg']) {
   test(`a portal’s page is not kept offline as ${file}`, async ({ server, open }) => {
     const page = await open(null, '/api/health');
     await page

@@ -20,8 +20,14 @@ async function upgradedBrowser(open, name: string): Promise<Page> {
   const page = await open(null, '/api/health');
   await page.evaluate(writeStorage, recording.browsers[name]);
   await page.evaluate(async () => {
-    await navigator.serviceWorker.register('/sw.js');
+    // An update, unlike a first visit, finds an earlier worker in place.
+    await navigator.serviceWorker.register('/sw.js?earlier');
     await navigator.serviceWorker.ready;
+    const { installing } = await navigator.serviceWorker.register('/sw.js');
+    await new Promise((resolve) => {
+      installing.onstatechange = () =>
+        installing.state === 'activated' ? resolve(true) : installing.postMessage({ type: 'SKIP_WAITING' });
+    });
   });
   await page.context().setOffline(true);
   return page;

@@ -5,12 +5,20 @@ import {
   cleanupOutdatedCaches,
   createHandlerBoundToURL,
   precacheAndRoute,
+  type PrecacheEntry,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { keepLaterFiles } from './later-files';
 import { handleNotificationClicks } from './notification-click';
 import { handleSharedFiles } from './share-target';
 
 declare const self: ServiceWorkerGlobalScope;
+
+/**
+ * What crew can start and work without: PDF.js, the extras, the date pickers with their styles, the icon's pictures,
+ * and the zone rules for an app that was updated offline.
+ */
+const LATER = /^pdf\/|\/(extras-chunk|pickers)-\w+\.js$|\.(css|png)$|^zone-rules\.json$/;
 
 interface RoutingInstallEvent extends ExtendableEvent {
   addRoutes?(routes: object[]): Promise<void>;
@@ -26,7 +34,9 @@ addPlugins([
 ]);
 
 // Only the app's own files are cached here. Its data belongs to an account, and the app keeps that.
-precacheAndRoute(self.__WB_MANIFEST);
+const files = self.__WB_MANIFEST as PrecacheEntry[];
+precacheAndRoute(files.filter(({ url }) => !LATER.test(url)));
+keepLaterFiles(files.filter(({ url }) => LATER.test(url)));
 cleanupOutdatedCaches();
 const denylist = [/^\/api\//, new RegExp(`^/${NOTICES_FILE}`)];
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist }));

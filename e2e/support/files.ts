@@ -49,6 +49,14 @@ export async function untilWorkerControls(page: Page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 }
 
+/** Runs in the page. This is the last of the files that a first visit leaves for a quiet moment. */
+export const hasLaterFiles = async () =>
+  Boolean(await caches.match('/zone-rules.json', { ignoreSearch: true }));
+
+export async function untilLaterFilesStored(page: Page) {
+  await expect.poll(() => page.evaluate(hasLaterFiles), { timeout: 20_000 }).toBe(true);
+}
+
 export async function share(page: Page, files, url = '') {
   await untilWorkerControls(page);
   await postShare(page, files, url);

@@ -4,13 +4,14 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesUnder } from '../lib/files';
 
 const COMPRESSIBLE = /\.(m?js|css|html|json|webmanifest|svg|ttf|txt)$/;
-// Brotli's top level takes over ten times as long, for a few percent.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+// Brotli's top level saves 8%, but takes over ten times as long, so these that a first visit skips do without it.
+const RARELY_FETCHED = /pdf(\.worker)?\.min\.mjs$|sentry-\w+\.js$|\.txt$/;
 
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file);
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+  const params = { [constants.BROTLI_PARAM_QUALITY]: RARELY_FETCHED.test(file) ? 9 : 11 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
 }
 
 /** Writes a .gz and a .br beside each text file, so that the server compresses nothing while serving. */

@@ -2,6 +2,7 @@ import { checkForOldestBrowsers } from './browsers/check';
 import { expoExport } from './expo-export';
 import type { Target } from './freshness';
 import { writeNotices } from './notices';
+import { trimPage } from './page';
 import { copyPdfJs } from './pdf-js';
 import { precompress } from './precompress';
 import { buildServiceWorker } from './service-worker';
@@ -14,6 +15,7 @@ export const web: Target = {
   settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
   async build(output) {
     await expoExport('web', output);
+    await trimPage(output);
     await copyPdfJs(output);
     await writeZoneRules(output);
     writeNotices(output);

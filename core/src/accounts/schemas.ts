@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { basedOnSchema } from '../edits';
 import { email, id, line, phone } from '../fields';
-import { roleSchema, type Role } from '../members/roles';
+import { ROLES, type Role } from '../members/roles';
 import { memberSchema, organisationSchema } from '../members/schemas';
 
 export const SESSION_DAYS = 30;
@@ -100,7 +100,7 @@ export const meSchema = z.object({
     z.object({
       orgId: z.string(),
       name: z.string(),
-      role: roleSchema,
+      role: z.enum(ROLES),
       /** The invite that was accepted, whose link now leads here. */
       usedInviteCode: z.string().optional(),
       /** Joined before the address was proven, perhaps by someone else, and not opened since. */

@@ -1,8 +1,6 @@
-import { z } from 'zod';
-
 /** A `local` holds a day pass, and is not on the roster. */
-export const roleSchema = z.enum(['owner', 'pm', 'crew', 'local']);
-export type Role = z.infer<typeof roleSchema>;
+export const ROLES = ['owner', 'pm', 'crew', 'local'] as const;
+export type Role = (typeof ROLES)[number];
 
 export const ROLE_NAMES: Record<Role, string> = {
   owner: 'Owner',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { basedOnSchema } from '../edits';
 import { email, line, optionalLine, phone } from '../fields';
 import { repeatFields } from '../repeats';
-import { roleSchema } from './roles';
+import { ROLES } from './roles';
 
 export const INVITE_DAYS = 14;
 
@@ -23,7 +23,7 @@ export const memberSchema = z.object({
   displayName: z.string(),
   email: z.string(),
   phone: z.string().nullable(),
-  role: roleSchema,
+  role: z.enum(ROLES),
   department: z.string().nullable(),
   /** Someone `listed` has no address and never signs in. */
   status: z.enum(['invited', 'active', 'removed', 'listed']),

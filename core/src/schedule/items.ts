@@ -57,7 +57,7 @@ function checked<Item extends ItemFields>(item: Item): Item {
 /** All of an item but its times. */
 export type Untimed = Omit<ItemFields, keyof Timed>;
 
-export const UNTIMED_FIELDS = ITEM_FIELDS.filter((field) => field !== 'startsAt' && field !== 'endsAt');
+export const UNTIMED_FIELDS = Object.keys(untimedFields({})) as (keyof Untimed)[];
 
 /** Each field that is left out is blank. */
 export function untimedFields(input: Partial<Untimed>): Untimed {

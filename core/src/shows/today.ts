@@ -1,4 +1,5 @@
 // Which day a person is in. It goes by each day's own zone, never by the device's.
+import { comparePlain } from '../compare-plain';
 import { nowAndNext, type Staged } from '../schedule/now-next';
 import { startOfDay } from '../time/clock';
 import { addDays, daysBetween } from '../time/dates';
@@ -73,7 +74,7 @@ export function todayAndNext<Each extends Plan>(
 ): { today?: Each; next?: Each } {
   const startOrEnd = (plan: Plan): string => startOf(plan) ?? plan.day.overAt;
   const inOrder = [...plans].sort(
-    (a, b) => a.day.date.localeCompare(b.day.date) || startOrEnd(a).localeCompare(startOrEnd(b)),
+    (a, b) => comparePlain(a.day.date, b.day.date) || comparePlain(startOrEnd(a), startOrEnd(b)),
   );
   const firstDate = inOrder[0]?.day.date;
   const isDue = (plan: Plan): boolean =>

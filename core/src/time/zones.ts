@@ -66,6 +66,12 @@ export function zoneAtOffset(moment: Moment, offset: number): string {
   return fixedFirst.find((name) => offsetMinutes(moment, name) === offset) ?? 'UTC';
 }
 
+/** Intl's first use loads its locale data, which takes a slow phone a tenth of a second. */
+function runtimeZone(): string | undefined {
+  const { Temporal } = globalThis as { Temporal?: { Now: { timeZoneId(): string } } };
+  return Temporal ? Temporal.Now.timeZoneId() : new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 let here = { key: '', zone: '' };
 
 /** Asking is slow and lists ask for each row, so it is asked again only each hour or once the clock has shifted. */
@@ -74,7 +80,7 @@ export function deviceZone(): string {
   const offset = -now.getTimezoneOffset();
   const key = `${Math.floor(now.getTime() / HOUR_MS)} ${offset} ${zoneRules().version}`;
   if (here.key !== key) {
-    const named: string | undefined = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const named = runtimeZone();
     here = { key, zone: named && isKnownZone(named) ? named : zoneAtOffset(now, offset) };
   }
   return here.zone;

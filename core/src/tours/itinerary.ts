@@ -1,3 +1,4 @@
+import { comparePlain } from '../compare-plain';
 import type { Show } from '../shows/schemas';
 
 type Day = Pick<Show, 'id' | 'date' | 'kind'>;
@@ -6,7 +7,7 @@ type Day = Pick<Show, 'id' | 'date' | 'kind'>;
 export function inDayOrder<Each extends Day>(days: readonly Each[]): Each[] {
   const isShow = ({ kind }: Day): number => Number(kind === 'show');
   return [...days].sort(
-    (a, b) => a.date.localeCompare(b.date) || isShow(a) - isShow(b) || a.id.localeCompare(b.id),
+    (a, b) => comparePlain(a.date, b.date) || isShow(a) - isShow(b) || comparePlain(a.id, b.id),
   );
 }
 

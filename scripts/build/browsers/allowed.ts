@@ -29,6 +29,7 @@ const IN_THE_APP = {
     'Notification',
     'PerformanceEventTiming',
     'SuppressedError',
+    'Temporal',
     'Uint8Array.fromHex',
     'URL.canParse',
     'cancelIdleCallback',

@@ -1,4 +1,4 @@
-import { isManager, roleSchema } from '@crew/core/members/roles';
+import { isManager, ROLES } from '@crew/core/members/roles';
 import { OWED_DAYS } from '@crew/core/talkback/inbox';
 import { addDays } from '@crew/core/time/dates';
 import { dateIn } from '@crew/core/time/zones';
@@ -24,7 +24,7 @@ const eb = expressionBuilder<Tables, 'threads'>();
 
 /** Written as the partial index of managers is. */
 export const isAManager = sql<SqlBool>`members.role in (${sql.join(
-  roleSchema.options.filter(isManager).map((role) => sql.lit(role)),
+  ROLES.filter(isManager).map((role) => sql.lit(role)),
 )})`;
 
 const confirmers = (tourId: Expression<string | null>): MemberIds =>

@@ -5,25 +5,31 @@ import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Loading } from '@/components/QueryState/Loading';
 import { Screen } from '@/components/Screen';
+import { useCode, type LazyCode } from '@/lib/helpers/lazy-code';
 import { useOnline } from '@/lib/sync/connection';
-import { useDeferred } from './store';
-import type { DeferredEntry, DeferredScreen } from './types';
+import { entryCode } from './code';
 
-/** Stands in for a screen of the lazy entry, and takes the same props. */
-export function deferred<Name extends DeferredScreen>(name: Name): DeferredEntry[Name] {
+/** Long enough for the first screen to be drawn and to have asked for its data. */
+const HEAD_START_MS = 500;
+
+/** Stands in for a screen whose code is fetched later, and takes the same props. */
+export function deferred<Exports, Name extends keyof Exports>(
+  code: LazyCode<Exports>,
+  name: Name,
+): Exports[Name] {
   function Deferred(props: object): ReactElement {
-    const { entry, failed } = useDeferred(true);
+    const { loaded, failed } = useCode(code);
     if (failed) return <NotFetched />;
-    if (!entry)
+    if (!loaded)
       return (
         <Backdrop>
           <Loading />
         </Backdrop>
       );
-    const Page = entry[name] as ComponentType<object>;
+    const Page = loaded[name] as ComponentType<object>;
     return <Page {...props} />;
   }
-  return Deferred as DeferredEntry[Name];
+  return Deferred as Exports[Name];
 }
 
 function NotFetched(): ReactElement {
@@ -42,23 +48,23 @@ function NotFetched(): ReactElement {
 }
 
 export function DeferredLeftBehind(): ReactElement {
-  const { entry, failed } = useDeferred(true);
-  if (entry) return <entry.LeftBehind />;
+  const { loaded, failed } = useCode(entryCode);
+  if (loaded) return <loaded.LeftBehind />;
   return failed ? <Banner message="What you had not sent is kept. Reload to read it." /> : <Loading />;
 }
 
 export function DeferredBackground(): ReactElement | null {
-  const { entry } = useDeferred(false);
-  return entry ? <entry.Background /> : null;
+  const { loaded } = useCode(entryCode, HEAD_START_MS);
+  return loaded ? <loaded.Background /> : null;
 }
 
 export function DeferredHoursNotice(): ReactElement | null {
-  const { entry } = useDeferred(false);
-  return entry ? <entry.HoursNotice /> : null;
+  const { loaded } = useCode(entryCode, HEAD_START_MS);
+  return loaded ? <loaded.HoursNotice /> : null;
 }
 
 /** The socket and the outbox open once their code is here, and a member needs them behind a prompt too. */
 export function DeferredConnection(): null {
-  useDeferred(false);
+  useCode(entryCode, HEAD_START_MS);
   return null;
 }

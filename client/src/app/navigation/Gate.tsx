@@ -13,6 +13,7 @@ import { askToSignOut } from '@/lib/session/sign-out';
 import { scopeOf, useSession } from '@/lib/session/store';
 import { AuthFrame } from '../(auth)/components/AuthFrame';
 import { DeferredConnection } from '../deferred';
+import { entryCode } from '../deferred/code';
 import { stepFor, AuthScreens } from './AuthScreens';
 import { Workspace } from './Workspace';
 
@@ -34,7 +35,7 @@ function Scope(): ReactElement {
 
   const dsn = useInstallation()?.sentryDsn;
   useEffect(() => {
-    if (dsn) startCrashReports(dsn);
+    if (dsn) startCrashReports(entryCode.load, dsn);
   }, [dsn]);
 
   if (signedIn && !me) {

@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
-import { APP_LINK_PREFIX } from '@/lib/device/links';
+import { APP_LINK_PREFIX, useArrival } from '@/lib/device/links';
 import type { WorkspaceParams } from '../params';
 import { ROUTES, type RouteName } from '../routes';
 
@@ -14,11 +14,19 @@ export const WORKSPACE_LINKING: LinkingOptions<{ Workspace: NavigatorScreenParam
   prefixes: [APP_LINK_PREFIX],
   // After a reload the browser's Back rebuilds the stack from the address alone, and our Back needs a screen beneath.
   config: { screens: { Workspace: { initialRouteName: 'Shows', screens } } },
+  // The link that opened the app has been read by `stateAt` already.
+  getStateFromPath: (path, config) =>
+    useArrival.getState().path ? undefined : getStateFromPath(path, config),
 };
 
+// React Navigation prepares its patterns once for each such object.
+const FLAT_CONFIG = { screens };
+
 export function routeAt(path: string): { name: string; params?: object } | undefined {
+  // The usual start, which need not wait for those patterns.
+  if (path === '/') return undefined;
   try {
-    return getStateFromPath(path, { screens })?.routes[0];
+    return getStateFromPath(path, FLAT_CONFIG)?.routes[0];
   } catch {
     // A mangled link, such as one with half an escape in it.
     return undefined;

@@ -1,16 +1,16 @@
 import { calendarDate } from '@crew/core/fields';
 import { formatDayWithYear } from '@crew/core/time/dates';
-import { enGB } from 'date-fns/locale/en-GB';
 import { useState, type ReactElement } from 'react';
-import DatePicker from 'react-datepicker';
 import 'react-datepicker/dist/react-datepicker.css';
 import { StyleSheet } from 'react-native';
+import { pickerCode } from '@/components/Field/picker-code';
 import { usePickerPalette } from '@/components/Field/picker-palette';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import './calendar.css';
+import { WithCode } from '@/components/WithCode';
 import { useToday } from '@/lib/helpers/now';
 import { fromPickerDate, toPickerDate } from './device-date';
 import { readTypedDate } from './typed-date';
@@ -58,13 +58,17 @@ export function DateInput({ label, value, onChange, invalid, disabled }: DateInp
       {open && (
         <div className="calendar" style={palette}>
           {/* This locale names a day “28”, as it is shown, for someone who taps by voice. */}
-          <DatePicker
-            inline
-            locale={enGB}
-            calendarStartDay={0}
-            selected={toPickerDate(value)}
-            onChange={pick}
-          />
+          <WithCode code={pickerCode}>
+            {({ DatePicker, enGB }) => (
+              <DatePicker
+                inline
+                locale={enGB}
+                calendarStartDay={0}
+                selected={toPickerDate(value)}
+                onChange={pick}
+              />
+            )}
+          </WithCode>
         </div>
       )}
     </>

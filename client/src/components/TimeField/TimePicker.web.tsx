@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import DatePicker from 'react-datepicker';
 import 'react-datepicker/dist/react-datepicker.css';
+import { pickerCode } from '@/components/Field/picker-code';
 import { usePickerPalette } from '@/components/Field/picker-palette';
+import { WithCode } from '@/components/WithCode';
 import { fromPickerTime, toPickerTime, type TimePickerProps } from './picker';
 import './times.css';
 
@@ -16,16 +17,20 @@ export function TimePicker({ clock, cycle, onPick, onClose }: TimePickerProps): 
 
   return (
     <div className="times" style={palette}>
-      <DatePicker
-        inline
-        showTimeSelect
-        showTimeSelectOnly
-        showTimeCaption={false}
-        timeIntervals={15}
-        timeFormat={cycle === 24 ? 'HH:mm' : 'h:mm aa'}
-        selected={toPickerTime(clock)}
-        onChange={pick}
-      />
+      <WithCode code={pickerCode}>
+        {({ DatePicker }) => (
+          <DatePicker
+            inline
+            showTimeSelect
+            showTimeSelectOnly
+            showTimeCaption={false}
+            timeIntervals={15}
+            timeFormat={cycle === 24 ? 'HH:mm' : 'h:mm aa'}
+            selected={toPickerTime(clock)}
+            onChange={pick}
+          />
+        )}
+      </WithCode>
     </div>
   );
 }

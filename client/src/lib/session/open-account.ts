@@ -32,8 +32,10 @@ export async function openAccount(earlier?: Me): Promise<void> {
   queryClient.clear();
   openSharedReads(() => isInOrganisation(useSession.getState().me));
   const scope = accountScope();
-  if (useSession.getState().token) await keepCopy();
-  const places = await readPlaces(scope).catch(() => undefined);
+  const [places] = await Promise.all([
+    readPlaces(scope).catch(() => undefined),
+    useSession.getState().token && keepCopy(),
+  ]);
   if (scope !== accountScope()) return;
   if (places?.removed && !earlier)
     queryClient.setQueryData(meQuery.queryKey, (saved) => saved ?? places.removed);

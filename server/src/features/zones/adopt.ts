@@ -1,4 +1,5 @@
-import { packRules, unpackRules, type PackedRules } from '@crew/core/time/packed-rules';
+import { packRules, unpackRules } from '@crew/core/time/packed-rules';
+import type { PackedRules } from '@crew/core/time/packed-rules-schema';
 import { rulesDiffer, type ZoneRules } from '@crew/core/time/zone-rules';
 import { zoneRules } from '@crew/core/time/zones';
 import { sql } from 'kysely';

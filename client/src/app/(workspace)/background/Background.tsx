@@ -6,10 +6,12 @@ import { CalendarBackground } from './CalendarBackground';
 import { FilesBackground } from './FilesBackground';
 import { TalkbackBackground } from './TalkbackBackground';
 import { UnsentOverlays } from './UnsentOverlays';
+import { useLaterCode } from './use-later-code';
 
 /** What runs for as long as someone is in an organisation, whichever screen is open. */
 export function Background(): ReactElement {
   const unread = useUnreadCount();
+  useLaterCode();
 
   useEffect(() => {
     webAppHost?.protectStorage();

@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { ShowCard } from '@/components/shows/ShowCard';
 import { ZoneCheckNotice } from '@/components/shows/ZoneCheckNotice';
 import { space, useBreakpoints } from '@/constants/layout';
+import { usePainted } from '@/lib/helpers/after-paint';
 import { useNow, useToday } from '@/lib/helpers/now';
 import { useIsManager } from '@/lib/session';
 import { NoShows } from './components/NoShows';
@@ -50,7 +51,9 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
   const { twoColumns, desktop, wide } = useBreakpoints();
   // The open drawer takes the room of a column.
   const columns = wide || (twoColumns && !desktop) ? 2 : 1;
-  const lines = useMemo(() => linesOf(shows, columns), [shows, columns]);
+  // What is on now and next is drawn first, and the other days a frame later.
+  const waits = !usePainted() && shows.length > 0;
+  const lines = useMemo(() => (waits ? [] : linesOf(shows, columns)), [waits, shows, columns]);
 
   function renderLine(line: Line): ReactElement {
     if ('group' in line) return <TourHeading group={line.group} today={today} />;
@@ -72,7 +75,7 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
         keyExtractor={(line) => line.key}
         getItemType={(line) => ('group' in line ? 'heading' : 'cards')}
         renderItem={({ item }) => renderLine(item)}
-        onEndReached={() => loadMore(query)}
+        onEndReached={() => !waits && loadMore(query)}
         ListHeaderComponent={
           <View style={styles.head}>
             {isManager && <ZoneCheckNotice />}
@@ -88,7 +91,9 @@ export function ShowsPage({ navigation }: ScreenProps<'Shows'>): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <QueryState query={query}>{() => <NoShows when={when} hasOthers={hasOthers} />}</QueryState>
+          waits ? null : (
+            <QueryState query={query}>{() => <NoShows when={when} hasOthers={hasOthers} />}</QueryState>
+          )
         }
         ListFooterComponent={<NextPage query={query} />}
       />

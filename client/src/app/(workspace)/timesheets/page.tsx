@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Extra } from '@/app/deferred/Extra';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { SubTabs, type SubTab } from '@/components/SubTabs';
@@ -6,8 +7,6 @@ import { useBreakpoints } from '@/constants/layout';
 import { useIsManager } from '@/lib/session';
 import { HoursSheet } from './components/HoursSheet';
 import { MyHoursTab } from './tabs/MyHoursTab';
-import { ReviewTab } from './tabs/ReviewTab';
-import { WeekTab } from './tabs/WeekTab';
 
 type Tab = 'week' | 'review' | 'mine';
 
@@ -31,9 +30,9 @@ export function TimesheetsPage(): ReactElement {
       }
     >
       <SubTabs tabs={manager ? [WEEK, REVIEW, MINE] : [MINE, WEEK]} value={tab} onChange={setChosen} />
-      {tab === 'review' && <ReviewTab />}
+      {tab === 'review' && <Extra>{({ ReviewTab }) => <ReviewTab />}</Extra>}
       {tab === 'mine' && <MyHoursTab />}
-      {tab === 'week' && <WeekTab />}
+      {tab === 'week' && <Extra>{({ WeekTab }) => <WeekTab />}</Extra>}
       {logging && <HoursSheet onClose={() => setLogging(false)} />}
     </Screen>
   );

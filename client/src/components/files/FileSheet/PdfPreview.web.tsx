@@ -8,10 +8,11 @@ import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
 import { Loading } from '@/components/QueryState/Loading';
 import { Row } from '@/components/Row';
+import { WithCode } from '@/components/WithCode';
 import { space } from '@/constants/layout';
 import type { FileSummary } from '@/lib/subjects/files';
 import { openedFileQuery } from '@/lib/subjects/files/copies';
-import { openPdf } from './pdf-js.web';
+import { openPdf, pdfCode } from './pdf-js.web';
 import { PdfPage } from './PdfPage.web';
 import { Unreadable } from './Unreadable';
 
@@ -20,7 +21,11 @@ const CLOSEST_ZOOM = 3;
 /** Drawn with PDF.js, since a phone's browser shows no PDF inside a page, or only its first sheet. */
 export function PdfPreview({ file }: { file: FileSummary }): ReactElement {
   const address = useQuery(openedFileQuery(file));
-  return <QueryState query={address}>{(url) => <PdfPages url={url} name={file.name} />}</QueryState>;
+  return (
+    <QueryState query={address}>
+      {(url) => <WithCode code={pdfCode}>{() => <PdfPages url={url} name={file.name} />}</WithCode>}
+    </QueryState>
+  );
 }
 
 function PdfPages({ url, name }: { url: string; name: string }): ReactElement {

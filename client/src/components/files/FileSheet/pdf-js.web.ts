@@ -1,4 +1,6 @@
 import type * as PdfJs from 'pdfjs-dist';
+import { addScript } from '@/lib/device/web-app/page-files';
+import { lazyCode } from '@/lib/helpers/lazy-code';
 
 // The build copies these beside the app. They are large, so they load with the first PDF.
 const LIBRARY = '/pdf/pdf.min.mjs';
@@ -6,21 +8,22 @@ const WORKER = '/pdf/pdf.worker.min.mjs';
 
 declare const pdfjsLib: typeof PdfJs;
 
-let loaded = false;
-
-// Metro would bundle an import() of it, while a module script only leaves a global.
-function addScript(): Promise<unknown> {
-  return new Promise((onload, onerror) => {
-    const script = document.createElement('script');
-    document.head.append(Object.assign(script, { type: 'module', src: LIBRARY, onload, onerror }));
-  });
+async function download(path: string): Promise<void> {
+  const response = await fetch(path);
+  if (!response.ok) throw new Error(`${path} could not be fetched`);
+  await response.blob();
 }
 
-/** Opens a PDF until `signal` aborts. Its scripts, forms and links are never run. */
-export async function openPdf(url: string, signal: AbortSignal): Promise<PdfJs.PDFDocumentProxy> {
-  if (!loaded) await addScript();
-  loaded = true;
-  signal.throwIfAborted();
+export const pdfCode = lazyCode(async () => {
+  // First, because a browser never tries a failed module script again.
+  await Promise.all([LIBRARY, WORKER].map(download));
+  // Metro would bundle an import() of it, while a module script only leaves a global.
+  await addScript(LIBRARY, 'module');
+  return pdfjsLib;
+});
+
+/** Opens a PDF until `signal` aborts, once `pdfCode` has loaded. Its scripts, forms and links are never run. */
+export function openPdf(url: string, signal: AbortSignal): Promise<PdfJs.PDFDocumentProxy> {
   pdfjsLib.GlobalWorkerOptions.workerSrc = WORKER;
   const task = pdfjsLib.getDocument({
     url,

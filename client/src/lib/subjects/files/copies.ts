@@ -12,7 +12,8 @@ import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
 import { linkTo, type FileSummary } from '.';
 import { copyStore } from './copy-store';
 
-const LINK_REUSE_MS = (FILE_LINK_MINUTES / 2) * MINUTE_MS;
+// A function, so that a start does not wait for the file schemas.
+const linkReuseMs = (): number => (FILE_LINK_MINUTES / 2) * MINUTE_MS;
 
 /** The size of each copy, by the file's id. */
 const useCopies = create<{ sizes: Map<string, number> }>(() => ({ sizes: new Map() }));
@@ -99,8 +100,8 @@ export function thumbnailQuery(file: FileSummary): UseQueryOptions<string> {
   return {
     ...declareQuery(['thumbnail', file.id], TRANSIENT),
     queryFn: async () => (await findCopy(file)) ?? linkTo(file.id),
-    staleTime: LINK_REUSE_MS,
-    gcTime: LINK_REUSE_MS,
+    staleTime: linkReuseMs(),
+    gcTime: linkReuseMs(),
   };
 }
 

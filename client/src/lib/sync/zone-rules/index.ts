@@ -1,4 +1,5 @@
-import { packedRulesSchema, unpackRules, type PackedRules } from '@crew/core/time/packed-rules';
+import { unpackRules } from '@crew/core/time/packed-rules';
+import { packedRulesSchema, type PackedRules } from '@crew/core/time/packed-rules-schema';
 import { ZONE_RULES_HEADER, type ZoneRules } from '@crew/core/time/zone-rules';
 import { loadedZoneRules, setZoneRules } from '@crew/core/time/zones';
 import axios from 'axios';
@@ -50,7 +51,8 @@ async function takeServerRules(): Promise<void> {
 
 async function restore(): Promise<void> {
   const stored = await deviceStorage.get(KEY);
-  if (stored) adopt(packedRulesSchema.parse(JSON.parse(stored)), true);
+  // They were checked when they arrived.
+  if (stored) adopt(JSON.parse(stored) as PackedRules, true);
 }
 
 let restoring: Promise<void> | undefined;

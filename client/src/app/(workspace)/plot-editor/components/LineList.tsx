@@ -11,6 +11,7 @@ import {
 import { LINE_LIMITS, LIST_FULL_MESSAGES, PLOT_ITEM_LIMIT, type PlotContent } from '@crew/core/plots/schemas';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Extra } from '@/app/deferred/Extra';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -23,7 +24,6 @@ import { useColors } from '@/constants/theme';
 import { showToast } from '@/lib/helpers/overlays';
 import { LineSheet } from './LineSheet';
 import { LineSummary } from './LineSummary';
-import { PasteSheet } from './PasteSheet';
 
 interface Props {
   showId: string;
@@ -108,13 +108,17 @@ export function LineList({ showId, list, content, selected, onMark, dispatch }: 
         <LineSheet {...editing} list={list} dispatch={dispatch} onClose={() => setEditing(undefined)} />
       )}
       {dispatch && pasting && (
-        <PasteSheet
-          showId={showId}
-          list={list}
-          existing={lines}
-          onSubmit={(all) => dispatch({ type: 'lines', list, lines: all })}
-          onClose={() => setPasting(false)}
-        />
+        <Extra onClose={() => setPasting(false)}>
+          {({ PasteSheet }) => (
+            <PasteSheet
+              showId={showId}
+              list={list}
+              existing={lines}
+              onSubmit={(all) => dispatch({ type: 'lines', list, lines: all })}
+              onClose={() => setPasting(false)}
+            />
+          )}
+        </Extra>
       )}
     </>
   );

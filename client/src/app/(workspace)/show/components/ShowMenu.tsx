@@ -6,10 +6,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Extra } from '@/app/deferred/Extra';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
 import { DetailsSheet } from '@/components/details/DetailsSheet';
-import { GuestLinksSheet } from '@/components/guests/GuestLinksSheet';
 import { IconButton } from '@/components/IconButton';
 import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
 import { useBreakpoints } from '@/constants/layout';
@@ -20,8 +20,6 @@ import { useHasPass, useIsManager } from '@/lib/session';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { deleteShow, editShow, setFollowing } from '@/lib/subjects/shows';
 import { useDaySteps } from '../use-day-steps';
-import { DuplicateSheet } from './DuplicateSheet';
-import { SaveTemplateSheet } from './SaveTemplateSheet';
 
 const reporting = (action: () => Promise<void>) => (): void => void action().catch(showFailure);
 
@@ -37,6 +35,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   const cycle = useHourCycle();
   const { cramped } = useBreakpoints();
   const [sheet, setSheet] = useState<'details' | 'duplicate' | 'template' | 'guests' | null>(null);
+  const close = (): void => setSheet(null);
   const { id: showId, tourId, venueId, following } = show;
   const noun = nounOfDay(show);
   const name = `${nameOfDay(show)} on ${formatDay(show.date)}`;
@@ -116,12 +115,22 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
         title={name}
         actions={isManager ? forManagers : forEveryone}
       />
-      {sheet === 'details' && <DetailsSheet show={show} onClose={() => setSheet(null)} />}
+      {sheet === 'details' && <DetailsSheet show={show} onClose={close} />}
       {sheet === 'guests' && (
-        <GuestLinksSheet scope={{ of: 'shows', id: showId }} onClose={() => setSheet(null)} />
+        <Extra onClose={close}>
+          {({ GuestLinksSheet }) => <GuestLinksSheet scope={{ of: 'shows', id: showId }} onClose={close} />}
+        </Extra>
       )}
-      {sheet === 'duplicate' && <DuplicateSheet show={show} onClose={() => setSheet(null)} />}
-      {sheet === 'template' && <SaveTemplateSheet show={show} onClose={() => setSheet(null)} />}
+      {sheet === 'duplicate' && (
+        <Extra onClose={close}>
+          {({ DuplicateSheet }) => <DuplicateSheet show={show} onClose={close} />}
+        </Extra>
+      )}
+      {sheet === 'template' && (
+        <Extra onClose={close}>
+          {({ SaveTemplateSheet }) => <SaveTemplateSheet show={show} onClose={close} />}
+        </Extra>
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { sortedByTime } from '@crew/core/schedule/order';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Extra } from '@/app/deferred/Extra';
 import type { ShowTabProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -18,12 +19,8 @@ import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/subjects/crew
 import { localsQuery } from '@/lib/subjects/passes';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { useOnline } from '@/lib/sync/connection';
-import { AssignSheet } from './AssignSheet';
-import { EditCallSheet } from './EditCallSheet';
 import { CrewRow } from './CrewRow';
 import { HeadcountCard } from './locals/HeadcountCard';
-import { HeadcountSheet } from './locals/HeadcountSheet';
-import { LocalsSheet } from './locals/LocalsSheet';
 
 export function CrewTab({ show }: ShowTabProps): ReactElement {
   const query = useQuery(crewQuery(show.id));
@@ -118,15 +115,34 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
           />
         </Row>
       )}
-      {!scheduleLoading && sheet === 'pass' && <LocalsSheet show={show} items={items} onClose={close} />}
+      {!scheduleLoading && sheet === 'pass' && (
+        <Extra onClose={close}>
+          {({ LocalsSheet }) => <LocalsSheet show={show} items={items} onClose={close} />}
+        </Extra>
+      )}
       {headcount && (
-        <HeadcountSheet show={show} items={items} saved={headcount} onClose={() => setHeadcount(undefined)} />
+        <Extra onClose={() => setHeadcount(undefined)}>
+          {({ HeadcountSheet }) => (
+            <HeadcountSheet
+              show={show}
+              items={items}
+              saved={headcount}
+              onClose={() => setHeadcount(undefined)}
+            />
+          )}
+        </Extra>
       )}
       {!scheduleLoading && sheet === 'assign' && (
-        <AssignSheet show={show} items={items} crew={crew} onClose={close} />
+        <Extra onClose={close}>
+          {({ AssignSheet }) => <AssignSheet show={show} items={items} crew={crew} onClose={close} />}
+        </Extra>
       )}
       {!scheduleLoading && typeof sheet === 'object' && (
-        <EditCallSheet show={show} items={items} assignment={sheet} onClose={close} />
+        <Extra onClose={close}>
+          {({ EditCallSheet }) => (
+            <EditCallSheet show={show} items={items} assignment={sheet} onClose={close} />
+          )}
+        </Extra>
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { formatDayAndTime } from '@crew/core/time/format';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Extra } from '@/app/deferred/Extra';
 import type { ShowTabProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -23,7 +24,6 @@ import { uploadFiles, useUploads } from '@/lib/subjects/uploads';
 import { itemsOf } from '@/lib/sync/api';
 import { DeleteButton } from './DeleteButton';
 import { FileCard } from './FileCard';
-import { ImportButton } from './ImportButton';
 import { MoveButton } from './MoveButton';
 
 export function FilesTab({ show }: ShowTabProps): ReactElement {
@@ -96,7 +96,7 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
         >
           <DeleteButton file={open} />
           {managesTour && <MoveButton file={open} showId={show.id} />}
-          {manages && <ImportButton file={open} show={show} />}
+          {manages && <Extra>{({ ImportButton }) => <ImportButton file={open} show={show} />}</Extra>}
         </FileSheet>
       )}
     </View>

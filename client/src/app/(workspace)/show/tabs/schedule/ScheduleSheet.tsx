@@ -2,13 +2,12 @@ import type { PendingPush } from '@crew/core/schedule/pending';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import type { ReactElement } from 'react';
+import { Extra } from '@/app/deferred/Extra';
 import { HistorySheet } from './changes/HistorySheet';
 import { ViewsSheet } from './changes/ViewsSheet';
 import { EditItemSheet } from './editor/EditItemSheet';
 import type { ItemValues } from './editor/item-form';
 import { NewItemSheet } from './editor/NewItemSheet';
-import { ApplyTemplateSheet } from './import/ApplyTemplateSheet';
-import { ImportSheet } from './import/ImportSheet';
 import { ItemSheet, type ItemTools } from './ItemSheet';
 import { PushSheet } from './push/PushSheet';
 import type { Stamping } from './stamps/use-stamping';
@@ -97,9 +96,13 @@ export function ScheduleSheet({
         />
       );
     case 'import':
-      return <ImportSheet {...common} />;
+      return <Extra onClose={common.onClose}>{({ ImportSheet }) => <ImportSheet {...common} />}</Extra>;
     case 'template':
-      return <ApplyTemplateSheet {...common} />;
+      return (
+        <Extra onClose={common.onClose}>
+          {({ ApplyTemplateSheet }) => <ApplyTemplateSheet {...common} />}
+        </Extra>
+      );
     case 'history':
       return <HistorySheet {...common} />;
     case 'views':

@@ -3,8 +3,8 @@ import type { ShowDay } from '@crew/core/time/clock';
 import { zoneLabel } from '@crew/core/time/zones';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { Extra } from '@/app/deferred/Extra';
 import { TextField } from '@/components/TextField';
-import { TimeZoneField } from '@/components/TimeZoneField';
 import type { ItemValues } from './item-form';
 
 interface Props {
@@ -25,13 +25,17 @@ export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
         placeholder="Hotel, or JFK"
         onSubmitEditing={onSubmit}
       />
-      <TimeZoneField
-        control={control}
-        name="startTimezone"
-        label="Time zone of departure"
-        placeholder={ownZone}
-        city={from ?? undefined}
-      />
+      <Extra>
+        {({ TimeZoneField }) => (
+          <TimeZoneField
+            control={control}
+            name="startTimezone"
+            label="Time zone of departure"
+            placeholder={ownZone}
+            city={from ?? undefined}
+          />
+        )}
+      </Extra>
       <TextField
         control={control}
         name="to"
@@ -39,13 +43,17 @@ export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
         placeholder="Chicago, or ORD"
         onSubmitEditing={onSubmit}
       />
-      <TimeZoneField
-        control={control}
-        name="endTimezone"
-        label="Time zone of arrival"
-        placeholder={ownZone}
-        city={to ?? undefined}
-      />
+      <Extra>
+        {({ TimeZoneField }) => (
+          <TimeZoneField
+            control={control}
+            name="endTimezone"
+            label="Time zone of arrival"
+            placeholder={ownZone}
+            city={to ?? undefined}
+          />
+        )}
+      </Extra>
     </>
   );
 }

@@ -1,0 +1,23 @@
+// What only managers or rare screens need. A first visit can start offline without it, and stores it afterwards.
+export { GuestLinksSheet } from '@/components/guests/GuestLinksSheet';
+export { TimeZoneField } from '@/components/TimeZoneField';
+export { AgendaPage } from '../(workspace)/agenda/page';
+export { DeskPage } from '../(workspace)/desk/page';
+export { PasteSheet } from '../(workspace)/plot-editor/components/PasteSheet';
+export { RosterPage } from '../(workspace)/roster/page';
+export { ShowEditorPage } from '../(workspace)/show-editor/page';
+export { DuplicateSheet } from '../(workspace)/show/components/DuplicateSheet';
+export { SaveTemplateSheet } from '../(workspace)/show/components/SaveTemplateSheet';
+export { AssignSheet } from '../(workspace)/show/tabs/crew/AssignSheet';
+export { EditCallSheet } from '../(workspace)/show/tabs/crew/EditCallSheet';
+export { HeadcountSheet } from '../(workspace)/show/tabs/crew/locals/HeadcountSheet';
+export { LocalsSheet } from '../(workspace)/show/tabs/crew/locals/LocalsSheet';
+export { ImportButton } from '../(workspace)/show/tabs/files/ImportButton';
+export { ApplyTemplateSheet } from '../(workspace)/show/tabs/schedule/import/ApplyTemplateSheet';
+export { ImportSheet } from '../(workspace)/show/tabs/schedule/import/ImportSheet';
+export { ReviewTab } from '../(workspace)/timesheets/tabs/ReviewTab';
+export { WeekTab } from '../(workspace)/timesheets/tabs/WeekTab';
+export { TourPage } from '../(workspace)/tour/page';
+export { ToursPage } from '../(workspace)/tours/page';
+export { VenueEditorPage } from '../(workspace)/venue-editor/page';
+export { ZoneCheckPage } from '../(workspace)/zone-check/page';
