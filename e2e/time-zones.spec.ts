@@ -11,6 +11,7 @@ import {
 import { expectInEveryView } from './support/every-view';
 import { button, field, sheet } from './support/controls';
 import { expectStored } from './support/device-storage';
+import { untilLaterFilesStored } from './support/files';
 import { expectRows, retype } from './support/schedule';
 import { follow } from './support/steps';
 import { expect, test } from './support/test';
@@ -66,6 +67,7 @@ test('in Vancouver, an imported Load In is moved, and every device and the post 
   }
 
   await untilKeptOffline(away, EIGHT_AM);
+  await untilLaterFilesStored(away);
   await server.pause();
   for (const prepare of [async () => {}, forgetRules]) {
     await prepare(away);

@@ -3,7 +3,7 @@ import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
 import { button, field, sheet } from './support/controls';
 import { expectStored } from './support/device-storage';
-import { untilWorkerControls } from './support/files';
+import { untilLaterFilesStored } from './support/files';
 import { expectToFit } from './support/fit';
 import { expect, test } from './support/test';
 
@@ -117,7 +117,7 @@ test('a tour that was never opened is edited offline, and today’s card has the
   const { pm, days, path } = await tourOf(server, 1);
   const page = await open(pm, '/', { viewport, now: days[0].at('12:00') });
   await expectStored(page, 'crewCount');
-  await untilWorkerControls(page);
+  await untilLaterFilesStored(page);
   await server.pause();
 
   await page.goto(path);
