@@ -22,11 +22,9 @@ function textFrame(text: string): Buffer {
 /** The stream under a connection that began as a WebSocket. */
 class Line {
   private readonly stream: Stream;
-  private mayAwaitAnswer = false;
 
   constructor(private readonly connection: Connection) {
     this.stream = connection.request.socket;
-    connection.on('data', () => (this.mayAwaitAnswer = true));
   }
 
   /** Declines while anything waits in socket.io or in the stream, so a frame never overtakes or piles up. */
@@ -34,12 +32,6 @@ class Line {
     const { connection, stream } = this;
     if (connection.readyState !== 'open' || !connection.transport.writable) return false;
     if (!stream.writable || stream.writableLength > 0) return false;
-    if (this.mayAwaitAnswer) {
-      // A sender's acknowledgement follows in this same turn, and can share the write.
-      this.mayAwaitAnswer = false;
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    }
     stream.write(frame);
     return true;
   }
