@@ -2,6 +2,7 @@ import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { groupedBy } from '@crew/core/grouped-by';
 import { notFound } from '@crew/core/refusal';
 import { sql } from 'kysely';
+import { recall } from '../store/memory';
 import { preparedForIds } from '../store/prepared';
 import type { Tx } from '../store/store';
 import type { Flag } from '../store/tables/flag';
@@ -17,6 +18,8 @@ interface ThreadCall {
   claims: TokenClaims;
   threadId: string;
 }
+
+const keyOf = (sessionId: string, threadId: string): string => `${sessionId} ${threadId}`;
 
 const member = { orgId: sql.ref<string>('members.orgId'), memberId: sql.ref<string>('members.id') };
 const mayOpen = sql<Flag>`cast(case when ${isAManager}
@@ -46,16 +49,21 @@ export async function loadActors(
   calls: ThreadCall[],
   thing: 'thread' | 'message',
 ): Promise<(call: ThreadCall) => Actor> {
-  const rows = await checkCalls(
-    tx,
-    calls.flatMap(({ claims, threadId }) => [claims.sid, threadId]),
+  const pairs = new Map(
+    calls.map(({ claims, threadId }) => [keyOf(claims.sid, threadId), [claims.sid, threadId]]),
   );
-  const bySession = groupedBy(rows, ({ sid }) => sid);
+  const checked = await recall(tx, [...pairs.keys()], async (missing) => {
+    const rows = await checkCalls(
+      tx,
+      missing.flatMap((key) => pairs.get(key) ?? []),
+    );
+    return groupedBy(rows, ({ sid, threadId }) => keyOf(sid, threadId));
+  });
   const now = new Date(tx.now);
   return ({ claims, threadId }) => {
-    const memberships = bySession.get(claims.sid);
+    const memberships = checked.get(keyOf(claims.sid, threadId));
     if (!memberships || hasExpired(claims, now)) throw signedOut();
-    const found = memberships.find((row) => row.orgId === claims.orgId && row.threadId === threadId);
+    const found = memberships.find((row) => row.orgId === claims.orgId);
     const { id, orgId, role, displayName } = found ?? {};
     if (!found || !id || !orgId || !role || hasPassEnded(found, now)) throw notAMember(claims.orgId);
     if (!found.mayOpen) throw notFound(thing);

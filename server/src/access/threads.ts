@@ -1,8 +1,9 @@
 import { notFound } from '@crew/core/refusal';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { recall } from '../store/memory';
 import { checkedAfter, isOneOf } from '../store/plans';
-import type { Runner } from '../store/prepared';
-import type { Db } from '../store/store';
+import { preparedForIds, type Runner } from '../store/prepared';
+import type { Db, Tx } from '../store/store';
 import type { Tables } from '../store/tables';
 import type { ThreadKind } from '../store/tables/talkback';
 import type { Viewer } from './actor';
@@ -100,4 +101,19 @@ export async function readAudiences(tx: Runner, ids: string[]): Promise<ThreadWi
     if (found.length < ids.length) found.push(...(await kind.readAudiences(tx, ids)));
   }
   return found;
+}
+
+const readHeads = preparedForIds((db, ids) =>
+  db.selectFrom('threads').select(['id', 'revision', 'lastPosition', 'activeAt']).where('id', 'in', ids),
+);
+
+/** `readAudiences` for a transaction with a memory. The heads change with every message, so they are always read. */
+export async function recallAudiences(tx: Tx, ids: string[]): Promise<ThreadWithAudience[]> {
+  const audiences = await recall(tx, ids, async (missing) =>
+    (await readAudiences(tx, missing)).map(({ head, audience }) => [head.id, audience]),
+  );
+  return (await readHeads(tx, ids)).flatMap((head) => {
+    const audience = audiences.get(head.id);
+    return audience ? { head, audience } : [];
+  });
 }

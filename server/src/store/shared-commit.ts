@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@crew/core/refusal';
-import type { Store, Tx } from './store';
+import type { Store, Tx, WriteOptions } from './store';
 
 const BATCH_LIMIT = 200;
 
@@ -17,6 +17,7 @@ interface Waiting<Item, Result> {
 export function sharedCommit<Item, Result>(
   store: Store,
   writeAll: (tx: Tx, items: Item[]) => Promise<(Result | Refusal)[]>,
+  options?: WriteOptions,
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let draining = false;
@@ -24,7 +25,7 @@ export function sharedCommit<Item, Result>(
   async function commit(batch: Waiting<Item, Result>[]): Promise<void> {
     try {
       const items = batch.map(({ item }) => item);
-      const answers = await store.write((tx) => writeAll(tx, items));
+      const answers = await store.write((tx) => writeAll(tx, items), options);
       answers.forEach((answer, index) =>
         answer instanceof Refusal ? batch[index]?.reject(answer) : batch[index]?.resolve(answer),
       );

@@ -38,9 +38,15 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
     max: 1_000,
     memoMethod: (sql) => connection.prepare(sql),
   });
-  // After a commit fails on a full disk SQLite has rolled back already, and a second rollback would hide why.
-  const prepare = (sql: string): Database.Statement =>
-    statements.memo(sql === 'rollback' && !connection.inTransaction ? 'select 1' : sql);
+  const memory = new LRUCache<string, object>({ max: 5_000 });
+  let keepingRights = false;
+  /** Every statement passes through here just before it runs, whether or not it is in a transaction. */
+  function prepare(sql: string): Database.Statement {
+    // After a commit fails on a full disk SQLite has rolled back already, and a second rollback would hide why.
+    const statement = statements.memo(sql === 'rollback' && !connection.inTransaction ? 'select 1' : sql);
+    if (!keepingRights && memory.size > 0 && !statement.readonly) memory.clear();
+    return statement;
+  }
   const db = new Kysely<Tables>({
     dialect: new EmbeddedDialect({
       database: { prepare, close: () => connection.close() },
@@ -60,13 +66,23 @@ export function openSqlite(path: string, { now, onQuery }: StoreOptions): Store 
   return {
     kind: 'sqlite',
     db,
-    async write(task) {
+    async write(task, { keepsRights = false } = {}) {
       const signals: Signal[] = [];
-      const result = await db
-        .transaction()
-        .execute((trx) =>
-          task({ db: trx, run, now: now().toISOString(), signal: (signal) => signals.push(signal) }),
-        );
+      const result = await db.transaction().execute(async (trx) => {
+        // The transaction holds the only connection, so no other statement can run under its promise.
+        keepingRights = keepsRights;
+        try {
+          return await task({
+            db: trx,
+            run,
+            now: now().toISOString(),
+            signal: (signal) => signals.push(signal),
+            memory: keepsRights ? memory : undefined,
+          });
+        } finally {
+          keepingRights = false;
+        }
+      });
       listener?.onSignals(signals);
       return result;
     },

@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { LRUCache } from 'lru-cache';
 import type { Signal } from '../realtime/signals';
 import type { Tables } from './tables';
 
@@ -13,6 +14,16 @@ export interface Tx {
   now: string;
   /** Reaches sockets on every process after the commit, in commit order, and never after a rollback. */
   signal: (signal: Signal) => void;
+  /** For `recall`. PostgreSQL has none, because another process may have written. */
+  memory?: LRUCache<string, object>;
+}
+
+export interface WriteOptions {
+  /**
+   * A promise that the write changes nobody's name or rights, and no thread's audience. It may then use what
+   * earlier such writes read. Any other statement that writes makes the store forget all of that.
+   */
+  keepsRights?: boolean;
 }
 
 export interface SignalListener {
@@ -25,7 +36,7 @@ export interface Store {
   kind: 'sqlite' | 'postgres';
   db: Db;
   /** Resolves once the commit is on disk. `task` must wait on nothing but its own queries. */
-  write: <Result>(task: (tx: Tx) => Promise<Result>) => Promise<Result>;
+  write: <Result>(task: (tx: Tx) => Promise<Result>, options?: WriteOptions) => Promise<Result>;
   /** Several reads that all see the same moment. */
   snapshot: <Result>(task: (db: Db) => Promise<Result>) => Promise<Result>;
   listen: (listener: SignalListener) => Promise<void>;

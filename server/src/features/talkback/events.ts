@@ -6,7 +6,7 @@ import { eventLimit, USUAL_EVENT_LIMIT } from '../../realtime/event-limits';
 import type { SocketHandlers } from '../../realtime/events';
 import { rooms } from '../../realtime/signals';
 import { markSeen } from './inbox/unread';
-import { writersOf } from './writers';
+import { TALK, writersOf } from './writers';
 
 // Above `SEND_RATE`, which counts only new messages.
 const SENDS = eventLimit(1_000, 1_000);
@@ -73,8 +73,9 @@ export function talkbackEvents(context: Context): SocketHandlers {
     seen: {
       limit: USUAL_EVENT_LIMIT,
       async handle({ threadId, position }, { claims }) {
-        await store.write(async (tx) =>
-          markSeen(tx, await requireActor(tx.db, claims, now()), threadId, position),
+        await store.write(
+          async (tx) => markSeen(tx, await requireActor(tx.db, claims, now()), threadId, position),
+          TALK,
         );
         return {};
       },

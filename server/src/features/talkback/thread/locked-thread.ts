@@ -3,7 +3,7 @@ import type { ThreadEvent } from '@crew/core/talkback/events';
 import type { ThreadChanges } from '@crew/core/talkback/schemas';
 import { sql, type ExpressionOrFactory, type Insertable, type SqlBool, type UpdateObject } from 'kysely';
 import type { ThreadHead } from '../../../access/thread-rules';
-import { readAudiences, type Audience } from '../../../access/threads';
+import { readAudiences, recallAudiences, type Audience } from '../../../access/threads';
 import { isPostgres } from '../../../store/dialect';
 import { prepared, preparedForIds, type Slots } from '../../../store/prepared';
 import type { Db, Tx } from '../../../store/store';
@@ -71,7 +71,7 @@ async function save(tx: Tx, added: MessageRow[], heads: ThreadHead[]): Promise<v
 export async function lockThreads(tx: Tx, ids: string[]): Promise<Map<string, LockedThread>> {
   // SQLite has one writer at a time. PostgreSQL needs the lock, in a statement of its own.
   if (isPostgres(tx.db)) await lockRows(tx, ids);
-  const threads = await readAudiences(tx, ids);
+  const threads = await (tx.memory ? recallAudiences : readAudiences)(tx, ids);
   return new Map(threads.map(({ head, audience }) => [head.id, new LockedThread(tx, head, audience)]));
 }
 
