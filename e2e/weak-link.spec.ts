@@ -1,4 +1,4 @@
-import { firstSync, noticingHang, reconnection } from '../bench/weak-link/device';
+import { firstSync, noticingHang, reconnection, restart } from '../bench/weak-link/device';
 import { Link } from '../bench/weak-link/link';
 import { seedTour } from '../bench/weak-link/tour';
 import { expect, test } from './support/test';
@@ -30,6 +30,10 @@ test('a tour of 14 days syncs and catches up in a few small calls', async ({ ser
     expect(asked(again).length, again.calls.join()).toBeLessThanOrEqual(3);
     const probes = again.calls.length - asked(again).length;
     expect(again.kilobytes).toBeLessThan(15 + (probes - 1) * PROBE_KILOBYTES);
+
+    // The server's work follows what changed too, also for an app that was closed.
+    const reopened = await restart(page, link, tour, 'The bus is here');
+    for (const { reads } of [again, reopened]) expect(reads.length, reads.join()).toBeLessThan(20);
 
     // Offline comes while the call is still waiting, and so before its own time limit.
     const failed = [];

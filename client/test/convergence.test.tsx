@@ -56,6 +56,17 @@ async function fetchFresh({ queryFn, getNextPageParam }) {
   }
 }
 
+const caughtUp = () => new Promise((resolve) => getSocket().once('missed', resolve));
+
+/** The device hears nothing of what happens in `work`, and must learn of it by catching up. */
+async function whileAway<Result>(work: () => Promise<Result>) {
+  getSocket().disconnect();
+  const result = await work();
+  getSocket().connect();
+  await caughtUp();
+  return result;
+}
+
 /** The app's own cache and socket in a new scene, with every query on screen. */
 async function openDevice(whose: 'owner' | 'crew', { socket = true } = {}) {
   await closeDevice();
@@ -76,7 +87,7 @@ async function openDevice(whose: 'owner' | 'crew', { socket = true } = {}) {
   await queryClient.fetchQuery(meQuery);
   if (socket) {
     closers.push(openSocket());
-    await new Promise<void>((connected) => getSocket().once('connect', connected));
+    await caughtUp();
     const background = await renderAsync(
       <NavigationContainer>
         <TalkbackBackground />
@@ -178,13 +189,18 @@ const FAR_REACHING = {
   'a handover': (s) => s.owner.post(`/members/${s.crew.memberId}/ownership`),
 };
 
-test.each(['owner', 'crew'] as const)(
-  'the %s’s copy also follows writes that reach far',
-  async (whose) => {
+test.each([
+  ['owner', 'connected'],
+  ['crew', 'connected'],
+  ['owner', 'away'],
+  ['crew', 'away'],
+] as const)(
+  'the %s’s copy also follows writes that reach far, made while it is %s',
+  async (whose, where) => {
     const { scene, other, behind } = await openDevice(whose);
     const faults: string[] = [];
     for (const [name, write] of Object.entries(FAR_REACHING)) {
-      await write(scene, other);
+      await (where === 'away' ? whileAway(() => write(scene, other)) : write(scene, other));
       faults.push(...(await behind()).map((query) => `${name}: ${query}`));
     }
     expect(faults).toEqual([]);

@@ -83,6 +83,8 @@ test('with no socket, the background task raises what was missed, once, and move
   await renderApp(sam);
   await connected();
   await waitFor(() => expect(reminders()).toHaveLength(1));
+  // Connecting raises the news of the call, and must be done before the socket goes.
+  await waitFor(() => expect(inTray()).not.toEqual([]));
   expect([...device.registeredTasks.values()]).toEqual([{ minimumInterval: 15 }]);
   AppState.currentState = 'background';
   getSocket().disconnect();

@@ -23,6 +23,7 @@ export type Subject =
   | 'guest-links'
   | 'time-entries'
   | 'threads'
+  | 'messages'
   | 'inbox'
   | 'arrivals'
   | 'reach'
@@ -32,6 +33,22 @@ export type Subject =
 export interface Changed {
   subject: Subject;
   showId?: string;
+}
+
+/** On every answer to someone who is signed in. It names a moment before the request was handled. */
+export const CURSOR_HEADER = 'crew-manager-cursor';
+
+/** In a socket's handshake, as `since`: up to which moments the device has heard of every change. */
+export interface Cursors {
+  changes: string;
+  /** A socket hears of only some changes to threads, so this one moves only with `Missed`. */
+  talkback: string;
+}
+
+/** The answer to `since`. Without `changes`, the server cannot tell, and anything may have changed. */
+export interface Missed {
+  cursor: string;
+  changes?: Changed[];
 }
 
 /** On the answer to a member's write: the changes that it published, as a JSON list. */

@@ -1,6 +1,6 @@
 // Every socket event, both ways. The app imports only its types.
 import { z } from 'zod';
-import type { Changed } from './changes';
+import type { Changed, Missed } from './changes';
 import { receivedInput } from './reach/schemas';
 import type { ThreadEvent } from './talkback/events';
 import type { Notification } from './talkback/notifications';
@@ -50,6 +50,10 @@ export type Ask = <Name extends DeviceEvent>(name: Name, payload: PayloadOf<Name
 /** What the server sends. */
 export interface ServerEvents extends Record<ThreadEvent, ThreadChanges> {
   changed: Changed;
+  /** Sent once, to a socket whose handshake had `since`. */
+  missed: Missed;
+  /** This socket has been sent every `changed` event up to this cursor. */
+  cursor: string;
   receipt: Receipt;
   notification: Notification;
   /** These messages were deleted, so their notifications come down and their text is dropped. */

@@ -3,7 +3,7 @@ import type { Page, Request } from '@playwright/test';
 /** The paths that a call names, whether it is one read or many. */
 export function pathsRead(request: Request): string[] {
   const path = request.url().split('/api')[1] ?? '';
-  return path === '/reads' ? request.postDataJSON().reads.map((read) => read.path) : [path];
+  return path === '/reads' ? request.postDataJSON().paths : [path];
 }
 
 /** Resolves once the last step of a first sync has arrived. */

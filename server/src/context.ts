@@ -4,6 +4,7 @@ import type { MailSender } from './features/notifications/mail-sender';
 import type { Jobs } from './jobs';
 import type { Mailer } from './mail/mailer';
 import type { RateLimiter } from './rate-limiter';
+import type { ChangeLog } from './realtime/change-log';
 import type { Presence } from './realtime/presence';
 import type { Settings } from './settings';
 import type { Store } from './store/store';
@@ -19,6 +20,7 @@ export interface Context {
   mailSender: MailSender;
   limiter: RateLimiter;
   presence: Presence;
+  changeLog: ChangeLog;
   jobs: Jobs;
 }
 

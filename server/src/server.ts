@@ -12,6 +12,7 @@ import { Jobs } from './jobs';
 import { createMailer } from './mail/mailer';
 import { MailProblems } from './mail/problems';
 import { RateLimiter } from './rate-limiter';
+import { ChangeLog } from './realtime/change-log';
 import { Presence, PRESENCE_SHARE_SECONDS } from './realtime/presence';
 import { Sockets } from './realtime/sockets';
 import type { Settings } from './settings';
@@ -19,6 +20,8 @@ import { openStore } from './store/open';
 import type { StoreOptions } from './store/store';
 
 const SHUTDOWN_GRACE_MS = 5_000;
+/** How soon a process that lost its database gives out cursors again. */
+const LANDMARK_SECONDS = 5;
 
 export interface ServerOptions extends Partial<StoreOptions> {
   settings: Settings;
@@ -55,6 +58,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     mailSender: new MailSender({ store, limiter, mailer, settings, tokens, now }, mailProblems),
     limiter,
     presence: new Presence(),
+    changeLog: new ChangeLog(),
     jobs: new Jobs(),
   };
   if (store.kind === 'postgres') {
@@ -81,6 +85,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     await adoptZoneRules(store);
     await store.listen(sockets);
+    await context.changeLog.ensureLandmark(store);
+    context.jobs.every(LANDMARK_SECONDS, () => context.changeLog.ensureLandmark(store));
     await app.listen({ port: settings.port, host: settings.host, backlog: 4_096 });
   } catch (error) {
     await close();

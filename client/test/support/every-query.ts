@@ -7,7 +7,7 @@ const SOURCE = join(__dirname, '../../src');
 /** The declared queries that are not expected to equal a fresh fetch, and why. */
 const NOT_COMPARED = {
   LiveThread: 'The server’s talkback tests compare a thread with its events',
-  threadCopyQuery: 'It holds no data',
+  threadCopyQuery: 'It holds only a revision',
   lostThreadsQuery: 'It only drops what is lost',
   nudgeOf: 'Only this device knows it',
   whenShowsChange: 'It only sets off fetching ahead',

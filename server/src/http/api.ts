@@ -84,6 +84,8 @@ export function serve<Table extends RouteTable>(
       method,
       url: path,
       config: { access: route.access, name, answersJson: typeof route.reply === 'object' },
+      // A page's security headers would be most of a short answer, and mean nothing for JSON.
+      ...(typeof route.reply === 'object' && { helmet: false }),
       // A download keeps its length and its ranges.
       ...(route.reply === 'bytes' && { compress: false }),
       bodyLimit:

@@ -1,3 +1,4 @@
+import { CURSOR_HEADER } from '@crew/core/changes';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findActor, requireActor, requireManager } from '../access/actor';
 import { refuseClosedToPass } from '../access/passes';
@@ -7,7 +8,7 @@ import type { Context } from '../context';
  * Checks the caller before any body is read, and again after one that came later, since a caller can hold it
  * back for as long as they like. A route that names no access is for members.
  */
-export function guardRoutes(api: FastifyInstance, { tokens, store, now }: Context): void {
+export function guardRoutes(api: FastifyInstance, { tokens, store, now, changeLog }: Context): void {
   const awaitingBody = new WeakSet<FastifyRequest>();
 
   async function check(request: FastifyRequest): Promise<void> {
@@ -20,12 +21,13 @@ export function guardRoutes(api: FastifyInstance, { tokens, store, now }: Contex
   api.decorateRequest('claims');
   api.decorateRequest('actor');
   api.addHook('onRequest', async (request, reply) => {
-    void reply.header('cache-control', 'no-store');
+    void reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     if (request.routeOptions.config.access === 'public') return;
     request.claims = await tokens.read(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
     if (request.method !== 'GET' && !request.raw.complete) awaitingBody.add(request);
     await check(request);
     refuseClosedToPass(request.claims, request.routeOptions.config.name ?? '');
+    void reply.header(CURSOR_HEADER, changeLog.cursor);
   });
   api.addHook('preValidation', async (request) => {
     if (awaitingBody.has(request) && request.body !== undefined) await check(request);

@@ -19,7 +19,10 @@ export type Signal =
   /** The sockets in the room `who` leave `rooms`. */
   | { type: 'leave'; who: string; rooms: string[] }
   /** The sockets in the room `who` are closed. They reconnect, and the handshake decides afresh. */
-  | { type: 'drop'; who: string };
+  | { type: 'drop'; who: string }
+  /** These two reach no socket. They are for the `ChangeLog`. */
+  | { type: 'thread-changed'; orgId: string; threadId: string }
+  | { type: 'landmark'; id: string };
 
 /** A socket is in all of these from its handshake, but for `thread`, which it joins. */
 export const rooms = {

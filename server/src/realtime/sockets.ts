@@ -11,6 +11,7 @@ import { emit } from './emit';
 import { EventLimiter, USUAL_EVENT_LIMIT } from './event-limits';
 import { handleEvent, isDeviceEvent, type Caller, type SocketHandlers } from './events';
 import { surplusSocket } from './member-sockets';
+import { missedBy, roomsTold } from './missed';
 import { Readers, type Connection } from './readers';
 import { rooms, type Signal } from './signals';
 import { Strangers } from './strangers';
@@ -75,7 +76,10 @@ export class Sockets {
   }
 
   readonly onSignals = (signals: Signal[]): void => {
+    const { changeLog } = this.context;
+    changeLog.note(signals);
     for (const signal of signals) {
+      if (signal.type === 'thread-changed' || signal.type === 'landmark') continue;
       if (signal.type === 'emit' || signal.type === 'emit-each') {
         emit(this.io.sockets, signal);
         continue;
@@ -84,10 +88,13 @@ export class Sockets {
       if (signal.type === 'leave') this.io.in(signal.who).socketsLeave(signal.rooms);
       else this.drop(this.io.sockets.adapter.rooms.get(signal.who) ?? []);
     }
+    const told = roomsTold(signals);
+    if (told.length > 0) this.io.to(told).emit('cursor', changeLog.cursor);
   };
 
   /** Reconnecting makes every device prove its access again and catch up. */
   readonly onGap = (): void => {
+    this.context.changeLog.forgetLandmarks();
     this.accessChanges += 1;
     this.drop(this.io.sockets.sockets.keys());
   };
@@ -128,13 +135,19 @@ export class Sockets {
   private welcome(socket: DeviceSocket): void {
     const { claims, actor, checkedAt } = socket.data;
     if (checkedAt !== this.accessChanges) return void socket.conn.close();
-    void socket.join([
+    const own = [
       rooms.session(claims.sid),
       rooms.user(actor.userId),
       rooms.member(actor.memberId),
       rooms.organisation(actor.orgId),
       ...(isManager(actor.role) ? [rooms.managers(actor.orgId)] : []),
-    ]);
+    ];
+    void socket.join(own);
+    const since: unknown = socket.handshake.auth.since;
+    if (since !== undefined)
+      this.track(
+        missedBy(this.context, actor, own, since).then((missed) => void socket.emit('missed', missed)),
+      );
     this.context.presence.count(actor.memberId, 1);
     socket.on('disconnect', () => {
       this.context.presence.count(actor.memberId, -1);

@@ -80,7 +80,7 @@ function fileForm() {
 /** Every route and socket event, with a call that succeeds for whoever has the right. */
 export const CALLS: Call[] = [
   call('GET /health', anyone),
-  call('POST /reads', account, undefined, () => ({ reads: [{ path: '/me' }] })),
+  call('POST /reads', account, undefined, () => ({ paths: ['/me'] })),
   call('GET /zone-rules', anyone),
   call('GET /zone-checks', manager),
   call('POST /shows/{id}/zone-check', ourManager, 'show', () => ({ move: [] })),

@@ -8,9 +8,9 @@ export class Device {
   closed: Promise<string>;
   private taken = new Set<object>();
 
-  constructor(url: string, token: unknown) {
+  constructor(url: string, token: unknown, since?: unknown) {
     this.socket = io(url, {
-      auth: { token },
+      auth: { token, since },
       transports: ['websocket'],
       reconnection: false,
       forceNew: true,

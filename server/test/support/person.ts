@@ -115,8 +115,8 @@ export class Person {
   }
 
   /** Opens a socket. A refused handshake throws an error whose `data` has the status. */
-  async connect() {
-    const device = new Device(this.server.url, this.token);
+  async connect(since?: unknown) {
+    const device = new Device(this.server.url, this.token, since);
     this.devices.push(device);
     await device.connected;
     return device;

@@ -1,4 +1,5 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
+import { CURSOR_HEADER } from '@crew/core/changes';
 import { PATH_PARTS, splitRouteName } from '@crew/core/contract';
 import { PAGE_LIMIT, type Page } from '@crew/core/paging';
 import { Refusal } from '@crew/core/refusal';
@@ -7,7 +8,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import { showToast } from '@/lib/helpers/overlays';
 import { serverUrl } from '@/lib/session/server-address';
 import { scopeOf, setToken, useSession } from '@/lib/session/store';
-import { NoAnswer, readAnswer, type Reply } from '@/lib/sync/answer';
+import { headerOf, NoAnswer, readAnswer, type Reply } from '@/lib/sync/answer';
 import type {
   AddressOf,
   Arguments,
@@ -23,6 +24,7 @@ import { noteSignOfLife, watchingSilence } from '@/lib/sync/connection/silence';
 import { queryClient } from '@/lib/sync/queries';
 import { applyChangesOf, noteLostAnswer } from '@/lib/sync/queries/changes';
 import type { DeclaredQuery } from '@/lib/sync/queries/declaration';
+import { noteCursor } from '@/lib/sync/queries/freshness';
 
 const TIMEOUT_MS = 15_000;
 
@@ -159,6 +161,7 @@ async function request<Result>(
   }
 
   requireSameAccount(asker);
+  noteCursor(headerOf(reply, CURSOR_HEADER));
   const applied = applyChangesOf(reply);
   if (waitsForScreen) await applied;
   if (answer instanceof Refusal) throw heed(answer);

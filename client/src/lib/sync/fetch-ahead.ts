@@ -5,7 +5,7 @@ import { SHOW_IDS_LIMIT, type Show } from '@crew/core/shows/schemas';
 import { describeDayThread } from '@crew/core/talkback/description';
 import { addDays, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
-import { focusManager, onlineManager, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
+import { focusManager, hashKey, onlineManager, type QueryKey } from '@tanstack/react-query';
 import { remindOfCalls } from '@/lib/device/reminders';
 import { getMe } from '@/lib/session';
 import { crewQuery, dutiesQuery } from '@/lib/subjects/crew';
@@ -18,9 +18,8 @@ import { scheduleQuery, unseenChangesQuery } from '@/lib/subjects/schedule/queri
 import { heldShows, keepShow, showListQuery, showQuery, tourShowsQuery } from '@/lib/subjects/shows';
 import { COPY_SUBJECT } from '@/lib/subjects/talkback/live-thread';
 import { inboxQuery, threadPeopleQuery, owedQuery } from '@/lib/subjects/talkback/queries';
-import { fetchThreadsAhead } from '@/lib/subjects/talkback/ahead';
+import { fetchThreadsAhead, prefetchThread } from '@/lib/subjects/talkback/ahead';
 import { myThreadsQuery } from '@/lib/subjects/talkback/groups';
-import { threadCopyQuery } from '@/lib/subjects/talkback/threads';
 import {
   overtimeOutlookQuery,
   recentDaysQuery,
@@ -31,27 +30,22 @@ import { tourOverviewQuery } from '@/lib/subjects/tours';
 import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/subjects/venues';
 import { fetchAll, itemsOf } from '@/lib/sync/api';
 import { isOnline } from '@/lib/sync/connection';
+import { BY_THE_CLOCK, prefetch, prefetchPaged, untilChanged } from '@/lib/sync/prefetch';
 import { forgetShow, heldShowIds, queryClient } from '@/lib/sync/queries';
-import { onRefetch } from '@/lib/sync/queries/changes';
+import { onRefetch, refetchWhere } from '@/lib/sync/queries/changes';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 import { restartSharedReads, shareReadsOnlyWhile } from '@/lib/sync/shared-reads';
-import { getSocket } from '@/lib/sync/socket';
+import { getSocket, isFirstSync, isFollowingChanges } from '@/lib/sync/socket';
 
 const DAYS_AHEAD = 14;
 /** Yesterday, today and tomorrow come before all else. */
 const NEAREST_DAYS = 3;
+/** Their call leaves this long before that of the other days, which need not wait for its answer. */
+const HEAD_START_MS = 150;
 /** Lets the screen that is open ask first, and a burst of changes end. */
 const SETTLE_MS = 1_000;
-/** Connecting starts everything again, so the socket gets this long first. */
+/** The socket says what has changed, so it gets this long before copies are judged by their age. */
 const SOCKET_WAIT_MS = 3_000;
-/** A change marks its query stale whatever its age, so little else needs asking for again. */
-const RARELY = { staleTime: HOUR_MS };
-
-function prefetch<Data, Key extends QueryKey>(
-  options: FetchQueryOptions<Data, Error, Data, Key>,
-): Promise<void> {
-  return queryClient.prefetchQuery({ ...options, ...RARELY });
-}
 
 const keyOfCheck = (name: string): QueryKey => ['shows', { name }];
 
@@ -59,13 +53,10 @@ const keyOfCheck = (name: string): QueryKey => ['shows', { name }];
 function whenShowsChange<Data>(
   name: string,
   queryFn: () => Promise<Data>,
-  others: Subject[] = [],
+  { others = [], staleTime }: { others?: Subject[]; staleTime?: number } = {},
 ): Promise<Data> {
-  return queryClient.fetchQuery({
-    ...declareQuery(keyOfCheck(name), { subjects: ['shows', 'me', ...others], version: null }),
-    queryFn,
-    ...RARELY,
-  });
+  const declared = declareQuery(keyOfCheck(name), { subjects: ['shows', 'me', ...others], version: 1 });
+  return queryClient.fetchQuery({ ...declared, queryFn, staleTime: staleTime ?? untilChanged(declared) });
 }
 
 /** Those that the server no longer has, or no longer lets me see. */
@@ -83,42 +74,39 @@ const forgetLostFiles = (): Promise<null> => dropLostCopies((ids) => lostAmong('
 async function forgetHiddenShows(): Promise<null> {
   for (const id of await lostAmong('GET /me/show-ids', heldShowIds())) {
     forgetShow(id);
-    // A screen that has it open asks again, and is told why not.
-    void queryClient.invalidateQueries({ queryKey: showQuery(id).queryKey, exact: true });
+    // A screen that has it open asks again, and is told why not. The lists that went with it are fetched afresh.
+    void refetchWhere(({ queryHash }) => queryHash === hashKey(showQuery(id).queryKey));
   }
   return null;
 }
 
-async function listComingShows(): Promise<Show[]> {
+function comingDates(): { from: string; to: string } {
   const today = dateIn(Date.now(), deviceZone());
   // A day more at each end, for a show in another zone and for last night's load out.
-  const shows = await fetchAll('GET /shows', {
-    query: {
-      mine: true,
-      allDays: true,
-      from: addDays(today, -1),
-      to: addDays(today, DAYS_AHEAD + 1),
-    },
-  });
+  return { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD + 1) };
+}
+
+async function listComingShows(): Promise<Show[]> {
+  const shows = await fetchAll('GET /shows', { query: { mine: true, allDays: true, ...comingDates() } });
   return shows.map(keepShow);
 }
 
-async function fetchShow(show: Show): Promise<void> {
+async function fetchShow(show: Show, staleTime?: number): Promise<void> {
   // Tomorrow too, since the signal may be gone from the night before.
   const mayPushSoon =
     isManager(getMe().member.role) && show.date <= addDays(dateIn(Date.now(), show.timezone), 1);
   await Promise.all([
-    prefetch(scheduleQuery(show.id)),
-    prefetch(unseenChangesQuery(show.id)),
-    prefetch(crewQuery(show.id)),
-    mayPushSoon && prefetch(dutiesQuery(show.id)),
-    mayPushSoon && prefetch(overtimeOutlookQuery(show.id)),
-    prefetch(threadCopyQuery(describeDayThread(show))),
-    prefetch(threadPeopleQuery(describeDayThread(show))),
-    show.venueId && prefetch(venueQuery(show.venueId)),
-    queryClient.prefetchInfiniteQuery({ ...filesQuery(show.id), ...RARELY }),
-    queryClient.prefetchInfiniteQuery({ ...plotsQuery(show.id), ...RARELY }),
-    show.venueId && queryClient.prefetchInfiniteQuery({ ...venueNotesQuery(show.venueId), ...RARELY }),
+    prefetch(scheduleQuery(show.id), staleTime),
+    prefetch(unseenChangesQuery(show.id), staleTime),
+    prefetch(crewQuery(show.id), staleTime),
+    mayPushSoon && prefetch(dutiesQuery(show.id), staleTime),
+    mayPushSoon && prefetch(overtimeOutlookQuery(show.id), staleTime),
+    prefetchThread(describeDayThread(show), staleTime),
+    prefetch(threadPeopleQuery(describeDayThread(show)), staleTime),
+    show.venueId && prefetch(venueQuery(show.venueId), staleTime),
+    prefetchPaged(filesQuery(show.id), staleTime),
+    prefetchPaged(plotsQuery(show.id), staleTime),
+    show.venueId && prefetchPaged(venueNotesQuery(show.venueId), staleTime),
   ]);
 }
 
@@ -145,38 +133,58 @@ const listedFiles = ({ id }: Show): FileAsset[] => itemsOf(queryClient.getQueryD
 /** Every day's details too, since one read has them all. */
 function fetchNearestOf(coming: Show[]): Promise<unknown> {
   return Promise.all([
-    ...coming.slice(0, NEAREST_DAYS).map(fetchShow),
+    ...coming.slice(0, NEAREST_DAYS).map((show) => fetchShow(show)),
     ...coming.map(({ id }) => prefetch(detailsQuery(id))),
   ]);
 }
 
-/** Each step is one call, or none if nothing in it is stale. The nearest days go first, in case the signal is lost. */
+/** Two calls, or none if nothing is stale. The nearest days go first, in case the signal is lost. */
+async function fetchDays(coming: Show[], wanted: () => boolean): Promise<void> {
+  const nearest = fetchNearestOf(coming);
+  await Promise.race([nearest, new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))]);
+  if (!wanted()) return;
+  await Promise.all([
+    nearest,
+    ...coming.slice(NEAREST_DAYS).map((show) => fetchShow(show)),
+    prefetch(workedShowsQuery()),
+    prefetch(recentDaysQuery(), BY_THE_CLOCK),
+    prefetchPaged(venuesQuery()),
+    prefetchPaged(timeEntriesQuery({ mine: true })),
+    ...showsWithKeptThreads().map((show) => prefetchThread(describeDayThread(show))),
+  ]);
+}
+
+/** Starts on the days that are probably coming, without waiting for their list. */
+async function fetchLikelyDays(wanted: () => boolean): Promise<unknown> {
+  const earlier = queryClient.getQueryData<Show[]>(keyOfCheck('coming'));
+  if (earlier) return fetchNearestOf(earlier);
+  if (isManager(getMe().member.role)) return;
+  // The first screen has asked for this list already, and for crew it has only their own days.
+  const upcoming = showListQuery('upcoming');
+  await prefetchPaged(upcoming, BY_THE_CLOCK);
+  const { to } = comingDates();
+  const listed = itemsOf<Show>(queryClient.getQueryData(upcoming.queryKey));
+  return fetchDays(
+    listed.filter(({ date }) => date <= to),
+    wanted,
+  );
+}
+
 async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<void> {
   // The schedules do not wait for it. If it fails it stays stale, and is asked again.
-  whenShowsChange('lost-files', forgetLostFiles, ['files', 'threads']).catch(() => undefined);
+  whenShowsChange('lost-files', forgetLostFiles, { others: ['files', 'threads'] }).catch(() => undefined);
+  const likely = fetchLikelyDays(wanted).catch(() => undefined);
   const [coming] = await Promise.all([
-    whenShowsChange('coming', listComingShows),
+    whenShowsChange('coming', listComingShows, { staleTime: BY_THE_CLOCK }),
     whenShowsChange('hidden', forgetHiddenShows),
-    queryClient.prefetchInfiniteQuery({ ...showListQuery('upcoming'), ...RARELY }),
-    prefetch(myThreadsQuery),
-    // They are seldom others than last time, so they need not wait for the list.
-    fetchNearestOf(queryClient.getQueryData<Show[]>(keyOfCheck('coming')) ?? []),
+    prefetchPaged(showListQuery('upcoming'), BY_THE_CLOCK),
+    prefetch(myThreadsQuery, BY_THE_CLOCK),
+    prefetch(owedQuery, BY_THE_CLOCK),
+    prefetchPaged(inboxQuery),
   ]);
   if (!wanted()) return;
   void remindOfCalls(coming);
-  await fetchNearestOf(coming);
-  if (!wanted()) return;
-  await Promise.all([
-    fetchThreadsAhead(prefetch),
-    ...coming.slice(NEAREST_DAYS).map(fetchShow),
-    prefetch(workedShowsQuery()),
-    prefetch(recentDaysQuery()),
-    prefetch(owedQuery),
-    queryClient.prefetchInfiniteQuery({ ...inboxQuery, ...RARELY }),
-    queryClient.prefetchInfiniteQuery({ ...venuesQuery(), ...RARELY }),
-    queryClient.prefetchInfiniteQuery({ ...timeEntriesQuery({ mine: true }), ...RARELY }),
-    ...showsWithKeptThreads().map((show) => prefetch(threadCopyQuery(describeDayThread(show)))),
-  ]);
+  await Promise.all([likely, fetchDays(coming, wanted), fetchThreadsAhead()]);
   for (const tourId of new Set(coming.map((show) => show.tourId))) {
     if (tourId && isManager(getMe().member.role) && wanted()) await fetchTour(tourId);
   }
@@ -185,12 +193,11 @@ async function fetchAhead(wanted: () => boolean, files: FilesAhead): Promise<voi
 
 /** For the moments that a phone gives a closed app: my calls first, then the nearest days. */
 export async function fetchNearest(): Promise<void> {
-  // No socket has said what changed meanwhile.
-  await queryClient.invalidateQueries({ refetchType: 'none' });
   const coming = await listComingShows();
   await remindOfCalls(coming);
   for (const show of coming.slice(0, NEAREST_DAYS)) {
-    if (isOnline()) await fetchShow(show);
+    // No socket has said what changed meanwhile.
+    if (isOnline()) await fetchShow(show, 0);
   }
 }
 
@@ -208,7 +215,7 @@ export function keepFetchingAhead(): () => void {
 
   async function run(): Promise<void> {
     timer = undefined;
-    isCaughtUp = socket.connected;
+    isCaughtUp = isFollowingChanges();
     unfinished += 1;
     // Whatever failed is still stale, so the next change or reconnection asks for it again.
     if (wanted()) await fetchAhead(wanted, files).catch(() => undefined);
@@ -234,7 +241,8 @@ export function keepFetchingAhead(): () => void {
   const runUnlessConnecting = (): void => runIn(socket.connected ? SETTLE_MS : SOCKET_WAIT_MS);
 
   runUnlessConnecting();
-  socket.on('connect', runNow).on('disconnect', fallBehind);
+  void isFirstSync().then((isFirst) => isFirst && runNow());
+  socket.on('missed', runNow).on('disconnect', fallBehind);
   const hourly = setInterval(runSoon, HOUR_MS);
   const stops = [
     shareReadsOnlyWhile(() => !isCaughtUp || unfinished > 0),
@@ -247,7 +255,7 @@ export function keepFetchingAhead(): () => void {
     stopped = true;
     clearTimeout(timer);
     clearInterval(hourly);
-    socket.off('connect', runNow).off('disconnect', fallBehind);
+    socket.off('missed', runNow).off('disconnect', fallBehind);
     stops.forEach((stop) => stop());
   };
 }

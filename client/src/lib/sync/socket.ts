@@ -9,16 +9,17 @@ import type {
 import { Refusal } from '@crew/core/refusal';
 import { focusManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
+import { accountStorage } from '@/lib/device/storage';
 import { refreshMe } from '@/lib/session/account';
 import { serverUrl } from '@/lib/session/server-address';
 import { useSession } from '@/lib/session/store';
 import { NoAnswer } from '@/lib/sync/answer';
 import { ensureOwnToken, heed } from '@/lib/sync/api';
+import { CatchUp } from '@/lib/sync/catch-up';
 import { noteServerAnswered, useConnection } from '@/lib/sync/connection';
 import { onNetworkChange } from '@/lib/sync/connection/network';
 import { noteSignOfLife, watchingSilence } from '@/lib/sync/connection/silence';
 import { probeServer } from '@/lib/sync/connection/watch';
-import { applyChangeSoon, refetchWhere } from '@/lib/sync/queries/changes';
 
 const ACK_TIMEOUT_MS = 10_000;
 const LONGEST_BACKOFF_MS = 10_000;
@@ -30,6 +31,7 @@ type Listeners<Event extends ServerEvent> = { [Name in Event]: (payload: ServerE
 type ListeningSocket = Socket<Listeners<ServerEvent>, Record<never, never>>;
 
 let current: Socket | undefined;
+let currentCatchUp: CatchUp | undefined;
 
 function restart(socket: Socket): void {
   socket.disconnect().connect();
@@ -92,6 +94,7 @@ function keepConnected(socket: Socket): (() => void)[] {
 
 /** For `connectAccount` alone. Returns a function that closes it. */
 export function openSocket(): () => void {
+  const catchUp = new CatchUp(accountStorage());
   const socket: ListeningSocket = io(serverUrl(), {
     forceNew: true,
     transports: ['websocket', 'polling'],
@@ -99,8 +102,8 @@ export function openSocket(): () => void {
     reconnectionDelayMax: LONGEST_BACKOFF_MS,
     auth(send) {
       // Without its token the socket stays silent, and is started again when the server next answers.
-      ensureOwnToken().then(
-        () => send({ token: useSession.getState().token }),
+      Promise.all([catchUp.since(), ensureOwnToken()]).then(
+        ([since]) => send({ token: useSession.getState().token, since }),
         () => undefined,
       );
     },
@@ -108,15 +111,15 @@ export function openSocket(): () => void {
   // Before the handshake, a portal's page that starts with a 2 reads as a ping.
   socket.io.on('ping', () => socket.connected && noteServerAnswered());
   socket.io.on('packet', noteSignOfLife);
-  socket.on('changed', applyChangeSoon);
-  socket.on('connect', () => {
-    noteServerAnswered();
-    // Whatever changed before this moment was published to nobody here. These reads share their calls.
-    void refetchWhere(() => true);
-  });
+  socket.on('connect', noteServerAnswered);
+  socket.on('missed', (missed) => catchUp.takeMissed(missed));
+  socket.on('changed', (change) => catchUp.takeChange(change));
+  socket.on('cursor', (cursor) => catchUp.takeCursor(cursor));
+  socket.on('disconnect', () => catchUp.fallBehind());
 
-  const stops = keepConnected(socket);
+  const stops = [...keepConnected(socket), () => catchUp.close()];
   current = socket;
+  currentCatchUp = catchUp;
   return () => {
     stops.forEach((stop) => stop());
     // The transport goes first: the server may be closing it too, and a goodbye would then fail.
@@ -130,6 +133,12 @@ export function getSocket(): ListeningSocket {
   if (!current) throw new Error('Sign in to an organisation first.');
   return current;
 }
+
+/** Whether every change until now has marked its queries stale. */
+export const isFollowingChanges = (): boolean => currentCatchUp?.isFollowing ?? false;
+
+/** A device that has never caught up has everything to fetch, and need not wait for the socket to say so. */
+export const isFirstSync = async (): Promise<boolean> => (await currentCatchUp?.restored) === false;
 
 /** Listens to the named events, each of which needs a listener. Returns a function that stops. */
 export function listenTo<Event extends ServerEvent>(listeners: Listeners<Event>): () => void {

@@ -90,8 +90,8 @@ export function TalkbackBackground(): null {
     }
 
     const socket = getSocket().on('connect', onConnect);
-    // Every event that the open threads do not take, so a new one must be handled here.
-    const stopListening = listenTo<Exclude<ServerEvent, ThreadCopyEvent>>({
+    // Every event that the open threads and catching up do not take, so a new one must be handled here.
+    const stopListening = listenTo<Exclude<ServerEvent, ThreadCopyEvent | 'missed' | 'cursor'>>({
       notification: onNotification,
       unread: (thread) => onChanged(thread),
       withdrawn: onWithdrawn,

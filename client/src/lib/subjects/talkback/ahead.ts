@@ -1,5 +1,7 @@
-import type { FetchQueryOptions, QueryKey } from '@tanstack/react-query';
+import { prefetch } from '@/lib/sync/prefetch';
+import { queryClient } from '@/lib/sync/queries';
 import { heldThreads } from './groups';
+import type { ThreadRef } from './live-thread';
 import { lostThreadsQuery } from './lost-threads';
 import { threadPeopleQuery } from './queries';
 import { keptThread, threadCopyQuery } from './threads';
@@ -7,12 +9,16 @@ import { keptThread, threadCopyQuery } from './threads';
 /** Besides every current tour's thread, and any that has been opened. */
 const GROUPS_AHEAD = 30;
 
-type Prefetch = <Data, Key extends QueryKey>(
-  options: FetchQueryOptions<Data, Error, Data, Key>,
-) => Promise<void>;
+export function prefetchThread(ref: ThreadRef, staleTime?: number): Promise<void> {
+  const query = threadCopyQuery(ref);
+  // The messages are stored apart, so they may have been dropped, or replaced by another tab's.
+  const isLacking =
+    (keptThread(ref)?.revision ?? -1) < (queryClient.getQueryData<number>(query.queryKey) ?? 0);
+  return prefetch(query, isLacking ? 0 : staleTime);
+}
 
 /** Fetch `myThreadsQuery` first. It has each thread's revision, so only those that have changed are asked for. */
-export async function fetchThreadsAhead(prefetch: Prefetch): Promise<void> {
+export async function fetchThreadsAhead(): Promise<void> {
   const threads = heldThreads();
   const latestGroups = threads.filter(({ kind }) => kind !== 'tour').slice(0, GROUPS_AHEAD);
   const behind = threads.filter((thread) => {
@@ -22,7 +28,7 @@ export async function fetchThreadsAhead(prefetch: Prefetch): Promise<void> {
   await Promise.all([
     prefetch(lostThreadsQuery),
     ...behind.flatMap(({ id: threadId }) => [
-      prefetch(threadCopyQuery({ threadId })),
+      prefetchThread({ threadId }, 0),
       prefetch(threadPeopleQuery({ threadId })),
     ]),
   ]);

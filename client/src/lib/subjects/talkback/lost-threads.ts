@@ -37,6 +37,6 @@ async function forgetLostThreads(): Promise<void> {
  * that it runs again exactly when my threads have changed. Fetch their list first.
  */
 export const lostThreadsQuery = {
-  ...declareQuery(['lost-threads'], { subjects: ['threads', 'me'], version: null }),
+  ...declareQuery(['lost-threads'], { subjects: ['threads', 'me'], version: 1 }),
   queryFn: (): Promise<null> => forgetLostThreads().then(() => null),
 };

@@ -60,16 +60,20 @@ export async function acknowledge(message: Message): Promise<void> {
   if (ref) await whileHeld(ref, (live) => live.acknowledge(message));
 }
 
-/** For fetching ahead. It holds no data, and goes stale with every other query on reconnecting. */
-export function threadCopyQuery(ref: ThreadRef): FetchQueryOptions<null> {
+/** For fetching ahead. It holds only the revision that it reached, and goes stale when the thread has moved on. */
+export function threadCopyQuery(ref: ThreadRef): FetchQueryOptions<number> {
   async function catchUp({ sync, state }: LiveThread): Promise<void> {
     await sync.catchUp();
     const { error } = state.getState();
     if (error) throw error;
   }
   return {
-    ...declareQuery(['thread-fetched', keeperOf(ref)], { ...keptWith(ref), subjects: [], version: null }),
-    queryFn: () => whileHeld(ref, catchUp).then(() => null),
+    ...declareQuery(['thread-fetched', keeperOf(ref)], {
+      ...keptWith(ref),
+      subjects: [ref.showId ? 'messages' : 'threads'],
+      version: 1,
+    }),
+    queryFn: () => whileHeld(ref, catchUp).then(() => keptThread(ref)?.revision ?? 0),
   };
 }
 

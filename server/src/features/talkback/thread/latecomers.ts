@@ -17,6 +17,7 @@ export function asSeenAfter(afterPosition: number, message: Message): Message {
 
 /** Tells the thread's room. Changes that reach back before someone was added go to each as they may see them. */
 export function emitChanges(tx: Tx, audience: Audience, event: ThreadEvent, changes: ThreadChanges): void {
+  tx.signal({ type: 'thread-changed', orgId: audience.orgId, threadId: changes.threadId });
   const to = [rooms.thread(changes.threadId)];
   const { latecomers, memberIds } = audience;
   const latest = latecomers?.size ? Math.max(...latecomers.values()) : 0;

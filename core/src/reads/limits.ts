@@ -1,0 +1,1 @@
+export const READS_PER_CALL = 250;
