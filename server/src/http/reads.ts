@@ -21,9 +21,11 @@ export function refuseUnsharedReads(app: FastifyInstance): void {
 }
 
 /** The read is a request like any other, so it meets the same checks and the same handler. */
-async function answerTo({ server, headers, ip }: FastifyRequest, path: string): Promise<ReadAnswer> {
+async function answerTo({ server, headers, ip }: FastifyRequest, path: string): Promise<ReadAnswer | null> {
   // SQLite answers without waiting, so messages would otherwise get no turn until the last read.
   await setImmediate();
+  // A server that is stopping takes no more requests, not even its own.
+  if (!server.server.listening) return null;
   const { statusCode: status, body } = await server.inject({
     url: `/api${path}`,
     remoteAddress: ip,
