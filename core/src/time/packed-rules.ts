@@ -33,7 +33,7 @@ function unpackZone({ clocks, periods }: PackedZone): ZonePeriod[] {
 export function packRules({ version, names, periodsOf }: ZoneRules): PackedRules {
   const zones = new Map<string, PackedZone>();
   for (const name of names) {
-    const zone = packZone(periodsOf(name) ?? []);
+    const zone = packZone(periodsOf(name, 'once') ?? []);
     const key = JSON.stringify(zone);
     zones.set(key, { names: [...(zones.get(key)?.names ?? []), name], ...zone });
   }

@@ -13,8 +13,8 @@ export interface ZoneRules {
   /** Such as "2026f". */
   version: string;
   names: string[];
-  /** In order, for a name in any letter case. */
-  periodsOf: (zone: string) => ZonePeriod[] | undefined;
+  /** In order, for a name in any letter case. Ask `once` when going through every zone: all of them fill 15 MB. */
+  periodsOf: (zone: string, once?: 'once') => ZonePeriod[] | undefined;
 }
 
 /** Dates run from 1970 to 2199, and the last night a little longer. */
@@ -31,9 +31,10 @@ export function zoneRulesFrom(
 ): ZoneRules {
   const spellings = new Map(names.map((name) => [name.toLowerCase(), name]));
   const alreadyRead = new Map<string, ZonePeriod[]>();
-  function periodsOf(zone: string): ZonePeriod[] | undefined {
+  function periodsOf(zone: string, once?: 'once'): ZonePeriod[] | undefined {
     const name = spellings.get(zone.toLowerCase());
     if (name === undefined) return undefined;
+    if (once) return read(name);
     if (!alreadyRead.has(name)) alreadyRead.set(name, read(name));
     return alreadyRead.get(name);
   }
