@@ -44,8 +44,12 @@ export function keyTimesOf(
   shows: readonly { day: ShowDay; items: readonly Item[] }[],
   count: number,
 ): KeyTime[] {
-  const all = shows.flatMap(({ day, items }) => items.map((item) => ({ ...item, day })));
-  const own = [...groupedBy(all, ({ label }) => labelKey(label)).values()]
+  const all = shows.flatMap(({ day, items }) =>
+    items.map(({ label, startsAt }) => ({ label, startsAt, day })),
+  );
+  // A long tour repeats a few spellings thousands of times.
+  const keys = new Map([...new Set(all.map(({ label }) => label))].map((label) => [label, labelKey(label)]));
+  const own = [...groupedBy(all, ({ label }) => keys.get(label)).values()]
     .sort((one, other) => other.length - one.length)
     .flatMap(([first]) =>
       first ? { label: first.label, usual: clockTimeOf(first.startsAt, first.day) } : [],

@@ -3,6 +3,7 @@ import { pageOf, pageQuery } from '../paging';
 import { showSchema } from '../shows/schemas';
 import {
   dayOverviewSchema,
+  overviewQuery,
   newTourDayInput,
   newTourInput,
   tourCrewInput,
@@ -29,5 +30,5 @@ export const tourRoutes = {
   'POST /tours/:id/shows': { access: 'manager', body: tourDatesInput, reply: pageOf(showSchema) },
   'POST /tours/:id/assignments': { access: 'manager', body: tourCrewInput, reply: tourCrewResultSchema },
   'GET /tours/:id/crew-warnings': { access: 'manager', reply: pageOf(tourWarningSchema) },
-  'GET /tours/:id/overview': { access: 'manager', query: pageQuery, reply: pageOf(dayOverviewSchema) },
+  'GET /tours/:id/overview': { access: 'manager', query: overviewQuery, reply: pageOf(dayOverviewSchema) },
 } satisfies RouteTable;

@@ -138,10 +138,19 @@ export type TourCrewResult = z.infer<typeof tourCrewResultSchema>;
 
 export const dayOverviewSchema = z.object({
   showId: z.string(),
-  items: z.array(scheduleItemSchema),
+  /** A hash of the day's id and items. */
+  mark: z.string(),
+  /** Left out where the caller holds that mark. */
+  items: z.array(scheduleItemSchema).optional(),
   crewCount: z.number(),
 });
 export type DayOverview = z.infer<typeof dayOverviewSchema>;
+
+export const overviewQuery = pageQuery.extend({
+  /** The marks of the days that the caller has, with commas between. */
+  held: z.string().max(2_000).optional(),
+});
+export type OverviewQuery = z.infer<typeof overviewQuery>;
 
 export const tourWarningSchema = crewWarningSchema.extend({ showId: z.string() });
 export type TourWarning = z.infer<typeof tourWarningSchema>;

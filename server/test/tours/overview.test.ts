@@ -40,10 +40,23 @@ test('a tour’s overview has each day’s items and head count, and takes no mo
   expect(await queriesAt(8)).toBe(few);
 
   const empty = await pm.createShow({ tourId: tour.id, date: '2027-04-01' });
-  expect((await pm.get(`/tours/${tour.id}/overview`)).items).toEqual([
+  const mark = expect.any(String);
+  const { items: overview } = await pm.get(`/tours/${tour.id}/overview`);
+  expect(overview).toEqual([
     ...(await Promise.all(
-      days.map(async (day) => ({ showId: day.show.id, items: await day.items(), crewCount: 1 })),
+      days.map(async (day) => ({ showId: day.show.id, mark, items: await day.items(), crewCount: 1 })),
     )),
-    { showId: empty.id, items: [], crewCount: 0 },
+    { showId: empty.id, mark, items: [], crewCount: 0 },
+  ]);
+
+  // A stamp raises no revision, and is still sent to a caller that holds the day.
+  const [stamped] = await days[1].items();
+  await pm.patch(`/schedule-items/${stamped.id}/stamps`, { happenedAt: NOW });
+  await days[2].add('Encore', '22:00');
+  const again = await pm.get(`/tours/${tour.id}/overview?held=${overview.map((day) => day.mark).join()}`);
+  expect(again.items.map(({ crewCount }) => crewCount)).toEqual(overview.map(({ crewCount }) => crewCount));
+  expect(again.items.flatMap(({ items }) => (items ? [items] : []))).toEqual([
+    await days[1].items(),
+    await days[2].items(),
   ]);
 });

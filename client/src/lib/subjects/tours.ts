@@ -1,3 +1,4 @@
+import { PAGE_LIMIT } from '@crew/core/paging';
 import type { Show } from '@crew/core/shows/schemas';
 import type {
   DayOverview,
@@ -9,6 +10,7 @@ import type {
 } from '@crew/core/tours/schemas';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call, fetchAll, WITHOUT_WAITING } from '@/lib/sync/api';
+import { queryClient } from '@/lib/sync/queries';
 import { declareQuery } from '@/lib/sync/queries/declaration';
 
 /** For a request that writes to every show of a tour. */
@@ -25,6 +27,7 @@ export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]
   return {
     ...declareQuery(['crew', 'tour-warnings', tourId], {
       subjects: ['crew', 'schedule', 'shows'],
+      lags: true,
       version: null,
     }),
     queryFn: () => fetchAll('GET /tours/:id/crew-warnings', { id: tourId }),
@@ -33,13 +36,20 @@ export function tourWarningsQuery(tourId: string): UseQueryOptions<TourWarning[]
 
 /** Every day's schedule and head count. For production managers. */
 export function tourOverviewQuery(tourId: string): UseQueryOptions<DayOverview[]> {
+  const declared = declareQuery(['tour-overview', tourId], {
+    subjects: ['crew', 'schedule', 'shows'],
+    showField: 'showId',
+    version: 1,
+  });
   return {
-    ...declareQuery(['tour-overview', tourId], {
-      subjects: ['crew', 'schedule', 'shows'],
-      showField: 'showId',
-      version: 1,
-    }),
-    queryFn: () => fetchAll('GET /tours/:id/overview', { id: tourId }),
+    ...declared,
+    async queryFn() {
+      const had = queryClient.getQueryData<DayOverview[]>(declared.queryKey)?.slice(-PAGE_LIMIT) ?? [];
+      const held = new Map(had.map(({ mark, items }) => [mark, items]));
+      const query = { held: [...held.keys()].join() };
+      const days = await fetchAll('GET /tours/:id/overview', { id: tourId, query });
+      return days.map((day) => ({ items: held.get(day.mark), ...day }));
+    },
   };
 }
 

@@ -30,9 +30,11 @@ function isBehind(query: Query): boolean {
 
 /** Resolves once those of the queries that are on screen have been fetched again, or have failed to load. */
 async function refetchAndWait(isStale: (query: Query) => boolean): Promise<void> {
-  await refetchWhere(isStale);
+  const holdsUp = (query: Query): boolean => isStale(query) && !query.meta?.lags;
+  void refetchWhere((query) => isStale(query) && !holdsUp(query));
+  await refetchWhere(holdsUp);
   // The server's own notice of the change cancels a fetch that is still under way, and starts another.
-  const predicate = (query: Query): boolean => isStale(query) && isBehind(query);
+  const predicate = (query: Query): boolean => holdsUp(query) && isBehind(query);
   while (queryClient.getQueryCache().getAll().some(predicate)) {
     await queryClient.refetchQueries({ predicate }, { cancelRefetch: false });
   }

@@ -13,6 +13,8 @@ export type Declaration = {
   ofAnyShow?: Subject[];
   /** For a list across shows: the field in which each row names its show. It is forgotten with any of them. */
   showField?: 'id' | 'showId' | 'show.id';
+  /** It takes long, and shows nothing that was typed, so a save does not wait for it. */
+  lags?: true;
   /** Raise it when the data changes shape, and earlier copies are not read. Null keeps it off the device. */
   version: number | null;
 };

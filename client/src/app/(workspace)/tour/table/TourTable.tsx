@@ -3,7 +3,7 @@ import { datedCaption } from '@crew/core/shows/names';
 import { formatDay } from '@crew/core/time/dates';
 import type { KeyTime } from '@crew/core/tours/key-times';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { DetailsSheet } from '@/components/details/DetailsSheet';
@@ -17,19 +17,19 @@ import { useOnline } from '@/lib/sync/connection';
 import { UnsentEdits } from '@/components/schedule/UnsentEdits';
 import type { DayTime } from '../day-times';
 import type { PlannedDay } from '../use-tour-days';
-import { columns, ROW_HEIGHT } from './Cell';
+import { columns } from './Cell';
 import type { OpenEditor } from './CellEditor';
 import { DayRow, type DayPart } from './DayRow';
 import { gridProps } from '@/lib/helpers/grid-keys';
 import { hotelOf, TEXT_CELLS, type TextCell, type TextPart } from './text-cells';
 import { TextEditor } from './TextEditor';
 import { TimeEditor } from './TimeEditor';
+import { ROW_PITCH, useDrawnRows } from './use-drawn-rows';
 import { useTextSaves } from './use-text-saves';
 
 /** How many days that are over stay in view when a tour opens at today. */
 const DAYS_BEHIND = 2;
-/** Drawn before the rest of a long tour. */
-const SCREENFUL = 40;
+const ROOM_TO_EDIT = 140;
 
 type Edit = { id: string; typed?: string; keyTimes: KeyTime[] } & (
   { place: number; time: DayTime } | { place: TextPart; cell: TextCell }
@@ -62,11 +62,11 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
     Math.max(0, days.findIndex(({ show }) => show.date >= today) - DAYS_BEHIND),
   );
   useEffect(
-    () => void scroller.current?.scrollTo({ y: firstRow * (ROW_HEIGHT + 1), animated: false }),
+    () => void scroller.current?.scrollTo({ y: firstRow * ROW_PITCH, animated: false }),
     [scroller, firstRow],
   );
 
-  const drawn = useDeferredValue(Infinity, firstRow + SCREENFUL);
+  const { from, to, onScroll } = useDrawnRows(days.length, firstRow);
 
   const isFree = (): boolean => editor.current?.giveWay() ?? true;
   const onEdit = useSteadyCallback(({ id }: PlannedDay, time: DayTime, place: number, typed?: string) => {
@@ -147,15 +147,20 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
           ref={scroller}
           role="rowgroup"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={edit && styles.roomToEdit}
+          onScroll={onScroll}
+          scrollEventThrottle={50}
+          contentContainerStyle={{
+            paddingTop: from * ROW_PITCH,
+            paddingBottom: (days.length - to) * ROW_PITCH + (edit ? ROOM_TO_EDIT : 0),
+          }}
         >
-          {days.slice(0, drawn).map((day, index) => (
+          {days.slice(from, to).map((day, index) => (
             <DayRow
               key={day.id}
               day={day}
               keyTimes={times}
               isToday={day.show.date === today}
-              isFirst={index === firstRow}
+              isFirst={from + index === firstRow}
               editing={edit?.id === day.id ? { place: edit.place, editor: editorOf(day, edit) } : undefined}
               saves={savesOf.get(day.id)}
               onOpen={onOpen}
@@ -191,5 +196,4 @@ const useStyles = themedStyles((colors) => ({
   head: { flexDirection: 'row', paddingHorizontal: 6, borderBottomWidth: 1, borderColor: colors.controlLine },
   heading: { paddingVertical: space.sm },
   headingText: { paddingHorizontal: 6 },
-  roomToEdit: { paddingBottom: 140 },
 }));

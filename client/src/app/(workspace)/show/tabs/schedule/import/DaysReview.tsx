@@ -5,7 +5,7 @@ import { planRows } from '@crew/core/schedule-files/plan';
 import { planReviewedDetails, type Review } from '@crew/core/schedule-files/review';
 import type { ImportInput } from '@crew/core/schedule-files/schemas';
 import { countsOf, describeImport } from '@crew/core/schedule-files/summary';
-import type { TourMatch } from '@crew/core/schedule-files/tour-days';
+import type { MatchedDay, TourMatch } from '@crew/core/schedule-files/tour-days';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatDay } from '@crew/core/time/dates';
 import { TimeSettler } from '@crew/core/time/settle';
@@ -38,6 +38,19 @@ interface Props {
   onClose: () => void;
 }
 
+interface PlannedImport extends MatchedDay<Show> {
+  review: Review;
+  summary: string;
+  cautions: string[];
+  /** Undefined while it loads, and where nothing would change. */
+  input: ImportInput | undefined;
+}
+
+interface Run {
+  days: PlannedImport[];
+  due: { day: Show; input: ImportInput }[];
+}
+
 /** A day can be applied unopened, so its card says where a detail loses its text or is read beyond the party. */
 function cautionOf(outcome: DetailOutcome, day: Show): string[] {
   if (outcome.kind !== 'edit') return [];
@@ -48,12 +61,34 @@ function cautionOf(outcome: DetailOutcome, day: Show): string[] {
 
 /** The tour's days that a file would fill. Each is saved as a change of its own, with its own post. */
 export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onClose }: Props): ReactElement {
-  const schedules = useQueries({ queries: match.days.map(({ day }) => scheduleQuery(day.id)) });
-  const tourDetails = useQuery(tourDetailsQuery(match.days[0]?.day.tourId ?? ''));
   const { withSettling, settleSheet } = useSettling();
   const [savedCount, setSavedCount] = useState(0);
 
-  const days = match.days.flatMap((matched, index) => {
+  const apply = useMutation({
+    async mutationFn({ due: all }: Run) {
+      setSavedCount(0);
+      for (const [index, { day, input }] of all.entries()) {
+        await withSettling((settled) => importRows(day.id, { ...input, settled })).catch((error: Error) => {
+          const before = index > 0 ? `${counted(index, 'day')} saved. ` : '';
+          throw new Error(`${before}Stopped at ${formatDay(day.date)}: ${error.message}`);
+        });
+        setSavedCount(index + 1);
+      }
+    },
+    onSuccess(_result, { due: all }) {
+      onClose();
+      showToast(`${counted(all.length, 'day')} updated`);
+    },
+  });
+
+  // Each saved day would otherwise fetch the tour's details again, and have every day planned anew.
+  const enabled = !apply.isPending;
+  const schedules = useQueries({
+    queries: match.days.map(({ day }) => ({ ...scheduleQuery(day.id), enabled })),
+  });
+  const tourDetails = useQuery({ ...tourDetailsQuery(match.days[0]?.day.tourId ?? ''), enabled });
+
+  function planDay(matched: MatchedDay<Show>, index: number): PlannedImport | [] {
     const { day } = matched;
     const [review, schedule] = [reviews[day.id], schedules[index]?.data];
     if (!review) return [];
@@ -89,25 +124,9 @@ export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onC
       summary: describeImport(counts, 'planned'),
       input: changes ? input : undefined,
     };
-  });
+  }
+  const days = apply.isPending ? apply.variables.days : match.days.flatMap(planDay);
   const due = days.flatMap(({ day, input }) => (input && ticked.includes(day.id) ? { day, input } : []));
-
-  const apply = useMutation({
-    async mutationFn(all: typeof due) {
-      setSavedCount(0);
-      for (const [index, { day, input }] of all.entries()) {
-        await withSettling((settled) => importRows(day.id, { ...input, settled })).catch((error: Error) => {
-          const before = index > 0 ? `${counted(index, 'day')} saved. ` : '';
-          throw new Error(`${before}Stopped at ${formatDay(day.date)}: ${error.message}`);
-        });
-        setSavedCount(index + 1);
-      }
-    },
-    onSuccess(_result, all) {
-      onClose();
-      showToast(`${counted(all.length, 'day')} updated`);
-    },
-  });
 
   const queries = [tourDetails, ...schedules];
   const failure = apply.error ?? queries.find(({ data, error }) => error && !data)?.error;
@@ -128,7 +147,7 @@ export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onC
         <>
           <Label variant="meta" color="text" bold role="status" style={styles.summary}>
             {apply.isPending
-              ? `${savedCount} of ${apply.variables.length} saved`
+              ? `${savedCount} of ${apply.variables.due.length} saved`
               : `${counted(due.length, 'day')} to update`}
           </Label>
           <Button label="Back" variant="secondary" disabled={apply.isPending} onPress={onBack} />
@@ -136,7 +155,7 @@ export function DaysReview({ match, reviews, ticked, onTick, onOpen, onBack, onC
             label="Apply"
             loading={apply.isPending}
             disabled={due.length === 0 || queries.some(({ data }) => !data)}
-            onPress={() => apply.mutate(due)}
+            onPress={() => apply.mutate({ days, due })}
           />
         </>
       }
