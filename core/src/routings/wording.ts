@@ -101,7 +101,8 @@ function cityReadings(parts: Part[], { gazetteer, venueKeys }: Lookups): CityRea
     const next = index + 1 + skipped;
     const after = isArea[next] ? (isArea[next + 1] ? [next, next + 1] : [next]) : [];
     const choices = [after, after.slice(0, 1), isArea[index - 1] ? [index - 1] : [], []];
-    return choices.flatMap((areas): CityReading[] => {
+    const distinct = [...new Map(choices.map((areas) => [areas.join(), areas])).values()];
+    return distinct.flatMap((areas): CityReading[] => {
       const city = [town, ...areas.map((each) => bare[each])].join(', ');
       const place = gazetteer.find(city);
       if (!place || place.kind === 'area' || (place.kind === 'lost' && areas[0] !== next)) return [];

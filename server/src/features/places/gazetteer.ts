@@ -34,5 +34,11 @@ function entriesUnder(key: string): Entry[] {
   return entries;
 }
 
-export const townsNamed = (name: string): Entry[] => entriesUnder(placeKey(name));
-export const areasNamed = (name: string): Entry[] => entriesUnder(`@${placeKey(name)}`);
+/** No place has a longer one. A line of prose is tried in many pieces, and folding each is most of the work. */
+const LONGEST_NAME = 120;
+
+const named = (prefix: string, name: string): Entry[] =>
+  name.length > LONGEST_NAME ? [] : entriesUnder(prefix + placeKey(name));
+
+export const townsNamed = (name: string): Entry[] => named('', name);
+export const areasNamed = (name: string): Entry[] => named('@', name);
