@@ -1,5 +1,6 @@
 // Edits to different fields of a record both apply. A second edit to the same field is refused with the record.
 import { z } from 'zod';
+import { listNames } from './list-names';
 import { conflict, type Refusal } from './refusal';
 
 /** A record's editable fields, each as a sentence names it. */
@@ -49,11 +50,6 @@ export function contestedFields<Field extends string>(
   basedOn: RecordValues<NoInfer<Field>> = {},
 ): Field[] {
   return differingFields(differingFields(fields, current, edit), current, basedOn);
-}
-
-/** "name, city and power" */
-export function listNames(names: readonly string[]): string {
-  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');
 }
 
 export function staleEdit(what: string, current: unknown): Refusal {

@@ -1,5 +1,5 @@
-import { listNames } from '../edits';
 import { groupedBy } from '../grouped-by';
+import { listNames } from '../list-names';
 import type { ScheduleItem } from '../schedule/schemas';
 import { datedWorkplace } from '../shows/names';
 import { formatMinutes } from '../time/format';
@@ -59,14 +59,8 @@ export function restCosts(
     .sort((one, other) => one.minutes - other.minutes);
 }
 
-/** "Sam Reyes and 4 more" */
-export function listSomeNames(names: string[], shown: number = Infinity): string {
-  const more = names.length > shown ? [`${names.length - shown} more`] : [];
-  return listNames([...names.slice(0, shown), ...more]);
-}
-
 /** "Sam Reyes and 4 more would have only 7 h 40 min of rest before The Foundry on Sat Mar 13" */
 export function describeRestCost({ names, minutes, when }: RestCost, namesShown?: number): string {
   const rest = minutes > 0 ? `only ${formatMinutes(minutes)} of rest` : 'no rest';
-  return `${listSomeNames(names, namesShown)} would have ${rest} ${when}`;
+  return `${listNames(names, namesShown)} would have ${rest} ${when}`;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listNames } from '../list-names';
 
 /** Mail that could not be sent for this long is no longer news, and neither is its failure. */
 export const MAIL_KEPT_HOURS = 48;
@@ -53,8 +54,7 @@ export function describeMailProblems(problems: MailProblem[]): string[] {
   return problemKind.options.flatMap((kind) => {
     const alike = problems.filter((problem) => problem.kind === kind);
     if (!alike[0]) return [];
-    const names = alike.slice(0, NAMES_SHOWN).map(({ displayName }) => displayName);
-    const others = alike.length > NAMES_SHOWN ? ` and ${alike.length - NAMES_SHOWN} more` : '';
-    return SENTENCES[kind](names.join(', ') + others, alike[0].code ? ` (${alike[0].code})` : '');
+    const names = alike.map(({ displayName }) => displayName);
+    return SENTENCES[kind](listNames(names, NAMES_SHOWN), alike[0].code ? ` (${alike[0].code})` : '');
   });
 }

@@ -1,6 +1,7 @@
 // Whom an item is for filters and highlights it. It never decides who may see it.
-import { listNames } from '../edits';
+import { counted } from '../counted';
 import { fold } from '../fold';
+import { listNames } from '../list-names';
 import type { ItemFields } from './schemas';
 
 type Audience = Pick<ItemFields, 'departments' | 'memberIds'>;
@@ -32,6 +33,5 @@ export function describeAudience(
 ): string {
   const names = memberIds.flatMap((id) => people.find(({ memberId }) => memberId === id)?.displayName ?? []);
   const others = memberIds.length - names.length;
-  const counted = others > 0 ? [`${others} ${others === 1 ? 'person' : 'people'}`] : [];
-  return listNames([...departments, ...names, ...counted]);
+  return listNames([...departments, ...names, ...(others > 0 ? [counted(others, 'person', 'people')] : [])]);
 }

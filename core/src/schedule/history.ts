@@ -1,4 +1,4 @@
-import { listNames } from '../edits';
+import { listNames } from '../list-names';
 import { describeDayChange } from '../shows/posts';
 import type { ShowDay } from '../time/clock';
 import type { HourCycle } from '../time/format';

@@ -1,3 +1,4 @@
+import { listNames } from '../list-names';
 import type { Person } from './schemas';
 import type { ThreadSummary } from './threads';
 
@@ -9,11 +10,9 @@ export const THREAD_CAPTIONS: Record<ThreadSummary['kind'], string> = {
 
 const NAMED_AT_MOST = 4;
 
-/** "Sam, Lee and Alex". Past a few names, the rest are counted. */
-export function listNames(names: string[], most: number = NAMED_AT_MOST): string {
-  const parts =
-    names.length > most ? [...names.slice(0, most - 1), `${names.length - most + 1} more`] : names;
-  return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
+/** At most `most` parts, so that a count always stands for two or more people. */
+export function listBriefly(names: string[], most: number = NAMED_AT_MOST): string {
+  return listNames(names, names.length > most ? most - 1 : most);
 }
 
 export const namesOf = (people: Pick<Person, 'displayName'>[]): string[] =>
@@ -22,5 +21,5 @@ export const namesOf = (people: Pick<Person, 'displayName'>[]): string[] =>
 /** Who will read what is written in a tour's or a group's thread. */
 export function readersOf({ kind, title, people }: ThreadSummary): string {
   if (kind === 'tour') return `To the party of ${title}, and the PMs`;
-  return people.length === 0 ? 'Nobody else is in this group' : `Only to ${listNames(namesOf(people))}`;
+  return people.length === 0 ? 'Nobody else is in this group' : `Only to ${listBriefly(namesOf(people))}`;
 }

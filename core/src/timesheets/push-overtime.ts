@@ -1,6 +1,7 @@
 import type { Assignment } from '../crew/schemas';
-import { listSomeNames, seatsWith } from '../crew/push-cost';
+import { seatsWith } from '../crew/push-cost';
 import { groupedBy } from '../grouped-by';
+import { listNames } from '../list-names';
 import type { ScheduleItem } from '../schedule/schemas';
 import { formatMinutes } from '../time/format';
 import { splitOvertime, sumOf } from './overtime';
@@ -44,5 +45,5 @@ export function overtimeCosts(
 /** "Sam Reyes and 4 more would go 30 min into overtime" */
 export function describeOvertimeCost({ names, hours, further }: OvertimeCost, namesShown?: number): string {
   const how = `${formatMinutes(hours * 60)}${further ? ' further' : ''}`;
-  return `${listSomeNames(names, namesShown)} would go ${how} into overtime`;
+  return `${listNames(names, namesShown)} would go ${how} into overtime`;
 }

@@ -1,4 +1,5 @@
-import { differingFields, fieldsOf, listNames, pick, sameValue, type RecordValues } from '@crew/core/edits';
+import { differingFields, fieldsOf, pick, sameValue, type RecordValues } from '@crew/core/edits';
+import { listNames } from '@crew/core/list-names';
 import { useEffect, useState, type ReactElement } from 'react';
 import {
   useFormState,

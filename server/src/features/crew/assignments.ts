@@ -11,7 +11,8 @@ import {
   type NewAssignmentInput,
   type TourCall,
 } from '@crew/core/crew/schemas';
-import { listNames, staleEdit } from '@crew/core/edits';
+import { staleEdit } from '@crew/core/edits';
+import { listNames } from '@crew/core/list-names';
 import { isManager } from '@crew/core/members/roles';
 import { callFinder } from '@crew/core/party/rules';
 import { invalid, notFound } from '@crew/core/refusal';
@@ -30,6 +31,7 @@ import { isSoon, retimeCalls, tellOfCalls } from '../calls/retime';
 import type { OpenSchedule } from '../schedule/change';
 import { recountAnnouncements } from '../talkback/announcements/counts';
 import { lockThread } from '../talkback/thread/locked-thread';
+import { noteFormerShows } from './former';
 import { listCallRules, listParty } from './party-queries';
 
 type WantedCall = CallInput & { tourCall?: TourCall };
@@ -80,7 +82,7 @@ async function publishCrewChange(tx: Tx, show: ShowRow, memberIds: string[]): Pr
   if (show.tourId) publish(tx, memberIds.map(rooms.member), { subject: 'tours' });
 }
 
-async function requireRoom({ tx, actor, show }: LockedShow, memberIds: string[]): Promise<void> {
+async function requireAssignable({ tx, actor, show }: LockedShow, memberIds: string[]): Promise<void> {
   const members = await tx.db
     .selectFrom('members')
     .select(['id', 'displayName'])
@@ -118,7 +120,7 @@ export async function assignCrew(open: OpenSchedule, inputs: NewCall[]): Promise
   if (inputs.length === 0) return [];
   const { tx, show } = open;
   const memberIds = inputs.map((input) => input.memberId);
-  await requireRoom(open, memberIds);
+  await requireAssignable(open, memberIds);
   const partyRoles = new Map(
     (await listParty(tx.db, show.tourId)).map(({ memberId, role }) => [memberId, role]),
   );
@@ -201,11 +203,7 @@ export async function unassign(locked: LockedShow, id: string): Promise<void> {
   const call = await readAssignment(tx.db, show.id, id);
   const { memberId, callTime } = call;
   await tx.db.deleteFrom('assignments').where('id', '=', id).execute();
-  await tx.db
-    .insertInto('formerAssignments')
-    .values({ showId: show.id, memberId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await noteFormerShows(tx, memberId, [show.id]);
   const { role } = await readMember(tx.db, show.orgId, memberId);
   if (!isManager(role))
     tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(show.threadId)] });

@@ -5,12 +5,11 @@ import { lockShows } from '../../access/show-locks';
 import type { ShowRow } from '../../access/shows';
 import { publish } from '../../realtime/publish';
 import { rooms } from '../../realtime/signals';
-import { insertAll } from '../../store/insert-all';
 import type { Tx } from '../../store/store';
-import { selectPastCalls } from '../calls/queries';
 import { recountAnnouncements } from '../talkback/announcements/counts';
 import { leaveAllGroups } from '../talkback/groups/membership';
 import { lockThreads } from '../talkback/thread/locked-thread';
+import { noteFormerShows, restorePastCalls } from './former';
 
 const PARTY_TABLES = ['partyMembers', 'partyAbsences', 'callRules'] as const;
 
@@ -47,15 +46,6 @@ async function recount(tx: Tx, shows: ShowRow[], otherThreadIds: string[]): Prom
     counted.flatMap(({ threadId }) => threads.get(threadId) ?? []),
   );
   if (shows[0]) publish(tx, [rooms.managers(shows[0].orgId)], { subject: 'schedule-views' });
-}
-
-/** Whoever was assigned may still submit a show's hours. */
-async function noteFormerShows(tx: Tx, memberId: string, showIds: string[]): Promise<void> {
-  if (showIds.length === 0) return;
-  const rows = showIds.map((showId) => ({ showId, memberId }));
-  await insertAll(tx.db, 'formerAssignments', rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }
 
 /** Takes a member who is being removed off every show and out of every party and group. Those they have worked keep a record of their call. */
@@ -104,13 +94,7 @@ export async function joinAssignedShows(tx: Tx, memberId: string, inviteId: stri
     for (const table of ['assignments', ...PARTY_TABLES] as const) {
       await tx.db.updateTable(table).set({ memberId }).where('memberId', '=', inviteId).execute();
     }
-    await tx.db
-      .insertInto('assignments')
-      .columns(['id', 'showId', 'memberId', 'role', 'callTime'])
-      .expression(selectPastCalls(tx.db).where('memberId', '=', memberId))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await tx.db.deleteFrom('pastCalls').where('memberId', '=', memberId).execute();
+    await restorePastCalls(tx, memberId);
   }
   await recount(tx, shows, await otherThreadsOf(tx, memberId));
 }

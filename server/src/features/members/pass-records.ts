@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../../store/store';
-import { selectPastCalls } from '../calls/queries';
+import { restorePastCalls } from '../crew/former';
 import { joinAssignedShows } from '../crew/membership';
 import { endMembership } from './roster';
 
@@ -24,12 +24,7 @@ export async function takeOverPasses(tx: Tx, inviteId: string, memberId: string)
     .where('inviteId', '=', inviteId)
     .execute();
   for (const holder of holders) {
-    await tx.db
-      .insertInto('assignments')
-      .columns(['id', 'showId', 'memberId', 'role', 'callTime'])
-      .expression(selectPastCalls(tx.db).where('memberId', '=', holder.id))
-      .execute();
-    await tx.db.deleteFrom('pastCalls').where('memberId', '=', holder.id).execute();
+    await restorePastCalls(tx, holder.id);
     for (const [name, sameBy] of Object.entries(TAKEN_OVER)) {
       const [table, same] = [sql.table(name), sql.id(sameBy)];
       await sql`update ${table} set "memberId" = ${memberId} where "memberId" = ${holder.id}

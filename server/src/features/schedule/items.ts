@@ -1,4 +1,5 @@
-import { listNames, staleEdit } from '@crew/core/edits';
+import { staleEdit } from '@crew/core/edits';
+import { listNames } from '@crew/core/list-names';
 import { conflictingFields, FIELD_NAMES, itemWithId, unseenFields } from '@crew/core/schedule/items';
 import { repositioned, sortedByTime } from '@crew/core/schedule/order';
 import type { ScheduleChange } from '@crew/core/schedule/plan';

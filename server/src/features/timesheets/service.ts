@@ -1,4 +1,5 @@
-import { contestedFields, differingFields, fieldsOf, listNames, pick } from '@crew/core/edits';
+import { contestedFields, differingFields, fieldsOf, pick } from '@crew/core/edits';
+import { listNames } from '@crew/core/list-names';
 import { isManager } from '@crew/core/members/roles';
 import { conflict, forbidden, invalid, notFound } from '@crew/core/refusal';
 import { startsOn } from '@crew/core/timesheets/day';

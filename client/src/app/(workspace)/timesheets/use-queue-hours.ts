@@ -1,4 +1,5 @@
-import { differingFields, fieldsOf, listNames, pick, refuseOverwriting } from '@crew/core/edits';
+import { differingFields, fieldsOf, pick, refuseOverwriting } from '@crew/core/edits';
+import { listNames } from '@crew/core/list-names';
 import { formatDayAndTime } from '@crew/core/time/format';
 import {
   ENTRY_FIELDS,

@@ -1,4 +1,5 @@
 import { counted } from '@crew/core/counted';
+import { firstLines } from '@crew/core/list-names';
 import type { OutboxEntry } from '@crew/core/outbox/entry';
 import { changedFields, pickFields } from '@crew/core/schedule/items';
 import { pendingEdit, pendingPush, pendingRemoval, type PendingEdit } from '@crew/core/schedule/pending';
@@ -28,10 +29,7 @@ interface Action {
   run: () => Promise<unknown>;
 }
 
-function listed(lines: string[]): string {
-  const others = lines.length - LINES_SHOWN;
-  return [...lines.slice(0, LINES_SHOWN), ...(others > 0 ? [`And ${others} more`] : [])].join('\n');
-}
+const listed = (lines: string[]): string => firstLines(lines, LINES_SHOWN).join('\n');
 
 function StoppedNotice(props: {
   entries: Entry[];

@@ -1,5 +1,5 @@
 import { NAME_LIMIT } from '@crew/core/fields';
-import { listNames, namesOf } from '@crew/core/talkback/readers';
+import { listBriefly, namesOf } from '@crew/core/talkback/readers';
 import type { Person } from '@crew/core/talkback/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -56,7 +56,7 @@ export function NewMessageSheet({ onClose }: { onClose: () => void }): ReactElem
       )}
       <Label variant="meta" role="status" numberOfLines={2}>
         {chosen.length > 0
-          ? `Only ${listNames(['you', ...namesOf(chosen)], 5)} can read it.`
+          ? `Only ${listBriefly(['you', ...namesOf(chosen)], 5)} can read it.`
           : 'Only you and the people you choose can read it.'}
       </Label>
       {start.error && <Banner tone="danger" message={messageOf(start.error)} />}

@@ -1,6 +1,6 @@
 // The words by which a queued edit is known until it is sent.
+import { listNames } from '@crew/core/list-names';
 import { formatOwnStart } from '@crew/core/schedule/journeys';
-import { listNames } from '@crew/core/edits';
 import { changedFields, FIELD_NAMES } from '@crew/core/schedule/items';
 import type { ItemFields, ItemInput, ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';

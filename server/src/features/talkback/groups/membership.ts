@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { listNames } from '@crew/core/list-names';
 import { forbidden, invalid } from '@crew/core/refusal';
-import { listNames, namesOf } from '@crew/core/talkback/readers';
+import { namesOf } from '@crew/core/talkback/readers';
 import {
   GROUP_LIMIT,
   GROUP_TOO_LARGE,
@@ -128,7 +129,7 @@ export async function addPeople(
     .values(seats.map((seat) => ({ ...seat, ...unread })))
     .onConflict((conflict) => conflict.columns(['threadId', 'memberId']).doUpdateSet(unread))
     .execute();
-  await postChange(tx, actor, id, `${actor.displayName} added ${listNames(namesOf(people), GROUP_LIMIT)}`);
+  await postChange(tx, actor, id, `${actor.displayName} added ${listNames(namesOf(people))}`);
   return readSummary(tx.db, actor, id);
 }
 

@@ -2,7 +2,7 @@ import { groupedBy } from '@crew/core/grouped-by';
 import { isManager } from '@crew/core/members/roles';
 import type { Page, PageQuery } from '@crew/core/paging';
 import { notFound } from '@crew/core/refusal';
-import { listNames, namesOf } from '@crew/core/talkback/readers';
+import { listBriefly, namesOf } from '@crew/core/talkback/readers';
 import type { ThreadSummary } from '@crew/core/talkback/threads';
 import { sql } from 'kysely';
 import type { Viewer } from '../../../access/actor';
@@ -48,7 +48,7 @@ export async function readSummaries(db: Db, viewer: Viewer, ids: string[]): Prom
     return {
       id,
       kind,
-      title: tourName ?? title ?? (listNames(namesOf(everyone)) || 'Only you'),
+      title: tourName ?? title ?? (listBriefly(namesOf(everyone)) || 'Only you'),
       people,
       revision,
       readOnlyReason: pair && people.length === 0 ? OTHER_HAS_LEFT : null,

@@ -1,4 +1,4 @@
-import { listNames, namesOf } from '@crew/core/talkback/readers';
+import { listBriefly, namesOf } from '@crew/core/talkback/readers';
 import { groupNameInput, type GroupNameInput, type ThreadSummary } from '@crew/core/talkback/threads';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ export function RenameSheet({
   thread: ThreadSummary;
   onClose: () => void;
 }): ReactElement {
-  const isNamed = thread.title !== listNames(namesOf(thread.people));
+  const isNamed = thread.title !== listBriefly(namesOf(thread.people));
   const form = useForm<GroupNameInput>({
     resolver: zodResolver(groupNameInput),
     defaultValues: { title: isNamed ? thread.title : '' },

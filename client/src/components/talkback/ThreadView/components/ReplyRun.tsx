@@ -1,4 +1,4 @@
-import { listNames } from '@crew/core/edits';
+import { listNames } from '@crew/core/list-names';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';

@@ -1,7 +1,7 @@
+import { listNames } from '@crew/core/list-names';
 import { nounOfDay } from '@crew/core/shows/names';
 import { conflictingParts, describeFollows, type Call } from '@crew/core/crew/calls';
 import type { Assignment, AssignmentPatch } from '@crew/core/crew/schemas';
-import { listNames } from '@crew/core/edits';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { Show } from '@crew/core/shows/schemas';
 import { formatExactTime } from '@crew/core/time/exact-time';

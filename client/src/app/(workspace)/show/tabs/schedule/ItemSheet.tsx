@@ -1,3 +1,4 @@
+import { listNames } from '@crew/core/list-names';
 import { describeOrphanedCalls } from '@crew/core/party/rules';
 import type { Assignment } from '@crew/core/crew/schemas';
 import { describeAudience, isForEveryone } from '@crew/core/schedule/audience';
@@ -68,7 +69,6 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
   useEffect(() => onStepsEnd, [onStepsEnd]);
   const { startsAt, endsAt } = item;
   const followers = crew.filter((call) => call.follows?.itemId === item.id).map((call) => call.displayName);
-  const others = followers.length - NAMES_SHOWN;
   const facts = [
     formatDay(dateIn(startsAt, startDayOf(item, show).timezone)),
     !crossesZones(item, show) && zoneLabel(show.timezone),
@@ -131,9 +131,7 @@ export function ItemSheet({ show, row, crew, tools, onClose }: Props): ReactElem
       {warning && <Banner icon="alert-triangle" message={warning} />}
       {followers.length > 0 && (
         <Field label="Calls that follow it">
-          <Label>
-            {followers.slice(0, NAMES_SHOWN).join(', ') + (others > 0 ? ` and ${others} more` : '')}
-          </Label>
+          <Label>{listNames(followers, NAMES_SHOWN)}</Label>
         </Field>
       )}
       {tools && (

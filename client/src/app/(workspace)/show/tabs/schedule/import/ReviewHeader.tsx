@@ -1,4 +1,5 @@
 import { counted } from '@crew/core/counted';
+import { firstLines } from '@crew/core/list-names';
 import {
   hasEdits,
   noCorrections,
@@ -56,7 +57,6 @@ export function ReviewHeader({
 }: Props): ReactElement {
   const { corrections, table, assumed, lines } = review;
   const omitted = tabs[corrections.tab]?.omitted ?? [];
-  const unlisted = omitted.length - OMISSIONS_SHOWN;
   const otherHalf = assumed === 'am' ? 'pm' : 'am';
   const doubts = describeDoubts(review);
   const otherDays = lines.filter(({ otherDay }) => otherDay).length;
@@ -106,14 +106,7 @@ export function ReviewHeader({
         </ScrollView>
       )}
       {table && <ColumnChooser columns={table.columns} fields={FIELDS} onChange={onColumns} />}
-      {omitted.length > 0 && (
-        <Banner
-          message={[
-            ...omitted.slice(0, OMISSIONS_SHOWN),
-            ...(unlisted > 0 ? [`And ${unlisted} more`] : []),
-          ].join('\n')}
-        />
-      )}
+      {omitted.length > 0 && <Banner message={firstLines(omitted, OMISSIONS_SHOWN).join('\n')} />}
       {assumed && (
         <Banner
           tone="info"

@@ -1,6 +1,7 @@
 import { counted } from '@crew/core/counted';
 import { callsMovedBy } from '@crew/core/crew/calls';
 import type { Assignment } from '@crew/core/crew/schemas';
+import { firstLines } from '@crew/core/list-names';
 import { itemWithId } from '@crew/core/schedule/items';
 import { pendingPush, type PendingPush } from '@crew/core/schedule/pending';
 import { planPush, type Push } from '@crew/core/schedule/push';
@@ -102,8 +103,10 @@ export function PushSheet(props: Props): ReactElement {
   const stuck = minutes === 0 ? 'Choose how far to push.' : 'Locked items hold, so nothing would move.';
   const told = reason ? 'The crew are asked to confirm it.' : 'One post goes to talkback.';
   const outcome = moves.length > 0 ? `Moves ${moved}. ${told}` : stuck;
-  const warnings = clashes.slice(0, CLASHES_SHOWN).map(({ message }) => message);
-  if (clashes.length > CLASHES_SHOWN) warnings.push(`And ${clashes.length - CLASHES_SHOWN} more`);
+  const warnings = firstLines(
+    clashes.map(({ message }) => message),
+    CLASHES_SHOWN,
+  );
 
   const footer = (dismiss: () => void): ReactElement => (
     <>
