@@ -5,7 +5,8 @@ import { device } from './support/device';
 import { showDay } from './support/show-day';
 
 async function nothingCoversTheScreen() {
-  await waitFor(() => expect(screen.queryByLabelText('Close')).toBeNull());
+  // Counted, since a failed try would print the element's whole tree, which can outlast the wait.
+  await waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
   await waitFor(() => expect(device.presented).toEqual([]));
 }
 
