@@ -22,7 +22,7 @@ import type { OpenEditor } from './CellEditor';
 import { DayRow, type DayPart } from './DayRow';
 import { gridProps } from '@/lib/helpers/grid-keys';
 import { hotelOf, TEXT_CELLS, type TextCell, type TextPart } from './text-cells';
-import { TextEditor } from './TextEditor';
+import { TextCellEditor } from './TextCellEditor';
 import { TimeEditor } from './TimeEditor';
 import { ROW_PITCH, useDrawnRows } from './use-drawn-rows';
 import { useTextSaves } from './use-text-saves';
@@ -90,7 +90,7 @@ export function TourTable({ days, keyTimes, today }: Props): ReactElement {
     const shared = { ref: editor, typed: open.typed, onClose: () => setEdit(undefined) };
     if ('time' in open) return <TimeEditor {...shared} show={day.show} time={open.time} />;
     return (
-      <TextEditor
+      <TextCellEditor
         {...shared}
         cell={open.cell}
         onSave={(text) => start({ dayId: day.id, part: open.place, text }, open.cell)}

@@ -13,7 +13,7 @@ interface Props extends EditorProps {
 }
 
 /** A city or a hotel's name, typed over its cell. */
-export function TextEditor({ cell, onSave, onMore, ...editor }: Props): ReactElement {
+export function TextCellEditor({ cell, onSave, onMore, ...editor }: Props): ReactElement {
   const [text, setText] = useState(editor.typed ?? cell.text);
   const box = useRef<TextInput>(null);
   const online = useOnline();
