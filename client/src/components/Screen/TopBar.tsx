@@ -5,7 +5,7 @@ import { CountBadge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Logo } from '@/components/Logo';
-import { radius, space, useBreakpoints } from '@/constants/layout';
+import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import { useUnreadCount } from '@/lib/subjects/talkback/unread';
@@ -17,34 +17,40 @@ export interface TopBarProps {
   back?: boolean;
   /** Under a folded title. */
   subtitle?: string;
+  /** Gives the subtitle the bar's whole width, where buttons leave too little beside them. */
+  subtitleBelow?: boolean;
   /** In place of the account menu. */
   menu?: ReactNode;
 }
 
-export function TopBar({ title, back, subtitle, menu }: TopBarProps): ReactElement {
+export function TopBar({ title, back, subtitle, subtitleBelow, menu }: TopBarProps): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
   const { cramped } = useBreakpoints();
+  const second = subtitle && (
+    <Label variant={cramped ? 'small' : 'meta'} numberOfLines={2} style={subtitleBelow && styles.below}>
+      {subtitle}
+    </Label>
+  );
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
-      {back ? (
-        <>
-          <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
-          <View style={styles.middle}>
-            <Label variant="strong" role="heading" numberOfLines={2}>
-              {title}
-            </Label>
-            {subtitle && (
-              <Label variant={cramped ? 'small' : 'meta'} numberOfLines={2}>
-                {subtitle}
+      <View style={styles.row}>
+        {back ? (
+          <>
+            <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
+            <View style={styles.middle}>
+              <Label variant="strong" role="heading" numberOfLines={2}>
+                {title}
               </Label>
-            )}
-          </View>
-        </>
-      ) : (
-        <Brand onOpenMenu={() => navigation.dispatch(DrawerActions.openDrawer())} />
-      )}
-      {menu ?? <AccountMenu />}
+              {!subtitleBelow && second}
+            </View>
+          </>
+        ) : (
+          <Brand onOpenMenu={() => navigation.dispatch(DrawerActions.openDrawer())} />
+        )}
+        {menu ?? <AccountMenu />}
+      </View>
+      {subtitleBelow && second}
     </View>
   );
 }
@@ -76,13 +82,9 @@ function Brand({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    borderRadius: radius.bar,
-    borderWidth: 1,
-  },
+  bar: { borderRadius: radius.bar, borderWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  below: { marginBottom: space.xs, marginLeft: target.normal + space.xs },
   middle: { flex: 1, paddingVertical: 2 },
   organisation: { paddingLeft: space.lg },
   unread: { position: 'absolute', top: 2, right: 0, pointerEvents: 'none' },

@@ -44,12 +44,14 @@ function TalkbackTab({ show }: ShowTabProps): ReactElement {
   return <ThreadView description={description} />;
 }
 
+/** Clocks change in the small hours, so midday names the zone that the show runs in. */
+const middayOf = (show: Show): string => addMinutes(startOfDay(show), 12 * 60);
+const isElsewhere = (show: Show): boolean => zonesDiffer(middayOf(show), show.timezone, deviceZone());
+
 function subtitleOf(show: Show): string {
-  // Clocks change in the small hours, so midday names the zone that the show runs in.
-  const midday = addMinutes(startOfDay(show), 12 * 60);
-  const abbreviation = zoneAbbreviation(midday, show.timezone);
+  const abbreviation = zoneAbbreviation(middayOf(show), show.timezone);
   // A tour's day shares the bar with two arrows, so its zone is spelt out only where the device's differs.
-  const isBrief = show.tourId !== null && !zonesDiffer(midday, show.timezone, deviceZone());
+  const isBrief = show.tourId !== null && !isElsewhere(show);
   const zone = isBrief ? abbreviation : `${zoneLabel(show.timezone)} (${abbreviation})`;
   return [STATUS_NOTES[show.status], formatDay(show.date), nonBreaking(zone)].filter(Boolean).join(' · ');
 }
@@ -62,11 +64,15 @@ export function ShowPage({ route }: ScreenProps<'Show'>): ReactElement {
 const ShowFrame = memo(function ShowFrame({ showId }: { showId: string }): ReactElement {
   const query = useShow(showId);
   const { data } = query;
+  const { cramped, twoColumns } = useBreakpoints();
+  // The smallest phones have the arrows in the menu.
+  const crowded = Boolean(data?.tourId) && !cramped && !twoColumns;
   return (
     <Screen
       back
       title={data ? [nameOfDay(data), data.city].filter(Boolean).join(', ') : 'Show'}
       subtitle={data && subtitleOf(data)}
+      subtitleBelow={crowded && data && isElsewhere(data)}
       menu={data && <ShowMenu show={data} />}
     >
       <QueryState key={showId} query={query} of="show">
