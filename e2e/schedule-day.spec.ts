@@ -213,6 +213,22 @@ test('a day of 500 items draws only those in view, and can still be reordered', 
     .poll(async () => (await day.items()).findIndex(({ label }) => label === 'Act 2'))
     .toBeGreaterThan(25);
 
+  // A row that scrolls far away gives up the focus, and Tab still goes down the rows in the order they are seen.
+  const rows = page.getByTestId('schedule-item');
+  await button(page, 'Reorder Act 45').focus();
+  await rows.filter({ hasText: 'Act 45' }).hover();
+  await page.mouse.wheel(0, 9_000);
+  await expect(button(page, 'Reorder Act 45')).toHaveCount(0);
+  await expect(rows.locator(':focus')).toHaveCount(0);
+  await expect
+    .poll(async () => {
+      const tops = await rows.evaluateAll((all) => all.map((row) => row.getBoundingClientRect().top));
+      return tops.every((top, at) => at === 0 || top > tops[at - 1]);
+    })
+    .toBe(true);
+  await page.keyboard.press('Tab');
+  await expect(rows.first().locator(':focus')).toHaveCount(1);
+
   await page.getByRole('radio', { name: 'Stage 2', exact: true }).click();
   await expect(button(page, /^Reorder/)).toHaveCount(50);
 });

@@ -1,6 +1,6 @@
 import type { Thread } from '@crew/core/talkback/thread';
 import { formatUnread } from '@crew/core/talkback/unread';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -8,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { RecyclingList } from '@/components/RecyclingList';
 import { radius, SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { useCovered } from '@/lib/helpers/in-front';
@@ -22,7 +23,6 @@ import { useReading } from '../use-reading';
 import { useThreadRows, type ThreadRow } from '../use-thread-rows';
 import { visibleRows } from '../visible-rows';
 import { MessageRow } from './MessageRow';
-import { ThreadCell } from './ThreadCell';
 
 /** A message that only flew past has not been read. */
 const SETTLE_MS = 300;
@@ -164,14 +164,13 @@ export function MessageList({ live, thread, messages, place, inFront, onLatest }
           style={[styles.backlog, floating]}
         />
       )}
-      <FlashList
+      <RecyclingList
         key={place.visit}
         ref={list}
         testID="thread"
         data={rows}
         keyExtractor={({ message }) => rowKey(message)}
         getItemType={({ message, all }) => (all.length > 1 ? 'run' : message.kind)}
-        CellRendererComponent={ThreadCell}
         renderItem={renderRow}
         initialScrollIndex={soughtIndex < 0 ? undefined : soughtIndex}
         maintainVisibleContentPosition={HOLD_PLACE}

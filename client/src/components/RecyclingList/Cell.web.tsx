@@ -1,5 +1,14 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
+import { RowKeys } from './row-keys';
 
 // The list reuses its cells and places them by position, while Tab and screen readers follow the page's order.
 
@@ -22,15 +31,35 @@ function putInOrder(list: Element): void {
   fixed.after(...ordered.slice(at + 1));
 }
 
+let pointerDown = false;
+for (const type of ['pointerdown', 'pointerup', 'pointercancel'])
+  addEventListener(type, () => (pointerDown = type === 'pointerdown'), { capture: true, passive: true });
+
 function putInOrderSoon(list: Element): void {
   clearTimeout(timers.get(list));
-  // An element that moves between a press and its release gets no click.
-  const attempt = (): void => (list.matches(':active') ? putInOrderSoon(list) : putInOrder(list));
+  // An element that moves between a press and its release gets no click, and one that is dragged is let go.
+  const attempt = (): void =>
+    list.isConnected && (pointerDown || list.matches(':active')) ? putInOrderSoon(list) : putInOrder(list);
   timers.set(list, setTimeout(attempt, SETTLE_MS));
 }
 
-export function ThreadCell({
+/** Once a cell shows another item, a key press in it would act on that one, so the focus goes to the list. */
+function FocusGuard({ index, view }: { index: number; view: RefObject<View | null> }): null {
+  const key = useContext(RowKeys)(index);
+  useLayoutEffect(() => {
+    const cell = view.current as unknown as HTMLElement | null;
+    const list = cell?.parentElement;
+    if (!list || !cell.contains(document.activeElement)) return;
+    list.tabIndex = -1;
+    list.style.outline = 'none';
+    list.focus({ preventScroll: true });
+  }, [key, view]);
+  return null;
+}
+
+export function Cell({
   index,
+  children,
   ref,
   ...props
 }: ViewProps & { index: number; ref: Ref<View> }): ReactElement {
@@ -47,5 +76,10 @@ export function ThreadCell({
     cell.onkeydown = ({ key }) => void (key === 'Tab' && putInOrder(list));
   }, [index]);
 
-  return <View ref={view} {...props} />;
+  return (
+    <View ref={view} {...props}>
+      <FocusGuard index={index} view={view} />
+      {children}
+    </View>
+  );
 }

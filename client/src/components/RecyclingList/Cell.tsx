@@ -1,2 +1,2 @@
 /** A phone's screen reader follows the places of rows on screen, so the list's own cell serves. */
-export { View as ThreadCell } from 'react-native';
+export { View as Cell } from 'react-native';
