@@ -64,6 +64,48 @@
           scrollbar-color: #888 transparent;
         }
       }
+      /* The base styles of Label and PlainTouchable. Any other style wins over these. */
+      :where([data-words], [data-shaded]) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background-color: transparent;
+      }
+      :where([data-words]) {
+        display: inline;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where([data-shaded]) {
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      @media (hover: hover) {
+        [data-shaded]:hover:not([aria-selected='true']) {
+          background-color: var(--hovered);
+        }
+      }
+      [data-shaded]:active {
+        background-image: linear-gradient(var(--pressed), var(--pressed));
+      }
       #root {
         display: flex;
         height: 100%;

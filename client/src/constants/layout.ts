@@ -8,6 +8,9 @@ export const target = { normal: 48, glove: 56 } as const;
 
 export const maxWidth = { dialog: 420, sheet: 600, form: 680, content: 1450 } as const;
 
+/** The least that a day's bar, tabs and buttons take of the window's height. */
+export const DAY_FRAME_HEIGHT = 206;
+
 interface Breakpoints {
   /** The smallest phones, where gutters and wording give way. */
   cramped: boolean;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/Touchable';
+import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { statusColors, type Status } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { themedStyles } from '@/constants/theme';
@@ -25,6 +26,8 @@ export function Card({
   ...rest
 }: Props): ReactElement {
   const look = [useStyles().card, stripe && stripes[stripe], style];
+  if (onPress && !onLongPress)
+    return <PlainTouchable {...rest} onPress={onPress} aria-label={accessibilityLabel} style={look} />;
   if (onPress) {
     return (
       <Touchable

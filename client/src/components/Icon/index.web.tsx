@@ -1,6 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Words } from '@/components/Label/Words';
 import { inked, lettered } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 import type { IconProps } from './types';
@@ -11,9 +12,9 @@ Feather.loadFont().catch(() => undefined);
 /** Plain text, which a browser redraws when its font arrives. Feather's component checks the font for each icon. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   return (
-    <Text aria-hidden style={[styles.glyph, lettered(size), inked(useColors()[color])]}>
+    <Words aria-hidden style={[styles.glyph, lettered(size), inked(useColors()[color])]}>
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}
-    </Text>
+    </Words>
   );
 }
 

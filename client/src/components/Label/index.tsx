@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { inked } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
+import type { WordsProps } from './types';
+import { Words } from './Words';
 
 const VARIANT_COLORS = {
   page: 'strong',
@@ -17,7 +19,7 @@ const VARIANT_COLORS = {
   caps: 'muted',
 } satisfies Record<keyof typeof variants, ColorName>;
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   bold?: boolean;
@@ -26,7 +28,7 @@ interface Props extends TextProps {
 /** All text. Directly on the gradient, pass `color="strong"`. */
 export function Label({ variant = 'body', color, bold, style, ...text }: Props): ReactElement {
   const paint = inked(useColors()[color ?? VARIANT_COLORS[variant]]);
-  return <Text {...text} style={[styles.breaking, variants[variant], paint, bold && styles.bold, style]} />;
+  return <Words {...text} style={[styles.breaking, variants[variant], paint, bold && styles.bold, style]} />;
 }
 
 const variants = StyleSheet.create({

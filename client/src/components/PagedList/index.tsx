@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
+import { ScreenfulList } from '@/components/ScreenfulList';
 import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
 import { itemsOf } from '@/lib/sync/api';
 import { loadMore, NextPage } from './NextPage';
@@ -20,38 +21,57 @@ interface Props<Item> {
   hide?: (item: Item) => boolean;
   /** Listed in place of the query's own rows. */
   rows?: Item[];
+  /** The least that a row takes. It makes this a `ScreenfulList`, which has one column. */
+  rowHeight?: number;
 }
 
 /** An infinite query as a recycling list that fetches the next page near its end. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { query, renderItem, empty, header, columns = 1, hide, rows } = props;
+  const { query, renderItem, empty, header, columns = 1, hide, rows, rowHeight } = props;
   const items = useMemo(
     () => (rows ?? itemsOf(query.data)).filter((item) => !hide?.(item)),
     [rows, query.data, hide],
   );
 
+  const renderRow = (item: Item, index: number): ReactElement => (
+    <View style={styles.cell}>{renderItem(item, items[index - 1])}</View>
+  );
+  const above = header && <View style={styles.cell}>{header}</View>;
+  const instead = <QueryState query={query}>{() => empty}</QueryState>;
+  const below = (
+    <View style={styles.cell}>
+      <NextPage query={query} />
+    </View>
+  );
+  const onEndReached = query.hasNextPage ? (): void => loadMore(query) : undefined;
   return (
     <View style={styles.list}>
-      <RecyclingList
-        key={columns}
-        data={items}
-        numColumns={columns}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <View style={styles.cell}>{renderItem(item, items[index - 1])}</View>
-        )}
-        ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
-        ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
-        ListFooterComponent={
-          <View style={styles.cell}>
-            <NextPage query={query} />
-          </View>
-        }
-        overrideProps={SCREENFUL_AT_ONCE}
-        onEndReached={() => loadMore(query)}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      />
+      {rowHeight ? (
+        <ScreenfulList
+          items={items}
+          renderItem={renderRow}
+          rowHeight={rowHeight}
+          header={above}
+          empty={instead}
+          footer={below}
+          onEndReached={onEndReached}
+        />
+      ) : (
+        <RecyclingList
+          key={columns}
+          data={items}
+          numColumns={columns}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item, index }) => renderRow(item, index)}
+          ListHeaderComponent={above}
+          ListEmptyComponent={instead}
+          ListFooterComponent={below}
+          overrideProps={SCREENFUL_AT_ONCE}
+          onEndReached={onEndReached}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Backdrop } from '@/components/Backdrop';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { maxWidth, space } from '@/constants/layout';
+import { afterPaint } from '@/lib/helpers/after-paint';
 import { Notices } from './Notices';
 import { TopBar, type TopBarProps } from './TopBar';
 
@@ -22,7 +23,8 @@ interface Props extends TopBarProps {
 export function Screen({ children, scroll, narrow, footer, ...bar }: Props): ReactElement {
   const { title, back } = bar;
   const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // New options render the navigator again, and only the browser's tab shows this one.
+  useEffect(() => afterPaint(() => navigation.setOptions({ title })), [navigation, title]);
 
   const column = [styles.column, narrow && styles.narrow];
   return (

@@ -4,7 +4,7 @@ import { CountBadge } from '@/components/Badge';
 import type { Choice } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
+import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
 import { filled, outlined } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
@@ -63,7 +63,7 @@ const Tab = memo(function Tab(props: TabProps): ReactElement {
   const colors = useColors();
   const ink = active ? 'onAction' : 'text';
   return (
-    <Touchable
+    <PlainTouchable
       role="tab"
       aria-selected={active}
       aria-label={count > 0 ? `${label}, ${count} new` : label}
@@ -85,7 +85,7 @@ const Tab = memo(function Tab(props: TabProps): ReactElement {
           <CountBadge count={count} />
         </View>
       )}
-    </Touchable>
+    </PlainTouchable>
   );
 });
 

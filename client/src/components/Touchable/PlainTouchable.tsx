@@ -1,24 +1,27 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { filled } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
+import type { PlainTouchableProps } from './types';
 
-interface Props extends PressableProps {
-  style: StyleProp<ViewStyle>;
-}
-
-/** A button that is shaded when pressed, where a ripple costs too much: in each row of a list, or on a quick reply. */
-export function PlainTouchable({ style, ...pressable }: Props): ReactElement {
-  const colors = useColors();
+/** A button that is shaded when pressed, where a ripple costs too much: in a list's rows, a tab or a quick reply. */
+export function PlainTouchable({
+  children,
+  style,
+  onPress,
+  ...pressable
+}: PlainTouchableProps): ReactElement {
+  const shade = filled(useColors().pressed);
   return (
-    <Pressable
-      role="button"
-      {...pressable}
-      style={({ pressed, hovered }) => [
-        style,
-        hovered && filled(colors.inset),
-        pressed && filled(colors.pressed),
-      ]}
-    />
+    <Pressable role="button" {...pressable} onPress={() => onPress?.()} style={[styles.clipped, style]}>
+      {({ pressed }) => (
+        <>
+          {pressed && <View style={[StyleSheet.absoluteFill, shade]} />}
+          {children}
+        </>
+      )}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -21,6 +21,8 @@ import { deleteVenueNote, venueNotesQuery } from '@/lib/subjects/venues';
 import { itemsOf } from '@/lib/sync/api';
 import { WaitingNote } from './WaitingNote';
 
+const ROW_HEIGHT = 114;
+
 interface Props {
   venueId: string;
   /** The show being looked at, whose own notes are marked. */
@@ -41,6 +43,7 @@ export function LastTimeHere({ venueId, showId, emptyHint, children }: Props): R
   return (
     <PagedList
       query={query}
+      rowHeight={ROW_HEIGHT}
       header={
         <View style={styles.header}>
           {children}

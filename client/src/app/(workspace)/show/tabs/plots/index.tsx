@@ -22,6 +22,8 @@ import { nonBreaking } from '@/lib/helpers/non-breaking';
 import { useIsManager, useMe } from '@/lib/session';
 import { createPlot, plotsQuery } from '@/lib/subjects/plots';
 
+const ROW_HEIGHT = 99;
+
 export function PlotsTab({ show }: ShowTabProps): ReactElement {
   const navigation = useNavigation();
   const query = useInfiniteQuery(plotsQuery(show.id));
@@ -41,6 +43,7 @@ export function PlotsTab({ show }: ShowTabProps): ReactElement {
     <View style={styles.tab}>
       <PagedList
         query={query}
+        rowHeight={ROW_HEIGHT}
         empty={<EmptyState icon="grid" title="No plots yet" hint={hint} />}
         renderItem={(plot) => (
           <Card onPress={() => open(plot)} style={styles.card}>

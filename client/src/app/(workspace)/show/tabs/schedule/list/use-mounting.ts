@@ -1,18 +1,16 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { space, target } from '@/constants/layout';
+import { DAY_FRAME_HEIGHT, space, target } from '@/constants/layout';
 import { afterPaint } from '@/lib/helpers/after-paint';
 
 const SHORTEST_ROW = target.glove + space.md;
-/** The least that the bar, the tabs and the buttons take of the window's height. */
-const FRAME_HEIGHT = 206;
 const ROWS_AT_A_TIME = 6;
 
 /** The rows up to a screenful past `opensAt` at first, then a few more each frame, so that a long day opens as fast as a short one. */
 export function useMounting<Row>(rows: Row[], heightTaken: number, opensAt: number): Row[] {
   const { height } = useWindowDimensions();
   const [count, setCount] = useState(
-    opensAt + Math.max(1, Math.ceil((height - FRAME_HEIGHT - heightTaken) / SHORTEST_ROW)),
+    opensAt + Math.max(1, Math.ceil((height - DAY_FRAME_HEIGHT - heightTaken) / SHORTEST_ROW)),
   );
   if (count >= rows.length && count !== Infinity) setCount(Infinity);
 

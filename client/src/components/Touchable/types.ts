@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+
+export interface PlainTouchableProps extends Pick<
+  PressableProps,
+  'aria-label' | 'aria-expanded' | 'aria-selected' | 'testID'
+> {
+  children: ReactNode;
+  role?: 'button' | 'tab';
+  onPress?: () => void;
+  style: StyleProp<ViewStyle>;
+}
