@@ -11,9 +11,9 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Label } from '@/components/Label';
 import { QueryState } from '@/components/QueryState';
-import { RecyclingList } from '@/components/RecyclingList';
 import { Row } from '@/components/Row';
-import { SCREENFUL_AT_ONCE, space } from '@/constants/layout';
+import { ScreenfulList } from '@/components/ScreenfulList';
+import { space } from '@/constants/layout';
 import { useIsManager, useMe } from '@/lib/session';
 import { arrivalsQuery, crewQuery, crewWarningsQuery } from '@/lib/subjects/crew';
 import { localsQuery } from '@/lib/subjects/passes';
@@ -21,6 +21,8 @@ import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { useOnline } from '@/lib/sync/connection';
 import { CrewRow } from './CrewRow';
 import { HeadcountCard } from './locals/HeadcountCard';
+
+const ROW_HEIGHT = 70;
 
 export function CrewTab({ show }: ShowTabProps): ReactElement {
   const query = useQuery(crewQuery(show.id));
@@ -42,7 +44,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
   const inParty = show.tourId ? crew.filter(({ party }) => party).length : 0;
   const close = (): void => setSheet(undefined);
 
-  function renderRow({ item: assignment }: { item: Assignment }): ReactElement {
+  function renderRow(assignment: Assignment): ReactElement {
     const theirs = ({ memberId }: { memberId: string }): boolean => memberId === assignment.memberId;
     return (
       <View style={styles.cell}>
@@ -73,13 +75,11 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
     <View style={styles.tab}>
       {manager && !online && <Banner tone="info" message="Changing the crew needs a connection" />}
       <View style={styles.list}>
-        <RecyclingList
-          data={crew}
-          tabIndex={0}
-          keyExtractor={(assignment) => assignment.id}
+        <ScreenfulList
+          items={crew}
           renderItem={renderRow}
-          overrideProps={SCREENFUL_AT_ONCE}
-          ListHeaderComponent={
+          rowHeight={ROW_HEIGHT}
+          header={
             <>
               {headcounts.map((each) => (
                 <View key={each.id} style={styles.cell}>
@@ -94,7 +94,7 @@ function CrewList({ show, crew }: ShowTabProps & { crew: Assignment[] }): ReactE
               {heading}
             </>
           }
-          ListEmptyComponent={
+          empty={
             <EmptyState
               icon="users"
               title="No crew assigned"

@@ -26,6 +26,8 @@ import { DeleteButton } from './DeleteButton';
 import { FileCard } from './FileCard';
 import { MoveButton } from './MoveButton';
 
+const ROW_HEIGHT = 82;
+
 export function FilesTab({ show }: ShowTabProps): ReactElement {
   const query = useInfiniteQuery(filesQuery(show.id));
   const uploads = useUploads({ showId: show.id });
@@ -61,6 +63,7 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
     <View ref={dropZone} style={styles.tab}>
       <PagedList
         query={query}
+        rowHeight={ROW_HEIGHT}
         hide={hasOwnRow}
         header={uploads.length > 0 ? waiting : undefined}
         empty={uploads.length > 0 ? null : empty}
