@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { it } from 'vitest';
 import { at, createCast, Scene } from '../access/scene';
 import type { TestServer } from '../support/server';
 
