@@ -64,7 +64,13 @@ export async function readPage(
   const newerCount = after !== undefined ? limit : around !== undefined ? Math.floor(limit / 2) : 0;
   const [older, hasOlder] = await side('desc', limit - newerCount, split);
   const [newer, hasNewer] = split === undefined ? [[], false] : await side('asc', newerCount, split);
-  const pinned = await inThread.where(isPinned).orderBy('pinnedAt', 'desc').limit(PIN_LIMIT).execute();
+  // Given the thread and the member's lowest position together, SQLite reads the whole thread to find its pins.
+  const pins = db.selectFrom('messages').select('sequence').where('threadId', '=', threadId).where(isPinned);
+  const pinned = await selectMessages(db, actor.memberId)
+    .where('messages.sequence', 'in', pins)
+    .orderBy('pinnedAt', 'desc')
+    .limit(PIN_LIMIT)
+    .execute();
   return {
     messages: [...older.reverse(), ...newer],
     pinned: pinned.map(toOwnMessage),
