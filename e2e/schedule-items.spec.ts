@@ -24,6 +24,7 @@ test('a journey is typed as on its ticket, and each end stays in its own zone', 
   await form.getByRole('switch', { name: /Journey/ }).click();
   await field(form, 'From').fill('JFK');
   await field(form, 'To').fill('ORD');
+  await expect(form).toContainText('An airport code sets no zone');
   await chooseZone(page, form, 'Chicago');
   await expect(form).toContainText('10:15 AM ET to 12:32 PM CT, 3 h 17 min');
   await expectAccessible(page);

@@ -1,3 +1,4 @@
+import { mayBeAirportCode } from '@crew/core/places/airport-code';
 import type { Gazetteer, Place } from '@crew/core/places/schemas';
 import { DAY_MS } from '@crew/core/time/dates';
 import { isKnownZone, offsetMinutes } from '@crew/core/time/zones';
@@ -11,8 +12,7 @@ const BEYOND_DOUBT = 100;
 const ON_THE_ROUTE = 100;
 /** The gazetteer lacks many places this small, so a name alone may mean one that it does not list. */
 const SMALL_TOWN = 20_000;
-/** SAN and PHL are likelier airports than a town in Mali and the Philippines. Only NYC and its like are believed. */
-const AIRPORT_CODE = /^(?:[A-Z]{3}|[a-z]{3})$/;
+/** A name that may be an airport's code is believed only of a town this large. */
 const METROPOLIS = 1_000_000;
 const LONGEST_AREA_NAME = 3;
 const MOST_CHOICES = 5;
@@ -109,7 +109,7 @@ export function gazetteerAt(now: Date): Gazetteer {
       const isClear = !rival || (kind === 'town' && weight(best) >= CLEAR_LEAD * weight(rival));
       // In "Modugno (BA)" the code is a province that is not listed, and not Bosnia.
       const isOffRoute = kind === 'lost' && countries.size > 0 && onRoute.length === 0;
-      const mayBeAirport = AIRPORT_CODE.test(city.trim()) && (kind !== 'town' || weight(best) < METROPOLIS);
+      const mayBeAirport = mayBeAirportCode(city) && (kind !== 'town' || weight(best) < METROPOLIS);
       const isDoubtful =
         isOffRoute || mayBeAirport || (kind === 'town' && !qualified && weight(best) < SMALL_TOWN);
       const hasNamesake = rival !== undefined && best.population < BEYOND_DOUBT * rival.population;

@@ -1,3 +1,4 @@
+import { mayBeAirportCode } from '@crew/core/places/airport-code';
 import type { ItemInput } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
 import { zoneLabel } from '@crew/core/time/zones';
@@ -12,6 +13,11 @@ interface Props {
   day: ShowDay;
   onSubmit: () => void;
 }
+
+const zoneSourceOf = (place: string | null | undefined): { city?: string; hint?: string } =>
+  place && mayBeAirportCode(place)
+    ? { hint: 'An airport code sets no zone, so check this one.' }
+    : { city: place ?? undefined };
 
 export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
@@ -32,7 +38,7 @@ export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
             name="startTimezone"
             label="Time zone of departure"
             placeholder={ownZone}
-            city={from ?? undefined}
+            {...zoneSourceOf(from)}
           />
         )}
       </Extra>
@@ -50,7 +56,7 @@ export function JourneyFields({ control, day, onSubmit }: Props): ReactElement {
             name="endTimezone"
             label="Time zone of arrival"
             placeholder={ownZone}
-            city={to ?? undefined}
+            {...zoneSourceOf(to)}
           />
         )}
       </Extra>
