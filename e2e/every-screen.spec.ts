@@ -42,6 +42,21 @@ for (const who of ['pm', 'crew'] as const) {
   }
 }
 
+test('every screen of a local hand or a guest is accessible and fits', async ({ server, open }) => {
+  const { pm, hand, pass, ids } = await sampleWithLongNames(server);
+  const link = await pm.post(`/shows/${ids.show}/guest-links`, { name: 'Driver' });
+  const stranger = await open(null, link.url, DEVICE);
+  await check(stranger, 'guest');
+  await stranger.goto(pass.url);
+  await check(stranger, 'join');
+  const page = await open(hand, '/shows', DEVICE);
+  await check(page, 'local-shows', [{ until: 'Harbour Hall' }]);
+  await page.goto('/settings');
+  await check(page, 'local-settings', [{ until: 'Sign out' }]);
+  await pm.delete(`/members/${hand.member.id}`);
+  await check(page, 'pass-ended', [{ until: 'Your day pass has ended' }]);
+});
+
 test('every screen on the way in is accessible and fits', async ({ server, open }) => {
   const pm = await server.owner();
   const email = 'maximiliana.wolfeschlegelsteinhausenbergerdorff@example.com';

@@ -2,6 +2,7 @@ import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { pdfOf } from '../server/test/schedule-files/pdf';
 import { workbookOf } from '../server/test/schedule-files/workbook';
 import { expectAccessible } from './support/accessibility';
+import { expectInEveryView } from './support/every-view';
 import { button, field, sheet } from './support/controls';
 import { chooseFromMenu, expectRows } from './support/schedule';
 import { expect, test } from './support/test';
@@ -101,7 +102,7 @@ test("a workbook fills a tour's days, with the columns that were chosen on one o
   await page.getByRole('radio', { name: 'Not read' }).click();
   await button(page, 'Fill them all').click();
   await expect(page.getByText(/the tour has no day then: Sat.* 20/)).toBeVisible();
-  await expectAccessible(page);
+  await expectInEveryView(page, 'import-days');
   await button(page, 'Apply').click();
   await expect(page.getByText('2 days updated')).toBeVisible();
   await expectRows(page, ['9:00 AM Load In', '7:00 PM Doors']);

@@ -10,12 +10,14 @@ const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 /** After a resize an open sheet slides to its new place. */
 const SHEET_SETTLES_MS = 500;
 
-const themeOf = (page: Page) => page.evaluate(() => document.documentElement.style.colorScheme);
+const themeOf = (page: Page) =>
+  page.evaluate(() => (matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light'));
 
 async function switchTheme(page: Page) {
   const colorScheme = (await themeOf(page)) === 'dark' ? 'light' : 'dark';
   await page.emulateMedia({ colorScheme });
-  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+  // The app names the one in use, and a plain page names both.
+  await expect(page.locator('html')).toHaveCSS('color-scheme', new RegExp(colorScheme));
   await page.evaluate(() => {
     for (const fade of document.getAnimations()) if (fade instanceof CSSTransition) fade.finish();
   });

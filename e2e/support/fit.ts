@@ -26,7 +26,10 @@ function findMisfits() {
     return false;
   }
 
+  // A plain page scrolls as a whole, which the app does not.
+  const pageScrolls = getComputedStyle(document.body).overflowY === 'visible';
   const isOutOfReach = (element: Element) =>
+    !pageScrolls &&
     element.getBoundingClientRect().bottom > innerHeight + 1 &&
     !parentsOf(element).some(
       (parent) => scrolls(getComputedStyle(parent).overflowY) && !isOutOfReach(parent),
@@ -35,7 +38,10 @@ function findMisfits() {
   return [...layer.querySelectorAll('*')].flatMap((element) => {
     const isControl = element.matches(CONTROLS);
     if (!(isControl || hasText(element)) || element.closest('[aria-hidden=true], [inert]')) return [];
-    const { width, height } = element.getBoundingClientRect();
+    // A radio button is tapped by its whole label.
+    const { width, height } = (
+      element.matches('[type=radio]') ? (element.closest('label') ?? element) : element
+    ).getBoundingClientRect();
     const { display, textIndent } = getComputedStyle(element);
     // Text for screen readers is shrunk or moved away, and a link in a sentence has the size of its words.
     if (height <= 1 || parseFloat(textIndent) < 0 || display === 'inline') return [];

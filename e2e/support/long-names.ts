@@ -54,10 +54,10 @@ export async function sampleWithLongNames(server) {
   const box = { type: 'di', label: UNBROKEN.slice(0, 40), x: 0.3, y: 0.5 };
   await pm.patch(`/plots/${plot.id}`, { ...plot, title: long(plot.title), items: [...plot.items, box] });
 
-  await pm.post(`${show}/schedule-items`, {
+  const bus = await pm.post(`${show}/schedule-items`, {
     label: 'Bus call',
     stage: 'Dock',
-    startsAt: '2027-03-13T08:30:00Z',
+    startsAt: '2027-03-13T08:15:00Z',
   });
   await pm.post('/templates', { name: long('Arena day'), showId: today.id });
   await pm.upload(`${show}/files`, 'Dock door.png', (await photo()).buffer, 'image/png');
@@ -69,16 +69,30 @@ export async function sampleWithLongNames(server) {
   });
   const reply = await say(crew, today, long('Meet at the dock'), { replyToId: sent.id });
   await pm.put(`/messages/${reply.id}/pin`);
+  await pm.patch(`/schedule-items/${bus.id}`, { startsAt: '2027-03-13T08:30:00Z', version: bus.version });
   await say(pm, today, long('Buses leave from the car park'), { kind: 'announcement' });
 
   const memberIds = (await pm.get('/me/contacts')).items.map(({ memberId }) => memberId).slice(1);
   const group = await pm.post('/threads', { title: long('Bus two'), memberIds });
   await say(crew, { threadId: group.id }, 'Leaving at two');
 
+  const pass = await pm.post(`${show}/day-passes`);
+  await pm.post(`${show}/headcounts`, {
+    role: long('Hand').slice(0, 60),
+    wanted: 8,
+    itemId: null,
+    minutesBefore: 0,
+  });
+  await pm.post(`${show}/headcounts`, { role: 'Rigger', wanted: 2, itemId: null, minutesBefore: 0 });
+  const hand = await new Person(server).post('/day-passes/accept', { code: pass.code, displayName: 'Max' });
+  await pm.post('/listed-members', { displayName: 'Dee Driver' });
+
   const day = (await pm.get('/tour-days')).items.find(({ kind }) => kind === 'work');
   return {
     pm,
     crew,
+    hand,
+    pass,
     ids: {
       show: today.id,
       day: day.id,
@@ -86,6 +100,7 @@ export async function sampleWithLongNames(server) {
       tour: today.tourId,
       plot: plot.id,
       group: group.id,
+      tourThread: (await pm.get(`/tours/${today.tourId}`)).threadId,
     },
   };
 }

@@ -20,6 +20,7 @@ const PASTED: Step[] = [
   ['Schedule text', '7am Breakfast\n8:30am Load In\n7pm Doors\n99:99 Fireworks\n1am Bus call'],
   'Preview',
 ];
+const LONG_PUSH: Step[] = ['Push', 'All stages', 'Another amount', ['Minutes', '300']];
 
 /** Every screen inside an organisation. A state that is not a sheet stays, so it comes last. */
 export const SCREENS: Record<string, Screen> = {
@@ -57,10 +58,18 @@ export const SCREENS: Record<string, Screen> = {
       new: ['Add item', 'Pick a time'],
       audience: ['Add item', 'Department or person'],
       push: ['Push', '20 minutes later'],
+      rest: [...LONG_PUSH, 'Who'],
+      overtime: [...LONG_PUSH, 'Details'],
       menu: [SCHEDULE_MENU],
       paste: [SCHEDULE_MENU, 'Paste or import'],
       review: PASTED,
       row: [...PASTED, /Breakfast New/],
+      'import-detail': [
+        ...PASTED.slice(0, 2),
+        ['Schedule text', 'Parking: Dock Street'],
+        'Preview',
+        /Dock Street/,
+      ],
       columns: [...PASTED.slice(0, 2), ['Schedule text', 'Time,Item\n7:00,Doors'], 'Preview', /^Item Doors/],
       template: [SCHEDULE_MENU, 'Apply a template'],
       views: [SCHEDULE_MENU, 'Who has seen it'],
@@ -71,6 +80,8 @@ export const SCREENS: Record<string, Screen> = {
       'last-visit': [/^Details/, 'Choose'],
       'day-sheet': ['Day sheet'],
       'show-menu': ['Show menu'],
+      'guest-links': ['Show menu', 'Guest links'],
+      'guest-link': ['Show menu', 'Guest links', /^Promoter/],
       'guest-link-form': ['Show menu', 'Guest links', 'New link'],
       duplicate: ['Show menu', 'Duplicate'],
       'save-template': ['Show menu', 'Save as template'],
@@ -85,6 +96,7 @@ export const SCREENS: Record<string, Screen> = {
       call: [/AM Ines Duarte/],
       'day-pass': ['Day pass'],
       headcount: ['Day pass', 'Add a headcount call'],
+      holder: ['Day pass', /^\(Local\) Max/],
       assign: ['Assign crew'],
       'assign-call': ['Assign crew', /^Pat Morgan/, /^Next/],
     },
@@ -95,9 +107,11 @@ export const SCREENS: Record<string, Screen> = {
     pm: {
       confirmations: [/confirmed$/],
       actions: ['Message actions'],
+      reach: [{ menuOf: 'Bus call moved' }, 'Who was reached'],
       pins: ['Show all pins'],
       pin: ['Show all pins', 'Read all'],
       addressees: ['Make it an announcement', 'Choose who'],
+      answers: ['Add answers'],
     },
   },
   files: {
@@ -143,7 +157,17 @@ export const SCREENS: Record<string, Screen> = {
   },
   'edit-day': { path: '/shows/:day/edit', shows: 'Kind of day', managersOnly: true },
   inbox: { path: '/talkback', shows: 'Harbour Hall', crew: { new: ['New message'] } },
-  group: { path: '/threads/:group', shows: 'Leaving at two', pm: { people: ['People'] } },
+  group: {
+    path: '/threads/:group',
+    shows: 'Leaving at two',
+    pm: { people: ['People'], newcomers: ['People', 'Add people'], rename: ['Thread menu', 'Rename group'] },
+  },
+  'tour-thread': {
+    path: '/threads/:tourThread',
+    shows: 'Bus call: aboard?',
+    managersOnly: true,
+    pm: { answers: [/aboard$/] },
+  },
   search: {
     path: '/talkback/search?showId=:show',
     shows: 'All threads',
@@ -167,6 +191,7 @@ export const SCREENS: Record<string, Screen> = {
         ['Dates', 'Mar 22 Travel to Seattle\nMar 23 The Boathouse, Seattle\nSoon'],
         'Preview',
       ],
+      date: ['Add dates', ['Dates', 'Mar 23 The Boathouse, Seattle'], 'Preview', 'Correct line 1'],
       template: ['Template', /^Theatre day/, 'Choose days'],
       'template-preview': ['Template', /^Theatre day/, /^Remove other items/, 'Preview'],
       party: ['Party'],
@@ -189,7 +214,13 @@ export const SCREENS: Record<string, Screen> = {
   timesheets: {
     path: '/timesheets',
     shows: 'My hours',
-    pm: { rules: ['Week and overtime'], reject: ['Review', 'Reject'] },
+    pm: {
+      rules: ['Week and overtime'],
+      day: [/^Sam Reyes.*: .*hours/],
+      range: [/^Mar 8 to/],
+      approval: ['Approve everything unremarkable'],
+      reject: ['Review', 'Reject'],
+    },
     crew: { log: ['Log hours'], edit: [/The Granary/], locked: [/Harbour Hall/] },
   },
   roster: {
@@ -205,6 +236,8 @@ export const SCREENS: Record<string, Screen> = {
         'Preview',
         { until: 'Ana Ruiz' },
       ],
+      person: ['Import a list', ['Crew list', 'Ana Ruiz <ana@example.com>'], 'Preview', 'Correct line 1'],
+      address: [/Dee Driver/, 'Add an address'],
       code: ['Invited', /new\.hand/],
     },
   },

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-/** A control to tap, by its name; a field and the text to put in it; or text to wait for. */
-export type Step = string | RegExp | [field: string, text: string] | { until: string };
+/** A control to tap, by its name; a field and the text to put in it; text to wait for; or a message to open the menu of. */
+export type Step = string | RegExp | [field: string, text: string] | { until: string } | { menuOf: string };
 
 const layers = (page: Page) => page.locator('[aria-modal]');
 
@@ -19,6 +19,13 @@ export async function follow(page: Page, steps: Step[]) {
       await front(page).getByLabel(step[0], { exact: true }).fill(step[1]);
     } else if (typeof step === 'object' && 'until' in step) {
       await expect(front(page).getByText(step.until).first()).toBeVisible();
+    } else if (typeof step === 'object' && 'menuOf' in step) {
+      await page
+        .getByRole('article')
+        .filter({ hasText: step.menuOf })
+        .getByLabel('Message actions')
+        .last()
+        .click();
     } else {
       const controls = (['button', 'menuitem', 'tab', 'radio', 'checkbox'] as const).map((role) =>
         front(page).getByRole(role, { name: step, exact: true }),
