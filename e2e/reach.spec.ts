@@ -25,7 +25,11 @@ test('a PM sees each step, mail confirms by its button, and a phone raises what 
   const phone = await open(cy, 'about:blank', { permissions: ['notifications'] });
   let isSilent = false;
   const lines = [];
-  await phone.routeWebSocket(/socket\.io/, (near) => {
+  let restoreSignal: () => void;
+  const signalIsBack = new Promise<void>((resolve) => (restoreSignal = resolve));
+  await phone.routeWebSocket(/socket\.io/, async (near) => {
+    // On a slow machine the silence outlasts the heartbeat. The next socket then waits, as it would on a real link.
+    if (isSilent) await signalIsBack;
     const far = near.connectToServer();
     far.onMessage((message) => isSilent || near.send(message));
     lines.push(near);
@@ -72,6 +76,7 @@ test('a PM sees each step, mail confirms by its button, and a phone raises what 
   expect(await notifications(phone)).not.toContain('Bus at midnight');
   isSilent = false;
   await lines.at(-1).close();
+  restoreSignal();
   await expect.poll(() => notifications(phone)).toContain('Bus at midnight');
   await expect(people.filter({ hasText: 'Cy' })).toHaveText(/On their device/);
   await expect(button(manager, 'Text the 1 not reached')).toBeHidden();

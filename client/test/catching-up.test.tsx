@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, DAY_MS } from '@crew/core/time/dates';
+import { addDays, DAY_MS, HOUR_MS } from '@crew/core/time/dates';
 import { dateIn, deviceZone } from '@crew/core/time/zones';
 import { afterEach, beforeAll, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { accountStorage } from '@/lib/device/storage';
@@ -12,10 +13,12 @@ import { openAccount } from '@/lib/session/open-account';
 import { setServerUrl } from '@/lib/session/server-address';
 import { setToken, useSession } from '@/lib/session/store';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
-import { keptThread } from '@/lib/subjects/talkback/threads';
+import { keptThread, refreshThread } from '@/lib/subjects/talkback/threads';
+import { noteServerAnswered } from '@/lib/sync/connection';
 import { keepFetchingAhead } from '@/lib/sync/fetch-ahead';
 import { queryClient } from '@/lib/sync/queries';
 import { isFollowingChanges, openSocket } from '@/lib/sync/socket';
+import { setParty } from '../../server/test/talkback/kinds';
 import { Person } from '../../server/test/support/person';
 
 const WAIT = { timeout: 15_000, interval: 20 };
@@ -154,4 +157,49 @@ test('a day is fetched whole after a spell off its crew, and forgotten after a r
     async () => expect((await naming()).map(([key]) => key)).toEqual(['cache-["shows","worked"]']),
     WAIT,
   );
+});
+
+test.each(['closed', 'connected'])(
+  'a %s device learns what moved during a spell out of the party',
+  async (state) => {
+    const { pm, sam, shows } = await closedDeviceOnTour();
+    const [startDate, endDate] = [1, 2].map((days) => addDays(shows[4].date, days));
+    const tour = await pm.post('/tours', { name: 'Spring', startDate, endDate });
+    await pm.createShow({ date: startDate, tourId: tour.id });
+    const show = await pm.createShow({ date: endDate, tourId: tour.id });
+    await setParty(pm, tour, [sam]);
+    await start();
+    const items = () => queryClient.getQueryData<any>(scheduleQuery(show.id).queryKey)?.items;
+    expect(items()).toEqual([]);
+
+    if (state === 'closed') close();
+    await setParty(pm, tour, []);
+    await pm.post(`/shows/${show.id}/schedule-items`, { label: 'Doors', startsAt: `${endDate}T23:00:00Z` });
+    await setParty(pm, tour, [sam]);
+    if (state === 'closed') await start();
+    await waitFor(() => expect(items()).toMatchObject([{ label: 'Doors' }]), WAIT);
+  },
+);
+
+test('on a socket that stays up, a thread is fetched again after a failure, and after an hour', async () => {
+  const { show, say, lastWord } = await closedDeviceOnTour();
+  await start();
+  function comeBack() {
+    noteServerAnswered();
+    for (const focused of [false, true]) focusManager.setFocused(focused);
+  }
+
+  await say('The truck is here');
+  jest.spyOn(axios, 'request').mockRejectedValueOnce(new Error('No signal'));
+  await refreshThread(show.threadId);
+  expect(lastWord()).not.toBe('The truck is here');
+  comeBack();
+  await waitFor(() => expect(lastWord()).toBe('The truck is here'), WAIT);
+
+  await settled();
+  await say('The truck has left');
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + HOUR_MS);
+  comeBack();
+  await waitFor(() => expect(lastWord()).toBe('The truck has left'), WAIT);
 });

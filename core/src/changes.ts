@@ -13,6 +13,8 @@ export type Subject =
   | 'tours'
   | 'templates'
   | 'shows'
+  /** To someone taken off a day, who hears nothing more of it. No query declares it. */
+  | 'removal'
   | 'schedule'
   | 'schedule-views'
   | 'zone-checks'

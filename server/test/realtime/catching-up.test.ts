@@ -107,8 +107,16 @@ test('someone taken off a show is told so, and nothing of what happens there nex
   await addItem(pm, show);
   await say(pm, show.threadId);
   const changes = await missedBy(sam);
-  expect(changes).toContainEqual({ subject: 'shows', showId: show.id });
+  for (const subject of ['shows', 'removal']) expect(changes).toContainEqual({ subject, showId: show.id });
   expect(changes.filter(({ subject }) => ['schedule', 'messages'].includes(subject))).toEqual([]);
+});
+
+test('a device that has a thread closed is told of a pin', async () => {
+  const { pm, sam, show } = await crewOnShow();
+  const message = await say(pm, show.threadId);
+  const device = await sam.connect();
+  await pm.put(`/messages/${message.id}/pin`);
+  expect(await device.next('unread')).toEqual({ threadId: show.threadId });
 });
 
 test('after a change of role everything is fetched again, also by a device that was connected', async () => {

@@ -22,9 +22,10 @@ interface Saved {
 const allQueries = (): Query[] => queryClient.getQueryCache().getAll();
 
 function isTouchedBy(query: Query, change: Changed): boolean {
-  // I may have been off that show's crew for a while, and nothing that changed then was published to me.
-  const isItsShow = change.subject === 'shows' && change.showId && change.showId === query.meta?.showId;
-  return Boolean(isItsShow) || dependsOn(query, change);
+  if (change.subject !== 'removal') return dependsOn(query, change);
+  // I may be put back on that day, and am never told what changed in between. A removal from several names none.
+  const showId = query.meta?.showId;
+  return showId !== undefined && showId === (change.showId ?? showId);
 }
 
 function doubt(predicate: (query: Query) => boolean): void {
@@ -45,8 +46,8 @@ function isBehind(query: Query): boolean {
 export class CatchUp {
   /** Resolves to false on a device that has never caught up. */
   readonly restored: Promise<boolean>;
-  /** Whether the socket has been told what it missed, and has been connected ever since. */
-  isFollowing = false;
+  /** When the socket was told what it missed, if it has been connected ever since. */
+  followingSince: number | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isOpen = true;
   private readonly unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
@@ -67,25 +68,27 @@ export class CatchUp {
   takeMissed({ cursor, changes }: Missed): void {
     doubt((query) => changes?.some((change) => isTouchedBy(query, change)) ?? true);
     freshness.cursors = { changes: cursor, talkback: cursor };
-    this.isFollowing = true;
+    this.followingSince = Date.now();
     this.saveSoon();
     const behind = new Set(allQueries().filter(isBehind));
     void refetchWhere((query) => behind.has(query));
   }
 
   takeChange(change: Changed): void {
-    doubt((query) => dependsOn(query, change));
-    applyChangeSoon(change);
+    const isTouched = (query: Query): boolean => isTouchedBy(query, change);
+    doubt(isTouched);
+    if (change.subject === 'removal') void refetchWhere(isTouched);
+    else applyChangeSoon(change);
   }
 
   takeCursor(cursor: string): void {
-    if (!freshness.cursors || !this.isFollowing) return;
+    if (!freshness.cursors || this.followingSince === undefined) return;
     freshness.cursors = { ...freshness.cursors, changes: cursor };
     this.saveSoon();
   }
 
   fallBehind(): void {
-    this.isFollowing = false;
+    this.followingSince = undefined;
     freshness.fetching = new WeakSet();
   }
 

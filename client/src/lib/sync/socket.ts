@@ -135,7 +135,10 @@ export function getSocket(): ListeningSocket {
 }
 
 /** Whether every change until now has marked its queries stale. */
-export const isFollowingChanges = (): boolean => currentCatchUp?.isFollowing ?? false;
+export const isFollowingChanges = (): boolean => currentCatchUp?.followingSince !== undefined;
+
+/** How long ago the socket was told what it missed. */
+export const sinceCatchingUp = (): number => Date.now() - (currentCatchUp?.followingSince ?? 0);
 
 /** A device that has never caught up has everything to fetch, and need not wait for the socket to say so. */
 export const isFirstSync = async (): Promise<boolean> => (await currentCatchUp?.restored) === false;

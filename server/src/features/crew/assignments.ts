@@ -205,8 +205,10 @@ export async function unassign(locked: LockedShow, id: string): Promise<void> {
   await tx.db.deleteFrom('assignments').where('id', '=', id).execute();
   await noteFormerShows(tx, memberId, [show.id]);
   const { role } = await readMember(tx.db, show.orgId, memberId);
-  if (!isManager(role))
+  if (!isManager(role)) {
     tx.signal({ type: 'leave', who: rooms.member(memberId), rooms: [rooms.thread(show.threadId)] });
+    publish(tx, [rooms.member(memberId)], { subject: 'removal', showId: show.id });
+  }
   await publishCrewChange(tx, show, [memberId]);
   if (callTime ? callTime >= tx.now : isSoon(tx, show.overAt))
     await tellOfCalls(

@@ -1,5 +1,6 @@
-import { prefetch } from '@/lib/sync/prefetch';
+import { BY_THE_CLOCK, prefetch } from '@/lib/sync/prefetch';
 import { queryClient } from '@/lib/sync/queries';
+import { sinceCatchingUp } from '@/lib/sync/socket';
 import { heldThreads } from './groups';
 import type { ThreadRef } from './live-thread';
 import { lostThreadsQuery } from './lost-threads';
@@ -14,7 +15,9 @@ export function prefetchThread(ref: ThreadRef, staleTime?: number): Promise<void
   // The messages are stored apart, so they may have been dropped, or replaced by another tab's.
   const isLacking =
     (keptThread(ref)?.revision ?? -1) < (queryClient.getQueryData<number>(query.queryKey) ?? 0);
-  return prefetch(query, isLacking ? 0 : staleTime);
+  // Only a handshake lists every change to a closed thread, such as my own message from another device.
+  const unlisted = sinceCatchingUp() > BY_THE_CLOCK ? BY_THE_CLOCK : undefined;
+  return prefetch(query, isLacking ? 0 : (staleTime ?? unlisted));
 }
 
 /** Fetch `myThreadsQuery` first. It has each thread's revision, so only those that have changed are asked for. */

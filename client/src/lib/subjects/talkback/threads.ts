@@ -51,7 +51,13 @@ export async function refreshThread(
   threadId: string,
   ref: ThreadRef | undefined = knownRef(threadId),
 ): Promise<void> {
-  if (ref) await whileHeld(ref, (live) => live.sync.catchUp());
+  if (!ref) return;
+  await whileHeld(ref, async ({ sync, state }) => {
+    await sync.catchUp();
+    // The socket may outlast a short loss of signal, and would then list nothing. Fetching ahead asks again.
+    if (state.getState().error)
+      await queryClient.invalidateQueries({ queryKey: threadCopyQuery(ref).queryKey });
+  });
 }
 
 /** Passes the answer to this device's own write to its thread, open or not. */

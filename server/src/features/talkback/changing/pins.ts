@@ -3,6 +3,7 @@ import { PIN_LIMIT_REASON } from '@crew/core/talkback/rules';
 import { PIN_LIMIT, type Message } from '@crew/core/talkback/schemas';
 import type { Actor } from '../../../access/actor';
 import type { Tx } from '../../../store/store';
+import { publishUnread } from '../sending/message-notifications';
 import { lockMessage } from '../thread/lock-message';
 import type { LockedThread } from '../thread/locked-thread';
 import { isPinned, toOwnMessage } from '../thread/rows';
@@ -17,6 +18,8 @@ export async function setPinned(tx: Tx, actor: Actor, id: string, pinned: boolea
     : { pinnedBy: null, pinnedAt: null };
   const [changed] = await thread.change((eb) => eb('id', '=', id), pin);
   await thread.publish('pin');
+  // Devices that have the thread closed keep its pins too.
+  publishUnread(tx, thread.id, thread.audience.memberIds);
   return toOwnMessage({ ...message, ...changed });
 }
 
