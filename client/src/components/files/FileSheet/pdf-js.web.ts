@@ -1,5 +1,5 @@
 import type * as PdfJs from 'pdfjs-dist';
-import { addScript } from '@/lib/device/web-app/page-files';
+import { addScript, preloadFile } from '@/lib/device/web-app/page-files';
 import { lazyCode } from '@/lib/helpers/lazy-code';
 
 // The build copies these beside the app. They are large, so they load with the first PDF.
@@ -8,15 +8,9 @@ const WORKER = '/pdf/pdf.worker.min.mjs';
 
 declare const pdfjsLib: typeof PdfJs;
 
-async function download(path: string): Promise<void> {
-  const response = await fetch(path);
-  if (!response.ok) throw new Error(`${path} could not be fetched`);
-  await response.blob();
-}
-
 export const pdfCode = lazyCode(async () => {
   // First, because a browser never tries a failed module script again.
-  await Promise.all([LIBRARY, WORKER].map(download));
+  await Promise.all([LIBRARY, WORKER].map(preloadFile));
   // Metro would bundle an import() of it, while a module script only leaves a global.
   await addScript(LIBRARY, 'module');
   return pdfjsLib;

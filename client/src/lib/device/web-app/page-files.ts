@@ -15,3 +15,10 @@ export function addStyles(href: string): Promise<unknown> {
 export function namedFiles(name: 'entry-chunk' | 'picker-styles'): string[] {
   return [...document.querySelectorAll<HTMLMetaElement>(`meta[name=${name}]`)].map(({ content }) => content);
 }
+
+/** Resolves once the browser has the whole file, without running it. */
+export async function preloadFile(path: string): Promise<void> {
+  const response = await fetch(path);
+  if (!response.ok) throw new Error(`${path} could not be fetched`);
+  await response.blob();
+}
