@@ -14,7 +14,7 @@ import { setServerUrl } from '@/lib/session/server-address';
 import { setToken, useSession } from '@/lib/session/store';
 import { scheduleQuery } from '@/lib/subjects/schedule/queries';
 import { keptThread, refreshThread } from '@/lib/subjects/talkback/threads';
-import { noteServerAnswered } from '@/lib/sync/connection';
+import { noteServerAnswered, useConnection } from '@/lib/sync/connection';
 import { keepFetchingAhead } from '@/lib/sync/fetch-ahead';
 import { queryClient } from '@/lib/sync/queries';
 import { isFollowingChanges, openSocket } from '@/lib/sync/socket';
@@ -202,4 +202,27 @@ test('on a socket that stays up, a thread is fetched again after a failure, and 
   jest.spyOn(Date, 'now').mockImplementation(() => realNow() + HOUR_MS);
   comeBack();
   await waitFor(() => expect(lastWord()).toBe('The truck has left'), WAIT);
+});
+
+test('a signal that drops halfway through catching up is no sync, and the next one finishes it', async () => {
+  const { add, labels } = await closedDeviceOnTour();
+  const { lastSyncedAt } = useConnection.getState();
+  await add('Doors');
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + HOUR_MS / 2);
+  const realRequest = axios.request;
+  const dropping = jest
+    .spyOn(axios, 'request')
+    .mockImplementation((config) =>
+      JSON.stringify(config).includes('schedule-items')
+        ? Promise.reject(new Error('No signal'))
+        : realRequest(config),
+    );
+  await start();
+  expect([labels(), useConnection.getState().lastSyncedAt]).toEqual([[], lastSyncedAt]);
+
+  dropping.mockRestore();
+  await start();
+  expect(labels()).toEqual(['Doors']);
+  expect(useConnection.getState().lastSyncedAt).toBeGreaterThan(lastSyncedAt);
 });

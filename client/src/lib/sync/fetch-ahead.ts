@@ -29,7 +29,7 @@ import {
 import { tourOverviewQuery } from '@/lib/subjects/tours';
 import { venueNotesQuery, venueQuery, venuesQuery } from '@/lib/subjects/venues';
 import { fetchAll, itemsOf } from '@/lib/sync/api';
-import { isOnline } from '@/lib/sync/connection';
+import { isOnline, noteBehind, noteCaughtUp, useConnection } from '@/lib/sync/connection';
 import { BY_THE_CLOCK, prefetch, prefetchPaged, untilChanged } from '@/lib/sync/prefetch';
 import { forgetShow, heldShowIds, queryClient } from '@/lib/sync/queries';
 import { onRefetch, refetchWhere } from '@/lib/sync/queries/changes';
@@ -207,7 +207,7 @@ export function keepFetchingAhead(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = Promise.resolve();
   let unfinished = 0;
-  /** False from losing the socket until the first run with the next. */
+  /** False from losing the signal or the socket until the next run that has both. */
   let isCaughtUp = false;
   const files = fetchFilesAhead();
   const socket = getSocket();
@@ -217,8 +217,12 @@ export function keepFetchingAhead(): () => void {
     timer = undefined;
     isCaughtUp = isFollowingChanges();
     unfinished += 1;
-    // Whatever failed is still stale, so the next change or reconnection asks for it again.
-    if (wanted()) await fetchAhead(wanted, files).catch(() => undefined);
+    try {
+      if (wanted()) await fetchAhead(wanted, files);
+      if (wanted() && isCaughtUp) noteCaughtUp();
+    } catch {
+      // Whatever failed is still stale, so the next change or reconnection asks for it again.
+    }
     unfinished -= 1;
   }
 
@@ -235,6 +239,7 @@ export function keepFetchingAhead(): () => void {
 
   function fallBehind(): void {
     isCaughtUp = false;
+    noteBehind();
     restartSharedReads();
   }
 
@@ -248,6 +253,7 @@ export function keepFetchingAhead(): () => void {
     shareReadsOnlyWhile(() => !isCaughtUp || unfinished > 0),
     focusManager.subscribe(runUnlessConnecting),
     onlineManager.subscribe(runUnlessConnecting),
+    useConnection.subscribe(({ online }) => (isCaughtUp &&= online)),
     onRefetch(runSoon),
     files.stop,
   ];
