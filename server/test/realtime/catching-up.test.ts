@@ -150,8 +150,9 @@ test('a change that races a handshake is either listed or sent, and the cursor t
   for (let round = 0; round < 5; round += 1) {
     const since = from(await settle(pm));
     const [device] = await Promise.all([sam.connect(since), addItem(pm, show)]);
-    let { cursor, changes } = await device.next('missed');
-    if (!changes.some(isSchedule)) {
+    const listed = await device.next('missed');
+    let { cursor } = listed;
+    if (!listed.changes.some(isSchedule)) {
       await device.next('changed', isSchedule);
       cursor = await device.next('cursor');
     }
