@@ -101,6 +101,30 @@ test('a query with a new version never reads its earlier copy, which then goes, 
   expect(await storage.keys('cache')).toEqual([storageKey(note('dock', 2).queryKey)]);
 });
 
+test('a start parses only the queries that are looked for, and every way of looking finds the rest', async () => {
+  for (const name of ['a', 'b', 'c']) await storeAsFormat1(['note', name], name);
+  await storeAsFormat1(['crew', 'leeds'], 'crew');
+  await storage.set(storageKey(['note', 'damaged']), `${Date.now()}{"queryKey":`);
+  const events = [];
+  const stop = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== 'removed') events.push(`${type} ${query.queryKey[1]}`);
+  });
+  await restart();
+  expect(events).toEqual([]);
+  expect(dataOf(note('a'))).toBe('a');
+  expect(events).toEqual(['added a']);
+  const notes = queryClient.getQueriesData({ queryKey: ['note'] });
+  expect(notes.map(([, data]) => data).sort()).toEqual(['a', 'b', 'c']);
+  expect(events).toHaveLength(3);
+  expect(heldShowIds()).toEqual(['leeds']);
+  stop();
+
+  // Another account must not be offered what this one never looked at.
+  await restart();
+  copy.close();
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
 test('what has not been fetched for 60 days is dropped', async () => {
   await storeAsFormat1(['note', 'kept'], 'a', Date.now() - (KEEP_DAYS - 1) * DAY_MS);
   await storeAsFormat1(['note', 'expired'], 'b', Date.now() - (KEEP_DAYS + 1) * DAY_MS);

@@ -87,7 +87,7 @@ export function showQuery(showId: string): UseQueryOptions<Show> {
 }
 
 export function heldShows(): Show[] {
-  return heldShowIds().flatMap((id) => queryClient.getQueryData<Show>(showQuery(id).queryKey) ?? []);
+  return heldShowIds(['shows']).flatMap((id) => queryClient.getQueryData<Show>(showQuery(id).queryKey) ?? []);
 }
 
 export function useShow(showId: string): UseQueryResult<Show> {

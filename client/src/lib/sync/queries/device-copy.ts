@@ -1,8 +1,8 @@
 import { DAY_MS } from '@crew/core/time/dates';
-import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryKey, type QueryState } from '@tanstack/react-query';
 import { CACHE_PREFIX, type KeyValueStore } from '@/lib/device/storage';
 import { meQuery } from '@/lib/session/account';
-import { queryClient } from '.';
+import { queryCache as cache, queryClient } from '.';
 import { cappedStorage } from './capped-storage';
 import { keyAtVersion, type Declaration } from './declaration';
 import { declarationOfFormat1, withKindOfDay } from './format-1';
@@ -34,6 +34,32 @@ export async function hasSavedCopy(accountStore: KeyValueStore): Promise<boolean
   return (await accountStore.get(ME_KEY).catch(() => undefined)) !== undefined;
 }
 
+function parseSaved(text: string): SavedQuery | undefined {
+  try {
+    const saved = JSON.parse(text) as SavedQuery;
+    if (saved.meta) return saved;
+    return { ...(JSON.parse(text, withKindOfDay) as SavedQuery), meta: declarationOfFormat1(saved.queryKey) };
+  } catch {
+    // A damaged copy is fetched again.
+    return undefined;
+  }
+}
+
+const stateOf = ({ data, updatedAt }: SavedQuery): QueryState => ({
+  data,
+  dataUpdatedAt: updatedAt,
+  dataUpdateCount: 1,
+  status: 'success',
+  isInvalidated: false,
+  error: null,
+  errorUpdatedAt: 0,
+  errorUpdateCount: 0,
+  fetchStatus: 'idle',
+  fetchMeta: null,
+  fetchFailureCount: 0,
+  fetchFailureReason: null,
+});
+
 function dropEarlierVersions({ queryKey, meta }: Query): void {
   for (let earlier = 1; earlier < (meta?.version ?? 0); earlier += 1) {
     queryClient.removeQueries({ queryKey: keyAtVersion(queryKey.slice(0, -1), earlier), exact: true });
@@ -45,17 +71,31 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
   let open = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const changed = new Map<string, Query>();
-  const cache = queryClient.getQueryCache();
   const storage = cappedStorage(accountStore, { limit: COPY_CHARACTERS, keep: ME_KEY });
 
+  function read(key: string, text: string): SavedQuery | undefined {
+    const saved = parseSaved(text);
+    if (saved && Date.now() - saved.updatedAt <= KEEP_DAYS * DAY_MS) return saved;
+    storage.remove(key).catch(() => undefined);
+    return undefined;
+  }
+
   async function restore(): Promise<void> {
-    for (const [key, text] of await storage.entries(keyOf(''))) {
-      if (!open) return;
-      const saved = JSON.parse(text) as SavedQuery;
-      const { queryKey, meta = declarationOfFormat1(queryKey), updatedAt } = saved;
-      const { data } = saved.meta ? saved : (JSON.parse(text, withKindOfDay) as SavedQuery);
-      if (Date.now() - updatedAt > KEEP_DAYS * DAY_MS) await storage.remove(key);
-      else cache.build(queryClient, { queryKey, meta }).setData(data, { updatedAt, manual: true });
+    const stored = await storage.entries(keyOf(''));
+    if (!open) return;
+    for (const [key, text] of stored) {
+      const queryHash = key.slice(keyOf('').length);
+      // The session, and a screen that is already there, must hear of theirs. The rest appear without an event.
+      const isAwaited = key === ME_KEY || cache.get(queryHash) !== undefined;
+      const build = (): void => {
+        const saved = read(key, text);
+        if (!saved) return;
+        const { queryKey, meta, data, updatedAt } = saved;
+        const query = cache.build(queryClient, { queryKey, meta }, stateOf(saved));
+        if (isAwaited) query.setData(data, { updatedAt, manual: true });
+      };
+      if (isAwaited) build();
+      else cache.offer(queryHash, build);
     }
   }
 
@@ -89,6 +129,7 @@ export function openDeviceCopy(accountStore: KeyValueStore): DeviceCopy {
     restored: restore().then(follow, follow),
     close() {
       open = false;
+      cache.withdrawOffers();
       clearTimeout(timer);
       unsubscribe?.();
     },

@@ -1,13 +1,14 @@
 import type { Page } from '@crew/core/paging';
 import { Refusal } from '@crew/core/refusal';
 import {
-  QueryCache,
   QueryClient,
   type InfiniteData,
   type Query,
+  type QueryKey,
   type QueryOptions,
 } from '@tanstack/react-query';
 import type { DeclaredQuery } from './declaration';
+import { RestoringCache } from './restoring-cache';
 
 const FRESH_MS = 30_000;
 
@@ -23,13 +24,15 @@ export function isHidden(error: unknown): boolean {
   return error instanceof Refusal && (error.status === 403 || error.status === 404);
 }
 
+export const queryCache = new RestoringCache({
+  onError(error, query) {
+    // What the server now hides must not linger on screen or on the device.
+    if (isHidden(error)) empty(query);
+  },
+});
+
 export const queryClient: QueryClient = new QueryClient({
-  queryCache: new QueryCache({
-    onError(error, query) {
-      // What the server now hides must not linger on screen or on the device.
-      if (isHidden(error)) empty(query);
-    },
-  }),
+  queryCache,
   defaultOptions: {
     queries: {
       // Always try: a call that fails at once can be shown, while a paused one looks like a hang.
@@ -57,9 +60,9 @@ export function keepData<Data>(
   queryClient.setQueryData(declared.queryKey, data);
 }
 
-/** The shows that some query on this device belongs to. */
-export function heldShowIds(): string[] {
-  const queries = queryClient.getQueryCache().getAll();
+/** The shows that some query on this device belongs to, or some query under this key. */
+export function heldShowIds(queryKey?: QueryKey): string[] {
+  const queries = queryCache.findAll({ queryKey });
   return [...new Set(queries.flatMap(({ meta }) => meta?.showId ?? []))];
 }
 
