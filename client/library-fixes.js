@@ -61,6 +61,16 @@ const OMISSIONS = [
     /\/react-native-web\/.*\/vendor\/react-native\/VirtualizedList\/index\.js$/,
   ].map((path) => ({ path, only: 'web', why: UNUSED })),
   {
+    path: /\/react-native-paper\/.*\/themes\/v2\/(Light|Dark)Theme\.\w+$/,
+    only: 'web',
+    why: 'Paper works out the colours of its Material 2 themes at the start, and the app has Material 3.',
+  },
+  {
+    path: /\/react-native-screens\/(lib\/\w+|src)\/index\.\w+$/,
+    only: 'web',
+    why: 'The drawer runs all of it at the start, only to learn that it is switched off in a browser.',
+  },
+  {
     path: /\/react-native-gesture-handler\/.*\/web_hammer\//,
     only: 'web',
     why: 'Its legacy implementation, with Hammer.js, runs only if an app opts in.',

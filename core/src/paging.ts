@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-export const PAGE_LIMIT = 200;
+import { PAGE_LIMIT } from './reads/limits';
 
 export const pageQuery = z.object({
   cursor: z.string().max(2_000).optional(),

@@ -12,6 +12,7 @@ import { OverlayHost } from '@/components/OverlayHost';
 import { darkTheme, lightTheme } from '@/constants/theme';
 import { usePreferences } from '@/lib/device/preferences';
 import { webAppHost } from '@/lib/device/web-app/host';
+import { noteFirstRender } from '@/lib/helpers/first-frame';
 import { queryClient } from '@/lib/sync/queries';
 import { followZoneRules } from '@/lib/sync/zone-rules';
 import { CrashBoundary } from './CrashBoundary';
@@ -28,6 +29,10 @@ export function App(): ReactElement {
   useEffect(() => {
     void Promise.all([followZoneRules(), startApp()]).finally(() => setStarted(true));
   }, []);
+
+  useEffect(() => {
+    if (started) noteFirstRender();
+  }, [started]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { MISSED_LIMIT } from './limits';
 
 /** How long a device has to say that it has a notification, before its member is mailed. */
 export const MAIL_AFTER_SECONDS = 30;
-/** How many notifications a device is given on reconnecting, and may acknowledge at once. */
-export const MISSED_LIMIT = 200;
 
 /** How far a notification has got with one person. */
 export const reachFields = {

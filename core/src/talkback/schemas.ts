@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clientId, id, instant, paragraph, storableText } from '../fields';
-import { PAGE_LIMIT } from '../paging';
+import { PAGE_LIMIT } from '../reads/limits';
 import { addresseesInput, addresseesSchema, answersInput, answerText } from './checks';
 import { reachFields } from '../reach/schemas';
 import { QUICK_REPLIES } from './quick-replies';

@@ -17,6 +17,9 @@ import { Navigation } from './Navigation';
 const Drawer = createDrawerNavigator<{ Workspace: undefined }>();
 const Stack = createNativeStackNavigator<WorkspaceParams>();
 
+// In a browser the code of a navigator's own header runs even while it is hidden.
+const NO_HEADER = { headerShown: false, header: (): null => null };
+
 /** A link puts screens under the one it opens. They are not drawn until Back reaches them. */
 function OnceSeen({ children }: { children: ReactElement }): ReactElement | null {
   const focused = useIsFocused();
@@ -30,7 +33,7 @@ function Screens(): ReactElement {
   return (
     <Stack.Navigator
       screenLayout={({ children }) => <OnceSeen>{children}</OnceSeen>}
-      screenOptions={{ headerShown: false }}
+      screenOptions={NO_HEADER}
     >
       {useRouteNames().map((name) => (
         <Stack.Screen
@@ -68,7 +71,7 @@ export function Workspace(): ReactElement {
           )
         }
         screenOptions={({ route }) => ({
-          headerShown: false,
+          ...NO_HEADER,
           drawerType: desktop && !isAtDesk(route) ? 'permanent' : 'front',
           drawerStyle: desktop ? styles.permanent : styles.sliding,
           overlayColor: colors.scrim,

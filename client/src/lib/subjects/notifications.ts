@@ -1,5 +1,5 @@
 // The first step of reaching someone: this device raises each notification, and says that it has it.
-import { MISSED_LIMIT } from '@crew/core/reach/schemas';
+import { MISSED_LIMIT } from '@crew/core/reach/limits';
 import type { Notification } from '@crew/core/talkback/notifications';
 import type { Reached } from '@crew/core/talkback/schemas';
 import { focusManager, type UseQueryOptions } from '@tanstack/react-query';

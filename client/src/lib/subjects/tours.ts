@@ -1,4 +1,4 @@
-import { PAGE_LIMIT } from '@crew/core/paging';
+import { PAGE_LIMIT } from '@crew/core/reads/limits';
 import type { Show } from '@crew/core/shows/schemas';
 import type {
   DayOverview,

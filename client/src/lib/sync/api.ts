@@ -1,10 +1,12 @@
 import type { TokenClaims } from '@crew/core/accounts/schemas';
 import { CURSOR_HEADER } from '@crew/core/changes';
 import { PATH_PARTS, splitRouteName } from '@crew/core/contract';
-import { PAGE_LIMIT, type Page } from '@crew/core/paging';
+import type { Page } from '@crew/core/paging';
+import { PAGE_LIMIT } from '@crew/core/reads/limits';
 import { Refusal } from '@crew/core/refusal';
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig } from 'axios';
+import { firstFrame, isBeforeFirstFrame } from '@/lib/helpers/first-frame';
 import { showToast } from '@/lib/helpers/overlays';
 import { serverUrl } from '@/lib/session/server-address';
 import { scopeOf, setToken, useSession } from '@/lib/session/store';
@@ -150,6 +152,7 @@ async function request<Result>(
 ): Promise<Result> {
   const { claims: asker, needsToken } = useSession.getState();
   const { method, path } = splitRouteName(route);
+  if (isBeforeFirstFrame()) await firstFrame().then(() => requireSameAccount(asker));
   if (needsToken && !path.startsWith('/auth/')) await ensureOwnToken();
   let reply: Reply, answer: unknown;
   try {

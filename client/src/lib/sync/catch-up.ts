@@ -1,6 +1,7 @@
 import type { Changed, Cursors, Missed } from '@crew/core/changes';
 import type { Query } from '@tanstack/react-query';
 import { CACHE_PREFIX, type KeyValueStore } from '@/lib/device/storage';
+import { firstFrame } from '@/lib/helpers/first-frame';
 import { queryClient } from '@/lib/sync/queries';
 import { applyChangeSoon, refetchWhere } from '@/lib/sync/queries/changes';
 import { dependsOn } from '@/lib/sync/queries/declaration';
@@ -99,7 +100,8 @@ export class CatchUp {
   }
 
   private async restore(): Promise<boolean> {
-    const text = await this.storage.get(KEY);
+    // Looking at every query parses the whole copy, which the first frame does without.
+    const [text] = await Promise.all([this.storage.get(KEY), firstFrame()]);
     if (!text || !this.isOpen) return false;
     const { cursors, fetchedAt } = JSON.parse(text) as Saved;
     // Another tab may have stored these cursors after this one's first fetches began.

@@ -1,3 +1,4 @@
+import { holdUntilFirstFrame } from '@/lib/helpers/first-frame';
 import { leaveComposingKeysAlone } from './composition';
 import { watchInstallability } from './install';
 import { useWebApp, type WebAppHost } from './store';
@@ -22,6 +23,7 @@ function followKeyboard(): void {
 
 export const webAppHost: WebAppHost | undefined = {
   start() {
+    holdUntilFirstFrame();
     watchInstallability();
     followKeyboard();
     leaveComposingKeysAlone();

@@ -2,6 +2,7 @@ import type { Me } from '@crew/core/accounts/schemas';
 import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { accountScope, onUnsentStored } from '@/lib/device/storage';
+import { afterFirstFrame } from '@/lib/helpers/first-frame';
 import { useSession } from '@/lib/session/store';
 import { queryClient } from '@/lib/sync/queries';
 import { keepPlaces, nameOfShow, readPlaces, showsOnDevice, threadsOnDevice, type Places } from './places';
@@ -130,7 +131,7 @@ export function watchUnsent(): void {
   focusManager.subscribe((focused) => focused && refreshUnsentSoon());
   useSession.subscribe(({ me, restored }, previous) => {
     if (!me) useUnsent.setState({ items: undefined, error: undefined });
-    else if (me !== previous.me || restored !== previous.restored) void refreshUnsent();
+    else if (me !== previous.me || restored !== previous.restored) afterFirstFrame(refreshUnsent);
   });
   queryClient.getQueryCache().subscribe(({ type, query }) => {
     const changed =

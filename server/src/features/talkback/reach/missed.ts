@@ -1,6 +1,6 @@
 // What a device that was away should raise. It leaves out for itself those that it has already had.
 import { groupedBy } from '@crew/core/grouped-by';
-import { MISSED_LIMIT } from '@crew/core/reach/schemas';
+import { MISSED_LIMIT } from '@crew/core/reach/limits';
 import { isMentioned } from '@crew/core/talkback/mentions';
 import type { Notification } from '@crew/core/talkback/notifications';
 import { later } from '@crew/core/time/instants';
