@@ -64,9 +64,8 @@
           scrollbar-color: #888 transparent;
         }
       }
-      /* The base styles of Label and PlainTouchable. Any other style wins over these. */
-      :where([data-words], [data-shaded]) {
-        position: relative;
+      /* The base styles of Box, Label and PlainTouchable. Any other style wins over these. */
+      :where([data-box], [data-words], [data-shaded]) {
         box-sizing: border-box;
         margin: 0;
         padding: 0;
@@ -87,23 +86,25 @@
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
-      :where([data-shaded]) {
-        z-index: 0;
+      :where([data-box], [data-shaded]) {
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
+        align-content: flex-start;
         align-items: stretch;
         min-width: 0;
         min-height: 0;
+      }
+      :where([data-shaded]:enabled) {
         cursor: pointer;
         touch-action: manipulation;
       }
       @media (hover: hover) {
-        [data-shaded]:hover:not([aria-selected='true']) {
-          background-color: var(--hovered);
+        [data-shaded]:enabled:hover {
+          background-image: linear-gradient(var(--hovered), var(--hovered));
         }
       }
-      [data-shaded]:active {
+      [data-shaded]:enabled:active {
         background-image: linear-gradient(var(--pressed), var(--pressed));
       }
       #root {

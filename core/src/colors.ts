@@ -40,6 +40,7 @@ export const lightColors = {
   dangerTint: '#F8E8E8',
   success: '#027A3A',
   successTint: '#E9F6EE',
+  hovered: 'rgba(12, 12, 27, 0.05)',
   pressed: 'rgba(12, 12, 27, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.45)',
   shadow: 'rgba(0, 0, 0, 0.08)',
@@ -70,6 +71,7 @@ export const darkColors: Colors = {
   dangerTint: '#3A1A1F',
   success: '#6FD99B',
   successTint: '#12301F',
+  hovered: 'rgba(255, 255, 255, 0.05)',
   pressed: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

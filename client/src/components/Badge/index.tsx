@@ -1,10 +1,12 @@
 import { formatUnread } from '@crew/core/talkback/unread';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge as PaperBadge } from 'react-native-paper';
+import { Box } from '@/components/Box';
 import { Label } from '@/components/Label';
 import { statusColors, type Status } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { filled } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 
 export interface BadgeProps {
@@ -14,11 +16,11 @@ export interface BadgeProps {
 
 export function Badge({ label, status = 'grey' }: BadgeProps): ReactElement {
   return (
-    <View style={[styles.badge, { backgroundColor: statusColors[status] }]}>
+    <Box style={[styles.badge, filled(statusColors[status])]}>
       <Label variant="small" color="onAction" bold>
         {label}
       </Label>
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
+import { ButtonTouchable } from '@/components/Touchable/ButtonTouchable';
 import type { ColorName } from '@/constants/colors';
 import { radius, space, target } from '@/constants/layout';
+import { filled } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 
 const TONES = {
@@ -25,22 +27,19 @@ export function Banner({ message, tone = 'warning', icon, action }: Props): Reac
   const colors = useColors();
   const { ink, tint, icon: toneIcon } = TONES[tone];
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: colors[tint] }]}
-    >
+    <Box role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, filled(colors[tint])]}>
       <Icon name={icon ?? toneIcon} color={ink} />
       <Label variant="meta" color={ink} bold style={styles.message}>
         {message}
       </Label>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <ButtonTouchable onPress={() => action.onPress()} style={styles.action}>
           <Label variant="meta" color={ink} bold style={styles.link}>
             {action.label}
           </Label>
-        </Touchable>
+        </ButtonTouchable>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { Touchable } from '@/components/Touchable';
+import { ButtonTouchable } from '@/components/Touchable/ButtonTouchable';
 import { radius, space, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 import { buttonPaint, type ButtonVariant } from './paint';
@@ -28,7 +28,7 @@ export function Button(props: Props): ReactElement {
   const colors = useColors();
   const { ink, box } = buttonPaint(variant, colors, disabled);
   return (
-    <Touchable
+    <ButtonTouchable
       onPress={() => onPress()}
       disabled={disabled || loading}
       aria-label={props.accessibilityLabel}
@@ -40,7 +40,7 @@ export function Button(props: Props): ReactElement {
       <Label variant="button" color={ink} style={styles.label}>
         {label}
       </Label>
-    </Touchable>
+    </ButtonTouchable>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '@/components/Box';
 import { Touchable } from '@/components/Touchable';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { statusColors, type Status } from '@/constants/colors';
@@ -40,7 +41,7 @@ export function Card({
     );
   }
   return (
-    <View
+    <Box
       {...rest}
       role={accessibilityLabel ? 'group' : undefined}
       aria-label={accessibilityLabel}

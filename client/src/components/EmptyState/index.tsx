@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
@@ -17,7 +18,7 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, action, children }: Props): ReactElement {
   return (
-    <View style={styles.empty}>
+    <Box style={styles.empty}>
       <Icon name={icon} size={48} color="strong" />
       <Label variant="card" style={styles.text}>
         {title}
@@ -29,7 +30,7 @@ export function EmptyState({ icon, title, hint, action, children }: Props): Reac
       )}
       {action && <Button {...action} />}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Words } from '@/components/Label/Words';
+import { unstable_createElement } from 'react-native-web';
 import { inked, lettered } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 import type { IconProps } from './types';
@@ -11,11 +11,12 @@ Feather.loadFont().catch(() => undefined);
 
 /** Plain text, which a browser redraws when its font arrives. Feather's component checks the font for each icon. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
-  return (
-    <Words aria-hidden style={[styles.glyph, lettered(size), inked(useColors()[color])]}>
-      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
-    </Words>
-  );
+  return unstable_createElement('div', {
+    'aria-hidden': true,
+    'data-words': '',
+    style: [styles.glyph, lettered(size), inked(useColors()[color])],
+    children: String.fromCodePoint(Number(Feather.glyphMap[name])),
+  });
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { buttonPaint, type ButtonVariant } from '@/components/Button/paint';
 import { Icon, type IconName } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { ButtonTouchable } from '@/components/Touchable/ButtonTouchable';
 import { radius, target } from '@/constants/layout';
 import { useColors } from '@/constants/theme';
 
@@ -26,14 +26,14 @@ export function IconButton({
 }: Props): ReactElement {
   const { ink, box } = buttonPaint(variant, useColors(), disabled);
   return (
-    <Touchable
+    <ButtonTouchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
       style={[styles.button, box, style]}
     >
       <Icon name={icon} size={22} color={variant === 'plain' ? 'strong' : ink} />
-    </Touchable>
+    </ButtonTouchable>
   );
 }
 

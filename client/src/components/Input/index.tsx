@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { radius, space, target } from '@/constants/layout';
+import { filled, inked, outlined } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 import { reclaimFocus } from './reclaim-focus';
 
@@ -17,18 +18,18 @@ export function Input({ invalid, style, ref, ...input }: InputProps): ReactEleme
     if (input.autoFocus) reclaimFocus(box);
   }, [input.autoFocus]);
   const colors = useColors();
-  const paint = {
-    color: colors.strong,
-    backgroundColor: input.readOnly ? colors.inset : colors.surface,
-    borderColor: invalid ? colors.danger : colors.inputBorder,
-  };
+  const paint = [
+    inked(colors.strong),
+    filled(input.readOnly ? colors.inset : colors.surface),
+    outlined(invalid ? colors.danger : colors.inputBorder),
+  ];
   return (
     <TextInput
       ref={box}
       placeholderTextColor={colors.muted}
       aria-invalid={invalid}
       {...input}
-      style={[inputBox, styles.text, paint, input.multiline && styles.multiline, style]}
+      style={[styles.box, styles.text, paint, input.multiline && styles.multiline, style]}
     />
   );
 }
@@ -44,6 +45,7 @@ export const inputBox = {
 } satisfies TextStyle;
 
 const styles = StyleSheet.create({
+  box: { ...inputBox },
   // Safari zooms the page when a field's text is under 16 px.
   text: { fontSize: 16, minWidth: 0 },
   multiline: { minHeight: 88, paddingVertical: space.gutter, textAlignVertical: 'top' },

@@ -1,7 +1,8 @@
 import type { Page } from '@crew/core/paging';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { QueryState } from '@/components/QueryState';
 import { RecyclingList } from '@/components/RecyclingList';
 import { ScreenfulList } from '@/components/ScreenfulList';
@@ -34,18 +35,18 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
   );
 
   const renderRow = (item: Item, index: number): ReactElement => (
-    <View style={styles.cell}>{renderItem(item, items[index - 1])}</View>
+    <Box style={styles.cell}>{renderItem(item, items[index - 1])}</Box>
   );
-  const above = header && <View style={styles.cell}>{header}</View>;
+  const above = header && <Box style={styles.cell}>{header}</Box>;
   const instead = <QueryState query={query}>{() => empty}</QueryState>;
   const below = (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <NextPage query={query} />
-    </View>
+    </Box>
   );
   const onEndReached = query.hasNextPage ? (): void => loadMore(query) : undefined;
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {rowHeight ? (
         <ScreenfulList
           items={items}
@@ -72,7 +73,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
           tabIndex={0}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
+import type { BoxProps } from '@/components/Box/types';
 import { space } from '@/constants/layout';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   wrap?: boolean;
   justify?: 'flex-start' | 'center' | 'flex-end' | 'space-between';
 }
 
 export function Row({ wrap, justify, style, ...view }: Props): ReactElement {
   return (
-    <View
-      {...view}
-      style={[styles.row, wrap && styles.wrap, justify && { justifyContent: justify }, style]}
-    />
+    <Box {...view} style={[styles.row, wrap && styles.wrap, justify && { justifyContent: justify }, style]} />
   );
 }
 

@@ -2,10 +2,12 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '@/components/Badge';
+import { Box } from '@/components/Box';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Logo } from '@/components/Logo';
 import { radius, space, target, useBreakpoints } from '@/constants/layout';
+import { filled, outlined } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import { useUnreadCount } from '@/lib/subjects/talkback/unread';
@@ -33,25 +35,25 @@ export function TopBar({ title, back, subtitle, subtitleBelow, menu }: TopBarPro
     </Label>
   );
   return (
-    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
-      <View style={styles.row}>
+    <Box style={[styles.bar, filled(colors.surface), outlined(colors.line)]}>
+      <Box style={styles.row}>
         {back ? (
           <>
             <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
-            <View style={styles.middle}>
+            <Box style={styles.middle}>
               <Label variant="strong" role="heading" numberOfLines={2}>
                 {title}
               </Label>
               {!subtitleBelow && second}
-            </View>
+            </Box>
           </>
         ) : (
           <Brand onOpenMenu={() => navigation.dispatch(DrawerActions.openDrawer())} />
         )}
         {menu ?? <AccountMenu />}
-      </View>
+      </Box>
       {subtitleBelow && second}
-    </View>
+    </Box>
   );
 }
 
@@ -70,13 +72,13 @@ function Brand({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
     <>
       <View>
         <IconButton icon="menu" label="Menu" onPress={onOpenMenu} />
-        <View aria-hidden style={styles.unread}>
+        <Box aria-hidden style={styles.unread}>
           <CountBadge count={unread} />
-        </View>
+        </Box>
       </View>
-      <View style={styles.middle}>
+      <Box style={styles.middle}>
         <Logo />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Backdrop } from '@/components/Backdrop';
+import { Box } from '@/components/Box';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
 import { maxWidth, space } from '@/constants/layout';
@@ -29,7 +30,7 @@ export function Screen({ children, scroll, narrow, footer, ...bar }: Props): Rea
   const column = [styles.column, narrow && styles.narrow];
   return (
     <Backdrop>
-      <View style={[styles.column, styles.head]}>
+      <Box style={[styles.column, styles.head]}>
         <TopBar {...bar} />
         {!back && (
           <Label variant="page" role="heading" style={styles.title}>
@@ -37,13 +38,13 @@ export function Screen({ children, scroll, narrow, footer, ...bar }: Props): Rea
           </Label>
         )}
         <Notices />
-      </View>
+      </Box>
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.foot]}>
           {children}
         </ScrollView>
       ) : (
-        <View style={[column, styles.fill, styles.foot]}>{children}</View>
+        <Box style={[column, styles.fill, styles.foot]}>{children}</Box>
       )}
       {footer && (
         <Row wrap justify="flex-end" style={[column, styles.foot]}>

@@ -1,6 +1,7 @@
 import { memo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { CountBadge } from '@/components/Badge';
+import { Box } from '@/components/Box';
 import type { Choice } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
@@ -43,11 +44,11 @@ export function SubTabs<Value extends string>({ tabs, value, onChange }: Props<V
       contentContainerStyle={styles.grow}
       style={[styles.track, needsGutters && styles.edgeToEdge, filled(colors.track), outlined(colors.line)]}
     >
-      <View role="tablist" style={[styles.grow, styles.tabs]}>
+      <Box role="tablist" style={[styles.grow, styles.tabs]}>
         {tabs.map((tab) => (
           <Tab key={tab.value} {...tab} small={small} active={tab.value === value} onChoose={choose} />
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }
@@ -81,9 +82,9 @@ const Tab = memo(function Tab(props: TabProps): ReactElement {
         {small ? shortLabel : label}
       </Label>
       {count > 0 && (
-        <View style={icon && styles.corner}>
+        <Box style={icon && styles.corner}>
           <CountBadge count={count} />
-        </View>
+        </Box>
       )}
     </PlainTouchable>
   );
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
   track: { flexGrow: 0, flexShrink: 0, borderRadius: radius.button, borderWidth: 1 },
   edgeToEdge: { marginHorizontal: -space.gutter, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   tab: {
+    position: 'relative',
     flexGrow: 1,
     minWidth: target.normal,
     minHeight: target.normal,

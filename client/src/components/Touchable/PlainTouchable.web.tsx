@@ -4,7 +4,7 @@ import { themedStyles } from '@/constants/theme';
 import type { PlainTouchableProps } from './types';
 
 /** The browser's own button, shaded by `index.html`, so that a press, a hover or the focus renders nothing. */
-export function PlainTouchable({ style, onPress, ...button }: PlainTouchableProps): ReactElement {
+export function PlainTouchable({ style, onPress, disabled, ...button }: PlainTouchableProps): ReactElement {
   const { shades } = useStyles();
   function onClick(event: MouseEvent): void {
     event.stopPropagation();
@@ -15,13 +15,14 @@ export function PlainTouchable({ style, onPress, ...button }: PlainTouchableProp
     ...button,
     type: 'button',
     // Safari focuses a clicked button only if it has this, and a closing sheet gives the focus back.
-    tabIndex: 0,
+    tabIndex: disabled ? -1 : 0,
+    'aria-disabled': disabled,
     'data-shaded': '',
     onClick,
     style: [shades, style],
   });
 }
 
-const useStyles = themedStyles(({ inset, pressed }) => ({
-  shades: { '--hovered': inset, '--pressed': pressed } as object,
+const useStyles = themedStyles(({ hovered, pressed }) => ({
+  shades: { '--hovered': hovered, '--pressed': pressed } as object,
 }));

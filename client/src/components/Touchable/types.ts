@@ -3,10 +3,11 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
 export interface PlainTouchableProps extends Pick<
   PressableProps,
-  'aria-label' | 'aria-expanded' | 'aria-selected' | 'testID'
+  'aria-label' | 'aria-busy' | 'aria-expanded' | 'aria-selected' | 'testID'
 > {
   children: ReactNode;
   role?: 'button' | 'tab';
+  disabled?: boolean;
   onPress?: () => void;
   style: StyleProp<ViewStyle>;
 }

@@ -1,16 +1,20 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { useBreakpoints } from '@/constants/layout';
 import { useOverlays } from '@/lib/helpers/overlays';
 
 const subscribe = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 
-/** Whether this screen is the top one, with the app in front. */
+/** False inside a tab that is kept under another. */
+export const TabInFront = createContext(true);
+
+/** Whether this screen and its tab are the top ones, with the app in front. */
 export function useInFront(): boolean {
   const appInFront = useSyncExternalStore(subscribe, () => focusManager.isFocused());
-  return useIsFocused() && appInFront;
+  const tabInFront = useContext(TabInFront);
+  return useIsFocused() && tabInFront && appInFront;
 }
 
 /** Whether a sheet, a menu, a question or the drawer lies over the screen. */

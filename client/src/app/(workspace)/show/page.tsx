@@ -8,6 +8,8 @@ import { deviceZone, zoneAbbreviation, zoneLabel, zonesDiffer } from '@crew/core
 import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps, ShowTab, ShowTabProps } from '@/app/params';
+import { AfterPaint } from '@/components/AfterPaint';
+import { Box } from '@/components/Box';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SubTabs, type SubTab } from '@/components/SubTabs';
@@ -16,6 +18,7 @@ import { space, useBreakpoints } from '@/constants/layout';
 import { nonBreaking } from '@/lib/helpers/non-breaking';
 import { useShow } from '@/lib/subjects/shows';
 import { useUnreadCount } from '@/lib/subjects/talkback/unread';
+import { KeptTab } from './components/KeptTab';
 import { ShowMenu } from './components/ShowMenu';
 import { CrewTab } from './tabs/crew';
 import { FilesTab } from './tabs/files';
@@ -89,24 +92,32 @@ function ShowTabs({ show }: ShowTabProps): ReactElement {
   const tabs = TABS.flatMap((tab) => (tab.value !== 'talkback' ? tab : wide ? [] : { ...tab, count }));
   const { value, Content } = tabs.find((tab) => tab.value === chosen) ?? SCHEDULE;
   const content = useMemo(() => <Content show={show} />, [Content, show]);
+  const schedule = useMemo(() => <ScheduleTab show={show} />, [show]);
+  const onSchedule = value === SCHEDULE.value;
   return (
-    <View style={styles.columns}>
-      <KeepThread showId={show.id} threadId={show.threadId} />
-      <View style={styles.main}>
+    <Box style={styles.columns}>
+      <AfterPaint>
+        <KeepThread showId={show.id} threadId={show.threadId} />
+      </AfterPaint>
+      <Box style={styles.main}>
         <SubTabs tabs={tabs} value={value} onChange={choose} />
-        <View style={styles.main}>{content}</View>
-      </View>
-      {wide && (
-        <View role="region" aria-label="Talkback" style={styles.beside}>
-          <TalkbackTab show={show} />
+        <View style={styles.fill}>
+          <KeptTab shown={onSchedule}>{schedule}</KeptTab>
+          {!onSchedule && <View style={styles.fill}>{content}</View>}
         </View>
+      </Box>
+      {wide && (
+        <Box role="region" aria-label="Talkback" style={styles.beside}>
+          <TalkbackTab show={show} />
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.lg },
+  fill: { flex: 1 },
   main: { flex: 1, gap: space.md },
   beside: { width: '39%', minWidth: 400, gap: space.md },
 });

@@ -7,7 +7,8 @@ import type { ShowDay } from '@crew/core/time/clock';
 import { formatCountdown, formatTimeAway, type HourCycle } from '@crew/core/time/format';
 import { millisecondsOf } from '@crew/core/time/instants';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { Label } from '@/components/Label';
 import { space } from '@/constants/layout';
 
@@ -63,17 +64,17 @@ export function factsOf(
 
 export function Facts({ facts }: { facts: Fact[] }): ReactElement {
   return (
-    <View testID="now-next" style={styles.facts}>
+    <Box testID="now-next" style={styles.facts}>
       {facts.map(({ name, headline, detail }) => (
-        <View key={name} style={styles.fact}>
+        <Box key={name} style={styles.fact}>
           <Label variant="meta">{name}</Label>
           <Label variant="card" numberOfLines={2}>
             {headline}
           </Label>
           <Label variant="meta">{detail}</Label>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

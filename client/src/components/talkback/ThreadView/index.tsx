@@ -6,6 +6,7 @@ import { useCallback, useEffect, useMemo, useState, type ComponentProps, type Re
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
+import { Box } from '@/components/Box';
 import { AttachMenu } from '@/components/files/AttachMenu';
 import { FileSheet } from '@/components/files/FileSheet';
 import { QueryState } from '@/components/QueryState';
@@ -111,7 +112,7 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
 
   // Text that is still in the box keeps its Reply and Announce when a quick reply or a file goes before it.
   const onQuickReply = useSteadyCallback(() => {
-    if (!typed) changeIntent({ replyTo: undefined });
+    if (!typed && intent.replyTo) changeIntent({ replyTo: undefined });
     onSent();
   });
 
@@ -140,13 +141,13 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
         {readOnly ? (
           <Banner icon="lock" message={readOnlyReason} />
         ) : (
-          <View style={[styles.foot, inOneRow && styles.row]}>
+          <Box style={[styles.foot, inOneRow && styles.row]}>
             {!composerOnly && (
-              <View style={inOneRow && styles.fill}>
+              <Box style={inOneRow && styles.fill}>
                 <QuickReplies replyTo={intent.replyTo} onSent={onQuickReply} />
-              </View>
+              </Box>
             )}
-            <View style={inOneRow && styles.fill}>
+            <Box style={inOneRow && styles.fill}>
               <Readers />
               <Composer
                 live={live}
@@ -158,8 +159,8 @@ function OpenThread({ description, live }: ThreadViewProps & { live: LiveThread 
                 onSent={onSent}
                 onTyped={setTyped}
               />
-            </View>
-          </View>
+            </Box>
+          </Box>
         )}
       </View>
       {attaching && (
@@ -195,11 +196,11 @@ function History(props: HistoryProps): ReactElement {
   // What is queued shows even where the thread itself has never loaded.
   const data = thread || messages.length > 0 ? messages : undefined;
   return (
-    <View style={styles.history}>
+    <Box style={styles.history}>
       <QueryState query={{ data, error, refetch: () => live.sync.catchUp() }}>
         {() => <MessageList {...props} thread={thread} messages={messages} />}
       </QueryState>
-    </View>
+    </Box>
   );
 }
 

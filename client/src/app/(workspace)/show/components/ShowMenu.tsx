@@ -5,10 +5,11 @@ import { formatDay } from '@crew/core/time/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Extra } from '@/app/deferred/Extra';
 import type { ScreenProps, ShowTabProps } from '@/app/params';
 import { MenuButton, type MenuAction } from '@/components/ActionMenu';
+import { Box } from '@/components/Box';
 import { DetailsSheet } from '@/components/details/DetailsSheet';
 import { IconButton } from '@/components/IconButton';
 import { useThreadMenu } from '@/components/talkback/ThreadView/use-thread-menu';
@@ -108,7 +109,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
   ];
 
   return (
-    <View style={styles.buttons}>
+    <Box style={styles.buttons}>
       {!cramped && steps.map(({ icon, ...step }) => <IconButton key={icon} icon={icon} {...step} />)}
       <MenuButton
         label={show.kind === 'show' ? 'Show menu' : 'Day menu'}
@@ -131,7 +132,7 @@ export function ShowMenu({ show }: ShowTabProps): ReactElement {
           {({ SaveTemplateSheet }) => <SaveTemplateSheet show={show} onClose={close} />}
         </Extra>
       )}
-    </View>
+    </Box>
   );
 }
 

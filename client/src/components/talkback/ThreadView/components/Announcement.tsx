@@ -1,7 +1,8 @@
 import type { Message } from '@crew/core/talkback/schemas';
 import { confirmationCount, otherAnswers } from '@crew/core/talkback/tally';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -33,12 +34,12 @@ export function Announcement({
     <Card stripe={message.confirmedAt ? 'green' : 'amber'} style={styles.card}>
       <Row style={styles.heading}>
         <Icon name={message.answers ? 'check-square' : 'volume-2'} size={16} color="warning" />
-        <View style={styles.byline}>
+        <Box style={styles.byline}>
           <Label variant="caps" color="warning">
             {message.answers ? 'Check' : 'Announcement'}
           </Label>
           <Byline message={message} />
-        </View>
+        </Box>
         {message.pinned && <Icon name="bookmark" size={16} color="muted" />}
         {more}
       </Row>
@@ -100,7 +101,7 @@ function Answers({ message }: { message: Message }): ReactElement {
 
   const own = ownState();
   return (
-    <View style={styles.answers}>
+    <Box style={styles.answers}>
       {answers && asksMe && !readOnly && (
         <AnswerButtons
           answers={answers}
@@ -142,7 +143,7 @@ function Answers({ message }: { message: Message }): ReactElement {
         </Row>
       )}
       {tracks && rest !== '' && <Label variant="meta">{rest}</Label>}
-    </View>
+    </Box>
   );
 }
 

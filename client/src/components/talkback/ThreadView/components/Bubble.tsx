@@ -1,6 +1,7 @@
 import { isMentioned } from '@crew/core/talkback/mentions';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
@@ -39,7 +40,7 @@ export function Bubble({ message, mine, grouped }: Props): ReactElement {
   );
 
   return (
-    <View style={[styles.bubble, filled(mine ? colors.action : colors.card), forMe && styles.forMe]}>
+    <Box style={[styles.bubble, filled(mine ? colors.action : colors.card), forMe && styles.forMe]}>
       {!mine && !grouped && caption}
       {message.replyToId && <QuotedMessage quote={message.quote} />}
       {kind === 'file' && <Attachment message={message} onAction={mine} />}
@@ -54,7 +55,7 @@ export function Bubble({ message, mine, grouped }: Props): ReactElement {
         body !== '' && <MessageBody message={message} onAction={mine} />
       )}
       {mine && caption}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { Mention } from '@crew/core/talkback/schemas';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { Box } from '@/components/Box';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
@@ -106,7 +107,7 @@ export const Composer = memo(function Composer({
   }
 
   return (
-    <View style={styles.composer}>
+    <Box style={styles.composer}>
       {choices.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.choices}>
           {choices.map((choice) => (
@@ -154,7 +155,7 @@ export const Composer = memo(function Composer({
           onPress={blank ? () => input.current?.focus() : send}
         />
       </Row>
-    </View>
+    </Box>
   );
 });
 

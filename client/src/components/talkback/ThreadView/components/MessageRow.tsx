@@ -2,7 +2,8 @@ import { wasDeliveredLate } from '@crew/core/talkback/rules';
 import { minutesBetween } from '@crew/core/time/instants';
 import { dateIn } from '@crew/core/time/zones';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
 import { radius, space, target } from '@/constants/layout';
@@ -10,6 +11,7 @@ import { useColors } from '@/constants/theme';
 import { useMe } from '@/lib/session';
 import { messageQueue, type ListedMessage } from '@/lib/subjects/talkback/outgoing';
 import { useThreadTools } from '../context';
+import { isOnButton } from '../held-button';
 import type { ThreadRow } from '../use-thread-rows';
 import { Announcement } from './Announcement';
 import { Bubble } from './Bubble';
@@ -54,10 +56,14 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
       <Icon name="more-horizontal" size={18} color="strong" />
     </PlainTouchable>
   );
-  const holdable = { accessible: false, tabIndex: -1, onLongPress: () => openActions(message) } as const;
+  const holdable = {
+    accessible: false,
+    tabIndex: -1,
+    onLongPress: (press: GestureResponderEvent) => isOnButton(press) || openActions(message),
+  } as const;
 
   return (
-    <View style={grouped ? styles.grouped : styles.apart}>
+    <Box style={grouped ? styles.grouped : styles.apart}>
       {!sameDay && <DayDivider date={day} />}
       {firstUnread && <NewMessagesLine />}
       <View
@@ -72,7 +78,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
             <Announcement message={message} more={more} />
           </Pressable>
         ) : (
-          <View style={[styles.line, mine && styles.mine, kind === 'system' && styles.centred]}>
+          <Box style={[styles.line, mine && styles.mine, kind === 'system' && styles.centred]}>
             <Pressable {...holdable} style={[styles.held, styles.content]}>
               {kind === 'system' ? (
                 <SystemPost message={message} />
@@ -81,13 +87,13 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
               )}
             </Pressable>
             {more}
-          </View>
+          </Box>
         )}
         {queued?.refusal && (
           <Refused label="Not sent" reason={queued.refusal.message} queue={messageQueue} id={queued.id} />
         )}
       </View>
-    </View>
+    </Box>
   );
 });
 

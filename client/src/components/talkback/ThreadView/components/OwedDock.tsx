@@ -1,13 +1,13 @@
 import { excerpt } from '@crew/core/talkback/rules';
 import type { Message } from '@crew/core/talkback/schemas';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Row } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
+import { ButtonTouchable } from '@/components/Touchable/ButtonTouchable';
 import { radius, space, target } from '@/constants/layout';
 import { filled } from '@/constants/paints';
 import { useColors } from '@/constants/theme';
@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** What I owe, held above the composer whatever arrives after it. */
-export function OwedDock({ live, ...props }: Props): ReactElement | null {
+export const OwedDock = memo(function OwedDock({ live, ...props }: Props): ReactElement | null {
   // The inbox learns of a confirmation a moment after the outbox lets it go.
   const [answeredIds, setAnsweredIds] = useState<string[]>([]);
   const owed = useOwed(live).filter(({ id }) => !answeredIds.includes(id));
@@ -48,7 +48,7 @@ export function OwedDock({ live, ...props }: Props): ReactElement | null {
   const turn = (): void => setTurned({ latestId: latest.id, toId: owed[at + 1]?.id });
   const several = owed.length > 1 ? { place: `${at + 1} of ${owed.length}`, turn } : undefined;
   return <Docked {...props} message={message} several={several} onConfirm={confirm} />;
-}
+});
 
 interface DockedProps extends Omit<Props, 'live'> {
   message: Message;
@@ -70,14 +70,14 @@ function Docked({ message, several, inFront, short, onConfirm }: DockedProps): R
   return (
     <Card stripe="amber" accessibilityLabel="Waiting for you" style={[styles.card, filled(warningTint)]}>
       <Row style={styles.row}>
-        <Touchable onPress={() => jumpTo(position)} style={styles.text}>
+        <ButtonTouchable onPress={() => jumpTo(position)} style={styles.text}>
           <Label variant="caps" color="warning" numberOfLines={1}>
             {[answers ? 'To answer' : 'To confirm', several?.place].filter(Boolean).join(' · ')}
           </Label>
           <Label color="strong" numberOfLines={short ? 1 : 2}>
             {words}
           </Label>
-        </Touchable>
+        </ButtonTouchable>
         {several && <IconButton icon="chevron-right" label="Next to confirm" onPress={several.turn} />}
         {!answers && (
           <Button

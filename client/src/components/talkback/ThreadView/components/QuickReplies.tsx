@@ -1,7 +1,8 @@
 import type { ReplyTarget } from '@crew/core/talkback/outgoing';
 import { QUICK_REPLIES, type QuickReply } from '@crew/core/talkback/quick-replies';
 import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { buttonPaint } from '@/components/Button/paint';
 import { Label } from '@/components/Label';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
@@ -33,7 +34,7 @@ export const QuickReplies = memo(function QuickReplies({ replyTo, onSent }: Prop
   }
 
   return (
-    <View role="group" aria-label="Quick replies" style={styles.bar}>
+    <Box role="group" aria-label="Quick replies" style={styles.bar}>
       {QUICK_REPLIES.map((body) => (
         <PlainTouchable key={body} onPress={() => send(body)} style={[styles.reply, box]}>
           <Label
@@ -45,7 +46,7 @@ export const QuickReplies = memo(function QuickReplies({ replyTo, onSent }: Prop
           </Label>
         </PlainTouchable>
       ))}
-    </View>
+    </Box>
   );
 });
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Extra } from '@/app/deferred/Extra';
 import type { ShowTabProps } from '@/app/params';
 import { Banner } from '@/components/Banner';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { AttachMenu } from '@/components/files/AttachMenu';
@@ -46,11 +47,11 @@ export function FilesTab({ show }: ShowTabProps): ReactElement {
   );
 
   const waiting = (
-    <View style={styles.waiting}>
+    <Box style={styles.waiting}>
       {uploads.map((entry) => (
         <UploadRow key={entry.id} upload={entry} />
       ))}
-    </View>
+    </Box>
   );
   const empty = (
     <EmptyState

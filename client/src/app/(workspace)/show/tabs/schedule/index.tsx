@@ -2,8 +2,9 @@ import type { Schedule, ScheduleItem } from '@crew/core/schedule/schemas';
 import { millisecondsOf } from '@crew/core/time/instants';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ShowTabProps } from '@/app/params';
+import { Box } from '@/components/Box';
 import { QueryState } from '@/components/QueryState';
 import { NowNextCard } from '@/components/schedule/NowNextCard';
 import { space, target } from '@/constants/layout';
@@ -26,6 +27,7 @@ import { useScheduleList } from './use-schedule-list';
 
 /** The least that each takes, with its gap. */
 const QUICK_ENTRY_HEIGHT = target.normal + space.md;
+const DETAILS_HEIGHT = target.normal + space.md;
 const NOW_NEXT_HEIGHT = 95;
 
 export function ScheduleTab({ show }: ShowTabProps): ReactElement {
@@ -59,7 +61,8 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const pushFrom = pushable.find((item) => millisecondsOf(item.startsAt) > now) ?? pushable.at(-1);
   const callAhead = show.myCallTime !== null && millisecondsOf(show.myCallTime) > now;
   // A list that opens further down would take my call out of sight with its header.
-  const callAbove = !cancelled && callAhead && indexOfNow(rows) > 0;
+  const opensAtTop = indexOfNow(rows) === 0;
+  const callAbove = !cancelled && callAhead && !opensAtTop;
   const nowAndNext = !cancelled && callAhead && !callAbove;
 
   const shared = { show, managing, onOpen: setSheet };
@@ -67,7 +70,10 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const listing = {
     day: show,
     header: <ScheduleHeader {...shared} items={items} nowAndNext={nowAndNext} />,
-    heightTaken: (managing ? QUICK_ENTRY_HEIGHT : 0) + (nowAndNext ? NOW_NEXT_HEIGHT : 0),
+    heightTaken:
+      (managing ? QUICK_ENTRY_HEIGHT : 0) +
+      (managing && opensAtTop ? DETAILS_HEIGHT : 0) +
+      (nowAndNext ? NOW_NEXT_HEIGHT : 0),
     handles: managing,
     onOpen: openItem,
     onRetime: managing ? retime : undefined,
@@ -76,7 +82,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
     addedId,
   };
   return (
-    <View style={styles.tab}>
+    <Box style={styles.tab}>
       {unseen.lines.length > 0 && <SinceYouLooked {...unseen} />}
       <ListFilters
         stages={stages}
@@ -114,7 +120,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
           onPushed={offer}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

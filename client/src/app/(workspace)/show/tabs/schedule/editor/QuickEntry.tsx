@@ -11,6 +11,7 @@ import { switchDay, type ClockSpan } from '@crew/core/typed-time/readings';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Input } from '@/components/Input';
 import { Label } from '@/components/Label';
@@ -93,7 +94,7 @@ export function QuickEntry(props: Props): ReactElement {
     formatMarkedClock(start, cycle) + (end === null ? '' : ` to ${formatMarkedClock(end, cycle)}`);
 
   return (
-    <View style={styles.entry}>
+    <Box style={styles.entry}>
       <Row>
         <View style={styles.grow}>
           <Input
@@ -109,9 +110,9 @@ export function QuickEntry(props: Props): ReactElement {
             enterKeyHint="done"
             style={styles.input}
           />
-          <View style={styles.icon}>
+          <Box style={styles.icon}>
             <Icon name="plus" size={18} color="muted" />
-          </View>
+          </Box>
         </View>
         {children}
       </Row>
@@ -136,7 +137,7 @@ export function QuickEntry(props: Props): ReactElement {
           )}
         </Row>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -20,7 +20,7 @@ import { RowDrag } from './drag/row-drag';
 import { RowSlot } from './drag/RowSlot';
 import type { RowSetting } from './ItemRow';
 import { indexOfNow, type ScheduleRow } from './rows';
-import { useMounting } from './use-mounting';
+import { useMounting, useScreenful } from './use-mounting';
 import { useOpeningRow } from './use-opening-row';
 
 /** Up to this many rows are all mounted, in order, for the keyboard and screen readers. A longer list recycles them. */
@@ -50,9 +50,11 @@ export function ItemList(props: ItemListProps): ReactElement {
   const long = rows.length > MOUNTED_LIMIT;
   const [opensAt] = useState(() => indexOfNow(rows));
   const { top, marker, realign, release } = useOpeningRow(scroller);
-  const mounted = useMounting(long ? NO_ROWS : rows, heightTaken, opensAt);
+  const firstFrameEnds = opensAt + useScreenful(heightTaken);
+  const mounted = useMounting(long ? NO_ROWS : rows, firstFrameEnds);
   const step = useSteadyCallback(onStep);
-  const draggable = usePainted() && onStep !== undefined;
+  const painted = usePainted();
+  const draggable = painted && onStep !== undefined;
 
   const [drag] = useState(() => new RowDrag());
   const [dropping, startDrop] = useTransition();
@@ -78,22 +80,33 @@ export function ItemList(props: ItemListProps): ReactElement {
     scrollEventThrottle: 1,
     onScroll: ({ nativeEvent }) => drag.scrolled(nativeEvent.contentOffset.y),
   } satisfies ScrollViewProps;
+  const headerCell = <View style={[styles.cell, styles.header]}>{header}</View>;
+  const cellOf = (row: ScheduleRow, index: number): ReactElement => (
+    <RowSlot {...row} {...setting} drag={drag} index={index} style={styles.cell} />
+  );
+  // A recycling list measures its rows three times before it shows any, so its first frame is drawn without it.
+  const previewing = long && !painted && firstFrameEnds <= rows.length;
   return (
     <View ref={frame} style={[styles.list, long && styles.long]}>
       <StepContext value={onStep && step}>
         <DragContext value={draggable ? drag : undefined}>
-          {long ? (
+          {previewing ? (
+            <ScrollView>
+              {opensAt === 0 && headerCell}
+              {rows.slice(opensAt, firstFrameEnds).map((row, place) => (
+                <Fragment key={keyOf(row)}>{cellOf(row, opensAt + place)}</Fragment>
+              ))}
+            </ScrollView>
+          ) : long ? (
             <RecyclingList
               {...scrolling}
               ref={recycler}
               data={rows}
               keyExtractor={keyOf}
-              renderItem={({ item, index }) => (
-                <RowSlot {...item} {...setting} drag={drag} index={index} style={styles.cell} />
-              )}
+              renderItem={({ item, index }) => cellOf(item, index)}
               initialScrollIndex={opensAt > 0 ? opensAt : undefined}
               overrideProps={SCREENFUL_AT_ONCE}
-              ListHeaderComponent={<View style={[styles.cell, styles.header]}>{header}</View>}
+              ListHeaderComponent={headerCell}
             />
           ) : (
             <ScrollView

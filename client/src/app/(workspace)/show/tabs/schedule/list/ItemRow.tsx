@@ -2,8 +2,9 @@ import { formatOwnStart } from '@crew/core/schedule/journeys';
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import type { ShowDay } from '@crew/core/time/clock';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
+import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
@@ -37,7 +38,7 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
   const time = <KeyTime instant={item.startsAt} startTimezone={item.startTimezone} day={day} color={ink} />;
   const badged = mark !== undefined || item.tbc || forMe;
   const words = (
-    <View style={badged ? styles.words : styles.content}>
+    <Box style={badged ? styles.words : styles.content}>
       {narrow && time}
       <Label variant={past ? 'body' : 'strong'} color={ink} numberOfLines={3}>
         {item.label}
@@ -68,7 +69,7 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
           {warning}
         </Label>
       )}
-    </View>
+    </Box>
   );
 
   return (
@@ -87,16 +88,16 @@ export const ItemRow = memo(function ItemRow(props: ScheduleRow & RowSetting): R
         </PlainTouchable>
       )}
       <PlainTouchable onPress={() => onOpen(item)} style={[styles.body, !gripped && styles.last]}>
-        {!onRetime && !narrow && <View style={styles.time}>{time}</View>}
+        {!onRetime && !narrow && <Box style={styles.time}>{time}</Box>}
         {badged ? (
-          <View style={[styles.content, styles.wrapping]}>
+          <Box style={[styles.content, styles.wrapping]}>
             {words}
-            <View style={styles.badges}>
+            <Box style={styles.badges}>
               {mark && <Badge label={mark} status={MARK_STATUS[mark]} />}
               {forMe && <Badge label="You" status={past ? 'grey' : 'green'} />}
               {item.tbc && <Badge label="TBC" />}
-            </View>
-          </View>
+            </Box>
+          </Box>
         ) : (
           words
         )}

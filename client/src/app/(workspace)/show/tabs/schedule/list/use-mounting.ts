@@ -6,12 +6,15 @@ import { afterPaint } from '@/lib/helpers/after-paint';
 const SHORTEST_ROW = target.glove + space.md;
 const ROWS_AT_A_TIME = 6;
 
-/** The rows up to a screenful past `opensAt` at first, then a few more each frame, so that a long day opens as fast as a short one. */
-export function useMounting<Row>(rows: Row[], heightTaken: number, opensAt: number): Row[] {
+/** The most rows that can be in view at once. */
+export function useScreenful(heightTaken: number): number {
   const { height } = useWindowDimensions();
-  const [count, setCount] = useState(
-    opensAt + Math.max(1, Math.ceil((height - DAY_FRAME_HEIGHT - heightTaken) / SHORTEST_ROW)),
-  );
+  return Math.max(1, Math.ceil((height - DAY_FRAME_HEIGHT - heightTaken) / SHORTEST_ROW));
+}
+
+/** Some rows at first, then a few more each frame, so that a long day opens as fast as a short one. */
+export function useMounting<Row>(rows: Row[], atFirst: number): Row[] {
+  const [count, setCount] = useState(atFirst);
   if (count >= rows.length && count !== Infinity) setCount(Infinity);
 
   useEffect(() => {

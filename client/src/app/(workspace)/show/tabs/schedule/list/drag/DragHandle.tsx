@@ -1,6 +1,7 @@
 import type { ScheduleItem } from '@crew/core/schedule/schemas';
 import { createContext, useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { radius, target } from '@/constants/layout';
 import { Grip } from './Grip';
@@ -22,15 +23,16 @@ export function DragHandle({ item }: { item: ScheduleItem }): ReactElement {
     'aria-label': `Reorder ${item.label}`,
   };
   return (
-    <View {...controls} style={[styles.handle, controls?.style, !step && styles.off]}>
+    <Box {...controls} style={[styles.handle, controls?.style, !step && styles.off]}>
       <Icon name="menu" color="muted" />
       {drag && <Grip drag={drag} itemId={item.id} />}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   handle: {
+    position: 'relative',
     width: target.normal,
     alignItems: 'center',
     justifyContent: 'center',

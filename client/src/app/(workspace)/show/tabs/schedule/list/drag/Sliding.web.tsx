@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@/components/Box';
 
 /** A browser runs CSS transitions itself. */
-export const Sliding = View;
+export const Sliding = Box;
