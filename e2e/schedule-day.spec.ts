@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { NOW, ShowDay } from '../server/test/schedule/show-day';
 import { expectAccessible } from './support/accessibility';
-import { button, field, sheet } from './support/controls';
+import { button, field, openShowTab, sheet } from './support/controls';
 import { keepReadsApart, loseNextAnswer } from './support/broken-calls';
 import { chooseFromMenu, expectRows, openItem, row } from './support/schedule';
 import { expect, test } from './support/test';
@@ -231,6 +231,45 @@ test('a day of 500 items draws only those in view, and can still be reordered', 
 
   await page.getByRole('radio', { name: 'Stage 2', exact: true }).click();
   await expect(button(page, /^Reorder/)).toHaveCount(50);
+});
+
+test('under another tab the schedule keeps its place, is out of reach, and is not taken as seen', async ({
+  server,
+  open,
+}) => {
+  const day = await festival(server, 24);
+  const sam = await day.join('Sam Reyes');
+  async function hasSeen() {
+    const { revision, seenRevision } = await sam.get(`${day.path}/schedule-changes`);
+    return seenRevision === revision;
+  }
+  const page = await open(sam, day.path);
+  await expect.poll(hasSeen).toBe(true);
+  const last = button(page, /Act 24/);
+  await last.scrollIntoViewIfNeeded();
+
+  await openShowTab(page, 'Crew');
+  await expect(last).toHaveCount(0);
+  await page.keyboard.press('Tab');
+  await expect(page.getByTestId('schedule-item').locator(':focus')).toHaveCount(0);
+  // A move and a move back leave nothing to acknowledge, so only looking counts as seeing them.
+  await day.retime((await day.items())[0], '10:05');
+  await expect(row(page, 'Act 1')).toContainText('Moved');
+  await day.retime((await day.items())[0], '10:00');
+  await expect(row(page, 'Act 1')).not.toContainText('Moved');
+  await openShowTab(page, 'Files');
+  await expect(page.getByText('No files yet')).toBeVisible();
+  expect(await hasSeen()).toBe(false);
+
+  await openShowTab(page, 'Schedule');
+  await expect(last).toBeInViewport();
+  await expect.poll(hasSeen).toBe(true);
+
+  await openShowTab(page, 'Crew');
+  await page.clock.fastForward('05:01');
+  await expect(page.getByTestId('schedule-item')).toHaveCount(0);
+  await openShowTab(page, 'Schedule');
+  await expect(row(page, 'Act 1')).toBeInViewport();
 });
 
 test('at 00:10 an item from 23:30 to 00:30 is Now, and the countdown runs on offline', async ({

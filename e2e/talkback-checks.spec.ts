@@ -45,7 +45,9 @@ test('a bus call is addressed, stays docked under replies, and is answered offli
   // A forced click goes to whatever is on top, and so would not get past a toast.
   await button(dock(phone), /^Not yet/).click({ force: true });
   await expect(dock(phone)).toBeHidden();
-  await button(row(phone, 'Bus call'), 'Aboard').click();
+  // A slow press answers, and does not open the message's own menu.
+  await button(row(phone, 'Bus call'), 'Aboard').click({ delay: 700 });
+  await expect(phone.getByRole('menu')).toHaveCount(0);
   await expect(row(phone, 'Bus call')).toContainText('Answer sending');
 
   await manager.goto(`${path}?messageId=${id}`);

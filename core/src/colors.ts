@@ -71,7 +71,8 @@ export const darkColors: Colors = {
   dangerTint: '#3A1A1F',
   success: '#6FD99B',
   successTint: '#12301F',
-  hovered: 'rgba(255, 255, 255, 0.05)',
+  // No lighter than `action`, whose white lettering has no contrast to spare.
+  hovered: 'rgba(100, 100, 140, 0.15)',
   pressed: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

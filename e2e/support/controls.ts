@@ -9,7 +9,7 @@ export const field = (scope: Page | Locator, name: string) =>
 export const sheet = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name, exact: true });
 
 /** The address follows a frame after the tab is drawn, and a reload before that would open the old tab. */
-export async function openShowTab(page: Page, name: 'Schedule' | 'Crew') {
+export async function openShowTab(page: Page, name: 'Schedule' | 'Crew' | 'Files') {
   await page.getByRole('tab', { name }).click();
   await page.waitForURL(`**/${name.toLowerCase()}`);
 }
