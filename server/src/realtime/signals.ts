@@ -20,6 +20,8 @@ export type Signal =
   | { type: 'leave'; who: string; rooms: string[] }
   /** The sockets in the room `who` are closed. They reconnect, and the handshake decides afresh. */
   | { type: 'drop'; who: string }
+  /** A write of several transactions has saved a part, or has published them all. See `Unpublished`. */
+  | { type: 'long-write'; writeId: string; orgId: string; isPublished: boolean }
   /** These two reach no socket. They are for the `ChangeLog`. */
   | { type: 'thread-changed'; orgId: string; threadId: string }
   | { type: 'landmark'; id: string };

@@ -15,6 +15,7 @@ import { missedBy, roomsTold } from './missed';
 import { Readers, type Connection } from './readers';
 import { rooms, type Signal } from './signals';
 import { Strangers } from './strangers';
+import { Unpublished } from './unpublished';
 
 export const SOCKET_PAYLOAD_LIMIT_BYTES = 256 * 1024;
 /** A socket is closed once it is this many refusals for speed ahead of its accepted events. */
@@ -36,6 +37,7 @@ export class Sockets {
   private accessChanges = 0;
   private readonly underWay = new Set<Promise<void>>();
   private readonly greeted = new WeakSet<Connection>();
+  private readonly unpublished = new Unpublished();
   private readonly limiter: EventLimiter;
 
   constructor(
@@ -73,6 +75,7 @@ export class Sockets {
     this.io.on('connection', (socket) => this.welcome(socket));
     context.jobs.every(1, () => Promise.resolve(this.dropExpired()));
     context.jobs.every(1, () => Promise.resolve(readers.dropStalled(context.now())));
+    context.jobs.every(1, () => this.unpublished.endAbandoned(context.store, context.now()));
   }
 
   readonly onSignals = (signals: Signal[]): void => {
@@ -80,6 +83,10 @@ export class Sockets {
     changeLog.note(signals);
     for (const signal of signals) {
       if (signal.type === 'thread-changed' || signal.type === 'landmark') continue;
+      if (signal.type === 'long-write') {
+        this.unpublished.note(signal, this.context.now());
+        continue;
+      }
       if (signal.type === 'emit' || signal.type === 'emit-each') {
         emit(this.io.sockets, signal);
         continue;

@@ -106,8 +106,8 @@ const MAKES_NO_RECORD = [
   /^POST \/crew-list-imports$/,
   /\/(zone-check|merge|invite|ownership|schedule-sort|undo|nudges|links|review)$/,
   /^POST \/(calendar-feed|time-approvals)$/,
-  // talkback/groups.test.ts repeats it after the person has left.
-  /^POST \/threads\/{id}\/people$/,
+  // talkback/groups.test.ts repeats these after the person has left, or been added again.
+  /^POST \/threads\/{id}\/(people|removals)$/,
   // passes/passes.test.ts repeats these.
   /^POST \/(day-passes\/accept|members\/{id}\/address)$/,
   /^POST \/confirm\//,

@@ -1,5 +1,7 @@
+import { CURSOR_HEADER } from '@crew/core/changes';
 import { ITEM_LIMIT } from '@crew/core/schedule/schemas';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { UNPUBLISHED_LIMIT_SECONDS } from '../../src/realtime/unpublished';
 import { NOW, ShowDay } from '../schedule/show-day';
 import { serverForFile } from '../support/vitest-server';
 
@@ -68,6 +70,38 @@ test('others can write between its dates; stopped by that, it says how far it go
   expect((await apply()).body).toEqual({ added: 1, changed: 0, removed: 0 });
   expect(await itemCounts()).toEqual([1, 1, 1]);
 });
+
+test.each([true, false])(
+  'devices fetch everything again only if saved dates were never published: %s',
+  async (fails) => {
+    const { pm, days, apply, itemCounts } = await tourAndTemplate();
+    const { store, jobs } = server.context;
+    const cursor = (await pm.fetch('GET', '/me')).headers.get(CURSOR_HEADER);
+    const device = await pm.connect();
+    let failing;
+    if (fails) {
+      const logged = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+      onTestFinished(() => logged.mockRestore());
+      onceFilled(
+        days[0],
+        async () => (failing = vi.spyOn(store, 'write').mockRejectedValue(new Error('Gone'))),
+      );
+    }
+    await apply();
+    failing?.mockRestore();
+    expect(await itemCounts()).toEqual(fails ? [1, 0, 0] : [1, 1, 1]);
+    if (!fails) await device.next('changed', ({ subject }) => subject === 'schedule');
+
+    // PostgreSQL's signals arrive a moment after their commit, so the first turn may be too early.
+    await vi.waitFor(async () => {
+      server.clock.advance({ seconds: UNPUBLISHED_LIMIT_SECONDS });
+      await jobs.runAll();
+      expect(device.socket.connected).toBe(!fails);
+    }, 10_000);
+    const { changes } = await (await pm.connect({ changes: cursor, talkback: cursor })).next('missed');
+    expect(changes).toEqual(fails ? undefined : expect.arrayContaining([{ subject: 'schedule' }]));
+  },
+);
 
 test('a date moved onto a clock change meanwhile is asked about, not passed over', async () => {
   const { days, apply, itemCounts } = await tourAndTemplate('26:30');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mergeChanges, type Changed } from '@crew/core/changes';
 import { groupedBy } from '@crew/core/grouped-by';
 import { Refusal } from '@crew/core/refusal';
@@ -63,8 +64,17 @@ function publishEachSubject(tx: Tx, held: HeldChange[]): void {
   }
 }
 
-async function tellOf({ store }: Context, actor: Actor, held: HeldChange[], news: CallNews[]): Promise<void> {
-  await writeFor(store, actor, (tx) => Promise.resolve(publishEachSubject(tx, held)));
+async function tellOf(
+  { store }: Context,
+  actor: Actor,
+  writeId: string,
+  held: HeldChange[],
+  news: CallNews[],
+): Promise<void> {
+  await writeFor(store, actor, (tx) => {
+    tx.signal({ type: 'long-write', writeId, orgId: actor.orgId, isPublished: true });
+    return Promise.resolve(publishEachSubject(tx, held));
+  });
   const byMember = [...groupedBy(news, ({ memberId }) => memberId)];
   for await (const [[memberId, own]] of inTurns(byMember, 1))
     await writeFor(store, actor, (tx) => tellCallNews(tx, memberId, own));
@@ -84,11 +94,13 @@ export async function writeDayByDay<Day, Result>(
     await rehearse(context, actor, (memberWrite) => write(memberWrite, day));
   refuseTogether?.();
 
+  const writeId = randomUUID();
   const results: Result[] = [];
   const held: HeldChange[] = [];
   const news: CallNews[] = [];
   async function save(day: Day): Promise<Result> {
     const saved = await writeAs(context, actor, async (memberWrite) => {
+      memberWrite.tx.signal({ type: 'long-write', writeId, orgId: actor.orgId, isPublished: false });
       const ofDay: CallNews[] = [];
       const result = await write({ ...memberWrite, tx: holdingChanges(memberWrite.tx, held, ofDay) }, day);
       refuseTogether?.();
@@ -105,6 +117,6 @@ export async function writeDayByDay<Day, Result>(
     const { status, message, details } = asRefusal(error);
     throw new Refusal(status, `Stopped after ${results.length} of ${days.length} dates. ${message}`, details);
   } finally {
-    await tellOf(context, actor, held, news).catch(logFault);
+    await tellOf(context, actor, writeId, held, news).catch(logFault);
   }
 }
