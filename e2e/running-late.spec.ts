@@ -22,6 +22,7 @@ test('a late start offers its push, which warns of short rest and sends a reason
     await day.pm.createShow({ date: '2027-03-13' }, { name: 'The Foundry' }),
   );
   await day.pm.assign(tomorrow.show, sam, { callTime: tomorrow.at('8:00') });
+  const phone = await open(sam, `${day.path}/talkback`);
   const page = await open(day.pm, day.path);
 
   await button(page, 'Support started').click();
@@ -36,7 +37,6 @@ test('a late start offers its push, which warns of short rest and sends a reason
   await button(push, 'Push 12 min').click();
   await expect(row(page, 'Support')).toContainText(/started 8:12\sPM, on time/);
 
-  const phone = await open(sam, `${day.path}/talkback`);
   await expect(phone.getByText('Support moved 8:00 PM to 8:12 PM')).toBeVisible();
   await expect(phone.getByText('Support pushed 12 min: Storm overhead').first()).toBeVisible();
   await button(phone, /^Confirm/)
