@@ -1,6 +1,7 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { notifyManager, useQuery } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { afterFirstFrame, holdUntilFirstFrame, noteFirstRender } from '@/lib/helpers/first-frame';
 import { queryClient } from '@/lib/sync/queries';
 import { declareQuery, TRANSIENT } from '@/lib/sync/queries/declaration';
 
@@ -32,4 +33,17 @@ test('fetching the same data again draws nothing', async () => {
     await new Promise((resolve) => notifyManager.schedule(resolve));
   });
   expect(seen.renders).toBe(renders);
+});
+
+test('what waits for the first frame runs in order, also in a window that never paints', async () => {
+  const frames = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  const ran = [];
+  holdUntilFirstFrame();
+  for (const name of ['rules', 'call']) afterFirstFrame(() => ran.push(name));
+  noteFirstRender();
+  expect(ran).toEqual([]);
+  await waitFor(() => expect(ran).toEqual(['rules', 'call']), { timeout: 10_000 });
+  afterFirstFrame(() => ran.push('later'));
+  expect(ran).toEqual(['rules', 'call', 'later']);
+  frames.mockRestore();
 });
