@@ -112,8 +112,10 @@
         height: 100%;
         touch-action: manipulation;
       }
-      #root:empty {
-        background: url('/icons/logo.svg') center / 72px no-repeat;
+      /* The logo, which the build puts there until the app has started. */
+      #root > svg {
+        width: 72px;
+        margin: auto;
       }
     </style>
   </head>

@@ -20,6 +20,5 @@ export async function trimPage(webApp: string): Promise<void> {
   }
   // As a picture it would be a second document to fetch and set up. React's first render takes it away.
   const logo = await readFile(path.join(webApp, 'icons/logo.svg'), 'utf8');
-  const centred = logo.replace('<svg', '<svg aria-hidden="true" style="width: 72px; margin: auto"');
-  await writeFile(file, page.replace('<div id="root">', `$&${centred}`));
+  await writeFile(file, page.replace('<div id="root">', `$&${logo}`));
 }
