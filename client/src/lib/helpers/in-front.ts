@@ -7,7 +7,7 @@ import { useOverlays } from '@/lib/helpers/overlays';
 
 const subscribe = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 
-/** False inside a tab that is kept under another. */
+/** False inside a tab that is under another, or has yet to be drawn. */
 export const TabInFront = createContext(true);
 
 /** Whether this screen and its tab are the top ones, with the app in front. */

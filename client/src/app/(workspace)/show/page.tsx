@@ -29,9 +29,19 @@ import { useChosenTab } from './use-chosen-tab';
 
 interface Tab extends SubTab<ShowTab> {
   Content: ComponentType<ShowTabProps>;
+  keptMs?: number;
 }
 
-const SCHEDULE: Tab = { value: 'schedule', label: 'Schedule', icon: 'clock', Content: ScheduleTab };
+/** After longer away than this, the schedule should open at what is on by then. */
+const SCHEDULE_KEPT_MS = 5 * 60_000;
+
+const SCHEDULE: Tab = {
+  value: 'schedule',
+  label: 'Schedule',
+  icon: 'clock',
+  Content: ScheduleTab,
+  keptMs: SCHEDULE_KEPT_MS,
+};
 const TABS: Tab[] = [
   SCHEDULE,
   { value: 'crew', label: 'Crew', icon: 'users', Content: CrewTab },
@@ -90,10 +100,7 @@ function ShowTabs({ show }: ShowTabProps): ReactElement {
   const { wide } = useBreakpoints();
   const count = useUnreadCount(show.id);
   const tabs = TABS.flatMap((tab) => (tab.value !== 'talkback' ? tab : wide ? [] : { ...tab, count }));
-  const { value, Content } = tabs.find((tab) => tab.value === chosen) ?? SCHEDULE;
-  const content = useMemo(() => <Content show={show} />, [Content, show]);
-  const schedule = useMemo(() => <ScheduleTab show={show} />, [show]);
-  const onSchedule = value === SCHEDULE.value;
+  const { value } = tabs.find((tab) => tab.value === chosen) ?? SCHEDULE;
   return (
     <Box style={styles.columns}>
       <AfterPaint>
@@ -102,8 +109,15 @@ function ShowTabs({ show }: ShowTabProps): ReactElement {
       <Box style={styles.main}>
         <SubTabs tabs={tabs} value={value} onChange={choose} />
         <View style={styles.fill}>
-          <KeptTab shown={onSchedule}>{schedule}</KeptTab>
-          {!onSchedule && <View style={styles.fill}>{content}</View>}
+          {tabs.map((tab) => (
+            <TabContent
+              key={tab.value}
+              show={show}
+              Content={tab.Content}
+              keptMs={tab.keptMs}
+              shown={tab.value === value}
+            />
+          ))}
         </View>
       </Box>
       {wide && (
@@ -114,6 +128,13 @@ function ShowTabs({ show }: ShowTabProps): ReactElement {
     </Box>
   );
 }
+
+type TabContentProps = ShowTabProps & Pick<Tab, 'Content' | 'keptMs'> & { shown: boolean };
+
+const TabContent = memo(function TabContent({ show, Content, ...keeping }: TabContentProps): ReactElement {
+  const content = useMemo(() => <Content show={show} />, [Content, show]);
+  return <KeptTab {...keeping}>{content}</KeptTab>;
+});
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: space.lg },

@@ -6,20 +6,20 @@ import { TabInFront } from '@/lib/helpers/in-front';
 import { startTimer } from '@/lib/helpers/timers';
 import type { KeptTabProps } from './KeptTab.types';
 
-/** After longer away than this, the schedule should open at what is on by then. */
-const KEPT_MS = 5 * 60_000;
 /** Inline, so that `index.html` treats it as a covered screen, which keeps its layout. */
-const COVERED = { display: 'none' } as const;
+const COVERED = { display: 'none', zIndex: -1 } as const;
 
-/** Once it has been shown, a tab waits under the others for a while, with its place and its filters. */
-export function KeptTab({ shown, children }: KeptTabProps): ReactElement | null {
+/** A tab that is left is only hidden at first, so that the next is drawn before this one is taken apart. */
+export function KeptTab({ shown, keptMs = 0, children }: KeptTabProps): ReactElement | null {
   const [kept, setKept] = useState(shown);
   if (shown && !kept) setKept(true);
-  useEffect(() => (shown ? undefined : startTimer(() => setKept(false), KEPT_MS)), [shown]);
 
-  // Telling the tab renders it again, which the change of tab need not wait for.
-  const [inFront, setInFront] = useState(shown);
-  useEffect(() => afterPaint(() => setInFront(shown)), [shown]);
+  // What a tab starts or stops with this, such as joining a thread, can wait for the frame too.
+  const [inFront, setInFront] = useState(false);
+  useEffect(() => (shown === inFront ? undefined : afterPaint(() => setInFront(shown))), [shown, inFront]);
+
+  const waiting = kept && !shown && !inFront;
+  useEffect(() => (waiting ? startTimer(() => setKept(false), keptMs) : undefined), [waiting, keptMs]);
 
   if (!kept) return null;
   return (

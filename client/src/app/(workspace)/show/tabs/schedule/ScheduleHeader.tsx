@@ -8,24 +8,26 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { NowNextCard } from '@/components/schedule/NowNextCard';
+import { ZoneCheckNotice } from '@/components/shows/ZoneCheckNotice';
 import { space } from '@/constants/layout';
 import { useOnline } from '@/lib/sync/connection';
 import { DetailsRow } from './DetailsRow';
-import { ManagerNotices } from './ManagerNotices';
 import type { OpenSheet } from './ScheduleSheet';
+import type { Notice } from './use-manager-notices';
 import { ZoneGuess } from './ZoneGuess';
 
 interface Props {
   show: Show;
   items: ScheduleItem[];
   managing: boolean;
+  notices: Notice[];
   nowAndNext: boolean;
   onOpen: (sheet: OpenSheet) => void;
 }
 
 /** What scrolls above the rows, or stands in for them on an empty day. */
 export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactElement {
-  const { show, items, managing, nowAndNext, onOpen } = props;
+  const { show, items, managing, notices, nowAndNext, onOpen } = props;
   const online = useOnline();
   return (
     <>
@@ -38,7 +40,10 @@ export const ScheduleHeader = memo(function ScheduleHeader(props: Props): ReactE
       )}
       <ZoneGuess show={show} managing={managing} />
       <DetailsRow show={show} />
-      {managing && <ManagerNotices show={show} items={items} onWho={() => onOpen({ name: 'views' })} />}
+      {managing && online && <ZoneCheckNotice showId={show.id} />}
+      {notices.map((notice) => (
+        <Banner key={notice.icon} tone="info" {...notice} />
+      ))}
       {nowAndNext && <NowNextCard show={show} />}
       {items.length === 0 && (
         <EmptyState

@@ -23,11 +23,12 @@ import { ScheduleSheet, type OpenSheet } from './ScheduleSheet';
 import { StampBar } from './stamps/StampBar';
 import { useStamping } from './stamps/use-stamping';
 import { UnsentEdits } from '@/components/schedule/UnsentEdits';
+import { useManagerNotices } from './use-manager-notices';
 import { useScheduleList } from './use-schedule-list';
 
 /** The least that each takes, with its gap. */
 const QUICK_ENTRY_HEIGHT = target.normal + space.md;
-const DETAILS_HEIGHT = target.normal + space.md;
+const HEADER_LINE_HEIGHT = target.normal + space.md;
 const NOW_NEXT_HEIGHT = 95;
 
 export function ScheduleTab({ show }: ShowTabProps): ReactElement {
@@ -46,6 +47,7 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const [addedId, setAddedId] = useState<string>();
   const { offer, undoLast } = useUndo();
   const stamping = useStamping(show, list, setSheet);
+  const notices = useManagerNotices(show, items, managing, setSheet);
 
   const openItem = useCallback((item: ScheduleItem) => setSheet({ name: 'item', item }), []);
   const retime = useCallback((item: ScheduleItem) => setSheet({ name: 'retime', item }), []);
@@ -64,15 +66,17 @@ function DaySchedule({ show, schedule }: ShowTabProps & { schedule: Schedule }):
   const opensAtTop = indexOfNow(rows) === 0;
   const callAbove = !cancelled && callAhead && !opensAtTop;
   const nowAndNext = !cancelled && callAhead && !callAbove;
+  // A manager always has the line of details.
+  const headerLines = managing && opensAtTop ? 1 + notices.length : 0;
 
   const shared = { show, managing, onOpen: setSheet };
   const filter = `${stage} ${mine === true}`;
   const listing = {
     day: show,
-    header: <ScheduleHeader {...shared} items={items} nowAndNext={nowAndNext} />,
+    header: <ScheduleHeader {...shared} items={items} notices={notices} nowAndNext={nowAndNext} />,
     heightTaken:
       (managing ? QUICK_ENTRY_HEIGHT : 0) +
-      (managing && opensAtTop ? DETAILS_HEIGHT : 0) +
+      headerLines * HEADER_LINE_HEIGHT +
       (nowAndNext ? NOW_NEXT_HEIGHT : 0),
     handles: managing,
     onOpen: openItem,
