@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Box } from '@/components/Box';
 import { Touchable } from '@/components/Touchable';
 import { PlainTouchable } from '@/components/Touchable/PlainTouchable';
