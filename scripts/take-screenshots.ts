@@ -45,6 +45,7 @@ for (const { name, person, tab, ...device } of SHOTS) {
   if (tab) {
     await page.getByText('Crew dinner').click();
     await page.getByRole('tab', { name: tab }).click();
+    await page.waitForURL(`**/${tab.toLowerCase()}`);
   }
   // Loaded afresh, so that nothing is left pressed or focused.
   await page.mouse.move(0, 0);
