@@ -5,6 +5,9 @@ import { asRefusal } from '../faults';
 
 export function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  // On a weak signal callers often leave before a streamed answer starts, which is nothing to log.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE')
+    return new Refusal(503, 'The connection closed. Try again');
   // Fastify and its plugins mark what was the caller's mistake.
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal(413, 'That request is too large');

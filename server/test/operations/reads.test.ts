@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { READS_PER_CALL } from '@crew/core/reads/limits';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { CALLS, prepare } from '../access/calls';
 import { createCast, Scene } from '../access/scene';
 import { serverForFile } from '../support/vitest-server';
@@ -50,4 +51,25 @@ test('a long answer is compressed for a caller that accepts it, and a download i
   expect(await encodingOf('/openapi.json', 'gzip, br')).toBe('br');
   expect(await encodingOf('/openapi.json', 'identity')).toBeNull();
   expect(await encodingOf(`/files/${file.id}/content`, 'gzip')).toBeNull();
+});
+
+test('a caller who leaves while an answer is being compressed is no fault of the server', async () => {
+  const pm = await server.owner();
+  const logged = vi.spyOn(console, 'error');
+  onTestFinished(() => logged.mockRestore());
+  const body = { paths: Array(READS_PER_CALL).fill('/me') };
+  const leaving = new AbortController();
+  server.queries.length = 0;
+  const call = fetch(`${server.url}/api/reads`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${pm.token}`, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+    signal: leaving.signal,
+  });
+  while (server.queries.length < 10) await setImmediate();
+  leaving.abort();
+  await expect(call).rejects.toThrow('aborted');
+  // The same work again, so that the first has ended.
+  await pm.post('/reads', body);
+  expect(logged).not.toHaveBeenCalled();
 });
