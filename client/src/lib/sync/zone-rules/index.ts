@@ -5,7 +5,6 @@ import { loadedZoneRules, setZoneRules } from '@crew/core/time/zones';
 import axios from 'axios';
 import { create } from 'zustand';
 import { deviceStorage } from '@/lib/device/storage/device';
-import { afterFirstFrame } from '@/lib/helpers/first-frame';
 import { addressOf } from '@/lib/sync/api';
 import { dropOutdatedShows } from './outdated';
 
@@ -21,9 +20,10 @@ interface ZoneRulesState {
 
 export const useZoneRules = create<ZoneRulesState>(() => ({ rules: loadedZoneRules(), fromServer: false }));
 
+// Its answers are not held back for the rules, as all others are.
+const direct = axios.create({ timeout: TIMEOUT_MS });
+
 async function download(url: string): Promise<PackedRules> {
-  // Its answers are not held back for the rules, as all others are.
-  const direct = axios.create({ timeout: TIMEOUT_MS });
   return packedRulesSchema.parse((await direct.get(url)).data);
 }
 
@@ -58,7 +58,9 @@ async function restore(): Promise<void> {
 let restoring: Promise<void> | undefined;
 let taking: Promise<void> | undefined;
 
-function holdAnswersForRules(): void {
+/** Reads the rules that the device keeps. From then on no answer is used before the rules that it names. */
+export function followZoneRules(): Promise<void> {
+  if (restoring) return restoring;
   axios.interceptors.response.use(async (response) => {
     await restoring;
     const version: unknown = response.headers[ZONE_RULES_HEADER];
@@ -68,12 +70,5 @@ function holdAnswersForRules(): void {
     }
     return response;
   });
-}
-
-/** Reads the rules that the device keeps. From then on no answer is used before the rules that it names. */
-export function followZoneRules(): Promise<void> {
-  if (restoring) return restoring;
-  // Calls wait for that frame too, and go on only after this has run.
-  afterFirstFrame(holdAnswersForRules);
   return (restoring = restore().catch(() => undefined));
 }
