@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { expect } from 'vitest';
 import { root } from '../../scripts/lib/run';
 import { PASSWORD } from '../../server/test/support/person';
-import { pdfOf, sha256 } from '../support/files';
+import { hasLaterFiles, pdfOf, sha256 } from '../support/files';
 import { bodiesOnServer, crewOn, say } from '../support/talkback';
 import { eventually, type Tab } from './support/tab';
 import { test } from './support/test';
@@ -89,6 +89,7 @@ test('a PDF is uploaded whole, and drawn from the copy on the device', async ({ 
 
   await tab.tap('Close');
   await untilWorkerControls(tab);
+  await eventually(async () => expect(await tab.run(hasLaterFiles)).toBe(true));
   await server.pause();
   await tab.tap(/Rider/);
   await eventually(async () => expect(await tab.run(hasInk)).toBe(true));
